@@ -1,0 +1,66 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/test/**', 'e2e/**', 'packages/test-support/**'];
+const HERMES_FILES = ['apps/mobile/{src,dev}/**', 'packages/{contract,video-call}/src/**'];
+const HERMES_MESSAGE = 'Hermes does not implement this, although Node does.';
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/*.generated.ts',
+    'apps/mobile/{android,ios}',
+    '.data',
+    'test-results',
+  ]),
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['apps/{mobile,call-page}/**/*.{ts,tsx}'],
+    extends: [reactHooks.configs.flat.recommended],
+  },
+  {
+    files: HERMES_FILES,
+    ignores: ['**/*.json'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: 'Temporal', message: HERMES_MESSAGE },
+        { name: 'Buffer', message: HERMES_MESSAGE },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: HERMES_MESSAGE },
+        { property: 'formatRange', message: HERMES_MESSAGE },
+        { property: 'formatToParts', message: HERMES_MESSAGE },
+        { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: HERMES_MESSAGE,
+        },
+      ],
+    },
+  },
+  {
+    // Jest and dependency-cruiser load these files as CommonJS.
+    files: ['apps/mobile/**/*.js', '**/*.cjs'],
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { process: 'readonly', __dirname: 'readonly' },
+    },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+);

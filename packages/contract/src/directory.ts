@@ -1,0 +1,179 @@
+import { z } from 'zod';
+import {
+  codeSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  nameSchema,
+  phoneSchema,
+} from './fields.ts';
+import { defineImportRoute } from './import-route.ts';
+import { createPageSchema, pageQuerySchema } from './pagination.ts';
+import { defineRoute } from './route.ts';
+
+export const namedReferenceSchema = z.object({ id: idSchema, name: z.string() });
+
+export const hospitalSchema = namedReferenceSchema.extend({
+  city: z.string(),
+  district: z.string(),
+  address: z.string(),
+  latitude: z.number(),
+  longitude: z.number(),
+  phone: z.string(),
+});
+export type Hospital = z.infer<typeof hospitalSchema>;
+
+const unitSchema = namedReferenceSchema.extend({
+  description: z.string(),
+  hospital: namedReferenceSchema,
+});
+export type Unit = z.infer<typeof unitSchema>;
+
+export const doctorReferenceSchema = namedReferenceSchema.extend({
+  title: z.string(),
+  photoUrl: z.string().nullable(),
+});
+
+export const doctorSchema = doctorReferenceSchema.extend({
+  biography: z.string(),
+  languages: z.array(z.string()),
+  videoEnabled: z.boolean(),
+  unit: namedReferenceSchema,
+  hospital: namedReferenceSchema,
+});
+export type Doctor = z.infer<typeof doctorSchema>;
+
+export function formatDoctorName(doctor: { title: string; name: string }): string {
+  return `${doctor.title} ${doctor.name}`;
+}
+
+const searchQuerySchema = pageQuerySchema.extend({ search: createTextSchema(100).optional() });
+export type HospitalQuery = z.output<typeof searchQuerySchema>;
+
+const unitQuerySchema = searchQuerySchema.extend({ hospitalId: idSchema.optional() });
+export type UnitQuery = z.output<typeof unitQuerySchema>;
+
+export const unitFilterSchema = z.object({
+  unitId: idSchema.optional(),
+  videoUnitName: nameSchema
+    .optional()
+    .describe('Selects the video-enabled doctors of every unit with this name.'),
+});
+
+const doctorQuerySchema = searchQuerySchema.extend(unitFilterSchema.shape);
+export type DoctorQuery = z.output<typeof doctorQuerySchema>;
+
+const hospitalImportSchema = z.object({
+  code: codeSchema,
+  name: nameSchema,
+  city: nameSchema,
+  district: nameSchema,
+  address: createRequiredTextSchema(500),
+  latitude: latitudeSchema,
+  longitude: longitudeSchema,
+  phone: phoneSchema,
+});
+export type HospitalImport = z.output<typeof hospitalImportSchema>;
+
+const unitImportSchema = z.object({
+  code: codeSchema,
+  hospitalCode: codeSchema,
+  name: nameSchema,
+  description: createTextSchema(5000),
+});
+export type UnitImport = z.output<typeof unitImportSchema>;
+
+const languageCodeSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^[a-z]{2}$/, 'Expected an ISO 639-1 code such as tr');
+
+const doctorImportSchema = z.object({
+  code: codeSchema,
+  unitCode: codeSchema,
+  name: nameSchema,
+  title: createRequiredTextSchema(100),
+  biography: createTextSchema(5000),
+  languages: z.array(languageCodeSchema).min(1).max(20),
+  videoEnabled: z.boolean(),
+  photoUrl: createTextSchema(2000)
+    .check(z.url({ protocol: /^https$/, error: 'Expected an https URL' }))
+    .optional(),
+});
+export type DoctorImport = z.output<typeof doctorImportSchema>;
+
+export const directoryRoutes = {
+  listHospitals: defineRoute({
+    method: 'GET',
+    path: '/v1/hospitals',
+    summary: 'List hospitals by name',
+    access: 'session',
+    query: searchQuerySchema,
+    response: createPageSchema(hospitalSchema),
+  }),
+  getHospital: defineRoute({
+    method: 'GET',
+    path: '/v1/hospitals/:hospitalId',
+    summary: 'Read a hospital',
+    access: 'session',
+    params: z.object({ hospitalId: idSchema }),
+    response: hospitalSchema,
+  }),
+  listUnits: defineRoute({
+    method: 'GET',
+    path: '/v1/units',
+    summary: 'List medical units by name',
+    access: 'session',
+    query: unitQuerySchema,
+    response: createPageSchema(unitSchema),
+  }),
+  getUnit: defineRoute({
+    method: 'GET',
+    path: '/v1/units/:unitId',
+    summary: 'Read a medical unit',
+    access: 'session',
+    params: z.object({ unitId: idSchema }),
+    response: unitSchema,
+  }),
+  listVideoUnits: defineRoute({
+    method: 'GET',
+    path: '/v1/video-units',
+    summary: 'List the distinct names of units that have a video-enabled doctor',
+    access: 'session',
+    response: createPageSchema(z.object({ name: z.string() })),
+  }),
+  listDoctors: defineRoute({
+    method: 'GET',
+    path: '/v1/doctors',
+    summary: 'List doctors by name',
+    access: 'session',
+    query: doctorQuerySchema,
+    response: createPageSchema(doctorSchema),
+  }),
+  getDoctor: defineRoute({
+    method: 'GET',
+    path: '/v1/doctors/:doctorId',
+    summary: 'Read a doctor',
+    access: 'session',
+    params: z.object({ doctorId: idSchema }),
+    response: doctorSchema,
+  }),
+  importHospitals: defineImportRoute({
+    collection: 'hospitals',
+    summary: 'Create or replace hospitals by code',
+    itemSchema: hospitalImportSchema,
+  }),
+  importUnits: defineImportRoute({
+    collection: 'units',
+    summary: 'Create or replace medical units by code',
+    itemSchema: unitImportSchema,
+  }),
+  importDoctors: defineImportRoute({
+    collection: 'doctors',
+    summary: 'Create or replace doctors by code',
+    itemSchema: doctorImportSchema,
+  }),
+};

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+export const HTTP_STATUS_BY_ERROR_CODE = {
+  invalid_request: 400,
+  invalid_import: 400,
+  unauthenticated: 401,
+  not_found: 404,
+  id_conflict: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+  /** Raised by the client when a request fails or times out without a response. */
+  network_unavailable: 503,
+
+  invalid_phone: 400,
+  invalid_code: 400,
+  too_many_attempts: 429,
+  too_many_codes: 429,
+  invalid_birth_date: 400,
+
+  slot_unavailable: 409,
+  appointment_overlap: 409,
+  cancellation_closed: 409,
+
+  guardian_not_allowed: 400,
+  guardian_declaration_required: 400,
+  relative_email_is_own: 400,
+  duplicate_profile: 409,
+
+  empty_file: 400,
+  document_read_only: 409,
+  document_in_use: 409,
+  file_too_large: 413,
+  unsupported_file_type: 415,
+  storage_unavailable: 503,
+
+  invalid_preferred_date: 400,
+  catalogue_item_unavailable: 409,
+  invalid_status_transition: 409,
+  payment_unavailable: 503,
+
+  call_not_open: 409,
+  call_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
+
+const errorCodes = Object.keys(HTTP_STATUS_BY_ERROR_CODE) as ErrorCode[];
+
+const inputErrorSchema = z.object({
+  row: z.int().optional().describe('Spreadsheet row number, or 1-based index in `items`.'),
+  field: z.string(),
+  message: z.string(),
+});
+export type InputError = z.infer<typeof inputErrorSchema>;
+
+export const errorResponseSchema = z.object({
+  code: z.enum(errorCodes),
+  message: z.string(),
+  errors: z.array(inputErrorSchema).optional(),
+});
+
+/** `message` is for developers. The app selects the text that users see by `code`. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly errors: InputError[] | undefined;
+
+  constructor(code: ErrorCode, message: string, errors?: InputError[]) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.errors = errors;
+  }
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** True for a network failure, a timeout or a 5xx response: the same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return error instanceof ApiError && HTTP_STATUS_BY_ERROR_CODE[error.code] >= 500;
+}

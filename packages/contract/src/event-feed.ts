@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { instantSchema } from './fields.ts';
+import { pageQuerySchema } from './pagination.ts';
+import { defineRoute } from './route.ts';
+
+const feedEventSchema = z.object({
+  id: z.string(),
+  type: z.enum([
+    'appointmentBooked',
+    'appointmentRescheduled',
+    'appointmentCancelled',
+    'consentRevoked',
+    'homeCareRequestCreated',
+    'homeCareRequestStatusChanged',
+    'paymentSucceeded',
+    'paymentFailed',
+    'paymentRefunded',
+  ]),
+  occurredAt: instantSchema,
+  data: z
+    .record(z.string(), z.union([z.string(), z.number(), z.null(), z.array(z.string())]))
+    .describe('Identifiers, codes, times and amounts. Never a name or contact details.'),
+});
+export type FeedEvent = z.infer<typeof feedEventSchema>;
+
+export const eventFeedRoutes = {
+  listFeedEvents: defineRoute({
+    method: 'GET',
+    path: '/v1/back-office/events',
+    summary: 'List the events after a cursor, oldest first',
+    access: 'backOffice',
+    query: pageQuerySchema,
+    response: z.object({
+      items: z.array(feedEventSchema),
+      nextCursor: z.string().describe('Present on an empty page too; store it for the next poll.'),
+    }),
+  }),
+};

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { calendarDateSchema, nameSchema } from './fields.ts';
+
+export const identityTypeSchema = z.enum(['nationalId', 'passport']);
+
+/** Normalized to upper case without separators. No national checksum is assumed. */
+export const identityNumberSchema = z
+  .string()
+  .max(40)
+  .overwrite((value) =>
+    value
+      .replace(/[\s./-]/g, '')
+      .toUpperCase()
+      .replaceAll('İ', 'I'),
+  )
+  .regex(/^[A-Z0-9]{5,20}$/, 'Expected 5 to 20 letters or digits');
+
+export const identitySchema = z.object({
+  name: nameSchema,
+  birthDate: calendarDateSchema,
+  identityType: identityTypeSchema,
+  identityNumber: identityNumberSchema,
+});
+export type Identity = z.output<typeof identitySchema>;

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { defineRoute } from './route.ts';
+
+/** WebSocket close code for a missing, invalid or ended session. */
+export const UNAUTHENTICATED_CLOSE_CODE = 4401;
+
+/** The first message that a client sends. A token in the URL would reach proxy logs. */
+export const authenticationMessageSchema = z.object({ token: z.string() });
+
+export type LiveEventTopic =
+  | 'appointments'
+  | 'documents'
+  | 'homeCare'
+  | 'indicators'
+  | 'labResults'
+  | 'notifications'
+  | 'profiles'
+  | 'visits';
+
+/** Tells the app what to refetch. It carries identifiers only. */
+export interface LiveEvent {
+  topic: LiveEventTopic;
+  profileId?: string;
+  recordId?: string;
+}
+
+/** `ready` follows authentication. Earlier events are lost, so the app refetches everything on it. */
+export type LiveMessage = { type: 'ready' } | ({ type: 'changed' } & LiveEvent);
+
+export const liveEventRoutes = {
+  streamLiveEvents: defineRoute({
+    method: 'GET',
+    path: '/v1/live-events',
+    summary: 'WebSocket of change events; the first client message must be {"token": "..."}',
+    access: 'public',
+  }),
+};

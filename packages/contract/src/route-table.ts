@@ -1,0 +1,58 @@
+import { accountRoutes } from './account.ts';
+import { accountDeletionRoutes } from './account-deletion.ts';
+import { appointmentRoutes } from './appointments.ts';
+import { attendanceRoutes } from './attendance.ts';
+import { directoryRoutes } from './directory.ts';
+import { documentRoutes } from './documents.ts';
+import { eventFeedRoutes } from './event-feed.ts';
+import { familyRoutes } from './family.ts';
+import { homeRoutes } from './home.ts';
+import { homeCareRoutes } from './home-care.ts';
+import { indicatorRoutes } from './indicators.ts';
+import { labResultRoutes } from './lab-results.ts';
+import { libraryRoutes } from './library.ts';
+import { liveEventRoutes } from './live-events.ts';
+import { notificationRoutes } from './notifications.ts';
+import { patientRoutes } from './patients.ts';
+import { paymentRoutes } from './payments.ts';
+import { pharmacyRoutes } from './pharmacies.ts';
+import { quizRoutes } from './quizzes.ts';
+import { readinessRoutes } from './readiness.ts';
+import { recordExportRoutes } from './record-export.ts';
+import { sharingRoutes } from './sharing.ts';
+import { signInRoutes } from './sign-in.ts';
+import { slotRoutes } from './slots.ts';
+import { timelineRoutes } from './timeline.ts';
+import { videoCallRoutes } from './video-calls.ts';
+import { visitRoutes } from './visits.ts';
+
+/** Every route of the HTTP API. The server, the client and the OpenAPI document derive from it. */
+export const routes = {
+  ...readinessRoutes,
+  ...signInRoutes,
+  ...accountRoutes,
+  ...accountDeletionRoutes,
+  ...familyRoutes,
+  ...patientRoutes,
+  ...directoryRoutes,
+  ...slotRoutes,
+  ...appointmentRoutes,
+  ...attendanceRoutes,
+  ...videoCallRoutes,
+  ...sharingRoutes,
+  ...homeRoutes,
+  ...visitRoutes,
+  ...documentRoutes,
+  ...labResultRoutes,
+  ...indicatorRoutes,
+  ...timelineRoutes,
+  ...recordExportRoutes,
+  ...homeCareRoutes,
+  ...paymentRoutes,
+  ...notificationRoutes,
+  ...pharmacyRoutes,
+  ...libraryRoutes,
+  ...quizRoutes,
+  ...liveEventRoutes,
+  ...eventFeedRoutes,
+};

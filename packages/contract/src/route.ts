@@ -1,0 +1,47 @@
+import type { z } from 'zod';
+
+/**
+ * The credential that a route requires.
+ *
+ * - `public`: none.
+ * - `session`: a session token.
+ * - `profile`: a session whose user owns `params.profileId`, with active consent.
+ * - `profileLink`: a session whose user owns `params.profileId`, in any consent status.
+ * - `backOffice`: the back office API key.
+ */
+export type RouteAccess = 'public' | 'session' | 'profile' | 'profileLink' | 'backOffice';
+
+export interface RouteDefinition {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Each `:name` segment is a key of `params`. */
+  path: string;
+  summary: string;
+  access: RouteAccess;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** Replaces the server's default limit for a JSON body. */
+  maxBodyBytes?: number;
+  /** Omitted when the response is empty or is not JSON. */
+  response?: z.ZodType;
+}
+
+export type RequestPart = 'params' | 'query' | 'body';
+
+/** The request parts that a client sends. */
+export type RouteInput<Route extends RouteDefinition> = {
+  [Part in keyof Route & RequestPart]: z.input<Route[Part]>;
+};
+
+/** The request parts that a handler receives, after validation. */
+export type ValidatedInput<Route extends RouteDefinition> = {
+  [Part in keyof Route & RequestPart]: z.output<Route[Part]>;
+};
+
+export type RouteOutput<Route extends RouteDefinition> = Route extends { response: z.ZodType }
+  ? z.output<Route['response']>
+  : void;
+
+export function defineRoute<const Route extends RouteDefinition>(route: Route): Route {
+  return route;
+}

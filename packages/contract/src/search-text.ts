@@ -1,0 +1,13 @@
+/**
+ * Removes letter case, diacritics and repeated whitespace. All four Turkish forms of the letter i
+ * become `i`, which neither `toLowerCase` nor SQL `ILIKE` does.
+ */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replaceAll('ı', 'i')
+    .replace(/\s+/g, ' ')
+    .trim();
+}

@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { doctorSchema, unitFilterSchema } from './directory.ts';
+import {
+  calendarDateSchema,
+  calendarMonthSchema,
+  clockTimeSchema,
+  codeSchema,
+  idSchema,
+  instantSchema,
+} from './fields.ts';
+import { defineImportRoute } from './import-route.ts';
+import { createPageSchema } from './pagination.ts';
+import { defineRoute } from './route.ts';
+
+const MAX_SLOT_MINUTES = 8 * 60;
+const MINUTES_PER_DAY = 24 * 60;
+
+export const appointmentKindSchema = z.enum(['inPerson', 'video']);
+export type AppointmentKind = z.infer<typeof appointmentKindSchema>;
+
+const slotSchema = z.object({
+  id: idSchema,
+  doctorId: idSchema,
+  kind: appointmentKindSchema,
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+});
+export type Slot = z.infer<typeof slotSchema>;
+
+const slotDetailsSchema = slotSchema.extend({ doctor: doctorSchema });
+export type SlotDetails = z.infer<typeof slotDetailsSchema>;
+
+const slotFilterSchema = unitFilterSchema
+  .extend({ doctorId: idSchema.optional(), kind: appointmentKindSchema })
+  .refine(
+    (filter) => filter.doctorId ?? filter.unitId ?? filter.videoUnitName,
+    'Expected doctorId, unitId or videoUnitName',
+  );
+export type SlotFilter = z.output<typeof slotFilterSchema>;
+
+const slotKeySchema = z.object({
+  doctorCode: codeSchema,
+  date: calendarDateSchema,
+  startTime: clockTimeSchema,
+});
+export type SlotKey = z.output<typeof slotKeySchema>;
+
+function getMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** An `endTime` before `startTime` is on the next day. The maximum catches swapped times. */
+function hasValidDuration({ startTime, endTime }: { startTime: string; endTime: string }): boolean {
+  const minutes =
+    (getMinuteOfDay(endTime) - getMinuteOfDay(startTime) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return minutes > 0 && minutes <= MAX_SLOT_MINUTES;
+}
+
+const slotImportSchema = slotKeySchema
+  .extend({ endTime: clockTimeSchema, kind: appointmentKindSchema })
+  .refine(hasValidDuration, {
+    path: ['endTime'],
+    error: `Expected endTime to be 1 to ${MAX_SLOT_MINUTES} minutes after startTime`,
+  });
+export type SlotImport = z.output<typeof slotImportSchema>;
+
+export const slotRoutes = {
+  listAvailableDates: defineRoute({
+    method: 'GET',
+    path: '/v1/available-dates',
+    summary: 'List the dates of a month that have an available slot',
+    access: 'session',
+    query: slotFilterSchema.safeExtend({ month: calendarMonthSchema }),
+    response: createPageSchema(calendarDateSchema),
+  }),
+  listAvailableSlots: defineRoute({
+    method: 'GET',
+    path: '/v1/slots',
+    summary: 'List the available slots of a date, each start time once',
+    access: 'session',
+    query: slotFilterSchema.safeExtend({ date: calendarDateSchema }),
+    response: createPageSchema(slotSchema),
+  }),
+  findEarliestSlot: defineRoute({
+    method: 'GET',
+    path: '/v1/earliest-slot',
+    summary: 'Find the earliest available slot',
+    access: 'session',
+    query: slotFilterSchema,
+    response: z.object({ slot: slotSchema.nullable() }),
+  }),
+  getSlot: defineRoute({
+    method: 'GET',
+    path: '/v1/slots/:slotId',
+    summary: 'Read a slot with its doctor, whether or not it is still available',
+    access: 'session',
+    params: z.object({ slotId: idSchema }),
+    response: slotDetailsSchema,
+  }),
+  importSlots: defineImportRoute({
+    collection: 'slots',
+    summary: 'Create or replace slots by doctor and start time',
+    itemSchema: slotImportSchema,
+  }),
+  withdrawSlots: defineImportRoute({
+    collection: 'slot-withdrawals',
+    summary: 'Stop offering slots that are not booked',
+    itemSchema: slotKeySchema,
+  }),
+};

@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { buildRoutePath, createApiClient } from '../src/api-client.ts';
+import { routes } from '../src/route-table.ts';
+
+function getReadiness(fetch, timeoutMs?: number) {
+  return createApiClient({ baseUrl: 'http://127.0.0.1', fetch, timeoutMs }).callRoute(
+    routes.getReadiness,
+    {},
+  );
+}
+
+test('encodes path parameters and query values', () => {
+  const path = buildRoutePath(routes.getDoctor, {
+    params: { doctorId: '../a' },
+    query: { search: 'a&b', cursor: undefined },
+  });
+
+  expect(path).toBe('/v1/doctors/..%2Fa?search=a%26b');
+});
+
+test('reports a timeout as network_unavailable', async () => {
+  const waitForAbort = (_url, { signal }) =>
+    new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+
+  await expect(getReadiness(waitForAbort, 1)).rejects.toMatchObject({
+    code: 'network_unavailable',
+  });
+});
+
+test("reports a proxy's error page as service_unavailable", async () => {
+  const respondWithErrorPage = async () => new Response('<h1>Bad Gateway</h1>', { status: 502 });
+
+  await expect(getReadiness(respondWithErrorPage)).rejects.toMatchObject({
+    code: 'service_unavailable',
+  });
+});

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import pg from 'pg';
+
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432';
+
+export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
+
+const environmentFile = path.join(REPOSITORY_DIRECTORY, '.env');
+if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
+
+const configuredUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+function buildDatabaseUrl(databaseName: string): string {
+  const url = new URL(configuredUrl);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+async function runMaintenanceQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
+  const client = new pg.Client(buildDatabaseUrl('postgres'));
+
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${new URL(configuredUrl).host} (${error.message || error.code}). Start it, or set DATABASE_URL in .env.`,
+    );
+  });
+
+  try {
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Returns the URL of the database that `DATABASE_URL` names, or else of `defaultName`. */
+export async function createDatabaseIfMissing(defaultName: string): Promise<string> {
+  const name = getDatabaseName(configuredUrl) || defaultName;
+
+  const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [
+    name,
+  ]);
+  if (rowCount === 0) await runMaintenanceQuery(`create database ${pg.escapeIdentifier(name)}`);
+
+  return buildDatabaseUrl(name);
+}
+
+/** Returns the URL of a new database with a random name: empty, or a copy of `templateUrl`. */
+export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
+  const name = `patient_portal_temp_${randomUUID().replaceAll('-', '')}`;
+  const templateName = templateUrl ? getDatabaseName(templateUrl) : 'template0';
+
+  await runMaintenanceQuery(`create database ${name} template ${templateName}`);
+  return buildDatabaseUrl(name);
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await runMaintenanceQuery(
+    `drop database ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
+  );
+}

@@ -1,0 +1,92 @@
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+import cors from '@fastify/cors';
+import { createDiskFileStorage } from '../src/adapters/disk-file-storage.ts';
+import { createSmtpMailSender } from '../src/adapters/smtp-mail-sender.ts';
+import { systemClock } from '../src/adapters/system-clock.ts';
+import { loadConfiguration, type Configuration } from '../src/configuration.ts';
+import { createLogger } from '../src/logger.ts';
+import type { MailMessage } from '../src/ports/mail-sender.ts';
+import { runUntilSignal } from '../src/process-lifecycle.ts';
+import { startServer } from '../src/start-server.ts';
+import { createDatabaseIfMissing, REPOSITORY_DIRECTORY } from './database-server.ts';
+import { FakePaymentGateway } from './fakes/fake-payment-gateway.ts';
+import { loggingPushSender } from './fakes/logging-push-sender.ts';
+import { registerPaymentControlRoutes } from './fakes/payment-control-routes.ts';
+import { LOCAL_ENVIRONMENT } from './local-environment.ts';
+import { DEMO_PHONE } from './seed/seed-demo-account.ts';
+import { seedSampleData } from './seed/seed-sample-data.ts';
+import { startHomeCareSimulator } from './simulators/home-care-simulator.ts';
+import { startVideoAppointmentSimulator } from './simulators/video-appointment-simulator.ts';
+import { startSmtpListener } from './smtp-listener.ts';
+
+/** A phone opens links to this server, so `PUBLIC_URL` needs the local network address. */
+function findLocalNetworkAddress(): string | undefined {
+  return Object.values(networkInterfaces())
+    .flat()
+    .find((address) => address?.family === 'IPv4' && !address.internal)?.address;
+}
+
+async function loadDevConfiguration(smtpUrl: string): Promise<Configuration> {
+  const { HOST, PORT = '3000' } = process.env;
+
+  return loadConfiguration({
+    ...LOCAL_ENVIRONMENT,
+    HOST: '0.0.0.0',
+    PUBLIC_URL: `http://${HOST ?? findLocalNetworkAddress() ?? 'localhost'}:${PORT}`,
+    STORAGE_DIRECTORY: path.join(REPOSITORY_DIRECTORY, '.data/files'),
+    ...process.env,
+    DATABASE_URL: await createDatabaseIfMissing('patient_portal_dev'),
+    SMTP_URL: smtpUrl,
+  });
+}
+
+function printMail({ to, subject, text }: MailMessage): void {
+  console.log(`\nEmail to ${to}: ${subject}\n${text.trim().replace(/^/gm, '  ')}\n`);
+}
+
+await runUntilSignal(async () => {
+  const smtpListener = await startSmtpListener(printMail);
+  const configuration = await loadDevConfiguration(smtpListener.url);
+  const paymentGateway = new FakePaymentGateway();
+
+  const server = await startServer(
+    {
+      configuration,
+      logger: createLogger('warn'),
+      clock: systemClock,
+      mailSender: createSmtpMailSender(configuration),
+      fileStorage: await createDiskFileStorage(configuration.STORAGE_DIRECTORY),
+      paymentGateway,
+      pushSender: loggingPushSender,
+    },
+    {
+      extendServer: async (fastify) => {
+        // The browser preview has another origin than the API.
+        await fastify.register(cors, {
+          origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+          methods: '*',
+        });
+        registerPaymentControlRoutes(fastify, paymentGateway);
+      },
+    },
+  );
+
+  await seedSampleData(server);
+  const simulators = [startHomeCareSimulator(server), startVideoAppointmentSimulator(server)];
+
+  console.log(`
+Browser preview   http://localhost:${process.env.RCT_METRO_PORT ?? 8081}
+API docs          http://localhost:${configuration.PORT}/docs
+Back office key   ${configuration.BACK_OFFICE_API_KEY}
+Demo account      ${DEMO_PHONE} (sample data; emailed codes are printed here)
+`);
+
+  return {
+    stop: async () => {
+      await Promise.all(simulators.map((simulator) => simulator.stop()));
+      await server.stop();
+      await smtpListener.stop();
+    },
+  };
+});

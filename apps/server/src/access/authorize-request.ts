@@ -1,0 +1,43 @@
+import { ApiError } from '@portal/contract/errors';
+import type { RouteAccess } from '@portal/contract/route';
+import type { FastifyRequest } from 'fastify';
+import type { ServerDependencies } from '../server-dependencies.ts';
+import {
+  requireProfileAccess,
+  requireProfileOwnership,
+  type AuthorizedProfile,
+  type OwnedProfile,
+} from './profile-access.ts';
+import { requireSession, type Session } from './sessions.ts';
+import { isSameSecret } from './signing.ts';
+
+/** What a handler receives for each access level. */
+export interface AuthorizationByAccess {
+  public: object;
+  backOffice: object;
+  session: { session: Session };
+  profile: { session: Session; profile: AuthorizedProfile };
+  profileLink: { session: Session; profile: OwnedProfile };
+}
+
+export async function authorizeRequest(
+  dependencies: ServerDependencies,
+  access: RouteAccess,
+  request: FastifyRequest,
+): Promise<AuthorizationByAccess[RouteAccess]> {
+  if (access === 'public') return {};
+
+  const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
+
+  if (access === 'backOffice') {
+    if (isSameSecret(token, dependencies.configuration.BACK_OFFICE_API_KEY)) return {};
+    throw new ApiError('unauthenticated', 'The Bearer token is not BACK_OFFICE_API_KEY');
+  }
+
+  const session = await requireSession(dependencies, token);
+  if (access === 'session') return { session };
+
+  const { profileId } = request.params as { profileId: string };
+  const requireProfile = access === 'profileLink' ? requireProfileOwnership : requireProfileAccess;
+  return { session, profile: await requireProfile(dependencies, session, profileId) };
+}

@@ -1,0 +1,5 @@
+import type { FileStorage } from '../ports/file-storage.ts';
+
+export function createDiskFileStorage(_storageDirectory: string): Promise<FileStorage> {
+  return Promise.resolve({});
+}

@@ -1,0 +1,97 @@
+import { isSupportedCountry, type CountryCode } from 'libphonenumber-js';
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+
+function isIanaTimeZone(timeZone: string): boolean {
+  // Intl also accepts offsets such as +03:00, which PostgreSQL reads with the opposite sign.
+  if (!timeZone.includes('/') && timeZone !== 'UTC') return false;
+
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const baseUrlSchema = httpUrlSchema.overwrite((url) => url.replace(/\/+$/, ''));
+
+const configurationSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  PUBLIC_URL: baseUrlSchema,
+  SIGNING_SECRET: z.string().min(MIN_SECRET_LENGTH),
+  BACK_OFFICE_API_KEY: z.string().min(MIN_SECRET_LENGTH),
+  STORAGE_DIRECTORY: z.string(),
+  TIME_ZONE: z
+    .string()
+    .refine(isIanaTimeZone, 'Expected an IANA time zone such as Europe/Istanbul'),
+  PHONE_NUMBER_REGION: z.custom<CountryCode>(
+    (value) => typeof value === 'string' && isSupportedCountry(value),
+    'Expected an ISO 3166-1 alpha-2 code such as TR',
+  ),
+
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUST_PROXY: z
+    .union([
+      z.stringbool({ truthy: ['true'], falsy: ['false'] }),
+      z.string().regex(/[.:]|^loopback$/, 'Expected true, false or proxy addresses'),
+    ])
+    .default(false),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  PAYMENT_URL: baseUrlSchema.optional(),
+  PAYMENT_API_KEY: z.string().optional(),
+  TURN_URL: z
+    .string()
+    .regex(/^turns?:/, 'Expected a turn: or turns: URL')
+    .optional(),
+  TURN_SECRET: z.string().optional(),
+  PHARMACY_FEED_URL: httpUrlSchema.optional(),
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_BUNDLE_ID: z.string().optional(),
+  APNS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
+  FCM_SERVICE_ACCOUNT_FILE: z.string().optional(),
+});
+
+export type Configuration = z.output<typeof configurationSchema>;
+
+/** Each optional service needs all of its variables or none. */
+const VARIABLE_GROUPS: (keyof Configuration)[][] = [
+  ['PAYMENT_URL', 'PAYMENT_API_KEY'],
+  ['TURN_URL', 'TURN_SECRET'],
+  ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'],
+];
+
+function listGroupErrors(variables: NodeJS.ProcessEnv): string[] {
+  return VARIABLE_GROUPS.flatMap((group) => {
+    const presentName = group.find((name) => name in variables);
+    if (!presentName) return [];
+
+    return group
+      .filter((name) => !(name in variables))
+      .map((name) => `${name}: Required when ${presentName} is set`);
+  });
+}
+
+/** Throws an error that lists every missing or invalid variable, without its value. */
+export function loadConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configurationSchema.safeParse(variables);
+
+  const variableErrors = (result.error?.issues ?? []).map((issue) => {
+    const name = String(issue.path[0]);
+    return `${name}: ${name in variables ? issue.message : 'Required'}`;
+  });
+  const errors = [...variableErrors, ...listGroupErrors(variables)];
+
+  if (!result.success || errors.length > 0) {
+    throw new Error(['Invalid configuration:', ...errors].join('\n  '));
+  }
+  return result.data;
+}

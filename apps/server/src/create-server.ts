@@ -1,0 +1,66 @@
+import type { FastifyInstance } from 'fastify';
+import { registerAccountRoutes } from './features/account/account-routes.ts';
+import { registerAccountDeletionRoutes } from './features/account-deletion/account-deletion-routes.ts';
+import { registerAppointmentRoutes } from './features/appointments/appointment-routes.ts';
+import { registerAttendanceRoutes } from './features/attendance/attendance-routes.ts';
+import { registerDirectoryRoutes } from './features/directory/directory-routes.ts';
+import { registerDocumentRoutes } from './features/documents/document-routes.ts';
+import { registerEventFeedRoutes } from './features/event-feed/event-feed-routes.ts';
+import { registerFamilyRoutes } from './features/family/family-routes.ts';
+import { registerHomeRoutes } from './features/home/home-routes.ts';
+import { registerHomeCareRoutes } from './features/home-care/home-care-routes.ts';
+import { registerIndicatorRoutes } from './features/indicators/indicator-routes.ts';
+import { registerLabResultRoutes } from './features/lab-results/lab-result-routes.ts';
+import { registerLibraryRoutes } from './features/library/library-routes.ts';
+import { registerLiveEventRoutes } from './features/live-events/live-event-routes.ts';
+import { registerNotificationRoutes } from './features/notifications/notification-routes.ts';
+import { registerPatientRoutes } from './features/patients/patient-routes.ts';
+import { registerPaymentRoutes } from './features/payments/payment-routes.ts';
+import { registerPharmacyRoutes } from './features/pharmacies/pharmacy-routes.ts';
+import { registerQuizRoutes } from './features/quizzes/quiz-routes.ts';
+import { registerReadinessRoutes } from './features/readiness/readiness-routes.ts';
+import { registerRecordExportRoutes } from './features/record-export/record-export-routes.ts';
+import { registerSharingRoutes } from './features/sharing/sharing-routes.ts';
+import { registerSignInRoutes } from './features/sign-in/sign-in-routes.ts';
+import { registerSlotRoutes } from './features/slots/slot-routes.ts';
+import { registerTimelineRoutes } from './features/timeline/timeline-routes.ts';
+import { registerVideoCallRoutes } from './features/video-calls/video-call-routes.ts';
+import { registerVisitRoutes } from './features/visits/visit-routes.ts';
+import { createHttpServer } from './http/create-http-server.ts';
+import { Router } from './http/router.ts';
+import type { ServerDependencies } from './server-dependencies.ts';
+
+export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const server = await createHttpServer(dependencies);
+  const router = new Router(server, dependencies);
+
+  registerReadinessRoutes(router, dependencies);
+  registerSignInRoutes(router, dependencies);
+  registerAccountRoutes(router, dependencies);
+  registerAccountDeletionRoutes(router, dependencies);
+  registerFamilyRoutes(router, dependencies);
+  registerPatientRoutes(router, dependencies);
+  registerDirectoryRoutes(router, dependencies);
+  registerSlotRoutes(router, dependencies);
+  registerAppointmentRoutes(router, dependencies);
+  registerAttendanceRoutes(router, dependencies);
+  registerVideoCallRoutes(router, dependencies);
+  registerSharingRoutes(router, dependencies);
+  registerHomeRoutes(router, dependencies);
+  registerVisitRoutes(router, dependencies);
+  registerDocumentRoutes(router, dependencies);
+  registerLabResultRoutes(router, dependencies);
+  registerIndicatorRoutes(router, dependencies);
+  registerTimelineRoutes(router, dependencies);
+  registerRecordExportRoutes(router, dependencies);
+  registerHomeCareRoutes(router, dependencies);
+  registerPaymentRoutes(router, dependencies);
+  registerNotificationRoutes(router, dependencies);
+  registerPharmacyRoutes(router, dependencies);
+  registerLibraryRoutes(router, dependencies);
+  registerQuizRoutes(router, dependencies);
+  registerLiveEventRoutes(router, dependencies);
+  registerEventFeedRoutes(router, dependencies);
+
+  return server;
+}

@@ -1,0 +1,58 @@
+import { SECOND_MS } from '@portal/contract/durations';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type Transaction as KyselyTransaction,
+} from 'kysely';
+import pg from 'pg';
+import type { Configuration } from '../configuration.ts';
+import type { Logger } from '../logger.ts';
+import { enablePreparedStatements } from './prepared-statements.ts';
+import type { DB } from './tables.generated.ts';
+
+const MAX_POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
+
+/** The connection pool or a transaction. */
+export type Database = Kysely<DB>;
+export type Transaction = KyselyTransaction<DB>;
+
+/** Converts PostgreSQL's `2027-01-15 10:00:00+03` to `2027-01-15T10:00:00+03:00`. */
+function parseInstant(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d\d)$/, '$1:00');
+}
+
+/**
+ * A `date` column is read as `YYYY-MM-DD` and a `timestamptz` column as an ISO 8601 string. The
+ * session time zone is `TIME_ZONE`, so instants have the hospital's offset and a cast between
+ * `date` and `timestamptz` uses the hospital's calendar day.
+ */
+export function createDatabase(
+  configuration: Pick<Configuration, 'DATABASE_URL' | 'TIME_ZONE'>,
+  logger: Logger,
+): Database {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseInstant);
+
+  const pool = new pg.Pool({
+    connectionString: configuration.DATABASE_URL,
+    options: `-c TimeZone=${configuration.TIME_ZONE} -c DateStyle=ISO -c jit=off`,
+    max: MAX_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+
+  // An `error` event without a listener ends the process. The pool emits it for an idle client,
+  // and the client itself emits it while it is checked out.
+  pool.on('error', () => logger.debug('Idle database connection removed from the pool'));
+  pool.on('connect', (client) => {
+    client.on('error', (err) => logger.warn({ err }, 'Database connection lost'));
+  });
+
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
+    plugins: [new CamelCasePlugin()],
+  });
+}

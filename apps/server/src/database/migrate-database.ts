@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+import type { Database } from './database.ts';
+import { accountsMigration } from './migrations/001-accounts.ts';
+import { appointmentsMigration } from './migrations/002-appointments.ts';
+import { notificationsMigration } from './migrations/003-notifications.ts';
+import { familyMigration } from './migrations/004-family.ts';
+import { visitsMigration } from './migrations/005-visits.ts';
+import { documentsMigration } from './migrations/006-documents.ts';
+import { indicatorsMigration } from './migrations/007-indicators.ts';
+import { homeCareMigration } from './migrations/008-home-care.ts';
+import { videoCallsMigration } from './migrations/009-video-calls.ts';
+import { pharmaciesMigration } from './migrations/010-pharmacies.ts';
+import { libraryMigration } from './migrations/011-library.ts';
+import { labResultsMigration } from './migrations/012-lab-results.ts';
+
+function createMigration(statements: string): Migration {
+  return {
+    up: async (database) => {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts': createMigration(accountsMigration),
+  '002-appointments': createMigration(appointmentsMigration),
+  '003-notifications': createMigration(notificationsMigration),
+  '004-family': createMigration(familyMigration),
+  '005-visits': createMigration(visitsMigration),
+  '006-documents': createMigration(documentsMigration),
+  '007-indicators': createMigration(indicatorsMigration),
+  '008-home-care': createMigration(homeCareMigration),
+  '009-video-calls': createMigration(videoCallsMigration),
+  '010-pharmacies': createMigration(pharmaciesMigration),
+  '011-library': createMigration(libraryMigration),
+  '012-lab-results': createMigration(labResultsMigration),
+};
+
+/** Applies pending migrations in one transaction. Several processes may call it at once. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    migrationTableSchema: 'public',
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+
+  const { error } = await migrator.migrateToLatest();
+  if (!error) return;
+
+  // The message is empty when every address of the host refuses the connection.
+  const { message, code } = error as NodeJS.ErrnoException;
+  throw new Error(`Cannot migrate the database at DATABASE_URL: ${message || code}`, {
+    cause: error,
+  });
+}

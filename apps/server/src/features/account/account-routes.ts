@@ -1,0 +1,29 @@
+import { routes } from '@portal/contract/route-table';
+import type { Router } from '../../http/router.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { changeSignInDetails } from './change-sign-in-details.ts';
+import { savePersonalDetails } from './save-personal-details.ts';
+import { getAccount, updateUser } from './user-repository.ts';
+
+export function registerAccountRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  router.addRoute(routes.getAccount, ({ session }) => getAccount(database, session.userId));
+
+  router.addRoute(routes.savePersonalDetails, async ({ session, body }) => {
+    await savePersonalDetails(dependencies, session.userId, body);
+    return getAccount(database, session.userId);
+  });
+
+  router.addRoute(routes.saveLanguage, ({ session, body }) =>
+    updateUser(database, session.userId, { language: body.language }),
+  );
+
+  router.addRoute(routes.changeAccountEmail, ({ body }) =>
+    changeSignInDetails(dependencies, body.phone, { email: body.email }),
+  );
+
+  router.addRoute(routes.releasePhoneNumber, ({ body }) =>
+    changeSignInDetails(dependencies, body.phone, { phone: null }),
+  );
+}

@@ -1,0 +1,24 @@
+import { deleteUserSessions } from '../../access/sessions.ts';
+import { requireRecord } from '../../http/require-record.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { normalizePhoneNumber } from '../../text/phone-numbers.ts';
+import { lockUserByPhone, updateUser } from './user-repository.ts';
+
+/** Ends the account's sessions too, because they were opened with the previous details. */
+export async function changeSignInDetails(
+  { database, configuration }: Pick<ServerDependencies, 'database' | 'configuration'>,
+  currentPhone: string,
+  changes: { email: string } | { phone: null },
+): Promise<void> {
+  const phone = normalizePhoneNumber(currentPhone, configuration.PHONE_NUMBER_REGION);
+
+  await database.transaction().execute(async (transaction) => {
+    const user = requireRecord(
+      await lockUserByPhone(transaction, phone),
+      'An account with this phone',
+    );
+
+    await updateUser(transaction, user.id, changes);
+    await deleteUserSessions(transaction, user.id);
+  });
+}

@@ -1,0 +1,39 @@
+import { routes } from '@portal/contract/route-table';
+import type { Router } from '../../http/router.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { getPatientContact } from '../family/profile-repository.ts';
+import { getAnyAppointment, getAppointment, listAppointments } from './appointment-repository.ts';
+import { bookSlot } from './book-slot.ts';
+import { cancelAppointment, cancelAppointmentAsHospital } from './cancel-appointment.ts';
+import { rescheduleAppointment } from './reschedule-appointment.ts';
+
+export function registerAppointmentRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database, clock } = dependencies;
+
+  router.addRoute(routes.bookSlot, ({ profile, body }) => bookSlot(dependencies, profile, body));
+
+  router.addRoute(routes.listAppointments, ({ profile, query }) =>
+    listAppointments(database, profile, query, clock.now()),
+  );
+
+  router.addRoute(routes.getAppointment, ({ profile, params }) =>
+    getAppointment(database, profile, params.appointmentId),
+  );
+
+  router.addRoute(routes.cancelAppointment, ({ profile, params }) =>
+    cancelAppointment(dependencies, profile, params.appointmentId),
+  );
+
+  router.addRoute(routes.rescheduleAppointment, ({ profile, params, body }) =>
+    rescheduleAppointment(dependencies, profile, params.appointmentId, body.slotId),
+  );
+
+  router.addRoute(routes.getAppointmentAsBackOffice, async ({ params }) => {
+    const appointment = await getAnyAppointment(database, params.appointmentId);
+    return { ...appointment, patient: await getPatientContact(database, appointment.profileId) };
+  });
+
+  router.addRoute(routes.cancelAppointmentAsBackOffice, ({ params, body }) =>
+    cancelAppointmentAsHospital(dependencies, params.appointmentId, body),
+  );
+}

@@ -1,0 +1,3 @@
+import type { ServerDependencies } from '../../server-dependencies.ts';
+
+export function registerDocumentJobs(_dependencies: ServerDependencies): void {}

@@ -1,0 +1,3 @@
+import type { ServerDependencies } from '../../server-dependencies.ts';
+
+export function registerFamilyJobs(_dependencies: ServerDependencies): void {}

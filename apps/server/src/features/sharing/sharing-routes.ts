@@ -1,0 +1,4 @@
+import type { Router } from '../../http/router.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+
+export function registerSharingRoutes(_router: Router, _dependencies: ServerDependencies): void {}

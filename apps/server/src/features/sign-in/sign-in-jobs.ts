@@ -1,0 +1,33 @@
+import { deleteExpiredQuotas } from '../../access/hourly-quotas.ts';
+import { deleteExpiredSessions } from '../../access/sessions.ts';
+import { deleteExpiredCodes } from '../../access/verification-codes.ts';
+import type { JobDefinition } from '../../jobs/job-queue.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { deleteExpiredChallenges } from './challenge-repository.ts';
+import { sendSignInMail } from './send-sign-in-mail.ts';
+
+export const signInMailJob: JobDefinition<{ challengeId: string }> = {
+  name: 'send-sign-in-mail',
+  concurrency: 4,
+};
+
+export const credentialCleanupJob: JobDefinition = {
+  name: 'delete-expired-credentials',
+  cron: '17 * * * *',
+};
+
+export function registerSignInJobs(dependencies: ServerDependencies): void {
+  const { jobQueue, database, clock } = dependencies;
+
+  jobQueue.registerJob(signInMailJob, ({ challengeId }) =>
+    sendSignInMail(dependencies, challengeId),
+  );
+
+  jobQueue.registerJob(credentialCleanupJob, async () => {
+    const now = clock.now();
+    await deleteExpiredChallenges(database, now);
+    await deleteExpiredCodes(database, now);
+    await deleteExpiredQuotas(database, now);
+    await deleteExpiredSessions(database, now);
+  });
+}

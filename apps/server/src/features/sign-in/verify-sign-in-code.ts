@@ -1,0 +1,58 @@
+import { ApiError } from '@portal/contract/errors';
+import type { SessionRequest } from '@portal/contract/sign-in';
+import { createSession } from '../../access/sessions.ts';
+import { consumeVerificationCode } from '../../access/verification-codes.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { insertUserIfAbsent, lockUserByPhone } from '../account/user-repository.ts';
+import { incrementAttemptCount } from './challenge-repository.ts';
+
+const MAX_ATTEMPT_COUNT = 5;
+
+function createInvalidCodeError(): ApiError {
+  return new ApiError('invalid_code', 'verificationCode is incorrect, used or expired');
+}
+
+/** Creates a session, and first the account when the challenge is a registration. */
+export async function verifySignInCode(
+  dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'sessionTokens'>,
+  { challengeId, verificationCode }: SessionRequest,
+): Promise<{ token: string; userId: string }> {
+  const { database, clock } = dependencies;
+
+  // The attempt is committed before the comparison, so concurrent guesses cannot exceed the limit.
+  const challenge = await incrementAttemptCount(database, challengeId, clock.now());
+  if (!challenge) throw createInvalidCodeError();
+  if (challenge.attemptCount > MAX_ATTEMPT_COUNT) {
+    throw new ApiError(
+      'too_many_attempts',
+      `challengeId=${challengeId} has used its ${MAX_ATTEMPT_COUNT} attempts`,
+    );
+  }
+
+  return database.transaction().execute(async (transaction) => {
+    const isCorrect = await consumeVerificationCode(
+      dependencies,
+      transaction,
+      { purpose: 'signIn', subjectId: challengeId },
+      verificationCode,
+    );
+    if (!isCorrect) throw createInvalidCodeError();
+
+    const { phone, registrationEmail, language } = challenge;
+    if (registrationEmail) {
+      await insertUserIfAbsent(transaction, {
+        phone,
+        email: registrationEmail,
+        language,
+        createdAt: clock.now().toISOString(),
+      });
+    }
+
+    // The number may have been registered, released or given another address since the code was sent.
+    const user = await lockUserByPhone(transaction, phone);
+    if (user?.email !== challenge.recipientEmail) throw createInvalidCodeError();
+
+    const token = await createSession({ ...dependencies, database: transaction }, user.id);
+    return { token, userId: user.id };
+  });
+}

@@ -1,0 +1,134 @@
+import { addDays } from '@portal/contract/calendar-dates';
+import type { InputError } from '@portal/contract/errors';
+import type { SlotImport, SlotKey } from '@portal/contract/slots';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
+import {
+  assertNoImportErrors,
+  assertUniqueRows,
+  type ImportRow,
+} from '../../imports/import-row.ts';
+import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
+import { resolveReferences } from '../../imports/resolve-references.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import {
+  listOverlaps,
+  lockStoredSlots,
+  markSlotsWithdrawn,
+  upsertSlots,
+  type SlotRow,
+} from './schedule-repository.ts';
+
+type Dependencies = Pick<ServerDependencies, 'database' | 'configuration'>;
+
+const DOCTOR_REFERENCE = {
+  field: 'doctorCode',
+  table: 'doctors',
+  column: 'code',
+  idField: 'doctorId',
+} as const;
+
+function createSlotError(rowNumber: number, message: string): InputError {
+  return { row: rowNumber, field: 'startTime', message };
+}
+
+function createBookedSlotError({ rowNumber }: { rowNumber: number }): InputError {
+  return createSlotError(
+    rowNumber,
+    'The slot is booked and cannot be changed; cancel its appointment first',
+  );
+}
+
+async function convertToSlotRows(
+  { database, configuration }: Dependencies,
+  rows: ImportRow<SlotImport>[],
+): Promise<SlotRow[]> {
+  const converter = new ImportTimeConverter(configuration.TIME_ZONE);
+  const resolvedRows = await resolveReferences(database, rows, DOCTOR_REFERENCE);
+
+  const slots = resolvedRows.map(({ rowNumber, item }) => {
+    const endDate = item.endTime < item.startTime ? addDays(item.date, 1) : item.date;
+    return {
+      rowNumber,
+      doctorId: item.doctorId,
+      kind: item.kind,
+      startsAt: converter.convertTime(item.date, item.startTime, {
+        row: rowNumber,
+        field: 'startTime',
+      }),
+      endsAt: converter.convertTime(endDate, item.endTime, { row: rowNumber, field: 'endTime' }),
+    };
+  });
+  assertNoImportErrors(converter.errors);
+
+  return slots;
+}
+
+export async function importSlots(
+  dependencies: Dependencies,
+  rows: ImportRow<SlotImport>[],
+): Promise<void> {
+  assertUniqueRows(rows, ['doctorCode', 'date', 'startTime']);
+  const slots = await convertToSlotRows(dependencies, rows);
+
+  await dependencies.database.transaction().execute(async (transaction) => {
+    // Concurrent imports would not see each other's slots in the overlap check.
+    await acquireAdvisoryLock(transaction, 'import:slots');
+
+    const storedSlots = await lockStoredSlots(transaction, slots);
+    const changedBookedSlots = slots.filter(({ rowNumber, kind, endsAt }) => {
+      const stored = storedSlots.get(rowNumber);
+      return (
+        stored?.taken && (stored.kind !== kind || Date.parse(stored.endsAt) !== Date.parse(endsAt))
+      );
+    });
+    assertNoImportErrors(changedBookedSlots.map(createBookedSlotError));
+
+    await upsertSlots(transaction, slots);
+
+    const overlaps = await listOverlaps(transaction, slots);
+    assertNoImportErrors(
+      overlaps.map(({ rowNumber, otherStartsAt }) =>
+        createSlotError(
+          rowNumber,
+          `Overlaps the same doctor's slot that starts at ${otherStartsAt}`,
+        ),
+      ),
+    );
+  });
+}
+
+export async function withdrawSlots(
+  { database, configuration }: Dependencies,
+  rows: ImportRow<SlotKey>[],
+): Promise<void> {
+  const converter = new ImportTimeConverter(configuration.TIME_ZONE);
+  const resolvedRows = await resolveReferences(database, rows, DOCTOR_REFERENCE);
+
+  const keys = resolvedRows.map(({ rowNumber, item }) => ({
+    rowNumber,
+    doctorId: item.doctorId,
+    startsAt: converter.convertTime(item.date, item.startTime, {
+      row: rowNumber,
+      field: 'startTime',
+    }),
+  }));
+  assertNoImportErrors(converter.errors);
+
+  await database.transaction().execute(async (transaction) => {
+    const slotByRowNumber = await lockStoredSlots(transaction, keys);
+    const slots = [...slotByRowNumber.values()];
+
+    const unknownKeys = keys.filter(({ rowNumber }) => !slotByRowNumber.has(rowNumber));
+    assertNoImportErrors([
+      ...unknownKeys.map(({ rowNumber, startsAt }) =>
+        createSlotError(rowNumber, `The doctor has no slot that starts at ${startsAt}`),
+      ),
+      ...slots.filter((slot) => slot.taken).map(createBookedSlotError),
+    ]);
+
+    await markSlotsWithdrawn(
+      transaction,
+      slots.map((slot) => slot.id),
+    );
+  });
+}

@@ -1,0 +1,109 @@
+import type { AppointmentKind } from '@portal/contract/slots';
+import { sql, type RawBuilder } from 'kysely';
+import type { Transaction } from '../../database/database.ts';
+
+export interface SlotKeyRow {
+  rowNumber: number;
+  doctorId: string;
+  startsAt: string;
+}
+
+export interface SlotRow extends SlotKeyRow {
+  endsAt: string;
+  kind: AppointmentKind;
+}
+
+interface StoredSlot extends Pick<SlotRow, 'rowNumber' | 'endsAt' | 'kind'> {
+  id: string;
+  taken: boolean;
+}
+
+interface Overlap {
+  rowNumber: number;
+  otherStartsAt: string;
+}
+
+/** A table expression named `imported`, with one array parameter per column. */
+function buildKeyTable(rows: SlotKeyRow[]): RawBuilder<unknown> {
+  return sql`unnest(
+    ${rows.map((row) => row.rowNumber)}::integer[],
+    ${rows.map((row) => row.doctorId)}::uuid[],
+    ${rows.map((row) => row.startsAt)}::timestamptz[]
+  ) as imported (row_number, doctor_id, starts_at)`;
+}
+
+/** Locks the stored slots that have the keys of `rows`, in id order, and maps them by row number. */
+export async function lockStoredSlots(
+  transaction: Transaction,
+  rows: SlotKeyRow[],
+): Promise<Map<number, StoredSlot>> {
+  const result = await sql<StoredSlot>`
+    select imported.row_number, slots.id, slots.ends_at, slots.kind, slots.taken
+    from ${buildKeyTable(rows)} join slots using (doctor_id, starts_at)
+    order by slots.id
+    for no key update of slots
+  `.execute(transaction);
+
+  return new Map(result.rows.map((slot) => [slot.rowNumber, slot]));
+}
+
+export async function upsertSlots(transaction: Transaction, rows: SlotRow[]): Promise<void> {
+  await sql`
+    insert into slots (doctor_id, starts_at, ends_at, kind)
+    select * from unnest(
+      ${rows.map((row) => row.doctorId)}::uuid[],
+      ${rows.map((row) => row.startsAt)}::timestamptz[],
+      ${rows.map((row) => row.endsAt)}::timestamptz[],
+      ${rows.map((row) => row.kind)}::appointment_kind[]
+    )
+    on conflict (doctor_id, starts_at) do update
+    set ends_at = excluded.ends_at, kind = excluded.kind, withdrawn = false
+    where (slots.ends_at, slots.kind, slots.withdrawn) <> (excluded.ends_at, excluded.kind, false)
+  `.execute(transaction);
+}
+
+/**
+ * Call it after `upsertSlots`. In start order, a schedule has an overlap only if two adjacent slots
+ * overlap. No slot is longer than a day, which bounds the range to read.
+ */
+export async function listOverlaps(
+  transaction: Transaction,
+  rows: SlotKeyRow[],
+): Promise<Overlap[]> {
+  const result = await sql<Overlap>`
+    with imported as (select * from ${buildKeyTable(rows)}),
+    doctor_ranges as (
+      select doctor_id, min(starts_at) as first_start, max(starts_at) as last_start
+      from imported group by doctor_id
+    ),
+    adjacent_slots as (
+      select doctor_id, starts_at, ends_at,
+        lead(starts_at) over (partition by doctor_id order by starts_at) as next_starts_at
+      from slots join doctor_ranges using (doctor_id)
+      where not withdrawn
+        and starts_at between first_start - interval '1 day' and last_start + interval '1 day'
+    ),
+    overlapping_pairs as (select * from adjacent_slots where next_starts_at < ends_at),
+    overlapping_slots as (
+      select doctor_id, starts_at, next_starts_at as other_starts_at from overlapping_pairs
+      union all
+      select doctor_id, next_starts_at, starts_at from overlapping_pairs
+    )
+    select row_number, other_starts_at
+    from overlapping_slots join imported using (doctor_id, starts_at)
+    order by row_number
+  `.execute(transaction);
+
+  return result.rows;
+}
+
+export async function markSlotsWithdrawn(
+  transaction: Transaction,
+  slotIds: string[],
+): Promise<void> {
+  await transaction
+    .updateTable('slots')
+    .set({ withdrawn: true })
+    .where(sql<boolean>`id = any (${slotIds}::uuid[])`)
+    .execute();
+}

@@ -1,0 +1,33 @@
+import { routes } from '@portal/contract/route-table';
+import { createSinglePage } from '../../database/pagination.ts';
+import type { Router } from '../../http/router.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { getDoctor } from '../directory/directory-repository.ts';
+import {
+  findEarliestSlot,
+  getSlot,
+  listAvailableDates,
+  listAvailableSlots,
+} from './availability-repository.ts';
+import { importSlots, withdrawSlots } from './publish-slots.ts';
+
+export function registerSlotRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database, clock } = dependencies;
+
+  router.addRoute(routes.listAvailableDates, async ({ query }) =>
+    createSinglePage(await listAvailableDates(database, query, clock.now())),
+  );
+  router.addRoute(routes.listAvailableSlots, async ({ query }) =>
+    createSinglePage(await listAvailableSlots(database, query, clock.now())),
+  );
+  router.addRoute(routes.findEarliestSlot, async ({ query }) => ({
+    slot: (await findEarliestSlot(database, query, clock.now())) ?? null,
+  }));
+  router.addRoute(routes.getSlot, async ({ params }) => {
+    const slot = await getSlot(database, params.slotId);
+    return { ...slot, doctor: await getDoctor(database, slot.doctorId) };
+  });
+
+  router.addImportRoute(routes.importSlots, (rows) => importSlots(dependencies, rows));
+  router.addImportRoute(routes.withdrawSlots, (rows) => withdrawSlots(dependencies, rows));
+}

@@ -1,0 +1,53 @@
+import { ApiError, HTTP_STATUS_BY_ERROR_CODE } from '@portal/contract/errors';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isConnectionError } from '../database/database-errors.ts';
+
+const MAX_REPORTED_ERROR_COUNT = 20;
+
+function convertToApiError(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+
+  if (error.validation) {
+    const errors = error.validation
+      .slice(0, MAX_REPORTED_ERROR_COUNT)
+      .map(({ instancePath, message = 'Invalid value' }) => ({
+        field: instancePath.slice(1).replaceAll('/', '.') || String(error.validationContext),
+        message,
+      }));
+    return new ApiError(
+      'invalid_request',
+      errors.map(({ field, message }) => `${field}: ${message}`).join('; '),
+      errors,
+    );
+  }
+
+  if (error.statusCode === 413) {
+    return new ApiError(
+      'payload_too_large',
+      `The request body exceeds ${request.routeOptions.bodyLimit} bytes`,
+    );
+  }
+  if (error.statusCode === 415) return new ApiError('unsupported_media_type', error.message);
+  if (error.statusCode === 429) return new ApiError('rate_limited', error.message);
+  if (error.statusCode && error.statusCode < 500)
+    return new ApiError('invalid_request', error.message);
+
+  if (isConnectionError(error))
+    return new ApiError(
+      'service_unavailable',
+      `A required service is unavailable; requestId=${request.id}`,
+    );
+  return new ApiError('internal_error', `Unexpected error; requestId=${request.id}`);
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { code, message, errors } = convertToApiError(error, request);
+  const status = HTTP_STATUS_BY_ERROR_CODE[code];
+
+  if (status >= 500) request.log.error({ err: error }, 'Request failed');
+  reply.code(status).type('application/json').send({ code, message, errors });
+}

@@ -1,0 +1,117 @@
+import type { WebSocket } from '@fastify/websocket';
+import { errorResponseSchema } from '@portal/contract/errors';
+import type { ImportResult, ImportRouteDefinition } from '@portal/contract/import-route';
+import type { RouteDefinition, RouteOutput, ValidatedInput } from '@portal/contract/route';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchema,
+  RouteOptions,
+} from 'fastify';
+import type { z } from 'zod';
+import { authorizeRequest, type AuthorizationByAccess } from '../access/authorize-request.ts';
+import type { ImportRow } from '../imports/import-row.ts';
+import { readImportBody } from '../imports/read-import-body.ts';
+import type { ServerDependencies } from '../server-dependencies.ts';
+
+type RouteContext<Route extends RouteDefinition> = ValidatedInput<Route> &
+  AuthorizationByAccess[Route['access']] & {
+    /** For a route whose body or response is not JSON. */
+    request: FastifyRequest;
+    reply: FastifyReply;
+  };
+
+function buildSchema(route: RouteDefinition): FastifySchema {
+  return {
+    summary: route.summary,
+    tags: [route.access === 'backOffice' ? 'Back office' : 'Patient app'],
+    security: route.access === 'public' ? [] : [{ bearerToken: [] }],
+    ...(route.params && { params: route.params }),
+    ...(route.query && { querystring: route.query }),
+    ...(route.body && { body: route.body }),
+    response: { ...(route.response && { 200: route.response }), default: errorResponseSchema },
+  };
+}
+
+/** Binds entries of the route table to handlers, with their access check and validation. */
+export class Router {
+  readonly server: FastifyInstance;
+  readonly #dependencies: ServerDependencies;
+
+  constructor(server: FastifyInstance, dependencies: ServerDependencies) {
+    this.server = server;
+    this.#dependencies = dependencies;
+  }
+
+  /** A route without `response` returns 204, unless its handler awaits `reply.send`. */
+  addRoute<Route extends RouteDefinition>(
+    route: Route,
+    handler: (context: RouteContext<Route>) => Promise<RouteOutput<Route>>,
+  ): void {
+    this.server.route({
+      ...this.#buildRouteOptions(route),
+      handler: async (request, reply) => {
+        const { params, query, body } = request;
+        const authorization = request.getDecorator<object>('authorization');
+        const output = await handler({
+          ...authorization,
+          params,
+          query,
+          body,
+          request,
+          reply,
+        } as unknown as RouteContext<Route>);
+
+        if (route.response) return output;
+        return reply.raw.headersSent ? reply : reply.code(204).send();
+      },
+    });
+  }
+
+  addImportRoute<Item extends z.ZodObject>(
+    route: ImportRouteDefinition<Item>,
+    importRows: (rows: ImportRow<z.output<Item>>[]) => Promise<void>,
+  ): void {
+    this.server.route({
+      ...this.#buildRouteOptions(route),
+      schema: { ...buildSchema(route), consumes: ['application/json', 'text/csv'] },
+      // readImportBody validates both formats and reports errors by row.
+      validatorCompiler: () => () => true,
+      handler: async (request): Promise<ImportResult> => {
+        const { rows, ignoredFields } = readImportBody(request.body, route.itemSchema);
+        if (rows.length > 0) await importRows(rows);
+
+        return { rowCount: rows.length, ignoredFields };
+      },
+    });
+  }
+
+  addWebSocketRoute(route: RouteDefinition, handleSocket: (socket: WebSocket) => void): void {
+    this.server.route({
+      ...this.#buildRouteOptions(route),
+      wsHandler: handleSocket,
+      handler: (_request, reply) =>
+        reply
+          .code(426)
+          .send({ code: 'invalid_request', message: `${route.path} requires a WebSocket upgrade` }),
+    });
+  }
+
+  #buildRouteOptions(route: RouteDefinition): Omit<RouteOptions, 'handler'> {
+    return {
+      method: route.method,
+      url: route.path,
+      schema: buildSchema(route),
+      bodyLimit: route.maxBodyBytes,
+      config: route.access === 'backOffice' ? { rateLimit: false } : {},
+      // onRequest runs before the body is read, so a refused request costs no parsing.
+      onRequest: async (request) => {
+        request.setDecorator(
+          'authorization',
+          await authorizeRequest(this.#dependencies, route.access, request),
+        );
+      },
+    };
+  }
+}

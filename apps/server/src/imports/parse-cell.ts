@@ -1,0 +1,53 @@
+import { normalizeSearchText } from '@portal/contract/search-text';
+import { CellError } from './cell-error.ts';
+import { parseDateCell, parseTimeCell } from './parse-date-cell.ts';
+import { parseAmountCell, parseNumberCell } from './parse-number-cell.ts';
+
+/** The part of a field's JSON Schema that decides how its cells are read. */
+export interface CellSchema {
+  type?: string;
+  format?: string;
+  enum?: string[];
+}
+
+const TRUE_LABELS = ['true', 't', 'yes', 'y', '1', 'evet', 'dogru'];
+const FALSE_LABELS = ['false', 'f', 'no', 'n', '0', 'hayir', 'yanlis'];
+
+/** Makes `Doctor code`, `DOCTOR_CODE` and `doctorCode` equal. */
+export function normalizeLabel(label: string): string {
+  return normalizeSearchText(label).replace(/[\s_-]/g, '');
+}
+
+function parseBooleanCell(text: string): boolean {
+  const label = normalizeSearchText(text);
+  if (TRUE_LABELS.includes(label)) return true;
+  if (FALSE_LABELS.includes(label)) return false;
+
+  throw new CellError(text, 'is not a boolean; expected true or false');
+}
+
+function parseListCell(text: string): string[] {
+  return text
+    .split(/[,;|\n]/)
+    .map((element) => element.trim())
+    .filter((element) => element !== '');
+}
+
+function parseEnumCell(text: string, values: string[]): string {
+  if (values.includes(text)) return text;
+  return values.find((value) => normalizeLabel(value) === normalizeLabel(text)) ?? text;
+}
+
+/** Converts the text of a cell to the JSON value of its field. Throws `CellError`. */
+export function parseCell(text: string, schema: CellSchema): unknown {
+  if (schema.enum) return parseEnumCell(text, schema.enum);
+  if (schema.format === 'date') return parseDateCell(text);
+  if (schema.format === 'clock-time') return parseTimeCell(text);
+  if (schema.format === 'decimal') return parseAmountCell(text);
+  if (schema.type === 'integer') return Number(parseAmountCell(text));
+  if (schema.type === 'number') return parseNumberCell(text);
+  if (schema.type === 'boolean') return parseBooleanCell(text);
+  if (schema.type === 'array') return parseListCell(text);
+
+  return text.normalize('NFC');
+}

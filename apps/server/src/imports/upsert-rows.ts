@@ -1,0 +1,38 @@
+import { sql, type Insertable } from 'kysely';
+import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
+import type { Transaction } from '../database/database.ts';
+import type { DB } from '../database/tables.generated.ts';
+
+// Keeps a statement under PostgreSQL's limit of 65,535 parameters.
+const BATCH_ROW_COUNT = 1000;
+
+/**
+ * Inserts `rows`, replacing those whose `keyColumn` already exists. Every row must have the same
+ * keys, so set an absent optional column to null.
+ */
+export async function upsertRows<Table extends keyof DB>(
+  transaction: Transaction,
+  table: Table,
+  keyColumn: keyof DB[Table] & string,
+  rows: Insertable<DB[Table]>[],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof Insertable<DB[Table]> & string)[];
+  const assignments = columns.map(
+    (column) => sql`${sql.id(column)} = ${sql.id('excluded', column)}`,
+  );
+
+  // Two imports that lock the same rows in different orders would deadlock.
+  await acquireAdvisoryLock(transaction, `import:${table}`);
+
+  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
+    const tuples = rows
+      .slice(startIndex, startIndex + BATCH_ROW_COUNT)
+      .map((row) => sql`(${sql.join(columns.map((column) => row[column]))})`);
+
+    await sql`
+      insert into ${sql.table(table)} (${sql.join(columns.map((column) => sql.id(column)))})
+      values ${sql.join(tuples)}
+      on conflict (${sql.id(keyColumn)}) do update set ${sql.join(assignments)}
+    `.execute(transaction);
+  }
+}

@@ -1,0 +1,113 @@
+import { fromKysely, PgBoss, type Clock as JobClock, type QueueOptions } from 'pg-boss';
+import type { Configuration } from '../configuration.ts';
+import type { Database } from '../database/database.ts';
+import type { Logger } from '../logger.ts';
+
+const MAX_POOL_SIZE = 3;
+
+// NOTIFY announces a new job at once. Polling finds delayed jobs and retries.
+const POLLING_INTERVAL_SECONDS = 2;
+
+const DEFAULT_QUEUE_OPTIONS: QueueOptions = {
+  retryLimit: 20,
+  retryDelay: 1,
+  retryBackoff: true,
+  retryDelayMax: 60,
+  // A job that is still active after this time, as after a crash, is retried.
+  expireInSeconds: 120,
+};
+
+/** A job runs at least once, so its handler must be idempotent. `Data` holds identifiers only. */
+export interface JobDefinition<Data extends object = object> {
+  name: string;
+  /** A cron expression in `TIME_ZONE`. One process runs each occurrence. */
+  cron?: string;
+  /** The number of jobs that one process runs at the same time. The default is 1. */
+  concurrency?: number;
+  queueOptions?: QueueOptions;
+  /** Never set; it ties `Data` to the definition for the type checker. */
+  dataType?: Data;
+}
+
+type JobHandler<Data> = (data: Data) => Promise<void>;
+
+export class JobQueue {
+  readonly #boss: PgBoss;
+  readonly #timeZone: string;
+  readonly #logger: Logger;
+  readonly #workerStarters: (() => Promise<void>)[] = [];
+
+  constructor(
+    configuration: Pick<Configuration, 'DATABASE_URL' | 'TIME_ZONE'>,
+    logger: Logger,
+    clock?: JobClock,
+  ) {
+    this.#timeZone = configuration.TIME_ZONE;
+    this.#logger = logger;
+    this.#boss = new PgBoss({
+      connectionString: configuration.DATABASE_URL,
+      max: MAX_POOL_SIZE,
+      useListenNotify: true,
+      ...(clock && { clock }),
+    });
+    this.#boss.on('error', (err) => logger.warn({ err }, 'Job queue error'));
+  }
+
+  /** Must be called before `start`. */
+  registerJob<Data extends object>(job: JobDefinition<Data>, handler: JobHandler<Data>): void {
+    this.#workerStarters.push(() => this.#startWorker(job, handler));
+  }
+
+  /** Pass the caller's transaction as `database`, so that the job commits with its cause. */
+  async enqueueJob<Data extends object>(
+    database: Database,
+    job: JobDefinition<Data>,
+    data: NoInfer<Data>,
+    options: { startAfter?: Date } = {},
+  ): Promise<void> {
+    await this.#boss.send(job.name, data, {
+      ...options,
+      db: fromKysely(database.withoutPlugins()),
+    });
+  }
+
+  /** Runs jobs until none is due. */
+  async runDueJobs(): Promise<void> {
+    await this.#boss.drain();
+  }
+
+  async start(): Promise<void> {
+    await this.#boss.start();
+    await Promise.all(this.#workerStarters.map((startWorker) => startWorker()));
+  }
+
+  async stop(): Promise<void> {
+    await this.#boss.stop();
+  }
+
+  async #startWorker<Data extends object>(
+    job: JobDefinition<Data>,
+    handler: JobHandler<Data>,
+  ): Promise<void> {
+    const queueOptions = { ...DEFAULT_QUEUE_OPTIONS, ...job.queueOptions, notify: true };
+    await this.#boss.createQueue(job.name, queueOptions);
+    // createQueue leaves the options of an existing queue unchanged.
+    await this.#boss.updateQueue(job.name, queueOptions);
+
+    if (job.cron) await this.#boss.schedule(job.name, job.cron, {}, { tz: this.#timeZone });
+
+    const workOptions = {
+      localConcurrency: job.concurrency ?? 1,
+      notifyPollingIntervalSeconds: POLLING_INTERVAL_SECONDS,
+    };
+    await this.#boss.work<Data>(job.name, workOptions, async (batch) => {
+      try {
+        for (const { data } of batch) await handler(data);
+      } catch (err) {
+        this.#logger.error({ err, jobName: job.name }, 'Job failed');
+        // pg-boss stores the thrown error with the job, and `err` can quote personal data.
+        throw new Error(`Job failed: jobName=${job.name}`);
+      }
+    });
+  }
+}

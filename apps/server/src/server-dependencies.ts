@@ -1,0 +1,30 @@
+import type { SessionTokens } from './access/session-tokens.ts';
+import type { Configuration } from './configuration.ts';
+import type { Database } from './database/database.ts';
+import type { DatabaseListener } from './events/database-listener.ts';
+import type { JobQueue } from './jobs/job-queue.ts';
+import type { Logger } from './logger.ts';
+import type { Clock } from './ports/clock.ts';
+import type { FileStorage } from './ports/file-storage.ts';
+import type { MailSender } from './ports/mail-sender.ts';
+import type { PaymentGateway } from './ports/payment-gateway.ts';
+import type { PushSender } from './ports/push-sender.ts';
+
+/** What an entry point provides. */
+export interface EntryPointDependencies {
+  configuration: Configuration;
+  logger: Logger;
+  clock: Clock;
+  mailSender: MailSender;
+  fileStorage: FileStorage;
+  /** Null when `PAYMENT_URL` is not configured. */
+  paymentGateway: PaymentGateway | null;
+  pushSender: PushSender;
+}
+
+export interface ServerDependencies extends EntryPointDependencies {
+  database: Database;
+  databaseListener: DatabaseListener;
+  jobQueue: JobQueue;
+  sessionTokens: SessionTokens;
+}

@@ -1,0 +1,63 @@
+import type { FastifyInstance } from 'fastify';
+import type { Clock as JobClock } from 'pg-boss';
+import { createSessionTokens } from './access/session-tokens.ts';
+import { createServer } from './create-server.ts';
+import { createDatabase } from './database/database.ts';
+import { migrateDatabase } from './database/migrate-database.ts';
+import { DatabaseListener } from './events/database-listener.ts';
+import { JobQueue } from './jobs/job-queue.ts';
+import { registerJobs } from './register-jobs.ts';
+import type { EntryPointDependencies, ServerDependencies } from './server-dependencies.ts';
+
+export interface RunningServer {
+  url: string;
+  dependencies: ServerDependencies;
+  /** Finishes the requests and jobs in progress, then closes every connection. */
+  stop: () => Promise<void>;
+}
+
+interface StartOptions {
+  /** Replaces the system clock of the job queue. */
+  jobClock?: JobClock;
+  /** Adds plugins or routes before the server listens. */
+  extendServer?: (server: FastifyInstance) => Promise<void> | void;
+}
+
+/** Migrates the database, starts the job workers and listens on `HOST` and `PORT`. */
+export async function startServer(
+  entryPointDependencies: EntryPointDependencies,
+  { jobClock, extendServer }: StartOptions = {},
+): Promise<RunningServer> {
+  const { configuration, logger } = entryPointDependencies;
+
+  const database = createDatabase(configuration, logger);
+  await migrateDatabase(database);
+
+  const databaseListener = new DatabaseListener(configuration.DATABASE_URL, logger);
+  const jobQueue = new JobQueue(configuration, logger, jobClock);
+  const sessionTokens = await createSessionTokens(configuration.SIGNING_SECRET);
+  const dependencies = {
+    ...entryPointDependencies,
+    database,
+    databaseListener,
+    jobQueue,
+    sessionTokens,
+  };
+
+  registerJobs(dependencies);
+  const server = await createServer(dependencies);
+  await extendServer?.(server);
+
+  await Promise.all([databaseListener.start(), jobQueue.start()]);
+  const url = await server.listen({ host: configuration.HOST, port: configuration.PORT });
+
+  return {
+    url,
+    dependencies,
+    stop: async () => {
+      await server.close();
+      await Promise.all([databaseListener.stop(), jobQueue.stop()]);
+      await database.destroy();
+    },
+  };
+}

@@ -1,0 +1,162 @@
+import { routes } from '@portal/contract/route-table';
+import {
+  createContact,
+  createEmailAddress,
+  createSignedInUser,
+  receiveCode,
+  requestSignInCode,
+} from '@portal/test-support/users';
+import { expect, test } from 'vitest';
+import { countOutcomes } from '../../support/request-outcomes.ts';
+import { createTestServer } from '../../support/test-server.ts';
+
+const server = await createTestServer();
+
+function sendCodeRequest(body) {
+  return server.publicApi.callRoute(routes.requestSignInCode, { body });
+}
+
+function submitCode(body) {
+  return server.publicApi.callRoute(routes.createSession, { body });
+}
+
+function submitIncorrectCodes({ challengeId, verificationCode }, attemptCount: number) {
+  const incorrectCode = verificationCode === '000000' ? '000001' : '000000';
+  return countOutcomes(
+    Array.from({ length: attemptCount }, () =>
+      submitCode({ challengeId, verificationCode: incorrectCode }),
+    ),
+  );
+}
+
+test.each([
+  ['+905321112201', '0532 111 22 01'],
+  ['+905321112202', '(532) 111-2202'],
+  ['+905321112203', '0090 532 111 22 03'],
+  ['+905321112204', '90 532 111 22 04'],
+])('signs in to the account of %s with the number typed as %s', async (phone, typedPhone) => {
+  const user = await createSignedInUser(server, { phone });
+
+  const { result, verificationCode } = await receiveCode(server, user.email, () =>
+    sendCodeRequest({ phone: typedPhone }),
+  );
+
+  expect(await submitCode({ ...result, verificationCode })).toMatchObject({ userId: user.userId });
+});
+
+test('rejects text that is not a phone number', async () => {
+  await expect(sendCodeRequest({ phone: '12' })).rejects.toMatchObject({ code: 'invalid_phone' });
+});
+
+test('returns a challenge for an unknown number', async () => {
+  expect(await sendCodeRequest({ phone: createContact().phone })).toEqual({
+    challengeId: expect.any(String),
+  });
+});
+
+test('emails a notice without a code when the registered number is in use', async () => {
+  const user = await createSignedInUser(server);
+  const otherEmail = createEmailAddress();
+
+  await sendCodeRequest({ phone: user.phone, email: otherEmail });
+
+  const [mail] = await server.listMail(otherEmail);
+  expect(mail.text).toContain('contact the hospital');
+  expect(mail.text).not.toMatch(/\d{6}/);
+});
+
+test('refuses a registration code after another address has registered the number', async () => {
+  const contact = createContact();
+  const pendingRegistration = await requestSignInCode(server, contact);
+  await createSignedInUser(server, { phone: contact.phone });
+
+  await expect(submitCode(pendingRegistration)).rejects.toMatchObject({ code: 'invalid_code' });
+});
+
+test('writes the email in the requested language', async () => {
+  const contact = createContact();
+
+  await sendCodeRequest({ ...contact, language: 'tr' });
+
+  expect(await server.listMail(contact.email)).toMatchObject([{ subject: 'Giriş kodunuz' }]);
+});
+
+test('accepts a code once', async () => {
+  const body = await requestSignInCode(server, createContact());
+
+  expect(await countOutcomes([submitCode(body), submitCode(body), submitCode(body)])).toEqual({
+    success: 1,
+    invalid_code: 2,
+  });
+});
+
+test('refuses a code after 10 minutes', async () => {
+  const body = await requestSignInCode(server, createContact());
+
+  await server.clock.advanceTime({ minutes: 10 });
+
+  await expect(submitCode(body)).rejects.toMatchObject({ code: 'invalid_code' });
+});
+
+test('does not store the code', async () => {
+  const { challengeId, verificationCode } = await requestSignInCode(server, createContact());
+
+  const row = await server.database
+    .selectFrom('verificationCodes')
+    .select('codeHash')
+    .where('subjectId', '=', challengeId)
+    .executeTakeFirstOrThrow();
+
+  expect(row.codeHash).not.toContain(verificationCode);
+});
+
+test('compares 5 of 200 concurrent attempts', async () => {
+  const body = await requestSignInCode(server, createContact());
+
+  expect(await submitIncorrectCodes(body, 200)).toEqual({
+    invalid_code: 5,
+    too_many_attempts: 195,
+  });
+});
+
+test('refuses the correct code after 5 incorrect attempts', async () => {
+  const body = await requestSignInCode(server, createContact());
+
+  await submitIncorrectCodes(body, 5);
+
+  await expect(submitCode(body)).rejects.toMatchObject({ code: 'too_many_attempts' });
+});
+
+test.each(['phone', 'email'])(
+  'accepts 5 of 20 concurrent code requests for one %s',
+  async (field) => {
+    const sharedValue = createContact()[field];
+
+    const requests = Array.from({ length: 20 }, () =>
+      sendCodeRequest({ ...createContact(), [field]: sharedValue }),
+    );
+
+    expect(await countOutcomes(requests)).toEqual({ success: 5, too_many_codes: 15 });
+  },
+);
+
+test('accepts a code request an hour after the limit was reached', async () => {
+  const contact = createContact();
+  await Promise.all(Array.from({ length: 5 }, () => sendCodeRequest(contact)));
+
+  await server.clock.advanceTime({ hours: 1 });
+
+  expect(await sendCodeRequest(contact)).toHaveProperty('challengeId');
+});
+
+test('sends the code when the mail relay becomes available again', async () => {
+  const contact = createContact();
+  server.mailSender.isAvailable = false;
+  await sendCodeRequest(contact);
+  await server.runDueJobs();
+
+  server.mailSender.isAvailable = true;
+  await server.clock.advanceTime({ minutes: 1 });
+
+  expect(await server.listMail(contact.email)).toHaveLength(1);
+});

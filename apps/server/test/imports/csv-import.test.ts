@@ -1,0 +1,92 @@
+import { routes } from '@portal/contract/route-table';
+import { createDoctor, getDirectoryEntry } from '@portal/test-support/directory';
+import { createSignedInUser } from '@portal/test-support/users';
+import { expect, test } from 'vitest';
+import { importCsv } from '../support/csv-import.ts';
+import { createTestServer } from '../support/test-server.ts';
+
+const server = await createTestServer();
+const user = await createSignedInUser(server);
+
+const HEADER = 'doctorCode,date,startTime,endTime,kind';
+const ROW = '{code},2027-01-15,09:00,09:30,inPerson';
+
+test.each([
+  ['no variation', `${HEADER}\n${ROW}\n`],
+  ['a byte order mark', `\uFEFF${HEADER}\n${ROW}`],
+  ['semicolons', `${HEADER}\n${ROW}`.replaceAll(',', ';')],
+  ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
+  ['CRLF', `${HEADER}\r\n${ROW}\r\n`],
+  ['other header case and spacing', ` Doctor Code ,DATE,start_time,End-Time,KİND\n${ROW}`],
+  ['empty rows', `\n${HEADER}\n,,,,\n${ROW}\n\n \n`],
+  ['a title row', `January schedule; cardiology\n\n${HEADER}\n${ROW}`],
+  ['a dotted date', `${HEADER}\n{code},15.01.2027,09:00,09:30,inPerson`],
+  ['spreadsheet times', `${HEADER}\n{code},2027-01-15,9:00 AM,09:30:00,inPerson`],
+  ['a kind in words', `${HEADER}\n{code},2027-01-15,09:00,09:30,In person`],
+])('reads a slot file with %s', async (_variation, csv) => {
+  const doctor = await createDoctor(server);
+  const { id: doctorId } = await getDirectoryEntry(user, doctor);
+
+  await importCsv(server, 'slots', csv.replace('{code}', doctor.code));
+
+  expect(
+    await user.api.callRoute(routes.findEarliestSlot, { query: { doctorId, kind: 'inPerson' } }),
+  ).toMatchObject({
+    slot: { startsAt: '2027-01-15T09:00:00+03:00', endsAt: '2027-01-15T09:30:00+03:00' },
+  });
+});
+
+test('reads coordinates with decimal commas', async () => {
+  await importCsv(
+    server,
+    'hospitals',
+    'code;name;city;district;address;latitude;longitude;phone\nH1;Comma;İzmir;Konak;Cadde 1;38,436;27,1433;444',
+  );
+
+  expect(
+    await user.api.callRoute(routes.listHospitals, { query: { search: 'Comma' } }),
+  ).toMatchObject({ items: [{ latitude: 38.436, longitude: 27.1433 }] });
+});
+
+test.each([
+  [
+    'an ambiguous date',
+    `${HEADER}\nD1,03/04/2027,09:00,09:30,video`,
+    'Row 2, date: "03/04/2027" is ambiguous',
+  ],
+  [
+    'Windows-1254 text',
+    Buffer.from(`${HEADER}\nDoç,2027-01-15,09:00,09:30,video`, 'latin1'),
+    'not UTF-8',
+  ],
+  ['UTF-16 text', Buffer.from(`\uFEFF${HEADER}`, 'utf16le'), 'not UTF-8'],
+  ['a missing column', 'doctorCode,date,startTime,kind', 'lacks required columns: endTime'],
+  ['a repeated column', `${HEADER},Date`, 'more than one date column'],
+  [
+    'an unquoted delimiter',
+    `${HEADER}\nD,1,2027-01-15,09:00,09:30,video`,
+    'Found 6 cells, expected 5',
+  ],
+  ['an unterminated quote', `${HEADER}\n"D1,2027-01-15`, 'Row 2: Quoted field unterminated'],
+  ['more than 100,000 rows', `${HEADER}\n${`${ROW}\n`.repeat(100_001)}`, 'exceeds 100000 rows'],
+])('names the cause for a file with %s', async (_cause, csv, expectedMessage) => {
+  const { body } = await importCsv(server, 'slots', csv);
+
+  expect(body.message).toContain(expectedMessage);
+});
+
+test('numbers rows as the spreadsheet does', async () => {
+  const { body } = await importCsv(
+    server,
+    'slots',
+    `Title\n${HEADER}\n\nD1,2027-02-30,09:00,09:30,video`,
+  );
+
+  expect(body.errors).toMatchObject([{ row: 4, field: 'date' }]);
+});
+
+test('reports the columns that it ignored', async () => {
+  const { body } = await importCsv(server, 'slots', `${HEADER},Room`);
+
+  expect(body).toEqual({ rowCount: 0, ignoredFields: ['Room'] });
+});

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { routes } from '@portal/contract/route-table';
+import { createSignedInUser } from '@portal/test-support/users';
+import { expect, test } from 'vitest';
+import { createTestServer } from './support/test-server.ts';
+
+const server = await createTestServer();
+const owner = await createSignedInUser(server);
+const otherUser = await createSignedInUser(server);
+
+const allRoutes = Object.values(routes);
+const protectedRoutes = allRoutes.filter((route) => route.access !== 'public');
+const profileRoutes = allRoutes.filter((route) => route.path.startsWith('/v1/profiles/:profileId'));
+const backOfficeRoutes = allRoutes.filter((route) => route.path.startsWith('/v1/back-office/'));
+const patientRoutes = protectedRoutes.filter((route) => !backOfficeRoutes.includes(route));
+
+async function getStatus(route, token?: string) {
+  const path = route.path.replace(':profileId', owner.profileId).replace(/:\w+/g, randomUUID());
+  const response = await fetch(server.url + path, {
+    method: route.method,
+    headers: token ? { authorization: `Bearer ${token}` } : {},
+  });
+
+  return { status: response.status, message: (await response.json()).message };
+}
+
+test.each(protectedRoutes)('$method $path refuses a missing credential', async (route) => {
+  expect(await getStatus(route)).toMatchObject({ status: 401 });
+});
+
+test.each(profileRoutes)('$method $path refuses another user', async (route) => {
+  expect(await getStatus(route, otherUser.token)).toEqual({
+    status: 404,
+    message: 'profileId is not an accessible profile of this account',
+  });
+});
+
+test.each(backOfficeRoutes)('$method $path refuses a session token', async (route) => {
+  expect(await getStatus(route, owner.token)).toMatchObject({ status: 401 });
+});
+
+test.each(patientRoutes)('$method $path refuses the back office key', async (route) => {
+  expect(await getStatus(route, server.configuration.BACK_OFFICE_API_KEY)).toMatchObject({
+    status: 401,
+  });
+});
+
+test('the OpenAPI document lists exactly the routes of the route table', async () => {
+  const { paths } = await (await fetch(`${server.url}/docs/json`)).json();
+
+  const documentedRoutes = Object.entries(paths).flatMap(([path, operations]) =>
+    Object.keys(operations).map((method) => `${method.toUpperCase()} ${path}`),
+  );
+  const expectedRoutes = allRoutes.map(
+    ({ method, path }) => `${method} ${path.replace(/:(\w+)/g, '{$1}')}`,
+  );
+  expect(documentedRoutes.toSorted()).toEqual(expectedRoutes.toSorted());
+});

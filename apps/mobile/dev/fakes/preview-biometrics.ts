@@ -1,0 +1,3 @@
+import type { Biometrics } from '../../src/ports/biometrics';
+
+export const previewBiometrics: Biometrics = {};

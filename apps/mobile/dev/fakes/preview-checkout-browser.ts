@@ -1,0 +1,3 @@
+import type { CheckoutBrowser } from '../../src/ports/checkout-browser';
+
+export const previewCheckoutBrowser: CheckoutBrowser = {};

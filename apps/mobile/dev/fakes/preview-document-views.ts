@@ -1,0 +1,3 @@
+import type { DocumentViews } from '../../src/ports/document-views';
+
+export const previewDocumentViews: DocumentViews = {};

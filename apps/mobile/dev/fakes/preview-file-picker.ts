@@ -1,0 +1,3 @@
+import type { FilePicker } from '../../src/ports/file-picker';
+
+export const previewFilePicker: FilePicker = {};

@@ -1,0 +1,3 @@
+import type { FileTransfer } from '../../src/ports/file-transfer';
+
+export const previewFileTransfer: FileTransfer = {};

@@ -1,0 +1,3 @@
+import type { Geolocation } from '../../src/ports/geolocation';
+
+export const previewGeolocation: Geolocation = {};

@@ -1,0 +1,3 @@
+import type { HealthStore } from '../../src/ports/health-store';
+
+export const previewHealthStore: HealthStore = {};

@@ -1,0 +1,3 @@
+import type { ImageCompressor } from '../../src/ports/image-compressor';
+
+export const previewImageCompressor: ImageCompressor = {};

@@ -1,0 +1,3 @@
+import type { PushNotifications } from '../../src/ports/push-notifications';
+
+export const previewPushNotifications: PushNotifications = {};

@@ -1,0 +1,3 @@
+import type { ScreenPrivacy } from '../../src/ports/screen-privacy';
+
+export const previewScreenPrivacy: ScreenPrivacy = {};

@@ -1,0 +1,3 @@
+import type { ShareSheet } from '../../src/ports/share-sheet';
+
+export const previewShareSheet: ShareSheet = {};

@@ -1,0 +1,3 @@
+import type { VideoCalls } from '../../src/ports/video-calls';
+
+export const previewVideoCalls: VideoCalls = {};

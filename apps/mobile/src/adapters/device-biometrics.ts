@@ -1,0 +1,3 @@
+import type { Biometrics } from '../ports/biometrics';
+
+export const deviceBiometrics: Biometrics = {};

@@ -1,0 +1,3 @@
+import type { CheckoutBrowser } from '../ports/checkout-browser';
+
+export const deviceCheckoutBrowser: CheckoutBrowser = {};

@@ -1,0 +1,6 @@
+import type { Clock } from '../ports/clock';
+
+export const deviceClock: Clock = {
+  now: () => new Date(),
+  getUtcOffsetMinutes: (time) => -time.getTimezoneOffset(),
+};

@@ -1,0 +1,3 @@
+import type { DocumentViews } from '../ports/document-views';
+
+export const deviceDocumentViews: DocumentViews = {};

@@ -1,0 +1,3 @@
+import type { FilePicker } from '../ports/file-picker';
+
+export const deviceFilePicker: FilePicker = {};

@@ -1,0 +1,3 @@
+import type { FileTransfer } from '../ports/file-transfer';
+
+export const deviceFileTransfer: FileTransfer = {};

@@ -1,0 +1,3 @@
+import type { Geolocation } from '../ports/geolocation';
+
+export const deviceGeolocation: Geolocation = {};

@@ -1,0 +1,3 @@
+import type { HealthStore } from '../ports/health-store';
+
+export const deviceHealthStore: HealthStore = {};

@@ -1,0 +1,3 @@
+import type { ImageCompressor } from '../ports/image-compressor';
+
+export const deviceImageCompressor: ImageCompressor = {};

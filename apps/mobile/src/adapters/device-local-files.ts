@@ -1,0 +1,3 @@
+import type { LocalFiles } from '../ports/local-files';
+
+export const deviceLocalFiles: LocalFiles = { retainProfiles: () => Promise.resolve() };

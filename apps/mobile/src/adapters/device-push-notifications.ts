@@ -1,0 +1,3 @@
+import type { PushNotifications } from '../ports/push-notifications';
+
+export const devicePushNotifications: PushNotifications = {};

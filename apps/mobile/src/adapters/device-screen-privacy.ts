@@ -1,0 +1,3 @@
+import type { ScreenPrivacy } from '../ports/screen-privacy';
+
+export const deviceScreenPrivacy: ScreenPrivacy = {};

@@ -1,0 +1,3 @@
+import type { ShareSheet } from '../ports/share-sheet';
+
+export const deviceShareSheet: ShareSheet = {};

@@ -1,0 +1,3 @@
+import type { VideoCalls } from '../ports/video-calls';
+
+export const deviceVideoCalls: VideoCalls = {};

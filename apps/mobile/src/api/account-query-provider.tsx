@@ -1,0 +1,38 @@
+import { SECOND_MS } from '@portal/contract/durations';
+import { QueryClient } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState, type ReactNode } from 'react';
+import { createPersistOptions } from '../offline/cache-persister';
+import { useDependencies } from '../ports/portal-dependencies';
+import { useSession } from '../session/session-context';
+
+const STALE_TIME_MS = 30 * SECOND_MS;
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // A query that is removed from memory is also removed from the persisted cache.
+        gcTime: Infinity,
+        // A failed request shows cached data or an error at once. useLiveUpdates refetches it.
+        networkMode: 'always',
+        retry: false,
+      },
+    },
+  });
+}
+
+/** One query cache per session, restored from and saved to the account's encrypted storage. */
+export function AccountQueryProvider({ children }: { children: ReactNode }): ReactNode {
+  const { clock } = useDependencies();
+  const { storage } = useSession();
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => createPersistOptions(storage, clock));
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

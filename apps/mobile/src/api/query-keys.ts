@@ -1,0 +1,20 @@
+import type { RouteDefinition } from '@portal/contract/route';
+import { routes } from '@portal/contract/route-table';
+import type { QueryKey } from '@tanstack/react-query';
+
+const STARTUP_PATHS: unknown[] = [routes.listProfiles.path, routes.getHomeSummary.path];
+
+/** The key is `[profileId or null, route path, input]`, so patient data always carries its profile. */
+export function buildQueryKey(route: RouteDefinition, input: object): QueryKey {
+  const { params } = input as { params?: { profileId?: string } };
+  return [params?.profileId ?? null, route.path, input];
+}
+
+export function getQueryProfileId([profileId]: QueryKey): string | null {
+  return typeof profileId === 'string' ? profileId : null;
+}
+
+/** True for the queries that the app needs to draw Home. */
+export function isStartupQuery([, path]: QueryKey): boolean {
+  return STARTUP_PATHS.includes(path);
+}

@@ -1,0 +1,3 @@
+export { ThemedStack as default } from '../../../features/shell/themed-stack';
+
+export const unstable_settings = { anchor: 'appointments/index' };

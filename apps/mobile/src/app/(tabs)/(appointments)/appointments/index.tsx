@@ -1,0 +1,1 @@
+export { AppointmentListScreen as default } from '../../../../features/appointments/appointment-list-screen';

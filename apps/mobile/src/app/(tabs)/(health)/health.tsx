@@ -1,0 +1,1 @@
+export { HealthMenuScreen as default } from '../../../features/shell/health-menu-screen';

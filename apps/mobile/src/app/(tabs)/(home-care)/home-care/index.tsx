@@ -1,0 +1,1 @@
+export { HomeCareScreen as default } from '../../../../features/home-care/home-care-screen';

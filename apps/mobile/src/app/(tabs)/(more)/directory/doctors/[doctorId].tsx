@@ -1,0 +1,1 @@
+export { DoctorScreen as default } from '../../../../../features/directory/doctor-screen';

@@ -1,0 +1,1 @@
+export { HospitalScreen as default } from '../../../../../features/directory/hospital-screen';

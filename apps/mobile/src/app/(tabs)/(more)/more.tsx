@@ -1,0 +1,1 @@
+export { MoreMenuScreen as default } from '../../../features/shell/more-menu-screen';

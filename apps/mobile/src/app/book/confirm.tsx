@@ -1,0 +1,1 @@
+export { ConfirmStepScreen as default } from '../../features/booking/confirm-step-screen';

@@ -1,0 +1,1 @@
+export { DateStepScreen as default } from '../../features/booking/date-step-screen';

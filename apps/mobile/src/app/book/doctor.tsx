@@ -1,0 +1,1 @@
+export { DoctorStepScreen as default } from '../../features/booking/doctor-step-screen';

@@ -1,0 +1,1 @@
+export { HospitalStepScreen as default } from '../../features/booking/hospital-step-screen';

@@ -1,0 +1,1 @@
+export { KindStepScreen as default } from '../../features/booking/kind-step-screen';

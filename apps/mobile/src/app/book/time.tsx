@@ -1,0 +1,1 @@
+export { TimeStepScreen as default } from '../../features/booking/time-step-screen';

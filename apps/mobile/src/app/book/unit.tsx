@@ -1,0 +1,1 @@
+export { UnitStepScreen as default } from '../../features/booking/unit-step-screen';

@@ -1,0 +1,72 @@
+import {
+  canCancelAppointment,
+  CANCELLATION_CUTOFF_HOURS,
+  type Appointment,
+} from '@portal/contract/appointments';
+import { formatDoctorName } from '@portal/contract/directory';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDependencies } from '../../ports/portal-dependencies';
+import { useSelectedProfile } from '../../session/profile-context';
+import { useNow } from '../../time/use-now';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { ErrorNotice, Notice } from '../../ui/notice';
+import { startRescheduling } from '../booking/booking-steps';
+import { AddToCalendarButton } from './add-to-calendar-button';
+import { useCancelAppointment } from './appointment-queries';
+import { useAppointmentTime } from './use-appointment-time';
+
+/** The actions of a booked appointment. */
+export function AppointmentActions({ appointment }: { appointment: Appointment }): ReactNode {
+  const { t } = useTranslation();
+  const { dialogs } = useDependencies();
+  const { formatStart } = useAppointmentTime();
+  const profile = useSelectedProfile();
+  const cancellation = useCancelAppointment(appointment);
+  const canCancel = canCancelAppointment(appointment, useNow());
+
+  async function confirmCancellation(): Promise<void> {
+    const isConfirmed = await dialogs.confirmAction({
+      title: t('appointments.cancelQuestion'),
+      message: [profile.name, formatDoctorName(appointment.doctor), formatStart(appointment)].join(
+        '\n',
+      ),
+      confirmLabel: t('appointments.cancel'),
+      cancelLabel: t('appointments.keep'),
+    });
+    if (isConfirmed) cancellation.start();
+  }
+
+  return (
+    <Column gap="sm">
+      <AddToCalendarButton appointment={appointment} />
+      {canCancel && (
+        <Button
+          variant="secondary"
+          icon={CalendarClock}
+          label={t('booking.rescheduleTitle')}
+          onPress={() => startRescheduling(appointment)}
+        />
+      )}
+      <ErrorNotice error={cancellation.error} />
+      {canCancel ? (
+        <Button
+          variant="destructive"
+          label={t('appointments.cancel')}
+          isLoading={cancellation.isPending}
+          onPress={() => void confirmCancellation()}
+        />
+      ) : (
+        <Notice
+          tone="neutral"
+          message={t('appointments.cancellationClosed', {
+            hours: CANCELLATION_CUTOFF_HOURS,
+            phone: appointment.hospital.phone,
+          })}
+        />
+      )}
+    </Column>
+  );
+}

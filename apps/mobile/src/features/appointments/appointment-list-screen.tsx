@@ -1,0 +1,40 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { SegmentedTabs } from '../../ui/choices';
+import { ListScreen } from '../../ui/list-screen';
+import { startBooking } from '../booking/booking-steps';
+import { AppointmentCard } from './appointment-card';
+import { useAppointments } from './appointment-queries';
+
+const PERIODS = ['upcoming', 'past'] as const;
+
+export function AppointmentListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  const appointmentsQuery = useAppointments(period);
+
+  return (
+    <ListScreen
+      title={t('shell.tabs.appointments')}
+      hasPatientData
+      header={
+        <SegmentedTabs
+          options={PERIODS.map((value) => ({ value, label: t(`appointments.${value}.label`) }))}
+          value={period}
+          onChange={setPeriod}
+        />
+      }
+      query={appointmentsQuery}
+      renderItem={(appointment) => <AppointmentCard appointment={appointment} />}
+      emptyState={{
+        icon: CalendarDays,
+        title: t(`appointments.${period}.emptyTitle`),
+        message: t(`appointments.${period}.emptyMessage`),
+      }}
+      footer={<Button icon={Plus} label={t('booking.title')} onPress={startBooking} />}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { Appointment, AppointmentQuery } from '@portal/contract/appointments';
+import { routes } from '@portal/contract/route-table';
+import { useApiAction } from '../../api/use-api-action';
+import { useCachedListItem } from '../../api/use-cached-list-item';
+import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
+import type { AsyncAction } from '../../react/use-async-action';
+import { useSelectedProfile } from '../../session/profile-context';
+import type { ViewableQuery } from '../../ui/query-view';
+
+export function useAppointments(period: AppointmentQuery['period']): PagedQuery<Appointment> {
+  const { id: profileId } = useSelectedProfile();
+  return usePagedRouteQuery(
+    routes.listAppointments,
+    { params: { profileId }, query: { period } },
+    { isPersisted: true },
+  );
+}
+
+export function useAppointment(appointmentId: string): ViewableQuery<Appointment> {
+  const { id: profileId } = useSelectedProfile();
+  const listItem = useCachedListItem<Appointment>(
+    routes.listAppointments,
+    profileId,
+    appointmentId,
+  );
+  const { data, error, refetch } = useRouteQuery(
+    routes.getAppointment,
+    { params: { profileId, appointmentId } },
+    { isPersisted: true },
+  );
+
+  return { data: data ?? listItem, error, refetch };
+}
+
+export function useCancelAppointment({
+  id: appointmentId,
+  profileId,
+}: Appointment): AsyncAction<void> {
+  return useApiAction((api) =>
+    api.callRoute(routes.cancelAppointment, { params: { profileId, appointmentId } }),
+  );
+}

@@ -1,0 +1,75 @@
+import type { Appointment } from '@portal/contract/appointments';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { ContactButtons } from '../../ui/contact-buttons';
+import { DetailRow } from '../../ui/detail-row';
+import { Notice } from '../../ui/notice';
+import { getVisibleData, QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { StatusBadge } from '../../ui/status-badge';
+import { startBooking } from '../booking/booking-steps';
+import { formatHospitalAddress } from '../directory/format-hospital-address';
+import { SharingSection } from '../sharing/sharing-section';
+import { JoinCallButton } from '../video-calls/join-call-button';
+import { AppointmentActions } from './appointment-actions';
+import { TONE_BY_STATUS } from './appointment-appearance';
+import { useAppointment } from './appointment-queries';
+import { AppointmentSummary } from './appointment-summary';
+
+function AppointmentDetails({ appointment }: { appointment: Appointment }): ReactNode {
+  const { t } = useTranslation();
+  const { kind, status, hospital, cancelledBy, cancellationReason } = appointment;
+
+  return (
+    <>
+      <StatusBadge label={t(`appointments.statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
+      {cancelledBy === 'hospital' && (
+        <Notice
+          tone="neutral"
+          title={t('appointments.cancelledByHospital')}
+          message={cancellationReason ?? ''}
+        />
+      )}
+
+      <AppointmentSummary appointment={appointment}>
+        {kind === 'inPerson' && (
+          <>
+            <DetailRow label={t('directory.address')} value={formatHospitalAddress(hospital)} />
+            <ContactButtons facility={hospital} />
+          </>
+        )}
+      </AppointmentSummary>
+
+      {status === 'booked' && kind === 'video' && <SharingSection appointment={appointment} />}
+      {status === 'booked' ? (
+        <AppointmentActions appointment={appointment} />
+      ) : (
+        <Button variant="secondary" label={t('appointments.bookAnother')} onPress={startBooking} />
+      )}
+    </>
+  );
+}
+
+export function AppointmentScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { appointmentId } = useLocalSearchParams<{ appointmentId: string }>();
+  const appointmentQuery = useAppointment(appointmentId);
+
+  const visibleAppointment = getVisibleData(appointmentQuery);
+  const hasCall = visibleAppointment?.kind === 'video' && visibleAppointment.status === 'booked';
+
+  return (
+    <Screen
+      title={t('appointments.detailTitle')}
+      hasPatientData
+      onRefresh={appointmentQuery.refetch}
+      footer={hasCall && <JoinCallButton appointment={visibleAppointment} />}
+    >
+      <QueryView query={appointmentQuery}>
+        {(appointment) => <AppointmentDetails appointment={appointment} />}
+      </QueryView>
+    </Screen>
+  );
+}

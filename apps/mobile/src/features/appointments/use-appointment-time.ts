@@ -1,0 +1,41 @@
+import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
+import type { Slot } from '@portal/contract/slots';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+import { useDependencies } from '../../ports/portal-dependencies';
+import { convertToPhoneTime } from '../../time/phone-time';
+
+type ScheduledTime = Pick<Slot, 'kind' | 'startsAt'>;
+
+interface AppointmentTimeFormatters {
+  formatStartTime: (scheduledTime: ScheduledTime) => string;
+  /** The weekday, the date and the start time. */
+  formatStart: (scheduledTime: ScheduledTime) => string;
+}
+
+/** Shows hospital time. When the phone's offset differs it says so, and a video call shows both times. */
+export function useAppointmentTime(): AppointmentTimeFormatters {
+  const { t } = useTranslation();
+  const { clock } = useDependencies();
+  const { formatDate, formatDateTime } = useFormatters();
+
+  function formatStartTime({ kind, startsAt }: ScheduledTime): string {
+    const phoneStartsAt = convertToPhoneTime(new Date(startsAt), clock);
+    const isSameDate = getCalendarDate(phoneStartsAt) === getCalendarDate(startsAt);
+
+    const hospitalTime = getClockTime(startsAt);
+    const phoneTime = isSameDate
+      ? getClockTime(phoneStartsAt)
+      : formatDateTime(phoneStartsAt, 'dayAndMonth');
+
+    if (phoneTime === hospitalTime) return hospitalTime;
+    if (kind === 'inPerson') return t('appointments.hospitalTime', { hospitalTime });
+    return t('appointments.bothTimes', { hospitalTime, phoneTime });
+  }
+
+  return {
+    formatStartTime,
+    formatStart: (scheduledTime) =>
+      `${formatDate(scheduledTime.startsAt, 'full')}\n${formatStartTime(scheduledTime)}`,
+  };
+}

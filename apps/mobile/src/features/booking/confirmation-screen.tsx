@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { leaveFlow } from '../../navigation/open-screen';
+import { Button } from '../../ui/button';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/state-views';
+import { AddToCalendarButton } from '../appointments/add-to-calendar-button';
+import { useAppointment } from '../appointments/appointment-queries';
+import { AppointmentSummary } from '../appointments/appointment-summary';
+
+export function ConfirmationScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { appointmentId } = useLocalSearchParams<{ appointmentId: string }>();
+  const appointmentQuery = useAppointment(appointmentId);
+
+  return (
+    <Screen
+      title={t('appointments.detailTitle')}
+      hasPatientData
+      footer={<Button label={t('common.done')} onPress={() => leaveFlow('/appointments')} />}
+    >
+      <QueryView query={appointmentQuery}>
+        {(appointment) => (
+          <>
+            <EmptyState
+              icon={CircleCheck}
+              tone="success"
+              title={t('booking.booked')}
+              message={t(`booking.instructions.${appointment.kind}`)}
+            />
+            <AppointmentSummary appointment={appointment} />
+            <AddToCalendarButton appointment={appointment} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import { getClockTime } from '@portal/contract/calendar-dates';
+import type { Slot } from '@portal/contract/slots';
+import { useLocalSearchParams } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+import { closeScreen } from '../../navigation/open-screen';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/state-views';
+import { useAppointmentTime } from '../appointments/use-appointment-time';
+import { useAvailableSlots } from './booking-queries';
+import { getSlotFilter } from './booking-steps';
+import { useBookingStep } from './use-booking-step';
+
+const DAY_PERIODS = ['morning', 'afternoon', 'evening'] as const;
+type DayPeriod = (typeof DAY_PERIODS)[number];
+
+function getDayPeriod(slot: Slot): DayPeriod {
+  const time = getClockTime(slot.startsAt);
+  if (time < '12:00') return 'morning';
+
+  return time < '17:00' ? 'afternoon' : 'evening';
+}
+
+interface SlotGroupProps {
+  period: DayPeriod;
+  slots: Slot[];
+  selectedSlotId: string | undefined;
+  onSelect: (slotId: string) => void;
+}
+
+function SlotGroup({ period, slots, selectedSlotId, onSelect }: SlotGroupProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatStartTime } = useAppointmentTime();
+  if (slots.length === 0) return null;
+
+  return (
+    <Column gap="sm">
+      <AppText variant="bodyStrong" role="heading">
+        {t(`booking.periods.${period}`)}
+      </AppText>
+      <Row gap="sm" isWrapping>
+        {slots.map((slot) => (
+          <Button
+            key={slot.id}
+            variant={slot.id === selectedSlotId ? 'primary' : 'secondary'}
+            label={formatStartTime(slot)}
+            style={{ minWidth: '31%', maxWidth: '100%' }}
+            onPress={() => onSelect(slot.id)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+export function TimeStepScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { date, isSlotTaken } = useLocalSearchParams<{ date: string; isSlotTaken?: string }>();
+  const { answers, screenProps, header, previousAnswer, submitAnswer } = useBookingStep('time');
+  const slotsQuery = useAvailableSlots(getSlotFilter(answers), date);
+
+  return (
+    <Screen {...screenProps} onRefresh={slotsQuery.refetch}>
+      {header}
+      <AppText color="textSecondary">{formatDate(date, 'full')}</AppText>
+      {isSlotTaken ? (
+        <Notice
+          tone="warning"
+          title={t('errors.slot_unavailable')}
+          message={t('booking.chooseAnotherTime')}
+        />
+      ) : null}
+
+      <QueryView query={slotsQuery}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon={CalendarX}
+              title={t('booking.noTimes')}
+              action={{ label: t('booking.chooseAnotherDate'), onPress: closeScreen }}
+            />
+          ) : (
+            DAY_PERIODS.map((period) => (
+              <SlotGroup
+                key={period}
+                period={period}
+                slots={items.filter((slot) => getDayPeriod(slot) === period)}
+                selectedSlotId={previousAnswer?.slotId}
+                onSelect={(slotId) => submitAnswer({ slotId })}
+              />
+            ))
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Hospital } from '@portal/contract/directory';
+
+export function formatHospitalAddress({ address, district, city }: Hospital): string {
+  return `${address}, ${district}, ${city}`;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function EntryQueueProvider({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

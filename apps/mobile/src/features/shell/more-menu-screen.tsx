@@ -1,0 +1,37 @@
+import Award from 'lucide-react-native/icons/award';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Hospital from 'lucide-react-native/icons/hospital';
+import Pill from 'lucide-react-native/icons/pill';
+import Settings from 'lucide-react-native/icons/settings';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../ui/screen';
+import { MenuGroup } from './menu-group';
+
+export function MoreMenuScreen(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Screen title={t('shell.tabs.more')}>
+      <MenuGroup
+        items={[
+          { name: 'directory', icon: Hospital, href: '/directory' },
+          { name: 'pharmacies', icon: Pill, href: '/pharmacies' },
+        ]}
+      />
+      <MenuGroup
+        items={[
+          { name: 'library', icon: BookOpen, href: '/library' },
+          { name: 'quizzes', icon: Award, href: '/quizzes' },
+        ]}
+      />
+      <MenuGroup
+        items={[
+          { name: 'family', icon: UsersRound, href: '/family' },
+          { name: 'settings', icon: Settings, href: '/settings' },
+        ]}
+      />
+    </Screen>
+  );
+}

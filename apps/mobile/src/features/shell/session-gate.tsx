@@ -1,0 +1,37 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccountQueryProvider } from '../../api/account-query-provider';
+import { useDependencies } from '../../ports/portal-dependencies';
+import { SessionProvider } from '../../session/session-context';
+import { loadCredentials, type Credentials } from '../../session/stored-credentials';
+import { AppLock } from '../app-lock/app-lock';
+import { SignInFlow } from '../sign-in/sign-in-flow';
+import { ProfileGate } from './profile-gate';
+
+/** Shows Sign-in until there is a session, and `children` once the account is ready. */
+export function SessionGate({ children }: { children: ReactNode }): ReactNode {
+  const dependencies = useDependencies();
+  const [credentials, setCredentials] = useState<Credentials | null>();
+
+  useEffect(() => {
+    void loadCredentials(dependencies)
+      .then(setCredentials, () => setCredentials(null))
+      .finally(dependencies.appLifecycle.hideSplashScreen);
+  }, [dependencies]);
+
+  if (credentials === undefined) return null;
+  if (!credentials?.token)
+    return <SignInFlow hasSessionExpired={credentials !== null} onSignedIn={setCredentials} />;
+
+  return (
+    <SessionProvider
+      credentials={{ ...credentials, token: credentials.token }}
+      onSessionEnd={setCredentials}
+    >
+      <AccountQueryProvider>
+        <AppLock>
+          <ProfileGate>{children}</ProfileGate>
+        </AppLock>
+      </AccountQueryProvider>
+    </SessionProvider>
+  );
+}

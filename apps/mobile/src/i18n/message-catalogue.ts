@@ -1,0 +1,68 @@
+import type { Language } from '@portal/contract/fields';
+import { accountMessages } from './messages/account';
+import { appLockMessages } from './messages/app-lock';
+import { appointmentsMessages } from './messages/appointments';
+import { bookingMessages } from './messages/booking';
+import { commonMessages } from './messages/common';
+import { directoryMessages } from './messages/directory';
+import { documentsMessages } from './messages/documents';
+import { errorsMessages } from './messages/errors';
+import { familyMessages } from './messages/family';
+import { healthSyncMessages } from './messages/health-sync';
+import { homeMessages } from './messages/home';
+import { homeCareMessages } from './messages/home-care';
+import { indicatorsMessages } from './messages/indicators';
+import { labResultsMessages } from './messages/lab-results';
+import { libraryMessages } from './messages/library';
+import { notificationsMessages } from './messages/notifications';
+import { patientsMessages } from './messages/patients';
+import { pharmaciesMessages } from './messages/pharmacies';
+import { quizzesMessages } from './messages/quizzes';
+import { recordExportMessages } from './messages/record-export';
+import { settingsMessages } from './messages/settings';
+import { sharingMessages } from './messages/sharing';
+import { shellMessages } from './messages/shell';
+import { signInMessages } from './messages/sign-in';
+import { timelineMessages } from './messages/timeline';
+import { videoCallsMessages } from './messages/video-calls';
+import { visitsMessages } from './messages/visits';
+
+const CATALOGUE = {
+  account: accountMessages,
+  appLock: appLockMessages,
+  appointments: appointmentsMessages,
+  booking: bookingMessages,
+  common: commonMessages,
+  directory: directoryMessages,
+  documents: documentsMessages,
+  errors: errorsMessages,
+  family: familyMessages,
+  healthSync: healthSyncMessages,
+  home: homeMessages,
+  homeCare: homeCareMessages,
+  indicators: indicatorsMessages,
+  labResults: labResultsMessages,
+  library: libraryMessages,
+  notifications: notificationsMessages,
+  patients: patientsMessages,
+  pharmacies: pharmaciesMessages,
+  quizzes: quizzesMessages,
+  recordExport: recordExportMessages,
+  settings: settingsMessages,
+  sharing: sharingMessages,
+  shell: shellMessages,
+  signIn: signInMessages,
+  timeline: timelineMessages,
+  videoCalls: videoCallsMessages,
+  visits: visitsMessages,
+};
+
+export type Messages = { [Feature in keyof typeof CATALOGUE]: (typeof CATALOGUE)[Feature]['en'] };
+
+export function getMessages(language: Language): Messages {
+  const entries = Object.entries(CATALOGUE).map(([feature, messages]) => [
+    feature,
+    messages[language],
+  ]);
+  return Object.fromEntries(entries) as Messages;
+}

@@ -1,0 +1,36 @@
+import { defineMessages } from '../define-messages';
+
+export const accountMessages = defineMessages({
+  en: {
+    firstLaunchTitle: 'About you',
+    firstLaunchIntroduction: 'Enter your details as they appear on your ID.',
+    useAnotherAccount: 'Use another account',
+    name: 'Full name',
+    nameError: 'Enter the full name.',
+    birthDate: 'Date of birth',
+    birthDateError: 'Enter a real date, such as 27 3 1965.',
+    identityType: 'Identity document',
+    identityTypes: { nationalId: 'National ID', passport: 'Passport' },
+    identityNumbers: { nationalId: 'National ID number', passport: 'Passport number' },
+    identityNumberError: 'Enter the number on the document: 5 to 20 letters or digits.',
+    sex: 'Sex',
+    sexError: 'Choose one of the options.',
+    sexes: { female: 'Female', male: 'Male', other: 'Other' },
+  },
+  tr: {
+    firstLaunchTitle: 'Bilgileriniz',
+    firstLaunchIntroduction: 'Bilgilerinizi kimliğinizde yazdığı gibi girin.',
+    useAnotherAccount: 'Başka bir hesap kullan',
+    name: 'Ad soyad',
+    nameError: 'Ad ve soyadı girin.',
+    birthDate: 'Doğum tarihi',
+    birthDateError: '27 3 1965 gibi geçerli bir tarih girin.',
+    identityType: 'Kimlik belgesi',
+    identityTypes: { nationalId: 'Kimlik kartı', passport: 'Pasaport' },
+    identityNumbers: { nationalId: 'Kimlik numarası', passport: 'Pasaport numarası' },
+    identityNumberError: 'Belgedeki numarayı girin: 5 ile 20 arasında harf veya rakam.',
+    sex: 'Cinsiyet',
+    sexError: 'Seçeneklerden birini seçin.',
+    sexes: { female: 'Kadın', male: 'Erkek', other: 'Diğer' },
+  },
+});

@@ -1,0 +1,3 @@
+import { defineMessages } from '../define-messages';
+
+export const pharmaciesMessages = defineMessages({ en: {}, tr: {} });

@@ -1,0 +1,56 @@
+import { defineMessages } from '../define-messages';
+
+export const shellMessages = defineMessages({
+  en: {
+    tabs: {
+      home: 'Home',
+      appointments: 'Appointments',
+      health: 'Health',
+      homeCare: 'Home care',
+      more: 'More',
+    },
+    tabLabel: '{{name}} tab',
+    notFound: 'This link does not open a page',
+    goHome: 'Go to Home',
+    menu: {
+      timeline: { title: 'Timeline', subtitle: 'Everything in date order' },
+      records: { title: 'Records', subtitle: 'Reports, images and prescriptions' },
+      labResults: { title: 'Lab results', subtitle: 'Values, ranges and trends' },
+      visits: { title: 'Visits and follow-ups', subtitle: 'Diagnoses and planned checks' },
+      indicators: { title: 'Indicators', subtitle: 'Blood pressure, weight and more' },
+      export: { title: 'Export', subtitle: 'Take a copy of the health data' },
+      directory: { title: 'Directory', subtitle: 'Hospitals, units and doctors' },
+      pharmacies: { title: 'On-duty pharmacies', subtitle: 'Open near you out of hours' },
+      library: { title: 'Health library', subtitle: 'Answers for healthy living' },
+      quizzes: { title: 'Quizzes', subtitle: 'Test your knowledge, earn badges' },
+      family: { title: 'Family', subtitle: 'Relatives you care for' },
+      settings: { title: 'Settings', subtitle: 'Profile, privacy and language' },
+    },
+  },
+  tr: {
+    tabs: {
+      home: 'Ana sayfa',
+      appointments: 'Randevular',
+      health: 'Sağlık',
+      homeCare: 'Evde bakım',
+      more: 'Diğer',
+    },
+    tabLabel: '{{name}} sekmesi',
+    notFound: 'Bu bağlantı bir sayfa açmıyor',
+    goHome: 'Ana sayfaya git',
+    menu: {
+      timeline: { title: 'Sağlık geçmişi', subtitle: 'Tarih sırasıyla tüm kayıtlar' },
+      records: { title: 'Belgeler', subtitle: 'Raporlar, görüntüler ve reçeteler' },
+      labResults: { title: 'Tahlil sonuçları', subtitle: 'Değerler, aralıklar ve değişim' },
+      visits: { title: 'Muayene ve kontroller', subtitle: 'Tanılar ve planlanan kontroller' },
+      indicators: { title: 'Ölçümler', subtitle: 'Tansiyon, kilo ve diğerleri' },
+      export: { title: 'Dışa aktar', subtitle: 'Sağlık verilerinin kopyasını alın' },
+      directory: { title: 'Rehber', subtitle: 'Hastaneler, birimler ve doktorlar' },
+      pharmacies: { title: 'Nöbetçi eczaneler', subtitle: 'Yakınınızdaki açık eczaneler' },
+      library: { title: 'Sağlık kütüphanesi', subtitle: 'Sağlıklı yaşam için yanıtlar' },
+      quizzes: { title: 'Bilgi testleri', subtitle: 'Bilginizi sınayın, rozet kazanın' },
+      family: { title: 'Aile', subtitle: 'İlgilendiğiniz yakınlarınız' },
+      settings: { title: 'Ayarlar', subtitle: 'Profil, gizlilik ve dil' },
+    },
+  },
+});

@@ -1,0 +1,61 @@
+import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
+import type { Language } from '@portal/contract/fields';
+import { useLanguage } from './language-provider';
+
+const DATE_STYLES = {
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  long: { day: 'numeric', month: 'long', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+  month: { month: 'short' },
+  weekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+const MINOR_UNITS_PER_MAJOR_UNIT = 100;
+
+/** An instant is shown at the UTC offset that it is written with. */
+export interface Formatters {
+  locale: string;
+  /** Takes a calendar date or an instant. */
+  formatDate: (isoValue: string, style?: DateStyle) => string;
+  formatDateTime: (instant: string, style?: DateStyle) => string;
+  /** Shows exactly `fractionDigits` decimals when it is given. */
+  formatNumber: (value: number, fractionDigits?: number) => string;
+  formatMoney: (minorUnits: number, currency: string) => string;
+}
+
+function createFormatters(locale: string): Formatters {
+  function formatDate(isoValue: string, style: DateStyle = 'long'): string {
+    return new Date(getCalendarDate(isoValue)).toLocaleDateString(locale, {
+      ...DATE_STYLES[style],
+      timeZone: 'UTC',
+    });
+  }
+
+  return {
+    locale,
+    formatDate,
+    formatDateTime: (instant, style) => `${formatDate(instant, style)}, ${getClockTime(instant)}`,
+    formatNumber: (value, fractionDigits) =>
+      value.toLocaleString(locale, {
+        minimumFractionDigits: fractionDigits,
+        maximumFractionDigits: fractionDigits,
+      }),
+    formatMoney: (minorUnits, currency) =>
+      (minorUnits / MINOR_UNITS_PER_MAJOR_UNIT).toLocaleString(locale, {
+        style: 'currency',
+        currency,
+      }),
+  };
+}
+
+const FORMATTERS_BY_LANGUAGE: Record<Language, Formatters> = {
+  en: createFormatters('en-GB'),
+  tr: createFormatters('tr-TR'),
+};
+
+export function useFormatters(): Formatters {
+  return FORMATTERS_BY_LANGUAGE[useLanguage().language];
+}

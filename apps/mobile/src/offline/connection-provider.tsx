@@ -1,0 +1,72 @@
+import { createApiClient, type ApiClient } from '@portal/contract/api-client';
+import { SECOND_MS } from '@portal/contract/durations';
+import { hasErrorCode } from '@portal/contract/errors';
+import { routes } from '@portal/contract/route-table';
+import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDependencies } from '../ports/portal-dependencies';
+import { useRequiredContext } from '../react/use-required-context';
+
+const REACHABILITY_POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+interface Connection {
+  /** False when the phone has no network or the last request did not reach the server. */
+  isOnline: boolean;
+  /** Creates a client whose requests update `isOnline`. */
+  createClient: (session?: { token: string; onExpired: () => void }) => ApiClient;
+}
+
+const ConnectionContext = createContext<Connection | null>(null);
+
+export function ConnectionProvider({ children }: { children: ReactNode }): ReactNode {
+  const { apiBaseUrl, network } = useDependencies();
+  const [isOnline, setIsOnline] = useState(true);
+
+  const createClient = useCallback<Connection['createClient']>(
+    (session) => {
+      const client = createApiClient({
+        baseUrl: apiBaseUrl,
+        token: session?.token,
+        fetch: network.fetch,
+      });
+
+      return {
+        callRoute: async (route, input) => {
+          try {
+            const output = await client.callRoute(route, input);
+            setIsOnline(true);
+            return output;
+          } catch (error) {
+            setIsOnline(
+              !hasErrorCode(error, 'network_unavailable') &&
+                !hasErrorCode(error, 'service_unavailable'),
+            );
+            if (hasErrorCode(error, 'unauthenticated')) session?.onExpired();
+            throw error;
+          }
+        },
+      };
+    },
+    [apiBaseUrl, network],
+  );
+
+  useEffect(() => network.subscribeToConnectivity(setIsOnline), [network]);
+
+  useEffect(() => {
+    if (isOnline) return;
+
+    const timer = setInterval(() => {
+      // The client records the outcome in isOnline.
+      createClient()
+        .callRoute(routes.getReadiness, {})
+        .catch(() => undefined);
+    }, REACHABILITY_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isOnline, createClient]);
+
+  const connection = useMemo(() => ({ isOnline, createClient }), [isOnline, createClient]);
+  return <ConnectionContext value={connection}>{children}</ConnectionContext>;
+}
+
+export function useConnection(): Connection {
+  return useRequiredContext(ConnectionContext, 'ConnectionProvider');
+}

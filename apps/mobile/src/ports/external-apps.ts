@@ -1,0 +1,11 @@
+export interface Coordinates {
+  latitude: number;
+  longitude: number;
+}
+
+/** Each function rejects when the phone has no app for the action. */
+export interface ExternalApps {
+  dialPhoneNumber: (phone: string) => Promise<void>;
+  openDirections: (destination: Coordinates) => Promise<void>;
+  openSystemSettings: () => Promise<void>;
+}

@@ -1,0 +1,71 @@
+import type { ApiClient } from '@portal/contract/api-client';
+import { routes } from '@portal/contract/route-table';
+import { createContext, useState, type ReactNode } from 'react';
+import { AccountStorage } from '../offline/account-storage';
+import { CACHE_VALUE_NAME } from '../offline/cache-persister';
+import { useConnection } from '../offline/connection-provider';
+import { useDependencies } from '../ports/portal-dependencies';
+import { useRequiredContext } from '../react/use-required-context';
+import { LockExemptions } from './lock-exemptions';
+import { eraseAccountData, saveCredentials, type Credentials } from './stored-credentials';
+
+interface Session {
+  token: string;
+  api: ApiClient;
+  storage: AccountStorage;
+  lockExemptions: LockExemptions;
+  /** Removes all local data of the account. It also works offline. */
+  signOut: () => Promise<void>;
+}
+
+interface SessionProviderProps {
+  credentials: Credentials & { token: string };
+  onSessionEnd: (remainingCredentials: Credentials | null) => void;
+  children: ReactNode;
+}
+
+const SessionContext = createContext<Session | null>(null);
+
+/** Reads its props once. Mount it again for another session. */
+export function SessionProvider({
+  credentials,
+  onSessionEnd,
+  children,
+}: SessionProviderProps): ReactNode {
+  const dependencies = useDependencies();
+  const { createClient } = useConnection();
+
+  const [session] = useState((): Session => {
+    const { token } = credentials;
+    const storage = new AccountStorage(dependencies, credentials.encryptionKey);
+    const api = createClient({ token, onExpired: () => void expireSession() });
+
+    async function expireSession(): Promise<void> {
+      // Several requests can fail at once, also after sign-out.
+      if (storage.isClosed) return;
+
+      await storage.close();
+      await storage.removeItem(CACHE_VALUE_NAME);
+
+      const expiredCredentials = { ...credentials, token: null };
+      await saveCredentials(dependencies, expiredCredentials);
+      onSessionEnd(expiredCredentials);
+    }
+
+    async function signOut(): Promise<void> {
+      await storage.close();
+      // Offline this request fails, and the session expires unused because its token is erased.
+      api.callRoute(routes.deleteSession, {}).catch(() => undefined);
+      await eraseAccountData(dependencies);
+      onSessionEnd(null);
+    }
+
+    return { token, api, storage, lockExemptions: new LockExemptions(), signOut };
+  });
+
+  return <SessionContext value={session}>{children}</SessionContext>;
+}
+
+export function useSession(): Session {
+  return useRequiredContext(SessionContext, 'SessionProvider');
+}

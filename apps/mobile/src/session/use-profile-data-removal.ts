@@ -1,0 +1,46 @@
+import { MINUTE_MS } from '@portal/contract/durations';
+import type { Profile } from '@portal/contract/family';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { getQueryProfileId } from '../api/query-keys';
+import { isExpiredRelativeData } from '../offline/cache-persister';
+import { useDependencies } from '../ports/portal-dependencies';
+import { useIsInForeground } from '../react/use-is-in-foreground';
+import { useSession } from './session-context';
+
+/** Removes the cache, stored values and files of inactive profiles, and relatives' expired cache. */
+export function useProfileDataRemoval(activeProfiles: Profile[]): void {
+  const { clock, localFiles } = useDependencies();
+  const { storage } = useSession();
+  const queryClient = useQueryClient();
+  const isInForeground = useIsInForeground();
+
+  useEffect(() => {
+    const activeProfileIds = activeProfiles.map((profile) => profile.id);
+
+    queryClient.removeQueries({
+      predicate: ({ queryKey }) => {
+        const profileId = getQueryProfileId(queryKey);
+        return profileId !== null && !activeProfileIds.includes(profileId);
+      },
+    });
+    void storage.retainProfiles(activeProfileIds);
+    void localFiles.retainProfiles(activeProfileIds);
+  }, [activeProfiles, queryClient, storage, localFiles]);
+
+  useEffect(() => {
+    if (!isInForeground) return;
+
+    function resetExpiredQueries(): void {
+      const expiredQueries = queryClient
+        .getQueryCache()
+        .findAll({ predicate: (query) => isExpiredRelativeData(query, clock.now()) });
+      for (const { queryKey } of expiredQueries)
+        void queryClient.resetQueries({ queryKey, exact: true });
+    }
+
+    resetExpiredQueries();
+    const timer = setInterval(resetExpiredQueries, MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [isInForeground, queryClient, clock]);
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { AppText } from './app-text';
+import { RADIUS, useColors } from './theme';
+
+function getInitials(name: string): string {
+  const initials = name.split(/\s+/).map((word) => [...word][0]);
+  return (initials.length > 1 ? [initials[0], initials.at(-1)] : initials).join('').toUpperCase();
+}
+
+/** Shows the initials of `name` until `photoUrl` has loaded, and when there is no photo. */
+export function Avatar({
+  name,
+  photoUrl,
+  size = 44,
+}: {
+  name: string;
+  photoUrl?: string | null;
+  size?: number;
+}): ReactNode {
+  const colors = useColors();
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors.brandSurface }]}
+    >
+      <AppText
+        variant="bodyStrong"
+        color="brand"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+      >
+        {getInitials(name)}
+      </AppText>
+      {photoUrl ? <Image source={{ uri: photoUrl }} style={StyleSheet.absoluteFill} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    borderRadius: RADIUS.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { TEXT_STYLES } from '../theme';
+import { TextField } from './text-field';
+import type { FormFieldProps } from './use-form-field';
+
+/** Has no `maxLength`, which would cut a pasted code that contains spaces. */
+export function CodeField<Values extends FieldValues, Output>(
+  props: FormFieldProps<Values, Output> & { onSubmitEditing: () => void },
+): ReactNode {
+  return (
+    <TextField
+      {...props}
+      autoFocus
+      keyboardType="number-pad"
+      autoComplete="one-time-code"
+      returnKeyType="done"
+      style={styles.code}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontSize: TEXT_STYLES.title.fontSize, letterSpacing: 6, textAlign: 'center' },
+});

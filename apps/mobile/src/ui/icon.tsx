@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS, TONE_COLORS, useColors, type ColorName, type Tone } from './theme';
+
+export type IconComponent = LucideIcon;
+
+/** Decorative: the adjacent text or the enclosing control carries the meaning. */
+export function Icon({
+  icon: Glyph,
+  color = 'brand',
+  size = 24,
+}: {
+  icon: IconComponent;
+  color?: ColorName;
+  size?: number;
+}): ReactNode {
+  const colors = useColors();
+
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+}
+
+/** An icon on a tinted square. */
+export function IconTile({
+  icon,
+  tone = 'info',
+  size = 40,
+}: {
+  icon: IconComponent;
+  tone?: Tone;
+  size?: number;
+}): ReactNode {
+  const colors = useColors();
+  const { foreground, background } = TONE_COLORS[tone];
+
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: RADIUS.card,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: colors[background],
+      }}
+    >
+      <Icon icon={icon} color={foreground} size={size * 0.55} />
+    </View>
+  );
+}

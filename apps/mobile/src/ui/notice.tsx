@@ -1,0 +1,64 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useErrorText } from '../i18n/use-error-text';
+import { AppText } from './app-text';
+import { Icon, type IconComponent } from './icon';
+import { Column, Row } from './layout';
+import { RADIUS, SPACING, TONE_COLORS, useColors, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
+
+const ICON_BY_TONE: Record<Tone, IconComponent> = {
+  neutral: Info,
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+interface NoticeProps {
+  tone?: Tone;
+  title?: string;
+  message: string;
+  /** Actions, shown under the message. */
+  children?: ReactNode;
+}
+
+/** A message in the flow of a screen. A warning or a danger is announced to screen readers. */
+export function Notice({ tone = 'info', title, message, children }: NoticeProps): ReactNode {
+  const colors = useColors();
+  const { foreground, background } = TONE_COLORS[tone];
+  const isAlert = tone === 'warning' || tone === 'danger';
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
+
+  return (
+    <Column gap="md" style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <Row accessible role={isAlert ? 'alert' : undefined} style={styles.content}>
+        <Icon icon={ICON_BY_TONE[tone]} color={foreground} size={22} />
+        <Column isFlexible>
+          {title ? (
+            <AppText variant="bodyStrong" color={foreground}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText variant="caption">{message}</AppText>
+        </Column>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+/** Renders nothing while `error` is null. */
+export function ErrorNotice({ error }: { error: unknown }): ReactNode {
+  const message = useErrorText(error);
+  return error ? <Notice tone="danger" message={message} /> : null;
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: SPACING.md, borderRadius: RADIUS.control },
+  content: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,3 @@
+export function createFakeBiometrics(_device) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeCheckoutBrowser(_device) {
+  return {};
+}

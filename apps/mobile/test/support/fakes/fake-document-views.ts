@@ -1,0 +1,3 @@
+export function createFakeDocumentViews(_device) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeFilePicker(_device) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeFileTransfer(_device) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeGeolocation(_device) {
+  return {};
+}

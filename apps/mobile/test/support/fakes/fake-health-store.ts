@@ -1,0 +1,3 @@
+export function createFakeHealthStore(_device) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeImageCompressor(_device) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeLocalFiles(_device) {
+  return { retainProfiles: () => Promise.resolve() };
+}

@@ -1,0 +1,3 @@
+export function createFakeScreenPrivacy(_device) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeShareSheet(_device) {
+  return {};
+}

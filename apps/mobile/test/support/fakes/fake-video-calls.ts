@@ -1,0 +1,3 @@
+export function createFakeVideoCalls(_device) {
+  return {};
+}

@@ -22,6 +22,8 @@ export interface JobDefinition<Data extends object = object> {
   name: string;
   /** A cron expression in `TIME_ZONE`. One process runs each occurrence. */
   cron?: string;
+  /** Also enqueues the job whenever a process starts. */
+  runsAtStartup?: boolean;
   /** The number of jobs that one process runs at the same time. The default is 1. */
   concurrency?: number;
   queueOptions?: QueueOptions;
@@ -95,6 +97,7 @@ export class JobQueue {
     await this.#boss.updateQueue(job.name, queueOptions);
 
     if (job.cron) await this.#boss.schedule(job.name, job.cron, {}, { tz: this.#timeZone });
+    if (job.runsAtStartup) await this.#boss.send(job.name, {});
 
     const workOptions = {
       localConcurrency: job.concurrency ?? 1,

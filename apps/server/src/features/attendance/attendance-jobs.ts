@@ -1,3 +1,27 @@
+import type { JobDefinition } from '../../jobs/job-queue.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { lockAnyAppointment } from '../appointments/appointment-repository.ts';
+import { listUnsettledAppointmentIds } from './attendance-repository.ts';
+import { settleAppointment } from './settle-appointment.ts';
 
-export function registerAttendanceJobs(_dependencies: ServerDependencies): void {}
+const BATCH_SIZE = 500;
+
+export const appointmentOutcomeJob: JobDefinition = {
+  name: 'settle-appointments',
+  cron: '* * * * *',
+};
+
+export function registerAttendanceJobs(dependencies: ServerDependencies): void {
+  const { jobQueue, database, clock } = dependencies;
+
+  jobQueue.registerJob(appointmentOutcomeJob, async () => {
+    const appointmentIds = await listUnsettledAppointmentIds(database, clock.now(), BATCH_SIZE);
+
+    for (const appointmentId of appointmentIds) {
+      await database.transaction().execute(async (transaction) => {
+        const appointment = await lockAnyAppointment(transaction, appointmentId);
+        await settleAppointment(dependencies, transaction, appointment);
+      });
+    }
+  });
+}

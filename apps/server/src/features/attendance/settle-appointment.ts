@@ -1,0 +1,56 @@
+import type { Appointment } from '@portal/contract/appointments';
+import type { Language } from '@portal/contract/fields';
+import type { Transaction } from '../../database/database.ts';
+import { publishProfileEvent } from '../../events/publish-live-event.ts';
+import { buildCancellationNotification } from '../appointments/appointment-messages.ts';
+import { updateAppointment } from '../appointments/appointment-repository.ts';
+import { applyCancellation } from '../appointments/cancel-appointment.ts';
+import {
+  notifyProfile,
+  type NotificationDependencies,
+} from '../notifications/create-notification.ts';
+import { getOwnerLanguage, listAttendanceEvidence } from './attendance-repository.ts';
+import { decideOutcome } from './decide-outcome.ts';
+
+const CLINICIAN_ABSENCE_REASONS: Record<Language, string> = {
+  en: 'The doctor could not join the call. We are sorry. Please book a new appointment.',
+  tr: 'Doktor görüşmeye katılamadı. Özür dileriz. Lütfen yeni bir randevu alın.',
+};
+
+async function cancelForClinicianAbsence(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  appointment: Appointment,
+): Promise<void> {
+  const language = await getOwnerLanguage(transaction, appointment.profileId);
+  const cancelledAppointment = await applyCancellation(
+    transaction,
+    appointment,
+    { cancelledBy: 'hospital', cancellationReason: CLINICIAN_ABSENCE_REASONS[language] },
+    dependencies.clock.now(),
+  );
+
+  const notification = buildCancellationNotification(cancelledAppointment);
+  await notifyProfile(dependencies, transaction, appointment.profileId, notification);
+}
+
+/** Applies and returns the outcome of `appointment`, which must be locked in `transaction`. */
+export async function settleAppointment(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  appointment: Appointment,
+): Promise<Appointment['status']> {
+  const { id, profileId } = appointment;
+  const evidence = await listAttendanceEvidence(transaction, id);
+
+  const status = decideOutcome(appointment, evidence, dependencies.clock.now());
+  if (status === appointment.status) return status;
+
+  if (status === 'cancelled') {
+    await cancelForClinicianAbsence(dependencies, transaction, appointment);
+  } else {
+    await updateAppointment(transaction, id, { status });
+    await publishProfileEvent(transaction, profileId, { topic: 'appointments', recordId: id });
+  }
+  return status;
+}

@@ -4,12 +4,14 @@ import cors from '@fastify/cors';
 import { createDiskFileStorage } from '../src/adapters/disk-file-storage.ts';
 import { createSmtpMailSender } from '../src/adapters/smtp-mail-sender.ts';
 import { systemClock } from '../src/adapters/system-clock.ts';
+import { createTurnMediaRelay } from '../src/adapters/turn-media-relay.ts';
 import { loadConfiguration, type Configuration } from '../src/configuration.ts';
 import { createLogger } from '../src/logger.ts';
 import type { MailMessage } from '../src/ports/mail-sender.ts';
 import { runUntilSignal } from '../src/process-lifecycle.ts';
 import { startServer } from '../src/start-server.ts';
 import { createDatabaseIfMissing, REPOSITORY_DIRECTORY } from './database-server.ts';
+import { directMediaRelay } from './fakes/direct-media-relay.ts';
 import { FakePaymentGateway } from './fakes/fake-payment-gateway.ts';
 import { loggingPushSender } from './fakes/logging-push-sender.ts';
 import { registerPaymentControlRoutes } from './fakes/payment-control-routes.ts';
@@ -59,6 +61,7 @@ await runUntilSignal(async () => {
       fileStorage: await createDiskFileStorage(configuration.STORAGE_DIRECTORY),
       paymentGateway,
       pushSender: loggingPushSender,
+      mediaRelay: createTurnMediaRelay(configuration) ?? directMediaRelay,
     },
     {
       extendServer: async (fastify) => {

@@ -3,6 +3,7 @@ import { createHttpPaymentGateway } from './adapters/http-payment-gateway.ts';
 import { createPlatformPushSender } from './adapters/platform-push-sender.ts';
 import { createSmtpMailSender } from './adapters/smtp-mail-sender.ts';
 import { systemClock } from './adapters/system-clock.ts';
+import { createTurnMediaRelay } from './adapters/turn-media-relay.ts';
 import { loadConfiguration } from './configuration.ts';
 import { createLogger } from './logger.ts';
 import { runUntilSignal } from './process-lifecycle.ts';
@@ -19,5 +20,6 @@ await runUntilSignal(async () => {
     fileStorage: await createDiskFileStorage(configuration.STORAGE_DIRECTORY),
     paymentGateway: createHttpPaymentGateway(configuration),
     pushSender: await createPlatformPushSender(configuration),
+    mediaRelay: createTurnMediaRelay(configuration),
   });
 });

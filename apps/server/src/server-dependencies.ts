@@ -7,6 +7,7 @@ import type { Logger } from './logger.ts';
 import type { Clock } from './ports/clock.ts';
 import type { FileStorage } from './ports/file-storage.ts';
 import type { MailSender } from './ports/mail-sender.ts';
+import type { MediaRelay } from './ports/media-relay.ts';
 import type { PaymentGateway } from './ports/payment-gateway.ts';
 import type { PushSender } from './ports/push-sender.ts';
 
@@ -20,6 +21,8 @@ export interface EntryPointDependencies {
   /** Null when `PAYMENT_URL` is not configured. */
   paymentGateway: PaymentGateway | null;
   pushSender: PushSender;
+  /** Null when `TURN_URL` is not configured. */
+  mediaRelay: MediaRelay | null;
 }
 
 export interface ServerDependencies extends EntryPointDependencies {

@@ -87,7 +87,10 @@ export class Router {
     });
   }
 
-  addWebSocketRoute(route: RouteDefinition, handleSocket: (socket: WebSocket) => void): void {
+  addWebSocketRoute(
+    route: RouteDefinition,
+    handleSocket: (socket: WebSocket, request: FastifyRequest) => void,
+  ): void {
     this.server.route({
       ...this.#buildRouteOptions(route),
       wsHandler: handleSocket,

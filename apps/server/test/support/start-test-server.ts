@@ -3,9 +3,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createTestClient } from '@portal/test-support/test-backend';
 import type { FastifyInstance } from 'fastify';
+import { directMediaRelay } from '../../dev/fakes/direct-media-relay.ts';
 import { FakePaymentGateway } from '../../dev/fakes/fake-payment-gateway.ts';
 import { LOCAL_ENVIRONMENT } from '../../dev/local-environment.ts';
 import { createDiskFileStorage } from '../../src/adapters/disk-file-storage.ts';
+import { createTurnMediaRelay } from '../../src/adapters/turn-media-relay.ts';
 import { loadConfiguration } from '../../src/configuration.ts';
 import type { JobDefinition } from '../../src/jobs/job-queue.ts';
 import { createLogger } from '../../src/logger.ts';
@@ -48,6 +50,7 @@ export async function startTestServer({
     mailSender: new FakeMailSender(),
     paymentGateway: new FakePaymentGateway(),
     pushSender: new FakePushSender(),
+    mediaRelay: createTurnMediaRelay(configuration) ?? directMediaRelay,
     ...overrides,
   };
 

@@ -1,1 +1,188 @@
-export const homeCareRoutes = {};
+import { z } from 'zod';
+import { patientContactSchema } from './appointments.ts';
+import {
+  calendarDateSchema,
+  codeSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  profileParamsSchema,
+} from './fields.ts';
+import {
+  homeCareCatalogueRoutes,
+  lineItemSchema,
+  MAX_TEST_COUNT,
+  pricedItemSchema,
+  serviceTypeSchema,
+  testCodesSchema,
+} from './home-care-catalogue.ts';
+import { homeCareStatusSchema } from './home-care-status.ts';
+import { currencySchema, minorUnitsSchema } from './money.ts';
+import { createPageSchema, pageQuerySchema } from './pagination.ts';
+import { paymentSchema, profileRequestParamsSchema, requestParamsSchema } from './payments.ts';
+import { defineRoute } from './route.ts';
+
+export const MAX_ADDRESS_LENGTH = 500;
+export const MAX_NOTES_LENGTH = 1000;
+
+export const homeCareTypeSchema = z.enum([
+  'labPackage',
+  'customPackage',
+  'formUpload',
+  ...serviceTypeSchema.options,
+]);
+export type HomeCareType = z.infer<typeof homeCareTypeSchema>;
+
+export const timeWindowSchema = z.enum(['morning', 'afternoon', 'evening']);
+export type TimeWindow = z.infer<typeof timeWindowSchema>;
+
+export const homeVisitDetailsSchema = z.object({
+  address: createRequiredTextSchema(MAX_ADDRESS_LENGTH),
+  preferredDate: calendarDateSchema,
+  timeWindow: timeWindowSchema,
+  notes: createTextSchema(MAX_NOTES_LENGTH).optional(),
+});
+export type HomeVisitDetails = z.infer<typeof homeVisitDetailsSchema>;
+
+const requestFieldsSchema = homeVisitDetailsSchema.extend({ id: idSchema });
+
+const newRequestSchema = z.discriminatedUnion('type', [
+  requestFieldsSchema.extend({ type: z.literal('labPackage'), packageCode: codeSchema }),
+  requestFieldsSchema.extend({ type: z.literal('customPackage'), testCodes: testCodesSchema }),
+  requestFieldsSchema.extend({ type: z.literal('formUpload'), formDocumentId: idSchema }),
+  requestFieldsSchema.extend({ type: serviceTypeSchema, serviceCode: codeSchema }),
+]);
+export type NewHomeCareRequest = z.output<typeof newRequestSchema>;
+
+export const homeCareSummarySchema = z.object({
+  id: idSchema,
+  type: homeCareTypeSchema,
+  status: homeCareStatusSchema,
+  itemNames: z.array(z.string()),
+  preferredDate: calendarDateSchema,
+  timeWindow: timeWindowSchema,
+  createdAt: instantSchema,
+});
+export type HomeCareSummary = z.infer<typeof homeCareSummarySchema>;
+
+const homeCareRequestSchema = homeCareSummarySchema.omit({ itemNames: true }).extend({
+  profileId: idSchema,
+  address: z.string(),
+  notes: z.string(),
+  formDocumentId: idSchema.nullable(),
+  items: z.array(lineItemSchema),
+  price: minorUnitsSchema
+    .nullable()
+    .describe("In minor units. Null until a doctor's form is quoted."),
+  currency: z.string().nullable(),
+  payment: paymentSchema.nullable().describe('The latest payment.'),
+  history: z.array(
+    z.object({ status: homeCareStatusSchema, note: z.string(), occurredAt: instantSchema }),
+  ),
+});
+export type HomeCareRequest = z.infer<typeof homeCareRequestSchema>;
+
+const formDefaultsSchema = z.object({
+  address: z.string().describe("The address of the profile's latest request, or empty."),
+  minDate: calendarDateSchema,
+  maxDate: calendarDateSchema,
+});
+export type HomeCareFormDefaults = z.infer<typeof formDefaultsSchema>;
+
+const quoteSchema = z.object({
+  currency: currencySchema,
+  items: z
+    .array(pricedItemSchema.partial({ code: true }))
+    .min(1)
+    .max(MAX_TEST_COUNT),
+});
+export type HomeCareQuote = z.output<typeof quoteSchema>;
+
+const statusChangeSchema = z.object({
+  status: homeCareStatusSchema,
+  note: createTextSchema(500)
+    .optional()
+    .describe('Shown to the patient, such as the arrival time or the reason for a cancellation.'),
+});
+export type HomeCareStatusChange = z.output<typeof statusChangeSchema>;
+
+export const homeCareRoutes = {
+  ...homeCareCatalogueRoutes,
+  getHomeCareFormDefaults: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/home-care-form-defaults',
+    summary: 'Read the last address and the range of preferred dates for a new request',
+    access: 'profile',
+    params: profileParamsSchema,
+    response: formDefaultsSchema,
+  }),
+  createHomeCareRequest: defineRoute({
+    method: 'POST',
+    path: '/v1/profiles/:profileId/home-care-requests',
+    summary: 'Create a request at catalogue prices; repeating the call returns the same request',
+    access: 'profile',
+    params: profileParamsSchema,
+    body: newRequestSchema,
+    response: homeCareRequestSchema,
+  }),
+  listHomeCareRequests: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/home-care-requests',
+    summary: 'List home care requests, latest first',
+    access: 'profile',
+    params: profileParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(homeCareSummarySchema),
+  }),
+  getHomeCareRequest: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/home-care-requests/:requestId',
+    summary: 'Read a home care request with its items, payment and status history',
+    access: 'profile',
+    params: profileRequestParamsSchema,
+    response: homeCareRequestSchema,
+  }),
+  cancelHomeCareRequest: defineRoute({
+    method: 'POST',
+    path: '/v1/profiles/:profileId/home-care-requests/:requestId/cancellation',
+    summary: 'Cancel a request that is not confirmed yet, and refund its payment',
+    access: 'profile',
+    params: profileRequestParamsSchema,
+    response: homeCareRequestSchema,
+  }),
+  listHomeCareRequestsAsBackOffice: defineRoute({
+    method: 'GET',
+    path: '/v1/back-office/home-care-requests',
+    summary: 'List the home care requests that have a status, latest first',
+    access: 'backOffice',
+    query: pageQuerySchema.extend({ status: homeCareStatusSchema }),
+    response: createPageSchema(homeCareSummarySchema),
+  }),
+  getHomeCareRequestAsBackOffice: defineRoute({
+    method: 'GET',
+    path: '/v1/back-office/home-care-requests/:requestId',
+    summary: 'Read a home care request with its patient',
+    access: 'backOffice',
+    params: requestParamsSchema,
+    response: homeCareRequestSchema.extend({ patient: patientContactSchema }),
+  }),
+  quoteHomeCareRequest: defineRoute({
+    method: 'POST',
+    path: '/v1/back-office/home-care-requests/:requestId/quote',
+    summary: "Price a doctor's form, which moves its request to awaitingPayment",
+    access: 'backOffice',
+    params: requestParamsSchema,
+    body: quoteSchema,
+    response: homeCareRequestSchema,
+  }),
+  changeHomeCareStatus: defineRoute({
+    method: 'POST',
+    path: '/v1/back-office/home-care-requests/:requestId/status',
+    summary: 'Set a request to confirmed, onTheWay, completed or cancelled',
+    access: 'backOffice',
+    params: requestParamsSchema,
+    body: statusChangeSchema,
+    response: homeCareRequestSchema,
+  }),
+};

@@ -1,1 +1,79 @@
-export const paymentRoutes = {};
+import { z } from 'zod';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  instantSchema,
+  profileParamsSchema,
+} from './fields.ts';
+import { minorUnitsSchema } from './money.ts';
+import { createPageSchema, pageQuerySchema } from './pagination.ts';
+import { defineRoute } from './route.ts';
+
+export const paymentSchema = z.object({
+  id: idSchema,
+  requestId: idSchema.nullable().describe('Null after the account has been deleted.'),
+  method: z.enum(['gateway', 'settlement']),
+  status: z.enum(['pending', 'succeeded', 'failed', 'refunded']),
+  amount: minorUnitsSchema,
+  currency: z.string(),
+  reference: z.string().nullable(),
+  checkoutUrl: z
+    .string()
+    .nullable()
+    .describe("The hospital's card page, while it awaits the user."),
+  isRefundDue: z.boolean(),
+  attemptedAt: instantSchema.describe('When the user last tried to pay, or the settlement time.'),
+});
+export type Payment = z.infer<typeof paymentSchema>;
+
+export const requestParamsSchema = z.object({ requestId: idSchema });
+export const profileRequestParamsSchema = profileParamsSchema.extend(requestParamsSchema.shape);
+
+const referenceBodySchema = z.object({
+  reference: createRequiredTextSchema(200).describe("The hospital's receipt number."),
+});
+
+export const paymentRoutes = {
+  payHomeCareRequest: defineRoute({
+    method: 'POST',
+    path: '/v1/profiles/:profileId/home-care-requests/:requestId/payments',
+    summary: 'Pay the stored price; a pending or succeeded payment is continued, not repeated',
+    access: 'profile',
+    params: profileRequestParamsSchema,
+    response: paymentSchema,
+  }),
+  checkHomeCarePayment: defineRoute({
+    method: 'POST',
+    path: '/v1/profiles/:profileId/home-care-requests/:requestId/payment-check',
+    summary: 'Ask the payment system for the outcome of the latest payment; this never charges',
+    access: 'profile',
+    params: profileRequestParamsSchema,
+    response: paymentSchema,
+  }),
+  settleHomeCareRequest: defineRoute({
+    method: 'POST',
+    path: '/v1/back-office/home-care-requests/:requestId/settlement',
+    summary: 'Record a payment that was taken outside the app, and submit the request',
+    access: 'backOffice',
+    params: requestParamsSchema,
+    body: referenceBodySchema,
+    response: paymentSchema,
+  }),
+  listDueRefunds: defineRoute({
+    method: 'GET',
+    path: '/v1/back-office/due-refunds',
+    summary: 'List the payments that await a refund',
+    access: 'backOffice',
+    query: pageQuerySchema,
+    response: createPageSchema(paymentSchema),
+  }),
+  recordSettlementRefund: defineRoute({
+    method: 'POST',
+    path: '/v1/back-office/payments/:paymentId/refund',
+    summary: 'Record that a settlement has been refunded outside the app',
+    access: 'backOffice',
+    params: z.object({ paymentId: idSchema }),
+    body: referenceBodySchema,
+    response: paymentSchema,
+  }),
+};

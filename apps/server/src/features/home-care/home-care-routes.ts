@@ -1,4 +1,76 @@
+import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { getToday } from '../../time/hospital-time.ts';
+import { getPatientContact } from '../family/profile-repository.ts';
+import { cancelRequest } from './cancel-request.ts';
+import { listCatalogueItems } from './catalogue-repository.ts';
+import { changeStatusAsStaff } from './change-status.ts';
+import { createRequest } from './create-request.ts';
+import { importLabPackages, importLabTests, importServices } from './import-catalogue.ts';
+import { getPreferredDateRange } from './preferred-dates.ts';
+import { quoteRequest } from './quote-request.ts';
+import {
+  findLastAddress,
+  getAnyRequest,
+  getRequest,
+  listRequests,
+  listRequestsByStatus,
+} from './request-repository.ts';
 
-export function registerHomeCareRoutes(_router: Router, _dependencies: ServerDependencies): void {}
+function registerPatientRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  router.addRoute(routes.listCatalogueItems, ({ query }) => listCatalogueItems(database, query));
+
+  router.addRoute(routes.getHomeCareFormDefaults, async ({ profile }) => ({
+    address: (await findLastAddress(database, profile)) ?? '',
+    ...getPreferredDateRange(getToday(dependencies)),
+  }));
+
+  router.addRoute(routes.createHomeCareRequest, ({ profile, body }) =>
+    createRequest(dependencies, profile, body),
+  );
+
+  router.addRoute(routes.listHomeCareRequests, ({ profile, query }) =>
+    listRequests(database, profile, query),
+  );
+
+  router.addRoute(routes.getHomeCareRequest, ({ profile, params }) =>
+    getRequest(database, profile, params.requestId),
+  );
+
+  router.addRoute(routes.cancelHomeCareRequest, ({ profile, params }) =>
+    cancelRequest(dependencies, profile, params.requestId),
+  );
+}
+
+function registerBackOfficeRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  router.addImportRoute(routes.importLabTests, (rows) => importLabTests(database, rows));
+  router.addImportRoute(routes.importLabPackages, (rows) => importLabPackages(database, rows));
+  router.addImportRoute(routes.importHomeCareServices, (rows) => importServices(database, rows));
+
+  router.addRoute(routes.listHomeCareRequestsAsBackOffice, ({ query }) =>
+    listRequestsByStatus(database, query),
+  );
+
+  router.addRoute(routes.getHomeCareRequestAsBackOffice, async ({ params }) => {
+    const request = await getAnyRequest(database, params.requestId);
+    return { ...request, patient: await getPatientContact(database, request.profileId) };
+  });
+
+  router.addRoute(routes.quoteHomeCareRequest, ({ params, body }) =>
+    quoteRequest(dependencies, params.requestId, body),
+  );
+
+  router.addRoute(routes.changeHomeCareStatus, ({ params, body }) =>
+    changeStatusAsStaff(dependencies, params.requestId, body),
+  );
+}
+
+export function registerHomeCareRoutes(router: Router, dependencies: ServerDependencies): void {
+  registerPatientRoutes(router, dependencies);
+  registerBackOfficeRoutes(router, dependencies);
+}

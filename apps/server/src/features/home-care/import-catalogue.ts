@@ -1,0 +1,106 @@
+import type {
+  CatalogueImport,
+  CatalogueItemType,
+  LabPackageImport,
+  ServiceImport,
+} from '@portal/contract/home-care-catalogue';
+import { convertToMinorUnits } from '@portal/contract/money';
+import { normalizeSearchText } from '@portal/contract/search-text';
+import type { Database, Transaction } from '../../database/database.ts';
+import {
+  assertNoImportErrors,
+  assertUniqueRows,
+  type ImportRow,
+} from '../../imports/import-row.ts';
+import { upsertRows } from '../../imports/upsert-rows.ts';
+import { listAllLabTests } from './catalogue-repository.ts';
+
+async function upsertCatalogueItems(
+  transaction: Transaction,
+  collection: 'tests' | 'packages' | 'services',
+  items: (CatalogueImport & { type: CatalogueItemType; testCodes?: string[] })[],
+): Promise<void> {
+  const tableRows = items.map((item) => ({
+    importKey: `${collection}:${item.code}`,
+    type: item.type,
+    code: item.code,
+    name: item.name,
+    description: item.description ?? '',
+    searchText: normalizeSearchText(`${item.name} ${item.code}`),
+    testCodes: item.testCodes ?? [],
+    price: convertToMinorUnits(item.price),
+    currency: item.currency,
+    available: item.available ?? true,
+  }));
+  await upsertRows(transaction, 'catalogueItems', 'importKey', tableRows);
+}
+
+/** A custom package adds the prices of any tests, so all available tests need the same currency. */
+async function assertSingleTestCurrency(
+  transaction: Transaction,
+  rows: ImportRow<CatalogueImport>[],
+): Promise<void> {
+  const availableRows = rows.filter(({ item }) => item.available !== false);
+  const importedCodes = new Set(rows.map(({ item }) => item.code));
+  const otherTest = (await listAllLabTests(transaction)).find(
+    ({ code, available }) => available && !importedCodes.has(code),
+  );
+  const expectedCurrency = otherTest?.currency ?? availableRows[0]?.item.currency;
+
+  assertNoImportErrors(
+    availableRows
+      .filter(({ item }) => item.currency !== expectedCurrency)
+      .map(({ rowNumber }) => ({
+        row: rowNumber,
+        field: 'currency',
+        message: `Expected ${expectedCurrency}, the currency of the other available lab tests`,
+      })),
+  );
+}
+
+export async function importLabTests(
+  database: Database,
+  rows: ImportRow<CatalogueImport>[],
+): Promise<void> {
+  assertUniqueRows(rows, ['code']);
+  const tests = rows.map(({ item }) => ({ ...item, type: 'labTest' as const }));
+
+  await database.transaction().execute(async (transaction) => {
+    // The upsert comes first because its lock keeps a concurrent import out of the check.
+    await upsertCatalogueItems(transaction, 'tests', tests);
+    await assertSingleTestCurrency(transaction, rows);
+  });
+}
+
+export async function importLabPackages(
+  database: Database,
+  rows: ImportRow<LabPackageImport>[],
+): Promise<void> {
+  assertUniqueRows(rows, ['code']);
+
+  const knownTestCodes = new Set((await listAllLabTests(database)).map(({ code }) => code));
+  assertNoImportErrors(
+    rows.flatMap(({ rowNumber, item }) => {
+      const unknownCodes = item.testCodes.filter((code) => !knownTestCodes.has(code));
+      const message = `No lab test has code=${unknownCodes.join(', ')}`;
+      return unknownCodes.length > 0 ? [{ row: rowNumber, field: 'testCodes', message }] : [];
+    }),
+  );
+
+  const packages = rows.map(({ item }) => ({ ...item, type: 'labPackage' as const }));
+  await database
+    .transaction()
+    .execute((transaction) => upsertCatalogueItems(transaction, 'packages', packages));
+}
+
+export async function importServices(
+  database: Database,
+  rows: ImportRow<ServiceImport>[],
+): Promise<void> {
+  assertUniqueRows(rows, ['code']);
+
+  const services = rows.map(({ item }) => item);
+  await database
+    .transaction()
+    .execute((transaction) => upsertCatalogueItems(transaction, 'services', services));
+}

@@ -1,0 +1,21 @@
+import type { HomeCareRequest } from '@portal/contract/home-care';
+import type { Transaction } from '../../database/database.ts';
+import { publishProfileEvent } from '../../events/publish-live-event.ts';
+import { insertFeedEvent } from '../event-feed/event-feed-repository.ts';
+
+/** Tells the back office and the patient's open apps about `request`, when `transaction` commits. */
+export async function publishRequestChange(
+  transaction: Transaction,
+  eventType: 'homeCareRequestCreated' | 'homeCareRequestStatusChanged',
+  request: HomeCareRequest,
+  now: Date,
+): Promise<void> {
+  const { id: requestId, type, status, preferredDate, timeWindow, price, currency } = request;
+  const data = { requestId, type, status, preferredDate, timeWindow, price, currency };
+
+  await insertFeedEvent(transaction, { type: eventType, data }, now);
+  await publishProfileEvent(transaction, request.profileId, {
+    topic: 'homeCare',
+    recordId: requestId,
+  });
+}

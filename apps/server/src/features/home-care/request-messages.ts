@@ -1,0 +1,108 @@
+import type { Language } from '@portal/contract/fields';
+import type { HomeCareRequest, HomeCareType, TimeWindow } from '@portal/contract/home-care';
+import type { HomeCareStatus } from '@portal/contract/home-care-status';
+import { formatDate } from '../../time/hospital-time.ts';
+import type { NewNotification, NotificationText } from '../notifications/create-notification.ts';
+
+const MINOR_UNITS_PER_MAJOR_UNIT = 100;
+
+interface RequestMessages {
+  title: string;
+  statuses: Record<HomeCareStatus, string>;
+  types: Record<HomeCareType, string>;
+  timeWindows: Record<TimeWindow, string>;
+  total: string;
+  refund: string;
+}
+
+const MESSAGES: Record<Language, RequestMessages> = {
+  en: {
+    title: 'Home care update',
+    statuses: {
+      awaitingQuote: 'We have received your form.',
+      awaitingPayment: 'Your price is ready. Pay to submit your request.',
+      submitted: 'Your request is submitted. We will confirm it soon.',
+      confirmed: 'Your request is confirmed.',
+      onTheWay: 'Our team is on the way.',
+      completed: 'Your request is completed.',
+      cancelled: 'Your request is cancelled.',
+    },
+    types: {
+      labPackage: 'Lab package',
+      customPackage: 'Custom test package',
+      formUpload: "Doctor's request form",
+      doctorVisit: 'Doctor visit',
+      nurseVisit: 'Nurse visit',
+      device: 'Medical device',
+      imaging: 'Imaging',
+    },
+    timeWindows: { morning: 'morning', afternoon: 'afternoon', evening: 'evening' },
+    total: 'Total',
+    refund: 'Your payment will be refunded.',
+  },
+  tr: {
+    title: 'Evde bakım talebiniz',
+    statuses: {
+      awaitingQuote: 'Formunuzu aldık.',
+      awaitingPayment: 'Fiyatınız hazır. Talebinizi iletmek için ödeme yapın.',
+      submitted: 'Talebiniz iletildi. Kısa süre içinde onaylayacağız.',
+      confirmed: 'Talebiniz onaylandı.',
+      onTheWay: 'Ekibimiz yola çıktı.',
+      completed: 'Talebiniz tamamlandı.',
+      cancelled: 'Talebiniz iptal edildi.',
+    },
+    types: {
+      labPackage: 'Tahlil paketi',
+      customPackage: 'Size özel tahlil paketi',
+      formUpload: 'Doktor istem formu',
+      doctorVisit: 'Doktor ziyareti',
+      nurseVisit: 'Hemşire ziyareti',
+      device: 'Tıbbi cihaz',
+      imaging: 'Görüntüleme',
+    },
+    timeWindows: { morning: 'sabah', afternoon: 'öğleden sonra', evening: 'akşam' },
+    total: 'Toplam',
+    refund: 'Ödemeniz iade edilecek.',
+  },
+};
+
+function describeTotal({ price, currency }: HomeCareRequest, language: Language): string {
+  if (price === null || currency === null) return '';
+
+  const amount = (price / MINOR_UNITS_PER_MAJOR_UNIT).toLocaleString(language, {
+    style: 'currency',
+    currency,
+  });
+  return `${MESSAGES[language].total}: ${amount}`;
+}
+
+function composeStatusText(
+  request: HomeCareRequest,
+  language: Language,
+  patientName: string,
+): NotificationText {
+  const { title, statuses, types, timeWindows, refund } = MESSAGES[language];
+  const lines = [
+    statuses[request.status],
+    request.history.at(-1)?.note,
+    `${patientName}, ${types[request.type]}`,
+    `${formatDate(request.preferredDate, language)}, ${timeWindows[request.timeWindow]}`,
+    request.status === 'awaitingPayment' && describeTotal(request, language),
+    request.payment?.isRefundDue && refund,
+  ];
+
+  return {
+    title,
+    body: lines.filter(Boolean).join('\n'),
+    lockScreenBody: statuses[request.status],
+  };
+}
+
+export function buildStatusNotification(request: HomeCareRequest): NewNotification {
+  return {
+    type: 'homecare-status',
+    deduplicationKey: `homecare-status:${request.id}:${request.status}`,
+    path: `/home-care/${request.id}`,
+    composeText: (language, patientName) => composeStatusText(request, language, patientName),
+  };
+}

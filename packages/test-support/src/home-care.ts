@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '@portal/contract/calendar-dates';
+import type { HomeCareRequest, NewHomeCareRequest } from '@portal/contract/home-care';
+import type {
+  CatalogueImport,
+  LabPackageImport,
+  ServiceImport,
+} from '@portal/contract/home-care-catalogue';
+import type { HomeCareStatus } from '@portal/contract/home-care-status';
+import { routes } from '@portal/contract/route-table';
+import { createUniqueCode } from './directory.ts';
+import { getHospitalDateTime } from './hospital-time.ts';
+import type { TestBackend } from './test-backend.ts';
+import type { TestProfile } from './users.ts';
+
+type RequestReference = Pick<HomeCareRequest, 'id'>;
+
+function buildCatalogueItem(namePrefix: string): CatalogueImport {
+  const code = createUniqueCode();
+  return { code, name: `${namePrefix} ${code}`, price: '1250.00', currency: 'TRY' };
+}
+
+export async function createLabTest(server: TestBackend, overrides: Partial<CatalogueImport> = {}) {
+  const item = { ...buildCatalogueItem('Test'), ...overrides };
+  await server.backOffice.callRoute(routes.importLabTests, { body: { items: [item] } });
+  return item;
+}
+
+export async function createLabPackage(
+  server: TestBackend,
+  overrides: Partial<LabPackageImport> = {},
+) {
+  const testCodes = overrides.testCodes ?? [(await createLabTest(server)).code];
+  const item = { ...buildCatalogueItem('Package'), testCodes, ...overrides };
+  await server.backOffice.callRoute(routes.importLabPackages, { body: { items: [item] } });
+  return item;
+}
+
+export async function createHomeCareService(
+  server: TestBackend,
+  overrides: Partial<ServiceImport> = {},
+) {
+  const item = { ...buildCatalogueItem('Service'), type: 'nurseVisit' as const, ...overrides };
+  await server.backOffice.callRoute(routes.importHomeCareServices, { body: { items: [item] } });
+  return item;
+}
+
+/** Without `overrides.type`, it requests a custom package of one new test for 1,250.00 TRY. */
+export async function createHomeCareRequest(
+  server: TestBackend,
+  user: TestProfile,
+  overrides: Partial<NewHomeCareRequest> = {},
+): Promise<HomeCareRequest> {
+  const body = {
+    id: randomUUID(),
+    address: 'Örnek Sokak 5, Kadıköy',
+    preferredDate: addDays(getHospitalDateTime(server.clock.now()).date, 3),
+    timeWindow: 'morning',
+    ...(!overrides.type && {
+      type: 'customPackage',
+      testCodes: [(await createLabTest(server)).code],
+    }),
+    ...overrides,
+  } as NewHomeCareRequest;
+
+  return user.api.callRoute(routes.createHomeCareRequest, {
+    params: { profileId: user.profileId },
+    body,
+  });
+}
+
+function buildRequestInput(user: TestProfile, request: RequestReference) {
+  return { params: { profileId: user.profileId, requestId: request.id } };
+}
+
+export function getHomeCareRequest(user: TestProfile, request: RequestReference) {
+  return user.api.callRoute(routes.getHomeCareRequest, buildRequestInput(user, request));
+}
+
+export function payHomeCareRequest(user: TestProfile, request: RequestReference) {
+  return user.api.callRoute(routes.payHomeCareRequest, buildRequestInput(user, request));
+}
+
+export function checkHomeCarePayment(user: TestProfile, request: RequestReference) {
+  return user.api.callRoute(routes.checkHomeCarePayment, buildRequestInput(user, request));
+}
+
+export function cancelHomeCareRequest(user: TestProfile, request: RequestReference) {
+  return user.api.callRoute(routes.cancelHomeCareRequest, buildRequestInput(user, request));
+}
+
+/** Returns a request with the status `submitted`. */
+export async function createPaidHomeCareRequest(server: TestBackend, user: TestProfile) {
+  const request = await createHomeCareRequest(server, user);
+  await payHomeCareRequest(user, request);
+  return getHomeCareRequest(user, request);
+}
+
+export function changeHomeCareStatus(
+  server: TestBackend,
+  request: RequestReference,
+  status: HomeCareStatus,
+  note?: string,
+) {
+  return server.backOffice.callRoute(routes.changeHomeCareStatus, {
+    params: { requestId: request.id },
+    body: { status, note },
+  });
+}
+
+export function quoteHomeCareRequest(
+  server: TestBackend,
+  request: RequestReference,
+  items = [{ name: 'Ferritin', price: '480.00' }],
+) {
+  return server.backOffice.callRoute(routes.quoteHomeCareRequest, {
+    params: { requestId: request.id },
+    body: { currency: 'TRY', items },
+  });
+}
+
+export function settleHomeCareRequest(
+  server: TestBackend,
+  request: RequestReference,
+  reference = 'RECEIPT-1',
+) {
+  return server.backOffice.callRoute(routes.settleHomeCareRequest, {
+    params: { requestId: request.id },
+    body: { reference },
+  });
+}

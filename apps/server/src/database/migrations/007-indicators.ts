@@ -1,1 +1,51 @@
-export const indicatorsMigration = ``;
+export const indicatorsMigration = `
+  create type indicator_type as enum (
+    'bloodPressure', 'glucose', 'weight', 'bmi', 'pulse',
+    'temperature', 'height', 'steps', 'heartRate', 'bodyFat'
+  );
+  create type indicator_source as enum ('manual', 'healthStore', 'derived');
+
+  create table indicator_entries (
+    profile_id uuid not null references profiles on delete cascade,
+    id uuid not null,
+    type indicator_type not null,
+    source indicator_source not null,
+    -- The systolic pressure when type is bloodPressure.
+    value double precision not null,
+    diastolic double precision,
+    measured_at timestamptz not null,
+    -- measured_at in ISO 8601 with the UTC offset of the measurement, which timestamptz discards.
+    local_instant text not null,
+    local_date date not null,
+    note text not null,
+    external_id text collate "C",
+    primary key (profile_id, id),
+    check ((type = 'bloodPressure') = (diastolic is not null))
+  );
+  -- Only the primary key starts with profile_id. Otherwise the planner, which expects few rows per
+  -- profile, can pick an index that reads a whole history to find one id.
+  create index on indicator_entries (type, profile_id, measured_at, id);
+  create index on indicator_entries (external_id, profile_id) where external_id is not null;
+
+  -- Keeps a repeated create or a later sync from restoring an entry that the user deleted.
+  create table indicator_tombstones (
+    profile_id uuid not null references profiles on delete cascade,
+    entry_id uuid not null,
+    primary key (profile_id, entry_id)
+  );
+
+  -- The daily rollup of indicator_entries, written in the same transaction.
+  create table indicator_days (
+    profile_id uuid not null references profiles on delete cascade,
+    type indicator_type not null,
+    local_date date not null,
+    entry_count integer not null,
+    value_sum double precision not null,
+    value_min double precision not null,
+    value_max double precision not null,
+    diastolic_sum double precision,
+    diastolic_min double precision,
+    diastolic_max double precision,
+    primary key (profile_id, type, local_date)
+  );
+`;

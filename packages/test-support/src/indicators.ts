@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import type { IndicatorType } from '@portal/contract/indicator-rules';
+import type { ChartRange, HealthSample } from '@portal/contract/indicators';
+import { routes } from '@portal/contract/route-table';
+import type { TestBackend } from './test-backend.ts';
+import type { TestProfile } from './users.ts';
+
+type EntryAttributes = { id?: string; measuredAt?: string; note?: string } & (
+  | { type: Exclude<IndicatorType, 'bloodPressure' | 'bmi'>; value: number }
+  | { type: 'bloodPressure'; systolic: number; diastolic: number }
+);
+
+/** `measuredAt` defaults to the server's current time. */
+export function createIndicatorEntry(
+  server: TestBackend,
+  { api, profileId }: TestProfile,
+  attributes: EntryAttributes,
+) {
+  return api.callRoute(routes.createIndicatorEntry, {
+    params: { profileId },
+    body: { id: randomUUID(), measuredAt: server.clock.now().toISOString(), ...attributes },
+  });
+}
+
+export function deleteIndicatorEntry({ api, profileId }: TestProfile, entryId: string) {
+  return api.callRoute(routes.deleteIndicatorEntry, { params: { profileId, entryId } });
+}
+
+export function importHealthSamples(
+  { api, profileId }: TestProfile,
+  samples: HealthSample[],
+  deletedExternalIds: string[] = [],
+) {
+  return api.callRoute(routes.importHealthSamples, {
+    params: { profileId },
+    body: { samples, deletedExternalIds },
+  });
+}
+
+/** Returns the entries of all pages, latest first. */
+export async function listIndicatorEntries({ api, profileId }: TestProfile, type: IndicatorType) {
+  const entries = [];
+  let cursor: string | undefined;
+
+  do {
+    const page = await api.callRoute(routes.listIndicatorEntries, {
+      params: { profileId, type },
+      query: { cursor, limit: 200 },
+    });
+    entries.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+
+  return entries;
+}
+
+export async function listIndicatorValues(profile: TestProfile, type: IndicatorType) {
+  return (await listIndicatorEntries(profile, type)).map((entry) => entry.value);
+}
+
+export function getIndicatorChart(
+  { api, profileId }: TestProfile,
+  type: IndicatorType,
+  range: ChartRange,
+) {
+  return api.callRoute(routes.getIndicatorChart, { params: { profileId, type }, query: { range } });
+}

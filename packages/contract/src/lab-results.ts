@@ -1,1 +1,146 @@
-export const labResultRoutes = {};
+import { z } from 'zod';
+import { createTextSchema, idSchema, instantSchema, profileParamsSchema } from './fields.ts';
+import { MAX_IMPORT_BYTES } from './import-route.ts';
+import { createPageSchema, pageQuerySchema } from './pagination.ts';
+import { defineRoute } from './route.ts';
+
+const MAX_BUNDLE_ENTRY_COUNT = 20_000;
+export const MAX_TREND_VALUE_COUNT = 200;
+
+/** Each value is a status code of both DiagnosticReport and Observation in FHIR R4. */
+const labStatusSchema = z.enum([
+  'registered',
+  'preliminary',
+  'final',
+  'amended',
+  'cancelled',
+  'unknown',
+]);
+export type LabStatus = z.infer<typeof labStatusSchema>;
+
+const labFlagSchema = z.enum([
+  'normal',
+  'low',
+  'high',
+  'abnormal',
+  'criticalLow',
+  'criticalHigh',
+  'critical',
+]);
+export type LabFlag = z.infer<typeof labFlagSchema>;
+
+export const comparatorSchema = z.enum(['<', '<=', '>=', '>']);
+
+const labValueSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  status: labStatusSchema,
+  effectiveAt: instantSchema,
+  value: z.number().nullable(),
+  comparator: comparatorSchema.nullable().describe('Set when `value` is a limit, as in "< 5".'),
+  valueText: z.string().nullable().describe('A result that is not a number.'),
+  unit: z.string().nullable(),
+  rangeLow: z.number().nullable(),
+  rangeHigh: z.number().nullable(),
+  rangeText: z.string().nullable(),
+  flag: labFlagSchema.nullable(),
+  note: z.string().nullable(),
+});
+export type LabValue = z.infer<typeof labValueSchema>;
+
+const labReportSummarySchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  status: labStatusSchema,
+  effectiveAt: instantSchema,
+  valueCount: z.int(),
+  flaggedCount: z.int().describe('Values with a flag other than `normal`.'),
+});
+export type LabReportSummary = z.infer<typeof labReportSummarySchema>;
+
+const labReportSchema = labReportSummarySchema.extend({
+  conclusion: z.string().nullable(),
+  values: z.array(labValueSchema),
+});
+export type LabReport = z.infer<typeof labReportSchema>;
+
+const labTrendSchema = z.object({
+  name: z.string(),
+  unit: z.string().nullable(),
+  values: z.array(labValueSchema).describe(`The latest ${MAX_TREND_VALUE_COUNT}, latest first.`),
+  otherUnits: z
+    .array(z.object({ unit: z.string().nullable(), valueId: idSchema }))
+    .describe('The latest value of the same test in each other unit.'),
+});
+export type LabTrend = z.infer<typeof labTrendSchema>;
+
+export const fhirResourceSchema = z.looseObject({
+  resourceType: z.string().regex(/^[A-Z][A-Za-z]{1,63}$/, 'Expected a FHIR resource type'),
+});
+export type FhirResource = z.infer<typeof fhirResourceSchema>;
+
+const fhirBundleSchema = z.object({
+  resourceType: z.literal('Bundle'),
+  entry: z
+    .array(
+      z.object({
+        fullUrl: createTextSchema(2000).optional(),
+        resource: fhirResourceSchema.optional(),
+      }),
+    )
+    .max(MAX_BUNDLE_ENTRY_COUNT)
+    .default([]),
+});
+export type FhirBundle = z.output<typeof fhirBundleSchema>;
+
+const outcomeCountsSchema = z.object({
+  imported: z.int().describe('New or changed.'),
+  retracted: z.int(),
+  unchanged: z.int(),
+  outdated: z.int().describe('Ignored, because a later version is stored.'),
+});
+export type OutcomeCounts = z.infer<typeof outcomeCountsSchema>;
+
+const bundleImportResultSchema = z.object({
+  reports: outcomeCountsSchema,
+  observations: outcomeCountsSchema,
+  skipped: z.record(z.string(), z.int()).describe('Entry count by resource type.'),
+});
+export type BundleImportResult = z.infer<typeof bundleImportResultSchema>;
+
+export const labResultRoutes = {
+  importFhirBundle: defineRoute({
+    method: 'POST',
+    path: '/v1/back-office/fhir-bundles',
+    summary: 'Publish, amend or retract the laboratory results in a FHIR R4 Bundle',
+    access: 'backOffice',
+    body: fhirBundleSchema,
+    maxBodyBytes: MAX_IMPORT_BYTES,
+    response: bundleImportResultSchema,
+  }),
+  listLabReports: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/lab-reports',
+    summary: 'List laboratory reports, latest first',
+    access: 'profile',
+    params: profileParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(labReportSummarySchema),
+  }),
+  getLabReport: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/lab-reports/:reportId',
+    summary: 'Read a laboratory report with its values',
+    access: 'profile',
+    params: profileParamsSchema.extend({ reportId: idSchema }),
+    response: labReportSchema,
+  }),
+  getLabTrend: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/lab-values/:valueId/trend',
+    summary: 'List the results that have the same test and unit as a value',
+    access: 'profile',
+    params: profileParamsSchema.extend({ valueId: idSchema }),
+    response: labTrendSchema,
+  }),
+};

@@ -1,4 +1,29 @@
+import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { importFhirBundle } from './import-fhir-bundle.ts';
+import { getLabReport, getLabTrend, listLabReports } from './lab-result-repository.ts';
 
-export function registerLabResultRoutes(_router: Router, _dependencies: ServerDependencies): void {}
+export function registerLabResultRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  router.server.addContentTypeParser(
+    'application/fhir+json',
+    { parseAs: 'string' },
+    router.server.getDefaultJsonParser('error', 'error'),
+  );
+
+  router.addRoute(routes.importFhirBundle, ({ body }) => importFhirBundle(dependencies, body));
+
+  router.addRoute(routes.listLabReports, ({ profile, query }) =>
+    listLabReports(database, profile, query),
+  );
+
+  router.addRoute(routes.getLabReport, ({ profile, params }) =>
+    getLabReport(database, profile, params.reportId),
+  );
+
+  router.addRoute(routes.getLabTrend, ({ profile, params }) =>
+    getLabTrend(database, profile, params.valueId),
+  );
+}

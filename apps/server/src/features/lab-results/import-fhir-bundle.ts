@@ -1,0 +1,145 @@
+import type { BundleImportResult, FhirBundle, OutcomeCounts } from '@portal/contract/lab-results';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
+import type { Transaction } from '../../database/database.ts';
+import { publishPatientEvent } from '../../events/publish-live-event.ts';
+import { assertNoImportErrors } from '../../imports/import-row.ts';
+import { upsertRows } from '../../imports/upsert-rows.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { notifyPatient } from '../notifications/create-notification.ts';
+import { BundleIndex } from './bundle-index.ts';
+import {
+  deleteOrphanedNotifications,
+  findStoredVersions,
+  listChangedReports,
+  replaceLabResources,
+} from './lab-import-repository.ts';
+import { buildResultNotification } from './lab-result-messages.ts';
+import { readLabResources, type LabResource } from './read-lab-resources.ts';
+import { resolvePatients } from './resolve-patients.ts';
+import { determineOutcome, mergeVersions, type ImportOutcome } from './resource-versions.ts';
+import { selectLabEntries, type EntryGroup } from './select-lab-entries.ts';
+
+interface ComparedResource extends LabResource {
+  outcome: ImportOutcome;
+  isNew: boolean;
+}
+
+async function compareWithStoredVersions(
+  transaction: Transaction,
+  resources: LabResource[],
+): Promise<ComparedResource[]> {
+  const storedVersions = await findStoredVersions(
+    transaction,
+    resources.map(({ id }) => id),
+  );
+  const comparedResources = resources.map((resource) => {
+    const storedVersion = storedVersions.get(resource.id);
+    return {
+      ...resource,
+      version: mergeVersions(resource.version, storedVersion),
+      outcome: determineOutcome(resource.version, storedVersion),
+      isNew: !storedVersion,
+    };
+  });
+
+  // An amendment may mark only the report, so an outdated report makes its Observations outdated.
+  const outdatedIds = new Set(
+    comparedResources
+      .filter(({ outcome }) => outcome === 'outdated')
+      .flatMap(({ observationIds }) => observationIds),
+  );
+  return comparedResources.map((resource) =>
+    resource.outcome === 'imported' && outdatedIds.has(resource.id)
+      ? { ...resource, outcome: 'outdated' }
+      : resource,
+  );
+}
+
+async function announceChanges(
+  dependencies: ServerDependencies,
+  transaction: Transaction,
+  patientId: string,
+  changedResources: ComparedResource[],
+): Promise<void> {
+  await deleteOrphanedNotifications(transaction, patientId);
+  await publishPatientEvent(transaction, patientId, { topic: 'labResults' });
+
+  const reports = await listChangedReports(
+    transaction,
+    changedResources.map(({ id }) => id),
+  );
+  if (reports.length === 0) return;
+
+  const newIds = new Set(changedResources.filter(({ isNew }) => isNew).map(({ id }) => id));
+  const change = reports.some(({ id }) => newIds.has(id)) ? 'published' : 'updated';
+  await notifyPatient(
+    dependencies,
+    transaction,
+    patientId,
+    buildResultNotification(reports, change),
+  );
+}
+
+function countOutcomes(resources: ComparedResource[], resourceType: string): OutcomeCounts {
+  const counts = { imported: 0, retracted: 0, unchanged: 0, outdated: 0 };
+  for (const resource of resources) {
+    if (resource.resourceType === resourceType) counts[resource.outcome] += 1;
+  }
+  return counts;
+}
+
+function countSkippedEntries(bundle: FhirBundle, groups: EntryGroup[]): Record<string, number> {
+  const selectedRowNumbers = new Set(
+    groups
+      .flatMap(({ root, observations }) => [root, ...observations])
+      .map(({ rowNumber }) => rowNumber),
+  );
+  const countByType: Record<string, number> = {};
+
+  for (const [entryIndex, { resource }] of bundle.entry.entries()) {
+    const resourceType = resource?.resourceType ?? 'none';
+    if (resourceType === 'Patient' || selectedRowNumbers.has(entryIndex + 1)) continue;
+    countByType[resourceType] = (countByType[resourceType] ?? 0) + 1;
+  }
+  return countByType;
+}
+
+/** Applies all laboratory resources of `bundle`, or none. */
+export async function importFhirBundle(
+  dependencies: ServerDependencies,
+  bundle: FhirBundle,
+): Promise<BundleImportResult> {
+  const { database } = dependencies;
+
+  const index = new BundleIndex(bundle);
+  const groups = await resolvePatients(database, index, selectLabEntries(index));
+  const incomingResources = readLabResources(index, groups);
+  assertNoImportErrors(index.errors);
+
+  return database.transaction().execute(async (transaction) => {
+    // Without the lock, two concurrent copies of a bundle would both be new and both notify.
+    await acquireAdvisoryLock(transaction, 'import:fhirBundles');
+    const resources = await compareWithStoredVersions(transaction, incomingResources);
+
+    const versionRows = resources
+      .filter(({ outcome }) => outcome !== 'outdated')
+      .map(({ id, version }) => ({ id, ...version }));
+    await upsertRows(transaction, 'labResourceVersions', 'id', versionRows);
+
+    const changedResources = resources.filter(
+      ({ outcome }) => outcome === 'imported' || outcome === 'retracted',
+    );
+    await replaceLabResources(transaction, changedResources);
+
+    const resourcesByPatientId = Map.groupBy(changedResources, ({ patientId }) => patientId);
+    for (const [patientId, patientResources] of resourcesByPatientId) {
+      await announceChanges(dependencies, transaction, patientId, patientResources);
+    }
+
+    return {
+      reports: countOutcomes(resources, 'DiagnosticReport'),
+      observations: countOutcomes(resources, 'Observation'),
+      skipped: countSkippedEntries(bundle, groups),
+    };
+  });
+}

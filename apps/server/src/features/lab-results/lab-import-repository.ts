@@ -1,0 +1,109 @@
+import { sql } from 'kysely';
+import type { Transaction } from '../../database/database.ts';
+import { upsertRows } from '../../imports/upsert-rows.ts';
+import { deriveId } from './derive-id.ts';
+import type { LabResource } from './read-lab-resources.ts';
+import type { ResourceVersion } from './resource-versions.ts';
+
+export interface ChangedReport {
+  id: string;
+  name: string;
+  effectiveAt: string;
+}
+
+export async function findStoredVersions(
+  transaction: Transaction,
+  resourceIds: string[],
+): Promise<Map<string, ResourceVersion>> {
+  const rows = await transaction
+    .selectFrom('labResourceVersions')
+    .selectAll()
+    .where(sql<boolean>`id = any (${resourceIds})`)
+    .execute();
+  return new Map(rows.map(({ id, ...version }) => [id, version]));
+}
+
+async function insertReportObservations(
+  transaction: Transaction,
+  resources: LabResource[],
+): Promise<void> {
+  const reportIds = resources.flatMap(({ id, observationIds }) => observationIds.map(() => id));
+  const observationIds = resources.flatMap((resource) => resource.observationIds);
+
+  await sql`
+    insert into lab_report_observations (report_id, observation_id, sort_index)
+    select * from unnest(${reportIds}::uuid[], ${observationIds}::uuid[]) with ordinality
+  `.execute(transaction);
+
+  // An Observation is a report of its own only while no DiagnosticReport lists it.
+  await sql`
+    delete from lab_reports
+    where id = any (${observationIds}) and exists (
+      select from lab_report_observations
+      where observation_id = lab_reports.id and report_id <> lab_reports.id
+    )
+  `.execute(transaction);
+}
+
+export async function replaceLabResources(
+  transaction: Transaction,
+  resources: LabResource[],
+): Promise<void> {
+  const resourceIds = resources.map(({ id }) => id);
+  await sql`delete from lab_reports where id = any (${resourceIds})`.execute(transaction);
+  await sql`delete from lab_values where observation_id = any (${resourceIds})`.execute(
+    transaction,
+  );
+
+  const reportRows = resources.flatMap(({ id, patientId, report }) =>
+    report ? { ...report, id, patientId } : [],
+  );
+  const valueRows = resources.flatMap(({ id: observationId, patientId, values }) =>
+    values.map((value, sortIndex) => ({
+      ...value,
+      id: deriveId(observationId, String(sortIndex)),
+      observationId,
+      patientId,
+      sortIndex,
+    })),
+  );
+
+  await upsertRows(transaction, 'labReports', 'id', reportRows);
+  await upsertRows(transaction, 'labValues', 'id', valueRows);
+  await insertReportObservations(transaction, resources);
+}
+
+/** Returns the reports that are in `resourceIds` or list one of them, latest first. */
+export function listChangedReports(
+  transaction: Transaction,
+  resourceIds: string[],
+): Promise<ChangedReport[]> {
+  return transaction
+    .selectFrom('labReports')
+    .select(['id', 'name', 'effectiveAt'])
+    .where(
+      sql<boolean>`id in (
+        select unnest(${resourceIds}::uuid[])
+        union
+        select report_id from lab_report_observations where observation_id = any (${resourceIds})
+      )`,
+    )
+    .orderBy('effectiveAt', 'desc')
+    .orderBy('name')
+    .execute();
+}
+
+/** Deletes the inbox items of `patientId` that link to a report that no longer exists. */
+export async function deleteOrphanedNotifications(
+  transaction: Transaction,
+  patientId: string,
+): Promise<void> {
+  await sql`
+    delete from notifications
+    where profile_id in (select id from profiles where patient_id = ${patientId})
+      and starts_with(link, '/lab-results/')
+      and split_part(link, '?', 1) not in (
+        select '/lab-results/' || id from lab_reports where patient_id = ${patientId}
+      )
+  `.execute(transaction);
+}

@@ -9,10 +9,14 @@ import { useSession } from '../session/session-context';
 const STALE_TIME_MS = 30 * SECOND_MS;
 
 function createQueryClient(): QueryClient {
+  const createdAt = Date.now();
+
   return new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
+        // useLiveUpdates invalidates restored data once its socket is ready, so it is fetched once.
+        refetchOnMount: ({ state }) => state.isInvalidated || state.dataUpdatedAt >= createdAt,
         // A query that is removed from memory is also removed from the persisted cache.
         gcTime: Infinity,
         // A failed request shows cached data or an error at once. useLiveUpdates refetches it.

@@ -2,6 +2,7 @@ import type { ApiClient } from '@portal/contract/api-client';
 import { useQueryClient } from '@tanstack/react-query';
 import { useAsyncAction, type AsyncAction } from '../react/use-async-action';
 import { useSession } from '../session/session-context';
+import { refetchAfterChange } from './refetch-after-change';
 
 /**
  * Runs a request that changes data. It is never queued or retried. The mounted queries refetch
@@ -17,7 +18,7 @@ export function useApiAction<Input = void>(
     try {
       await sendRequest(api, input);
     } finally {
-      void queryClient.invalidateQueries();
+      void refetchAfterChange(queryClient);
     }
   });
 }

@@ -1,22 +1,19 @@
-import type { LiveMessage } from '@portal/contract/live-events';
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { SECOND_MS } from '@portal/contract/durations';
+import type { LiveEvent } from '@portal/contract/live-events';
+import { useIsRestoring, useQueryClient, type QueryFilters } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useConnection } from '../offline/connection-provider';
 import { useDependencies } from '../ports/portal-dependencies';
 import { useIsInForeground } from '../react/use-is-in-foreground';
 import { useSession } from '../session/session-context';
 import { connectToLiveEvents } from './live-event-connection';
+import { refetchAfterChange } from './refetch-after-change';
 
-/** A query that is being fetched is left alone, so that a launch requests the Home summary once. */
-function refetchIdleQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({}, { cancelRefetch: false });
-}
+// Some networks block WebSockets. The app then refetches without one after this time.
+const SOCKET_READY_TIMEOUT_MS = 2 * SECOND_MS;
 
-function handleMessage(queryClient: QueryClient, message: LiveMessage): void {
-  if (message.type === 'ready') return refetchIdleQueries(queryClient);
-
-  const isProfileData = message.profileId && message.topic !== 'profiles';
-  void queryClient.invalidateQueries(isProfileData ? { queryKey: [message.profileId] } : {});
+function buildEventFilter({ topic, profileId }: LiveEvent): QueryFilters {
+  return profileId && topic !== 'profiles' ? { queryKey: [profileId] } : {};
 }
 
 /** Refetches when the server reports a change, and after every period without a connection. */
@@ -26,17 +23,30 @@ export function useLiveUpdates(): void {
   const { token } = useSession();
   const { isOnline } = useConnection();
   const isInForeground = useIsInForeground();
+  const isRestoringCache = useIsRestoring();
+  const shouldConnect = isOnline && isInForeground && !isRestoringCache;
 
   useEffect(() => {
-    if (!isOnline || !isInForeground) return;
+    if (!shouldConnect) return;
 
-    // This does not wait for the socket, which some networks block.
-    refetchIdleQueries(queryClient);
+    function refetchAllQueries(): void {
+      clearTimeout(fallbackTimer);
+      void refetchAfterChange(queryClient);
+    }
+    const fallbackTimer = setTimeout(refetchAllQueries, SOCKET_READY_TIMEOUT_MS);
 
-    return connectToLiveEvents(dependencies, token, {
-      onMessage: (message) => handleMessage(queryClient, message),
+    const disconnect = connectToLiveEvents(dependencies, token, {
+      onMessage: (message) => {
+        if (message.type === 'ready') refetchAllQueries();
+        else void refetchAfterChange(queryClient, buildEventFilter(message));
+      },
       // The refetch gets a 401 response if the session has ended, which signs the user out.
-      onTokenRefused: () => refetchIdleQueries(queryClient),
+      onTokenRefused: refetchAllQueries,
     });
-  }, [dependencies, queryClient, token, isOnline, isInForeground]);
+
+    return () => {
+      clearTimeout(fallbackTimer);
+      disconnect();
+    };
+  }, [dependencies, queryClient, token, shouldConnect]);
 }

@@ -1,12 +1,128 @@
 import type { ExpoConfig } from 'expo/config';
+import englishStrings from './locales/en.json';
+
+const BRAND_COLOR = '#1446A8';
+const DARK_HEADER_COLOR = '#14264D';
+
+// A hospital group sets its own values in the build environment. See docs/phone-builds.md.
+const {
+  APPLICATION_ID = 'com.example.patientservices',
+  EAS_PROJECT_ID,
+  GOOGLE_SERVICES_JSON,
+  APP_VARIANT,
+} = process.env;
+
+// Only a development build may use plain HTTP, to reach `npm run dev` on the local network.
+const allowsCleartext = APP_VARIANT === 'development';
+
+const ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_NETWORK_STATE',
+  'CAMERA',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
+  'RECORD_AUDIO',
+  'USE_BIOMETRIC',
+  'WAKE_LOCK',
+  'health.READ_BLOOD_GLUCOSE',
+  'health.READ_BLOOD_PRESSURE',
+  'health.READ_BODY_FAT',
+  'health.READ_HEALTH_DATA_HISTORY',
+  'health.READ_HEART_RATE',
+  'health.READ_STEPS',
+  'health.READ_WEIGHT',
+];
+
+// Libraries declare these for features that the app does not use.
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'READ_CALENDAR',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_CALENDAR',
+];
+
+function qualifyPermission(name: string): string {
+  return `android.permission.${name}`;
+}
 
 const config: ExpoConfig = {
-  name: 'Patient Services',
+  name: englishStrings.ios.CFBundleDisplayName,
   slug: 'hospital-patient-services',
   scheme: 'patientservices',
   platforms: ['ios', 'android'],
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  plugins: [['expo-router', { sitemap: false }]],
+  icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
+  locales: { en: './locales/en.json', tr: './locales/tr.json' },
+  extra: { eas: { projectId: EAS_PROJECT_ID } },
+
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      ...englishStrings.ios,
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: allowsCleartext,
+      },
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
+  },
+
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/symbol.png',
+      monochromeImage: './assets/symbol.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    permissions: ANDROID_PERMISSIONS.map(qualifyPermission),
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map(qualifyPermission),
+  },
+
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26, usesCleartextTraffic: allowsCleartext } },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/symbol.png',
+        imageWidth: 240,
+        backgroundColor: BRAND_COLOR,
+        dark: { image: './assets/symbol.png', backgroundColor: DARK_HEADER_COLOR },
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'tr'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-calendar',
+      { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['@kingstinct/react-native-healthkit', { background: false }],
+    'expo-image-picker',
+    'expo-local-authentication',
+    'expo-secure-store',
+    'react-native-health-connect',
+    '@config-plugins/react-native-webrtc',
+    '@maplibre/maplibre-react-native',
+  ],
 };
 
 export default config;

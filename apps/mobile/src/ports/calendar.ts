@@ -6,6 +6,6 @@ export interface CalendarEvent {
 }
 
 export interface Calendar {
-  /** Opens the system's event dialog. The app gets no access to the user's calendars. */
+  /** Opens the system's event dialog. The app never reads the user's calendars. */
   openEventDialog: (event: CalendarEvent) => Promise<void>;
 }

@@ -1,1 +1,83 @@
-export const patientRoutes = {};
+import { z } from 'zod';
+import { patientContactSchema } from './appointments.ts';
+import { profileSchema } from './family.ts';
+import {
+  calendarDateSchema,
+  codeSchema,
+  emailSchema,
+  nameSchema,
+  profileParamsSchema,
+  verificationCodeSchema,
+} from './fields.ts';
+import { identityNumberSchema } from './identity.ts';
+import { defineImportRoute } from './import-route.ts';
+import { createPageSchema } from './pagination.ts';
+import { defineRoute } from './route.ts';
+
+const patientKeySchema = z.object({ patientNumber: codeSchema });
+export type PatientKey = z.output<typeof patientKeySchema>;
+
+const patientImportSchema = patientKeySchema.extend({
+  name: nameSchema,
+  birthDate: calendarDateSchema,
+  identityNumber: identityNumberSchema,
+  email: emailSchema.nullish(),
+});
+export type PatientImport = z.output<typeof patientImportSchema>;
+
+const profileMatchSchema = profileSchema
+  .pick({ id: true, relation: true, consentStatus: true })
+  .extend(patientContactSchema.shape);
+export type ProfileMatch = z.infer<typeof profileMatchSchema>;
+
+export const patientRoutes = {
+  requestRecordsCode: defineRoute({
+    method: 'POST',
+    path: '/v1/profiles/:profileId/patient-link-codes',
+    summary:
+      "Email a code to the patient's address; the response does not show whether one matches",
+    access: 'profile',
+    params: profileParamsSchema,
+  }),
+  confirmRecordsCode: defineRoute({
+    method: 'POST',
+    path: '/v1/profiles/:profileId/patient-link',
+    summary: 'Link the profile to its hospital records with the emailed code',
+    access: 'profile',
+    params: profileParamsSchema,
+    body: z.object({ verificationCode: verificationCodeSchema }),
+  }),
+  importPatients: defineImportRoute({
+    collection: 'patients',
+    summary: 'Create or replace patients by patient number',
+    itemSchema: patientImportSchema,
+  }),
+  retractPatients: defineImportRoute({
+    collection: 'patient-retractions',
+    summary: 'Delete patients that have no published records',
+    itemSchema: patientKeySchema,
+  }),
+  searchProfiles: defineRoute({
+    method: 'POST',
+    path: '/v1/back-office/profiles/search',
+    summary: 'List the profiles of all accounts that have an identity number',
+    access: 'backOffice',
+    body: z.object({ identityNumber: identityNumberSchema }),
+    response: createPageSchema(profileMatchSchema),
+  }),
+  linkPatient: defineRoute({
+    method: 'PUT',
+    path: '/v1/back-office/profiles/:profileId/patient-link',
+    summary: 'Link an active profile to the patient with the same identity number and birth date',
+    access: 'backOffice',
+    params: profileParamsSchema,
+    body: patientKeySchema,
+  }),
+  unlinkPatient: defineRoute({
+    method: 'DELETE',
+    path: '/v1/back-office/profiles/:profileId/patient-link',
+    summary: 'Unlink a profile; only staff can then link that account to the patient',
+    access: 'backOffice',
+    params: profileParamsSchema,
+  }),
+};

@@ -1,1 +1,119 @@
-export const visitRoutes = {};
+import { z } from 'zod';
+import { doctorReferenceSchema, namedReferenceSchema } from './directory.ts';
+import {
+  calendarDateSchema,
+  clockTimeSchema,
+  codeSchema,
+  createRequiredTextSchema,
+  idSchema,
+  instantSchema,
+  profileParamsSchema,
+} from './fields.ts';
+import { defineImportRoute } from './import-route.ts';
+import { createPageSchema, pageQuerySchema } from './pagination.ts';
+import { defineRoute } from './route.ts';
+
+const followUpStatusSchema = z.enum(['planned', 'done', 'missed']);
+
+const followUpSchema = z.object({
+  id: idSchema,
+  visitId: idSchema,
+  dueDate: calendarDateSchema,
+  description: z.string(),
+  status: followUpStatusSchema,
+  isOverdue: z.boolean().describe('True when it is planned and dueDate is before today.'),
+  doctor: doctorReferenceSchema.extend({ videoEnabled: z.boolean() }),
+});
+export type FollowUp = z.infer<typeof followUpSchema>;
+
+const visitDocumentSchema = z.object({
+  id: idSchema,
+  category: z.enum(['lab', 'radiology', 'prescription', 'exam', 'other']),
+  date: calendarDateSchema,
+  note: z.string(),
+});
+
+const visitSchema = z.object({
+  id: idSchema,
+  visitedAt: instantSchema,
+  summary: z.string().describe('The diagnoses, as the hospital wrote them.'),
+  doctor: doctorReferenceSchema,
+  unit: namedReferenceSchema,
+  hospital: namedReferenceSchema,
+  documents: z.array(visitDocumentSchema),
+  followUps: z.array(followUpSchema),
+});
+export type Visit = z.infer<typeof visitSchema>;
+
+const retractionSchema = z.object({ code: codeSchema });
+export type Retraction = z.output<typeof retractionSchema>;
+
+const visitImportSchema = z.object({
+  code: codeSchema,
+  patientNumber: codeSchema,
+  doctorCode: codeSchema,
+  date: calendarDateSchema,
+  time: clockTimeSchema,
+  summary: createRequiredTextSchema(4000),
+  unitCode: codeSchema.optional().describe("The default is the doctor's current unit."),
+  appointmentId: idSchema.optional().describe('The appointment that the patient attended.'),
+});
+export type VisitImport = z.output<typeof visitImportSchema>;
+
+const followUpImportSchema = z.object({
+  code: codeSchema,
+  visitCode: codeSchema,
+  dueDate: calendarDateSchema,
+  description: createRequiredTextSchema(1000),
+  status: followUpStatusSchema.default('planned'),
+});
+export type FollowUpImport = z.output<typeof followUpImportSchema>;
+
+export const visitRoutes = {
+  listVisits: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/visits',
+    summary: 'List hospital visits, latest first; empty while the profile is not linked',
+    access: 'profile',
+    params: profileParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(visitSchema),
+  }),
+  getVisit: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/visits/:visitId',
+    summary: 'Read a visit with its documents and follow-ups',
+    access: 'profile',
+    params: profileParamsSchema.extend({ visitId: idSchema }),
+    response: visitSchema,
+  }),
+  listPlannedFollowUps: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/follow-ups',
+    summary: 'List planned follow-ups, earliest due date first',
+    access: 'profile',
+    params: profileParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(followUpSchema),
+  }),
+  importVisits: defineImportRoute({
+    collection: 'visits',
+    summary: 'Create or replace visits by code',
+    itemSchema: visitImportSchema,
+  }),
+  retractVisits: defineImportRoute({
+    collection: 'visit-retractions',
+    summary: 'Delete visits with their follow-ups',
+    itemSchema: retractionSchema,
+  }),
+  importFollowUps: defineImportRoute({
+    collection: 'follow-ups',
+    summary: 'Create or replace follow-ups by code',
+    itemSchema: followUpImportSchema,
+  }),
+  retractFollowUps: defineImportRoute({
+    collection: 'follow-up-retractions',
+    summary: 'Delete follow-ups',
+    itemSchema: retractionSchema,
+  }),
+};

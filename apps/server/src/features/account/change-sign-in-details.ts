@@ -18,7 +18,7 @@ export async function changeSignInDetails(
       'An account with this phone',
     );
 
-    await updateUser(transaction, user.id, changes);
+    await updateUser(transaction, user.id, { ...changes, confirmedEmail: null });
     await deleteUserSessions(transaction, user.id);
   });
 }

@@ -1,8 +1,20 @@
 import type { PersonalDetails } from '@portal/contract/account';
+import type { Identity } from '@portal/contract/identity';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { insertProfile, updateProfile } from '../family/profile-repository.ts';
+import { linkConfirmedProfiles } from '../patients/link-confirmed-profiles.ts';
 import { assertValidBirthDate } from './birth-date.ts';
 import { findSelfProfile, updateUser } from './user-repository.ts';
+
+/** The name plays no part in linking, so correcting its spelling keeps the link. */
+function isSamePerson(stored: Identity, edited: Identity): boolean {
+  return (
+    stored.identityType === edited.identityType &&
+    stored.identityNumber === edited.identityNumber &&
+    stored.birthDate === edited.birthDate
+  );
+}
 
 export async function savePersonalDetails(
   dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'configuration'>,
@@ -18,25 +30,20 @@ export async function savePersonalDetails(
     const profile = await findSelfProfile(transaction, userId);
 
     if (profile) {
-      await transaction
-        .updateTable('profiles')
-        .set(identity)
-        .where('id', '=', profile.id)
-        .execute();
+      const changes = isSamePerson(profile, identity) ? identity : { ...identity, patientId: null };
+      await updateProfile(transaction, profile.id, changes);
     } else {
-      await transaction
-        .insertInto('profiles')
-        .values({
-          ...identity,
-          ownerUserId: userId,
-          relation: 'self',
-          consentStatus: 'active',
-          consentAt: now,
-          createdAt: now,
-        })
-        .execute();
+      await insertProfile(transaction, {
+        ...identity,
+        ownerUserId: userId,
+        relation: 'self',
+        consentStatus: 'active',
+        consentAt: now,
+        createdAt: now,
+      });
     }
 
+    await linkConfirmedProfiles(dependencies, transaction, { userId });
     await publishUserEvent(transaction, userId, { topic: 'profiles' });
   });
 }

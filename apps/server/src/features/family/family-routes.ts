@@ -2,10 +2,40 @@ import { routes } from '@portal/contract/route-table';
 import { createSinglePage } from '../../database/pagination.ts';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { addRelative, requestConsent } from './add-relative.ts';
+import { confirmConsent } from './consent-codes.ts';
 import { listProfiles } from './profile-repository.ts';
+import { registerRevocationPageRoutes } from './revocation-page-routes.ts';
+import { removeRelative, revokeConsent } from './revoke-consent.ts';
 
-export function registerFamilyRoutes(router: Router, { database }: ServerDependencies): void {
+export function registerFamilyRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database, clock } = dependencies;
+
   router.addRoute(routes.listProfiles, async ({ session }) =>
-    createSinglePage(await listProfiles(database, session.userId)),
+    createSinglePage(await listProfiles(database, session.userId, clock.now())),
   );
+
+  router.addRoute(routes.addRelative, ({ session, body }) =>
+    addRelative(dependencies, session.userId, body),
+  );
+
+  router.addRoute(routes.requestConsent, ({ profile, body }) =>
+    requestConsent(dependencies, profile, body),
+  );
+
+  router.addRoute(routes.confirmConsent, ({ profile, body }) =>
+    confirmConsent(dependencies, profile, body.verificationCode),
+  );
+
+  router.addRoute(routes.revokeConsent, ({ profile }) =>
+    revokeConsent(dependencies, profile.id, 'accountHolder'),
+  );
+
+  router.addRoute(routes.removeRelative, ({ profile }) => removeRelative(dependencies, profile.id));
+
+  router.addRoute(routes.revokeConsentAsBackOffice, ({ params }) =>
+    revokeConsent(dependencies, params.profileId, 'hospital'),
+  );
+
+  registerRevocationPageRoutes(router, dependencies);
 }

@@ -1,3 +1,13 @@
+import type { JobDefinition } from '../../jobs/job-queue.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { sendRecordsCodeMail } from './records-codes.ts';
 
-export function registerPatientJobs(_dependencies: ServerDependencies): void {}
+export const recordsCodeMailJob: JobDefinition<{ profileId: string }> = {
+  name: 'send-records-code-mail',
+};
+
+export function registerPatientJobs(dependencies: ServerDependencies): void {
+  dependencies.jobQueue.registerJob(recordsCodeMailJob, ({ profileId }) =>
+    sendRecordsCodeMail(dependencies, profileId),
+  );
+}

@@ -1,4 +1,36 @@
+import { routes } from '@portal/contract/route-table';
+import { createSinglePage } from '../../database/pagination.ts';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { searchProfiles } from '../family/profile-repository.ts';
+import { importPatients, retractPatients } from './import-patients.ts';
+import { confirmRecordsCode } from './records-codes.ts';
+import { requestRecordsCode } from './request-records-code.ts';
+import { linkPatientAsStaff, unlinkPatientAsStaff } from './staff-links.ts';
 
-export function registerPatientRoutes(_router: Router, _dependencies: ServerDependencies): void {}
+export function registerPatientRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  router.addRoute(routes.requestRecordsCode, ({ profile }) =>
+    requestRecordsCode(dependencies, profile),
+  );
+
+  router.addRoute(routes.confirmRecordsCode, ({ profile, body }) =>
+    confirmRecordsCode(dependencies, profile, body.verificationCode),
+  );
+
+  router.addImportRoute(routes.importPatients, (rows) => importPatients(dependencies, rows));
+  router.addImportRoute(routes.retractPatients, (rows) => retractPatients(database, rows));
+
+  router.addRoute(routes.searchProfiles, async ({ body }) =>
+    createSinglePage(await searchProfiles(database, body.identityNumber)),
+  );
+
+  router.addRoute(routes.linkPatient, ({ params, body }) =>
+    linkPatientAsStaff(dependencies, params.profileId, body.patientNumber),
+  );
+
+  router.addRoute(routes.unlinkPatient, ({ params }) =>
+    unlinkPatientAsStaff(database, params.profileId),
+  );
+}

@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '@portal/contract/durations';
-import { ApiError } from '@portal/contract/errors';
 import type { SignInCodeRequest } from '@portal/contract/sign-in';
-import { consumeHourlyQuota } from '../../access/hourly-quotas.ts';
+import { requireHourlyQuota } from '../../access/require-quota.ts';
 import { CODE_LIFETIME_MINUTES, MAX_CODE_SENDS_PER_HOUR } from '../../access/verification-codes.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { normalizePhoneNumber } from '../../text/phone-numbers.ts';
@@ -17,12 +16,7 @@ async function requireSendQuota(
   value: string,
 ): Promise<void> {
   const quota = { name: `signInRequest:${field}`, subject: value, limit: MAX_CODE_SENDS_PER_HOUR };
-  if (await consumeHourlyQuota(dependencies, quota)) return;
-
-  throw new ApiError(
-    'too_many_codes',
-    `${field} has reached the limit of ${MAX_CODE_SENDS_PER_HOUR} codes per hour`,
-  );
+  await requireHourlyQuota(dependencies, quota, 'too_many_codes');
 }
 
 /**

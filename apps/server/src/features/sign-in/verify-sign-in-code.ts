@@ -1,16 +1,14 @@
 import { ApiError } from '@portal/contract/errors';
 import type { SessionRequest } from '@portal/contract/sign-in';
+import { createInvalidCodeError } from '../../access/invalid-code-error.ts';
 import { createSession } from '../../access/sessions.ts';
 import { consumeVerificationCode } from '../../access/verification-codes.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { insertUserIfAbsent, lockUserByPhone } from '../account/user-repository.ts';
+import { insertUserIfAbsent, lockUserByPhone, updateUser } from '../account/user-repository.ts';
+import { linkConfirmedProfiles } from '../patients/link-confirmed-profiles.ts';
 import { incrementAttemptCount } from './challenge-repository.ts';
 
 const MAX_ATTEMPT_COUNT = 5;
-
-function createInvalidCodeError(): ApiError {
-  return new ApiError('invalid_code', 'verificationCode is incorrect, used or expired');
-}
 
 /** Creates a session, and first the account when the challenge is a registration. */
 export async function verifySignInCode(
@@ -51,6 +49,9 @@ export async function verifySignInCode(
     // The number may have been registered, released or given another address since the code was sent.
     const user = await lockUserByPhone(transaction, phone);
     if (user?.email !== challenge.recipientEmail) throw createInvalidCodeError();
+
+    await updateUser(transaction, user.id, { confirmedEmail: user.email });
+    await linkConfirmedProfiles(dependencies, transaction, { userId: user.id });
 
     const token = await createSession({ ...dependencies, database: transaction }, user.id);
     return { token, userId: user.id };

@@ -1,4 +1,29 @@
+import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { getToday } from '../../time/hospital-time.ts';
+import { importFollowUps, importVisits, retractRecords } from './import-visits.ts';
+import { getVisit, listPlannedFollowUps, listVisits } from './visit-repository.ts';
 
-export function registerVisitRoutes(_router: Router, _dependencies: ServerDependencies): void {}
+export function registerVisitRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  router.addRoute(routes.listVisits, ({ profile, query }) =>
+    listVisits(database, profile, query, getToday(dependencies)),
+  );
+
+  router.addRoute(routes.getVisit, ({ profile, params }) =>
+    getVisit(database, profile, params.visitId, getToday(dependencies)),
+  );
+
+  router.addRoute(routes.listPlannedFollowUps, ({ profile, query }) =>
+    listPlannedFollowUps(database, profile, query, getToday(dependencies)),
+  );
+
+  router.addImportRoute(routes.importVisits, (rows) => importVisits(dependencies, rows));
+  router.addImportRoute(routes.importFollowUps, (rows) => importFollowUps(database, rows));
+  router.addImportRoute(routes.retractVisits, (rows) => retractRecords(database, 'visits', rows));
+  router.addImportRoute(routes.retractFollowUps, (rows) =>
+    retractRecords(database, 'followUps', rows),
+  );
+}

@@ -1,0 +1,1 @@
+export { ConnectRecordsScreen as default } from '../features/patients/connect-records-screen';

@@ -1,0 +1,108 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { closeScreen } from '../../navigation/open-screen';
+import { useSelectedProfile } from '../../session/profile-context';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { ErrorNotice, Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/state-views';
+import { useConfirmRecordsCode, useRequestRecordsCode } from './patient-queries';
+import { useCodeForm } from './use-code-form';
+
+function IntroductionStep({
+  name,
+  onRequested,
+}: {
+  name: string;
+  onRequested: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const requestCode = useRequestRecordsCode(onRequested);
+
+  return (
+    <Screen
+      title={t('patients.connect')}
+      hasPatientData
+      footer={
+        <Button
+          label={t('patients.sendCode')}
+          isLoading={requestCode.isPending}
+          onPress={requestCode.start}
+        />
+      }
+    >
+      <EmptyState
+        icon={ShieldCheck}
+        title={t('patients.introductionTitle')}
+        message={t('patients.introduction', { name })}
+      />
+      <ErrorNotice error={requestCode.error} />
+    </Screen>
+  );
+}
+
+function CodeStep({ name }: { name: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isResent, setIsResent] = useState(false);
+  const resendCode = useRequestRecordsCode(() => setIsResent(true));
+  const confirmCode = useConfirmRecordsCode();
+  const { codeField, submitForm } = useCodeForm(confirmCode.start);
+
+  return (
+    <Screen
+      title={t('patients.connect')}
+      hasPatientData
+      footer={
+        <Button
+          label={t('patients.confirm')}
+          isLoading={confirmCode.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <AppText variant="heading">{t('signIn.codeTitle')}</AppText>
+      <AppText color="textSecondary">{t('patients.codeSent', { name })}</AppText>
+      {codeField}
+      <ErrorNotice error={resendCode.error ?? confirmCode.error} />
+      {isResent && !resendCode.error && (
+        <Notice tone="success" message={t('patients.codeResent')} />
+      )}
+      <Button
+        variant="text"
+        label={t('signIn.resendCode')}
+        isLoading={resendCode.isPending}
+        onPress={resendCode.start}
+      />
+      <Notice tone="neutral" title={t('patients.helpTitle')} message={t('patients.help')} />
+    </Screen>
+  );
+}
+
+export function ConnectRecordsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { name, isLinked } = useSelectedProfile();
+  const [isCodeRequested, setIsCodeRequested] = useState(false);
+
+  if (isLinked) {
+    return (
+      <Screen
+        title={t('patients.connect')}
+        hasPatientData
+        footer={<Button label={t('common.done')} onPress={closeScreen} />}
+      >
+        <EmptyState
+          icon={CircleCheck}
+          tone="success"
+          title={t('patients.connectedTitle')}
+          message={t('patients.connected', { name })}
+        />
+      </Screen>
+    );
+  }
+
+  if (isCodeRequested) return <CodeStep name={name} />;
+  return <IntroductionStep name={name} onRequested={() => setIsCodeRequested(true)} />;
+}

@@ -1,0 +1,82 @@
+import type { Language } from '@portal/contract/fields';
+import type { Database, Transaction } from '../../database/database.ts';
+import type { ConsentStatus } from '../../database/tables.generated.ts';
+import type { ProfileRow } from './profile-repository.ts';
+
+/** Who asks whom for consent, for the email and the revocation page. */
+export interface ConsentParties {
+  profileId: string;
+  consentStatus: ConsentStatus;
+  relativeName: string;
+  relativeEmail: string;
+  requesterName: string;
+  requesterEmail: string;
+  language: Language;
+}
+
+/** Returns undefined for a self profile and a guardian link, which have no consent address. */
+export function findConsentParties(
+  database: Database,
+  profileId: string,
+): Promise<ConsentParties | undefined> {
+  return database
+    .selectFrom('profiles as relative')
+    .innerJoin('users', 'users.id', 'relative.ownerUserId')
+    .innerJoin('profiles as requester', 'requester.ownerUserId', 'users.id')
+    .select([
+      'relative.id as profileId',
+      'relative.consentStatus',
+      'relative.name as relativeName',
+      'relative.consentEmail as relativeEmail',
+      'requester.name as requesterName',
+      'users.email as requesterEmail',
+      'users.language',
+    ])
+    .where('relative.id', '=', profileId)
+    .where('relative.consentEmail', 'is not', null)
+    .where('requester.relation', '=', 'self')
+    .$narrowType<{ relativeEmail: string }>()
+    .executeTakeFirst();
+}
+
+export function lockExpiredGuardianLinks(
+  transaction: Transaction,
+  now: Date,
+): Promise<ProfileRow[]> {
+  return transaction
+    .selectFrom('profiles')
+    .selectAll()
+    .where('consentStatus', '=', 'active')
+    .where('consentExpiresAt', '<=', now.toISOString())
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Marks and returns the guardian links that expire by `deadline` and have had no notice. */
+export function markExpiryNotified(
+  transaction: Transaction,
+  deadline: string,
+): Promise<Pick<ProfileRow, 'id' | 'birthDate'>[]> {
+  return transaction
+    .updateTable('profiles')
+    .set({ isExpiryNotified: true })
+    .where('consentStatus', '=', 'active')
+    .where('consentExpiresAt', '<=', deadline)
+    .where('isExpiryNotified', '=', false)
+    .returning(['id', 'birthDate'])
+    .execute();
+}
+
+export async function listBookedAppointmentIds(
+  database: Database,
+  profileId: string,
+): Promise<string[]> {
+  const appointments = await database
+    .selectFrom('appointments')
+    .select('id')
+    .where('profileId', '=', profileId)
+    .where('status', '=', 'booked')
+    .execute();
+  return appointments.map(({ id }) => id);
+}

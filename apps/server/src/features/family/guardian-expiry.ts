@@ -1,0 +1,35 @@
+import { addDays } from '@portal/contract/calendar-dates';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { getToday } from '../../time/hospital-time.ts';
+import { notifyProfile } from '../notifications/create-notification.ts';
+import { lockExpiredGuardianLinks, markExpiryNotified } from './consent-repository.ts';
+import { buildGuardianExpiryNotification } from './family-messages.ts';
+import { applyRevocation } from './revoke-consent.ts';
+
+const EXPIRY_NOTICE_DAYS = 30;
+
+export async function revokeExpiredGuardianLinks({
+  database,
+  clock,
+}: ServerDependencies): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    for (const row of await lockExpiredGuardianLinks(transaction, clock.now())) {
+      await applyRevocation(transaction, row, 'adulthood', clock.now());
+    }
+  });
+}
+
+export async function sendGuardianExpiryNotices(dependencies: ServerDependencies): Promise<void> {
+  const deadline = addDays(getToday(dependencies), EXPIRY_NOTICE_DAYS);
+
+  await dependencies.database.transaction().execute(async (transaction) => {
+    for (const child of await markExpiryNotified(transaction, deadline)) {
+      await notifyProfile(
+        dependencies,
+        transaction,
+        child.id,
+        buildGuardianExpiryNotification(child),
+      );
+    }
+  });
+}

@@ -1,0 +1,86 @@
+import { ApiError } from '@portal/contract/errors';
+import type { NewRelative, RevocationCause } from '@portal/contract/family';
+import type { Transaction } from '../../database/database.ts';
+import { publishUserEvent } from '../../events/publish-live-event.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { insertFeedEvent } from '../event-feed/event-feed-repository.ts';
+import { insertLinkBlock } from '../patients/patient-link-repository.ts';
+import { listBookedAppointmentIds } from './consent-repository.ts';
+import {
+  getPatientContact,
+  lockAnyProfile,
+  updateProfile,
+  type ProfileRow,
+} from './profile-repository.ts';
+
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+
+export function assertRelative(
+  row: ProfileRow,
+): asserts row is ProfileRow & Pick<NewRelative, 'relation'> {
+  if (row.relation !== 'self') return;
+  throw new ApiError('invalid_request', `profileId=${row.id} has relation=self`);
+}
+
+/** Open appointments and requests stand, so the hospital needs to reach the patient another way. */
+async function reportRevocation(
+  transaction: Transaction,
+  profileId: string,
+  cause: RevocationCause,
+  now: Date,
+): Promise<void> {
+  const { patientNumber } = await getPatientContact(transaction, profileId);
+  const appointmentIds = await listBookedAppointmentIds(transaction, profileId);
+
+  await insertFeedEvent(
+    transaction,
+    { type: 'consentRevoked', data: { profileId, patientNumber, cause, appointmentIds } },
+    now,
+  );
+}
+
+/** `row` must be locked in `transaction`. */
+export async function applyRevocation(
+  transaction: Transaction,
+  row: ProfileRow,
+  cause: RevocationCause,
+  now: Date,
+): Promise<void> {
+  assertRelative(row);
+  if (row.consentStatus === 'revoked') return;
+  if (row.consentStatus === 'active') await reportRevocation(transaction, row.id, cause, now);
+
+  // Clearing patientId makes a renewed link prove its access to hospital records again.
+  await updateProfile(transaction, row.id, {
+    consentStatus: 'revoked',
+    revocationCause: cause,
+    patientId: null,
+  });
+  await publishUserEvent(transaction, row.ownerUserId, { topic: 'profiles', profileId: row.id });
+}
+
+export async function revokeConsent(
+  { database, clock }: Dependencies,
+  profileId: string,
+  cause: RevocationCause,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    const row = await lockAnyProfile(transaction, profileId);
+
+    await applyRevocation(transaction, row, cause, clock.now());
+    if (cause === 'hospital') await insertLinkBlock(transaction, row);
+  });
+}
+
+export async function removeRelative(
+  { database, clock }: Dependencies,
+  profileId: string,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    const row = await lockAnyProfile(transaction, profileId);
+
+    await applyRevocation(transaction, row, 'accountHolder', clock.now());
+    await updateProfile(transaction, profileId, { isRemoved: true });
+    await publishUserEvent(transaction, row.ownerUserId, { topic: 'profiles', profileId });
+  });
+}

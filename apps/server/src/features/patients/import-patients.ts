@@ -1,0 +1,65 @@
+import type { PatientImport, PatientKey } from '@portal/contract/patients';
+import pg from 'pg';
+import type { Database, Transaction } from '../../database/database.ts';
+import {
+  assertNoImportErrors,
+  assertUniqueRows,
+  type ImportRow,
+} from '../../imports/import-row.ts';
+import { resolveReferences } from '../../imports/resolve-references.ts';
+import { upsertRows } from '../../imports/upsert-rows.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { linkConfirmedProfiles, publishLinkChanges } from './link-confirmed-profiles.ts';
+import { clearMismatchedLinks, clearPatientLinks } from './patient-link-repository.ts';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+export const PATIENT_REFERENCE = {
+  field: 'patientNumber',
+  table: 'patients',
+  column: 'patientNumber',
+  idField: 'patientId',
+} as const;
+
+export async function importPatients(
+  dependencies: Pick<ServerDependencies, 'database' | 'clock'>,
+  rows: ImportRow<PatientImport>[],
+): Promise<void> {
+  assertUniqueRows(rows, ['patientNumber']);
+  const patients = rows.map(({ item }) => ({ ...item, email: item.email ?? null }));
+  const patientNumbers = patients.map((patient) => patient.patientNumber);
+
+  await dependencies.database.transaction().execute(async (transaction) => {
+    await upsertRows(transaction, 'patients', 'patientNumber', patients);
+
+    await publishLinkChanges(transaction, await clearMismatchedLinks(transaction, patientNumbers));
+    await linkConfirmedProfiles(dependencies, transaction, { patientNumbers });
+  });
+}
+
+async function deletePatient(
+  transaction: Transaction,
+  { rowNumber, item: { patientId } }: ImportRow<{ patientId: string }>,
+): Promise<void> {
+  await publishLinkChanges(transaction, await clearPatientLinks(transaction, patientId));
+
+  try {
+    await transaction.deleteFrom('patients').where('id', '=', patientId).execute();
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError) || error.code !== FOREIGN_KEY_VIOLATION) throw error;
+
+    const message = `The patient has records in ${error.table}; retract them first`;
+    assertNoImportErrors([{ row: rowNumber, field: 'patientNumber', message }]);
+  }
+}
+
+export async function retractPatients(
+  database: Database,
+  rows: ImportRow<PatientKey>[],
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    for (const row of await resolveReferences(transaction, rows, PATIENT_REFERENCE)) {
+      await deletePatient(transaction, row);
+    }
+  });
+}

@@ -1,0 +1,133 @@
+import { normalizeSearchText } from '@portal/contract/search-text';
+import type { FollowUpImport, Retraction, VisitImport } from '@portal/contract/visits';
+import { sql, type Insertable } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import type { Visits } from '../../database/tables.generated.ts';
+import {
+  assertNoImportErrors,
+  assertUniqueRows,
+  type ImportRow,
+} from '../../imports/import-row.ts';
+import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
+import { resolveReferences } from '../../imports/resolve-references.ts';
+import { upsertRows } from '../../imports/upsert-rows.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
+import { applyVisitChanges, type VisitTable } from './visit-changes.ts';
+
+async function fillUnitCodes(
+  database: Database,
+  rows: ImportRow<VisitImport>[],
+): Promise<ImportRow<VisitImport & { unitCode: string }>[]> {
+  const doctors = await database
+    .selectFrom('doctors')
+    .innerJoin('units', 'units.id', 'doctors.unitId')
+    .select(['doctors.code', 'units.code as unitCode'])
+    .execute();
+  const unitCodeByDoctorCode = new Map(doctors.map(({ code, unitCode }) => [code, unitCode]));
+
+  // An unknown doctorCode leaves unitCode empty, and is reported before units are resolved.
+  return rows.map(({ rowNumber, item }) => ({
+    rowNumber,
+    item: { ...item, unitCode: item.unitCode ?? unitCodeByDoctorCode.get(item.doctorCode) ?? '' },
+  }));
+}
+
+/** Account deletion removes appointments, and must not make the hospital's export fail. */
+async function listExistingAppointmentIds(
+  database: Database,
+  rows: ImportRow<VisitImport>[],
+): Promise<Set<string>> {
+  const appointments = await database
+    .selectFrom('appointments')
+    .select('id')
+    .where(sql<boolean>`id = any (${rows.flatMap(({ item }) => item.appointmentId ?? [])})`)
+    .execute();
+  return new Set(appointments.map(({ id }) => id));
+}
+
+async function convertToVisits(
+  database: Database,
+  rows: ImportRow<VisitImport>[],
+  timeZone: string,
+): Promise<Insertable<Visits>[]> {
+  const completeRows = await fillUnitCodes(database, rows);
+  const rowsWithPatient = await resolveReferences(database, completeRows, PATIENT_REFERENCE);
+  const rowsWithDoctor = await resolveReferences(database, rowsWithPatient, {
+    field: 'doctorCode',
+    table: 'doctors',
+    column: 'code',
+    idField: 'doctorId',
+  });
+  const resolvedRows = await resolveReferences(database, rowsWithDoctor, {
+    field: 'unitCode',
+    table: 'units',
+    column: 'code',
+    idField: 'unitId',
+  });
+  const appointmentIds = await listExistingAppointmentIds(database, rows);
+
+  const converter = new ImportTimeConverter(timeZone);
+  const visits = resolvedRows.map(
+    ({ rowNumber, item: { date, time, appointmentId, ...visit } }) => ({
+      ...visit,
+      appointmentId: appointmentId && appointmentIds.has(appointmentId) ? appointmentId : null,
+      visitedAt: converter.convertTime(date, time, { row: rowNumber, field: 'time' }),
+      searchText: normalizeSearchText(visit.summary),
+    }),
+  );
+  assertNoImportErrors(converter.errors);
+
+  return visits;
+}
+
+export async function importVisits(
+  dependencies: ServerDependencies,
+  rows: ImportRow<VisitImport>[],
+): Promise<void> {
+  assertUniqueRows(rows, ['code']);
+
+  await applyVisitChanges(dependencies.database, 'visits', rows, async (transaction) => {
+    const visits = await convertToVisits(transaction, rows, dependencies.configuration.TIME_ZONE);
+    await upsertRows(transaction, 'visits', 'code', visits);
+  });
+}
+
+export async function importFollowUps(
+  database: Database,
+  rows: ImportRow<FollowUpImport>[],
+): Promise<void> {
+  assertUniqueRows(rows, ['code']);
+
+  await applyVisitChanges(database, 'followUps', rows, async (transaction) => {
+    const resolvedRows = await resolveReferences(transaction, rows, {
+      field: 'visitCode',
+      table: 'visits',
+      column: 'code',
+      idField: 'visitId',
+    });
+    const followUps = resolvedRows.map(({ item }) => item);
+    await upsertRows(transaction, 'followUps', 'code', followUps);
+  });
+}
+
+/** An unknown code rejects the request, because a mistyped one would leave the record visible. */
+export async function retractRecords(
+  database: Database,
+  table: VisitTable,
+  rows: ImportRow<Retraction>[],
+): Promise<void> {
+  await applyVisitChanges(database, table, rows, async (transaction) => {
+    const resolvedRows = await resolveReferences(transaction, rows, {
+      field: 'code',
+      table,
+      column: 'code',
+      idField: 'id',
+    });
+
+    await transaction
+      .deleteFrom(table)
+      .where(sql<boolean>`id = any (${resolvedRows.map(({ item }) => item.id)})`)
+      .execute();
+  });
+}

@@ -1,0 +1,37 @@
+import type { PatientImport } from '@portal/contract/patients';
+import { routes } from '@portal/contract/route-table';
+import { createUniqueCode } from './directory.ts';
+import type { TestBackend } from './test-backend.ts';
+import { createIdentityNumber, type TestProfile } from './users.ts';
+
+/** Publishes a patient. Pass a user or a relative as `person` to publish its identity and address. */
+export async function publishPatient(
+  server: TestBackend,
+  person: Partial<PatientImport> = {},
+): Promise<PatientImport> {
+  const {
+    patientNumber = createUniqueCode(),
+    name = 'Zehra Test',
+    birthDate = '1970-09-03',
+    identityNumber = createIdentityNumber(),
+    email,
+  } = person;
+  const patient = { patientNumber, name, birthDate, identityNumber, email };
+
+  await server.backOffice.callRoute(routes.importPatients, { body: { items: [patient] } });
+  return patient;
+}
+
+/** Publishes a patient with the identity of a user or a relative, and links the two as staff. */
+export async function createLinkedPatient(
+  server: TestBackend,
+  profile: TestProfile & Pick<PatientImport, 'name' | 'birthDate' | 'identityNumber'>,
+): Promise<PatientImport> {
+  const patient = await publishPatient(server, { ...profile, email: null });
+
+  await server.backOffice.callRoute(routes.linkPatient, {
+    params: { profileId: profile.profileId },
+    body: { patientNumber: patient.patientNumber },
+  });
+  return patient;
+}

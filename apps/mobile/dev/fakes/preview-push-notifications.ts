@@ -1,3 +1,21 @@
-import type { PushNotifications } from '../../src/ports/push-notifications';
+import type { PushNotifications, PushPermission } from '../../src/ports/push-notifications';
 
-export const previewPushNotifications: PushNotifications = {};
+const PERMISSION_KEY = 'preview.isPushGranted';
+
+function getPermission(): Promise<PushPermission> {
+  return Promise.resolve(localStorage.getItem(PERMISSION_KEY) ? 'granted' : 'requestable');
+}
+
+/** Registers a fixed token, so that the dev server prints each push in its terminal. */
+export const previewPushNotifications: PushNotifications = {
+  configureChannel: () => Promise.resolve(),
+  getPermission,
+  requestPermission: () => {
+    if (window.confirm('Allow notifications?')) localStorage.setItem(PERMISSION_KEY, 'true');
+    return getPermission();
+  },
+  getDeviceToken: () => Promise.resolve({ platform: 'android', token: 'browser-preview' }),
+  subscribeToDeviceToken: () => () => undefined,
+  subscribeToTaps: () => () => undefined,
+  unregisterDevice: () => Promise.resolve(),
+};

@@ -1,3 +1,7 @@
 import type { ScreenPrivacy } from '../../src/ports/screen-privacy';
 
-export const previewScreenPrivacy: ScreenPrivacy = {};
+/** A browser has no app switcher. */
+export const previewScreenPrivacy: ScreenPrivacy = {
+  enableAppSwitcherProtection: () => Promise.resolve(),
+  disableAppSwitcherProtection: () => Promise.resolve(),
+};

@@ -1,1 +1,21 @@
-export type PushNotifications = object;
+import type { DeviceToken } from '@portal/contract/notifications';
+
+/** `blocked`: the system no longer shows its prompt, so only system settings can grant it. */
+export type PushPermission = 'granted' | 'requestable' | 'blocked';
+
+export interface PushNotifications {
+  /** Creates or renames the Android notification channel. It must precede `requestPermission`. */
+  configureChannel: (name: string) => Promise<void>;
+  getPermission: () => Promise<PushPermission>;
+  requestPermission: () => Promise<PushPermission>;
+  getDeviceToken: () => Promise<DeviceToken>;
+  /** Reports each token that the push service issues. Returns the function that unsubscribes. */
+  subscribeToDeviceToken: (listener: (deviceToken: DeviceToken) => void) => () => void;
+  /**
+   * Reports the link of each tapped notification once. A tap before the subscription, such as the
+   * one that launched the app, is reported first. Returns the function that unsubscribes.
+   */
+  subscribeToTaps: (listener: (link: string) => void) => () => void;
+  /** Dismisses the delivered notifications and invalidates the token. Android needs a connection. */
+  unregisterDevice: () => Promise<void>;
+}

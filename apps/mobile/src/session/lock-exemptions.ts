@@ -3,6 +3,7 @@
  * They take the app to the background while the user is still present.
  */
 export class LockExemptions {
+  readonly #endListeners = new Set<() => void>();
   #activeCount = 0;
 
   get isExempt(): boolean {
@@ -14,6 +15,7 @@ export class LockExemptions {
     this.#activeCount += 1;
     return () => {
       this.#activeCount -= 1;
+      if (!this.isExempt) this.#endListeners.forEach((listener) => listener());
     };
   }
 
@@ -24,5 +26,11 @@ export class LockExemptions {
     } finally {
       endExemption();
     }
+  }
+
+  /** Reports the end of the last active exemption. Returns the function that unsubscribes. */
+  subscribeToEnd(listener: () => void): () => void {
+    this.#endListeners.add(listener);
+    return () => this.#endListeners.delete(listener);
   }
 }

@@ -1,5 +1,74 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDependencies } from '../../ports/portal-dependencies';
+import { useColors } from '../../ui/theme';
+import { AppLockContext } from './app-lock-context';
+import { LockScreen } from './lock-screen';
+import { useLockStatus } from './use-lock-status';
 
-export function AppLock({ children }: { children: ReactNode }): ReactNode {
-  return children;
+function useAppSwitcherProtection(): void {
+  const { screenPrivacy } = useDependencies();
+
+  useEffect(() => {
+    void screenPrivacy.enableAppSwitcherProtection();
+    return () => void screenPrivacy.disableAppSwitcherProtection();
+  }, [screenPrivacy]);
 }
+
+/** True from `background` until `active`, which is when the lock timeout is evaluated. */
+function useIsSuspended(): boolean {
+  const { appLifecycle } = useDependencies();
+  const [isSuspended, setIsSuspended] = useState(false);
+
+  useEffect(
+    () =>
+      appLifecycle.subscribeToStatus((status) => {
+        if (status !== 'inactive') setIsSuspended(status === 'background');
+      }),
+    [appLifecycle],
+  );
+
+  return isSuspended;
+}
+
+/**
+ * Encloses the router, so that no link opens a screen above the lock. `children` mount after the
+ * first unlock. Later locks only hide them, which preserves typed input.
+ */
+export function AppLock({ children }: { children: ReactNode }): ReactNode {
+  const colors = useColors();
+  const { status, unlockApp, saveIsEnabled } = useLockStatus();
+  const isSuspended = useIsSuspended();
+  useAppSwitcherProtection();
+
+  if (status === 'loading') return null;
+
+  const isEnabled = status !== 'disabled';
+  const isLocked = status === 'lockedAtLaunch' || status === 'lockedByTimeout';
+  // Hiding in the background keeps the content out of the first frame after the app returns.
+  const isHidden = isLocked || (isEnabled && isSuspended);
+
+  return (
+    <AppLockContext value={{ isEnabled, isLocked, saveIsEnabled }}>
+      <View style={[styles.container, { backgroundColor: colors.background }]}>
+        <View
+          collapsable={false}
+          aria-hidden={isHidden}
+          style={[styles.container, isHidden && styles.hidden]}
+        >
+          {status !== 'lockedAtLaunch' && children}
+        </View>
+        {isLocked && (
+          <View style={StyleSheet.absoluteFill}>
+            <LockScreen onUnlocked={unlockApp} />
+          </View>
+        )}
+      </View>
+    </AppLockContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,16 +1,38 @@
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../session/session-context';
-import { Button } from '../../ui/button';
+import { openScreen } from '../../navigation/open-screen';
+import { useProfiles } from '../../session/profile-context';
+import { Avatar } from '../../ui/avatar';
+import { ListGroup, ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { AppLockSetting } from '../app-lock/app-lock-setting';
+import { LanguageSetting } from './language-setting';
+import { SignOutButton } from './sign-out-button';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { signOut } = useSession();
+  const { selfProfile } = useProfiles();
 
   return (
     <Screen title={t('shell.menu.settings.title')}>
-      <Button variant="secondary" label={t('settings.signOut')} onPress={() => void signOut()} />
+      <ListGroup>
+        <ListRow
+          leading={<Avatar name={selfProfile.name} size={40} />}
+          title={t('settings.profile')}
+          subtitle={selfProfile.name}
+          onPress={() => openScreen('/edit-profile')}
+        />
+        <ListRow
+          icon={Bell}
+          title={t('notifications.preferencesTitle')}
+          subtitle={t('settings.notificationsHint')}
+          onPress={() => openScreen('/settings/notifications')}
+        />
+      </ListGroup>
+      <AppLockSetting />
+      <LanguageSetting />
+      <SignOutButton />
     </Screen>
   );
 }

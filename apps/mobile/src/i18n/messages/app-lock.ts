@@ -1,3 +1,31 @@
 import { defineMessages } from '../define-messages';
 
-export const appLockMessages = defineMessages({ en: {}, tr: {} });
+export const appLockMessages = defineMessages({
+  en: {
+    title: 'Biometric lock',
+    description: 'Ask for your face, fingerprint or passcode when you open the app',
+    prompt: 'Confirm that it is you',
+    locked: 'The app is locked',
+    unlockHint: "Unlock it with your face, your fingerprint or your phone's passcode.",
+    unlock: 'Unlock',
+    passcodeRequired: "Set a passcode in your phone's settings first, then turn on the lock.",
+    passcodeRemoved:
+      "This phone no longer has a passcode. Set one in your phone's settings, or sign out and sign in again.",
+    signOutWarning:
+      'Your data will be removed from this phone. Any entries or documents that have not been sent yet will be lost.',
+  },
+  tr: {
+    title: 'Biyometrik kilit',
+    description: 'Uygulama açılırken yüz, parmak izi veya telefon şifresi sorulsun',
+    prompt: 'Kimliğinizi doğrulayın',
+    locked: 'Uygulama kilitli',
+    unlockHint: 'Kilidi yüzünüzle, parmak izinizle veya telefon şifrenizle açın.',
+    unlock: 'Kilidi aç',
+    passcodeRequired:
+      'Önce telefonunuzun ayarlarından bir ekran şifresi belirleyin, ardından kilidi etkinleştirin.',
+    passcodeRemoved:
+      'Bu telefonda artık ekran şifresi yok. Telefon ayarlarından şifre belirleyin veya çıkış yapıp yeniden giriş yapın.',
+    signOutWarning:
+      'Verileriniz bu telefondan kaldırılacak. Henüz gönderilmemiş ölçüm veya belge varsa silinecek.',
+  },
+});

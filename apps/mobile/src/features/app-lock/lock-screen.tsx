@@ -1,0 +1,58 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+import { Button } from '../../ui/button';
+import { ErrorNotice, Notice } from '../../ui/notice';
+import { StandaloneScreen } from '../../ui/standalone-screen';
+import { EmptyState } from '../../ui/state-views';
+import { useConfirmedSignOut } from '../settings/use-confirmed-sign-out';
+import { useAuthentication } from './use-authentication';
+
+/** Otherwise Android's back button would close the screens under the lock. */
+function useExitOnBackButton(): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+export function LockScreen({ onUnlocked }: { onUnlocked: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const authentication = useAuthentication(onUnlocked);
+  const signOut = useConfirmedSignOut(t('appLock.signOutWarning'));
+  useExitOnBackButton();
+
+  const showPrompt = useEffectEvent(() => authentication.start());
+  useEffect(() => showPrompt(), []);
+
+  return (
+    <StandaloneScreen
+      footer={
+        <>
+          <Button
+            label={t('appLock.unlock')}
+            isLoading={authentication.isPending}
+            onPress={authentication.start}
+          />
+          <Button variant="text" label={t('settings.signOut')} onPress={signOut.start} />
+        </>
+      }
+    >
+      <EmptyState
+        icon={LockKeyhole}
+        title={t('appLock.locked')}
+        message={t('appLock.unlockHint')}
+      />
+      {authentication.isUnavailable && (
+        <Notice tone="warning" message={t('appLock.passcodeRemoved')} />
+      )}
+      <ErrorNotice error={authentication.error ?? signOut.error} />
+    </StandaloneScreen>
+  );
+}

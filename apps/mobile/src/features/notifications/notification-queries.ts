@@ -1,0 +1,50 @@
+import { MINUTE_MS } from '@portal/contract/durations';
+import type { InboxItem, NotificationPreferences } from '@portal/contract/notifications';
+import { routes } from '@portal/contract/route-table';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { buildQueryKey } from '../../api/query-keys';
+import { useApiAction } from '../../api/use-api-action';
+import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
+import type { AsyncAction } from '../../react/use-async-action';
+import { useProfiles } from '../../session/profile-context';
+
+// The inbox mixes profiles, so a revocation does not remove it from the cache. It is therefore
+// never persisted, leaves memory after this time, and is filtered when it is read.
+const INBOX_CACHE_TIME_MS = 5 * MINUTE_MS;
+
+export function useInbox(): PagedQuery<InboxItem> {
+  const activeProfileIds = useProfiles().activeProfiles.map((profile) => profile.id);
+  const query = usePagedRouteQuery(
+    routes.listNotifications,
+    { query: {} },
+    { gcTime: INBOX_CACHE_TIME_MS },
+  );
+  if (!query.data) return query;
+
+  return { ...query, data: query.data.filter((item) => activeProfileIds.includes(item.profileId)) };
+}
+
+export function useUnreadCount(): number {
+  return useRouteQuery(routes.countUnreadNotifications, {}).data?.unreadCount ?? 0;
+}
+
+/** Without `link`, it marks every item. */
+export function useMarkAsRead(): AsyncAction<{ link?: string }> {
+  return useApiAction((api, body: { link?: string }) =>
+    api.callRoute(routes.markNotificationsRead, { body }),
+  );
+}
+
+export function useNotificationPreferences(): UseQueryResult<NotificationPreferences> {
+  return useRouteQuery(routes.getNotificationPreferences, {}, { isPersisted: true });
+}
+
+export function useSaveNotificationPreferences(): AsyncAction<NotificationPreferences> {
+  const queryClient = useQueryClient();
+
+  return useApiAction(async (api, body: NotificationPreferences) => {
+    await api.callRoute(routes.saveNotificationPreferences, { body });
+    // The next change may start before the refetch ends, and it must build on this one.
+    queryClient.setQueryData(buildQueryKey(routes.getNotificationPreferences, {}), body);
+  });
+}

@@ -1,0 +1,30 @@
+import type { Language } from '@portal/contract/fields';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/language-provider';
+import { useAsyncAction } from '../../react/use-async-action';
+import { Card } from '../../ui/card';
+import { ChipGroup, type ChoiceOption } from '../../ui/choices';
+import { FieldFrame } from '../../ui/forms/field-frame';
+import { ErrorNotice } from '../../ui/notice';
+
+// Each name is in its own language, so that a user finds it whatever the current language is.
+const LANGUAGE_OPTIONS: ChoiceOption<Language>[] = [
+  { value: 'en', label: 'English' },
+  { value: 'tr', label: 'Türkçe' },
+];
+
+export function LanguageSetting(): ReactNode {
+  const { t } = useTranslation();
+  const { language, changeLanguage } = useLanguage();
+  const saveLanguage = useAsyncAction(changeLanguage);
+
+  return (
+    <Card>
+      <FieldFrame label={t('settings.language')} hint={t('settings.languageHint')}>
+        <ChipGroup options={LANGUAGE_OPTIONS} value={language} onChange={saveLanguage.start} />
+      </FieldFrame>
+      <ErrorNotice error={saveLanguage.error} />
+    </Card>
+  );
+}

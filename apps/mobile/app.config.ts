@@ -8,7 +8,7 @@ const DARK_HEADER_COLOR = '#14264D';
 const {
   APPLICATION_ID = 'com.example.patientservices',
   EAS_PROJECT_ID,
-  GOOGLE_SERVICES_JSON,
+  GOOGLE_SERVICES_FILE,
   APP_VARIANT,
 } = process.env;
 
@@ -74,7 +74,7 @@ const config: ExpoConfig = {
 
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: GOOGLE_SERVICES_FILE,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/symbol.png',
@@ -101,7 +101,10 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'tr'] }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
     [
       'expo-calendar',
       { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false },

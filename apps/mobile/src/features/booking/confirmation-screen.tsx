@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/state-views';
 import { AddToCalendarButton } from '../appointments/add-to-calendar-button';
 import { useAppointment } from '../appointments/appointment-queries';
 import { AppointmentSummary } from '../appointments/appointment-summary';
+import { PushPermissionRequest } from '../notifications/push-permission-notice';
 
 export function ConfirmationScreen(): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ export function ConfirmationScreen(): ReactNode {
             />
             <AppointmentSummary appointment={appointment} />
             <AddToCalendarButton appointment={appointment} />
+            <PushPermissionRequest />
           </>
         )}
       </QueryView>

@@ -4,6 +4,7 @@ import { useDependencies } from '../../ports/portal-dependencies';
 import { SessionProvider } from '../../session/session-context';
 import { loadCredentials, type Credentials } from '../../session/stored-credentials';
 import { AppLock } from '../app-lock/app-lock';
+import { useDeviceUnregistration } from '../notifications/device-registration';
 import { SignInFlow } from '../sign-in/sign-in-flow';
 import { ProfileGate } from './profile-gate';
 
@@ -17,6 +18,8 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
       .then(setCredentials, () => setCredentials(null))
       .finally(dependencies.appLifecycle.hideSplashScreen);
   }, [dependencies]);
+
+  useDeviceUnregistration(credentials !== undefined && !credentials?.token);
 
   if (credentials === undefined) return null;
   if (!credentials?.token)

@@ -1,4 +1,58 @@
+import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { deleteDocument, updateDocument } from './change-document.ts';
+import { createDocument } from './create-document.ts';
+import { getDocument, listDocuments } from './document-repository.ts';
+import { createDownloadUrl, getGrantedDocument, sendDocumentFile } from './download-document.ts';
+import { publishFacilityDocuments } from './publish-facility-documents.ts';
+import { receiveUpload } from './receive-upload.ts';
+import { retractFacilityDocuments } from './retract-facility-documents.ts';
 
-export function registerDocumentRoutes(_router: Router, _dependencies: ServerDependencies): void {}
+export function registerDocumentRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  router.addRoute(routes.uploadDocument, async ({ session, profile, request }) => {
+    const upload = await receiveUpload(dependencies, request);
+    return createDocument(dependencies, session, profile.id, upload);
+  });
+
+  router.addRoute(routes.listDocuments, ({ profile, query }) =>
+    listDocuments(database, profile, query),
+  );
+
+  router.addRoute(routes.getDocument, ({ profile, params }) =>
+    getDocument(database, profile, params.documentId),
+  );
+
+  router.addRoute(routes.updateDocument, ({ profile, params, body }) =>
+    updateDocument(dependencies, profile, params.documentId, body),
+  );
+
+  router.addRoute(routes.deleteDocument, ({ profile, params }) =>
+    deleteDocument(dependencies, profile, params.documentId),
+  );
+
+  router.addRoute(routes.getDocumentDownloadUrl, async ({ session, profile, params }) => {
+    const document = await getDocument(database, profile, params.documentId);
+
+    return createDownloadUrl(dependencies, {
+      documentId: document.id,
+      profileId: profile.id,
+      sessionId: session.id,
+    });
+  });
+
+  router.addRoute(routes.downloadDocumentFile, async ({ query, reply }) => {
+    const document = await getGrantedDocument(dependencies, query);
+    await sendDocumentFile(dependencies, reply, document);
+  });
+
+  router.addImportRoute(routes.importDocuments, (rows) =>
+    publishFacilityDocuments(dependencies, rows),
+  );
+
+  router.addImportRoute(routes.retractDocuments, (rows) =>
+    retractFacilityDocuments(dependencies, rows),
+  );
+}

@@ -1,0 +1,46 @@
+import { sql, type Selectable } from 'kysely';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
+import type { Database, Transaction } from '../../database/database.ts';
+import type { Documents } from '../../database/tables.generated.ts';
+
+export type DocumentRow = Selectable<Documents>;
+
+/** Serializes publications and retractions, which read a document before they change it. */
+export function lockFacilityDocuments(transaction: Transaction): Promise<void> {
+  return acquireAdvisoryLock(transaction, 'import:documents');
+}
+
+export function findDocumentByCode(
+  database: Database,
+  code: string,
+): Promise<DocumentRow | undefined> {
+  return database.selectFrom('documents').selectAll().where('code', '=', code).executeTakeFirst();
+}
+
+/** The lock keeps the visit from being retracted before `transaction` commits. */
+export async function findPatientVisitId(
+  transaction: Transaction,
+  patientId: string,
+  visitCode: string,
+): Promise<string | undefined> {
+  const visit = await transaction
+    .selectFrom('visits')
+    .select('id')
+    .where('code', '=', visitCode)
+    .where('patientId', '=', patientId)
+    .forKeyShare()
+    .executeTakeFirst();
+  return visit?.id;
+}
+
+export function deleteDocumentsByCode(
+  transaction: Transaction,
+  codes: string[],
+): Promise<{ id: string; code: string; patientId: string; fileKey: string }[]> {
+  return transaction
+    .deleteFrom('documents')
+    .where(sql<boolean>`code = any (${codes})`)
+    .returning(['id', 'code', 'patientId', 'fileKey'])
+    .$narrowType<{ code: string; patientId: string }>()
+    .execute();
+}

@@ -1,0 +1,34 @@
+import { publishPatientEvent } from '../../events/publish-live-event.ts';
+import { assertNoImportErrors, type ImportRow } from '../../imports/import-row.ts';
+import { deleteUnreferencedFiles, type FileDependencies } from './document-files.ts';
+import { deleteDocumentsByCode, lockFacilityDocuments } from './facility-document-repository.ts';
+
+/** An unknown code rejects the request, so that a mistyped code cannot pass for a retraction. */
+export async function retractFacilityDocuments(
+  dependencies: FileDependencies,
+  rows: ImportRow<{ code: string }>[],
+): Promise<void> {
+  const fileKeys = await dependencies.database.transaction().execute(async (transaction) => {
+    await lockFacilityDocuments(transaction);
+    const codes = rows.map(({ item }) => item.code);
+    const documents = await deleteDocumentsByCode(transaction, codes);
+
+    const deletedCodes = new Set(documents.map((document) => document.code));
+    assertNoImportErrors(
+      rows
+        .filter(({ item }) => !deletedCodes.has(item.code))
+        .map(({ rowNumber, item }) => ({
+          row: rowNumber,
+          field: 'code',
+          message: `No published document has code=${item.code}`,
+        })),
+    );
+
+    for (const { patientId } of documents) {
+      await publishPatientEvent(transaction, patientId, { topic: 'documents' });
+    }
+    return documents.map((document) => document.fileKey);
+  });
+
+  await deleteUnreferencedFiles(dependencies, fileKeys);
+}

@@ -1,0 +1,25 @@
+import { readdir } from 'node:fs/promises';
+import { routes } from '@portal/contract/route-table';
+
+export async function listStoredFiles(server) {
+  return (await readdir(server.configuration.STORAGE_DIRECTORY)).toSorted();
+}
+
+/** Calls a route under `/v1/profiles/:profileId/documents/:documentId`. */
+export function callDocumentRoute(route, { api, profileId }, document, body?) {
+  return api.callRoute(route, { params: { profileId, documentId: document.id }, body });
+}
+
+export async function getDownloadUrl(user, document) {
+  const { url } = await callDocumentRoute(routes.getDocumentDownloadUrl, user, document);
+  return url;
+}
+
+export async function downloadDocument(user, document) {
+  const response = await fetch(await getDownloadUrl(user, document));
+
+  return {
+    mimeType: response.headers.get('content-type'),
+    content: Buffer.from(await response.arrayBuffer()),
+  };
+}

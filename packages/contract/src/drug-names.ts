@@ -1,0 +1,52 @@
+import { normalizeSearchText } from './search-text.ts';
+
+export const MAX_DRUG_NAME_LENGTH = 300;
+
+const MIN_QUERY_LENGTH = 2;
+const MAX_SUGGESTION_COUNT = 5;
+
+/** An RxNorm concept. `tty` is its term type, such as `IN` (ingredient) or `BN` (brand name). */
+export interface DrugName {
+  rxcui: string;
+  name: string;
+  tty: string;
+}
+
+export type DrugNameIndex = { drug: DrugName; searchKey: string }[];
+
+/** Puts a space before every word and number, so that `400mg` matches `400 MG`. */
+function buildSearchKey(text: string): string {
+  const words = normalizeSearchText(text).match(/\d+(?:[.,]\d+)?|[^\d\s.,/()-]+/g) ?? [];
+  return ` ${words.join(' ').replaceAll(',', '.')}`;
+}
+
+/** Orders by name length, which puts an ingredient before its products. */
+export function buildDrugNameIndex(drugs: DrugName[]): DrugNameIndex {
+  return drugs
+    .map((drug) => ({ drug, searchKey: buildSearchKey(drug.name) }))
+    .sort((first, second) => first.drug.name.length - second.drug.name.length);
+}
+
+/** Each word of `query` must start a word of the name. Names that start with `query` come first. */
+export function searchDrugNames(index: DrugNameIndex, query: string): DrugName[] {
+  const queryKey = buildSearchKey(query);
+  if (queryKey.trim().length < MIN_QUERY_LENGTH) return [];
+
+  const wordPrefixes = [...new Set(queryKey.split(/(?= )/))];
+  const prefixMatches: DrugName[] = [];
+  const wordMatches: DrugName[] = [];
+
+  for (const { drug, searchKey } of index) {
+    if (searchKey.startsWith(queryKey)) prefixMatches.push(drug);
+    else if (wordPrefixes.every((prefix) => searchKey.includes(prefix))) wordMatches.push(drug);
+
+    if (prefixMatches.length === MAX_SUGGESTION_COUNT) break;
+  }
+  return [...prefixMatches, ...wordMatches].slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Returns the listed spelling of `text`, or the trimmed `text` when no listed name equals it. */
+export function normalizeDrugName(index: DrugNameIndex, text: string): string {
+  const textKey = buildSearchKey(text);
+  return index.find(({ searchKey }) => searchKey === textKey)?.drug.name ?? text.trim();
+}

@@ -1,3 +1,22 @@
 import type { FileTransfer } from '../../src/ports/file-transfer';
+import { previewFiles, readPreviewFile } from './preview-local-files';
 
-export const previewFileTransfer: FileTransfer = {};
+/** Uses `fetch`, which reports no progress. */
+export const previewFileTransfer: FileTransfer = {
+  uploadFile: async ({ url, token, fields, fileUri, signal }) => {
+    const body = new FormData();
+    for (const [name, value] of Object.entries(fields)) body.append(name, value);
+    body.append('file', readPreviewFile(fileUri));
+
+    const headers = { authorization: `Bearer ${token}` };
+    const response = await fetch(url, { method: 'POST', headers, body, signal });
+    return { status: response.status, body: await response.text() };
+  },
+
+  downloadFile: async ({ url, fileUri, signal }) => {
+    const response = await fetch(url, { signal });
+    if (!response.ok) throw new Error(`The download failed with status=${response.status}`);
+
+    previewFiles.set(fileUri, await response.blob());
+  },
+};

@@ -1,3 +1,13 @@
 import type { ImageCompressor } from '../../src/ports/image-compressor';
+import { previewFiles, readPreviewFile } from './preview-local-files';
 
-export const previewImageCompressor: ImageCompressor = {};
+/** Copies the image unchanged. */
+export const previewImageCompressor: ImageCompressor = {
+  compressImage: async (image) => {
+    const content = readPreviewFile(image.uri);
+    const uri = URL.createObjectURL(content);
+    previewFiles.set(uri, content);
+
+    return { ...image, uri };
+  },
+};

@@ -1,3 +1,25 @@
 import type { LocalFiles } from '../../src/ports/local-files';
 
-export const previewLocalFiles: LocalFiles = { retainProfiles: () => Promise.resolve() };
+/** The preview's file system, by URI. A page reload empties it. */
+export const previewFiles = new Map<string, Blob>();
+
+export function readPreviewFile(uri: string): Blob {
+  const file = previewFiles.get(uri);
+  if (!file) throw new Error(`No preview file has uri=${uri}`);
+
+  return file;
+}
+
+export const previewLocalFiles: LocalFiles = {
+  prepareFileUri: ({ area, profileId, fileName }) => `${profileId}/${area}/${fileName}`,
+
+  copyFile: async (sourceUri, destinationUri) => {
+    previewFiles.set(destinationUri, readPreviewFile(sourceUri));
+  },
+
+  deleteFile: (uri) => previewFiles.delete(uri),
+
+  retainProfiles: async (profileIds) => {
+    if (profileIds.length === 0) previewFiles.clear();
+  },
+};

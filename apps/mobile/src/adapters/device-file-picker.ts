@@ -1,3 +1,56 @@
-import type { FilePicker } from '../ports/file-picker';
+import { documentMimeTypeSchema } from '@portal/contract/documents';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import type { FilePicker, PickResult } from '../ports/file-picker';
 
-export const deviceFilePicker: FilePicker = {};
+const IMAGE_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
+
+function convertImageResult({ assets }: ImagePickerResult): PickResult {
+  const asset = assets?.[0];
+  if (!asset) return 'cancelled';
+
+  // The picker can omit the size and the type. The compressor decodes by content.
+  const { uri, mimeType } = asset;
+  return { uri, name: null, mimeType: mimeType ?? 'image/jpeg', sizeBytes: new File(uri).size };
+}
+
+async function pickDocument(): Promise<PickResult> {
+  const { assets } = await getDocumentAsync({
+    type: documentMimeTypeSchema.options,
+    copyToCacheDirectory: true,
+  });
+  const asset = assets?.[0];
+  if (!asset) return 'cancelled';
+
+  const { uri, name, mimeType } = asset;
+  const file = new File(uri);
+  return { uri, name, mimeType: mimeType ?? file.type, sizeBytes: file.size };
+}
+
+async function takePhoto(): Promise<PickResult> {
+  const { granted } = await requestCameraPermissionsAsync();
+  return granted ? convertImageResult(await launchCameraAsync(IMAGE_OPTIONS)) : 'permissionDenied';
+}
+
+export const deviceFilePicker: FilePicker = {
+  pickFile: async (source) => {
+    if (source === 'files') return pickDocument();
+    if (source === 'camera') return takePhoto();
+
+    // The system photo picker needs no permission.
+    return convertImageResult(await launchImageLibraryAsync(IMAGE_OPTIONS));
+  },
+
+  recoverPickedFile: async () => {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? convertImageResult(result) : 'cancelled';
+  },
+};

@@ -1,3 +1,21 @@
-export function createFakeFileTransfer(_device) {
-  return {};
+import { buildUploadRequest } from '@portal/test-support/documents';
+
+/** Sends through `network`, so its faults apply. A pending upload has a progress of 50 %. */
+export function createFakeFileTransfer({ files, network }) {
+  return {
+    uploadFile: async ({ url, token, fields, fileUri, signal, onProgress }) => {
+      const request = buildUploadRequest(token, fields, { content: files.get(fileUri) });
+      onProgress(0.5);
+
+      const response = await network.fetch(url, { ...request, signal });
+      return { status: response.status, body: await response.text() };
+    },
+
+    downloadFile: async ({ url, fileUri, signal }) => {
+      const response = await network.fetch(url, { method: 'GET', signal });
+      if (!response.ok) throw new Error(`The download failed with status=${response.status}`);
+
+      files.set(fileUri, Buffer.from(await response.arrayBuffer()));
+    },
+  };
 }

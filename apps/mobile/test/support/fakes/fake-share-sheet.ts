@@ -1,3 +1,3 @@
-export function createFakeShareSheet(_device) {
-  return {};
+export function createFakeShareSheet() {
+  return { openFile: jest.fn(async () => {}), shareTextFile: jest.fn(async () => {}) };
 }

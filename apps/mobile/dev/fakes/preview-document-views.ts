@@ -1,3 +1,0 @@
-import type { DocumentViews } from '../../src/ports/document-views';
-
-export const previewDocumentViews: DocumentViews = {};

@@ -1,3 +1,0 @@
-import type { DocumentViews } from '../ports/document-views';
-
-export const deviceDocumentViews: DocumentViews = {};

@@ -1,0 +1,1 @@
+export { DocumentListScreen as default } from '../../../../features/documents/document-list-screen';

@@ -1,0 +1,1 @@
+export { DocumentViewerScreen as default } from '../../../features/documents/document-viewer-screen';

@@ -1,0 +1,107 @@
+import { FILE_EXTENSION_BY_MIME_TYPE, type PatientDocument } from '@portal/contract/documents';
+import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+import { closeScreen, openScreen } from '../../navigation/open-screen';
+import { useDependencies } from '../../ports/portal-dependencies';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { DetailRow } from '../../ui/detail-row';
+import { Column, Row } from '../../ui/layout';
+import { ErrorNotice, Notice } from '../../ui/notice';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { StatusBadge } from '../../ui/status-badge';
+import { DocumentPreview } from './document-preview';
+import { useDeleteDocument, useDocument } from './document-queries';
+import { useDocumentDescription } from './document-summary';
+import { useFileSizeText } from './use-file-size-text';
+
+function UploadedDocumentActions({ document }: { document: PatientDocument }): ReactNode {
+  const { t } = useTranslation();
+  const { dialogs } = useDependencies();
+  const description = useDocumentDescription(document);
+  const deletion = useDeleteDocument(document.id, closeScreen);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await dialogs.confirmAction({
+      title: t('documents.deleteQuestion'),
+      message: description,
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (isConfirmed) deletion.start();
+  }
+
+  return (
+    <Column gap="sm">
+      <Button
+        variant="secondary"
+        icon={Pencil}
+        label={t('documents.editTitle')}
+        onPress={() => openScreen(`/documents/${document.id}/edit`)}
+      />
+      <ErrorNotice error={deletion.error} />
+      <Button
+        variant="destructive"
+        label={t('documents.delete')}
+        isLoading={deletion.isPending}
+        onPress={() => void confirmDeletion()}
+      />
+    </Column>
+  );
+}
+
+function DocumentContent({ document }: { document: PatientDocument }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { category, source, date, facility, note, rxNames, mimeType, sizeBytes } = document;
+  const sizeText = useFileSizeText(sizeBytes);
+
+  return (
+    <>
+      <Row isWrapping gap="sm" style={{ justifyContent: 'space-between' }}>
+        <AppText variant="heading">{t(`documents.categories.${category}`)}</AppText>
+        {source === 'facility' && <StatusBadge tone="info" label={t('documents.fromHospital')} />}
+      </Row>
+
+      <DocumentPreview document={document} />
+
+      <Card>
+        <DetailRow label={t('documents.fields.date')} value={formatDate(date)} />
+        <DetailRow label={t('documents.fields.facility')} value={facility} />
+        {rxNames.length > 0 && (
+          <DetailRow label={t('documents.medicines.label')} value={rxNames.join('\n')} />
+        )}
+        {note ? <DetailRow label={t('documents.fields.note')} value={note} /> : null}
+        <DetailRow
+          label={t('documents.file.label')}
+          value={`${FILE_EXTENSION_BY_MIME_TYPE[mimeType].toUpperCase()}, ${sizeText}`}
+        />
+      </Card>
+
+      {source === 'user' ? (
+        <UploadedDocumentActions document={document} />
+      ) : (
+        <Notice tone="neutral" message={t('errors.document_read_only')} />
+      )}
+    </>
+  );
+}
+
+export function DocumentScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { documentId } = useLocalSearchParams<{ documentId: string }>();
+  const documentQuery = useDocument(documentId);
+
+  return (
+    <Screen title={t('documents.detailTitle')} hasPatientData onRefresh={documentQuery.refetch}>
+      <QueryView query={documentQuery}>
+        {(document) => <DocumentContent document={document} />}
+      </QueryView>
+    </Screen>
+  );
+}

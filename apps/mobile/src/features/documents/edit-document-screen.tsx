@@ -1,0 +1,57 @@
+import type { PatientDocument } from '@portal/contract/documents';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { closeScreen } from '../../navigation/open-screen';
+import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
+import { Button } from '../../ui/button';
+import { ErrorNotice } from '../../ui/notice';
+import { QueryFallback } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { DocumentFields } from './document-fields';
+import { useDocument, useUpdateDocument } from './document-queries';
+import { useDocumentForm } from './use-document-form';
+
+function EditDocumentForm({ document }: { document: PatientDocument }): ReactNode {
+  const { t } = useTranslation();
+  const form = useDocumentForm(document);
+  const { allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
+  const update = useUpdateDocument(document.id, () => {
+    allowLeaving();
+    closeScreen();
+  });
+
+  return (
+    <Screen
+      title={t('documents.editTitle')}
+      hasPatientData
+      footer={
+        <>
+          <ErrorNotice error={update.error} />
+          <Button
+            label={t('common.save')}
+            isLoading={update.isPending}
+            onPress={() => void form.handleSubmit(update.start)()}
+          />
+        </>
+      }
+    >
+      <DocumentFields control={form.control} />
+    </Screen>
+  );
+}
+
+export function EditDocumentScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { documentId } = useLocalSearchParams<{ documentId: string }>();
+  const documentQuery = useDocument(documentId);
+
+  // A failed refetch must not unmount the form and lose its input.
+  if (documentQuery.data) return <EditDocumentForm document={documentQuery.data} />;
+
+  return (
+    <Screen title={t('documents.editTitle')} hasPatientData>
+      <QueryFallback query={documentQuery} />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { documentCategorySchema, type DocumentDetails } from '@portal/contract/documents';
+import { ApiError } from '@portal/contract/errors';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { leaveFlow } from '../../navigation/open-screen';
+import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
+import { useConnection } from '../../offline/connection-provider';
+import { useAsyncAction } from '../../react/use-async-action';
+import { useSelectedProfile } from '../../session/profile-context';
+import { Button } from '../../ui/button';
+import { ErrorNotice, Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { DocumentFields } from './document-fields';
+import { FileField } from './file-field';
+import { useUploadQueue } from './upload-queue-provider';
+import { useDocumentForm } from './use-document-form';
+import { useFileSelection } from './use-file-selection';
+import { usePhoneDate } from './use-phone-date';
+
+export function UploadScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isOnline } = useConnection();
+  const { id: profileId } = useSelectedProfile();
+  const queue = useUploadQueue();
+  const selection = useFileSelection();
+  const { file } = selection;
+
+  const { category } = useLocalSearchParams();
+  const form = useDocumentForm({
+    category: documentCategorySchema.safeParse(category).data,
+    date: usePhoneDate(),
+  });
+  const { isDirty, isSubmitted, errors } = form.formState;
+  const { allowLeaving } = useDiscardConfirmation(isDirty || file !== null);
+  const isFileMissing = isSubmitted && !file;
+
+  const submission = useAsyncAction(async (details: DocumentDetails) => {
+    if (!file) return;
+    if (!isOnline) throw new ApiError('network_unavailable', 'An upload cannot start offline');
+
+    await queue.addUpload({ id: file.documentId, profileId, details }, file.uri);
+    allowLeaving();
+    leaveFlow('/records');
+  });
+
+  return (
+    <Screen
+      title={t('documents.upload.title')}
+      hasPatientData
+      footer={
+        <>
+          {/* These two fields cannot take focus, so their errors may be scrolled out of view. */}
+          {(isFileMissing || errors.category) && (
+            <Notice tone="danger" message={t('documents.fields.incomplete')} />
+          )}
+          <ErrorNotice error={submission.error} />
+          <Button
+            label={t('documents.upload.submit')}
+            isLoading={submission.isPending}
+            isDisabled={selection.isPending}
+            onPress={() => void form.handleSubmit(submission.start)()}
+          />
+        </>
+      }
+    >
+      <FileField
+        selection={selection}
+        label={t('documents.file.label')}
+        hint={t('documents.file.hint')}
+        error={isFileMissing ? t('documents.file.required') : undefined}
+      />
+      <DocumentFields control={form.control} />
+    </Screen>
+  );
+}

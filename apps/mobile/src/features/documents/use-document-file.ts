@@ -1,0 +1,44 @@
+import { FILE_EXTENSION_BY_MIME_TYPE, type PatientDocument } from '@portal/contract/documents';
+import { routes } from '@portal/contract/route-table';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { buildQueryKey } from '../../api/query-keys';
+import { useDependencies } from '../../ports/portal-dependencies';
+import { useSelectedProfile } from '../../session/profile-context';
+import { useSession } from '../../session/session-context';
+import { runTransfer } from './run-transfer';
+
+/** Downloads the file once for all mounted callers. `data` is its local URI. */
+export function useDocumentFile({
+  id: documentId,
+  fileKey,
+  mimeType,
+}: PatientDocument): UseQueryResult<string> {
+  const { fileTransfer, localFiles } = useDependencies();
+  const { api } = useSession();
+  const { id: profileId } = useSelectedProfile();
+  const params = { profileId, documentId };
+
+  async function downloadFile(signal: AbortSignal): Promise<string> {
+    const { url } = await api.callRoute(routes.getDocumentDownloadUrl, { params });
+    const fileName = `${fileKey}.${FILE_EXTENSION_BY_MIME_TYPE[mimeType]}`;
+    const fileUri = localFiles.prepareFileUri({ area: 'downloads', profileId, fileName });
+
+    try {
+      await runTransfer((controls) => fileTransfer.downloadFile({ url, fileUri, ...controls }), {
+        signal,
+      });
+      return fileUri;
+    } catch (error) {
+      localFiles.deleteFile(fileUri);
+      throw error;
+    }
+  }
+
+  return useQuery({
+    queryKey: buildQueryKey(routes.downloadDocumentFile, { params, fileKey }),
+    queryFn: ({ signal }) => downloadFile(signal),
+    // The content of a fileKey never changes, so invalidation repeats only a failed download.
+    staleTime: (query) => (query.state.data ? 'static' : 0),
+    gcTime: 0,
+  });
+}

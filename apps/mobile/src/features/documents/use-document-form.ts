@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { documentDetailsSchema, type DocumentDetails } from '@portal/contract/documents';
+import { normalizeDrugName } from '@portal/contract/drug-names';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { getDrugNameIndex } from './drug-name-index';
+
+const formValuesSchema = documentDetailsSchema.extend({
+  rxNames: z.array(z.string()),
+  typedRxName: z.string(),
+});
+type DocumentFormValues = z.infer<typeof formValuesSchema>;
+
+export type DocumentForm = UseFormReturn<DocumentFormValues, unknown, DocumentDetails>;
+
+/** Appends the normalized `text`, unless it is blank or `rxNames` has it already. */
+export function appendRxName(rxNames: string[], text: string): string[] {
+  if (text.trim() === '') return rxNames;
+  return [...new Set([...rxNames, normalizeDrugName(getDrugNameIndex(), text)])];
+}
+
+/** Keeps a name that was typed but not added. Only a prescription has drug names. */
+function convertToDetails({
+  typedRxName,
+  rxNames,
+  ...details
+}: DocumentFormValues): DocumentDetails {
+  const isPrescription = details.category === 'prescription';
+  return { ...details, rxNames: isPrescription ? appendRxName(rxNames, typedRxName) : [] };
+}
+
+const formSchema = formValuesSchema.transform(convertToDetails).pipe(documentDetailsSchema);
+
+export function useDocumentForm({
+  category,
+  date,
+  facility = '',
+  note = '',
+  rxNames = [],
+}: Partial<DocumentDetails>): DocumentForm {
+  return useForm<DocumentFormValues, unknown, DocumentDetails>({
+    resolver: zodResolver(formSchema),
+    defaultValues: { category, date, facility, note, rxNames, typedRxName: '' },
+  });
+}

@@ -1,3 +1,0 @@
-export function createFakeDocumentViews(_device) {
-  return {};
-}

@@ -35,6 +35,8 @@ export default defineConfig(
     files: HERMES_FILES,
     ignores: ['**/*.json'],
     rules: {
+      // Metro evaluates a required JSON file on first use, which keeps a large one out of startup.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.json$'] }],
       'no-restricted-globals': [
         'error',
         { name: 'Temporal', message: HERMES_MESSAGE },

@@ -25,6 +25,7 @@ export const indicatorsMessages = defineMessages({
     noEntriesHint: 'Add a reading to see how it changes over time.',
     bmiNeedsEntries: 'Needs height and weight',
     bmiExplanation: 'BMI is worked out from height and weight.',
+    loadFailed: 'The latest values could not be loaded. You can still add entries.',
     addEntry: 'Add entry',
     addHeight: 'Add height',
     addWeight: 'Add weight',
@@ -36,6 +37,7 @@ export const indicatorsMessages = defineMessages({
     chart: {
       label: '{{name}} chart',
       empty: 'No entries in this period.',
+      offline: 'The chart will appear when you are back online.',
       dailyRange: 'Day’s average. Range: {{range}}',
       summary: '{{name}}: lowest {{min}}, highest {{max}} {{unit}}.',
     },
@@ -92,6 +94,7 @@ export const indicatorsMessages = defineMessages({
     noEntriesHint: 'Zaman içindeki değişimi görmek için ölçüm ekleyin.',
     bmiNeedsEntries: 'Boy ve kilo gerekli',
     bmiExplanation: 'Vücut kitle indeksi (VKİ) boy ve kilodan hesaplanır.',
+    loadFailed: 'Son değerler yüklenemedi. Yine de ölçüm ekleyebilirsiniz.',
     addEntry: 'Ölçüm ekle',
     addHeight: 'Boy ekle',
     addWeight: 'Kilo ekle',
@@ -103,6 +106,7 @@ export const indicatorsMessages = defineMessages({
     chart: {
       label: '{{name}} grafiği',
       empty: 'Bu dönemde ölçüm yok.',
+      offline: 'Grafik, bağlantı geldiğinde görünecek.',
       dailyRange: 'Günün ortalaması. Aralık: {{range}}',
       summary: '{{name}}: en düşük {{min}}, en yüksek {{max}} {{unit}}.',
     },

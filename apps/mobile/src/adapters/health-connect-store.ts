@@ -1,0 +1,154 @@
+import { getCalendarDate } from '@portal/contract/calendar-dates';
+import type * as HealthConnect from 'react-native-health-connect';
+import {
+  SYNCED_TYPES,
+  type ChangePage,
+  type ChangeRequest,
+  type HealthStore,
+  type SyncedType,
+} from '../ports/health-store';
+import { convertToSamples, getRecordId, type SampledRecord } from './health-connect-records';
+
+type HealthConnectLibrary = typeof HealthConnect;
+
+interface Cursor {
+  changesToken: string;
+  /** Present while the first import has more pages. */
+  pageToken?: string;
+}
+
+const PAGE_SIZE = 1000;
+
+// One heart rate record can hold hundreds of samples.
+const HEART_RATE_PAGE_SIZE = 250;
+
+const RECORD_TYPES = {
+  weight: 'Weight',
+  bloodPressure: 'BloodPressure',
+  glucose: 'BloodGlucose',
+  bodyFat: 'BodyFat',
+  steps: 'Steps',
+  heartRate: 'HeartRate',
+} as const;
+
+async function initializeClient(healthConnect: HealthConnectLibrary): Promise<boolean> {
+  const status = await healthConnect.getSdkStatus();
+  return status === healthConnect.SdkAvailabilityStatus.SDK_AVAILABLE && healthConnect.initialize();
+}
+
+async function listGrantedTypes(healthConnect: HealthConnectLibrary): Promise<SyncedType[]> {
+  const permissions = await healthConnect.getGrantedPermissions();
+
+  return SYNCED_TYPES.filter((type) =>
+    permissions.some(
+      ({ accessType, recordType }) => accessType === 'read' && recordType === RECORD_TYPES[type],
+    ),
+  );
+}
+
+async function readImportPage(
+  healthConnect: HealthConnectLibrary,
+  { type, startTime }: ChangeRequest,
+  { changesToken, pageToken }: Cursor,
+): Promise<ChangePage> {
+  const response = await healthConnect.readRecords(RECORD_TYPES[type], {
+    timeRangeFilter: { operator: 'after', startTime: startTime.toISOString() },
+    pageSize: type === 'heartRate' ? HEART_RATE_PAGE_SIZE : PAGE_SIZE,
+    pageToken,
+  });
+
+  // The last page has a null or an empty token, depending on the Android version.
+  const nextCursor: Cursor = { changesToken, pageToken: response.pageToken || undefined };
+  return {
+    samples: (response.records as SampledRecord[]).flatMap(convertToSamples),
+    deletedExternalIds: [],
+    nextCursor: JSON.stringify(nextCursor),
+    hasMore: nextCursor.pageToken !== undefined,
+  };
+}
+
+async function startImport(
+  healthConnect: HealthConnectLibrary,
+  request: ChangeRequest,
+): Promise<ChangePage> {
+  // The token comes first, so that a record written during the import is reported as a change.
+  const { nextChangesToken } = await healthConnect.getChanges({
+    recordTypes: [RECORD_TYPES[request.type]],
+  });
+  return readImportPage(healthConnect, request, { changesToken: nextChangesToken });
+}
+
+async function readChangesPage(
+  healthConnect: HealthConnectLibrary,
+  request: ChangeRequest,
+  { changesToken }: Cursor,
+): Promise<ChangePage> {
+  const response = await healthConnect.getChanges({ changesToken });
+  if (response.changesTokenExpired) return startImport(healthConnect, request);
+
+  const records = response.upsertionChanges.map((change) => change.record as SampledRecord);
+  // An edited heart rate record may have lost samples, so its stored samples are deleted first.
+  const replacedIds = records.filter((record) => 'samples' in record).map(getRecordId);
+  const deletedIds = response.deletionChanges.map((change) => change.recordId);
+  const nextCursor: Cursor = { changesToken: response.nextChangesToken };
+
+  return {
+    samples: records.flatMap(convertToSamples),
+    deletedExternalIds: [...deletedIds, ...replacedIds],
+    nextCursor: JSON.stringify(nextCursor),
+    hasMore: response.hasMore,
+  };
+}
+
+export function createHealthConnectStore(healthConnect: HealthConnectLibrary): HealthStore {
+  return {
+    name: 'healthConnect',
+
+    requestAccess: async () => {
+      if (!(await initializeClient(healthConnect))) return 'unavailable';
+
+      await healthConnect.requestPermission([
+        ...Object.values(RECORD_TYPES).map(
+          (recordType) => ({ accessType: 'read', recordType }) as const,
+        ),
+        // Without this permission, a read covers only the 30 days before the first grant.
+        { accessType: 'read', recordType: 'ReadHealthDataHistory' },
+      ]);
+      return (await listGrantedTypes(healthConnect)).length > 0 ? 'granted' : 'denied';
+    },
+
+    listReadableTypes: async () =>
+      (await initializeClient(healthConnect)) ? listGrantedTypes(healthConnect) : [],
+
+    readChanges: (request) => {
+      if (request.cursor === null) return startImport(healthConnect, request);
+
+      const cursor = JSON.parse(request.cursor) as Cursor;
+      return cursor.pageToken
+        ? readImportPage(healthConnect, request, cursor)
+        : readChangesPage(healthConnect, request, cursor);
+    },
+
+    readDailySteps: async (startOfDay, endTime) => {
+      const days = await healthConnect.aggregateGroupByPeriod({
+        recordType: 'Steps',
+        timeRangeFilter: {
+          operator: 'between',
+          startTime: startOfDay.toISOString(),
+          endTime: endTime.toISOString(),
+        },
+        timeRangeSlicer: { period: 'DAYS', length: 1 },
+      });
+
+      // A day without data has a total of 0 and no origin. `startTime` is a local date-time.
+      return days
+        .filter(({ result }) => result.COUNT_TOTAL > 0 || result.dataOrigins.length > 0)
+        .map((day) => ({
+          date: getCalendarDate(day.startTime),
+          stepCount: day.result.COUNT_TOTAL,
+        }));
+    },
+
+    openAccessSettings: async () => healthConnect.openHealthConnectSettings(),
+  };
+}

@@ -1,0 +1,146 @@
+import type * as HealthKit from '@kingstinct/react-native-healthkit';
+import { getCalendarDate } from '@portal/contract/calendar-dates';
+import { Linking } from 'react-native';
+import type { Clock } from '../ports/clock';
+import {
+  SYNCED_TYPES,
+  type ChangePage,
+  type ChangeRequest,
+  type HealthStore,
+  type StoreSample,
+} from '../ports/health-store';
+import { convertToPhoneTime } from '../time/phone-time';
+
+type HealthKitLibrary = typeof HealthKit;
+
+const PAGE_SIZE = 1000;
+const HEALTH_APP_URL = 'x-apple-health://';
+
+// Without a unit, HealthKit uses the user's preferred one. Its `%` is a fraction from 0 to 1.
+const QUANTITY_BY_TYPE = {
+  weight: { identifier: 'HKQuantityTypeIdentifierBodyMass', unit: 'kg', factor: 1 },
+  glucose: { identifier: 'HKQuantityTypeIdentifierBloodGlucose', unit: 'mg/dL', factor: 1 },
+  bodyFat: { identifier: 'HKQuantityTypeIdentifierBodyFatPercentage', unit: '%', factor: 100 },
+  heartRate: { identifier: 'HKQuantityTypeIdentifierHeartRate', unit: 'count/min', factor: 1 },
+} as const;
+
+const SYSTOLIC_IDENTIFIER = 'HKQuantityTypeIdentifierBloodPressureSystolic';
+const DIASTOLIC_IDENTIFIER = 'HKQuantityTypeIdentifierBloodPressureDiastolic';
+const STEPS_IDENTIFIER = 'HKQuantityTypeIdentifierStepCount';
+
+// HealthKit authorizes the two parts of blood pressure, and throws for the correlation type.
+const AUTHORIZATION_REQUEST = {
+  toRead: [
+    ...Object.values(QUANTITY_BY_TYPE).map((quantity) => quantity.identifier),
+    SYSTOLIC_IDENTIFIER,
+    DIASTOLIC_IDENTIFIER,
+    STEPS_IDENTIFIER,
+  ],
+} as const;
+
+// A correlation query takes no unit, so its parts arrive in the user's preferred one.
+const MMHG_PER_UNIT: Record<string, number> = { mmHg: 1, kPa: 7.50062 };
+
+/** Returns NaN for a missing part or an unknown unit. The server skips and counts that sample. */
+function getPressure({ objects }: HealthKit.CorrelationSampleTyped, identifier: string): number {
+  const part = objects
+    .filter((object) => 'quantityType' in object)
+    .find((object) => object.quantityType === identifier);
+
+  return part ? part.quantity * (MMHG_PER_UNIT[part.unit] ?? NaN) : NaN;
+}
+
+function buildPage(
+  samples: StoreSample[],
+  response: { deletedSamples: readonly HealthKit.DeletedSample[]; newAnchor: string },
+  cursor: string | null,
+): ChangePage {
+  const deletedExternalIds = response.deletedSamples.map((sample) => sample.uuid);
+  const hasChanges = samples.length + deletedExternalIds.length > 0;
+
+  // An empty page may be a denied read. Its anchor could skip samples once access is granted.
+  const nextCursor = hasChanges ? response.newAnchor : cursor;
+  return { samples, deletedExternalIds, nextCursor, hasMore: hasChanges };
+}
+
+async function readPage(
+  healthKit: HealthKitLibrary,
+  { type, startTime, cursor }: ChangeRequest,
+): Promise<ChangePage> {
+  const options = {
+    limit: PAGE_SIZE,
+    anchor: cursor ?? undefined,
+    filter: { date: { startDate: startTime } },
+  };
+
+  if (type === 'bloodPressure') {
+    const response = await healthKit.queryCorrelationSamplesWithAnchor(
+      'HKCorrelationTypeIdentifierBloodPressure',
+      options,
+    );
+    const samples = response.correlations.map((correlation) => ({
+      externalId: correlation.uuid,
+      time: correlation.startDate,
+      value: getPressure(correlation, SYSTOLIC_IDENTIFIER),
+      diastolic: getPressure(correlation, DIASTOLIC_IDENTIFIER),
+    }));
+    return buildPage(samples, response, cursor);
+  }
+
+  const { identifier, unit, factor } = QUANTITY_BY_TYPE[type];
+  const response = await healthKit.queryQuantitySamplesWithAnchor(identifier, { ...options, unit });
+  const samples = response.samples.map((sample) => ({
+    externalId: sample.uuid,
+    time: sample.startDate,
+    value: sample.quantity * factor,
+  }));
+  return buildPage(samples, response, cursor);
+}
+
+export function createHealthKitStore(healthKit: HealthKitLibrary, clock: Clock): HealthStore {
+  return {
+    name: 'appleHealth',
+
+    requestAccess: async () => {
+      if (!healthKit.isHealthDataAvailable()) return 'unavailable';
+      return (await healthKit.requestAuthorization(AUTHORIZATION_REQUEST)) ? 'granted' : 'denied';
+    },
+
+    // A query for a type that the user has never been asked about can crash the app.
+    listReadableTypes: async () => {
+      const status = await healthKit.getRequestStatusForAuthorization(AUTHORIZATION_REQUEST);
+      return status === healthKit.AuthorizationRequestStatus.unnecessary ? SYNCED_TYPES : [];
+    },
+
+    readChanges: async (request) => {
+      try {
+        return await readPage(healthKit, request);
+      } catch (error) {
+        if (request.cursor === null) throw error;
+
+        // An undecodable anchor has no error code. Any other cause fails this read as well.
+        return readPage(healthKit, { ...request, cursor: null });
+      }
+    },
+
+    readDailySteps: async (startOfDay, endTime) => {
+      const days = await healthKit.queryStatisticsCollectionForQuantity(
+        STEPS_IDENTIFIER,
+        ['cumulativeSum'],
+        startOfDay,
+        { day: 1 },
+        { unit: 'count', filter: { date: { startDate: startOfDay, endDate: endTime } } },
+      );
+
+      return days.flatMap(({ startDate, sumQuantity }) => {
+        // A sample that spans `startOfDay` yields a partial total for the day before it.
+        if (!startDate || !sumQuantity || startDate < startOfDay) return [];
+
+        const date = getCalendarDate(convertToPhoneTime(startDate, clock));
+        return { date, stepCount: sumQuantity.quantity };
+      });
+    },
+
+    openAccessSettings: () => Linking.openURL(HEALTH_APP_URL),
+  };
+}

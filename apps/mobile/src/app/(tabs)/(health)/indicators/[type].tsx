@@ -1,0 +1,1 @@
+export { IndicatorScreen as default } from '../../../../features/indicators/indicator-screen';

@@ -1,0 +1,1 @@
+export { IndicatorGridScreen as default } from '../../../../features/indicators/indicator-grid-screen';

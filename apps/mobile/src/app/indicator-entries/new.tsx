@@ -1,0 +1,1 @@
+export { AddEntryScreen as default } from '../../features/indicators/add-entry-screen';

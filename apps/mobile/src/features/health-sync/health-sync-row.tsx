@@ -1,0 +1,54 @@
+import Watch from 'lucide-react-native/icons/watch';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDependencies } from '../../ports/portal-dependencies';
+import { useAsyncAction } from '../../react/use-async-action';
+import { useSession } from '../../session/session-context';
+import { Column } from '../../ui/layout';
+import { SwitchRow } from '../../ui/list-row';
+import { ErrorNotice } from '../../ui/notice';
+import { SPACING } from '../../ui/theme';
+import { useHealthSync } from './health-sync-provider';
+import { SyncNotice, SyncSummary } from './sync-status-views';
+
+/** The "Sync health store" switch with its progress and explanations. A row of a `ListGroup`. */
+export function HealthSyncRow(): ReactNode {
+  const { t } = useTranslation();
+  const { healthStore } = useDependencies();
+  const { lockExemptions } = useSession();
+  const healthSync = useHealthSync();
+  const status = useSyncExternalStore(healthSync.store.subscribe, healthSync.store.getSnapshot);
+  const isEnabled = status.checkpoint !== null;
+
+  // On Android the permission screen is another activity, which would trigger the app lock.
+  const toggle = useAsyncAction((shouldEnable: boolean) =>
+    shouldEnable
+      ? lockExemptions.runExempt(() => healthSync.enableSync())
+      : healthSync.disableSync(),
+  );
+
+  return (
+    <Column>
+      <SwitchRow
+        icon={Watch}
+        title={t('healthSync.title')}
+        subtitle={t(`healthSync.${healthStore.name}.purpose`)}
+        value={isEnabled}
+        isDisabled={toggle.isPending}
+        onChange={toggle.start}
+      />
+      {(isEnabled || status.failure !== null || toggle.error !== null) && (
+        <Column gap="sm" style={styles.details}>
+          <SyncSummary status={status} />
+          <SyncNotice status={status} onRetry={() => void healthSync.runSync()} />
+          <ErrorNotice error={toggle.error} />
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,117 @@
+import type { AccountStorage } from '../../offline/account-storage';
+import type { SyncedType } from '../../ports/health-store';
+import { convertToPhoneTime } from '../../time/phone-time';
+import { SnapshotStore } from '../indicators/snapshot-store';
+import { createCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
+import { syncNextPage, type SyncContext } from './sync-pages';
+
+const CHECKPOINT_VALUE_NAME = 'health-sync';
+
+export interface SyncStatus {
+  /** Null while sync is off. */
+  checkpoint: SyncCheckpoint | null;
+  /** Null while no sync is running. `fraction` is the share of the types that are complete. */
+  progress: { type: SyncedType; fraction: number } | null;
+  failure: 'denied' | 'unavailable' | 'interrupted' | null;
+}
+
+/** Copies the health store to the self profile. `store` reports its progress and failures. */
+export class HealthSync {
+  readonly store = new SnapshotStore<SyncStatus>({
+    checkpoint: null,
+    progress: null,
+    failure: null,
+  });
+  readonly #context: SyncContext;
+  readonly #storage: AccountStorage;
+  #activeRun: AbortController | null = null;
+
+  constructor(context: SyncContext, storage: AccountStorage) {
+    this.#context = context;
+    this.#storage = storage;
+  }
+
+  /** An unreadable checkpoint leaves sync off. Turning it on again imports without duplicates. */
+  async loadCheckpoint(): Promise<void> {
+    const text = await this.#storage.getItem(CHECKPOINT_VALUE_NAME).catch(() => null);
+    this.#updateStatus({ checkpoint: JSON.parse(text ?? 'null') as SyncCheckpoint | null });
+  }
+
+  /** Asks for permission. Sync stays off unless it is granted. */
+  async enableSync(): Promise<void> {
+    const { healthStore, clock } = this.#context;
+
+    try {
+      const access = await healthStore.requestAccess();
+      this.#updateStatus({ failure: access === 'granted' ? null : access });
+      if (access === 'granted') await this.#saveCheckpoint(createCheckpoint(clock));
+    } catch {
+      this.#updateStatus({ failure: 'unavailable' });
+    }
+  }
+
+  /** The entries that were imported stay. */
+  async disableSync(): Promise<void> {
+    this.cancelSync();
+    this.#updateStatus({ failure: null });
+    await this.#saveCheckpoint(null);
+  }
+
+  /** Continues from the checkpoint. Does nothing while sync is off or running. */
+  async runSync(): Promise<void> {
+    const { checkpoint } = this.store.getSnapshot();
+    if (!checkpoint || this.#activeRun) return;
+
+    const run = new AbortController();
+    this.#activeRun = run;
+    this.#updateStatus({ failure: null });
+
+    const failure = await this.#syncTypes(checkpoint, run.signal).catch(
+      () => 'interrupted' as const,
+    );
+    if (run.signal.aborted) return;
+
+    this.#activeRun = null;
+    this.#updateStatus({ progress: null, failure });
+  }
+
+  /** Discards the page in progress. The next run reads it again. */
+  cancelSync(): void {
+    this.#activeRun?.abort();
+    this.#activeRun = null;
+    this.#updateStatus({ progress: null });
+  }
+
+  async #syncTypes(
+    initialCheckpoint: SyncCheckpoint,
+    signal: AbortSignal,
+  ): Promise<SyncStatus['failure']> {
+    const { healthStore, clock } = this.#context;
+    const types = await healthStore.listReadableTypes();
+    if (types.length === 0) return 'denied';
+
+    let checkpoint = initialCheckpoint;
+    for (const [index, type] of types.entries()) {
+      let hasMore = true;
+
+      while (hasMore && !signal.aborted) {
+        this.#updateStatus({ progress: { type, fraction: index / types.length } });
+        ({ checkpoint, hasMore } = await syncNextPage(this.#context, checkpoint, type));
+        if (!signal.aborted) await this.#saveCheckpoint(checkpoint);
+      }
+    }
+
+    const lastSyncedAt = convertToPhoneTime(clock.now(), clock);
+    if (!signal.aborted) await this.#saveCheckpoint({ ...checkpoint, lastSyncedAt });
+    return null;
+  }
+
+  async #saveCheckpoint(checkpoint: SyncCheckpoint | null): Promise<void> {
+    this.#updateStatus({ checkpoint });
+    await this.#storage.setItem(CHECKPOINT_VALUE_NAME, JSON.stringify(checkpoint));
+  }
+
+  #updateStatus(changes: Partial<SyncStatus>): void {
+    this.store.setSnapshot({ ...this.store.getSnapshot(), ...changes });
+  }
+}

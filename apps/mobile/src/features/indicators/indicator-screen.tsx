@@ -1,0 +1,107 @@
+import {
+  findUrgency,
+  indicatorTypeSchema,
+  type IndicatorType,
+  type MeasuredType,
+} from '@portal/contract/indicator-rules';
+import { chartRangeSchema, type ChartRange } from '@portal/contract/indicators';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openScreen } from '../../navigation/open-screen';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { SegmentedTabs } from '../../ui/choices';
+import { Row } from '../../ui/layout';
+import { ListScreen } from '../../ui/list-screen';
+import { getVisibleData, QueryView } from '../../ui/query-view';
+import { useConnection } from '../../offline/connection-provider';
+import { EntryCard } from './entry-card';
+import { IndicatorLineChart } from './indicator-chart';
+import { INDICATOR_ICONS } from './indicator-icons';
+import { useIndicatorChart, useIndicatorEntries } from './indicator-queries';
+import { UrgentHint } from './urgent-hint';
+
+function AddEntryButton({ type, label }: { type: MeasuredType; label: string }): ReactNode {
+  return (
+    <Button
+      icon={Plus}
+      label={label}
+      style={{ flexGrow: 1 }}
+      onPress={() => openScreen(`/indicator-entries/new?type=${type}`)}
+    />
+  );
+}
+
+function AddEntryButtons({ type }: { type: IndicatorType }): ReactNode {
+  const { t } = useTranslation();
+  if (type !== 'bmi') return <AddEntryButton type={type} label={t('indicators.addEntry')} />;
+
+  return (
+    <Row gap="sm" isWrapping>
+      <AddEntryButton type="height" label={t('indicators.addHeight')} />
+      <AddEntryButton type="weight" label={t('indicators.addWeight')} />
+    </Row>
+  );
+}
+
+function IndicatorHistory({ type }: { type: IndicatorType }): ReactNode {
+  const { t } = useTranslation();
+  const { isOnline } = useConnection();
+  const [range, setRange] = useState<ChartRange>('month');
+  const chartQuery = useIndicatorChart(type, range);
+  const entriesQuery = useIndicatorEntries(type);
+  const latestEntry = getVisibleData(entriesQuery)?.[0];
+
+  const header = latestEntry && (
+    <>
+      <UrgentHint urgency={findUrgency(latestEntry)} />
+      <SegmentedTabs
+        options={chartRangeSchema.options.map((value) => ({
+          value,
+          label: t(`indicators.ranges.${value}`),
+        }))}
+        value={range}
+        onChange={setRange}
+      />
+      <Card>
+        {isOnline || chartQuery.data ? (
+          <QueryView query={chartQuery}>
+            {(chart) => <IndicatorLineChart key={`${type}/${range}`} type={type} chart={chart} />}
+          </QueryView>
+        ) : (
+          <AppText color="textSecondary" isCentered>
+            {t('indicators.chart.offline')}
+          </AppText>
+        )}
+      </Card>
+      <AppText variant="subheading">{t('indicators.entries')}</AppText>
+    </>
+  );
+
+  return (
+    <ListScreen
+      title={t(`indicators.types.${type}`)}
+      hasPatientData
+      query={{
+        ...entriesQuery,
+        refetch: () => Promise.all([entriesQuery.refetch(), chartQuery.refetch()]),
+      }}
+      header={header}
+      renderItem={(entry) => <EntryCard entry={entry} />}
+      emptyState={{
+        icon: INDICATOR_ICONS[type],
+        title: t('indicators.noEntries'),
+        message: t(type === 'bmi' ? 'indicators.bmiExplanation' : 'indicators.noEntriesHint'),
+      }}
+      footer={<AddEntryButtons type={type} />}
+    />
+  );
+}
+
+export function IndicatorScreen(): ReactNode {
+  const type = indicatorTypeSchema.safeParse(useLocalSearchParams().type).data;
+  return type ? <IndicatorHistory type={type} /> : <Redirect href="/indicators" />;
+}

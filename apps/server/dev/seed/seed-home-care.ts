@@ -1,3 +1,61 @@
-import type { SeedContext } from './seed-context.ts';
+import { addDays } from '@portal/contract/calendar-dates';
+import { listRemainingStatuses } from '@portal/contract/home-care-status';
+import { routes } from '@portal/contract/route-table';
+import { SAMPLE_LAB_PACKAGES, SAMPLE_LAB_TESTS, SAMPLE_SERVICES } from './sample-home-care.ts';
+import { createSeedId, type SeedContext } from './seed-context.ts';
 
-export async function seedHomeCare(_context: SeedContext): Promise<void> {}
+const DEMO_ADDRESS = 'Örnek Sokak 12, Daire 4, Kadıköy, İstanbul';
+
+async function seedCompletedRequest({ backOffice, demoUser, today }: SeedContext): Promise<void> {
+  const { api, profileId } = demoUser;
+  const requestId = createSeedId('home-care:completed');
+
+  await api.callRoute(routes.createHomeCareRequest, {
+    params: { profileId },
+    body: {
+      id: requestId,
+      type: 'nurseVisit',
+      serviceCode: 'INJECTION',
+      address: DEMO_ADDRESS,
+      preferredDate: addDays(today, 1),
+      timeWindow: 'afternoon',
+    },
+  });
+  await backOffice.callRoute(routes.settleHomeCareRequest, {
+    params: { requestId },
+    body: { reference: 'SAMPLE-0001' },
+  });
+
+  for (const status of listRemainingStatuses('submitted')) {
+    await backOffice.callRoute(routes.changeHomeCareStatus, {
+      params: { requestId },
+      body: { status },
+    });
+  }
+}
+
+export async function seedHomeCare(context: SeedContext): Promise<void> {
+  const { backOffice, demoUser, today } = context;
+  const params = { profileId: demoUser.profileId };
+
+  await backOffice.callRoute(routes.importLabTests, { body: { items: SAMPLE_LAB_TESTS } });
+  await backOffice.callRoute(routes.importLabPackages, { body: { items: SAMPLE_LAB_PACKAGES } });
+  await backOffice.callRoute(routes.importHomeCareServices, { body: { items: SAMPLE_SERVICES } });
+
+  const requests = await demoUser.api.callRoute(routes.listHomeCareRequests, { params, query: {} });
+  if (requests.items.length > 0) return;
+
+  await seedCompletedRequest(context);
+  await demoUser.api.callRoute(routes.createHomeCareRequest, {
+    params,
+    body: {
+      id: createSeedId('home-care:unpaid'),
+      type: 'labPackage',
+      packageCode: 'DIABETES',
+      address: DEMO_ADDRESS,
+      preferredDate: addDays(today, 6),
+      timeWindow: 'morning',
+      notes: 'Second floor. Please ring the bell twice.',
+    },
+  });
+}

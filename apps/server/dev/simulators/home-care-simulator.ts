@@ -1,6 +1,62 @@
+import { createApiClient, type ApiClient } from '@portal/contract/api-client';
+import { SECOND_MS } from '@portal/contract/durations';
+import type { HomeCareRequest } from '@portal/contract/home-care';
+import { listRemainingStatuses } from '@portal/contract/home-care-status';
+import { routes } from '@portal/contract/route-table';
 import type { RunningServer } from '../../src/start-server.ts';
+import { SAMPLE_CURRENCY, SAMPLE_LAB_TESTS } from '../seed/sample-home-care.ts';
 import { startSimulator, type Simulator } from './simulator.ts';
 
-export function startHomeCareSimulator(_server: RunningServer): Simulator {
-  return startSimulator(60_000, () => Promise.resolve());
+const POLL_INTERVAL_MS = 3 * SECOND_MS;
+const QUOTED_TEST_CODES = ['CBC', 'FER', 'TSH'];
+
+// The delay in submitted leaves a developer time to try a cancellation.
+const STAFF_DELAYS = [
+  { status: 'awaitingQuote', delayMs: 10 * SECOND_MS },
+  { status: 'submitted', delayMs: 45 * SECOND_MS },
+  { status: 'confirmed', delayMs: 30 * SECOND_MS },
+  { status: 'onTheWay', delayMs: 30 * SECOND_MS },
+] as const;
+
+async function advanceRequest(backOffice: ApiClient, request: HomeCareRequest): Promise<void> {
+  const params = { requestId: request.id };
+  const [nextStatus] = listRemainingStatuses(request.status);
+
+  if (request.status === 'awaitingQuote') {
+    const items = SAMPLE_LAB_TESTS.filter(({ code }) => QUOTED_TEST_CODES.includes(code));
+    await backOffice.callRoute(routes.quoteHomeCareRequest, {
+      params,
+      body: { currency: SAMPLE_CURRENCY, items },
+    });
+  } else if (nextStatus) {
+    await backOffice.callRoute(routes.changeHomeCareStatus, {
+      params,
+      body: { status: nextStatus },
+    });
+  }
+}
+
+/** Acts as the hospital's staff: quotes each doctor's form and advances each paid request. */
+export function startHomeCareSimulator({ url, dependencies }: RunningServer): Simulator {
+  const { configuration, clock } = dependencies;
+  const backOffice = createApiClient({ baseUrl: url, token: configuration.BACK_OFFICE_API_KEY });
+
+  return startSimulator(POLL_INTERVAL_MS, async () => {
+    for (const { status, delayMs } of STAFF_DELAYS) {
+      const page = await backOffice.callRoute(routes.listHomeCareRequestsAsBackOffice, {
+        query: { status },
+      });
+
+      for (const { id: requestId } of page.items) {
+        const request = await backOffice.callRoute(routes.getHomeCareRequestAsBackOffice, {
+          params: { requestId },
+        });
+        const changedAt = request.history.at(-1)?.occurredAt ?? request.createdAt;
+
+        if (clock.now().getTime() - Date.parse(changedAt) >= delayMs) {
+          await advanceRequest(backOffice, request);
+        }
+      }
+    }
+  });
 }

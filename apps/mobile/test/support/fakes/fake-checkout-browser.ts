@@ -1,3 +1,4 @@
-export function createFakeCheckoutBrowser(_device) {
-  return {};
+/** By default the user closes the card page without paying. */
+export function createFakeCheckoutBrowser() {
+  return { openCheckoutPage: jest.fn(async () => {}) };
 }

@@ -1,0 +1,1 @@
+export { RequestFormLayout as default } from '../../../features/home-care/form/request-form-layout';

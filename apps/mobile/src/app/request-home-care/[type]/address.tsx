@@ -1,0 +1,1 @@
+export { AddressStepScreen as default } from '../../../features/home-care/form/address-step-screen';

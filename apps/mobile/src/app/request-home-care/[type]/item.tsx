@@ -1,0 +1,1 @@
+export { ItemStepScreen as default } from '../../../features/home-care/form/item-step-screen';

@@ -1,0 +1,1 @@
+export { PatientStepScreen as default } from '../../../features/home-care/form/patient-step-screen';

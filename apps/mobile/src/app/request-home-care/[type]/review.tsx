@@ -1,0 +1,1 @@
+export { ReviewStepScreen as default } from '../../../features/home-care/form/review-step-screen';

@@ -1,0 +1,1 @@
+export { ScheduleStepScreen as default } from '../../../features/home-care/form/schedule-step-screen';

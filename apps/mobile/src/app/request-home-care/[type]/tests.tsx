@@ -1,0 +1,1 @@
+export { TestsStepScreen as default } from '../../../features/home-care/form/tests-step-screen';

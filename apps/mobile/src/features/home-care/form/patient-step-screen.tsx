@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useFormatters } from '../../../i18n/use-formatters';
+import { useProfiles } from '../../../session/profile-context';
+import { Avatar } from '../../../ui/avatar';
+import { ListGroup, ListRow } from '../../../ui/list-row';
+import { Screen } from '../../../ui/screen';
+import { useRequestForm } from './request-draft';
+import { useRequestStep } from './use-request-step';
+
+export function PatientStepScreen(): ReactNode {
+  const { formatDate } = useFormatters();
+  const { activeProfiles, selectedProfile, selectProfile } = useProfiles();
+  const { form } = useRequestForm();
+  const { screenProps, header, submitStep } = useRequestStep('patient');
+
+  function choosePatient(profileId: string): void {
+    // An uploaded form is a document of the profile that was selected before.
+    if (profileId !== selectedProfile.id) form.setValue('formDocumentId', '');
+
+    selectProfile(profileId);
+    submitStep();
+  }
+
+  return (
+    <Screen {...screenProps}>
+      {header}
+      <ListGroup>
+        {activeProfiles.map(({ id, name, birthDate }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={name} />}
+            title={name}
+            subtitle={formatDate(birthDate)}
+            isSelected={id === selectedProfile.id}
+            onPress={() => choosePatient(id)}
+          />
+        ))}
+      </ListGroup>
+    </Screen>
+  );
+}

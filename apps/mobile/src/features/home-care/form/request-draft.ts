@@ -1,0 +1,50 @@
+import {
+  homeVisitDetailsSchema,
+  type HomeCareType,
+  type NewHomeCareRequest,
+} from '@portal/contract/home-care';
+import type { CatalogueItem } from '@portal/contract/home-care-catalogue';
+import { createContext } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { useRequiredContext } from '../../../react/use-required-context';
+
+export const requestDraftSchema = homeVisitDetailsSchema.extend({
+  items: z.array(z.custom<CatalogueItem>()),
+  formDocumentId: z.string(),
+});
+export type RequestDraft = z.infer<typeof requestDraftSchema>;
+
+interface RequestForm {
+  type: HomeCareType;
+  /** Every attempt sends the same id, so a retry after a lost response stores no second request. */
+  requestId: string;
+  form: UseFormReturn<RequestDraft>;
+  allowLeaving: () => void;
+}
+
+export const RequestFormContext = createContext<RequestForm | null>(null);
+
+export function useRequestForm(): RequestForm {
+  return useRequiredContext(RequestFormContext, 'RequestFormLayout');
+}
+
+export function buildRequestBody(
+  id: string,
+  type: HomeCareType,
+  { items, formDocumentId, ...details }: RequestDraft,
+): NewHomeCareRequest {
+  const codes = items.map((item) => item.code);
+  const [firstCode = ''] = codes;
+
+  switch (type) {
+    case 'labPackage':
+      return { ...details, id, type, packageCode: firstCode };
+    case 'customPackage':
+      return { ...details, id, type, testCodes: codes };
+    case 'formUpload':
+      return { ...details, id, type, formDocumentId };
+    default:
+      return { ...details, id, type, serviceCode: firstCode };
+  }
+}

@@ -1,0 +1,94 @@
+import { sumPrices } from '@portal/contract/money';
+import { Redirect } from 'expo-router';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n/use-formatters';
+import { leaveFlow } from '../../../navigation/open-screen';
+import { AppText } from '../../../ui/app-text';
+import { Button } from '../../../ui/button';
+import { ErrorNotice, Notice } from '../../../ui/notice';
+import { Screen } from '../../../ui/screen';
+import { useSubmitRequest } from '../home-care-queries';
+import { PriceCard } from '../price-card';
+import { VisitDetailsCard } from '../visit-details-card';
+import {
+  buildRequestBody,
+  requestDraftSchema,
+  useRequestForm,
+  type RequestDraft,
+} from './request-draft';
+import { useRequestStep } from './use-request-step';
+
+function SubmitButtons({ draft }: { draft: RequestDraft }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { type, requestId, allowLeaving } = useRequestForm();
+
+  const submission = useSubmitRequest((interruption) => {
+    allowLeaving();
+    leaveFlow({ pathname: `/home-care/${requestId}`, params: { interruption } });
+  });
+
+  const body = buildRequestBody(requestId, type, draft);
+  const total = sumPrices(draft.items);
+  const currency = draft.items[0]?.currency;
+
+  return (
+    <>
+      <ErrorNotice error={submission.error} />
+      {total > 0 && currency ? (
+        <>
+          <Button
+            icon={CreditCard}
+            label={t('homeCare.pay', { amount: formatMoney(total, currency) })}
+            isLoading={submission.isPending}
+            onPress={() => submission.start({ body, agreedPrice: total })}
+          />
+          <Button
+            variant="text"
+            label={t('homeCare.form.payLater')}
+            isDisabled={submission.isPending}
+            onPress={() => submission.start({ body })}
+          />
+        </>
+      ) : (
+        <Button
+          label={t('homeCare.form.send')}
+          isLoading={submission.isPending}
+          onPress={() => submission.start({ body })}
+        />
+      )}
+    </>
+  );
+}
+
+export function ReviewStepScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { form } = useRequestForm();
+  const { screenProps, header } = useRequestStep('review');
+
+  // A link can open this step without the steps before it.
+  const draft = requestDraftSchema.safeParse(form.getValues()).data;
+  if (!draft) return <Redirect href="/home-care" />;
+
+  const currency = draft.items[0]?.currency;
+
+  return (
+    <Screen {...screenProps} footer={<SubmitButtons draft={draft} />}>
+      {header}
+      {currency ? (
+        <PriceCard items={draft.items} currency={currency} />
+      ) : (
+        <Notice
+          title={t('homeCare.form.noPriceYet')}
+          message={t('homeCare.payment.awaitingQuote.message')}
+        />
+      )}
+      <VisitDetailsCard details={draft} />
+      <AppText variant="caption" color="textSecondary">
+        {t('homeCare.cancellation.policy')}
+      </AppText>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { HomeCareRequest } from '@portal/contract/home-care';
+
+/** Why the form closed with a stored request but without a payment. */
+export const PAYMENT_INTERRUPTIONS = [
+  'priceChanged',
+  'alreadyStored',
+  'unavailable',
+  'error',
+] as const;
+export type PaymentInterruption = (typeof PAYMENT_INTERRUPTIONS)[number];
+
+export type PaymentState =
+  | PaymentInterruption
+  | 'awaitingQuote'
+  | 'unpaid'
+  | 'checkoutOpen'
+  | 'unknown'
+  | 'failed'
+  | 'paid'
+  | 'cancelledWhilePending'
+  | 'refundDue'
+  | 'refunded';
+
+/** Returns null when the request is free, or was cancelled without a charge. */
+export function getPaymentState(
+  { status, payment }: Pick<HomeCareRequest, 'status' | 'payment'>,
+  interruption?: PaymentInterruption,
+): PaymentState | null {
+  if (status === 'awaitingQuote') return 'awaitingQuote';
+  if (payment?.status === 'refunded') return 'refunded';
+  if (payment?.status === 'succeeded') return payment.isRefundDue ? 'refundDue' : 'paid';
+  if (status === 'cancelled' && payment?.status === 'pending') return 'cancelledWhilePending';
+  if (status !== 'awaitingPayment') return null;
+
+  if (!payment) return interruption ?? 'unpaid';
+  if (payment.status === 'failed') return 'failed';
+  return payment.checkoutUrl ? 'checkoutOpen' : 'unknown';
+}

@@ -11,6 +11,7 @@ const TONE_BY_STATE: Record<PaymentState, Tone> = {
   awaitingQuote: 'info',
   unpaid: 'info',
   priceChanged: 'warning',
+  alreadyStored: 'warning',
   unavailable: 'warning',
   error: 'warning',
   checkoutOpen: 'warning',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../../i18n/use-formatters';
+import { useDependencies } from '../../../ports/portal-dependencies';
 import { useProfiles } from '../../../session/profile-context';
 import { Avatar } from '../../../ui/avatar';
 import { ListGroup, ListRow } from '../../../ui/list-row';
@@ -8,14 +9,18 @@ import { useRequestForm } from './request-draft';
 import { useRequestStep } from './use-request-step';
 
 export function PatientStepScreen(): ReactNode {
+  const { cryptography } = useDependencies();
   const { formatDate } = useFormatters();
   const { activeProfiles, selectedProfile, selectProfile } = useProfiles();
   const { form } = useRequestForm();
   const { screenProps, header, submitStep } = useRequestStep('patient');
 
   function choosePatient(profileId: string): void {
-    // An uploaded form is a document of the profile that was selected before.
-    if (profileId !== selectedProfile.id) form.setValue('formDocumentId', '');
+    // An uploaded form, and a request that an earlier attempt stored, belong to the other profile.
+    if (profileId !== selectedProfile.id) {
+      form.setValue('id', cryptography.createUuid());
+      form.setValue('formDocumentId', '');
+    }
 
     selectProfile(profileId);
     submitStep();

@@ -10,6 +10,8 @@ import { z } from 'zod';
 import { useRequiredContext } from '../../../react/use-required-context';
 
 export const requestDraftSchema = homeVisitDetailsSchema.extend({
+  // Every attempt sends the same id, so a retry after a lost response stores no second request.
+  id: z.string(),
   items: z.array(z.custom<CatalogueItem>()),
   formDocumentId: z.string(),
 });
@@ -17,8 +19,6 @@ export type RequestDraft = z.infer<typeof requestDraftSchema>;
 
 interface RequestForm {
   type: HomeCareType;
-  /** Every attempt sends the same id, so a retry after a lost response stores no second request. */
-  requestId: string;
   form: UseFormReturn<RequestDraft>;
   allowLeaving: () => void;
 }
@@ -30,7 +30,6 @@ export function useRequestForm(): RequestForm {
 }
 
 export function buildRequestBody(
-  id: string,
   type: HomeCareType,
   { items, formDocumentId, ...details }: RequestDraft,
 ): NewHomeCareRequest {
@@ -39,12 +38,12 @@ export function buildRequestBody(
 
   switch (type) {
     case 'labPackage':
-      return { ...details, id, type, packageCode: firstCode };
+      return { ...details, type, packageCode: firstCode };
     case 'customPackage':
-      return { ...details, id, type, testCodes: codes };
+      return { ...details, type, testCodes: codes };
     case 'formUpload':
-      return { ...details, id, type, formDocumentId };
+      return { ...details, type, formDocumentId };
     default:
-      return { ...details, id, type, serviceCode: firstCode };
+      return { ...details, type, serviceCode: firstCode };
   }
 }

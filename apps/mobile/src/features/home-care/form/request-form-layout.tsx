@@ -13,18 +13,18 @@ import { requestDraftSchema, RequestFormContext, type RequestDraft } from './req
 export function RequestFormLayout(): ReactNode {
   const { cryptography } = useDependencies();
   const type = homeCareTypeSchema.safeParse(useLocalSearchParams().type).data;
-  const [requestId] = useState(cryptography.createUuid);
+  const [id] = useState(cryptography.createUuid);
   const form = useForm<RequestDraft>({
     resolver: zodResolver(requestDraftSchema),
     mode: 'onChange',
-    defaultValues: { items: [], formDocumentId: '', address: '', notes: '', preferredDate: '' },
+    defaultValues: { id, items: [], formDocumentId: '', address: '', notes: '', preferredDate: '' },
   });
   const { allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
 
   if (!type) return <NotFoundScreen />;
 
   return (
-    <RequestFormContext value={{ type, requestId, form, allowLeaving }}>
+    <RequestFormContext value={{ type, form, allowLeaving }}>
       <Stack.Screen options={{ headerShown: false }} />
       <ThemedStack />
     </RequestFormContext>

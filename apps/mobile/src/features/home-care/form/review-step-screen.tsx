@@ -23,14 +23,14 @@ import { useRequestStep } from './use-request-step';
 function SubmitButtons({ draft }: { draft: RequestDraft }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { type, requestId, allowLeaving } = useRequestForm();
+  const { type, allowLeaving } = useRequestForm();
 
   const submission = useSubmitRequest((interruption) => {
     allowLeaving();
-    leaveFlow({ pathname: `/home-care/${requestId}`, params: { interruption } });
+    leaveFlow({ pathname: `/home-care/${draft.id}`, params: { interruption } });
   });
 
-  const body = buildRequestBody(requestId, type, draft);
+  const body = buildRequestBody(type, draft);
   const total = sumPrices(draft.items);
   const currency = draft.items[0]?.currency;
 

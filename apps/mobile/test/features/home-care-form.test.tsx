@@ -1,0 +1,174 @@
+import { routes } from '@portal/contract/route-table';
+import { createRelative } from '@portal/test-support/family';
+import {
+  createHomeCareRequest,
+  createHomeCareService,
+  createLabPackage,
+  createLabTest,
+} from '@portal/test-support/home-care';
+import { createSignedInUser } from '@portal/test-support/users';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { chooseLabTest, enterVisitDetails, findTimelineEntry } from '../support/home-care';
+import { enterText, pressButton, pressControl } from '../support/interactions';
+import { renderPortal } from '../support/render-portal';
+import { server } from '../support/server';
+
+let user;
+beforeEach(async () => {
+  user = await createSignedInUser(server);
+});
+
+function openHomeCare() {
+  return renderPortal({ user, initialUrl: '/home-care' });
+}
+
+async function listRequests({ api, profileId }) {
+  const page = await api.callRoute(routes.listHomeCareRequests, {
+    params: { profileId },
+    query: {},
+  });
+  return page.items;
+}
+
+async function openAddressStep() {
+  const labTest = await createLabTest(server);
+  const device = await openHomeCare();
+
+  await pressButton(/Choose the tests you need/);
+  await chooseLabTest(labTest);
+  await pressButton('Continue');
+  await screen.findByText('Where should we come?');
+  return { labTest, device };
+}
+
+async function orderItem({ name }) {
+  await pressControl('radio', new RegExp(`^${name}`));
+  await pressButton('Continue');
+  await enterVisitDetails();
+  await pressButton(/^Pay TRY\s1,250\.00$/);
+}
+
+test('orders a lab package from the form to its timeline', async () => {
+  const labPackage = await createLabPackage(server);
+  await openHomeCare();
+
+  await pressButton(/^Lab package/);
+  await orderItem(labPackage);
+
+  expect(await findTimelineEntry('Submitted')).toBeOnTheScreen();
+});
+
+test.each([
+  ['doctorVisit', 'Doctor visit'],
+  ['nurseVisit', 'Nurse visit'],
+  ['device', 'Medical device'],
+  ['imaging', 'Imaging'],
+])('orders a %s service from the form to its timeline', async (type, label) => {
+  const service = await createHomeCareService(server, { type });
+  await openHomeCare();
+
+  await pressButton(/^Care services/);
+  await pressButton(new RegExp(`^${label}`));
+  await orderItem(service);
+
+  expect(await findTimelineEntry('Submitted')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: label })).toBeOnTheScreen();
+});
+
+test('stores the request for the relative that the user chose', async () => {
+  const relative = await createRelative(server, user);
+  const labPackage = await createLabPackage(server);
+  await openHomeCare();
+
+  await pressButton(/^Lab package/);
+  await pressButton(new RegExp(relative.name));
+  await orderItem(labPackage);
+  await findTimelineEntry('Submitted');
+
+  expect(await listRequests(relative)).toMatchObject([{ itemNames: [labPackage.name] }]);
+});
+
+test('the running total covers tests from several searches', async () => {
+  const firstTest = await createLabTest(server, { price: '19.99' });
+  const secondTest = await createLabTest(server, { price: '0.10' });
+  await openHomeCare();
+  await pressButton(/^Custom test package/);
+
+  await chooseLabTest(firstTest);
+  await chooseLabTest(secondTest);
+
+  expect(await screen.findByRole('summary', { name: /2 tests/ })).toHaveTextContent(/TRY\s20\.09/);
+});
+
+test('prefills the address from the last request', async () => {
+  await createHomeCareRequest(server, user, { address: 'Bahar Sokak 9' });
+
+  await openAddressStep();
+
+  expect(await screen.findByDisplayValue('Bahar Sokak 9')).toBeOnTheScreen();
+});
+
+test('asks for the address before it continues', async () => {
+  await openAddressStep();
+
+  await pressButton('Continue');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Enter the address for the visit.');
+});
+
+test('keeps an edited address after going back a step', async () => {
+  await createHomeCareRequest(server, user, { address: 'Bahar Sokak 9' });
+  await openAddressStep();
+  await screen.findByDisplayValue('Bahar Sokak 9');
+  await enterText('Address', 'Yeni Sokak 1');
+
+  await act(async () => router.back());
+  await screen.findByText('Which tests?');
+  await pressButton('Continue');
+  await screen.findByText('Where should we come?');
+  await pressButton('Continue');
+  await screen.findByRole('button', { name: 'Next month' });
+  await act(async () => router.back());
+
+  expect(await screen.findByLabelText('Address')).toHaveDisplayValue('Yeni Sokak 1');
+});
+
+test('asks before it discards the answers', async () => {
+  const { device } = await openAddressStep();
+
+  await pressButton('Close');
+  await screen.findByText('Start a request');
+
+  expect(device.dialogs.confirmAction).toHaveBeenCalledWith(
+    expect.objectContaining({ title: 'Discard your changes?' }),
+  );
+});
+
+test('does not charge a price that changed after the review', async () => {
+  const { labTest } = await openAddressStep();
+  await enterVisitDetails();
+  await createLabTest(server, { ...labTest, price: '1400.00' });
+
+  await pressButton(/^Pay TRY\s1,250\.00$/);
+
+  expect(await screen.findByText('The price has changed')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Pay TRY\s1,400\.00$/ })).toBeOnTheScreen();
+});
+
+test('orders a custom package once when the first response is lost', async () => {
+  const { device } = await openAddressStep();
+  await enterVisitDetails();
+  device.network.injectFault({
+    method: 'POST',
+    pathPattern: /home-care-requests$/,
+    stage: 'responseLost',
+  });
+  await pressButton(/^Pay /);
+  await screen.findByRole('alert');
+
+  await pressButton(/^Pay /);
+
+  expect(await findTimelineEntry('Submitted')).toBeOnTheScreen();
+  expect(await listRequests(user)).toHaveLength(1);
+});

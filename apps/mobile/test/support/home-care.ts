@@ -1,0 +1,34 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { enterText, pressButton, pressControl } from './interactions';
+import { server } from './server';
+
+/** Sets how the shared server's fake gateway treats one request, without affecting other tests. */
+export async function setPaymentMode(request: { id: string }, mode: string) {
+  const url = `${server.url}/dev/payment-mode/${mode}?requestId=${request.id}`;
+  const response = await fetch(url, { method: 'PUT' });
+  if (!response.ok) throw new Error(`Setting mode=${mode} failed with status=${response.status}`);
+}
+
+export async function chooseLabTest({ name }: { name: string }) {
+  await enterText('Search tests', name);
+  await pressControl('checkbox', new RegExp(`^${name}`));
+}
+
+/** Answers the address and schedule steps, and waits for the review. */
+export async function enterVisitDetails() {
+  await enterText('Address', 'Örnek Sokak 5');
+  await pressButton('Continue');
+
+  await pressControl('radio', 'Afternoon');
+  // The last date of the month, unlike tomorrow, stays valid when a test runs across midnight.
+  const dates = await screen.findAllByRole('button', { name: /^\w+day,? \d/, disabled: false });
+  await fireEvent.press(dates.at(-1));
+  await pressButton('Continue');
+
+  await screen.findByText('Check your request');
+}
+
+/** Waits until the timeline shows `statusLabel` as reached, with its date. */
+export function findTimelineEntry(statusLabel: string) {
+  return screen.findByLabelText(new RegExp(`^${statusLabel}, \\d`));
+}

@@ -1,0 +1,112 @@
+import { routes } from '@portal/contract/route-table';
+import { createRelative, revokeRelative } from '@portal/test-support/family';
+import {
+  cancelHomeCareRequest,
+  changeHomeCareStatus,
+  createPaidHomeCareRequest,
+} from '@portal/test-support/home-care';
+import { createSignedInUser } from '@portal/test-support/users';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { startHomeCareSimulator } from '../../../dev/simulators/home-care-simulator.ts';
+import { openLiveEventSocket } from '../../support/live-event-socket.ts';
+import { createTestServer } from '../../support/test-server.ts';
+
+const server = await createTestServer();
+
+let user;
+let request;
+beforeEach(async () => {
+  user = await createSignedInUser(server);
+  request = await createPaidHomeCareRequest(server, user);
+});
+
+function findNotification({ id }, status) {
+  return server.database
+    .selectFrom('notifications')
+    .selectAll()
+    .where('deduplicationKey', '=', `homecare-status:${id}:${status}`)
+    .executeTakeFirst();
+}
+
+test('stores each status change with its time and note', async () => {
+  await server.clock.advanceTime({ hours: 1 });
+
+  const { history } = await changeHomeCareStatus(server, request, 'confirmed', 'At 09:30');
+
+  expect(history).toEqual([
+    { status: 'awaitingPayment', note: '', occurredAt: '2027-01-11T09:00:00+03:00' },
+    { status: 'submitted', note: '', occurredAt: '2027-01-11T09:00:00+03:00' },
+    { status: 'confirmed', note: 'At 09:30', occurredAt: '2027-01-11T10:00:00+03:00' },
+  ]);
+});
+
+test('the notification has the details, and its lock screen text only the status', async () => {
+  await changeHomeCareStatus(server, request, 'cancelled', 'No nurse is available');
+
+  expect(await findNotification(request, 'cancelled')).toMatchObject({
+    type: 'homecare-status',
+    link: `/home-care/${request.id}?profileId=${user.profileId}`,
+    body: expect.stringMatching(/No nurse is available.*Ayşe Test.*14 January 2027.*refunded/s),
+    lockScreenBody: 'Your request is cancelled.',
+  });
+});
+
+test("the notification is in the user's language", async () => {
+  const turkishUser = await createSignedInUser(server, { language: 'tr' });
+
+  const turkishRequest = await createPaidHomeCareRequest(server, turkishUser);
+
+  expect(await findNotification(turkishRequest, 'submitted')).toMatchObject({
+    title: 'Evde bakım talebiniz',
+  });
+});
+
+test("a revoked relative's request advances without a notification", async () => {
+  const relative = await createRelative(server, user);
+  const relativeRequest = await createPaidHomeCareRequest(server, relative);
+  await revokeRelative(relative);
+
+  await changeHomeCareStatus(server, relativeRequest, 'confirmed');
+
+  expect(await findNotification(relativeRequest, 'confirmed')).toBeUndefined();
+});
+
+test('a status change publishes a live event', async () => {
+  const { messages } = await openLiveEventSocket(server, user.token);
+
+  await changeHomeCareStatus(server, request, 'confirmed');
+
+  await expect
+    .poll(() => messages)
+    .toContainEqual({
+      type: 'changed',
+      topic: 'homeCare',
+      profileId: user.profileId,
+      recordId: request.id,
+    });
+});
+
+test('the event feed reports the request, payment, cancellation and refund in order', async () => {
+  await cancelHomeCareRequest(user, request);
+  await server.runDueJobs();
+
+  const { items } = await server.backOffice.callRoute(routes.listFeedEvents, {
+    query: { limit: 200 },
+  });
+
+  expect(items.filter(({ data }) => data.requestId === request.id)).toMatchObject([
+    { type: 'homeCareRequestCreated', data: { status: 'awaitingPayment' } },
+    { type: 'paymentSucceeded', data: { amount: 125000 } },
+    { type: 'homeCareRequestStatusChanged', data: { status: 'submitted' } },
+    { type: 'homeCareRequestStatusChanged', data: { status: 'cancelled' } },
+    { type: 'paymentRefunded', data: { amount: 125000 } },
+  ]);
+});
+
+test('the dev simulator confirms a submitted request', async () => {
+  await server.clock.advanceTime({ minutes: 1 });
+
+  onTestFinished(startHomeCareSimulator(server).stop);
+
+  await expect.poll(() => findNotification(request, 'confirmed')).toBeDefined();
+});

@@ -1,8 +1,17 @@
 import { z } from 'zod';
 import { APPOINTMENT_GRACE_MINUTES, type Appointment } from './appointments.ts';
 import { MINUTE_MS } from './durations.ts';
+import { idSchema, instantSchema, profileParamsSchema } from './fields.ts';
+import { defineRoute } from './route.ts';
 
 export const JOIN_LEAD_MINUTES = 10;
+
+const MAX_SDP_LENGTH = 48_000;
+
+/** WebSocket close code for a participant who has joined again on another connection. */
+export const REPLACED_CLOSE_CODE = 4409;
+
+export type CallRole = 'patient' | 'clinician';
 
 type AppointmentTimes = Pick<Appointment, 'startsAt' | 'endsAt'>;
 
@@ -35,4 +44,105 @@ const iceConfigurationSchema = z.object({
 });
 export type IceConfiguration = z.infer<typeof iceConfigurationSchema>;
 
-export const videoCallRoutes = {};
+const roomCredentialsSchema = z.object({
+  roomToken: z.string().describe('Send it as the first message of the signalling socket.'),
+  iceConfiguration: iceConfigurationSchema,
+});
+export type RoomCredentials = z.infer<typeof roomCredentialsSchema>;
+
+const connectionIdSchema = z.string().max(64);
+
+const iceCandidateSchema = z.object({
+  candidate: z.string().max(1000),
+  sdpMid: z.string().max(64).nullish(),
+  sdpMLineIndex: z.int().min(0).max(100).nullish(),
+});
+export type IceCandidate = z.infer<typeof iceCandidateSchema>;
+
+const descriptionFields = {
+  connectionId: connectionIdSchema,
+  offerNumber: z.int32().positive(),
+  sdp: z.string().max(MAX_SDP_LENGTH),
+};
+
+/** What one participant sends to the other. `connectionId` names one pair of peer connections. */
+export const callSignalSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('offerRequest'), connectionId: connectionIdSchema.nullable() }),
+  z.object({ type: z.literal('offer'), ...descriptionFields }),
+  z.object({ type: z.literal('answer'), ...descriptionFields }),
+  z.object({
+    type: z.literal('candidate'),
+    connectionId: connectionIdSchema,
+    candidate: iceCandidateSchema,
+  }),
+  z.object({ type: z.literal('mediaSettings'), isMuted: z.boolean(), isCameraOff: z.boolean() }),
+  z.object({ type: z.literal('hangUp') }),
+]);
+export type CallSignal = z.infer<typeof callSignalSchema>;
+
+/** `ready` follows authentication. `peerJoined` goes to the participant who was there first. */
+export type CallRoomMessage = { type: 'ready' } | { type: 'peerJoined' } | CallSignal;
+
+const callDetailsSchema = z.object({
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+  doctorName: z.string(),
+  unitName: z.string(),
+  patient: z.object({
+    name: z.string(),
+    birthDate: z.string(),
+    patientNumber: z.string().nullable().describe('Null while the profile is not linked.'),
+  }),
+  caller: z
+    .object({
+      name: z.string(),
+      patientRelation: z.enum(['spouse', 'child', 'parent', 'sibling', 'other']),
+    })
+    .nullable()
+    .describe('The account holder, when the patient is their relative.'),
+});
+export type CallDetails = z.infer<typeof callDetailsSchema>;
+
+export const callRoomParamsSchema = z.object({ callRoomId: idSchema });
+
+export const videoCallRoutes = {
+  createPatientRoomToken: defineRoute({
+    method: 'POST',
+    path: '/v1/profiles/:profileId/call-rooms/:callRoomId/tokens',
+    summary: "Issue the patient's room token and relay credentials while the call is open",
+    access: 'profile',
+    params: profileParamsSchema.extend(callRoomParamsSchema.shape),
+    response: roomCredentialsSchema,
+  }),
+  createCallLink: defineRoute({
+    method: 'POST',
+    path: '/v1/back-office/appointments/:appointmentId/call-link',
+    summary: "Create the link to the clinician's call page for one video appointment",
+    access: 'backOffice',
+    params: z.object({ appointmentId: idSchema }),
+    response: z.object({ url: z.string(), expiresAt: instantSchema }),
+  }),
+  getCallDetails: defineRoute({
+    method: 'GET',
+    path: '/v1/call-rooms/:callRoomId',
+    summary: "Read the patient and time of a call; the Bearer token must be the call link's",
+    access: 'public',
+    params: callRoomParamsSchema,
+    response: callDetailsSchema,
+  }),
+  createClinicianRoomToken: defineRoute({
+    method: 'POST',
+    path: '/v1/call-rooms/:callRoomId/tokens',
+    summary: "Issue the clinician's room token; the Bearer token must be the call link's",
+    access: 'public',
+    params: callRoomParamsSchema,
+    response: roomCredentialsSchema,
+  }),
+  streamCallSignals: defineRoute({
+    method: 'GET',
+    path: '/v1/call-rooms/:callRoomId/signals',
+    summary: 'WebSocket for signalling; the first client message must be {"token": roomToken}',
+    access: 'public',
+    params: callRoomParamsSchema,
+  }),
+};

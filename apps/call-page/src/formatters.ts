@@ -1,0 +1,16 @@
+import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
+import { language } from './messages.ts';
+
+const locale = language === 'tr' ? 'tr-TR' : 'en-GB';
+
+/** Takes a calendar date, or an instant, which is shown at the offset that it is written with. */
+export function formatDate(isoValue: string): string {
+  return new Date(getCalendarDate(isoValue)).toLocaleDateString(locale, {
+    dateStyle: 'long',
+    timeZone: 'UTC',
+  });
+}
+
+export function formatDateTime(instant: string): string {
+  return `${formatDate(instant)}, ${getClockTime(instant)}`;
+}

@@ -1,3 +1,0 @@
-import type { VideoCalls } from '../../src/ports/video-calls';
-
-export const previewVideoCalls: VideoCalls = {};

@@ -1,3 +1,0 @@
-import type { VideoCalls } from '../ports/video-calls';
-
-export const deviceVideoCalls: VideoCalls = {};

@@ -1,0 +1,50 @@
+import type { CallFailure } from '@portal/video-call/call-state';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { closeScreen } from '../../navigation/open-screen';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/state-views';
+import { useAnnouncement } from '../../ui/use-announcement';
+
+interface CallFailureScreenProps {
+  failure: CallFailure;
+  /** True when the patient had entered the room before the failure. */
+  hasStarted: boolean;
+  hospitalPhone: string;
+  onRetry: () => void;
+}
+
+export function CallFailureScreen({
+  failure,
+  hasStarted,
+  hospitalPhone,
+  onRetry,
+}: CallFailureScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const title = t(hasStarted ? 'videoCalls.disconnected' : 'videoCalls.couldNotStart');
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      title={t('videoCalls.title')}
+      hasPatientData
+      footer={
+        <>
+          <Button label={t(hasStarted ? 'videoCalls.rejoin' : 'common.retry')} onPress={onRetry} />
+          <Button variant="text" label={t('common.close')} onPress={closeScreen} />
+        </>
+      }
+    >
+      <EmptyState
+        icon={VideoOff}
+        tone="danger"
+        title={title}
+        message={t(`videoCalls.failures.${failure}`)}
+      />
+      <Notice tone="neutral" message={t('videoCalls.help', { phone: hospitalPhone })} />
+    </Screen>
+  );
+}

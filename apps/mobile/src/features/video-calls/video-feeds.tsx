@@ -1,0 +1,101 @@
+import type { Appointment } from '@portal/contract/appointments';
+import { formatDoctorName } from '@portal/contract/directory';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDependencies } from '../../ports/portal-dependencies';
+import { AppText } from '../../ui/app-text';
+import { Avatar } from '../../ui/avatar';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { DARK_COLORS, RADIUS, SPACING } from '../../ui/theme';
+import type { ActiveCall } from './use-video-call';
+
+interface VideoFeedsProps {
+  call: ActiveCall;
+  appointment: Appointment;
+}
+
+function DoctorFeed({ call, appointment: { doctor } }: VideoFeedsProps): ReactNode {
+  const { t } = useTranslation();
+  const { RemoteVideo } = useDependencies().videoCalls;
+
+  if (!call.remoteStream || call.remoteSettings.isCameraOff) {
+    return (
+      <Column isFlexible style={styles.centered}>
+        <Avatar name={doctor.name} photoUrl={doctor.photoUrl} size={112} />
+      </Column>
+    );
+  }
+
+  return (
+    <Column isFlexible accessible role="img" aria-label={t('videoCalls.doctorVideo')}>
+      <RemoteVideo stream={call.remoteStream} />
+    </Column>
+  );
+}
+
+function DoctorCaption({ call, appointment: { doctor, unit } }: VideoFeedsProps): ReactNode {
+  const { t } = useTranslation();
+  const { isMuted, isCameraOff } = call.remoteSettings;
+
+  const lines = [unit.name];
+  if (call.remoteStream && isMuted) lines.push(t('videoCalls.doctorMuted'));
+  if (call.remoteStream && isCameraOff) lines.push(t('videoCalls.doctorCameraOff'));
+
+  return (
+    <Column isFlexible>
+      <AppText variant="bodyStrong" color="onHeader">
+        {formatDoctorName(doctor)}
+      </AppText>
+      <AppText variant="caption" color="onHeader">
+        {lines.join('\n')}
+      </AppText>
+    </Column>
+  );
+}
+
+function PatientFeed({ call }: { call: ActiveCall }): ReactNode {
+  const { t } = useTranslation();
+  const { LocalVideo } = useDependencies().videoCalls;
+  const { localStream, isCameraOff, cameraFacing } = call;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(isCameraOff ? 'videoCalls.ownCameraOff' : 'videoCalls.ownVideo')}
+      style={[styles.patientFeed, styles.centered]}
+    >
+      {isCameraOff && <Icon icon={VideoOff} color="onHeader" />}
+      {!isCameraOff && localStream && <LocalVideo stream={localStream} facing={cameraFacing} />}
+    </View>
+  );
+}
+
+/** Dark in both themes, so that the video is the brightest thing on the screen. */
+export function VideoFeeds(props: VideoFeedsProps): ReactNode {
+  return (
+    <Column isFlexible style={styles.container}>
+      <DoctorFeed {...props} />
+      <Row style={styles.bottomRow}>
+        <DoctorCaption {...props} />
+        <PatientFeed call={props.call} />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { backgroundColor: DARK_COLORS.background, overflow: 'hidden' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  bottomRow: { alignItems: 'flex-end', padding: SPACING.lg },
+  patientFeed: {
+    width: 96,
+    height: 128,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+    backgroundColor: DARK_COLORS.surfaceMuted,
+  },
+});

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import type { WebSocket } from '@fastify/websocket';
+import { SECOND_MS } from '@portal/contract/durations';
+import { ApiError } from '@portal/contract/errors';
+import { callSignalSchema, type CallSignal } from '@portal/contract/video-calls';
+import type { Database } from '../../database/database.ts';
+import { closeWithError, readTokenMessage } from '../../http/web-sockets.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { insertAttendanceEvidence } from '../attendance/attendance-repository.ts';
+import { assertCallIsOpen, requireParticipantRoom } from './call-access.ts';
+import { verifyRoomToken } from './call-tokens.ts';
+import { publishRoomEvent, type RoomMember } from './room-events.ts';
+import type { RoomSockets } from './room-sockets.ts';
+
+const ACCESS_CHECK_INTERVAL_MS = 2 * SECOND_MS;
+
+// One negotiation takes a few dozen signals.
+const MAX_PENDING_SIGNAL_COUNT = 200;
+
+function parseSignal(text: string): CallSignal {
+  try {
+    return callSignalSchema.parse(JSON.parse(text));
+  } catch {
+    throw new ApiError('invalid_request', 'The message is not a call signal');
+  }
+}
+
+/** Publishes one signal at a time, because a candidate must not overtake its offer. */
+function forwardSignals(database: Database, socket: WebSocket, sender: RoomMember): void {
+  let queue = Promise.resolve();
+  let pendingCount = 0;
+
+  socket.on('message', (data: Buffer) => {
+    if (socket.readyState !== socket.OPEN) return;
+    if (pendingCount >= MAX_PENDING_SIGNAL_COUNT) {
+      return closeWithError(socket, new ApiError('rate_limited', `pendingCount=${pendingCount}`));
+    }
+
+    pendingCount += 1;
+    queue = queue
+      .then(() =>
+        publishRoomEvent(database, { type: 'signal', sender, signal: parseSignal(String(data)) }),
+      )
+      .catch((error: unknown) => closeWithError(socket, error))
+      .finally(() => (pendingCount -= 1));
+  });
+}
+
+/** Closes `socket` once `checkAccess` rejects, as after sign-out, revocation or cancellation. */
+function monitorAccess(socket: WebSocket, checkAccess: () => Promise<unknown>): void {
+  const timer = setInterval(() => {
+    checkAccess().catch((error: unknown) => closeWithError(socket, error));
+  }, ACCESS_CHECK_INTERVAL_MS);
+
+  socket.on('close', () => clearInterval(timer));
+}
+
+export async function acceptSignallingSocket(
+  dependencies: ServerDependencies,
+  roomSockets: RoomSockets,
+  socket: WebSocket,
+  callRoomId: string,
+): Promise<void> {
+  const { database, clock } = dependencies;
+
+  const participant = await verifyRoomToken(
+    dependencies,
+    callRoomId,
+    await readTokenMessage(socket),
+  );
+  const room = await requireParticipantRoom(dependencies, participant, callRoomId);
+  assertCallIsOpen(room, clock.now());
+
+  const { role } = participant;
+  await insertAttendanceEvidence(database, room.appointmentId, `${role}Joined`, clock.now());
+  if (socket.readyState !== socket.OPEN) return;
+
+  const member = { callRoomId, role, socketId: randomUUID() };
+  roomSockets.addSocket(member, socket);
+  monitorAccess(socket, () => requireParticipantRoom(dependencies, participant, callRoomId));
+  forwardSignals(database, socket, member);
+  await publishRoomEvent(database, { type: 'joined', sender: member });
+}

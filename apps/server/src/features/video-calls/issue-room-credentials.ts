@@ -1,0 +1,30 @@
+import { HOUR_MS } from '@portal/contract/durations';
+import { ApiError } from '@portal/contract/errors';
+import { getCallWindow, type RoomCredentials } from '@portal/contract/video-calls';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { assertCallIsOpen } from './call-access.ts';
+import type { CallRoom } from './call-room-repository.ts';
+import { signRoomToken, type Participant } from './call-tokens.ts';
+
+// A call in progress continues after its window has closed, and still needs the relay.
+const RELAY_OVERRUN_MS = HOUR_MS;
+
+export async function issueRoomCredentials(
+  dependencies: ServerDependencies,
+  room: CallRoom,
+  participant: Participant,
+): Promise<RoomCredentials> {
+  const { mediaRelay, clock } = dependencies;
+
+  assertCallIsOpen(room, clock.now());
+  if (!mediaRelay) throw new ApiError('call_unavailable', 'TURN_URL is not configured');
+
+  const relayExpiresAt = new Date(getCallWindow(room).closesAt.getTime() + RELAY_OVERRUN_MS);
+  return {
+    roomToken: await signRoomToken(dependencies, room.id, participant),
+    iceConfiguration: mediaRelay.createIceConfiguration(
+      `${room.id}-${participant.role}`,
+      relayExpiresAt,
+    ),
+  };
+}

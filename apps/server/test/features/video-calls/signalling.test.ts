@@ -8,7 +8,8 @@ import { createOpenCall } from './call-fixtures.ts';
 const server = await createTestServer();
 const otherServer = await startTestServer({
   databaseUrl: server.configuration.DATABASE_URL,
-  overrides: { clock: { now: () => server.clock.now() } },
+  // Either server may run the job that sends a sign-in code.
+  overrides: { clock: { now: () => server.clock.now() }, mailSender: server.mailSender },
 });
 afterAll(() => otherServer.stop());
 

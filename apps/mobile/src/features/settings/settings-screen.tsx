@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
 import { useProfiles } from '../../session/profile-context';
 import { Avatar } from '../../ui/avatar';
+import { Button } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { AppLockSetting } from '../app-lock/app-lock-setting';
@@ -33,6 +34,11 @@ export function SettingsScreen(): ReactNode {
       <AppLockSetting />
       <LanguageSetting />
       <SignOutButton />
+      <Button
+        variant="text"
+        label={t('settings.deletion.title')}
+        onPress={() => openScreen('/settings/delete-account')}
+      />
     </Screen>
   );
 }

@@ -17,6 +17,32 @@ export const settingsMessages = defineMessages({
     pendingUploads_one: '{{count}} document has not been uploaded yet.',
     pendingUploads_other: '{{count}} documents have not been uploaded yet.',
     unsentWarning: 'If you sign out now, anything unsent will be lost.',
+    deletion: {
+      title: 'Delete account',
+      heading: 'What happens when you delete your account',
+      sessions: {
+        title: 'You are signed out everywhere',
+        detail: "Access to your own and your relatives' information ends at once.",
+      },
+      bookings: {
+        title: 'Bookings are cancelled',
+        detail:
+          "This covers future appointments and unconfirmed home care requests, including your relatives'. Paid requests are refunded. Confirmed home care visits still go ahead.",
+      },
+      data: {
+        title: 'Your data is erased',
+        detail:
+          'Your documents, indicator entries, family list and badges are erased within 30 days.',
+      },
+      hospitalRecords: {
+        title: 'The hospital keeps its own records',
+        detail: 'Visits, results and payment records stay with the hospital.',
+      },
+      exportFirst: 'Export health data first',
+      submit: 'Delete my account',
+      confirmTitle: 'Delete your account?',
+      confirmMessage: 'This cannot be undone.',
+    },
   },
   tr: {
     profile: 'Profiliniz',
@@ -34,5 +60,30 @@ export const settingsMessages = defineMessages({
     pendingUploads_one: '{{count}} belge henüz yüklenmedi.',
     pendingUploads_other: '{{count}} belge henüz yüklenmedi.',
     unsentWarning: 'Şimdi çıkış yaparsanız gönderilmeyen kayıtlar silinir.',
+    deletion: {
+      title: 'Hesabı sil',
+      heading: 'Hesabınızı sildiğinizde ne olur?',
+      sessions: {
+        title: 'Tüm cihazlarda oturumunuz kapanır',
+        detail: 'Kendi bilgilerinize ve yakınlarınızın bilgilerine erişiminiz hemen sona erer.',
+      },
+      bookings: {
+        title: 'Randevu ve talepler iptal edilir',
+        detail:
+          'Sizin ve yakınlarınızın gelecekteki randevuları ile onaylanmamış evde bakım talepleri iptal edilir, ödemeleri iade edilir. Onaylanmış evde bakım ziyaretleri yapılır.',
+      },
+      data: {
+        title: 'Verileriniz silinir',
+        detail: 'Belgeleriniz, ölçümleriniz, aile listeniz ve rozetleriniz 30 gün içinde silinir.',
+      },
+      hospitalRecords: {
+        title: 'Hastane kendi kayıtlarını saklar',
+        detail: 'Muayeneler, sonuçlar ve ödeme kayıtları hastanede kalır.',
+      },
+      exportFirst: 'Önce verileri dışa aktar',
+      submit: 'Hesabımı sil',
+      confirmTitle: 'Hesabınız silinsin mi?',
+      confirmMessage: 'Bu işlem geri alınamaz.',
+    },
   },
 });

@@ -1,7 +1,13 @@
+import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { requestAccountDeletion } from './request-account-deletion.ts';
 
 export function registerAccountDeletionRoutes(
-  _router: Router,
-  _dependencies: ServerDependencies,
-): void {}
+  router: Router,
+  dependencies: ServerDependencies,
+): void {
+  router.addRoute(routes.deleteAccount, ({ session }) =>
+    requestAccountDeletion(dependencies, session.userId),
+  );
+}

@@ -1,0 +1,66 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Hospital from 'lucide-react-native/icons/hospital';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openScreen } from '../../navigation/open-screen';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { ListGroup, ListRow } from '../../ui/list-row';
+import { ErrorNotice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { useDeleteAccount } from './settings-queries';
+
+const CONSEQUENCES = [
+  { name: 'sessions', icon: LogOut },
+  { name: 'bookings', icon: CalendarX },
+  { name: 'data', icon: Trash },
+  { name: 'hospitalRecords', icon: Hospital },
+] as const;
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const deleteAccount = useDeleteAccount({
+    title: t('settings.deletion.confirmTitle'),
+    message: t('settings.deletion.confirmMessage'),
+    confirmLabel: t('common.delete'),
+    cancelLabel: t('common.cancel'),
+  });
+
+  return (
+    <Screen
+      title={t('settings.deletion.title')}
+      footer={
+        <>
+          <ErrorNotice error={deleteAccount.error} />
+          <Button
+            variant="destructive"
+            label={t('settings.deletion.submit')}
+            isLoading={deleteAccount.isPending}
+            onPress={deleteAccount.start}
+          />
+        </>
+      }
+    >
+      <AppText variant="heading">{t('settings.deletion.heading')}</AppText>
+      <ListGroup>
+        {CONSEQUENCES.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`settings.deletion.${name}.title`)}
+            subtitle={t(`settings.deletion.${name}.detail`)}
+          />
+        ))}
+      </ListGroup>
+      <Button
+        variant="secondary"
+        icon={Share}
+        label={t('settings.deletion.exportFirst')}
+        onPress={() => openScreen('/export')}
+      />
+    </Screen>
+  );
+}

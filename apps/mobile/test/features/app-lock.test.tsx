@@ -1,0 +1,106 @@
+import { createAppointment } from '@portal/test-support/appointments';
+import { createSignedInUser } from '@portal/test-support/users';
+import { act, screen } from '@testing-library/react-native';
+import { enterText, pressButton, pressControl, setAppStatus } from '../support/interactions';
+import { renderPortal, restartPortal } from '../support/render-portal';
+import { server } from '../support/server';
+
+let user;
+let device;
+
+beforeEach(async () => {
+  user = await createSignedInUser(server);
+  device = await renderPortal({ user, initialUrl: '/settings' });
+  await screen.findByRole('switch', { name: 'Biometric lock', checked: false });
+});
+
+async function lockByTimeout() {
+  await setAppStatus(device, 'background');
+  device.clock.advanceTime(60_000);
+  await setAppStatus(device, 'active');
+  await screen.findByText('The app is locked');
+}
+
+async function unlockApp() {
+  await screen.findByRole('button', { name: 'Unlock', disabled: false });
+  device.biometrics.outcome = 'authenticated';
+  await pressButton('Unlock');
+}
+
+test('protects the app switcher even while the lock is off', () => {
+  expect(device.screenPrivacy.isProtected).toBe(true);
+});
+
+test('explains that the lock needs a passcode on a phone that has none', async () => {
+  device.biometrics.outcome = 'unavailable';
+
+  await pressControl('switch', 'Biometric lock');
+
+  expect(await screen.findByText(/^Set a passcode/)).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Biometric lock' })).not.toBeChecked();
+});
+
+describe('with the lock on and authentication refused', () => {
+  beforeEach(async () => {
+    await pressControl('switch', 'Biometric lock');
+    await screen.findByRole('switch', { name: 'Biometric lock', checked: true });
+    device.biometrics.outcome = 'refused';
+  });
+
+  test('a deep link at launch opens its record only after unlocking', async () => {
+    const appointment = await createAppointment(server, user);
+
+    await restartPortal(device, `/appointments/${appointment.id}`);
+    await screen.findByText('The app is locked');
+    expect(device.network.requests.join()).not.toContain(appointment.id);
+
+    await unlockApp();
+    expect(await screen.findByText(`Dr. ${appointment.doctor.name}`)).toBeVisible();
+  });
+
+  test('a push that is tapped while locked opens its record only after unlocking', async () => {
+    const appointment = await createAppointment(server, user);
+    await lockByTimeout();
+
+    await act(async () =>
+      device.pushNotifications.tapNotification(`/appointments/${appointment.id}`),
+    );
+    expect(device.network.requests.join()).not.toContain(appointment.id);
+
+    await unlockApp();
+    expect(await screen.findByText(`Dr. ${appointment.doctor.name}`)).toBeVisible();
+  });
+
+  test('hides the content from view and from screen readers after 60 seconds', async () => {
+    await lockByTimeout();
+
+    expect(screen.queryByText(user.name)).toBeNull();
+    expect(screen.getByText(user.name, { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  test('typed input survives a lock', async () => {
+    await pressButton(/^Your profile/);
+    await enterText('Full name', 'Ayşe Yılm');
+
+    await lockByTimeout();
+    await unlockApp();
+
+    expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Ayşe Yılm');
+  });
+
+  test('the lock cannot be turned off', async () => {
+    await pressControl('switch', 'Biometric lock');
+
+    await restartPortal(device);
+
+    expect(await screen.findByText('The app is locked')).toBeOnTheScreen();
+  });
+
+  test('the lock screen offers sign-out', async () => {
+    await restartPortal(device);
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,87 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database, Transaction } from '../../database/database.ts';
+import type { DB } from '../../database/tables.generated.ts';
+
+function selectProfileIds(
+  database: Database,
+  userId: string,
+): SelectQueryBuilder<DB, 'profiles', { id: string }> {
+  return database.selectFrom('profiles').select('id').where('ownerUserId', '=', userId);
+}
+
+export function listUsersAwaitingErasure(database: Database): Promise<{ id: string }[]> {
+  return database
+    .selectFrom('users')
+    .select('id')
+    .where('deletionRequestedAt', 'is not', null)
+    .execute();
+}
+
+/** Returns null when `userId` has been erased or has not requested deletion. */
+export async function findDeletionRequestTime(
+  database: Database,
+  userId: string,
+): Promise<string | null> {
+  const user = await database
+    .selectFrom('users')
+    .select('deletionRequestedAt')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return user?.deletionRequestedAt ?? null;
+}
+
+/** A challenge holds the phone number and email address, but has no foreign key to `users`. */
+export async function deleteUserChallenges(database: Database, userId: string): Promise<void> {
+  await database
+    .deleteFrom('signInChallenges')
+    .where('phone', 'in', database.selectFrom('users').select('phone').where('id', '=', userId))
+    .execute();
+}
+
+export function lockFutureAppointments(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<{ id: string }[]> {
+  return transaction
+    .selectFrom('appointments')
+    .select('id')
+    .where('profileId', 'in', selectProfileIds(transaction, userId))
+    .where('status', '=', 'booked')
+    .where('startsAt', '>', now.toISOString())
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+export async function hasConfirmedRequest(database: Database, userId: string): Promise<boolean> {
+  const request = await database
+    .selectFrom('homeCareRequests')
+    .select('id')
+    .where('profileId', 'in', selectProfileIds(database, userId))
+    .where('status', 'in', ['confirmed', 'onTheWay'])
+    .limit(1)
+    .executeTakeFirst();
+  return request !== undefined;
+}
+
+/** Facility documents have no `profileId`, so they are not listed. */
+export function listUserDocuments(
+  database: Database,
+  userId: string,
+): Promise<{ fileKey: string }[]> {
+  return database
+    .selectFrom('documents')
+    .select('fileKey')
+    .where('profileId', 'in', selectProfileIds(database, userId))
+    .execute();
+}
+
+/** Foreign keys cascade to every other row of the user, and detach payments and visits. */
+export async function deleteUser(transaction: Transaction, userId: string): Promise<void> {
+  await transaction
+    .deleteFrom('verificationCodes')
+    .where('subjectId', 'in', selectProfileIds(transaction, userId))
+    .execute();
+  await transaction.deleteFrom('users').where('id', '=', userId).execute();
+}

@@ -1,0 +1,25 @@
+import type { Transaction } from '../../database/database.ts';
+import { getAnyAppointment } from '../appointments/appointment-repository.ts';
+import { applyCancellation } from '../appointments/cancel-appointment.ts';
+import { cancelUnconfirmedRequests } from '../home-care/cancel-request.ts';
+import type { NotificationDependencies } from '../notifications/create-notification.ts';
+import { lockFutureAppointments } from './account-deletion-repository.ts';
+
+const PATIENT_CANCELLATION = { cancelledBy: 'patient', cancellationReason: null } as const;
+
+/** Cancels the future appointments and unconfirmed home care requests of every profile of `userId`. */
+export async function cancelOpenBookings(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const now = dependencies.clock.now();
+
+  // The cancellation cutoff does not apply: an erased appointment would leave its slot taken.
+  for (const { id } of await lockFutureAppointments(transaction, userId, now)) {
+    const appointment = await getAnyAppointment(transaction, id);
+    await applyCancellation(transaction, appointment, PATIENT_CANCELLATION, now);
+  }
+
+  await cancelUnconfirmedRequests(dependencies, transaction, userId);
+}

@@ -1,0 +1,120 @@
+import { routes } from '@portal/contract/route-table';
+import { bookSlot, createAppointment } from '@portal/test-support/appointments';
+import { createRelative } from '@portal/test-support/family';
+import { changeHomeCareStatus, createPaidHomeCareRequest } from '@portal/test-support/home-care';
+import { createSession, createSignedInUser, requestSignInCode } from '@portal/test-support/users';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { erasureResumptionJob } from '../../../src/features/account-deletion/account-deletion-jobs.ts';
+import { createTestServer } from '../../support/test-server.ts';
+
+const server = await createTestServer();
+
+let user;
+beforeEach(async () => {
+  user = await createSignedInUser(server);
+});
+
+async function deleteAccount() {
+  await user.api.callRoute(routes.deleteAccount, {});
+  await server.runDueJobs();
+}
+
+async function isUserErased() {
+  const query = server.database.selectFrom('users').select('id').where('id', '=', user.userId);
+  return (await query.execute()).length === 0;
+}
+
+test("ends the account's other sessions at once", async () => {
+  const otherSession = await createSession(server, user);
+
+  await user.api.callRoute(routes.deleteAccount, {});
+
+  await expect(otherSession.api.callRoute(routes.getAccount, {})).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+});
+
+test('refuses a sign-in code that was sent before the deletion', async () => {
+  const body = await requestSignInCode(server, user);
+
+  await deleteAccount();
+
+  await expect(server.publicApi.callRoute(routes.createSession, { body })).rejects.toMatchObject({
+    code: 'invalid_code',
+  });
+});
+
+test.each([30, 3 * 24 * 60])(
+  'releases the slot of an appointment that starts in %i minutes',
+  async (startsInMinutes) => {
+    const { slotId } = await createAppointment(server, user, { startsInMinutes });
+
+    await deleteAccount();
+
+    const otherUser = await createSignedInUser(server);
+    expect(await bookSlot(otherUser, { id: slotId })).toMatchObject({ status: 'booked' });
+  },
+);
+
+test("tells the back office that a relative's appointment is cancelled", async () => {
+  const appointment = await createAppointment(server, await createRelative(server, user));
+
+  await deleteAccount();
+
+  const feed = await server.backOffice.callRoute(routes.listFeedEvents, { query: { limit: 200 } });
+  const events = feed.items.filter((event) => event.data.appointmentId === appointment.id);
+  expect(events.map((event) => event.type)).toEqual(['appointmentBooked', 'appointmentCancelled']);
+});
+
+test('refunds a paid home care request that is not confirmed', async () => {
+  const request = await createPaidHomeCareRequest(server, user);
+
+  await deleteAccount();
+
+  expect(server.paymentGateway.listCharges(request.id)).toMatchObject([
+    { status: 'refunded', amount: 125_000 },
+  ]);
+});
+
+describe('with a confirmed home care request', () => {
+  let request;
+  beforeEach(async () => {
+    request = await createPaidHomeCareRequest(server, user);
+    await changeHomeCareStatus(server, request, 'confirmed');
+    await deleteAccount();
+  });
+
+  test('postpones the erasure', async () => {
+    expect(await isUserErased()).toBe(false);
+  });
+
+  test('the phone number opens a new account before the erasure', async () => {
+    const { userId } = await createSession(server, user);
+
+    expect(userId).not.toBe(user.userId);
+  });
+
+  test('staff can still cancel and refund the request', async () => {
+    await changeHomeCareStatus(server, request, 'cancelled');
+    await server.runDueJobs();
+
+    expect(server.paymentGateway.listCharges(request.id)).toMatchObject([{ status: 'refunded' }]);
+  });
+
+  test('erases the account once the request is completed', async () => {
+    await changeHomeCareStatus(server, request, 'onTheWay');
+    await changeHomeCareStatus(server, request, 'completed');
+
+    await server.runJob(erasureResumptionJob);
+
+    expect(await isUserErased()).toBe(true);
+  });
+
+  test('erases the account after 21 days even if the request is still open', async () => {
+    await server.clock.advanceTime({ days: 21 });
+
+    await server.runJob(erasureResumptionJob);
+
+    expect(await isUserErased()).toBe(true);
+  });
+});

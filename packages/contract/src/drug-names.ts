@@ -16,7 +16,7 @@ export type DrugNameIndex = { drug: DrugName; searchKey: string }[];
 
 /** Puts a space before every word and number, so that `400mg` matches `400 MG`. */
 function buildSearchKey(text: string): string {
-  const words = normalizeSearchText(text).match(/\d+(?:[.,]\d+)?|[^\d\s.,/()-]+/g) ?? [];
+  const words = normalizeSearchText(text).match(/\d*[.,]\d+|\d+|[^\d\s.,/()-]+/g) ?? [];
   return ` ${words.join(' ').replaceAll(',', '.')}`;
 }
 
@@ -45,8 +45,10 @@ export function searchDrugNames(index: DrugNameIndex, query: string): DrugName[]
   return [...prefixMatches, ...wordMatches].slice(0, MAX_SUGGESTION_COUNT);
 }
 
-/** Returns the listed spelling of `text`, or the trimmed `text` when no listed name equals it. */
+/** Returns the spelling of the one listed name that equals `text`, or else the trimmed `text`. */
 export function normalizeDrugName(index: DrugNameIndex, text: string): string {
   const textKey = buildSearchKey(text);
-  return index.find(({ searchKey }) => searchKey === textKey)?.drug.name ?? text.trim();
+  const [match, otherMatch] = index.filter(({ searchKey }) => searchKey === textKey);
+
+  return match && !otherMatch ? match.drug.name : text.trim();
 }

@@ -11,6 +11,8 @@ export const deviceFileTransfer: FileTransfer = {
     new File(fileUri).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
+      // The server detects the type from the content.
+      mimeType: 'application/octet-stream',
       parameters: fields,
       headers: { authorization: `Bearer ${token}` },
       // An iOS background session waits for a connection instead of reporting a failure.

@@ -1,3 +1,126 @@
-import type { SeedContext } from './seed-context.ts';
+import { addDays } from '@portal/contract/calendar-dates';
+import type { DocumentCategory, DocumentDetails } from '@portal/contract/documents';
+import { hasErrorCode } from '@portal/contract/errors';
+import { routes } from '@portal/contract/route-table';
+import { uploadDocument } from '@portal/test-support/documents';
+import { createPdf } from '@portal/test-support/pdf';
+import { createSeedId, type SeedContext } from './seed-context.ts';
+import { DEMO_PATIENT_NUMBER, PARENT_PATIENT_NUMBER } from './seed-family.ts';
 
-export async function seedDocuments(_context: SeedContext): Promise<void> {}
+interface SampleDocument {
+  category: DocumentCategory;
+  dayOffset: number;
+  facility: string;
+  note: string;
+  rxNames?: string[];
+  /** The text of the PDF, in Latin-1. */
+  lines: string[];
+}
+
+interface FacilitySample extends SampleDocument {
+  code: string;
+  patientNumber: string;
+  visitCode: string;
+}
+
+const HOSPITAL_NAME = 'Kadıköy Sample Hospital';
+
+const FACILITY_SAMPLES: FacilitySample[] = [
+  {
+    code: 'D-1001',
+    patientNumber: DEMO_PATIENT_NUMBER,
+    visitCode: 'V-1001',
+    category: 'exam',
+    dayOffset: -21,
+    facility: HOSPITAL_NAME,
+    note: 'Resting ECG',
+    lines: ['Normal sinus rhythm, 72 beats per minute.', 'No ST segment changes.'],
+  },
+  {
+    code: 'D-1002',
+    patientNumber: DEMO_PATIENT_NUMBER,
+    visitCode: 'V-1002',
+    category: 'prescription',
+    dayOffset: -110,
+    facility: HOSPITAL_NAME,
+    note: 'Iron and vitamin D',
+    rxNames: ['ferrous sulfate', 'cholecalciferol'],
+    lines: ['Ferrous sulfate, for three months.', 'Cholecalciferol, for three months.'],
+  },
+  {
+    code: 'D-1003',
+    patientNumber: DEMO_PATIENT_NUMBER,
+    visitCode: 'V-1003',
+    category: 'radiology',
+    dayOffset: -260,
+    facility: HOSPITAL_NAME,
+    note: 'X-ray of the right ankle',
+    lines: ['No fracture or dislocation.', 'Mild soft tissue swelling on the outer side.'],
+  },
+  {
+    code: 'D-1004',
+    patientNumber: PARENT_PATIENT_NUMBER,
+    visitCode: 'V-1004',
+    category: 'exam',
+    dayOffset: -35,
+    facility: HOSPITAL_NAME,
+    note: 'Diabetes review',
+    lines: ['Foot examination is normal.', 'Treatment continues unchanged.'],
+  },
+];
+
+const UPLOADED_SAMPLES: SampleDocument[] = [
+  {
+    category: 'lab',
+    dayOffset: -45,
+    facility: 'Moda Sample Laboratory',
+    note: 'Thyroid function tests',
+    lines: ['TSH: 2.1 mIU/L (0.4 - 4.0)', 'Free T4: 1.2 ng/dL (0.8 - 1.8)'],
+  },
+  {
+    category: 'prescription',
+    dayOffset: -75,
+    facility: 'Bahariye Sample Dental Clinic',
+    note: 'Pain relief after dental treatment',
+    rxNames: ['ibuprofen 400 MG Oral Tablet'],
+    lines: ['Ibuprofen 400 mg, after meals, for three days.'],
+  },
+];
+
+function buildDetails(sample: SampleDocument, firstSeedDate: string): DocumentDetails {
+  const { category, dayOffset, facility, note, rxNames = [] } = sample;
+  return { category, date: addDays(firstSeedDate, dayOffset), facility, note, rxNames };
+}
+
+function createSamplePdf({ note, lines }: SampleDocument): Buffer {
+  return createPdf({ lines: [note, ...lines, '', 'Sample data. This is not a medical record.'] });
+}
+
+export async function seedDocuments({
+  server,
+  backOffice,
+  demoUser,
+  firstSeedDate,
+}: SeedContext): Promise<void> {
+  const items = FACILITY_SAMPLES.map(({ code, patientNumber, visitCode, ...sample }) => ({
+    code,
+    patientNumber,
+    visitCode,
+    ...buildDetails(sample, firstSeedDate),
+    contentBase64: createSamplePdf(sample).toString('base64'),
+  }));
+  await backOffice.callRoute(routes.importDocuments, { body: { items } });
+
+  for (const sample of UPLOADED_SAMPLES) {
+    try {
+      await uploadDocument(server, demoUser, {
+        id: createSeedId(`document:${demoUser.profileId}:${sample.note}`),
+        ...buildDetails(sample, firstSeedDate),
+        content: createSamplePdf(sample),
+      });
+    } catch (error) {
+      // A sample that was deleted in the app stays deleted.
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    }
+  }
+}

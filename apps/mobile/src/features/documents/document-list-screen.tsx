@@ -7,6 +7,7 @@ import { openScreen } from '../../navigation/open-screen';
 import { Button } from '../../ui/button';
 import { ChipGroup, type ChoiceOption } from '../../ui/choices';
 import { ListScreen } from '../../ui/list-screen';
+import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
 import { DocumentCard } from './document-card';
 import { useDocuments } from './document-queries';
 import { QueuedUploads } from './queued-uploads';
@@ -48,6 +49,7 @@ export function DocumentListScreen(): ReactNode {
         <>
           <ChipGroup options={filterOptions} value={filter} onChange={setFilter} />
           <QueuedUploads listedDocuments={loadedDocuments} />
+          <ConnectRecordsPrompt />
         </>
       }
       query={{ ...filteredQuery, data: documents }}

@@ -4,6 +4,7 @@ import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishProfileEvent } from '../../events/publish-live-event.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { isFormOfActiveRequest } from '../home-care/request-repository.ts';
 import { deleteUnreferencedFiles, type FileDependencies } from './document-files.ts';
 import {
   deleteUploadedDocument,
@@ -53,6 +54,12 @@ export async function deleteDocument(
 
   const { fileKey } = await database.transaction().execute(async (transaction) => {
     const document = await lockUploadedDocument(transaction, profile, documentId);
+    if (await isFormOfActiveRequest(transaction, documentId)) {
+      throw new ApiError(
+        'document_in_use',
+        `documentId=${documentId} is the form of an open home care request`,
+      );
+    }
 
     await deleteUploadedDocument(transaction, profile, documentId);
     await publishProfileEvent(transaction, profile.id, {

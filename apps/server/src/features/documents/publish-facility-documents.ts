@@ -12,6 +12,7 @@ import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { notifyPatient } from '../notifications/create-notification.ts';
+import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { deleteUnreferencedFiles, storeFile } from './document-files.ts';
 import { buildDocumentNotification } from './document-messages.ts';
 import { buildDocumentSearchText } from './document-repository.ts';
@@ -138,12 +139,7 @@ export async function publishFacilityDocuments(
     throw new ApiError('payload_too_large', `The import exceeds ${MAX_ROW_COUNT} documents`);
   }
   assertUniqueRows(rows, ['code']);
-  const resolvedRows = await resolveReferences(dependencies.database, rows, {
-    field: 'patientNumber',
-    table: 'patients',
-    column: 'patientNumber',
-    idField: 'patientId',
-  });
+  const resolvedRows = await resolveReferences(dependencies.database, rows, PATIENT_REFERENCE);
 
   const newFileByCode = new Map<string, FileColumns>();
 

@@ -1,7 +1,11 @@
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
 import { assertNoImportErrors, type ImportRow } from '../../imports/import-row.ts';
 import { deleteUnreferencedFiles, type FileDependencies } from './document-files.ts';
-import { deleteDocumentsByCode, lockFacilityDocuments } from './facility-document-repository.ts';
+import {
+  deleteDocumentNotifications,
+  deleteDocumentsByCode,
+  lockFacilityDocuments,
+} from './facility-document-repository.ts';
 
 /** An unknown code rejects the request, so that a mistyped code cannot pass for a retraction. */
 export async function retractFacilityDocuments(
@@ -24,8 +28,10 @@ export async function retractFacilityDocuments(
         })),
     );
 
-    for (const { patientId } of documents) {
-      await publishPatientEvent(transaction, patientId, { topic: 'documents' });
+    for (const document of documents) {
+      await deleteDocumentNotifications(transaction, document);
+      await publishPatientEvent(transaction, document.patientId, { topic: 'documents' });
+      await publishPatientEvent(transaction, document.patientId, { topic: 'notifications' });
     }
     return documents.map((document) => document.fileKey);
   });

@@ -10,6 +10,7 @@ import {
   listDocuments,
   uploadDocument,
 } from '@portal/test-support/documents';
+import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createPdf } from '@portal/test-support/pdf';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
@@ -192,6 +193,17 @@ test('an interrupted upload leaves no row and no file', async () => {
   await once(request, 'error');
 
   await expect.poll(countStoredData).toEqual({ rowCount: 0, fileCount: 0 });
+});
+
+test('refuses an upload whose consent ends during the transfer', async () => {
+  const relative = await createRelative(server, user);
+  const { request, remainingBody } = await startUpload(relative);
+
+  await revokeRelative(relative);
+  const [response] = await once(request.end(remainingBody), 'response');
+
+  expect(response.resume().statusCode).toBe(404);
+  expect(await countStoredData()).toMatchObject({ fileCount: 0 });
 });
 
 test('reports a failed disk write and commits no row', async () => {

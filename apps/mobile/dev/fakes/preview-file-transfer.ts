@@ -13,8 +13,9 @@ export const previewFileTransfer: FileTransfer = {
     return { status: response.status, body: await response.text() };
   },
 
-  downloadFile: async ({ url, fileUri, signal }) => {
-    const response = await fetch(url, { signal });
+  downloadFile: async ({ url, token, fileUri, signal }) => {
+    const headers = token ? { authorization: `Bearer ${token}` } : undefined;
+    const response = await fetch(url, { headers, signal });
     if (!response.ok) throw new Error(`The download failed with status=${response.status}`);
 
     previewFiles.set(fileUri, await response.blob());

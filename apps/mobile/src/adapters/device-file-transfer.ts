@@ -21,8 +21,9 @@ export const deviceFileTransfer: FileTransfer = {
       onProgress: ({ bytesSent, totalBytes }) => onProgress(computeFraction(bytesSent, totalBytes)),
     }),
 
-  downloadFile: async ({ url, fileUri, signal, onProgress }) => {
+  downloadFile: async ({ url, token, fileUri, signal, onProgress }) => {
     await File.downloadFileAsync(url, new File(fileUri), {
+      headers: token ? { authorization: `Bearer ${token}` } : {},
       idempotent: true,
       signal,
       onProgress: ({ bytesWritten, totalBytes }) =>

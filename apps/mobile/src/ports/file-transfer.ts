@@ -15,5 +15,5 @@ export interface FileTransfer {
     transfer: Transfer & { token: string; fields: Record<string, string> },
   ) => Promise<{ status: number; body: string }>;
   /** Replaces the file at `fileUri`. Rejects unless the HTTP status is 2xx. */
-  downloadFile: (transfer: Transfer) => Promise<void>;
+  downloadFile: (transfer: Transfer & { token?: string }) => Promise<void>;
 }

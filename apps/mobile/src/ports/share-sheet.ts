@@ -1,14 +1,12 @@
-interface TextFile {
-  /** The temporary file is removed with this profile's other files. */
-  profileId: string;
-  /** One path segment. */
-  fileName: string;
+interface LocalFile {
+  uri: string;
   mimeType: string;
-  text: string;
 }
 
 /** Hands a file to an app that the user chooses. Each function rejects when no app accepts it. */
 export interface ShareSheet {
-  openFile: (file: { uri: string; mimeType: string }) => Promise<void>;
-  shareTextFile: (file: TextFile) => Promise<void>;
+  /** Offers the apps that can display the file. */
+  openFile: (file: LocalFile) => Promise<void>;
+  /** Offers the apps that can send or save the file. One may still read it after this resolves. */
+  shareFile: (file: LocalFile) => Promise<void>;
 }

@@ -11,8 +11,9 @@ export function createFakeFileTransfer({ files, network }) {
       return { status: response.status, body: await response.text() };
     },
 
-    downloadFile: async ({ url, fileUri, signal }) => {
-      const response = await network.fetch(url, { method: 'GET', signal });
+    downloadFile: async ({ url, token, fileUri, signal }) => {
+      const headers = token ? { authorization: `Bearer ${token}` } : undefined;
+      const response = await network.fetch(url, { method: 'GET', headers, signal });
       if (!response.ok) throw new Error(`The download failed with status=${response.status}`);
 
       files.set(fileUri, Buffer.from(await response.arrayBuffer()));

@@ -1,3 +1,3 @@
 export function createFakeShareSheet() {
-  return { openFile: jest.fn(async () => {}), shareTextFile: jest.fn(async () => {}) };
+  return { openFile: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) };
 }

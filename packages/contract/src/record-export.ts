@@ -1,1 +1,25 @@
-export const recordExportRoutes = {};
+import { z } from 'zod';
+import { languageSchema, profileParamsSchema } from './fields.ts';
+import { defineRoute } from './route.ts';
+
+export const recordExportRoutes = {
+  exportFhirBundle: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/fhir-export',
+    summary: "Download the profile's record as a FHIR R4 Bundle (application/fhir+json)",
+    access: 'profile',
+    params: profileParamsSchema,
+  }),
+  exportIndicatorCsv: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/indicator-export',
+    summary: "Download the profile's indicator entries (text/csv)",
+    access: 'profile',
+    params: profileParamsSchema,
+    query: z.object({
+      language: languageSchema
+        .default('en')
+        .describe('Sets the labels, the delimiter and the decimal separator.'),
+    }),
+  }),
+};

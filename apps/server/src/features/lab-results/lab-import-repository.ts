@@ -50,7 +50,11 @@ export async function replaceLabResources(
   resources: LabResource[],
 ): Promise<void> {
   const resourceIds = resources.map(({ id }) => id);
-  await sql`delete from lab_reports where id = any (${resourceIds})`.execute(transaction);
+  // An Observation of a retracted report may have been published earlier as a report of its own.
+  const reportIds = resources.flatMap(({ id, report, observationIds }) =>
+    report ? id : [id, ...observationIds],
+  );
+  await sql`delete from lab_reports where id = any (${reportIds})`.execute(transaction);
   await sql`delete from lab_values where observation_id = any (${resourceIds})`.execute(
     transaction,
   );
@@ -70,7 +74,10 @@ export async function replaceLabResources(
 
   await upsertRows(transaction, 'labReports', 'id', reportRows);
   await upsertRows(transaction, 'labValues', 'id', valueRows);
-  await insertReportObservations(transaction, resources);
+  await insertReportObservations(
+    transaction,
+    resources.filter(({ report }) => report),
+  );
 }
 
 /** Returns the reports that are in `resourceIds` or list one of them, latest first. */

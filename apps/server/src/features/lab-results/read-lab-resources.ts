@@ -25,7 +25,7 @@ export interface LabResource {
   version: ResourceVersion;
   /** Null for a retraction, and for an Observation that a report of the bundle lists. */
   report: ReportContent | null;
-  /** The Observations that `report` lists. */
+  /** The Observations that `report` lists, or that a retraction hides. */
   observationIds: string[];
   values: ValueContent[];
 }
@@ -37,17 +37,21 @@ interface ReadContext {
 
 const MISSING_TIME_MESSAGE = 'Expected effectiveDateTime, effectivePeriod or issued';
 
-function createEmptyResource(
-  { index, patientId }: ReadContext,
-  entry: BundleEntry,
-  version: ResourceVersion,
-): LabResource {
+function deriveResourceId({ index, patientId }: ReadContext, entry: BundleEntry): string {
   if (!entry.sourceKey)
     index.addError(entry.rowNumber, 'id', 'Expected an id, an identifier or a fullUrl');
 
+  return deriveId(patientId, entry.sourceKey ?? '');
+}
+
+function createEmptyResource(
+  context: ReadContext,
+  entry: BundleEntry,
+  version: ResourceVersion,
+): LabResource {
   return {
-    id: deriveId(patientId, entry.sourceKey ?? ''),
-    patientId,
+    id: deriveResourceId(context, entry),
+    patientId: context.patientId,
     resourceType: entry.resource.resourceType,
     version,
     report: null,
@@ -125,17 +129,27 @@ function readReport(
   return [{ ...resource, ...content }, ...observations];
 }
 
+function readRetractedGroup(
+  context: ReadContext,
+  root: BundleEntry,
+  observationEntries: BundleEntry[],
+): LabResource[] {
+  const listedEntries = observationEntries.filter((entry) => entry !== root);
+  const observationIds = listedEntries.map((entry) => deriveResourceId(context, entry));
+
+  return [
+    ...readRetraction(context, root).map((retraction) => ({ ...retraction, observationIds })),
+    ...listedEntries.filter(isRetraction).flatMap((entry) => readRetraction(context, entry)),
+  ];
+}
+
 function readGroup(
   index: BundleIndex,
   { root, observations, patientId }: PatientEntryGroup,
 ): LabResource[] {
   const context = { index, patientId };
 
-  if (isRetraction(root)) {
-    return [root, ...observations]
-      .filter(isRetraction)
-      .flatMap((entry) => readRetraction(context, entry));
-  }
+  if (isRetraction(root)) return readRetractedGroup(context, root, observations);
   if (root.resource.resourceType === 'DiagnosticReport')
     return readReport(context, root, observations);
   return observations.flatMap((entry) => readObservation(context, entry));

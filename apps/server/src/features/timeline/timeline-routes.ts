@@ -1,4 +1,10 @@
+import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { listTimeline } from './timeline-repository.ts';
 
-export function registerTimelineRoutes(_router: Router, _dependencies: ServerDependencies): void {}
+export function registerTimelineRoutes(router: Router, { database }: ServerDependencies): void {
+  router.addRoute(routes.listTimeline, ({ profile, query }) =>
+    listTimeline(database, profile, query),
+  );
+}

@@ -1,0 +1,35 @@
+import { normalizeSearchText } from '@portal/contract/search-text';
+import type { TimelineItem, TimelineKind } from '@portal/contract/timeline';
+
+type TimelineType = Extract<TimelineItem, { type: string }>['type'];
+
+// The app shows these words for a record, so a search must find the record by them.
+const LABELS: Record<TimelineKind | TimelineType, string[]> = {
+  visit: ['Visits', 'Muayeneler'],
+  labReport: ['Lab results', 'Tahlil sonucu', 'Tahlil sonuçları'],
+  document: ['Documents', 'Belgeler'],
+  appointment: ['Appointments', 'Randevular'],
+  homeCare: ['Home care', 'Evde bakım'],
+
+  lab: ['Laboratory', 'Laboratuvar', 'Tahlil'],
+  radiology: ['Radiology', 'Radyoloji'],
+  prescription: ['Prescriptions', 'Reçeteler'],
+  exam: ['Exam report', 'Muayene raporu'],
+  other: ['Other', 'Diğer'],
+
+  inPerson: ['In person', 'Yüz yüze'],
+  video: ['Video call', 'Görüntülü görüşme'],
+
+  labPackage: ['Lab package', 'Tahlil paketi'],
+  customPackage: ['Custom test package', 'Size özel tahlil paketi'],
+  formUpload: ["Doctor's request form", 'Doktor istem formu'],
+  doctorVisit: ['Doctor visit', 'Doktor ziyareti'],
+  nurseVisit: ['Nurse visit', 'Hemşire ziyareti'],
+  device: ['Medical device', 'Tıbbi cihaz'],
+  imaging: ['Imaging', 'Görüntüleme'],
+};
+
+/** The normalized English and Turkish labels of each `kind` and `type` of a timeline item. */
+export const SEARCH_LABELS = Object.fromEntries(
+  Object.entries(LABELS).map(([name, labels]) => [name, normalizeSearchText(labels.join(' '))]),
+);

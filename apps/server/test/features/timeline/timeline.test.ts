@@ -1,0 +1,92 @@
+import { routes } from '@portal/contract/route-table';
+import { createAppointment } from '@portal/test-support/appointments';
+import { createDoctor } from '@portal/test-support/directory';
+import { publishFacilityDocument, uploadDocument } from '@portal/test-support/documents';
+import { createRelative } from '@portal/test-support/family';
+import { createHomeCareRequest, createLabTest } from '@portal/test-support/home-care';
+import { publishLabReport } from '@portal/test-support/lab-results';
+import { createLinkedPatient } from '@portal/test-support/patients';
+import { createSignedInUser } from '@portal/test-support/users';
+import { publishVisit } from '@portal/test-support/visits';
+import { expect, test } from 'vitest';
+import { createTestServer } from '../../support/test-server.ts';
+
+const server = await createTestServer();
+const user = await createSignedInUser(server);
+const patient = await createLinkedPatient(server, user);
+const doctor = await createDoctor(server, { name: 'İpek Işık' });
+const labTest = await createLabTest(server, { name: 'İdrar kültürü' });
+
+await createAppointment(server, user, { doctor, startsAt: '2027-01-20T10:00:00+03:00' });
+await createHomeCareRequest(server, user, {
+  testCodes: [labTest.code],
+  preferredDate: '2027-01-14',
+});
+await uploadDocument(server, user, {
+  category: 'prescription',
+  date: '2026-12-01',
+  rxNames: ['metformin'],
+});
+await publishFacilityDocument(server, patient, { category: 'radiology', date: '2026-12-01' });
+await publishLabReport(server, patient.patientNumber, [{}], {
+  effectiveDateTime: '2026-11-01T22:30:00Z',
+});
+await publishVisit(server, patient, {
+  doctorCode: doctor.code,
+  date: '2026-10-05',
+  summary: 'Migraine',
+});
+
+function listTimeline(query = {}, { api, profileId } = user) {
+  return api.callRoute(routes.listTimeline, { params: { profileId }, query });
+}
+
+test('lists every kind of record by its date in hospital time, latest first', async () => {
+  expect((await listTimeline()).items).toMatchObject([
+    { kind: 'appointment', date: '2027-01-20', type: 'inPerson', status: 'booked' },
+    { kind: 'homeCare', date: '2027-01-14', details: ['İdrar kültürü'] },
+    { kind: 'document', date: '2026-12-01' },
+    { kind: 'document', date: '2026-12-01' },
+    { kind: 'labReport', date: '2026-11-02', title: 'Basic metabolic panel' },
+    { kind: 'visit', date: '2026-10-05', details: ['Dr. İpek Işık', 'Migraine'] },
+  ]);
+});
+
+test('continues on the next page between two records with the same date', async () => {
+  const firstPage = await listTimeline({ limit: 3 });
+  const lastPage = await listTimeline({ limit: 3, cursor: firstPage.nextCursor });
+
+  expect([...firstPage.items, ...lastPage.items]).toEqual((await listTimeline()).items);
+});
+
+test.each([
+  ['migraine', ['visit']],
+  ['IPEK ISIK', ['appointment', 'visit']],
+  ['ışık migraine', ['visit']],
+  ['glucose', ['labReport']],
+  ['Metformin', ['document']],
+  ['prescription', ['document']],
+  ['reçete', ['document']],
+  ['idrar kulturu', ['homeCare']],
+  ['%', []],
+])('the search "%s" finds %j', async (search, expectedKinds) => {
+  const { items } = await listTimeline({ search });
+
+  expect(items.map(({ kind }) => kind)).toEqual(expectedKinds);
+});
+
+test('filters by kind', async () => {
+  expect((await listTimeline({ kind: 'visit' })).items).toMatchObject([{ kind: 'visit' }]);
+});
+
+test("does not list the account holder's records under a relative", async () => {
+  const relative = await createRelative(server, user);
+
+  expect((await listTimeline({}, relative)).items).toEqual([]);
+});
+
+test('rejects a malformed cursor', async () => {
+  await expect(listTimeline({ cursor: 'page-2' })).rejects.toMatchObject({
+    code: 'invalid_request',
+  });
+});

@@ -1,0 +1,1 @@
+export { LabReportScreen as default } from '../../../../features/lab-results/lab-report-screen';

@@ -1,0 +1,1 @@
+export { LabReportListScreen as default } from '../../../../features/lab-results/lab-report-list-screen';

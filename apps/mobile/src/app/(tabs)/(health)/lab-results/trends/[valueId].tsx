@@ -1,0 +1,1 @@
+export { LabTrendScreen as default } from '../../../../../features/lab-results/lab-trend-screen';

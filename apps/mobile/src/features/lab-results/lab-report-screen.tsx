@@ -1,0 +1,83 @@
+import { hasErrorCode } from '@portal/contract/errors';
+import type { LabReport } from '@portal/contract/lab-results';
+import { useLocalSearchParams } from 'expo-router';
+import FlaskConicalOff from 'lucide-react-native/icons/flask-conical-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { closeScreen, openScreen } from '../../navigation/open-screen';
+import { AppText } from '../../ui/app-text';
+import { Card } from '../../ui/card';
+import { ListGroup, ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { EmptyState } from '../../ui/state-views';
+import { isCriticalFlag } from './lab-badges';
+import { LabReportHeading } from './lab-report-heading';
+import { useLabReport } from './lab-result-queries';
+import { LabValueDetails } from './lab-value-details';
+
+function LabReportDetails({ report }: { report: LabReport }): ReactNode {
+  const { t } = useTranslation();
+  const { status, values, conclusion } = report;
+  const hasStatusNotice =
+    status === 'preliminary' || status === 'amended' || status === 'cancelled';
+
+  return (
+    <>
+      <LabReportHeading report={report} />
+      {hasStatusNotice && <Notice message={t(`labResults.statusNotices.${status}`)} />}
+      {values.some(({ flag }) => isCriticalFlag(flag)) && (
+        <Notice tone="danger" message={t('labResults.criticalNotice')} />
+      )}
+
+      {values.length > 0 && (
+        <ListGroup>
+          {values.map((labValue) => (
+            <ListRow
+              key={labValue.id}
+              title={labValue.name}
+              onPress={() => openScreen(`/lab-results/trends/${labValue.id}`)}
+            >
+              <LabValueDetails labValue={labValue} />
+            </ListRow>
+          ))}
+        </ListGroup>
+      )}
+
+      {conclusion !== null && (
+        <Section title={t('labResults.conclusion')}>
+          <Card>
+            <AppText>{conclusion}</AppText>
+          </Card>
+        </Section>
+      )}
+      <Notice tone="neutral" message={t('labResults.advice')} />
+    </>
+  );
+}
+
+export function LabReportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { reportId } = useLocalSearchParams<{ reportId: string }>();
+  const reportQuery = useLabReport(reportId);
+
+  return (
+    <Screen title={t('labResults.reportTitle')} hasPatientData onRefresh={reportQuery.refetch}>
+      {hasErrorCode(reportQuery.error, 'not_found') ? (
+        <EmptyState
+          icon={FlaskConicalOff}
+          tone="neutral"
+          title={t('labResults.unavailableTitle')}
+          message={t('labResults.unavailableMessage')}
+          action={{ label: t('common.back'), onPress: closeScreen }}
+        />
+      ) : (
+        <QueryView query={reportQuery}>
+          {(report) => <LabReportDetails report={report} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

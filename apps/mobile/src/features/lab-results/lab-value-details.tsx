@@ -1,0 +1,32 @@
+import type { LabValue } from '@portal/contract/lab-results';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../ui/app-text';
+import { Column, Row } from '../../ui/layout';
+import { TEXT_STYLES } from '../../ui/theme';
+import { LabFlagBadge, LabStatusBadge } from './lab-badges';
+import { useLabFormat } from './use-lab-format';
+
+/** A result with its unit, flag, range and the laboratory's note. */
+export function LabValueDetails({ labValue }: { labValue: LabValue }): ReactNode {
+  const { t } = useTranslation();
+  const { formatResult, formatRange } = useLabFormat();
+  const range = formatRange(labValue);
+  const isNumeric = labValue.value !== null;
+
+  return (
+    <Column gap="xs">
+      <Row isWrapping gap="sm">
+        <AppText style={isNumeric && TEXT_STYLES.subheading}>{formatResult(labValue)}</AppText>
+        <LabFlagBadge flag={labValue.flag} />
+        <LabStatusBadge status={labValue.status} />
+      </Row>
+      {(range !== null || isNumeric) && (
+        <AppText variant="caption" color="textSecondary">
+          {range === null ? t('labResults.noRange') : t('labResults.range', { range })}
+        </AppText>
+      )}
+      {labValue.note !== null && <AppText variant="caption">{labValue.note}</AppText>}
+    </Column>
+  );
+}

@@ -1,0 +1,51 @@
+import type { LabValue } from '@portal/contract/lab-results';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+
+const MAX_DIGIT_COUNT = 4;
+const COMPARATOR_SYMBOLS = { '<': '<', '<=': '≤', '>=': '≥', '>': '>' };
+
+interface LabFormat {
+  formatAmount: (amount: number) => string;
+  formatResult: (labValue: LabValue) => string;
+  /** Returns null when the laboratory gave no range. */
+  formatRange: (labValue: LabValue) => string | null;
+}
+
+function joinWords(...words: (string | null)[]): string {
+  return words.filter(Boolean).join(' ');
+}
+
+export function useLabFormat(): LabFormat {
+  const { t } = useTranslation();
+  const { locale } = useFormatters();
+
+  function formatAmount(amount: number): string {
+    // Significant digits keep a very small amount from showing as 0.
+    const precision =
+      Math.abs(amount) < 1
+        ? { maximumSignificantDigits: MAX_DIGIT_COUNT }
+        : { maximumFractionDigits: MAX_DIGIT_COUNT };
+    // The Turkish group separator is a period, which a lab sheet uses as the decimal separator.
+    return amount.toLocaleString(locale, { ...precision, useGrouping: false });
+  }
+
+  function formatResult({ value, comparator, valueText, unit }: LabValue): string {
+    if (value !== null)
+      return joinWords(comparator && COMPARATOR_SYMBOLS[comparator], formatAmount(value), unit);
+    if (valueText === 'true' || valueText === 'false') return t(`labResults.booleans.${valueText}`);
+    return valueText ?? t('labResults.noResult');
+  }
+
+  function formatRange({ rangeLow, rangeHigh, rangeText, unit }: LabValue): string | null {
+    const low = rangeLow === null ? null : formatAmount(rangeLow);
+    const high = rangeHigh === null ? null : formatAmount(rangeHigh);
+
+    if (low && high) return joinWords(`${low} – ${high}`, unit);
+    if (low) return t('labResults.atLeast', { limit: joinWords(low, unit) });
+    if (high) return t('labResults.atMost', { limit: joinWords(high, unit) });
+    return rangeText;
+  }
+
+  return { formatAmount, formatResult, formatRange };
+}

@@ -1,0 +1,137 @@
+import {
+  buildQuantity,
+  listLabReports,
+  publishLabReport,
+  publishLabResources,
+} from '@portal/test-support/lab-results';
+import { createLinkedPatient } from '@portal/test-support/patients';
+import { createSignedInUser } from '@portal/test-support/users';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../support/interactions';
+import { renderPortal } from '../support/render-portal';
+import { server } from '../support/server';
+
+let user;
+let patientNumber;
+
+beforeEach(async () => {
+  user = await createSignedInUser(server);
+  ({ patientNumber } = await createLinkedPatient(server, user));
+});
+
+async function openReport(observationOverrides, reportOverrides?) {
+  const resources = await publishLabReport(
+    server,
+    patientNumber,
+    observationOverrides,
+    reportOverrides,
+  );
+  const [{ id }] = await listLabReports(user);
+  await renderPortal({ user, initialUrl: `/lab-results/${id}` });
+
+  return resources;
+}
+
+function buildResult(effectiveDateTime: string, value: number, unit?: string) {
+  return { effectiveDateTime, valueQuantity: buildQuantity(value, unit) };
+}
+
+test('shows a report that is published while the list is open', async () => {
+  await renderPortal({ user, initialUrl: '/lab-results' });
+  await screen.findByText('No lab results yet');
+
+  await publishLabReport(server, patientNumber, [
+    { referenceRange: [{ high: buildQuantity(80) }] },
+  ]);
+
+  expect(await screen.findByRole('button', { name: /Basic metabolic panel/ })).toHaveTextContent(
+    /1 out of range/,
+  );
+});
+
+test("shows each value with its unit, the laboratory's range and a text flag", async () => {
+  await publishLabReport(server, patientNumber, [
+    {
+      code: { text: 'Test A' },
+      valueQuantity: buildQuantity(5),
+      referenceRange: [{ low: buildQuantity(4), high: buildQuantity(11) }],
+    },
+    {
+      code: { text: 'Test B' },
+      valueQuantity: buildQuantity(130),
+      referenceRange: [{ high: buildQuantity(100) }],
+    },
+    {
+      code: { text: 'Test C' },
+      valueQuantity: buildQuantity(55),
+      referenceRange: [{ low: buildQuantity(40) }],
+    },
+    { code: { text: 'Test D' }, valueQuantity: buildQuantity(0.00004) },
+  ]);
+  await renderPortal({ user, initialUrl: '/lab-results' });
+
+  await pressButton(/Basic metabolic panel/);
+
+  const rows = await screen.findAllByRole('button', { name: /Test [A-D]/ });
+  expect(rows[0]).toHaveTextContent(/5 mg\/dLNormalReference range: 4 – 11 mg\/dL$/);
+  expect(rows[1]).toHaveTextContent(/130 mg\/dLHighReference range: up to 100 mg\/dL$/);
+  expect(rows[2]).toHaveTextContent(/55 mg\/dLNormalReference range: 40 mg\/dL or more$/);
+  expect(rows[3]).toHaveTextContent(/0\.00004 mg\/dLNo reference range given$/);
+});
+
+test('advises a call when the laboratory marks a value as critical', async () => {
+  await openReport([{ interpretation: [{ coding: [{ code: 'HH' }] }] }]);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/call your doctor/);
+});
+
+test('says that an amended report has changed', async () => {
+  await openReport([{}], { status: 'amended' });
+
+  expect(await screen.findByText(/The laboratory changed this report/)).toBeOnTheScreen();
+});
+
+test('removes the values of an open report when it is retracted', async () => {
+  const { report } = await openReport([{}]);
+  await screen.findByText('90 mg/dL');
+
+  await publishLabResources(server, patientNumber, [{ ...report, status: 'entered-in-error' }]);
+  await screen.findByText('This report is no longer available');
+
+  expect(screen.queryByText('90 mg/dL')).toBeNull();
+});
+
+describe('a test with results in two units', () => {
+  beforeEach(async () => {
+    await openReport([
+      buildResult('2026-01-05', 108),
+      buildResult('2026-06-05', 94),
+      buildResult('2026-09-05', 5.1, 'mmol/L'),
+    ]);
+    await pressButton(/108 mg\/dL/);
+  });
+
+  test('charts only the results in the unit of the opened value', async () => {
+    expect(await screen.findByLabelText('Glucose chart')).toHaveAccessibilityValue({
+      text: '94 mg/dL, 5 June 2026',
+    });
+  });
+
+  test('offers the other unit as a separate trend', async () => {
+    await pressButton('Show results in mmol/L');
+
+    expect(await screen.findByRole('button', { name: 'Show results in mg/dL' })).toBeOnTheScreen();
+  });
+});
+
+test('draws no range band when the results have different ranges', async () => {
+  await openReport([
+    { ...buildResult('2026-01-05', 108), referenceRange: [{ high: buildQuantity(110) }] },
+    { ...buildResult('2026-06-05', 94), referenceRange: [{ high: buildQuantity(100) }] },
+  ]);
+
+  await pressButton(/108 mg\/dL/);
+  await screen.findByText(/different reference ranges/);
+
+  expect(screen.queryByText('Reference range')).toBeNull();
+});

@@ -1,0 +1,55 @@
+import { createAppointment } from '@portal/test-support/appointments';
+import { uploadDocument } from '@portal/test-support/documents';
+import { createHomeCareRequest } from '@portal/test-support/home-care';
+import { publishLabReport } from '@portal/test-support/lab-results';
+import { createLinkedPatient } from '@portal/test-support/patients';
+import { createSignedInUser } from '@portal/test-support/users';
+import { publishFollowUp, publishVisit } from '@portal/test-support/visits';
+import { screen, waitFor } from '@testing-library/react-native';
+import { enterText, pressButton, pressControl } from '../support/interactions';
+import { renderPortal } from '../support/render-portal';
+import { server } from '../support/server';
+
+// Matches a card's subtitle, as in "Visit, 5 October 2026".
+const SUBTITLE_PATTERN = /, \d+ \w+ \d{4}$/;
+
+let user;
+
+beforeAll(async () => {
+  user = await createSignedInUser(server);
+  const patient = await createLinkedPatient(server, user);
+
+  await publishFollowUp(server, await publishVisit(server, patient), {
+    description: 'Pressure review',
+  });
+  await publishLabReport(server, patient.patientNumber);
+  await uploadDocument(server, user, { category: 'prescription', rxNames: ['metformin'] });
+  await createAppointment(server, user);
+  await createHomeCareRequest(server, user, { address: 'Çınar Sokak 12' });
+});
+
+beforeEach(() => renderPortal({ user, initialUrl: '/timeline' }));
+
+test.each([
+  [/Visit, /, /Pressure review/],
+  [/Lab result, /, /90 mg\/dL/],
+  [/Document, /, /metformin/],
+  [/Appointment, /, /Cancel appointment/],
+  [/Home care, /, /Çınar Sokak 12/],
+])('the item %s opens its record', async (itemName, expectedText) => {
+  await pressButton(itemName);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('finds a lab report by the name of a test in it', async () => {
+  await enterText('Search the timeline', 'glucose');
+
+  await waitFor(() => expect(screen.getByText(SUBTITLE_PATTERN)).toHaveTextContent(/^Lab result/));
+});
+
+test('shows only the chosen kind of record', async () => {
+  await pressControl('radio', 'Documents');
+
+  await waitFor(() => expect(screen.getByText(SUBTITLE_PATTERN)).toHaveTextContent(/^Document/));
+});

@@ -79,7 +79,7 @@ describe('with the lock on and authentication refused', () => {
   });
 
   test('typed input survives a lock', async () => {
-    await pressButton(/^Your profile/);
+    await pressButton(/Your profile/);
     await enterText('Full name', 'Ayşe Yılm');
 
     await lockByTimeout();

@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { AppLockSetting } from '../app-lock/app-lock-setting';
+import { HealthSyncRow } from '../health-sync/health-sync-row';
 import { LanguageSetting } from './language-setting';
 import { SignOutButton } from './sign-out-button';
 
@@ -32,6 +33,9 @@ export function SettingsScreen(): ReactNode {
         />
       </ListGroup>
       <AppLockSetting />
+      <ListGroup>
+        <HealthSyncRow />
+      </ListGroup>
       <LanguageSetting />
       <SignOutButton />
       <Button

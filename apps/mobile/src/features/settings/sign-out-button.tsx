@@ -3,11 +3,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { ErrorNotice } from '../../ui/notice';
+import { usePendingUploadCount } from '../documents/upload-queue-provider';
+import { useUnsentEntryCount } from '../indicators/entry-queue-provider';
 import { useConfirmedSignOut } from './use-confirmed-sign-out';
 
 function useSignOutMessage(): string {
   const { t } = useTranslation();
-  return t('settings.signOutMessage');
+  const unsentEntryCount = useUnsentEntryCount();
+  const pendingUploadCount = usePendingUploadCount();
+
+  if (unsentEntryCount === 0 && pendingUploadCount === 0) return t('settings.signOutMessage');
+
+  const sentences = [
+    unsentEntryCount > 0 && t('settings.unsentEntries', { count: unsentEntryCount }),
+    pendingUploadCount > 0 && t('settings.pendingUploads', { count: pendingUploadCount }),
+    t('settings.unsentWarning'),
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 export function SignOutButton(): ReactNode {

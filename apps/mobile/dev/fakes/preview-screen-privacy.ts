@@ -2,6 +2,5 @@ import type { ScreenPrivacy } from '../../src/ports/screen-privacy';
 
 /** A browser has no app switcher. */
 export const previewScreenPrivacy: ScreenPrivacy = {
-  enableAppSwitcherProtection: () => Promise.resolve(),
-  disableAppSwitcherProtection: () => Promise.resolve(),
+  enableAppSwitcherProtection: () => () => undefined,
 };

@@ -4,15 +4,23 @@ import type { ScreenPrivacy } from '../ports/screen-privacy';
 
 const MAX_BLUR_INTENSITY = 1;
 
-export const deviceScreenPrivacy: ScreenPrivacy = {
-  // On Android this sets FLAG_SECURE, which blanks the app switcher and also blocks screenshots.
-  enableAppSwitcherProtection: () =>
-    Platform.OS === 'ios'
-      ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : ScreenCapture.preventScreenCaptureAsync(),
+let secureFlagRequestCount = 0;
 
-  disableAppSwitcherProtection: () =>
-    Platform.OS === 'ios'
-      ? ScreenCapture.disableAppSwitcherProtectionAsync()
-      : ScreenCapture.allowScreenCaptureAsync(),
+function enableBlur(): () => void {
+  void ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+  return () => void ScreenCapture.disableAppSwitcherProtectionAsync();
+}
+
+/** Sets FLAG_SECURE, which blanks the app switcher and also blocks screenshots. */
+function enableSecureFlag(): () => void {
+  // A recreated activity needs the flag again, and the library ignores a key that is still active.
+  secureFlagRequestCount += 1;
+  const key = `app-switcher-${secureFlagRequestCount}`;
+
+  void ScreenCapture.preventScreenCaptureAsync(key);
+  return () => void ScreenCapture.allowScreenCaptureAsync(key);
+}
+
+export const deviceScreenPrivacy: ScreenPrivacy = {
+  enableAppSwitcherProtection: Platform.OS === 'ios' ? enableBlur : enableSecureFlag,
 };

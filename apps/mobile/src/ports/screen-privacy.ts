@@ -1,5 +1,4 @@
 export interface ScreenPrivacy {
-  /** Keeps the app's content out of the system's app switcher. */
-  enableAppSwitcherProtection: () => Promise<void>;
-  disableAppSwitcherProtection: () => Promise<void>;
+  /** Keeps the app's content out of the app switcher. Returns the function that ends this. */
+  enableAppSwitcherProtection: () => () => void;
 }

@@ -6,15 +6,6 @@ import { AppLockContext } from './app-lock-context';
 import { LockScreen } from './lock-screen';
 import { useLockStatus } from './use-lock-status';
 
-function useAppSwitcherProtection(): void {
-  const { screenPrivacy } = useDependencies();
-
-  useEffect(() => {
-    void screenPrivacy.enableAppSwitcherProtection();
-    return () => void screenPrivacy.disableAppSwitcherProtection();
-  }, [screenPrivacy]);
-}
-
 /** True from `background` until `active`, which is when the lock timeout is evaluated. */
 function useIsSuspended(): boolean {
   const { appLifecycle } = useDependencies();
@@ -36,10 +27,12 @@ function useIsSuspended(): boolean {
  * first unlock. Later locks only hide them, which preserves typed input.
  */
 export function AppLock({ children }: { children: ReactNode }): ReactNode {
+  const { screenPrivacy } = useDependencies();
   const colors = useColors();
   const { status, unlockApp, saveIsEnabled } = useLockStatus();
   const isSuspended = useIsSuspended();
-  useAppSwitcherProtection();
+
+  useEffect(() => screenPrivacy.enableAppSwitcherProtection(), [screenPrivacy]);
 
   if (status === 'loading') return null;
 

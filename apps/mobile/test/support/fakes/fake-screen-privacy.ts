@@ -1,12 +1,11 @@
 class FakeScreenPrivacy {
   isProtected = false;
 
-  enableAppSwitcherProtection = async () => {
+  enableAppSwitcherProtection = () => {
     this.isProtected = true;
-  };
-
-  disableAppSwitcherProtection = async () => {
-    this.isProtected = false;
+    return () => {
+      this.isProtected = false;
+    };
   };
 }
 

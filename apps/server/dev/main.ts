@@ -82,6 +82,7 @@ await runUntilSignal(async () => {
 Browser preview   http://localhost:${process.env.RCT_METRO_PORT ?? 8081}
 API docs          http://localhost:${configuration.PORT}/docs
 Back office key   ${configuration.BACK_OFFICE_API_KEY}
+Decline payments  curl -X PUT http://localhost:${configuration.PORT}/dev/payment-mode/decline
 Demo account      ${DEMO_PHONE} (sample data; emailed codes are printed here)
 `);
 

@@ -2,7 +2,7 @@ import type { PersonalDetails } from '@portal/contract/account';
 import { createApiClient } from '@portal/contract/api-client';
 import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
-import { createSession } from '../../src/access/sessions.ts';
+import { createSession, deleteSession, requireSession } from '../../src/access/sessions.ts';
 import {
   findSelfProfile,
   findUserByPhone,
@@ -40,6 +40,7 @@ export async function runAsDemoUser(
 
   // Signing in over HTTP would use up the hourly codes of DEMO_PHONE.
   const token = await createSession(server.dependencies, user.id);
+  const session = await requireSession(server.dependencies, token);
   const api = createApiClient({ baseUrl: server.url, token });
 
   try {
@@ -57,6 +58,6 @@ export async function runAsDemoUser(
       firstSeedDate: getCalendarDate(user.createdAt),
     });
   } finally {
-    await api.callRoute(routes.deleteSession, {});
+    await deleteSession(database, session);
   }
 }

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { IndicatorType } from '@portal/contract/indicator-rules';
-import type { ChartRange, HealthSample } from '@portal/contract/indicators';
+import type {
+  ChartRange,
+  EntryInput,
+  HealthSample,
+  IndicatorEntry,
+} from '@portal/contract/indicators';
 import { routes } from '@portal/contract/route-table';
 import type { TestBackend } from './test-backend.ts';
 import type { TestProfile } from './users.ts';
@@ -19,6 +24,17 @@ export function createIndicatorEntry(
   return api.callRoute(routes.createIndicatorEntry, {
     params: { profileId },
     body: { id: randomUUID(), measuredAt: server.clock.now().toISOString(), ...attributes },
+  });
+}
+
+export function updateIndicatorEntry(
+  { api, profileId }: TestProfile,
+  entry: IndicatorEntry,
+  changes: Partial<EntryInput>,
+) {
+  return api.callRoute(routes.updateIndicatorEntry, {
+    params: { profileId, entryId: entry.id },
+    body: { ...entry, ...changes } as EntryInput,
   });
 }
 

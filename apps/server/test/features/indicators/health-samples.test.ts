@@ -1,0 +1,135 @@
+import { createRelative } from '@portal/test-support/family';
+import {
+  createIndicatorEntry,
+  deleteIndicatorEntry,
+  importHealthSamples,
+  listIndicatorEntries,
+  listIndicatorValues,
+  updateIndicatorEntry,
+} from '@portal/test-support/indicators';
+import { createSignedInUser } from '@portal/test-support/users';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { createTestServer } from '../../support/test-server.ts';
+
+const server = await createTestServer();
+
+const SAMPLE = {
+  externalId: 'scale-1',
+  type: 'weight',
+  value: 81,
+  measuredAt: '2027-01-10T08:00:00+03:00',
+};
+
+let user;
+beforeEach(async () => {
+  user = await createSignedInUser(server);
+});
+
+test('stores a sample once when it repeats within and across concurrent requests', async () => {
+  await Promise.all([1, 2, 3].map(() => importHealthSamples(user, [SAMPLE, SAMPLE])));
+
+  expect(await listIndicatorEntries(user, 'weight')).toMatchObject([
+    { value: 81, source: 'healthStore' },
+  ]);
+});
+
+test('keeps a manual entry that has the time of a sample', async () => {
+  await createIndicatorEntry(server, user, { ...SAMPLE, value: 80 });
+
+  await importHealthSamples(user, [SAMPLE]);
+
+  expect((await listIndicatorValues(user, 'weight')).toSorted()).toEqual([80, 81]);
+});
+
+test.each([
+  ['an out-of-range value', { value: 900 }],
+  ['no value', { value: null }],
+  ['an unknown type', { type: 'mood' }],
+  ['a future time', { measuredAt: '2027-01-12T08:00:00+03:00' }],
+  ['a malformed time', { measuredAt: 'yesterday' }],
+  ['a diastolic above the systolic', { type: 'bloodPressure', systolic: 90, diastolic: 100 }],
+])('skips and counts a sample with %s', async (_description, attributes) => {
+  const invalidSample = { ...SAMPLE, externalId: 'scale-2', ...attributes };
+
+  expect(await importHealthSamples(user, [invalidSample, SAMPLE])).toMatchObject({
+    insertedCount: 1,
+    skippedCount: 1,
+  });
+});
+
+test("refuses samples for a relative's profile", async () => {
+  const relative = await createRelative(server, user);
+
+  await expect(importHealthSamples(relative, [SAMPLE])).rejects.toMatchObject({
+    code: 'invalid_request',
+  });
+});
+
+test('refuses more than 5,000 samples in one request', async () => {
+  await expect(importHealthSamples(user, Array(5001).fill(SAMPLE))).rejects.toMatchObject({
+    errors: [{ field: 'samples' }],
+  });
+});
+
+test("a record's id deletes its suffixed samples and no other record", async () => {
+  await importHealthSamples(user, [
+    { ...SAMPLE, externalId: 'record-1#a', value: 60 },
+    { ...SAMPLE, externalId: 'record-1#b', value: 61 },
+    { ...SAMPLE, externalId: 'record-10#a', value: 62 },
+    { ...SAMPLE, externalId: 'record-1!', value: 62 },
+  ]);
+
+  await importHealthSamples(user, [], ['record-1']);
+
+  expect(await listIndicatorValues(user, 'weight')).toEqual([62, 62]);
+});
+
+describe('an imported sample', () => {
+  let entry;
+  beforeEach(async () => {
+    await importHealthSamples(user, [SAMPLE]);
+    [entry] = await listIndicatorEntries(user, 'weight');
+  });
+
+  test('takes an edit from the source', async () => {
+    await importHealthSamples(user, [{ ...SAMPLE, value: 79 }]);
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([79]);
+  });
+
+  test('takes a deletion from the source', async () => {
+    await importHealthSamples(user, [], [SAMPLE.externalId]);
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([]);
+  });
+
+  test('does not return after the user deletes it', async () => {
+    await deleteIndicatorEntry(user, entry.id);
+
+    await importHealthSamples(user, [SAMPLE]);
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([]);
+  });
+
+  test("keeps the user's edit when the source replaces it", async () => {
+    await updateIndicatorEntry(user, entry, { value: 82 });
+
+    await importHealthSamples(user, [{ ...SAMPLE, value: 79 }], [SAMPLE.externalId]);
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([82]);
+  });
+
+  test('is unaffected by the same externalId in another account', async () => {
+    const otherUser = await createSignedInUser(server);
+
+    await importHealthSamples(otherUser, [{ ...SAMPLE, value: 50 }], [SAMPLE.externalId]);
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([81]);
+  });
+
+  test('has a BMI once there is a height', async () => {
+    await createIndicatorEntry(server, user, { type: 'height', value: 180 });
+
+    expect(await listIndicatorValues(user, 'bmi')).toEqual([25]);
+  });
+});

@@ -18,14 +18,17 @@ export const indicatorsMigration = `
     local_instant text not null,
     local_date date not null,
     note text not null,
-    external_id text collate "C",
+    external_id text,
+    -- One health store record can hold many samples, whose ids are record#suffix.
+    external_record_id text generated always as (split_part(external_id, '#', 1)) stored,
     primary key (profile_id, id),
     check ((type = 'bloodPressure') = (diastolic is not null))
   );
   -- Only the primary key starts with profile_id. Otherwise the planner, which expects few rows per
   -- profile, can pick an index that reads a whole history to find one id.
   create index on indicator_entries (type, profile_id, measured_at, id);
-  create index on indicator_entries (external_id, profile_id) where external_id is not null;
+  create index on indicator_entries (external_record_id, profile_id)
+    where external_record_id is not null;
 
   -- Keeps a repeated create or a later sync from restoring an entry that the user deleted.
   create table indicator_tombstones (

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@portal/contract/durations';
-import { QueryClient } from '@tanstack/react-query';
+import { isTransientError } from '@portal/contract/errors';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState, type ReactNode } from 'react';
 import { createPersistOptions } from '../offline/cache-persister';
@@ -12,6 +13,12 @@ function createQueryClient(): QueryClient {
   const createdAt = Date.now();
 
   return new QueryClient({
+    queryCache: new QueryCache({
+      // Cached data stays only after a network failure, a timeout or a 5xx response.
+      onError: (error, query) => {
+        if (!isTransientError(error)) query.setState({ data: undefined });
+      },
+    }),
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,

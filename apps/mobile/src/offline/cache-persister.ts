@@ -1,5 +1,4 @@
 import { HOUR_MS } from '@portal/contract/durations';
-import { isTransientError } from '@portal/contract/errors';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData, Query } from '@tanstack/react-query';
 import type {
@@ -35,8 +34,7 @@ export function isExpiredRelativeData(
 }
 
 function shouldPersistQuery({ meta, state }: Query): boolean {
-  const wasRefused = state.error !== null && !isTransientError(state.error);
-  return meta?.isPersisted === true && state.data !== undefined && !wasRefused;
+  return meta?.isPersisted === true && state.data !== undefined;
 }
 
 function limitPageCount(data: unknown): unknown {

@@ -1,26 +1,67 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openScreen } from '../../navigation/open-screen';
 import { useProfiles } from '../../session/profile-context';
 import { Avatar } from '../../ui/avatar';
+import { Button } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { EmptyState } from '../../ui/state-views';
+import { useProfileList } from '../account/account-queries';
+import { ConsentBadge } from './consent-badge';
 
 export function FamilyScreen(): ReactNode {
   const { t } = useTranslation();
-  const { profiles } = useProfiles();
+  const { profiles, selfProfile } = useProfiles();
+  const { refetch } = useProfileList();
+  const relatives = profiles.filter((profile) => profile.relation !== 'self');
 
   return (
-    <Screen title={t('shell.menu.family.title')}>
+    <Screen
+      title={t('shell.menu.family.title')}
+      onRefresh={refetch}
+      footer={
+        <Button
+          icon={UserRoundPlus}
+          label={t('family.add')}
+          onPress={() => openScreen('/add-relative')}
+        />
+      }
+    >
       <ListGroup>
-        {profiles.map(({ id, name, relation }) => (
-          <ListRow
-            key={id}
-            leading={<Avatar name={name} />}
-            title={name}
-            subtitle={t(`family.relations.${relation}`)}
-          />
-        ))}
+        <ListRow
+          leading={<Avatar name={selfProfile.name} />}
+          title={selfProfile.name}
+          subtitle={t('family.relations.self')}
+        />
       </ListGroup>
+
+      {relatives.length === 0 ? (
+        <EmptyState
+          icon={UsersRound}
+          title={t('family.emptyTitle')}
+          message={t('family.emptyMessage')}
+        />
+      ) : (
+        <Section title={t('family.relatives')}>
+          <ListGroup>
+            {relatives.map(({ id, name, relation, consentStatus }) => (
+              <ListRow
+                key={id}
+                leading={<Avatar name={name} />}
+                title={name}
+                subtitle={t(`family.relations.${relation}`)}
+                onPress={() => openScreen(`/family/${id}`)}
+              >
+                <ConsentBadge status={consentStatus} />
+              </ListRow>
+            ))}
+          </ListGroup>
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -49,7 +49,10 @@ function CodeStep({ name }: { name: string }): ReactNode {
   const [isResent, setIsResent] = useState(false);
   const resendCode = useRequestRecordsCode(() => setIsResent(true));
   const confirmCode = useConfirmRecordsCode();
-  const { codeField, submitForm } = useCodeForm(confirmCode.start);
+  const { codeField, submitForm } = useCodeForm((verificationCode) => {
+    setIsResent(false);
+    confirmCode.start(verificationCode);
+  });
 
   return (
     <Screen
@@ -66,9 +69,10 @@ function CodeStep({ name }: { name: string }): ReactNode {
       <AppText variant="heading">{t('signIn.codeTitle')}</AppText>
       <AppText color="textSecondary">{t('patients.codeSent', { name })}</AppText>
       {codeField}
-      <ErrorNotice error={resendCode.error ?? confirmCode.error} />
-      {isResent && !resendCode.error && (
+      {isResent ? (
         <Notice tone="success" message={t('patients.codeResent')} />
+      ) : (
+        <ErrorNotice error={confirmCode.error} />
       )}
       <Button
         variant="text"
@@ -76,6 +80,7 @@ function CodeStep({ name }: { name: string }): ReactNode {
         isLoading={resendCode.isPending}
         onPress={resendCode.start}
       />
+      <ErrorNotice error={resendCode.error} />
       <Notice tone="neutral" title={t('patients.helpTitle')} message={t('patients.help')} />
     </Screen>
   );

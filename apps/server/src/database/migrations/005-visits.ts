@@ -13,6 +13,8 @@ export const visitsMigration = `
     search_text text not null
   );
   create index on visits (patient_id, visited_at, id);
+  create index on visits (unit_id);
+  create index on visits (doctor_id);
   create index on visits (appointment_id);
 
   create table follow_ups (

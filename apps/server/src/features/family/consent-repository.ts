@@ -80,3 +80,13 @@ export async function listBookedAppointmentIds(
     .execute();
   return appointments.map(({ id }) => id);
 }
+
+export async function listOpenRequestIds(database: Database, profileId: string): Promise<string[]> {
+  const requests = await database
+    .selectFrom('homeCareRequests')
+    .select('id')
+    .where('profileId', '=', profileId)
+    .where('status', 'not in', ['completed', 'cancelled'])
+    .execute();
+  return requests.map(({ id }) => id);
+}

@@ -10,13 +10,16 @@ export const guardianExpiryJob: JobDefinition = {
   cron: '0 * * * *',
 };
 
+// In the daytime, because the notice is pushed to the phone.
+export const guardianNoticeJob: JobDefinition = {
+  name: 'send-guardian-notices',
+  cron: '0 10 * * *',
+};
+
 export function registerFamilyJobs(dependencies: ServerDependencies): void {
   const { jobQueue } = dependencies;
 
   jobQueue.registerJob(consentMailJob, ({ profileId }) => sendConsentMail(dependencies, profileId));
-
-  jobQueue.registerJob(guardianExpiryJob, async () => {
-    await revokeExpiredGuardianLinks(dependencies);
-    await sendGuardianExpiryNotices(dependencies);
-  });
+  jobQueue.registerJob(guardianExpiryJob, () => revokeExpiredGuardianLinks(dependencies));
+  jobQueue.registerJob(guardianNoticeJob, () => sendGuardianExpiryNotices(dependencies));
 }

@@ -5,7 +5,7 @@ import { publishUserEvent } from '../../events/publish-live-event.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { insertFeedEvent } from '../event-feed/event-feed-repository.ts';
 import { insertLinkBlock } from '../patients/patient-link-repository.ts';
-import { listBookedAppointmentIds } from './consent-repository.ts';
+import { listBookedAppointmentIds, listOpenRequestIds } from './consent-repository.ts';
 import {
   getPatientContact,
   lockAnyProfile,
@@ -31,10 +31,14 @@ async function reportRevocation(
 ): Promise<void> {
   const { patientNumber } = await getPatientContact(transaction, profileId);
   const appointmentIds = await listBookedAppointmentIds(transaction, profileId);
+  const requestIds = await listOpenRequestIds(transaction, profileId);
 
   await insertFeedEvent(
     transaction,
-    { type: 'consentRevoked', data: { profileId, patientNumber, cause, appointmentIds } },
+    {
+      type: 'consentRevoked',
+      data: { profileId, patientNumber, cause, appointmentIds, requestIds },
+    },
     now,
   );
 }

@@ -12,7 +12,9 @@ import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { recordAttendance } from '../attendance/record-attendance.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
+import { resolveAppointments } from './resolve-appointments.ts';
 import { applyVisitChanges, type VisitTable } from './visit-changes.ts';
 
 async function fillUnitCodes(
@@ -31,19 +33,6 @@ async function fillUnitCodes(
     rowNumber,
     item: { ...item, unitCode: item.unitCode ?? unitCodeByDoctorCode.get(item.doctorCode) ?? '' },
   }));
-}
-
-/** Account deletion removes appointments, and must not make the hospital's export fail. */
-async function listExistingAppointmentIds(
-  database: Database,
-  rows: ImportRow<VisitImport>[],
-): Promise<Set<string>> {
-  const appointments = await database
-    .selectFrom('appointments')
-    .select('id')
-    .where(sql<boolean>`id = any (${rows.flatMap(({ item }) => item.appointmentId ?? [])})`)
-    .execute();
-  return new Set(appointments.map(({ id }) => id));
 }
 
 async function convertToVisits(
@@ -65,7 +54,7 @@ async function convertToVisits(
     column: 'code',
     idField: 'unitId',
   });
-  const appointmentIds = await listExistingAppointmentIds(database, rows);
+  const appointmentIds = await resolveAppointments(database, resolvedRows);
 
   const converter = new ImportTimeConverter(timeZone);
   const visits = resolvedRows.map(
@@ -90,6 +79,10 @@ export async function importVisits(
   await applyVisitChanges(dependencies.database, 'visits', rows, async (transaction) => {
     const visits = await convertToVisits(transaction, rows, dependencies.configuration.TIME_ZONE);
     await upsertRows(transaction, 'visits', 'code', visits);
+
+    for (const { appointmentId } of visits) {
+      if (appointmentId) await recordAttendance(dependencies, transaction, appointmentId);
+    }
   });
 }
 

@@ -1,0 +1,1 @@
+export { VisitListScreen as default } from '../../../../features/visits/visit-list-screen';

@@ -1,0 +1,1 @@
+export { RelativeScreen as default } from '../../../../features/family/relative-screen';

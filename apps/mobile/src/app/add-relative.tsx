@@ -1,0 +1,1 @@
+export { AddRelativeScreen as default } from '../features/family/add-relative-screen';

@@ -1,0 +1,150 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ConsentRequest, Profile } from '@portal/contract/family';
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { leaveFlow } from '../../navigation/open-screen';
+import { useDependencies } from '../../ports/portal-dependencies';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { ErrorNotice, Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/state-views';
+import { useCodeForm } from '../patients/use-code-form';
+import { CONSENT_SCHEMAS, ConsentField, getConsentMethod } from './consent-fields';
+import { ConsentFooter } from './consent-footer';
+import { useConfirmConsent, useRequestConsent } from './family-queries';
+import { RoutedRelative } from './routed-relative';
+import { SwitchProfileButton } from './switch-profile-button';
+
+interface StepProps {
+  relative: Profile;
+}
+
+function RequestStep({
+  relative,
+  onRequested,
+}: StepProps & { onRequested: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useDependencies();
+  const method = getConsentMethod(relative.birthDate, clock);
+  const schema: z.ZodType<ConsentRequest, ConsentRequest> = CONSENT_SCHEMAS[method];
+
+  const form = useForm<ConsentRequest>({
+    resolver: zodResolver(schema),
+    defaultValues: { email: relative.consentEmail ?? '' },
+  });
+  const requestConsent = useRequestConsent(relative.id, ({ id }) => {
+    router.setParams({ relativeId: id });
+    onRequested();
+  });
+
+  return (
+    <Screen
+      title={t('family.consentTitle')}
+      footer={
+        <ConsentFooter
+          method={method}
+          action={requestConsent}
+          onSubmit={() => void form.handleSubmit(requestConsent.start)()}
+        />
+      }
+    >
+      <AppText variant="heading">{t('family.requestTitle', { name: relative.name })}</AppText>
+      <FormProvider {...form}>
+        <ConsentField method={method} />
+      </FormProvider>
+    </Screen>
+  );
+}
+
+function CodeStep({
+  relative,
+  onChangeEmail,
+}: StepProps & { onChangeEmail: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [isResent, setIsResent] = useState(false);
+  const resendCode = useRequestConsent(relative.id, () => setIsResent(true));
+  const confirmConsent = useConfirmConsent(relative.id);
+  const { codeField, submitForm } = useCodeForm((verificationCode) => {
+    setIsResent(false);
+    confirmConsent.start(verificationCode);
+  });
+
+  return (
+    <Screen
+      title={t('family.consentTitle')}
+      footer={
+        <Button
+          label={t('family.confirmCode')}
+          isLoading={confirmConsent.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <AppText variant="heading">{t('family.codeTitle', { name: relative.name })}</AppText>
+      <AppText color="textSecondary">
+        {t('family.codeSent', { email: relative.consentEmail })}
+      </AppText>
+      {codeField}
+      {isResent ? (
+        <Notice tone="success" message={t('signIn.codeResent')} />
+      ) : (
+        <ErrorNotice error={confirmConsent.error} />
+      )}
+
+      <Row isWrapping style={{ justifyContent: 'space-between' }}>
+        <Button
+          variant="text"
+          label={t('signIn.resendCode')}
+          isLoading={resendCode.isPending}
+          onPress={() => resendCode.start({})}
+        />
+        <Button variant="text" label={t('family.changeEmail')} onPress={onChangeEmail} />
+      </Row>
+      <ErrorNotice error={resendCode.error} />
+    </Screen>
+  );
+}
+
+function ActiveStep({ relative }: StepProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Screen
+      title={t('family.consentTitle')}
+      footer={
+        <>
+          <SwitchProfileButton relative={relative} navigate={leaveFlow} />
+          <Button variant="text" label={t('common.done')} onPress={() => leaveFlow('/family')} />
+        </>
+      }
+    >
+      <EmptyState
+        icon={CircleCheck}
+        tone="success"
+        title={t('family.activeTitle')}
+        message={t('family.activeMessage', { name: relative.name })}
+      />
+    </Screen>
+  );
+}
+
+function ConsentSteps({ relative }: StepProps): ReactNode {
+  const [isChangingEmail, setIsChangingEmail] = useState(false);
+
+  if (relative.consentStatus === 'active') return <ActiveStep relative={relative} />;
+  if (relative.consentStatus === 'revoked' || isChangingEmail) {
+    return <RequestStep relative={relative} onRequested={() => setIsChangingEmail(false)} />;
+  }
+  return <CodeStep relative={relative} onChangeEmail={() => setIsChangingEmail(true)} />;
+}
+
+/** Takes a link from revoked through pending to active. The link's status selects the step. */
+export function ConsentScreen(): ReactNode {
+  return <RoutedRelative>{(relative) => <ConsentSteps relative={relative} />}</RoutedRelative>;
+}

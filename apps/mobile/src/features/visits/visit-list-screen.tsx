@@ -1,0 +1,98 @@
+import type { FollowUp, Visit } from '@portal/contract/visits';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PagedQuery } from '../../api/use-route-query';
+import { openScreen } from '../../navigation/open-screen';
+import { useSelectedProfile } from '../../session/profile-context';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { ListScreen } from '../../ui/list-screen';
+import { getVisibleData, QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { startBooking } from '../booking/booking-steps';
+import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
+import { FollowUpCard } from './follow-up-card';
+import { VisitHeading } from './visit-heading';
+import { usePlannedFollowUps, useVisits } from './visit-queries';
+
+function VisitCard({ visit }: { visit: Visit }): ReactNode {
+  return (
+    <Card onPress={() => openScreen(`/visits/${visit.id}`)}>
+      <VisitHeading visit={visit} />
+      <AppText numberOfLines={2}>{visit.summary}</AppText>
+    </Card>
+  );
+}
+
+function PlannedFollowUps({ query }: { query: PagedQuery<FollowUp> }): ReactNode {
+  const { t } = useTranslation();
+  if (query.isPending || getVisibleData(query)?.length === 0) return null;
+
+  return (
+    <Section title={t('visits.plannedFollowUps')}>
+      <QueryView query={query}>
+        {(followUps) =>
+          followUps.map((followUp) => <FollowUpCard key={followUp.id} followUp={followUp} />)
+        }
+      </QueryView>
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('visits.moreFollowUps')}
+          isLoading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}
+
+function LinkedVisitList({ title }: { title: string }): ReactNode {
+  const { t } = useTranslation();
+  const visitsQuery = useVisits();
+  const followUpsQuery = usePlannedFollowUps();
+  const hasVisits = Boolean(getVisibleData(visitsQuery)?.length);
+
+  return (
+    <ListScreen
+      title={title}
+      hasPatientData
+      query={{
+        ...visitsQuery,
+        refetch: () => Promise.all([visitsQuery.refetch(), followUpsQuery.refetch()]),
+      }}
+      header={
+        hasVisits && (
+          <>
+            <PlannedFollowUps query={followUpsQuery} />
+            <AppText variant="subheading">{t('visits.pastVisits')}</AppText>
+          </>
+        )
+      }
+      renderItem={(visit) => <VisitCard visit={visit} />}
+      emptyState={{
+        icon: Stethoscope,
+        title: t('visits.emptyTitle'),
+        message: t('visits.emptyMessage'),
+        action: { label: t('visits.bookAppointment'), onPress: startBooking },
+      }}
+    />
+  );
+}
+
+export function VisitListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isLinked } = useSelectedProfile();
+  const title = t('shell.menu.visits.title');
+  if (isLinked) return <LinkedVisitList title={title} />;
+
+  // "No visits yet" could be untrue for a profile that cannot read the hospital's records.
+  return (
+    <Screen title={title} hasPatientData>
+      <ConnectRecordsPrompt />
+    </Screen>
+  );
+}

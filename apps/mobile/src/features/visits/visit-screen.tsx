@@ -1,0 +1,72 @@
+import type { Visit } from '@portal/contract/visits';
+import { useLocalSearchParams } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+import { openScreen } from '../../navigation/open-screen';
+import { AppText } from '../../ui/app-text';
+import { Card } from '../../ui/card';
+import { ListGroup, ListRow } from '../../ui/list-row';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { FollowUpCard } from './follow-up-card';
+import { VisitHeading } from './visit-heading';
+import { useVisit } from './visit-queries';
+
+function VisitDetails({ visit }: { visit: Visit }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { summary, documents, followUps } = visit;
+
+  return (
+    <>
+      <Card>
+        <VisitHeading visit={visit} />
+      </Card>
+
+      <Section title={t('visits.diagnoses')}>
+        <Card>
+          <AppText selectable>{summary}</AppText>
+        </Card>
+      </Section>
+
+      {documents.length > 0 && (
+        <Section title={t('visits.documents')}>
+          <ListGroup>
+            {documents.map(({ id, category, date, note }) => (
+              <ListRow
+                key={id}
+                icon={FileText}
+                title={t(`documents.categories.${category}`)}
+                subtitle={note ? `${note}\n${formatDate(date)}` : formatDate(date)}
+                onPress={() => openScreen(`/records/${id}`)}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+
+      {followUps.length > 0 && (
+        <Section title={t('visits.followUps')}>
+          {followUps.map((followUp) => (
+            <FollowUpCard key={followUp.id} followUp={followUp} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function VisitScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { visitId } = useLocalSearchParams<{ visitId: string }>();
+  const visitQuery = useVisit(visitId);
+
+  return (
+    <Screen title={t('visits.detailTitle')} hasPatientData onRefresh={visitQuery.refetch}>
+      <QueryView query={visitQuery}>{(visit) => <VisitDetails visit={visit} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { createDoctor } from '@portal/test-support/directory';
+import { createSlot } from '@portal/test-support/appointments';
+import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
+import { createEmailAddress, createSignedInUser, receiveCode } from '@portal/test-support/users';
+import { publishFollowUp, publishVisit } from '@portal/test-support/visits';
+import { screen } from '@testing-library/react-native';
+import { enterText, pressButton, setConnected } from '../support/interactions';
+import { renderPortal } from '../support/render-portal';
+import { server } from '../support/server';
+
+let user;
+beforeEach(async () => {
+  user = await createSignedInUser(server);
+});
+
+test('shows visits after "Connect hospital records"', async () => {
+  const patient = await publishPatient(server, { ...user, email: createEmailAddress() });
+  const visit = await publishVisit(server, patient);
+  await renderPortal({ user, initialUrl: '/visits' });
+
+  await pressButton('Connect hospital records');
+  const { verificationCode } = await receiveCode(server, patient.email, async () => {
+    await pressButton('Send the code');
+    await screen.findByText('Check your email');
+  });
+  await enterText('6-digit code', verificationCode);
+  await pressButton('Connect');
+  await pressButton('Done');
+
+  expect(await screen.findByText(visit.summary)).toBeOnTheScreen();
+});
+
+describe('with connected records', () => {
+  let doctor;
+  let patient;
+  let visit;
+
+  beforeEach(async () => {
+    doctor = await createDoctor(server, { videoEnabled: false });
+    patient = await createLinkedPatient(server, user);
+    visit = await publishVisit(server, patient, { doctorCode: doctor.code });
+  });
+
+  test('marks a planned follow-up past its due date as overdue', async () => {
+    await publishFollowUp(server, visit, { dueDate: '2020-03-01' });
+
+    await renderPortal({ user, initialUrl: '/visits' });
+
+    await screen.findByText('Due 1 March 2020');
+    expect(screen.getByText('Overdue')).toBeOnTheScreen();
+  });
+
+  test("Book on a follow-up books with the visit's doctor", async () => {
+    const followUp = await publishFollowUp(server, visit);
+    await createSlot(server, user, { doctor });
+    await renderPortal({ user, initialUrl: '/visits' });
+
+    await pressButton(`Book: ${followUp.description}`);
+    await pressButton(/^Earliest available/);
+
+    expect(await screen.findByRole('heading', { name: `Dr. ${doctor.name}` })).toBeOnTheScreen();
+  });
+
+  test('a missed follow-up has no Book button', async () => {
+    await publishFollowUp(server, visit, { status: 'missed' });
+    await renderPortal({ user, initialUrl: '/visits' });
+
+    await pressButton(new RegExp(visit.summary));
+
+    await screen.findByText('Missed');
+    expect(screen.queryByRole('button', { name: /^Book/ })).toBeNull();
+  });
+
+  test('opens a listed visit offline', async () => {
+    const device = await renderPortal({ user, initialUrl: '/visits' });
+    await screen.findByText(visit.summary);
+    await setConnected(device, false);
+
+    await pressButton(new RegExp(visit.summary));
+
+    expect(await screen.findByRole('heading', { name: 'Diagnoses' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,144 @@
+import { routes } from '@portal/contract/route-table';
+import { createChild, createRelative } from '@portal/test-support/family';
+import { publishPatient } from '@portal/test-support/patients';
+import {
+  createEmailAddress,
+  createIdentityNumber,
+  createSignedInUser,
+  receiveCode,
+} from '@portal/test-support/users';
+import { listVisits, publishVisit } from '@portal/test-support/visits';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { countOutcomes } from '../../support/request-outcomes.ts';
+import { createTestServer } from '../../support/test-server.ts';
+
+const server = await createTestServer();
+
+let user;
+let patient;
+beforeEach(async () => {
+  user = await createSignedInUser(server);
+  patient = await publishPatient(server, { ...user, email: createEmailAddress() });
+});
+
+function requestCode({ api, profileId }) {
+  return api.callRoute(routes.requestRecordsCode, { params: { profileId } });
+}
+
+function confirmCode({ api, profileId }, verificationCode) {
+  return api.callRoute(routes.confirmRecordsCode, {
+    params: { profileId },
+    body: { verificationCode },
+  });
+}
+
+async function receiveRecordsCode(profile, address = patient.email) {
+  return (await receiveCode(server, address, () => requestCode(profile))).verificationCode;
+}
+
+test("a code sent to the hospital's address opens the records", async () => {
+  const { summary } = await publishVisit(server, patient);
+
+  await confirmCode(user, await receiveRecordsCode(user));
+
+  expect(await listVisits(user)).toMatchObject([{ summary }]);
+});
+
+test('two parents follow one child', async () => {
+  const firstProfile = await createChild(server, user);
+  await publishVisit(server, await publishPatient(server, { ...firstProfile, email: user.email }));
+  const secondProfile = await createChild(server, await createSignedInUser(server), {
+    identityNumber: firstProfile.identityNumber,
+  });
+
+  await confirmCode(secondProfile, await receiveRecordsCode(secondProfile, user.email));
+
+  expect(await listVisits(firstProfile)).toHaveLength(1);
+  expect(await listVisits(secondProfile)).toHaveLength(1);
+});
+
+describe.each([
+  { match: 'a patient matches', getIdentityNumber: () => patient.identityNumber },
+  { match: 'no patient matches', getIdentityNumber: createIdentityNumber },
+])('when $match', ({ getIdentityNumber }) => {
+  test('a profile can request 5 codes an hour', async () => {
+    const profile = await createSignedInUser(server, { identityNumber: getIdentityNumber() });
+
+    const outcomes = await countOutcomes(Array.from({ length: 6 }, () => requestCode(profile)));
+
+    expect(outcomes).toEqual({ success: 5, too_many_codes: 1 });
+  });
+
+  test('all accounts together have 3 attempts an hour', async () => {
+    const identityNumber = getIdentityNumber();
+    const accounts = await Promise.all(
+      Array.from({ length: 5 }, () => createSignedInUser(server, { identityNumber })),
+    );
+
+    const outcomes = await countOutcomes(accounts.map((account) => confirmCode(account, '000000')));
+
+    expect(outcomes).toEqual({ invalid_code: 3, too_many_attempts: 2 });
+  });
+});
+
+test('an address receives at most 5 codes an hour from all accounts', async () => {
+  const otherUser = await createSignedInUser(server, { identityNumber: user.identityNumber });
+
+  await Promise.all([user, user, user, otherUser, otherUser, otherUser].map(requestCode));
+
+  expect(await server.listMail(patient.email)).toHaveLength(5);
+});
+
+describe('no code is sent', () => {
+  test('to an address that another adult shares', async () => {
+    await publishPatient(server, { email: patient.email });
+
+    await requestCode(user);
+
+    expect(await server.listMail(patient.email)).toEqual([]);
+  });
+
+  test("to the account's own address for an adult relative", async () => {
+    const relative = await createRelative(server, user);
+    await publishPatient(server, { ...relative, email: user.email });
+
+    await requestCode(relative);
+
+    expect(await server.listMail(user.email)).toMatchObject([{ subject: 'Your sign-in code' }]);
+  });
+});
+
+describe('a code is refused', () => {
+  test('in another account', async () => {
+    const otherUser = await createSignedInUser(server, { identityNumber: user.identityNumber });
+
+    await expect(confirmCode(otherUser, await receiveRecordsCode(user))).rejects.toMatchObject({
+      code: 'invalid_code',
+    });
+  });
+
+  test.each([
+    { event: '10 minutes', applyEvent: () => server.clock.advanceTime({ minutes: 10 }) },
+    {
+      event: 'the hospital corrects the address',
+      applyEvent: () => publishPatient(server, { ...patient, email: createEmailAddress() }),
+    },
+    {
+      event: "the profile takes another patient's identity",
+      applyEvent: async () => {
+        const otherPatient = await publishPatient(server, { email: createEmailAddress() });
+        await user.api.callRoute(routes.savePersonalDetails, {
+          body: { ...user, ...otherPatient },
+        });
+      },
+    },
+  ])('after $event', async ({ applyEvent }) => {
+    const verificationCode = await receiveRecordsCode(user);
+
+    await applyEvent();
+
+    await expect(confirmCode(user, verificationCode)).rejects.toMatchObject({
+      code: 'invalid_code',
+    });
+  });
+});

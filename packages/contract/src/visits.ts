@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { doctorReferenceSchema, namedReferenceSchema } from './directory.ts';
+import { documentSchema } from './documents.ts';
 import {
   calendarDateSchema,
   clockTimeSchema,
@@ -26,11 +27,11 @@ const followUpSchema = z.object({
 });
 export type FollowUp = z.infer<typeof followUpSchema>;
 
-const visitDocumentSchema = z.object({
-  id: idSchema,
-  category: z.enum(['lab', 'radiology', 'prescription', 'exam', 'other']),
-  date: calendarDateSchema,
-  note: z.string(),
+const visitDocumentSchema = documentSchema.pick({
+  id: true,
+  category: true,
+  date: true,
+  note: true,
 });
 
 const visitSchema = z.object({

@@ -109,7 +109,7 @@ describe('managing a link', () => {
     const email = createEmailAddress();
     await renderPortal({ user, initialUrl: '/family' });
 
-    await pressButton(/^Mehmet Test.*Revoked/);
+    await pressButton(/Mehmet Test.*Revoked/);
     await pressButton('Renew link');
     await enterText("Relative's email address", email);
     const { verificationCode } = await receiveCode(server, email, async () => {
@@ -151,7 +151,7 @@ describe("a relative's data", () => {
 
   async function openRelativeVisits() {
     await pressButton(/^Switch profile/);
-    await pressButton(new RegExp(`^${relative.name}`));
+    await pressButton(new RegExp(relative.name));
     await pressTab('Health');
     await pressButton(/^Visits and follow-ups/);
   }

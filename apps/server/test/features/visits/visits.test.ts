@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { routes } from '@portal/contract/route-table';
 import { createAppointment, getAppointment } from '@portal/test-support/appointments';
 import { createDoctor, createUnit } from '@portal/test-support/directory';
+import { publishFacilityDocument } from '@portal/test-support/documents';
 import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishFollowUp, publishVisit } from '@portal/test-support/visits';
@@ -121,6 +122,26 @@ describe('visits', () => {
     await expect(retractRecord(routes.retractVisits, { code: 'unknown' })).rejects.toMatchObject({
       errors: [{ row: 1, field: 'code' }],
     });
+  });
+});
+
+describe('documents', () => {
+  test('a visit lists its own documents only', async () => {
+    const visit = await publishVisit(server, patient);
+    await publishFacilityDocument(server, patient, { visitCode: visit.code, note: 'ECG' });
+    await publishFacilityDocument(server, patient, { note: 'Unrelated' });
+
+    expect(await listVisits(user)).toMatchObject([{ documents: [{ note: 'ECG' }] }]);
+  });
+
+  test("a moved visit does not show its previous patient's documents", async () => {
+    const previousPatient = await publishPatient(server);
+    const visit = await publishVisit(server, previousPatient);
+    await publishFacilityDocument(server, previousPatient, { visitCode: visit.code });
+
+    await publishVisit(server, patient, visit);
+
+    expect(await listVisits(user)).toMatchObject([{ documents: [] }]);
   });
 });
 

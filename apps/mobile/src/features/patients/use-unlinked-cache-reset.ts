@@ -1,0 +1,24 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useProfiles } from '../../session/profile-context';
+
+/**
+ * Empties the cache of a profile when it is unlinked. Only open screens refetch, so the hospital
+ * records of closed ones would otherwise stay readable offline.
+ */
+export function useUnlinkedCacheReset(): void {
+  const queryClient = useQueryClient();
+  const { activeProfiles } = useProfiles();
+  const linkedProfileIdsRef = useRef<string[]>([]);
+
+  useEffect(() => {
+    for (const { id, isLinked } of activeProfiles) {
+      const wasLinked = linkedProfileIdsRef.current.includes(id);
+      if (wasLinked && !isLinked) void queryClient.resetQueries({ queryKey: [id] });
+    }
+
+    linkedProfileIdsRef.current = activeProfiles
+      .filter(({ isLinked }) => isLinked)
+      .map(({ id }) => id);
+  }, [activeProfiles, queryClient]);
+}

@@ -1,0 +1,1 @@
+export { AreaPharmaciesScreen as default } from '../../../../features/pharmacies/area-screens';

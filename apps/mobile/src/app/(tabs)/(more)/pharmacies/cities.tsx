@@ -1,0 +1,1 @@
+export { CityListScreen as default } from '../../../../features/pharmacies/area-screens';

@@ -1,0 +1,1 @@
+export { DistrictListScreen as default } from '../../../../features/pharmacies/area-screens';

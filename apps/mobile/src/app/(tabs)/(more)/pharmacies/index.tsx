@@ -1,0 +1,1 @@
+export { NearbyPharmaciesScreen as default } from '../../../../features/pharmacies/nearby-pharmacies-screen';

@@ -1,0 +1,1 @@
+export { QuizListScreen as default } from '../../../../features/quizzes/quiz-list-screen';

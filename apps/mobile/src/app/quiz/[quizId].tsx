@@ -1,0 +1,1 @@
+export { QuizScreen as default } from '../../features/quizzes/quiz-screen';

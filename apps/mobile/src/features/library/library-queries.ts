@@ -1,0 +1,50 @@
+import { hasErrorCode } from '@portal/contract/errors';
+import type { Article, ArticleSummary } from '@portal/contract/library';
+import type { Page } from '@portal/contract/pagination';
+import { routes } from '@portal/contract/route-table';
+import { normalizeSearchText } from '@portal/contract/search-text';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { buildQueryKey } from '../../api/query-keys';
+import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
+import { useLanguage } from '../../i18n/language-provider';
+
+interface ArticleFilter {
+  search: string;
+  topic: string | undefined;
+}
+
+export function useArticleTopics(): UseQueryResult<Page<string>> {
+  const { language } = useLanguage();
+  return useRouteQuery(routes.listArticleTopics, { query: { language } });
+}
+
+export function useArticles(filter: ArticleFilter): PagedQuery<ArticleSummary> {
+  const { language } = useLanguage();
+  return usePagedRouteQuery(routes.listArticles, { query: { ...filter, language } });
+}
+
+export function useArticle(articleId: string): UseQueryResult<Article> {
+  return useRouteQuery(routes.getArticle, { params: { articleId } }, { isPersisted: true });
+}
+
+function matchesSearch({ title, topic, body }: Article, search: string): boolean {
+  const searchText = normalizeSearchText(`${title} ${topic} ${body}`);
+
+  return normalizeSearchText(search)
+    .split(' ')
+    .every((word) => searchText.includes(word));
+}
+
+/** Returns a search over the cached articles, which are those that can be read offline. */
+export function useViewedArticleSearch(): (search: string) => Article[] {
+  const queryClient = useQueryClient();
+
+  return (search) =>
+    queryClient
+      .getQueriesData<Article>({
+        queryKey: buildQueryKey(routes.getArticle, {}),
+        predicate: ({ state }) => !hasErrorCode(state.error, 'not_found'),
+      })
+      .flatMap(([, article]) => article ?? [])
+      .filter((article) => matchesSearch(article, search));
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openScreen } from '../../navigation/open-screen';
+import { Button } from '../../ui/button';
+import { CityListScreen } from './area-screens';
+import {
+  LocationDeniedNotice,
+  LocationRequestCard,
+  LocationUnavailableNotice,
+} from './location-notices';
+import { PharmacyListScreen } from './pharmacy-list-screen';
+import { useNearbyPharmacies } from './pharmacy-queries';
+
+export function NearbyPharmaciesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useNearbyPharmacies();
+
+  // After a failed request, `data` can still hold the status from before the permission was granted.
+  switch (error ? undefined : data?.status) {
+    case 'requestable':
+      return <CityListScreen notice={<LocationRequestCard onSearch={refetch} />} />;
+    case 'denied':
+      return <CityListScreen notice={<LocationDeniedNotice />} />;
+    case 'unavailable':
+      return <CityListScreen notice={<LocationUnavailableNotice onSearch={refetch} />} />;
+  }
+
+  return (
+    <PharmacyListScreen
+      heading={t('pharmacies.nearYou')}
+      query={{ data: data?.pharmacies, error, refetch }}
+      footer={
+        <Button
+          variant="secondary"
+          label={t('pharmacies.chooseArea')}
+          onPress={() => openScreen('/pharmacies/cities')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,135 @@
+import { HOUR_MS } from '@portal/contract/durations';
+import { createPharmacy } from '@portal/test-support/pharmacies';
+import { createSignedInUser } from '@portal/test-support/users';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { formatDistance } from '../../src/features/pharmacies/format-distance';
+import { createFakeDevice } from '../support/fake-device';
+import { pressButton, setAppStatus } from '../support/interactions';
+import { renderPortal } from '../support/render-portal';
+import { server } from '../support/server';
+
+// Both presets publish to one server, so each has its own city and position.
+const CITY = `Çanakkale ${Platform.OS}`;
+const POSITION = { latitude: 40, longitude: Platform.OS === 'ios' ? 26 : 27 };
+
+let user;
+let nearPharmacy;
+let farPharmacy;
+beforeAll(async () => {
+  user = await createSignedInUser(server);
+  const area = { ...POSITION, city: CITY };
+
+  farPharmacy = await createPharmacy(server, { ...area, district: 'Lapseki', latitude: 40.02 });
+  nearPharmacy = await createPharmacy(server, {
+    ...area,
+    district: 'Ayvacık',
+    latitude: 40.004,
+    note: `Open until midnight in ${CITY}`,
+  });
+});
+
+function openPharmacies(geolocationState = {}, device = createFakeDevice()) {
+  Object.assign(device.geolocation, { position: POSITION, ...geolocationState });
+  return renderPortal({ user, device, initialUrl: '/pharmacies' });
+}
+
+async function listPharmacyNames() {
+  const names = await screen.findAllByText(/^Pharmacy /);
+  return names.map((name) => name.props.children);
+}
+
+test('gives the reason before it requests the location permission', async () => {
+  const device = await openPharmacies();
+
+  expect(await screen.findByText(/used only to sort pharmacies/)).toBeOnTheScreen();
+  expect(device.geolocation.requestPermission).not.toHaveBeenCalled();
+});
+
+test('lists the nearest pharmacy first, with its distance', async () => {
+  await openPharmacies();
+
+  await pressButton('Use my location');
+
+  expect((await listPharmacyNames()).slice(0, 2)).toEqual([nearPharmacy.name, farPharmacy.name]);
+  expect(screen.getByText('440 m')).toBeOnTheScreen();
+});
+
+test('shows the note of a duty beside a warning', async () => {
+  await openPharmacies({ permission: 'granted' });
+
+  const note = await screen.findByText(nearPharmacy.note);
+
+  expect(note.parent).toHaveTextContent(/^Hours may be limited, call first/);
+});
+
+test('shows when the list was updated', async () => {
+  await openPharmacies({ permission: 'granted' });
+
+  expect(await screen.findByText(/^List updated .+, \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+test('Call dials the pharmacy', async () => {
+  const device = await openPharmacies({ permission: 'granted' });
+
+  await pressButton(`Call: ${nearPharmacy.name}`);
+
+  expect(device.externalApps.dialPhoneNumber).toHaveBeenCalledWith(nearPharmacy.phone);
+});
+
+test("Directions opens the pharmacy's coordinates", async () => {
+  const device = await openPharmacies({ permission: 'granted' });
+
+  await pressButton(`Directions: ${farPharmacy.name}`);
+
+  expect(device.externalApps.openDirections).toHaveBeenCalledWith({ ...POSITION, latitude: 40.02 });
+});
+
+test('hides a duty that has ended since the server listed it', async () => {
+  const device = createFakeDevice();
+  device.clock.advanceTime(24 * HOUR_MS);
+
+  await openPharmacies({ permission: 'granted' }, device);
+
+  expect(await screen.findByText('No on-duty pharmacies are listed')).toBeOnTheScreen();
+});
+
+test('lists the chosen district when the location permission is refused', async () => {
+  await openPharmacies({ permissionAfterRequest: 'requestable' });
+  await pressButton('Use my location');
+  await screen.findByText('Location access is off');
+
+  await pressButton(CITY);
+  await pressButton('Ayvacık');
+
+  expect(await listPharmacyNames()).toEqual([nearPharmacy.name]);
+});
+
+test('lists pharmacies after the user grants the permission in system settings', async () => {
+  const device = await openPharmacies({ permission: 'denied' });
+  device.externalApps.openSystemSettings.mockImplementation(async () => {
+    device.geolocation.permission = 'granted';
+  });
+
+  await pressButton('Open settings');
+  await setAppStatus(device, 'background');
+  await setAppStatus(device, 'active');
+
+  expect(await screen.findByText(nearPharmacy.name)).toBeOnTheScreen();
+});
+
+test('offers the cities when the phone finds no position', async () => {
+  await openPharmacies({ permission: 'granted', position: null });
+
+  expect(await screen.findByText('Your location could not be found')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: CITY })).toBeOnTheScreen();
+});
+
+test.each([
+  [994, '990 m'],
+  [996, '1.0 km'],
+  [2240, '2.2 km'],
+  [48_600, '49 km'],
+])('formats %i meters as %s', (meters, expectedText) => {
+  expect(formatDistance(meters, (value, digits) => value.toFixed(digits))).toBe(expectedText);
+});

@@ -19,12 +19,12 @@ test('ignores blank lines and carriage returns in an article', () => {
   expect(blocks.map((block) => block.text)).toEqual(['First', 'Second']);
 });
 
-test('a score passes exactly when at least 7 in 10 answers are correct', () => {
+test('a score passes exactly when at least 7 in 10 answers are correct', async () => {
   const counts = fc
     .integer({ min: 1, max: MAX_QUESTION_COUNT })
     .chain((questionCount) => fc.tuple(fc.nat(questionCount), fc.constant(questionCount)));
 
-  fc.assert(
+  await fc.assert(
     fc.property(counts, ([correctCount, questionCount]) => {
       expect(isPassingScore(computeScore(correctCount, questionCount))).toBe(
         10 * correctCount >= 7 * questionCount,

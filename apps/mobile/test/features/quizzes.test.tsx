@@ -41,6 +41,26 @@ test('Back shows the previous question with its answer', async () => {
   expect(screen.getByRole('radio', { name: 'Third option' })).toBeChecked();
 });
 
+test('Back on the first question asks before it discards the answers', async () => {
+  const device = await openQuiz();
+  await pressControl('radio', 'Third option');
+
+  await act(async () => router.back());
+
+  expect(await screen.findByRole('button', { name: /^Quizzes/ })).toBeOnTheScreen();
+  expect(device.dialogs.confirmAction).toHaveBeenCalledTimes(1);
+});
+
+test('a link to a tab leaves the quiz from a later question', async () => {
+  await openQuiz();
+  await pressControl('radio', 'Third option');
+  await pressButton('Next question');
+
+  await act(async () => router.dismissTo('/library'));
+
+  expect(await screen.findByLabelText('Search articles')).toBeOnTheScreen();
+});
+
 test('reviews an incorrect answer with the correct one and its explanation', async () => {
   await openQuiz();
 

@@ -1,0 +1,1 @@
+export { RecordExportScreen as default } from '../../../features/record-export/record-export-screen';

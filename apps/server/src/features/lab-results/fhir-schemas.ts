@@ -19,7 +19,7 @@ function createListSchema<Item extends z.ZodType>(
 
 function createOptionalTextSchema(maxLength: number): z.ZodOptional<z.ZodType<string | undefined>> {
   return createTextSchema(maxLength)
-    .transform((text) => text || undefined)
+    .transform((text) => text.normalize().replaceAll('\u00A0', ' ') || undefined)
     .optional();
 }
 

@@ -1,5 +1,5 @@
 import type { LabFlag, LabValue } from '@portal/contract/lab-results';
-import { listConceptCodes, type Concept } from './fhir-schemas.ts';
+import type { Concept } from './fhir-schemas.ts';
 
 // Codes of HL7's ObservationInterpretation system, most severe first.
 const INTERPRETATION_FLAGS: { code: string; flag: LabFlag }[] = [
@@ -15,7 +15,12 @@ const INTERPRETATION_FLAGS: { code: string; flag: LabFlag }[] = [
 ];
 
 export function findInterpretationFlag(...interpretations: Concept[]): LabFlag | undefined {
-  const codes = listConceptCodes(...interpretations);
+  // In a local code system the same letter can mean something else, such as N for negative.
+  const codes = interpretations
+    .flatMap(({ coding }) => coding)
+    .filter(({ system }) => !system || system.includes('hl7.org/'))
+    .map(({ code }) => code);
+
   return INTERPRETATION_FLAGS.find(({ code }) => codes.includes(code))?.flag;
 }
 

@@ -32,13 +32,21 @@ export function createVersion(
   return {
     statusRank: RANK_BY_STATUS[status],
     issuedAt: normalizeTime(issued ?? meta?.lastUpdated),
-    contentHash: createHash('sha256').update(JSON.stringify(content)).digest('base64url'),
+    contentHash: computeContentHash(content),
   };
 }
 
 // PostgreSQL and Date read a date without a time, and a fraction of a millisecond, differently.
 function normalizeTime(time: string | undefined): string | null {
   return time ? new Date(time).toISOString() : null;
+}
+
+/** An instant has the same hash at any UTC offset. */
+function computeContentHash(content: unknown): string {
+  const json = JSON.stringify(content, (key, value) =>
+    key === 'effectiveAt' || key === 'effectiveText' ? Date.parse(value) : value,
+  );
+  return createHash('sha256').update(json).digest('base64url');
 }
 
 /** Returns 0 when either time is unknown. */

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { routes } from '@portal/contract/route-table';
 import {
   buildBundle,
@@ -10,7 +11,7 @@ import {
   publishLabReport,
   publishLabResources,
 } from '@portal/test-support/lab-results';
-import { createLinkedPatient } from '@portal/test-support/patients';
+import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import * as fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -67,6 +68,15 @@ describe('selection', () => {
     await publishLabReport(server, patientNumber, [{}], { category: undefined });
 
     expect(await listLabReports(user)).toMatchObject([{ name: 'Basic metabolic panel' }]);
+  });
+
+  test('imports the example bundle of the documentation', async () => {
+    await publishPatient(server, { patientNumber: 'P-1001' });
+    const body = JSON.parse(await readFile('docs/examples/lab-bundle.json', 'utf8'));
+
+    const result = await server.backOffice.callRoute(routes.importFhirBundle, { body });
+
+    expect(result).toMatchObject({ reports: { imported: 1 }, observations: { imported: 1 } });
   });
 
   test('accepts application/fhir+json', async () => {

@@ -92,6 +92,15 @@ describe('flags', () => {
     expect(flag).toBe('criticalHigh');
   });
 
+  test('does not read an interpretation of a local code system as a flag', async () => {
+    const { flag } = await publishValues({
+      referenceRange: [buildRange(40, 80)],
+      interpretation: [{ coding: [{ system: 'https://lab.example/codes', code: 'N' }] }],
+    });
+
+    expect(flag).toBe('high');
+  });
+
   test('shows a range in another unit as text, with no flag', async () => {
     expect(await publishValues({ referenceRange: [buildRange(3.9, 5.6, 'mmol/L')] })).toMatchObject(
       {

@@ -56,6 +56,19 @@ describe('repeated imports', () => {
       observations: { imported: 0, unchanged: 1 },
     });
   });
+
+  test.each([
+    ['another UTC offset', { effectiveDateTime: '2026-11-02T05:30:00Z' }],
+    ['decomposed accents', { code: { text: 'Kan şekeri'.normalize('NFD') } }],
+    ['a no-break space', { code: { text: 'Kan\u00A0şekeri' } }],
+  ])('counts the same result with %s as unchanged', async (_description, overrides) => {
+    const originalObservation = { ...observation, code: { text: 'Kan şekeri' } };
+    await publishResources(originalObservation);
+
+    const result = await publishResources({ ...originalObservation, ...overrides });
+
+    expect(result.observations.unchanged).toBe(1);
+  });
 });
 
 describe('amendments', () => {

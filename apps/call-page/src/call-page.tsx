@@ -5,6 +5,7 @@ import type { CallLink } from './call-link.ts';
 import { CallPanel } from './call-panel.tsx';
 import { messages } from './messages.ts';
 import { PatientCard } from './patient-card.tsx';
+import { SharedItemsCard } from './shared-items-card.tsx';
 import { usePolledData } from './use-polled-data.ts';
 
 function describeLoadingState(error: unknown): string {
@@ -35,6 +36,7 @@ export function CallPage({ link }: { link: CallLink }): ReactNode {
           <CallPanel link={link} details={details} />
           <aside>
             <PatientCard details={details} />
+            <SharedItemsCard link={link} />
           </aside>
         </main>
       ) : (

@@ -14,3 +14,7 @@ export function formatDate(isoValue: string): string {
 export function formatDateTime(instant: string): string {
   return `${formatDate(instant)}, ${getClockTime(instant)}`;
 }
+
+export function formatNumber(value: number, maximumFractionDigits?: number): string {
+  return value.toLocaleString(locale, { maximumFractionDigits });
+}

@@ -215,6 +215,37 @@ dt,
   padding: 12px;
 }
 
+.shared-item {
+  padding-top: 12px;
+  border-top: 1px solid var(--divider);
+
+  h3,
+  a {
+    font-size: 1rem;
+    font-weight: 600;
+  }
+  a {
+    color: var(--brand);
+  }
+}
+
+table {
+  width: 100%;
+  margin-top: 4px;
+  table-layout: fixed;
+  border-collapse: collapse;
+  font-variant-numeric: tabular-nums;
+  text-align: right;
+
+  th {
+    font-weight: normal;
+    color: var(--text-secondary);
+  }
+  tbody th {
+    text-align: left;
+  }
+}
+
 @media (width >= 900px) {
   #root {
     height: 100dvh;

@@ -1,1 +1,79 @@
-export const sharingRoutes = {};
+import { z } from 'zod';
+import { appointmentParamsSchema } from './appointments.ts';
+import { documentSchema } from './documents.ts';
+import { createTextSchema, idSchema, instantSchema } from './fields.ts';
+import { indicatorTypeSchema } from './indicator-rules.ts';
+import { defineRoute } from './route.ts';
+import { callRoomParamsSchema } from './video-calls.ts';
+
+export const MAX_SHARED_DOCUMENT_COUNT = 20;
+
+/** The statistics of a shared indicator cover this many days, today included. */
+export const SHARED_PERIOD_DAYS = 90;
+
+const sharingSelectionSchema = z.object({
+  indicatorTypes: z.array(indicatorTypeSchema).max(indicatorTypeSchema.options.length),
+  documentIds: z.array(idSchema).max(MAX_SHARED_DOCUMENT_COUNT),
+});
+export type SharingSelection = z.infer<typeof sharingSelectionSchema>;
+
+const statisticsSchema = z.object({ mean: z.number(), min: z.number(), max: z.number() });
+export type IndicatorStatistics = z.infer<typeof statisticsSchema>;
+
+const sharedIndicatorSchema = z.object({
+  type: indicatorTypeSchema,
+  count: z.int().describe('Entries in the period; days for steps.'),
+  value: statisticsSchema.nullable().describe('Systolic for blood pressure. Null when count is 0.'),
+  diastolic: statisticsSchema.nullable(),
+  latest: z
+    .object({ value: z.number(), diastolic: z.number().nullable(), measuredAt: instantSchema })
+    .nullable()
+    .describe('It can be older than the period.'),
+});
+export type SharedIndicator = z.infer<typeof sharedIndicatorSchema>;
+
+const sharedDocumentSchema = documentSchema
+  .pick({ id: true, category: true, source: true, date: true, facility: true })
+  .extend({
+    url: z.string().describe('Valid for a minute, and only while the document is shared.'),
+  });
+export type SharedDocument = z.infer<typeof sharedDocumentSchema>;
+
+export const sharingRoutes = {
+  getSharingSelection: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/appointments/:appointmentId/sharing',
+    summary: 'Read what is shared with the doctor of a video appointment',
+    access: 'profile',
+    params: appointmentParamsSchema,
+    response: sharingSelectionSchema,
+  }),
+  saveSharingSelection: defineRoute({
+    method: 'PUT',
+    path: '/v1/profiles/:profileId/appointments/:appointmentId/sharing',
+    summary: 'Replace what is shared with the doctor; empty lists withdraw everything',
+    access: 'profile',
+    params: appointmentParamsSchema,
+    body: sharingSelectionSchema,
+    response: sharingSelectionSchema,
+  }),
+  listSharedItems: defineRoute({
+    method: 'GET',
+    path: '/v1/call-rooms/:callRoomId/shared-items',
+    summary: "Read what the patient shares; the Bearer token must be the call link's",
+    access: 'public',
+    params: callRoomParamsSchema,
+    response: z.object({
+      indicators: z.array(sharedIndicatorSchema),
+      documents: z.array(sharedDocumentSchema),
+    }),
+  }),
+  downloadSharedDocument: defineRoute({
+    method: 'GET',
+    path: '/v1/call-rooms/:callRoomId/shared-documents/:documentId',
+    summary: 'Download a shared document through the URL that listSharedItems returned',
+    access: 'public',
+    params: callRoomParamsSchema.extend({ documentId: idSchema }),
+    query: z.object({ token: createTextSchema(500) }),
+  }),
+};

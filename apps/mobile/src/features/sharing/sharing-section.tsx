@@ -1,6 +1,76 @@
 import type { Appointment } from '@portal/contract/appointments';
+import type { SharingSelection } from '@portal/contract/sharing';
+import Activity from 'lucide-react-native/icons/activity';
+import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openScreen } from '../../navigation/open-screen';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { IconLine } from '../../ui/icon-line';
+import { ErrorNotice } from '../../ui/notice';
+import { QueryView } from '../../ui/query-view';
+import { Section } from '../../ui/section';
+import { useSaveSharingSelection, useSharingSelection } from './sharing-queries';
 
-export function SharingSection(_props: { appointment: Appointment }): ReactNode {
-  return null;
+interface SharingSummaryProps {
+  appointmentId: string;
+  selection: SharingSelection;
+}
+
+function SharingSummary({
+  appointmentId,
+  selection: { indicatorTypes, documentIds },
+}: SharingSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const withdrawal = useSaveSharingSelection(appointmentId);
+
+  const isSharing = indicatorTypes.length + documentIds.length > 0;
+  const indicatorNames = indicatorTypes.map((type) => t(`indicators.types.${type}`));
+
+  return (
+    <>
+      <AppText>{t(isSharing ? 'sharing.visibleToDoctor' : 'sharing.nothingShared')}</AppText>
+      {indicatorNames.length > 0 && (
+        <IconLine isStrong icon={Activity} text={indicatorNames.join(', ')} />
+      )}
+      {documentIds.length > 0 && (
+        <IconLine
+          isStrong
+          icon={FileText}
+          text={t('sharing.documentCount', { count: documentIds.length })}
+        />
+      )}
+      <Button
+        variant="secondary"
+        label={t(isSharing ? 'sharing.change' : 'sharing.choose')}
+        onPress={() => openScreen(`/sharing/${appointmentId}`)}
+      />
+      <ErrorNotice error={withdrawal.error} />
+      {isSharing && (
+        <Button
+          variant="text"
+          label={t('sharing.stop')}
+          isLoading={withdrawal.isPending}
+          onPress={() => withdrawal.start({ indicatorTypes: [], documentIds: [] })}
+        />
+      )}
+    </>
+  );
+}
+
+export function SharingSection({ appointment }: { appointment: Appointment }): ReactNode {
+  const { t } = useTranslation();
+  const selectionQuery = useSharingSelection(appointment.id);
+
+  return (
+    <Section title={t('sharing.title')}>
+      <Card>
+        <QueryView query={selectionQuery}>
+          {(selection) => <SharingSummary appointmentId={appointment.id} selection={selection} />}
+        </QueryView>
+      </Card>
+    </Section>
+  );
 }

@@ -1,4 +1,37 @@
+import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { getToday } from '../../time/hospital-time.ts';
+import { getAppointment } from '../appointments/appointment-repository.ts';
+import { sendDocumentFile } from '../documents/download-document.ts';
+import { requireClinicianRoom } from '../video-calls/call-access.ts';
+import { listSharedIndicators } from './list-shared-indicators.ts';
+import { saveSharingSelection } from './save-sharing-selection.ts';
+import { listSharedDocumentLinks, requireSharedDocument } from './shared-document-access.ts';
+import { getSharingSelection } from './sharing-repository.ts';
 
-export function registerSharingRoutes(_router: Router, _dependencies: ServerDependencies): void {}
+export function registerSharingRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  router.addRoute(routes.getSharingSelection, async ({ profile, params }) => {
+    const appointment = await getAppointment(database, profile, params.appointmentId);
+    return getSharingSelection(database, appointment.id);
+  });
+
+  router.addRoute(routes.saveSharingSelection, ({ profile, params, body }) =>
+    saveSharingSelection(dependencies, profile, params.appointmentId, body),
+  );
+
+  router.addRoute(routes.listSharedItems, async ({ request, params }) => {
+    const room = await requireClinicianRoom(dependencies, request, params.callRoomId);
+    return {
+      indicators: await listSharedIndicators(database, room, getToday(dependencies)),
+      documents: await listSharedDocumentLinks(dependencies, room),
+    };
+  });
+
+  router.addRoute(routes.downloadSharedDocument, async ({ params, query, reply }) => {
+    const document = await requireSharedDocument(dependencies, params, query.token);
+    await sendDocumentFile(dependencies, reply, document);
+  });
+}

@@ -46,6 +46,18 @@ export async function requireActiveRoom(
   return room;
 }
 
+/** Also checks that the call window has not closed. */
+export async function requireCurrentRoom(
+  dependencies: ServerDependencies,
+  callRoomId: string,
+): Promise<CallRoom> {
+  const room = await requireActiveRoom(dependencies, callRoomId);
+  if (getCallWindowState(room, dependencies.clock.now()) === 'closed') {
+    throw new ApiError('call_not_open', `callRoomId=${callRoomId} has windowState=closed`);
+  }
+  return room;
+}
+
 /** The Bearer token of `request` must be the token of the call link for `callRoomId`. */
 export async function requireClinicianRoom(
   dependencies: ServerDependencies,
@@ -55,12 +67,8 @@ export async function requireClinicianRoom(
   const linkToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
   await verifyLinkToken(dependencies, callRoomId, linkToken);
 
-  const room = await requireActiveRoom(dependencies, callRoomId);
   // After a move to an earlier slot, the window closes before the link expires.
-  if (getCallWindowState(room, dependencies.clock.now()) === 'closed') {
-    throw new ApiError('call_not_open', `callRoomId=${callRoomId} has windowState=closed`);
-  }
-  return room;
+  return requireCurrentRoom(dependencies, callRoomId);
 }
 
 /** Does not check the call window, so a consultation that overruns it continues. */

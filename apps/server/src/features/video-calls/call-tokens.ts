@@ -6,13 +6,14 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 
 const JWT_ALGORITHM = 'HS256';
 const ROOM_TOKEN_LIFETIME_MS = MINUTE_MS;
+const DOWNLOAD_TOKEN_LIFETIME_MS = MINUTE_MS;
 
 export type Participant = { role: 'patient'; sessionId: string } | { role: 'clinician' };
 
 type TokenDependencies = Pick<ServerDependencies, 'configuration' | 'clock'>;
 
 interface TokenScope {
-  purpose: 'roomToken' | 'linkToken';
+  purpose: 'roomToken' | 'linkToken' | 'downloadToken';
   callRoomId: string;
 }
 
@@ -89,4 +90,20 @@ export async function verifyLinkToken(
   token: string,
 ): Promise<void> {
   await verifyToken(dependencies, { purpose: 'linkToken', callRoomId }, token);
+}
+
+export function signDownloadToken(
+  dependencies: TokenDependencies,
+  callRoomId: string,
+): Promise<string> {
+  const expiresAt = new Date(dependencies.clock.now().getTime() + DOWNLOAD_TOKEN_LIFETIME_MS);
+  return signToken(dependencies, { purpose: 'downloadToken', callRoomId }, {}, expiresAt);
+}
+
+export async function verifyDownloadToken(
+  dependencies: TokenDependencies,
+  callRoomId: string,
+  token: string,
+): Promise<void> {
+  await verifyToken(dependencies, { purpose: 'downloadToken', callRoomId }, token);
 }

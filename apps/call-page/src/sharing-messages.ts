@@ -1,0 +1,72 @@
+import { INDICATOR_UNITS } from '@portal/contract/indicator-rules';
+import { language } from './messages.ts';
+
+const ENGLISH_MESSAGES = {
+  title: 'Shared by the patient',
+  empty: 'The patient has not shared anything.',
+  ended: 'Access to the shared items has ended.',
+  describePeriod: (days: number): string =>
+    `The patient or their devices recorded these readings. The tables cover the last ${days} days.`,
+  columns: ['Count', 'Mean', 'Min', 'Max'],
+  latest: 'Latest',
+  noReadings: 'No readings',
+  systolic: 'Systolic',
+  diastolic: 'Diastolic',
+  units: INDICATOR_UNITS,
+  indicatorTypes: {
+    bloodPressure: 'Blood pressure',
+    glucose: 'Blood glucose',
+    weight: 'Weight',
+    bmi: 'Body mass index',
+    pulse: 'Pulse',
+    temperature: 'Body temperature',
+    height: 'Height',
+    steps: 'Daily steps',
+    heartRate: 'Heart rate',
+    bodyFat: 'Body fat',
+  },
+  categories: {
+    lab: 'Lab report',
+    radiology: 'Radiology',
+    prescription: 'Prescription',
+    exam: 'Examination report',
+    other: 'Document',
+  },
+  sources: { user: 'Uploaded by the patient', facility: 'Hospital record' },
+};
+
+const TURKISH_MESSAGES: typeof ENGLISH_MESSAGES = {
+  title: 'Hastanın paylaştıkları',
+  empty: 'Hasta herhangi bir şey paylaşmadı.',
+  ended: 'Paylaşılanlara erişim sona erdi.',
+  describePeriod: (days) =>
+    `Bu ölçümleri hasta veya cihazları kaydetti. Tablolar son ${days} günü kapsar.`,
+  columns: ['Sayı', 'Ort.', 'Min.', 'Maks.'],
+  latest: 'Son ölçüm',
+  noReadings: 'Ölçüm yok',
+  systolic: 'Sistolik',
+  diastolic: 'Diyastolik',
+  units: { ...INDICATOR_UNITS, pulse: 'atım/dk', heartRate: 'atım/dk', steps: 'adım' },
+  indicatorTypes: {
+    bloodPressure: 'Kan basıncı',
+    glucose: 'Kan şekeri',
+    weight: 'Vücut ağırlığı',
+    bmi: 'Vücut kitle indeksi',
+    pulse: 'Nabız',
+    temperature: 'Vücut sıcaklığı',
+    height: 'Boy',
+    steps: 'Günlük adım sayısı',
+    heartRate: 'Kalp hızı',
+    bodyFat: 'Vücut yağ oranı',
+  },
+  categories: {
+    lab: 'Laboratuvar raporu',
+    radiology: 'Radyoloji',
+    prescription: 'Reçete',
+    exam: 'Muayene raporu',
+    other: 'Belge',
+  },
+  sources: { user: 'Hasta yükledi', facility: 'Hastane kaydı' },
+};
+
+export const sharingMessages = language === 'tr' ? TURKISH_MESSAGES : ENGLISH_MESSAGES;

@@ -1,0 +1,81 @@
+import { createAppointment } from '@portal/test-support/appointments';
+import { uploadDocument } from '@portal/test-support/documents';
+import { createIndicatorEntry } from '@portal/test-support/indicators';
+import { saveSharingSelection } from '@portal/test-support/sharing';
+import { createSignedInUser } from '@portal/test-support/users';
+import { createClinician } from '@portal/test-support/video-calls';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl, setConnected } from '../support/interactions';
+import { renderPortal } from '../support/render-portal';
+import { server } from '../support/server';
+
+/** Opens a video appointment of a user who has a pulse, a weight and a lab document. */
+async function renderAppointment(savedSelection?) {
+  const user = await createSignedInUser(server);
+  await createIndicatorEntry(server, user, { type: 'pulse', value: 72 });
+  await createIndicatorEntry(server, user, { type: 'weight', value: 81 });
+  const document = await uploadDocument(server, user, { date: '2024-03-01' });
+  const appointment = await createAppointment(server, user, { kind: 'video' });
+  if (savedSelection) await saveSharingSelection({ user, appointment }, savedSelection);
+
+  const clinician = await createClinician(server, appointment);
+  const device = await renderPortal({ user, initialUrl: `/appointments/${appointment.id}` });
+  return { device, document, clinician };
+}
+
+test('selects nothing by default', async () => {
+  await renderAppointment();
+
+  await pressButton('Choose what to share');
+
+  await screen.findByRole('switch', { name: 'Pulse' });
+  await screen.findByRole('switch', { name: 'Lab, 1 March 2024' });
+  expect(screen.queryAllByRole('switch', { checked: true })).toEqual([]);
+});
+
+test('shares the selected indicator and document with the doctor', async () => {
+  const { clinician, document } = await renderAppointment();
+  await pressButton('Choose what to share');
+
+  await pressControl('switch', 'Pulse');
+  await pressControl('switch', 'Lab, 1 March 2024');
+  await pressButton('Save');
+
+  await screen.findByText('1 document');
+  expect(await clinician.listSharedItems()).toMatchObject({
+    indicators: [{ type: 'pulse' }],
+    documents: [{ id: document.id }],
+  });
+});
+
+test('withdraws an item that is switched off', async () => {
+  const { clinician } = await renderAppointment({ indicatorTypes: ['weight', 'pulse'] });
+  await pressButton('Change what is shared');
+
+  await pressControl('switch', 'Weight');
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Stop sharing' });
+  expect(await clinician.listSharedItems()).toMatchObject({ indicators: [{ type: 'pulse' }] });
+});
+
+test('withdraws everything on "Stop sharing"', async () => {
+  const { clinician } = await renderAppointment({ indicatorTypes: ['pulse'] });
+
+  await pressButton('Stop sharing');
+
+  await screen.findByText(/^Nothing is shared/);
+  expect(await clinician.listSharedItems()).toEqual({ indicators: [], documents: [] });
+});
+
+test('keeps the selection when saving fails offline', async () => {
+  const { device } = await renderAppointment();
+  await pressButton('Choose what to share');
+  await pressControl('switch', 'Pulse');
+  await setConnected(device, false);
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/You're offline/);
+  expect(screen.getByRole('switch', { name: 'Pulse' })).toBeChecked();
+});

@@ -1,0 +1,58 @@
+import { addDays } from '@portal/contract/calendar-dates';
+import { SHARED_PERIOD_DAYS, type SharedIndicator } from '@portal/contract/sharing';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import type { CallRoom } from '../video-calls/call-room-repository.ts';
+
+/** Reads the daily rollup, so the cost does not depend on the number of entries. */
+export async function listSharedIndicators(
+  database: Database,
+  { appointmentId, profileId }: CallRoom,
+  today: string,
+): Promise<SharedIndicator[]> {
+  // A steps entry is a running total for its day, so a day counts once, with its highest total.
+  const periodDays = sql`
+    select
+      case when type = 'steps' then 1 else entry_count end as entry_count,
+      case when type = 'steps' then value_max else value_sum end as value_sum,
+      case when type = 'steps' then value_max else value_min end as value_min,
+      value_max, diastolic_sum, diastolic_min, diastolic_max
+    from indicator_days
+    where profile_id = ${profileId}
+      and type = shared_indicators.type
+      and local_date > ${addDays(today, -SHARED_PERIOD_DAYS)}
+  `;
+
+  const statistics = sql`
+    select
+      coalesce(sum(entry_count), 0)::integer as count,
+      case when count(value_sum) > 0 then json_build_object(
+        'mean', sum(value_sum) / sum(entry_count),
+        'min', min(value_min),
+        'max', max(value_max)
+      ) end as value,
+      case when count(diastolic_sum) > 0 then json_build_object(
+        'mean', sum(diastolic_sum) / sum(entry_count),
+        'min', min(diastolic_min),
+        'max', max(diastolic_max)
+      ) end as diastolic
+    from (${periodDays}) as period_days
+  `;
+
+  const latestEntry = sql`
+    select json_build_object('value', entry.value, 'diastolic', entry.diastolic, 'measuredAt', local_instant)
+    from indicator_entries as entry
+    where profile_id = ${profileId} and type = shared_indicators.type
+    order by measured_at desc, id desc
+    limit 1
+  `;
+
+  const { rows } = await sql<SharedIndicator>`
+    select type, statistics.*, (${latestEntry}) as latest
+    from shared_indicators
+    cross join lateral (${statistics}) as statistics
+    where appointment_id = ${appointmentId}
+    order by type
+  `.execute(database);
+  return rows;
+}

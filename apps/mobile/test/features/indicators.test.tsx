@@ -82,6 +82,23 @@ describe('entries', () => {
     expect(screen.getByRole('alert', { name: URGENT_HINT })).toBeOnTheScreen();
   });
 
+  test('an entry that the server refuses stays in the list as not saved', async () => {
+    device.clock.advanceTime(HOUR_MS);
+    await openUrl('/indicators/pulse');
+
+    await submitEntry({ 'Pulse (bpm)': '72' });
+
+    expect(await screen.findByRole('button', { name: /72 bpm.*Not saved/ })).toBeOnTheScreen();
+  });
+
+  test('Home shows the latest value', async () => {
+    await createIndicatorEntry(server, user, { type: 'pulse', value: 72 });
+
+    await openUrl('/');
+
+    expect(await screen.findByRole('button', { name: /^Pulse\s*72 bpm/ })).toBeOnTheScreen();
+  });
+
   test('a touch on the one-year chart reads out the nearest point', async () => {
     const measuredAt = new Date(Date.now() - 300 * DAY_MS).toISOString();
     await createIndicatorEntry(server, user, { type: 'weight', value: 90, measuredAt });
@@ -196,6 +213,18 @@ describe('offline', () => {
     const decodedValues = values.map((value) => Buffer.from(value, 'base64').toString());
 
     expect([...values, ...decodedValues].join()).not.toMatch(/Felt rested|Felt dizzy|"pulse"/);
+  });
+
+  test('sign-out removes the cache, the queue and the sync checkpoint', async () => {
+    await queuePulse(user);
+    await restartPortal(device, '/settings');
+    await pressControl('switch', 'Sync health store');
+    await screen.findByRole('switch', { name: 'Sync health store', checked: true });
+
+    await pressButton('Sign out');
+    await screen.findByLabelText('Phone number');
+
+    expect((await device.keyValueStorage.getAllKeys()).join()).not.toContain('account.');
   });
 });
 

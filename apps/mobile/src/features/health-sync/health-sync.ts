@@ -1,7 +1,7 @@
 import type { AccountStorage } from '../../offline/account-storage';
 import type { SyncedType } from '../../ports/health-store';
 import { convertToPhoneTime } from '../../time/phone-time';
-import { SnapshotStore } from '../indicators/snapshot-store';
+import { SnapshotStore } from '../../react/snapshot-store';
 import { createCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
 import { syncNextPage, type SyncContext } from './sync-pages';
 

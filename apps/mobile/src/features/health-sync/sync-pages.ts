@@ -6,7 +6,7 @@ import { routes } from '@portal/contract/route-table';
 import type { Clock } from '../../ports/clock';
 import type { HealthStore, SampledType, StoreSample, SyncedType } from '../../ports/health-store';
 import { convertToPhoneTime } from '../../time/phone-time';
-import { resolveLocalTime } from '../indicators/local-time';
+import { resolveLocalTime } from '../../time/resolve-local-time';
 import { FIRST_IMPORT_DAY_COUNT, type SyncCheckpoint } from './sync-checkpoint';
 
 const BATCH_SIZE = 1000;

@@ -15,7 +15,7 @@ import type { FieldErrors, ResolverResult } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Clock } from '../../ports/clock';
 import { convertToPhoneTime } from '../../time/phone-time';
-import { resolveLocalTime } from './local-time';
+import { resolveLocalTime } from '../../time/resolve-local-time';
 
 /** For blood pressure, `value` is the systolic pressure. */
 export type EntryFormValues = Record<'value' | 'diastolic' | 'date' | 'time' | 'note', string>;

@@ -3,7 +3,7 @@ import { ApiError } from '@portal/contract/errors';
 import type { EntryInput } from '@portal/contract/indicators';
 import { buildProfileValueName, type AccountStorage } from '../../offline/account-storage';
 import { sendQueuedEntry, type QueuedEntry, type SendOutcome } from './queued-entry';
-import { SnapshotStore } from './snapshot-store';
+import { SnapshotStore } from '../../react/snapshot-store';
 
 interface EntryQueueDependencies {
   api: ApiClient;

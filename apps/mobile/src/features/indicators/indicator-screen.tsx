@@ -10,6 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
+import { useConnection } from '../../offline/connection-provider';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -17,11 +18,11 @@ import { SegmentedTabs } from '../../ui/choices';
 import { Row } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
 import { getVisibleData, QueryView } from '../../ui/query-view';
-import { useConnection } from '../../offline/connection-provider';
 import { EntryCard } from './entry-card';
 import { IndicatorLineChart } from './indicator-chart';
 import { INDICATOR_ICONS } from './indicator-icons';
 import { useIndicatorChart, useIndicatorEntries } from './indicator-queries';
+import { QueueNotice } from './queue-notice';
 import { UrgentHint } from './urgent-hint';
 
 function AddEntryButton({ type, label }: { type: MeasuredType; label: string }): ReactNode {
@@ -53,11 +54,13 @@ function IndicatorHistory({ type }: { type: IndicatorType }): ReactNode {
   const [range, setRange] = useState<ChartRange>('month');
   const chartQuery = useIndicatorChart(type, range);
   const entriesQuery = useIndicatorEntries(type);
-  const latestEntry = getVisibleData(entriesQuery)?.[0];
+  const entries = getVisibleData(entriesQuery) ?? [];
+  const [latestEntry] = entries;
 
   const header = latestEntry && (
     <>
       <UrgentHint urgency={findUrgency(latestEntry)} />
+      <QueueNotice entries={entries} />
       <SegmentedTabs
         options={chartRangeSchema.options.map((value) => ({
           value,

@@ -32,6 +32,10 @@ export const indicatorsMessages = defineMessages({
     entries: 'Entries',
     fromHealthStore: 'From the health store',
     status: { pending: 'Pending sync', rejected: 'Not saved' },
+    queueNotice: {
+      pending: 'Saved on this phone. New entries are sent and charted when you are back online.',
+      rejected: 'An entry below was not saved. Open it to correct or delete it.',
+    },
     rejectedHint: 'This entry was not accepted. Check its value and time, then save it again.',
     ranges: { week: '1 week', month: '1 month', threeMonths: '3 months', year: '1 year' },
     chart: {
@@ -101,6 +105,11 @@ export const indicatorsMessages = defineMessages({
     entries: 'Kayıtlar',
     fromHealthStore: 'Sağlık uygulamasından',
     status: { pending: 'Eşitleme bekliyor', rejected: 'Kaydedilmedi' },
+    queueNotice: {
+      pending:
+        'Bu telefona kaydedildi. Yeni ölçümler bağlantı gelince gönderilir ve grafiğe eklenir.',
+      rejected: 'Aşağıdaki ölçümlerden biri kaydedilmedi. Düzeltmek veya silmek için açın.',
+    },
     rejectedHint: 'Bu ölçüm kabul edilmedi. Değeri ve saati kontrol edip yeniden kaydedin.',
     ranges: { week: '1 hafta', month: '1 ay', threeMonths: '3 ay', year: '1 yıl' },
     chart: {

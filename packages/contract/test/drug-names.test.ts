@@ -63,8 +63,8 @@ test.each(['ibuprofen 40', 'ramipril .5 MG Oral Capsule', 'ramipril 25 MG Oral C
   },
 );
 
-test('keeps any text that is not a listed name', () => {
-  fc.assert(
+test('keeps any text that is not a listed name', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (text) => {
       expect(normalizeDrugName(index, text)).toBe(text.trim());
     }),

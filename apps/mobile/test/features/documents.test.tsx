@@ -17,7 +17,13 @@ import {
   submitUploadForm,
 } from '../support/documents';
 import { createFakeDevice } from '../support/fake-device';
-import { enterText, pressButton, pressControl, setConnected } from '../support/interactions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  pressTab,
+  setConnected,
+} from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
 import { waitUntilCached } from '../support/stored-values';
@@ -143,6 +149,17 @@ describe('upload queue', () => {
     await screen.findByText('Not uploaded');
 
     await pressButton('Discard');
+
+    await expectNoLocalFiles(device);
+  });
+
+  test('sign-out deletes the file of a failed upload', async () => {
+    await startFaultyUpload({ stage: 'requestLost' });
+    await screen.findByText('Not uploaded');
+    await pressTab('More');
+    await pressButton(/Settings/);
+
+    await pressButton('Sign out');
 
     await expectNoLocalFiles(device);
   });

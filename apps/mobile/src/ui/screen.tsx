@@ -8,11 +8,18 @@ import { useRefreshControl } from './use-refresh-control';
 interface ScreenProps extends ScreenFrameProps {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
+  /** The height to keep visible under the focused input, such as for its suggestions. */
+  spaceBelowInput?: number;
   children: ReactNode;
 }
 
 /** A scrolling screen. For a long list, use `ListScreen`. */
-export function Screen({ onRefresh, children, ...frameProps }: ScreenProps): ReactNode {
+export function Screen({
+  onRefresh,
+  spaceBelowInput = SPACING.xxl,
+  children,
+  ...frameProps
+}: ScreenProps): ReactNode {
   const { KeyboardAwareScrollView } = useDependencies().keyboard;
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
@@ -20,7 +27,7 @@ export function Screen({ onRefresh, children, ...frameProps }: ScreenProps): Rea
   return (
     <ScreenFrame {...frameProps} onFooterHeightChange={setFooterHeight}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACING.xxl}
+        bottomOffset={footerHeight + spaceBelowInput}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

@@ -7,7 +7,11 @@ import { ChoiceField } from '../../ui/forms/choice-field';
 import { TextField } from '../../ui/forms/text-field';
 
 /** The fields of `identitySchema`. Render it inside a `FormProvider`. */
-export function IdentityFields(): ReactNode {
+export function IdentityFields({
+  isAccountHolder = false,
+}: {
+  isAccountHolder?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<Identity>();
   const identityType = useWatch({ control, name: 'identityType' });
@@ -19,13 +23,14 @@ export function IdentityFields(): ReactNode {
         name="name"
         label={t('account.name')}
         errorMessage={t('account.nameError')}
-        autoComplete="name"
+        autoComplete={isAccountHolder ? 'name' : 'off'}
         autoCapitalize="words"
         autoCorrect={false}
       />
       <BirthDateField
         control={control}
         name="birthDate"
+        allowsAutofill={isAccountHolder}
         label={t('account.birthDate')}
         errorMessage={t('account.birthDateError')}
       />

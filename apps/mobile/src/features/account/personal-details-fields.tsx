@@ -14,7 +14,7 @@ export function PersonalDetailsFields({
 
   return (
     <FormProvider {...form}>
-      <IdentityFields />
+      <IdentityFields isAccountHolder />
       <ChoiceField
         control={form.control}
         name="sex"

@@ -34,7 +34,13 @@ export function TabsLayout(): ReactNode {
         popToTopOnBlur: true,
         tabBarActiveTintColor: colors.brand,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: { fontSize: 11, fontWeight: '500', marginHorizontal: -6 },
+        tabBarLabelStyle: {
+          fontSize: 11,
+          fontWeight: '500',
+          letterSpacing: -0.2,
+          marginHorizontal: -5,
+          maxWidth: 120,
+        },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           backgroundColor: colors.surface,

@@ -21,9 +21,10 @@ function splitDate(date: string): DateParts {
 }
 
 /** Three labelled inputs, so the order of day and month is never ambiguous. The value is `YYYY-MM-DD`. */
-export function BirthDateField<Values extends FieldValues, Output>(
-  fieldProps: FormFieldProps<Values, Output>,
-): ReactNode {
+export function BirthDateField<Values extends FieldValues, Output>({
+  allowsAutofill,
+  ...fieldProps
+}: FormFieldProps<Values, Output> & { allowsAutofill: boolean }): ReactNode {
   const { t } = useTranslation();
   const { value, error, setValue, registerInput } = useFormField(fieldProps);
   const [parts, setParts] = useState(() => splitDate(value));
@@ -47,7 +48,7 @@ export function BirthDateField<Values extends FieldValues, Output>(
               ref={name === 'day' ? registerInput : undefined}
               aria-label={t(`common.dateParts.${name}`)}
               accessibilityHint={fieldProps.label}
-              autoComplete={`birthdate-${name}`}
+              autoComplete={allowsAutofill ? `birthdate-${name}` : 'off'}
               keyboardType="number-pad"
               maxLength={digitCount}
               isInvalid={Boolean(error)}

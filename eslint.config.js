@@ -18,7 +18,19 @@ export default defineConfig(
   ]),
   js.configs.recommended,
   tseslint.configs.recommended,
-  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExpressionStatement > CallExpression[callee.object.name=fc]',
+          message: 'fc.assert returns a promise; await it.',
+        },
+      ],
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,

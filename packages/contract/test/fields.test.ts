@@ -36,10 +36,10 @@ test('addDays crosses a leap day', () => {
   expect(addDays('2028-02-28', 2)).toBe('2028-03-01');
 });
 
-test('search text does not depend on Turkish letter case', () => {
+test('search text does not depend on Turkish letter case', async () => {
   const turkishText = fc.string({ unit: fc.constantFrom(...'abcçgğıiİIoösşuü ') });
 
-  fc.assert(
+  await fc.assert(
     fc.property(turkishText, (text) => {
       expect(normalizeSearchText(text.toLocaleUpperCase('tr'))).toBe(normalizeSearchText(text));
     }),

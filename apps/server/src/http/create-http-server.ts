@@ -78,6 +78,11 @@ export async function createHttpServer({
     );
     done();
   });
+  // A connection that is busy at shutdown would otherwise stay open for the keep-alive timeout.
+  server.addHook('preClose', (done) => {
+    server.server.keepAliveTimeout = 1;
+    done();
+  });
 
   await server.register(helmet, {
     // TLS ends at the proxy. This directive would break pages served over HTTP on a local network.

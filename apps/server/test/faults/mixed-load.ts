@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '@portal/contract/calendar-dates';
+import { ApiError, isTransientError } from '@portal/contract/errors';
+import { routes } from '@portal/contract/route-table';
+import { bookSlot } from '@portal/test-support/appointments';
+import { createDoctor, getDirectoryEntry } from '@portal/test-support/directory';
+import { uploadDocument } from '@portal/test-support/documents';
+import { createPdf } from '@portal/test-support/pdf';
+import {
+  createHomeCareRequest,
+  createLabTest,
+  payHomeCareRequest,
+} from '@portal/test-support/home-care';
+import { getHospitalDateTime } from '@portal/test-support/hospital-time';
+import { createIndicatorEntry } from '@portal/test-support/indicators';
+import { createTestClient } from '@portal/test-support/test-backend';
+import { createSignedInUser } from '@portal/test-support/users';
+import { waitUntil } from '@portal/test-support/wait-until';
+
+const USER_COUNT = 8;
+const MAX_ITERATION_COUNT = 100;
+
+export const UPLOADED_PDF = createPdf({ sizeBytes: 300_000 });
+
+/** Creates a user with a doctor of their own, who has one slot per iteration. */
+async function createLoadUser(server) {
+  const user = await createSignedInUser(server);
+  const doctor = await createDoctor(server);
+  const today = getHospitalDateTime(new Date()).date;
+
+  const items = Array.from({ length: MAX_ITERATION_COUNT }, (_value, index) => ({
+    doctorCode: doctor.code,
+    date: addDays(today, 2 + index),
+    startTime: '10:00',
+    endTime: '10:30',
+    kind: 'inPerson',
+  }));
+  await server.backOffice.callRoute(routes.importSlots, { body: { items } });
+
+  const { id: doctorId } = await getDirectoryEntry(user, doctor);
+  const { code: testCode } = await createLabTest(server);
+  return { ...user, doctorId, testCode, acknowledgedIds: [] as string[] };
+}
+
+/**
+ * Each user repeatedly books, records an entry, uploads, orders home care and pays. The four
+ * records of an iteration share one id. A request that fails transiently is repeated on the other
+ * process, as a load balancer and the app's Retry would do.
+ */
+export async function startMixedLoad({ servers }) {
+  const users = await Promise.all(
+    Array.from({ length: USER_COUNT }, () => createLoadUser(servers[0])),
+  );
+  const counts = { attemptCount: 0, retryCount: 0, iterationCount: 0 };
+  let isStopping = false;
+
+  function sendUntilAcknowledged(user, sendRequest) {
+    return waitUntil(async () => {
+      const server = servers[counts.attemptCount++ % servers.length];
+      const response = await sendRequest(server, {
+        ...user,
+        api: createTestClient(server.url, user.token),
+      }).catch((error) => {
+        if (error instanceof ApiError && !isTransientError(error)) throw error;
+      });
+
+      if (!response) counts.retryCount += 1;
+      return response;
+    });
+  }
+
+  async function runIteration(user) {
+    const id = randomUUID();
+    const sendAsUser = (sendRequest) => sendUntilAcknowledged(user, sendRequest);
+
+    const { slot } = await sendAsUser((_server, { api }) =>
+      api.callRoute(routes.findEarliestSlot, {
+        query: { doctorId: user.doctorId, kind: 'inPerson' },
+      }),
+    );
+    await sendAsUser((_server, client) => bookSlot(client, slot, id));
+    await sendAsUser((server, client) =>
+      createIndicatorEntry(server, client, { id, type: 'pulse', value: 72 }),
+    );
+    await sendAsUser((server, client) =>
+      uploadDocument(server, client, { id, content: UPLOADED_PDF }),
+    );
+    await sendAsUser((server, client) =>
+      createHomeCareRequest(server, client, {
+        id,
+        type: 'customPackage',
+        testCodes: [user.testCode],
+      }),
+    );
+    await sendAsUser(
+      async (_server, client) => (await payHomeCareRequest(client, { id })).status === 'succeeded',
+    );
+
+    user.acknowledgedIds.push(id);
+    counts.iterationCount += 1;
+  }
+
+  async function runUser(user) {
+    while (!isStopping && user.acknowledgedIds.length < MAX_ITERATION_COUNT)
+      await runIteration(user);
+  }
+  const completion = Promise.all(users.map(runUser));
+
+  return {
+    users,
+    counts,
+
+    /** Resolves when the users have completed two more iterations each, on average. */
+    waitForProgress: () => {
+      const expectedCount = counts.iterationCount + 2 * USER_COUNT;
+      return Promise.race([
+        completion,
+        waitUntil(() => counts.iterationCount >= expectedCount, 60_000),
+      ]);
+    },
+
+    stop: () => {
+      isStopping = true;
+      return completion;
+    },
+  };
+}

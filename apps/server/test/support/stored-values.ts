@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+
+/** Returns the rows of every application table as JSON objects, by table name. */
+export async function readAllRows(database) {
+  const tables =
+    await sql`select tablename from pg_tables where schemaname = 'public' order by 1`.execute(
+      database,
+    );
+  const rowsByTable = new Map<string, Record<string, unknown>[]>();
+
+  for (const { tablename } of tables.rows) {
+    const result =
+      await sql`select to_jsonb(t) as row from ${sql.table(tablename)} t order by 1`.execute(
+        database,
+      );
+    rowsByTable.set(
+      tablename,
+      result.rows.map(({ row }) => row),
+    );
+  }
+  return rowsByTable;
+}
+
+/** Finds the stored values for a request field: `unitCode` matches that column, or `code` of `units`. */
+export function listStoredValues(
+  rowsByTable: Map<string, Record<string, unknown>[]>,
+  fieldName: string,
+) {
+  const [, recordName, keyName] = /([A-Z]?[a-z]+)(Id|Code)s?$/.exec(fieldName) ?? [];
+
+  const values = [...rowsByTable].flatMap(([tableName, rows]) => {
+    const isRecordTable = recordName && tableName.includes(recordName.toLowerCase().slice(0, -1));
+    return rows.slice(0, 20).map((row) => row[isRecordTable ? keyName.toLowerCase() : fieldName]);
+  });
+  return [...new Set(values.flat().filter((value) => typeof value === 'string'))];
+}

@@ -14,6 +14,10 @@ const server = await startTestServer({
   databaseUrl,
   overrides: { clock: systemClock, paymentGateway },
   extendServer: (fastify) => {
+    // Jest blocks its event loop while it transforms modules, and would then reuse a closed socket.
+    fastify.server.keepAliveTimeout = 0;
+    fastify.server.timeout = 0;
+
     fastify.get('/test/mail', (request) =>
       server.mailSender.messages.filter((message) => message.to === request.query.address),
     );

@@ -2,16 +2,14 @@ import { HOUR_MS } from '@portal/contract/durations';
 import { createPharmacy } from '@portal/test-support/pharmacies';
 import { createSignedInUser } from '@portal/test-support/users';
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { formatDistance } from '../../src/features/pharmacies/format-distance';
 import { createFakeDevice } from '../support/fake-device';
 import { pressButton, setAppStatus } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
-// Both presets publish to one server, so each has its own city and position.
-const CITY = `Çanakkale ${Platform.OS}`;
-const POSITION = { latitude: 40, longitude: Platform.OS === 'ios' ? 26 : 27 };
+const CITY = 'Çanakkale';
+const POSITION = { latitude: 40, longitude: 26 };
 
 let user;
 let nearPharmacy;
@@ -25,7 +23,7 @@ beforeAll(async () => {
     ...area,
     district: 'Ayvacık',
     latitude: 40.0036,
-    note: `Open until midnight in ${CITY}`,
+    note: 'Open until midnight',
   });
 });
 

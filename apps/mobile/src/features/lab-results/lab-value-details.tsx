@@ -10,8 +10,8 @@ import { useLabFormat } from './use-lab-format';
 /** A result with its unit, flag, range and the laboratory's note. */
 export function LabValueDetails({ labValue }: { labValue: LabValue }): ReactNode {
   const { t } = useTranslation();
-  const { formatResult, formatRange } = useLabFormat();
-  const range = formatRange(labValue);
+  const { formatResult, formatReferenceRange } = useLabFormat();
+  const range = formatReferenceRange(labValue);
   const isNumeric = labValue.value !== null;
 
   return (

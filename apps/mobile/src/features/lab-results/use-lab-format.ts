@@ -9,7 +9,7 @@ interface LabFormat {
   formatAmount: (amount: number) => string;
   formatResult: (labValue: LabValue) => string;
   /** Returns null when the laboratory gave no range. */
-  formatRange: (labValue: LabValue) => string | null;
+  formatReferenceRange: (labValue: LabValue) => string | null;
 }
 
 function joinWords(...words: (string | null)[]): string {
@@ -37,7 +37,7 @@ export function useLabFormat(): LabFormat {
     return valueText ?? t('labResults.noResult');
   }
 
-  function formatRange({ rangeLow, rangeHigh, rangeText, unit }: LabValue): string | null {
+  function formatReferenceRange({ rangeLow, rangeHigh, rangeText, unit }: LabValue): string | null {
     const low = rangeLow === null ? null : formatAmount(rangeLow);
     const high = rangeHigh === null ? null : formatAmount(rangeHigh);
 
@@ -47,5 +47,5 @@ export function useLabFormat(): LabFormat {
     return rangeText;
   }
 
-  return { formatAmount, formatResult, formatRange };
+  return { formatAmount, formatResult, formatReferenceRange };
 }

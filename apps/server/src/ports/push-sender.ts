@@ -11,7 +11,7 @@ export interface PushMessage {
 }
 
 /** `unavailable`: the credentials for the device's platform are not configured. */
-export type PushOutcome = 'sent' | 'invalidToken' | 'unavailable';
+type PushOutcome = 'sent' | 'invalidToken' | 'unavailable';
 
 export interface PushSender {
   /** Rejects for a failure after which a retry may succeed. */

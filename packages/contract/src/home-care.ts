@@ -167,6 +167,13 @@ export const homeCareRoutes = {
     params: requestParamsSchema,
     response: homeCareRequestSchema.extend({ patient: patientContactSchema }),
   }),
+  downloadHomeCareForm: defineRoute({
+    method: 'GET',
+    path: '/v1/back-office/home-care-requests/:requestId/form',
+    summary: "Download the image of a request's doctor's form",
+    access: 'backOffice',
+    params: requestParamsSchema,
+  }),
   quoteHomeCareRequest: defineRoute({
     method: 'POST',
     path: '/v1/back-office/home-care-requests/:requestId/quote',

@@ -5,7 +5,9 @@ import {
   createHomeCareService,
   createLabPackage,
   createLabTest,
+  quoteHomeCareRequest,
 } from '@portal/test-support/home-care';
+import { createPng } from '@portal/test-support/png';
 import { createSignedInUser } from '@portal/test-support/users';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -64,7 +66,7 @@ test.each([
   ['nurseVisit', 'Nurse visit'],
   ['device', 'Medical device'],
   ['imaging', 'Imaging'],
-])('orders a %s service from the form to its timeline', async (type, label) => {
+])('orders the service type %s from the form to its timeline', async (type, label) => {
   const service = await createHomeCareService(server, { type });
   await openHomeCare();
 
@@ -75,6 +77,34 @@ test.each([
   expect(await findTimelineEntry('Submitted')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: label })).toBeOnTheScreen();
 });
+
+test("orders with a doctor's form from the photo through the quote to its timeline", async () => {
+  const device = await openHomeCare();
+  device.filePicker.setNextFile({ content: createPng(), name: null, mimeType: 'image/png' });
+  await pressButton(/^Doctor's request form/);
+  await pressButton('Take a photo');
+  await pressButton('Continue');
+  await enterVisitDetails();
+  await pressButton('Send request');
+  await findTimelineEntry('Awaiting price');
+
+  const [request] = await listRequests(user);
+  await quoteHomeCareRequest(server, request, [{ name: 'Ferritin', price: '480.00' }]);
+  await pressButton(/^Pay TRY\s480\.00$/);
+
+  expect(await findTimelineEntry('Submitted')).toBeOnTheScreen();
+});
+
+test.each(['Custom test package', "Doctor's request form"])(
+  '%s cannot continue while it is empty',
+  async (label) => {
+    await openHomeCare();
+
+    await pressButton(new RegExp(`^${label}`));
+
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
+  },
+);
 
 test('stores the request for the relative that the user chose', async () => {
   const relative = await createRelative(server, user);

@@ -79,13 +79,21 @@ interface Submission {
   agreedPrice?: number;
 }
 
-export function useSubmitRequest(
-  onStored: (interruption?: PaymentInterruption) => void,
-): AsyncAction<Submission> {
+interface SubmissionOptions {
+  uploadPhoto: () => Promise<void>;
+  onStored: (interruption?: PaymentInterruption) => void;
+}
+
+export function useSubmitRequest({
+  uploadPhoto,
+  onStored,
+}: SubmissionOptions): AsyncAction<Submission> {
   const params = { profileId: useSelectedProfile().id };
   const sendPayment = usePaymentSender();
 
   return useApiAction(async (api, { body, agreedPrice }: Submission) => {
+    await uploadPhoto();
+
     let request: HomeCareRequest;
     try {
       request = await api.callRoute(routes.createHomeCareRequest, { params, body });

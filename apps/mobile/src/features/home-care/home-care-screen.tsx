@@ -25,6 +25,7 @@ export function HomeCareScreen(): ReactNode {
             <ListGroup>
               <RequestTypeRow type="labPackage" />
               <RequestTypeRow type="customPackage" />
+              <RequestTypeRow type="formUpload" />
               <ListRow
                 icon={HandHeart}
                 title={t('homeCare.services')}

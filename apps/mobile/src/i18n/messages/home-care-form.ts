@@ -26,6 +26,10 @@ export const homeCareFormMessages = defineMessages({
     },
     testRequired: 'Choose at least 1 test.',
     tooManyTests: 'Choose at most {{limit}} tests.',
+    photoLabel: 'Photo',
+    photoHint:
+      'Lay the form flat in good light and include the whole page. A copy is kept in Records.',
+    sendingPhoto: 'Sending the photo',
     addressHint: 'Include the building, flat number and district.',
     addressError: 'Enter the address for the visit.',
     notesLabel: 'Notes (optional)',
@@ -63,6 +67,10 @@ export const homeCareFormMessages = defineMessages({
     },
     testRequired: 'En az 1 tahlil seçin.',
     tooManyTests: 'En fazla {{limit}} tahlil seçin.',
+    photoLabel: 'Fotoğraf',
+    photoHint:
+      'Formu aydınlık, düz bir yere koyup sayfanın tamamını çekin. Bir kopyası belgelerinize eklenir.',
+    sendingPhoto: 'Fotoğraf gönderiliyor',
     addressHint: 'Bina, daire numarası ve ilçeyi de yazın.',
     addressError: 'Ziyaret adresini yazın.',
     notesLabel: 'Notlar (isteğe bağlı)',

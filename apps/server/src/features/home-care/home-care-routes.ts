@@ -2,6 +2,7 @@ import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
+import { sendDocumentFile } from '../documents/download-document.ts';
 import { getPatientContact } from '../family/profile-repository.ts';
 import { cancelRequest } from './cancel-request.ts';
 import { listCatalogueItems } from './catalogue-repository.ts';
@@ -10,6 +11,7 @@ import { createRequest } from './create-request.ts';
 import { importLabPackages, importLabTests, importServices } from './import-catalogue.ts';
 import { getPreferredDateRange } from './preferred-dates.ts';
 import { quoteRequest } from './quote-request.ts';
+import { getFormDocument } from './request-form-document.ts';
 import {
   findLastAddress,
   getAnyRequest,
@@ -60,6 +62,10 @@ function registerBackOfficeRoutes(router: Router, dependencies: ServerDependenci
     const request = await getAnyRequest(database, params.requestId);
     return { ...request, patient: await getPatientContact(database, request.profileId) };
   });
+
+  router.addRoute(routes.downloadHomeCareForm, async ({ params, reply }) =>
+    sendDocumentFile(dependencies, reply, await getFormDocument(database, params.requestId)),
+  );
 
   router.addRoute(routes.quoteHomeCareRequest, ({ params, body }) =>
     quoteRequest(dependencies, params.requestId, body),

@@ -12,14 +12,14 @@ export function PatientStepScreen(): ReactNode {
   const { cryptography } = useDependencies();
   const { formatDate } = useFormatters();
   const { activeProfiles, selectedProfile, selectProfile } = useProfiles();
-  const { form } = useRequestForm();
+  const { form, photoSelection } = useRequestForm();
   const { screenProps, header, submitStep } = useRequestStep('patient');
 
   function choosePatient(profileId: string): void {
-    // An uploaded form, and a request that an earlier attempt stored, belong to the other profile.
+    // The photo, and a request that an earlier attempt stored, belong to the previous patient.
     if (profileId !== selectedProfile.id) {
       form.setValue('id', cryptography.createUuid());
-      form.setValue('formDocumentId', '');
+      photoSelection.clearFile();
     }
 
     selectProfile(profileId);

@@ -8,18 +8,20 @@ import { createContext } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useRequiredContext } from '../../../react/use-required-context';
+import type { FileSelection } from '../../documents/use-file-selection';
 
 export const requestDraftSchema = homeVisitDetailsSchema.extend({
   // Every attempt sends the same id, so a retry after a lost response stores no second request.
   id: z.string(),
   items: z.array(z.custom<CatalogueItem>()),
-  formDocumentId: z.string(),
 });
 export type RequestDraft = z.infer<typeof requestDraftSchema>;
 
 interface RequestForm {
   type: HomeCareType;
   form: UseFormReturn<RequestDraft>;
+  /** The doctor's form. It is uploaded with the request, so an abandoned draft stores nothing. */
+  photoSelection: FileSelection;
   allowLeaving: () => void;
 }
 
@@ -31,7 +33,8 @@ export function useRequestForm(): RequestForm {
 
 export function buildRequestBody(
   type: HomeCareType,
-  { items, formDocumentId, ...details }: RequestDraft,
+  { items, ...details }: RequestDraft,
+  formDocumentId = '',
 ): NewHomeCareRequest {
   const codes = items.map((item) => item.code);
   const [firstCode = ''] = codes;

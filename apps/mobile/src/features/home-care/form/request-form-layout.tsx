@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDiscardConfirmation } from '../../../navigation/use-discard-confirmation';
 import { useDependencies } from '../../../ports/portal-dependencies';
+import { useFileSelection } from '../../documents/use-file-selection';
 import { NotFoundScreen } from '../../shell/error-screens';
 import { ThemedStack } from '../../shell/themed-stack';
 import { requestDraftSchema, RequestFormContext, type RequestDraft } from './request-draft';
@@ -17,14 +18,16 @@ export function RequestFormLayout(): ReactNode {
   const form = useForm<RequestDraft>({
     resolver: zodResolver(requestDraftSchema),
     mode: 'onChange',
-    defaultValues: { id, items: [], formDocumentId: '', address: '', notes: '', preferredDate: '' },
+    defaultValues: { id, items: [], address: '', notes: '', preferredDate: '' },
   });
-  const { allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
+  const photoSelection = useFileSelection();
+  const hasAnswers = form.formState.isDirty || photoSelection.file !== null;
+  const { allowLeaving } = useDiscardConfirmation(hasAnswers);
 
   if (!type) return <NotFoundScreen />;
 
   return (
-    <RequestFormContext value={{ type, form, allowLeaving }}>
+    <RequestFormContext value={{ type, form, photoSelection, allowLeaving }}>
       <Stack.Screen options={{ headerShown: false }} />
       <ThemedStack />
     </RequestFormContext>

@@ -8,8 +8,10 @@ import { leaveFlow } from '../../../navigation/open-screen';
 import { AppText } from '../../../ui/app-text';
 import { Button } from '../../../ui/button';
 import { ErrorNotice, Notice } from '../../../ui/notice';
+import { ProgressBar } from '../../../ui/progress';
 import { Screen } from '../../../ui/screen';
 import { useSubmitRequest } from '../home-care-queries';
+import type { PaymentInterruption } from '../payment-state';
 import { PriceCard } from '../price-card';
 import { VisitDetailsCard } from '../visit-details-card';
 import {
@@ -18,25 +20,31 @@ import {
   useRequestForm,
   type RequestDraft,
 } from './request-draft';
+import { useFormPhotoUpload } from './use-form-photo-upload';
 import { useRequestStep } from './use-request-step';
 
 function SubmitButtons({ draft }: { draft: RequestDraft }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { type, allowLeaving } = useRequestForm();
+  const { type, photoSelection, allowLeaving } = useRequestForm();
+  const { uploadPhoto, uploadedFraction } = useFormPhotoUpload(photoSelection.file);
 
-  const submission = useSubmitRequest((interruption) => {
+  function showRequest(interruption?: PaymentInterruption): void {
     allowLeaving();
     leaveFlow({ pathname: `/home-care/${draft.id}`, params: { interruption } });
-  });
+  }
+  const submission = useSubmitRequest({ uploadPhoto, onStored: showRequest });
 
-  const body = buildRequestBody(type, draft);
+  const body = buildRequestBody(type, draft, photoSelection.file?.documentId);
   const total = sumPrices(draft.items);
   const currency = draft.items[0]?.currency;
 
   return (
     <>
       <ErrorNotice error={submission.error} />
+      {submission.isPending && photoSelection.file && (
+        <ProgressBar fraction={uploadedFraction} label={t('homeCare.form.sendingPhoto')} />
+      )}
       {total > 0 && currency ? (
         <>
           <Button

@@ -1,0 +1,1 @@
+export { PhotoStepScreen as default } from '../../../features/home-care/form/photo-step-screen';

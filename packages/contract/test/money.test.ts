@@ -11,8 +11,8 @@ test.each([
   expect(convertToMinorUnits(decimalAmount)).toBe(expectedMinorUnits);
 });
 
-test('converts every two-decimal amount exactly', () => {
-  fc.assert(
+test('converts every two-decimal amount exactly', async () => {
+  await fc.assert(
     fc.property(fc.nat(MAX_MINOR_UNITS), (minorUnits) => {
       expect(convertToMinorUnits((minorUnits / 100).toFixed(2))).toBe(minorUnits);
     }),

@@ -1,6 +1,7 @@
 import {
   changeHomeCareStatus,
   createHomeCareRequest,
+  createPaidHomeCareRequest,
   getHomeCareRequest,
   payHomeCareRequest,
 } from '@portal/test-support/home-care';
@@ -86,6 +87,17 @@ describe('the request screen', () => {
     expect(await findTimelineEntry('Confirmed')).toHaveTextContent(/The nurse arrives at 09:30/);
     expect(screen.queryByRole('button', { name: 'Cancel request' })).toBeNull();
   });
+});
+
+test('Home updates an active request when staff confirm it', async () => {
+  const user = await createSignedInUser(server);
+  const request = await createPaidHomeCareRequest(server, user);
+  await renderPortal({ user });
+  await screen.findByRole('button', { name: /Submitted/ });
+
+  await changeHomeCareStatus(server, request, 'confirmed');
+
+  expect(await screen.findByRole('button', { name: /Confirmed/ })).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,14 +1,13 @@
 import { addDays } from '@portal/contract/calendar-dates';
-import { listRemainingStatuses } from '@portal/contract/home-care-status';
 import { routes } from '@portal/contract/route-table';
 import { SAMPLE_LAB_PACKAGES, SAMPLE_LAB_TESTS, SAMPLE_SERVICES } from './sample-home-care.ts';
 import { createSeedId, type SeedContext } from './seed-context.ts';
 
 const DEMO_ADDRESS = 'Örnek Sokak 12, Daire 4, Kadıköy, İstanbul';
 
-async function seedCompletedRequest({ backOffice, demoUser, today }: SeedContext): Promise<void> {
+async function seedRefundedRequest({ backOffice, demoUser, today }: SeedContext): Promise<void> {
   const { api, profileId } = demoUser;
-  const requestId = createSeedId('home-care:completed');
+  const requestId = createSeedId('home-care:refunded');
 
   await api.callRoute(routes.createHomeCareRequest, {
     params: { profileId },
@@ -21,17 +20,16 @@ async function seedCompletedRequest({ backOffice, demoUser, today }: SeedContext
       timeWindow: 'afternoon',
     },
   });
-  await backOffice.callRoute(routes.settleHomeCareRequest, {
+  const payment = await backOffice.callRoute(routes.settleHomeCareRequest, {
     params: { requestId },
     body: { reference: 'SAMPLE-0001' },
   });
 
-  for (const status of listRemainingStatuses('submitted')) {
-    await backOffice.callRoute(routes.changeHomeCareStatus, {
-      params: { requestId },
-      body: { status },
-    });
-  }
+  await api.callRoute(routes.cancelHomeCareRequest, { params: { profileId, requestId } });
+  await backOffice.callRoute(routes.recordSettlementRefund, {
+    params: { paymentId: payment.id },
+    body: { reference: 'SAMPLE-0002' },
+  });
 }
 
 export async function seedHomeCare(context: SeedContext): Promise<void> {
@@ -45,7 +43,7 @@ export async function seedHomeCare(context: SeedContext): Promise<void> {
   const requests = await demoUser.api.callRoute(routes.listHomeCareRequests, { params, query: {} });
   if (requests.items.length > 0) return;
 
-  await seedCompletedRequest(context);
+  await seedRefundedRequest(context);
   await demoUser.api.callRoute(routes.createHomeCareRequest, {
     params,
     body: {

@@ -36,7 +36,7 @@ export const homeCarePaymentMessages = defineMessages({
     unknown: {
       title: 'We are checking your payment',
       message:
-        'The payment system has not answered yet. It is safe to retry: you will not be charged twice.',
+        'The payment system has not answered yet. It is safe to retry: you will not be charged twice. If this continues, call the hospital to pay another way.',
     },
     failed: {
       title: 'The payment did not go through',
@@ -88,7 +88,7 @@ export const homeCarePaymentMessages = defineMessages({
     unknown: {
       title: 'Ödemenizi kontrol ediyoruz',
       message:
-        'Ödeme sistemi henüz yanıt vermedi. Tekrar deneyebilirsiniz; sizden iki kez ücret alınmaz.',
+        'Ödeme sistemi henüz yanıt vermedi. Tekrar deneyebilirsiniz; sizden iki kez ücret alınmaz. Sorun sürerse başka bir yolla ödemek için hastaneyi arayın.',
     },
     failed: {
       title: 'Ödeme gerçekleşmedi',

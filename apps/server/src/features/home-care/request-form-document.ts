@@ -1,12 +1,9 @@
+import type { PatientDocument } from '@portal/contract/documents';
 import { ApiError } from '@portal/contract/errors';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
-import {
-  lockDocument,
-  selectDocuments,
-  type StoredDocument,
-} from '../documents/document-repository.ts';
+import { lockDocument, selectDocuments } from '../documents/document-repository.ts';
 import { getAnyRequest } from './request-repository.ts';
 
 /** Requires an image that `profile` uploaded, and blocks its deletion until `transaction` ends. */
@@ -28,10 +25,9 @@ export async function lockFormImage(
 export async function getFormDocument(
   database: Database,
   requestId: string,
-): Promise<StoredDocument> {
+): Promise<PatientDocument> {
   const { formDocumentId } = await getAnyRequest(database, requestId);
   const document = await selectDocuments(database)
-    .select('documents.fileKey')
     .where('documents.id', '=', formDocumentId)
     .executeTakeFirst();
 

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { useDependencies } from '../../../ports/portal-dependencies';
 import { useProfiles } from '../../../session/profile-context';
 import { Avatar } from '../../../ui/avatar';
+import { Button } from '../../../ui/button';
 import { ListGroup, ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { useRequestForm } from './request-draft';
 import { useRequestStep } from './use-request-step';
 
 export function PatientStepScreen(): ReactNode {
+  const { t } = useTranslation();
   const { cryptography } = useDependencies();
   const { formatDate } = useFormatters();
   const { activeProfiles, selectedProfile, selectProfile } = useProfiles();
@@ -27,7 +30,7 @@ export function PatientStepScreen(): ReactNode {
   }
 
   return (
-    <Screen {...screenProps}>
+    <Screen {...screenProps} footer={<Button label={t('common.continue')} onPress={submitStep} />}>
       {header}
       <ListGroup>
         {activeProfiles.map(({ id, name, birthDate }) => (

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@portal/contract/durations';
-import type { Clock } from '../../ports/clock';
+import type { Clock } from '../ports/clock';
 
 /**
  * Returns the instant at which the phone's clock shows `time` (`HH:MM`) on `date`. At a daylight

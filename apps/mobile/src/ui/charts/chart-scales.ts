@@ -10,7 +10,7 @@ export interface ChartPoint {
   max?: number;
 }
 
-export interface ChartSeries {
+interface ChartSeries {
   label: string;
   /** Oldest first. All series of a chart have the same times. */
   points: ChartPoint[];

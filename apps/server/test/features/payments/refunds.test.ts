@@ -86,6 +86,26 @@ test('refunds a charge whose request is cancelled before the gateway responds', 
   await expectOneRefundedCharge();
 });
 
+test('concurrent payments and a cancellation leave no unrefunded charge', async () => {
+  const requests = await Promise.all(
+    Array.from({ length: 20 }, () => createHomeCareRequest(server, user)),
+  );
+
+  await Promise.allSettled(
+    requests.flatMap((racedRequest) => [
+      payHomeCareRequest(user, racedRequest),
+      cancelHomeCareRequest(user, racedRequest),
+      payHomeCareRequest(user, racedRequest),
+    ]),
+  );
+  await runJobsAfterBackoff();
+
+  const statuses = requests
+    .flatMap(({ id }) => gateway.listCharges(id))
+    .map(({ status }) => status);
+  expect(new Set(statuses)).toEqual(new Set(['refunded']));
+});
+
 test('refunds a card page payment that succeeds after the cancellation', async () => {
   gateway.setRequestMode(request.id, 'checkout');
   const payment = await payHomeCareRequest(user, request);

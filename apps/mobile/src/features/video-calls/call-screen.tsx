@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { ScreenFrame } from '../../ui/screen-frame';
+import { UnlockGate } from '../app-lock/unlock-gate';
 import { useAppointment } from '../appointments/appointment-queries';
 import { CallControls } from './call-controls';
 import { CallFailureScreen } from './call-failure-screen';
@@ -66,8 +67,10 @@ export function CallScreen(): ReactNode {
   if (!appointment.callRoomId) return <Redirect href={`/appointments/${appointmentId}`} />;
 
   return (
-    <PermissionGate>
-      <Call appointment={appointment} callRoomId={appointment.callRoomId} />
-    </PermissionGate>
+    <UnlockGate>
+      <PermissionGate>
+        <Call appointment={appointment} callRoomId={appointment.callRoomId} />
+      </PermissionGate>
+    </UnlockGate>
   );
 }

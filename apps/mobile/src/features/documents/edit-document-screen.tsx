@@ -10,6 +10,7 @@ import { QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { DocumentFields } from './document-fields';
 import { useDocument, useUpdateDocument } from './document-queries';
+import { VISIBLE_SUGGESTIONS_HEIGHT } from './rx-names-field';
 import { useDocumentForm } from './use-document-form';
 
 function EditDocumentForm({ document }: { document: PatientDocument }): ReactNode {
@@ -25,6 +26,7 @@ function EditDocumentForm({ document }: { document: PatientDocument }): ReactNod
     <Screen
       title={t('documents.editTitle')}
       hasPatientData
+      spaceBelowInput={VISIBLE_SUGGESTIONS_HEIGHT}
       footer={
         <>
           <ErrorNotice error={update.error} />

@@ -13,10 +13,13 @@ import { TextBox } from '../../ui/forms/text-box';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { ListGroup, ListRow } from '../../ui/list-row';
-import { SPACING } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { getDrugNameIndex } from './drug-name-index';
 import { appendRxName, type DocumentForm } from './use-document-form';
+
+/** Keeps two suggestions visible above the keyboard. */
+export const VISIBLE_SUGGESTIONS_HEIGHT = 2 * MIN_TOUCH_SIZE + SPACING.lg;
 
 function SuggestionRow({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -13,6 +13,7 @@ import { ErrorNotice, Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { DocumentFields } from './document-fields';
 import { FileField } from './file-field';
+import { VISIBLE_SUGGESTIONS_HEIGHT } from './rx-names-field';
 import { useUploadQueue } from './upload-queue-provider';
 import { useDocumentForm } from './use-document-form';
 import { useFileSelection } from './use-file-selection';
@@ -48,6 +49,7 @@ export function UploadScreen(): ReactNode {
     <Screen
       title={t('documents.upload.title')}
       hasPatientData
+      spaceBelowInput={VISIBLE_SUGGESTIONS_HEIGHT}
       footer={
         <>
           {/* These two fields cannot take focus, so their errors may be scrolled out of view. */}

@@ -1,12 +1,16 @@
-import { createDoctor } from '@portal/test-support/directory';
+import { routes } from '@portal/contract/route-table';
 import { createSlot } from '@portal/test-support/appointments';
+import { createDoctor } from '@portal/test-support/directory';
+import { publishFacilityDocument } from '@portal/test-support/documents';
 import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
 import { createEmailAddress, createSignedInUser, receiveCode } from '@portal/test-support/users';
 import { publishFollowUp, publishVisit } from '@portal/test-support/visits';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { enterText, pressButton, setConnected } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
+import { readPersistedCache, waitUntilCached } from '../support/stored-values';
 
 let user;
 beforeEach(async () => {
@@ -69,6 +73,31 @@ describe('with connected records', () => {
 
     await screen.findByText('Missed');
     expect(screen.queryByRole('button', { name: /^Book/ })).toBeNull();
+  });
+
+  test("opens a visit's document", async () => {
+    await publishFacilityDocument(server, patient, { visitCode: visit.code, note: 'Resting ECG' });
+    await renderPortal({ user, initialUrl: '/visits' });
+
+    await pressButton(new RegExp(visit.summary));
+    await pressButton(/Resting ECG/);
+
+    expect(await screen.findByText('From the hospital')).toBeOnTheScreen();
+  });
+
+  test("unlinking removes a closed screen's records from the persisted cache", async () => {
+    const device = await renderPortal({ user, initialUrl: '/health' });
+    await pressButton(/^Visits and follow-ups/);
+    await waitUntilCached(device, visit.summary);
+    await act(async () => router.back());
+
+    await server.backOffice.callRoute(routes.unlinkPatient, {
+      params: { profileId: user.profileId },
+    });
+
+    await waitFor(async () =>
+      expect(await readPersistedCache(device)).not.toContain(visit.summary),
+    );
   });
 
   test('opens a listed visit offline', async () => {

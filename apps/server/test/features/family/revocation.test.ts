@@ -9,6 +9,7 @@ import {
   findProfile,
   revokeRelative,
 } from '@portal/test-support/family';
+import { createHomeCareRequest } from '@portal/test-support/home-care';
 import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
 import { createEmailAddress, createSignedInUser } from '@portal/test-support/users';
 import { publishVisit } from '@portal/test-support/visits';
@@ -176,10 +177,11 @@ describe('after revocation', () => {
     ).toMatchObject({ status: 'booked' });
   });
 
-  test('the back office is told once, with the open appointments', async () => {
+  test('the back office is told once, with the open appointments and requests', async () => {
     const relative = await createRelative(server, await createSignedInUser(server));
     const { patientNumber } = await createLinkedPatient(server, relative);
     const appointment = await createAppointment(server, relative);
+    const request = await createHomeCareRequest(server, relative);
 
     await submitRevocationForm(relative);
     await submitRevocationForm(relative);
@@ -190,7 +192,12 @@ describe('after revocation', () => {
     expect(items.filter(({ data }) => data.profileId === relative.profileId)).toMatchObject([
       {
         type: 'consentRevoked',
-        data: { patientNumber, cause: 'relative', appointmentIds: [appointment.id] },
+        data: {
+          patientNumber,
+          cause: 'relative',
+          appointmentIds: [appointment.id],
+          requestIds: [request.id],
+        },
       },
     ]);
   });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { routes } from '@portal/contract/route-table';
 import { createAppointment, getAppointment } from '@portal/test-support/appointments';
 import { createDoctor, createUnit } from '@portal/test-support/directory';
@@ -27,6 +28,21 @@ function listPage(route, query = {}) {
 function retractRecord(route, { code }) {
   return server.backOffice.callRoute(route, { body: { items: [{ code }] } });
 }
+
+test('the example files in docs import without errors', async () => {
+  const collections = ['hospitals', 'units', 'doctors', 'patients', 'visits', 'follow-ups'];
+
+  for (const collection of collections) {
+    const csv = await readFile(
+      new URL(`../../../../../docs/examples/${collection}.csv`, import.meta.url),
+    );
+
+    expect(await importCsv(server, collection, csv)).toMatchObject({
+      status: 200,
+      body: { ignoredFields: [] },
+    });
+  }
+});
 
 describe('visits', () => {
   test("a CSV row becomes a visit in hospital time at the doctor's unit", async () => {

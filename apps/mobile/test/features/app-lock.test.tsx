@@ -1,9 +1,11 @@
 import { createAppointment } from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { enterText, pressButton, pressControl, setAppStatus } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
+import { waitUntilCached } from '../support/stored-values';
 
 let user;
 let device;
@@ -69,6 +71,18 @@ describe('with the lock on and authentication refused', () => {
 
     await unlockApp();
     expect(await screen.findByText(`Dr. ${appointment.doctor.name}`)).toBeVisible();
+  });
+
+  test('a link to a video call that arrives while locked joins only after unlocking', async () => {
+    const { id } = await createAppointment(server, user, { kind: 'video', startsInMinutes: 5 });
+    await lockByTimeout();
+
+    await act(async () => router.navigate(`/calls/${id}`));
+    await waitUntilCached(device, `"appointmentId":"${id}"`);
+    expect(device.videoCalls.activeCall).toBeNull();
+
+    await unlockApp();
+    expect(await screen.findByText('Connected')).toBeVisible();
   });
 
   test('hides the content from view and from screen readers after 60 seconds', async () => {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
-import { deriveId } from './derive-id.ts';
+import { deriveUuid } from '../../text/derive-uuid.ts';
 import type { LabResource } from './read-lab-resources.ts';
 import type { ResourceVersion } from './resource-versions.ts';
 
@@ -65,7 +65,7 @@ export async function replaceLabResources(
   const valueRows = resources.flatMap(({ id: observationId, patientId, values }) =>
     values.map((value, sortIndex) => ({
       ...value,
-      id: deriveId(observationId, String(sortIndex)),
+      id: deriveUuid(`${observationId}/${sortIndex}`),
       observationId,
       patientId,
       sortIndex,

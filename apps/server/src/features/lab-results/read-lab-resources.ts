@@ -6,7 +6,7 @@ import {
   type ReportContent,
   type ValueContent,
 } from './convert-resource.ts';
-import { deriveId } from './derive-id.ts';
+import { deriveUuid } from '../../text/derive-uuid.ts';
 import {
   diagnosticReportSchema,
   observationSchema,
@@ -41,7 +41,7 @@ function deriveResourceId({ index, patientId }: ReadContext, entry: BundleEntry)
   if (!entry.sourceKey)
     index.addError(entry.rowNumber, 'id', 'Expected an id, an identifier or a fullUrl');
 
-  return deriveId(patientId, entry.sourceKey ?? '');
+  return deriveUuid(`${patientId}/${entry.sourceKey ?? ''}`);
 }
 
 function createEmptyResource(

@@ -54,7 +54,7 @@ export const videoCallsMessages = defineMessages({
       mediaFailed:
         'Sound and video could not get through. Try switching between Wi-Fi and mobile data.',
     },
-    help: 'If you need help, call the hospital on {{phone}}.',
+    help: 'If you need help, call the hospital:\n{{phone}}',
   },
   tr: {
     title: 'Görüntülü görüşme',
@@ -110,6 +110,6 @@ export const videoCallsMessages = defineMessages({
       mediaFailed:
         'Ses ve görüntü iletilemedi. Wi-Fi ile mobil veri arasında geçiş yapmayı deneyin.',
     },
-    help: 'Yardım için hastaneyi arayabilirsiniz: {{phone}}',
+    help: 'Yardım için hastaneyi arayabilirsiniz:\n{{phone}}',
   },
 });

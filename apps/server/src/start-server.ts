@@ -35,7 +35,7 @@ export async function startServer(
 
   const databaseListener = new DatabaseListener(configuration.DATABASE_URL, logger);
   const jobQueue = new JobQueue(configuration, logger, jobClock);
-  const sessionTokens = await createSessionTokens(configuration.SIGNING_SECRET);
+  const sessionTokens = createSessionTokens(configuration.SIGNING_SECRET);
   const dependencies = {
     ...entryPointDependencies,
     database,

@@ -34,10 +34,12 @@ export async function authorizeRequest(
     throw new ApiError('unauthenticated', 'The Bearer token is not BACK_OFFICE_API_KEY');
   }
 
-  const session = await requireSession(dependencies, token);
-  if (access === 'session') return { session };
+  if (access === 'session') return { session: await requireSession(dependencies, token) };
 
+  const sessionId = dependencies.sessionTokens.readSessionId(token);
   const { profileId } = request.params as { profileId: string };
   const requireProfile = access === 'profileLink' ? requireProfileOwnership : requireProfileAccess;
-  return { session, profile: await requireProfile(dependencies, session, profileId) };
+  const profile = await requireProfile(dependencies, { id: sessionId }, profileId);
+
+  return { session: { id: sessionId, userId: profile.ownerUserId }, profile };
 }

@@ -1,35 +1,29 @@
-import { jwtVerify, SignJWT } from 'jose';
+import { ApiError } from '@portal/contract/errors';
+import { createSigner, createVerifier } from 'fast-jwt';
 import { computeKeyedHash } from './signing.ts';
 
 const JWT_ALGORITHM = 'HS256';
 
 /** A token only names a session row. The row decides whether the session is still valid. */
 export interface SessionTokens {
-  signToken: (sessionId: string) => Promise<string>;
-  /** Returns undefined when `token` is malformed or its signature is invalid. */
-  readSessionId: (token: string) => Promise<string | undefined>;
+  signToken: (sessionId: string) => string;
+  /** Throws `unauthenticated` when `token` is malformed or its signature is invalid. */
+  readSessionId: (token: string) => string;
 }
 
-export async function createSessionTokens(signingSecret: string): Promise<SessionTokens> {
-  const keyBytes = Buffer.from(computeKeyedHash(signingSecret, ['sessionToken']), 'base64url');
-  const key = await crypto.subtle.importKey(
-    'raw',
-    keyBytes,
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
+export function createSessionTokens(signingSecret: string): SessionTokens {
+  const key = computeKeyedHash(signingSecret, ['sessionToken']);
+  const signPayload = createSigner({ key, algorithm: JWT_ALGORITHM, noTimestamp: true });
+  const verifyToken = createVerifier({ key, algorithms: [JWT_ALGORITHM] });
 
   return {
-    signToken: (sessionId) =>
-      new SignJWT().setProtectedHeader({ alg: JWT_ALGORITHM }).setJti(sessionId).sign(key),
+    signToken: (sessionId) => signPayload({ jti: sessionId }),
 
-    readSessionId: async (token) => {
+    readSessionId: (token) => {
       try {
-        const { payload } = await jwtVerify(token, key, { algorithms: [JWT_ALGORITHM] });
-        return payload.jti;
+        return (verifyToken(token) as { jti: string }).jti;
       } catch {
-        return undefined;
+        throw new ApiError('unauthenticated', 'The session token is missing or invalid');
       }
     },
   };

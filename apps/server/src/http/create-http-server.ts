@@ -13,14 +13,11 @@ import Fastify, {
   type FastifyInstance,
   type FastifyRequest,
 } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Session } from '../access/sessions.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { handleError } from './error-handler.ts';
+import { compileResponseSerializer } from './response-serializer.ts';
 
 const DEFAULT_MAX_BODY_BYTES = 1024 * 1024;
 const MAX_WEBSOCKET_MESSAGE_BYTES = 64 * 1024;
@@ -52,7 +49,7 @@ export async function createHttpServer({
 
   server.decorateRequest('authorization', null);
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileResponseSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No route matches this path with method=${request.method}`);

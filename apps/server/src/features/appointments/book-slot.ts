@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { Appointment, BookingRequest } from '@portal/contract/appointments';
-import { ApiError } from '@portal/contract/errors';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { lockProfile } from '../family/profile-repository.ts';
@@ -22,8 +21,6 @@ export function bookSlot(
 
     const existingAppointment = await findAppointment(transaction, profile, id);
     if (existingAppointment?.slotId === slotId) return existingAppointment;
-    if (existingAppointment)
-      throw new ApiError('id_conflict', `id=${id} belongs to an appointment with another slotId`);
 
     const slot = await takeSlot(transaction, slotId, now);
     if (!slot) throw createSlotUnavailableError(slotId);

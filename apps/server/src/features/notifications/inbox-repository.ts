@@ -3,6 +3,7 @@ import type { Page, PageQuery } from '@portal/contract/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { buildActiveConsentCondition } from '../../access/profile-access.ts';
+import type { QueryValue } from '../../database/compiled-query.ts';
 import type { Database } from '../../database/database.ts';
 import { createPage, decodeCursor } from '../../database/pagination.ts';
 import type { DB } from '../../database/tables.generated.ts';
@@ -12,7 +13,7 @@ const sortKeySchema = z.string().regex(/^\d{1,18}$/);
 /** Excludes the items of a profile without active consent, and those of an unlinked patient. */
 export function selectVisibleNotifications(
   database: Database,
-  now: Date,
+  now: QueryValue<Date>,
 ): SelectQueryBuilder<DB, 'notifications' | 'profiles', object> {
   return database
     .selectFrom('notifications')
@@ -45,16 +46,23 @@ export async function listNotifications(
   return createPage(await query.execute(), limit, (item) => item.sequenceNumber);
 }
 
+export function selectUnreadCount(
+  database: Database,
+  userId: QueryValue<string>,
+  now: QueryValue<Date>,
+): SelectQueryBuilder<DB, 'notifications' | 'profiles', { unreadCount: number }> {
+  return selectVisibleNotifications(database, now)
+    .select(sql<number>`count(*)::integer`.as('unreadCount'))
+    .where('notifications.userId', '=', userId)
+    .where('readAt', 'is', null);
+}
+
 export async function countUnreadNotifications(
   database: Database,
   userId: string,
   now: Date,
 ): Promise<number> {
-  const { unreadCount } = await selectVisibleNotifications(database, now)
-    .select(sql<number>`count(*)::integer`.as('unreadCount'))
-    .where('notifications.userId', '=', userId)
-    .where('readAt', 'is', null)
-    .executeTakeFirstOrThrow();
+  const { unreadCount } = await selectUnreadCount(database, userId, now).executeTakeFirstOrThrow();
   return unreadCount;
 }
 

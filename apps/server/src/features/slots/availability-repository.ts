@@ -1,19 +1,12 @@
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { Slot, SlotFilter } from '@portal/contract/slots';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
-import type { DB } from '../../database/tables.generated.ts';
 import { requireRecord } from '../../http/require-record.ts';
 
 type TakenSlot = Slot & { unitId: string };
 
-const SLOT_COLUMNS = [
-  'slots.id',
-  'slots.doctorId',
-  'slots.kind',
-  'slots.startsAt',
-  'slots.endsAt',
-] as const;
+const SLOT_COLUMNS = sql`slots.id, slots.doctor_id, slots.kind, slots.starts_at, slots.ends_at`;
 
 /** The one definition of "available", for a query that joins `slots` and `doctors`. */
 function buildAvailabilityCondition(now: Date): RawBuilder<boolean> {
@@ -23,27 +16,26 @@ function buildAvailabilityCondition(now: Date): RawBuilder<boolean> {
   )`;
 }
 
-function selectAvailableSlots(
-  database: Database,
-  filter: SlotFilter,
-  now: Date,
-): SelectQueryBuilder<DB, 'slots' | 'doctors', object> {
-  let query = database
-    .selectFrom('slots')
-    .innerJoin('doctors', 'doctors.id', 'slots.doctorId')
-    .where(buildAvailabilityCondition(now))
-    .where('slots.kind', '=', filter.kind);
+/** The most specific field of `filter` decides. */
+function buildDoctorCondition({
+  doctorId,
+  unitId,
+  videoUnitName = '',
+}: SlotFilter): RawBuilder<boolean> {
+  if (doctorId) return sql`doctors.id = ${doctorId}`;
+  if (unitId) return sql`doctors.unit_id = ${unitId}`;
 
-  if (filter.doctorId) query = query.where('slots.doctorId', '=', filter.doctorId);
-  if (filter.unitId) query = query.where('doctors.unitId', '=', filter.unitId);
-  if (filter.videoUnitName) {
-    const unitIds = database
-      .selectFrom('units')
-      .select('id')
-      .where('searchText', '=', normalizeSearchText(filter.videoUnitName));
-    query = query.where('doctors.unitId', 'in', unitIds);
-  }
-  return query;
+  const searchText = normalizeSearchText(videoUnitName);
+  return sql`doctors.unit_id in (select id from units where search_text = ${searchText})`;
+}
+
+/** The FROM and WHERE clauses of the available slots that match `filter`. */
+function buildAvailableSlotClauses(filter: SlotFilter, now: Date): RawBuilder<unknown> {
+  return sql`
+    from slots join doctors on doctors.id = slots.doctor_id
+    where ${buildAvailabilityCondition(now)}
+      and ${buildDoctorCondition(filter)} and slots.kind = ${filter.kind}
+  `;
 }
 
 export async function listAvailableDates(
@@ -52,70 +44,69 @@ export async function listAvailableDates(
   now: Date,
 ): Promise<string[]> {
   const firstDate = `${filter.month}-01`;
-  const rows = await selectAvailableSlots(database, filter, now)
-    .select(sql<string>`slots.starts_at::date`.as('date'))
-    .distinct()
-    .where('slots.startsAt', '>=', sql<string>`${firstDate}::date`)
-    .where('slots.startsAt', '<', sql<string>`${firstDate}::date + interval '1 month'`)
-    .orderBy('date')
-    .execute();
+  const { rows } = await sql<{ date: string }>`
+    select distinct starts_at::date as date
+    ${buildAvailableSlotClauses(filter, now)}
+      and starts_at >= ${firstDate}::timestamptz
+      and starts_at < ${firstDate}::timestamptz + interval '1 month'
+    order by date
+  `.execute(database);
 
   return rows.map((row) => row.date);
 }
 
 /** Where several doctors are free at one time, the order of their random slot ids picks one. */
-export function listAvailableSlots(
+export async function listAvailableSlots(
   database: Database,
   filter: SlotFilter & { date: string },
   now: Date,
 ): Promise<Slot[]> {
-  return selectAvailableSlots(database, filter, now)
-    .select(SLOT_COLUMNS)
-    .distinctOn('slots.startsAt')
-    .where('slots.startsAt', '>=', sql<string>`${filter.date}::date`)
-    .where('slots.startsAt', '<', sql<string>`${filter.date}::date + 1`)
-    .orderBy('slots.startsAt')
-    .orderBy('slots.id')
-    .execute();
+  const { rows } = await sql<Slot>`
+    select distinct on (starts_at) ${SLOT_COLUMNS}
+    ${buildAvailableSlotClauses(filter, now)}
+      and starts_at >= ${filter.date}::timestamptz
+      and starts_at < ${filter.date}::timestamptz + interval '1 day'
+    order by starts_at, slots.id
+  `.execute(database);
+
+  return rows;
 }
 
-export function findEarliestSlot(
+export async function findEarliestSlot(
   database: Database,
   filter: SlotFilter,
   now: Date,
 ): Promise<Slot | undefined> {
-  return selectAvailableSlots(database, filter, now)
-    .select(SLOT_COLUMNS)
-    .orderBy('slots.startsAt')
-    .orderBy('slots.id')
-    .limit(1)
-    .executeTakeFirst();
+  const { rows } = await sql<Slot>`
+    select ${SLOT_COLUMNS} ${buildAvailableSlotClauses(filter, now)}
+    order by starts_at, slots.id limit 1
+  `.execute(database);
+
+  return rows[0];
 }
 
 export async function getSlot(database: Database, slotId: string): Promise<Slot> {
-  const slot = await database
-    .selectFrom('slots')
-    .select(SLOT_COLUMNS)
-    .where('id', '=', slotId)
-    .executeTakeFirst();
-  return requireRecord(slot, `slotId=${slotId}`);
+  const { rows } = await sql<Slot>`
+    select ${SLOT_COLUMNS} from slots where id = ${slotId}
+  `.execute(database);
+
+  return requireRecord(rows[0], `slotId=${slotId}`);
 }
 
 /** Sets `taken` if the slot is available, in one statement. Returns undefined otherwise. */
-export function takeSlot(
+export async function takeSlot(
   transaction: Transaction,
   slotId: string,
   now: Date,
 ): Promise<TakenSlot | undefined> {
-  return transaction
-    .updateTable('slots')
-    .from('doctors')
-    .set({ taken: true })
-    .whereRef('doctors.id', '=', 'slots.doctorId')
-    .where('slots.id', '=', slotId)
-    .where(buildAvailabilityCondition(now))
-    .returning([...SLOT_COLUMNS, 'doctors.unitId'])
-    .executeTakeFirst();
+  const { rows } = await sql<TakenSlot>`
+    update slots set taken = true
+    from doctors
+    where doctors.id = slots.doctor_id and slots.id = ${slotId} and ${buildAvailabilityCondition(now)}
+    returning ${SLOT_COLUMNS}, doctors.unit_id
+  `.execute(transaction);
+
+  return rows[0];
 }
 
 export async function releaseSlot(transaction: Transaction, slotId: string): Promise<void> {

@@ -68,6 +68,8 @@ const config: ExpoConfig = {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: allowsCleartext,
       },
+      // Keeps the sound of a video call while the patient opens another app.
+      UIBackgroundModes: ['audio'],
       RCTAsyncStorageExcludeFromBackup: true,
     },
   },

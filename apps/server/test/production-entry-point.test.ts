@@ -13,7 +13,7 @@ import {
 } from '../dev/database-server.ts';
 import { startSmtpListener } from '../dev/smtp-listener.ts';
 import { importCsv } from './support/csv-import.ts';
-import { PRODUCTION_ENTRY_POINT, startProductionProcess } from './support/production-process.ts';
+import { START_ARGUMENTS, startProductionProcess } from './support/production-process.ts';
 
 async function startOnEmptyDatabase() {
   const messages = [];
@@ -64,7 +64,8 @@ test('books a slot from imported CSV files after a sign-in over SMTP', async () 
 });
 
 test('exits with the missing variables when the environment is empty', () => {
-  const result = spawnSync(process.execPath, [PRODUCTION_ENTRY_POINT], {
+  const result = spawnSync(process.execPath, START_ARGUMENTS, {
+    cwd: REPOSITORY_DIRECTORY,
     env: {},
     encoding: 'utf8',
   });

@@ -1,11 +1,13 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 import { findFreePort } from '@portal/test-support/free-port';
 import { waitUntil } from '@portal/test-support/wait-until';
+import rootPackage from '../../../../package.json' with { type: 'json' };
+import { REPOSITORY_DIRECTORY } from '../../dev/database-server.ts';
 import { LOCAL_ENVIRONMENT } from '../../dev/local-environment.ts';
 
-export const PRODUCTION_ENTRY_POINT = path.join(import.meta.dirname, '../../src/main.ts');
+/** The arguments that `npm start` passes to Node in `REPOSITORY_DIRECTORY`. */
+export const START_ARGUMENTS = rootPackage.scripts.start.split(' ').slice(1);
 
 const STARTUP_TIMEOUT_MS = 90_000;
 
@@ -24,7 +26,8 @@ export async function startProductionProcess(
   const port = environment.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
 
-  const child = spawn(process.execPath, [PRODUCTION_ENTRY_POINT], {
+  const child = spawn(process.execPath, START_ARGUMENTS, {
+    cwd: REPOSITORY_DIRECTORY,
     env: { ...LOCAL_ENVIRONMENT, PUBLIC_URL: url, PORT: port, ...environment },
     stdio: ['ignore', onOutput ? 'pipe' : 'ignore', 'inherit'],
   });

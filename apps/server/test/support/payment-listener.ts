@@ -16,16 +16,17 @@ export async function startPaymentListener() {
   let nextChargeHook: (() => Promise<unknown>) | undefined;
 
   async function handleRequest(request: IncomingMessage) {
+    const { method = '', url: path = '' } = request;
     const bodyText = await text(request);
     const body = bodyText ? JSON.parse(bodyText) : undefined;
-    requests.push({ method: request.method, path: request.url, body });
+    requests.push({ method, path, body });
 
     if (request.headers.authorization !== `Bearer ${API_KEY}`) return { statusCode: 401 };
 
-    const [, paymentId, refundSuffix] = /^\/charges\/([\w-]+)(\/refund)?$/.exec(request.url) ?? [];
+    const [, paymentId, refundSuffix] = /^\/charges\/([\w-]+)(\/refund)?$/.exec(path) ?? [];
     if (!paymentId) return { statusCode: 400 };
 
-    if (request.method === 'GET') {
+    if (method === 'GET') {
       const result = await gateway.getCharge(paymentId);
       return { statusCode: result ? 200 : 404, result };
     }

@@ -81,6 +81,13 @@ const healthSampleSchema = z.discriminatedUnion('type', [
 ]);
 export type HealthSample = z.output<typeof healthSampleSchema>;
 
+const supersededImportSchema = z.object({
+  importId: idSchema,
+  type: indicatorTypeSchema,
+  startTime: instantSchema.max(40),
+});
+export type SupersededImport = z.output<typeof supersededImportSchema>;
+
 const sampleBatchSchema = z.object({
   samples: z
     .array(healthSampleSchema.nullable().catch(null))
@@ -92,6 +99,10 @@ const sampleBatchSchema = z.object({
     .max(MAX_SAMPLE_COUNT)
     .default([])
     .describe('Applied before `samples`. `x` also deletes each `x#suffix`.'),
+  importId: idSchema.optional().describe('Stored with each of `samples`, new or not.'),
+  supersededImport: supersededImportSchema
+    .optional()
+    .describe('Deletes the samples of `type` from `startTime` on that still have its `importId`.'),
 });
 export type SampleBatch = z.output<typeof sampleBatchSchema>;
 

@@ -84,7 +84,9 @@ async function readChangesPage(
   { changesToken }: Cursor,
 ): Promise<ChangePage> {
   const response = await healthConnect.getChanges({ changesToken });
-  if (response.changesTokenExpired) return startImport(healthConnect, request);
+  if (response.changesTokenExpired) {
+    return { ...(await startImport(healthConnect, request)), isRestarted: true };
+  }
 
   const records = response.upsertionChanges.map((change) => change.record as SampledRecord);
   // An edited heart rate record may have lost samples, so its stored samples are deleted first.

@@ -119,7 +119,7 @@ export function createHealthKitStore(healthKit: HealthKitLibrary, clock: Clock):
         if (request.cursor === null) throw error;
 
         // An undecodable anchor has no error code. Any other cause fails this read as well.
-        return readPage(healthKit, { ...request, cursor: null });
+        return { ...(await readPage(healthKit, { ...request, cursor: null })), isRestarted: true };
       }
     },
 

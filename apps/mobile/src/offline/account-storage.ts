@@ -1,5 +1,6 @@
 import type { PortalDependencies } from '../ports/portal-dependencies';
 import type { KeyValueStorage } from '../ports/storage';
+import { SerialExecutor } from './serial-executor';
 
 // The number is the version of the storage format.
 const KEY_PREFIX = 'account.1.';
@@ -28,7 +29,7 @@ type StorageDependencies = Pick<PortalDependencies, 'keyValueStorage' | 'cryptog
 export class AccountStorage {
   readonly #dependencies: StorageDependencies;
   readonly #encryptionKey: string;
-  #lastOperation: Promise<unknown> = Promise.resolve();
+  readonly #operations = new SerialExecutor();
   #isClosed = false;
 
   constructor(dependencies: StorageDependencies, encryptionKey: string) {
@@ -40,11 +41,20 @@ export class AccountStorage {
     return this.#isClosed;
   }
 
+  async listNames(): Promise<string[]> {
+    const { keyValueStorage } = this.#dependencies;
+    const keys = await this.#operations.runTask(() => keyValueStorage.getAllKeys());
+
+    return keys
+      .filter((key) => key.startsWith(KEY_PREFIX))
+      .map((key) => key.slice(KEY_PREFIX.length));
+  }
+
   /** Resolves to null for a missing value, and rejects for an unreadable one. */
   getItem(name: string): Promise<string | null> {
     const { keyValueStorage, cryptography } = this.#dependencies;
 
-    return this.#enqueueOperation(async () => {
+    return this.#operations.runTask(async () => {
       const ciphertext = await keyValueStorage.getItem(KEY_PREFIX + name);
       return ciphertext === null ? null : cryptography.decryptText(ciphertext, this.#encryptionKey);
     });
@@ -55,7 +65,7 @@ export class AccountStorage {
     if (this.#isClosed) return;
     const { keyValueStorage, cryptography } = this.#dependencies;
 
-    await this.#enqueueOperation(async () => {
+    await this.#operations.runTask(async () => {
       await keyValueStorage.setItem(
         KEY_PREFIX + name,
         await cryptography.encryptText(value, this.#encryptionKey),
@@ -64,14 +74,14 @@ export class AccountStorage {
   }
 
   removeItem(name: string): Promise<void> {
-    return this.#enqueueOperation(() =>
+    return this.#operations.runTask(() =>
       this.#dependencies.keyValueStorage.removeItem(KEY_PREFIX + name),
     );
   }
 
   /** Removes the values of every profile that is not in `profileIds`. */
   retainProfiles(profileIds: string[]): Promise<void> {
-    return this.#enqueueOperation(() =>
+    return this.#operations.runTask(() =>
       removeMatchingKeys(this.#dependencies.keyValueStorage, (key) => {
         const profileId = PROFILE_KEY_PATTERN.exec(key)?.[1];
         return profileId !== undefined && !profileIds.includes(profileId);
@@ -82,12 +92,6 @@ export class AccountStorage {
   /** Resolves when the operations in progress have finished. */
   async close(): Promise<void> {
     this.#isClosed = true;
-    await this.#lastOperation;
-  }
-
-  #enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.#lastOperation.then(operation);
-    this.#lastOperation = result.catch(() => undefined);
-    return result;
+    await this.#operations.waitUntilIdle();
   }
 }

@@ -36,6 +36,8 @@ export interface ChangePage {
   samples: StoreSample[];
   nextCursor: string | null;
   hasMore: boolean;
+  /** True when `cursor` was unusable, so the read began again at `startTime` and lacks deletions. */
+  isRestarted?: boolean;
 }
 
 export interface DailySteps {
@@ -52,7 +54,7 @@ export interface HealthStore {
   requestAccess: () => Promise<HealthStoreAccess>;
   /** Call it before reading, and read only these types. */
   listReadableTypes: () => Promise<SyncedType[]>;
-  /** Reads what was written after `cursor`, whenever it was measured. An unusable cursor restarts. */
+  /** Reads what was written after `cursor`, whenever it was measured. */
   readChanges: (request: ChangeRequest) => Promise<ChangePage>;
   /** Reads the platform's totals, in which overlapping sources count once, for days with data. */
   readDailySteps: (startOfDay: Date, endTime: Date) => Promise<DailySteps[]>;

@@ -18,8 +18,13 @@ beforeEach(async () => {
   await submitEntry({ 'Systolic (mmHg)': '120', 'Diastolic (mmHg)': '130' });
 });
 
-test('shows and announces a validation error for 120/130', async () => {
+test('shows a validation error for 120/130', async () => {
   expect(await screen.findByRole('alert', { name: EXPECTED_ERROR })).toBeOnTheScreen();
+});
+
+test('announces the error for 120/130 to a screen reader', async () => {
+  await screen.findByText(EXPECTED_ERROR);
+
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(EXPECTED_ERROR);
 });
 

@@ -136,7 +136,12 @@ test('imports again when the changes token has expired', async () => {
 
   const page = await readPageAfterImport('bodyFat', { changesTokenExpired: true });
 
-  expect(page.samples).toMatchObject([{ externalId: 'record-1' }]);
+  expect(page).toMatchObject({ samples: [{ externalId: 'record-1' }], isRestarted: true });
+});
+
+test('requests a new changes token when the token has expired', async () => {
+  await readPageAfterImport('bodyFat', { changesTokenExpired: true });
+
   expect(healthConnect.getChanges).toHaveBeenLastCalledWith({ recordTypes: ['BodyFat'] });
 });
 

@@ -102,6 +102,7 @@ test('reads from the start when the anchor is no longer valid', async () => {
   expect(await readChanges('weight', 'expired')).toMatchObject({
     samples: [{ externalId: 'sample-1' }],
     nextCursor: 'new-anchor',
+    isRestarted: true,
   });
 });
 

@@ -12,23 +12,28 @@ import { server } from '../support/server';
 const PULSE = { type: 'pulse', value: 72, measuredAt: '2025-01-10T08:00:00+03:00', note: '' };
 const FUTURE_PULSE = { ...PULSE, measuredAt: '2199-01-01T08:00:00+03:00' };
 
-let user, device, queue, refetchProfile;
+let services, user, device, queue, onAcknowledged;
 
 beforeEach(async () => {
-  const services = await createAccountServices();
+  services = await createAccountServices();
   ({ user, device } = services);
-  refetchProfile = jest.fn(async () => {});
-  queue = new EntryQueue({ ...services, refetchProfile });
+  onAcknowledged = jest.fn(async () => {});
+  await startQueue();
 });
 
-async function addEntry(input = PULSE) {
-  const key = { profileId: user.profileId, id: randomUUID() };
-  await queue.addEntry(key, input);
-  return key;
+async function startQueue() {
+  queue = new EntryQueue({ ...services, onAcknowledged });
+  await queue.loadProfiles([user.profileId]);
 }
 
-function editValue(key, value) {
-  return queue.changeEntry(key, { status: 'pending', input: { ...PULSE, value } });
+async function addEntry(input = PULSE) {
+  const id = randomUUID();
+  await queue.addEntry({ id, profileId: user.profileId, input });
+  return id;
+}
+
+function editValue(entryId, value) {
+  return queue.changeEntry(entryId, { status: 'pending', input: { ...PULSE, value } });
 }
 
 async function flushWithFault(stage) {
@@ -52,9 +57,9 @@ test('sends every entry of concurrent additions', async () => {
 });
 
 describe.each(['requestLost', 'responseLost'])('after a failure with stage=%s', (stage) => {
-  let key;
+  let entryId;
   beforeEach(async () => {
-    key = await addEntry();
+    entryId = await addEntry();
     await flushWithFault(stage);
   });
 
@@ -63,30 +68,30 @@ describe.each(['requestLost', 'responseLost'])('after a failure with stage=%s', 
   });
 
   test('applies an edit of the queued entry', async () => {
-    await editValue(key, 75);
+    await editValue(entryId, 75);
 
     expect(await flushAndReadState()).toEqual({ serverValues: [75], queueStatuses: [] });
   });
 
   test('applies a deletion of the queued entry', async () => {
-    await queue.changeEntry(key, { status: 'deleted' });
+    await queue.changeEntry(entryId, { status: 'deleted' });
 
     expect(await flushAndReadState()).toEqual({ serverValues: [], queueStatuses: [] });
   });
 });
 
 test('drops an entry that was stored and then deleted on another device', async () => {
-  const { id } = await addEntry();
+  const entryId = await addEntry();
   await flushWithFault('responseLost');
 
-  await deleteIndicatorEntry(user, id);
+  await deleteIndicatorEntry(user, entryId);
 
   expect(await flushAndReadState()).toEqual({ serverValues: [], queueStatuses: [] });
 });
 
 test('keeps an edit that is made during a flush', async () => {
-  const key = await addEntry();
-  refetchProfile.mockImplementationOnce(() => editValue(key, 75));
+  const entryId = await addEntry();
+  onAcknowledged.mockImplementationOnce(() => editValue(entryId, 75));
 
   await queue.flushEntries();
 
@@ -101,25 +106,45 @@ test('keeps a rejected entry without blocking later ones', async () => {
 });
 
 test('sends a rejected entry after it is corrected', async () => {
-  const key = await addEntry(FUTURE_PULSE);
+  const entryId = await addEntry(FUTURE_PULSE);
   await queue.flushEntries();
 
-  await queue.changeEntry(key, { status: 'pending', input: PULSE });
+  await queue.changeEntry(entryId, { status: 'pending', input: PULSE });
 
   expect(await flushAndReadState()).toEqual({ serverValues: [72], queueStatuses: [] });
 });
 
-test.each(['getItem', 'setItem'])(
-  'reports a failed %s and keeps the earlier entry',
-  async (methodName) => {
-    await addEntry();
-    jest.spyOn(device.keyValueStorage, methodName).mockRejectedValueOnce(new Error('I/O error'));
+test('reports a failed write and keeps the earlier entry', async () => {
+  await addEntry();
+  jest.spyOn(device.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('I/O error'));
 
-    await expect(addEntry({ ...PULSE, value: 90 })).rejects.toThrow('I/O error');
+  await expect(addEntry({ ...PULSE, value: 90 })).rejects.toThrow('I/O error');
 
-    expect(await flushAndReadState()).toEqual({ serverValues: [72], queueStatuses: [] });
-  },
-);
+  expect(await flushAndReadState()).toEqual({ serverValues: [72], queueStatuses: [] });
+});
+
+test('loads an entry at the next attempt after a failed read', async () => {
+  await addEntry();
+  jest.spyOn(device.keyValueStorage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+  await startQueue();
+
+  await queue.loadProfiles([user.profileId]);
+
+  expect(await flushAndReadState()).toEqual({ serverValues: [72], queueStatuses: [] });
+});
+
+test('a corrupt value blocks neither an earlier nor a later entry', async () => {
+  await addEntry();
+  const corruptEntryId = await addEntry({ ...PULSE, value: 90 });
+  const keys = await device.keyValueStorage.getAllKeys();
+  const corruptKey = keys.find((storageKey) => storageKey.includes(corruptEntryId));
+  await device.keyValueStorage.setItem(corruptKey, 'corrupt');
+  await startQueue();
+
+  await addEntry();
+
+  expect(await flushAndReadState()).toEqual({ serverValues: [72, 72], queueStatuses: [] });
+});
 
 test('does not send the entries of a profile that is no longer active', async () => {
   await addEntry();

@@ -97,6 +97,42 @@ test('applies a deletion at the source', async () => {
   expect(await listIndicatorValues(user, 'weight')).toEqual([]);
 });
 
+describe('after the cursor has expired', () => {
+  async function syncWithUnreportedDeletion(type, externalId) {
+    healthStore.deleteSample(type, externalId);
+    healthStore.expireCursors();
+    await sync.runSync();
+  }
+
+  beforeEach(async () => {
+    writeSample('weight', { externalId: 'oldest', ageMs: 80 * DAY_MS, value: 80 });
+    writeSample('weight', { externalId: 'latest', ageMs: 40 * DAY_MS, value: 81 });
+    await sync.runSync();
+  });
+
+  test('applies a deletion that the store no longer reports', async () => {
+    await syncWithUnreportedDeletion('weight', 'latest');
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([80]);
+  });
+
+  test('keeps a sample that is older than every readable one', async () => {
+    await syncWithUnreportedDeletion('weight', 'oldest');
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([81, 80]);
+  });
+
+  test('keeps the samples of every page of the new import', async () => {
+    writeHeartRates(1500);
+    writeSample('heartRate', { externalId: 'artifact', value: 240 });
+    await sync.runSync();
+
+    await syncWithUnreportedDeletion('heartRate', 'artifact');
+
+    expect(await listIndicatorValues(user, 'heartRate')).toEqual(Array(1500).fill(70));
+  });
+});
+
 test('counts an invalid sample and imports the rest', async () => {
   writeSample('weight', { value: 900 });
   writeSample('bodyFat', { value: 25 });
@@ -112,6 +148,13 @@ test("stores the platform's step total once as it grows during the day", async (
   await syncSteps([4000]);
 
   expect(await listIndicatorValues(user, 'steps')).toEqual([4000]);
+});
+
+test('counts an invalid step total once in two syncs', async () => {
+  await syncSteps([250_000]);
+  await syncSteps([250_000]);
+
+  expect(sync.store.getSnapshot().checkpoint.skippedCount).toBe(1);
 });
 
 test('deletes the total of a day whose steps were deleted at the source', async () => {

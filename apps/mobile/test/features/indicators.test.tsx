@@ -149,6 +149,22 @@ describe('offline', () => {
     expect(await listIndicatorValues(user, 'pulse')).toEqual([72]);
   });
 
+  test('shows a sent entry when the connection ends before the list is refetched', async () => {
+    const passRequest = device.network.fetch;
+    device.network.fetch = async (url, init) => {
+      const response = passRequest(url, init);
+      if (url.endsWith('/indicator-entries')) device.network.setConnected(false);
+      return response;
+    };
+    await openUrl('/indicators/pulse');
+    await screen.findByText('No entries yet');
+
+    await submitEntry({ 'Pulse (bpm)': '72' });
+    await waitUntilSynced(/72 bpm/);
+
+    expect(screen.getAllByRole('button', { name: /72 bpm/ })).toHaveLength(1);
+  });
+
   test("sends a relative's queued entry to the relative while self is selected", async () => {
     const relative = await createRelative(server, user);
     await queuePulse(relative);

@@ -11,14 +11,14 @@ const HealthSyncContext = createContext<HealthSync | null>(null);
 
 /** While sync is on, runs it at launch, on return to the foreground and after a reconnection. */
 export function HealthSyncProvider({ children }: { children: ReactNode }): ReactNode {
-  const { healthStore, clock } = useDependencies();
+  const dependencies = useDependencies();
   const { api, storage } = useSession();
   const { selfProfile } = useProfiles();
   const { isOnline } = useConnection();
   const isInForeground = useIsInForeground();
 
   const [healthSync] = useState(
-    () => new HealthSync({ api, clock, healthStore, selfProfileId: selfProfile.id }, storage),
+    () => new HealthSync({ ...dependencies, api, selfProfileId: selfProfile.id }, storage),
   );
   const { subscribe, getSnapshot } = healthSync.store;
   const isEnabled = useSyncExternalStore(subscribe, () => getSnapshot().checkpoint !== null);

@@ -1,9 +1,11 @@
 import type { AccountStorage } from '../../offline/account-storage';
 import type { SyncedType } from '../../ports/health-store';
-import { convertToPhoneTime } from '../../time/phone-time';
 import { SnapshotStore } from '../../react/snapshot-store';
+import { convertToPhoneTime } from '../../time/phone-time';
 import { createCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
-import { syncNextPage, type SyncContext } from './sync-pages';
+import { syncSamplePage } from './sync-samples';
+import { syncSteps } from './sync-steps';
+import type { SyncContext } from './upload-changes';
 
 const CHECKPOINT_VALUE_NAME = 'health-sync';
 
@@ -96,7 +98,12 @@ export class HealthSync {
 
       while (hasMore && !signal.aborted) {
         this.#updateStatus({ progress: { type, fraction: index / types.length } });
-        ({ checkpoint, hasMore } = await syncNextPage(this.#context, checkpoint, type));
+        const result =
+          type === 'steps'
+            ? await syncSteps(this.#context, checkpoint)
+            : await syncSamplePage(this.#context, checkpoint, type);
+
+        ({ checkpoint, hasMore } = result);
         if (!signal.aborted) await this.#saveCheckpoint(checkpoint);
       }
     }

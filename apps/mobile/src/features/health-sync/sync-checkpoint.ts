@@ -1,17 +1,27 @@
 import { addDays, getCalendarDate } from '@portal/contract/calendar-dates';
 import type { Clock } from '../../ports/clock';
-import type { SampledType } from '../../ports/health-store';
+import type { DailySteps, SampledType } from '../../ports/health-store';
 import { convertToPhoneTime } from '../../time/phone-time';
 
 export const FIRST_IMPORT_DAY_COUNT = 90;
 
-/** How far the sync has come. It is saved after the server has each page, and exists while sync is on. */
+/** One full read of a type from `startDate`, and the changes that followed it. */
+export interface ImportState {
+  /** The server stores it with each sample. */
+  importId: string;
+  cursor: string | null;
+  oldestSampleTime?: string;
+  /** The import whose cursor expired. Present until this import has read its last page. */
+  supersededImportId?: string;
+}
+
+/** The sync's progress. It is saved after the server has each page, and exists while sync is on. */
 export interface SyncCheckpoint {
   /** The first day of the first import. */
   startDate: string;
-  cursors: Partial<Record<SampledType, string | null>>;
-  /** The days that had a step total in the last read, oldest first. */
-  stepDates: string[];
+  imports: Partial<Record<SampledType, ImportState>>;
+  /** The totals of the last read, oldest first. */
+  dailySteps: DailySteps[];
   /** The day of the oldest sample that was read. The platform may allow less than `startDate`. */
   earliestDate: string | null;
   importedCount: number;
@@ -19,13 +29,19 @@ export interface SyncCheckpoint {
   lastSyncedAt: string | null;
 }
 
+export interface PageResult {
+  /** Safe to save, because the server has the page. */
+  checkpoint: SyncCheckpoint;
+  hasMore: boolean;
+}
+
 export function createCheckpoint(clock: Clock): SyncCheckpoint {
   const today = getCalendarDate(convertToPhoneTime(clock.now(), clock));
 
   return {
     startDate: addDays(today, -FIRST_IMPORT_DAY_COUNT),
-    cursors: {},
-    stepDates: [],
+    imports: {},
+    dailySteps: [],
     earliestDate: null,
     importedCount: 0,
     skippedCount: 0,

@@ -6,6 +6,7 @@ import { useIsInForeground } from '../../react/use-is-in-foreground';
 import { useRequiredContext } from '../../react/use-required-context';
 import { useProfiles } from '../../session/profile-context';
 import { useSession } from '../../session/session-context';
+import { cacheAcknowledgedEntries } from './cache-acknowledged-entries';
 import { EntryQueue } from './entry-queue';
 import type { QueuedEntry } from './queued-entry';
 
@@ -26,7 +27,8 @@ export function EntryQueueProvider({ children }: { children: ReactNode }): React
       new EntryQueue({
         api,
         storage,
-        refetchProfile: (profileId) => queryClient.invalidateQueries({ queryKey: [profileId] }),
+        onAcknowledged: (profileId, entries) =>
+          cacheAcknowledgedEntries(queryClient, profileId, entries),
       }),
   );
 

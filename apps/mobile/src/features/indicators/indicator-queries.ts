@@ -86,7 +86,7 @@ export function useAddEntry(id: string, onAdded: () => void): AsyncAction<EntryI
   const queue = useEntryQueue();
 
   return useAsyncAction(async (input: EntryInput) => {
-    await queue.addEntry({ profileId, id }, input);
+    await queue.addEntry({ id, profileId, input });
     void queue.flushEntries();
     onAdded();
   });
@@ -99,7 +99,7 @@ export function useUpdateEntry(id: string, onUpdated: () => void): AsyncAction<E
   const params = { profileId, entryId: id };
 
   return useApiAction(async (api, input: EntryInput) => {
-    const isQueued = await queue.changeEntry({ profileId, id }, { status: 'pending', input });
+    const isQueued = await queue.changeEntry(id, { status: 'pending', input });
     if (isQueued) void queue.flushEntries();
     else await api.callRoute(routes.updateIndicatorEntry, { params, body: input });
 
@@ -113,7 +113,7 @@ export function useDeleteEntry(id: string, onDeleted: () => void): AsyncAction<v
   const queue = useEntryQueue();
 
   return useApiAction(async (api) => {
-    const isQueued = await queue.changeEntry({ profileId, id }, { status: 'deleted' });
+    const isQueued = await queue.changeEntry(id, { status: 'deleted' });
     if (isQueued) void queue.flushEntries();
     else await api.callRoute(routes.deleteIndicatorEntry, { params: { profileId, entryId: id } });
 

@@ -13,7 +13,7 @@ export interface QueuedEntry {
   status: 'pending' | 'rejected' | 'deleted';
 }
 
-export type SendOutcome = 'acknowledged' | 'rejected' | 'retryable';
+type SendOutcome = 'acknowledged' | 'rejected' | 'retryable';
 
 async function sendRequests(
   api: ApiClient,

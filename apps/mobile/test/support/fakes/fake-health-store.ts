@@ -10,10 +10,11 @@ import {
 
 const PAGE_SIZE = 1000;
 
-/** Keeps a log of writes, as the platforms do. A cursor is an index into the log of one type. */
+/** Keeps a log of writes, as the platforms do. A cursor is `logVersion:index` in one type's log. */
 class FakeHealthStore implements HealthStore {
   readonly name = 'appleHealth';
-  readonly #changes: { type: SampledType; sample?: StoreSample; deletedId?: string }[] = [];
+  #logVersion = 0;
+  #changes: { type: SampledType; sample?: StoreSample; deletedId?: string }[] = [];
   access: HealthStoreAccess = 'granted';
   dailySteps: DailySteps[] = [];
 
@@ -25,13 +26,24 @@ class FakeHealthStore implements HealthStore {
     this.#changes.push({ type, deletedId: externalId });
   }
 
+  /** Removes the deletions and the deleted samples from the log, which invalidates every cursor. */
+  expireCursors() {
+    const deletedIds = new Set(this.#changes.map((change) => change.deletedId));
+    this.#changes = this.#changes.filter(
+      ({ sample }) => sample && !deletedIds.has(sample.externalId),
+    );
+    this.#logVersion += 1;
+  }
+
   requestAccess = async () => this.access;
   listReadableTypes = async () => (this.access === 'granted' ? SYNCED_TYPES : []);
   readDailySteps = async () => this.dailySteps;
   openAccessSettings = jest.fn(async () => {});
 
   readChanges = async ({ type, startTime, cursor }: ChangeRequest) => {
-    const startIndex = Number(cursor ?? 0);
+    const [logVersion, cursorIndex] = cursor?.split(':').map(Number) ?? [this.#logVersion, 0];
+    const isRestarted = logVersion !== this.#logVersion;
+    const startIndex = isRestarted ? 0 : cursorIndex;
     const changes = this.#changes
       .filter((change) => change.type === type)
       .slice(startIndex, startIndex + PAGE_SIZE);
@@ -39,8 +51,9 @@ class FakeHealthStore implements HealthStore {
     return {
       samples: changes.flatMap(({ sample }) => (sample && sample.time >= startTime ? sample : [])),
       deletedExternalIds: changes.flatMap((change) => change.deletedId ?? []),
-      nextCursor: String(startIndex + changes.length),
+      nextCursor: `${this.#logVersion}:${startIndex + changes.length}`,
       hasMore: changes.length === PAGE_SIZE,
+      isRestarted,
     };
   };
 }

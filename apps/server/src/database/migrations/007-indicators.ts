@@ -21,6 +21,8 @@ export const indicatorsMigration = `
     external_id text,
     -- One health store record can hold many samples, whose ids are record#suffix.
     external_record_id text generated always as (split_part(external_id, '#', 1)) stored,
+    -- The health store import that sent this sample last.
+    import_id uuid,
     primary key (profile_id, id),
     check ((type = 'bloodPressure') = (diastolic is not null))
   );

@@ -2,7 +2,7 @@ import { calculateBmi } from '@portal/contract/indicator-rules';
 import { sql } from 'kysely';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
-import { deriveEntryId } from './derive-entry-id.ts';
+import { deriveUuid } from '../../text/derive-uuid.ts';
 import {
   buildDayCondition,
   deleteEntries,
@@ -73,7 +73,7 @@ function buildBmiRows(weights: TimedValue[], heights: TimedValue[]): EntryRow[] 
     const height = heights.findLast((entry) => Date.parse(entry.measuredAt) <= weightTime);
 
     return {
-      id: deriveEntryId('bmi', id),
+      id: deriveUuid(`bmi:${id}`),
       type: 'bmi',
       source: 'derived',
       value: calculateBmi(value, (height ?? firstHeight).value),

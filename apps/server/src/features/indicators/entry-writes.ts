@@ -4,10 +4,10 @@ import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { EntryRow } from './indicator-repository.ts';
 
-// Every write to indicator_entries goes through this file, which keeps indicator_days equal to the
-// aggregate of the entries. The caller must hold the profile lock.
+// Every insertion and deletion in indicator_entries goes through this file, which keeps
+// indicator_days equal to the aggregate of the entries. The caller must hold the profile lock.
 
-export type NewEntryRow = EntryRow & { externalId?: string };
+export type NewEntryRow = EntryRow & { externalId?: string; importId?: string };
 
 export interface IndicatorDay {
   type: IndicatorType;
@@ -34,15 +34,15 @@ export async function insertEntries(
   const result = await sql<IndicatorDay>`
     with inserted as (
       insert into indicator_entries (
-        profile_id, id, type, source, value, diastolic, note, external_id,
+        profile_id, id, type, source, value, diastolic, note, external_id, import_id,
         measured_at, local_instant, local_date
       )
       select
-        ${profile.id}, id, type, source, value, diastolic, note, "externalId",
+        ${profile.id}, id, type, source, value, diastolic, note, "externalId", "importId",
         "measuredAt"::timestamptz, "measuredAt", left("measuredAt", 10)::date
       from json_to_recordset(${JSON.stringify(rows)}) as entry (
         id uuid, type indicator_type, source indicator_source, value float8, diastolic float8,
-        note text, "externalId" text, "measuredAt" text
+        note text, "externalId" text, "importId" uuid, "measuredAt" text
       )
       returning profile_id, type, local_date, value, diastolic
     )

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { routes } from '@portal/contract/route-table';
 import { createRelative } from '@portal/test-support/family';
 import {
   createIndicatorEntry,
@@ -82,6 +84,66 @@ test("a record's id deletes its suffixed samples and no other record", async () 
   await importHealthSamples(user, [], ['record-1']);
 
   expect(await listIndicatorValues(user, 'weight')).toEqual([62, 62]);
+});
+
+describe('supersededImport', () => {
+  const importId = randomUUID();
+
+  function sendBatch(body, { api, profileId } = user) {
+    return api.callRoute(routes.importHealthSamples, { params: { profileId }, body });
+  }
+
+  function supersedeImport({ startTime = SAMPLE.measuredAt, profile = user } = {}) {
+    return sendBatch({ supersededImport: { importId, type: 'weight', startTime } }, profile);
+  }
+
+  beforeEach(async () => {
+    await sendBatch({ samples: [SAMPLE], importId });
+  });
+
+  test('deletes a sample that no later import repeated', async () => {
+    await supersedeImport();
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([]);
+  });
+
+  test.each([81, 79])('keeps a sample that a later import sent with value=%d', async (value) => {
+    await sendBatch({ samples: [{ ...SAMPLE, value }], importId: randomUUID() });
+
+    await supersedeImport();
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([value]);
+  });
+
+  test("keeps another phone's sample", async () => {
+    const sample = { ...SAMPLE, externalId: 'scale-2', value: 70 };
+    await sendBatch({ samples: [sample], importId: randomUUID() });
+
+    await supersedeImport();
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([70]);
+  });
+
+  test('keeps a sample before startTime', async () => {
+    await supersedeImport({ startTime: '2027-01-10T08:00:01+03:00' });
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([81]);
+  });
+
+  test('keeps a sample that the user edited', async () => {
+    const [entry] = await listIndicatorEntries(user, 'weight');
+    await updateIndicatorEntry(user, entry, { value: 82 });
+
+    await supersedeImport();
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([82]);
+  });
+
+  test("keeps another account's sample", async () => {
+    await supersedeImport({ profile: await createSignedInUser(server) });
+
+    expect(await listIndicatorValues(user, 'weight')).toEqual([81]);
+  });
 });
 
 describe('an imported sample', () => {

@@ -1,0 +1,86 @@
+import { roundIndicatorValue } from '@portal/contract/indicator-rules';
+import type { HealthSample } from '@portal/contract/indicators';
+import { routes } from '@portal/contract/route-table';
+import type { Clock } from '../../ports/clock';
+import type { ChangePage, SampledType, StoreSample } from '../../ports/health-store';
+import { convertToPhoneTime } from '../../time/phone-time';
+import { resolveLocalTime } from '../../time/resolve-local-time';
+import type { ImportState, PageResult, SyncCheckpoint } from './sync-checkpoint';
+import { uploadChanges, type SyncContext } from './upload-changes';
+
+function convertToHealthSample(type: SampledType, sample: StoreSample, clock: Clock): HealthSample {
+  const { externalId, time, utcOffsetMinutes = clock.getUtcOffsetMinutes(time) } = sample;
+  const measuredAt = convertToPhoneTime(time, {
+    ...clock,
+    getUtcOffsetMinutes: () => utcOffsetMinutes,
+  });
+
+  const value = roundIndicatorValue(type, sample.value);
+  if (type !== 'bloodPressure') return { externalId, type, measuredAt, value };
+
+  const diastolic = roundIndicatorValue(type, sample.diastolic ?? NaN);
+  return { externalId, type, measuredAt, systolic: value, diastolic };
+}
+
+/** A first page and a restarted page each begin an import with a new `importId`. */
+function advanceImport(
+  { cryptography }: SyncContext,
+  previousState: ImportState | undefined,
+  page: ChangePage,
+): ImportState {
+  const state: Omit<ImportState, 'cursor'> =
+    previousState && !page.isRestarted
+      ? previousState
+      : { importId: cryptography.createUuid(), supersededImportId: previousState?.importId };
+
+  const sampleTimes = page.samples.map((sample) => sample.time.toISOString());
+  const [oldestSampleTime] = sampleTimes.concat(state.oldestSampleTime ?? []).sort();
+
+  return { ...state, cursor: page.nextCursor, oldestSampleTime };
+}
+
+/**
+ * Applies the deletions that an expired cursor no longer reports: the samples that the new import
+ * did not repeat. Reduced access also hides samples, so those before `oldestSampleTime` are kept.
+ */
+async function deleteSupersededSamples(
+  { api, selfProfileId }: SyncContext,
+  type: SampledType,
+  { supersededImportId, oldestSampleTime }: ImportState,
+): Promise<void> {
+  if (!supersededImportId || !oldestSampleTime) return;
+
+  await api.callRoute(routes.importHealthSamples, {
+    params: { profileId: selfProfileId },
+    body: { supersededImport: { importId: supersededImportId, type, startTime: oldestSampleTime } },
+  });
+}
+
+/** Reads one page of `type` and uploads it. */
+export async function syncSamplePage(
+  context: SyncContext,
+  checkpoint: SyncCheckpoint,
+  type: SampledType,
+): Promise<PageResult> {
+  const { healthStore, clock } = context;
+  const page = await healthStore.readChanges({
+    type,
+    startTime: resolveLocalTime(checkpoint.startDate, '00:00', clock),
+    cursor: checkpoint.imports[type]?.cursor ?? null,
+  });
+  const importState = advanceImport(context, checkpoint.imports[type], page);
+
+  const nextCheckpoint = await uploadChanges(context, checkpoint, {
+    samples: page.samples.map((sample) => convertToHealthSample(type, sample, clock)),
+    deletedExternalIds: page.deletedExternalIds,
+    importId: importState.importId,
+  });
+
+  if (!page.hasMore) {
+    await deleteSupersededSamples(context, type, importState);
+    importState.supersededImportId = undefined;
+  }
+
+  const imports = { ...checkpoint.imports, [type]: importState };
+  return { checkpoint: { ...nextCheckpoint, imports }, hasMore: page.hasMore };
+}

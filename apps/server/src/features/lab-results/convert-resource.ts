@@ -32,6 +32,9 @@ const STATUS_BY_FHIR_STATUS: Record<PublishedResource['status'], LabStatus> = {
   unknown: 'unknown',
 };
 
+// Their codes, such as `unknown`, stand for a missing code, so unrelated tests share them.
+const PLACEHOLDER_SYSTEM_PATTERN = /(data-absent-reason|NullFlavor)$/;
+
 export function findEffectiveTime({
   effectiveDateTime,
   effectiveInstant,
@@ -42,7 +45,9 @@ export function findEffectiveTime({
 
 /** Prefers LOINC, so that results from laboratories with different local codes share a trend. */
 function findCoding(concept: Concept | undefined): Concept['coding'][number] | undefined {
-  const codings = concept?.coding.filter(({ code }) => code) ?? [];
+  const codings = (concept?.coding ?? []).filter(
+    ({ system = '', code }) => code && !PLACEHOLDER_SYSTEM_PATTERN.test(system),
+  );
   return codings.find(({ system }) => system === LOINC_SYSTEM) ?? codings[0];
 }
 
@@ -92,6 +97,7 @@ function convertComponent(
     comparator: quantity.comparator ?? null,
     ...convertReferenceRanges(component.referenceRange, quantity),
   };
+  const flag = findInterpretationFlag(...component.interpretation) ?? computeRangeFlag(measurement);
 
   const noteLines = [
     getConceptText(component.dataAbsentReason),
@@ -110,7 +116,7 @@ function convertComponent(
     valueCode: valueCoding?.code ?? null,
     unit: getUnit(quantity) ?? null,
     ucumCode: getUcumCode(quantity) ?? null,
-    flag: findInterpretationFlag(...component.interpretation) ?? computeRangeFlag(measurement),
+    flag: observation.status === 'cancelled' ? null : flag,
     note: noteLines.filter(Boolean).join('\n') || null,
   };
 }

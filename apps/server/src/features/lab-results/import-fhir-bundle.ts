@@ -7,53 +7,16 @@ import { upsertRows } from '../../imports/upsert-rows.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { notifyPatient } from '../notifications/create-notification.ts';
 import { BundleIndex } from './bundle-index.ts';
+import { compareWithStoredVersions, type ComparedResource } from './compare-resources.ts';
 import {
   deleteOrphanedNotifications,
-  findStoredVersions,
   listChangedReports,
   replaceLabResources,
 } from './lab-import-repository.ts';
 import { buildResultNotification } from './lab-result-messages.ts';
-import { readLabResources, type LabResource } from './read-lab-resources.ts';
+import { readLabResources } from './read-lab-resources.ts';
 import { resolvePatients } from './resolve-patients.ts';
-import { determineOutcome, mergeVersions, type ImportOutcome } from './resource-versions.ts';
 import { selectLabEntries, type EntryGroup } from './select-lab-entries.ts';
-
-interface ComparedResource extends LabResource {
-  outcome: ImportOutcome;
-  isNew: boolean;
-}
-
-async function compareWithStoredVersions(
-  transaction: Transaction,
-  resources: LabResource[],
-): Promise<ComparedResource[]> {
-  const storedVersions = await findStoredVersions(
-    transaction,
-    resources.map(({ id }) => id),
-  );
-  const comparedResources = resources.map((resource) => {
-    const storedVersion = storedVersions.get(resource.id);
-    return {
-      ...resource,
-      version: mergeVersions(resource.version, storedVersion),
-      outcome: determineOutcome(resource.version, storedVersion),
-      isNew: !storedVersion,
-    };
-  });
-
-  // An amendment may mark only the report, so an outdated report makes its Observations outdated.
-  const outdatedIds = new Set(
-    comparedResources
-      .filter(({ outcome }) => outcome === 'outdated')
-      .flatMap(({ observationIds }) => observationIds),
-  );
-  return comparedResources.map((resource) =>
-    resource.outcome === 'imported' && outdatedIds.has(resource.id)
-      ? { ...resource, outcome: 'outdated' }
-      : resource,
-  );
-}
 
 async function announceChanges(
   dependencies: ServerDependencies,

@@ -100,17 +100,19 @@ export function listChangedReports(
     .execute();
 }
 
-/** Deletes the inbox items of `patientId` that link to a report that no longer exists. */
+/** Deletes the inbox items of `patientId` that name only reports that no longer exist. */
 export async function deleteOrphanedNotifications(
   transaction: Transaction,
   patientId: string,
 ): Promise<void> {
   await sql`
     delete from notifications
-    where profile_id in (select id from profiles where patient_id = ${patientId})
-      and starts_with(link, '/lab-results/')
-      and split_part(link, '?', 1) not in (
-        select '/lab-results/' || id from lab_reports where patient_id = ${patientId}
+    where patient_id = ${patientId}
+      and starts_with(deduplication_key, 'lab-import:')
+      and not exists (
+        select from lab_reports
+        where lab_reports.patient_id = ${patientId}
+          and strpos(deduplication_key, lab_reports.id::text) > 0
       )
   `.execute(transaction);
 }

@@ -47,11 +47,13 @@ export function buildResultNotification(
   change: ReportChange,
 ): NewNotification {
   const onlyReport = reports.length === 1 ? reports[0] : undefined;
+  const namedReportIds = reports.slice(0, MAX_NAMED_REPORT_COUNT).map(({ id }) => id);
 
   return {
     type: 'result-ready',
     // A repeated import changes no report and builds no notification, so every call is distinct.
-    deduplicationKey: `lab-import:${randomUUID()}`,
+    // deleteOrphanedNotifications reads namedReportIds from the key.
+    deduplicationKey: `lab-import:${randomUUID()}:${namedReportIds.join(',')}`,
     path: onlyReport ? `/lab-results/${onlyReport.id}` : '/lab-results',
     composeText: (language, patientName) => ({
       ...TEXTS[change][language],

@@ -21,6 +21,7 @@ const VALUE_COLUMNS = [
   'name',
   'status',
   'effectiveAt',
+  sql<boolean>`effective_text like '%T%'`.as('hasTime'),
   'value',
   'comparator',
   'valueText',

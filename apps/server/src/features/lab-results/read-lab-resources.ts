@@ -1,3 +1,4 @@
+import { deriveUuid } from '../../text/derive-uuid.ts';
 import type { BundleEntry, BundleIndex } from './bundle-index.ts';
 import {
   convertCommonElements,
@@ -6,7 +7,6 @@ import {
   type ReportContent,
   type ValueContent,
 } from './convert-resource.ts';
-import { deriveUuid } from '../../text/derive-uuid.ts';
 import {
   diagnosticReportSchema,
   observationSchema,

@@ -18,9 +18,12 @@ function isNormalRange({ type }: ReferenceRange): boolean {
   return !type || listConceptCodes(type).includes('normal');
 }
 
+function describeConditions({ appliesTo, age, text }: ReferenceRange): string {
+  return [...appliesTo.map(getConceptText), formatRange(age), text].filter(Boolean).join(', ');
+}
+
 function describeRange(range: ReferenceRange): string {
-  const conditions = [range.type, ...range.appliesTo].map(getConceptText);
-  const label = [...conditions, formatRange(range.age), range.text].filter(Boolean).join(', ');
+  const label = [getConceptText(range.type), describeConditions(range)].filter(Boolean).join(', ');
 
   return [label, formatRange(range)].filter(Boolean).join(': ');
 }
@@ -47,6 +50,6 @@ export function convertReferenceRanges(
   return {
     rangeLow: range.low?.value ?? null,
     rangeHigh: range.high?.value ?? null,
-    rangeText: range.text ?? null,
+    rangeText: describeConditions(range) || null,
   };
 }

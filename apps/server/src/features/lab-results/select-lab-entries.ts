@@ -79,21 +79,28 @@ function listObservations(index: BundleIndex, root: BundleEntry): BundleEntry[] 
   return [...visitedEntries].filter(({ resource }) => resource.resourceType === 'Observation');
 }
 
-/** Selects the laboratory resources of a bundle. A `registered` one is an order with no result. */
-export function selectLabEntries(index: BundleIndex): EntryGroup[] {
-  const roots = [
-    ...index.listEntries('DiagnosticReport').filter((entry) => isLaboratoryReport(index, entry)),
-    // A report can list an Observation of any category, so every retraction is relevant.
-    ...index
-      .listEntries('Observation')
-      .filter((entry) => isRetraction(entry) || isLaboratoryObservation(entry)),
-  ].filter(({ status }) => status !== 'registered');
+/** Returns reports, then panels, then other Observations, whatever their order in the bundle. */
+function listRootCandidates(index: BundleIndex): BundleEntry[] {
+  const reports = index
+    .listEntries('DiagnosticReport')
+    .filter((entry) => isLaboratoryReport(index, entry));
+  // A report can list an Observation of any category, so every retraction is relevant.
+  const observations = index
+    .listEntries('Observation')
+    .filter((entry) => isRetraction(entry) || isLaboratoryObservation(entry))
+    .toSorted((first, second) => second.hasMember.length - first.hasMember.length);
 
+  // A `registered` resource is an order with no result.
+  return [...reports, ...observations].filter(({ status }) => status !== 'registered');
+}
+
+/** Selects and groups the laboratory resources of a bundle. */
+export function selectLabEntries(index: BundleIndex): EntryGroup[] {
   const groups: EntryGroup[] = [];
   const groupedEntries = new Set<BundleEntry>();
   let observationCount = 0;
 
-  for (const root of roots) {
+  for (const root of listRootCandidates(index)) {
     if (groupedEntries.has(root)) continue;
 
     const observations = listObservations(index, root);

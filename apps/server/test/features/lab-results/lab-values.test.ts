@@ -123,6 +123,24 @@ describe('flags', () => {
     });
   });
 
+  test('keeps the condition of a single range', async () => {
+    const referenceRange = [{ ...buildRange(70, 92), appliesTo: [{ text: 'Pregnancy' }] }];
+
+    expect(await publishValues({ referenceRange })).toMatchObject({
+      rangeHigh: 92,
+      rangeText: 'Pregnancy',
+    });
+  });
+
+  test('gives a cancelled value no flag', async () => {
+    const { flag } = await publishValues({
+      status: 'cancelled',
+      referenceRange: [buildRange(70, 100)],
+    });
+
+    expect(flag).toBeNull();
+  });
+
   test('counts the flagged values of a report', async () => {
     await publishValues(
       {},
@@ -173,6 +191,13 @@ describe('value types', () => {
 
     expect(effectiveAt).toBe(expectedTime);
   });
+
+  test.each([
+    ['2026-03-01', false],
+    ['2026-03-01T00:00:00+03:00', true],
+  ])('effectiveDateTime=%s gives hasTime=%s', async (effectiveDateTime, hasTime) => {
+    expect(await publishValues({ effectiveDateTime })).toMatchObject({ hasTime });
+  });
 });
 
 describe('trends', () => {
@@ -203,6 +228,18 @@ describe('trends', () => {
     );
 
     expect((await getTrend(user, id)).values).toHaveLength(2);
+  });
+
+  test.each([
+    { system: 'http://terminology.hl7.org/CodeSystem/data-absent-reason', code: 'unknown' },
+    { system: 'http://terminology.hl7.org/CodeSystem/v3-NullFlavor', code: 'UNK' },
+  ])('separates two tests that both have the placeholder code $code', async (coding) => {
+    const { id } = await publishValues(
+      { code: { coding: [coding], text: 'Zinc' } },
+      { code: { coding: [coding], text: 'Copper' } },
+    );
+
+    expect((await getTrend(user, id)).values).toMatchObject([{ name: 'Zinc' }]);
   });
 
   test('leaves out a cancelled result', async () => {

@@ -187,6 +187,25 @@ describe('retractions', () => {
     expect(await listValues()).toEqual([]);
   });
 
+  test('a new report keeps an Observation that an outdated report also lists', async () => {
+    await publishResources(retractedReport);
+
+    await publishResources(report, buildReport([observation]), observation);
+
+    expect(await listValues()).toEqual([[90]]);
+  });
+
+  test('a retracted panel hides a member that precedes it in the bundle', async () => {
+    const retractedPanel = buildObservation({
+      status: 'entered-in-error',
+      hasMember: [{ reference: `Observation/${observation.id}` }],
+    });
+
+    await publishResources(observation, retractedPanel);
+
+    expect(await listValues()).toEqual([]);
+  });
+
   test('a later issue publishes a retracted report again', async () => {
     await publishResources(report, observation);
     await publishResources({ ...retractedReport, issued: '2026-11-02T10:00:00Z' });
@@ -242,6 +261,23 @@ describe('notifications', () => {
     await publishResources(retractedReport);
 
     expect(await listInboxItems(user)).toEqual([]);
+  });
+
+  test('retracting every report of an import removes its notification', async () => {
+    const otherObservation = buildObservation();
+    await publishResources(report, observation, otherObservation);
+
+    await publishResources(retractedReport, { ...otherObservation, status: 'entered-in-error' });
+
+    expect(await listInboxItems(user)).toEqual([]);
+  });
+
+  test('retracting one of two reports keeps their notification', async () => {
+    await publishResources(report, observation, buildObservation());
+
+    await publishResources(retractedReport);
+
+    expect(await listInboxItems(user)).toHaveLength(1);
   });
 
   test.each([report, retractedReport])(

@@ -184,6 +184,9 @@ test("a relative's export has none of the account holder's data", async () => {
   const user = await createSignedInUser(server);
   await createIndicatorEntry(server, user, { type: 'pulse', value: 72 });
   await uploadDocument(server, user);
+  const patient = await createLinkedPatient(server, user);
+  await publishVisit(server, patient);
+  await publishLabReport(server, patient.patientNumber);
   const relative = await createRelative(server, user);
 
   const { entry } = await exportFhirBundle(server, relative);

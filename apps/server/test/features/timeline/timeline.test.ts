@@ -81,6 +81,7 @@ test('filters by kind', async () => {
 
 test("does not list the account holder's records under a relative", async () => {
   const relative = await createRelative(server, user);
+  await createLinkedPatient(server, relative);
 
   expect((await listTimeline({}, relative)).items).toEqual([]);
 });

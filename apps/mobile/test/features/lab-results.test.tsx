@@ -79,6 +79,23 @@ test("shows each value with its unit, the laboratory's range and a text flag", a
   expect(rows[3]).toHaveTextContent(/0\.00004 mg\/dLNo reference range given$/);
 });
 
+test.each([
+  ['Fasting', 'Reference range: 70 – 100 mg/dL (Fasting)'],
+  ['70-100 mg/dL', 'Reference range: 70 – 100 mg/dL'],
+])('shows a range with the text "%s" as "%s"', async (text, expectedText) => {
+  await openReport([
+    { referenceRange: [{ low: buildQuantity(70), high: buildQuantity(100), text }] },
+  ]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('offers Records for a report without values', async () => {
+  await openReport([]);
+
+  expect(await screen.findByRole('button', { name: 'Open Records' })).toBeOnTheScreen();
+});
+
 test('advises a call when the laboratory marks a value as critical', async () => {
   await openReport([{ interpretation: [{ coding: [{ code: 'HH' }] }] }]);
 
@@ -122,6 +139,17 @@ describe('a test with results in two units', () => {
 
     expect(await screen.findByRole('button', { name: 'Show results in mg/dL' })).toBeOnTheScreen();
   });
+});
+
+test('shows the time of a result that shares its day with another', async () => {
+  await openReport([
+    buildResult('2026-06-05T08:00:00+03:00', 92),
+    buildResult('2026-06-05T10:00:00+03:00', 151),
+  ]);
+
+  await pressButton(/92 mg\/dL/);
+
+  expect(await screen.findByText('5 June 2026, 08:00')).toBeOnTheScreen();
 });
 
 test('draws no range band when the results have different ranges', async () => {

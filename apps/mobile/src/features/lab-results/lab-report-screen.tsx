@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { closeScreen, openScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
@@ -23,6 +24,7 @@ function LabReportDetails({ report }: { report: LabReport }): ReactNode {
   const { status, values, conclusion } = report;
   const hasStatusNotice =
     status === 'preliminary' || status === 'amended' || status === 'cancelled';
+  const isMissingResults = values.length === 0 && conclusion === null && status !== 'cancelled';
 
   return (
     <>
@@ -32,6 +34,15 @@ function LabReportDetails({ report }: { report: LabReport }): ReactNode {
         <Notice tone="danger" message={t('labResults.criticalNotice')} />
       )}
 
+      {isMissingResults && (
+        <Notice message={t('labResults.noValues')}>
+          <Button
+            variant="text"
+            label={t('labResults.openRecords')}
+            onPress={() => openScreen('/records')}
+          />
+        </Notice>
+      )}
       {values.length > 0 && (
         <ListGroup>
           {values.map((labValue) => (

@@ -36,8 +36,8 @@ export function LabTrendChart({ trend }: { trend: LabTrend }): ReactNode {
   // One band across results with different ranges would contradict some of their flags.
   const hasCommonRange = plottedValues.every((labValue) => hasSameLimits(labValue, latest));
   const hasBand = hasCommonRange && (low !== null || high !== null);
-  const points = plottedValues.map(({ effectiveAt, value }) => ({
-    time: getCalendarDate(effectiveAt),
+  const points = plottedValues.map(({ effectiveAt, hasTime, value }) => ({
+    time: hasTime ? effectiveAt : getCalendarDate(effectiveAt),
     value,
   }));
 

@@ -1,4 +1,4 @@
-import type { LabTrend } from '@portal/contract/lab-results';
+import type { LabTrend, LabValue } from '@portal/contract/lab-results';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
@@ -42,9 +42,24 @@ function TrendHeader({ trend }: { trend: LabTrend }): ReactNode {
   );
 }
 
+function TrendValueCard({ labValue }: { labValue: LabValue }): ReactNode {
+  const { formatDate, formatDateTime } = useFormatters();
+  const { effectiveAt, hasTime } = labValue;
+
+  return (
+    <Card>
+      <Column accessible gap="xs">
+        <AppText variant="bodyStrong">
+          {hasTime ? formatDateTime(effectiveAt) : formatDate(effectiveAt)}
+        </AppText>
+        <LabValueDetails labValue={labValue} />
+      </Column>
+    </Card>
+  );
+}
+
 export function LabTrendScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const { valueId } = useLocalSearchParams<{ valueId: string }>();
   const trendQuery = useLabTrend(valueId);
   const trend = getVisibleData(trendQuery);
@@ -55,14 +70,7 @@ export function LabTrendScreen(): ReactNode {
       hasPatientData
       header={trend && <TrendHeader trend={trend} />}
       query={{ data: trend?.values, error: trendQuery.error, refetch: trendQuery.refetch }}
-      renderItem={(labValue) => (
-        <Card>
-          <Column accessible gap="xs">
-            <AppText variant="bodyStrong">{formatDate(labValue.effectiveAt)}</AppText>
-            <LabValueDetails labValue={labValue} />
-          </Column>
-        </Card>
-      )}
+      renderItem={(labValue) => <TrendValueCard labValue={labValue} />}
       emptyState={{ icon: ChartLine, title: t('labResults.trend.emptyTitle') }}
     />
   );

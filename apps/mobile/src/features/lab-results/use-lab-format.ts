@@ -16,6 +16,11 @@ function joinWords(...words: (string | null)[]): string {
   return words.filter(Boolean).join(' ');
 }
 
+/** False when `rangeText` only repeats the limits and the unit, as in "70-100 mg/dL". */
+function hasRangeCondition({ rangeText, unit }: LabValue): boolean {
+  return rangeText !== null && /[a-z]/i.test(rangeText.replaceAll(unit ?? '', ''));
+}
+
 export function useLabFormat(): LabFormat {
   const { t } = useTranslation();
   const { locale } = useFormatters();
@@ -37,14 +42,21 @@ export function useLabFormat(): LabFormat {
     return valueText ?? t('labResults.noResult');
   }
 
-  function formatReferenceRange({ rangeLow, rangeHigh, rangeText, unit }: LabValue): string | null {
+  function formatLimits({ rangeLow, rangeHigh, unit }: LabValue): string | null {
     const low = rangeLow === null ? null : formatAmount(rangeLow);
     const high = rangeHigh === null ? null : formatAmount(rangeHigh);
 
     if (low && high) return joinWords(`${low} – ${high}`, unit);
     if (low) return t('labResults.atLeast', { limit: joinWords(low, unit) });
     if (high) return t('labResults.atMost', { limit: joinWords(high, unit) });
-    return rangeText;
+    return null;
+  }
+
+  function formatReferenceRange(labValue: LabValue): string | null {
+    const limits = formatLimits(labValue);
+    if (limits === null) return labValue.rangeText;
+
+    return hasRangeCondition(labValue) ? `${limits} (${labValue.rangeText})` : limits;
   }
 
   return { formatAmount, formatResult, formatReferenceRange };

@@ -19,6 +19,8 @@ export const labResultsMessages = defineMessages({
     atLeast: '{{limit}} or more',
     atMost: 'up to {{limit}}',
     noResult: 'No result',
+    noValues:
+      'This report has no values to show here. Look for its file in Records, or ask the hospital.',
     booleans: { true: 'Yes', false: 'No' },
     conclusion: "Laboratory's comment",
     advice:
@@ -78,6 +80,8 @@ export const labResultsMessages = defineMessages({
     atLeast: 'en az {{limit}}',
     atMost: 'en fazla {{limit}}',
     noResult: 'Sonuç yok',
+    noValues:
+      'Bu raporda gösterilecek değer yok. Dosyası için Belgeler bölümüne bakın veya hastaneye danışın.',
     booleans: { true: 'Evet', false: 'Hayır' },
     conclusion: 'Laboratuvarın yorumu',
     advice:

@@ -28,7 +28,7 @@ export async function createPendingRelative(
     api.callRoute(routes.addRelative, { body }),
   );
   const mail = (await server.listMail(body.email)).at(-1)!;
-  const revocationUrl = /http\S+$/.exec(mail.text)![0];
+  const revocationUrl = /http\S+$/m.exec(mail.text)![0];
 
   return { ...body, api, token, profileId: result.id, verificationCode, revocationUrl };
 }

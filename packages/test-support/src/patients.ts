@@ -22,16 +22,24 @@ export async function publishPatient(
   return patient;
 }
 
+export function linkPatient(
+  server: TestBackend,
+  { profileId }: TestProfile,
+  { patientNumber }: PatientImport,
+): Promise<void> {
+  return server.backOffice.callRoute(routes.linkPatient, {
+    params: { profileId },
+    body: { patientNumber },
+  });
+}
+
 /** Publishes a patient with the identity of a user or a relative, and links the two as staff. */
 export async function createLinkedPatient(
   server: TestBackend,
   profile: TestProfile & Pick<PatientImport, 'name' | 'birthDate' | 'identityNumber'>,
 ): Promise<PatientImport> {
   const patient = await publishPatient(server, { ...profile, email: null });
+  await linkPatient(server, profile, patient);
 
-  await server.backOffice.callRoute(routes.linkPatient, {
-    params: { profileId: profile.profileId },
-    body: { patientNumber: patient.patientNumber },
-  });
   return patient;
 }

@@ -9,6 +9,8 @@ export const familyMigration = `
     add column consent_email text,
     -- The address whose consent code was entered. It never changes once it is set.
     add column confirmed_email text,
+    -- The address whose code set patient_id. Null when staff set it.
+    add column link_email text,
     add column revocation_cause revocation_cause,
     add column is_expiry_notified boolean not null default false,
     -- A removed relative keeps its row, because its appointments and requests stand.

@@ -72,7 +72,11 @@ export async function revokeConsent(
     const row = await lockAnyProfile(transaction, profileId);
 
     await applyRevocation(transaction, row, cause, clock.now());
-    if (cause === 'hospital') await insertLinkBlock(transaction, row);
+    if (cause !== 'hospital') return;
+
+    // This cause replaces an earlier one, because it stops a guardian from reopening the profile.
+    await updateProfile(transaction, profileId, { revocationCause: cause });
+    await insertLinkBlock(transaction, row);
   });
 }
 

@@ -18,6 +18,10 @@ export interface LinkCandidate {
   language: Language;
 }
 
+const HAS_SAME_IDENTITY = sql`(
+  patients.identity_number = profiles.identity_number and patients.birth_date = profiles.birth_date
+)`;
+
 function buildAdultCondition(birthDateColumn: string, now: Date): RawBuilder<boolean> {
   return sql`(
     ${sql.ref(birthDateColumn)} + make_interval(years => ${sql.lit(ADULT_AGE_YEARS)}) <= ${now}::timestamptz
@@ -29,9 +33,6 @@ function buildAdultCondition(birthDateColumn: string, now: Date): RawBuilder<boo
  * to a row of `patients`. Every link that the back office does not make goes through this condition.
  */
 function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
-  const hasSameIdentity = sql`(
-    patients.identity_number = profiles.identity_number and patients.birth_date = profiles.birth_date
-  )`;
   // Together with active consent, this implies that the patient is a minor.
   const isGuardianLink = sql`(profiles.consent_expires_at is not null)`;
   const isAddressOfAnotherAdult = sql`exists (
@@ -53,7 +54,7 @@ function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
   return sql`(
     profiles.patient_id is null
     and ${buildActiveConsentCondition(now)}
-    and ${hasSameIdentity}
+    and ${HAS_SAME_IDENTITY}
     and patients.email is not null
     and (${isGuardianLink} or not (${isAddressOfAnotherAdult} or ${isRelativeAtOwnAddress}))
     and not ${hasDuplicateRecord}
@@ -97,7 +98,7 @@ export function updateConfirmedLinks(
     transaction
       .updateTable('profiles')
       .from(['users', 'patients'])
-      .set((eb) => ({ patientId: eb.ref('patients.id') }))
+      .set((eb) => ({ patientId: eb.ref('patients.id'), linkEmail: eb.ref('patients.email') }))
       .whereRef('users.id', '=', 'profiles.ownerUserId')
       .where(scopeCondition)
       .where(buildCodeLinkCondition(now))
@@ -110,20 +111,25 @@ export function updateConfirmedLinks(
   );
 }
 
-/** Unlinks the profiles whose identity differs from that of their patient after a correction. */
+/**
+ * Unlinks the profiles whose identity or `linkEmail` no longer matches their patient. An import does
+ * not say whether the old address was mistyped, in which case its code went to another person.
+ */
 export function clearMismatchedLinks(
   transaction: Transaction,
   patientNumbers: string[],
 ): Promise<ChangedProfile[]> {
+  const hasOutdatedLinkEmail = sql`(
+    profiles.link_email is not null and profiles.link_email is distinct from patients.email
+  )`;
+
   return transaction
     .updateTable('profiles')
     .from('patients')
     .set({ patientId: null })
     .whereRef('patients.id', '=', 'profiles.patientId')
     .where(sql<boolean>`patients.patient_number = any (${patientNumbers})`)
-    .where(
-      sql<boolean>`(patients.identity_number, patients.birth_date) <> (profiles.identity_number, profiles.birth_date)`,
-    )
+    .where(sql<boolean>`(not ${HAS_SAME_IDENTITY} or ${hasOutdatedLinkEmail})`)
     .returning(['profiles.id', 'profiles.ownerUserId'])
     .execute();
 }

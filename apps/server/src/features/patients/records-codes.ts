@@ -94,7 +94,10 @@ export async function confirmRecordsCode(
     );
     if (!isCorrect) throw createInvalidCodeError();
 
-    await updateProfile(transaction, profile.id, { patientId: candidate.patientId });
+    await updateProfile(transaction, profile.id, {
+      patientId: candidate.patientId,
+      linkEmail: candidate.patientEmail,
+    });
     await publishLinkChanges(transaction, [row]);
   });
 }

@@ -38,7 +38,7 @@ export async function linkPatientAsStaff(
       );
     }
 
-    await updateProfile(transaction, profileId, { patientId: patient.id });
+    await updateProfile(transaction, profileId, { patientId: patient.id, linkEmail: null });
     await deleteLinkBlock(transaction, row);
     await publishLinkChanges(transaction, [row]);
   });

@@ -278,4 +278,15 @@ describe('after revocation', () => {
     expect(renewed.profileId).not.toBe(child.profileId);
     expect(await findProfile(renewed)).toMatchObject({ isLinked: false });
   });
+
+  test('the hospital can close a profile that the guardian revoked first', async () => {
+    const user = await createSignedInUser(server);
+    const child = await createChild(server, user);
+    await revokeRelative(child);
+    await revokeAsBackOffice(child);
+
+    const renewed = await createChild(server, user, { identityNumber: child.identityNumber });
+
+    expect(renewed.profileId).not.toBe(child.profileId);
+  });
 });

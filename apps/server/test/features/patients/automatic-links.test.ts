@@ -5,7 +5,7 @@ import {
   createRelative,
   findProfile,
 } from '@portal/test-support/family';
-import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
+import { createLinkedPatient, linkPatient, publishPatient } from '@portal/test-support/patients';
 import {
   createEmailAddress,
   createIdentityNumber,
@@ -215,5 +215,30 @@ describe.each([
     await publishPatient(server, { ...patient, ...change });
 
     expect(await isLinked(user)).toBe(expected);
+  });
+});
+
+describe("when the hospital changes a patient's address", () => {
+  test.each([
+    { change: 'a corrected address', email: createEmailAddress() },
+    { change: 'a removed address', email: null },
+  ])('$change hides the visits from the holder of the old one', async ({ email }) => {
+    const user = await createSignedInUser(server);
+    const patient = await publishPatient(server, user);
+    await publishVisit(server, patient);
+
+    await publishPatient(server, { ...patient, email });
+
+    expect(await listVisits(user)).toEqual([]);
+  });
+
+  test('a link that staff confirmed stays', async () => {
+    const user = await createSignedInUser(server);
+    const patient = await publishPatient(server, user);
+    await linkPatient(server, user, patient);
+
+    await publishPatient(server, { ...patient, email: createEmailAddress() });
+
+    expect(await isLinked(user)).toBe(true);
   });
 });

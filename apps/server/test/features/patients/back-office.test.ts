@@ -1,6 +1,6 @@
 import { routes } from '@portal/contract/route-table';
 import { createPendingRelative, findProfile } from '@portal/test-support/family';
-import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
+import { createLinkedPatient, linkPatient, publishPatient } from '@portal/test-support/patients';
 import { createSession, createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishVisit } from '@portal/test-support/visits';
 import { beforeEach, expect, test } from 'vitest';
@@ -13,13 +13,6 @@ let user;
 beforeEach(async () => {
   user = await createSignedInUser(server);
 });
-
-function linkPatient({ profileId }, { patientNumber }) {
-  return server.backOffice.callRoute(routes.linkPatient, {
-    params: { profileId },
-    body: { patientNumber },
-  });
-}
 
 function unlinkPatient({ profileId }) {
   return server.backOffice.callRoute(routes.unlinkPatient, { params: { profileId } });
@@ -55,13 +48,13 @@ test('staff link a patient whose address another adult shares', async () => {
   await publishPatient(server, { email: user.email });
   const patient = await publishPatient(server, user);
 
-  await linkPatient(user, patient);
+  await linkPatient(server, user, patient);
 
   expect(await findProfile(user)).toMatchObject({ isLinked: true });
 });
 
 test('staff cannot link a patient with another identity', async () => {
-  await expect(linkPatient(user, await publishPatient(server))).rejects.toThrow(
+  await expect(linkPatient(server, user, await publishPatient(server))).rejects.toThrow(
     /differ in identityNumber or birthDate/,
   );
 });

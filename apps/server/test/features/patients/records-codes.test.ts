@@ -1,5 +1,5 @@
 import { routes } from '@portal/contract/route-table';
-import { createChild, createRelative } from '@portal/test-support/family';
+import { createChild, createRelative, findProfile } from '@portal/test-support/family';
 import { publishPatient } from '@portal/test-support/patients';
 import {
   createEmailAddress,
@@ -42,6 +42,18 @@ test("a code sent to the hospital's address opens the records", async () => {
   await confirmCode(user, await receiveRecordsCode(user));
 
   expect(await listVisits(user)).toMatchObject([{ summary }]);
+});
+
+test.each([
+  { address: 'the same address', getEmail: () => patient.email, expected: true },
+  { address: "the account's address", getEmail: () => user.email, expected: true },
+  { address: 'another address', getEmail: createEmailAddress, expected: false },
+])('a later import with $address gives isLinked=$expected', async ({ getEmail, expected }) => {
+  await confirmCode(user, await receiveRecordsCode(user));
+
+  await publishPatient(server, { ...patient, email: getEmail() });
+
+  expect(await findProfile(user)).toMatchObject({ isLinked: expected });
 });
 
 test('two parents follow one child', async () => {

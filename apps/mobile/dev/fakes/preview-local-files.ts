@@ -13,6 +13,8 @@ export function readPreviewFile(uri: string): Blob {
 export const previewLocalFiles: LocalFiles = {
   prepareFileUri: ({ area, profileId, fileName }) => `${profileId}/${area}/${fileName}`,
 
+  hasFile: (uri) => previewFiles.has(uri),
+
   copyFile: async (sourceUri, destinationUri) => {
     previewFiles.set(destinationUri, readPreviewFile(sourceUri));
   },

@@ -34,8 +34,11 @@ async function compressToJpeg(uri: string): Promise<File> {
   );
 
   // The compressor returns its input when the result would be larger.
-  if (output.name !== input.name) input.delete();
-  return output;
+  if (output.name === input.name) return input;
+
+  // Sign-out empties the directory of `input`, but not the shared one that the compressor writes to.
+  await output.move(input, { overwrite: true });
+  return input;
 }
 
 export const deviceImageCompressor: ImageCompressor = {

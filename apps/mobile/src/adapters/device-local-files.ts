@@ -1,11 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { FileLocation, LocalFiles } from '../ports/local-files';
 
-// The cache directories in which these Expo modules leave their copies.
-const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+// The cache directories in which Expo modules leave copies. `uploads` holds iOS multipart bodies.
+const LIBRARY_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'uploads'];
 
 function getAreaDirectory(area: FileLocation['area']): Directory {
-  return new Directory(area === 'uploads' ? Paths.document : Paths.cache, `profile-${area}`);
+  // iOS backs up Paths.document, and expo-file-system cannot exclude a file. Android has backups off.
+  const isPersistent = area === 'uploads' && Platform.OS === 'android';
+  return new Directory(isPersistent ? Paths.document : Paths.cache, `profile-${area}`);
 }
 
 function deleteEntry(entry: File | Directory): void {
@@ -19,6 +22,8 @@ export const deviceLocalFiles: LocalFiles = {
 
     return new File(directory, fileName).uri;
   },
+
+  hasFile: (uri) => new File(uri).exists,
 
   copyFile: (sourceUri, destinationUri) =>
     new File(sourceUri).copy(new File(destinationUri), { overwrite: true }),
@@ -35,6 +40,6 @@ export const deviceLocalFiles: LocalFiles = {
 
     // While a profile remains, an open form may be using a picked file.
     if (profileIds.length > 0) return;
-    for (const name of PICKER_DIRECTORY_NAMES) deleteEntry(new Directory(Paths.cache, name));
+    for (const name of LIBRARY_DIRECTORY_NAMES) deleteEntry(new Directory(Paths.cache, name));
   },
 };

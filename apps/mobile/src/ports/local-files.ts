@@ -1,5 +1,5 @@
 export interface FileLocation {
-  /** The system can purge `downloads`, but not `uploads`. */
+  /** Neither is backed up. On low storage the system purges `downloads`, and iOS `uploads` too. */
   area: 'uploads' | 'downloads';
   profileId: string;
   fileName: string;
@@ -11,6 +11,7 @@ export interface LocalFiles {
    * update changes it on iOS.
    */
   prepareFileUri: (location: FileLocation) => string;
+  hasFile: (uri: string) => boolean;
   copyFile: (sourceUri: string, destinationUri: string) => Promise<void>;
   /** Does nothing when the file is missing. */
   deleteFile: (uri: string) => void;

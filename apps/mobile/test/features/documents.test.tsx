@@ -137,6 +137,17 @@ describe('upload queue', () => {
     expect(await screen.findByRole('button', { name: /City Clinic/ })).toBeOnTheScreen();
   });
 
+  test('an upload whose file the system purged says so instead of offering Retry', async () => {
+    await startFaultyUpload({ stage: 'requestLost' });
+    await screen.findByText('Not uploaded');
+    device.files.clear();
+
+    await restartPortal(device, '/records');
+
+    expect(await screen.findByText(/The phone removed the file/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   test('an upload whose response was lost leaves the queue when the server lists it', async () => {
     await startFaultyUpload({ stage: 'responseLost' });
     await screen.findByRole('button', { name: /City Clinic/ });

@@ -55,10 +55,14 @@ function UploadCard({ upload }: { upload: QueuedUpload }): ReactNode {
         {state.status === 'sending' && <StatusBadge tone="neutral" label={sendingLabel} />}
       </DocumentSummary>
 
-      {state.status === 'sending' ? (
-        <ProgressBar fraction={state.fraction} label={sendingLabel} />
-      ) : (
-        <UploadFailure error={state.error} />
+      {state.status === 'sending' && <ProgressBar fraction={state.fraction} label={sendingLabel} />}
+      {state.status === 'failed' && <UploadFailure error={state.error} />}
+      {state.status === 'fileMissing' && (
+        <Notice
+          tone="danger"
+          title={t('documents.upload.failed')}
+          message={t('documents.upload.fileMissing')}
+        />
       )}
 
       <Row isWrapping>
@@ -94,7 +98,7 @@ export function QueuedUploads({
 
   // The server lists this upload, so only its response was lost.
   const storedUpload = uploads.find(
-    ({ id, state }) => state.status === 'failed' && listedIds.has(id),
+    ({ id, state }) => state.status !== 'sending' && listedIds.has(id),
   );
   useEffect(() => {
     if (storedUpload) void queue.removeUpload(storedUpload);

@@ -5,7 +5,9 @@ import { sendDocument, type DocumentUpload } from './send-document';
 type UploadState =
   | { status: 'sending'; fraction: number }
   /** `error` is null when the app ended during the upload. */
-  | { status: 'failed'; error: unknown };
+  | { status: 'failed'; error: unknown }
+  /** The system has purged the file, so a retry cannot succeed. */
+  | { status: 'fileMissing' };
 
 export interface QueuedUpload extends DocumentUpload {
   state: UploadState;
@@ -103,7 +105,7 @@ export class UploadQueue {
       await refetchDocuments();
       if (this.#hasUpload(upload)) await this.removeUpload(upload);
     } catch (error) {
-      this.#setState(upload, { status: 'failed', error });
+      if (this.#hasUpload(upload)) this.#setState(upload, this.#buildFailureState(upload, error));
       void refetchDocuments();
     } finally {
       this.#abortControllerByUploadId.delete(upload.id);
@@ -122,11 +124,10 @@ export class UploadQueue {
     const json = await this.#options.storage.getItem(buildValueName(profileId)).catch(() => null);
     if (json === null || !this.#isActiveProfile(profileId)) return;
 
-    const state: UploadState = { status: 'failed', error: null };
     const persistedUploads: DocumentUpload[] = JSON.parse(json);
     const restoredUploads = persistedUploads
       .filter((upload) => !this.#hasUpload(upload))
-      .map((upload) => ({ ...upload, state }));
+      .map((upload) => ({ ...upload, state: this.#buildFailureState(upload, null) }));
     this.#setUploads([...this.#uploads, ...restoredUploads]);
   }
 
@@ -155,6 +156,11 @@ export class UploadQueue {
   #getFileUri({ id, profileId }: DocumentUpload): string {
     const { localFiles } = this.#options.dependencies;
     return localFiles.prepareFileUri({ area: 'uploads', profileId, fileName: id });
+  }
+
+  #buildFailureState(upload: DocumentUpload, error: unknown): UploadState {
+    const hasFile = this.#options.dependencies.localFiles.hasFile(this.#getFileUri(upload));
+    return hasFile ? { status: 'failed', error } : { status: 'fileMissing' };
   }
 
   #setState({ id }: DocumentUpload, state: UploadState): void {

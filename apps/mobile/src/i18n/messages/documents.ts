@@ -54,6 +54,8 @@ export const documentsMessages = defineMessages({
       sending: 'Uploading',
       failed: 'Not uploaded',
       interrupted: 'The upload was interrupted. The document is still on this phone.',
+      fileMissing:
+        'The phone removed the file to free up space. Discard this upload and add the document again.',
       discard: 'Discard',
       discardQuestion: 'Discard this upload?',
       keep: 'Keep',
@@ -121,6 +123,8 @@ export const documentsMessages = defineMessages({
       sending: 'Yükleniyor',
       failed: 'Yüklenemedi',
       interrupted: 'Yükleme yarıda kaldı. Belge hâlâ bu telefonda duruyor.',
+      fileMissing:
+        'Telefon yer açmak için dosyayı sildi. Bu yüklemeyi kaldırıp belgeyi yeniden ekleyin.',
       discard: 'Kaldır',
       discardQuestion: 'Bu yükleme kaldırılsın mı?',
       keep: 'Kalsın',

@@ -5,6 +5,8 @@ export function createFakeLocalFiles({ files }) {
     prepareFileUri: ({ area, profileId, fileName }) =>
       `file:///profiles/${profileId}/${area}/${fileName}`,
 
+    hasFile: (uri) => files.has(uri),
+
     copyFile: jest.fn(async (sourceUri, destinationUri) => {
       if (!files.has(sourceUri)) throw new Error(`No file has uri=${sourceUri}`);
       files.set(destinationUri, files.get(sourceUri));

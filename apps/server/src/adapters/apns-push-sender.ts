@@ -1,6 +1,7 @@
 import apn, { type Provider } from '@parse/node-apn';
 import { SECOND_MS } from '@portal/contract/durations';
 import type { PushSender } from '../ports/push-sender.ts';
+import { HttpStatusError } from './http-status-error.ts';
 
 const INVALID_TOKEN_REASONS = [
   'BadDeviceToken',
@@ -29,9 +30,8 @@ export function createApnsPushSender(provider: Provider, bundleId: string): Push
       const reason = failure.response?.reason;
       if (reason && INVALID_TOKEN_REASONS.includes(reason)) return 'invalidToken';
 
-      throw new Error(`APNs request failed: status=${failure.status} reason=${reason}`, {
-        cause: failure.error,
-      });
+      if (failure.error) throw new Error('APNs request failed', { cause: failure.error });
+      throw new HttpStatusError('APNs', Number(failure.status), reason);
     },
   };
 }

@@ -3,6 +3,7 @@ import { ANDROID_CHANNEL_ID } from '@portal/contract/notifications';
 import { z } from 'zod';
 import type { Clock } from '../ports/clock.ts';
 import type { PushMessage, PushSender } from '../ports/push-sender.ts';
+import { HttpStatusError } from './http-status-error.ts';
 
 export const FCM_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -64,7 +65,7 @@ export function createFcmPushSender(options: FcmOptions): PushSender {
       if (response.ok) return 'sent';
       if (isInvalidTokenError(responseBody)) return 'invalidToken';
 
-      throw new Error(`FCM request failed: status=${response.status}`);
+      throw new HttpStatusError('FCM', response.status);
     },
   };
 }

@@ -4,6 +4,7 @@ import { paymentSchema } from '@portal/contract/payments';
 import { z } from 'zod';
 import type { Configuration } from '../configuration.ts';
 import type { GatewayResult, PaymentGateway } from '../ports/payment-gateway.ts';
+import { HttpStatusError } from './http-status-error.ts';
 
 // Shorter than the app's request timeout, so that the app learns that the payment is pending.
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
@@ -20,10 +21,7 @@ async function readResult(response: Response): Promise<GatewayResult> {
   if (response.ok) return gatewayResultSchema.parse(await response.json());
 
   await response.body?.cancel();
-  // The log records the code of an error, but not its message.
-  throw Object.assign(new Error(`PAYMENT_URL responded with status=${response.status}`), {
-    code: `HTTP_${response.status}`,
-  });
+  throw new HttpStatusError('PAYMENT_URL', response.status);
 }
 
 export function createHttpPaymentGateway(

@@ -115,5 +115,5 @@ test.each([
 ])('rejects for $reason, so that the token is kept', async (response) => {
   errorResponse = response;
 
-  await expect(sender.sendPush(DEVICE, MESSAGE)).rejects.toThrow(`reason=${response.reason}`);
+  await expect(sender.sendPush(DEVICE, MESSAGE)).rejects.toMatchObject({ code: response.reason });
 });

@@ -83,5 +83,7 @@ test.each([
 ])('rejects for any other $code error, so that the token is kept', async (responseError) => {
   error = responseError;
 
-  await expect(sender.sendPush(DEVICE, MESSAGE)).rejects.toThrow(`status=${error.code}`);
+  await expect(sender.sendPush(DEVICE, MESSAGE)).rejects.toMatchObject({
+    code: `HTTP_${error.code}`,
+  });
 });

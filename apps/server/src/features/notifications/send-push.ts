@@ -13,6 +13,7 @@ import { getPreferences } from './preference-repository.ts';
 const MAX_BODY_LENGTH = 500;
 const DEFAULT_PUSH_LIFETIME_MS = 3 * DAY_MS;
 
+type PushDependencies = Pick<ServerDependencies, 'database' | 'clock' | 'logger' | 'pushSender'>;
 type Notification = Selectable<Notifications>;
 
 interface PushDelivery {
@@ -66,7 +67,7 @@ function buildPushMessage(notification: Notification, showsDetails: boolean): Pu
 }
 
 export async function sendPush(
-  { database, clock, pushSender }: Pick<ServerDependencies, 'database' | 'clock' | 'pushSender'>,
+  { database, clock, logger, pushSender }: PushDependencies,
   { notificationId, sessionId }: PushDelivery,
 ): Promise<void> {
   const notification = await findCurrentNotification(database, notificationId, clock.now());
@@ -77,5 +78,9 @@ export async function sendPush(
   if (mutedTypes.some((type) => type === notification.type)) return;
 
   const outcome = await pushSender.sendPush(device, buildPushMessage(notification, showsDetails));
-  if (outcome === 'invalidToken') await deleteDeviceToken(database, device.token);
+  if (outcome !== 'invalidToken') return;
+
+  // A wrong APNS_ENVIRONMENT, APNS_BUNDLE_ID or Firebase project makes every token invalid.
+  logger.warn({ notificationId, platform: device.platform }, 'Invalid device token removed');
+  await deleteDeviceToken(database, device.token);
 }

@@ -79,6 +79,12 @@ describe('the request screen', () => {
     expect(await screen.findByText(/^We returned TRY\s1,250\.00/)).toBeOnTheScreen();
   });
 
+  test('offers notifications once the request waits for the hospital', async () => {
+    await payHomeCareRequest(user, request);
+
+    expect(await screen.findByRole('button', { name: 'Turn on notifications' })).toBeOnTheScreen();
+  });
+
   test('hides Cancel as soon as staff confirm the request', async () => {
     await payHomeCareRequest(user, request);
 

@@ -1,5 +1,5 @@
 import type { HomeCareRequest } from '@portal/contract/home-care';
-import { canChangeStatus, canPatientCancel } from '@portal/contract/home-care-status';
+import { canPatientCancel } from '@portal/contract/home-care-status';
 import { useLocalSearchParams } from 'expo-router';
 import FileImage from 'lucide-react-native/icons/file-image';
 import type { ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { Notice } from '../../ui/notice';
 import { getVisibleData, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { PushPermissionRequest } from '../notifications/push-permission-notice';
 import { useRequest } from './home-care-queries';
 import { PaymentNotice } from './payment-notice';
 import { PriceCard } from './price-card';
@@ -22,12 +23,14 @@ function RequestDetails({ request }: { request: HomeCareRequest }): ReactNode {
   const { t } = useTranslation();
   const { type, status, items, currency, formDocumentId } = request;
   const canCancel = canPatientCancel(status);
+  const isActive = status !== 'completed' && status !== 'cancelled';
 
   return (
     <>
       <RequestHeading type={type} status={status} />
       <PaymentNotice request={request} />
       <StatusTimeline request={request} />
+      {isActive && status !== 'awaitingPayment' && <PushPermissionRequest />}
 
       <Section title={t('homeCare.details')}>
         {currency ? <PriceCard items={items} currency={currency} /> : null}
@@ -44,7 +47,7 @@ function RequestDetails({ request }: { request: HomeCareRequest }): ReactNode {
       </Section>
 
       {canCancel && <CancelButton request={request} />}
-      {!canCancel && canChangeStatus(status, 'cancelled', 'staff') && (
+      {isActive && !canCancel && (
         <Notice tone="neutral" message={t('homeCare.cancellation.closed')} />
       )}
     </>

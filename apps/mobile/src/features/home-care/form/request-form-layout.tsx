@@ -10,7 +10,7 @@ import { NotFoundScreen } from '../../shell/error-screens';
 import { ThemedStack } from '../../shell/themed-stack';
 import { requestDraftSchema, RequestFormContext, type RequestDraft } from './request-draft';
 
-/** Holds the draft above a stack of steps, so that going back a step keeps every answer. */
+/** Holds the draft above a stack of steps, so that going back a step keeps every field value. */
 export function RequestFormLayout(): ReactNode {
   const { cryptography } = useDependencies();
   const type = homeCareTypeSchema.safeParse(useLocalSearchParams().type).data;
@@ -21,8 +21,8 @@ export function RequestFormLayout(): ReactNode {
     defaultValues: { id, items: [], address: '', notes: '', preferredDate: '' },
   });
   const photoSelection = useFileSelection();
-  const hasAnswers = form.formState.isDirty || photoSelection.file !== null;
-  const { allowLeaving } = useDiscardConfirmation(hasAnswers);
+  const hasUnsavedInput = form.formState.isDirty || photoSelection.file !== null;
+  const { allowLeaving } = useDiscardConfirmation(hasUnsavedInput);
 
   if (!type) return <NotFoundScreen />;
 

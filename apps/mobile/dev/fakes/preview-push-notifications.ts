@@ -14,8 +14,11 @@ export const previewPushNotifications: PushNotifications = {
     if (window.confirm('Allow notifications?')) localStorage.setItem(PERMISSION_KEY, 'true');
     return getPermission();
   },
-  getDeviceToken: () => Promise.resolve({ platform: 'android', token: 'browser-preview' }),
-  subscribeToDeviceToken: () => () => undefined,
+  requestDeviceToken: () => Promise.resolve(),
+  subscribeToDeviceToken: (listener) => {
+    listener({ platform: 'android', token: 'browser-preview' });
+    return () => undefined;
+  },
   subscribeToTaps: () => () => undefined,
   unregisterDevice: () => Promise.resolve(),
 };

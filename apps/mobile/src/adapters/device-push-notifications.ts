@@ -3,16 +3,22 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { PushNotifications, PushPermission } from '../ports/push-notifications';
 
-// Without a handler, a push that arrives while the app is in the foreground is not shown.
-Notifications.setNotificationHandler({
-  handleNotification: () =>
-    Promise.resolve({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-});
+function presentForegroundPush({ request }: Notifications.Notification): void {
+  const { identifier, content, trigger } = request;
+
+  // The local notification below is reported to this listener too.
+  const isPush = trigger && 'type' in trigger && trigger.type === 'push';
+  if (!isPush) return;
+
+  void Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title: content.title, body: content.body, data: content.data },
+    trigger: { channelId: ANDROID_CHANNEL_ID },
+  });
+}
+
+// expo-notifications presents an FCM data message only while the app is not in the foreground.
+if (Platform.OS === 'android') Notifications.addNotificationReceivedListener(presentForegroundPush);
 
 function convertPermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
   if (status.granted) return 'granted';
@@ -37,7 +43,10 @@ export const devicePushNotifications: PushNotifications = {
 
   requestPermission: async () => convertPermission(await Notifications.requestPermissionsAsync()),
 
-  getDeviceToken: async () => convertToken(await Notifications.getDevicePushTokenAsync()),
+  // getDevicePushTokenAsync also emits its result to the push token listeners.
+  requestDeviceToken: async () => {
+    await Notifications.getDevicePushTokenAsync();
+  },
 
   subscribeToDeviceToken: (listener) => {
     const subscription = Notifications.addPushTokenListener((token) =>

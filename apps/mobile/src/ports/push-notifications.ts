@@ -8,7 +8,8 @@ export interface PushNotifications {
   configureChannel: (name: string) => Promise<void>;
   getPermission: () => Promise<PushPermission>;
   requestPermission: () => Promise<PushPermission>;
-  getDeviceToken: () => Promise<DeviceToken>;
+  /** Reports the current token to the listeners of `subscribeToDeviceToken`. */
+  requestDeviceToken: () => Promise<void>;
   /** Reports each token that the push service issues. Returns the function that unsubscribes. */
   subscribeToDeviceToken: (listener: (deviceToken: DeviceToken) => void) => () => void;
   /**

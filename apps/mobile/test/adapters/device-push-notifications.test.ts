@@ -4,7 +4,8 @@ import { devicePushNotifications } from '../../src/adapters/device-push-notifica
 let mockLastResponse: Notifications.NotificationResponse | null = null;
 
 jest.mock('expo-notifications', () => ({
-  setNotificationHandler: jest.fn(),
+  addNotificationReceivedListener: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   getLastNotificationResponse: () => mockLastResponse,
@@ -44,4 +45,40 @@ test('ignores a tapped notification that has no link', () => {
   devicePushNotifications.subscribeToTaps(listener);
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+describe('in the foreground', () => {
+  const content = {
+    title: 'Appointment reminder',
+    body: '15:00',
+    data: { link: '/appointments/1' },
+  };
+
+  /** Loads the adapter on `platform`, delivers a notification, and returns the local ones it causes. */
+  function receiveNotification(platform: string, triggerType: string) {
+    jest.clearAllMocks();
+    jest.isolateModules(() => {
+      jest.requireActual('react-native').Platform.OS = platform;
+      jest.requireActual('../../src/adapters/device-push-notifications');
+    });
+
+    for (const [listener] of jest.mocked(Notifications.addNotificationReceivedListener).mock.calls)
+      listener({ request: { identifier: 'push-1', content, trigger: { type: triggerType } } });
+
+    return jest.mocked(Notifications.scheduleNotificationAsync).mock.calls.flat();
+  }
+
+  test('Android presents a push as a local notification', () => {
+    expect(receiveNotification('android', 'push')).toEqual([
+      { identifier: 'push-1', content, trigger: { channelId: 'default' } },
+    ]);
+  });
+
+  test('Android does not present that local notification again', () => {
+    expect(receiveNotification('android', 'channel')).toEqual([]);
+  });
+
+  test('iOS leaves the presentation to expo-notifications', () => {
+    expect(receiveNotification('ios', 'push')).toEqual([]);
+  });
 });

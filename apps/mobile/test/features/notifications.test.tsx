@@ -2,9 +2,15 @@ import { routes } from '@portal/contract/route-table';
 import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createHospitalCancellation, listInboxItems } from '@portal/test-support/notifications';
 import { createSignedInUser } from '@portal/test-support/users';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../support/fake-device';
-import { enterText, pressButton, pressControl, setConnected } from '../support/interactions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  pressTab,
+  setConnected,
+} from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
 import { signIn } from '../support/sign-in';
@@ -88,6 +94,20 @@ describe('a tapped push', () => {
     const doctorName = await tapPush(await createRelative(server, user));
 
     await renderPortal({ user, device });
+
+    expect(await screen.findByText(doctorName)).toBeOnTheScreen();
+  });
+
+  test('selects the relative again after the user has switched back', async () => {
+    const relative = await createRelative(server, user);
+    await renderPortal({ user, device });
+    await screen.findByText('No appointments yet');
+    await screen.findByText(await tapPush(relative));
+    await pressTab('Home');
+    await pressButton(/^Switch profile/);
+    await fireEvent.press(screen.getByText(user.name));
+
+    const doctorName = await tapPush(relative);
 
     expect(await screen.findByText(doctorName)).toBeOnTheScreen();
   });

@@ -53,15 +53,15 @@ export function useDeviceRegistration(): void {
     if (permission !== 'granted' || !isOnline || !isInForeground) return;
     const { pushNotifications } = dependencies;
 
-    async function registerCurrentToken(): Promise<void> {
-      await pushNotifications.configureChannel(channelName);
-      await registerToken(dependencies, api, await pushNotifications.getDeviceToken());
-    }
-
-    registerCurrentToken().catch(ignoreFailure);
-    return pushNotifications.subscribeToDeviceToken((deviceToken) => {
+    const unsubscribe = pushNotifications.subscribeToDeviceToken((deviceToken) => {
       registerToken(dependencies, api, deviceToken).catch(ignoreFailure);
     });
+    pushNotifications
+      .configureChannel(channelName)
+      .then(pushNotifications.requestDeviceToken)
+      .catch(ignoreFailure);
+
+    return unsubscribe;
   }, [permission, isOnline, isInForeground, dependencies, api, channelName]);
 }
 

@@ -23,7 +23,7 @@ class FakePushNotifications {
 
   configureChannel = async () => {};
   getPermission = async () => this.permission;
-  getDeviceToken = async () => this.deviceToken;
+  requestDeviceToken = async () => this.#tokenListener?.(this.deviceToken);
   unregisterDevice = jest.fn(async () => {});
 
   requestPermission = jest.fn(async () => {

@@ -14,7 +14,7 @@ export async function listSharedDocumentLinks(
   room: CallRoom,
 ): Promise<SharedDocument[]> {
   const documents = await listSharedDocuments(dependencies.database, room.appointmentId);
-  const token = await signDownloadToken(dependencies, room.id);
+  const token = signDownloadToken(dependencies, room.id);
 
   return documents.map(({ id, category, source, date, facility }) => {
     const path = buildRoutePath(routes.downloadSharedDocument, {
@@ -38,7 +38,7 @@ export async function requireSharedDocument(
   { callRoomId, documentId }: { callRoomId: string; documentId: string },
   downloadToken: string,
 ): Promise<PatientDocument> {
-  await verifyDownloadToken(dependencies, callRoomId, downloadToken);
+  verifyDownloadToken(dependencies, callRoomId, downloadToken);
   const room = await requireCurrentRoom(dependencies, callRoomId);
 
   const documents = await listSharedDocuments(dependencies.database, room.appointmentId);

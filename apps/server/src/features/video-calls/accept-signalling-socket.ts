@@ -63,11 +63,8 @@ export async function acceptSignallingSocket(
 ): Promise<void> {
   const { database, clock } = dependencies;
 
-  const participant = await verifyRoomToken(
-    dependencies,
-    callRoomId,
-    await readTokenMessage(socket),
-  );
+  const roomToken = await readTokenMessage(socket);
+  const participant = verifyRoomToken(dependencies, callRoomId, roomToken);
   const room = await requireParticipantRoom(dependencies, participant, callRoomId);
   assertCallIsOpen(room, clock.now());
 

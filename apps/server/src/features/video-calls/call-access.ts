@@ -8,12 +8,6 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getCallRoom, type CallRoom } from './call-room-repository.ts';
 import { verifyLinkToken, type Participant } from './call-tokens.ts';
 
-function assertNotCancelled(room: CallRoom): void {
-  if (room.status !== 'cancelled') return;
-
-  throw new ApiError('call_not_open', `callRoomId=${room.id} has status=cancelled`);
-}
-
 export function assertCallIsOpen(room: CallRoom, now: Date): void {
   const windowState = getCallWindowState(room, now);
   if (room.status === 'booked' && windowState === 'open') return;
@@ -42,7 +36,9 @@ export async function requireActiveRoom(
   callRoomId: string,
 ): Promise<CallRoom> {
   const room = await getCallRoom(dependencies, callRoomId);
-  assertNotCancelled(room);
+  if (room.status === 'cancelled') {
+    throw new ApiError('call_not_open', `callRoomId=${callRoomId} has status=cancelled`);
+  }
   return room;
 }
 
@@ -65,7 +61,7 @@ export async function requireClinicianRoom(
   callRoomId: string,
 ): Promise<CallRoom> {
   const linkToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-  await verifyLinkToken(dependencies, callRoomId, linkToken);
+  verifyLinkToken(dependencies, callRoomId, linkToken);
 
   // After a move to an earlier slot, the window closes before the link expires.
   return requireCurrentRoom(dependencies, callRoomId);

@@ -39,7 +39,7 @@ export async function createCallLink(
   }
 
   // A browser does not send the fragment, so the token stays out of proxy logs.
-  const token = await signLinkToken(dependencies, callRoomId, closesAt);
+  const token = signLinkToken(dependencies, callRoomId, closesAt);
   const fragment = new URLSearchParams({ room: callRoomId, token });
   return { url: `${configuration.PUBLIC_URL}${CALL_PAGE_PATH}#${fragment}`, expiresAt };
 }

@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '@portal/contract/durations';
+import { MINUTE_MS, SECOND_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
-import { jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { createSigner, createVerifier } from 'fast-jwt';
 import { computeKeyedHash } from '../../access/signing.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 
@@ -21,36 +21,34 @@ interface TokenScope {
 function deriveKey(
   { configuration }: TokenDependencies,
   { purpose, callRoomId }: TokenScope,
-): Buffer {
-  return Buffer.from(
-    computeKeyedHash(configuration.SIGNING_SECRET, [purpose, callRoomId]),
-    'base64url',
-  );
+): string {
+  return computeKeyedHash(configuration.SIGNING_SECRET, [purpose, callRoomId]);
 }
 
 function signToken(
   dependencies: TokenDependencies,
   scope: TokenScope,
-  payload: JWTPayload,
+  payload: object,
   expiresAt: Date,
-): Promise<string> {
-  return new SignJWT(payload)
-    .setProtectedHeader({ alg: JWT_ALGORITHM })
-    .setExpirationTime(expiresAt)
-    .sign(deriveKey(dependencies, scope));
+): string {
+  const signPayload = createSigner({
+    key: deriveKey(dependencies, scope),
+    algorithm: JWT_ALGORITHM,
+    noTimestamp: true,
+  });
+  return signPayload({ ...payload, exp: Math.floor(expiresAt.getTime() / SECOND_MS) });
 }
 
-async function verifyToken<Payload>(
-  dependencies: TokenDependencies,
-  scope: TokenScope,
-  token: string,
-): Promise<Payload> {
+function verifyToken(dependencies: TokenDependencies, scope: TokenScope, token: string): unknown {
+  const readPayload = createVerifier({
+    key: deriveKey(dependencies, scope),
+    algorithms: [JWT_ALGORITHM],
+    // fast-jwt accepts a token at exactly `exp`. One more millisecond makes `expiresAt` exclusive.
+    clockTimestamp: dependencies.clock.now().getTime() + 1,
+  });
+
   try {
-    const { payload } = await jwtVerify<Payload>(token, deriveKey(dependencies, scope), {
-      algorithms: [JWT_ALGORITHM],
-      currentDate: dependencies.clock.now(),
-    });
-    return payload;
+    return readPayload(token);
   } catch {
     throw new ApiError(
       'unauthenticated',
@@ -63,7 +61,7 @@ export function signRoomToken(
   dependencies: TokenDependencies,
   callRoomId: string,
   participant: Participant,
-): Promise<string> {
+): string {
   const expiresAt = new Date(dependencies.clock.now().getTime() + ROOM_TOKEN_LIFETIME_MS);
   return signToken(dependencies, { purpose: 'roomToken', callRoomId }, participant, expiresAt);
 }
@@ -72,38 +70,35 @@ export function verifyRoomToken(
   dependencies: TokenDependencies,
   callRoomId: string,
   token: string,
-): Promise<Participant> {
-  return verifyToken(dependencies, { purpose: 'roomToken', callRoomId }, token);
+): Participant {
+  return verifyToken(dependencies, { purpose: 'roomToken', callRoomId }, token) as Participant;
 }
 
 export function signLinkToken(
   dependencies: TokenDependencies,
   callRoomId: string,
   expiresAt: Date,
-): Promise<string> {
+): string {
   return signToken(dependencies, { purpose: 'linkToken', callRoomId }, {}, expiresAt);
 }
 
-export async function verifyLinkToken(
+export function verifyLinkToken(
   dependencies: TokenDependencies,
   callRoomId: string,
   token: string,
-): Promise<void> {
-  await verifyToken(dependencies, { purpose: 'linkToken', callRoomId }, token);
+): void {
+  verifyToken(dependencies, { purpose: 'linkToken', callRoomId }, token);
 }
 
-export function signDownloadToken(
-  dependencies: TokenDependencies,
-  callRoomId: string,
-): Promise<string> {
+export function signDownloadToken(dependencies: TokenDependencies, callRoomId: string): string {
   const expiresAt = new Date(dependencies.clock.now().getTime() + DOWNLOAD_TOKEN_LIFETIME_MS);
   return signToken(dependencies, { purpose: 'downloadToken', callRoomId }, {}, expiresAt);
 }
 
-export async function verifyDownloadToken(
+export function verifyDownloadToken(
   dependencies: TokenDependencies,
   callRoomId: string,
   token: string,
-): Promise<void> {
-  await verifyToken(dependencies, { purpose: 'downloadToken', callRoomId }, token);
+): void {
+  verifyToken(dependencies, { purpose: 'downloadToken', callRoomId }, token);
 }

@@ -9,11 +9,11 @@ import { signRoomToken, type Participant } from './call-tokens.ts';
 // A call in progress continues after its window has closed, and still needs the relay.
 const RELAY_OVERRUN_MS = HOUR_MS;
 
-export async function issueRoomCredentials(
+export function issueRoomCredentials(
   dependencies: ServerDependencies,
   room: CallRoom,
   participant: Participant,
-): Promise<RoomCredentials> {
+): RoomCredentials {
   const { mediaRelay, clock } = dependencies;
 
   assertCallIsOpen(room, clock.now());
@@ -21,7 +21,7 @@ export async function issueRoomCredentials(
 
   const relayExpiresAt = new Date(getCallWindow(room).closesAt.getTime() + RELAY_OVERRUN_MS);
   return {
-    roomToken: await signRoomToken(dependencies, room.id, participant),
+    roomToken: signRoomToken(dependencies, room.id, participant),
     iceConfiguration: mediaRelay.createIceConfiguration(
       `${room.id}-${participant.role}`,
       relayExpiresAt,

@@ -1,10 +1,11 @@
 import { routes } from '@portal/contract/route-table';
-import { createAppointment } from '@portal/test-support/appointments';
+import { createAppointment, createSlot } from '@portal/test-support/appointments';
+import { createDoctor } from '@portal/test-support/directory';
 import { createRelative } from '@portal/test-support/family';
 import { createTestClient } from '@portal/test-support/test-backend';
 import { createSignedInUser } from '@portal/test-support/users';
 import { createClinician } from '@portal/test-support/video-calls';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createTestServer } from '../../support/test-server.ts';
 import { createOpenCall, setClockTime } from './call-fixtures.ts';
 
@@ -90,5 +91,44 @@ test('creates no link for an in-person appointment', async () => {
 
   await expect(createClinician(server, appointment)).rejects.toMatchObject({
     code: 'call_not_open',
+  });
+});
+
+describe('a 15:00 call that is rescheduled', () => {
+  async function createRescheduledCall(newStartTime: string) {
+    const user = await createSignedInUser(server);
+    const slotOptions = { doctor: await createDoctor(server), kind: 'video' };
+    const appointment = await createAppointment(server, user, {
+      ...slotOptions,
+      startsAt: '2027-01-11T15:00:00+03:00',
+    });
+    const clinician = await createClinician(server, appointment);
+
+    const slot = await createSlot(server, user, {
+      ...slotOptions,
+      startsAt: `2027-01-11T${newStartTime}+03:00`,
+    });
+    await user.api.callRoute(routes.rescheduleAppointment, {
+      params: { profileId: user.profileId, appointmentId: appointment.id },
+      body: { slotId: slot.id },
+    });
+    return { appointment, clinician };
+  }
+
+  test('to 18:00 can be joined with a new link', async () => {
+    const { appointment } = await createRescheduledCall('18:00:00');
+    const clinician = await createClinician(server, appointment);
+
+    await setClockTime(server, '18:00:00');
+
+    expect(await clinician.requestCredentials()).toHaveProperty('roomToken');
+  });
+
+  test('to 12:00 refuses the earlier link once the new window has closed', async () => {
+    const call = await createRescheduledCall('12:00:00');
+
+    await setClockTime(server, '13:00:00');
+
+    await expect(getCallDetails(call)).rejects.toMatchObject({ code: 'call_not_open' });
   });
 });

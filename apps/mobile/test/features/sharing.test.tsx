@@ -59,6 +59,17 @@ test('withdraws an item that is switched off', async () => {
   expect(await clinician.listSharedItems()).toMatchObject({ indicators: [{ type: 'pulse' }] });
 });
 
+test('withdraws a shared indicator that has no entries', async () => {
+  const { clinician } = await renderAppointment({ indicatorTypes: ['temperature', 'pulse'] });
+  await pressButton('Change what is shared');
+
+  await pressControl('switch', /temperature/i);
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Stop sharing' });
+  expect(await clinician.listSharedItems()).toMatchObject({ indicators: [{ type: 'pulse' }] });
+});
+
 test('withdraws everything on "Stop sharing"', async () => {
   const { clinician } = await renderAppointment({ indicatorTypes: ['pulse'] });
 

@@ -14,10 +14,11 @@ import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { ListScreen } from '../../ui/list-screen';
 import { ErrorNotice, Notice } from '../../ui/notice';
-import { getVisibleData, QueryFallback } from '../../ui/query-view';
+import { getVisibleData, QueryFallback, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useDocuments } from '../documents/document-queries';
+import { useLatestIndicators } from '../indicators/indicator-queries';
 import { useSaveSharingSelection, useSharingSelection } from './sharing-queries';
 import { DocumentSwitch, IndicatorSwitches } from './sharing-switches';
 
@@ -28,6 +29,7 @@ interface SharingFormProps {
 
 function SharingForm({ appointmentId, savedSelection }: SharingFormProps): ReactNode {
   const { t } = useTranslation();
+  const indicatorsQuery = useLatestIndicators();
   const documentsQuery = useDocuments(undefined);
   const [draftSelection, setDraftSelection] = useState<SharingSelection>();
   const selection = draftSelection ?? savedSelection;
@@ -45,7 +47,16 @@ function SharingForm({ appointmentId, savedSelection }: SharingFormProps): React
         <AppText variant="caption" color="textSecondary">
           {t('sharing.indicatorsHint', { days: SHARED_PERIOD_DAYS })}
         </AppText>
-        <IndicatorSwitches selection={selection} onChange={setDraftSelection} />
+        <QueryView query={indicatorsQuery}>
+          {({ items }) => (
+            <IndicatorSwitches
+              latestEntries={items}
+              savedTypes={savedSelection.indicatorTypes}
+              selection={selection}
+              onChange={setDraftSelection}
+            />
+          )}
+        </QueryView>
       </Section>
       <Section title={t('sharing.documents')}>
         <AppText variant="caption" color="textSecondary">

@@ -1,13 +1,13 @@
 import type { PatientDocument } from '@portal/contract/documents';
+import { indicatorTypeSchema, type IndicatorType } from '@portal/contract/indicator-rules';
+import type { IndicatorEntry } from '@portal/contract/indicators';
 import { MAX_SHARED_DOCUMENT_COUNT, type SharingSelection } from '@portal/contract/sharing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { AppText } from '../../ui/app-text';
 import { ListGroup, SwitchRow } from '../../ui/list-row';
-import { QueryView } from '../../ui/query-view';
 import { INDICATOR_ICONS } from '../indicators/indicator-icons';
-import { useLatestIndicators } from '../indicators/indicator-queries';
 import { useReadingFormat } from '../indicators/use-reading-format';
 
 interface SelectionProps {
@@ -15,39 +15,52 @@ interface SelectionProps {
   onChange: (selection: SharingSelection) => void;
 }
 
+interface IndicatorSwitchesProps extends SelectionProps {
+  latestEntries: IndicatorEntry[];
+  savedTypes: IndicatorType[];
+}
+
 function toggleItem<Item>(items: Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((otherItem) => otherItem !== item) : [...items, item];
 }
 
-export function IndicatorSwitches({ selection, onChange }: SelectionProps): ReactNode {
+export function IndicatorSwitches({
+  latestEntries,
+  savedTypes,
+  selection,
+  onChange,
+}: IndicatorSwitchesProps): ReactNode {
   const { t } = useTranslation();
   const { formatReading } = useReadingFormat();
-  const latestQuery = useLatestIndicators();
   const { indicatorTypes } = selection;
 
+  // A saved type without entries needs its switch too, or the next entry would be shared unnoticed.
+  const entriesByType = new Map(latestEntries.map((entry) => [entry.type, entry]));
+  const listedTypes = indicatorTypeSchema.options.filter(
+    (type) => entriesByType.has(type) || savedTypes.includes(type),
+  );
+  if (listedTypes.length === 0) return <AppText>{t('sharing.noIndicators')}</AppText>;
+
+  function describeLatestEntry(type: IndicatorType): string {
+    const entry = entriesByType.get(type);
+    return entry ? formatReading(entry) : t('indicators.noEntries');
+  }
+
   return (
-    <QueryView query={latestQuery}>
-      {({ items }) =>
-        items.length === 0 ? (
-          <AppText>{t('sharing.noIndicators')}</AppText>
-        ) : (
-          <ListGroup>
-            {items.map((entry) => (
-              <SwitchRow
-                key={entry.type}
-                icon={INDICATOR_ICONS[entry.type]}
-                title={t(`indicators.types.${entry.type}`)}
-                subtitle={formatReading(entry)}
-                value={indicatorTypes.includes(entry.type)}
-                onChange={() =>
-                  onChange({ ...selection, indicatorTypes: toggleItem(indicatorTypes, entry.type) })
-                }
-              />
-            ))}
-          </ListGroup>
-        )
-      }
-    </QueryView>
+    <ListGroup>
+      {listedTypes.map((type) => (
+        <SwitchRow
+          key={type}
+          icon={INDICATOR_ICONS[type]}
+          title={t(`indicators.types.${type}`)}
+          subtitle={describeLatestEntry(type)}
+          value={indicatorTypes.includes(type)}
+          onChange={() =>
+            onChange({ ...selection, indicatorTypes: toggleItem(indicatorTypes, type) })
+          }
+        />
+      ))}
+    </ListGroup>
   );
 }
 

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { routes } from '@portal/contract/route-table';
 import { uploadDocument } from '@portal/test-support/documents';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
 import { saveSharingSelection } from '@portal/test-support/sharing';
@@ -46,4 +47,19 @@ test('removes the items from an open page after withdrawal', async ({
   await saveSharingSelection({ user, appointment }, {});
 
   await expect(page.getByText('The patient has not shared anything.')).toBeVisible();
+});
+
+test('removes the items from an open page after cancellation', async ({
+  page,
+  server,
+  appointment,
+}) => {
+  await expect(page.getByRole('table', { name: 'Pulse' })).toBeVisible();
+
+  await server.backOffice.callRoute(routes.cancelAppointmentAsBackOffice, {
+    params: { appointmentId: appointment.id },
+    body: { reason: 'Booked in error' },
+  });
+
+  await expect(page.getByText('Access to the shared items has ended.')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { hasErrorCode, isTransientError } from '@portal/contract/errors';
+import { hasErrorCode } from '@portal/contract/errors';
 import { videoCallRoutes } from '@portal/contract/video-calls';
 import type { ReactNode } from 'react';
 import type { CallLink } from './call-link.ts';
@@ -6,11 +6,11 @@ import { CallPanel } from './call-panel.tsx';
 import { messages } from './messages.ts';
 import { PatientCard } from './patient-card.tsx';
 import { SharedItemsCard } from './shared-items-card.tsx';
-import { usePolledData } from './use-polled-data.ts';
+import { isRetryableError, usePolledData } from './use-polled-data.ts';
 
 function describeLoadingState(error: unknown): string {
   if (!error) return messages.loading;
-  if (isTransientError(error)) return messages.serverUnreachable;
+  if (isRetryableError(error)) return messages.serverUnreachable;
   return hasErrorCode(error, 'call_not_open')
     ? messages.failures.notOpen
     : messages.failures.refused;

@@ -1,4 +1,3 @@
-import { isTransientError } from '@portal/contract/errors';
 import { SHARED_PERIOD_DAYS, sharingRoutes, type SharedDocument } from '@portal/contract/sharing';
 import type { ReactNode } from 'react';
 import type { CallLink } from './call-link.ts';
@@ -6,7 +5,7 @@ import { formatDate } from './formatters.ts';
 import { IndicatorTable } from './indicator-table.tsx';
 import { messages } from './messages.ts';
 import { sharingMessages } from './sharing-messages.ts';
-import { usePolledData } from './use-polled-data.ts';
+import { isRetryableError, usePolledData } from './use-polled-data.ts';
 
 function DocumentLink({ document }: { document: SharedDocument }): ReactNode {
   const { url, category, date, facility, source } = document;
@@ -28,7 +27,7 @@ function SharedItems({ link: { api, callRoomId } }: { link: CallLink }): ReactNo
 
   // Any error hides the items, because the patient may have withdrawn them meanwhile.
   if (error)
-    return <p>{isTransientError(error) ? messages.serverUnreachable : sharingMessages.ended}</p>;
+    return <p>{isRetryableError(error) ? messages.serverUnreachable : sharingMessages.ended}</p>;
   if (!data) return <p>{messages.loading}</p>;
 
   const { indicators, documents } = data;

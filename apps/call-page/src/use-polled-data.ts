@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@portal/contract/durations';
+import { hasErrorCode, isTransientError } from '@portal/contract/errors';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
@@ -10,6 +11,14 @@ interface PolledData<Data> {
   error?: unknown;
 }
 
+export function isRetryableError(error: unknown): boolean {
+  return isTransientError(error) || hasErrorCode(error, 'rate_limited');
+}
+
+/**
+ * Stops at an error that is not retryable. A hospital's clinicians share the rate limit of one
+ * address, which the open tabs of past calls would otherwise consume.
+ */
 export function usePolledData<Data>(fetchData: () => Promise<Data>): PolledData<Data> {
   const [result, setResult] = useState<PolledData<Data>>({});
   const sendRequest = useEffectEvent(fetchData);
@@ -19,10 +28,12 @@ export function usePolledData<Data>(fetchData: () => Promise<Data>): PolledData<
 
     async function pollData(): Promise<void> {
       while (isMounted) {
-        await sendRequest().then(
-          (data) => setResult({ data }),
-          (error: unknown) => setResult(({ data }) => ({ data, error })),
-        );
+        try {
+          setResult({ data: await sendRequest() });
+        } catch (error) {
+          setResult(({ data }) => ({ data, error }));
+          if (!isRetryableError(error)) return;
+        }
         await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
       }
     }

@@ -79,7 +79,7 @@ export function CallPanel({ link, details }: { link: CallLink; details: CallDeta
       {state && !state.failure && <CallInProgress state={state} call={call} />}
       {state?.failure && (
         <div className="prompt" role="alert">
-          <h2>{state.status === 'joining' ? messages.couldNotStart : messages.disconnected}</h2>
+          <h2>{state.hasBeenConnected ? messages.disconnected : messages.couldNotStart}</h2>
           <p>{messages.failures[state.failure]}</p>
           <button className="primary" onClick={call.joinCall}>
             {messages.retry}

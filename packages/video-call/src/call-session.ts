@@ -109,7 +109,8 @@ export class CallSession<Stream extends CallStream> {
     if (!this.#negotiator) return;
 
     const { status, remoteStream } = this.#negotiator;
-    this.#updateState({ status, remoteStream });
+    const hasBeenConnected = this.#state.hasBeenConnected || status === 'connected';
+    this.#updateState({ status, remoteStream, hasBeenConnected });
   }
 
   #updateState(changes: Partial<CallState<Stream>>): void {

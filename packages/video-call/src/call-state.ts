@@ -32,6 +32,8 @@ export interface CallState<Stream> {
   status: CallStatus;
   /** Once set, the call has ended and `status` keeps the last value that it had. */
   failure: CallFailure | null;
+  /** Stays true after the first media connection. A failure before it is a failure to start. */
+  hasBeenConnected: boolean;
   localStream: Stream | null;
   remoteStream: Stream | null;
   remoteSettings: MediaSettings;
@@ -42,6 +44,7 @@ export const DEFAULT_MEDIA_SETTINGS: MediaSettings = { isMuted: false, isCameraO
 export const INITIAL_CALL_STATE: CallState<never> = {
   status: 'joining',
   failure: null,
+  hasBeenConnected: false,
   localStream: null,
   remoteStream: null,
   remoteSettings: DEFAULT_MEDIA_SETTINGS,

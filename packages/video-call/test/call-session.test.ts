@@ -103,12 +103,12 @@ describe('negotiating', () => {
     ]);
   });
 
-  test('fails when media has not connected within 30 seconds', async () => {
+  test('fails to start when media has not connected within 30 seconds', async () => {
     const call = await createNegotiatingSession();
 
     await advanceSeconds(30);
 
-    expect(call.getState().failure).toBe('mediaFailed');
+    expect(call.getState()).toMatchObject({ failure: 'mediaFailed', hasBeenConnected: false });
   });
 
   test('releases the camera after a failure', async () => {
@@ -184,6 +184,6 @@ describe('while the signalling server is unreachable', () => {
 
     await advanceSeconds(60);
 
-    expect(call.getState().failure).toBe('offline');
+    expect(call.getState()).toMatchObject({ failure: 'offline', hasBeenConnected: true });
   });
 });

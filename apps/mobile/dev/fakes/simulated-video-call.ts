@@ -28,7 +28,9 @@ export function createSimulatedVideoCall(
   async function simulateDoctor(): Promise<void> {
     updateState({ status: 'waiting', remoteStream: null });
     await waitForDoctor();
-    if (channel?.isReady) updateState({ status: 'connected', remoteStream: REMOTE_STREAM });
+    if (!channel?.isReady) return;
+
+    updateState({ status: 'connected', hasBeenConnected: true, remoteStream: REMOTE_STREAM });
   }
 
   return {

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@portal/contract/durations';
 import { routes } from '@portal/contract/route-table';
 import { createAppointment } from '@portal/test-support/appointments';
+import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createSignedInUser } from '@portal/test-support/users';
 import { openCallSocket, requestPatientCredentials } from '@portal/test-support/video-calls';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -124,4 +125,41 @@ test('ends the call when the hospital cancels the appointment', async () => {
   );
 
   expect(await screen.findByText(/This call is not open/)).toBeOnTheScreen();
+});
+
+describe("during a relative's call", () => {
+  async function renderRelativeCall() {
+    const user = await createSignedInUser(server);
+    const relative = await createRelative(server, user);
+    const { id } = await createAppointment(server, relative, { kind: 'video', startsInMinutes: 5 });
+    const device = await renderPortal({
+      user,
+      initialUrl: `/appointments/${id}?profileId=${relative.profileId}`,
+    });
+    device.dialogs.confirmAction.mockResolvedValue(false);
+    await pressButton('Join');
+    await screen.findByText('Connected');
+
+    return { user, relative, device };
+  }
+
+  test('stays in the call when the user declines to leave it for a notification', async () => {
+    const { user, device } = await renderRelativeCall();
+
+    await act(async () =>
+      device.pushNotifications.tapNotification(`/records?profileId=${user.profileId}`),
+    );
+
+    await waitFor(() => expect(device.dialogs.confirmAction).toHaveBeenCalled());
+    expect(device.videoCalls.activeCall).not.toBeNull();
+  });
+
+  test('returns to Home without a question when the consent is revoked', async () => {
+    const { relative, device } = await renderRelativeCall();
+
+    await act(() => revokeRelative(relative));
+
+    await screen.findByLabelText('Home tab');
+    expect(device.dialogs.confirmAction).not.toHaveBeenCalled();
+  });
 });

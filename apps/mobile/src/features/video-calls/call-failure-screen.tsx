@@ -11,20 +11,19 @@ import { useAnnouncement } from '../../ui/use-announcement';
 
 interface CallFailureScreenProps {
   failure: CallFailure;
-  /** True when the patient had entered the room before the failure. */
-  hasStarted: boolean;
+  hasBeenConnected: boolean;
   hospitalPhone: string;
   onRetry: () => void;
 }
 
 export function CallFailureScreen({
   failure,
-  hasStarted,
+  hasBeenConnected,
   hospitalPhone,
   onRetry,
 }: CallFailureScreenProps): ReactNode {
   const { t } = useTranslation();
-  const title = t(hasStarted ? 'videoCalls.disconnected' : 'videoCalls.couldNotStart');
+  const title = t(hasBeenConnected ? 'videoCalls.disconnected' : 'videoCalls.couldNotStart');
   useAnnouncement(title);
 
   return (
@@ -33,7 +32,10 @@ export function CallFailureScreen({
       hasPatientData
       footer={
         <>
-          <Button label={t(hasStarted ? 'videoCalls.rejoin' : 'common.retry')} onPress={onRetry} />
+          <Button
+            label={t(hasBeenConnected ? 'videoCalls.rejoin' : 'common.retry')}
+            onPress={onRetry}
+          />
           <Button variant="text" label={t('common.close')} onPress={closeScreen} />
         </>
       }

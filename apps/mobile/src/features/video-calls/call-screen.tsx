@@ -30,7 +30,7 @@ function Call({ appointment, callRoomId }: CallProps): ReactNode {
     return (
       <CallFailureScreen
         failure={call.failure}
-        hasStarted={call.status !== 'joining'}
+        hasBeenConnected={call.hasBeenConnected}
         hospitalPhone={appointment.hospital.phone}
         onRetry={call.rejoinCall}
       />

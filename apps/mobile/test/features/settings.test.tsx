@@ -89,11 +89,17 @@ describe('account deletion', () => {
     await screen.findByText('The hospital keeps its own records');
   });
 
-  test("deletes the account and the phone's credentials", async () => {
+  test('requests the deletion from the server', async () => {
     await pressButton('Delete my account');
     await screen.findByLabelText('Phone number');
 
     expect(device.network.requests).toContain('DELETE /v1/account');
+  });
+
+  test("erases the phone's credentials", async () => {
+    await pressButton('Delete my account');
+    await screen.findByLabelText('Phone number');
+
     expect(device.secureStorage.values.size).toBe(0);
   });
 
@@ -106,7 +112,7 @@ describe('account deletion', () => {
     expect(await getAccount()).toMatchObject({ id: user.userId });
   });
 
-  test('offline, shows an error and stays signed in', async () => {
+  test('shows an error while offline', async () => {
     await setConnected(device, false);
 
     await pressButton('Delete my account');

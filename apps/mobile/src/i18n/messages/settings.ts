@@ -27,7 +27,7 @@ export const settingsMessages = defineMessages({
       bookings: {
         title: 'Bookings are cancelled',
         detail:
-          "This covers future appointments and unconfirmed home care requests, including your relatives'. Paid requests are refunded. Confirmed home care visits still go ahead.",
+          "This covers future appointments and unconfirmed home care requests, including your relatives'. Paid requests are refunded. Confirmed home care visits in the next 3 weeks still go ahead; later ones are cancelled and refunded.",
       },
       data: {
         title: 'Your data is erased',
@@ -70,7 +70,7 @@ export const settingsMessages = defineMessages({
       bookings: {
         title: 'Randevu ve talepler iptal edilir',
         detail:
-          'Sizin ve yakınlarınızın gelecekteki randevuları ile onaylanmamış evde bakım talepleri iptal edilir, ödemeleri iade edilir. Onaylanmış evde bakım ziyaretleri yapılır.',
+          'Sizin ve yakınlarınızın gelecekteki randevuları ile onaylanmamış evde bakım talepleri iptal edilir, ödemeleri iade edilir. Önümüzdeki 3 hafta içindeki onaylanmış evde bakım ziyaretleri yapılır; sonrakiler iptal edilir ve ücreti iade edilir.',
       },
       data: {
         title: 'Verileriniz silinir',

@@ -2,10 +2,13 @@ import type { Transaction } from '../../database/database.ts';
 import { getAnyAppointment } from '../appointments/appointment-repository.ts';
 import { applyCancellation } from '../appointments/cancel-appointment.ts';
 import { cancelUnconfirmedRequests } from '../home-care/cancel-request.ts';
+import { changeStatus } from '../home-care/change-status.ts';
+import { getAnyRequest, lockActiveRequestsOfUser } from '../home-care/request-repository.ts';
 import type { NotificationDependencies } from '../notifications/create-notification.ts';
 import { lockFutureAppointments } from './account-deletion-repository.ts';
 
 const PATIENT_CANCELLATION = { cancelledBy: 'patient', cancellationReason: null } as const;
+const STAFF_CANCELLATION = { status: 'cancelled', trigger: 'staff' } as const;
 
 /** Cancels the future appointments and unconfirmed home care requests of every profile of `userId`. */
 export async function cancelOpenBookings(
@@ -22,4 +25,16 @@ export async function cancelOpenBookings(
   }
 
   await cancelUnconfirmedRequests(dependencies, transaction, userId);
+}
+
+/** Cancels and refunds every active home care request of `userId`, including confirmed ones. */
+export async function cancelRemainingRequests(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  for (const { id } of await lockActiveRequestsOfUser(transaction, userId)) {
+    const request = await getAnyRequest(transaction, id);
+    await changeStatus(dependencies, transaction, request, STAFF_CANCELLATION);
+  }
 }

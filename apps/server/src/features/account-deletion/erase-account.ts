@@ -6,7 +6,7 @@ import {
   hasConfirmedRequest,
   listUserDocuments,
 } from './account-deletion-repository.ts';
-import { cancelOpenBookings } from './cancel-open-bookings.ts';
+import { cancelOpenBookings, cancelRemainingRequests } from './cancel-open-bookings.ts';
 
 // Leaves a margin for outages inside the 30 days that the app promises.
 const MAX_POSTPONEMENT_MS = 21 * DAY_MS;
@@ -30,8 +30,10 @@ export async function eraseAccount(
     await fileStorage.deleteFile(fileKey);
 
   await database.transaction().execute(async (transaction) => {
-    // A request that was in progress when the sessions ended may have booked since.
+    // An HTTP request that was in progress when the sessions ended may have booked since.
     await cancelOpenBookings(dependencies, transaction, userId);
+    // Staff can neither complete nor refund a home care request after its row is deleted.
+    await cancelRemainingRequests(dependencies, transaction, userId);
     await deleteUser(transaction, userId);
   });
 }

@@ -117,4 +117,12 @@ describe('with a confirmed home care request', () => {
 
     expect(await isUserErased()).toBe(true);
   });
+
+  test('refunds a request that is still open after 21 days', async () => {
+    await server.clock.advanceTime({ days: 21 });
+
+    await server.runJob(erasureResumptionJob);
+
+    expect(server.paymentGateway.listCharges(request.id)).toMatchObject([{ status: 'refunded' }]);
+  });
 });

@@ -1,46 +1,20 @@
 import { routes } from '@portal/contract/route-table';
-import { createAppointment } from '@portal/test-support/appointments';
 import {
   listDocuments,
   publishFacilityDocument,
   uploadDocument,
 } from '@portal/test-support/documents';
-import { createPendingRelative, createRelative, revokeRelative } from '@portal/test-support/family';
-import { createPaidHomeCareRequest } from '@portal/test-support/home-care';
-import { createIndicatorEntry } from '@portal/test-support/indicators';
 import { listLabReports, publishLabReport } from '@portal/test-support/lab-results';
-import { createBadge, createQuiz, submitAttempt } from '@portal/test-support/library';
-import { registerDevice } from '@portal/test-support/notifications';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishVisit } from '@portal/test-support/visits';
-import { sql } from 'kysely';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { createAccountData } from '../../support/account-data.ts';
 import { listStoredFiles } from '../../support/stored-documents.ts';
+import { countAccountTableRows, listTablesContaining } from '../../support/table-inspection.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
-const NOTE = 'A private note';
-
 const server = await createTestServer();
-
-/** Searches every column of every table, including those of the job queue. */
-async function listTablesContaining(values: string[]) {
-  const tables = await sql`
-    select schemaname, tablename from pg_tables
-    where schemaname not in ('pg_catalog', 'information_schema')
-  `.execute(server.database);
-  const patterns = values.map((value) => `%${value}%`);
-  const tableNames = [];
-
-  for (const { schemaname, tablename } of tables.rows) {
-    const { rows } = await sql`
-      select from ${sql.id(schemaname, tablename)} as table_row
-      where table_row::text like any (${patterns})
-    `.execute(server.database);
-    if (rows.length > 0) tableNames.push(tablename);
-  }
-  return tableNames;
-}
 
 async function publishHospitalRecords(user) {
   const patient = await createLinkedPatient(server, user);
@@ -50,70 +24,53 @@ async function publishHospitalRecords(user) {
   return patient;
 }
 
-/** Returns the identifiers and texts that only the account has. */
-async function createAccountData(user) {
-  const relative = await createRelative(server, user);
-  const pendingRelative = await createPendingRelative(server, user);
-  for (const profile of [user, relative]) {
-    await uploadDocument(server, profile, { note: NOTE });
-    await createIndicatorEntry(server, profile, { type: 'pulse', value: 72, note: NOTE });
-    await createAppointment(server, profile);
-  }
-  await revokeRelative(relative);
-
-  const request = await createPaidHomeCareRequest(server, user);
-  const device = await registerDevice(user);
-  await createBadge(server);
-  await submitAttempt(user, await createQuiz(server, user));
-  await user.api.callRoute(routes.saveNotificationPreferences, {
-    body: { mutedTypes: [], showsDetails: true },
-  });
-
-  return {
-    ids: [user.userId, user.profileId, relative.profileId, pendingRelative.profileId],
-    personalValues: [
-      user.phone,
-      user.email,
-      relative.name,
-      relative.email,
-      relative.identityNumber,
-      pendingRelative.email,
-      NOTE,
-      request.address,
-      device.token,
-    ],
-  };
-}
-
 describe('after the deletion of an account that has every kind of data', () => {
   let user, patient, facilityFiles, account, tablesBeforeDeletion;
+  let rowCountsBeforeDeletion, rowCountsAfterDeletion;
 
   beforeAll(async () => {
     user = await createSignedInUser(server, { name: 'Selin Aydın' });
     patient = await publishHospitalRecords(user);
     facilityFiles = await listStoredFiles(server);
-    account = await createAccountData(user);
-    tablesBeforeDeletion = await listTablesContaining(account.personalValues);
+    account = await createAccountData(server, user);
+    tablesBeforeDeletion = await listTablesContaining(server, account.personalValues);
+    rowCountsBeforeDeletion = await countAccountTableRows(server);
 
     await user.api.callRoute(routes.deleteAccount, {});
     await server.runDueJobs();
+    rowCountsAfterDeletion = await countAccountTableRows(server);
+  });
+
+  // This fails for a new table until createAccountData fills it.
+  test('the account had rows in every table that depends on users', () => {
+    expect(rowCountsBeforeDeletion.filter(({ rowCount }) => rowCount === 0)).toEqual([]);
+  });
+
+  test("those tables keep only the hospital's records and the payment", () => {
+    expect(rowCountsAfterDeletion.filter(({ rowCount }) => rowCount > 0)).toEqual([
+      { tableName: 'documents', rowCount: 1 },
+      { tableName: 'payments', rowCount: 1 },
+      { tableName: 'visits', rowCount: 1 },
+    ]);
   });
 
   test('no table has its documents, entries, relatives or contact details', async () => {
     expect(tablesBeforeDeletion).toEqual(
       expect.arrayContaining(['users', 'sign_in_challenges', 'documents', 'indicator_entries']),
     );
-    expect(await listTablesContaining(account.personalValues)).toEqual([]);
+    expect(await listTablesContaining(server, account.personalValues)).toEqual([]);
   });
 
   test('only feed events and finished jobs mention its user and profile ids', async () => {
-    const tableNames = await listTablesContaining(account.ids);
+    const tableNames = await listTablesContaining(server, account.ids);
 
     expect(tableNames.toSorted()).toEqual(['feed_events', 'job', 'job_common']);
   });
 
   test("only the hospital's patient record has the name and identity number", async () => {
-    expect(await listTablesContaining([user.name, user.identityNumber])).toEqual(['patients']);
+    expect(await listTablesContaining(server, [user.name, user.identityNumber])).toEqual([
+      'patients',
+    ]);
   });
 
   test("the storage directory has only the hospital's file", async () => {

@@ -1,0 +1,90 @@
+import { routes } from '@portal/contract/route-table';
+import { createAppointment } from '@portal/test-support/appointments';
+import { uploadDocument } from '@portal/test-support/documents';
+import {
+  createChild,
+  createPendingRelative,
+  createRelative,
+  revokeRelative,
+} from '@portal/test-support/family';
+import { createPaidHomeCareRequest } from '@portal/test-support/home-care';
+import { createIndicatorEntry, deleteIndicatorEntry } from '@portal/test-support/indicators';
+import { createBadge, createQuiz, submitAttempt } from '@portal/test-support/library';
+import { registerDevice } from '@portal/test-support/notifications';
+import { createLinkedPatient } from '@portal/test-support/patients';
+import { callDocumentRoute } from './stored-documents.ts';
+
+const NOTE = 'A private note';
+
+async function createRecords(server, profile) {
+  await uploadDocument(server, profile, { note: NOTE });
+  await createIndicatorEntry(server, profile, { type: 'pulse', value: 72, note: NOTE });
+  await createAppointment(server, profile);
+}
+
+async function createTombstones(server, user) {
+  await callDocumentRoute(routes.deleteDocument, user, await uploadDocument(server, user));
+
+  const entry = await createIndicatorEntry(server, user, { type: 'pulse', value: 80 });
+  await deleteIndicatorEntry(user, entry.id);
+}
+
+async function createAttendedCall(server, user) {
+  const { id: appointmentId } = await createAppointment(server, user, {
+    kind: 'video',
+    startsInMinutes: 5,
+  });
+  const document = await uploadDocument(server, user);
+
+  await user.api.callRoute(routes.saveSharingSelection, {
+    params: { profileId: user.profileId, appointmentId },
+    body: { indicatorTypes: ['pulse'], documentIds: [document.id] },
+  });
+  await server.backOffice.callRoute(routes.reportAttendance, { params: { appointmentId } });
+}
+
+async function createPatientLinkBlock(server, user) {
+  const child = await createChild(server, user);
+  await createLinkedPatient(server, child);
+
+  await server.backOffice.callRoute(routes.unlinkPatient, {
+    params: { profileId: child.profileId },
+  });
+}
+
+/** Fills every table of an account. Returns the identifiers and texts that only the account has. */
+export async function createAccountData(server, user) {
+  const relative = await createRelative(server, user);
+  const pendingRelative = await createPendingRelative(server, user);
+  await createRecords(server, relative);
+  await revokeRelative(relative);
+  await createPatientLinkBlock(server, user);
+
+  await createRecords(server, user);
+  await createTombstones(server, user);
+  await createAttendedCall(server, user);
+  const request = await createPaidHomeCareRequest(server, user);
+
+  await createBadge(server);
+  await submitAttempt(user, await createQuiz(server, user));
+
+  const device = await registerDevice(user);
+  await user.api.callRoute(routes.saveNotificationPreferences, {
+    body: { mutedTypes: [], showsDetails: true },
+  });
+
+  return {
+    ids: [user.userId, user.profileId, relative.profileId, pendingRelative.profileId],
+    personalValues: [
+      user.phone,
+      user.email,
+      relative.name,
+      relative.email,
+      relative.identityNumber,
+      pendingRelative.email,
+      NOTE,
+      request.address,
+      device.token,
+    ],
+  };
+}

@@ -1,6 +1,6 @@
 import { createAppointment } from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { enterText, pressButton, pressControl, setAppStatus } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
@@ -90,6 +90,35 @@ describe('with the lock on and authentication refused', () => {
 
     expect(screen.queryByText(user.name)).toBeNull();
     expect(screen.getByText(user.name, { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  test('locks again when the app was left just before authentication succeeded', async () => {
+    await lockByTimeout();
+    await setAppStatus(device, 'background');
+    await unlockApp();
+    await waitFor(() => expect(screen.queryByText('The app is locked')).toBeNull());
+    device.biometrics.outcome = 'refused';
+
+    device.clock.advanceTime(60_000);
+    await setAppStatus(device, 'active');
+
+    expect(await screen.findByText('The app is locked')).toBeOnTheScreen();
+  });
+
+  test('stays unlocked after a passcode prompt that kept the app in the background', async () => {
+    await lockByTimeout();
+    await screen.findByRole('button', { name: 'Unlock', disabled: false });
+    device.biometrics.authenticateUser.mockImplementationOnce(async () => {
+      device.appLifecycle.setStatus('background');
+      device.clock.advanceTime(90_000);
+      return 'authenticated';
+    });
+    await pressButton('Unlock');
+    await waitFor(() => expect(screen.queryByText('The app is locked')).toBeNull());
+
+    await setAppStatus(device, 'active');
+
+    expect(screen.getByText(user.name)).toBeVisible();
   });
 
   test('typed input survives a lock', async () => {

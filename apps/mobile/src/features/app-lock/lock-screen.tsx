@@ -1,7 +1,7 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { Button } from '../../ui/button';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
@@ -29,7 +29,10 @@ export function LockScreen({ onUnlocked }: { onUnlocked: () => void }): ReactNod
   useExitOnBackButton();
 
   const showPrompt = useEffectEvent(() => authentication.start());
-  useEffect(() => showPrompt(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    showPrompt();
+  }, []);
 
   return (
     <StandaloneScreen

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useAsyncAction, type AsyncAction } from '../../react/use-async-action';
+import { useSession } from '../../session/session-context';
 
 interface Authentication extends AsyncAction<void> {
   /** True when the last attempt found no passcode on the phone. */
@@ -12,13 +13,13 @@ interface Authentication extends AsyncAction<void> {
 export function useAuthentication(onAuthenticated: () => Promise<void> | void): Authentication {
   const { t } = useTranslation();
   const { biometrics } = useDependencies();
+  const { lockExemptions } = useSession();
   const [isUnavailable, setIsUnavailable] = useState(false);
 
   const action = useAsyncAction(async () => {
-    const outcome = await biometrics.authenticateUser({
-      promptMessage: t('appLock.prompt'),
-      cancelLabel: t('common.cancel'),
-    });
+    const prompt = { promptMessage: t('appLock.prompt'), cancelLabel: t('common.cancel') };
+    // Before Android 11 the passcode prompt is another activity, so the app is in the background.
+    const outcome = await lockExemptions.runExempt(() => biometrics.authenticateUser(prompt));
 
     setIsUnavailable(outcome === 'unavailable');
     if (outcome === 'authenticated') await onAuthenticated();

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useSession } from '../../session/session-context';
 import { subscribeToLockTimeout } from './lock-timeout';
@@ -27,14 +26,16 @@ export function useLockStatus(): LockState {
     );
   }, [storage]);
 
-  useEffect(() => {
-    if (status !== 'unlocked') return;
-
-    return subscribeToLockTimeout(dependencies, lockExemptions, () => {
-      Keyboard.dismiss();
-      setStatus('lockedByTimeout');
-    });
-  }, [status, dependencies, lockExemptions]);
+  // Subscribed in every status, because authentication can succeed after the app enters the background.
+  useEffect(
+    () =>
+      subscribeToLockTimeout(dependencies, lockExemptions, () =>
+        setStatus((previousStatus) =>
+          previousStatus === 'unlocked' ? 'lockedByTimeout' : previousStatus,
+        ),
+      ),
+    [dependencies, lockExemptions],
+  );
 
   return {
     status,

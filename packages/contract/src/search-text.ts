@@ -1,6 +1,6 @@
 /**
- * Removes letter case, diacritics and repeated whitespace. All four Turkish forms of the letter i
- * become `i`, which neither `toLowerCase` nor SQL `ILIKE` does.
+ * Removes letter case, diacritics, curly apostrophes and repeated whitespace. All four Turkish
+ * forms of the letter i become `i`, which neither `toLowerCase` nor SQL `ILIKE` does.
  */
 export function normalizeSearchText(text: string): string {
   return text
@@ -8,6 +8,7 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .replaceAll('ı', 'i')
+    .replace(/[‘’]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -16,6 +16,7 @@ import Fastify, {
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Session } from '../access/sessions.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
+import { addBodyParsers } from './body-parsers.ts';
 import { handleError } from './error-handler.ts';
 import { compileResponseSerializer } from './response-serializer.ts';
 
@@ -54,9 +55,7 @@ export async function createHttpServer({
   server.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No route matches this path with method=${request.method}`);
   });
-  server.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, body),
-  );
+  addBodyParsers(server);
 
   server.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');

@@ -27,7 +27,12 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
       `The request body exceeds ${request.routeOptions.bodyLimit} bytes`,
     );
   }
-  if (error.statusCode === 415) return new ApiError('unsupported_media_type', error.message);
+  if (error.statusCode === 415) {
+    return new ApiError(
+      'unsupported_media_type',
+      `Content-Type=${request.headers['content-type']} is not supported; expected application/json, or text/csv for an import`,
+    );
+  }
   if (error.statusCode === 429) return new ApiError('rate_limited', error.message);
   if (error.statusCode && error.statusCode < 500)
     return new ApiError('invalid_request', error.message);

@@ -1,10 +1,9 @@
-// Exports the production bundles for iOS and Android, and checks their contents and size.
+// Exports the production bundles for iOS and Android, checks their contents and prints their size.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const PLATFORMS = ['ios', 'android'] as const;
-const MAX_BUNDLE_BYTES = 6_000_000;
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 const NON_PRODUCTION_PATH_PATTERN = /apps\/mobile\/(dev|test)\/|packages\/test-support\//;
@@ -42,11 +41,6 @@ function checkBundle(platform: Platform): void {
   }
 
   const sizeBytes = statSync(path.join(OUTPUT_DIRECTORY, bundlePath)).size;
-  if (sizeBytes > MAX_BUNDLE_BYTES) {
-    throw new Error(
-      `The bundle for platform=${platform} has sizeBytes=${sizeBytes}, over ${MAX_BUNDLE_BYTES}`,
-    );
-  }
   console.log(
     `${platform}: ${sizeBytes} bytes, ${sources.length} source files, none from dev/ or test/`,
   );

@@ -7,7 +7,7 @@ export const UNAUTHENTICATED_CLOSE_CODE = 4401;
 /** The first message that a client sends. A token in the URL would reach proxy logs. */
 export const authenticationMessageSchema = z.object({ token: z.string() });
 
-export type LiveEventTopic =
+type LiveEventTopic =
   | 'appointments'
   | 'documents'
   | 'homeCare'

@@ -26,7 +26,7 @@ export interface RouteDefinition {
   response?: z.ZodType;
 }
 
-export type RequestPart = 'params' | 'query' | 'body';
+type RequestPart = 'params' | 'query' | 'body';
 
 /** The request parts that a client sends. */
 export type RouteInput<Route extends RouteDefinition> = {

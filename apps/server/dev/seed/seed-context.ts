@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { ApiClient } from '@portal/contract/api-client';
 import type { RunningServer } from '../../src/start-server.ts';
 
-export interface DemoUser {
+interface DemoUser {
   api: ApiClient;
   token: string;
   userId: string;

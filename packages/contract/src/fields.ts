@@ -38,7 +38,7 @@ export const idSchema = z.uuid().toLowerCase();
 export const nameSchema = createRequiredTextSchema(200);
 
 /** The hospital's own identifier for a record that the back office publishes. */
-export const codeSchema = createRequiredTextSchema(64);
+export const codeSchema = createRequiredTextSchema(64).meta({ format: 'identifier' });
 
 export const calendarDateSchema = z.iso
   .date({ abort: true })
@@ -68,7 +68,7 @@ export const decimalAmountSchema = z
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 
 /** A phone number as typed. The server converts it to E.164. */
-export const phoneSchema = createRequiredTextSchema(40);
+export const phoneSchema = createRequiredTextSchema(40).meta({ format: 'identifier' });
 
 export const verificationCodeSchema = z
   .string()

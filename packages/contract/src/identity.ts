@@ -13,7 +13,8 @@ export const identityNumberSchema = z
       .toUpperCase()
       .replaceAll('İ', 'I'),
   )
-  .regex(/^[A-Z0-9]{5,20}$/, 'Expected 5 to 20 letters or digits');
+  .regex(/^[A-Z0-9]{5,20}$/, 'Expected 5 to 20 letters or digits')
+  .meta({ format: 'identifier' });
 
 export const identitySchema = z.object({
   name: nameSchema,

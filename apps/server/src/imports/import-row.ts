@@ -8,6 +8,13 @@ export interface ImportRow<Item> {
   item: Item;
 }
 
+export type UnvalidatedRow = ImportRow<unknown> & { cellErrors: InputError[] };
+
+export interface UnvalidatedTable {
+  rows: UnvalidatedRow[];
+  ignoredFields: string[];
+}
+
 /** Rejects the whole import when `errors` is not empty. */
 export function assertNoImportErrors(errors: InputError[]): void {
   const [firstError] = errors;

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@portal/contract/search-text';
 import { CellError } from './cell-error.ts';
 import { parseDateCell, parseTimeCell } from './parse-date-cell.ts';
-import { parseAmountCell, parseNumberCell } from './parse-number-cell.ts';
+import { parseAmountCell, parseIdentifierCell, parseNumberCell } from './parse-number-cell.ts';
 
 /** The part of a field's JSON Schema that decides how its cells are read. */
 export interface CellSchema {
@@ -44,6 +44,7 @@ export function parseCell(text: string, schema: CellSchema): unknown {
   if (schema.format === 'date') return parseDateCell(text);
   if (schema.format === 'clock-time') return parseTimeCell(text);
   if (schema.format === 'decimal') return parseAmountCell(text);
+  if (schema.format === 'identifier') return parseIdentifierCell(text);
   if (schema.type === 'integer') return Number(parseAmountCell(text));
   if (schema.type === 'number') return parseNumberCell(text);
   if (schema.type === 'boolean') return parseBooleanCell(text);

@@ -1,5 +1,11 @@
 import { CellError } from './cell-error.ts';
 
+/** Matches `2E+10` and `2,5E10`, but not a code such as `2E10`. */
+const EXPONENT_NOTATION_PATTERN = /^\d([.,]\d+e\+?|e\+)\d+$/i;
+
+/** Matches `1001.0` and `1001,00`, but not a code such as `901.000`. */
+const ZERO_FRACTION_PATTERN = /^(\d+)[.,]00?$/;
+
 /** Reads a number that is too small to have a thousands separator, such as a coordinate. */
 export function parseNumberCell(text: string): number {
   const decimal = text.replace(',', '.').replace('−', '-');
@@ -24,4 +30,15 @@ export function parseAmountCell(text: string): string {
   if (/^\d{1,3}(,\d{3})+(\.\d+)?$/.test(compactText)) return compactText.replaceAll(',', '');
 
   throw new CellError(text, 'is not a non-negative number');
+}
+
+/** Reads a code, a phone number or an identity number that a spreadsheet may have saved as a number. */
+export function parseIdentifierCell(text: string): string {
+  if (EXPONENT_NOTATION_PATTERN.test(text)) {
+    throw new CellError(
+      text,
+      'is in exponent notation and may have lost digits; format the column as text',
+    );
+  }
+  return text.replace(ZERO_FRACTION_PATTERN, '$1').normalize('NFC');
 }

@@ -5,15 +5,8 @@ import Papa from 'papaparse';
 import type { z } from 'zod';
 import { CellError } from './cell-error.ts';
 import { findCsvHeader, type CsvHeader } from './csv-header.ts';
-import type { ImportRow } from './import-row.ts';
+import type { UnvalidatedRow, UnvalidatedTable } from './import-row.ts';
 import { parseCell } from './parse-cell.ts';
-
-type UnvalidatedRow = ImportRow<unknown> & { cellErrors: InputError[] };
-
-export interface UnvalidatedTable {
-  rows: UnvalidatedRow[];
-  ignoredFields: string[];
-}
 
 function readRow(cells: string[], rowNumber: number, header: CsvHeader): UnvalidatedRow {
   const item: Record<string, unknown> = {};

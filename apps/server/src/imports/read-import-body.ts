@@ -1,26 +1,9 @@
 import { ApiError, type InputError } from '@portal/contract/errors';
 import { MAX_IMPORT_ROW_COUNT } from '@portal/contract/import-route';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { assertNoImportErrors, MAX_IMPORT_ERROR_COUNT, type ImportRow } from './import-row.ts';
-import { readCsvTable, type UnvalidatedTable } from './read-csv-table.ts';
-
-const jsonBodySchema = z.object({ items: z.custom<unknown[]>(Array.isArray) });
-
-function readJsonTable(body: unknown, itemSchema: z.ZodObject): UnvalidatedTable {
-  const items = jsonBodySchema.safeParse(body).data?.items;
-  if (!items) {
-    throw new ApiError(
-      'invalid_import',
-      'Expected {"items": [...]} as application/json, or a table as text/csv',
-    );
-  }
-
-  const keys = new Set(items.flatMap((item) => (item instanceof Object ? Object.keys(item) : [])));
-  return {
-    rows: items.map((item, index) => ({ rowNumber: index + 1, item, cellErrors: [] })),
-    ignoredFields: [...keys].filter((key) => !Object.hasOwn(itemSchema.shape, key)),
-  };
-}
+import { readCsvTable } from './read-csv-table.ts';
+import { readJsonTable } from './read-json-table.ts';
 
 /** `body` is the bytes of a CSV file or a parsed JSON value. */
 export function readImportBody<Schema extends z.ZodObject>(

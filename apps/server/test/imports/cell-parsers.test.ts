@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { parseDateCell, parseTimeCell } from '../../src/imports/parse-date-cell.ts';
-import { parseAmountCell } from '../../src/imports/parse-number-cell.ts';
+import { parseAmountCell, parseIdentifierCell } from '../../src/imports/parse-number-cell.ts';
 
 test.each([
   '2027-01-15',
@@ -40,4 +40,8 @@ test.each(['1250.50', '1250,50', '1.250,50', '1,250.50', '1 250,50'])(
 
 test.each(['1.250', '1,250'])('rejects the ambiguous amount %s', (text) => {
   expect(() => parseAmountCell(text)).toThrow('ambiguous');
+});
+
+test.each(['2E10', '901.000', '12.345.670', '0042'])('keeps the identifier %s', (text) => {
+  expect(parseIdentifierCell(text)).toBe(text);
 });

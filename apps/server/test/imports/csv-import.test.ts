@@ -10,6 +10,7 @@ const user = await createSignedInUser(server);
 
 const HEADER = 'doctorCode,date,startTime,endTime,kind';
 const ROW = '{code},2027-01-15,09:00,09:30,inPerson';
+const PATIENT_HEADER = 'patientNumber,name,birthDate,identityNumber';
 
 test.each([
   ['no variation', `${HEADER}\n${ROW}\n`],
@@ -89,4 +90,23 @@ test('reports the columns that it ignored', async () => {
   const { body } = await importCsv(server, 'slots', `${HEADER},Room`);
 
   expect(body).toEqual({ rowCount: 0, ignoredFields: ['Room'] });
+});
+
+test('reads identifiers that were saved as numbers with a zero fraction', async () => {
+  await importCsv(server, 'patients', `${PATIENT_HEADER}\n1001.0,Leyla,1961-08-24,20000000001.0`);
+
+  expect(await server.database.selectFrom('patients').selectAll().execute()).toMatchObject([
+    { patientNumber: '1001', identityNumber: '20000000001' },
+  ]);
+});
+
+test.each([
+  ['patientNumber', '1.23457E+11,Leyla,1961-08-24,20000000001'],
+  ['identityNumber', 'P1,Leyla,1961-08-24,2.0000000001E10'],
+])('rejects a %s in exponent notation', async (field, row) => {
+  const { body } = await importCsv(server, 'patients', `${PATIENT_HEADER}\n${row}`);
+
+  expect(body.errors).toEqual([
+    { row: 2, field, message: expect.stringContaining('format the column as text') },
+  ]);
 });

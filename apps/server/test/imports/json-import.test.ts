@@ -1,0 +1,31 @@
+import { createDoctor, getDirectoryEntry } from '@portal/test-support/directory';
+import { createSignedInUser } from '@portal/test-support/users';
+import { expect, test } from 'vitest';
+import { createTestServer } from '../support/test-server.ts';
+
+const server = await createTestServer();
+
+test('reads null as an omitted optional field', async () => {
+  const user = await createSignedInUser(server);
+
+  const doctor = await createDoctor(server, { photoUrl: null });
+
+  expect(await getDirectoryEntry(user, doctor)).toMatchObject({ photoUrl: null });
+});
+
+test('rejects text that is not UTF-8', async () => {
+  const unit = { code: 'U1', hospitalCode: 'H1', name: 'Nöroloji', description: '' };
+
+  const response = await fetch(`${server.url}/v1/back-office/units`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${server.configuration.BACK_OFFICE_API_KEY}`,
+      'content-type': 'application/json',
+    },
+    body: Buffer.from(JSON.stringify({ items: [unit] }), 'latin1'),
+  });
+
+  expect(await response.json()).toMatchObject({
+    errors: [{ row: 1, field: 'name', message: expect.stringContaining('not UTF-8') }],
+  });
+});

@@ -5,7 +5,7 @@ import {
   createSession,
   createSignedInUser,
 } from '@portal/test-support/users';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
@@ -33,6 +33,19 @@ test('returns the saved details', async () => {
 
   expect(await saveDetails(session)).toMatchObject({ personalDetails: DETAILS });
 });
+
+test.each(['America/New_York', 'Pacific/Auckland'])(
+  'returns the same birth date from a process in %s',
+  async (timeZone) => {
+    const session = await createSession(server, createContact());
+    vi.stubEnv('TZ', timeZone);
+    onTestFinished(() => vi.unstubAllEnvs());
+
+    const account = await saveDetails(session, { birthDate: '2009-03-01' });
+
+    expect(account.personalDetails.birthDate).toBe('2009-03-01');
+  },
+);
 
 test('concurrent first saves create one self profile', async () => {
   const session = await createSession(server, createContact());

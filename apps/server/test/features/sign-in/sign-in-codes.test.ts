@@ -160,3 +160,18 @@ test('sends the code when the mail relay becomes available again', async () => {
 
   expect(await server.listMail(contact.email)).toHaveLength(1);
 });
+
+test("refuses a code that was sent before the back office changed the account's address", async () => {
+  const { phone, email } = await createSignedInUser(server);
+  const { result, verificationCode } = await receiveCode(server, email, () =>
+    sendCodeRequest({ phone }),
+  );
+
+  await server.backOffice.callRoute(routes.changeAccountEmail, {
+    body: { phone, email: createEmailAddress() },
+  });
+
+  await expect(submitCode({ ...result, verificationCode })).rejects.toMatchObject({
+    code: 'invalid_code',
+  });
+});

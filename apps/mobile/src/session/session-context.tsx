@@ -38,12 +38,16 @@ export function SessionProvider({
   const [session] = useState((): Session => {
     const { token } = credentials;
     const storage = new AccountStorage(dependencies, credentials.encryptionKey);
-    const api = createClient({ token, onExpired: () => void expireSession() });
+    let expiration = Promise.resolve();
+    const api = createClient({
+      token,
+      onExpired: () => {
+        // Several requests can fail at once, also after sign-out.
+        if (!storage.isClosed) expiration = expireSession();
+      },
+    });
 
     async function expireSession(): Promise<void> {
-      // Several requests can fail at once, also after sign-out.
-      if (storage.isClosed) return;
-
       await storage.close();
       await storage.removeItem(CACHE_VALUE_NAME);
 
@@ -54,6 +58,9 @@ export function SessionProvider({
 
     async function signOut(): Promise<void> {
       await storage.close();
+      // Account deletion also expires the session, which must not save credentials after the erasure.
+      await expiration.catch(() => undefined);
+
       // Offline this request fails, and the session expires unused because its token is erased.
       api.callRoute(routes.deleteSession, {}).catch(() => undefined);
       await eraseAccountData(dependencies);

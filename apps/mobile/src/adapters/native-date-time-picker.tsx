@@ -1,6 +1,6 @@
 import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { DateTimePickerProps } from '../ports/date-time-picker';
 import { convertToPhoneTime } from '../time/phone-time';
@@ -11,8 +11,7 @@ function createLocalDate(date: string, time = '12:00'): Date {
   return new Date(`${date}T${time}:00`);
 }
 
-/** Android shows a dialog while this is mounted. iOS shows the picker inline. */
-export function NativeDateTimePicker({
+function SystemPicker({
   mode,
   value,
   minDate,
@@ -25,8 +24,8 @@ export function NativeDateTimePicker({
   const iosDisplay = isDateMode ? 'inline' : 'spinner';
 
   function handleValueChange(_event: unknown, selection: Date): void {
-    // The iOS time spinner reports every movement of a wheel, so it stays open.
-    if (isDateMode || Platform.OS === 'android') onClose();
+    // iOS reports every movement of a time, month or year wheel, so its picker stays open.
+    if (Platform.OS === 'android') onClose();
 
     const phoneTime = convertToPhoneTime(selection, deviceClock);
     onChange(isDateMode ? getCalendarDate(phoneTime) : getClockTime(phoneTime));
@@ -45,3 +44,12 @@ export function NativeDateTimePicker({
     />
   );
 }
+
+/** Each render of the library's component resets an open dialog to `value`, so this renders it once. */
+function AndroidDialog(props: DateTimePickerProps): ReactNode {
+  const [picker] = useState(<SystemPicker {...props} />);
+  return picker;
+}
+
+/** Android shows a dialog while this is mounted. iOS shows the picker inline. */
+export const NativeDateTimePicker = Platform.OS === 'android' ? AndroidDialog : SystemPicker;

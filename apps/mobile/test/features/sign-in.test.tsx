@@ -15,6 +15,11 @@ async function openCodeScreen() {
   return { user, verificationCode: await requestCode(user.email) };
 }
 
+async function submitIncorrectCode() {
+  const { verificationCode } = await openCodeScreen();
+  await submitCode(verificationCode === '000000' ? '000001' : '000000');
+}
+
 test('keeps the session after a restart', async () => {
   const device = await renderPortal();
   await signIn(await createSignedInUser(server));
@@ -53,11 +58,19 @@ test('shows how to correct a phone number that the server refuses', async () => 
 });
 
 test('reports an incorrect code', async () => {
-  const { verificationCode } = await openCodeScreen();
-
-  await submitCode(verificationCode === '000000' ? '000001' : '000000');
+  await submitIncorrectCode();
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/incorrect or has expired/);
+});
+
+test('removes the error of the previous code when a new code is sent', async () => {
+  await submitIncorrectCode();
+  await screen.findByText(/incorrect or has expired/);
+
+  await pressButton('Send a new code');
+  await screen.findByText('We sent a new code. Use the latest email.');
+
+  expect(screen.queryByText(/incorrect or has expired/)).toBeNull();
 });
 
 test('keeps the phone number when the user leaves the code screen', async () => {

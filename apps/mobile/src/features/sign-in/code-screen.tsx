@@ -1,16 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { routes } from '@portal/contract/route-table';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import type { Credentials } from '../../session/stored-credentials';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
-import { CodeField } from '../../ui/forms/code-field';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
+import { useCodeForm } from '../patients/use-code-form';
 import { SignInError } from './sign-in-error';
 import {
   useRequestCode,
@@ -18,8 +15,6 @@ import {
   type CodeSentHandler,
   type SignInContact,
 } from './sign-in-queries';
-
-const codeFormSchema = routes.createSession.body.pick({ verificationCode: true });
 
 interface CodeScreenProps {
   contact: SignInContact;
@@ -50,17 +45,17 @@ export function CodeScreen({
   onBack,
 }: CodeScreenProps): ReactNode {
   const { t } = useTranslation();
-  const [firstChallengeId] = useState(challengeId);
-  const resendCode = useRequestCode(onCodeSent);
-  const verifyCode = useVerifyCode(onSignedIn);
-  useAndroidBackButton(onBack);
-
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(codeFormSchema),
-    defaultValues: { verificationCode: '' },
+  const [isResent, setIsResent] = useState(false);
+  const resendCode = useRequestCode((sentContact, newChallengeId) => {
+    setIsResent(true);
+    onCodeSent(sentContact, newChallengeId);
   });
-  const submitForm = (): void =>
-    void handleSubmit((values) => verifyCode.start({ challengeId, ...values }))();
+  const verifyCode = useVerifyCode(onSignedIn);
+  const { codeField, submitForm } = useCodeForm((verificationCode) => {
+    setIsResent(false);
+    verifyCode.start({ challengeId, verificationCode });
+  });
+  useAndroidBackButton(onBack);
 
   return (
     <StandaloneScreen
@@ -75,16 +70,11 @@ export function CodeScreen({
           : t('signIn.codeSentToAccount', { phone: contact.phone })}
       </AppText>
 
-      <CodeField
-        control={control}
-        name="verificationCode"
-        label={t('signIn.code')}
-        errorMessage={t('signIn.codeError')}
-        onSubmitEditing={submitForm}
-      />
-      <SignInError error={resendCode.error ?? verifyCode.error} />
-      {challengeId !== firstChallengeId && (
+      {codeField}
+      {isResent ? (
         <Notice tone="success" message={t('signIn.codeResent')} />
+      ) : (
+        <SignInError error={verifyCode.error} />
       )}
 
       <Row isWrapping style={{ justifyContent: 'space-between' }}>
@@ -96,6 +86,7 @@ export function CodeScreen({
         />
         <Button variant="text" label={t('signIn.changeDetails')} onPress={onBack} />
       </Row>
+      <SignInError error={resendCode.error} />
     </StandaloneScreen>
   );
 }

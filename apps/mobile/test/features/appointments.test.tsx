@@ -89,6 +89,16 @@ test('opens the calendar dialog with the times of the appointment', async () => 
   );
 });
 
+test('links to system settings when calendar access is denied', async () => {
+  const { device } = await openAppointment();
+  device.calendar.openEventDialog.mockRejectedValue(new Error('Calendar permission is required'));
+  await pressButton('Add to calendar');
+
+  await pressButton(/^Open settings/i);
+
+  expect(device.externalApps.openSystemSettings).toHaveBeenCalled();
+});
+
 // Summer time in Berlin starts on 28 March in 2027 and in 2038. The server refuses past slots.
 test.each([
   ['2038-03-26', '/', '08:00'],

@@ -12,7 +12,7 @@ import { formatHospitalAddress } from '../directory/format-hospital-address';
 
 export function AddToCalendarButton({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
-  const { calendar } = useDependencies();
+  const { calendar, externalApps } = useDependencies();
   const profile = useSelectedProfile();
   const { kind, doctor, hospital, startsAt, endsAt } = appointment;
 
@@ -40,7 +40,13 @@ export function AddToCalendarButton({ appointment }: { appointment: Appointment 
         onPress={openDialog.start}
       />
       {openDialog.error ? (
-        <Notice tone="danger" message={t('appointments.calendarFailed')} />
+        <Notice tone="danger" message={t('appointments.calendarFailed')}>
+          <Button
+            variant="secondary"
+            label={t('common.openSettings')}
+            onPress={() => void externalApps.openSystemSettings()}
+          />
+        </Notice>
       ) : null}
     </>
   );

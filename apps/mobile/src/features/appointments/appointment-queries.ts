@@ -1,5 +1,7 @@
 import type { Appointment, AppointmentQuery } from '@portal/contract/appointments';
 import { routes } from '@portal/contract/route-table';
+import { useQueryClient } from '@tanstack/react-query';
+import { buildQueryKey } from '../../api/query-keys';
 import { useApiAction } from '../../api/use-api-action';
 import { useCachedListItem } from '../../api/use-cached-list-item';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
@@ -32,11 +34,25 @@ export function useAppointment(appointmentId: string): ViewableQuery<Appointment
   return { data: data ?? listItem, error, refetch };
 }
 
+/** Caches the response to a change, so that `useAppointment` shows it even when the refetch fails. */
+export function useCacheAppointment(): (appointment: Appointment) => void {
+  const queryClient = useQueryClient();
+
+  return (appointment) => {
+    const params = { profileId: appointment.profileId, appointmentId: appointment.id };
+    queryClient.setQueryData(buildQueryKey(routes.getAppointment, { params }), appointment);
+  };
+}
+
 export function useCancelAppointment({
   id: appointmentId,
   profileId,
 }: Appointment): AsyncAction<void> {
-  return useApiAction((api) =>
-    api.callRoute(routes.cancelAppointment, { params: { profileId, appointmentId } }),
-  );
+  const cacheAppointment = useCacheAppointment();
+
+  return useApiAction(async (api) => {
+    cacheAppointment(
+      await api.callRoute(routes.cancelAppointment, { params: { profileId, appointmentId } }),
+    );
+  });
 }

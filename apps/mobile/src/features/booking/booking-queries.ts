@@ -10,6 +10,7 @@ import { useRouteQuery } from '../../api/use-route-query';
 import { useDependencies } from '../../ports/portal-dependencies';
 import type { AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
+import { useCacheAppointment } from '../appointments/appointment-queries';
 
 // Other patients' bookings send no live event, so availability is fetched on every visit.
 const AVAILABILITY_OPTIONS = { staleTime: 0, gcTime: 0 };
@@ -54,6 +55,7 @@ export function useConfirmBooking({
 }: BookingOptions): AsyncAction<void> {
   const { cryptography } = useDependencies();
   const { id: profileId } = useSelectedProfile();
+  const cacheAppointment = useCacheAppointment();
   // Every attempt sends the same id, so a retry after a lost response returns the same appointment.
   const [id] = useState(cryptography.createUuid);
 
@@ -66,7 +68,9 @@ export function useConfirmBooking({
       : api.callRoute(routes.bookSlot, { params: { profileId }, body: { id, slotId } });
 
     try {
-      onBooked(await request);
+      const appointment = await request;
+      cacheAppointment(appointment);
+      onBooked(appointment);
     } catch (error) {
       if (!hasErrorCode(error, 'slot_unavailable')) throw error;
       onSlotTaken();

@@ -9,6 +9,7 @@ import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/state-views';
 import { AddToCalendarButton } from '../appointments/add-to-calendar-button';
 import { useAppointment } from '../appointments/appointment-queries';
+import { AppointmentScreen } from '../appointments/appointment-screen';
 import { AppointmentSummary } from '../appointments/appointment-summary';
 import { PushPermissionRequest } from '../notifications/push-permission-notice';
 
@@ -16,6 +17,11 @@ export function ConfirmationScreen(): ReactNode {
   const { t } = useTranslation();
   const { appointmentId } = useLocalSearchParams<{ appointmentId: string }>();
   const appointmentQuery = useAppointment(appointmentId);
+
+  // This screen stays in its tab's stack, so the user can return to it after a cancellation.
+  if (appointmentQuery.data && appointmentQuery.data.status !== 'booked') {
+    return <AppointmentScreen />;
+  }
 
   return (
     <Screen

@@ -10,11 +10,11 @@ import { Card } from '../../ui/card';
 import { ContactButtons } from '../../ui/contact-buttons';
 import { DetailRow } from '../../ui/detail-row';
 import { ListScreen } from '../../ui/list-screen';
+import { QueryView } from '../../ui/query-view';
 import { RADIUS } from '../../ui/theme';
 import { UnitCard } from './directory-cards';
 import { useHospital, useUnits } from './directory-queries';
 import { formatHospitalAddress } from './format-hospital-address';
-import { QueryView } from '../../ui/query-view';
 
 function HospitalDetails({ hospital }: { hospital: Hospital }): ReactNode {
   const { t } = useTranslation();

@@ -33,7 +33,7 @@ export const appointmentsMessages = defineMessages({
     bookAnother: 'Book another appointment',
     addToCalendar: 'Add to calendar',
     calendarTitle: '{{patientName}}: appointment with {{doctorName}}',
-    calendarFailed: 'The calendar could not be opened on this phone.',
+    calendarFailed: 'The calendar could not be opened. If you denied access, allow it in Settings.',
   },
   tr: {
     detailTitle: 'Randevu',
@@ -67,6 +67,6 @@ export const appointmentsMessages = defineMessages({
     bookAnother: 'Yeni randevu al',
     addToCalendar: 'Takvime ekle',
     calendarTitle: '{{patientName}}: {{doctorName}} randevusu',
-    calendarFailed: 'Takvim bu telefonda açılamadı.',
+    calendarFailed: 'Takvim açılamadı. Erişimi reddettiyseniz Ayarlar’dan izin verin.',
   },
 });

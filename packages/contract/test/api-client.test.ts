@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { buildRoutePath, createApiClient } from '../src/api-client.ts';
 import { routes } from '../src/route-table.ts';
 
@@ -25,6 +25,19 @@ test('reports a timeout as network_unavailable', async () => {
   await expect(getReadiness(waitForAbort, 1)).rejects.toMatchObject({
     code: 'network_unavailable',
   });
+});
+
+test('aborts a request after 10 seconds by default', () => {
+  vi.useFakeTimers({ now: 0 });
+  onTestFinished(() => vi.useRealTimers());
+  let abortedAtMs;
+  const recordAbort = (_url, { signal }) =>
+    new Promise(() => signal.addEventListener('abort', () => (abortedAtMs = Date.now())));
+
+  void getReadiness(recordAbort);
+  vi.runAllTimers();
+
+  expect(abortedAtMs).toBe(10_000);
 });
 
 test("reports a proxy's error page as service_unavailable", async () => {

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@portal/contract/durations';
 import { routes } from '@portal/contract/route-table';
 import { createAppointment } from '@portal/test-support/appointments';
-import { createRelative } from '@portal/test-support/family';
+import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createIndicatorEntry, listIndicatorValues } from '@portal/test-support/indicators';
 import { createSession, createSignedInUser } from '@portal/test-support/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -174,6 +174,18 @@ describe('offline', () => {
 
     await waitForValues(relative, 'pulse', [72]);
     expect(await listIndicatorValues(user, 'pulse')).toEqual([]);
+  });
+
+  test("erases a relative's queued entry after the relative revokes", async () => {
+    const relative = await createRelative(server, user);
+    await queuePulse(relative);
+    await revokeRelative(relative);
+
+    await setConnected(device, true);
+
+    await waitFor(async () =>
+      expect((await device.keyValueStorage.getAllKeys()).join()).not.toContain(relative.profileId),
+    );
   });
 
   test('sends the queued entry when the cache value cannot be read', async () => {

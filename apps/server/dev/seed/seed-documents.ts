@@ -4,7 +4,8 @@ import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import { uploadDocument } from '@portal/test-support/documents';
 import { createPdf } from '@portal/test-support/pdf';
-import { createSeedId, type SeedContext } from './seed-context.ts';
+import { deriveUuid } from '../../src/text/derive-uuid.ts';
+import type { SeedContext } from './seed-context.ts';
 import { DEMO_PATIENT_NUMBER, PARENT_PATIENT_NUMBER } from './seed-family.ts';
 
 interface SampleDocument {
@@ -114,7 +115,7 @@ export async function seedDocuments({
   for (const sample of UPLOADED_SAMPLES) {
     try {
       await uploadDocument(server, demoUser, {
-        id: createSeedId(`document:${demoUser.profileId}:${sample.note}`),
+        id: deriveUuid(`document:${demoUser.profileId}:${sample.note}`),
         ...buildDetails(sample, firstSeedDate),
         content: createSamplePdf(sample),
       });

@@ -1,13 +1,14 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
+import { deriveUuid } from '../../src/text/derive-uuid.ts';
 import { SAMPLE_LAB_PACKAGES, SAMPLE_LAB_TESTS, SAMPLE_SERVICES } from './sample-home-care.ts';
-import { createSeedId, type SeedContext } from './seed-context.ts';
+import type { SeedContext } from './seed-context.ts';
 
 const DEMO_ADDRESS = 'Örnek Sokak 12, Daire 4, Kadıköy, İstanbul';
 
 async function seedRefundedRequest({ backOffice, demoUser, today }: SeedContext): Promise<void> {
   const { api, profileId } = demoUser;
-  const requestId = createSeedId('home-care:refunded');
+  const requestId = deriveUuid('home-care:refunded');
 
   await api.callRoute(routes.createHomeCareRequest, {
     params: { profileId },
@@ -47,7 +48,7 @@ export async function seedHomeCare(context: SeedContext): Promise<void> {
   await demoUser.api.callRoute(routes.createHomeCareRequest, {
     params,
     body: {
-      id: createSeedId('home-care:unpaid'),
+      id: deriveUuid('home-care:unpaid'),
       type: 'labPackage',
       packageCode: 'DIABETES',
       address: DEMO_ADDRESS,

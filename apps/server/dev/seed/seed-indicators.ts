@@ -2,7 +2,8 @@ import { addDays } from '@portal/contract/calendar-dates';
 import type { Measurement } from '@portal/contract/indicators';
 import { routes } from '@portal/contract/route-table';
 import { convertToInstant } from '../../src/time/hospital-time.ts';
-import { createSeedId, type SeedContext } from './seed-context.ts';
+import { deriveUuid } from '../../src/text/derive-uuid.ts';
+import type { SeedContext } from './seed-context.ts';
 
 const HISTORY_DAY_COUNT = 360;
 
@@ -16,7 +17,7 @@ function listDaysAgo(step: number, dayCount = HISTORY_DAY_COUNT): number[] {
 
 /** Returns `center` plus or minus at most `spread`. The same `key` gives the same result. */
 function varyValue(center: number, spread: number, key: string, fractionDigits = 0): number {
-  const fraction = Number.parseInt(createSeedId(`${key} ${spread}`).slice(0, 4), 16) / 0xffff;
+  const fraction = Number.parseInt(deriveUuid(`${key} ${spread}`).slice(0, 4), 16) / 0xffff;
   return Number((center + spread * (2 * fraction - 1)).toFixed(fractionDigits));
 }
 
@@ -104,7 +105,7 @@ async function createEntries(
   for (const entry of entries) {
     await api.callRoute(routes.createIndicatorEntry, {
       params: { profileId },
-      body: { ...entry, id: createSeedId(`${profileId} ${entry.type} ${entry.measuredAt}`) },
+      body: { ...entry, id: deriveUuid(`${profileId} ${entry.type} ${entry.measuredAt}`) },
     });
   }
 }

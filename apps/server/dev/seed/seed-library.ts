@@ -1,12 +1,13 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import type { Language } from '@portal/contract/fields';
 import { routes } from '@portal/contract/route-table';
+import { deriveUuid } from '../../src/text/derive-uuid.ts';
 import { ENGLISH_ARTICLES } from './library/english-articles.ts';
 import { ENGLISH_QUIZZES } from './library/english-quizzes.ts';
 import type { SampleArticle, SampleQuiz } from './library/sample-content.ts';
 import { TURKISH_ARTICLES } from './library/turkish-articles.ts';
 import { TURKISH_QUIZZES } from './library/turkish-quizzes.ts';
-import { createSeedId, type SeedContext } from './seed-context.ts';
+import type { SeedContext } from './seed-context.ts';
 
 const PUBLICATION_INTERVAL_DAYS = 7;
 
@@ -83,7 +84,7 @@ async function submitDemoAttempt({ demoUser: { api } }: SeedContext): Promise<vo
   await api.callRoute(routes.submitQuizAttempt, {
     params,
     query: {},
-    body: { id: createSeedId('quiz-attempt'), revision, answers: [2, 0, 3, 0] },
+    body: { id: deriveUuid('quiz-attempt'), revision, answers: [2, 0, 3, 0] },
   });
 }
 

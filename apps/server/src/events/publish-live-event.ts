@@ -46,13 +46,13 @@ export async function publishProfileEvent(
   await publishToActiveProfiles(database, sql`id = ${profileId}`, event);
 }
 
-/** Publishes to the owner of each active profile that is linked to `patientId`. */
+/** Publishes to the owner of each active profile that is linked to one of `patientIds`. */
 export async function publishPatientEvent(
   database: Database,
-  patientId: string,
+  patientIds: string[],
   event: RecordEvent,
 ): Promise<void> {
-  await publishToActiveProfiles(database, sql`patient_id = ${patientId}`, event);
+  await publishToActiveProfiles(database, sql`patient_id = any (${patientIds})`, event);
 }
 
 /** Closes the WebSockets of `session` on every server process. */

@@ -7,7 +7,7 @@ export function addBodyParsers(server: FastifyInstance): void {
 
   // The default parser would replace each invalid byte with U+FFFD and store the damaged text.
   server.addContentTypeParser<Buffer>(
-    'application/json',
+    ['application/json', 'application/fhir+json'],
     { parseAs: 'buffer' },
     (request, body, done) => {
       if (isUtf8(body)) void parseJson(request, body.toString(), done);

@@ -95,10 +95,13 @@ export async function getUnit(database: Database, unitId: string): Promise<Unit>
 export async function listVideoUnits(database: Database): Promise<Page<{ name: string }>> {
   const units = await database
     .selectFrom('units')
-    .innerJoin('doctors', 'doctors.unitId', 'units.id')
     .distinctOn('units.searchText')
     .select('units.name')
-    .where('doctors.videoEnabled', '=', true)
+    .where(
+      'units.id',
+      'in',
+      database.selectFrom('doctors').select('unitId').where('videoEnabled', '=', true),
+    )
     .orderBy('units.searchText')
     .orderBy('units.name')
     .execute();

@@ -116,7 +116,7 @@ function commitRows(
 
       const { document, previousDocument } = revision;
       await upsertRows(transaction, 'documents', 'code', [document]);
-      await publishPatientEvent(transaction, patientId, { topic: 'documents' });
+      await publishPatientEvent(transaction, [patientId], { topic: 'documents' });
       if (document.fileKey === previousDocument?.fileKey) continue;
 
       const isCorrection = previousDocument !== undefined;

@@ -30,8 +30,8 @@ export async function retractFacilityDocuments(
 
     for (const document of documents) {
       await deleteDocumentNotifications(transaction, document);
-      await publishPatientEvent(transaction, document.patientId, { topic: 'documents' });
-      await publishPatientEvent(transaction, document.patientId, { topic: 'notifications' });
+      await publishPatientEvent(transaction, [document.patientId], { topic: 'documents' });
+      await publishPatientEvent(transaction, [document.patientId], { topic: 'notifications' });
     }
     return documents.map((document) => document.fileKey);
   });

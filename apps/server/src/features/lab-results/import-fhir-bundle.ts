@@ -25,7 +25,7 @@ async function announceChanges(
   changedResources: ComparedResource[],
 ): Promise<void> {
   await deleteOrphanedNotifications(transaction, patientId);
-  await publishPatientEvent(transaction, patientId, { topic: 'labResults' });
+  await publishPatientEvent(transaction, [patientId], { topic: 'labResults' });
 
   const reports = await listChangedReports(
     transaction,

@@ -7,12 +7,6 @@ import { getLabReport, getLabTrend, listLabReports } from './lab-result-reposito
 export function registerLabResultRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
 
-  router.server.addContentTypeParser(
-    'application/fhir+json',
-    { parseAs: 'string' },
-    router.server.getDefaultJsonParser('error', 'error'),
-  );
-
   router.addRoute(routes.importFhirBundle, ({ body }) => importFhirBundle(dependencies, body));
 
   router.addRoute(routes.listLabReports, ({ profile, query }) =>

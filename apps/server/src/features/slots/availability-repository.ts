@@ -78,8 +78,14 @@ export async function findEarliestSlot(
   now: Date,
 ): Promise<Slot | undefined> {
   const { rows } = await sql<Slot>`
-    select ${SLOT_COLUMNS} ${buildAvailableSlotClauses(filter, now)}
-    order by starts_at, slots.id limit 1
+    select first_slots.*
+    from doctors cross join lateral (
+      select ${SLOT_COLUMNS} from slots
+      where doctor_id = doctors.id and kind = ${filter.kind} and ${buildAvailabilityCondition(now)}
+      order by starts_at limit 1
+    ) as first_slots
+    where ${buildDoctorCondition(filter)}
+    order by starts_at, first_slots.id limit 1
   `.execute(database);
 
   return rows[0];

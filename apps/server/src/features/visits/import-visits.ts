@@ -25,6 +25,7 @@ async function fillUnitCodes(
     .selectFrom('doctors')
     .innerJoin('units', 'units.id', 'doctors.unitId')
     .select(['doctors.code', 'units.code as unitCode'])
+    .where(sql<boolean>`doctors.code = any (${rows.map(({ item }) => item.doctorCode)})`)
     .execute();
   const unitCodeByDoctorCode = new Map(doctors.map(({ code, unitCode }) => [code, unitCode]));
 

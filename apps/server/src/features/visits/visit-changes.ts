@@ -43,8 +43,8 @@ export async function applyVisitChanges(
     await writeRows(transaction);
     const currentPatientIds = await listLinkedPatientIds(transaction, table, codes);
 
-    for (const patientId of new Set([...previousPatientIds, ...currentPatientIds])) {
-      await publishPatientEvent(transaction, patientId, { topic: 'visits' });
-    }
+    await publishPatientEvent(transaction, [...previousPatientIds, ...currentPatientIds], {
+      topic: 'visits',
+    });
   });
 }

@@ -3,9 +3,6 @@ import { MAX_IMPORT_ROW_COUNT } from '@portal/contract/import-route';
 import { z } from 'zod';
 import type { UnvalidatedRow, UnvalidatedTable } from './import-row.ts';
 
-/** The JSON parser substitutes this character for bytes that are not UTF-8. */
-const REPLACEMENT_CHARACTER = '\uFFFD';
-
 const jsonBodySchema = z.object({ items: z.custom<unknown[]>(Array.isArray) });
 
 function readRow(item: unknown, rowNumber: number): UnvalidatedRow {
@@ -13,15 +10,7 @@ function readRow(item: unknown, rowNumber: number): UnvalidatedRow {
 
   // A null is an omitted field, as an empty CSV cell is.
   const entries = Object.entries(item).filter(([, value]) => value !== null);
-  const cellErrors = entries
-    .filter(([, value]) => typeof value === 'string' && value.includes(REPLACEMENT_CHARACTER))
-    .map(([field]) => ({
-      row: rowNumber,
-      field,
-      message: 'The value is not UTF-8 text; encode the JSON as UTF-8',
-    }));
-
-  return { rowNumber, item: Object.fromEntries(entries), cellErrors };
+  return { rowNumber, item: Object.fromEntries(entries), cellErrors: [] };
 }
 
 export function readJsonTable(body: unknown, itemSchema: z.ZodObject): UnvalidatedTable {

@@ -41,6 +41,16 @@ test('logs an error without its message', () => {
   expect(lines).toEqual([expect.not.stringContaining('ayse')]);
 });
 
+test.each([
+  ['cache-control', 'no-store'],
+  ['x-content-type-options', 'nosniff'],
+  ['referrer-policy', 'no-referrer'],
+])('sets the header %s to %s', async (name, expectedValue) => {
+  const response = await fetch(server.url + routes.getReadiness.path);
+
+  expect(response.headers.get(name)).toBe(expectedValue);
+});
+
 test('answers malformed JSON with invalid_request', async () => {
   const response = await postSignInBody('{"phone":');
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -14,6 +13,7 @@ import Fastify, {
   type FastifyRequest,
 } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Session } from '../access/sessions.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { addBodyParsers } from './body-parsers.ts';
@@ -26,6 +26,11 @@ const IDLE_CONNECTION_TIMEOUT_MS = 2 * MINUTE_MS;
 
 // Requests without a session are limited by IP address, which a whole waiting room can share.
 const SESSIONS_PER_ADDRESS = 10;
+
+const setSecurityHeaders = helmet({
+  // TLS ends at the proxy. This directive would break pages served over HTTP on a local network.
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+});
 
 function findSession(request: FastifyRequest): Session | undefined {
   return request.getDecorator<{ session?: Session } | null>('authorization')?.session;
@@ -57,9 +62,9 @@ export async function createHttpServer({
   });
   addBodyParsers(server);
 
-  server.addHook('onRequest', (_request, reply, done) => {
+  server.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   server.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
@@ -80,10 +85,6 @@ export async function createHttpServer({
     done();
   });
 
-  await server.register(helmet, {
-    // TLS ends at the proxy. This directive would break pages served over HTTP on a local network.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
   await server.register(rateLimit, {
     timeWindow: MINUTE_MS,
     keyGenerator: (request) => findSession(request)?.id ?? request.ip,

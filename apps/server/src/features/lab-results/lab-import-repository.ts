@@ -100,7 +100,7 @@ export function listChangedReports(
     .execute();
 }
 
-/** Deletes the inbox items of `patientId` that name only reports that no longer exist. */
+/** Deletes the inbox items of `patientId` that name a removed report, which may be another person's. */
 export async function deleteOrphanedNotifications(
   transaction: Transaction,
   patientId: string,
@@ -109,10 +109,9 @@ export async function deleteOrphanedNotifications(
     delete from notifications
     where patient_id = ${patientId}
       and starts_with(deduplication_key, 'lab-import:')
-      and not exists (
-        select from lab_reports
-        where lab_reports.patient_id = ${patientId}
-          and strpos(deduplication_key, lab_reports.id::text) > 0
+      and not (
+        string_to_array(split_part(deduplication_key, ':', 3), ',')
+          <@ array(select id::text from lab_reports where lab_reports.patient_id = ${patientId})
       )
   `.execute(transaction);
 }

@@ -263,17 +263,17 @@ describe('notifications', () => {
     expect(await listInboxItems(user)).toEqual([]);
   });
 
-  test('retracting every report of an import removes its notification', async () => {
-    const otherObservation = buildObservation();
-    await publishResources(report, observation, otherObservation);
+  test('retracting one of two reports removes the notification that names both', async () => {
+    await publishResources(report, observation, buildObservation());
 
-    await publishResources(retractedReport, { ...otherObservation, status: 'entered-in-error' });
+    await publishResources(retractedReport);
 
     expect(await listInboxItems(user)).toEqual([]);
   });
 
-  test('retracting one of two reports keeps their notification', async () => {
-    await publishResources(report, observation, buildObservation());
+  test('a retraction keeps the notification of another import', async () => {
+    await publishResources(report, observation);
+    await publishResources(buildObservation());
 
     await publishResources(retractedReport);
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../button';
 import { Icon } from '../icon';
-import { MIN_TOUCH_SIZE, SPACING } from '../theme';
-import { TextBox } from './text-box';
+import { SPACING, useColors } from '../theme';
+import { getInputBoxStyle, TextBox } from './text-box';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -20,9 +20,11 @@ export function SearchField({
   onChange: (value: string) => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
 
   return (
-    <View style={styles.container}>
+    <View style={[getInputBoxStyle(colors, false), styles.container]}>
+      <Icon icon={Search} color="textSecondary" size={20} />
       <TextBox
         role="searchbox"
         aria-label={label}
@@ -35,26 +37,19 @@ export function SearchField({
         returnKeyType="search"
         style={styles.input}
       />
-      <View style={styles.searchIcon}>
-        <Icon icon={Search} color="textSecondary" size={20} />
-      </View>
       {value !== '' && (
-        <View style={styles.clearButton}>
-          <IconButton
-            icon={X}
-            color="textSecondary"
-            label={t('common.clearSearch')}
-            onPress={() => onChange('')}
-          />
-        </View>
+        <IconButton
+          icon={X}
+          color="textSecondary"
+          label={t('common.clearSearch')}
+          onPress={() => onChange('')}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: 'center' },
-  input: { paddingLeft: 40, paddingRight: MIN_TOUCH_SIZE },
-  searchIcon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
-  clearButton: { position: 'absolute', right: 0 },
+  container: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingLeft: SPACING.md },
+  input: { flex: 1, padding: SPACING.sm, borderWidth: 0 },
 });

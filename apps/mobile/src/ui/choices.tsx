@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -51,6 +51,21 @@ export function ChipGroup<Value extends string>({
   );
 }
 
+/** A `ChipGroup` on one line that scrolls horizontally, for the header of a `ListScreen`. */
+export function FilterChips<Value extends string>(props: ChoicesProps<Value>): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.filters}
+      contentContainerStyle={styles.filterContent}
+    >
+      <ChipGroup {...props} />
+    </ScrollView>
+  );
+}
+
 /** Switches between two to four views of a screen. */
 export function SegmentedTabs<Value extends string>({
   options,
@@ -92,6 +107,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  // The negative margin cancels the list's padding, so the chips scroll to the screen's edges.
+  filters: { marginHorizontal: -SPACING.lg },
+  filterContent: { paddingHorizontal: SPACING.lg },
   track: { gap: 0, borderRadius: RADIUS.control },
   segment: { flexGrow: 1, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.control },
 });

@@ -3,13 +3,13 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/open-screen';
 import { useConnection } from '../../offline/connection-provider';
 import { useDebouncedValue } from '../../react/use-debounced-value';
 import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
-import { ChipGroup } from '../../ui/choices';
+import { FilterChips } from '../../ui/choices';
 import { SearchField } from '../../ui/forms/search-field';
 import { ListScreen } from '../../ui/list-screen';
 import { Notice } from '../../ui/notice';
@@ -38,21 +38,13 @@ function TopicFilter(props: { value: string; onChange: (topic: string) => void }
   const topics = useArticleTopics().data?.items ?? [];
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.topics}
-      contentContainerStyle={styles.topicsContent}
-    >
-      <ChipGroup
-        {...props}
-        options={[
-          { value: ALL_TOPICS, label: t('library.allTopics') },
-          ...topics.map((topic) => ({ value: topic, label: topic })),
-        ]}
-      />
-    </ScrollView>
+    <FilterChips
+      {...props}
+      options={[
+        { value: ALL_TOPICS, label: t('library.allTopics') },
+        ...topics.map((topic) => ({ value: topic, label: topic })),
+      ]}
+    />
   );
 }
 
@@ -113,6 +105,4 @@ export function LibraryScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
-  topics: { marginHorizontal: -SPACING.lg },
-  topicsContent: { paddingHorizontal: SPACING.lg },
 });

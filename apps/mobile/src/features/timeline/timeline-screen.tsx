@@ -4,11 +4,11 @@ import ListTree from 'lucide-react-native/icons/list-tree';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useDebouncedValue } from '../../react/use-debounced-value';
 import { AppText } from '../../ui/app-text';
-import { ChipGroup } from '../../ui/choices';
+import { FilterChips } from '../../ui/choices';
 import { SearchField } from '../../ui/forms/search-field';
 import { Column } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
@@ -63,19 +63,11 @@ export function TimelineScreen(): ReactNode {
       header={
         <>
           <SearchField label={t('timeline.search')} value={search} onChange={setSearch} />
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.filters}
-            contentContainerStyle={styles.filterContent}
-          >
-            <ChipGroup
-              options={FILTERS.map((value) => ({ value, label: t(`timeline.filters.${value}`) }))}
-              value={filter}
-              onChange={setFilter}
-            />
-          </ScrollView>
+          <FilterChips
+            options={FILTERS.map((value) => ({ value, label: t(`timeline.filters.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
           <ConnectRecordsPrompt />
         </>
       }
@@ -96,8 +88,5 @@ export function TimelineScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The chips scroll past the list's padding, to the edges of the screen.
-  filters: { marginHorizontal: -SPACING.lg },
-  filterContent: { paddingHorizontal: SPACING.lg },
   month: { marginVertical: SPACING.sm },
 });

@@ -3,16 +3,21 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../i18n/use-formatters';
 import { AppText } from './app-text';
 import { IconButton } from './button';
 import { Card } from './card';
 import { Row } from './layout';
-import { RADIUS, SPACING, useColors } from './theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
 
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
+
+const DAY_MARGIN = 3;
+
+// Seven touch targets, plus the card's padding and border.
+const MIN_CARD_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * (DAY_MARGIN + 1);
 
 // Seven columns leave no room for larger text.
 const MAX_CELL_FONT_SCALE = 1.3;
@@ -95,11 +100,13 @@ export function MonthCalendar({
 }: MonthCalendarProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { width: windowWidth } = useWindowDimensions();
+  const isNarrowWindow = windowWidth - 2 * SPACING.lg < MIN_CARD_WIDTH;
   const firstDate = `${month}-01`;
   const weeks = listWeeks(month);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrowWindow && styles.widenedCard]}>
       <Row style={styles.header}>
         <IconButton
           icon={ChevronLeft}
@@ -154,9 +161,10 @@ export function MonthCalendar({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.xs, gap: 0, marginHorizontal: -SPACING.sm },
+  card: { padding: DAY_MARGIN, gap: 0 },
+  widenedCard: { marginHorizontal: -SPACING.sm },
   header: { justifyContent: 'space-between' },
   week: { flexDirection: 'row' },
   cell: { flex: 1, minWidth: 0 },
-  day: { flex: 1, margin: 3, justifyContent: 'center', borderRadius: RADIUS.control },
+  day: { flex: 1, margin: DAY_MARGIN, justifyContent: 'center', borderRadius: RADIUS.control },
 });

@@ -3,12 +3,10 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { openScreen } from '../../navigation/open-screen';
 import { Button } from '../../ui/button';
-import { ChipGroup, type ChoiceOption } from '../../ui/choices';
+import { FilterChips, type ChoiceOption } from '../../ui/choices';
 import { ListScreen } from '../../ui/list-screen';
-import { SPACING } from '../../ui/theme';
 import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
 import { DocumentCard } from './document-card';
 import { useDocuments } from './document-queries';
@@ -49,14 +47,7 @@ export function DocumentListScreen(): ReactNode {
       hasPatientData
       header={
         <>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={{ marginHorizontal: -SPACING.lg }}
-            contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
-          >
-            <ChipGroup options={filterOptions} value={filter} onChange={setFilter} />
-          </ScrollView>
+          <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
           <QueuedUploads listedDocuments={loadedDocuments} />
           <ConnectRecordsPrompt />
         </>

@@ -4,15 +4,17 @@ import { useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { closeScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/state-views';
+import { SPACING } from '../../ui/theme';
 import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { useAvailableSlots } from './booking-queries';
 import { getSlotFilter } from './booking-steps';
@@ -45,17 +47,17 @@ function SlotGroup({ period, slots, selectedSlotId, onSelect }: SlotGroupProps):
       <AppText variant="bodyStrong" role="heading">
         {t(`booking.periods.${period}`)}
       </AppText>
-      <Row gap="sm" isWrapping>
+      <View style={styles.grid}>
         {slots.map((slot) => (
-          <Button
-            key={slot.id}
-            variant={slot.id === selectedSlotId ? 'primary' : 'secondary'}
-            label={formatStartTime(slot)}
-            style={{ minWidth: '31%', maxWidth: '100%' }}
-            onPress={() => onSelect(slot.id)}
-          />
+          <View key={slot.id} style={styles.cell}>
+            <Button
+              variant={slot.id === selectedSlotId ? 'primary' : 'secondary'}
+              label={formatStartTime(slot)}
+              onPress={() => onSelect(slot.id)}
+            />
+          </View>
         ))}
-      </Row>
+      </View>
     </Column>
   );
 }
@@ -103,3 +105,9 @@ export function TimeStepScreen(): ReactNode {
     </Screen>
   );
 }
+
+// Cell padding replaces a gap, which percentage widths cannot account for.
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { minWidth: '33.3%', maxWidth: '100%', padding: SPACING.xs },
+});

@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { useFormatters } from '../../i18n/use-formatters';
 import { AppText } from '../app-text';
 import { Column, Row } from '../layout';
-import { useColors, type ColorName } from '../theme';
+import { SPACING, useColors, type ColorName } from '../theme';
 import { ChartPlot, getSeriesColor, SelectionMarker } from './chart-plot';
 import {
   CHART_HEIGHT,
@@ -94,7 +94,7 @@ export function LineChart({
         )}
       </Column>
 
-      <Column>
+      <Column style={styles.plotArea}>
         <AppText aria-hidden variant="caption" color="textSecondary">
           {unit}
         </AppText>
@@ -137,6 +137,7 @@ export function LineChart({
 
 const styles = StyleSheet.create({
   readout: { justifyContent: 'space-between', rowGap: 0 },
+  plotArea: { marginTop: SPACING.sm },
   // box-only makes `locationX` relative to this view rather than to a touched SVG shape.
   plot: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
   swatch: { width: 14, height: 14, borderRadius: 4 },

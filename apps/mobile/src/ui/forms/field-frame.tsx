@@ -21,13 +21,15 @@ export function FieldFrame({
   useAnnouncement(error);
 
   return (
-    <Column gap="xs">
-      <AppText variant="bodyStrong">{label}</AppText>
-      {hint ? (
-        <AppText variant="caption" color="textSecondary">
-          {hint}
-        </AppText>
-      ) : null}
+    <Column gap="sm">
+      <Column>
+        <AppText variant="bodyStrong">{label}</AppText>
+        {hint ? (
+          <AppText variant="caption" color="textSecondary">
+            {hint}
+          </AppText>
+        ) : null}
+      </Column>
       {children}
       {error ? (
         <Row accessible role="alert" gap="xs" style={{ alignItems: 'flex-start' }}>

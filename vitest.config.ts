@@ -1,5 +1,8 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
+// Keeps the servers of all workers within PostgreSQL's default of 100 connections.
+const MAX_WORKER_COUNT = 3;
 const TIMEOUTS = {
   testTimeout: 60_000,
   hookTimeout: 120_000,
@@ -9,6 +12,7 @@ const globalSetup = 'apps/server/test/support/global-setup.ts';
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
       {
         test: {
@@ -20,6 +24,9 @@ export default defineConfig({
       {
         test: {
           name: 'server',
+          // Each file has its own server and database, so files can share loaded modules.
+          isolate: false,
+          unstubEnvs: true,
           include: ['apps/server/test/**/*.test.ts'],
           exclude: ['apps/server/test/samples/**', 'apps/server/test/faults/**'],
           globalSetup,

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Expo's own fetch needs a native module. With this variable, the tests use Node's fetch.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -34,6 +36,7 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/global-teardown.js',
   // The first test of a run also transforms the app's modules.
   testTimeout: 180_000,
+  maxWorkers: Math.min(availableParallelism(), 3),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),

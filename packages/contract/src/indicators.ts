@@ -142,7 +142,7 @@ const chartPointSchema = z.object({
 });
 export type IndicatorChartPoint = z.infer<typeof chartPointSchema>;
 
-export const indicatorChartSchema = z.object({
+const indicatorChartSchema = z.object({
   startDate: calendarDateSchema,
   endDate: calendarDateSchema,
   points: z.array(chartPointSchema),

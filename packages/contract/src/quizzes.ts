@@ -35,7 +35,6 @@ export const quizSummarySchema = z.object({
 export type QuizSummary = z.infer<typeof quizSummarySchema>;
 
 const questionSchema = z.object({ text: z.string(), options: z.array(z.string()) });
-export type Question = z.infer<typeof questionSchema>;
 
 const quizSchema = z.object({
   id: idSchema,

@@ -31,7 +31,7 @@ type AppointmentSelection = SelectQueryBuilder<
 >;
 
 /** Not limited to a profile: a patient route must add that condition. */
-export function selectAppointments(database: Database): AppointmentSelection {
+function selectAppointments(database: Database): AppointmentSelection {
   return database
     .selectFrom('appointments')
     .innerJoin('doctors', 'doctors.id', 'appointments.doctorId')

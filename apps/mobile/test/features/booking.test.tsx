@@ -174,3 +174,11 @@ test('lists the doctors of a video unit whose name has URL punctuation', async (
 
   expect(await screen.findByText(`Dr. ${doctor.name}`)).toBeOnTheScreen();
 });
+
+test('Close returns from the last step to the screen that started the booking', async () => {
+  await openConfirmStep();
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Book' })).toBeOnTheScreen();
+});

@@ -1,7 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
+import { FlowCloseButton } from '../../ui/flow-close-button';
 import { StepHeader } from '../../ui/progress';
 import type { ScreenFrameProps } from '../../ui/screen-frame';
 import {
@@ -45,11 +46,14 @@ export function useBookingStep(step: BookingStep): BookingStepState {
       hasPatientData: true,
     },
     header: (
-      <StepHeader
-        stepNumber={steps.indexOf(step) + 1}
-        stepCount={steps.length}
-        question={t(`booking.questions.${step}`)}
-      />
+      <>
+        <FlowCloseButton onPress={() => router.dismissAll()} />
+        <StepHeader
+          stepNumber={steps.indexOf(step) + 1}
+          stepCount={steps.length}
+          question={t(`booking.questions.${step}`)}
+        />
+      </>
     ),
     submitAnswer,
   };

@@ -1,10 +1,8 @@
-import { Stack } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { leaveFlow } from '../../../navigation/open-screen';
-import { IconButton } from '../../../ui/button';
+import { FlowCloseButton } from '../../../ui/flow-close-button';
 import { StepHeader } from '../../../ui/progress';
 import type { ScreenFrameProps } from '../../../ui/screen-frame';
 import { useRequestForm, type RequestDraft } from './request-draft';
@@ -16,21 +14,6 @@ interface RequestStepState {
   /** Opens the next step, or shows the errors of `fieldNames`. */
   submitStep: (fieldNames?: (keyof RequestDraft)[]) => void;
 }
-
-function CloseButton(): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <IconButton
-      icon={X}
-      color="onHeader"
-      label={t('common.close')}
-      onPress={() => leaveFlow('/home-care')}
-    />
-  );
-}
-
-const HEADER_OPTIONS = { headerRight: (): ReactNode => <CloseButton /> };
 
 export function useRequestStep(step: RequestStep): RequestStepState {
   const { t } = useTranslation();
@@ -49,7 +32,7 @@ export function useRequestStep(step: RequestStep): RequestStepState {
     screenProps: { title: t(`homeCare.types.${type}`), hasPatientData: true },
     header: (
       <>
-        <Stack.Screen options={HEADER_OPTIONS} />
+        <FlowCloseButton onPress={() => leaveFlow('/home-care')} />
         <StepHeader
           stepNumber={stepIndex + 1}
           stepCount={steps.length}

@@ -21,7 +21,7 @@ async function loadDependencies(): Promise<PortalDependencies> {
   const { createDeviceDependencies } = await import('../device-dependencies');
   const dependencies = createDeviceDependencies(apiBaseUrl);
 
-  // A real call needs a TURN server, which `npm run dev` does not start.
+  // A real call needs a second participant on the call page, so the default simulates the doctor.
   if (process.env.EXPO_PUBLIC_REAL_VIDEO === 'true') return dependencies;
   return { ...dependencies, videoCalls: previewVideoCalls };
 }

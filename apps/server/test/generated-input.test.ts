@@ -82,7 +82,7 @@ async function generateRequests(route, profileId: string) {
   ];
 }
 
-test.each(orderedRoutes)('$method $path answers generated input without a 500', async (route) => {
+test.each(orderedRoutes)('$method $path returns no 500 for generated input', async (route) => {
   const failedRequests = [];
 
   await runAsDemoUser(server, async ({ demoUser }) => {

@@ -51,7 +51,7 @@ test.each([
   expect(response.headers.get(name)).toBe(expectedValue);
 });
 
-test('answers malformed JSON with invalid_request', async () => {
+test('returns invalid_request for malformed JSON', async () => {
   const response = await postSignInBody('{"phone":');
 
   expect(await response.json()).toMatchObject({ code: 'invalid_request' });

@@ -4,7 +4,7 @@ import { TestClock } from 'pg-boss';
 /** A Monday morning in the hospital's time zone. */
 export const TEST_START_TIME = '2027-01-11T09:00:00+03:00';
 
-/** Time stands still until a test moves it. The job queue reads the same time. */
+/** The time changes only when a test sets it. The job queue reads the same time. */
 export class FakeClock {
   readonly jobClock = new TestClock(TEST_START_TIME);
 

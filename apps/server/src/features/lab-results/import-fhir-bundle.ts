@@ -18,7 +18,7 @@ import { readLabResources } from './read-lab-resources.ts';
 import { resolvePatients } from './resolve-patients.ts';
 import { selectLabEntries, type EntryGroup } from './select-lab-entries.ts';
 
-async function announceChanges(
+async function publishLabResultChanges(
   dependencies: ServerDependencies,
   transaction: Transaction,
   patientId: string,
@@ -96,7 +96,7 @@ export async function importFhirBundle(
 
     const resourcesByPatientId = Map.groupBy(changedResources, ({ patientId }) => patientId);
     for (const [patientId, patientResources] of resourcesByPatientId) {
-      await announceChanges(dependencies, transaction, patientId, patientResources);
+      await publishLabResultChanges(dependencies, transaction, patientId, patientResources);
     }
 
     return {

@@ -146,10 +146,10 @@ describe('the emailed link', () => {
 
   test('stops working after a mistyped address is corrected', async () => {
     const user = await createSignedInUser(server);
-    const mistyped = await createPendingRelative(server, user);
-    await createRelative(server, user, { identityNumber: mistyped.identityNumber });
+    const pendingRelative = await createPendingRelative(server, user);
+    await createRelative(server, user, { identityNumber: pendingRelative.identityNumber });
 
-    expect(await submitRevocationForm(mistyped)).toMatchObject({ status: 404 });
+    expect(await submitRevocationForm(pendingRelative)).toMatchObject({ status: 404 });
   });
 
   test('voids the code of a pending request', async () => {

@@ -79,11 +79,11 @@ test('omits slots that have started', async () => {
 });
 
 test('lists each time once for any doctor of a unit', async () => {
-  const colleague = await createDoctor(server, { unitCode: doctor.unitCode });
+  const secondDoctor = await createDoctor(server, { unitCode: doctor.unitCode });
   await importSlots(
     buildSlot('10:00', '10:30'),
-    buildSlot('10:00', '10:30', { doctorCode: colleague.code }),
-    buildSlot('11:00', '11:30', { doctorCode: colleague.code }),
+    buildSlot('10:00', '10:30', { doctorCode: secondDoctor.code }),
+    buildSlot('11:00', '11:30', { doctorCode: secondDoctor.code }),
   );
 
   expect(await listStartTimes({ unitId: entry.unit.id })).toEqual(['10:00', '11:00']);

@@ -15,6 +15,14 @@ const {
 // Only a development build may use plain HTTP, to reach `npm run dev` on the local network.
 const allowsCleartext = APP_VARIANT === 'development';
 
+if (
+  process.env.EAS_BUILD &&
+  !allowsCleartext &&
+  !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')
+) {
+  throw new Error('A release build needs an https address in EXPO_PUBLIC_API_URL');
+}
+
 const ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',

@@ -19,7 +19,12 @@ const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const baseUrlSchema = httpUrlSchema.overwrite((url) => url.replace(/\/+$/, ''));
 
 const configurationSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/ })
+    .refine(
+      (url) => !/[?&]options=/.test(url),
+      'Expected no options parameter, which would replace TIME_ZONE',
+    ),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   PUBLIC_URL: baseUrlSchema,

@@ -20,6 +20,7 @@ test.each([
   ['SIGNING_SECRET', 'short'],
   ['PHONE_NUMBER_REGION', 'XX'],
   ['PORT', 'http'],
+  ['DATABASE_URL', 'postgres://127.0.0.1/portal?options=-cjit%3Don'],
 ])('rejects %s=%s', (name, value) => {
   expect(() => loadConfiguration({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(`${name}:`);
 });

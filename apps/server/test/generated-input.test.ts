@@ -39,6 +39,10 @@ function getRemovalRank({ method, path }) {
   return Number(method === 'DELETE' || path.endsWith('retractions'));
 }
 
+function endsSession(route) {
+  return route === routes.deleteSession || route === routes.deleteAccount;
+}
+
 function generateInputs(route, profileId: string) {
   const listKnownValues = (fieldName) =>
     fieldName === 'profileId' ? [profileId] : listStoredValues(rowsByTable, fieldName);
@@ -97,7 +101,11 @@ test.each(orderedRoutes)('$method $path returns no 500 for generated input', asy
       const response = await fetch(server.url + path, { method: route.method, headers, body });
       await response.arrayBuffer();
 
-      if (response.status === 500) failedRequests.push(`${path} ${body}`.slice(0, 600));
+      // A 401 on a protected route would mean that the input never reached its handler.
+      const isUnauthenticated =
+        response.status === 401 && route.access !== 'public' && !endsSession(route);
+      if (response.status === 500 || isUnauthenticated)
+        failedRequests.push(`${path} ${body}`.slice(0, 600));
     }
   });
 

@@ -3,12 +3,17 @@ import pg from 'pg';
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 const UNAVAILABLE_CODE_PATTERN = /^(08...|53...|57...|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
 
+// pg reports a closed socket and an exhausted pool with plain errors that have no code.
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraintName;
 }
 
-export function isConnectionError(error: unknown): boolean {
+export function isConnectionError(error: Error & { code?: string }): boolean {
   return (
-    error instanceof Error && 'code' in error && UNAVAILABLE_CODE_PATTERN.test(String(error.code))
+    UNAVAILABLE_CODE_PATTERN.test(error.code ?? '') ||
+    UNAVAILABLE_MESSAGE_PATTERN.test(error.message)
   );
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@portal/contract/calendar-dates';
-import { ApiError, isTransientError } from '@portal/contract/errors';
+import { ApiError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import { bookSlot } from '@portal/test-support/appointments';
 import { createDoctor, getDirectoryEntry } from '@portal/test-support/directory';
@@ -17,6 +17,7 @@ import { createTestClient } from '@portal/test-support/test-backend';
 import { createSignedInUser } from '@portal/test-support/users';
 import { waitUntil } from '@portal/test-support/wait-until';
 
+const RETRYABLE_ERROR_CODES = ['network_unavailable', 'service_unavailable'];
 const USER_COUNT = 8;
 const MAX_ITERATION_COUNT = 100;
 
@@ -61,7 +62,7 @@ export async function startMixedLoad({ servers }) {
         ...user,
         api: createTestClient(server.url, user.token),
       }).catch((error) => {
-        if (error instanceof ApiError && !isTransientError(error)) throw error;
+        if (error instanceof ApiError && !RETRYABLE_ERROR_CODES.includes(error.code)) throw error;
       });
 
       if (!response) counts.retryCount += 1;

@@ -12,6 +12,7 @@ import { enablePreparedStatements } from './prepared-statements.ts';
 import type { DB } from './tables.generated.ts';
 
 const MAX_POOL_SIZE = 10;
+export const KEEP_ALIVE_DELAY_MS = 30 * SECOND_MS;
 const CONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** The connection pool or a transaction. */
@@ -20,7 +21,8 @@ export type Transaction = KyselyTransaction<DB>;
 
 /** Converts PostgreSQL's `2027-01-15 10:00:00+03` to `2027-01-15T10:00:00+03:00`. */
 function parseInstant(text: string): string {
-  return text.replace(' ', 'T').replace(/([+-]\d\d)$/, '$1:00');
+  const hasOffsetMinutes = text.at(-3) === ':';
+  return `${text.slice(0, 10)}T${text.slice(11)}${hasOffsetMinutes ? '' : ':00'}`;
 }
 
 /**
@@ -40,6 +42,10 @@ export function createDatabase(
     connectionString: configuration.DATABASE_URL,
     options: `-c TimeZone=${configuration.TIME_ZONE} -c DateStyle=ISO -c jit=off`,
     max: MAX_POOL_SIZE,
+    // An idle connection stays open, because closing it discards its prepared statements.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types,
   });

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@portal/contract/durations';
 import pg from 'pg';
+import { KEEP_ALIVE_DELAY_MS } from '../database/database.ts';
 import type { Logger } from '../logger.ts';
 
 const RECONNECT_DELAY_MS = SECOND_MS;
-const KEEP_ALIVE_DELAY_MS = 30 * SECOND_MS;
 
 interface Subscription {
   channel: string;

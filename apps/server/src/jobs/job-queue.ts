@@ -73,9 +73,9 @@ export class JobQueue {
     });
   }
 
-  /** Runs jobs until none is due. */
-  async runDueJobs(): Promise<void> {
-    await this.#boss.drain();
+  /** Runs all jobs, or those of one definition, until none is due. */
+  async runDueJobs(job?: { name: string }): Promise<void> {
+    await (job ? this.#boss.drain(job.name) : this.#boss.drain());
   }
 
   async start(): Promise<void> {

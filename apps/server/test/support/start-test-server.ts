@@ -9,6 +9,9 @@ import { LOCAL_ENVIRONMENT } from '../../dev/local-environment.ts';
 import { createDiskFileStorage } from '../../src/adapters/disk-file-storage.ts';
 import { createTurnMediaRelay } from '../../src/adapters/turn-media-relay.ts';
 import { loadConfiguration } from '../../src/configuration.ts';
+import { consentMailJob } from '../../src/features/family/family-jobs.ts';
+import { recordsCodeMailJob } from '../../src/features/patients/patient-jobs.ts';
+import { signInMailJob } from '../../src/features/sign-in/sign-in-jobs.ts';
 import type { JobDefinition } from '../../src/jobs/job-queue.ts';
 import { createLogger } from '../../src/logger.ts';
 import type { EntryPointDependencies } from '../../src/server-dependencies.ts';
@@ -16,6 +19,8 @@ import { startServer } from '../../src/start-server.ts';
 import { FakeClock } from './fake-clock.ts';
 import { FakeMailSender } from './fake-mail-sender.ts';
 import { FakePushSender } from './fake-push-sender.ts';
+
+const MAIL_JOBS = [signInMailJob, consentMailJob, recordsCodeMailJob];
 
 export interface TestServerOptions {
   databaseUrl: string;
@@ -86,7 +91,7 @@ export async function startTestServer({
     },
 
     listMail: async (address: string) => {
-      await jobQueue.runDueJobs();
+      await Promise.all(MAIL_JOBS.map((job) => jobQueue.runDueJobs(job)));
       return fakes.mailSender.messages.filter((message) => message.to === address);
     },
 

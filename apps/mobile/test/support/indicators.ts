@@ -1,3 +1,4 @@
+import { listIndicatorValues } from '@portal/test-support/indicators';
 import { screen, waitFor } from '@testing-library/react-native';
 import { enterText, pressButton } from './interactions';
 
@@ -12,5 +13,12 @@ export async function submitEntry(textByLabel: Record<string, string>) {
 export async function waitUntilSynced(reading: RegExp) {
   await waitFor(() =>
     expect(screen.getByRole('button', { name: reading })).not.toHaveTextContent(/Pending sync/),
+  );
+}
+
+/** Waits until the server lists exactly `expectedValues` for `profile` and `type`. */
+export function waitForIndicatorValues(profile, type, expectedValues) {
+  return waitFor(async () =>
+    expect(await listIndicatorValues(profile, type)).toEqual(expectedValues),
   );
 }

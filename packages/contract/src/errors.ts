@@ -4,6 +4,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   invalid_import: 400,
   unauthenticated: 401,
+  /** The token belongs to a deleted account, so the app erases its local data. */
+  account_deleted: 401,
   not_found: 404,
   id_conflict: 409,
   payload_too_large: 413,

@@ -8,11 +8,17 @@ import { useRequiredContext } from '../react/use-required-context';
 
 const REACHABILITY_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
+interface ClientSession {
+  token: string;
+  onExpired: () => void;
+  onAccountDeleted: () => void;
+}
+
 interface Connection {
   /** False when the phone has no network or the last request did not reach the server. */
   isOnline: boolean;
   /** Creates a client whose requests update `isOnline`. */
-  createClient: (session?: { token: string; onExpired: () => void }) => ApiClient;
+  createClient: (session?: ClientSession) => ApiClient;
 }
 
 const ConnectionContext = createContext<Connection | null>(null);
@@ -41,6 +47,7 @@ export function ConnectionProvider({ children }: { children: ReactNode }): React
                 !hasErrorCode(error, 'service_unavailable'),
             );
             if (hasErrorCode(error, 'unauthenticated')) session?.onExpired();
+            if (hasErrorCode(error, 'account_deleted')) session?.onAccountDeleted();
             throw error;
           }
         },

@@ -1,6 +1,7 @@
 import type { ApiClient } from '@portal/contract/api-client';
 import { routes } from '@portal/contract/route-table';
 import { createContext, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccountStorage } from '../offline/account-storage';
 import { CACHE_VALUE_NAME } from '../offline/cache-persister';
 import { useConnection } from '../offline/connection-provider';
@@ -32,6 +33,7 @@ export function SessionProvider({
   onSessionEnd,
   children,
 }: SessionProviderProps): ReactNode {
+  const { i18n } = useTranslation();
   const dependencies = useDependencies();
   const { createClient } = useConnection();
 
@@ -39,11 +41,17 @@ export function SessionProvider({
     const { token } = credentials;
     const storage = new AccountStorage(dependencies, credentials.encryptionKey);
     let expiration = Promise.resolve();
+
+    // Several requests can fail at once, also after sign-out, so each handler checks isClosed.
     const api = createClient({
       token,
       onExpired: () => {
-        // Several requests can fail at once, also after sign-out.
         if (!storage.isClosed) expiration = expireSession();
+      },
+      onAccountDeleted: () => {
+        if (storage.isClosed) return;
+        dependencies.dialogs.showMessage(i18n.t('errors.account_deleted'));
+        void signOut();
       },
     });
 
@@ -58,7 +66,7 @@ export function SessionProvider({
 
     async function signOut(): Promise<void> {
       await storage.close();
-      // Account deletion also expires the session, which must not save credentials after the erasure.
+      // An expiration in progress must not save credentials after the erasure.
       await expiration.catch(() => undefined);
 
       // Offline this request fails, and the session expires unused because its token is erased.

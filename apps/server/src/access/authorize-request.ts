@@ -1,14 +1,15 @@
-import { ApiError } from '@portal/contract/errors';
+import { ApiError, hasErrorCode } from '@portal/contract/errors';
 import type { RouteAccess } from '@portal/contract/route';
 import type { FastifyRequest } from 'fastify';
 import type { ServerDependencies } from '../server-dependencies.ts';
+import { isUserDeleted } from './deleted-users.ts';
 import {
   requireProfileAccess,
   requireProfileOwnership,
   type AuthorizedProfile,
   type OwnedProfile,
 } from './profile-access.ts';
-import { requireSession, type Session } from './sessions.ts';
+import { requireSessionById, type Session } from './sessions.ts';
 import { isSameSecret } from './signing.ts';
 
 /** What a handler receives for each access level. */
@@ -34,12 +35,20 @@ export async function authorizeRequest(
     throw new ApiError('unauthenticated', 'The Bearer token is not BACK_OFFICE_API_KEY');
   }
 
-  if (access === 'session') return { session: await requireSession(dependencies, token) };
+  const { sessionId, userId } = dependencies.sessionTokens.readClaims(token);
 
-  const sessionId = dependencies.sessionTokens.readSessionId(token);
-  const { profileId } = request.params as { profileId: string };
-  const requireProfile = access === 'profileLink' ? requireProfileOwnership : requireProfileAccess;
-  const profile = await requireProfile(dependencies, { id: sessionId }, profileId);
+  try {
+    if (access === 'session') return { session: await requireSessionById(dependencies, sessionId) };
 
-  return { session: { id: sessionId, userId: profile.ownerUserId }, profile };
+    const { profileId } = request.params as { profileId: string };
+    const requireProfile = access === 'profileLink' ? requireProfileOwnership : requireProfileAccess;
+    const profile = await requireProfile(dependencies, { id: sessionId }, profileId);
+
+    return { session: { id: sessionId, userId: profile.ownerUserId }, profile };
+  } catch (error) {
+    const hasSessionEnded = hasErrorCode(error, 'unauthenticated');
+    if (hasSessionEnded && (await isUserDeleted(dependencies.database, userId)))
+      throw new ApiError('account_deleted', 'The account of the session token has been deleted');
+    throw error;
+  }
 }

@@ -4,11 +4,17 @@ import { computeKeyedHash } from './signing.ts';
 
 const JWT_ALGORITHM = 'HS256';
 
-/** A token only names a session row. The row decides whether the session is still valid. */
+interface TokenClaims {
+  sessionId: string;
+  /** Identifies the account after the session row has been deleted. It grants no access. */
+  userId: string;
+}
+
+/** A token names a session row. The row decides whether the session is still valid. */
 export interface SessionTokens {
-  signToken: (sessionId: string) => string;
+  signToken: (claims: TokenClaims) => string;
   /** Throws `unauthenticated` when `token` is malformed or its signature is invalid. */
-  readSessionId: (token: string) => string;
+  readClaims: (token: string) => TokenClaims;
 }
 
 export function createSessionTokens(signingSecret: string): SessionTokens {
@@ -17,11 +23,12 @@ export function createSessionTokens(signingSecret: string): SessionTokens {
   const verifyToken = createVerifier({ key, algorithms: [JWT_ALGORITHM] });
 
   return {
-    signToken: (sessionId) => signPayload({ jti: sessionId }),
+    signToken: ({ sessionId, userId }) => signPayload({ jti: sessionId, sub: userId }),
 
-    readSessionId: (token) => {
+    readClaims: (token) => {
       try {
-        return (verifyToken(token) as { jti: string }).jti;
+        const { jti, sub } = verifyToken(token) as { jti: string; sub: string };
+        return { sessionId: jti, userId: sub };
       } catch {
         throw new ApiError('unauthenticated', 'The session token is missing or invalid');
       }

@@ -33,7 +33,7 @@ export async function createSession(
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  return sessionTokens.signToken(session.id);
+  return sessionTokens.signToken({ sessionId: session.id, userId });
 }
 
 type SessionRow = Selectable<Sessions>;
@@ -89,7 +89,7 @@ export async function requireSession(
   dependencies: SessionDependencies,
   token: string,
 ): Promise<Session> {
-  return requireSessionById(dependencies, dependencies.sessionTokens.readSessionId(token));
+  return requireSessionById(dependencies, dependencies.sessionTokens.readClaims(token).sessionId);
 }
 
 export async function deleteSession(database: Database, session: Session): Promise<void> {

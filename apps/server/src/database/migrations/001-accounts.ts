@@ -17,6 +17,11 @@ export const accountsMigration = `
     deletion_requested_at timestamptz
   );
 
+  -- Tombstones, which outlive the users row. They tell a deleted account from an ended session.
+  create table deleted_users (
+    id uuid primary key
+  );
+
   create table sessions (
     id uuid primary key default gen_random_uuid(),
     user_id uuid not null references users on delete cascade,

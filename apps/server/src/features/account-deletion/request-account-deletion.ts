@@ -1,3 +1,4 @@
+import { insertDeletedUser } from '../../access/deleted-users.ts';
 import { deleteUserSessions } from '../../access/sessions.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { updateUser } from '../account/user-repository.ts';
@@ -20,6 +21,7 @@ export async function requestAccountDeletion(
       deletionRequestedAt: clock.now().toISOString(),
     });
     await deleteUserSessions(transaction, userId);
+    await insertDeletedUser(transaction, userId);
 
     await cancelOpenBookings(dependencies, transaction, userId);
     await jobQueue.enqueueJob(transaction, accountErasureJob, { userId });

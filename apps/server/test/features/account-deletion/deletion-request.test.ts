@@ -24,12 +24,46 @@ async function isUserErased() {
   return (await query.execute()).length === 0;
 }
 
-test("ends the account's other sessions at once", async () => {
-  const otherSession = await createSession(server, user);
+describe('another session of the account gets account_deleted', () => {
+  const expectedError = { code: 'account_deleted' };
+  let api;
+  beforeEach(async () => {
+    ({ api } = await createSession(server, user));
+  });
 
-  await user.api.callRoute(routes.deleteAccount, {});
+  test('before the erasure', async () => {
+    await user.api.callRoute(routes.deleteAccount, {});
 
-  await expect(otherSession.api.callRoute(routes.getAccount, {})).rejects.toMatchObject({
+    await expect(api.callRoute(routes.getAccount, {})).rejects.toMatchObject(expectedError);
+  });
+
+  test('after the erasure', async () => {
+    await deleteAccount();
+
+    await expect(api.callRoute(routes.getAccount, {})).rejects.toMatchObject(expectedError);
+  });
+
+  test('on a profile route', async () => {
+    await deleteAccount();
+
+    await expect(
+      api.callRoute(routes.getHomeSummary, { params: { profileId: user.profileId } }),
+    ).rejects.toMatchObject(expectedError);
+  });
+
+  test('when it had ended before the deletion', async () => {
+    await api.callRoute(routes.deleteSession, {});
+
+    await deleteAccount();
+
+    await expect(api.callRoute(routes.getAccount, {})).rejects.toMatchObject(expectedError);
+  });
+});
+
+test('a user who is only missing from the database gets unauthenticated', async () => {
+  await server.database.deleteFrom('users').where('id', '=', user.userId).execute();
+
+  await expect(user.api.callRoute(routes.getAccount, {})).rejects.toMatchObject({
     code: 'unauthenticated',
   });
 });

@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/use-error-text';
 import { useConnection } from '../../offline/connection-provider';
+import { UnreadableItemsNotice } from '../../offline/unreadable-items-notice';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { Button } from '../../ui/button';
@@ -91,6 +92,7 @@ export function QueuedUploads({
 }: {
   listedDocuments: PatientDocument[];
 }): ReactNode {
+  const { t } = useTranslation();
   const queue = useUploadQueue();
   const { id: profileId } = useSelectedProfile();
   const uploads = useQueuedUploads().filter((upload) => upload.profileId === profileId);
@@ -104,7 +106,18 @@ export function QueuedUploads({
     if (storedUpload) void queue.removeUpload(storedUpload);
   }, [queue, storedUpload]);
 
-  return uploads
-    .filter((upload) => !listedIds.has(upload.id))
-    .map((upload) => <UploadCard key={upload.id} upload={upload} />);
+  return (
+    <>
+      <UnreadableItemsNotice
+        store={queue.storage.unreadableItems}
+        formatMessage={(count) => t('documents.upload.unreadable', { count })}
+        removeItem={(upload) => queue.removeUpload(upload)}
+      />
+      {uploads
+        .filter((upload) => !listedIds.has(upload.id))
+        .map((upload) => (
+          <UploadCard key={upload.id} upload={upload} />
+        ))}
+    </>
+  );
 }

@@ -39,8 +39,8 @@ export function useUploadQueue(): UploadQueue {
 
 /** Returns the unfinished uploads of all active profiles. */
 export function useQueuedUploads(): QueuedUpload[] {
-  const queue = useUploadQueue();
-  return useSyncExternalStore(queue.subscribeToUploads, queue.getUploads);
+  const { store } = useUploadQueue();
+  return useSyncExternalStore(store.subscribe, store.getSnapshot);
 }
 
 export function usePendingUploadCount(): number {

@@ -1,5 +1,7 @@
-import { buildProfileValueName, type AccountStorage } from '../../offline/account-storage';
+import type { AccountStorage } from '../../offline/account-storage';
+import { QueueStorage, type QueueItemKey } from '../../offline/queue-storage';
 import type { PortalDependencies } from '../../ports/portal-dependencies';
+import { SnapshotStore } from '../../react/snapshot-store';
 import { sendDocument, type DocumentUpload } from './send-document';
 
 type UploadState =
@@ -21,48 +23,33 @@ interface UploadQueueOptions {
   refetchDocuments: () => Promise<void>;
 }
 
-function buildValueName(profileId: string): string {
-  return buildProfileValueName(profileId, 'uploads');
-}
-
 /** An upload is persisted before it is sent, and stays until the server acknowledges it. */
 export class UploadQueue {
+  readonly store = new SnapshotStore<QueuedUpload[]>([]);
+  readonly storage: QueueStorage<DocumentUpload>;
   readonly #options: UploadQueueOptions;
-  readonly #listeners = new Set<() => void>();
   readonly #abortControllerByUploadId = new Map<string, AbortController>();
-  /** Has an entry for each active profile. */
-  readonly #restorationByProfileId = new Map<string, Promise<void>>();
-  #uploads: QueuedUpload[] = [];
+  #activeProfileIds: string[] = [];
 
   constructor(options: UploadQueueOptions) {
+    this.storage = new QueueStorage(options.storage, 'uploads');
     this.#options = options;
   }
 
-  getUploads = (): QueuedUpload[] => this.#uploads;
-
-  subscribeToUploads = (listener: () => void): (() => void) => {
-    this.#listeners.add(listener);
-    return () => this.#listeners.delete(listener);
-  };
-
   /** Restores the persisted uploads of `profileIds`, and aborts and unloads all others. */
   setActiveProfiles(profileIds: string[]): void {
-    for (const profileId of this.#restorationByProfileId.keys()) {
-      if (!profileIds.includes(profileId)) this.#restorationByProfileId.delete(profileId);
+    const addedProfileIds = profileIds.filter((profileId) => !this.#isActiveProfile(profileId));
+    this.#activeProfileIds = profileIds;
+
+    for (const upload of this.store.getSnapshot()) {
+      if (!this.#isActiveProfile(upload.profileId)) this.#unloadUpload(upload);
     }
-    for (const upload of this.#uploads) {
-      if (!profileIds.includes(upload.profileId)) this.#unloadUpload(upload);
-    }
-    for (const profileId of profileIds) {
-      if (this.#isActiveProfile(profileId)) continue;
-      this.#restorationByProfileId.set(profileId, this.#restoreUploads(profileId));
-    }
+    for (const profileId of addedProfileIds) void this.#restoreUploads(profileId);
   }
 
   /** Resolves when `upload` and a copy of `sourceUri` are persisted. The transfer continues. */
   async addUpload(upload: DocumentUpload, sourceUri: string): Promise<void> {
     const { localFiles } = this.#options.dependencies;
-    await this.#restorationByProfileId.get(upload.profileId);
 
     try {
       await localFiles.copyFile(sourceUri, this.#getFileUri(upload));
@@ -70,11 +57,11 @@ export class UploadQueue {
         throw new Error(`profileId=${upload.profileId} is not active`);
       }
 
-      this.#setUploads([
-        ...this.#uploads,
+      this.store.setSnapshot([
+        ...this.store.getSnapshot(),
         { ...upload, state: { status: 'sending', fraction: 0 } },
       ]);
-      await this.#persistUploads(upload.profileId);
+      await this.storage.writeItem(upload);
     } catch (error) {
       await this.removeUpload(upload);
       throw error;
@@ -113,47 +100,36 @@ export class UploadQueue {
   }
 
   /** Aborts the transfer, and deletes the persisted upload and its file. */
-  async removeUpload(upload: DocumentUpload): Promise<void> {
+  async removeUpload(upload: QueueItemKey): Promise<void> {
     this.#unloadUpload(upload);
-    await this.#persistUploads(upload.profileId);
+    await this.storage.removeItem(upload);
     this.#options.dependencies.localFiles.deleteFile(this.#getFileUri(upload));
   }
 
   async #restoreUploads(profileId: string): Promise<void> {
-    // An unreadable value must not block new uploads.
-    const json = await this.#options.storage.getItem(buildValueName(profileId)).catch(() => null);
-    if (json === null || !this.#isActiveProfile(profileId)) return;
+    const persistedUploads = await this.storage.readItems(profileId);
+    if (!this.#isActiveProfile(profileId)) return;
 
-    const persistedUploads: DocumentUpload[] = JSON.parse(json);
     const restoredUploads = persistedUploads
       .filter((upload) => !this.#hasUpload(upload))
       .map((upload) => ({ ...upload, state: this.#buildFailureState(upload, null) }));
-    this.#setUploads([...this.#uploads, ...restoredUploads]);
+    this.store.setSnapshot([...this.store.getSnapshot(), ...restoredUploads]);
   }
 
-  async #persistUploads(profileId: string): Promise<void> {
-    if (!this.#isActiveProfile(profileId)) return;
-
-    const uploads: DocumentUpload[] = this.#uploads
-      .filter((upload) => upload.profileId === profileId)
-      .map(({ id, details }) => ({ id, profileId, details }));
-    await this.#options.storage.setItem(buildValueName(profileId), JSON.stringify(uploads));
-  }
-
-  #unloadUpload({ id }: DocumentUpload): void {
+  #unloadUpload({ id }: QueueItemKey): void {
     this.#abortControllerByUploadId.get(id)?.abort();
-    this.#setUploads(this.#uploads.filter((upload) => upload.id !== id));
+    this.store.setSnapshot(this.store.getSnapshot().filter((upload) => upload.id !== id));
   }
 
   #isActiveProfile(profileId: string): boolean {
-    return this.#restorationByProfileId.has(profileId);
+    return this.#activeProfileIds.includes(profileId);
   }
 
   #hasUpload({ id }: DocumentUpload): boolean {
-    return this.#uploads.some((upload) => upload.id === id);
+    return this.store.getSnapshot().some((upload) => upload.id === id);
   }
 
-  #getFileUri({ id, profileId }: DocumentUpload): string {
+  #getFileUri({ id, profileId }: QueueItemKey): string {
     const { localFiles } = this.#options.dependencies;
     return localFiles.prepareFileUri({ area: 'uploads', profileId, fileName: id });
   }
@@ -164,13 +140,8 @@ export class UploadQueue {
   }
 
   #setState({ id }: DocumentUpload, state: UploadState): void {
-    this.#setUploads(
-      this.#uploads.map((upload) => (upload.id === id ? { ...upload, state } : upload)),
+    this.store.setSnapshot(
+      this.store.getSnapshot().map((upload) => (upload.id === id ? { ...upload, state } : upload)),
     );
-  }
-
-  #setUploads(uploads: QueuedUpload[]): void {
-    this.#uploads = uploads;
-    for (const listener of this.#listeners) listener();
   }
 }

@@ -1,11 +1,10 @@
 import type { ApiClient } from '@portal/contract/api-client';
 import type { EntryInput } from '@portal/contract/indicators';
 import type { AccountStorage } from '../../offline/account-storage';
+import { QueueStorage } from '../../offline/queue-storage';
 import { SerialExecutor } from '../../offline/serial-executor';
 import { SnapshotStore } from '../../react/snapshot-store';
 import { sendQueuedEntry, type QueuedEntry } from './queued-entry';
-import { readQueuedEntries, removeQueuedEntry, writeQueuedEntry } from './queued-entry-storage';
-
 interface EntryQueueDependencies {
   api: ApiClient;
   storage: AccountStorage;
@@ -21,19 +20,21 @@ type EntryChange = { status: 'pending'; input: EntryInput } | { status: 'deleted
  */
 export class EntryQueue {
   readonly store = new SnapshotStore<QueuedEntry[]>([]);
+  readonly storage: QueueStorage<QueuedEntry>;
   readonly #dependencies: EntryQueueDependencies;
   readonly #updates = new SerialExecutor();
   readonly #flushes = new SerialExecutor();
 
   constructor(dependencies: EntryQueueDependencies) {
+    this.storage = new QueueStorage(dependencies.storage, 'entries');
     this.#dependencies = dependencies;
   }
 
   /** Loads the stored entries of `profileIds` and unloads those of other profiles. */
   loadProfiles(profileIds: string[]): Promise<void> {
     return this.#updates.runTask(async () => {
-      const storedEntries = await readQueuedEntries(this.#dependencies.storage);
-      const newEntries = storedEntries.filter((entry) => !this.#findEntry(entry.id));
+      const storedEntries = await Promise.all(profileIds.map((id) => this.storage.readItems(id)));
+      const newEntries = storedEntries.flat().filter((entry) => !this.#findEntry(entry.id));
       const entries = [...this.store.getSnapshot(), ...newEntries];
 
       this.store.setSnapshot(entries.filter((entry) => profileIds.includes(entry.profileId)));
@@ -94,12 +95,12 @@ export class EntryQueue {
   }
 
   async #saveEntry(entry: QueuedEntry): Promise<void> {
-    await writeQueuedEntry(this.#dependencies.storage, entry);
+    await this.storage.writeItem(entry);
     this.store.setSnapshot([...this.#listOtherEntries(entry.id), entry]);
   }
 
   async #removeEntry(entry: QueuedEntry): Promise<void> {
-    await removeQueuedEntry(this.#dependencies.storage, entry);
+    await this.storage.removeItem(entry);
     this.store.setSnapshot(this.#listOtherEntries(entry.id));
   }
 

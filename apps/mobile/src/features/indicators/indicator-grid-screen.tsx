@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 import { HealthSyncRow } from '../health-sync/health-sync-row';
 import { useLatestIndicators, useLatestVisibleEntries } from './indicator-queries';
 import { IndicatorGrid, IndicatorTile } from './indicator-tile';
+import { UnreadableEntriesNotice } from './unreadable-entries-notice';
 
 /** The tiles are shown in every query state, so that an entry can always be added. */
 export function IndicatorGridScreen(): ReactNode {
@@ -27,6 +28,7 @@ export function IndicatorGridScreen(): ReactNode {
 
   return (
     <Screen title={t('indicators.title')} hasPatientData onRefresh={query.refetch}>
+      <UnreadableEntriesNotice />
       <StaleDataNotice query={query} />
       {!storedEntries && Boolean(query.error) && (
         <Notice tone="neutral" message={t('indicators.loadFailed')}>

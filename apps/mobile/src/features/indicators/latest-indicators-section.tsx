@@ -7,11 +7,11 @@ import { ListGroup, ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { useLatestVisibleEntries } from './indicator-queries';
 import { IndicatorGrid, IndicatorTile } from './indicator-tile';
+import { UnreadableEntriesNotice } from './unreadable-entries-notice';
 
 const MAX_TILE_COUNT = 6;
 
-/** The latest values on Home, including entries that are still in the queue. */
-export function LatestIndicatorsSection({ entries }: { entries: IndicatorEntry[] }): ReactNode {
+function LatestIndicators({ entries }: { entries: IndicatorEntry[] }): ReactNode {
   const { t } = useTranslation();
   const visibleEntries = useLatestVisibleEntries(entries).slice(0, MAX_TILE_COUNT);
 
@@ -39,5 +39,15 @@ export function LatestIndicatorsSection({ entries }: { entries: IndicatorEntry[]
         ))}
       </IndicatorGrid>
     </Section>
+  );
+}
+
+/** The latest values on Home, including entries that are still in the queue. */
+export function LatestIndicatorsSection({ entries }: { entries: IndicatorEntry[] }): ReactNode {
+  return (
+    <>
+      <UnreadableEntriesNotice />
+      <LatestIndicators entries={entries} />
+    </>
   );
 }

@@ -56,6 +56,10 @@ export const documentsMessages = defineMessages({
       interrupted: 'The upload was interrupted. The document is still on this phone.',
       fileMissing:
         'The phone removed the file to free up space. Discard this upload and add the document again.',
+      unreadable_one:
+        '{{count}} unfinished upload could not be read from this phone. If the document is not listed, upload it again.',
+      unreadable_other:
+        '{{count}} unfinished uploads could not be read from this phone. If the documents are not listed, upload them again.',
       discard: 'Discard',
       discardQuestion: 'Discard this upload?',
       keep: 'Keep',
@@ -125,6 +129,10 @@ export const documentsMessages = defineMessages({
       interrupted: 'Yükleme yarıda kaldı. Belge hâlâ bu telefonda duruyor.',
       fileMissing:
         'Telefon yer açmak için dosyayı sildi. Bu yüklemeyi kaldırıp belgeyi yeniden ekleyin.',
+      unreadable_one:
+        'Tamamlanmamış {{count}} yükleme bu telefondan okunamadı. Belge listede yoksa yeniden yükleyin.',
+      unreadable_other:
+        'Tamamlanmamış {{count}} yükleme bu telefondan okunamadı. Belgeler listede yoksa yeniden yükleyin.',
       discard: 'Kaldır',
       discardQuestion: 'Bu yükleme kaldırılsın mı?',
       keep: 'Kalsın',

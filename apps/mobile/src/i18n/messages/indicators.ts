@@ -35,6 +35,10 @@ export const indicatorsMessages = defineMessages({
     queueNotice: {
       pending: 'Saved on this phone. New entries are sent and charted when you are back online.',
       rejected: 'An entry below was not saved. Open it to correct or delete it.',
+      unreadable_one:
+        '{{count}} unsent entry could not be read from this phone. Check the indicators and add the missing entry again.',
+      unreadable_other:
+        '{{count}} unsent entries could not be read from this phone. Check the indicators and add the missing entries again.',
     },
     rejectedHint: 'This entry was not accepted. Check its value and time, then save it again.',
     ranges: { week: '1 week', month: '1 month', threeMonths: '3 months', year: '1 year' },
@@ -109,6 +113,10 @@ export const indicatorsMessages = defineMessages({
       pending:
         'Bu telefona kaydedildi. Yeni ölçümler bağlantı gelince gönderilir ve grafiğe eklenir.',
       rejected: 'Aşağıdaki ölçümlerden biri kaydedilmedi. Düzeltmek veya silmek için açın.',
+      unreadable_one:
+        'Gönderilmemiş {{count}} ölçüm bu telefondan okunamadı. Ölçümleri kontrol edip eksik olanı yeniden ekleyin.',
+      unreadable_other:
+        'Gönderilmemiş {{count}} ölçüm bu telefondan okunamadı. Ölçümleri kontrol edip eksik olanları yeniden ekleyin.',
     },
     rejectedHint: 'Bu ölçüm kabul edilmedi. Değeri ve saati kontrol edip yeniden kaydedin.',
     ranges: { week: '1 hafta', month: '1 ay', threeMonths: '3 ay', year: '1 yıl' },

@@ -119,7 +119,8 @@ export function createHealthKitStore(healthKit: HealthKitLibrary, clock: Clock):
         if (request.cursor === null) throw error;
 
         // An undecodable anchor has no error code. Any other cause fails this read as well.
-        return { ...(await readPage(healthKit, { ...request, cursor: null })), isRestarted: true };
+        // A query without an anchor also reports deletions, so the page is not `isRestarted`.
+        return readPage(healthKit, { ...request, cursor: null });
       }
     },
 

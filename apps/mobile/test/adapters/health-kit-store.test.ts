@@ -93,16 +93,23 @@ test('does not advance the anchor on an empty page, which may be a denied read',
   expect(await readChanges('weight')).toMatchObject({ nextCursor: null, hasMore: false });
 });
 
-test('reads from the start when the anchor is no longer valid', async () => {
-  healthKit.queryQuantitySamplesWithAnchor.mockImplementation(async (_identifier, { anchor }) => {
-    if (anchor) throw new Error('Failed to decode the anchor');
-    return buildResponse({ samples: [buildSample({})] });
+describe('with an anchor that is no longer valid', () => {
+  beforeEach(() => {
+    healthKit.queryQuantitySamplesWithAnchor.mockImplementation(async (_identifier, { anchor }) => {
+      if (anchor) throw new Error('Failed to decode the anchor');
+      return buildResponse({ samples: [buildSample({})] });
+    });
   });
 
-  expect(await readChanges('weight', 'expired')).toMatchObject({
-    samples: [{ externalId: 'sample-1' }],
-    nextCursor: 'new-anchor',
-    isRestarted: true,
+  test('reads from the start', async () => {
+    expect(await readChanges('weight', 'expired')).toMatchObject({
+      samples: [{ externalId: 'sample-1' }],
+      nextCursor: 'new-anchor',
+    });
+  });
+
+  test('does not set isRestarted, which would delete the samples that a denied read hides', async () => {
+    expect(await readChanges('weight', 'expired')).not.toHaveProperty('isRestarted');
   });
 });
 

@@ -220,7 +220,7 @@ test('stays off after a restart when it was turned off during a sync', async () 
 
   await startHealthSync();
 
-  expect(sync.store.getSnapshot().checkpoint).toBeNull();
+  expect(sync.store.getSnapshot().checkpoint.isEnabled).toBe(false);
 });
 
 test('reports a permission that was withdrawn later', async () => {

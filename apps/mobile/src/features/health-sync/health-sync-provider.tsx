@@ -21,7 +21,7 @@ export function HealthSyncProvider({ children }: { children: ReactNode }): React
     () => new HealthSync({ ...dependencies, api, selfProfileId: selfProfile.id }, storage),
   );
   const { subscribe, getSnapshot } = healthSync.store;
-  const isEnabled = useSyncExternalStore(subscribe, () => getSnapshot().checkpoint !== null);
+  const isEnabled = useSyncExternalStore(subscribe, () => getSnapshot().checkpoint?.isEnabled);
 
   useEffect(() => {
     void healthSync.loadCheckpoint();

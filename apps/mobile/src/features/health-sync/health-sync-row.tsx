@@ -19,7 +19,7 @@ export function HealthSyncRow(): ReactNode {
   const { lockExemptions } = useSession();
   const healthSync = useHealthSync();
   const status = useSyncExternalStore(healthSync.store.subscribe, healthSync.store.getSnapshot);
-  const isEnabled = status.checkpoint !== null;
+  const isEnabled = status.checkpoint?.isEnabled ?? false;
 
   // On Android the permission screen is another activity, which would trigger the app lock.
   const toggle = useAsyncAction((shouldEnable: boolean) =>

@@ -10,7 +10,7 @@ import type { SyncContext } from './upload-changes';
 const CHECKPOINT_VALUE_NAME = 'health-sync';
 
 export interface SyncStatus {
-  /** Null while sync is off. */
+  /** Null until sync is turned on for the first time. */
   checkpoint: SyncCheckpoint | null;
   /** Null while no sync is running. `fraction` is the share of the types that are complete. */
   progress: { type: SyncedType; fraction: number } | null;
@@ -41,12 +41,10 @@ export class HealthSync {
 
   /** Asks for permission. Sync stays off unless it is granted. */
   async enableSync(): Promise<void> {
-    const { healthStore, clock } = this.#context;
-
     try {
-      const access = await healthStore.requestAccess();
+      const access = await this.#context.healthStore.requestAccess();
       this.#updateStatus({ failure: access === 'granted' ? null : access });
-      if (access === 'granted') await this.#saveCheckpoint(createCheckpoint(clock));
+      if (access === 'granted') await this.#setEnabled(true);
     } catch {
       this.#updateStatus({ failure: 'unavailable' });
     }
@@ -56,13 +54,13 @@ export class HealthSync {
   async disableSync(): Promise<void> {
     this.cancelSync();
     this.#updateStatus({ failure: null });
-    await this.#saveCheckpoint(null);
+    await this.#setEnabled(false);
   }
 
   /** Continues from the checkpoint. Does nothing while sync is off or running. */
   async runSync(): Promise<void> {
     const { checkpoint } = this.store.getSnapshot();
-    if (!checkpoint || this.#activeRun) return;
+    if (!checkpoint?.isEnabled || this.#activeRun) return;
 
     const run = new AbortController();
     this.#activeRun = run;
@@ -113,7 +111,12 @@ export class HealthSync {
     return null;
   }
 
-  async #saveCheckpoint(checkpoint: SyncCheckpoint | null): Promise<void> {
+  #setEnabled(isEnabled: boolean): Promise<void> {
+    const checkpoint = this.store.getSnapshot().checkpoint ?? createCheckpoint(this.#context.clock);
+    return this.#saveCheckpoint({ ...checkpoint, isEnabled });
+  }
+
+  async #saveCheckpoint(checkpoint: SyncCheckpoint): Promise<void> {
     this.#updateStatus({ checkpoint });
     await this.#storage.setItem(CHECKPOINT_VALUE_NAME, JSON.stringify(checkpoint));
   }

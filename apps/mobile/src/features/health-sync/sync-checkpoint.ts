@@ -11,12 +11,14 @@ export interface ImportState {
   importId: string;
   cursor: string | null;
   oldestSampleTime?: string;
-  /** The import whose cursor expired. Present until this import has read its last page. */
-  supersededImportId?: string;
+  /** The imports whose cursors expired. Empty once this import has read its last page. */
+  supersededImportIds: string[];
 }
 
-/** The sync's progress. It is saved after the server has each page, and exists while sync is on. */
+/** The sync's progress. It is saved after the server has each page. */
 export interface SyncCheckpoint {
+  /** The checkpoint is kept while sync is off, because only its cursors lead to later deletions. */
+  isEnabled: boolean;
   /** The first day of the first import. */
   startDate: string;
   imports: Partial<Record<SampledType, ImportState>>;
@@ -39,6 +41,7 @@ export function createCheckpoint(clock: Clock): SyncCheckpoint {
   const today = getCalendarDate(convertToPhoneTime(clock.now(), clock));
 
   return {
+    isEnabled: false,
     startDate: addDays(today, -FIRST_IMPORT_DAY_COUNT),
     imports: {},
     dailySteps: [],

@@ -22,16 +22,21 @@ function convertToHealthSample(type: SampledType, sample: StoreSample, clock: Cl
   return { externalId, type, measuredAt, systolic: value, diastolic };
 }
 
+function createImport({ cryptography }: SyncContext, expiredImport?: ImportState): ImportState {
+  const supersededImportIds = expiredImport
+    ? [...expiredImport.supersededImportIds, expiredImport.importId]
+    : [];
+  return { importId: cryptography.createUuid(), cursor: null, supersededImportIds };
+}
+
 /** A first page and a restarted page each begin an import with a new `importId`. */
 function advanceImport(
-  { cryptography }: SyncContext,
+  context: SyncContext,
   previousState: ImportState | undefined,
   page: ChangePage,
 ): ImportState {
-  const state: Omit<ImportState, 'cursor'> =
-    previousState && !page.isRestarted
-      ? previousState
-      : { importId: cryptography.createUuid(), supersededImportId: previousState?.importId };
+  const state =
+    previousState && !page.isRestarted ? previousState : createImport(context, previousState);
 
   const sampleTimes = page.samples.map((sample) => sample.time.toISOString());
   const [oldestSampleTime] = sampleTimes.concat(state.oldestSampleTime ?? []).sort();
@@ -46,14 +51,16 @@ function advanceImport(
 async function deleteSupersededSamples(
   { api, selfProfileId }: SyncContext,
   type: SampledType,
-  { supersededImportId, oldestSampleTime }: ImportState,
+  { supersededImportIds, oldestSampleTime }: ImportState,
 ): Promise<void> {
-  if (!supersededImportId || !oldestSampleTime) return;
+  if (!oldestSampleTime) return;
 
-  await api.callRoute(routes.importHealthSamples, {
-    params: { profileId: selfProfileId },
-    body: { supersededImport: { importId: supersededImportId, type, startTime: oldestSampleTime } },
-  });
+  for (const importId of supersededImportIds) {
+    await api.callRoute(routes.importHealthSamples, {
+      params: { profileId: selfProfileId },
+      body: { supersededImport: { importId, type, startTime: oldestSampleTime } },
+    });
+  }
 }
 
 /** Reads one page of `type` and uploads it. */
@@ -78,7 +85,7 @@ export async function syncSamplePage(
 
   if (!page.hasMore) {
     await deleteSupersededSamples(context, type, importState);
-    importState.supersededImportId = undefined;
+    importState.supersededImportIds = [];
   }
 
   const imports = { ...checkpoint.imports, [type]: importState };

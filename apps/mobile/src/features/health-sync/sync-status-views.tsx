@@ -20,7 +20,7 @@ function StatusLine({ text }: { text: string }): ReactNode {
 export function SyncSummary({ status }: { status: SyncStatus }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDateTime, formatNumber } = useFormatters();
-  if (!status.checkpoint) return null;
+  if (!status.checkpoint?.isEnabled) return null;
 
   const { importedCount, skippedCount, earliestDate, lastSyncedAt } = status.checkpoint;
 
@@ -80,7 +80,7 @@ export function SyncNotice({
   if (failure === 'denied') return <AccessNotice tone="warning" title={t('healthSync.denied')} />;
   if (failure === 'unavailable')
     return <Notice tone="warning" message={t(`healthSync.${healthStore.name}.unavailable`)} />;
-  if (!checkpoint || progress) return null;
+  if (!checkpoint?.isEnabled || progress) return null;
   if (!isOnline) return <Notice tone="neutral" message={t('healthSync.waitingForConnection')} />;
 
   if (failure === 'interrupted') {

@@ -21,11 +21,8 @@ function findStepCount(days: DailySteps[], date: string): number | undefined {
 
 /** Reduced access also hides days, so only a day after the oldest visible one counts as deleted. */
 function listDeletedDays(previousDays: DailySteps[], days: DailySteps[]): DailySteps[] {
-  const [oldestDay] = days;
-  if (!oldestDay) return [];
-
   return previousDays.filter(
-    ({ date }) => date > oldestDay.date && findStepCount(days, date) === undefined,
+    ({ date }) => days.some((day) => day.date < date) && findStepCount(days, date) === undefined,
   );
 }
 
@@ -37,6 +34,9 @@ export async function syncSteps(
   const { healthStore, clock } = context;
   const startOfDay = resolveLocalTime(getStepsStartDate(checkpoint), '00:00', clock);
   const dailySteps = await healthStore.readDailySteps(startOfDay, clock.now());
+
+  // An empty read may be a denied one, so the next read is compared with the same totals.
+  if (dailySteps.length === 0) return { checkpoint, hasMore: false };
   dailySteps.sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
 
   const changedDays = dailySteps.filter(

@@ -50,7 +50,8 @@ class FakeHealthStore implements HealthStore {
 
     return {
       samples: changes.flatMap(({ sample }) => (sample && sample.time >= startTime ? sample : [])),
-      deletedExternalIds: changes.flatMap((change) => change.deletedId ?? []),
+      // As in Health Connect, a read without a cursor reports no deletions.
+      deletedExternalIds: cursor ? changes.flatMap((change) => change.deletedId ?? []) : [],
       nextCursor: `${this.#logVersion}:${startIndex + changes.length}`,
       hasMore: changes.length === PAGE_SIZE,
       isRestarted,

@@ -49,6 +49,6 @@ function checkBundle(platform: Platform): void {
 exportBundles();
 PLATFORMS.forEach(checkBundle);
 
-if (!process.env.EXPO_PUBLIC_API_URL) {
-  console.log('EXPO_PUBLIC_API_URL is not set, so these bundles have no server address.');
+for (const name of ['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_PRIVACY_POLICY_URL']) {
+  if (!process.env[name]) console.log(`${name} is not set, so these bundles cannot be released.`);
 }

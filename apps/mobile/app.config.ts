@@ -15,12 +15,11 @@ const {
 // Only a development build may use plain HTTP, to reach `npm run dev` on the local network.
 const allowsCleartext = APP_VARIANT === 'development';
 
-if (
-  process.env.EAS_BUILD &&
-  !allowsCleartext &&
-  !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')
-) {
-  throw new Error('A release build needs an https address in EXPO_PUBLIC_API_URL');
+if (process.env.EAS_BUILD && !allowsCleartext) {
+  for (const name of ['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_PRIVACY_POLICY_URL'] as const) {
+    if (!process.env[name]?.startsWith('https://'))
+      throw new Error(`A release build needs an https address in ${name}`);
+  }
 }
 
 const ANDROID_PERMISSIONS = [

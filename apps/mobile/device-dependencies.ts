@@ -16,15 +16,19 @@ import { deviceShareSheet } from './src/adapters/device-share-sheet';
 import { deviceVideoCalls } from './src/adapters/device-video-calls';
 import { createMapPreview } from './src/adapters/map-preview';
 import { NativeDateTimePicker } from './src/adapters/native-date-time-picker';
-import type { PortalDependencies } from './src/ports/portal-dependencies';
+import type { PortalDependencies, PortalUrls } from './src/ports/portal-dependencies';
 import { universalDependencies } from './universal-dependencies';
 
-export function createDeviceDependencies(apiBaseUrl: string): PortalDependencies {
+export function createDeviceDependencies({
+  apiBaseUrl,
+  privacyPolicyUrl,
+}: PortalUrls): PortalDependencies {
   const mapStyleUrl = process.env.EXPO_PUBLIC_MAP_STYLE_URL;
 
   return {
     ...universalDependencies,
     apiBaseUrl: apiBaseUrl.replace(/\/$/, ''),
+    privacyPolicyUrl,
     biometrics: deviceBiometrics,
     calendar: deviceCalendar,
     checkoutBrowser: deviceCheckoutBrowser,

@@ -1,4 +1,4 @@
-import type { PortalDependencies } from '../src/ports/portal-dependencies';
+import type { PortalDependencies, PortalUrls } from '../src/ports/portal-dependencies';
 import { universalDependencies } from '../universal-dependencies';
 import { previewBiometrics } from './fakes/preview-biometrics';
 import { previewCalendar } from './fakes/preview-calendar';
@@ -18,10 +18,10 @@ import { previewSecureStorage } from './fakes/preview-secure-storage';
 import { previewShareSheet } from './fakes/preview-share-sheet';
 import { previewVideoCalls } from './fakes/preview-video-calls';
 
-export function createBrowserDependencies(apiBaseUrl: string): PortalDependencies {
+export function createBrowserDependencies(urls: PortalUrls): PortalDependencies {
   return {
     ...universalDependencies,
-    apiBaseUrl,
+    ...urls,
     biometrics: previewBiometrics,
     calendar: previewCalendar,
     checkoutBrowser: previewCheckoutBrowser,

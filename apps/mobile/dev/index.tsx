@@ -10,16 +10,17 @@ import { previewVideoCalls } from './fakes/preview-video-calls';
 
 const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${developmentHost}:3000`;
+const urls = { apiBaseUrl, privacyPolicyUrl: `${apiBaseUrl}/dev/privacy-policy` };
 
 // The imports are dynamic because several native modules throw when a browser loads them.
 async function loadDependencies(): Promise<PortalDependencies> {
   if (Platform.OS === 'web') {
     const { createBrowserDependencies } = await import('./browser-dependencies');
-    return createBrowserDependencies(apiBaseUrl);
+    return createBrowserDependencies(urls);
   }
 
   const { createDeviceDependencies } = await import('../device-dependencies');
-  const dependencies = createDeviceDependencies(apiBaseUrl);
+  const dependencies = createDeviceDependencies(urls);
 
   // A real call needs a second participant on the call page, so the default simulates the doctor.
   if (process.env.EXPO_PUBLIC_REAL_VIDEO === 'true') return dependencies;

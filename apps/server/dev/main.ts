@@ -15,6 +15,7 @@ import { directMediaRelay } from './fakes/direct-media-relay.ts';
 import { FakePaymentGateway } from './fakes/fake-payment-gateway.ts';
 import { loggingPushSender } from './fakes/logging-push-sender.ts';
 import { registerPaymentControlRoutes } from './fakes/payment-control-routes.ts';
+import { registerPrivacyPolicyRoute } from './fakes/privacy-policy-route.ts';
 import { LOCAL_ENVIRONMENT } from './local-environment.ts';
 import { DEMO_PHONE } from './seed/seed-demo-account.ts';
 import { seedSampleData } from './seed/seed-sample-data.ts';
@@ -71,6 +72,7 @@ await runUntilSignal(async () => {
           methods: '*',
         });
         registerPaymentControlRoutes(fastify, paymentGateway);
+        registerPrivacyPolicyRoute(fastify);
       },
     },
   );

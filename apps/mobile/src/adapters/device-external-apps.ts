@@ -1,3 +1,4 @@
+import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 import type { ExternalApps } from '../ports/external-apps';
 
@@ -11,4 +12,7 @@ export const deviceExternalApps: ExternalApps = {
   openDirections: ({ latitude, longitude }) =>
     Linking.openURL(`${DIRECTIONS_URL_PREFIX}${latitude},${longitude}`),
   openSystemSettings: () => Linking.openSettings(),
+  openWebPage: async (url) => {
+    await openBrowserAsync(url);
+  },
 };

@@ -8,4 +8,5 @@ export interface ExternalApps {
   dialPhoneNumber: (phone: string) => Promise<void>;
   openDirections: (destination: Coordinates) => Promise<void>;
   openSystemSettings: () => Promise<void>;
+  openWebPage: (url: string) => Promise<void>;
 }

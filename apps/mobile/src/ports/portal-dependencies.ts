@@ -24,9 +24,13 @@ import type { ShareSheet } from './share-sheet';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { VideoCalls } from './video-calls';
 
-/** Everything that an entry point passes to `PortalRoot`. */
-export interface PortalDependencies {
+export interface PortalUrls {
   apiBaseUrl: string;
+  privacyPolicyUrl: string;
+}
+
+/** Everything that an entry point passes to `PortalRoot`. */
+export interface PortalDependencies extends PortalUrls {
   deviceLanguageCode: string | null;
 
   appLifecycle: AppLifecycle;

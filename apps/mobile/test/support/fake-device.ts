@@ -23,6 +23,7 @@ import { server } from './server';
 export function createFakeDevice() {
   const baseDevice = {
     apiBaseUrl: server.url,
+    privacyPolicyUrl: 'https://hospital.example/privacy',
     deviceLanguageCode: 'en',
     appLifecycle: new FakeAppLifecycle(),
     calendar: { openEventDialog: jest.fn(async () => {}) },
@@ -33,6 +34,7 @@ export function createFakeDevice() {
       dialPhoneNumber: jest.fn(async () => {}),
       openDirections: jest.fn(async () => {}),
       openSystemSettings: jest.fn(async () => {}),
+      openWebPage: jest.fn(async () => {}),
     },
     keyValueStorage: new MemoryStorage(),
     network: new FakeNetwork(),

@@ -9,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { SwitchRow } from '../../ui/list-row';
 import { ErrorNotice } from '../../ui/notice';
 import { SPACING } from '../../ui/theme';
+import { PrivacyPolicyButton } from '../privacy-policy/privacy-policy-links';
 import { useHealthSync } from './health-sync-provider';
 import { SyncNotice, SyncSummary } from './sync-status-views';
 
@@ -38,13 +39,12 @@ export function HealthSyncRow(): ReactNode {
         isDisabled={toggle.isPending}
         onChange={toggle.start}
       />
-      {(isEnabled || status.failure !== null || toggle.error !== null) && (
-        <Column gap="sm" style={styles.details}>
-          <SyncSummary status={status} />
-          <SyncNotice status={status} onRetry={() => void healthSync.runSync()} />
-          <ErrorNotice error={toggle.error} />
-        </Column>
-      )}
+      <Column gap="sm" style={styles.details}>
+        <SyncSummary status={status} />
+        <SyncNotice status={status} onRetry={() => void healthSync.runSync()} />
+        <ErrorNotice error={toggle.error} />
+        <PrivacyPolicyButton />
+      </Column>
     </Column>
   );
 }

@@ -9,6 +9,7 @@ import { ListGroup, ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { AppLockSetting } from '../app-lock/app-lock-setting';
 import { HealthSyncRow } from '../health-sync/health-sync-row';
+import { PrivacyPolicyRow } from '../privacy-policy/privacy-policy-links';
 import { LanguageSetting } from './language-setting';
 import { SignOutButton } from './sign-out-button';
 
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactNode {
           subtitle={t('settings.notificationsHint')}
           onPress={() => openScreen('/settings/notifications')}
         />
+        <PrivacyPolicyRow />
       </ListGroup>
       <AppLockSetting />
       <ListGroup>

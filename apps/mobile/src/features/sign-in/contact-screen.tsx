@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { TextField } from '../../ui/forms/text-field';
 import { Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
+import { PrivacyPolicyButton } from '../privacy-policy/privacy-policy-links';
 import { SignInError } from './sign-in-error';
 import { useRequestCode, type CodeSentHandler, type SignInContact } from './sign-in-queries';
 
@@ -90,6 +91,7 @@ export function ContactScreen({
         style={{ alignSelf: 'flex-start' }}
         onPress={() => setIsRegistering(!isRegistering)}
       />
+      <PrivacyPolicyButton />
     </StandaloneScreen>
   );
 }

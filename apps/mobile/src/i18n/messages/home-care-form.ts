@@ -30,6 +30,7 @@ export const homeCareFormMessages = defineMessages({
     photoHint:
       'Lay the form flat in good light and include the whole page. A copy is kept in Records.',
     sendingPhoto: 'Sending the photo',
+    keepAppOpen: 'Keep the app open until your request is sent.',
     addressHint: 'Include the building, flat number and district.',
     addressError: 'Enter the address for the visit.',
     notesLabel: 'Notes (optional)',
@@ -71,6 +72,7 @@ export const homeCareFormMessages = defineMessages({
     photoHint:
       'Formu aydınlık, düz bir yere koyup sayfanın tamamını çekin. Bir kopyası belgelerinize eklenir.',
     sendingPhoto: 'Fotoğraf gönderiliyor',
+    keepAppOpen: 'Talebiniz gönderilene kadar uygulamayı açık tutun.',
     addressHint: 'Bina, daire numarası ve ilçeyi de yazın.',
     addressError: 'Ziyaret adresini yazın.',
     notesLabel: 'Notlar (isteğe bağlı)',

@@ -43,7 +43,12 @@ function SubmitButtons({ draft }: { draft: RequestDraft }): ReactNode {
     <>
       <ErrorNotice error={submission.error} />
       {submission.isPending && photoSelection.file && (
-        <ProgressBar fraction={uploadedFraction} label={t('homeCare.form.sendingPhoto')} />
+        <>
+          <ProgressBar fraction={uploadedFraction} label={t('homeCare.form.sendingPhoto')} />
+          <AppText variant="caption" color="textSecondary">
+            {t('homeCare.form.keepAppOpen')}
+          </AppText>
+        </>
       )}
       {total > 0 && currency ? (
         <>

@@ -1,0 +1,44 @@
+import { listDocuments } from '@portal/test-support/documents';
+import { createPng } from '@portal/test-support/png';
+import { createSignedInUser } from '@portal/test-support/users';
+import { screen } from '@testing-library/react-native';
+import { enterVisitDetails, findTimelineEntry } from '../support/home-care';
+import { pressButton } from '../support/interactions';
+import { renderPortal } from '../support/render-portal';
+import { server } from '../support/server';
+
+let user;
+beforeEach(async () => {
+  user = await createSignedInUser(server);
+});
+
+async function sendRequestWithUploadFault(fault) {
+  const device = await renderPortal({ user, initialUrl: '/home-care' });
+  device.network.injectFault({ method: 'POST', pathPattern: /documents$/, ...fault });
+  device.filePicker.setNextFile({ content: createPng(), name: null, mimeType: 'image/png' });
+
+  await pressButton(/^Doctor's request form/);
+  await pressButton('Take a photo');
+  await pressButton('Continue');
+  await enterVisitDetails();
+  await pressButton('Send request');
+}
+
+test('asks the user to keep the app open during the upload', async () => {
+  await sendRequestWithUploadFault({ stage: 'requestLost', isPending: true });
+
+  expect(await screen.findByText(/Keep the app open/)).toBeOnTheScreen();
+});
+
+test.each(['requestLost', 'responseLost'])(
+  'sending again stores the photo once after a failure with stage=%s',
+  async (stage) => {
+    await sendRequestWithUploadFault({ stage });
+    await screen.findByRole('alert');
+
+    await pressButton('Send request');
+    await findTimelineEntry('Awaiting price');
+
+    expect(await listDocuments(user)).toHaveLength(1);
+  },
+);

@@ -1,3 +1,4 @@
+import { HOME_CARE_TYPE_NAMES } from '@portal/contract/home-care-type-names';
 import { defineMessages } from '../define-messages';
 import { homeCareFormMessages } from './home-care-form';
 import { homeCarePaymentMessages } from './home-care-payment';
@@ -14,15 +15,7 @@ export const homeCareMessages = defineMessages({
     services: 'Care services',
     servicesDescription: 'Doctor, nurse, device or imaging',
     emergency: 'Home care is not for emergencies. In an emergency, call 112.',
-    types: {
-      labPackage: 'Lab package',
-      customPackage: 'Custom test package',
-      formUpload: "Doctor's request form",
-      doctorVisit: 'Doctor visit',
-      nurseVisit: 'Nurse visit',
-      device: 'Medical device',
-      imaging: 'Imaging',
-    },
+    types: HOME_CARE_TYPE_NAMES.en,
     typeDescriptions: {
       labPackage: 'Ready-made sets of tests',
       customPackage: 'Choose the tests you need',
@@ -76,15 +69,7 @@ export const homeCareMessages = defineMessages({
     services: 'Bakım hizmetleri',
     servicesDescription: 'Doktor, hemşire, cihaz, görüntüleme',
     emergency: "Evde bakım acil durumlar için değildir. Acil bir durumda 112'yi arayın.",
-    types: {
-      labPackage: 'Tahlil paketi',
-      customPackage: 'Size özel tahlil paketi',
-      formUpload: 'Doktor istem formu',
-      doctorVisit: 'Doktor ziyareti',
-      nurseVisit: 'Hemşire ziyareti',
-      device: 'Tıbbi cihaz',
-      imaging: 'Görüntüleme',
-    },
+    types: HOME_CARE_TYPE_NAMES.tr,
     typeDescriptions: {
       labPackage: 'Hazır tahlil grupları',
       customPackage: 'İstediğiniz tahlilleri seçin',

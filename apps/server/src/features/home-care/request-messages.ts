@@ -1,6 +1,7 @@
 import type { Language } from '@portal/contract/fields';
-import type { HomeCareRequest, HomeCareType, TimeWindow } from '@portal/contract/home-care';
+import type { HomeCareRequest, TimeWindow } from '@portal/contract/home-care';
 import type { HomeCareStatus } from '@portal/contract/home-care-status';
+import { HOME_CARE_TYPE_NAMES } from '@portal/contract/home-care-type-names';
 import { formatDate } from '../../time/hospital-time.ts';
 import type { NewNotification, NotificationText } from '../notifications/create-notification.ts';
 
@@ -9,7 +10,6 @@ const MINOR_UNITS_PER_MAJOR_UNIT = 100;
 interface RequestMessages {
   title: string;
   statuses: Record<HomeCareStatus, string>;
-  types: Record<HomeCareType, string>;
   timeWindows: Record<TimeWindow, string>;
   total: string;
   refund: string;
@@ -27,15 +27,6 @@ const MESSAGES: Record<Language, RequestMessages> = {
       completed: 'Your request is completed.',
       cancelled: 'Your request is cancelled.',
     },
-    types: {
-      labPackage: 'Lab package',
-      customPackage: 'Custom test package',
-      formUpload: "Doctor's request form",
-      doctorVisit: 'Doctor visit',
-      nurseVisit: 'Nurse visit',
-      device: 'Medical device',
-      imaging: 'Imaging',
-    },
     timeWindows: { morning: 'morning', afternoon: 'afternoon', evening: 'evening' },
     total: 'Total',
     refund: 'Your payment will be refunded.',
@@ -50,15 +41,6 @@ const MESSAGES: Record<Language, RequestMessages> = {
       onTheWay: 'Ekibimiz yola çıktı.',
       completed: 'Talebiniz tamamlandı.',
       cancelled: 'Talebiniz iptal edildi.',
-    },
-    types: {
-      labPackage: 'Tahlil paketi',
-      customPackage: 'Size özel tahlil paketi',
-      formUpload: 'Doktor istem formu',
-      doctorVisit: 'Doktor ziyareti',
-      nurseVisit: 'Hemşire ziyareti',
-      device: 'Tıbbi cihaz',
-      imaging: 'Görüntüleme',
     },
     timeWindows: { morning: 'sabah', afternoon: 'öğleden sonra', evening: 'akşam' },
     total: 'Toplam',
@@ -81,11 +63,11 @@ function composeStatusText(
   language: Language,
   patientName: string,
 ): NotificationText {
-  const { title, statuses, types, timeWindows, refund } = MESSAGES[language];
+  const { title, statuses, timeWindows, refund } = MESSAGES[language];
   const lines = [
     statuses[request.status],
     request.history.at(-1)?.note,
-    `${patientName}, ${types[request.type]}`,
+    `${patientName}, ${HOME_CARE_TYPE_NAMES[language][request.type]}`,
     `${formatDate(request.preferredDate, language)}, ${timeWindows[request.timeWindow]}`,
     request.status === 'awaitingPayment' && describeTotal(request, language),
     request.payment?.isRefundDue && refund,

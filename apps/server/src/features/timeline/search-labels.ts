@@ -1,7 +1,13 @@
+import type { HomeCareType } from '@portal/contract/home-care';
+import { HOME_CARE_TYPE_NAMES } from '@portal/contract/home-care-type-names';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { TimelineItem, TimelineKind } from '@portal/contract/timeline';
 
 type TimelineType = Extract<TimelineItem, { type: string }>['type'];
+
+function listHomeCareLabels(type: HomeCareType): string[] {
+  return Object.values(HOME_CARE_TYPE_NAMES).map((names) => names[type]);
+}
 
 // The app shows these words for a record, so a search must find the record by them.
 const LABELS: Record<TimelineKind | TimelineType, string[]> = {
@@ -20,13 +26,13 @@ const LABELS: Record<TimelineKind | TimelineType, string[]> = {
   inPerson: ['In person', 'Yüz yüze'],
   video: ['Video call', 'Görüntülü görüşme'],
 
-  labPackage: ['Lab package', 'Tahlil paketi'],
-  customPackage: ['Custom test package', 'Size özel tahlil paketi'],
-  formUpload: ["Doctor's request form", 'Doktor istem formu'],
-  doctorVisit: ['Doctor visit', 'Doktor ziyareti'],
-  nurseVisit: ['Nurse visit', 'Hemşire ziyareti'],
-  device: ['Medical device', 'Tıbbi cihaz'],
-  imaging: ['Imaging', 'Görüntüleme'],
+  labPackage: listHomeCareLabels('labPackage'),
+  customPackage: listHomeCareLabels('customPackage'),
+  formUpload: listHomeCareLabels('formUpload'),
+  doctorVisit: listHomeCareLabels('doctorVisit'),
+  nurseVisit: listHomeCareLabels('nurseVisit'),
+  device: listHomeCareLabels('device'),
+  imaging: listHomeCareLabels('imaging'),
 };
 
 /** The normalized English and Turkish labels of each `kind` and `type` of a timeline item. */

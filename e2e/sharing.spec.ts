@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { routes } from '@portal/contract/route-table';
+import { cancelAppointmentAsBackOffice } from '@portal/test-support/appointments';
 import { uploadDocument } from '@portal/test-support/documents';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
 import { saveSharingSelection } from '@portal/test-support/sharing';
@@ -56,10 +56,7 @@ test('removes the items from an open page after cancellation', async ({
 }) => {
   await expect(page.getByRole('table', { name: 'Pulse' })).toBeVisible();
 
-  await server.backOffice.callRoute(routes.cancelAppointmentAsBackOffice, {
-    params: { appointmentId: appointment.id },
-    body: { reason: 'Booked in error' },
-  });
+  await cancelAppointmentAsBackOffice(server, appointment);
 
   await expect(page.getByText('Access to the shared items has ended.')).toBeVisible();
 });

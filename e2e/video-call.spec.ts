@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { routes } from '@portal/contract/route-table';
+import { cancelAppointmentAsBackOffice } from '@portal/test-support/appointments';
 import { test } from './support/call-fixtures.ts';
 import {
   expectIncomingMedia,
@@ -78,10 +78,7 @@ test('closes the media connection when the appointment is cancelled', async ({
   appointment,
   patientPage,
 }) => {
-  await server.backOffice.callRoute(routes.cancelAppointmentAsBackOffice, {
-    params: { appointmentId: appointment.id },
-    body: { reason: 'Booked in error' },
-  });
+  await cancelAppointmentAsBackOffice(server, appointment);
 
   await expect
     .poll(() => patientPage.evaluate(() => window.peerConnections[0].connectionState))

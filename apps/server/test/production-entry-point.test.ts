@@ -1,54 +1,29 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { routes } from '@portal/contract/route-table';
 import { bookSlot } from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, onTestFinished, test } from 'vitest';
-import {
-  createTemporaryDatabase,
-  dropDatabase,
-  REPOSITORY_DIRECTORY,
-} from '../dev/database-server.ts';
-import { startSmtpListener } from '../dev/smtp-listener.ts';
-import { importCsv } from './support/csv-import.ts';
-import { START_ARGUMENTS, startProductionProcess } from './support/production-process.ts';
+import { REPOSITORY_DIRECTORY } from '../dev/database-server.ts';
+import { importCsv, importExampleCsv, readExampleFile } from './support/import-requests.ts';
+import { START_ARGUMENTS } from './support/production-process.ts';
+import { startProductionServices } from './support/production-services.ts';
 
-async function startOnEmptyDatabase() {
-  const messages = [];
-  const smtpListener = await startSmtpListener((message) => messages.push(message));
-  const databaseUrl = await createTemporaryDatabase();
-  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'portal-files-'));
-  const serverProcess = await startProductionProcess({
-    DATABASE_URL: databaseUrl,
-    SMTP_URL: smtpListener.url,
-    STORAGE_DIRECTORY: storageDirectory,
-  });
+// The process uses the system clock, so the fixed year of the example slots would expire.
+const SLOT_YEAR = new Date().getFullYear() + 1;
 
-  onTestFinished(async () => {
-    await serverProcess.stop();
-    await Promise.all([
-      smtpListener.stop(),
-      dropDatabase(databaseUrl),
-      rm(storageDirectory, { recursive: true }),
-    ]);
-  });
-  return {
-    url: serverProcess.url,
-    listMail: async (address) => messages.filter(({ to }) => to === address),
-  };
+async function importExampleSchedule(server) {
+  for (const collection of ['hospitals', 'units', 'doctors']) {
+    await importExampleCsv(server, collection);
+  }
+  const slotsCsv = await readExampleFile('slots.csv');
+  await importCsv(server, 'slots', slotsCsv.replaceAll('2035', String(SLOT_YEAR)));
 }
 
 test('books a slot from imported CSV files after a sign-in over SMTP', async () => {
-  const server = await startOnEmptyDatabase();
-  for (const collection of ['hospitals', 'units', 'doctors', 'slots']) {
-    await importCsv(
-      server,
-      collection,
-      await readFile(path.join(REPOSITORY_DIRECTORY, `docs/examples/${collection}.csv`)),
-    );
-  }
+  const services = await startProductionServices();
+  onTestFinished(services.stop);
+  const server = await services.startServer();
+  await importExampleSchedule(server);
   const user = await createSignedInUser(server);
 
   const { slot } = await user.api.callRoute(routes.findEarliestSlot, {
@@ -58,7 +33,7 @@ test('books a slot from imported CSV files after a sign-in over SMTP', async () 
 
   expect(appointment).toMatchObject({
     status: 'booked',
-    startsAt: '2035-01-15T14:00:00+03:00',
+    startsAt: `${SLOT_YEAR}-01-15T14:00:00+03:00`,
     doctor: { name: 'Işıl Örnek' },
   });
 });

@@ -84,3 +84,25 @@ export function cancelAppointment(
     params: { profileId: user.profileId, appointmentId: appointment.id },
   });
 }
+
+export function cancelAppointmentAsBackOffice(
+  server: Pick<TestBackend, 'backOffice'>,
+  appointment: Pick<Appointment, 'id'>,
+  overrides: { reason?: string; withdrawSlot?: boolean } = {},
+) {
+  return server.backOffice.callRoute(routes.cancelAppointmentAsBackOffice, {
+    params: { appointmentId: appointment.id },
+    body: { reason: 'The doctor is ill', ...overrides },
+  });
+}
+
+export function rescheduleAppointment(
+  user: TestProfile,
+  appointment: Pick<Appointment, 'id'>,
+  slotId: string,
+): Promise<Appointment> {
+  return user.api.callRoute(routes.rescheduleAppointment, {
+    params: { profileId: user.profileId, appointmentId: appointment.id },
+    body: { slotId },
+  });
+}

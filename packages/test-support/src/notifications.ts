@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { Appointment } from '@portal/contract/appointments';
 import type { DeviceToken, InboxItem } from '@portal/contract/notifications';
 import { routes } from '@portal/contract/route-table';
-import { createAppointment } from './appointments.ts';
+import { cancelAppointmentAsBackOffice, createAppointment } from './appointments.ts';
 import type { TestBackend } from './test-backend.ts';
 import type { TestProfile } from './users.ts';
 
@@ -25,9 +25,6 @@ export async function createHospitalCancellation(
   reason = 'The doctor is ill',
 ): Promise<Appointment> {
   const appointment = await createAppointment(server, profile);
-  await server.backOffice.callRoute(routes.cancelAppointmentAsBackOffice, {
-    params: { appointmentId: appointment.id },
-    body: { reason },
-  });
+  await cancelAppointmentAsBackOffice(server, appointment, { reason });
   return appointment;
 }

@@ -33,6 +33,10 @@ export function linkPatient(
   });
 }
 
+export function unlinkPatient(server: TestBackend, { profileId }: TestProfile): Promise<void> {
+  return server.backOffice.callRoute(routes.unlinkPatient, { params: { profileId } });
+}
+
 /** Publishes a patient with the identity of a user or a relative, and links the two as staff. */
 export async function createLinkedPatient(
   server: TestBackend,

@@ -1,31 +1,5 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { findFreePort } from '@portal/test-support/free-port';
-import { createTestClient } from '@portal/test-support/test-backend';
 import pg from 'pg';
-import { createTemporaryDatabase, dropDatabase } from '../../dev/database-server.ts';
-import { LOCAL_ENVIRONMENT } from '../../dev/local-environment.ts';
-import { startSmtpListener } from '../../dev/smtp-listener.ts';
-import { startPaymentListener } from '../support/payment-listener.ts';
-import { startProductionProcess } from '../support/production-process.ts';
-
-async function startMailRelay() {
-  const messages = [];
-  const port = await findFreePort();
-  let listener;
-
-  const relay = {
-    url: `smtp://127.0.0.1:${port}`,
-    messages,
-    start: async () => {
-      listener = await startSmtpListener((message) => messages.push(message), port);
-    },
-    stop: () => listener.stop(),
-  };
-  await relay.start();
-  return relay;
-}
+import { startProductionServices } from '../support/production-services.ts';
 
 async function terminateConnections(databaseUrl: string) {
   const client = new pg.Client(databaseUrl);
@@ -43,44 +17,16 @@ async function terminateConnections(databaseUrl: string) {
 export async function startCluster(
   prepareStorage?: (environment: NodeJS.ProcessEnv) => Promise<void>,
 ) {
-  const mailRelay = await startMailRelay();
-  const paymentListener = await startPaymentListener();
-  const environment = {
-    ...paymentListener.environment,
-    DATABASE_URL: await createTemporaryDatabase(),
-    STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'portal-files-')),
-    SMTP_URL: mailRelay.url,
-  };
-  await prepareStorage?.(environment);
+  const { startServer, ...services } = await startProductionServices();
+  await prepareStorage?.(services.environment);
 
   const logChunks: string[] = [];
-  const startProcess = async () => {
-    const serverProcess = await startProductionProcess(environment, (text) => logChunks.push(text));
-    return {
-      ...serverProcess,
-      backOffice: createTestClient(serverProcess.url, LOCAL_ENVIRONMENT.BACK_OFFICE_API_KEY),
-      clock: { now: () => new Date() },
-      listMail: async (address: string) => mailRelay.messages.filter(({ to }) => to === address),
-    };
-  };
-  const servers = await Promise.all([startProcess(), startProcess()]);
+  const appendLog = (text: string) => logChunks.push(text);
 
   return {
-    servers,
-    environment,
-    mailRelay,
-    paymentListener,
+    ...services,
+    servers: await Promise.all([startServer({}, appendLog), startServer({}, appendLog)]),
     readLog: () => logChunks.join(''),
-    terminateDatabaseConnections: () => terminateConnections(environment.DATABASE_URL),
-
-    stop: async () => {
-      await Promise.all(servers.map((server) => server.stop()));
-      await Promise.all([
-        mailRelay.stop(),
-        paymentListener.stop(),
-        dropDatabase(environment.DATABASE_URL),
-        rm(environment.STORAGE_DIRECTORY, { recursive: true }),
-      ]);
-    },
+    terminateDatabaseConnections: () => terminateConnections(services.environment.DATABASE_URL),
   };
 }

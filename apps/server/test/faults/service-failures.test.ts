@@ -4,7 +4,12 @@ import { uploadDocument } from '@portal/test-support/documents';
 import { createHomeCareRequest, payHomeCareRequest } from '@portal/test-support/home-care';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
 import { createTestClient } from '@portal/test-support/test-backend';
-import { createContact, createSignedInUser, requestSignInCode } from '@portal/test-support/users';
+import {
+  createContact,
+  createIncorrectCode,
+  createSignedInUser,
+  requestSignInCode,
+} from '@portal/test-support/users';
 import { waitUntil } from '@portal/test-support/wait-until';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { countOutcomes } from '../support/request-outcomes.ts';
@@ -78,7 +83,7 @@ test('the attempt limit of a code holds across processes', async () => {
   const { challengeId, verificationCode } = await requestSignInCode(server, createContact());
   const body = {
     challengeId,
-    verificationCode: verificationCode === '000000' ? '000001' : '000000',
+    verificationCode: createIncorrectCode(verificationCode),
   };
 
   expect(await sendToBothProcesses(routes.createSession, body, 100)).toEqual({

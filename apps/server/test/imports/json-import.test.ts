@@ -1,6 +1,7 @@
 import { createDoctor, getDirectoryEntry } from '@portal/test-support/directory';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
+import { postImport } from '../support/import-requests.ts';
 import { createTestServer } from '../support/test-server.ts';
 
 const server = await createTestServer();
@@ -15,17 +16,9 @@ test('reads null as an omitted optional field', async () => {
 
 test('rejects text that is not UTF-8', async () => {
   const unit = { code: 'U1', hospitalCode: 'H1', name: 'Nöroloji', description: '' };
+  const bytes = Buffer.from(JSON.stringify({ items: [unit] }), 'latin1');
 
-  const response = await fetch(`${server.url}/v1/back-office/units`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${server.configuration.BACK_OFFICE_API_KEY}`,
-      'content-type': 'application/json',
-    },
-    body: Buffer.from(JSON.stringify({ items: [unit] }), 'latin1'),
-  });
+  const { body } = await postImport(server, 'units', 'application/json', bytes);
 
-  expect(await response.json()).toMatchObject({
-    message: expect.stringContaining('not UTF-8'),
-  });
+  expect(body.message).toContain('not UTF-8');
 });

@@ -11,7 +11,7 @@ import { createPaidHomeCareRequest } from '@portal/test-support/home-care';
 import { createIndicatorEntry, deleteIndicatorEntry } from '@portal/test-support/indicators';
 import { createBadge, createQuiz, submitAttempt } from '@portal/test-support/library';
 import { registerDevice } from '@portal/test-support/notifications';
-import { createLinkedPatient } from '@portal/test-support/patients';
+import { createLinkedPatient, unlinkPatient } from '@portal/test-support/patients';
 import { callDocumentRoute } from './stored-documents.ts';
 
 const NOTE = 'A private note';
@@ -47,9 +47,7 @@ async function createPatientLinkBlock(server, user) {
   const child = await createChild(server, user);
   await createLinkedPatient(server, child);
 
-  await server.backOffice.callRoute(routes.unlinkPatient, {
-    params: { profileId: child.profileId },
-  });
+  await unlinkPatient(server, child);
 }
 
 /** Fills every table of an account. Returns the identifiers and texts that only the account has. */

@@ -5,6 +5,7 @@ import { changeHomeCareStatus, createPaidHomeCareRequest } from '@portal/test-su
 import { createSession, createSignedInUser, requestSignInCode } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { erasureResumptionJob } from '../../../src/features/account-deletion/account-deletion-jobs.ts';
+import { listFeedEvents } from '../../support/feed-events.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
@@ -90,13 +91,12 @@ test.each([30, 3 * 24 * 60])(
   },
 );
 
-test("tells the back office that a relative's appointment is cancelled", async () => {
+test("publishes a feed event for the cancellation of a relative's appointment", async () => {
   const appointment = await createAppointment(server, await createRelative(server, user));
 
   await deleteAccount();
 
-  const feed = await server.backOffice.callRoute(routes.listFeedEvents, { query: { limit: 200 } });
-  const events = feed.items.filter((event) => event.data.appointmentId === appointment.id);
+  const events = await listFeedEvents(server, 'appointmentId', appointment.id);
   expect(events.map((event) => event.type)).toEqual(['appointmentBooked', 'appointmentCancelled']);
 });
 

@@ -103,6 +103,7 @@ test('an erasure that a storage failure interrupts resumes and deletes the files
   vi.spyOn(server.dependencies.fileStorage, 'deleteFile').mockRejectedValueOnce(new Error('EIO'));
   await user.api.callRoute(routes.deleteAccount, {});
   await server.runDueJobs();
+  expect(await listStoredFiles(server)).toHaveLength(expectedFiles.length + 1);
 
   await server.clock.advanceTime({ minutes: 2 });
   await server.runDueJobs();

@@ -1,5 +1,10 @@
 import { routes } from '@portal/contract/route-table';
-import { bookSlot, cancelAppointment, createAppointment } from '@portal/test-support/appointments';
+import {
+  bookSlot,
+  cancelAppointment,
+  cancelAppointmentAsBackOffice,
+  createAppointment,
+} from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { createTestServer } from '../../support/test-server.ts';
@@ -11,14 +16,7 @@ beforeEach(async () => {
   user = await createSignedInUser(server);
 });
 
-function cancelAsBackOffice(appointment, body = {}) {
-  return server.backOffice.callRoute(routes.cancelAppointmentAsBackOffice, {
-    params: { appointmentId: appointment.id },
-    body: { reason: 'The doctor is ill', ...body },
-  });
-}
-
-async function bookAsNewUser({ slotId }) {
+async function bookSlotAsNewUser({ slotId }) {
   return bookSlot(await createSignedInUser(server), { id: slotId });
 }
 
@@ -42,25 +40,25 @@ test('refuses a cancellation less than 2 hours before the start', async () => {
 test('a repeated cancellation does not release a slot that was booked again', async () => {
   const appointment = await createAppointment(server, user);
   await cancelAppointment(user, appointment);
-  await bookAsNewUser(appointment);
+  await bookSlotAsNewUser(appointment);
 
   await cancelAppointment(user, appointment);
 
-  await expect(bookAsNewUser(appointment)).rejects.toMatchObject({ code: 'slot_unavailable' });
+  await expect(bookSlotAsNewUser(appointment)).rejects.toMatchObject({ code: 'slot_unavailable' });
 });
 
 test('another profile books the slot after the back office cancels', async () => {
   const appointment = await createAppointment(server, user, { startsInMinutes: 30 });
 
-  await cancelAsBackOffice(appointment);
+  await cancelAppointmentAsBackOffice(server, appointment);
 
-  expect(await bookAsNewUser(appointment)).toMatchObject({ status: 'booked' });
+  expect(await bookSlotAsNewUser(appointment)).toMatchObject({ status: 'booked' });
 });
 
 test('a cancelled appointment stays in history with its reason after its slot is booked again', async () => {
   const appointment = await createAppointment(server, user);
-  await cancelAsBackOffice(appointment, { reason: 'At your request' });
-  await bookAsNewUser(appointment);
+  await cancelAppointmentAsBackOffice(server, appointment, { reason: 'At your request' });
+  await bookSlotAsNewUser(appointment);
 
   const { items } = await user.api.callRoute(routes.listAppointments, {
     params: { profileId: user.profileId },
@@ -75,7 +73,7 @@ test('a cancelled appointment stays in history with its reason after its slot is
 test('withdrawSlot keeps the slot from being booked again', async () => {
   const appointment = await createAppointment(server, user);
 
-  await cancelAsBackOffice(appointment, { withdrawSlot: true });
+  await cancelAppointmentAsBackOffice(server, appointment, { withdrawSlot: true });
 
-  await expect(bookAsNewUser(appointment)).rejects.toMatchObject({ code: 'slot_unavailable' });
+  await expect(bookSlotAsNewUser(appointment)).rejects.toMatchObject({ code: 'slot_unavailable' });
 });

@@ -1,9 +1,9 @@
-import { routes } from '@portal/contract/route-table';
 import {
   bookSlot,
   createAppointment,
   createSlot,
   getAppointment,
+  rescheduleAppointment,
 } from '@portal/test-support/appointments';
 import { createDoctor } from '@portal/test-support/directory';
 import { createSignedInUser } from '@portal/test-support/users';
@@ -29,36 +29,29 @@ beforeEach(async () => {
   newSlot = await createSlot(server, user, { doctor, startsAt: '2027-01-16T10:00:00+03:00' });
 });
 
-function moveAppointment({ api, profileId }, { id }, slotId: string) {
-  return api.callRoute(routes.rescheduleAppointment, {
-    params: { profileId, appointmentId: id },
-    body: { slotId },
-  });
-}
-
 test('moves the appointment to the new slot', async () => {
-  expect(await moveAppointment(user, appointment, newSlot.id)).toMatchObject({
+  expect(await rescheduleAppointment(user, appointment, newSlot.id)).toMatchObject({
     id: appointment.id,
     startsAt: newSlot.startsAt,
   });
 });
 
 test('releases the previous slot', async () => {
-  await moveAppointment(user, appointment, newSlot.id);
+  await rescheduleAppointment(user, appointment, newSlot.id);
 
   expect(await bookSlot(otherUser, { id: appointment.slotId })).toMatchObject({ status: 'booked' });
 });
 
 test('a repeated request returns the moved appointment', async () => {
-  const movedAppointment = await moveAppointment(user, appointment, newSlot.id);
+  const movedAppointment = await rescheduleAppointment(user, appointment, newSlot.id);
 
-  expect(await moveAppointment(user, appointment, newSlot.id)).toEqual(movedAppointment);
+  expect(await rescheduleAppointment(user, appointment, newSlot.id)).toEqual(movedAppointment);
 });
 
 test('keeps the appointment when the new slot is taken', async () => {
   await bookSlot(otherUser, newSlot);
 
-  await expect(moveAppointment(user, appointment, newSlot.id)).rejects.toMatchObject({
+  await expect(rescheduleAppointment(user, appointment, newSlot.id)).rejects.toMatchObject({
     code: 'slot_unavailable',
   });
   expect(await getAppointment(user, appointment)).toEqual(appointment);
@@ -67,7 +60,7 @@ test('keeps the appointment when the new slot is taken', async () => {
 test('refuses a move less than 2 hours before the start', async () => {
   await server.clock.setTime('2027-01-15T08:01:00+03:00');
 
-  await expect(moveAppointment(user, appointment, newSlot.id)).rejects.toMatchObject({
+  await expect(rescheduleAppointment(user, appointment, newSlot.id)).rejects.toMatchObject({
     code: 'cancellation_closed',
   });
 });
@@ -75,7 +68,7 @@ test('refuses a move less than 2 hours before the start', async () => {
 test('refuses a slot that overlaps another appointment of the profile', async () => {
   await createAppointment(server, user, { startsAt: newSlot.startsAt });
 
-  await expect(moveAppointment(user, appointment, newSlot.id)).rejects.toMatchObject({
+  await expect(rescheduleAppointment(user, appointment, newSlot.id)).rejects.toMatchObject({
     code: 'appointment_overlap',
   });
 });
@@ -83,7 +76,7 @@ test('refuses a slot that overlaps another appointment of the profile', async ()
 test("refuses another doctor's slot", async () => {
   const otherDoctorSlot = await createSlot(server, user);
 
-  await expect(moveAppointment(user, appointment, otherDoctorSlot.id)).rejects.toMatchObject({
+  await expect(rescheduleAppointment(user, appointment, otherDoctorSlot.id)).rejects.toMatchObject({
     code: 'invalid_request',
   });
 });
@@ -92,8 +85,8 @@ test("two profiles that request each other's slot do not deadlock", async () => 
   const otherAppointment = await bookSlot(otherUser, newSlot);
 
   const requests = [
-    moveAppointment(user, appointment, newSlot.id),
-    moveAppointment(otherUser, otherAppointment, appointment.slotId),
+    rescheduleAppointment(user, appointment, newSlot.id),
+    rescheduleAppointment(otherUser, otherAppointment, appointment.slotId),
   ];
 
   expect(await countOutcomes(requests)).toEqual({ slot_unavailable: 2 });

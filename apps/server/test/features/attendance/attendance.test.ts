@@ -21,7 +21,7 @@ async function runOutcomeJobAt(dateTime: string) {
   await server.runJob(appointmentOutcomeJob);
 }
 
-async function getStatus({ user, appointment }) {
+async function getAppointmentStatus({ user, appointment }) {
   return (await getAppointment(user, appointment)).status;
 }
 
@@ -33,11 +33,11 @@ describe('a video appointment from 10:00 to 10:20', () => {
     { roles: [], expectedStatus: 'cancelled' },
   ])('is $expectedStatus at 10:50 when $roles joined', async ({ roles, expectedStatus }) => {
     const call = await createOpenCall(server);
-    for (const role of roles) await call.joinAs(role);
+    for (const role of roles) await call.joinRoom(role);
 
     await runOutcomeJobAt('2027-01-11T10:50:00');
 
-    expect(await getStatus(call)).toBe(expectedStatus);
+    expect(await getAppointmentStatus(call)).toBe(expectedStatus);
   });
 
   test('is still booked at 10:49:59, although attendance was reported', async () => {
@@ -46,7 +46,7 @@ describe('a video appointment from 10:00 to 10:20', () => {
 
     await runOutcomeJobAt('2027-01-11T10:49:59');
 
-    expect(await getStatus(call)).toBe('booked');
+    expect(await getAppointmentStatus(call)).toBe('booked');
   });
 
   test('is completed at 10:50 when attendance was reported and nobody joined', async () => {
@@ -55,17 +55,17 @@ describe('a video appointment from 10:00 to 10:20', () => {
 
     await runOutcomeJobAt('2027-01-11T10:50:00');
 
-    expect(await getStatus(call)).toBe('completed');
+    expect(await getAppointmentStatus(call)).toBe('completed');
   });
 
   test('does not count a token request as joining', async () => {
     const call = await createOpenCall(server);
-    await call.joinAs('clinician');
+    await call.joinRoom('clinician');
     await call.requestCredentials('patient');
 
     await runOutcomeJobAt('2027-01-11T10:50:00');
 
-    expect(await getStatus(call)).toBe('noShow');
+    expect(await getAppointmentStatus(call)).toBe('noShow');
   });
 
   test.each([
@@ -103,7 +103,7 @@ describe('an in-person appointment from 10:00 to 10:30', () => {
 
     await reportAttendance(booking.appointment);
 
-    expect(await getStatus(booking)).toBe('completed');
+    expect(await getAppointmentStatus(booking)).toBe('completed');
   });
 
   test.each([
@@ -116,7 +116,7 @@ describe('an in-person appointment from 10:00 to 10:30', () => {
 
       await runOutcomeJobAt(`2027-01-12T${time}`);
 
-      expect(await getStatus(booking)).toBe(expectedStatus);
+      expect(await getAppointmentStatus(booking)).toBe(expectedStatus);
     },
   );
 
@@ -126,7 +126,7 @@ describe('an in-person appointment from 10:00 to 10:30', () => {
 
     await reportAttendance(booking.appointment);
 
-    expect(await getStatus(booking)).toBe('completed');
+    expect(await getAppointmentStatus(booking)).toBe('completed');
   });
 
   test('accepts the same report twice', async () => {
@@ -136,7 +136,7 @@ describe('an in-person appointment from 10:00 to 10:30', () => {
     expect(await reportAttendance(appointment)).toEqual({ status: 'completed' });
   });
 
-  test("announces its outcome to the patient's app", async () => {
+  test('publishes a live event for its outcome', async () => {
     const { user, appointment } = await bookInPersonAppointment();
     const { messages } = await openLiveEventSocket(server, user.token);
 
@@ -150,7 +150,7 @@ describe('an in-person appointment from 10:00 to 10:30', () => {
 
 test('refuses attendance for a cancelled appointment', async () => {
   const call = await createOpenCall(server);
-  await call.cancelAsHospital();
+  await call.cancelAppointment();
 
   await expect(reportAttendance(call.appointment)).rejects.toMatchObject({
     code: 'invalid_status_transition',

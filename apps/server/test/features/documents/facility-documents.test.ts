@@ -5,11 +5,13 @@ import {
   publishFacilityDocument,
   uploadDocument,
 } from '@portal/test-support/documents';
+import { listInboxItems } from '@portal/test-support/notifications';
 import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
 import { createPdf } from '@portal/test-support/pdf';
 import { createSignedInUser } from '@portal/test-support/users';
 import { publishVisit } from '@portal/test-support/visits';
 import { beforeEach, expect, test } from 'vitest';
+import { importCsv } from '../../support/import-requests.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
 import {
   callDocumentRoute,
@@ -41,10 +43,6 @@ function retractDocument({ code }) {
   return server.backOffice.callRoute(routes.retractDocuments, { body: { items: [{ code }] } });
 }
 
-async function listNotifications() {
-  return (await user.api.callRoute(routes.listNotifications, { query: {} })).items;
-}
-
 test('serves a published file of 20 MB byte for byte', async () => {
   const content = createPdf({ sizeBytes: MAX_FILE_BYTES });
   await publishDocument({ contentBase64: content.toString('base64') });
@@ -55,16 +53,10 @@ test('serves a published file of 20 MB byte for byte', async () => {
 });
 
 test('publishes from CSV', async () => {
+  const header = 'code,patientNumber,category,date,facility,contentBase64';
   const row = `CSV-1,${patient.patientNumber},exam,2027-01-04,Central,${createPdf().toString('base64')}`;
 
-  await fetch(server.url + routes.importDocuments.path, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${server.configuration.BACK_OFFICE_API_KEY}`,
-      'content-type': 'text/csv',
-    },
-    body: `code,patientNumber,category,date,facility,contentBase64\n${row}`,
-  });
+  await importCsv(server, 'documents', `${header}\n${row}`);
 
   expect(await listDocuments(user)).toMatchObject([{ source: 'facility', facility: 'Central' }]);
 });
@@ -118,7 +110,7 @@ test('publishing twice sends one result-ready notification that links to the doc
   await publishDocument(await publishDocument());
   const [{ id }] = await listDocuments(user);
 
-  expect(await listNotifications()).toMatchObject([
+  expect(await listInboxItems(user)).toMatchObject([
     { type: 'result-ready', link: `/records/${id}?profileId=${user.profileId}` },
   ]);
 });
@@ -147,33 +139,46 @@ test('a correction without content keeps the file', async () => {
   expect(await listDocuments(user)).toEqual([{ ...document, note: 'Fasting sample' }]);
 });
 
-test('a corrected file replaces the stored one', async () => {
+test('serves the corrected file', async () => {
   const item = await publishDocument();
   const [document] = await listDocuments(user);
 
   await correctFile(item);
 
   expect(await downloadDocument(user, document)).toMatchObject({ content: CORRECTED_PDF });
-  expect(await listStoredFiles(server)).not.toContain(document.fileKey);
+});
+
+test.each([
+  ['a correction', correctFile],
+  ['a retraction', retractDocument],
+])('%s deletes the previous file', async (_description, changeDocument) => {
+  const item = await publishDocument();
+  const [{ fileKey }] = await listDocuments(user);
+
+  await changeDocument(item);
+
+  expect(await listStoredFiles(server)).not.toContain(fileKey);
 });
 
 test('a corrected file notifies the patient again', async () => {
   await correctFile(await publishDocument());
 
-  expect(await listNotifications()).toMatchObject([
+  expect(await listInboxItems(user)).toMatchObject([
     { title: 'The hospital corrected a document' },
     { title: 'New document from the hospital' },
   ]);
 });
 
-test('a retraction leaves no row, file or notification', async () => {
-  const expectedFiles = await listStoredFiles(server);
-
+test('a retraction removes the document', async () => {
   await retractDocument(await publishDocument());
 
   expect(await listDocuments(user)).toEqual([]);
-  expect(await listStoredFiles(server)).toEqual(expectedFiles);
-  expect(await listNotifications()).toEqual([]);
+});
+
+test('a retraction removes the notification', async () => {
+  await retractDocument(await publishDocument());
+
+  expect(await listInboxItems(user)).toEqual([]);
 });
 
 test('refuses to retract an unknown code', async () => {

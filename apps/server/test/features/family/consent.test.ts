@@ -7,7 +7,7 @@ import {
   findProfile,
   revokeRelative,
 } from '@portal/test-support/family';
-import { createSignedInUser, receiveCode } from '@portal/test-support/users';
+import { createIncorrectCode, createSignedInUser, receiveCode } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { countOutcomes } from '../../support/request-outcomes.ts';
 import { createTestServer } from '../../support/test-server.ts';
@@ -29,13 +29,13 @@ function resendCode() {
 }
 
 function submitIncorrectCodes(attemptCount: number) {
-  const incorrectCode = relative.verificationCode === '000000' ? '111111' : '000000';
+  const incorrectCode = createIncorrectCode(relative.verificationCode);
   return countOutcomes(
     Array.from({ length: attemptCount }, () => confirmConsent(relative, incorrectCode)),
   );
 }
 
-function addAgain() {
+function addRelativeAgain() {
   return createPendingRelative(server, user, { identityNumber: relative.identityNumber });
 }
 
@@ -65,11 +65,11 @@ describe('adding an adult', () => {
   test('refuses a relative who is already active', async () => {
     await confirmConsent(relative, relative.verificationCode);
 
-    await expect(addAgain()).rejects.toMatchObject({ code: 'duplicate_profile' });
+    await expect(addRelativeAgain()).rejects.toMatchObject({ code: 'duplicate_profile' });
   });
 
   test('returns the same profile when the request is repeated', async () => {
-    expect(await addAgain()).toMatchObject({ profileId: relative.profileId });
+    expect(await addRelativeAgain()).toMatchObject({ profileId: relative.profileId });
   });
 
   test('refuses a 21st relative', async () => {
@@ -94,7 +94,7 @@ describe('the consent code', () => {
       event: 'its first use',
       applyEvent: () => confirmConsent(relative, relative.verificationCode),
     },
-    { event: 'a change of address', applyEvent: addAgain },
+    { event: 'a change of address', applyEvent: addRelativeAgain },
   ])('is refused after $event', async ({ applyEvent }) => {
     await applyEvent();
 

@@ -81,7 +81,7 @@ describe('at the 18th birthday', () => {
     await publishPatient(server, { ...child, email: user.email });
   });
 
-  function renewWithCode() {
+  function renewLinkWithCode() {
     return createRelative(server, user, {
       identityNumber: child.identityNumber,
       birthDate: child.birthDate,
@@ -109,7 +109,7 @@ describe('at the 18th birthday', () => {
     });
   });
 
-  test('the job tells an open app', async () => {
+  test('the job publishes a live event', async () => {
     const { messages } = await openLiveEventSocket(server, user.token);
     await server.clock.setTime(BIRTHDAY_START);
 
@@ -123,7 +123,7 @@ describe('at the 18th birthday', () => {
   test('a consent code renews the same profile without an end date', async () => {
     await server.clock.setTime(BIRTHDAY_START);
 
-    await renewWithCode();
+    await renewLinkWithCode();
 
     expect(await findProfile(child)).toMatchObject({
       consentStatus: 'active',
@@ -134,7 +134,7 @@ describe('at the 18th birthday', () => {
   test("the guardian's address no longer opens the hospital records", async () => {
     await server.clock.setTime(BIRTHDAY_START);
 
-    await renewWithCode();
+    await renewLinkWithCode();
 
     expect(await findProfile(child)).toMatchObject({ isLinked: false });
   });

@@ -6,7 +6,7 @@ import {
 } from '@portal/test-support/home-care';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
-import { importCsv } from '../../support/csv-import.ts';
+import { importCsv } from '../../support/import-requests.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();

@@ -10,8 +10,7 @@ import {
 import { createPdf } from '@portal/test-support/pdf';
 import { createPng } from '@portal/test-support/png';
 import { createSignedInUser } from '@portal/test-support/users';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
-import { startHomeCareSimulator } from '../../../dev/simulators/home-care-simulator.ts';
+import { beforeEach, expect, test } from 'vitest';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
@@ -20,10 +19,10 @@ const image = createPng();
 
 let request;
 beforeEach(async () => {
-  request = await requestWithForm(await uploadDocument(server, user, { content: image }));
+  request = await createFormRequest(await uploadDocument(server, user, { content: image }));
 });
 
-function requestWithForm(document) {
+function createFormRequest(document) {
   return createHomeCareRequest(server, user, { type: 'formUpload', formDocumentId: document?.id });
 }
 
@@ -47,7 +46,7 @@ test('a form waits for a quote without a price', () => {
 });
 
 test('refuses a request without a form', async () => {
-  await expect(requestWithForm(undefined)).rejects.toMatchObject({
+  await expect(createFormRequest(undefined)).rejects.toMatchObject({
     errors: [{ field: 'formDocumentId' }],
   });
 });
@@ -55,7 +54,7 @@ test('refuses a request without a form', async () => {
 test('refuses a form that is not an image', async () => {
   const document = await uploadDocument(server, user, { content: createPdf() });
 
-  await expect(requestWithForm(document)).rejects.toMatchObject({ code: 'invalid_request' });
+  await expect(createFormRequest(document)).rejects.toMatchObject({ code: 'invalid_request' });
 });
 
 test("does not find another user's image", async () => {
@@ -63,7 +62,7 @@ test("does not find another user's image", async () => {
     content: image,
   });
 
-  await expect(requestWithForm(document)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(createFormRequest(document)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('the back office downloads the form unchanged', async () => {
@@ -114,14 +113,4 @@ test('the form of a cancelled request can be deleted', async () => {
   await deleteForm();
 
   expect(await getHomeCareRequest(user, request)).toMatchObject({ formDocumentId: null });
-});
-
-test('the dev simulator quotes a form', async () => {
-  await server.clock.advanceTime({ minutes: 1 });
-
-  onTestFinished(startHomeCareSimulator(server).stop);
-
-  await expect
-    .poll(() => getHomeCareRequest(user, request))
-    .toMatchObject({ status: 'awaitingPayment' });
 });

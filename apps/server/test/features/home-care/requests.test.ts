@@ -198,19 +198,23 @@ test('lists requests latest first, across pages', async () => {
   expect(secondPage).toMatchObject({ items: [{ id: olderRequest.id }], nextCursor: null });
 });
 
-test('the form defaults have the latest address and the accepted dates', async () => {
-  await createHomeCareRequest(server, user, { address: 'Old address' });
-  await server.clock.advanceTime({ minutes: 1 });
-  await createHomeCareRequest(server, user, { address: 'New address' });
+describe('form defaults', () => {
+  function getFormDefaults() {
+    return user.api.callRoute(routes.getHomeCareFormDefaults, {
+      params: { profileId: user.profileId },
+    });
+  }
 
-  const defaults = await user.api.callRoute(routes.getHomeCareFormDefaults, {
-    params: { profileId: user.profileId },
+  test('have the address of the latest request', async () => {
+    await createHomeCareRequest(server, user, { address: 'Old address' });
+    await server.clock.advanceTime({ minutes: 1 });
+    await createHomeCareRequest(server, user, { address: 'New address' });
+
+    expect(await getFormDefaults()).toMatchObject({ address: 'New address' });
   });
 
-  expect(defaults).toEqual({
-    address: 'New address',
-    minDate: '2027-01-12',
-    maxDate: '2027-02-10',
+  test('have the dates from 1 to 30 days ahead', async () => {
+    expect(await getFormDefaults()).toMatchObject({ minDate: '2027-01-12', maxDate: '2027-02-10' });
   });
 });
 

@@ -1,4 +1,3 @@
-import { routes } from '@portal/contract/route-table';
 import { createRelative, revokeRelative } from '@portal/test-support/family';
 import {
   cancelHomeCareRequest,
@@ -6,8 +5,8 @@ import {
   createPaidHomeCareRequest,
 } from '@portal/test-support/home-care';
 import { createSignedInUser } from '@portal/test-support/users';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
-import { startHomeCareSimulator } from '../../../dev/simulators/home-care-simulator.ts';
+import { beforeEach, expect, test } from 'vitest';
+import { listFeedEvents } from '../../support/feed-events.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
@@ -40,13 +39,20 @@ test('stores each status change with its time and note', async () => {
   ]);
 });
 
-test('the notification has the details, and its lock screen text only the status', async () => {
+test('the notification has the details of the request', async () => {
   await changeHomeCareStatus(server, request, 'cancelled', 'No nurse is available');
 
   expect(await findNotification(request, 'cancelled')).toMatchObject({
     type: 'homecare-status',
     link: `/home-care/${request.id}?profileId=${user.profileId}`,
     body: expect.stringMatching(/No nurse is available.*Ayşe Test.*14 January 2027.*refunded/s),
+  });
+});
+
+test('the lock screen text has only the status', async () => {
+  await changeHomeCareStatus(server, request, 'cancelled', 'No nurse is available');
+
+  expect(await findNotification(request, 'cancelled')).toMatchObject({
     lockScreenBody: 'Your request is cancelled.',
   });
 });
@@ -90,23 +96,11 @@ test('the event feed reports the request, payment, cancellation and refund in or
   await cancelHomeCareRequest(user, request);
   await server.runDueJobs();
 
-  const { items } = await server.backOffice.callRoute(routes.listFeedEvents, {
-    query: { limit: 200 },
-  });
-
-  expect(items.filter(({ data }) => data.requestId === request.id)).toMatchObject([
+  expect(await listFeedEvents(server, 'requestId', request.id)).toMatchObject([
     { type: 'homeCareRequestCreated', data: { status: 'awaitingPayment' } },
     { type: 'paymentSucceeded', data: { amount: 125000 } },
     { type: 'homeCareRequestStatusChanged', data: { status: 'submitted' } },
     { type: 'homeCareRequestStatusChanged', data: { status: 'cancelled' } },
     { type: 'paymentRefunded', data: { amount: 125000 } },
   ]);
-});
-
-test('the dev simulator confirms a submitted request', async () => {
-  await server.clock.advanceTime({ minutes: 1 });
-
-  onTestFinished(startHomeCareSimulator(server).stop);
-
-  await expect.poll(() => findNotification(request, 'confirmed')).toBeDefined();
 });

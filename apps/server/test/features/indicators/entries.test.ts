@@ -10,7 +10,6 @@ import {
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
-import { countOutcomes } from '../../support/request-outcomes.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
@@ -24,7 +23,7 @@ function addPulse(attributes = {}) {
   return createIndicatorEntry(server, user, { type: 'pulse', value: 72, ...attributes });
 }
 
-function addOnDay(type, value, dayOfMonth) {
+function addEntryOnDay(type, value, dayOfMonth) {
   const measuredAt = `2027-01-0${dayOfMonth}T08:00:00+03:00`;
   return createIndicatorEntry(server, user, { type, value, measuredAt });
 }
@@ -61,8 +60,8 @@ test('accepts a time exactly 5 minutes ahead', async () => {
 });
 
 test('the latest entry is the one measured last, not the one added last', async () => {
-  await addOnDay('pulse', 80, 9);
-  await addOnDay('pulse', 60, 2);
+  await addEntryOnDay('pulse', 80, 9);
+  await addEntryOnDay('pulse', 60, 2);
 
   const { items } = await user.api.callRoute(routes.listLatestIndicators, { params: user });
 
@@ -101,16 +100,20 @@ test('refuses an edit that changes the type', async () => {
   });
 });
 
-test('another user can neither edit nor delete an entry', async () => {
+test('another user cannot edit an entry', async () => {
   const entry = await addPulse();
   const otherUser = await createSignedInUser(server);
 
-  const outcomes = await countOutcomes([
-    updateIndicatorEntry(otherUser, entry, { value: 99 }),
-    deleteIndicatorEntry(otherUser, entry.id),
-  ]);
+  await expect(updateIndicatorEntry(otherUser, entry, { value: 99 })).rejects.toMatchObject({
+    code: 'not_found',
+  });
+});
 
-  expect(outcomes).toEqual({ not_found: 2 });
+test('another user cannot delete an entry', async () => {
+  const { id } = await addPulse();
+  const otherUser = await createSignedInUser(server);
+
+  await expect(deleteIndicatorEntry(otherUser, id)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 describe('a repeated request', () => {
@@ -149,15 +152,15 @@ describe('a repeated request', () => {
 
 describe('BMI', () => {
   test('is not derived without a height', async () => {
-    await addOnDay('weight', 81, 2);
+    await addEntryOnDay('weight', 81, 2);
 
     expect(await listIndicatorValues(user, 'bmi')).toEqual([]);
   });
 
   test('uses the first height for an older weight', async () => {
-    await addOnDay('weight', 81, 1);
-    await addOnDay('height', 180, 2);
-    await addOnDay('height', 150, 3);
+    await addEntryOnDay('weight', 81, 1);
+    await addEntryOnDay('height', 180, 2);
+    await addEntryOnDay('height', 150, 3);
 
     expect(await listIndicatorValues(user, 'bmi')).toEqual([25]);
   });
@@ -165,8 +168,8 @@ describe('BMI', () => {
   describe('of 81 kg at 180 cm', () => {
     let height, weight;
     beforeEach(async () => {
-      height = await addOnDay('height', 180, 1);
-      weight = await addOnDay('weight', 81, 2);
+      height = await addEntryOnDay('height', 180, 1);
+      weight = await addEntryOnDay('weight', 81, 2);
     });
 
     test('is 25 at the time of the weight', async () => {
@@ -176,8 +179,8 @@ describe('BMI', () => {
     });
 
     test('stays when a later weight uses a later height', async () => {
-      await addOnDay('height', 150, 3);
-      await addOnDay('weight', 81, 4);
+      await addEntryOnDay('height', 150, 3);
+      await addEntryOnDay('weight', 81, 4);
 
       expect(await listIndicatorValues(user, 'bmi')).toEqual([36, 25]);
     });

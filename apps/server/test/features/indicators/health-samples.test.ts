@@ -153,13 +153,13 @@ describe('an imported sample', () => {
     [entry] = await listIndicatorEntries(user, 'weight');
   });
 
-  test('takes an edit from the source', async () => {
+  test('is updated after an edit at the source', async () => {
     await importHealthSamples(user, [{ ...SAMPLE, value: 79 }]);
 
     expect(await listIndicatorValues(user, 'weight')).toEqual([79]);
   });
 
-  test('takes a deletion from the source', async () => {
+  test('is deleted after a deletion at the source', async () => {
     await importHealthSamples(user, [], [SAMPLE.externalId]);
 
     expect(await listIndicatorValues(user, 'weight')).toEqual([]);

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { routes } from '@portal/contract/route-table';
 import { createArticle, createQuiz, getArticleId } from '@portal/test-support/library';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
-import { importCsv } from '../../support/csv-import.ts';
+import { importExampleCsv } from '../../support/import-requests.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
@@ -124,8 +123,8 @@ test('a corrected article keeps its id', async () => {
 });
 
 test('imports the example CSV files of an article and its quiz', async () => {
-  await importCsv(server, 'articles', await readFile('docs/examples/articles.csv'));
-  await importCsv(server, 'quizzes', await readFile('docs/examples/quizzes.csv'));
+  await importExampleCsv(server, 'articles');
+  await importExampleCsv(server, 'quizzes');
 
   expect(await getArticle(await getArticleId(user, { title: 'wash my hands' }))).toMatchObject({
     body: expect.stringContaining('\n# When it matters most\n'),

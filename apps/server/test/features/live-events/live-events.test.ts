@@ -2,10 +2,10 @@ import { UNAUTHENTICATED_CLOSE_CODE } from '@portal/contract/live-events';
 import { routes } from '@portal/contract/route-table';
 import { createAppointment } from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
-import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { terminateListenConnections } from '../../support/listen-connections.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
-import { startTestServer } from '../../support/start-test-server.ts';
+import { startSecondServer } from '../../support/second-server.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
@@ -26,10 +26,7 @@ test("sends a user's own events only", async () => {
 
 test('delivers an event to a socket on another server', async () => {
   const user = await createSignedInUser(server);
-  const otherServer = await startTestServer({
-    databaseUrl: server.configuration.DATABASE_URL,
-    overrides: { clock: { now: () => server.clock.now() } },
-  });
+  const otherServer = await startSecondServer(server);
   onTestFinished(() => otherServer.stop());
   const { messages } = await openLiveEventSocket(otherServer, user.token);
 
@@ -57,9 +54,7 @@ test('delivers events to a reconnected client after the LISTEN connection was lo
   const user = await createSignedInUser(server);
   const firstSocket = await openLiveEventSocket(server, user.token);
 
-  await sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'listen "%'`.execute(
-    server.database,
-  );
+  await terminateListenConnections(server);
   await firstSocket.closeCode;
   const { messages } = await openLiveEventSocket(server, user.token);
   const appointment = await createAppointment(server, user);

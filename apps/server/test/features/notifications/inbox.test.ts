@@ -4,7 +4,7 @@ import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createHospitalCancellation, listInboxItems } from '@portal/test-support/notifications';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createIdentityNumber, createSignedInUser } from '@portal/test-support/users';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
@@ -83,14 +83,20 @@ test('another account cannot mark an item as read', async () => {
   expect(await getUnreadCount()).toBe(1);
 });
 
-test('hides the items of a revoked relative from the list and the count', async () => {
-  const relative = await createRelative(server, user);
-  await createHospitalCancellation(server, relative);
+describe("after a relative's revocation", () => {
+  beforeEach(async () => {
+    const relative = await createRelative(server, user);
+    await createHospitalCancellation(server, relative);
+    await revokeRelative(relative);
+  });
 
-  await revokeRelative(relative);
+  test("the list omits the relative's items", async () => {
+    expect(await listInboxItems(user)).toEqual([]);
+  });
 
-  expect(await listInboxItems(user)).toEqual([]);
-  expect(await getUnreadCount()).toBe(0);
+  test("unreadCount omits the relative's items", async () => {
+    expect(await getUnreadCount()).toBe(0);
+  });
 });
 
 test('lists a new result of the linked patient', async () => {

@@ -69,12 +69,19 @@ test('truncates a long body to 500 characters', async () => {
   expect(pushSender.listMessages(device)[0].body).toMatch(/^.{499}…$/s);
 });
 
-test('a muted type reaches the inbox without a push', async () => {
+test('sends no push for a muted type', async () => {
   await savePreferences({ mutedTypes: ['appointment-cancelled'] });
 
   await sendNotification();
 
   expect(pushSender.listMessages(device)).toEqual([]);
+});
+
+test('creates the inbox item for a muted type', async () => {
+  await savePreferences({ mutedTypes: ['appointment-cancelled'] });
+
+  await sendNotification();
+
   expect(await listInboxItems(user)).toHaveLength(1);
 });
 

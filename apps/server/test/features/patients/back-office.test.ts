@@ -1,10 +1,15 @@
 import { routes } from '@portal/contract/route-table';
 import { createPendingRelative, findProfile } from '@portal/test-support/family';
-import { createLinkedPatient, linkPatient, publishPatient } from '@portal/test-support/patients';
+import {
+  createLinkedPatient,
+  linkPatient,
+  publishPatient,
+  unlinkPatient,
+} from '@portal/test-support/patients';
 import { createSession, createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishVisit } from '@portal/test-support/visits';
 import { beforeEach, expect, test } from 'vitest';
-import { importCsv } from '../../support/csv-import.ts';
+import { importCsv } from '../../support/import-requests.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
@@ -13,10 +18,6 @@ let user;
 beforeEach(async () => {
   user = await createSignedInUser(server);
 });
-
-function unlinkPatient({ profileId }) {
-  return server.backOffice.callRoute(routes.unlinkPatient, { params: { profileId } });
-}
 
 function retractPatient({ patientNumber }) {
   return server.backOffice.callRoute(routes.retractPatients, {
@@ -68,14 +69,14 @@ test('staff cannot link a pending profile', async () => {
 test('unlinking hides the visits', async () => {
   await publishVisit(server, await createLinkedPatient(server, user));
 
-  await unlinkPatient(user);
+  await unlinkPatient(server, user);
 
   expect(await listVisits(user)).toEqual([]);
 });
 
 test('neither a sign-in nor an import undoes unlinking', async () => {
   const patient = await publishPatient(server, user);
-  await unlinkPatient(user);
+  await unlinkPatient(server, user);
 
   await createSession(server, user);
   await publishPatient(server, patient);

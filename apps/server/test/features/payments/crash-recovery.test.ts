@@ -1,52 +1,19 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { findFreePort } from '@portal/test-support/free-port';
 import {
   cancelHomeCareRequest,
   createHomeCareRequest,
   getHomeCareRequest,
   payHomeCareRequest,
 } from '@portal/test-support/home-care';
-import { createTestClient } from '@portal/test-support/test-backend';
 import { createSignedInUser } from '@portal/test-support/users';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { createTemporaryDatabase, dropDatabase } from '../../../dev/database-server.ts';
-import { LOCAL_ENVIRONMENT } from '../../../dev/local-environment.ts';
-import { startSmtpListener } from '../../../dev/smtp-listener.ts';
-import { systemClock } from '../../../src/adapters/system-clock.ts';
-import { startPaymentListener } from '../../support/payment-listener.ts';
-import { startProductionProcess } from '../../support/production-process.ts';
+import { startProductionServices } from '../../support/production-services.ts';
 
-const messages = [];
-const smtpListener = await startSmtpListener((message) => messages.push(message));
-const paymentListener = await startPaymentListener();
+const services = await startProductionServices();
+afterAll(services.stop);
+const { paymentListener } = services;
 const { gateway } = paymentListener;
-const environment = {
-  ...paymentListener.environment,
-  PORT: String(await findFreePort()),
-  DATABASE_URL: await createTemporaryDatabase(),
-  SMTP_URL: smtpListener.url,
-  STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'portal-files-')),
-};
 
-let serverProcess = await startProductionProcess(environment);
-const server = {
-  url: serverProcess.url,
-  clock: systemClock,
-  backOffice: createTestClient(serverProcess.url, LOCAL_ENVIRONMENT.BACK_OFFICE_API_KEY),
-  listMail: async (address) => messages.filter(({ to }) => to === address),
-};
-
-afterAll(async () => {
-  await serverProcess.stop();
-  await Promise.all([
-    smtpListener.stop(),
-    paymentListener.stop(),
-    dropDatabase(environment.DATABASE_URL),
-    rm(environment.STORAGE_DIRECTORY, { recursive: true }),
-  ]);
-});
+let server = await services.startServer();
 
 describe('after the server is killed between the charge and its commit', () => {
   let user;
@@ -56,11 +23,11 @@ describe('after the server is killed between the charge and its commit', () => {
     user = await createSignedInUser(server);
     request = await createHomeCareRequest(server, user);
 
-    paymentListener.interceptNextCharge(() => serverProcess.stop('SIGKILL'));
+    paymentListener.interceptNextCharge(() => server.stop('SIGKILL'));
     await expect(payHomeCareRequest(user, request)).rejects.toMatchObject({
       code: 'network_unavailable',
     });
-    serverProcess = await startProductionProcess(environment);
+    server = await services.startServer({ PORT: new URL(server.url).port });
   });
 
   test('the restarted server submits the request with one charge', async () => {

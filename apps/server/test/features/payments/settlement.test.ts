@@ -18,7 +18,7 @@ let server;
 let user;
 let request;
 
-async function createRequestOn(selectedServer) {
+async function createRequestOnServer(selectedServer) {
   server = selectedServer;
   user = await createSignedInUser(server);
   request = await createHomeCareRequest(server, user);
@@ -32,7 +32,7 @@ function recordRefund(payment) {
 }
 
 describe('without a payment gateway', () => {
-  beforeEach(() => createRequestOn(serverWithoutGateway));
+  beforeEach(() => createRequestOnServer(serverWithoutGateway));
 
   test('payment is unavailable and the request keeps waiting', async () => {
     await expect(payHomeCareRequest(user, request)).rejects.toMatchObject({
@@ -96,7 +96,7 @@ describe('without a payment gateway', () => {
 });
 
 describe('with a payment gateway', () => {
-  beforeEach(() => createRequestOn(serverWithGateway));
+  beforeEach(() => createRequestOnServer(serverWithGateway));
 
   test('refunds a pending charge that proves successful after a settlement', async () => {
     server.paymentGateway.setRequestMode(request.id, 'loseResponse');

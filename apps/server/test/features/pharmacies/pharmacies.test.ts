@@ -1,10 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { routes } from '@portal/contract/route-table';
 import { createPharmacy } from '@portal/test-support/pharmacies';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { dutyCleanupJob } from '../../../src/features/pharmacies/pharmacy-jobs.ts';
-import { importCsv } from '../../support/csv-import.ts';
+import { importCsv, importExampleCsv } from '../../support/import-requests.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
 const DEFAULT_HOURS = { startTime: undefined, endTime: undefined };
@@ -105,6 +104,7 @@ test.each([{}, { latitude: 40 }, { latitude: 91, longitude: 30 }, { district: 'K
 test("does not log the user's position", async () => {
   await searchPharmacies({ latitude: 40.123456, longitude: 30.654321 });
 
+  await expect.poll(() => server.logLines.join('')).toContain(routes.searchPharmacies.path);
   expect(server.logLines.join('')).not.toMatch(/40\.123456|30\.654321/);
 });
 
@@ -143,7 +143,7 @@ test('the cleanup job deletes only the duties that have ended', async () => {
 });
 
 test('imports the example CSV file', async () => {
-  await importCsv(server, 'pharmacies', await readFile('docs/examples/pharmacies.csv'));
+  await importExampleCsv(server, 'pharmacies');
   await server.clock.setTime('2027-03-01T20:00:00+03:00');
   const { api } = await createSignedInUser(server);
 

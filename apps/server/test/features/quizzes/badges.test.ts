@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { routes } from '@portal/contract/route-table';
 import { createBadge, createQuiz, submitAttempt } from '@portal/test-support/library';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
-import { importCsv } from '../../support/csv-import.ts';
+import { importExampleCsv } from '../../support/import-requests.ts';
 import { TEST_START_TIME } from '../../support/fake-clock.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
@@ -118,7 +117,7 @@ test.each([
   ['en', ['Five perfect scores', 'Ten passed']],
   ['tr', ['Beş tam puan', 'On test tamam']],
 ])('lists the badges of the example CSV file in language=%s', async (language, expectedNames) => {
-  await importCsv(server, 'badges', await readFile('docs/examples/badges.csv'));
+  await importExampleCsv(server, 'badges');
 
   const badges = await listBadges({ language });
 

@@ -7,7 +7,7 @@ import {
 } from '@portal/test-support/documents';
 import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
-import { createLinkedPatient } from '@portal/test-support/patients';
+import { createLinkedPatient, unlinkPatient } from '@portal/test-support/patients';
 import { createPdf } from '@portal/test-support/pdf';
 import { saveSharingSelection } from '@portal/test-support/sharing';
 import { createSignedInUser } from '@portal/test-support/users';
@@ -135,7 +135,7 @@ describe.each([
   },
   {
     event: 'cancellation',
-    endAccess: (call) => call.cancelAsHospital(),
+    endAccess: (call) => call.cancelAppointment(),
     code: 'call_not_open',
     status: 409,
   },
@@ -183,9 +183,7 @@ describe('a shared facility document', () => {
   test('is not listed after the profile is unlinked', async () => {
     const { user, clinician } = await shareFacilityDocument();
 
-    await server.backOffice.callRoute(routes.unlinkPatient, {
-      params: { profileId: user.profileId },
-    });
+    await unlinkPatient(server, user);
 
     expect(await clinician.listSharedItems()).toEqual(NO_ITEMS);
   });

@@ -2,6 +2,7 @@ import { routes } from '@portal/contract/route-table';
 import {
   createContact,
   createEmailAddress,
+  createIncorrectCode,
   createSignedInUser,
   receiveCode,
   requestSignInCode,
@@ -21,7 +22,7 @@ function submitCode(body) {
 }
 
 function submitIncorrectCodes({ challengeId, verificationCode }, attemptCount: number) {
-  const incorrectCode = verificationCode === '000000' ? '000001' : '000000';
+  const incorrectCode = createIncorrectCode(verificationCode);
   return countOutcomes(
     Array.from({ length: attemptCount }, () =>
       submitCode({ challengeId, verificationCode: incorrectCode }),

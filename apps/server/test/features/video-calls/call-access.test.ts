@@ -18,7 +18,7 @@ describe.each(['patient', 'clinician'])('the %s', (role) => {
     const call = await createOpenCall(server);
     await setClockTime(server, time);
 
-    const socket = await call.joinAs(role);
+    const socket = await call.joinRoom(role);
 
     expect(socket.messages).toEqual([{ type: 'ready' }]);
   });
@@ -32,7 +32,7 @@ describe.each(['patient', 'clinician'])('the %s', (role) => {
 
   test('gets no token for a cancelled appointment', async () => {
     const call = await createOpenCall(server);
-    await call.cancelAsHospital();
+    await call.cancelAppointment();
 
     await expect(call.requestCredentials(role)).rejects.toMatchObject({ code: 'call_not_open' });
   });
@@ -64,7 +64,7 @@ describe.each(['patient', 'clinician'])('the %s', (role) => {
   });
 
   test.each([
-    { event: 'the cancellation', endAccess: (call) => call.cancelAsHospital() },
+    { event: 'the cancellation', endAccess: (call) => call.cancelAppointment() },
     { event: 'the revocation', endAccess: (call) => revokeRelative(call.user) },
     { event: 'the end of the window', endAccess: () => setClockTime(server, '10:50:00') },
   ])('is refused with a token from before $event', async ({ endAccess }) => {
@@ -81,7 +81,7 @@ describe.each(['patient', 'clinician'])('the %s', (role) => {
 
   test('is disconnected when the profile is revoked during the call', async () => {
     const call = await createRelativeCall();
-    const socket = await call.joinAs(role);
+    const socket = await call.joinRoom(role);
 
     await revokeRelative(call.user);
 
@@ -111,7 +111,7 @@ test.each([
 
 test('disconnects the patient on sign-out', async () => {
   const call = await createOpenCall(server);
-  const socket = await call.joinAs('patient');
+  const socket = await call.joinRoom('patient');
 
   await call.user.api.callRoute(routes.deleteSession, {});
 
@@ -122,8 +122,8 @@ describe('a 10:00-10:20 call that was opened at 10:05 and dropped', () => {
   async function createDroppedCall() {
     const call = await createOpenCall(server);
     await setClockTime(server, '10:05:00');
-    await call.joinAs('clinician');
-    const socket = await call.joinAs('patient');
+    await call.joinRoom('clinician');
+    const socket = await call.joinRoom('patient');
     expect(socket.messages).toEqual([{ type: 'ready' }]);
     socket.close();
 
@@ -146,7 +146,7 @@ describe('a 10:00-10:20 call that was opened at 10:05 and dropped', () => {
   test('can be joined again at 10:08', async () => {
     const call = await createDroppedCall();
 
-    const socket = await call.joinAs('patient');
+    const socket = await call.joinRoom('patient');
 
     expect(socket.messages).toEqual([{ type: 'ready' }]);
   });

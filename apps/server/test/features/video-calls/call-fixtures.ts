@@ -1,5 +1,7 @@
-import { routes } from '@portal/contract/route-table';
-import { createAppointment } from '@portal/test-support/appointments';
+import {
+  cancelAppointmentAsBackOffice,
+  createAppointment,
+} from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
 import {
   createClinician,
@@ -42,12 +44,8 @@ export async function createOpenCall(server, profile?) {
     clinician,
     requestCredentials,
     openSocket,
-    joinAs: async (role, socketServer = server) =>
+    joinRoom: async (role, socketServer = server) =>
       openSocket(await requestCredentials(role), socketServer),
-    cancelAsHospital: () =>
-      server.backOffice.callRoute(routes.cancelAppointmentAsBackOffice, {
-        params: { appointmentId: appointment.id },
-        body: { reason: 'The doctor is ill' },
-      }),
+    cancelAppointment: () => cancelAppointmentAsBackOffice(server, appointment),
   };
 }

@@ -1,5 +1,9 @@
 import { routes } from '@portal/contract/route-table';
-import { createAppointment, createSlot } from '@portal/test-support/appointments';
+import {
+  createAppointment,
+  createSlot,
+  rescheduleAppointment,
+} from '@portal/test-support/appointments';
 import { createDoctor } from '@portal/test-support/directory';
 import { createRelative } from '@portal/test-support/family';
 import { createTestClient } from '@portal/test-support/test-backend';
@@ -74,7 +78,7 @@ test('expires a link 30 minutes after the end of the appointment', async () => {
 });
 
 test.each([
-  { description: 'is cancelled', closeCall: (call) => call.cancelAsHospital() },
+  { description: 'is cancelled', closeCall: (call) => call.cancelAppointment() },
   { description: 'has closed', closeCall: () => setClockTime(server, '10:50:00') },
 ])('creates no link for a call that $description', async ({ closeCall }) => {
   const call = await createOpenCall(server);
@@ -108,10 +112,7 @@ describe('a 15:00 call that is rescheduled', () => {
       ...slotOptions,
       startsAt: `2027-01-11T${newStartTime}+03:00`,
     });
-    await user.api.callRoute(routes.rescheduleAppointment, {
-      params: { profileId: user.profileId, appointmentId: appointment.id },
-      body: { slotId: slot.id },
-    });
+    await rescheduleAppointment(user, appointment, slot.id);
     return { appointment, clinician };
   }
 

@@ -1,16 +1,12 @@
 import { REPLACED_CLOSE_CODE } from '@portal/contract/video-calls';
-import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
-import { startTestServer } from '../../support/start-test-server.ts';
+import { terminateListenConnections } from '../../support/listen-connections.ts';
+import { startSecondServer } from '../../support/second-server.ts';
 import { createTestServer } from '../../support/test-server.ts';
 import { createOpenCall } from './call-fixtures.ts';
 
 const server = await createTestServer();
-const otherServer = await startTestServer({
-  databaseUrl: server.configuration.DATABASE_URL,
-  // Either server may run the job that sends a sign-in code.
-  overrides: { clock: { now: () => server.clock.now() }, mailSender: server.mailSender },
-});
+const otherServer = await startSecondServer(server);
 afterAll(() => otherServer.stop());
 
 const READY = { type: 'ready' };
@@ -21,25 +17,25 @@ function createOffer(sdp: string) {
   return { type: 'offer', connectionId: 'a', offerNumber: 1, sdp };
 }
 
-async function joinOnDifferentServers() {
+async function joinRoomOnDifferentServers() {
   const call = await createOpenCall(server);
-  const patient = await call.joinAs('patient', server);
-  const clinician = await call.joinAs('clinician', otherServer);
+  const patient = await call.joinRoom('patient', server);
+  const clinician = await call.joinRoom('clinician', otherServer);
 
   return { call, patient, clinician };
 }
 
-test('tells the first participant when the second joins on another server', async () => {
-  const { patient } = await joinOnDifferentServers();
+test('sends peerJoined to the first participant when the second joins on another server', async () => {
+  const { patient } = await joinRoomOnDifferentServers();
 
   await expect.poll(() => patient.messages).toEqual([READY, PEER_JOINED]);
 });
 
-test('tells exactly one participant when both join at the same moment', async () => {
+test('sends peerJoined to exactly one participant when both join concurrently', async () => {
   const call = await createOpenCall(server);
   const sockets = await Promise.all([
-    call.joinAs('patient', server),
-    call.joinAs('clinician', otherServer),
+    call.joinRoom('patient', server),
+    call.joinRoom('clinician', otherServer),
   ]);
 
   sockets.forEach((socket) => socket.sendMessage(HANG_UP));
@@ -55,7 +51,7 @@ test.each([
   { description: '40,000 identical characters', sdp: 'a'.repeat(40_000) },
   { description: 'multi-byte and escaped characters', sdp: 'ş"\\\r\n\u0000😀'.repeat(2000) },
 ])('relays an offer of $description between servers', async ({ sdp }) => {
-  const { patient, clinician } = await joinOnDifferentServers();
+  const { patient, clinician } = await joinRoomOnDifferentServers();
 
   patient.sendMessage(createOffer(sdp));
 
@@ -63,7 +59,7 @@ test.each([
 });
 
 test('relays signals in order while both participants send at once', async () => {
-  const { patient, clinician } = await joinOnDifferentServers();
+  const { patient, clinician } = await joinRoomOnDifferentServers();
   const offers = Array.from({ length: 30 }, (_value, index) =>
     createOffer(String(index).repeat(index % 2 ? 1 : 9000)),
   );
@@ -76,8 +72,8 @@ test('relays signals in order while both participants send at once', async () =>
 });
 
 test('relays no signal to another room', async () => {
-  const firstRoom = await joinOnDifferentServers();
-  const secondRoom = await joinOnDifferentServers();
+  const firstRoom = await joinRoomOnDifferentServers();
+  const secondRoom = await joinRoomOnDifferentServers();
 
   firstRoom.patient.sendMessage(createOffer('first room'));
   await expect.poll(() => firstRoom.clinician.messages).toHaveLength(2);
@@ -87,9 +83,9 @@ test('relays no signal to another room', async () => {
 });
 
 test('closes the earlier socket of a participant who joins again', async () => {
-  const { call, patient } = await joinOnDifferentServers();
+  const { call, patient } = await joinRoomOnDifferentServers();
 
-  await call.joinAs('patient', otherServer);
+  await call.joinRoom('patient', otherServer);
 
   expect(await patient.closeEvent).toMatchObject({ code: REPLACED_CLOSE_CODE });
 });
@@ -97,7 +93,7 @@ test('closes the earlier socket of a participant who joins again', async () => {
 test.each([PEER_JOINED, { type: 'offer' }, null])(
   'closes a socket that sends %j',
   async (message) => {
-    const { patient } = await joinOnDifferentServers();
+    const { patient } = await joinRoomOnDifferentServers();
 
     patient.sendMessage(message);
 
@@ -106,7 +102,7 @@ test.each([PEER_JOINED, { type: 'offer' }, null])(
 );
 
 test('closes a socket that sends 2,000 signals at once', async () => {
-  const { patient } = await joinOnDifferentServers();
+  const { patient } = await joinRoomOnDifferentServers();
 
   for (let index = 0; index < 2000; index += 1) patient.sendMessage(HANG_UP);
 
@@ -115,13 +111,10 @@ test('closes a socket that sends 2,000 signals at once', async () => {
 
 test('makes a participant reconnect after the LISTEN connection was lost', async () => {
   const call = await createOpenCall(server);
-  const socket = await call.joinAs('patient');
+  const socket = await call.joinRoom('patient');
 
-  await sql`
-    select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and query like 'listen "%'
-  `.execute(server.database);
+  await terminateListenConnections(server);
   await socket.closeEvent;
 
-  expect((await call.joinAs('patient')).messages).toEqual([READY]);
+  expect((await call.joinRoom('patient')).messages).toEqual([READY]);
 });

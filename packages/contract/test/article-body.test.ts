@@ -1,7 +1,5 @@
-import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parseArticleBody } from '../src/article-body.ts';
-import { computeScore, isPassingScore, MAX_QUESTION_COUNT } from '../src/quizzes.ts';
 
 test.each([
   ['# Sleep', { type: 'heading', text: 'Sleep' }],
@@ -17,19 +15,4 @@ test('ignores blank lines and carriage returns in an article', () => {
   const blocks = parseArticleBody('First\r\n \r\nSecond\n');
 
   expect(blocks.map((block) => block.text)).toEqual(['First', 'Second']);
-});
-
-test('a score passes exactly when at least 7 in 10 answers are correct', async () => {
-  const counts = fc
-    .integer({ min: 1, max: MAX_QUESTION_COUNT })
-    .chain((questionCount) => fc.tuple(fc.nat(questionCount), fc.constant(questionCount)));
-
-  await fc.assert(
-    fc.property(counts, ([correctCount, questionCount]) => {
-      expect(isPassingScore(computeScore(correctCount, questionCount))).toBe(
-        10 * correctCount >= 7 * questionCount,
-      );
-    }),
-    { seed: 1, numRuns: 2000 },
-  );
 });

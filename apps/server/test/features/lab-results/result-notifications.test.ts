@@ -1,0 +1,99 @@
+import {
+  buildObservation,
+  buildQuantity,
+  buildReport,
+  listLabReports,
+} from '@portal/test-support/lab-results';
+import { listInboxItems } from '@portal/test-support/notifications';
+import { beforeEach, expect, test } from 'vitest';
+import { openLiveEventSocket } from '../../support/live-event-socket.ts';
+import { createTestServer } from '../../support/test-server.ts';
+import { createLabUser } from './lab-fixtures.ts';
+
+const server = await createTestServer();
+
+let user;
+beforeEach(async () => {
+  user = await createLabUser(server);
+});
+
+const observation = buildObservation();
+const report = buildReport([observation]);
+const correctedObservation = { ...observation, valueQuantity: buildQuantity(95) };
+const retractedReport = { ...report, status: 'entered-in-error' };
+
+test('one import of several reports sends one notification that opens the list', async () => {
+  await user.publishResources(report, observation, buildObservation(), buildObservation());
+
+  expect(await listInboxItems(user)).toMatchObject([
+    { type: 'result-ready', link: `/lab-results?profileId=${user.profileId}` },
+  ]);
+});
+
+test('the notification of a single report names it and opens it', async () => {
+  await user.publishResources(report, observation);
+
+  const [{ id }] = await listLabReports(user);
+  expect(await listInboxItems(user)).toMatchObject([
+    {
+      body: expect.stringContaining('Basic metabolic panel'),
+      link: `/lab-results/${id}?profileId=${user.profileId}`,
+    },
+  ]);
+});
+
+test('concurrent copies of a bundle send one notification', async () => {
+  await Promise.all(Array.from({ length: 5 }, () => user.publishResources(report, observation)));
+
+  expect(await listInboxItems(user)).toHaveLength(1);
+});
+
+test('an amendment is announced as an update', async () => {
+  await user.publishResources(report, observation);
+  await server.clock.advanceTime({ minutes: 1 });
+
+  await user.publishResources(correctedObservation);
+
+  expect(await listInboxItems(user)).toMatchObject([
+    { title: 'Lab results updated' },
+    { title: 'New lab results' },
+  ]);
+});
+
+test('a retraction removes the notification that opened the report', async () => {
+  await user.publishResources(report, observation);
+
+  await user.publishResources(retractedReport);
+
+  expect(await listInboxItems(user)).toEqual([]);
+});
+
+test('retracting one of two reports removes the notification that names both', async () => {
+  await user.publishResources(report, observation, buildObservation());
+
+  await user.publishResources(retractedReport);
+
+  expect(await listInboxItems(user)).toEqual([]);
+});
+
+test('a retraction keeps the notification of another import', async () => {
+  await user.publishResources(report, observation);
+  await user.publishResources(buildObservation());
+
+  await user.publishResources(retractedReport);
+
+  expect(await listInboxItems(user)).toHaveLength(1);
+});
+
+test.each([report, retractedReport])(
+  'a report with status=$status publishes a live event',
+  async (resource) => {
+    const { messages } = await openLiveEventSocket(server, user.token);
+
+    await user.publishResources(resource, observation);
+
+    await expect
+      .poll(() => messages)
+      .toContainEqual({ type: 'changed', topic: 'labResults', profileId: user.profileId });
+  },
+);

@@ -1,0 +1,15 @@
+import { startTestServer } from './start-test-server.ts';
+
+/** Starts another server on the database of `server`. Either one may run a job, so they share fakes. */
+export function startSecondServer({
+  configuration,
+  clock,
+  mailSender,
+  paymentGateway,
+  pushSender,
+}) {
+  return startTestServer({
+    databaseUrl: configuration.DATABASE_URL,
+    overrides: { clock, mailSender, paymentGateway, pushSender },
+  });
+}

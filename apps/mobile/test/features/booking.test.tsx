@@ -49,7 +49,7 @@ async function openRescheduleConfirmStep(device = createFakeDevice()) {
   await pressButton('Reschedule');
   await chooseSlot(newSlot);
   await screen.findByRole('button', { name: 'Confirm new time', disabled: false });
-  return { appointment, newSlot };
+  return { appointment, doctor, newSlot };
 }
 
 test('names the doctor before confirmation when the user chose any doctor', async () => {
@@ -137,6 +137,33 @@ test('reschedules an appointment', async () => {
   await screen.findByText('Appointment booked');
 
   expect(await getAppointment(user, appointment)).toMatchObject({ slotId: newSlot.id });
+});
+
+test('returns to the slot list when the new slot is taken during rescheduling', async () => {
+  const { newSlot } = await openRescheduleConfirmStep();
+  await bookSlot(await createSignedInUser(server), newSlot);
+
+  await pressButton('Confirm new time');
+
+  expect(await screen.findByText('Slot no longer available')).toBeOnTheScreen();
+  expect(screen.getByText('What time?')).toBeOnTheScreen();
+});
+
+test('moves the same appointment to another slot after the first choice is taken', async () => {
+  const { appointment, doctor, newSlot } = await openRescheduleConfirmStep();
+  const laterSlot = await createSlot(server, user, {
+    doctor,
+    startsAt: '2038-03-16T11:00:00+03:00',
+  });
+  await bookSlot(await createSignedInUser(server), newSlot);
+  await pressButton('Confirm new time');
+  await screen.findByText('Slot no longer available');
+
+  await pressButton('11:00');
+  await pressButton('Confirm new time');
+  await screen.findByText('Appointment booked');
+
+  expect(await getAppointment(user, appointment)).toMatchObject({ slotId: laterSlot.id });
 });
 
 test('confirms the new time when the refetch after rescheduling fails', async () => {

@@ -1,6 +1,7 @@
 import { routes } from '@portal/contract/route-table';
 import { createSignedInUser } from '@portal/test-support/users';
 import { act, renderHook } from '@testing-library/react-native';
+import { LanguageProvider } from '../../src/i18n/language-provider';
 import { ConnectionProvider } from '../../src/offline/connection-provider';
 import { DependenciesContext } from '../../src/ports/portal-dependencies';
 import { SessionProvider, useSession } from '../../src/session/session-context';
@@ -13,11 +14,13 @@ async function renderSession(device, user) {
   const { result } = await renderHook(useSession, {
     wrapper: ({ children }) => (
       <DependenciesContext value={device}>
-        <ConnectionProvider>
-          <SessionProvider credentials={credentials} onSessionEnd={jest.fn()}>
-            {children}
-          </SessionProvider>
-        </ConnectionProvider>
+        <LanguageProvider>
+          <ConnectionProvider>
+            <SessionProvider credentials={credentials} onSessionEnd={jest.fn()}>
+              {children}
+            </SessionProvider>
+          </ConnectionProvider>
+        </LanguageProvider>
       </DependenciesContext>
     ),
   });

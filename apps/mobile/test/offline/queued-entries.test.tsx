@@ -96,6 +96,9 @@ test("erases a relative's queued entry after the relative revokes", async () => 
 });
 
 test('sends the queued entry when the cache value cannot be read', async () => {
+  // The development build of TanStack Query logs the failed restore as an error and a warning.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   await queuePulse(user);
   const { getItem } = device.keyValueStorage;
   device.keyValueStorage.getItem = (key) =>

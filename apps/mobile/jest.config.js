@@ -3,6 +3,8 @@ const { availableParallelism } = require('node:os');
 // Expo's own fetch needs a native module. With this variable, the tests use Node's fetch.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
@@ -15,19 +17,36 @@ const TRANSFORMED_PACKAGES = [
   'internmap',
 ];
 
+// These parts of TRANSFORMED_PACKAGES are published as plain CommonJS.
+const PRECOMPILED_PATHS = [
+  '/node_modules/.*/lib/commonjs/',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+];
+
 function createProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJestPath, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
+
+  // Metro passes the same `engine`. Without it, Babel compiles classes and async functions to ES5.
+  const caller = { ...babelOptions.caller, engine: 'hermes' };
+  const transformer = [babelJestPath, { ...babelOptions, caller }];
 
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { [SOURCE_FILE_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      ...PRECOMPILED_PATHS,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'globalThis'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/jest-setup.ts',
+      '<rootDir>/test/support/query-timers.ts',
+    ],
   };
 }
 

@@ -1,5 +1,3 @@
-// This import installs the mocks of the native navigation modules, so it comes first.
-import 'expo-router/testing-library';
 import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
 
@@ -7,6 +5,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// Only adapters use gestures. The real module would load 400 more files, Reanimated among them.
+jest.mock('react-native-gesture-handler', () => ({
+  GestureHandlerRootView: jest.requireActual('react-native').View,
+}));
+
+// The preset's jest.fn() records every call, and React reads the time for every component.
+performance.now = Date.now;
 
 // The screens wait for a real server that other test files use at the same time.
 configure({ asyncUtilTimeout: 20_000 });

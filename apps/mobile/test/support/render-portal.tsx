@@ -1,11 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
-import { getMockContext } from 'expo-router/testing-library';
 import { useEffect } from 'react';
 import { PortalRoot } from '../../src/portal-root';
 import { storeNewSession } from '../../src/session/stored-credentials';
 import { createFakeDevice, type FakeDevice } from './fake-device';
-
-const routeContext = getMockContext('./src/app');
+import { routeContext } from './route-context';
 
 interface PortalOptions {
   /** Starts the app with this user's session stored on the device. */

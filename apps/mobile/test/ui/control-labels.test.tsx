@@ -15,14 +15,14 @@ import { createPharmacy } from '@portal/test-support/pharmacies';
 import { createContact, createSession, createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { isHiddenFromAccessibility, screen, waitFor } from '@testing-library/react-native';
-import { getMockContext } from 'expo-router/testing-library';
 import { chooseLabTest, enterVisitDetails } from '../support/home-care';
 import { enterText, pressButton } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
+import { routeContext } from '../support/route-context';
 import { server } from '../support/server';
 
 // Every route file is a case, so a new screen joins the test automatically.
-const ROUTE_PATTERNS = getMockContext('./src/app')
+const ROUTE_PATTERNS = routeContext
   .keys()
   .filter((file) => !file.includes('_layout') && !file.includes('+native-intent'))
   .map((file) => file.replace(/^\.|\/\([\w-]+\)|(\/index)?\.tsx$/g, '') || '/');

@@ -1,17 +1,15 @@
 import { ApiError } from '@portal/contract/errors';
 import Papa from 'papaparse';
-import { z } from 'zod';
-import { normalizeLabel, type CellSchema } from './parse-cell.ts';
+import type { z } from 'zod';
+import { listImportFields, type ImportField } from './import-fields.ts';
+import { normalizeLabel } from './parse-cell.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 20;
 const MAX_COLUMN_COUNT = 200;
 
-interface CsvColumn {
+interface CsvColumn extends ImportField {
   index: number;
-  field: string;
-  isRequired: boolean;
-  schema: CellSchema;
 }
 
 export interface CsvHeader {
@@ -22,21 +20,9 @@ export interface CsvHeader {
   ignoredLabels: string[];
 }
 
-type Field = Omit<CsvColumn, 'index'>;
-
-function listFields(itemSchema: z.ZodObject): Field[] {
-  const { properties = {}, required = [] } = z.toJSONSchema(itemSchema, { io: 'input' });
-
-  return Object.entries(properties).map(([field, schema]) => ({
-    field,
-    isRequired: required.includes(field),
-    schema: schema as CellSchema,
-  }));
-}
-
 function matchLabels(
   labels: string[],
-  fields: Field[],
+  fields: ImportField[],
 ): Pick<CsvHeader, 'cellCount' | 'columns' | 'ignoredLabels'> {
   const fieldByLabel = new Map(fields.map((field) => [normalizeLabel(field.field), field]));
   const columns: CsvColumn[] = [];
@@ -59,7 +45,7 @@ function matchLabels(
  * from the content fails on a title row and on decimal commas.
  */
 export function findCsvHeader(text: string, itemSchema: z.ZodObject): CsvHeader {
-  const fields = listFields(itemSchema);
+  const fields = listImportFields(itemSchema);
   const candidates = DELIMITERS.flatMap((delimiter) => {
     const { data } = Papa.parse<string[]>(text, {
       delimiter,

@@ -13,6 +13,9 @@ export interface CellSchema {
 const TRUE_LABELS = ['true', 't', 'yes', 'y', '1', 'evet', 'dogru'];
 const FALSE_LABELS = ['false', 'f', 'no', 'n', '0', 'hayir', 'yanlis'];
 
+/** The common error values of Excel, in English and Turkish. */
+const FORMULA_ERROR_PATTERN = /^#(N\/A|YOK|(NAME|AD)\?|(REF|BAŞV|VALUE|DEĞER|DIV\/0|SAYI\/0)!)$/;
+
 /** Makes `Doctor code`, `DOCTOR_CODE` and `doctorCode` equal. */
 export function normalizeLabel(label: string): string {
   return normalizeSearchText(label).replace(/[\s_-]/g, '');
@@ -40,6 +43,10 @@ function parseEnumCell(text: string, values: string[]): string {
 
 /** Converts the text of a cell to the JSON value of its field. Throws `CellError`. */
 export function parseCell(text: string, schema: CellSchema): unknown {
+  // The field's schema decides whether it may be empty.
+  if (text === '') return text;
+  if (FORMULA_ERROR_PATTERN.test(text)) throw new CellError(text, 'is a spreadsheet formula error');
+
   if (schema.enum) return parseEnumCell(text, schema.enum);
   if (schema.format === 'date') return parseDateCell(text);
   if (schema.format === 'clock-time') return parseTimeCell(text);
@@ -50,5 +57,6 @@ export function parseCell(text: string, schema: CellSchema): unknown {
   if (schema.type === 'boolean') return parseBooleanCell(text);
   if (schema.type === 'array') return parseListCell(text);
 
-  return text.normalize('NFC');
+  // Text that is pasted from a web page can have U+00A0 between all words, which prevents wrapping.
+  return text.normalize('NFC').replaceAll('\u00A0', ' ');
 }

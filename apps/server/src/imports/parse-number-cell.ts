@@ -6,8 +6,20 @@ const EXPONENT_NOTATION_PATTERN = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 /** Matches `1001.0` and `1001,00`, but not a code such as `901.000`. */
 const ZERO_FRACTION_PATTERN = /^(\d+)[.,]00?$/;
 
+/** A spreadsheet saves the digits that it displays, so `1.25E+03` can stand for 1250.50. */
+function assertNoExponent(text: string): void {
+  if (EXPONENT_NOTATION_PATTERN.test(text)) {
+    throw new CellError(
+      text,
+      'is in exponent notation and may have lost digits; format the column as text',
+    );
+  }
+}
+
 /** Reads a number that is too small to have a thousands separator, such as a coordinate. */
 export function parseNumberCell(text: string): number {
+  assertNoExponent(text);
+
   const decimal = text.replace(',', '.').replace('−', '-');
   if (!/^[+-]?(\d+\.?\d*|\.\d+)$/.test(decimal)) throw new CellError(text, 'is not a number');
 
@@ -16,6 +28,8 @@ export function parseNumberCell(text: string): number {
 
 /** Reads `1250`, `1250,5`, `1.250,50`, `1,250.50` and `1 250,50` as a decimal string with a point. */
 export function parseAmountCell(text: string): string {
+  assertNoExponent(text);
+
   const compactText = text.replace(/[\s'’](?=\d{3})/g, '');
 
   if (/^\d{1,3}[.,]\d{3}$/.test(compactText)) {
@@ -29,16 +43,12 @@ export function parseAmountCell(text: string): string {
     return compactText.replaceAll('.', '').replace(',', '.');
   if (/^\d{1,3}(,\d{3})+(\.\d+)?$/.test(compactText)) return compactText.replaceAll(',', '');
 
-  throw new CellError(text, 'is not a non-negative number');
+  throw new CellError(text, 'is not a number without a sign, currency or unit');
 }
 
 /** Reads a code, a phone number or an identity number that a spreadsheet may have saved as a number. */
 export function parseIdentifierCell(text: string): string {
-  if (EXPONENT_NOTATION_PATTERN.test(text)) {
-    throw new CellError(
-      text,
-      'is in exponent notation and may have lost digits; format the column as text',
-    );
-  }
+  assertNoExponent(text);
+
   return text.replace(ZERO_FRACTION_PATTERN, '$1').normalize('NFC');
 }

@@ -5,6 +5,10 @@ import { assertNoImportErrors, MAX_IMPORT_ERROR_COUNT, type ImportRow } from './
 import { readCsvTable } from './read-csv-table.ts';
 import { readJsonTable } from './read-json-table.ts';
 
+function describeMissingValue({ input }: { input: unknown }): string | undefined {
+  return input === undefined || input === '' ? 'The value is missing' : undefined;
+}
+
 /** `body` is the bytes of a CSV file or a parsed JSON value. */
 export function readImportBody<Schema extends z.ZodObject>(
   body: unknown,
@@ -21,7 +25,7 @@ export function readImportBody<Schema extends z.ZodObject>(
   const errors: InputError[] = [];
 
   for (const { rowNumber, item, cellErrors } of table.rows) {
-    const result = itemSchema.safeParse(item);
+    const result = itemSchema.safeParse(item, { error: describeMissingValue });
     if (result.success) rows.push({ rowNumber, item: result.data });
 
     const schemaErrors = (result.error?.issues ?? [])

@@ -1,6 +1,10 @@
 import { expect, test } from 'vitest';
 import { parseDateCell, parseTimeCell } from '../../src/imports/parse-date-cell.ts';
-import { parseAmountCell, parseIdentifierCell } from '../../src/imports/parse-number-cell.ts';
+import {
+  parseAmountCell,
+  parseIdentifierCell,
+  parseNumberCell,
+} from '../../src/imports/parse-number-cell.ts';
 
 test.each([
   '2027-01-15',
@@ -40,6 +44,18 @@ test.each(['1250.50', '1250,50', '1.250,50', '1,250.50', '1 250,50'])(
 
 test.each(['1.250', '1,250'])('rejects the ambiguous amount %s', (text) => {
   expect(() => parseAmountCell(text)).toThrow('ambiguous');
+});
+
+test.each(['₺1.250,50', '1250 TL'])('rejects the amount %s because of its currency', (text) => {
+  expect(() => parseAmountCell(text)).toThrow('currency');
+});
+
+test('rejects an amount in exponent notation', () => {
+  expect(() => parseAmountCell('1,25E+03')).toThrow('exponent notation');
+});
+
+test('rejects a coordinate in exponent notation', () => {
+  expect(() => parseNumberCell('4.10E+01')).toThrow('exponent notation');
 });
 
 test.each(['2E10', '901.000', '12.345.670', '0042'])('keeps the identifier %s', (text) => {

@@ -61,6 +61,8 @@ test.each([
     'not UTF-8',
   ],
   ['UTF-16 text', Buffer.from(`\uFEFF${HEADER}`, 'utf16le'), 'not UTF-8'],
+  ['an empty code', `${HEADER}\n,2027-01-15,09:00,09:30,video`, 'doctorCode: The value is missing'],
+  ['an empty date', `${HEADER}\nD1,,09:00,09:30,video`, 'date: The value is missing'],
   ['a missing column', 'doctorCode,date,startTime,kind', 'lacks required columns: endTime'],
   ['a repeated column', `${HEADER},Date`, 'more than one date column'],
   [
@@ -98,6 +100,30 @@ test('reads identifiers that were saved as numbers with a zero fraction', async 
   expect(await server.database.selectFrom('patients').selectAll().execute()).toContainEqual(
     expect.objectContaining({ patientNumber: '1001', identityNumber: '20000000001' }),
   );
+});
+
+test('reads a no-break space as a space', async () => {
+  await importCsv(
+    server,
+    'patients',
+    `${PATIENT_HEADER}\nP2,Sinan\u00A0Örnek,1990-02-01,20000000002`,
+  );
+
+  expect(await server.database.selectFrom('patients').select('name').execute()).toContainEqual({
+    name: 'Sinan Örnek',
+  });
+});
+
+test.each(['#N/A', '#REF!', '#DEĞER!'])('rejects the formula error %s as a name', async (name) => {
+  const { body } = await importCsv(
+    server,
+    'patients',
+    `${PATIENT_HEADER}\nP3,${name},1990-02-01,20000000003`,
+  );
+
+  expect(body.errors).toEqual([
+    { row: 2, field: 'name', message: `"${name}" is a spreadsheet formula error` },
+  ]);
 });
 
 test.each([

@@ -1,17 +1,61 @@
-import { createDoctor, getDirectoryEntry } from '@portal/test-support/directory';
+import { routes } from '@portal/contract/route-table';
+import { createDoctor, createHospital, getDirectoryEntry } from '@portal/test-support/directory';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { postImport } from '../support/import-requests.ts';
 import { createTestServer } from '../support/test-server.ts';
 
 const server = await createTestServer();
+const user = await createSignedInUser(server);
+
+const SLOT = {
+  doctorCode: 'D1',
+  date: '2027-01-15',
+  startTime: '09:00',
+  endTime: '09:30',
+  kind: 'inPerson',
+};
+
+function importSlot(overrides) {
+  const body = JSON.stringify({ items: [{ ...SLOT, ...overrides }] });
+  return postImport(server, 'slots', 'application/json', body);
+}
 
 test('reads null as an omitted optional field', async () => {
-  const user = await createSignedInUser(server);
-
   const doctor = await createDoctor(server, { photoUrl: null });
 
   expect(await getDirectoryEntry(user, doctor)).toMatchObject({ photoUrl: null });
+});
+
+test.each([{ date: '15.01.2027' }, { startTime: '9:00:00' }, { kind: 'IN_PERSON' }])(
+  'reads a slot with %o',
+  async (overrides) => {
+    const doctor = await createDoctor(server);
+    const { id: doctorId } = await getDirectoryEntry(user, doctor);
+
+    await importSlot({ doctorCode: doctor.code, ...overrides });
+
+    expect(
+      await user.api.callRoute(routes.findEarliestSlot, { query: { doctorId, kind: 'inPerson' } }),
+    ).toMatchObject({ slot: { startsAt: '2027-01-15T09:00:00+03:00' } });
+  },
+);
+
+test('reads a number that is sent as a string', async () => {
+  await createHospital(server, { name: 'Quoted', latitude: '38,436' });
+
+  expect(
+    await user.api.callRoute(routes.listHospitals, { query: { search: 'Quoted' } }),
+  ).toMatchObject({ items: [{ latitude: 38.436 }] });
+});
+
+test.each([
+  ['03/04/2027', 'Row 1, date: "03/04/2027" is ambiguous'],
+  [null, 'Row 1, date: The value is missing'],
+])('names the cause for date=%s', async (date, expectedMessage) => {
+  const { body } = await importSlot({ date });
+
+  expect(body.message).toContain(expectedMessage);
 });
 
 test('rejects text that is not UTF-8', async () => {

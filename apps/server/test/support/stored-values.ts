@@ -6,19 +6,17 @@ export async function readAllRows(database) {
     await sql`select tablename from pg_tables where schemaname = 'public' order by 1`.execute(
       database,
     );
-  const rowsByTable = new Map<string, Record<string, unknown>[]>();
+  const selections = tables.rows.map(
+    ({ tablename }) => sql`
+      select ${tablename}::text as table_name,
+        array(select to_jsonb(t) from ${sql.table(tablename)} t order by 1) as rows
+    `,
+  );
+  const result = await sql.join(selections, sql`union all`).execute(database);
 
-  for (const { tablename } of tables.rows) {
-    const result =
-      await sql`select to_jsonb(t) as row from ${sql.table(tablename)} t order by 1`.execute(
-        database,
-      );
-    rowsByTable.set(
-      tablename,
-      result.rows.map(({ row }) => row),
-    );
-  }
-  return rowsByTable;
+  return new Map<string, Record<string, unknown>[]>(
+    result.rows.map(({ tableName, rows }) => [tableName, rows]),
+  );
 }
 
 /** Finds the stored values for a request field: `unitCode` matches that column, or `code` of `units`. */

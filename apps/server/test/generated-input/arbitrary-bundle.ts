@@ -1,0 +1,67 @@
+import { buildBundle, buildObservation, buildReport } from '@portal/test-support/lab-results';
+import * as fc from 'fast-check';
+import { z } from 'zod';
+import {
+  diagnosticReportSchema,
+  LOINC_SYSTEM,
+  observationSchema,
+  resourceHeaderSchema,
+  resourceVersionSchema,
+  UCUM_SYSTEM,
+} from '../../src/features/lab-results/fhir-schemas.ts';
+import { buildArbitraryInput, mixInFaults } from './arbitrary-input.ts';
+
+// Repeated ids make a bundle amend, retract and refer to the resources of earlier bundles.
+const RESOURCE_IDS = [...'abcdefghijklmnopqrstuvwxyz'];
+
+// The import skips a resource whose stored status is later, so most resources share one status.
+const status = mixInFaults(
+  fc.constant('final'),
+  fc.constantFrom(...resourceVersionSchema.shape.status.options),
+);
+
+const KNOWN_VALUES = {
+  id: RESOURCE_IDS,
+  reference: ['Patient/patient', '#a', ...RESOURCE_IDS.map((id) => `Observation/${id}`)],
+  resourceType: ['Observation', 'Patient', 'DiagnosticReport'],
+  system: [LOINC_SYSTEM, UCUM_SYSTEM],
+  code: ['laboratory', 'MR', 'HH', 'normal', 'mg/dL'],
+};
+
+/** Generates an id, a status and up to two other elements of those that the import reads. */
+function buildOverrides(resourceSchema: z.ZodObject) {
+  const elements = Object.entries({ ...resourceHeaderSchema.shape, ...resourceSchema.shape }).map(
+    ([name, schema]) =>
+      buildArbitraryInput(z.object({ [name]: schema }), (field) => KNOWN_VALUES[field] ?? []),
+  );
+  const version = fc.record({ id: fc.constantFrom(...RESOURCE_IDS), status });
+
+  return fc
+    .tuple(version, fc.array(fc.oneof(...elements), { maxLength: 2 }))
+    .map(([versionElements, otherElements]) =>
+      Object.assign({}, versionElements, ...otherElements),
+    );
+}
+
+function buildContainingReport(observations, overrides) {
+  const result = observations.map(({ id }) => ({ reference: `#${id}` }));
+  return buildReport([], { contained: observations, result, ...overrides });
+}
+
+export function buildArbitraryBundle(patientNumber: string) {
+  const observations = fc.uniqueArray(buildOverrides(observationSchema).map(buildObservation), {
+    selector: ({ id }) => id,
+    maxLength: 3,
+  });
+
+  return fc
+    .tuple(observations, buildOverrides(diagnosticReportSchema))
+    .chain(([results, overrides]) =>
+      fc.constantFrom(
+        results,
+        [buildReport(results, overrides), ...results],
+        [buildContainingReport(results, overrides)],
+      ),
+    )
+    .map((resources) => buildBundle(patientNumber, resources));
+}

@@ -1,0 +1,57 @@
+import { routes } from '@portal/contract/route-table';
+import type * as fc from 'fast-check';
+import { expect } from 'vitest';
+import { postImport } from '../support/import-requests.ts';
+import { listStoredFiles } from '../support/stored-documents.ts';
+import { readAllRows } from '../support/stored-values.ts';
+import { checkGeneratedInput } from './check-generated-input.ts';
+
+interface GeneratedImports {
+  collection: string;
+  contentType: string;
+  body: fc.Arbitrary<string | Buffer>;
+  inputCount: number;
+}
+
+async function readStoredData(server) {
+  return { rowsByTable: await readAllRows(server.database), files: await listStoredFiles(server) };
+}
+
+/** Expects each import to succeed, or to get a 4xx status and change no table and no file. */
+export async function checkGeneratedImports(
+  server,
+  { collection, contentType, body, inputCount }: GeneratedImports,
+) {
+  // A pending job could otherwise change rows during a refused import.
+  await server.runDueJobs();
+  let expectedData = await readStoredData(server);
+
+  return checkGeneratedInput(body, inputCount, async (content) => {
+    const { status } = await postImport(server, collection, contentType, content);
+    expect(status).toBeLessThan(500);
+
+    if (status === 200) {
+      expectedData = await readStoredData(server);
+    } else {
+      expect(await readStoredData(server)).toEqual(expectedData);
+    }
+    return status;
+  });
+}
+
+/** A value that an import accepts can still fail the schema of a response that contains it. */
+export async function expectReadablePatientViews(server, user) {
+  const paths = Object.values(routes)
+    .filter(({ method, access }) => method === 'GET' && ['session', 'profile'].includes(access))
+    .map(({ path }) => path.replace(':profileId', user.profileId))
+    .filter((path) => !path.includes(':'));
+
+  for (const path of paths) {
+    const response = await fetch(server.url + path, {
+      headers: { authorization: `Bearer ${user.token}` },
+    });
+    await response.arrayBuffer();
+
+    expect(response.status, path).toBeLessThan(500);
+  }
+}

@@ -1,0 +1,102 @@
+import { routes } from '@portal/contract/route-table';
+import { createDoctor, createHospital, createUnit } from '@portal/test-support/directory';
+import { publishFacilityDocument } from '@portal/test-support/documents';
+import { createLabTest } from '@portal/test-support/home-care';
+import { createArticle } from '@portal/test-support/library';
+import { createLinkedPatient } from '@portal/test-support/patients';
+import { createPdf } from '@portal/test-support/pdf';
+import { createSignedInUser } from '@portal/test-support/users';
+import { publishFollowUp, publishVisit } from '@portal/test-support/visits';
+import * as fc from 'fast-check';
+import { beforeEach, expect, test } from 'vitest';
+import { createTestServer } from '../support/test-server.ts';
+import { buildArbitraryCsv } from './arbitrary-csv.ts';
+import { buildArbitraryInput } from './arbitrary-input.ts';
+import { checkGeneratedImports, expectReadablePatientViews } from './import-checks.ts';
+
+const CODE = 'A';
+const SLOT = {
+  doctorCode: CODE,
+  date: '2027-01-10',
+  startTime: '08:00',
+  endTime: '08:30',
+  kind: 'inPerson',
+};
+const KNOWN_VALUES = {
+  code: [CODE, 'B'],
+  hospitalCode: [CODE],
+  unitCode: [CODE],
+  doctorCode: [CODE],
+  patientNumber: [CODE],
+  visitCode: [CODE],
+  testCodes: [CODE],
+  articleCode: [CODE],
+  identityNumber: ['20000000001'],
+  currency: ['TRY'],
+  languages: ['tr', 'en'],
+  date: [SLOT.date],
+  startTime: [SLOT.startTime],
+  endTime: [SLOT.endTime],
+  contentBase64: [createPdf().toString('base64')],
+};
+
+function listKnownValues(fieldName: string) {
+  return KNOWN_VALUES[fieldName] ?? [];
+}
+
+const server = await createTestServer();
+const user = await createSignedInUser(server);
+
+const imports = Object.values(routes)
+  .filter((route) => route.itemSchema)
+  .map(({ path, itemSchema }) => ({ collection: path.split('/').at(-1), itemSchema }));
+
+// Gives CODE a record in each collection that a row can refer to or retract.
+beforeEach(async () => {
+  await createHospital(server, { code: CODE });
+  await createUnit(server, { code: CODE, hospitalCode: CODE });
+  await createDoctor(server, { code: CODE, unitCode: CODE });
+  await server.backOffice.callRoute(routes.importSlots, { body: { items: [SLOT] } });
+  await createLabTest(server, { code: CODE });
+  await createArticle(server, { code: CODE });
+
+  const patient = await createLinkedPatient(server, { ...user, patientNumber: CODE });
+  const visit = await publishVisit(server, patient, { code: CODE, doctorCode: CODE });
+  await publishFollowUp(server, visit, { code: CODE });
+  await publishFacilityDocument(server, patient, { code: CODE });
+});
+
+test.each(imports)(
+  'generated CSV for $collection is imported, or refused without a change',
+  async ({ collection, itemSchema }) => {
+    const countByStatus = await checkGeneratedImports(server, {
+      collection,
+      contentType: 'text/csv',
+      body: buildArbitraryCsv(itemSchema, listKnownValues),
+      inputCount: 15,
+    });
+
+    expect(countByStatus[200]).toBeGreaterThan(0);
+    await expectReadablePatientViews(server, user);
+  },
+);
+
+test.each(imports)(
+  'generated JSON for $collection is imported, or refused without a change',
+  async ({ collection, itemSchema }) => {
+    const items = fc.array(buildArbitraryInput(itemSchema, listKnownValues), {
+      minLength: 1,
+      maxLength: 2,
+    });
+
+    const countByStatus = await checkGeneratedImports(server, {
+      collection,
+      contentType: 'application/json',
+      body: fc.record({ items }).map((body) => JSON.stringify(body)),
+      inputCount: 15,
+    });
+
+    expect(countByStatus[200]).toBeGreaterThan(0);
+    await expectReadablePatientViews(server, user);
+  },
+);

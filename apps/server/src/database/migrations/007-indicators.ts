@@ -26,10 +26,11 @@ export const indicatorsMigration = `
     primary key (profile_id, id),
     check ((type = 'bloodPressure') = (diastolic is not null))
   );
-  -- Only the primary key starts with profile_id. Otherwise the planner, which expects few rows per
-  -- profile, can pick an index that reads a whole history to find one id.
+  -- This index does not start with profile_id. Otherwise the planner, which expects few rows per
+  -- profile, can pick it and read a whole history to find one id.
   create index on indicator_entries (type, profile_id, measured_at, id);
-  create index on indicator_entries (external_record_id, profile_id)
+  -- profile_id comes first, so that one import writes to adjacent index pages.
+  create index on indicator_entries (profile_id, external_record_id)
     where external_record_id is not null;
 
   -- Keeps a repeated create or a later sync from restoring an entry that the user deleted.

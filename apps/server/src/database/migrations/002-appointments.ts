@@ -44,8 +44,15 @@ export const appointmentsMigration = `
   create index on doctors (unit_id);
   create index on doctors (search_text, id);
 
+  -- A time-ordered UUID (RFC 9562), so that an import appends to the primary key index.
+  create function generate_uuid_v7() returns uuid language sql volatile
+  return (
+    lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0')
+    || '7' || substr(gen_random_uuid()::text, 16)
+  )::uuid;
+
   create table slots (
-    id uuid primary key default gen_random_uuid(),
+    id uuid primary key default generate_uuid_v7(),
     doctor_id uuid not null references doctors,
     starts_at timestamptz not null,
     ends_at timestamptz not null check (ends_at > starts_at),

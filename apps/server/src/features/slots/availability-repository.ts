@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@portal/contract/search-text';
-import type { Slot, SlotFilter } from '@portal/contract/slots';
+import type { AppointmentKind, Slot, SlotFilter } from '@portal/contract/slots';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
@@ -7,6 +7,9 @@ import { requireRecord } from '../../http/require-record.ts';
 type TakenSlot = Slot & { unitId: string };
 
 const SLOT_COLUMNS = sql`slots.id, slots.doctor_id, slots.kind, slots.starts_at, slots.ends_at`;
+
+// Picks one of several doctors who are free at the same time, without favouring any.
+const TIE_BREAKER = sql`uuid_hash(slots.id)`;
 
 /** The one definition of "available", for a query that joins `slots` and `doctors`. */
 function buildAvailabilityCondition(now: Date): RawBuilder<boolean> {
@@ -29,13 +32,27 @@ function buildDoctorCondition({
   return sql`doctors.unit_id in (select id from units where search_text = ${searchText})`;
 }
 
-/** The FROM and WHERE clauses of the available slots that match `filter`. */
-function buildAvailableSlotClauses(filter: SlotFilter, now: Date): RawBuilder<unknown> {
+/** A lateral subquery of `doctors`. Its order keeps the planner from reading a doctor per slot. */
+function selectDoctorSlots(
+  kind: AppointmentKind,
+  now: Date,
+  condition = sql`true`,
+): RawBuilder<Slot> {
   return sql`
-    from slots join doctors on doctors.id = slots.doctor_id
-    where ${buildAvailabilityCondition(now)}
-      and ${buildDoctorCondition(filter)} and slots.kind = ${filter.kind}
+    select ${SLOT_COLUMNS} from slots
+    where doctor_id = doctors.id and kind = ${kind} and ${buildAvailabilityCondition(now)} and ${condition}
+    order by starts_at
   `;
+}
+
+function buildPeriodCondition(
+  firstDate: string,
+  duration: '1 day' | '1 month',
+): RawBuilder<boolean> {
+  return sql`(
+    starts_at >= ${firstDate}::timestamptz
+    and starts_at < ${firstDate}::timestamptz + interval ${sql.lit(duration)}
+  )`;
 }
 
 export async function listAvailableDates(
@@ -43,30 +60,28 @@ export async function listAvailableDates(
   filter: SlotFilter & { month: string },
   now: Date,
 ): Promise<string[]> {
-  const firstDate = `${filter.month}-01`;
+  const monthCondition = buildPeriodCondition(`${filter.month}-01`, '1 month');
   const { rows } = await sql<{ date: string }>`
     select distinct starts_at::date as date
-    ${buildAvailableSlotClauses(filter, now)}
-      and starts_at >= ${firstDate}::timestamptz
-      and starts_at < ${firstDate}::timestamptz + interval '1 month'
+    from doctors cross join lateral (${selectDoctorSlots(filter.kind, now, monthCondition)}) as slots
+    where ${buildDoctorCondition(filter)}
     order by date
   `.execute(database);
 
   return rows.map((row) => row.date);
 }
 
-/** Where several doctors are free at one time, the order of their random slot ids picks one. */
 export async function listAvailableSlots(
   database: Database,
   filter: SlotFilter & { date: string },
   now: Date,
 ): Promise<Slot[]> {
+  const dayCondition = buildPeriodCondition(filter.date, '1 day');
   const { rows } = await sql<Slot>`
-    select distinct on (starts_at) ${SLOT_COLUMNS}
-    ${buildAvailableSlotClauses(filter, now)}
-      and starts_at >= ${filter.date}::timestamptz
-      and starts_at < ${filter.date}::timestamptz + interval '1 day'
-    order by starts_at, slots.id
+    select distinct on (starts_at) slots.*
+    from doctors cross join lateral (${selectDoctorSlots(filter.kind, now, dayCondition)}) as slots
+    where ${buildDoctorCondition(filter)}
+    order by starts_at, ${TIE_BREAKER}
   `.execute(database);
 
   return rows;
@@ -78,14 +93,10 @@ export async function findEarliestSlot(
   now: Date,
 ): Promise<Slot | undefined> {
   const { rows } = await sql<Slot>`
-    select first_slots.*
-    from doctors cross join lateral (
-      select ${SLOT_COLUMNS} from slots
-      where doctor_id = doctors.id and kind = ${filter.kind} and ${buildAvailabilityCondition(now)}
-      order by starts_at limit 1
-    ) as first_slots
+    select slots.*
+    from doctors cross join lateral (${selectDoctorSlots(filter.kind, now)} limit 1) as slots
     where ${buildDoctorCondition(filter)}
-    order by starts_at, first_slots.id limit 1
+    order by starts_at, ${TIE_BREAKER} limit 1
   `.execute(database);
 
   return rows[0];

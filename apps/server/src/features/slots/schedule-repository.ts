@@ -23,13 +23,21 @@ interface Overlap {
   otherStartsAt: string;
 }
 
-/** A table expression named `imported`, with one array parameter per column. */
-function buildKeyTable(rows: SlotKeyRow[]): RawBuilder<unknown> {
-  return sql`unnest(
-    ${rows.map((row) => row.rowNumber)}::integer[],
-    ${rows.map((row) => row.doctorId)}::uuid[],
-    ${rows.map((row) => row.startsAt)}::timestamptz[]
-  ) as imported (row_number, doctor_id, starts_at)`;
+/** Defines `imported` and `doctor_ranges`. A join with the latter avoids a scan of all slots. */
+function buildImportCtes(rows: SlotKeyRow[]): RawBuilder<unknown> {
+  return sql`
+    imported (row_number, doctor_id, starts_at) as (
+      select * from unnest(
+        ${rows.map((row) => row.rowNumber)}::integer[],
+        ${rows.map((row) => row.doctorId)}::uuid[],
+        ${rows.map((row) => row.startsAt)}::timestamptz[]
+      )
+    ),
+    doctor_ranges as (
+      select doctor_id, min(starts_at) as first_start, max(starts_at) as last_start
+      from imported group by doctor_id
+    )
+  `;
 }
 
 /** Locks the stored slots that have the keys of `rows`, in id order, and maps them by row number. */
@@ -38,8 +46,10 @@ export async function lockStoredSlots(
   rows: SlotKeyRow[],
 ): Promise<Map<number, StoredSlot>> {
   const result = await sql<StoredSlot>`
+    with ${buildImportCtes(rows)}
     select imported.row_number, slots.id, slots.ends_at, slots.kind, slots.taken
-    from ${buildKeyTable(rows)} join slots using (doctor_id, starts_at)
+    from slots join doctor_ranges using (doctor_id) join imported using (doctor_id, starts_at)
+    where slots.starts_at between first_start and last_start
     order by slots.id
     for no key update of slots
   `.execute(transaction);
@@ -71,11 +81,7 @@ export async function listOverlaps(
   rows: SlotKeyRow[],
 ): Promise<Overlap[]> {
   const result = await sql<Overlap>`
-    with imported as (select * from ${buildKeyTable(rows)}),
-    doctor_ranges as (
-      select doctor_id, min(starts_at) as first_start, max(starts_at) as last_start
-      from imported group by doctor_id
-    ),
+    with ${buildImportCtes(rows)},
     adjacent_slots as (
       select doctor_id, starts_at, ends_at,
         lead(starts_at) over (partition by doctor_id order by starts_at) as next_starts_at

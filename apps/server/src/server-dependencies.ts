@@ -1,3 +1,4 @@
+import type { SessionLoader } from './access/session-loader.ts';
 import type { SessionTokens } from './access/session-tokens.ts';
 import type { Configuration } from './configuration.ts';
 import type { Database } from './database/database.ts';
@@ -29,5 +30,6 @@ export interface ServerDependencies extends EntryPointDependencies {
   database: Database;
   databaseListener: DatabaseListener;
   jobQueue: JobQueue;
+  sessionLoader: SessionLoader;
   sessionTokens: SessionTokens;
 }

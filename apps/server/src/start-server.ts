@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Clock as JobClock } from 'pg-boss';
+import { createSessionLoader } from './access/session-loader.ts';
 import { createSessionTokens } from './access/session-tokens.ts';
 import { createServer } from './create-server.ts';
 import { createDatabase } from './database/database.ts';
@@ -28,20 +29,20 @@ export async function startServer(
   entryPointDependencies: EntryPointDependencies,
   { jobClock, extendServer }: StartOptions = {},
 ): Promise<RunningServer> {
-  const { configuration, logger } = entryPointDependencies;
+  const { configuration, logger, clock } = entryPointDependencies;
 
   const database = createDatabase(configuration, logger);
   await migrateDatabase(database);
 
   const databaseListener = new DatabaseListener(configuration.DATABASE_URL, logger);
   const jobQueue = new JobQueue(configuration, logger, jobClock);
-  const sessionTokens = createSessionTokens(configuration.SIGNING_SECRET);
   const dependencies = {
     ...entryPointDependencies,
     database,
     databaseListener,
     jobQueue,
-    sessionTokens,
+    sessionLoader: createSessionLoader(database, clock),
+    sessionTokens: createSessionTokens(configuration.SIGNING_SECRET),
   };
 
   registerJobs(dependencies);

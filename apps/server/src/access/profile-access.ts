@@ -1,9 +1,7 @@
 import { ApiError } from '@portal/contract/errors';
 import { idSchema } from '@portal/contract/fields';
-import { sql, type RawBuilder } from 'kysely';
-import { defineQuery, type Placeholders, type QueryValue } from '../database/compiled-query.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
-import { requireValidSession, selectSession, type Session } from './sessions.ts';
+import { requireValidSession, type Session } from './sessions.ts';
 
 declare const authorizedBrand: unique symbol;
 
@@ -19,35 +17,12 @@ export interface OwnedProfile {
 /** Proof of ownership and active consent. Only `requireProfileAccess` creates one. */
 export type AuthorizedProfile = OwnedProfile & { readonly [authorizedBrand]: true };
 
-type AccessDependencies = Pick<ServerDependencies, 'database' | 'clock'>;
-
-/** True for a row of `profiles` whose consent is active and has not expired at `now`. */
-export function buildActiveConsentCondition(now: QueryValue<Date>): RawBuilder<boolean> {
-  return sql`(
-    profiles.consent_status = 'active'
-    and coalesce(profiles.consent_expires_at > ${now}, true)
-  )`;
-}
+type AccessDependencies = Pick<ServerDependencies, 'database' | 'clock' | 'sessionLoader'>;
 
 // A missing profile and a forbidden one get the same error, so that neither is revealed.
 function createProfileNotFoundError(): ApiError {
   return new ApiError('not_found', 'profileId is not an accessible profile of this account');
 }
-
-const querySessionWithProfile = defineQuery(
-  (database, values: Placeholders<{ sessionId: string; profileId: string | null; now: Date }>) =>
-    selectSession(database, values)
-      .leftJoin('profiles', (join) =>
-        join
-          .onRef('profiles.ownerUserId', '=', 'sessions.userId')
-          .on('profiles.id', '=', values.profileId),
-      )
-      .select([
-        'profiles.id as profileId',
-        'profiles.patientId',
-        buildActiveConsentCondition(values.now).as('hasActiveConsent'),
-      ]),
-);
 
 /** Also checks that the session is valid. `sessionId` must come from a verified signature. */
 export async function requireProfileOwnership(
@@ -55,10 +30,9 @@ export async function requireProfileOwnership(
   { id: sessionId }: Pick<Session, 'id'>,
   profileId: string,
 ): Promise<OwnedProfile> {
-  const [row] = await querySessionWithProfile(dependencies.database, {
+  const row = await dependencies.sessionLoader.load({
     sessionId,
-    profileId: idSchema.safeParse(profileId).data ?? null,
-    now: dependencies.clock.now(),
+    profileId: idSchema.safeParse(profileId).data,
   });
 
   const session = await requireValidSession(dependencies, row);

@@ -1,12 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
-import { defineQuery, type Placeholders } from '../database/compiled-query.ts';
 import type { Database } from '../database/database.ts';
-import type { DB, Sessions } from '../database/tables.generated.ts';
 import { publishSessionEnd } from '../events/publish-live-event.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { addMilliseconds } from '../time/instants.ts';
+import type { SessionRow } from './session-loader.ts';
 
 const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -19,11 +17,14 @@ export interface Session {
   userId: string;
 }
 
-type SessionDependencies = Pick<ServerDependencies, 'database' | 'clock' | 'sessionTokens'>;
+type SessionDependencies = Pick<
+  ServerDependencies,
+  'database' | 'clock' | 'sessionLoader' | 'sessionTokens'
+>;
 
 /** Returns the token of a new session. */
 export async function createSession(
-  { database, clock, sessionTokens }: SessionDependencies,
+  { database, clock, sessionTokens }: Omit<SessionDependencies, 'sessionLoader'>,
   userId: string,
 ): Promise<string> {
   const now = clock.now().toISOString();
@@ -35,20 +36,6 @@ export async function createSession(
 
   return sessionTokens.signToken({ sessionId: session.id, userId });
 }
-
-type SessionRow = Selectable<Sessions>;
-
-export function selectSession(
-  database: Database,
-  { sessionId }: Placeholders<{ sessionId: string }>,
-): SelectQueryBuilder<DB, 'sessions', SessionRow> {
-  return database
-    .selectFrom('sessions')
-    .select(['sessions.id', 'sessions.userId', 'sessions.createdAt', 'sessions.lastUsedAt'])
-    .where('sessions.id', '=', sessionId);
-}
-
-const querySession = defineQuery(selectSession);
 
 function isExpired({ createdAt, lastUsedAt }: SessionRow, now: Date): boolean {
   return (
@@ -81,7 +68,7 @@ export async function requireSessionById(
   dependencies: SessionDependencies,
   sessionId: string,
 ): Promise<Session> {
-  const [row] = await querySession(dependencies.database, { sessionId });
+  const row = await dependencies.sessionLoader.load({ sessionId });
   return requireValidSession(dependencies, row);
 }
 

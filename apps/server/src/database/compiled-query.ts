@@ -24,12 +24,15 @@ function createPlaceholders<Values extends object>(values: Values): Placeholders
  * Use it on the most frequent routes, where building the SQL would be a quarter of the request.
  */
 export function defineQuery<Values extends Record<string, unknown>, Row>(
-  buildQuery: (database: Database, placeholders: Placeholders<Values>) => Compilable<Row>,
+  buildQuery: (
+    database: Database,
+    placeholders: Placeholders<Values>,
+  ) => Compilable<Row> | RawBuilder<Row>,
 ): (database: Database, values: Values) => Promise<Row[]> {
   let compiledQuery: CompiledQuery<Row> | undefined;
 
   return async (database, values) => {
-    compiledQuery ??= buildQuery(database, createPlaceholders(values)).compile();
+    compiledQuery ??= buildQuery(database, createPlaceholders(values)).compile(database);
     const parameters = compiledQuery.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name] : parameter,
     );

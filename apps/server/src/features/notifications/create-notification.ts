@@ -2,7 +2,7 @@ import type { Appointment } from '@portal/contract/appointments';
 import type { Language } from '@portal/contract/fields';
 import type { NotificationType } from '@portal/contract/notifications';
 import type { SelectQueryBuilder } from 'kysely';
-import { buildActiveConsentCondition } from '../../access/profile-access.ts';
+import { buildActiveConsentCondition } from '../../access/consent-condition.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@portal/contract/durations';
 import { sql } from 'kysely';
-import { buildActiveConsentCondition } from '../../access/profile-access.ts';
+import { buildActiveConsentCondition } from '../../access/consent-condition.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { addMilliseconds } from '../../time/instants.ts';
 import { lockAnyAppointment } from '../appointments/appointment-repository.ts';

@@ -2,7 +2,7 @@ import type { InboxItem, NotificationType } from '@portal/contract/notifications
 import type { Page, PageQuery } from '@portal/contract/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { buildActiveConsentCondition } from '../../access/profile-access.ts';
+import { buildActiveConsentCondition } from '../../access/consent-condition.ts';
 import type { QueryValue } from '../../database/compiled-query.ts';
 import type { Database } from '../../database/database.ts';
 import { createPage, decodeCursor } from '../../database/pagination.ts';

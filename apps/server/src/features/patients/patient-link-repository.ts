@@ -1,7 +1,7 @@
 import { ADULT_AGE_YEARS } from '@portal/contract/family';
 import type { Language } from '@portal/contract/fields';
 import { sql, type RawBuilder } from 'kysely';
-import { buildActiveConsentCondition } from '../../access/profile-access.ts';
+import { buildActiveConsentCondition } from '../../access/consent-condition.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { ProfileRow } from '../family/profile-repository.ts';
 

@@ -1,7 +1,7 @@
 import type { Appointment } from '@portal/contract/appointments';
 import { formatDoctorName } from '@portal/contract/directory';
 import type { CallDetails } from '@portal/contract/video-calls';
-import { buildActiveConsentCondition } from '../../access/profile-access.ts';
+import { buildActiveConsentCondition } from '../../access/consent-condition.ts';
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 import { requireRecord } from '../../http/require-record.ts';

@@ -1,21 +1,26 @@
 import type { Appointment } from '@portal/contract/appointments';
-import type { Transaction } from '../../database/database.ts';
+import type { Database, Transaction } from '../../database/database.ts';
 import { publishProfileEvent } from '../../events/publish-live-event.ts';
 import { insertFeedEvent } from '../event-feed/event-feed-repository.ts';
 
-/** Tells the back office and the patient's open apps about a change, when `transaction` commits. */
-export async function publishAppointmentChange(
+/** Reports a change of `appointment` to the back office. */
+export async function insertAppointmentFeedEvent(
   transaction: Transaction,
   type: 'appointmentBooked' | 'appointmentRescheduled' | 'appointmentCancelled',
-  appointment: Appointment,
+  { id, doctor, kind, startsAt, cancelledBy }: Appointment,
   now: Date,
 ): Promise<void> {
-  const { id, profileId, doctor, kind, startsAt, cancelledBy } = appointment;
-
   await insertFeedEvent(
     transaction,
     { type, data: { appointmentId: id, doctorCode: doctor.code, kind, startsAt, cancelledBy } },
     now,
   );
-  await publishProfileEvent(transaction, profileId, { topic: 'appointments', recordId: id });
+}
+
+/** Reports a change of `appointment` to the patient's open apps. */
+export async function publishAppointmentEvent(
+  database: Database,
+  { id, profileId }: Appointment,
+): Promise<void> {
+  await publishProfileEvent(database, profileId, { topic: 'appointments', recordId: id });
 }

@@ -91,6 +91,17 @@ test('a repeated request returns the same appointment', async () => {
   expect(second).toEqual(first);
 });
 
+test('a request repeated after a cancellation does not book again', async () => {
+  const slot = await createSlot(server, user);
+  const { id } = await bookSlot(user, slot);
+  await user.api.callRoute(routes.cancelAppointment, {
+    params: { profileId: user.profileId, appointmentId: id },
+  });
+
+  expect(await bookSlot(user, slot, id)).toMatchObject({ status: 'cancelled' });
+  expect(await bookSlot(user, slot)).toMatchObject({ status: 'booked' });
+});
+
 test("refuses the id of another profile's appointment", async () => {
   const otherAppointment = await createAppointment(server, await createSignedInUser(server));
 

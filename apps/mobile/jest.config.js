@@ -45,7 +45,7 @@ function createProject(platform, testMatch) {
     sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'globalThis'],
     setupFilesAfterEnv: [
       '<rootDir>/test/support/jest-setup.ts',
-      '<rootDir>/test/support/query-timers.ts',
+      '<rootDir>/test/support/timer-cleanup.ts',
     ],
   };
 }
@@ -57,6 +57,7 @@ module.exports = {
   testTimeout: 180_000,
   maxWorkers: Math.min(availableParallelism(), 3),
   workerIdleMemoryLimit: '1500MB',
+  // On a busy machine, a worker needs more than the default of 500 ms to close its sockets.
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/test/acceptance/*.test.tsx']),

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, TONE_COLORS, useColors, type ColorName, type Tone } from './theme';
 
 export type IconComponent = LucideIcon;
 
 /** Decorative: the adjacent text or the enclosing control carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'brand',
   size = 24,
@@ -22,7 +22,7 @@ export function Icon({
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted square. */
 export function IconTile({

@@ -1,7 +1,6 @@
 import { DAY_MS } from '@portal/contract/durations';
-import { area, line } from 'd3-shape';
 import { memo, type ReactNode } from 'react';
-import { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
+import { Circle, G, Line, Path, Polygon, Polyline, Rect, Text } from 'react-native-svg';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useColors, type ColorName } from '../theme';
 import {
@@ -84,33 +83,38 @@ function SeriesLine({
   color: string;
   scales: ChartScales;
 }): ReactNode {
-  const getX = (point: ChartPoint): number => xScale(getAxisTime(point.time));
-  const getY = (point: ChartPoint): number => yScale(point.value);
-  const getMinY = (point: ChartPoint): number => yScale(point.min ?? point.value);
-  const getMaxY = (point: ChartPoint): number => yScale(point.max ?? point.value);
+  const positions = points.map(({ time, value, min, max }) => ({
+    x: xScale(getAxisTime(time)),
+    y: yScale(value),
+    minY: yScale(min ?? value),
+    maxY: yScale(max ?? value),
+  }));
+  const lineCoordinates = positions.map(({ x, y }) => `${x},${y}`);
+  const bandCoordinates = [
+    ...positions.map(({ x, maxY }) => `${x},${maxY}`),
+    ...positions.map(({ x, minY }) => `${x},${minY}`).reverse(),
+  ];
 
   return (
     <G>
       {/* The stroke keeps the range of one day visible when the band is under a pixel wide. */}
-      <Path
-        d={area(getX, getMinY, getMaxY)(points) ?? ''}
+      <Polygon
+        points={bandCoordinates.join(' ')}
         fill={color}
         stroke={color}
         strokeWidth={2}
         strokeLinejoin="round"
         opacity={BAND_OPACITY}
       />
-      <Path
-        d={line(getX, getY)(points) ?? ''}
+      <Polyline
+        points={lineCoordinates.join(' ')}
         fill="none"
         stroke={color}
         strokeWidth={2}
         strokeLinejoin="round"
       />
       {points.length <= MAX_MARKER_COUNT &&
-        points.map((point, index) => (
-          <Circle key={index} cx={getX(point)} cy={getY(point)} r={3} fill={color} />
-        ))}
+        positions.map(({ x, y }, index) => <Circle key={index} cx={x} cy={y} r={3} fill={color} />)}
     </G>
   );
 }

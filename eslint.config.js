@@ -49,6 +49,13 @@ export default defineConfig(
     rules: {
       // Metro evaluates a required JSON file on first use, which keeps a large one out of startup.
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.json$'] }],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@hookform/resolvers/zod',
+          message: 'It bundles a second copy of react-hook-form. Use createSchemaResolver.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         { name: 'Temporal', message: HERMES_MESSAGE },

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { personalDetailsSchema, type PersonalDetails } from '@portal/contract/account';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../session/session-context';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
+import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { ErrorNotice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
 import { useSavePersonalDetails } from './account-queries';
@@ -16,7 +16,7 @@ export function FirstLaunchScreen(): ReactNode {
   const { signOut } = useSession();
   const saveDetails = useSavePersonalDetails();
   const form = useForm<PersonalDetails>({
-    resolver: zodResolver(personalDetailsSchema),
+    resolver: createSchemaResolver(personalDetailsSchema),
     defaultValues: { identityType: 'nationalId' },
   });
 

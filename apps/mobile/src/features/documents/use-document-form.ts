@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { documentDetailsSchema, type DocumentDetails } from '@portal/contract/documents';
 import { normalizeDrugName } from '@portal/contract/drug-names';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { getDrugNameIndex } from './drug-name-index';
 
 const formValuesSchema = documentDetailsSchema.extend({
@@ -39,7 +39,7 @@ export function useDocumentForm({
   rxNames = [],
 }: Partial<DocumentDetails>): DocumentForm {
   return useForm<DocumentFormValues, unknown, DocumentDetails>({
-    resolver: zodResolver(formSchema),
+    resolver: createSchemaResolver(formSchema),
     defaultValues: { category, date, facility, note, rxNames, typedRxName: '' },
   });
 }

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { relativeRelationSchema, type NewRelative } from '@portal/contract/family';
 import { identitySchema } from '@portal/contract/identity';
 import { router } from 'expo-router';
@@ -9,6 +8,7 @@ import type { z } from 'zod';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { ChoiceField } from '../../ui/forms/choice-field';
+import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { Screen } from '../../ui/screen';
 import { IdentityFields } from '../account/identity-fields';
 import {
@@ -30,7 +30,7 @@ export function AddRelativeScreen(): ReactNode {
 
   const form = useForm<NewRelative>({
     resolver: (values, context, options) =>
-      zodResolver(buildFormSchema(getConsentMethod(values.birthDate, clock)))(
+      createSchemaResolver(buildFormSchema(getConsentMethod(values.birthDate, clock)))(
         values,
         context,
         options,

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ConsentRequest, Profile } from '@portal/contract/family';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -10,6 +9,7 @@ import { leaveFlow } from '../../navigation/open-screen';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
+import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { Row } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -35,7 +35,7 @@ function RequestStep({
   const schema: z.ZodType<ConsentRequest, ConsentRequest> = CONSENT_SCHEMAS[method];
 
   const form = useForm<ConsentRequest>({
-    resolver: zodResolver(schema),
+    resolver: createSchemaResolver(schema),
     defaultValues: { email: relative.consentEmail ?? '' },
   });
   const requestConsent = useRequestConsent(relative.id, ({ id }) => {

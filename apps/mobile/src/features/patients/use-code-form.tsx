@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { verificationCodeSchema } from '@portal/contract/fields';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { CodeField } from '../../ui/forms/code-field';
+import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 
 const codeFormSchema = z.object({ verificationCode: verificationCodeSchema });
 
@@ -14,7 +14,7 @@ export function useCodeForm(onSubmit: (verificationCode: string) => void): {
   submitForm: () => void;
 } {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(codeFormSchema) });
+  const { control, handleSubmit } = useForm({ resolver: createSchemaResolver(codeFormSchema) });
   const submitForm = (): void => void handleSubmit((values) => onSubmit(values.verificationCode))();
 
   const codeField = (

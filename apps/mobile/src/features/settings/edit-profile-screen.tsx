@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   personalDetailsSchema,
   type Account,
@@ -13,6 +12,7 @@ import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { DetailRow } from '../../ui/detail-row';
+import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
@@ -23,7 +23,7 @@ import { useAccount } from './settings-queries';
 function ProfileForm({ account }: { account: Account }): ReactNode {
   const { t } = useTranslation();
   const form = useForm<PersonalDetails>({
-    resolver: zodResolver(personalDetailsSchema),
+    resolver: createSchemaResolver(personalDetailsSchema),
     defaultValues: account.personalDetails ?? undefined,
   });
   const { isDirty, dirtyFields } = form.formState;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -6,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
+import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { TextField } from '../../ui/forms/text-field';
 import { Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
@@ -32,7 +32,7 @@ export function ContactScreen({
   const mode = isRegistering ? 'register' : 'signIn';
 
   const { control, handleSubmit, setError } = useForm<SignInContact>({
-    resolver: zodResolver(
+    resolver: createSchemaResolver(
       isRegistering ? contactSchema.required() : contactSchema.omit({ email: true }),
     ),
     defaultValues: initialContact,

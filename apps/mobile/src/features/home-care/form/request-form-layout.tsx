@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { homeCareTypeSchema } from '@portal/contract/home-care';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDiscardConfirmation } from '../../../navigation/use-discard-confirmation';
 import { useDependencies } from '../../../ports/portal-dependencies';
+import { createSchemaResolver } from '../../../ui/forms/schema-resolver';
 import { useFileSelection } from '../../documents/use-file-selection';
 import { NotFoundScreen } from '../../shell/error-screens';
 import { ThemedStack } from '../../shell/themed-stack';
@@ -16,7 +16,7 @@ export function RequestFormLayout(): ReactNode {
   const type = homeCareTypeSchema.safeParse(useLocalSearchParams().type).data;
   const [id] = useState(cryptography.createUuid);
   const form = useForm<RequestDraft>({
-    resolver: zodResolver(requestDraftSchema),
+    resolver: createSchemaResolver(requestDraftSchema),
     mode: 'onChange',
     defaultValues: { id, items: [], address: '', notes: '', preferredDate: '' },
   });

@@ -1,5 +1,6 @@
 import type { InputError } from '@portal/contract/errors';
 import { convertToInstant } from '../time/hospital-time.ts';
+import { DATE_RANGE_MESSAGE, isInImportDateRange } from './import-date-range.ts';
 
 /** Converts the local times of one import to instants, and collects the errors. */
 export class ImportTimeConverter {
@@ -13,6 +14,11 @@ export class ImportTimeConverter {
   }
 
   convertTime(date: string, time: string, cell: { row: number; field: string }): string {
+    if (!isInImportDateRange(date)) {
+      this.errors.push({ ...cell, message: `${DATE_RANGE_MESSAGE}, found ${date}` });
+      return '';
+    }
+
     const localTime = `${date} ${time}`;
     const instant =
       this.#instantByLocalTime.get(localTime) ?? convertToInstant(date, time, this.#timeZone);

@@ -1,6 +1,7 @@
 import { calendarDateSchema, createTextSchema, instantSchema } from '@portal/contract/fields';
 import { comparatorSchema, fhirResourceSchema } from '@portal/contract/lab-results';
 import { z } from 'zod';
+import { DATE_RANGE_MESSAGE, isInImportDateRange } from '../../imports/import-date-range.ts';
 
 // These schemas cover the elements of FHIR R4 that the import reads. Other elements are dropped.
 
@@ -8,8 +9,6 @@ export const UCUM_SYSTEM = 'http://unitsofmeasure.org';
 export const LOINC_SYSTEM = 'http://loinc.org';
 
 const MAX_LIST_LENGTH = 1000;
-const MIN_DATE = '1950-01-01';
-const MAX_DATE = '2100-01-01';
 
 function createListSchema<Item extends z.ZodType>(
   itemSchema: Item,
@@ -30,10 +29,7 @@ const dateTimeSchema = z
   .union([instantSchema, calendarDateSchema], {
     error: 'Expected YYYY-MM-DD, or YYYY-MM-DDThh:mm:ss with a UTC offset',
   })
-  .refine(
-    (text) => text >= MIN_DATE && text < MAX_DATE,
-    `Expected a date from ${MIN_DATE} to ${MAX_DATE}`,
-  )
+  .refine(isInImportDateRange, DATE_RANGE_MESSAGE)
   .optional();
 
 const conceptSchema = z.object({

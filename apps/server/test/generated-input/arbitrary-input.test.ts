@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildArbitraryInput } from './arbitrary-input.ts';
 
-// imports.test.ts expects accepted rows for each import route.
+// json-imports.test.ts expects accepted rows for each import route.
 const inputSchemas = Object.entries(routes)
   .filter(([, route]) => !route.itemSchema)
   .flatMap(([routeName, route]) =>

@@ -20,11 +20,13 @@ const MALFORMED_BODIES = [
 ];
 
 const server = await createTestServer();
+const sharedUser = await createSignedInUser(server);
 
 const writeRoutes = Object.entries(routes).filter(([, { method }]) => method !== 'GET');
 
 test.each(writeRoutes)('%s returns no 500 for a malformed body', async (_routeName, route) => {
-  const user = await createSignedInUser(server);
+  const endsSession = route === routes.deleteSession || route === routes.deleteAccount;
+  const user = endsSession ? await createSignedInUser(server) : sharedUser;
   const token =
     route.access === 'backOffice' ? server.configuration.BACK_OFFICE_API_KEY : user.token;
   const path = route.path.replace(':profileId', user.profileId).replace(/:\w+/g, randomUUID());

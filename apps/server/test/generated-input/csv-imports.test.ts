@@ -1,0 +1,26 @@
+import { createSignedInUser } from '@portal/test-support/users';
+import { beforeEach, expect, test } from 'vitest';
+import { createTestServer } from '../support/test-server.ts';
+import { buildArbitraryCsv } from './arbitrary-csv.ts';
+import { checkGeneratedImports, expectReadablePatientViews } from './import-checks.ts';
+import { importCollections, listKnownValues, publishKnownRecords } from './import-fixtures.ts';
+
+const server = await createTestServer();
+const user = await createSignedInUser(server);
+
+beforeEach(() => publishKnownRecords(server, user));
+
+test.each(importCollections)(
+  'generated CSV for $collection is imported, or refused without a change',
+  async ({ collection, itemSchema }) => {
+    const countByStatus = await checkGeneratedImports(server, {
+      collection,
+      contentType: 'text/csv',
+      body: buildArbitraryCsv(itemSchema, listKnownValues),
+      inputCount: 15,
+    });
+
+    expect(countByStatus[200]).toBeGreaterThan(0);
+    await expectReadablePatientViews(server, user);
+  },
+);

@@ -3,6 +3,10 @@ import { routes } from '@portal/contract/route-table';
 import type { QueryKey } from '@tanstack/react-query';
 
 const STARTUP_PATHS: unknown[] = [routes.listProfiles.path, routes.getHomeSummary.path];
+const DOWNLOAD_PATHS: unknown[] = [
+  routes.getDocumentDownloadUrl.path,
+  routes.downloadDocumentFile.path,
+];
 
 /** The key is `[profileId or null, route path, input]`, so patient data always carries its profile. */
 export function buildQueryKey(route: RouteDefinition, input: object): QueryKey {
@@ -17,4 +21,9 @@ export function getQueryProfileId([profileId]: QueryKey): string | null {
 /** True for the queries that the app needs to draw Home. */
 export function isStartupQuery([, path]: QueryKey): boolean {
   return STARTUP_PATHS.includes(path);
+}
+
+/** True for the queries of a document's file and of its signed URL. */
+export function isDownloadQuery([, path]: QueryKey): boolean {
+  return DOWNLOAD_PATHS.includes(path);
 }

@@ -1,10 +1,11 @@
 import { FILE_EXTENSION_BY_MIME_TYPE, type PatientDocument } from '@portal/contract/documents';
 import { routes } from '@portal/contract/route-table';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { buildQueryKey } from '../../api/query-keys';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useSession } from '../../session/session-context';
+import { buildDownloadUrlQuery } from './download-url-query';
 import { runTransfer } from './run-transfer';
 
 /** Downloads the file once for all mounted callers. `data` is its local URI. */
@@ -16,10 +17,11 @@ export function useDocumentFile({
   const { fileTransfer, localFiles } = useDependencies();
   const { api } = useSession();
   const { id: profileId } = useSelectedProfile();
+  const queryClient = useQueryClient();
   const params = { profileId, documentId };
 
   async function downloadFile(signal: AbortSignal): Promise<string> {
-    const { url } = await api.callRoute(routes.getDocumentDownloadUrl, { params });
+    const { url } = await queryClient.fetchQuery(buildDownloadUrlQuery(api, params));
     const fileName = `${fileKey}.${FILE_EXTENSION_BY_MIME_TYPE[mimeType]}`;
     const fileUri = localFiles.prepareFileUri({ area: 'downloads', profileId, fileName });
 

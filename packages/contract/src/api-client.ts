@@ -1,8 +1,15 @@
 import { SECOND_MS } from './durations.ts';
-import { ApiError, errorResponseSchema } from './errors.ts';
+import { ApiError, errorResponseSchema, type ErrorCode } from './errors.ts';
 import type { RouteDefinition, RouteInput, RouteOutput } from './route.ts';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+
+// A reverse proxy sends these statuses for a request whose content is valid.
+const ERROR_CODE_BY_PROXY_STATUS: Partial<Record<number, ErrorCode>> = {
+  408: 'network_unavailable',
+  413: 'payload_too_large',
+  429: 'rate_limited',
+};
 
 export interface ApiClient {
   /** Rejects with an `ApiError` for every failure, including a network failure. */
@@ -46,7 +53,8 @@ export function parseErrorResponse(status: number, bodyText: string): ApiError {
     return new ApiError(code, message, errors);
   } catch {
     // The body is a proxy's error page, or has an error code that is newer than this client.
-    const code = status >= 500 ? 'service_unavailable' : 'invalid_request';
+    const defaultCode = status >= 500 ? 'service_unavailable' : 'invalid_request';
+    const code = ERROR_CODE_BY_PROXY_STATUS[status] ?? defaultCode;
     return new ApiError(code, `Unrecognized error response with status=${status}`);
   }
 }

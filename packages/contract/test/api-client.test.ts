@@ -40,10 +40,14 @@ test('aborts a request after 10 seconds by default', () => {
   expect(abortedAtMs).toBe(10_000);
 });
 
-test("reports a proxy's error page as service_unavailable", async () => {
-  const respondWithErrorPage = async () => new Response('<h1>Bad Gateway</h1>', { status: 502 });
+test.each([
+  [403, 'invalid_request'],
+  [408, 'network_unavailable'],
+  [413, 'payload_too_large'],
+  [429, 'rate_limited'],
+  [502, 'service_unavailable'],
+])("reports a proxy's error page with status=%i as %s", async (status, code) => {
+  const respondWithErrorPage = async () => new Response('<h1>Error</h1>', { status });
 
-  await expect(getReadiness(respondWithErrorPage)).rejects.toMatchObject({
-    code: 'service_unavailable',
-  });
+  await expect(getReadiness(respondWithErrorPage)).rejects.toMatchObject({ code });
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createApiClient } from '@portal/contract/api-client';
 import {
   createIndicatorEntry,
   deleteIndicatorEntry,
@@ -54,6 +55,22 @@ test('sends every entry of concurrent additions', async () => {
   await Promise.all([addEntry(), addEntry(), addEntry()]);
 
   expect(await flushAndReadState()).toEqual({ serverValues: [72, 72, 72], queueStatuses: [] });
+});
+
+test("sends an entry again after a proxy's rate limit page", async () => {
+  const fetchThroughProxy = jest
+    .fn(fetch)
+    .mockResolvedValueOnce(new Response('Too Many Requests', { status: 429 }));
+  services.api = createApiClient({
+    baseUrl: server.url,
+    token: user.token,
+    fetch: fetchThroughProxy,
+  });
+  await startQueue();
+  await addEntry();
+  await queue.flushEntries();
+
+  expect(await flushAndReadState()).toEqual({ serverValues: [72], queueStatuses: [] });
 });
 
 describe.each(['requestLost', 'responseLost'])('after a failure with stage=%s', (stage) => {

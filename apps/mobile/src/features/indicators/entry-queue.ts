@@ -5,6 +5,7 @@ import { QueueStorage } from '../../offline/queue-storage';
 import { SerialExecutor } from '../../offline/serial-executor';
 import { SnapshotStore } from '../../react/snapshot-store';
 import { sendQueuedEntry, type QueuedEntry } from './queued-entry';
+
 interface EntryQueueDependencies {
   api: ApiClient;
   storage: AccountStorage;

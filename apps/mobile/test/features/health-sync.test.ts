@@ -57,6 +57,25 @@ test('imports 2,500 records with a page size of 1,000', async () => {
   expect(await listIndicatorEntries(user, 'heartRate')).toHaveLength(2500);
 });
 
+test('sends a page of 2,500 samples in requests of at most 1,000', async () => {
+  const time = new Date(Date.now() - HOUR_MS);
+  const samples = Array.from({ length: 2500 }, (_value, index) => ({
+    externalId: `scale-${index}`,
+    time,
+    value: 81,
+  }));
+  jest
+    .spyOn(healthStore, 'readChanges')
+    .mockResolvedValueOnce({ samples, deletedExternalIds: [], nextCursor: null, hasMore: false });
+  const callRoute = jest.spyOn(services.api, 'callRoute');
+
+  await sync.runSync();
+
+  expect(callRoute.mock.calls.map(([, { body }]) => body.samples.length)).toEqual([
+    1000, 1000, 500,
+  ]);
+});
+
 test('stores a glucose of 7.0 mmol/L as 126 mg/dL', async () => {
   writeSample('glucose', { value: 7 * 18.0156 });
 
@@ -221,6 +240,16 @@ test('stays off after a restart when it was turned off during a sync', async () 
   await startHealthSync();
 
   expect(sync.store.getSnapshot().checkpoint.isEnabled).toBe(false);
+});
+
+test('sends nothing of a page that was being read when sync was turned off', async () => {
+  writeSample('weight', { value: 81 });
+  const { readChanges } = healthStore;
+  healthStore.readChanges = (request) => sync.disableSync().then(() => readChanges(request));
+
+  await sync.runSync();
+
+  expect(await listIndicatorValues(user, 'weight')).toEqual([]);
 });
 
 test('reports a permission that was withdrawn later', async () => {

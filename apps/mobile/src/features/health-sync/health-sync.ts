@@ -9,6 +9,8 @@ import type { SyncContext } from './upload-changes';
 
 const CHECKPOINT_VALUE_NAME = 'health-sync';
 
+type SyncDependencies = Omit<SyncContext, 'signal'>;
+
 export interface SyncStatus {
   /** Null until sync is turned on for the first time. */
   checkpoint: SyncCheckpoint | null;
@@ -24,12 +26,12 @@ export class HealthSync {
     progress: null,
     failure: null,
   });
-  readonly #context: SyncContext;
+  readonly #dependencies: SyncDependencies;
   readonly #storage: AccountStorage;
   #activeRun: AbortController | null = null;
 
-  constructor(context: SyncContext, storage: AccountStorage) {
-    this.#context = context;
+  constructor(dependencies: SyncDependencies, storage: AccountStorage) {
+    this.#dependencies = dependencies;
     this.#storage = storage;
   }
 
@@ -42,7 +44,7 @@ export class HealthSync {
   /** Asks for permission. Sync stays off unless it is granted. */
   async enableSync(): Promise<void> {
     try {
-      const access = await this.#context.healthStore.requestAccess();
+      const access = await this.#dependencies.healthStore.requestAccess();
       this.#updateStatus({ failure: access === 'granted' ? null : access });
       if (access === 'granted') await this.#setEnabled(true);
     } catch {
@@ -75,7 +77,7 @@ export class HealthSync {
     this.#updateStatus({ progress: null, failure });
   }
 
-  /** Discards the page in progress. The next run reads it again. */
+  /** Sends no further samples. The next run reads the page in progress again. */
   cancelSync(): void {
     this.#activeRun?.abort();
     this.#activeRun = null;
@@ -86,7 +88,8 @@ export class HealthSync {
     initialCheckpoint: SyncCheckpoint,
     signal: AbortSignal,
   ): Promise<SyncStatus['failure']> {
-    const { healthStore, clock } = this.#context;
+    const context = { ...this.#dependencies, signal };
+    const { healthStore, clock } = context;
     const types = await healthStore.listReadableTypes();
     if (types.length === 0) return 'denied';
 
@@ -98,8 +101,8 @@ export class HealthSync {
         this.#updateStatus({ progress: { type, fraction: index / types.length } });
         const result =
           type === 'steps'
-            ? await syncSteps(this.#context, checkpoint)
-            : await syncSamplePage(this.#context, checkpoint, type);
+            ? await syncSteps(context, checkpoint)
+            : await syncSamplePage(context, checkpoint, type);
 
         ({ checkpoint, hasMore } = result);
         if (!signal.aborted) await this.#saveCheckpoint(checkpoint);
@@ -112,7 +115,8 @@ export class HealthSync {
   }
 
   #setEnabled(isEnabled: boolean): Promise<void> {
-    const checkpoint = this.store.getSnapshot().checkpoint ?? createCheckpoint(this.#context.clock);
+    const checkpoint =
+      this.store.getSnapshot().checkpoint ?? createCheckpoint(this.#dependencies.clock);
     return this.#saveCheckpoint({ ...checkpoint, isEnabled });
   }
 

@@ -14,6 +14,8 @@ export interface SyncContext extends Pick<
   api: ApiClient;
   /** The health store is the phone owner's, so its samples never go to the selected relative. */
   selfProfileId: string;
+  /** Aborted when the sync is cancelled or turned off. */
+  signal: AbortSignal;
 }
 
 interface SampleChanges {
@@ -30,7 +32,7 @@ function splitIntoBatches<Item>(items: Item[]): Item[][] {
 
 /** Returns `checkpoint` with updated totals. Repeating an upload changes nothing on the server. */
 export async function uploadChanges(
-  { api, selfProfileId }: SyncContext,
+  { api, selfProfileId, signal }: SyncContext,
   checkpoint: SyncCheckpoint,
   { samples, deletedExternalIds, importId }: SampleChanges,
 ): Promise<SyncCheckpoint> {
@@ -41,6 +43,8 @@ export async function uploadChanges(
   let { importedCount, skippedCount, earliestDate } = checkpoint;
 
   for (const body of bodies) {
+    if (signal.aborted) throw new Error('The sample upload was aborted');
+
     const counts = await api.callRoute(routes.importHealthSamples, {
       params: { profileId: selfProfileId },
       body,

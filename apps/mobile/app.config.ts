@@ -9,13 +9,16 @@ const {
   APPLICATION_ID = 'com.example.patientservices',
   EAS_PROJECT_ID,
   GOOGLE_SERVICES_FILE,
+  EXPO_PUBLIC_PRIVACY_POLICY_URL,
   APP_VARIANT,
 } = process.env;
 
-// Only a development build may use plain HTTP, to reach `npm run dev` on the local network.
-const allowsCleartext = APP_VARIANT === 'development';
+const isDevelopmentBuild = APP_VARIANT === 'development';
 
-if (process.env.EAS_BUILD && !allowsCleartext) {
+// Only a development build may use plain HTTP, to reach `npm run dev` on the local network.
+const allowsCleartext = isDevelopmentBuild;
+
+if (process.env.EAS_BUILD && !isDevelopmentBuild) {
   for (const name of ['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_PRIVACY_POLICY_URL'] as const) {
     if (!process.env[name]?.startsWith('https://'))
       throw new Error(`A release build needs an https address in ${name}`);
@@ -49,6 +52,11 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'READ_MEDIA_IMAGES',
   'SYSTEM_ALERT_WINDOW',
   'WRITE_CALENDAR',
+];
+
+// Autolinking includes devDependencies. Only dev/ uses expo-camera, which brings in Google ML Kit.
+const RELEASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  ['./plugins/with-excluded-modules.ts', { packageNames: ['expo-camera'] }],
 ];
 
 function qualifyPermission(name: string): string {
@@ -131,9 +139,12 @@ const config: ExpoConfig = {
     'expo-image-picker',
     'expo-local-authentication',
     'expo-secure-store',
-    'react-native-health-connect',
+    EXPO_PUBLIC_PRIVACY_POLICY_URL
+      ? ['./plugins/with-privacy-policy-activity.ts', { url: EXPO_PUBLIC_PRIVACY_POLICY_URL }]
+      : 'react-native-health-connect',
     '@config-plugins/react-native-webrtc',
     '@maplibre/maplibre-react-native',
+    ...(isDevelopmentBuild ? [] : RELEASE_PLUGINS),
   ],
 };
 

@@ -5,7 +5,8 @@ import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
-const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'locales'];
+const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'locales', 'plugins'];
+const PRIVACY_POLICY_URL = 'https://hospital.example/privacy';
 
 const EXPECTED_USAGE_KEYS = [
   'NSCalendarsUsageDescription',
@@ -45,7 +46,15 @@ beforeAll(async () => {
 
   await promisify(execFile)('npx', ['expo', 'prebuild', '--no-install'], {
     cwd: projectDirectory,
-    env: { ...process.env, APP_VARIANT: '', CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      APP_VARIANT: '',
+      APPLICATION_ID: 'example.hospital.app',
+      EXPO_PUBLIC_PRIVACY_POLICY_URL: PRIVACY_POLICY_URL,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
   });
   androidManifest = await readProjectFile('android/app/src/main/AndroidManifest.xml');
   infoPlist = await readProjectFile('ios/PatientServices/Info.plist');
@@ -87,6 +96,30 @@ test('Android requests exactly the expected permissions', () => {
 
 test.each(['allowBackup', 'usesCleartextTraffic'])('Android sets %s to false', (attribute) => {
   expect(androidManifest).toContain(`android:${attribute}="false"`);
+});
+
+test.each([
+  'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+  'android.intent.action.VIEW_PERMISSION_USAGE',
+])('only PrivacyPolicyActivity handles %s', (action) => {
+  const activities = androidManifest.split('<activity').filter((text) => text.includes(action));
+
+  expect(activities).toEqual([expect.stringContaining('".PrivacyPolicyActivity"')]);
+});
+
+test('PrivacyPolicyActivity has the configured URL', async () => {
+  const source = await readProjectFile(
+    'android/app/src/main/java/example/hospital/app/PrivacyPolicyActivity.kt',
+  );
+
+  expect(source).toContain(`PRIVACY_POLICY_URL = "${PRIVACY_POLICY_URL}"`);
+});
+
+test.each([
+  ['android/settings.gradle', 'expoAutolinking.exclude = ["expo-camera"]'],
+  ['ios/Podfile', 'use_expo_modules!(exclude: ["expo-camera"])'],
+])('%s excludes expo-camera from autolinking', async (relativePath, expectedLine) => {
+  expect(await readProjectFile(relativePath)).toContain(expectedLine);
 });
 
 test('iOS declares exactly the expected usage descriptions', () => {

@@ -1,4 +1,3 @@
-import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { createDeviceDependencies } from './device-dependencies';

@@ -11,7 +11,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
-  '@formatjs',
   '@kingstinct',
   'd3-',
   'internmap',

@@ -1,13 +1,10 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/tr.js';
 import { languageSchema, type Language } from '@portal/contract/fields';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { useDependencies, type PortalDependencies } from '../ports/portal-dependencies';
 import { getMessages, type Messages } from './message-catalogue';
+import { installPluralRules } from './plural-rules';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -28,6 +25,7 @@ async function createI18n({
 }: PortalDependencies): Promise<I18n> {
   const storedLanguageCode = await keyValueStorage.getItem(LANGUAGE_KEY).catch(() => null);
 
+  installPluralRules();
   const i18n = createInstance();
   await i18n.init({
     lng: parseLanguage(storedLanguageCode ?? deviceLanguageCode),

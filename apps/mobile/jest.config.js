@@ -56,6 +56,8 @@ module.exports = {
   testTimeout: 180_000,
   maxWorkers: Math.min(availableParallelism(), 3),
   workerIdleMemoryLimit: '1500MB',
+  // A worker with no open handle can need more than the default of 500 ms to release its heap.
+  workerGracefulExitTimeout: 5_000,
   // On a busy machine, a worker needs more than the default of 500 ms to close its sockets.
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),

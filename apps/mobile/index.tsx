@@ -1,3 +1,4 @@
+import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { createDeviceDependencies } from './device-dependencies';

@@ -58,7 +58,6 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   // A worker with no open handle can need more than the default of 500 ms to release its heap.
   workerGracefulExitTimeout: 5_000,
-  // On a busy machine, a worker needs more than the default of 500 ms to close its sockets.
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/test/acceptance/*.test.tsx']),

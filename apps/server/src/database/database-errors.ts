@@ -7,6 +7,8 @@ const UNAVAILABLE_CODE_PATTERN = /^(08...|53...|57...|ECONNREFUSED|ECONNRESET|EP
 const UNAVAILABLE_MESSAGE_PATTERN =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
 
+const DEADLOCK_CODE = '40P01';
+
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraintName;
 }
@@ -16,4 +18,9 @@ export function isConnectionError(error: Error & { code?: string }): boolean {
     UNAVAILABLE_CODE_PATTERN.test(error.code ?? '') ||
     UNAVAILABLE_MESSAGE_PATTERN.test(error.message)
   );
+}
+
+/** PostgreSQL has rolled the transaction back, so the request can be repeated. */
+export function isDeadlockError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === DEADLOCK_CODE;
 }

@@ -1,6 +1,6 @@
 import { ApiError, HTTP_STATUS_BY_ERROR_CODE } from '@portal/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isConnectionError } from '../database/database-errors.ts';
+import { isConnectionError, isDeadlockError } from '../database/database-errors.ts';
 
 const MAX_REPORTED_ERROR_COUNT = 20;
 
@@ -37,6 +37,11 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
   if (error.statusCode && error.statusCode < 500)
     return new ApiError('invalid_request', error.message);
 
+  if (isDeadlockError(error))
+    return new ApiError(
+      'service_unavailable',
+      `A deadlock aborted the transaction; repeat the request; requestId=${request.id}`,
+    );
   if (isConnectionError(error))
     return new ApiError(
       'service_unavailable',

@@ -42,10 +42,10 @@ export function lockFutureAppointments(
   transaction: Transaction,
   userId: string,
   now: Date,
-): Promise<{ id: string }[]> {
+): Promise<{ id: string; slotId: string }[]> {
   return transaction
     .selectFrom('appointments')
-    .select('id')
+    .select(['id', 'slotId'])
     .where('profileId', 'in', selectProfileIds(transaction, userId))
     .where('status', '=', 'booked')
     .where('startsAt', '>', now.toISOString())

@@ -5,6 +5,7 @@ import { cancelUnconfirmedRequests } from '../home-care/cancel-request.ts';
 import { changeStatus } from '../home-care/change-status.ts';
 import { getAnyRequest, lockActiveRequestsOfUser } from '../home-care/request-repository.ts';
 import type { NotificationDependencies } from '../notifications/create-notification.ts';
+import { lockSlots } from '../slots/availability-repository.ts';
 import { lockFutureAppointments } from './account-deletion-repository.ts';
 
 const PATIENT_CANCELLATION = { cancelledBy: 'patient', cancellationReason: null } as const;
@@ -18,8 +19,12 @@ export async function cancelOpenBookings(
 ): Promise<void> {
   const now = dependencies.clock.now();
 
+  const appointments = await lockFutureAppointments(transaction, userId, now);
+  const slotIds = appointments.map(({ slotId }) => slotId);
+  await lockSlots(transaction, slotIds);
+
   // The cancellation cutoff does not apply: an erased appointment would leave its slot taken.
-  for (const { id } of await lockFutureAppointments(transaction, userId, now)) {
+  for (const { id } of appointments) {
     const appointment = await getAnyAppointment(transaction, id);
     await applyCancellation(transaction, appointment, PATIENT_CANCELLATION, now);
   }

@@ -15,15 +15,14 @@ export async function requestAccountDeletion(
 
   await database.transaction().execute(async (transaction) => {
     await deleteUserChallenges(transaction, userId);
-    // Without a phone number nobody can sign in, and the number is free for a new account.
-    await updateUser(transaction, userId, {
-      phone: null,
-      deletionRequestedAt: clock.now().toISOString(),
-    });
+    await updateUser(transaction, userId, { deletionRequestedAt: clock.now().toISOString() });
     await deleteUserSessions(transaction, userId);
     await insertDeletedUser(transaction, userId);
-
     await cancelOpenBookings(dependencies, transaction, userId);
+
+    // This prevents sign-in and frees the number. It follows the cancellations, because changing a
+    // unique column blocks notification inserts, whose transactions hold the locks of the bookings.
+    await updateUser(transaction, userId, { phone: null });
     await jobQueue.enqueueJob(transaction, accountErasureJob, { userId });
   });
 }

@@ -135,7 +135,7 @@ export async function lockSlots(transaction: Transaction, slotIds: string[]): Pr
   await transaction
     .selectFrom('slots')
     .select('id')
-    .where('id', 'in', slotIds)
+    .where(sql<boolean>`id = any (${slotIds}::uuid[])`)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

@@ -79,11 +79,12 @@ export async function importVisits(
 
   await applyVisitChanges(dependencies.database, 'visits', rows, async (transaction) => {
     const visits = await convertToVisits(transaction, rows, dependencies.configuration.TIME_ZONE);
-    await upsertRows(transaction, 'visits', 'code', visits);
 
-    for (const { appointmentId } of visits) {
-      if (appointmentId) await recordAttendance(dependencies, transaction, appointmentId);
+    // This locks the appointments in id order, before the upsert would lock them in row order.
+    for (const appointmentId of visits.flatMap((visit) => visit.appointmentId ?? []).toSorted()) {
+      await recordAttendance(dependencies, transaction, appointmentId);
     }
+    await upsertRows(transaction, 'visits', 'code', visits);
   });
 }
 

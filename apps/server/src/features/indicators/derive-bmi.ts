@@ -3,12 +3,8 @@ import { sql } from 'kysely';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
 import { deriveUuid } from '../../text/derive-uuid.ts';
-import {
-  buildDayCondition,
-  deleteEntries,
-  insertEntries,
-  type IndicatorDay,
-} from './entry-writes.ts';
+import { buildDayCondition } from './entry-conditions.ts';
+import { deleteEntries, insertEntries, type IndicatorDay } from './entry-writes.ts';
 import type { EntryRow } from './indicator-repository.ts';
 
 type TimedValue = Pick<EntryRow, 'id' | 'value' | 'measuredAt'>;

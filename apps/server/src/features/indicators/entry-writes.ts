@@ -1,7 +1,8 @@
 import type { IndicatorType } from '@portal/contract/indicator-rules';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
+import { buildDayCondition, buildEntryIdCondition } from './entry-conditions.ts';
 import type { EntryRow } from './indicator-repository.ts';
 
 // Every insertion and deletion in indicator_entries goes through this file, which keeps
@@ -12,15 +13,6 @@ export type NewEntryRow = EntryRow & { externalId?: string; importId?: string };
 export interface IndicatorDay {
   type: IndicatorType;
   localDate: string;
-}
-
-/** Matches the entries of `date`. The bounds cover every UTC offset and let the index be used. */
-export function buildDayCondition(date: RawBuilder<unknown>): RawBuilder<boolean> {
-  return sql`(
-    local_date = ${date}
-    and measured_at > (${date} - interval '15 hours') at time zone 'UTC'
-    and measured_at < (${date} + interval '39 hours') at time zone 'UTC'
-  )`;
 }
 
 /** Adds `rows` to the rollup without reading other entries, and returns the days that changed. */
@@ -107,7 +99,7 @@ export async function deleteEntries(
   const { rows: days } = await sql<IndicatorDay>`
     with deleted as (
       delete from indicator_entries
-      where profile_id = ${profile.id} and id = any(${entryIds}::uuid[])
+      where ${buildEntryIdCondition(profile, entryIds)}
       returning type, local_date
     )
     select distinct type, local_date from deleted

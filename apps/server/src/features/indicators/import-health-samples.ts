@@ -13,13 +13,12 @@ import { deriveUuid } from '../../text/derive-uuid.ts';
 import { lockProfile } from '../family/profile-repository.ts';
 import { applyEntryChanges } from './apply-entry-changes.ts';
 import type { NewEntryRow } from './entry-writes.ts';
+import { listEntriesByIds, listTombstoneIds, type EntryRow } from './indicator-repository.ts';
 import {
-  listEntriesByIds,
   listSampleEntryIds,
-  listTombstoneIds,
-  type EntryRow,
-} from './indicator-repository.ts';
-import { listSupersededEntryIds, updateImportId } from './sample-import-repository.ts';
+  listSupersededEntryIds,
+  updateImportId,
+} from './sample-import-repository.ts';
 
 async function requireSelfProfile(database: Database, profile: AuthorizedProfile): Promise<void> {
   const { relation } = await database

@@ -20,5 +20,6 @@ function serializeError(error: unknown): object {
 
 /** Log an error as `logger.error({ err }, 'message')`; without a message, pino logs `err.message`. */
 export function createLogger(level: Level, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+  // @fastify/websocket logs the URL as `path` when it refuses an upgrade, and a URL can hold a token.
+  return pino({ level, serializers: { err: serializeError }, redact: ['path'] }, destination);
 }

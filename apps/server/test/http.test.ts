@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { routes } from '@portal/contract/route-table';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
@@ -26,6 +27,15 @@ test('logs the route pattern without the query string', async () => {
   await user.api.callRoute(routes.listDoctors, { query: { search: 'oncologist' } });
 
   await expect.poll(() => server.logLines.join('')).toContain('"route":"/v1/doctors"');
+  expect(server.logLines.join('')).not.toContain('oncologist');
+});
+
+test('logs a refused WebSocket upgrade without its URL', async () => {
+  const socket = new WebSocket(`${server.url}${routes.getReadiness.path}?search=oncologist`);
+
+  await once(socket, 'close');
+
+  expect(server.logLines.join('')).toContain('no websocket handler');
   expect(server.logLines.join('')).not.toContain('oncologist');
 });
 

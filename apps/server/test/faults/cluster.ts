@@ -17,7 +17,7 @@ async function terminateConnections(databaseUrl: string) {
 export async function startCluster(
   prepareStorage?: (environment: NodeJS.ProcessEnv) => Promise<void>,
 ) {
-  const { startServer, ...services } = await startProductionServices();
+  const services = await startProductionServices();
   await prepareStorage?.(services.environment);
 
   const logChunks: string[] = [];
@@ -25,7 +25,10 @@ export async function startCluster(
 
   return {
     ...services,
-    servers: await Promise.all([startServer({}, appendLog), startServer({}, appendLog)]),
+    servers: await Promise.all([
+      services.startServer({}, appendLog),
+      services.startServer({}, appendLog),
+    ]),
     readLog: () => logChunks.join(''),
     terminateDatabaseConnections: () => terminateConnections(services.environment.DATABASE_URL),
   };

@@ -1,6 +1,8 @@
 import { routes } from '@portal/contract/route-table';
+import { createSignedInUser } from '@portal/test-support/users';
 import { waitUntil } from '@portal/test-support/wait-until';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { listAllFeedEvents } from '../support/feed-events.ts';
 import { downloadDocument } from '../support/stored-documents.ts';
 import { startCluster } from './cluster.ts';
 import { startMixedLoad, UPLOADED_PDF } from './mixed-load.ts';
@@ -20,8 +22,13 @@ async function terminateDatabaseConnections(cluster, load) {
 
 async function interruptListeners(cluster, load) {
   await Promise.all([cluster.mailRelay.stop(), cluster.paymentListener.stop()]);
+
+  // The load sends no mail, so this sign-in is the request that the SMTP outage interrupts.
+  const signIn = createSignedInUser(cluster.servers[0]);
+  await waitUntil(() => cluster.readLog().includes('Job failed'));
   await waitUntil(() => load.counts.retryCount >= MIN_RETRY_COUNT);
-  await Promise.all([cluster.mailRelay.start(), cluster.paymentListener.start()]);
+
+  await Promise.all([cluster.mailRelay.start(), cluster.paymentListener.start(), signIn]);
 }
 
 describe.each([
@@ -72,6 +79,20 @@ describe.each([
       }
     },
   );
+
+  test.each([
+    ['appointmentBooked', 'appointmentId'],
+    ['homeCareRequestCreated', 'requestId'],
+    ['paymentSucceeded', 'requestId'],
+  ])('the feed has one %s event per acknowledged record', async (eventType, idField) => {
+    const events = (await listAllFeedEvents(cluster.servers[0])).filter(
+      ({ type }) => type === eventType,
+    );
+
+    expect(events.map(({ data }) => data[idField]).toSorted()).toEqual(
+      load.users.flatMap((user) => user.acknowledgedIds).toSorted(),
+    );
+  });
 
   test('each acknowledged upload has its bytes', async () => {
     for (const user of load.users) {

@@ -1,8 +1,11 @@
+import { execFileSync } from 'node:child_process';
 import { rm, writeFile } from 'node:fs/promises';
 import { routes } from '@portal/contract/route-table';
 import { uploadDocument } from '@portal/test-support/documents';
+import { createRelative } from '@portal/test-support/family';
 import { createHomeCareRequest, payHomeCareRequest } from '@portal/test-support/home-care';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
+import { createPdf } from '@portal/test-support/pdf';
 import { createTestClient } from '@portal/test-support/test-backend';
 import {
   createContact,
@@ -61,6 +64,19 @@ test('a failed disk write gives storage_unavailable', async () => {
   await expect(uploadDocument(server, user)).rejects.toMatchObject({ code: 'storage_unavailable' });
 });
 
+// Only Linux has prlimit.
+test.runIf(process.platform === 'linux')(
+  'a partial disk write gives storage_unavailable',
+  async () => {
+    const user = await createSignedInUser(server);
+    execFileSync('prlimit', [`--pid=${server.child.pid}`, '--fsize=1000000']);
+
+    const upload = uploadDocument(server, user, { content: createPdf({ sizeBytes: 3_000_000 }) });
+
+    await expect(upload).rejects.toMatchObject({ code: 'storage_unavailable' });
+  },
+);
+
 test('SIGTERM finishes the request in progress before the process exits', async () => {
   const user = await createSignedInUser(server);
   const request = await createHomeCareRequest(server, user);
@@ -100,8 +116,11 @@ test('the hourly limit of codes holds across processes', async () => {
 });
 
 test('100 people sign in from one address at the same time', async () => {
+  // Their 200 public requests exceed this limit, which is that of one session.
+  const limitedServer = await cluster.startServer({ RATE_LIMIT_PER_MINUTE: '60' });
+
   expect(
-    await countOutcomes(Array.from({ length: 100 }, () => createSignedInUser(server))),
+    await countOutcomes(Array.from({ length: 100 }, () => createSignedInUser(limitedServer))),
   ).toEqual({ success: 100 });
 });
 
@@ -110,7 +129,12 @@ test('the log has no code, token, contact detail, identity number or health valu
   const [verificationCode] = cluster.mailRelay.messages[0].text.match(/\d{6}/);
   await createIndicatorEntry(server, user, { type: 'weight', value: 81.7, note: 'After dialysis' });
   await createIndicatorEntry(server, user, { type: 'weight', value: 981.3 }).catch(() => {});
-  await uploadDocument(server, user, { facility: 'Oncology Centre' });
+  const { id: documentId } = await uploadDocument(server, user, { facility: 'Oncology Centre' });
+  const { url: downloadUrl } = await user.api.callRoute(routes.getDocumentDownloadUrl, {
+    params: { profileId: user.profileId, documentId },
+  });
+  const { revocationUrl } = await createRelative(server, user);
+  for (const url of [downloadUrl, revocationUrl]) await (await fetch(url)).bytes();
   await Promise.all(cluster.servers.map(({ stop }) => stop()));
 
   // A timestamp or a request id can contain any six digits.
@@ -118,6 +142,8 @@ test('the log has no code, token, contact detail, identity number or health valu
   const privateValues = [
     verificationCode,
     user.token,
+    new URL(downloadUrl).searchParams.get('signature'),
+    revocationUrl.split('/').at(-1),
     user.phone,
     user.email,
     user.identityNumber,

@@ -1,7 +1,6 @@
 import { routes } from '@portal/contract/route-table';
 
-/** Returns the events of all pages of the feed whose `data[field]` equals `value`. */
-export async function listFeedEvents(server, field: string, value: string) {
+export async function listAllFeedEvents(server) {
   const events = [];
   let page;
 
@@ -11,5 +10,11 @@ export async function listFeedEvents(server, field: string, value: string) {
     events.push(...page.items);
   } while (page.items.length > 0);
 
+  return events;
+}
+
+/** Returns the events of all pages of the feed whose `data[field]` equals `value`. */
+export async function listFeedEvents(server, field: string, value: string) {
+  const events = await listAllFeedEvents(server);
   return events.filter(({ data }) => data[field] === value);
 }

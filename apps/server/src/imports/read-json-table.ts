@@ -15,9 +15,10 @@ function readRow(input: unknown, rowNumber: number, fields: ImportField[]): Unva
   const item: Record<string, unknown> = {};
   const cellErrors: InputError[] = [];
 
-  for (const { field, schema } of fields) {
+  for (const { field, isRequired, schema } of fields) {
     const value = (input as Record<string, unknown>)[field];
     if (value === undefined || value === null) continue;
+    if (!isRequired && typeof value === 'string' && value.trim() === '') continue;
 
     try {
       item[field] = typeof value === 'string' ? parseCell(value.trim(), schema) : value;

@@ -21,8 +21,8 @@ function importSlot(overrides) {
   return postImport(server, 'slots', 'application/json', body);
 }
 
-test('reads null as an omitted optional field', async () => {
-  const doctor = await createDoctor(server, { photoUrl: null });
+test.each([null, '', ' '])('reads %o as an omitted optional field', async (photoUrl) => {
+  const doctor = await createDoctor(server, { photoUrl });
 
   expect(await getDirectoryEntry(user, doctor)).toMatchObject({ photoUrl: null });
 });

@@ -46,6 +46,7 @@ export async function sendRefund(
   if (!payment.isRefundDue) return payment;
 
   const { status, reference } = await requireGateway(dependencies).refund(paymentId);
+  if (status === 'failed') dependencies.logger.warn({ paymentId }, 'Refund has status=failed');
   if (status === 'pending' || status === 'failed') return payment;
 
   return completeRefund(dependencies, paymentId, reference);

@@ -144,6 +144,16 @@ test.each(['pending', 'failed'])(
   },
 );
 
+test('logs the paymentId of a refund that the gateway reports as failed', async () => {
+  const payment = await payHomeCareRequest(user, request);
+  gateway.listCharges(request.id)[0].status = 'failed';
+
+  await cancelHomeCareRequest(user, request);
+  await server.runDueJobs();
+
+  expect(server.logLines.join('')).toContain(payment.id);
+});
+
 describe('cancelUnconfirmedRequests', () => {
   function cancelAndDeleteUser() {
     return server.database.transaction().execute(async (transaction) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { APPOINTMENT_GRACE_MINUTES, type Appointment } from './appointments.ts';
 import { MINUTE_MS } from './durations.ts';
+import { relativeRelationSchema } from './family.ts';
 import { idSchema, instantSchema, profileParamsSchema } from './fields.ts';
 import { defineRoute } from './route.ts';
 
@@ -96,7 +97,7 @@ const callDetailsSchema = z.object({
   caller: z
     .object({
       name: z.string(),
-      patientRelation: z.enum(['spouse', 'child', 'parent', 'sibling', 'other']),
+      patientRelation: relativeRelationSchema,
     })
     .nullable()
     .describe('The account holder, when the patient is their relative.'),

@@ -1,7 +1,7 @@
 import type { Appointment } from '@portal/contract/appointments';
 import type { Language } from '@portal/contract/fields';
 import type { Transaction } from '../../database/database.ts';
-import { publishProfileEvent } from '../../events/publish-live-event.ts';
+import { publishAppointmentEvent } from '../appointments/appointment-events.ts';
 import { buildCancellationNotification } from '../appointments/appointment-messages.ts';
 import { updateAppointment } from '../appointments/appointment-repository.ts';
 import { applyCancellation } from '../appointments/cancel-appointment.ts';
@@ -40,8 +40,7 @@ export async function settleAppointment(
   transaction: Transaction,
   appointment: Appointment,
 ): Promise<Appointment['status']> {
-  const { id, profileId } = appointment;
-  const evidence = await listAttendanceEvidence(transaction, id);
+  const evidence = await listAttendanceEvidence(transaction, appointment.id);
 
   const status = decideOutcome(appointment, evidence, dependencies.clock.now());
   if (status === appointment.status) return status;
@@ -49,8 +48,8 @@ export async function settleAppointment(
   if (status === 'cancelled') {
     await cancelForClinicianAbsence(dependencies, transaction, appointment);
   } else {
-    await updateAppointment(transaction, id, { status });
-    await publishProfileEvent(transaction, profileId, { topic: 'appointments', recordId: id });
+    await updateAppointment(transaction, appointment.id, { status });
+    await publishAppointmentEvent(transaction, appointment);
   }
   return status;
 }

@@ -9,7 +9,6 @@ import { ApiError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import type { FastifyReply } from 'fastify';
 import { requireProfileAccess } from '../../access/profile-access.ts';
-import { requireSessionById } from '../../access/sessions.ts';
 import { computeKeyedHash, isSameSecret } from '../../access/signing.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { addMilliseconds } from '../../time/instants.ts';
@@ -50,7 +49,7 @@ export async function getGrantedDocument(
     throw new ApiError('not_found', 'The download URL is invalid or has expired');
   }
 
-  const session = await requireSessionById(dependencies, grant.sessionId);
+  const session = { id: grant.sessionId };
   const profile = await requireProfileAccess(dependencies, session, grant.profileId);
   return getDocument(database, profile, grant.documentId);
 }

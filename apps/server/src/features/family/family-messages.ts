@@ -12,6 +12,7 @@ export function composeConsentMail(
   code: string,
   revocationUrl: string,
 ): MailContent {
+  // A typed name must not add paragraphs to the email.
   const requester = `${collapseWhitespace(parties.requesterName)} (${parties.requesterEmail})`;
   const relativeName = collapseWhitespace(parties.relativeName);
 

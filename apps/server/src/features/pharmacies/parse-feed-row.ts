@@ -7,6 +7,7 @@ import {
   nameSchema,
 } from '@portal/contract/fields';
 import { z } from 'zod';
+import { collapseWhitespace } from '../../text/collapse-whitespace.ts';
 import { convertToInstant } from '../../time/hospital-time.ts';
 import type { PharmacyDuty } from './pharmacy-repository.ts';
 
@@ -37,10 +38,6 @@ const feedRowSchema = z.object({
   LokasyonY: coordinateSchema.pipe(longitudeSchema),
 });
 
-function collapseWhitespace(text: string | null | undefined): string {
-  return text?.replace(/\s+/g, ' ') ?? '';
-}
-
 /** Converts one element of İzmir's feed. Returns null when `element` is not a usable duty. */
 export function parseFeedRow(element: unknown): PharmacyDuty | null {
   const row = feedRowSchema.safeParse(element).data;
@@ -58,11 +55,11 @@ export function parseFeedRow(element: unknown): PharmacyDuty | null {
     name: collapseWhitespace(row.Adi),
     city: FEED_CITY,
     district: collapseWhitespace(row.Bolge).replace(REGION_NUMBER_PATTERN, ''),
-    address: collapseWhitespace(row.Adres),
-    phone: collapseWhitespace(row.Telefon),
+    address: collapseWhitespace(row.Adres ?? ''),
+    phone: collapseWhitespace(row.Telefon ?? ''),
     latitude: row.LokasyonX,
     longitude: row.LokasyonY,
-    note: collapseWhitespace(row.BolgeAciklama),
+    note: collapseWhitespace(row.BolgeAciklama ?? ''),
     dutyDate,
     startsAt,
     endsAt,

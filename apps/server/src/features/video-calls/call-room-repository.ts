@@ -13,7 +13,6 @@ export interface CallRoom extends Pick<
 > {
   id: string;
   appointmentId: string;
-  ownerUserId: string;
 }
 
 /** Throws `not_found` also when the consent of the room's profile is not active. */
@@ -30,7 +29,6 @@ export async function getCallRoom(
       'appointments.status',
       'appointments.startsAt',
       'appointments.endsAt',
-      'profiles.ownerUserId',
     ])
     .where('appointments.callRoomId', '=', callRoomId)
     .where(buildActiveConsentCondition(clock.now()))

@@ -5,11 +5,12 @@ import { closeWithError, startHeartbeat } from '../../http/web-sockets.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { acceptSignallingSocket } from './accept-signalling-socket.ts';
 import { requireClinicianRoom, requirePatientRoom } from './call-access.ts';
-import { createCallLink, serveCallPage } from './call-page.ts';
 import { getCallDetails } from './call-room-repository.ts';
+import { createCallLink } from './create-call-link.ts';
 import { issueRoomCredentials } from './issue-room-credentials.ts';
 import { subscribeToRoomEvents } from './room-events.ts';
 import { RoomSockets } from './room-sockets.ts';
+import { serveCallPage } from './serve-call-page.ts';
 
 export function registerVideoCallRoutes(router: Router, dependencies: ServerDependencies): void {
   const roomSockets = new RoomSockets();

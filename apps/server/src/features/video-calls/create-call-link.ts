@@ -1,25 +1,10 @@
-import path from 'node:path';
-import fastifyStatic from '@fastify/static';
 import { ApiError } from '@portal/contract/errors';
 import { getCallWindow } from '@portal/contract/video-calls';
-import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getAnyAppointment } from '../appointments/appointment-repository.ts';
 import { requireActiveRoom } from './call-access.ts';
 import { signLinkToken } from './call-tokens.ts';
-
-const CALL_PAGE_PATH = '/call/';
-
-// The output of `npm run build:call-page`.
-const CALL_PAGE_DIRECTORY = path.join(import.meta.dirname, '../../../../call-page/dist');
-
-export function serveCallPage(server: FastifyInstance): void {
-  server.register(fastifyStatic, {
-    root: CALL_PAGE_DIRECTORY,
-    prefix: CALL_PAGE_PATH,
-    decorateReply: false,
-  });
-}
+import { CALL_PAGE_PATH } from './serve-call-page.ts';
 
 export async function createCallLink(
   dependencies: ServerDependencies,

@@ -38,6 +38,16 @@ test('shows an imported weight after the switch is turned on', async () => {
   expect(await screen.findByRole('button', { name: /^Weight\s*81 kg/ })).toBeOnTheScreen();
 });
 
+test('shows the imported count while the sync runs', async () => {
+  writeWeight();
+  device.healthStore.readDailySteps = () => new Promise(() => {});
+
+  await pressSyncSwitch();
+  await screen.findByRole('progressbar', { name: 'Syncing: Steps' });
+
+  expect(screen.getByText('Readings imported: 1')).toBeOnTheScreen();
+});
+
 test('keeps the switch off and explains when permission is denied', async () => {
   device.healthStore.access = 'denied';
 

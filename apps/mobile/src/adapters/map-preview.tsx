@@ -16,6 +16,7 @@ export function createMapPreview(styleUrl: string): ComponentType<Coordinates> {
         dragPan={false}
         touchZoom={false}
         doubleTapZoom={false}
+        doubleTapHoldZoom={false}
         touchRotate={false}
         touchPitch={false}
       >

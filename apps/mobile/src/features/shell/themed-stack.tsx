@@ -14,6 +14,8 @@ export function ThemedStack({ children }: { children?: ReactNode }): ReactNode {
         title: '',
         headerStyle: { backgroundColor: colors.header },
         headerTintColor: colors.onHeader,
+        // On iOS a native screen's style overrides the root <StatusBar>.
+        statusBarStyle: 'light',
         headerShadowVisible: false,
         headerBackTitle: t('common.back'),
         contentStyle: { backgroundColor: colors.background },

@@ -20,7 +20,7 @@ function createPlaceholders<Values extends object>(values: Values): Placeholders
 }
 
 /**
- * Returns a function that runs the query of `buildQuery`, which is compiled on the first call only.
+ * Returns a function that runs the query of `buildQuery`, compiled once per set of keys in `values`.
  * Use it on the most frequent routes, where building the SQL would be a quarter of the request.
  */
 export function defineQuery<Values extends Record<string, unknown>, Row>(
@@ -29,10 +29,15 @@ export function defineQuery<Values extends Record<string, unknown>, Row>(
     placeholders: Placeholders<Values>,
   ) => Compilable<Row> | RawBuilder<Row>,
 ): (database: Database, values: Values) => Promise<Row[]> {
-  let compiledQuery: CompiledQuery<Row> | undefined;
+  const queryByValueNames: Record<string, CompiledQuery<Row>> = {};
 
   return async (database, values) => {
-    compiledQuery ??= buildQuery(database, createPlaceholders(values)).compile(database);
+    const valueNames = Object.keys(values).join();
+    queryByValueNames[valueNames] ??= buildQuery(database, createPlaceholders(values)).compile(
+      database,
+    );
+
+    const compiledQuery = queryByValueNames[valueNames];
     const parameters = compiledQuery.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name] : parameter,
     );

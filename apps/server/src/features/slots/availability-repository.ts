@@ -1,10 +1,20 @@
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { AppointmentKind, Slot, SlotFilter } from '@portal/contract/slots';
 import { sql, type RawBuilder } from 'kysely';
+import { defineQuery, type Placeholders, type QueryValue } from '../../database/compiled-query.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
 
 type TakenSlot = Slot & { unitId: string };
+
+type SearchValues = {
+  kind: AppointmentKind;
+  now: Date;
+  doctorId?: string;
+  unitId?: string;
+  unitSearchText?: string;
+};
+type PeriodValues = SearchValues & { firstDate: string };
 
 const SLOT_COLUMNS = sql`slots.id, slots.doctor_id, slots.kind, slots.starts_at, slots.ends_at`;
 
@@ -12,94 +22,113 @@ const SLOT_COLUMNS = sql`slots.id, slots.doctor_id, slots.kind, slots.starts_at,
 const TIE_BREAKER = sql`uuid_hash(slots.id)`;
 
 /** The one definition of "available", for a query that joins `slots` and `doctors`. */
-function buildAvailabilityCondition(now: Date): RawBuilder<boolean> {
+function buildAvailabilityCondition(now: QueryValue<Date>): RawBuilder<boolean> {
   return sql`(
     not slots.taken and not slots.withdrawn and slots.starts_at > ${now}
     and (slots.kind = 'inPerson' or doctors.video_enabled)
   )`;
 }
 
-/** The most specific field of `filter` decides. */
+/** Keeps only the most specific of the fields that select doctors. */
+function buildSearchValues(filter: SlotFilter, now: Date): SearchValues {
+  const { kind, doctorId, unitId, videoUnitName = '' } = filter;
+
+  if (doctorId) return { kind, now, doctorId };
+  if (unitId) return { kind, now, unitId };
+  return { kind, now, unitSearchText: normalizeSearchText(videoUnitName) };
+}
+
 function buildDoctorCondition({
   doctorId,
   unitId,
-  videoUnitName = '',
-}: SlotFilter): RawBuilder<boolean> {
+  unitSearchText,
+}: Placeholders<SearchValues>): RawBuilder<boolean> {
   if (doctorId) return sql`doctors.id = ${doctorId}`;
   if (unitId) return sql`doctors.unit_id = ${unitId}`;
-
-  const searchText = normalizeSearchText(videoUnitName);
-  return sql`doctors.unit_id in (select id from units where search_text = ${searchText})`;
+  return sql`doctors.unit_id in (select id from units where search_text = ${unitSearchText})`;
 }
 
-/** A lateral subquery of `doctors`. Its order keeps the planner from reading a doctor per slot. */
-function selectDoctorSlots(
-  kind: AppointmentKind,
-  now: Date,
-  condition = sql`true`,
-): RawBuilder<Slot> {
+/** A lateral subquery of `doctors`. */
+function selectDoctorSlots({ kind, now }: Placeholders<SearchValues>): RawBuilder<Slot> {
   return sql`
     select ${SLOT_COLUMNS} from slots
-    where doctor_id = doctors.id and kind = ${kind} and ${buildAvailabilityCondition(now)} and ${condition}
-    order by starts_at
+    where doctor_id = doctors.id and kind = ${kind} and ${buildAvailabilityCondition(now)}
   `;
 }
 
-function buildPeriodCondition(
-  firstDate: string,
+/** FROM and WHERE clauses. Without `order by`, the planner reads the doctor row once per slot. */
+function buildPeriodClauses(
+  values: Placeholders<PeriodValues>,
   duration: '1 day' | '1 month',
-): RawBuilder<boolean> {
-  return sql`(
-    starts_at >= ${firstDate}::timestamptz
-    and starts_at < ${firstDate}::timestamptz + interval ${sql.lit(duration)}
-  )`;
+): RawBuilder<unknown> {
+  return sql`
+    from doctors cross join lateral (
+      ${selectDoctorSlots(values)}
+        and starts_at >= ${values.firstDate}::timestamptz
+        and starts_at < ${values.firstDate}::timestamptz + interval ${sql.lit(duration)}
+      order by starts_at
+    ) as slots
+    where ${buildDoctorCondition(values)}
+  `;
 }
+
+const queryAvailableDates = defineQuery(
+  (_database, values: Placeholders<PeriodValues>) => sql<{ date: string }>`
+    select distinct starts_at::date as date
+    ${buildPeriodClauses(values, '1 month')}
+    order by date
+  `,
+);
 
 export async function listAvailableDates(
   database: Database,
   filter: SlotFilter & { month: string },
   now: Date,
 ): Promise<string[]> {
-  const monthCondition = buildPeriodCondition(`${filter.month}-01`, '1 month');
-  const { rows } = await sql<{ date: string }>`
-    select distinct starts_at::date as date
-    from doctors cross join lateral (${selectDoctorSlots(filter.kind, now, monthCondition)}) as slots
-    where ${buildDoctorCondition(filter)}
-    order by date
-  `.execute(database);
+  const firstDate = `${filter.month}-01`;
+  const rows = await queryAvailableDates(database, {
+    ...buildSearchValues(filter, now),
+    firstDate,
+  });
 
   return rows.map((row) => row.date);
 }
 
-export async function listAvailableSlots(
+const queryAvailableSlots = defineQuery(
+  (_database, values: Placeholders<PeriodValues>) => sql<Slot>`
+    select distinct on (starts_at) slots.*
+    ${buildPeriodClauses(values, '1 day')}
+    order by starts_at, ${TIE_BREAKER}
+  `,
+);
+
+export function listAvailableSlots(
   database: Database,
   filter: SlotFilter & { date: string },
   now: Date,
 ): Promise<Slot[]> {
-  const dayCondition = buildPeriodCondition(filter.date, '1 day');
-  const { rows } = await sql<Slot>`
-    select distinct on (starts_at) slots.*
-    from doctors cross join lateral (${selectDoctorSlots(filter.kind, now, dayCondition)}) as slots
-    where ${buildDoctorCondition(filter)}
-    order by starts_at, ${TIE_BREAKER}
-  `.execute(database);
-
-  return rows;
+  return queryAvailableSlots(database, {
+    ...buildSearchValues(filter, now),
+    firstDate: filter.date,
+  });
 }
+
+const queryEarliestSlot = defineQuery(
+  (_database, values: Placeholders<SearchValues>) => sql<Slot>`
+    select slots.*
+    from doctors cross join lateral (${selectDoctorSlots(values)} order by starts_at limit 1) as slots
+    where ${buildDoctorCondition(values)}
+    order by starts_at, ${TIE_BREAKER} limit 1
+  `,
+);
 
 export async function findEarliestSlot(
   database: Database,
   filter: SlotFilter,
   now: Date,
 ): Promise<Slot | undefined> {
-  const { rows } = await sql<Slot>`
-    select slots.*
-    from doctors cross join lateral (${selectDoctorSlots(filter.kind, now)} limit 1) as slots
-    where ${buildDoctorCondition(filter)}
-    order by starts_at, ${TIE_BREAKER} limit 1
-  `.execute(database);
-
-  return rows[0];
+  const [slot] = await queryEarliestSlot(database, buildSearchValues(filter, now));
+  return slot;
 }
 
 export async function getSlot(database: Database, slotId: string): Promise<Slot> {

@@ -25,7 +25,7 @@ import { server } from '../support/server';
 const ROUTE_PATTERNS = routeContext
   .keys()
   .filter((file) => !file.includes('_layout') && !file.includes('+native-intent'))
-  .map((file) => file.replace(/^\.|\/\([\w-]+\)|(\/index)?\.tsx$/g, '') || '/');
+  .map((file) => file.replace(/^\.|\/\([\w,-]+\)|(\/index)?\.tsx$/g, '') || '/');
 
 let user;
 let parameters;

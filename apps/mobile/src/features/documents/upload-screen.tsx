@@ -3,7 +3,7 @@ import { ApiError } from '@portal/contract/errors';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { leaveFlow } from '../../navigation/open-screen';
+import { returnToTab } from '../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { useConnection } from '../../offline/connection-provider';
 import { useAsyncAction } from '../../react/use-async-action';
@@ -42,7 +42,7 @@ export function UploadScreen(): ReactNode {
 
     await queue.addUpload({ id: file.documentId, profileId, details }, file.uri);
     allowLeaving();
-    leaveFlow('/records');
+    returnToTab('/records');
   });
 
   return (

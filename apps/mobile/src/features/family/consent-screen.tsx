@@ -1,11 +1,11 @@
 import type { ConsentRequest, Profile } from '@portal/contract/family';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { leaveFlow } from '../../navigation/open-screen';
+import { closeScreen } from '../../navigation/open-screen';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
@@ -111,7 +111,7 @@ function CodeStep({
   );
 }
 
-function ActiveStep({ relative }: StepProps): ReactNode {
+function ActiveStep({ relative, onDone }: StepProps & { onDone: () => void }): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -119,8 +119,8 @@ function ActiveStep({ relative }: StepProps): ReactNode {
       title={t('family.consentTitle')}
       footer={
         <>
-          <SwitchProfileButton relative={relative} navigate={leaveFlow} />
-          <Button variant="text" label={t('common.done')} onPress={() => leaveFlow('/family')} />
+          <SwitchProfileButton relative={relative} />
+          <Button variant="text" label={t('common.done')} onPress={onDone} />
         </>
       }
     >
@@ -134,10 +134,12 @@ function ActiveStep({ relative }: StepProps): ReactNode {
   );
 }
 
-function ConsentSteps({ relative }: StepProps): ReactNode {
+function ConsentSteps({ relative, onDone }: StepProps & { onDone: () => void }): ReactNode {
   const [isChangingEmail, setIsChangingEmail] = useState(false);
 
-  if (relative.consentStatus === 'active') return <ActiveStep relative={relative} />;
+  if (relative.consentStatus === 'active') {
+    return <ActiveStep relative={relative} onDone={onDone} />;
+  }
   if (relative.consentStatus === 'revoked' || isChangingEmail) {
     return <RequestStep relative={relative} onRequested={() => setIsChangingEmail(false)} />;
   }
@@ -146,5 +148,18 @@ function ConsentSteps({ relative }: StepProps): ReactNode {
 
 /** Takes a link from revoked through pending to active. The link's status selects the step. */
 export function ConsentScreen(): ReactNode {
-  return <RoutedRelative>{(relative) => <ConsentSteps relative={relative} />}</RoutedRelative>;
+  const { relativeId } = useLocalSearchParams<{ relativeId: string }>();
+  const [initialRelativeId] = useState(relativeId);
+
+  function closeSteps(): void {
+    closeScreen();
+    // A renewal can replace the profile, and the previous screen still has initialRelativeId.
+    if (relativeId !== initialRelativeId) router.replace(`/family/${relativeId}`);
+  }
+
+  return (
+    <RoutedRelative>
+      {(relative) => <ConsentSteps relative={relative} onDone={closeSteps} />}
+    </RoutedRelative>
+  );
 }

@@ -18,8 +18,7 @@ import { SwitchProfileButton } from './switch-profile-button';
 
 function MainAction({ relative }: { relative: Profile }): ReactNode {
   const { t } = useTranslation();
-  if (relative.consentStatus === 'active')
-    return <SwitchProfileButton relative={relative} navigate={openScreen} />;
+  if (relative.consentStatus === 'active') return <SwitchProfileButton relative={relative} />;
 
   return (
     <Button

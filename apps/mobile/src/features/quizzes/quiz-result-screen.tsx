@@ -4,7 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { closeScreen, leaveFlow } from '../../navigation/open-screen';
+import { closeScreen, returnToTab } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -101,7 +101,7 @@ export function QuizResultScreen({ result, onRestart }: QuizResultScreenProps): 
               leading={<BadgeMedal badge={badge} />}
               title={badge.name}
               subtitle={t('quizzes.newBadge')}
-              onPress={() => leaveFlow('/quizzes/badges')}
+              onPress={() => returnToTab('/quizzes/badges')}
             />
           ))}
         </ListGroup>

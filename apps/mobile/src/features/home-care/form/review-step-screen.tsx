@@ -31,7 +31,7 @@ function SubmitButtons({ draft }: { draft: RequestDraft }): ReactNode {
 
   function showRequest(interruption?: PaymentInterruption): void {
     allowLeaving();
-    leaveFlow({ pathname: `/home-care/${draft.id}`, params: { interruption } });
+    leaveFlow({ pathname: `/(home-care)/home-care/${draft.id}`, params: { interruption } });
   }
   const submission = useSubmitRequest({ uploadPhoto, onStored: showRequest });
 

@@ -25,8 +25,10 @@ export function PriceLine({
   const { formatMoney } = useFormatters();
 
   return (
-    <Row style={styles.line}>
-      <AppText variant={variant}>{label}</AppText>
+    <Row isWrapping style={styles.line}>
+      <AppText variant={variant} style={styles.label}>
+        {label}
+      </AppText>
       <AppText variant={variant} style={styles.price}>
         {formatMoney(price, currency)}
       </AppText>
@@ -70,6 +72,8 @@ export function PriceCard({ items, currency }: { items: LineItem[]; currency: st
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  line: { justifyContent: 'space-between', alignItems: 'flex-start' },
-  price: { flexShrink: 0, maxWidth: '60%', fontVariant: ['tabular-nums'] },
+  line: { alignItems: 'flex-start', rowGap: 0 },
+  // A price that needs more than the other half, as at a large font scale, wraps to its own line.
+  label: { flexBasis: '50%', flexGrow: 1 },
+  price: { fontVariant: ['tabular-nums'] },
 });

@@ -27,5 +27,5 @@ export const TONE_BY_STATUS: Record<HomeCareStatus, Tone> = {
   confirmed: 'info',
   onTheWay: 'info',
   completed: 'success',
-  cancelled: 'neutral',
+  cancelled: 'danger',
 };

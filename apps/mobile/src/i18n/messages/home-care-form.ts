@@ -8,7 +8,7 @@ export const homeCareFormMessages = defineMessages({
       tests: 'Which tests?',
       photo: 'Add a photo of the form',
       address: 'Where should we come?',
-      schedule: 'When suits you?',
+      schedule: 'When should we come?',
       review: 'Check your request',
     },
     notOffered: 'Not offered at the moment',

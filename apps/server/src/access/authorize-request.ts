@@ -41,7 +41,8 @@ export async function authorizeRequest(
     if (access === 'session') return { session: await requireSessionById(dependencies, sessionId) };
 
     const { profileId } = request.params as { profileId: string };
-    const requireProfile = access === 'profileLink' ? requireProfileOwnership : requireProfileAccess;
+    const requireProfile =
+      access === 'profileLink' ? requireProfileOwnership : requireProfileAccess;
     const profile = await requireProfile(dependencies, { id: sessionId }, profileId);
 
     return { session: { id: sessionId, userId: profile.ownerUserId }, profile };

@@ -8,32 +8,51 @@ import { useDependencies } from '../ports/portal-dependencies';
 import { Button } from './button';
 import { Row } from './layout';
 
+interface FacilityContact {
+  name: string;
+  phone: string;
+}
+
+function useReportMissingApp(): () => void {
+  const { t } = useTranslation();
+  const { dialogs } = useDependencies();
+
+  return () => dialogs.showMessage(t('common.noAppAvailable'));
+}
+
+/** Renders nothing when `facility.phone` is empty. */
+export function CallButton({ facility }: { facility: FacilityContact }): ReactNode {
+  const { t } = useTranslation();
+  const { externalApps } = useDependencies();
+  const reportMissingApp = useReportMissingApp();
+  if (facility.phone === '') return null;
+
+  return (
+    <Button
+      variant="secondary"
+      icon={Phone}
+      label={t('common.call')}
+      accessibilityLabel={`${t('common.call')}: ${facility.name}`}
+      style={styles.button}
+      onPress={() => void externalApps.dialPhoneNumber(facility.phone).catch(reportMissingApp)}
+    />
+  );
+}
+
 /** Call and Directions for a hospital or a pharmacy. */
 export function ContactButtons({
   facility,
 }: {
-  facility: Coordinates & { name: string; phone: string };
+  facility: Coordinates & FacilityContact;
 }): ReactNode {
   const { t } = useTranslation();
-  const { externalApps, dialogs } = useDependencies();
-  const { name, phone, latitude, longitude } = facility;
-
-  function reportMissingApp(): void {
-    dialogs.showMessage(t('common.noAppAvailable'));
-  }
+  const { externalApps } = useDependencies();
+  const reportMissingApp = useReportMissingApp();
+  const { name, latitude, longitude } = facility;
 
   return (
     <Row gap="sm" isWrapping>
-      {phone !== '' && (
-        <Button
-          variant="secondary"
-          icon={Phone}
-          label={t('common.call')}
-          accessibilityLabel={`${t('common.call')}: ${name}`}
-          style={styles.button}
-          onPress={() => void externalApps.dialPhoneNumber(phone).catch(reportMissingApp)}
-        />
-      )}
+      <CallButton facility={facility} />
       <Button
         variant="secondary"
         icon={Navigation}

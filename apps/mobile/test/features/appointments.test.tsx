@@ -2,6 +2,7 @@ import { routes } from '@portal/contract/route-table';
 import {
   cancelAppointment,
   createAppointment,
+  createSlot,
   getAppointment,
 } from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
@@ -126,4 +127,24 @@ test('labels an in-person time as hospital time on a phone in Berlin', async () 
   await renderInBerlin('/');
 
   expect(await screen.findByText('10:00 hospital time')).toBeOnTheScreen();
+});
+
+test('names the time zone of in-person slots on a phone in Berlin', async () => {
+  const slot = await createSlot(server, user, { startsAt: '2038-03-26T10:00:00+03:00' });
+
+  await renderInBerlin(`/book/time?doctorId=${slot.doctorId}&date=2038-03-26`);
+
+  expect(await screen.findByText('Times are in the hospital’s time zone.')).toBeOnTheScreen();
+});
+
+test('Call dials the hospital when a video appointment can no longer be changed', async () => {
+  const { id, hospital } = await createAppointment(server, user, {
+    kind: 'video',
+    startsInMinutes: 90,
+  });
+  const device = await renderPortal({ user, initialUrl: `/appointments/${id}` });
+
+  await pressButton(`Call: ${hospital.name}`);
+
+  expect(device.externalApps.dialPhoneNumber).toHaveBeenCalledWith(hospital.phone);
 });

@@ -11,6 +11,7 @@ import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useNow } from '../../time/use-now';
 import { Button } from '../../ui/button';
+import { CallButton } from '../../ui/contact-buttons';
 import { Column } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { startRescheduling } from '../booking/booking-steps';
@@ -67,6 +68,8 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
           })}
         />
       )}
+      {/* An in-person appointment already has this button beside its address. */}
+      {!canCancel && appointment.kind === 'video' && <CallButton facility={appointment.hospital} />}
     </Column>
   );
 }

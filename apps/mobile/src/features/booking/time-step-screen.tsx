@@ -52,7 +52,8 @@ function SlotGroup({ period, slots, selectedSlotId, onSelect }: SlotGroupProps):
           <View key={slot.id} style={styles.cell}>
             <Button
               variant={slot.id === selectedSlotId ? 'primary' : 'secondary'}
-              label={formatStartTime(slot)}
+              label={slot.kind === 'video' ? formatStartTime(slot) : getClockTime(slot.startsAt)}
+              accessibilityLabel={formatStartTime(slot)}
               onPress={() => onSelect(slot.id)}
             />
           </View>
@@ -62,17 +63,28 @@ function SlotGroup({ period, slots, selectedSlotId, onSelect }: SlotGroupProps):
   );
 }
 
+/** In-person buttons show only the time, so this names the time zone when the phone's differs. */
+function HospitalTimeNotice({ slot }: { slot: Slot }): ReactNode {
+  const { t } = useTranslation();
+  const { formatStartTime } = useAppointmentTime();
+  if (slot.kind === 'video' || formatStartTime(slot) === getClockTime(slot.startsAt)) return null;
+
+  return <Notice tone="neutral" message={t('appointments.hospitalTimeNotice')} />;
+}
+
 export function TimeStepScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { date, isSlotTaken } = useLocalSearchParams<{ date: string; isSlotTaken?: string }>();
   const { answers, screenProps, header, previousAnswer, submitAnswer } = useBookingStep('time');
   const slotsQuery = useAvailableSlots(getSlotFilter(answers), date);
+  const firstSlot = slotsQuery.data?.items[0];
 
   return (
     <Screen {...screenProps} onRefresh={slotsQuery.refetch}>
       {header}
       <AppText color="textSecondary">{formatDate(date, 'full')}</AppText>
+      {firstSlot && <HospitalTimeNotice slot={firstSlot} />}
       {isSlotTaken ? (
         <Notice
           tone="warning"

@@ -50,5 +50,5 @@ export function HealthSyncRow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  details: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  details: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

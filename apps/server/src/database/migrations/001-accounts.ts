@@ -64,7 +64,8 @@ export const accountsMigration = `
     email text
   );
   create index on patients (identity_number);
-  create index on patients (email);
+  -- Unlike a B-tree, it cannot serve "is not null", which stale statistics make appear selective.
+  create index on patients using hash (email);
 
   create table profiles (
     id uuid primary key default gen_random_uuid(),
@@ -83,6 +84,7 @@ export const accountsMigration = `
   );
   create index on profiles (owner_user_id);
   create index on profiles (identity_number);
-  create index on profiles (patient_id);
+  -- Partial, so that a patient import does not start its plan from the unlinked profiles.
+  create index on profiles (patient_id) where patient_id is not null;
   create unique index profiles_one_self on profiles (owner_user_id) where relation = 'self';
 `;

@@ -139,20 +139,23 @@ export async function getSlot(database: Database, slotId: string): Promise<Slot>
   return requireRecord(rows[0], `slotId=${slotId}`);
 }
 
+const updateAvailableSlot = defineQuery(
+  (_database, { slotId, now }: Placeholders<{ slotId: string; now: Date }>) => sql<TakenSlot>`
+    update slots set taken = true
+    from doctors
+    where doctors.id = slots.doctor_id and slots.id = ${slotId} and ${buildAvailabilityCondition(now)}
+    returning ${SLOT_COLUMNS}, doctors.unit_id
+  `,
+);
+
 /** Sets `taken` if the slot is available, in one statement. Returns undefined otherwise. */
 export async function takeSlot(
   transaction: Transaction,
   slotId: string,
   now: Date,
 ): Promise<TakenSlot | undefined> {
-  const { rows } = await sql<TakenSlot>`
-    update slots set taken = true
-    from doctors
-    where doctors.id = slots.doctor_id and slots.id = ${slotId} and ${buildAvailabilityCondition(now)}
-    returning ${SLOT_COLUMNS}, doctors.unit_id
-  `.execute(transaction);
-
-  return rows[0];
+  const [slot] = await updateAvailableSlot(transaction, { slotId, now });
+  return slot;
 }
 
 export async function releaseSlot(transaction: Transaction, slotId: string): Promise<void> {

@@ -7,6 +7,13 @@ module.exports = {
       to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
     },
     {
+      name: 'no-cycles-between-features',
+      severity: 'error',
+      scope: 'folder',
+      from: { path: '^apps/[^/]+/src/features/[^/]+$' },
+      to: { circular: true },
+    },
+    {
       name: 'source-does-not-import-dev-or-test',
       severity: 'error',
       from: {

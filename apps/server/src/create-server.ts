@@ -1,21 +1,20 @@
 import type { FastifyInstance } from 'fastify';
-import { registerAccountRoutes } from './features/account/account-routes.ts';
+import { registerEventFeedRoutes } from './events/event-feed-routes.ts';
+import { registerLiveEventRoutes } from './events/live-event-routes.ts';
 import { registerAccountDeletionRoutes } from './features/account-deletion/account-deletion-routes.ts';
+import { registerAccountRoutes } from './features/account/account-routes.ts';
 import { registerAppointmentRoutes } from './features/appointments/appointment-routes.ts';
-import { registerAttendanceRoutes } from './features/attendance/attendance-routes.ts';
+import { registerAttendanceRoutes } from './features/appointments/attendance/attendance-routes.ts';
 import { registerDirectoryRoutes } from './features/directory/directory-routes.ts';
 import { registerDocumentRoutes } from './features/documents/document-routes.ts';
-import { registerEventFeedRoutes } from './features/event-feed/event-feed-routes.ts';
 import { registerFamilyRoutes } from './features/family/family-routes.ts';
-import { registerHomeRoutes } from './features/home/home-routes.ts';
 import { registerHomeCareRoutes } from './features/home-care/home-care-routes.ts';
+import { registerPaymentRoutes } from './features/home-care/payments/payment-routes.ts';
+import { registerHomeRoutes } from './features/home/home-routes.ts';
 import { registerIndicatorRoutes } from './features/indicators/indicator-routes.ts';
 import { registerLabResultRoutes } from './features/lab-results/lab-result-routes.ts';
 import { registerLibraryRoutes } from './features/library/library-routes.ts';
-import { registerLiveEventRoutes } from './features/live-events/live-event-routes.ts';
-import { registerNotificationRoutes } from './features/notifications/notification-routes.ts';
 import { registerPatientRoutes } from './features/patients/patient-routes.ts';
-import { registerPaymentRoutes } from './features/payments/payment-routes.ts';
 import { registerPharmacyRoutes } from './features/pharmacies/pharmacy-routes.ts';
 import { registerQuizRoutes } from './features/quizzes/quiz-routes.ts';
 import { registerReadinessRoutes } from './features/readiness/readiness-routes.ts';
@@ -28,6 +27,7 @@ import { registerVideoCallRoutes } from './features/video-calls/video-call-route
 import { registerVisitRoutes } from './features/visits/visit-routes.ts';
 import { createHttpServer } from './http/create-http-server.ts';
 import { Router } from './http/router.ts';
+import { registerNotificationRoutes } from './notifications/notification-routes.ts';
 import type { ServerDependencies } from './server-dependencies.ts';
 
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {

@@ -46,3 +46,6 @@ export function listRemainingStatuses(status: HomeCareStatus): HomeCareStatus[] 
   );
   return nextStatus ? [nextStatus, ...listRemainingStatuses(nextStatus)] : [];
 }
+
+/** A request in any other status is active. */
+export const FINAL_HOME_CARE_STATUSES: HomeCareStatus[] = ['completed', 'cancelled'];

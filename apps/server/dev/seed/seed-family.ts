@@ -1,8 +1,8 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import type { Identity } from '@portal/contract/identity';
 import { routes } from '@portal/contract/route-table';
-import { updateUser } from '../../src/features/account/user-repository.ts';
-import { insertProfile } from '../../src/features/family/profile-repository.ts';
+import { insertProfile } from '../../src/profiles/profile-repository.ts';
+import { updateUser } from '../../src/profiles/user-repository.ts';
 import type { SeedContext } from './seed-context.ts';
 import { DEMO_DETAILS, DEMO_EMAIL, DEMO_PHONE } from './seed-demo-account.ts';
 

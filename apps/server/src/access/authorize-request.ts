@@ -2,7 +2,7 @@ import { ApiError, hasErrorCode } from '@portal/contract/errors';
 import type { RouteAccess } from '@portal/contract/route';
 import type { FastifyRequest } from 'fastify';
 import type { ServerDependencies } from '../server-dependencies.ts';
-import { isUserDeleted } from './deleted-users.ts';
+import { isUserDeleted } from './deleted-user-repository.ts';
 import {
   requireProfileAccess,
   requireProfileOwnership,

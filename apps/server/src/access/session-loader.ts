@@ -4,7 +4,7 @@ import { defineQuery, type Placeholders } from '../database/compiled-query.ts';
 import type { Database } from '../database/database.ts';
 import type { Sessions } from '../database/tables.generated.ts';
 import type { Clock } from '../ports/clock.ts';
-import { buildActiveConsentCondition } from './consent-condition.ts';
+import { buildActiveConsentCondition } from '../profiles/consent-conditions.ts';
 
 /** Both values must be valid UUIDs, because a query error fails every key of the batch. */
 interface SessionKey {

@@ -4,7 +4,7 @@ import { createSignedInUser } from '@portal/test-support/users';
 import pg from 'pg';
 import { PgBoss } from 'pg-boss';
 import { afterAll, expect, test } from 'vitest';
-import { reminderJob } from '../../src/features/notifications/notification-jobs.ts';
+import { reminderJob } from '../../src/features/appointments/reminders/reminder-jobs.ts';
 import { startCluster } from './cluster.ts';
 
 const cluster = await startCluster();

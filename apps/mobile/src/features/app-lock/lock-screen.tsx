@@ -2,11 +2,11 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useConfirmedSignOut } from '../../session/use-confirmed-sign-out';
 import { Button } from '../../ui/button';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
 import { EmptyState } from '../../ui/state-views';
-import { useConfirmedSignOut } from '../settings/use-confirmed-sign-out';
 import { useAuthentication } from './use-authentication';
 
 /** Otherwise Android's back button would close the screens under the lock. */

@@ -2,10 +2,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { startBooking } from '../../navigation/start-booking';
 import { Button } from '../../ui/button';
 import { SegmentedTabs } from '../../ui/choices';
 import { ListScreen } from '../../ui/list-screen';
-import { startBooking } from '../booking/booking-steps';
 import { AppointmentCard } from './appointment-card';
 import { useAppointments } from './appointment-queries';
 

@@ -2,6 +2,7 @@ import type { Appointment } from '@portal/contract/appointments';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { startBooking } from '../../navigation/start-booking';
 import { Button } from '../../ui/button';
 import { ContactButtons } from '../../ui/contact-buttons';
 import { DetailRow } from '../../ui/detail-row';
@@ -9,14 +10,13 @@ import { Notice } from '../../ui/notice';
 import { getVisibleData, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { StatusBadge } from '../../ui/status-badge';
-import { startBooking } from '../booking/booking-steps';
 import { formatHospitalAddress } from '../directory/format-hospital-address';
 import { SharingSection } from '../sharing/sharing-section';
-import { JoinCallButton } from '../video-calls/join-call-button';
 import { AppointmentActions } from './appointment-actions';
 import { TONE_BY_STATUS } from './appointment-appearance';
 import { useAppointment } from './appointment-queries';
 import { AppointmentSummary } from './appointment-summary';
+import { JoinCallButton } from './join-call-button';
 
 function AppointmentDetails({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { leaveFlow } from '../../navigation/open-screen';
+import { buildStepHref } from '../../navigation/start-booking';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { ErrorNotice } from '../../ui/notice';
@@ -10,7 +11,6 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { AppointmentSummary } from '../appointments/appointment-summary';
 import { useConfirmBooking, useSlot } from './booking-queries';
-import { buildStepHref } from './booking-steps';
 import { useBookingStep } from './use-booking-step';
 
 export function ConfirmStepScreen(): ReactNode {

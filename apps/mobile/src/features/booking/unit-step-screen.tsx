@@ -3,11 +3,11 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { closeScreen } from '../../navigation/open-screen';
+import type { BookingAnswers } from '../../navigation/start-booking';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { UnitCard } from '../directory/directory-cards';
 import { useUnits, useVideoUnits } from '../directory/directory-queries';
-import type { BookingAnswers } from './booking-steps';
 import { useBookingStep } from './use-booking-step';
 
 function HospitalUnitStep(): ReactNode {

@@ -2,15 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
+import {
+  buildStepHref,
+  type BookingAnswers,
+  type BookingStep,
+} from '../../navigation/start-booking';
 import { FlowCloseButton } from '../../ui/flow-close-button';
 import { StepHeader } from '../../ui/progress';
 import type { ScreenFrameProps } from '../../ui/screen-frame';
-import {
-  buildStepHref,
-  listBookingSteps,
-  type BookingAnswers,
-  type BookingStep,
-} from './booking-steps';
+import { listBookingSteps } from './booking-steps';
 
 interface BookingStepState {
   answers: BookingAnswers;

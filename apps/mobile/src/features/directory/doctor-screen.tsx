@@ -2,6 +2,7 @@ import { formatDoctorName, type Doctor } from '@portal/contract/directory';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { startDoctorBooking } from '../../navigation/start-booking';
 import { AppText } from '../../ui/app-text';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
@@ -11,7 +12,6 @@ import { Column, Row } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
-import { startDoctorBooking } from '../booking/booking-steps';
 import { useDoctor } from './directory-queries';
 
 function DoctorDetails({ doctor }: { doctor: Doctor }): ReactNode {

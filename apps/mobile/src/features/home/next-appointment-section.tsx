@@ -3,12 +3,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
+import { startBooking } from '../../navigation/start-booking';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { EmptyState } from '../../ui/state-views';
 import { AppointmentCard } from '../appointments/appointment-card';
-import { startBooking } from '../booking/booking-steps';
-import { JoinCallButton } from '../video-calls/join-call-button';
+import { JoinCallButton } from '../appointments/join-call-button';
 
 export function NextAppointmentSection({
   appointment,

@@ -6,11 +6,11 @@ import { closeScreen } from '../../navigation/open-screen';
 import { useSelectedProfile } from '../../session/profile-context';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
+import { useCodeForm } from '../../ui/forms/use-code-form';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/state-views';
 import { useConfirmRecordsCode, useRequestRecordsCode } from './patient-queries';
-import { useCodeForm } from './use-code-form';
 
 function IntroductionStep({
   name,

@@ -1,11 +1,11 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConfirmedSignOut } from '../../session/use-confirmed-sign-out';
 import { Button } from '../../ui/button';
 import { ErrorNotice } from '../../ui/notice';
 import { usePendingUploadCount } from '../documents/upload-queue-provider';
 import { useUnsentEntryCount } from '../indicators/entry-queue-provider';
-import { useConfirmedSignOut } from './use-confirmed-sign-out';
 
 function useSignOutMessage(): string {
   const { t } = useTranslation();

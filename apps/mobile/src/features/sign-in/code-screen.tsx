@@ -4,10 +4,10 @@ import { BackHandler, Platform } from 'react-native';
 import type { Credentials } from '../../session/stored-credentials';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
+import { useCodeForm } from '../../ui/forms/use-code-form';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
-import { useCodeForm } from '../patients/use-code-form';
 import { SignInError } from './sign-in-error';
 import {
   useRequestCode,

@@ -6,6 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
+import { startDoctorBooking } from '../../navigation/start-booking';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -13,7 +14,6 @@ import { IconLine } from '../../ui/icon-line';
 import { Column, Row } from '../../ui/layout';
 import { StatusBadge } from '../../ui/status-badge';
 import type { Tone } from '../../ui/theme';
-import { startDoctorBooking } from '../booking/booking-steps';
 
 const TONE_BY_STATUS: Record<FollowUp['status'] | 'overdue', Tone> = {
   planned: 'info',

@@ -1,10 +1,13 @@
 import type { Transaction } from '../../database/database.ts';
+import type { NotificationDependencies } from '../../notifications/create-notification.ts';
 import { getAnyAppointment } from '../appointments/appointment-repository.ts';
 import { applyCancellation } from '../appointments/cancel-appointment.ts';
 import { cancelUnconfirmedRequests } from '../home-care/cancel-request.ts';
-import { changeStatus } from '../home-care/change-status.ts';
-import { getAnyRequest, lockActiveRequestsOfUser } from '../home-care/request-repository.ts';
-import type { NotificationDependencies } from '../notifications/create-notification.ts';
+import {
+  getAnyHomeCareRequest,
+  lockActiveRequestsOfUser,
+} from '../home-care/request-repository.ts';
+import { applyStatusTransition } from '../home-care/status-transitions.ts';
 import { lockSlots } from '../slots/availability-repository.ts';
 import { lockFutureAppointments } from './account-deletion-repository.ts';
 
@@ -39,7 +42,7 @@ export async function cancelRemainingRequests(
   userId: string,
 ): Promise<void> {
   for (const { id } of await lockActiveRequestsOfUser(transaction, userId)) {
-    const request = await getAnyRequest(transaction, id);
-    await changeStatus(dependencies, transaction, request, STAFF_CANCELLATION);
+    const request = await getAnyHomeCareRequest(transaction, id);
+    await applyStatusTransition(dependencies, transaction, request, STAFF_CANCELLATION);
   }
 }

@@ -1,7 +1,7 @@
-import { insertDeletedUser } from '../../access/deleted-users.ts';
+import { insertDeletedUser } from '../../access/deleted-user-repository.ts';
 import { deleteUserSessions } from '../../access/sessions.ts';
+import { updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { updateUser } from '../account/user-repository.ts';
 import { accountErasureJob } from './account-deletion-jobs.ts';
 import { deleteUserChallenges } from './account-deletion-repository.ts';
 import { cancelOpenBookings } from './cancel-open-bookings.ts';

@@ -1,9 +1,9 @@
 import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
+import { getAccount, updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { changeSignInDetails } from './change-sign-in-details.ts';
 import { savePersonalDetails } from './save-personal-details.ts';
-import { getAccount, updateUser } from './user-repository.ts';
 
 export function registerAccountRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;

@@ -1,8 +1,8 @@
 import { deleteUserSessions } from '../../access/sessions.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { lockUserByPhone, updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { normalizePhoneNumber } from '../../text/phone-numbers.ts';
-import { lockUserByPhone, updateUser } from './user-repository.ts';
 
 /** Ends the account's sessions too, because they were opened with the previous details. */
 export async function changeSignInDetails(

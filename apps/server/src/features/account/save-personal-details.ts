@@ -1,11 +1,11 @@
 import type { PersonalDetails } from '@portal/contract/account';
 import type { Identity } from '@portal/contract/identity';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
+import { assertValidBirthDate } from '../../profiles/birth-date.ts';
+import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
+import { insertProfile, updateProfile } from '../../profiles/profile-repository.ts';
+import { findSelfProfile, updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { insertProfile, updateProfile } from '../family/profile-repository.ts';
-import { linkConfirmedProfiles } from '../patients/link-confirmed-profiles.ts';
-import { assertValidBirthDate } from './birth-date.ts';
-import { findSelfProfile, updateUser } from './user-repository.ts';
 
 /** The name plays no part in linking, so correcting its spelling keeps the link. */
 function isSamePerson(stored: Identity, edited: Identity): boolean {

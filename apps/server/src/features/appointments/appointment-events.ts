@@ -1,7 +1,7 @@
 import type { Appointment } from '@portal/contract/appointments';
 import type { Database, Transaction } from '../../database/database.ts';
+import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import { publishProfileEvent } from '../../events/publish-live-event.ts';
-import { insertFeedEvent } from '../event-feed/event-feed-repository.ts';
 
 /** Reports a change of `appointment` to the back office. */
 export async function insertAppointmentFeedEvent(

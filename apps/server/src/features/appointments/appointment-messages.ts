@@ -1,8 +1,8 @@
 import type { Appointment } from '@portal/contract/appointments';
 import { formatDoctorName } from '@portal/contract/directory';
 import type { Language } from '@portal/contract/fields';
+import type { NewNotification, NotificationText } from '../../notifications/create-notification.ts';
 import { formatDateTime } from '../../time/hospital-time.ts';
-import type { NewNotification, NotificationText } from '../notifications/create-notification.ts';
 
 const VIDEO_CALL_LABELS: Record<Language, string> = { en: 'Video call', tr: 'Görüntülü görüşme' };
 

@@ -1,7 +1,7 @@
 import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
+import { getPatientContact } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { getPatientContact } from '../family/profile-repository.ts';
 import { getAnyAppointment, getAppointment, listAppointments } from './appointment-repository.ts';
 import { bookSlot } from './book-slot.ts';
 import { cancelAppointment, cancelAppointmentAsHospital } from './cancel-appointment.ts';

@@ -7,11 +7,11 @@ import {
 import { ApiError } from '@portal/contract/errors';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
 import {
   notifyProfile,
   type NotificationDependencies,
-} from '../notifications/create-notification.ts';
+} from '../../notifications/create-notification.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
 import { releaseSlot } from '../slots/availability-repository.ts';
 import { markSlotsWithdrawn } from '../slots/schedule-repository.ts';
 import { insertAppointmentFeedEvent, publishAppointmentEvent } from './appointment-events.ts';

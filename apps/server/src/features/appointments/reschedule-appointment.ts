@@ -1,8 +1,8 @@
 import type { Appointment } from '@portal/contract/appointments';
 import { ApiError } from '@portal/contract/errors';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
+import { lockProfile } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { lockProfile } from '../family/profile-repository.ts';
 import { lockSlots, releaseSlot, takeSlot } from '../slots/availability-repository.ts';
 import { insertAppointmentFeedEvent, publishAppointmentEvent } from './appointment-events.ts';
 import { getAppointment, lockAppointment, updateAppointment } from './appointment-repository.ts';

@@ -12,9 +12,9 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 import { createSinglePage } from '../../database/pagination.ts';
+import { fetchSearchPage } from '../../database/search-page.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { requireRecord } from '../../http/require-record.ts';
-import { fetchDirectoryPage } from './directory-page.ts';
 
 type DirectoryQuery<Tables extends keyof DB, Row> = SelectQueryBuilder<
   DB,
@@ -72,7 +72,7 @@ function selectDoctors(
 }
 
 export function listHospitals(database: Database, filter: HospitalQuery): Promise<Page<Hospital>> {
-  return fetchDirectoryPage(selectHospitals(database), 'hospitals', filter);
+  return fetchSearchPage(selectHospitals(database), 'hospitals', filter);
 }
 
 export async function getHospital(database: Database, hospitalId: string): Promise<Hospital> {
@@ -84,7 +84,7 @@ export function listUnits(database: Database, filter: UnitQuery): Promise<Page<U
   let query = selectUnits(database);
   if (filter.hospitalId) query = query.where('units.hospitalId', '=', filter.hospitalId);
 
-  return fetchDirectoryPage(query, 'units', filter);
+  return fetchSearchPage(query, 'units', filter);
 }
 
 export async function getUnit(database: Database, unitId: string): Promise<Unit> {
@@ -118,7 +118,7 @@ export function listDoctors(database: Database, filter: DoctorQuery): Promise<Pa
       .where('doctors.videoEnabled', '=', true);
   }
 
-  return fetchDirectoryPage(query, 'doctors', filter);
+  return fetchSearchPage(query, 'doctors', filter);
 }
 
 export async function getDoctor(database: Database, doctorId: string): Promise<Doctor> {

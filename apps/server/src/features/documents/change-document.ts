@@ -3,12 +3,12 @@ import { ApiError } from '@portal/contract/errors';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishProfileEvent } from '../../events/publish-live-event.ts';
+import { deleteUnreferencedFiles, type FileDependencies } from '../../files/stored-files.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { isFormOfActiveRequest } from '../home-care/request-repository.ts';
-import { deleteUnreferencedFiles, type FileDependencies } from './document-files.ts';
 import {
   deleteUploadedDocument,
   isDeletedDocument,
+  isFormOfActiveRequest,
   lockDocument,
   updateDocumentDetails,
 } from './document-repository.ts';

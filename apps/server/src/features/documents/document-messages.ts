@@ -1,7 +1,7 @@
 import type { DocumentCategory, DocumentDetails } from '@portal/contract/documents';
 import type { Language } from '@portal/contract/fields';
+import type { NewNotification } from '../../notifications/create-notification.ts';
 import { formatDate } from '../../time/hospital-time.ts';
-import type { NewNotification } from '../notifications/create-notification.ts';
 
 interface DocumentMessages {
   newTitle: string;

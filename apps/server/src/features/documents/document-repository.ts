@@ -1,5 +1,6 @@
 import type { DocumentDetails, DocumentQuery, PatientDocument } from '@portal/contract/documents';
 import { calendarDateSchema, idSchema, instantSchema } from '@portal/contract/fields';
+import { FINAL_HOME_CARE_STATUSES } from '@portal/contract/home-care-status';
 import type { Page } from '@portal/contract/pagination';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import { sql, type Compilable, type SelectQueryBuilder } from 'kysely';
@@ -174,14 +175,16 @@ export async function isDeletedDocument(
   return row !== undefined;
 }
 
-export async function listReferencedFileKeys(
+/** Staff need the form until its request ends. Lock the document before calling this to delete it. */
+export async function isFormOfActiveRequest(
   database: Database,
-  fileKeys: string[],
-): Promise<string[]> {
-  const rows = await database
-    .selectFrom('documents')
-    .select('fileKey')
-    .where(sql<boolean>`file_key = any (${fileKeys})`)
-    .execute();
-  return rows.map((row) => row.fileKey);
+  documentId: string,
+): Promise<boolean> {
+  const request = await database
+    .selectFrom('homeCareRequests')
+    .select('id')
+    .where('formDocumentId', '=', documentId)
+    .where('status', 'not in', FINAL_HOME_CARE_STATUSES)
+    .executeTakeFirst();
+  return request !== undefined;
 }

@@ -3,6 +3,7 @@ import type { FacilityDocumentImport } from '@portal/contract/documents';
 import { ApiError, isTransientError, type InputError } from '@portal/contract/errors';
 import type { Transaction } from '../../database/database.ts';
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
+import { deleteUnreferencedFiles, storeFile } from '../../files/stored-files.ts';
 import {
   assertNoImportErrors,
   assertUniqueRows,
@@ -10,10 +11,9 @@ import {
 } from '../../imports/import-row.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
+import { notifyPatient } from '../../notifications/create-notification.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { notifyPatient } from '../notifications/create-notification.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
-import { deleteUnreferencedFiles, storeFile } from './document-files.ts';
 import { buildDocumentNotification } from './document-messages.ts';
 import { buildDocumentSearchText } from './document-repository.ts';
 import {

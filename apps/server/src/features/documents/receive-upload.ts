@@ -6,7 +6,7 @@ import {
 } from '@portal/contract/documents';
 import { ApiError } from '@portal/contract/errors';
 import type { FastifyRequest } from 'fastify';
-import { storeFile, type FileDependencies, type StoredFile } from './document-files.ts';
+import { storeFile, type FileDependencies, type StoredFile } from '../../files/stored-files.ts';
 
 const MULTIPART_LIMITS = {
   // The parser truncates a file at this size. The extra byte makes storeFile refuse such a file.

@@ -1,6 +1,6 @@
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
+import { deleteUnreferencedFiles, type FileDependencies } from '../../files/stored-files.ts';
 import { assertNoImportErrors, type ImportRow } from '../../imports/import-row.ts';
-import { deleteUnreferencedFiles, type FileDependencies } from './document-files.ts';
 import {
   deleteDocumentNotifications,
   deleteDocumentsByCode,

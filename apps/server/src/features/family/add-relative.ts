@@ -9,12 +9,8 @@ import {
 import type { OwnedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
-import { getToday } from '../../time/hospital-time.ts';
-import { assertValidBirthDate } from '../account/birth-date.ts';
-import { linkConfirmedProfiles } from '../patients/link-confirmed-profiles.ts';
-import { consentMailJob } from './family-jobs.ts';
-import { prepareConsent, type InitialConsent } from './prepare-consent.ts';
+import { assertValidBirthDate } from '../../profiles/birth-date.ts';
+import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
 import {
   convertToProfile,
   getAnyProfile,
@@ -22,7 +18,11 @@ import {
   lockAccountProfiles,
   updateProfile,
   type ProfileRow,
-} from './profile-repository.ts';
+} from '../../profiles/profile-repository.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { getToday } from '../../time/hospital-time.ts';
+import { consentMailJob } from './family-jobs.ts';
+import { prepareConsent, type InitialConsent } from './prepare-consent.ts';
 import { applyRevocation, assertRelative } from './revoke-consent.ts';
 
 const MAX_RELATIVE_COUNT = 20;

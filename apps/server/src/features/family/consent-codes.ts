@@ -9,16 +9,16 @@ import {
   createVerificationCode,
 } from '../../access/verification-codes.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
-import { linkConfirmedProfiles } from '../patients/link-confirmed-profiles.ts';
-import { findConsentParties } from './consent-repository.ts';
-import { composeConsentMail } from './family-messages.ts';
+import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
 import {
   convertToProfile,
   getAnyProfile,
   lockAnyProfile,
   updateProfile,
-} from './profile-repository.ts';
+} from '../../profiles/profile-repository.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { findConsentParties } from './consent-repository.ts';
+import { composeConsentMail } from './family-messages.ts';
 import { buildRevocationUrl } from './revocation-link.ts';
 
 const MAX_FAILED_ATTEMPTS_PER_HOUR = 3;

@@ -1,7 +1,8 @@
 import type { Language } from '@portal/contract/fields';
+import { FINAL_HOME_CARE_STATUSES } from '@portal/contract/home-care-status';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { ConsentStatus } from '../../database/tables.generated.ts';
-import type { ProfileRow } from './profile-repository.ts';
+import type { ProfileRow } from '../../profiles/profile-repository.ts';
 
 /** Who asks whom for consent, for the email and the revocation page. */
 export interface ConsentParties {
@@ -86,7 +87,7 @@ export async function listOpenRequestIds(database: Database, profileId: string):
     .selectFrom('homeCareRequests')
     .select('id')
     .where('profileId', '=', profileId)
-    .where('status', 'not in', ['completed', 'cancelled'])
+    .where('status', 'not in', FINAL_HOME_CARE_STATUSES)
     .execute();
   return requests.map(({ id }) => id);
 }

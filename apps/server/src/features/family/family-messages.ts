@@ -1,10 +1,10 @@
 import { getAdulthoodDate } from '@portal/contract/family';
 import type { Language } from '@portal/contract/fields';
 import { CODE_LIFETIME_MINUTES } from '../../access/verification-codes.ts';
+import type { NewNotification, NotificationText } from '../../notifications/create-notification.ts';
 import type { MailContent } from '../../ports/mail-sender.ts';
 import { collapseWhitespace } from '../../text/collapse-whitespace.ts';
 import { formatDate } from '../../time/hospital-time.ts';
-import type { NewNotification, NotificationText } from '../notifications/create-notification.ts';
 import type { ConsentParties } from './consent-repository.ts';
 
 export function composeConsentMail(

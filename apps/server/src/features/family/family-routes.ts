@@ -1,10 +1,10 @@
 import { routes } from '@portal/contract/route-table';
 import { createSinglePage } from '../../database/pagination.ts';
 import type { Router } from '../../http/router.ts';
+import { listProfiles } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { addRelative, requestConsent } from './add-relative.ts';
 import { confirmConsent } from './consent-codes.ts';
-import { listProfiles } from './profile-repository.ts';
 import { registerRevocationPageRoutes } from './revocation-page-routes.ts';
 import { removeRelative, revokeConsent } from './revoke-consent.ts';
 

@@ -1,7 +1,7 @@
 import { addDays } from '@portal/contract/calendar-dates';
+import { notifyProfile } from '../../notifications/create-notification.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
-import { notifyProfile } from '../notifications/create-notification.ts';
 import { lockExpiredGuardianLinks, markExpiryNotified } from './consent-repository.ts';
 import { buildGuardianExpiryNotification } from './family-messages.ts';
 import { applyRevocation } from './revoke-consent.ts';

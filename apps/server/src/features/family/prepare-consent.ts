@@ -7,9 +7,9 @@ import {
 } from '@portal/contract/family';
 import { requireHourlyQuota } from '../../access/require-quota.ts';
 import { MAX_CODE_SENDS_PER_HOUR } from '../../access/verification-codes.ts';
+import { getAccount } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
-import { getAccount } from '../account/user-repository.ts';
 
 // Stops one account from sending the hospital's mail to any number of addresses.
 const MAX_ACCOUNT_REQUESTS_PER_HOUR = 20;

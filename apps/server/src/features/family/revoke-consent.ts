@@ -1,17 +1,17 @@
 import { ApiError } from '@portal/contract/errors';
 import type { NewRelative, RevocationCause } from '@portal/contract/family';
 import type { Transaction } from '../../database/database.ts';
+import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
-import { insertFeedEvent } from '../event-feed/event-feed-repository.ts';
-import { insertLinkBlock } from '../patients/patient-link-repository.ts';
-import { listBookedAppointmentIds, listOpenRequestIds } from './consent-repository.ts';
+import { insertLinkBlock } from '../../profiles/patient-link-repository.ts';
 import {
   getPatientContact,
   lockAnyProfile,
   updateProfile,
   type ProfileRow,
-} from './profile-repository.ts';
+} from '../../profiles/profile-repository.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { listBookedAppointmentIds, listOpenRequestIds } from './consent-repository.ts';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 

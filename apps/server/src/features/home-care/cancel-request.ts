@@ -2,9 +2,13 @@ import type { HomeCareRequest } from '@portal/contract/home-care';
 import { canPatientCancel } from '@portal/contract/home-care-status';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
-import type { NotificationDependencies } from '../notifications/create-notification.ts';
-import { changeStatus, type RequestDependencies } from './change-status.ts';
-import { getAnyRequest, lockActiveRequestsOfUser, lockRequest } from './request-repository.ts';
+import type { NotificationDependencies } from '../../notifications/create-notification.ts';
+import {
+  getAnyHomeCareRequest,
+  lockActiveRequestsOfUser,
+  lockRequest,
+} from './request-repository.ts';
+import { applyStatusTransition, type RequestDependencies } from './status-transitions.ts';
 
 const PATIENT_CANCELLATION = { status: 'cancelled', trigger: 'patient' } as const;
 
@@ -17,7 +21,7 @@ export function cancelRequest(
     const request = await lockRequest(transaction, profile, requestId);
     if (request.status === 'cancelled') return request;
 
-    return changeStatus(dependencies, transaction, request, PATIENT_CANCELLATION);
+    return applyStatusTransition(dependencies, transaction, request, PATIENT_CANCELLATION);
   });
 }
 
@@ -28,10 +32,10 @@ export async function cancelUnconfirmedRequests(
   userId: string,
 ): Promise<void> {
   for (const { id } of await lockActiveRequestsOfUser(transaction, userId)) {
-    const request = await getAnyRequest(transaction, id);
+    const request = await getAnyHomeCareRequest(transaction, id);
 
     if (canPatientCancel(request.status)) {
-      await changeStatus(dependencies, transaction, request, PATIENT_CANCELLATION);
+      await applyStatusTransition(dependencies, transaction, request, PATIENT_CANCELLATION);
     }
   }
 }

@@ -6,8 +6,8 @@ import type {
 import type { Page } from '@portal/contract/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { fetchSearchPage } from '../../database/search-page.ts';
 import type { DB } from '../../database/tables.generated.ts';
-import { fetchDirectoryPage } from '../directory/directory-page.ts';
 
 const packageTests = sql<CatalogueItem['tests']>`(
   select coalesce(
@@ -34,7 +34,7 @@ export function listCatalogueItems(
   database: Database,
   query: CatalogueQuery,
 ): Promise<Page<CatalogueItem>> {
-  return fetchDirectoryPage(selectAvailableItems(database, query.type), 'catalogueItems', query);
+  return fetchSearchPage(selectAvailableItems(database, query.type), 'catalogueItems', query);
 }
 
 export function findAvailableItems(

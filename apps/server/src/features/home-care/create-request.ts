@@ -3,20 +3,20 @@ import { ApiError } from '@portal/contract/errors';
 import type { HomeCareRequest, NewHomeCareRequest } from '@portal/contract/home-care';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
+import { lockProfile } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
-import { lockProfile } from '../family/profile-repository.ts';
-import { submitIfFree } from './change-status.ts';
 import { assertPreferredDate } from './preferred-dates.ts';
 import { publishRequestChange } from './request-events.ts';
 import { lockFormImage } from './request-form-document.ts';
 import { computeCataloguePricing, getCatalogueSelection } from './request-pricing.ts';
 import {
   findRequest,
-  getRequest,
+  getHomeCareRequest,
   insertRequest,
   insertStatusChange,
 } from './request-repository.ts';
+import { submitIfFree } from './status-transitions.ts';
 
 function hasSameSelection(request: HomeCareRequest, input: NewHomeCareRequest): boolean {
   if (input.type === 'formUpload') return request.formDocumentId === input.formDocumentId;
@@ -80,7 +80,7 @@ export function createRequest(
     assertPreferredDate(input.preferredDate, getToday(dependencies));
     await storeRequest(transaction, profile, input, now);
 
-    const request = await getRequest(transaction, profile, input.id);
+    const request = await getHomeCareRequest(transaction, profile, input.id);
     await publishRequestChange(transaction, 'homeCareRequestCreated', request, now);
     return submitIfFree(dependencies, transaction, request);
   });

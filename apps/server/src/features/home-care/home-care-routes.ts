@@ -1,12 +1,11 @@
 import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
+import { getPatientContact } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { sendDocumentFile } from '../documents/download-document.ts';
-import { getPatientContact } from '../family/profile-repository.ts';
 import { cancelRequest } from './cancel-request.ts';
 import { listCatalogueItems } from './catalogue-repository.ts';
-import { changeStatusAsStaff } from './change-status.ts';
 import { createRequest } from './create-request.ts';
 import { importLabPackages, importLabTests, importServices } from './import-catalogue.ts';
 import { getPreferredDateRange } from './preferred-dates.ts';
@@ -14,11 +13,12 @@ import { quoteRequest } from './quote-request.ts';
 import { getFormDocument } from './request-form-document.ts';
 import {
   findLastAddress,
-  getAnyRequest,
-  getRequest,
+  getAnyHomeCareRequest,
+  getHomeCareRequest,
   listRequests,
   listRequestsByStatus,
 } from './request-repository.ts';
+import { applyStaffTransition } from './status-transitions.ts';
 
 function registerPatientRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
@@ -39,7 +39,7 @@ function registerPatientRoutes(router: Router, dependencies: ServerDependencies)
   );
 
   router.addRoute(routes.getHomeCareRequest, ({ profile, params }) =>
-    getRequest(database, profile, params.requestId),
+    getHomeCareRequest(database, profile, params.requestId),
   );
 
   router.addRoute(routes.cancelHomeCareRequest, ({ profile, params }) =>
@@ -59,7 +59,7 @@ function registerBackOfficeRoutes(router: Router, dependencies: ServerDependenci
   );
 
   router.addRoute(routes.getHomeCareRequestAsBackOffice, async ({ params }) => {
-    const request = await getAnyRequest(database, params.requestId);
+    const request = await getAnyHomeCareRequest(database, params.requestId);
     return { ...request, patient: await getPatientContact(database, request.profileId) };
   });
 
@@ -72,7 +72,7 @@ function registerBackOfficeRoutes(router: Router, dependencies: ServerDependenci
   );
 
   router.addRoute(routes.changeHomeCareStatus, ({ params, body }) =>
-    changeStatusAsStaff(dependencies, params.requestId, body),
+    applyStaffTransition(dependencies, params.requestId, body),
   );
 }
 

@@ -1,8 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { HomeCareQuote, HomeCareRequest } from '@portal/contract/home-care';
-import { changeStatus, submitIfFree, type RequestDependencies } from './change-status.ts';
 import { computeQuotePricing } from './request-pricing.ts';
 import { lockAnyRequest, updateRequest } from './request-repository.ts';
+import {
+  applyStatusTransition,
+  submitIfFree,
+  type RequestDependencies,
+} from './status-transitions.ts';
 
 /** A quote is final, so that the price on the patient's screen is the price that is charged. */
 export async function quoteRequest(
@@ -18,9 +22,9 @@ export async function quoteRequest(
     // The back office may deliver the same quote twice.
     if (request.currency === currency && isDeepStrictEqual(request.items, items)) return request;
 
-    // changeStatus throws unless the status is awaitingQuote, which rolls this update back.
+    // applyStatusTransition throws unless the status is awaitingQuote, which rolls this update back.
     await updateRequest(transaction, requestId, { items: JSON.stringify(items), price, currency });
-    const quotedRequest = await changeStatus(dependencies, transaction, request, {
+    const quotedRequest = await applyStatusTransition(dependencies, transaction, request, {
       status: 'awaitingPayment',
       trigger: 'quote',
     });

@@ -1,7 +1,7 @@
 import type { HomeCareRequest } from '@portal/contract/home-care';
 import type { Transaction } from '../../database/database.ts';
+import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import { publishProfileEvent } from '../../events/publish-live-event.ts';
-import { insertFeedEvent } from '../event-feed/event-feed-repository.ts';
 
 /** Tells the back office and the patient's open apps about `request`, when `transaction` commits. */
 export async function publishRequestChange(

@@ -4,7 +4,7 @@ import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
 import { lockDocument, selectDocuments } from '../documents/document-repository.ts';
-import { getAnyRequest } from './request-repository.ts';
+import { getAnyHomeCareRequest } from './request-repository.ts';
 
 /** Requires an image that `profile` uploaded, and blocks its deletion until `transaction` ends. */
 export async function lockFormImage(
@@ -26,7 +26,7 @@ export async function getFormDocument(
   database: Database,
   requestId: string,
 ): Promise<PatientDocument> {
-  const { formDocumentId } = await getAnyRequest(database, requestId);
+  const { formDocumentId } = await getAnyHomeCareRequest(database, requestId);
   const document = await selectDocuments(database)
     .where('documents.id', '=', formDocumentId)
     .executeTakeFirst();

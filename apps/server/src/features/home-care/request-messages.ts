@@ -2,8 +2,8 @@ import type { Language } from '@portal/contract/fields';
 import type { HomeCareRequest, TimeWindow } from '@portal/contract/home-care';
 import type { HomeCareStatus } from '@portal/contract/home-care-status';
 import { HOME_CARE_TYPE_NAMES } from '@portal/contract/home-care-type-names';
+import type { NewNotification, NotificationText } from '../../notifications/create-notification.ts';
 import { formatDate } from '../../time/hospital-time.ts';
-import type { NewNotification, NotificationText } from '../notifications/create-notification.ts';
 
 const MINOR_UNITS_PER_MAJOR_UNIT = 100;
 

@@ -4,10 +4,10 @@ import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import { defineQuery, type Placeholders } from '../../database/compiled-query.ts';
 import type { Database } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { selectUnreadCount } from '../../notifications/inbox-repository.ts';
 import { selectNextAppointment } from '../appointments/appointment-repository.ts';
 import { selectActiveRequests } from '../home-care/request-repository.ts';
 import { convertToEntry, selectLatestEntries } from '../indicators/indicator-repository.ts';
-import { selectUnreadCount } from '../notifications/inbox-repository.ts';
 
 const queryHomeSummary = defineQuery(
   (

@@ -8,9 +8,9 @@ import {
 } from '@portal/contract/indicators';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
+import { lockProfile } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { deriveUuid } from '../../text/derive-uuid.ts';
-import { lockProfile } from '../family/profile-repository.ts';
 import { applyEntryChanges } from './apply-entry-changes.ts';
 import type { NewEntryRow } from './entry-writes.ts';
 import { listEntriesByIds, listTombstoneIds, type EntryRow } from './indicator-repository.ts';

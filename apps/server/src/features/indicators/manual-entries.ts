@@ -7,8 +7,8 @@ import {
 } from '@portal/contract/indicators';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { lockProfile } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { lockProfile } from '../family/profile-repository.ts';
 import { applyEntryChanges } from './apply-entry-changes.ts';
 import {
   convertToEntry,

@@ -4,8 +4,8 @@ import type { Transaction } from '../../database/database.ts';
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
 import { assertNoImportErrors } from '../../imports/import-row.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
+import { notifyPatient } from '../../notifications/create-notification.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { notifyPatient } from '../notifications/create-notification.ts';
 import { BundleIndex } from './bundle-index.ts';
 import { compareWithStoredVersions, type ComparedResource } from './compare-resources.ts';
 import {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { getCalendarDate } from '@portal/contract/calendar-dates';
 import type { Language } from '@portal/contract/fields';
+import type { NewNotification, NotificationText } from '../../notifications/create-notification.ts';
 import { formatDate } from '../../time/hospital-time.ts';
-import type { NewNotification, NotificationText } from '../notifications/create-notification.ts';
 import type { ChangedReport } from './lab-import-repository.ts';
 
 type ReportChange = 'published' | 'updated';

@@ -8,9 +8,12 @@ import {
 } from '../../imports/import-row.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
+import {
+  linkConfirmedProfiles,
+  publishLinkChanges,
+} from '../../profiles/link-confirmed-profiles.ts';
+import { clearMismatchedLinks, clearPatientLinks } from '../../profiles/patient-link-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { linkConfirmedProfiles, publishLinkChanges } from './link-confirmed-profiles.ts';
-import { clearMismatchedLinks, clearPatientLinks } from './patient-link-repository.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 

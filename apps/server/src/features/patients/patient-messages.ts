@@ -1,6 +1,6 @@
 import { CODE_LIFETIME_MINUTES } from '../../access/verification-codes.ts';
 import type { MailContent } from '../../ports/mail-sender.ts';
-import type { LinkCandidate } from './patient-link-repository.ts';
+import type { LinkCandidate } from '../../profiles/patient-link-repository.ts';
 
 export function composeRecordsCodeMail(
   { language, patientName, requesterEmail }: LinkCandidate,

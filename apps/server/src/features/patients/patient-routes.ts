@@ -1,8 +1,8 @@
 import { routes } from '@portal/contract/route-table';
 import { createSinglePage } from '../../database/pagination.ts';
 import type { Router } from '../../http/router.ts';
+import { searchProfiles } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { searchProfiles } from '../family/profile-repository.ts';
 import { importPatients, retractPatients } from './import-patients.ts';
 import { confirmRecordsCode } from './records-codes.ts';
 import { requestRecordsCode } from './request-records-code.ts';

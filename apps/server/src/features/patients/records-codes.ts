@@ -8,15 +8,15 @@ import {
   createVerificationCode,
   MAX_CODE_SENDS_PER_HOUR,
 } from '../../access/verification-codes.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
+import { publishLinkChanges } from '../../profiles/link-confirmed-profiles.ts';
+import { findLinkCandidate, type LinkCandidate } from '../../profiles/patient-link-repository.ts';
 import {
   getAnyProfile,
   lockAnyProfile,
   updateProfile,
   type ProfileRow,
-} from '../family/profile-repository.ts';
-import { publishLinkChanges } from './link-confirmed-profiles.ts';
-import { findLinkCandidate, type LinkCandidate } from './patient-link-repository.ts';
+} from '../../profiles/profile-repository.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
 import { composeRecordsCodeMail } from './patient-messages.ts';
 
 const MAX_ATTEMPTS_PER_HOUR = 3;

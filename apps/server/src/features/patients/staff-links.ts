@@ -1,10 +1,14 @@
 import { ApiError } from '@portal/contract/errors';
 import type { Database } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { publishLinkChanges } from '../../profiles/link-confirmed-profiles.ts';
+import { deleteLinkBlock, insertLinkBlock } from '../../profiles/patient-link-repository.ts';
+import {
+  convertToProfile,
+  lockAnyProfile,
+  updateProfile,
+} from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { convertToProfile, lockAnyProfile, updateProfile } from '../family/profile-repository.ts';
-import { publishLinkChanges } from './link-confirmed-profiles.ts';
-import { deleteLinkBlock, insertLinkBlock } from './patient-link-repository.ts';
 
 /** Staff replace the code, not the identity match, which catches a mistyped `patientNumber`. */
 export async function linkPatientAsStaff(

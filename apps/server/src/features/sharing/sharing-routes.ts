@@ -5,9 +5,9 @@ import { getToday } from '../../time/hospital-time.ts';
 import { getAppointment } from '../appointments/appointment-repository.ts';
 import { sendDocumentFile } from '../documents/download-document.ts';
 import { requireClinicianRoom } from '../video-calls/call-access.ts';
-import { listSharedIndicators } from './list-shared-indicators.ts';
 import { saveSharingSelection } from './save-sharing-selection.ts';
 import { listSharedDocumentLinks, requireSharedDocument } from './shared-document-access.ts';
+import { listSharedIndicators } from './shared-indicator-repository.ts';
 import { getSharingSelection } from './sharing-repository.ts';
 
 export function registerSharingRoutes(router: Router, dependencies: ServerDependencies): void {

@@ -3,8 +3,8 @@ import {
   createVerificationCode,
   MAX_CODE_SENDS_PER_HOUR,
 } from '../../access/verification-codes.ts';
+import { findUserByPhone } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { findUserByPhone } from '../account/user-repository.ts';
 import { findUnexpiredChallenge, updateRecipientEmail } from './challenge-repository.ts';
 import { composeNumberInUseMail, composeSignInCodeMail } from './sign-in-messages.ts';
 

@@ -3,9 +3,9 @@ import type { SessionRequest } from '@portal/contract/sign-in';
 import { createInvalidCodeError } from '../../access/invalid-code-error.ts';
 import { createSession } from '../../access/sessions.ts';
 import { consumeVerificationCode } from '../../access/verification-codes.ts';
+import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
+import { insertUserIfAbsent, lockUserByPhone, updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { insertUserIfAbsent, lockUserByPhone, updateUser } from '../account/user-repository.ts';
-import { linkConfirmedProfiles } from '../patients/link-confirmed-profiles.ts';
 import { incrementAttemptCount } from './challenge-repository.ts';
 
 const MAX_ATTEMPT_COUNT = 5;

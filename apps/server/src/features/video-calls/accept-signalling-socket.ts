@@ -6,7 +6,7 @@ import { callSignalSchema, type CallSignal } from '@portal/contract/video-calls'
 import type { Database } from '../../database/database.ts';
 import { closeWithError, readTokenMessage } from '../../http/web-sockets.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { insertAttendanceEvidence } from '../attendance/attendance-repository.ts';
+import { insertAttendanceEvidence } from '../appointments/attendance/attendance-repository.ts';
 import { assertCallIsOpen, requireParticipantRoom } from './call-access.ts';
 import { verifyRoomToken } from './call-tokens.ts';
 import { publishRoomEvent, type RoomMember } from './room-events.ts';

@@ -1,10 +1,10 @@
 import type { Appointment } from '@portal/contract/appointments';
 import { formatDoctorName } from '@portal/contract/directory';
 import type { CallDetails } from '@portal/contract/video-calls';
-import { buildActiveConsentCondition } from '../../access/consent-condition.ts';
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { buildActiveConsentCondition } from '../../profiles/consent-conditions.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 
 export interface CallRoom extends Pick<

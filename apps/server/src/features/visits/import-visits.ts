@@ -12,7 +12,7 @@ import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { recordAttendance } from '../attendance/record-attendance.ts';
+import { recordAttendance } from '../appointments/attendance/record-attendance.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { resolveAppointments } from './resolve-appointments.ts';
 import { applyVisitChanges, type VisitTable } from './visit-changes.ts';

@@ -3,7 +3,7 @@ import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createSignedInUser } from '@portal/test-support/users';
 import { requestPatientCredentials } from '@portal/test-support/video-calls';
 import { describe, expect, test } from 'vitest';
-import { appointmentOutcomeJob } from '../../../src/features/attendance/attendance-jobs.ts';
+import { appointmentOutcomeJob } from '../../../src/features/appointments/attendance/attendance-jobs.ts';
 import { createTestServer } from '../../support/test-server.ts';
 import { createOpenCall, setClockTime } from './call-fixtures.ts';
 

@@ -1,0 +1,66 @@
+import type { FeedEvent } from '@portal/contract/event-feed';
+import type { PageQuery } from '@portal/contract/pagination';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
+import { defineQuery, type Placeholders } from '../database/compiled-query.ts';
+import type { Database, Transaction } from '../database/database.ts';
+import { decodeCursor, encodeCursor } from '../database/pagination.ts';
+
+const sequenceNumberSchema = z.string().regex(/^\d{1,18}$/);
+
+const insertEventRow = defineQuery(
+  (database, row: Placeholders<{ type: string; data: string; occurredAt: string }>) =>
+    database.insertInto('feedEvents').values(row),
+);
+
+export async function insertFeedEvent(
+  transaction: Transaction,
+  { type, data }: Pick<FeedEvent, 'type' | 'data'>,
+  now: Date,
+): Promise<void> {
+  await insertEventRow(transaction, {
+    type,
+    data: JSON.stringify(data),
+    occurredAt: now.toISOString(),
+  });
+}
+
+/**
+ * Numbers up to `limit` committed events after the highest number so far. A cursor over `id` would
+ * skip an event whose transaction took its `id` early and committed late.
+ */
+async function assignSequenceNumbers(database: Database, limit: number): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await acquireAdvisoryLock(transaction, 'event-feed');
+
+    await sql`
+      with unnumbered as (
+        select id, row_number() over (order by id) as row_number
+        from feed_events where sequence_number is null order by id limit ${limit}
+      )
+      update feed_events
+      set sequence_number = row_number + (select coalesce(max(sequence_number), 0) from feed_events)
+      from unnumbered where unnumbered.id = feed_events.id
+    `.execute(transaction);
+  });
+}
+
+export async function listFeedEvents(
+  database: Database,
+  { cursor, limit }: PageQuery,
+): Promise<{ items: FeedEvent[]; nextCursor: string }> {
+  const lastSequenceNumber = cursor ? decodeCursor(cursor, sequenceNumberSchema) : '0';
+  await assignSequenceNumbers(database, limit);
+
+  const items = await database
+    .selectFrom('feedEvents')
+    .select(['sequenceNumber as id', 'type', 'occurredAt', 'data'])
+    .where('sequenceNumber', '>', lastSequenceNumber)
+    .orderBy('sequenceNumber')
+    .limit(limit)
+    .$castTo<FeedEvent>()
+    .execute();
+
+  return { items, nextCursor: encodeCursor(items.at(-1)?.id ?? lastSequenceNumber) };
+}

@@ -1,0 +1,55 @@
+import type { Appointment } from '@portal/contract/appointments';
+import type { Language } from '@portal/contract/fields';
+import type { Transaction } from '../../../database/database.ts';
+import {
+  notifyProfile,
+  type NotificationDependencies,
+} from '../../../notifications/create-notification.ts';
+import { publishAppointmentEvent } from '../appointment-events.ts';
+import { buildCancellationNotification } from '../appointment-messages.ts';
+import { updateAppointment } from '../appointment-repository.ts';
+import { applyCancellation } from '../cancel-appointment.ts';
+import { getOwnerLanguage, listAttendanceEvidence } from './attendance-repository.ts';
+import { decideOutcome } from './decide-outcome.ts';
+
+const CLINICIAN_ABSENCE_REASONS: Record<Language, string> = {
+  en: 'The doctor could not join the call. We are sorry. Please book a new appointment.',
+  tr: 'Doktor görüşmeye katılamadı. Özür dileriz. Lütfen yeni bir randevu alın.',
+};
+
+async function cancelForClinicianAbsence(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  appointment: Appointment,
+): Promise<void> {
+  const language = await getOwnerLanguage(transaction, appointment.profileId);
+  const cancelledAppointment = await applyCancellation(
+    transaction,
+    appointment,
+    { cancelledBy: 'hospital', cancellationReason: CLINICIAN_ABSENCE_REASONS[language] },
+    dependencies.clock.now(),
+  );
+
+  const notification = buildCancellationNotification(cancelledAppointment);
+  await notifyProfile(dependencies, transaction, appointment.profileId, notification);
+}
+
+/** Applies and returns the outcome of `appointment`, which must be locked in `transaction`. */
+export async function applyAppointmentOutcome(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  appointment: Appointment,
+): Promise<Appointment['status']> {
+  const evidence = await listAttendanceEvidence(transaction, appointment.id);
+
+  const status = decideOutcome(appointment, evidence, dependencies.clock.now());
+  if (status === appointment.status) return status;
+
+  if (status === 'cancelled') {
+    await cancelForClinicianAbsence(dependencies, transaction, appointment);
+  } else {
+    await updateAppointment(transaction, appointment.id, { status });
+    await publishAppointmentEvent(transaction, appointment);
+  }
+  return status;
+}

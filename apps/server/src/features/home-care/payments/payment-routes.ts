@@ -1,0 +1,34 @@
+import { routes } from '@portal/contract/route-table';
+import { requireRecord } from '../../../http/require-record.ts';
+import type { Router } from '../../../http/router.ts';
+import type { ServerDependencies } from '../../../server-dependencies.ts';
+import { getHomeCareRequest } from '../request-repository.ts';
+import { payRequest } from './pay-request.ts';
+import { listDueRefunds } from './payment-repository.ts';
+import { reconcilePayment } from './reconcile-payment.ts';
+import { recordSettlementRefund } from './refund-payment.ts';
+import { settleRequest } from './settle-request.ts';
+
+export function registerPaymentRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  router.addRoute(routes.payHomeCareRequest, ({ profile, params }) =>
+    payRequest(dependencies, profile, params.requestId),
+  );
+
+  router.addRoute(routes.checkHomeCarePayment, async ({ profile, params: { requestId } }) => {
+    const { payment } = await getHomeCareRequest(database, profile, requestId);
+    const paymentId = requireRecord(payment?.id, `A payment of requestId=${requestId}`);
+    return reconcilePayment(dependencies, paymentId);
+  });
+
+  router.addRoute(routes.settleHomeCareRequest, ({ params, body }) =>
+    settleRequest(dependencies, params.requestId, body.reference),
+  );
+
+  router.addRoute(routes.listDueRefunds, ({ query }) => listDueRefunds(database, query));
+
+  router.addRoute(routes.recordSettlementRefund, ({ params, body }) =>
+    recordSettlementRefund(dependencies, params.paymentId, body.reference),
+  );
+}

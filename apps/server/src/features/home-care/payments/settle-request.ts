@@ -1,0 +1,41 @@
+import type { Payment } from '@portal/contract/payments';
+import { lockAnyRequest } from '../request-repository.ts';
+import { applyStatusTransition, type RequestDependencies } from '../status-transitions.ts';
+import { publishPaymentOutcome } from './payment-events.ts';
+import { requireAmountDue } from './payment-preconditions.ts';
+import { insertPayment } from './payment-repository.ts';
+
+/**
+ * Records a payment that the hospital took outside the app. A pending charge does not prevent it,
+ * because a gateway outage leaves one behind. If that charge succeeds later, it is refunded.
+ */
+export function settleRequest(
+  dependencies: RequestDependencies,
+  requestId: string,
+  reference: string,
+): Promise<Payment> {
+  const now = dependencies.clock.now();
+
+  return dependencies.database.transaction().execute(async (transaction) => {
+    const request = await lockAnyRequest(transaction, requestId);
+
+    // The back office may deliver the same settlement twice.
+    if (request.payment?.method === 'settlement' && request.payment.reference === reference) {
+      return request.payment;
+    }
+
+    const payment = await insertPayment(transaction, {
+      ...requireAmountDue(request),
+      method: 'settlement',
+      status: 'succeeded',
+      reference,
+      attemptedAt: now.toISOString(),
+    });
+    await publishPaymentOutcome(transaction, payment, now);
+    await applyStatusTransition(dependencies, transaction, request, {
+      status: 'submitted',
+      trigger: 'payment',
+    });
+    return payment;
+  });
+}

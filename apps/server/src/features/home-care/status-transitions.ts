@@ -1,0 +1,82 @@
+import { ApiError } from '@portal/contract/errors';
+import type { HomeCareRequest, HomeCareStatusChange } from '@portal/contract/home-care';
+import { canChangeStatus, type TransitionTrigger } from '@portal/contract/home-care-status';
+import type { Transaction } from '../../database/database.ts';
+import {
+  notifyProfile,
+  type NotificationDependencies,
+} from '../../notifications/create-notification.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { requestRefund } from './payments/refund-payment.ts';
+import { publishRequestChange } from './request-events.ts';
+import { buildStatusNotification } from './request-messages.ts';
+import {
+  getAnyHomeCareRequest,
+  insertStatusChange,
+  lockAnyRequest,
+  updateRequest,
+} from './request-repository.ts';
+
+export type RequestDependencies = NotificationDependencies & Pick<ServerDependencies, 'database'>;
+
+/** The only function that changes the status of a request. `request` must be locked in `transaction`. */
+export async function applyStatusTransition(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  request: HomeCareRequest,
+  { status, note, trigger }: HomeCareStatusChange & { trigger: TransitionTrigger },
+): Promise<HomeCareRequest> {
+  if (!canChangeStatus(request.status, status, trigger)) {
+    throw new ApiError(
+      'invalid_status_transition',
+      `requestId=${request.id} cannot change from ${request.status} to ${status} with trigger=${trigger}`,
+    );
+  }
+
+  const now = dependencies.clock.now();
+  await updateRequest(transaction, request.id, { status });
+  await insertStatusChange(transaction, request.id, { status, note }, now);
+
+  // A pending payment is refunded by applyChargeResult, if it succeeds.
+  if (status === 'cancelled' && request.payment?.status === 'succeeded') {
+    await requestRefund(dependencies, transaction, request.payment);
+  }
+
+  const changedRequest = await getAnyHomeCareRequest(transaction, request.id);
+  const notification = buildStatusNotification(changedRequest);
+  await publishRequestChange(transaction, 'homeCareRequestStatusChanged', changedRequest, now);
+  await notifyProfile(dependencies, transaction, request.profileId, notification);
+  return changedRequest;
+}
+
+/** A request with a price of 0 has nothing to charge, so it does not wait for a payment. */
+export async function submitIfFree(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  request: HomeCareRequest,
+): Promise<HomeCareRequest> {
+  if (request.price !== 0) return request;
+
+  return applyStatusTransition(dependencies, transaction, request, {
+    status: 'submitted',
+    trigger: 'payment',
+  });
+}
+
+export function applyStaffTransition(
+  dependencies: RequestDependencies,
+  requestId: string,
+  change: HomeCareStatusChange,
+): Promise<HomeCareRequest> {
+  return dependencies.database.transaction().execute(async (transaction) => {
+    const request = await lockAnyRequest(transaction, requestId);
+
+    // The back office may deliver the same change twice.
+    if (request.status === change.status) return request;
+
+    return applyStatusTransition(dependencies, transaction, request, {
+      ...change,
+      trigger: 'staff',
+    });
+  });
+}

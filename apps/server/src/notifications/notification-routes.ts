@@ -1,0 +1,43 @@
+import { routes } from '@portal/contract/route-table';
+import { publishUserEvent } from '../events/publish-live-event.ts';
+import type { Router } from '../http/router.ts';
+import type { ServerDependencies } from '../server-dependencies.ts';
+import { deleteDeviceToken, saveDeviceToken } from './device-token-repository.ts';
+import {
+  countUnreadNotifications,
+  listNotifications,
+  markNotificationsRead,
+} from './inbox-repository.ts';
+import { getPreferences, savePreferences } from './preference-repository.ts';
+
+export function registerNotificationRoutes(
+  router: Router,
+  { database, clock }: ServerDependencies,
+): void {
+  router.addRoute(routes.listNotifications, ({ session, query }) =>
+    listNotifications(database, session.userId, query, clock.now()),
+  );
+
+  router.addRoute(routes.countUnreadNotifications, async ({ session }) => ({
+    unreadCount: await countUnreadNotifications(database, session.userId, clock.now()),
+  }));
+
+  router.addRoute(routes.markNotificationsRead, async ({ session, body }) => {
+    await markNotificationsRead(database, session.userId, body.link, clock.now());
+    await publishUserEvent(database, session.userId, { topic: 'notifications' });
+  });
+
+  router.addRoute(routes.getNotificationPreferences, ({ session }) =>
+    getPreferences(database, session.userId),
+  );
+
+  router.addRoute(routes.saveNotificationPreferences, ({ session, body }) =>
+    savePreferences(database, session.userId, body),
+  );
+
+  router.addRoute(routes.saveDeviceToken, ({ session, body }) =>
+    saveDeviceToken(database, session.id, body),
+  );
+
+  router.addRoute(routes.removeDeviceToken, ({ body }) => deleteDeviceToken(database, body.token));
+}

@@ -1,0 +1,169 @@
+import { ADULT_AGE_YEARS } from '@portal/contract/family';
+import type { Language } from '@portal/contract/fields';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database, Transaction } from '../database/database.ts';
+import { buildActiveConsentCondition } from './consent-conditions.ts';
+import type { ProfileRow } from './profile-repository.ts';
+
+export type LinkScope = { userId: string } | { patientNumbers: string[] };
+
+export type ChangedProfile = Pick<ProfileRow, 'id' | 'ownerUserId'>;
+
+/** The patient that a code can link a profile to, and who asks for it. */
+export interface LinkCandidate {
+  patientId: string;
+  patientName: string;
+  patientEmail: string;
+  requesterEmail: string;
+  language: Language;
+}
+
+const HAS_SAME_IDENTITY = sql`(
+  patients.identity_number = profiles.identity_number and patients.birth_date = profiles.birth_date
+)`;
+
+function buildAdultCondition(birthDateColumn: string, now: Date): RawBuilder<boolean> {
+  return sql`(
+    ${sql.ref(birthDateColumn)} + make_interval(years => ${sql.lit(ADULT_AGE_YEARS)}) <= ${now}::timestamptz
+  )`;
+}
+
+/**
+ * True when a code sent to `patients.email` may link a row of `profiles`, owned by a row of `users`,
+ * to a row of `patients`. Every link that the back office does not make goes through this condition.
+ */
+function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
+  // Together with active consent, this implies that the patient is a minor.
+  const isGuardianLink = sql`(profiles.consent_expires_at is not null)`;
+  const isAddressOfAnotherAdult = sql`exists (
+    select from patients as others
+    where others.email = patients.email and others.id <> patients.id
+      and ${buildAdultCondition('others.birth_date', now)}
+  )`;
+  const isRelativeAtOwnAddress = sql`(profiles.relation <> 'self' and patients.email = users.email)`;
+  const hasDuplicateRecord = sql`exists (
+    select from patients as others
+    where others.identity_number = patients.identity_number
+      and others.birth_date = patients.birth_date and others.id <> patients.id
+  )`;
+  const isBlockedByStaff = sql`exists (
+    select from patient_link_blocks as blocks
+    where blocks.user_id = users.id and blocks.identity_number = patients.identity_number
+  )`;
+
+  return sql`(
+    profiles.patient_id is null
+    and ${buildActiveConsentCondition(now)}
+    and ${HAS_SAME_IDENTITY}
+    and patients.email is not null
+    and (${isGuardianLink} or not (${isAddressOfAnotherAdult} or ${isRelativeAtOwnAddress}))
+    and not ${hasDuplicateRecord}
+    and not ${isBlockedByStaff}
+  )`;
+}
+
+export function findLinkCandidate(
+  database: Database,
+  profileId: string,
+  now: Date,
+): Promise<LinkCandidate | undefined> {
+  return database
+    .selectFrom('profiles')
+    .innerJoin('users', 'users.id', 'profiles.ownerUserId')
+    .innerJoin('patients', (join) => join.on(buildCodeLinkCondition(now)))
+    .select([
+      'patients.id as patientId',
+      'patients.name as patientName',
+      'patients.email as patientEmail',
+      'users.email as requesterEmail',
+      'users.language',
+    ])
+    .where('profiles.id', '=', profileId)
+    .$narrowType<{ patientEmail: string }>()
+    .executeTakeFirst();
+}
+
+/** Links each profile in `scope` whose sign-in or consent code went to its patient's address. */
+export function updateConfirmedLinks(
+  transaction: Transaction,
+  scope: LinkScope,
+  now: Date,
+): Promise<ChangedProfile[]> {
+  const scopeCondition =
+    'userId' in scope
+      ? sql<boolean>`users.id = ${scope.userId}`
+      : sql<boolean>`patients.patient_number = any (${scope.patientNumbers})`;
+
+  return (
+    transaction
+      .updateTable('profiles')
+      .from(['users', 'patients'])
+      .set((eb) => ({ patientId: eb.ref('patients.id'), linkEmail: eb.ref('patients.email') }))
+      .whereRef('users.id', '=', 'profiles.ownerUserId')
+      .where(scopeCondition)
+      .where(buildCodeLinkCondition(now))
+      // An adult relative has confirmed its own address. Self and a minor use the account's.
+      .where(
+        sql<boolean>`patients.email = coalesce(profiles.confirmed_email, users.confirmed_email)`,
+      )
+      .returning(['profiles.id', 'profiles.ownerUserId'])
+      .execute()
+  );
+}
+
+/**
+ * Unlinks the profiles whose identity or `linkEmail` no longer matches their patient. An import does
+ * not say whether the old address was mistyped, in which case its code went to another person.
+ */
+export function clearMismatchedLinks(
+  transaction: Transaction,
+  patientNumbers: string[],
+): Promise<ChangedProfile[]> {
+  const hasOutdatedLinkEmail = sql`(
+    profiles.link_email is not null and profiles.link_email is distinct from patients.email
+  )`;
+
+  return transaction
+    .updateTable('profiles')
+    .from('patients')
+    .set({ patientId: null })
+    .whereRef('patients.id', '=', 'profiles.patientId')
+    .where(sql<boolean>`patients.patient_number = any (${patientNumbers})`)
+    .where(sql<boolean>`(not ${HAS_SAME_IDENTITY} or ${hasOutdatedLinkEmail})`)
+    .returning(['profiles.id', 'profiles.ownerUserId'])
+    .execute();
+}
+
+export function clearPatientLinks(
+  transaction: Transaction,
+  patientId: string,
+): Promise<ChangedProfile[]> {
+  return transaction
+    .updateTable('profiles')
+    .set({ patientId: null })
+    .where('patientId', '=', patientId)
+    .returning(['id', 'ownerUserId'])
+    .execute();
+}
+
+export async function insertLinkBlock(
+  transaction: Transaction,
+  profile: ProfileRow,
+): Promise<void> {
+  await transaction
+    .insertInto('patientLinkBlocks')
+    .values({ userId: profile.ownerUserId, identityNumber: profile.identityNumber })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteLinkBlock(
+  transaction: Transaction,
+  profile: ProfileRow,
+): Promise<void> {
+  await transaction
+    .deleteFrom('patientLinkBlocks')
+    .where('userId', '=', profile.ownerUserId)
+    .where('identityNumber', '=', profile.identityNumber)
+    .execute();
+}

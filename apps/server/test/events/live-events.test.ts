@@ -1,0 +1,63 @@
+import { UNAUTHENTICATED_CLOSE_CODE } from '@portal/contract/live-events';
+import { routes } from '@portal/contract/route-table';
+import { createAppointment } from '@portal/test-support/appointments';
+import { createSignedInUser } from '@portal/test-support/users';
+import { expect, onTestFinished, test } from 'vitest';
+import { terminateListenConnections } from '../support/listen-connections.ts';
+import { openLiveEventSocket } from '../support/live-event-socket.ts';
+import { startSecondServer } from '../support/second-server.ts';
+import { createTestServer } from '../support/test-server.ts';
+
+const server = await createTestServer();
+
+function buildExpectedMessages({ id, profileId }) {
+  return [{ type: 'ready' }, { type: 'changed', topic: 'appointments', profileId, recordId: id }];
+}
+
+test("sends a user's own events only", async () => {
+  const user = await createSignedInUser(server);
+  const { messages } = await openLiveEventSocket(server, user.token);
+
+  await createAppointment(server, await createSignedInUser(server));
+  const appointment = await createAppointment(server, user);
+
+  await expect.poll(() => messages).toEqual(buildExpectedMessages(appointment));
+});
+
+test('delivers an event to a socket on another server', async () => {
+  const user = await createSignedInUser(server);
+  const otherServer = await startSecondServer(server);
+  onTestFinished(() => otherServer.stop());
+  const { messages } = await openLiveEventSocket(otherServer, user.token);
+
+  const appointment = await createAppointment(server, user);
+
+  await expect.poll(() => messages).toEqual(buildExpectedMessages(appointment));
+});
+
+test('closes a socket with an invalid token', async () => {
+  const { closeCode } = await openLiveEventSocket(server, 'invalid');
+
+  expect(await closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
+});
+
+test('closes the socket on sign-out', async () => {
+  const user = await createSignedInUser(server);
+  const { closeCode } = await openLiveEventSocket(server, user.token);
+
+  await user.api.callRoute(routes.deleteSession, {});
+
+  expect(await closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
+});
+
+test('delivers events to a reconnected client after the LISTEN connection was lost', async () => {
+  const user = await createSignedInUser(server);
+  const firstSocket = await openLiveEventSocket(server, user.token);
+
+  await terminateListenConnections(server);
+  await firstSocket.closeCode;
+  const { messages } = await openLiveEventSocket(server, user.token);
+  const appointment = await createAppointment(server, user);
+
+  await expect.poll(() => messages).toEqual(buildExpectedMessages(appointment));
+});

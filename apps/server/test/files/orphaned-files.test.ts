@@ -1,0 +1,51 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { uploadDocument } from '@portal/test-support/documents';
+import { createPdf } from '@portal/test-support/pdf';
+import { createSignedInUser } from '@portal/test-support/users';
+import { expect, test } from 'vitest';
+import { orphanedFileCleanupJob } from '../../src/files/file-jobs.ts';
+import { storeFile } from '../../src/files/stored-files.ts';
+import { downloadDocument, listStoredFiles } from '../support/stored-documents.ts';
+import { createTestServer } from '../support/test-server.ts';
+
+const server = await createTestServer();
+
+async function runCleanupAfter(duration) {
+  await server.clock.advanceTime(duration);
+  await server.runJob(orphanedFileCleanupJob);
+}
+
+test('deletes a file that has had no row for a day', async () => {
+  const { fileKey } = await storeFile(server.dependencies, [createPdf()]);
+
+  await runCleanupAfter({ hours: 24 });
+
+  expect(await listStoredFiles(server)).not.toContain(fileKey);
+});
+
+test('keeps a newer file, whose row may still commit', async () => {
+  const { fileKey } = await storeFile(server.dependencies, [createPdf()]);
+
+  await runCleanupAfter({ hours: 23 });
+
+  expect(await listStoredFiles(server)).toContain(fileKey);
+});
+
+test('keeps the file of a document', async () => {
+  const user = await createSignedInUser(server);
+  const content = createPdf();
+  const document = await uploadDocument(server, user, { content });
+
+  await runCleanupAfter({ days: 2 });
+
+  expect(await downloadDocument(user, document)).toMatchObject({ content });
+});
+
+test('keeps a file that the server did not create', async () => {
+  await writeFile(path.join(server.configuration.STORAGE_DIRECTORY, 'backup.log'), '');
+
+  await runCleanupAfter({ days: 2 });
+
+  expect(await listStoredFiles(server)).toContain('backup.log');
+});

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ComponentProps, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppConfigurationProvider } from './api/app-configuration-provider';
 import { SessionGate } from './features/shell/session-gate';
 import { LanguageProvider } from './i18n/language-provider';
 import { ConnectionProvider } from './offline/connection-provider';
@@ -26,10 +27,12 @@ export function PortalRoot({ dependencies, routeContext, initialUrl }: PortalRoo
             <StatusBar style="light" />
             <LanguageProvider>
               <ConnectionProvider>
-                {/* The router is inside the gate, so no link opens a screen before sign-in. */}
-                <SessionGate>
-                  <ExpoRoot context={routeContext} location={initialUrl} />
-                </SessionGate>
+                <AppConfigurationProvider>
+                  {/* The router is inside the gate, so no link opens a screen before sign-in. */}
+                  <SessionGate>
+                    <ExpoRoot context={routeContext} location={initialUrl} />
+                  </SessionGate>
+                </AppConfigurationProvider>
               </ConnectionProvider>
             </LanguageProvider>
           </KeyboardProvider>

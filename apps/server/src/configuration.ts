@@ -1,3 +1,4 @@
+import { DEFAULT_EMERGENCY_PHONE } from '@portal/contract/app-configuration';
 import { isSupportedCountry, type CountryCode } from 'libphonenumber-js';
 import { z } from 'zod';
 
@@ -17,6 +18,9 @@ function isIanaTimeZone(timeZone: string): boolean {
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const baseUrlSchema = httpUrlSchema.overwrite((url) => url.replace(/\/+$/, ''));
+const dialledNumberSchema = z
+  .string()
+  .regex(/^\+?[\d ()-]+\d$/, 'Expected one phone number such as 112 or +90 212 555 01 00');
 
 const configurationSchema = z.object({
   DATABASE_URL: z
@@ -48,6 +52,12 @@ const configurationSchema = z.object({
     ])
     .default(false),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  EMERGENCY_PHONE: dialledNumberSchema.default(DEFAULT_EMERGENCY_PHONE),
+  HELP_PHONE: dialledNumberSchema.optional(),
+  MINIMUM_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'Expected a version such as 1.2.0')
+    .optional(),
   PAYMENT_URL: baseUrlSchema.optional(),
   PAYMENT_API_KEY: z.string().optional(),
   TURN_URL: z

@@ -3,6 +3,7 @@ import { registerEventFeedRoutes } from './events/event-feed-routes.ts';
 import { registerLiveEventRoutes } from './events/live-event-routes.ts';
 import { registerAccountDeletionRoutes } from './features/account-deletion/account-deletion-routes.ts';
 import { registerAccountRoutes } from './features/account/account-routes.ts';
+import { registerAppConfigurationRoutes } from './features/app-configuration/app-configuration-routes.ts';
 import { registerAppointmentRoutes } from './features/appointments/appointment-routes.ts';
 import { registerAttendanceRoutes } from './features/appointments/attendance/attendance-routes.ts';
 import { registerDirectoryRoutes } from './features/directory/directory-routes.ts';
@@ -35,6 +36,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   const router = new Router(server, dependencies);
 
   registerReadinessRoutes(router, dependencies);
+  registerAppConfigurationRoutes(router, dependencies);
   registerSignInRoutes(router, dependencies);
   registerAccountRoutes(router, dependencies);
   registerAccountDeletionRoutes(router, dependencies);

@@ -20,6 +20,8 @@ test.each([
   ['SIGNING_SECRET', 'short'],
   ['PHONE_NUMBER_REGION', 'XX'],
   ['PORT', 'http'],
+  ['EMERGENCY_PHONE', '112 or 911'],
+  ['MINIMUM_APP_VERSION', 'v2'],
   ['DATABASE_URL', 'postgres://127.0.0.1/portal?options=-cjit%3Don'],
 ])('rejects %s=%s', (name, value) => {
   expect(() => loadConfiguration({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(`${name}:`);
@@ -33,6 +35,10 @@ test('requires TURN_SECRET when TURN_URL is set', () => {
 
 test('treats an empty optional variable as unset', () => {
   expect(loadConfiguration({ ...VALID_ENVIRONMENT, PAYMENT_URL: '' }).PAYMENT_URL).toBeUndefined();
+});
+
+test('defaults EMERGENCY_PHONE to 112', () => {
+  expect(loadConfiguration(VALID_ENVIRONMENT).EMERGENCY_PHONE).toBe('112');
 });
 
 test('removes the trailing slash of PUBLIC_URL', () => {

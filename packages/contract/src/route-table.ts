@@ -1,13 +1,14 @@
-import { accountRoutes } from './account.ts';
 import { accountDeletionRoutes } from './account-deletion.ts';
+import { accountRoutes } from './account.ts';
+import { appConfigurationRoutes } from './app-configuration.ts';
 import { appointmentRoutes } from './appointments.ts';
 import { attendanceRoutes } from './attendance.ts';
 import { directoryRoutes } from './directory.ts';
 import { documentRoutes } from './documents.ts';
 import { eventFeedRoutes } from './event-feed.ts';
 import { familyRoutes } from './family.ts';
-import { homeRoutes } from './home.ts';
 import { homeCareRoutes } from './home-care.ts';
+import { homeRoutes } from './home.ts';
 import { indicatorRoutes } from './indicators.ts';
 import { labResultRoutes } from './lab-results.ts';
 import { libraryRoutes } from './library.ts';
@@ -29,6 +30,7 @@ import { visitRoutes } from './visits.ts';
 /** Every route of the HTTP API. The server, the client and the OpenAPI document derive from it. */
 export const routes = {
   ...readinessRoutes,
+  ...appConfigurationRoutes,
   ...signInRoutes,
   ...accountRoutes,
   ...accountDeletionRoutes,

@@ -5,7 +5,7 @@ import { Icon, type IconComponent } from './icon';
 import { RADIUS, SPACING, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text';
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'emergency' | 'text';
 
 const VARIANT_COLORS: Record<
   ButtonVariant | 'disabled',
@@ -14,6 +14,7 @@ const VARIANT_COLORS: Record<
   primary: { foreground: 'onBrand', background: 'brand' },
   secondary: { foreground: 'brand', background: 'brandSurface' },
   destructive: { foreground: 'danger', background: 'dangerSurface' },
+  emergency: { foreground: 'surface', background: 'danger' },
   text: { foreground: 'brand' },
   disabled: { foreground: 'textSecondary', background: 'surfaceMuted' },
 };

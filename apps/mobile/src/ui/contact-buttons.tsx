@@ -1,8 +1,9 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAppConfiguration } from '../api/app-configuration-provider';
 import type { Coordinates } from '../ports/external-apps';
 import { useDependencies } from '../ports/portal-dependencies';
 import { Button } from './button';
@@ -35,6 +36,26 @@ export function CallButton({ facility }: { facility: FacilityContact }): ReactNo
       accessibilityLabel={`${t('common.call')}: ${facility.name}`}
       style={styles.button}
       onPress={() => void externalApps.dialPhoneNumber(facility.phone).catch(reportMissingApp)}
+    />
+  );
+}
+
+/** Calls the server's `EMERGENCY_PHONE`. Pass `variant` where another action is the main one. */
+export function EmergencyCallButton({
+  variant = 'emergency',
+}: Pick<ComponentProps<typeof Button>, 'variant'>): ReactNode {
+  const { t } = useTranslation();
+  const { externalApps } = useDependencies();
+  const { emergencyPhone } = useAppConfiguration();
+  const reportMissingApp = useReportMissingApp();
+
+  return (
+    <Button
+      variant={variant}
+      icon={Phone}
+      label={t('common.callNumber', { phone: emergencyPhone })}
+      style={styles.button}
+      onPress={() => void externalApps.dialPhoneNumber(emergencyPhone).catch(reportMissingApp)}
     />
   );
 }

@@ -52,7 +52,10 @@ describe('account deletion on another phone', () => {
     await setConnected(device, true);
     await waitForSignInScreen();
 
-    expect(await device.keyValueStorage.getAllKeys()).toEqual(['installed']);
+    expect((await device.keyValueStorage.getAllKeys()).sort()).toEqual([
+      'app-configuration',
+      'installed',
+    ]);
     expect(await device.secureStorage.getAllKeys()).toEqual([]);
   });
 

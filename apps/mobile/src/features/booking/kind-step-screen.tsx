@@ -1,6 +1,7 @@
 import { appointmentKindSchema } from '@portal/contract/slots';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppConfiguration } from '../../api/app-configuration-provider';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -9,6 +10,7 @@ import { useBookingStep } from './use-booking-step';
 
 export function KindStepScreen(): ReactNode {
   const { t } = useTranslation();
+  const { emergencyPhone } = useAppConfiguration();
   const { screenProps, header, previousAnswer, submitAnswer } = useBookingStep('kind');
 
   return (
@@ -26,7 +28,7 @@ export function KindStepScreen(): ReactNode {
           />
         ))}
       </ListGroup>
-      <Notice tone="neutral" message={t('booking.emergency')} />
+      <Notice tone="neutral" message={t('booking.emergency', { emergencyPhone })} />
     </Screen>
   );
 }

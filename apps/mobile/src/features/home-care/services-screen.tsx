@@ -1,6 +1,7 @@
 import { serviceTypeSchema } from '@portal/contract/home-care-catalogue';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppConfiguration } from '../../api/app-configuration-provider';
 import { ListGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -8,6 +9,7 @@ import { RequestTypeRow } from './request-type-row';
 
 export function ServicesScreen(): ReactNode {
   const { t } = useTranslation();
+  const { emergencyPhone } = useAppConfiguration();
 
   return (
     <Screen title={t('homeCare.services')} hasPatientData>
@@ -16,7 +18,7 @@ export function ServicesScreen(): ReactNode {
           <RequestTypeRow key={type} type={type} />
         ))}
       </ListGroup>
-      <Notice tone="neutral" message={t('homeCare.emergency')} />
+      <Notice tone="neutral" message={t('homeCare.emergency', { emergencyPhone })} />
     </Screen>
   );
 }

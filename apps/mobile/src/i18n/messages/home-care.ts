@@ -14,7 +14,7 @@ export const homeCareMessages = defineMessages({
     noRequestsHint: 'Choose a test or a service above, and our team will come to you.',
     services: 'Care services',
     servicesDescription: 'Doctor, nurse, device or imaging',
-    emergency: 'Home care is not for emergencies. In an emergency, call 112.',
+    emergency: 'Home care is not for emergencies. In an emergency, call {{emergencyPhone}}.',
     types: HOME_CARE_TYPE_NAMES.en,
     typeDescriptions: {
       labPackage: 'Ready-made sets of tests',
@@ -68,7 +68,8 @@ export const homeCareMessages = defineMessages({
     noRequestsHint: 'Yukarıdan bir tahlil veya hizmet seçin, ekibimiz size gelsin.',
     services: 'Bakım hizmetleri',
     servicesDescription: 'Doktor, hemşire, cihaz, görüntüleme',
-    emergency: "Evde bakım acil durumlar için değildir. Acil bir durumda 112'yi arayın.",
+    emergency:
+      'Evde bakım acil durumlar için değildir. Acil bir durumda {{emergencyPhone}} numarasını arayın.',
     types: HOME_CARE_TYPE_NAMES.tr,
     typeDescriptions: {
       labPackage: 'Hazır tahlil grupları',

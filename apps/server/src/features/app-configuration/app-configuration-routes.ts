@@ -1,0 +1,18 @@
+import { routes } from '@portal/contract/route-table';
+import { getCountryCallingCode } from 'libphonenumber-js';
+import type { Router } from '../../http/router.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+
+export function registerAppConfigurationRoutes(
+  router: Router,
+  { configuration }: ServerDependencies,
+): void {
+  router.addRoute(routes.getAppConfiguration, () =>
+    Promise.resolve({
+      emergencyPhone: configuration.EMERGENCY_PHONE,
+      helpPhone: configuration.HELP_PHONE ?? null,
+      minimumAppVersion: configuration.MINIMUM_APP_VERSION ?? null,
+      phoneCallingCode: getCountryCallingCode(configuration.PHONE_NUMBER_REGION),
+    }),
+  );
+}

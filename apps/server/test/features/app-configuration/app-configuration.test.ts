@@ -1,0 +1,21 @@
+import { routes } from '@portal/contract/route-table';
+import { expect, test } from 'vitest';
+import { createTestServer } from '../../support/test-server.ts';
+
+const server = await createTestServer({
+  environment: {
+    EMERGENCY_PHONE: '999',
+    HELP_PHONE: '020 7946 0000',
+    MINIMUM_APP_VERSION: '1.2.0',
+    PHONE_NUMBER_REGION: 'GB',
+  },
+});
+
+test('returns the configured values without a session', async () => {
+  expect(await server.publicApi.callRoute(routes.getAppConfiguration, {})).toEqual({
+    emergencyPhone: '999',
+    helpPhone: '020 7946 0000',
+    minimumAppVersion: '1.2.0',
+    phoneCallingCode: '44',
+  });
+});

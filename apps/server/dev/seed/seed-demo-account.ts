@@ -4,11 +4,8 @@ import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
 import { createSession, deleteSession, requireSession } from '../../src/access/sessions.ts';
 import { requireRecord } from '../../src/http/require-record.ts';
-import {
-  findSelfProfile,
-  findUserByPhone,
-  insertUserIfAbsent,
-} from '../../src/profiles/user-repository.ts';
+import { findSelfProfile } from '../../src/profiles/profile-repository.ts';
+import { findUserByPhone, insertUserIfAbsent } from '../../src/profiles/user-repository.ts';
 import type { RunningServer } from '../../src/start-server.ts';
 import { getToday } from '../../src/time/hospital-time.ts';
 import type { SeedContext } from './seed-context.ts';

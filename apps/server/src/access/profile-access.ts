@@ -12,6 +12,8 @@ export interface OwnedProfile {
   /** The hospital's patient record, when the profile is linked to one. */
   patientId: string | null;
   hasActiveConsent: boolean;
+  /** The time of the access check. */
+  authorizedAt: Date;
 }
 
 /** Proof of ownership and active consent. Only `requireProfileAccess` creates one. */
@@ -39,7 +41,13 @@ export async function requireProfileOwnership(
   if (!row?.profileId) throw createProfileNotFoundError();
 
   const { patientId, hasActiveConsent } = row;
-  return { id: row.profileId, ownerUserId: session.userId, patientId, hasActiveConsent };
+  return {
+    id: row.profileId,
+    ownerUserId: session.userId,
+    patientId,
+    hasActiveConsent,
+    authorizedAt: dependencies.clock.now(),
+  };
 }
 
 export async function requireProfileAccess(

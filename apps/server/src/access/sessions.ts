@@ -4,7 +4,14 @@ import type { Database } from '../database/database.ts';
 import { publishSessionEnd } from '../events/publish-live-event.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { addMilliseconds } from '../time/instants.ts';
-import type { SessionRow } from './session-loader.ts';
+import {
+  deleteSessionRow,
+  deleteSessionRowsBefore,
+  deleteSessionRowsOfUser,
+  insertSession,
+  updateLastUsedAt,
+  type SessionRow,
+} from './session-repository.ts';
 
 const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -27,12 +34,7 @@ export async function createSession(
   { database, clock, sessionTokens }: Omit<SessionDependencies, 'sessionLoader'>,
   userId: string,
 ): Promise<string> {
-  const now = clock.now().toISOString();
-  const session = await database
-    .insertInto('sessions')
-    .values({ userId, createdAt: now, lastUsedAt: now })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const session = await insertSession(database, userId, clock.now());
 
   return sessionTokens.signToken({ sessionId: session.id, userId });
 }
@@ -54,11 +56,7 @@ export async function requireValidSession(
     throw new ApiError('unauthenticated', 'The session has ended or expired');
 
   if (now.getTime() - Date.parse(row.lastUsedAt) > LAST_USED_RESOLUTION_MS) {
-    await database
-      .updateTable('sessions')
-      .set({ lastUsedAt: now.toISOString() })
-      .where('id', '=', row.id)
-      .execute();
+    await updateLastUsedAt(database, row.id, now);
   }
   return { id: row.id, userId: row.userId };
 }
@@ -80,27 +78,18 @@ export async function requireSession(
 }
 
 export async function deleteSession(database: Database, session: Session): Promise<void> {
-  await database.deleteFrom('sessions').where('id', '=', session.id).execute();
+  await deleteSessionRow(database, session.id);
   await publishSessionEnd(database, session);
 }
 
 export async function deleteUserSessions(database: Database, userId: string): Promise<void> {
-  const sessions = await database
-    .deleteFrom('sessions')
-    .where('userId', '=', userId)
-    .returning(['id', 'userId'])
-    .execute();
+  const sessions = await deleteSessionRowsOfUser(database, userId);
   for (const session of sessions) await publishSessionEnd(database, session);
 }
 
 export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {
-  await database
-    .deleteFrom('sessions')
-    .where((eb) =>
-      eb.or([
-        eb('lastUsedAt', '<=', addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS)),
-        eb('createdAt', '<=', addMilliseconds(now, -SESSION_LIFETIME_MS)),
-      ]),
-    )
-    .execute();
+  await deleteSessionRowsBefore(database, {
+    lastUsedAt: addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS),
+    createdAt: addMilliseconds(now, -SESSION_LIFETIME_MS),
+  });
 }

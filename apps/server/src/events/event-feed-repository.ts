@@ -3,27 +3,20 @@ import type { PageQuery } from '@portal/contract/pagination';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
-import { defineQuery, type Placeholders } from '../database/compiled-query.ts';
 import type { Database, Transaction } from '../database/database.ts';
 import { decodeCursor, encodeCursor } from '../database/pagination.ts';
 
 const sequenceNumberSchema = z.string().regex(/^\d{1,18}$/);
-
-const insertEventRow = defineQuery(
-  (database, row: Placeholders<{ type: string; data: string; occurredAt: string }>) =>
-    database.insertInto('feedEvents').values(row),
-);
 
 export async function insertFeedEvent(
   transaction: Transaction,
   { type, data }: Pick<FeedEvent, 'type' | 'data'>,
   now: Date,
 ): Promise<void> {
-  await insertEventRow(transaction, {
-    type,
-    data: JSON.stringify(data),
-    occurredAt: now.toISOString(),
-  });
+  await transaction
+    .insertInto('feedEvents')
+    .values({ type, data: JSON.stringify(data), occurredAt: now.toISOString() })
+    .execute();
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { LiveEvent } from '@portal/contract/live-events';
-import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
+import { notifyChannel, notifyChannelPerProfile } from './channel-repository.ts';
 
 export const LIVE_EVENT_CHANNEL = 'live_events';
 export const SESSION_END_CHANNEL = 'session_ends';
@@ -11,30 +11,13 @@ export interface LiveEventPayload extends LiveEvent {
 
 type RecordEvent = Omit<LiveEvent, 'profileId'>;
 
-// Inside a transaction, PostgreSQL delivers a notification on commit and drops it on rollback.
-
 export async function publishUserEvent(
   database: Database,
   userId: string,
   event: LiveEvent,
 ): Promise<void> {
   const payload: LiveEventPayload = { userId, ...event };
-  await sql`select pg_notify(${LIVE_EVENT_CHANNEL}, ${JSON.stringify(payload)})`.execute(database);
-}
-
-async function publishToActiveProfiles(
-  database: Database,
-  profileCondition: RawBuilder<boolean>,
-  event: RecordEvent,
-): Promise<void> {
-  await sql`
-    select pg_notify(
-      ${LIVE_EVENT_CHANNEL},
-      (${JSON.stringify(event)}::jsonb || jsonb_build_object('userId', owner_user_id, 'profileId', id))::text
-    )
-    from profiles
-    where ${profileCondition} and consent_status = 'active'
-  `.execute(database);
+  await notifyChannel(database, LIVE_EVENT_CHANNEL, [payload]);
 }
 
 /** Publishes to the owner of `profileId`, only while its consent is active. */
@@ -42,8 +25,10 @@ export async function publishProfileEvent(
   database: Database,
   profileId: string,
   event: RecordEvent,
+  now: Date,
 ): Promise<void> {
-  await publishToActiveProfiles(database, sql`id = ${profileId}`, event);
+  const message = { channel: LIVE_EVENT_CHANNEL, payload: event };
+  await notifyChannelPerProfile(database, message, { profileId }, now);
 }
 
 /** Publishes to the owner of each active profile that is linked to one of `patientIds`. */
@@ -51,8 +36,10 @@ export async function publishPatientEvent(
   database: Database,
   patientIds: string[],
   event: RecordEvent,
+  now: Date,
 ): Promise<void> {
-  await publishToActiveProfiles(database, sql`patient_id = any (${patientIds})`, event);
+  const message = { channel: LIVE_EVENT_CHANNEL, payload: event };
+  await notifyChannelPerProfile(database, message, { patientIds }, now);
 }
 
 /** Closes the WebSockets of `session` on every server process. */
@@ -60,5 +47,5 @@ export async function publishSessionEnd(
   database: Database,
   session: { id: string; userId: string },
 ): Promise<void> {
-  await sql`select pg_notify(${SESSION_END_CHANNEL}, ${JSON.stringify(session)})`.execute(database);
+  await notifyChannel(database, SESSION_END_CHANNEL, [session]);
 }

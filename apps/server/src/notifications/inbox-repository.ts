@@ -2,7 +2,6 @@ import type { InboxItem, NotificationType } from '@portal/contract/notifications
 import type { Page, PageQuery } from '@portal/contract/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import type { QueryValue } from '../database/compiled-query.ts';
 import type { Database } from '../database/database.ts';
 import { createPage, decodeCursor } from '../database/pagination.ts';
 import type { DB } from '../database/tables.generated.ts';
@@ -13,7 +12,7 @@ const sortKeySchema = z.string().regex(/^\d{1,18}$/);
 /** Excludes the items of a profile without active consent, and those of an unlinked patient. */
 export function selectVisibleNotifications(
   database: Database,
-  now: QueryValue<Date>,
+  now: Date,
 ): SelectQueryBuilder<DB, 'notifications' | 'profiles', object> {
   return database
     .selectFrom('notifications')
@@ -48,8 +47,8 @@ export async function listNotifications(
 
 export function selectUnreadCount(
   database: Database,
-  userId: QueryValue<string>,
-  now: QueryValue<Date>,
+  userId: string,
+  now: Date,
 ): SelectQueryBuilder<DB, 'notifications' | 'profiles', { unreadCount: number }> {
   return selectVisibleNotifications(database, now)
     .select(sql<number>`count(*)::integer`.as('unreadCount'))

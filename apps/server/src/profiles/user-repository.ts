@@ -1,12 +1,19 @@
 import type { Account } from '@portal/contract/account';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database, Transaction } from '../database/database.ts';
-import type { Profiles, Users } from '../database/tables.generated.ts';
+import type { Users } from '../database/tables.generated.ts';
+import { findSelfProfile } from './profile-repository.ts';
 
-export type User = Selectable<Users>;
+const USER_COLUMNS = ['id', 'email', 'language', 'sex', 'createdAt'] as const;
+
+export type User = Pick<Selectable<Users>, (typeof USER_COLUMNS)[number]>;
 
 export function findUserByPhone(database: Database, phone: string): Promise<User | undefined> {
-  return database.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirst();
+  return database
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('phone', '=', phone)
+    .executeTakeFirst();
 }
 
 export function lockUserByPhone(
@@ -15,7 +22,7 @@ export function lockUserByPhone(
 ): Promise<User | undefined> {
   return transaction
     .selectFrom('users')
-    .selectAll()
+    .select(USER_COLUMNS)
     .where('phone', '=', phone)
     .forNoKeyUpdate()
     .executeTakeFirst();
@@ -38,18 +45,6 @@ export async function updateUser(
   changes: Updateable<Users>,
 ): Promise<void> {
   await database.updateTable('users').set(changes).where('id', '=', userId).execute();
-}
-
-export function findSelfProfile(
-  database: Database,
-  userId: string,
-): Promise<Selectable<Profiles> | undefined> {
-  return database
-    .selectFrom('profiles')
-    .selectAll()
-    .where('ownerUserId', '=', userId)
-    .where('relation', '=', 'self')
-    .executeTakeFirst();
 }
 
 export async function getAccount(database: Database, userId: string): Promise<Account> {

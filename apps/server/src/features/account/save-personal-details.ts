@@ -3,8 +3,12 @@ import type { Identity } from '@portal/contract/identity';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
 import { assertValidBirthDate } from '../../profiles/birth-date.ts';
 import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
-import { insertProfile, updateProfile } from '../../profiles/profile-repository.ts';
-import { findSelfProfile, updateUser } from '../../profiles/user-repository.ts';
+import {
+  findSelfProfile,
+  insertProfile,
+  updateProfile,
+} from '../../profiles/profile-repository.ts';
+import { updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 
 /** The name plays no part in linking, so correcting its spelling keeps the link. */

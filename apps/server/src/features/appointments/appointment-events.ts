@@ -21,6 +21,7 @@ export async function insertAppointmentFeedEvent(
 export async function publishAppointmentEvent(
   database: Database,
   { id, profileId }: Appointment,
+  now: Date,
 ): Promise<void> {
-  await publishProfileEvent(database, profileId, { topic: 'appointments', recordId: id });
+  await publishProfileEvent(database, profileId, { topic: 'appointments', recordId: id }, now);
 }

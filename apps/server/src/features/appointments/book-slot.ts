@@ -72,6 +72,6 @@ export async function bookSlot(
 
   // PostgreSQL commits transactions that contain NOTIFY one at a time, so this follows the commit.
   // If the process ends before this line, the client's repeated request publishes the event.
-  await publishAppointmentEvent(dependencies.database, appointment);
+  await publishAppointmentEvent(dependencies.database, appointment, dependencies.clock.now());
   return appointment;
 }

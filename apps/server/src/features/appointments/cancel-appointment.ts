@@ -44,7 +44,7 @@ export async function applyCancellation(
 
   const cancelledAppointment = { ...appointment, ...changes };
   await insertAppointmentFeedEvent(transaction, 'appointmentCancelled', cancelledAppointment, now);
-  await publishAppointmentEvent(transaction, cancelledAppointment);
+  await publishAppointmentEvent(transaction, cancelledAppointment, now);
   return cancelledAppointment;
 }
 

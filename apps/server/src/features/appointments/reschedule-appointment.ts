@@ -53,7 +53,7 @@ export function rescheduleAppointment(
       rescheduledAppointment,
       now,
     );
-    await publishAppointmentEvent(transaction, rescheduledAppointment);
+    await publishAppointmentEvent(transaction, rescheduledAppointment, now);
     return rescheduledAppointment;
   });
 }

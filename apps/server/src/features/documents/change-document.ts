@@ -36,10 +36,15 @@ export function updateDocument(
     const updatedDocument = { ...document, ...changes };
 
     await updateDocumentDetails(transaction, documentId, updatedDocument);
-    await publishProfileEvent(transaction, profile.id, {
-      topic: 'documents',
-      recordId: documentId,
-    });
+    await publishProfileEvent(
+      transaction,
+      profile.id,
+      {
+        topic: 'documents',
+        recordId: documentId,
+      },
+      profile.authorizedAt,
+    );
     return updatedDocument;
   });
 }
@@ -62,10 +67,15 @@ export async function deleteDocument(
     }
 
     await deleteUploadedDocument(transaction, profile, documentId);
-    await publishProfileEvent(transaction, profile.id, {
-      topic: 'documents',
-      recordId: documentId,
-    });
+    await publishProfileEvent(
+      transaction,
+      profile.id,
+      {
+        topic: 'documents',
+        recordId: documentId,
+      },
+      profile.authorizedAt,
+    );
     return document;
   });
 

@@ -26,7 +26,12 @@ function commitDocument(
       throw new ApiError('id_conflict', `id=${upload.id} belongs to another document`);
     }
 
-    await publishProfileEvent(transaction, profile.id, { topic: 'documents', recordId: upload.id });
+    await publishProfileEvent(
+      transaction,
+      profile.id,
+      { topic: 'documents', recordId: upload.id },
+      profile.authorizedAt,
+    );
     return document;
   });
 }

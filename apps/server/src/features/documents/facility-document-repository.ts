@@ -6,6 +6,18 @@ import { buildDocumentPath } from './document-messages.ts';
 
 export type DocumentRow = Selectable<Documents>;
 
+const PUBLISHED_COLUMNS = [
+  'id',
+  'patientId',
+  'createdAt',
+  'fileKey',
+  'mimeType',
+  'sizeBytes',
+  'contentHash',
+] as const;
+
+export type PublishedDocument = Pick<DocumentRow, (typeof PUBLISHED_COLUMNS)[number]>;
+
 /** Serializes publications and retractions, which read a document before they change it. */
 export function lockFacilityDocuments(transaction: Transaction): Promise<void> {
   return acquireAdvisoryLock(transaction, 'import:documents');
@@ -14,8 +26,12 @@ export function lockFacilityDocuments(transaction: Transaction): Promise<void> {
 export function findDocumentByCode(
   database: Database,
   code: string,
-): Promise<DocumentRow | undefined> {
-  return database.selectFrom('documents').selectAll().where('code', '=', code).executeTakeFirst();
+): Promise<PublishedDocument | undefined> {
+  return database
+    .selectFrom('documents')
+    .select(PUBLISHED_COLUMNS)
+    .where('code', '=', code)
+    .executeTakeFirst();
 }
 
 /** The lock keeps the visit from being retracted before `transaction` commits. */

@@ -21,6 +21,7 @@ import {
   findPatientVisitId,
   lockFacilityDocuments,
   type DocumentRow,
+  type PublishedDocument,
 } from './facility-document-repository.ts';
 
 // Each row flushes a file to the disk and can send a notification.
@@ -31,7 +32,7 @@ type FileColumns = Pick<DocumentRow, 'fileKey' | 'mimeType' | 'sizeBytes' | 'con
 
 interface Revision {
   document: DocumentRow;
-  previousDocument: DocumentRow | undefined;
+  previousDocument: PublishedDocument | undefined;
 }
 
 async function storeRowFile(
@@ -116,7 +117,7 @@ function commitRows(
 
       const { document, previousDocument } = revision;
       await upsertRows(transaction, 'documents', 'code', [document]);
-      await publishPatientEvent(transaction, [patientId], { topic: 'documents' });
+      await publishPatientEvent(transaction, [patientId], { topic: 'documents' }, clock.now());
       if (document.fileKey === previousDocument?.fileKey) continue;
 
       const isCorrection = previousDocument !== undefined;

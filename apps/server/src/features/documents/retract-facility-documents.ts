@@ -30,8 +30,18 @@ export async function retractFacilityDocuments(
 
     for (const document of documents) {
       await deleteDocumentNotifications(transaction, document);
-      await publishPatientEvent(transaction, [document.patientId], { topic: 'documents' });
-      await publishPatientEvent(transaction, [document.patientId], { topic: 'notifications' });
+      await publishPatientEvent(
+        transaction,
+        [document.patientId],
+        { topic: 'documents' },
+        dependencies.clock.now(),
+      );
+      await publishPatientEvent(
+        transaction,
+        [document.patientId],
+        { topic: 'notifications' },
+        dependencies.clock.now(),
+      );
     }
     return documents.map((document) => document.fileKey);
   });

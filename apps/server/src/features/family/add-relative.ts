@@ -12,9 +12,10 @@ import { publishUserEvent } from '../../events/publish-live-event.ts';
 import { assertValidBirthDate } from '../../profiles/birth-date.ts';
 import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
 import {
-  convertToProfile,
   getAnyProfile,
+  getProfile,
   insertProfile,
+  listProfiles,
   lockAccountProfiles,
   updateProfile,
   type ProfileRow,
@@ -31,24 +32,23 @@ type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'configurati
 
 function assertCanAddRelative(
   dependencies: Dependencies,
-  accountProfiles: ProfileRow[],
+  listedProfiles: Profile[],
+  samePersonRows: ProfileRow[],
   relative: NewRelative,
 ): void {
   const today = getToday(dependencies);
-  const now = dependencies.clock.now();
 
-  const self = accountProfiles.find((row) => row.relation === 'self');
+  const self = listedProfiles.find((profile) => profile.relation === 'self');
   if (!self) throw new ApiError('invalid_request', 'PUT /v1/account must be called first');
   if (isMinor(relative.birthDate, today) && isMinor(self.birthDate, today)) {
     throw new ApiError('guardian_not_allowed', `The account holder is under ${ADULT_AGE_YEARS}`);
   }
 
-  const listedRows = accountProfiles.filter((row) => !row.isRemoved);
-  const samePersonRows = listedRows.filter((row) => row.identityNumber === relative.identityNumber);
-  if (samePersonRows.some((row) => convertToProfile(row, now).consentStatus === 'active')) {
+  const samePerson = listedProfiles.find(({ id }) => samePersonRows.some((row) => row.id === id));
+  if (samePerson?.consentStatus === 'active') {
     throw new ApiError('duplicate_profile', 'identityNumber has an active profile in this account');
   }
-  if (samePersonRows.length === 0 && listedRows.length > MAX_RELATIVE_COUNT) {
+  if (!samePerson && listedProfiles.length > MAX_RELATIVE_COUNT) {
     throw new ApiError(
       'invalid_request',
       `An account lists at most ${MAX_RELATIVE_COUNT} relatives`,
@@ -109,11 +109,15 @@ export async function addRelative(
 
   return database.transaction().execute(async (transaction) => {
     const accountProfiles = await lockAccountProfiles(transaction, userId);
-    assertCanAddRelative(dependencies, accountProfiles, relative);
+    const samePersonRows = accountProfiles.filter(
+      (row) => row.identityNumber === relative.identityNumber,
+    );
+    const listedProfiles = await listProfiles(transaction, userId, clock.now());
+    assertCanAddRelative(dependencies, listedProfiles, samePersonRows, relative);
 
     const profileId = await saveRelative(
       transaction,
-      accountProfiles.filter((row) => row.identityNumber === relative.identityNumber),
+      samePersonRows,
       { ...relative, ownerUserId: userId },
       consent,
       clock.now(),
@@ -126,7 +130,7 @@ export async function addRelative(
     }
 
     await publishUserEvent(transaction, userId, { topic: 'profiles', profileId });
-    return convertToProfile(await getAnyProfile(transaction, profileId), clock.now());
+    return getProfile(transaction, profileId, clock.now());
   });
 }
 

@@ -11,8 +11,8 @@ import {
 import { publishUserEvent } from '../../events/publish-live-event.ts';
 import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
 import {
-  convertToProfile,
   getAnyProfile,
+  getProfile,
   lockAnyProfile,
   updateProfile,
 } from '../../profiles/profile-repository.ts';
@@ -92,5 +92,5 @@ export async function confirmConsent(
   await activateProfile(dependencies, profile, verificationCode);
   await refundHourlyQuota(dependencies, quota);
 
-  return convertToProfile(await getAnyProfile(database, profile.id), clock.now());
+  return getProfile(database, profile.id, clock.now());
 }

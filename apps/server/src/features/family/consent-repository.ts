@@ -2,7 +2,7 @@ import type { Language } from '@portal/contract/fields';
 import { FINAL_HOME_CARE_STATUSES } from '@portal/contract/home-care-status';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { ConsentStatus } from '../../database/tables.generated.ts';
-import type { ProfileRow } from '../../profiles/profile-repository.ts';
+import { selectProfileRows, type ProfileRow } from '../../profiles/profile-repository.ts';
 
 /** Who asks whom for consent, for the email and the revocation page. */
 export interface ConsentParties {
@@ -44,9 +44,7 @@ export function lockExpiredGuardianLinks(
   transaction: Transaction,
   now: Date,
 ): Promise<ProfileRow[]> {
-  return transaction
-    .selectFrom('profiles')
-    .selectAll()
+  return selectProfileRows(transaction)
     .where('consentStatus', '=', 'active')
     .where('consentExpiresAt', '<=', now.toISOString())
     .orderBy('id')

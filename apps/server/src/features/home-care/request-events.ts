@@ -14,8 +14,13 @@ export async function publishRequestChange(
   const data = { requestId, type, status, preferredDate, timeWindow, price, currency };
 
   await insertFeedEvent(transaction, { type: eventType, data }, now);
-  await publishProfileEvent(transaction, request.profileId, {
-    topic: 'homeCare',
-    recordId: requestId,
-  });
+  await publishProfileEvent(
+    transaction,
+    request.profileId,
+    {
+      topic: 'homeCare',
+      recordId: requestId,
+    },
+    now,
+  );
 }

@@ -17,5 +17,5 @@ export async function applyEntryChanges(
   if (changedDays.length === 0) return;
 
   await deriveBmiEntries(transaction, profile, changedDays);
-  await publishProfileEvent(transaction, profile.id, { topic: 'indicators' });
+  await publishProfileEvent(transaction, profile.id, { topic: 'indicators' }, profile.authorizedAt);
 }

@@ -5,7 +5,6 @@ import type { Page, PageQuery } from '@portal/contract/pagination';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
-import type { QueryValue } from '../../database/compiled-query.ts';
 import type { Database } from '../../database/database.ts';
 import { createPage, decodeCursor } from '../../database/pagination.ts';
 
@@ -24,7 +23,7 @@ export function convertToEntry(row: EntryRow): IndicatorEntry {
 }
 
 /** One index probe per type, whatever the size of the history. The result is in display order. */
-export function selectLatestEntries(profileId: QueryValue<string>): RawBuilder<EntryRow> {
+export function selectLatestEntries(profileId: string): RawBuilder<EntryRow> {
   return sql`(
     select latest.*
     from unnest(enum_range(null::indicator_type)) as listed_type

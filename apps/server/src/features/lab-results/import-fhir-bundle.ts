@@ -25,7 +25,12 @@ async function publishLabResultChanges(
   changedResources: ComparedResource[],
 ): Promise<void> {
   await deleteOrphanedNotifications(transaction, patientId);
-  await publishPatientEvent(transaction, [patientId], { topic: 'labResults' });
+  await publishPatientEvent(
+    transaction,
+    [patientId],
+    { topic: 'labResults' },
+    dependencies.clock.now(),
+  );
 
   const reports = await listChangedReports(
     transaction,

@@ -13,6 +13,7 @@ import type { Database } from '../../database/database.ts';
 import { createPage, decodeCursor } from '../../database/pagination.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { buildVisibilityCondition } from '../../profiles/record-visibility.ts';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
@@ -32,8 +33,6 @@ const VALUE_COLUMNS = [
   'flag',
   'note',
 ] as const;
-
-// The patientId of an unlinked profile is null, which equals no row.
 
 function selectReports(
   database: Database,
@@ -55,7 +54,7 @@ function selectReports(
         'flaggedCount',
       ),
     ])
-    .where('patientId', '=', profile.patientId);
+    .where(buildVisibilityCondition('labReports', profile));
 }
 
 /** Leaves out the values that a retraction or an amendment removed from their report. */
@@ -65,7 +64,7 @@ export function selectVisibleLabValues(
 ): SelectQueryBuilder<DB, 'labValues', object> {
   return database
     .selectFrom('labValues')
-    .where('patientId', '=', profile.patientId)
+    .where(buildVisibilityCondition('labValues', profile))
     .where(
       'observationId',
       'in',

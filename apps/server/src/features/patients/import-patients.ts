@@ -14,6 +14,7 @@ import {
 } from '../../profiles/link-confirmed-profiles.ts';
 import { clearMismatchedLinks, clearPatientLinks } from '../../profiles/patient-link-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { deletePatient } from './patient-repository.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -40,14 +41,14 @@ export async function importPatients(
   });
 }
 
-async function deletePatient(
+async function retractPatient(
   transaction: Transaction,
   { rowNumber, item: { patientId } }: ImportRow<{ patientId: string }>,
 ): Promise<void> {
   await publishLinkChanges(transaction, await clearPatientLinks(transaction, patientId));
 
   try {
-    await transaction.deleteFrom('patients').where('id', '=', patientId).execute();
+    await deletePatient(transaction, patientId);
   } catch (error) {
     if (!(error instanceof pg.DatabaseError) || error.code !== FOREIGN_KEY_VIOLATION) throw error;
 
@@ -62,7 +63,7 @@ export async function retractPatients(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     for (const row of await resolveReferences(transaction, rows, PATIENT_REFERENCE)) {
-      await deletePatient(transaction, row);
+      await retractPatient(transaction, row);
     }
   });
 }

@@ -9,7 +9,7 @@ import { requestRecordsCode } from './request-records-code.ts';
 import { linkPatientAsStaff, unlinkPatientAsStaff } from './staff-links.ts';
 
 export function registerPatientRoutes(router: Router, dependencies: ServerDependencies): void {
-  const { database } = dependencies;
+  const { database, clock } = dependencies;
 
   router.addRoute(routes.requestRecordsCode, ({ profile }) =>
     requestRecordsCode(dependencies, profile),
@@ -23,7 +23,7 @@ export function registerPatientRoutes(router: Router, dependencies: ServerDepend
   router.addImportRoute(routes.retractPatients, (rows) => retractPatients(database, rows));
 
   router.addRoute(routes.searchProfiles, async ({ body }) =>
-    createSinglePage(await searchProfiles(database, body.identityNumber)),
+    createSinglePage(await searchProfiles(database, body.identityNumber, clock.now())),
   );
 
   router.addRoute(routes.linkPatient, ({ params, body }) =>

@@ -3,12 +3,9 @@ import type { Database } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
 import { publishLinkChanges } from '../../profiles/link-confirmed-profiles.ts';
 import { deleteLinkBlock, insertLinkBlock } from '../../profiles/patient-link-repository.ts';
-import {
-  convertToProfile,
-  lockAnyProfile,
-  updateProfile,
-} from '../../profiles/profile-repository.ts';
+import { getProfile, lockAnyProfile, updateProfile } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { lockPatientIdentity } from './patient-repository.ts';
 
 /** Staff replace the code, not the identity match, which catches a mistyped `patientNumber`. */
 export async function linkPatientAsStaff(
@@ -18,17 +15,12 @@ export async function linkPatientAsStaff(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     const patient = requireRecord(
-      await transaction
-        .selectFrom('patients')
-        .select(['id', 'identityNumber', 'birthDate'])
-        .where('patientNumber', '=', patientNumber)
-        .forShare()
-        .executeTakeFirst(),
+      await lockPatientIdentity(transaction, patientNumber),
       `patientNumber=${patientNumber}`,
     );
     const row = await lockAnyProfile(transaction, profileId);
 
-    const { consentStatus } = convertToProfile(row, clock.now());
+    const { consentStatus } = await getProfile(transaction, profileId, clock.now());
     if (consentStatus !== 'active') {
       throw new ApiError(
         'invalid_request',

@@ -13,6 +13,7 @@ import type {
   Sex,
   Visits,
 } from '../../database/tables.generated.ts';
+import { buildVisibilityCondition } from '../../profiles/record-visibility.ts';
 import { selectVisibleLabValues } from '../lab-results/lab-result-repository.ts';
 
 const BATCH_ROW_COUNT = 500;
@@ -77,7 +78,7 @@ export function readVisits(
       'units.name as unitName',
       'hospitals.name as hospitalName',
     ])
-    .where('patientId', '=', profile.patientId);
+    .where(buildVisibilityCondition('visits', profile));
 
   return readBatches(query, 'visits', 'visitedAt');
 }
@@ -96,7 +97,7 @@ export function readLabReports(
     .selectFrom('labReports')
     .selectAll()
     .select(valueIds.as('valueIds'))
-    .where('patientId', '=', profile.patientId)
+    .where(buildVisibilityCondition('labReports', profile))
     .where(sql<boolean>`not exists (select from lab_values where observation_id = lab_reports.id)`);
 
   return readBatches(query, 'labReports', 'effectiveAt');
@@ -118,7 +119,7 @@ export function readDocuments(
   const query = database
     .selectFrom('documents')
     .selectAll()
-    .where((eb) => eb('profileId', '=', profile.id).or('patientId', '=', profile.patientId));
+    .where(buildVisibilityCondition('documents', profile));
 
   return readBatches(query, 'documents', 'date');
 }

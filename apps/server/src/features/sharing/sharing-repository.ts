@@ -2,6 +2,7 @@ import type { PatientDocument } from '@portal/contract/documents';
 import type { SharingSelection } from '@portal/contract/sharing';
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
+import { buildVisibilityCondition, JOINED_PROFILE } from '../../profiles/record-visibility.ts';
 import { selectDocuments } from '../documents/document-repository.ts';
 
 // The caller of each function must have checked access to `appointmentId`.
@@ -16,9 +17,7 @@ export function listSharedDocuments(
     .innerJoin('appointments', 'appointments.id', 'sharedDocuments.appointmentId')
     .innerJoin('profiles', 'profiles.id', 'appointments.profileId')
     .where('appointments.id', '=', appointmentId)
-    .where(
-      sql<boolean>`(documents.profile_id = profiles.id or documents.patient_id = profiles.patient_id)`,
-    )
+    .where(buildVisibilityCondition('documents', JOINED_PROFILE))
     .orderBy('documents.date', 'desc')
     .orderBy('documents.id')
     .execute();

@@ -7,6 +7,7 @@ import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
 import { createPage, decodeCursor } from '../../database/pagination.ts';
 import { buildSearchCondition } from '../../database/search-condition.ts';
+import { buildVisibilityCondition } from '../../profiles/record-visibility.ts';
 import { SEARCH_LABELS } from './search-labels.ts';
 
 const MAX_DETAIL_LENGTH = 200;
@@ -21,7 +22,7 @@ function normalizeColumnText(column: string): RawBuilder<string> {
 }
 
 /** `occurred_at` is in hospital time. A record that has only a date is placed at its midnight. */
-function selectRecords({ id: profileId, patientId }: AuthorizedProfile): RawBuilder<unknown> {
+function selectRecords(profile: AuthorizedProfile): RawBuilder<unknown> {
   return sql`
     select
       'visit' as kind, visits.id, visited_at::timestamp as occurred_at,
@@ -32,7 +33,7 @@ function selectRecords({ id: profileId, patientId }: AuthorizedProfile): RawBuil
     join doctors on doctors.id = visits.doctor_id
     join units on units.id = visits.unit_id
     join hospitals on hospitals.id = units.hospital_id
-    where patient_id = ${patientId}
+    where ${buildVisibilityCondition('visits', profile)}
 
     union all
     select
@@ -45,7 +46,7 @@ function selectRecords({ id: profileId, patientId }: AuthorizedProfile): RawBuil
         where report_id = lab_reports.id
       ))
     from lab_reports
-    where patient_id = ${patientId}
+    where ${buildVisibilityCondition('labReports', profile)}
 
     union all
     select
@@ -54,7 +55,7 @@ function selectRecords({ id: profileId, patientId }: AuthorizedProfile): RawBuil
       array[facility, left(note, ${MAX_DETAIL_LENGTH})],
       search_text
     from documents
-    where profile_id = ${profileId} or patient_id = ${patientId}
+    where ${buildVisibilityCondition('documents', profile)}
 
     union all
     select
@@ -66,7 +67,7 @@ function selectRecords({ id: profileId, patientId }: AuthorizedProfile): RawBuil
     join doctors on doctors.id = appointments.doctor_id
     join units on units.id = appointments.unit_id
     join hospitals on hospitals.id = units.hospital_id
-    where profile_id = ${profileId}
+    where ${buildVisibilityCondition('appointments', profile)}
 
     union all
     select
@@ -78,7 +79,7 @@ function selectRecords({ id: profileId, patientId }: AuthorizedProfile): RawBuil
       select coalesce(string_agg(item ->> 'name', ', '), '') as item_names
       from jsonb_array_elements(items) as item
     ) as line_items
-    where profile_id = ${profileId}
+    where ${buildVisibilityCondition('homeCareRequests', profile)}
   `;
 }
 

@@ -1,6 +1,6 @@
 import type { CallRole, CallSignal } from '@portal/contract/video-calls';
-import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { notifyChannel } from '../../events/channel-repository.ts';
 import type { DatabaseListener } from '../../events/database-listener.ts';
 
 const ROOM_EVENT_CHANNEL = 'call_room_events';
@@ -40,13 +40,9 @@ function splitIntoChunks(event: RoomEvent): Chunk[] {
   return chunks;
 }
 
-/** PostgreSQL delivers the chunks of one statement together and in order. No table stores them. */
+/** No table stores the event. */
 export async function publishRoomEvent(database: Database, event: RoomEvent): Promise<void> {
-  const payloads = splitIntoChunks(event).map((chunk) => JSON.stringify(chunk));
-
-  await sql`
-    select pg_notify(${ROOM_EVENT_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload
-  `.execute(database);
+  await notifyChannel(database, ROOM_EVENT_CHANNEL, splitIntoChunks(event));
 }
 
 /** Every server process receives every event, including its own, in the same order. */

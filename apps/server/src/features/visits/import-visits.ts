@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { FollowUpImport, Retraction, VisitImport } from '@portal/contract/visits';
-import { sql, type Insertable } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Visits } from '../../database/tables.generated.ts';
 import {
@@ -15,18 +15,15 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 import { recordAttendance } from '../appointments/attendance/record-attendance.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { resolveAppointments } from './resolve-appointments.ts';
-import { applyVisitChanges, type VisitTable } from './visit-changes.ts';
+import { applyVisitChanges } from './visit-changes.ts';
+import { deleteRecords, listDoctorUnitCodes, type VisitTable } from './visit-import-repository.ts';
 
 async function fillUnitCodes(
   database: Database,
   rows: ImportRow<VisitImport>[],
 ): Promise<ImportRow<VisitImport & { unitCode: string }>[]> {
-  const doctors = await database
-    .selectFrom('doctors')
-    .innerJoin('units', 'units.id', 'doctors.unitId')
-    .select(['doctors.code', 'units.code as unitCode'])
-    .where(sql<boolean>`doctors.code = any (${rows.map(({ item }) => item.doctorCode)})`)
-    .execute();
+  const doctorCodes = rows.map(({ item }) => item.doctorCode);
+  const doctors = await listDoctorUnitCodes(database, doctorCodes);
   const unitCodeByDoctorCode = new Map(doctors.map(({ code, unitCode }) => [code, unitCode]));
 
   // An unknown doctorCode leaves unitCode empty, and is reported before units are resolved.
@@ -77,7 +74,7 @@ export async function importVisits(
 ): Promise<void> {
   assertUniqueRows(rows, ['code']);
 
-  await applyVisitChanges(dependencies.database, 'visits', rows, async (transaction) => {
+  await applyVisitChanges(dependencies, 'visits', rows, async (transaction) => {
     const visits = await convertToVisits(transaction, rows, dependencies.configuration.TIME_ZONE);
 
     // This locks the appointments in id order, before the upsert would lock them in row order.
@@ -89,12 +86,12 @@ export async function importVisits(
 }
 
 export async function importFollowUps(
-  database: Database,
+  dependencies: ServerDependencies,
   rows: ImportRow<FollowUpImport>[],
 ): Promise<void> {
   assertUniqueRows(rows, ['code']);
 
-  await applyVisitChanges(database, 'followUps', rows, async (transaction) => {
+  await applyVisitChanges(dependencies, 'followUps', rows, async (transaction) => {
     const resolvedRows = await resolveReferences(transaction, rows, {
       field: 'visitCode',
       table: 'visits',
@@ -108,11 +105,11 @@ export async function importFollowUps(
 
 /** An unknown code rejects the request, because a mistyped one would leave the record visible. */
 export async function retractRecords(
-  database: Database,
+  dependencies: ServerDependencies,
   table: VisitTable,
   rows: ImportRow<Retraction>[],
 ): Promise<void> {
-  await applyVisitChanges(database, table, rows, async (transaction) => {
+  await applyVisitChanges(dependencies, table, rows, async (transaction) => {
     const resolvedRows = await resolveReferences(transaction, rows, {
       field: 'code',
       table,
@@ -120,9 +117,7 @@ export async function retractRecords(
       idField: 'id',
     });
 
-    await transaction
-      .deleteFrom(table)
-      .where(sql<boolean>`id = any (${resolvedRows.map(({ item }) => item.id)})`)
-      .execute();
+    const ids = resolvedRows.map(({ item }) => item.id);
+    await deleteRecords(transaction, table, ids);
   });
 }

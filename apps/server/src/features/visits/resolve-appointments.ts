@@ -1,7 +1,7 @@
 import type { InputError } from '@portal/contract/errors';
-import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { assertNoImportErrors, type ImportRow } from '../../imports/import-row.ts';
+import { listAppointmentPatients } from './visit-import-repository.ts';
 
 /**
  * Returns the appointment ids of `rows` that exist. A missing one is no error, because account
@@ -12,12 +12,7 @@ export async function resolveAppointments(
   rows: ImportRow<{ patientId: string; appointmentId?: string }>[],
 ): Promise<Set<string>> {
   const appointmentIds = rows.flatMap(({ item }) => item.appointmentId ?? []);
-  const appointments = await database
-    .selectFrom('appointments')
-    .innerJoin('profiles', 'profiles.id', 'appointments.profileId')
-    .select(['appointments.id', 'profiles.patientId'])
-    .where(sql<boolean>`appointments.id = any (${appointmentIds})`)
-    .execute();
+  const appointments = await listAppointmentPatients(database, appointmentIds);
   const patientIdByAppointmentId = new Map(
     appointments.map(({ id, patientId }) => [id, patientId]),
   );

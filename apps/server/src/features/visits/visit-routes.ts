@@ -21,9 +21,11 @@ export function registerVisitRoutes(router: Router, dependencies: ServerDependen
   );
 
   router.addImportRoute(routes.importVisits, (rows) => importVisits(dependencies, rows));
-  router.addImportRoute(routes.importFollowUps, (rows) => importFollowUps(database, rows));
-  router.addImportRoute(routes.retractVisits, (rows) => retractRecords(database, 'visits', rows));
+  router.addImportRoute(routes.importFollowUps, (rows) => importFollowUps(dependencies, rows));
+  router.addImportRoute(routes.retractVisits, (rows) =>
+    retractRecords(dependencies, 'visits', rows),
+  );
   router.addImportRoute(routes.retractFollowUps, (rows) =>
-    retractRecords(database, 'followUps', rows),
+    retractRecords(dependencies, 'followUps', rows),
   );
 }

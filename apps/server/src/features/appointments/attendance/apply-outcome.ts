@@ -49,7 +49,7 @@ export async function applyAppointmentOutcome(
     await cancelForClinicianAbsence(dependencies, transaction, appointment);
   } else {
     await updateAppointment(transaction, appointment.id, { status });
-    await publishAppointmentEvent(transaction, appointment);
+    await publishAppointmentEvent(transaction, appointment, dependencies.clock.now());
   }
   return status;
 }

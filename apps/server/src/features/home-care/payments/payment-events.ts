@@ -2,6 +2,7 @@ import type { Payment } from '@portal/contract/payments';
 import type { Transaction } from '../../../database/database.ts';
 import { insertFeedEvent } from '../../../events/event-feed-repository.ts';
 import { publishProfileEvent } from '../../../events/publish-live-event.ts';
+import { getAnyHomeCareRequest } from '../request-repository.ts';
 
 const EVENT_TYPE_BY_STATUS = {
   succeeded: 'paymentSucceeded',
@@ -21,15 +22,18 @@ export async function publishPaymentOutcome(
   const data = { paymentId, requestId, method, amount, currency, reference };
   await insertFeedEvent(transaction, { type: EVENT_TYPE_BY_STATUS[status], data }, now);
 
-  const request = await transaction
-    .selectFrom('homeCareRequests')
-    .select(['id', 'profileId'])
-    .where('id', '=', requestId)
-    .executeTakeFirst();
-  if (!request) return;
+  // requestId is null after account deletion.
+  if (!requestId) return;
 
-  await publishProfileEvent(transaction, request.profileId, {
-    topic: 'homeCare',
-    recordId: request.id,
-  });
+  const request = await getAnyHomeCareRequest(transaction, requestId);
+
+  await publishProfileEvent(
+    transaction,
+    request.profileId,
+    {
+      topic: 'homeCare',
+      recordId: request.id,
+    },
+    now,
+  );
 }

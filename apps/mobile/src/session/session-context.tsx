@@ -1,7 +1,7 @@
-import type { ApiClient } from '@portal/contract/api-client';
 import { routes } from '@portal/contract/route-table';
 import { createContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createSessionClient, type SessionClient } from '../api/session-client';
 import { AccountStorage } from '../offline/account-storage';
 import { CACHE_VALUE_NAME } from '../offline/cache-persister';
 import { useConnection } from '../offline/connection-provider';
@@ -12,7 +12,7 @@ import { eraseAccountData, saveCredentials, type Credentials } from './stored-cr
 
 interface Session {
   token: string;
-  api: ApiClient;
+  api: SessionClient;
   storage: AccountStorage;
   lockExemptions: LockExemptions;
   /** Removes all local data of the account. It also works offline. */
@@ -43,7 +43,7 @@ export function SessionProvider({
     let expiration = Promise.resolve();
 
     // Several requests can fail at once, also after sign-out, so each handler checks isClosed.
-    const api = createClient({
+    const client = createClient({
       token,
       onExpired: () => {
         if (!storage.isClosed) expiration = expireSession();
@@ -54,6 +54,7 @@ export function SessionProvider({
         void signOut();
       },
     });
+    const api = createSessionClient(dependencies, client, token);
 
     async function expireSession(): Promise<void> {
       await storage.close();

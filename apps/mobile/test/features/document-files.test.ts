@@ -1,9 +1,9 @@
 import { MAX_FILE_BYTES } from '@portal/contract/documents';
+import { runTransfer, TRANSFER_IDLE_TIMEOUT_MS } from '../../src/api/run-transfer';
 import {
   preparePickedFile,
   UnreadableImageError,
 } from '../../src/features/documents/prepare-picked-file';
-import { runTransfer, TRANSFER_IDLE_TIMEOUT_MS } from '../../src/features/documents/run-transfer';
 import { createFakeDevice } from '../support/fake-device';
 
 describe('preparePickedFile', () => {

@@ -1,9 +1,11 @@
-import { buildRoutePath, parseErrorResponse } from '@portal/contract/api-client';
-import { buildUploadFields, type DocumentDetails } from '@portal/contract/documents';
+import {
+  buildUploadFields,
+  type DocumentDetails,
+  type PatientDocument,
+} from '@portal/contract/documents';
 import { routes } from '@portal/contract/route-table';
+import type { SessionClient } from '../../api/session-client';
 import type { TransferControls } from '../../ports/file-transfer';
-import type { PortalDependencies } from '../../ports/portal-dependencies';
-import { runTransfer } from './run-transfer';
 
 export interface DocumentUpload {
   /** Becomes the document's id. Sending it again creates no second document. */
@@ -12,20 +14,14 @@ export interface DocumentUpload {
   details: DocumentDetails;
 }
 
-/** Uploads the file at `fileUri`. Rejects with an `ApiError` for every failure. */
-export async function sendDocument(
-  { apiBaseUrl, fileTransfer }: Pick<PortalDependencies, 'apiBaseUrl' | 'fileTransfer'>,
-  token: string,
+export function sendDocument(
+  api: SessionClient,
   { id, profileId, details, fileUri }: DocumentUpload & { fileUri: string },
-  controls?: Partial<TransferControls>,
-): Promise<void> {
-  const url = apiBaseUrl + buildRoutePath(routes.uploadDocument, { params: { profileId } });
-  const fields = buildUploadFields(id, details);
-
-  const { status, body } = await runTransfer(
-    (transferControls) =>
-      fileTransfer.uploadFile({ url, token, fields, fileUri, ...transferControls }),
-    controls,
+  controls: Partial<TransferControls>,
+): Promise<PatientDocument> {
+  return api.uploadFile(
+    routes.uploadDocument,
+    { params: { profileId } },
+    { fields: buildUploadFields(id, details), fileUri, ...controls },
   );
-  if (status !== 200) throw parseErrorResponse(status, body);
 }

@@ -11,13 +11,13 @@ const UploadQueueContext = createContext<UploadQueue | null>(null);
 export function UploadQueueProvider({ children }: { children: ReactNode }): ReactNode {
   const dependencies = useDependencies();
   const queryClient = useQueryClient();
-  const { token, storage } = useSession();
+  const { api, storage } = useSession();
   const { activeProfiles } = useProfiles();
   const [queue] = useState(
     () =>
       new UploadQueue({
         dependencies,
-        token,
+        api,
         storage,
         refetchDocuments: () => queryClient.invalidateQueries(),
       }),

@@ -1,3 +1,4 @@
+import type { SessionClient } from '../../api/session-client';
 import type { AccountStorage } from '../../offline/account-storage';
 import { QueueStorage, type QueueItemKey } from '../../offline/queue-storage';
 import type { PortalDependencies } from '../../ports/portal-dependencies';
@@ -17,7 +18,7 @@ export interface QueuedUpload extends DocumentUpload {
 
 interface UploadQueueOptions {
   dependencies: Pick<PortalDependencies, 'apiBaseUrl' | 'fileTransfer' | 'localFiles'>;
-  token: string;
+  api: SessionClient;
   storage: AccountStorage;
   /** Runs after a failure too, because the server may have stored the document. */
   refetchDocuments: () => Promise<void>;
@@ -74,15 +75,14 @@ export class UploadQueue {
   async sendUpload(upload: DocumentUpload): Promise<void> {
     if (!this.#hasUpload(upload) || this.#abortControllerByUploadId.has(upload.id)) return;
 
-    const { dependencies, token, refetchDocuments } = this.#options;
+    const { api, refetchDocuments } = this.#options;
     const abortController = new AbortController();
     this.#abortControllerByUploadId.set(upload.id, abortController);
     this.#setState(upload, { status: 'sending', fraction: 0 });
 
     try {
       await sendDocument(
-        dependencies,
-        token,
+        api,
         { ...upload, fileUri: this.#getFileUri(upload) },
         {
           signal: abortController.signal,

@@ -6,7 +6,6 @@ import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useSession } from '../../session/session-context';
 import { buildDownloadUrlQuery } from './download-url-query';
-import { runTransfer } from './run-transfer';
 
 /** Downloads the file once for all mounted callers. `data` is its local URI. */
 export function useDocumentFile({
@@ -14,7 +13,7 @@ export function useDocumentFile({
   fileKey,
   mimeType,
 }: PatientDocument): UseQueryResult<string> {
-  const { fileTransfer, localFiles } = useDependencies();
+  const { localFiles } = useDependencies();
   const { api } = useSession();
   const { id: profileId } = useSelectedProfile();
   const queryClient = useQueryClient();
@@ -25,15 +24,8 @@ export function useDocumentFile({
     const fileName = `${fileKey}.${FILE_EXTENSION_BY_MIME_TYPE[mimeType]}`;
     const fileUri = localFiles.prepareFileUri({ area: 'downloads', profileId, fileName });
 
-    try {
-      await runTransfer((controls) => fileTransfer.downloadFile({ url, fileUri, ...controls }), {
-        signal,
-      });
-      return fileUri;
-    } catch (error) {
-      localFiles.deleteFile(fileUri);
-      throw error;
-    }
+    await api.downloadSignedUrl(url, { fileUri, signal });
+    return fileUri;
   }
 
   return useQuery({

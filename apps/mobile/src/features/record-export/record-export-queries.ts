@@ -1,4 +1,3 @@
-import { buildRoutePath } from '@portal/contract/api-client';
 import { routes } from '@portal/contract/route-table';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,6 @@ import { useDependencies } from '../../ports/portal-dependencies';
 import { useAsyncAction, type AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useSession } from '../../session/session-context';
-import { runTransfer } from '../documents/run-transfer';
 
 export type ExportFormat = 'fhir' | 'csv';
 
@@ -18,38 +16,34 @@ const MIME_TYPES: Record<ExportFormat, string> = { fhir: 'application/json', csv
 export function useRecordExport(): AsyncAction<ExportFormat> & { cancelExport: () => void } {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const { apiBaseUrl, fileTransfer, localFiles, shareSheet } = useDependencies();
-  const { token, lockExemptions } = useSession();
+  const { localFiles, shareSheet } = useDependencies();
+  const { api, lockExemptions } = useSession();
   const { id: profileId } = useSelectedProfile();
   const abortControllerRef = useRef<AbortController>(null);
 
   // The share sheet must not open after the user has left the screen or the profile.
   useEffect(() => () => abortControllerRef.current?.abort(), [profileId]);
 
-  function buildExportUrl(format: ExportFormat): string {
+  function downloadExport(
+    format: ExportFormat,
+    transfer: { fileUri: string; signal: AbortSignal },
+  ): Promise<void> {
     const params = { profileId };
-    const path =
-      format === 'fhir'
-        ? buildRoutePath(routes.exportFhirBundle, { params })
-        : buildRoutePath(routes.exportIndicatorCsv, { params, query: { language } });
-    return apiBaseUrl + path;
+    return format === 'fhir'
+      ? api.downloadFile(routes.exportFhirBundle, { params }, transfer)
+      : api.downloadFile(routes.exportIndicatorCsv, { params, query: { language } }, transfer);
   }
 
   const exportAction = useAsyncAction(async (format: ExportFormat) => {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    const url = buildExportUrl(format);
     // A fixed name makes each export replace the previous one.
     const fileName = t(`recordExport.formats.${format}.fileName`);
     const fileUri = localFiles.prepareFileUri({ area: 'downloads', profileId, fileName });
 
     try {
-      await runTransfer(
-        (controls) => fileTransfer.downloadFile({ url, token, fileUri, ...controls }),
-        { signal },
-      );
+      await downloadExport(format, { fileUri, signal });
     } catch (error) {
-      localFiles.deleteFile(fileUri);
       if (!signal.aborted) throw error;
     }
     if (signal.aborted) return;

@@ -1,7 +1,6 @@
 import type { DocumentDetails } from '@portal/contract/documents';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDependencies } from '../../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../../session/profile-context';
 import { useSession } from '../../../session/session-context';
 import { sendDocument } from '../../documents/send-document';
@@ -16,8 +15,7 @@ interface FormPhotoUpload {
 
 export function useFormPhotoUpload(photo: SelectedFile | null): FormPhotoUpload {
   const { t } = useTranslation();
-  const dependencies = useDependencies();
-  const { token } = useSession();
+  const { api } = useSession();
   const { id: profileId } = useSelectedProfile();
   const date = usePhoneDate();
   const [uploadedFraction, setUploadedFraction] = useState(0);
@@ -33,7 +31,7 @@ export function useFormPhotoUpload(photo: SelectedFile | null): FormPhotoUpload 
       rxNames: [],
     };
     const upload = { id: photo.documentId, profileId, fileUri: photo.uri, details };
-    await sendDocument(dependencies, token, upload, { onProgress: setUploadedFraction });
+    await sendDocument(api, upload, { onProgress: setUploadedFraction });
   }
 
   return { uploadPhoto, uploadedFraction };

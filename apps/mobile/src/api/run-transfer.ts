@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
-import type { TransferControls } from '../../ports/file-transfer';
+import type { TransferControls } from '../ports/file-transfer';
 
 // Longer than the request timeout: progress counts bytes that are still in the socket's buffer.
 export const TRANSFER_IDLE_TIMEOUT_MS = 30 * SECOND_MS;

@@ -7,8 +7,19 @@ const DIRECTIONS_URL_PREFIX =
     ? 'https://maps.apple.com/?daddr='
     : 'https://www.google.com/maps/dir/?api=1&destination=';
 
+async function dialPhoneNumber(phone: string): Promise<void> {
+  const url = `tel:${phone.replace(/[^\d+]/g, '')}`;
+
+  try {
+    await Linking.openURL(url);
+  } catch (error) {
+    // On iOS, openURL also rejects when the user cancels the call prompt.
+    if (!(await Linking.canOpenURL(url))) throw error;
+  }
+}
+
 export const deviceExternalApps: ExternalApps = {
-  dialPhoneNumber: (phone) => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`),
+  dialPhoneNumber,
   openDirections: ({ latitude, longitude }) =>
     Linking.openURL(`${DIRECTIONS_URL_PREFIX}${latitude},${longitude}`),
   openSystemSettings: () => Linking.openSettings(),

@@ -1,5 +1,7 @@
 import * as ScreenCapture from 'expo-screen-capture';
+import { Fragment } from 'react';
 import { Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import type { ScreenPrivacy } from '../ports/screen-privacy';
 
 const MAX_BLUR_INTENSITY = 1;
@@ -23,4 +25,6 @@ function enableSecureFlag(): () => void {
 
 export const deviceScreenPrivacy: ScreenPrivacy = {
   enableAppSwitcherProtection: Platform.OS === 'ios' ? enableBlur : enableSecureFlag,
+  // On Android, viewers and pickers are other apps, outside this app's window.
+  WindowOverlay: Platform.OS === 'ios' ? FullWindowOverlay : Fragment,
 };

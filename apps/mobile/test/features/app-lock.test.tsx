@@ -1,6 +1,6 @@
 import { createAppointment } from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { enterText, pressButton, pressControl, setAppStatus } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
@@ -92,6 +92,36 @@ describe('with the lock on and authentication refused', () => {
     expect(screen.getByText(user.name, { includeHiddenElements: true })).not.toBeVisible();
   });
 
+  test('the lock screen is in the window overlay, which covers Quick Look', async () => {
+    await lockByTimeout();
+
+    expect(
+      within(screen.getByTestId('window-overlay')).getByText('The app is locked'),
+    ).toBeVisible();
+  });
+
+  test('the window overlay is mounted only while the unlocked app is in the background', async () => {
+    await setAppStatus(device, 'background');
+    expect(screen.getByTestId('window-overlay')).toBeOnTheScreen();
+
+    await setAppStatus(device, 'active');
+    expect(screen.queryByTestId('window-overlay')).toBeNull();
+  });
+
+  test('a timeout lock offers no sign-out, which would remove the window overlay', async () => {
+    await lockByTimeout();
+
+    expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
+  });
+
+  test('a timeout lock offers sign-out when the passcode has been removed', async () => {
+    device.biometrics.outcome = 'unavailable';
+
+    await lockByTimeout();
+
+    expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+  });
+
   test('locks again when the app was left just before authentication succeeded', async () => {
     await lockByTimeout();
     await setAppStatus(device, 'background');
@@ -139,7 +169,7 @@ describe('with the lock on and authentication refused', () => {
     expect(await screen.findByText('The app is locked')).toBeOnTheScreen();
   });
 
-  test('the lock screen offers sign-out', async () => {
+  test('the lock at launch offers sign-out', async () => {
     await restartPortal(device);
 
     await pressButton('Sign out');

@@ -51,10 +51,14 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
         >
           {status !== 'lockedAtLaunch' && children}
         </View>
-        {isLocked && (
-          <View style={StyleSheet.absoluteFill}>
-            <LockScreen onUnlocked={unlockApp} />
-          </View>
+        {isHidden && (
+          <screenPrivacy.WindowOverlay>
+            <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+              {isLocked && (
+                <LockScreen isAtLaunch={status === 'lockedAtLaunch'} onUnlocked={unlockApp} />
+              )}
+            </View>
+          </screenPrivacy.WindowOverlay>
         )}
       </View>
     </AppLockContext>

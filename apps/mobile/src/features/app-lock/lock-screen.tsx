@@ -22,7 +22,12 @@ function useExitOnBackButton(): void {
   }, []);
 }
 
-export function LockScreen({ onUnlocked }: { onUnlocked: () => void }): ReactNode {
+interface LockScreenProps {
+  isAtLaunch: boolean;
+  onUnlocked: () => void;
+}
+
+export function LockScreen({ isAtLaunch, onUnlocked }: LockScreenProps): ReactNode {
   const { t } = useTranslation();
   const authentication = useAuthentication(onUnlocked);
   const signOut = useConfirmedSignOut(t('appLock.signOutWarning'));
@@ -34,6 +39,9 @@ export function LockScreen({ onUnlocked }: { onUnlocked: () => void }): ReactNod
     showPrompt();
   }, []);
 
+  // Sign-out removes the lock, which would reveal a document that is still open in Quick Look.
+  const canSignOut = isAtLaunch || authentication.isUnavailable;
+
   return (
     <StandaloneScreen
       footer={
@@ -43,7 +51,9 @@ export function LockScreen({ onUnlocked }: { onUnlocked: () => void }): ReactNod
             isLoading={authentication.isPending}
             onPress={authentication.start}
           />
-          <Button variant="text" label={t('settings.signOut')} onPress={signOut.start} />
+          {canSignOut && (
+            <Button variant="text" label={t('settings.signOut')} onPress={signOut.start} />
+          )}
         </>
       }
     >

@@ -1,5 +1,9 @@
+import { View } from 'react-native';
+
 class FakeScreenPrivacy {
   isProtected = false;
+
+  WindowOverlay = ({ children }) => <View testID="window-overlay">{children}</View>;
 
   enableAppSwitcherProtection = () => {
     this.isProtected = true;

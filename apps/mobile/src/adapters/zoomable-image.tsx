@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import type { ImageRef } from 'expo-image-manipulator';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -16,9 +17,39 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { DocumentViewProps } from '../ports/document-views';
 import { LIGHT_COLORS } from '../ui/theme';
+import { decodeImage } from './decode-image';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
+
+// At most 64 MiB of pixels. Android crashes when it draws a bitmap of more than 100 MiB.
+const MAX_SIDE_PX = 4096;
+
+/** Returns null until `uri` is decoded. */
+function useDecodedImage(uri: string, onError: () => void): ImageRef | null {
+  const [image, setImage] = useState<ImageRef | null>(null);
+  const reportError = useEffectEvent(onError);
+
+  useEffect(() => {
+    let isCurrent = true;
+    const imagePromise = decodeImage(uri, MAX_SIDE_PX).catch(() => null);
+
+    void imagePromise.then((decodedImage) => {
+      if (!isCurrent) return;
+
+      if (decodedImage) setImage(decodedImage);
+      else reportError();
+    });
+
+    return () => {
+      isCurrent = false;
+      setImage(null);
+      void imagePromise.then((decodedImage) => decodedImage?.release());
+    };
+  }, [uri]);
+
+  return image;
+}
 
 /** Limits a translation so that the scaled content still covers a viewport of `viewportLength`. */
 function clampOffset(offset: number, viewportLength: number, scale: number): number {
@@ -29,6 +60,7 @@ function clampOffset(offset: number, viewportLength: number, scale: number): num
 
 /** Zooms on a pinch or a double tap, and pans on a drag. */
 export function ZoomableImage({ uri, accessibilityLabel, onError }: DocumentViewProps): ReactNode {
+  const image = useDecodedImage(uri, onError);
   const viewport = useSharedValue({ width: 0, height: 0 });
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
@@ -76,17 +108,19 @@ export function ZoomableImage({ uri, accessibilityLabel, onError }: DocumentView
     <GestureDetector gesture={gesture}>
       <View style={styles.viewport} onLayout={(event) => viewport.set(event.nativeEvent.layout)}>
         <Animated.View style={[styles.content, transformStyle]}>
-          <Image
-            accessible
-            accessibilityLabel={accessibilityLabel}
-            source={{ uri }}
-            contentFit="contain"
-            // Zooming needs every pixel, and a cached copy would outlive sign-out.
-            allowDownscaling={false}
-            cachePolicy="none"
-            onError={onError}
-            style={styles.content}
-          />
+          {image && (
+            <Image
+              accessible
+              accessibilityLabel={accessibilityLabel}
+              source={image}
+              contentFit="contain"
+              // Zooming needs every decoded pixel, and a cached copy would outlive sign-out.
+              allowDownscaling={false}
+              cachePolicy="none"
+              onError={onError}
+              style={styles.content}
+            />
+          )}
         </Animated.View>
       </View>
     </GestureDetector>

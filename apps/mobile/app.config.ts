@@ -1,4 +1,4 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 import englishStrings from './locales/en.json';
 
 const BRAND_COLOR = '#1446A8';
@@ -7,7 +7,6 @@ const DARK_HEADER_COLOR = '#14264D';
 // A hospital group sets its own values in the build environment. See docs/phone-builds.md.
 const {
   APPLICATION_ID = 'com.example.patientservices',
-  EAS_PROJECT_ID,
   GOOGLE_SERVICES_FILE,
   EXPO_PUBLIC_PRIVACY_POLICY_URL,
   APP_VARIANT,
@@ -27,8 +26,8 @@ if (process.env.EAS_BUILD && !isDevelopmentBuild) {
 
 const ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
-  'ACCESS_FINE_LOCATION',
   'ACCESS_NETWORK_STATE',
+  'BLUETOOTH_CONNECT',
   'CAMERA',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
@@ -47,9 +46,12 @@ const ANDROID_PERMISSIONS = [
 
 // Libraries declare these for features that the app does not use.
 const BLOCKED_ANDROID_PERMISSIONS = [
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_NOTIFICATION_POLICY',
   'READ_CALENDAR',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_IMAGES',
+  'SCHEDULE_EXACT_ALARM',
   'SYSTEM_ALERT_WINDOW',
   'WRITE_CALENDAR',
 ];
@@ -63,9 +65,8 @@ function qualifyPermission(name: string): string {
   return `android.permission.${name}`;
 }
 
-const config: ExpoConfig = {
+const appConfig: Partial<ExpoConfig> = {
   name: englishStrings.ios.CFBundleDisplayName,
-  slug: 'hospital-patient-services',
   scheme: 'patientservices',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
@@ -73,10 +74,11 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   primaryColor: BRAND_COLOR,
   locales: { en: './locales/en.json', tr: './locales/tr.json' },
-  extra: { eas: { projectId: EAS_PROJECT_ID } },
 
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // The app uses standard algorithms for a medical purpose. See docs/phone-builds.md.
+    config: { usesNonExemptEncryption: false },
     infoPlist: {
       ...englishStrings.ios,
       NSAppTransportSecurity: {
@@ -86,6 +88,8 @@ const config: ExpoConfig = {
       // Keeps the sound of a video call while the patient opens another app.
       UIBackgroundModes: ['audio'],
       RCTAsyncStorageExcludeFromBackup: true,
+      // Linking.canOpenURL rejects for a scheme that is not listed.
+      LSApplicationQueriesSchemes: ['tel'],
     },
   },
 
@@ -143,9 +147,17 @@ const config: ExpoConfig = {
       ? ['./plugins/with-privacy-policy-activity.ts', { url: EXPO_PUBLIC_PRIVACY_POLICY_URL }]
       : 'react-native-health-connect',
     '@config-plugins/react-native-webrtc',
+    [
+      'react-native-notify-kit',
+      { android: { foregroundService: { types: ['camera', 'microphone'] } } },
+    ],
     '@maplibre/maplibre-react-native',
+    './plugins/with-privacy-manifest.ts',
     ...(isDevelopmentBuild ? [] : RELEASE_PLUGINS),
   ],
 };
 
-export default config;
+/** `config` is app.json, in which `eas init` saves the project's id and owner. */
+export default function buildConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  return { ...config, ...appConfig };
+}

@@ -59,7 +59,10 @@ module.exports = {
   // A worker with no open handle can need more than the default of 500 ms to release its heap.
   workerGracefulExitTimeout: 5_000,
   projects: [
-    createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),
-    createProject('android', ['<rootDir>/test/acceptance/*.test.tsx']),
+    createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}', '!**/*.android.test.ts']),
+    createProject('android', [
+      '<rootDir>/test/acceptance/*.test.tsx',
+      '<rootDir>/test/**/*.android.test.ts',
+    ]),
   ],
 };

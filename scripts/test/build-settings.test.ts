@@ -10,13 +10,14 @@ beforeEach(() => {
 
 afterEach(() => vi.unstubAllEnvs());
 
-function loadAppConfiguration() {
+async function loadAppConfiguration() {
   vi.resetModules();
-  return import('../../apps/mobile/app.config.ts');
+  const { default: buildConfig } = await import('../../apps/mobile/app.config.ts');
+  return buildConfig({ config: {} });
 }
 
 test('a release build accepts https addresses', async () => {
-  await expect(loadAppConfiguration()).resolves.toHaveProperty('default.slug');
+  await expect(loadAppConfiguration()).resolves.toHaveProperty('name');
 });
 
 test.each(ADDRESS_VARIABLES)('a release build fails without %s', async (name) => {
@@ -35,5 +36,5 @@ test('a development build needs no address', async () => {
   vi.stubEnv('APP_VARIANT', 'development');
   for (const name of ADDRESS_VARIABLES) vi.stubEnv(name, undefined);
 
-  await expect(loadAppConfiguration()).resolves.toHaveProperty('default.slug');
+  await expect(loadAppConfiguration()).resolves.toHaveProperty('name');
 });

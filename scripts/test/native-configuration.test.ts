@@ -2,10 +2,19 @@ import { execFile } from 'node:child_process';
 import { cp, mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { getConfig, modifyConfigAsync } from 'expo/config';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { readAndroidModuleFiles } from './autolinked-modules.ts';
 
 const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
-const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'locales', 'plugins'];
+const PREBUILD_INPUTS = [
+  'package.json',
+  'app.json',
+  'app.config.ts',
+  'assets',
+  'locales',
+  'plugins',
+];
 const PRIVACY_POLICY_URL = 'https://hospital.example/privacy';
 
 const EXPECTED_USAGE_KEYS = [
@@ -17,6 +26,8 @@ const EXPECTED_USAGE_KEYS = [
   'NSHealthUpdateUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
+  // "Save Image" in Quick Look and in the share sheet requires it.
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
@@ -30,6 +41,14 @@ function readProjectFile(relativePath: string) {
 
 function listUsageKeys(text: string) {
   return text.match(/NS\w+UsageDescription/g).toSorted();
+}
+
+function listPermissionElements(manifest: string) {
+  return manifest.match(/<uses-permission\s[^>]+>/g) ?? [];
+}
+
+function getPermissionName(element: string) {
+  return element.match(/android:name="(?:android\.permission\.)?([^"]+)"/)[1];
 }
 
 // Prebuild edits its project, so it runs on a copy. The copy is inside the repository to find node_modules.
@@ -62,21 +81,30 @@ beforeAll(async () => {
 
 afterAll(() => rm(projectDirectory, { recursive: true }));
 
-test('Android requests exactly the expected permissions', () => {
-  const permissions = androidManifest
-    .match(/<uses-permission [^>]+>/g)
-    .filter((element) => !element.includes('tools:node="remove"'))
-    .map((element) => element.match(/android:name="(?:android\.permission\.)?([^"]+)"/)[1]);
+test('the Android app and its modules request exactly the expected permissions', async () => {
+  const moduleManifests = await readAndroidModuleFiles('src/main/AndroidManifest.xml');
+  const elements = [androidManifest, ...moduleManifests].flatMap(listPermissionElements);
+  const removals = elements.filter((element) => element.includes('tools:node="remove"'));
 
-  expect(permissions.toSorted()).toEqual([
+  const permissions = new Set(elements.map(getPermissionName)).difference(
+    new Set(removals.map(getPermissionName)),
+  );
+
+  expect([...permissions].toSorted()).toEqual([
     'ACCESS_COARSE_LOCATION',
-    'ACCESS_FINE_LOCATION',
     'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
     'BLUETOOTH',
+    'BLUETOOTH_CONNECT',
     'CAMERA',
+    'DETECT_SCREEN_CAPTURE',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_CAMERA',
+    'FOREGROUND_SERVICE_MICROPHONE',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
@@ -105,6 +133,10 @@ test.each([
   const activities = androidManifest.split('<activity').filter((text) => text.includes(action));
 
   expect(activities).toEqual([expect.stringContaining('".PrivacyPolicyActivity"')]);
+});
+
+test('Android declares a foreground service for the camera and the microphone', () => {
+  expect(androidManifest).toContain('android:foregroundServiceType="camera|microphone"');
 });
 
 test('PrivacyPolicyActivity has the configured URL', async () => {
@@ -149,9 +181,32 @@ test('iOS has exactly the push and HealthKit entitlements', async () => {
 });
 
 test.each([
+  ['ITSAppUsesNonExemptEncryption', false],
   ['NSAllowsArbitraryLoads', false],
   ['NSAllowsLocalNetworking', false],
   ['RCTAsyncStorageExcludeFromBackup', true],
 ])('iOS sets %s to %s', (key, value) => {
   expect(infoPlist).toMatch(new RegExp(`<key>${key}</key>\\s*<${value}/>`));
+});
+
+test('iOS may query the tel scheme', () => {
+  expect(infoPlist).toMatch(/LSApplicationQueriesSchemes<\/key>\s*<array>\s*<string>tel</);
+});
+
+test.each([
+  'NSPrivacyAccessedAPICategoryDiskSpace',
+  'NSPrivacyAccessedAPICategoryFileTimestamp',
+  'NSPrivacyAccessedAPICategorySystemBootTime',
+  'NSPrivacyAccessedAPICategoryUserDefaults',
+  'NSPrivacyCollectedDataTypeHealth',
+])('the iOS privacy manifest declares %s', async (value) => {
+  const privacyManifest = await readProjectFile('ios/PatientServices/PrivacyInfo.xcprivacy');
+
+  expect(privacyManifest).toContain(`<string>${value}</string>`);
+});
+
+test('the project id that `eas init` saves is read without an environment variable', async () => {
+  await modifyConfigAsync(projectDirectory, { extra: { eas: { projectId: 'project-1' } } });
+
+  expect(getConfig(projectDirectory).exp.extra.eas.projectId).toBe('project-1');
 });

@@ -1,6 +1,6 @@
 import { CallSession } from '@portal/video-call/call-session';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { StyleSheet } from 'react-native';
+import { PermissionsAndroid, Platform, StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {
   mediaDevices,
@@ -11,8 +11,10 @@ import {
   type MediaStreamTrack,
 } from 'react-native-webrtc';
 import type { CameraFacing, VideoCall, VideoCallOptions, VideoCalls } from '../ports/video-calls';
+import { runCallForegroundService } from './call-foreground-service';
 
 const KEEP_AWAKE_TAG = 'video-call';
+const ANDROID_12_API_LEVEL = 31;
 
 // Enough for a consultation, at a bit rate that a weak mobile connection can carry.
 const VIDEO_FORMAT = { width: 640, height: 480, frameRate: 30 };
@@ -21,7 +23,15 @@ function getCameraFacing(videoTrack: MediaStreamTrack | undefined): CameraFacing
   return videoTrack?.getSettings().facingMode === 'environment' ? 'back' : 'front';
 }
 
-function createCall(options: VideoCallOptions): VideoCall {
+/** `InCallManager.start` ignores a Bluetooth headset without this permission. */
+async function requestBluetoothPermission(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12_API_LEVEL) return;
+
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+}
+
+function createCall({ server, notification, onStateChange }: VideoCallOptions): VideoCall {
+  const serviceController = new AbortController();
   let videoTrack: MediaStreamTrack | undefined;
 
   async function openLocalStream(): Promise<MediaStream> {
@@ -34,6 +44,9 @@ function createCall(options: VideoCallOptions): VideoCall {
     // Video mode routes the sound to the speaker, unless a headset is connected.
     InCallManager.start({ media: 'video' });
     void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    if (Platform.OS === 'android') {
+      void runCallForegroundService(notification, serviceController.signal);
+    }
     return stream;
   }
 
@@ -44,10 +57,12 @@ function createCall(options: VideoCallOptions): VideoCall {
 
     InCallManager.stop();
     void deactivateKeepAwake(KEEP_AWAKE_TAG);
+    serviceController.abort();
   }
 
   const session = new CallSession<MediaStream>({
-    ...options,
+    server,
+    onStateChange,
     role: 'patient',
     platform: {
       openLocalStream,
@@ -79,6 +94,8 @@ export const deviceVideoCalls: VideoCalls = {
   requestPermissions: async () => {
     const isCameraGranted = await permissions.request({ name: 'camera' });
     const isMicrophoneGranted = await permissions.request({ name: 'microphone' });
+    await requestBluetoothPermission();
+
     return Boolean(isCameraGranted && isMicrophoneGranted);
   },
 

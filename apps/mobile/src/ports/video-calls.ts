@@ -22,8 +22,15 @@ export interface VideoCall {
   switchCamera: () => Promise<CameraFacing>;
 }
 
+/** The text of the notification that Android shows for the length of a call. */
+export interface CallNotification {
+  title: string;
+  body: string;
+}
+
 export interface VideoCallOptions {
   server: SignallingServer;
+  notification: CallNotification;
   onStateChange: (state: VideoCallState) => void;
 }
 

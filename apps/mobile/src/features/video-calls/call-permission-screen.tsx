@@ -2,8 +2,10 @@ import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/state-views';
 
@@ -29,6 +31,9 @@ export function CallPermissionScreen({ isDenied }: { isDenied: boolean }): React
         title={t('videoCalls.permission.title')}
         message={t(isDenied ? 'videoCalls.permission.denied' : 'videoCalls.permission.reason')}
       />
+      {Platform.OS === 'android' && (
+        <Notice tone="info" message={t('videoCalls.permission.headset')} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { INITIAL_CALL_STATE } from '@portal/video-call/call-state';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../ports/portal-dependencies';
 import type { CameraFacing, VideoCall, VideoCallState } from '../../ports/video-calls';
 import { useAsyncAction, type AsyncAction } from '../../react/use-async-action';
@@ -18,6 +19,7 @@ export interface ActiveCall extends VideoCallState {
 
 /** Joins `callRoomId` while the component is mounted. */
 export function useVideoCall(profileId: string, callRoomId: string): ActiveCall {
+  const { t } = useTranslation();
   const { videoCalls } = useDependencies();
   const { lockExemptions } = useSession();
   const server = useSignallingServer(profileId);
@@ -29,16 +31,19 @@ export function useVideoCall(profileId: string, callRoomId: string): ActiveCall 
   const [isCameraOff, setIsCameraOff] = useState(false);
   const [cameraFacing, setCameraFacing] = useState<CameraFacing>('front');
 
-  // Rejoining must not turn on a microphone or camera that the user has turned off.
-  const restoreSettings = useEffectEvent((call: VideoCall) => {
+  const createCall = useEffectEvent(() => {
+    const notification = { title: t('videoCalls.title'), body: t('videoCalls.notificationBody') };
+    const call = videoCalls.createCall({ server, notification, onStateChange: setState });
+
+    // Rejoining must not turn on a microphone or camera that the user has turned off.
     call.setMuted(isMuted);
     call.setCameraOff(isCameraOff);
+    return call;
   });
 
   useEffect(() => {
-    const call = videoCalls.createCall({ server, onStateChange: setState });
+    const call = createCall();
     callRef.current = call;
-    restoreSettings(call);
     void call.join(callRoomId);
 
     return call.leave;

@@ -3,6 +3,7 @@ import { defineMessages } from '../define-messages';
 export const videoCallsMessages = defineMessages({
   en: {
     title: 'Video call',
+    notificationBody: 'The call continues while you use other apps. Tap to return.',
     join: 'Join',
     window: {
       early: 'You can join {{minutes}} minutes before the start.',
@@ -11,6 +12,7 @@ export const videoCallsMessages = defineMessages({
     permission: {
       title: 'Allow the camera and microphone',
       reason: 'The doctor needs to see and hear you. The app does not record the call.',
+      headset: 'To use a Bluetooth headset, also allow Nearby devices.',
       denied:
         'The doctor cannot see or hear you without them. Allow both for this app in Settings, then come back here.',
     },
@@ -58,6 +60,7 @@ export const videoCallsMessages = defineMessages({
   },
   tr: {
     title: 'Görüntülü görüşme',
+    notificationBody: 'Başka uygulamadayken de görüşme sürer. Dönmek için dokunun.',
     join: 'Katıl',
     window: {
       early: 'Görüşmeye, başlamadan {{minutes}} dakika önce katılabilirsiniz.',
@@ -66,6 +69,7 @@ export const videoCallsMessages = defineMessages({
     permission: {
       title: 'Kamera ve mikrofona izin verin',
       reason: 'Doktorun sizi görmesi ve duyması gerekiyor. Uygulama görüşmeyi kaydetmez.',
+      headset: 'Bluetooth kulaklık kullanmak için Yakındaki cihazlar iznini de verin.',
       denied:
         'Bu izinler olmadan doktor sizi göremez ve duyamaz. Ayarlar’dan bu uygulamaya iki izni de verip buraya dönün.',
     },

@@ -24,6 +24,9 @@ const inboxItemSchema = z.object({
   link: z.string().describe('The app route of the related record, with its `profileId`.'),
   createdAt: instantSchema,
   readAt: instantSchema.nullable(),
+  videoCallStartsAt: instantSchema
+    .nullable()
+    .describe("`body` has it in hospital time; the app adds the phone's."),
 });
 export type InboxItem = z.infer<typeof inboxItemSchema>;
 

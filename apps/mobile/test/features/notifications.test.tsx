@@ -1,4 +1,8 @@
 import { routes } from '@portal/contract/route-table';
+import {
+  cancelAppointmentAsBackOffice,
+  createAppointment,
+} from '@portal/test-support/appointments';
 import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createHospitalCancellation, listInboxItems } from '@portal/test-support/notifications';
 import { createSignedInUser } from '@portal/test-support/users';
@@ -56,6 +60,17 @@ describe('inbox', () => {
 
     expect(await screen.findByText(`Dr. ${doctor.name}`)).toBeOnTheScreen();
     expect(screen.getByText(`Acting for ${relative.name}`)).toBeOnTheScreen();
+  });
+
+  test("a video call's item adds the time of a phone in New York", async () => {
+    const startsAt = `${new Date().getFullYear() + 1}-01-20T10:00:00+03:00`;
+    const appointment = await createAppointment(server, user, { kind: 'video', startsAt });
+    await cancelAppointmentAsBackOffice(server, appointment);
+    device.clock.timeZone = 'America/New_York';
+
+    await renderPortal({ user, device, initialUrl: '/notifications' });
+
+    expect(await screen.findByText('02:00 your time')).toBeOnTheScreen();
   });
 
   test('counts an item that arrives while it is open', async () => {

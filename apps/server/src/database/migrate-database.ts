@@ -13,6 +13,7 @@ import { videoCallsMigration } from './migrations/009-video-calls.ts';
 import { pharmaciesMigration } from './migrations/010-pharmacies.ts';
 import { libraryMigration } from './migrations/011-library.ts';
 import { labResultsMigration } from './migrations/012-lab-results.ts';
+import { notificationSubjectsMigration } from './migrations/013-notification-subjects.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -35,6 +36,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '010-pharmacies': createMigration(pharmaciesMigration),
   '011-library': createMigration(libraryMigration),
   '012-lab-results': createMigration(labResultsMigration),
+  '013-notification-subjects': createMigration(notificationSubjectsMigration),
 };
 
 /** Applies pending migrations in one transaction. Several processes may call it at once. */

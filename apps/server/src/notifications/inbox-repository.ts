@@ -1,4 +1,3 @@
-import type { InboxItem, NotificationType } from '@portal/contract/notifications';
 import type { Page, PageQuery } from '@portal/contract/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
@@ -6,11 +5,13 @@ import type { Database } from '../database/database.ts';
 import { createPage, decodeCursor } from '../database/pagination.ts';
 import type { DB } from '../database/tables.generated.ts';
 import { buildActiveConsentCondition } from '../profiles/consent-conditions.ts';
+import type { StoredNotification } from './notification-types.ts';
+import { buildSubjectCondition, buildSubjectDetails } from './subject-repository.ts';
 
 const sortKeySchema = z.string().regex(/^\d{1,18}$/);
 
-/** Excludes the items of a profile without active consent, and those of an unlinked patient. */
-export function selectVisibleNotifications(
+/** An item is visible while its profile has active consent and can see its subject. */
+function selectVisibleNotifications(
   database: Database,
   now: Date,
 ): SelectQueryBuilder<DB, 'notifications' | 'profiles', object> {
@@ -18,12 +19,30 @@ export function selectVisibleNotifications(
     .selectFrom('notifications')
     .innerJoin('profiles', 'profiles.id', 'notifications.profileId')
     .where(buildActiveConsentCondition(now))
-    .where((eb) =>
-      eb.or([
-        eb('notifications.patientId', 'is', null),
-        eb('notifications.patientId', '=', eb.ref('profiles.patientId')),
-      ]),
-    );
+    .where(buildSubjectCondition());
+}
+
+function selectStoredNotifications(
+  database: Database,
+  now: Date,
+): SelectQueryBuilder<DB, 'notifications' | 'profiles' | 'users', StoredNotification> {
+  return selectVisibleNotifications(database, now)
+    .innerJoin('users', 'users.id', 'notifications.userId')
+    .select(['notifications.id', 'notifications.createdAt', 'sequenceNumber', 'readAt', 'link'])
+    .select(['userId', 'profileId', 'users.language', 'profiles.name as patientName'])
+    .select(['type', 'subjectKind', 'parameters', 'storedText'])
+    .select(buildSubjectDetails().as('subject'))
+    .$castTo<StoredNotification>();
+}
+
+export function findVisibleNotification(
+  database: Database,
+  notificationId: string,
+  now: Date,
+): Promise<StoredNotification | undefined> {
+  return selectStoredNotifications(database, now)
+    .where('notifications.id', '=', notificationId)
+    .executeTakeFirst();
 }
 
 export async function listNotifications(
@@ -31,11 +50,8 @@ export async function listNotifications(
   userId: string,
   { cursor, limit }: PageQuery,
   now: Date,
-): Promise<Page<InboxItem>> {
-  let query = selectVisibleNotifications(database, now)
-    .select(['notifications.id', 'notifications.createdAt', 'sequenceNumber', 'profileId'])
-    .select(['type', 'title', 'body', 'link', 'readAt'])
-    .$narrowType<{ type: NotificationType }>()
+): Promise<Page<StoredNotification>> {
+  let query = selectStoredNotifications(database, now)
     .where('notifications.userId', '=', userId)
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1);

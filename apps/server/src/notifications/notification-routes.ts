@@ -9,14 +9,16 @@ import {
   markNotificationsRead,
 } from './inbox-repository.ts';
 import { getPreferences, savePreferences } from './preference-repository.ts';
+import { renderInboxItem } from './render-notification.ts';
 
 export function registerNotificationRoutes(
   router: Router,
   { database, clock }: ServerDependencies,
 ): void {
-  router.addRoute(routes.listNotifications, ({ session, query }) =>
-    listNotifications(database, session.userId, query, clock.now()),
-  );
+  router.addRoute(routes.listNotifications, async ({ session, query }) => {
+    const page = await listNotifications(database, session.userId, query, clock.now());
+    return { ...page, items: page.items.map(renderInboxItem) };
+  });
 
   router.addRoute(routes.countUnreadNotifications, async ({ session }) => ({
     unreadCount: await countUnreadNotifications(database, session.userId, clock.now()),

@@ -1,20 +1,21 @@
-import { DAY_MS } from '@portal/contract/durations';
-import type { Selectable } from 'kysely';
-import type { Database } from '../database/database.ts';
-import type { Notifications } from '../database/tables.generated.ts';
+import { DAY_MS, MINUTE_MS } from '@portal/contract/durations';
 import type { JobDefinition } from '../jobs/job-queue.ts';
 import type { PushMessage } from '../ports/push-sender.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
+import { addMilliseconds } from '../time/instants.ts';
+import { claimResultPush } from './delivery-repository.ts';
 import { deleteDeviceToken, findDeviceToken } from './device-token-repository.ts';
-import { selectVisibleNotifications } from './inbox-repository.ts';
+import { findVisibleNotification } from './inbox-repository.ts';
+import type { StoredNotification } from './notification-types.ts';
 import { getPreferences } from './preference-repository.ts';
+import { renderNotificationText } from './render-notification.ts';
 
 // A character takes at most 6 bytes in JSON, and APNs and FCM limit a payload to 4,096 bytes.
 const MAX_BODY_LENGTH = 500;
 const DEFAULT_PUSH_LIFETIME_MS = 3 * DAY_MS;
+const RESULT_PUSH_WINDOW_MS = 5 * MINUTE_MS;
 
 type PushDependencies = Pick<ServerDependencies, 'database' | 'clock' | 'logger' | 'pushSender'>;
-type Notification = Selectable<Notifications>;
 
 interface PushDelivery {
   notificationId: string;
@@ -24,29 +25,6 @@ interface PushDelivery {
 /** One job per device, so that a retry does not repeat the push on the other devices. */
 export const pushJob: JobDefinition<PushDelivery> = { name: 'send-push', concurrency: 4 };
 
-/** Excludes the reminder of an appointment that has been cancelled or rescheduled since. */
-function findCurrentNotification(
-  database: Database,
-  notificationId: string,
-  now: Date,
-): Promise<Notification | undefined> {
-  return selectVisibleNotifications(database, now)
-    .leftJoin('appointments', 'appointments.id', 'notifications.appointmentId')
-    .selectAll('notifications')
-    .where('notifications.id', '=', notificationId)
-    .where((eb) =>
-      eb.or([
-        eb('notifications.appointmentId', 'is', null),
-        eb.and([
-          eb('appointments.status', '=', 'booked'),
-          eb('appointments.startsAt', '=', eb.ref('notifications.appointmentStartsAt')),
-          eb('appointments.startsAt', '>', now.toISOString()),
-        ]),
-      ]),
-    )
-    .executeTakeFirst();
-}
-
 function truncateBody(body: string): string {
   const characters = [...body];
   if (characters.length <= MAX_BODY_LENGTH) return body;
@@ -54,28 +32,48 @@ function truncateBody(body: string): string {
   return `${characters.slice(0, MAX_BODY_LENGTH - 1).join('')}…`;
 }
 
-function buildPushMessage(notification: Notification, showsDetails: boolean): PushMessage {
-  const { id, title, body, lockScreenBody, link, appointmentStartsAt, createdAt } = notification;
+function getPushExpiry(notification: StoredNotification): Date {
+  return notification.type === 'appointment-reminder'
+    ? new Date(notification.parameters.startsAt)
+    : new Date(Date.parse(notification.createdAt) + DEFAULT_PUSH_LIFETIME_MS);
+}
+
+function buildPushMessage(notification: StoredNotification, showsDetails: boolean): PushMessage {
+  const { title, body, lockScreenBody } = renderNotificationText(notification);
 
   return {
-    id,
+    id: notification.id,
     title,
     body: truncateBody(showsDetails ? body : lockScreenBody),
-    link,
-    expiresAt: new Date(appointmentStartsAt ?? Date.parse(createdAt) + DEFAULT_PUSH_LIFETIME_MS),
+    link: notification.link,
+    expiresAt: getPushExpiry(notification),
   };
 }
 
+/** Several results that arrive for one profile within `RESULT_PUSH_WINDOW_MS` share one push. */
+async function isCoveredByEarlierPush(
+  { database, clock }: PushDependencies,
+  notification: StoredNotification,
+): Promise<boolean> {
+  if (notification.type !== 'result-ready') return false;
+
+  const windowStart = addMilliseconds(new Date(notification.createdAt), -RESULT_PUSH_WINDOW_MS);
+  return !(await claimResultPush(database, notification, { windowStart, now: clock.now() }));
+}
+
 export async function sendPush(
-  { database, clock, logger, pushSender }: PushDependencies,
+  dependencies: PushDependencies,
   { notificationId, sessionId }: PushDelivery,
 ): Promise<void> {
-  const notification = await findCurrentNotification(database, notificationId, clock.now());
+  const { database, clock, logger, pushSender } = dependencies;
+
+  const notification = await findVisibleNotification(database, notificationId, clock.now());
   const device = await findDeviceToken(database, sessionId);
   if (!notification || !device) return;
 
   const { mutedTypes, showsDetails } = await getPreferences(database, notification.userId);
   if (mutedTypes.some((type) => type === notification.type)) return;
+  if (await isCoveredByEarlierPush(dependencies, notification)) return;
 
   const outcome = await pushSender.sendPush(device, buildPushMessage(notification, showsDetails));
   if (outcome !== 'invalidToken') return;

@@ -100,17 +100,36 @@ describe("after a relative's revocation", () => {
 });
 
 test('lists a new result of the linked patient', async () => {
-  await publishFacilityDocument(server, await createLinkedPatient(server, user));
+  await publishFacilityDocument(server, await createLinkedPatient(server, user), {
+    date: '2027-01-10',
+  });
 
   expect(await listInboxItems(user)).toMatchObject([{ type: 'result-ready' }]);
 });
 
 test('hides a result after the profile is unlinked from its patient', async () => {
-  await publishFacilityDocument(server, await createLinkedPatient(server, user));
+  await publishFacilityDocument(server, await createLinkedPatient(server, user), {
+    date: '2027-01-10',
+  });
 
   await user.api.callRoute(routes.savePersonalDetails, {
     body: { ...user, identityNumber: createIdentityNumber() },
   });
 
   expect(await listInboxItems(user)).toEqual([]);
+});
+
+test("an item follows a change of the account's language", async () => {
+  await createHospitalCancellation(server, user);
+
+  await user.api.callRoute(routes.saveLanguage, { body: { language: 'tr' } });
+
+  expect(await listInboxItems(user)).toMatchObject([{ title: 'Hastane randevunuzu iptal etti' }]);
+});
+
+test('an item names its time as hospital time', async () => {
+  await createHospitalCancellation(server, user);
+
+  const [{ body }] = await listInboxItems(user);
+  expect(body).toContain('09:00 (hospital time)');
 });

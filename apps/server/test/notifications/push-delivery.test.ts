@@ -45,7 +45,7 @@ test('by default a push names the time, but no patient, doctor or unit', async (
     {
       title: 'The hospital cancelled your appointment',
       body: expect.stringMatching(
-        /^The appointment on Thursday,? 14 January 2027, 09:00 is cancelled\.$/,
+        /^The appointment on Thursday,? 14 January 2027, 09:00 \(hospital time\) is cancelled\.$/,
       ),
       link: `/appointments/${appointment.id}?profileId=${user.profileId}`,
     },

@@ -8,6 +8,8 @@ import { convertToPhoneTime } from '../../time/phone-time';
 type ScheduledTime = Pick<Slot, 'kind' | 'startsAt'>;
 
 interface AppointmentTimeFormatters {
+  /** Returns null when the phone has the hospital's UTC offset at `startsAt`. */
+  formatPhoneTime: (startsAt: string) => string | null;
   formatStartTime: (scheduledTime: ScheduledTime) => string;
   /** The weekday, the date and the start time. */
   formatStart: (scheduledTime: ScheduledTime) => string;
@@ -19,21 +21,28 @@ export function useAppointmentTime(): AppointmentTimeFormatters {
   const { clock } = useDependencies();
   const { formatDate, formatDateTime } = useFormatters();
 
-  function formatStartTime({ kind, startsAt }: ScheduledTime): string {
+  function formatPhoneTime(startsAt: string): string | null {
     const phoneStartsAt = convertToPhoneTime(new Date(startsAt), clock);
     const isSameDate = getCalendarDate(phoneStartsAt) === getCalendarDate(startsAt);
 
-    const hospitalTime = getClockTime(startsAt);
     const phoneTime = isSameDate
       ? getClockTime(phoneStartsAt)
       : formatDateTime(phoneStartsAt, 'dayAndMonth');
 
-    if (phoneTime === hospitalTime) return hospitalTime;
+    return phoneTime === getClockTime(startsAt) ? null : phoneTime;
+  }
+
+  function formatStartTime({ kind, startsAt }: ScheduledTime): string {
+    const hospitalTime = getClockTime(startsAt);
+    const phoneTime = formatPhoneTime(startsAt);
+
+    if (!phoneTime) return hospitalTime;
     if (kind === 'inPerson') return t('appointments.hospitalTime', { hospitalTime });
     return t('appointments.bothTimes', { hospitalTime, phoneTime });
   }
 
   return {
+    formatPhoneTime,
     formatStartTime,
     formatStart: (scheduledTime) =>
       `${formatDate(scheduledTime.startsAt, 'full')}\n${formatStartTime(scheduledTime)}`,

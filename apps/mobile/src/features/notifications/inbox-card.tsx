@@ -10,13 +10,16 @@ import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { StatusBadge } from '../../ui/status-badge';
+import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { ICON_BY_NOTIFICATION_TYPE } from './notification-icons';
 
 export function InboxCard({ item, onPress }: { item: InboxItem; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const { formatDateTime } = useFormatters();
+  const { formatPhoneTime } = useAppointmentTime();
   const isUnread = item.readAt === null;
+  const phoneTime = item.videoCallStartsAt && formatPhoneTime(item.videoCallStartsAt);
 
   return (
     <Card onPress={onPress}>
@@ -28,6 +31,9 @@ export function InboxCard({ item, onPress }: { item: InboxItem; onPress: () => v
         <Column gap="xs" isFlexible>
           <AppText variant={isUnread ? 'bodyStrong' : 'body'}>{item.title}</AppText>
           <AppText variant="caption">{item.body}</AppText>
+          {phoneTime && (
+            <AppText variant="caption">{t('appointments.phoneTime', { phoneTime })}</AppText>
+          )}
           <Row gap="sm" isWrapping style={styles.footer}>
             <AppText variant="caption" color="textSecondary">
               {formatDateTime(convertToPhoneTime(new Date(item.createdAt), clock))}

@@ -2,6 +2,7 @@ import type { Appointment } from '@portal/contract/appointments';
 import type { Database, Transaction } from '../../database/database.ts';
 import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import { publishProfileEvent } from '../../events/publish-live-event.ts';
+import type { NewNotification } from '../../notifications/create-notification.ts';
 
 /** Reports a change of `appointment` to the back office. */
 export async function insertAppointmentFeedEvent(
@@ -24,4 +25,17 @@ export async function publishAppointmentEvent(
   now: Date,
 ): Promise<void> {
   await publishProfileEvent(database, profileId, { topic: 'appointments', recordId: id }, now);
+}
+
+export function buildCancellationNotification(
+  { id, startsAt }: Appointment,
+  { wasClinicianAbsent = false } = {},
+): NewNotification {
+  return {
+    type: 'appointment-cancelled',
+    subjectKind: 'appointment',
+    subjectId: id,
+    parameters: { startsAt, wasClinicianAbsent },
+    deduplicationKey: `appointment-cancelled:${id}`,
+  };
 }

@@ -14,8 +14,11 @@ import {
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { releaseSlot } from '../slots/availability-repository.ts';
 import { markSlotsWithdrawn } from '../slots/schedule-repository.ts';
-import { insertAppointmentFeedEvent, publishAppointmentEvent } from './appointment-events.ts';
-import { buildCancellationNotification } from './appointment-messages.ts';
+import {
+  buildCancellationNotification,
+  insertAppointmentFeedEvent,
+  publishAppointmentEvent,
+} from './appointment-events.ts';
 import {
   lockAnyAppointment,
   lockAppointment,

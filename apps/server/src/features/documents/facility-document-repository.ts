@@ -2,7 +2,6 @@ import { sql, type Selectable } from 'kysely';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { Documents } from '../../database/tables.generated.ts';
-import { buildDocumentPath } from './document-messages.ts';
 
 export type DocumentRow = Selectable<Documents>;
 
@@ -59,16 +58,5 @@ export function deleteDocumentsByCode(
     .where(sql<boolean>`code = any (${codes})`)
     .returning(['id', 'code', 'patientId', 'fileKey'])
     .$narrowType<{ code: string; patientId: string }>()
-    .execute();
-}
-
-export async function deleteDocumentNotifications(
-  transaction: Transaction,
-  { id, patientId }: { id: string; patientId: string },
-): Promise<void> {
-  await transaction
-    .deleteFrom('notifications')
-    .where('patientId', '=', patientId)
-    .where('link', 'like', `${buildDocumentPath(id)}%`)
     .execute();
 }

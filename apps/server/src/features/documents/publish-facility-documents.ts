@@ -11,10 +11,9 @@ import {
 } from '../../imports/import-row.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
-import { notifyPatient } from '../../notifications/create-notification.ts';
+import { notifyOfResult } from '../../notifications/create-notification.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
-import { buildDocumentNotification } from './document-messages.ts';
 import { buildDocumentSearchText } from './document-repository.ts';
 import {
   findDocumentByCode,
@@ -120,9 +119,12 @@ function commitRows(
       await publishPatientEvent(transaction, [patientId], { topic: 'documents' }, clock.now());
       if (document.fileKey === previousDocument?.fileKey) continue;
 
-      const isCorrection = previousDocument !== undefined;
-      const notification = buildDocumentNotification(document, { isCorrection });
-      await notifyPatient(dependencies, transaction, patientId, notification);
+      await notifyOfResult(dependencies, transaction, patientId, {
+        subjectKind: 'document',
+        subjectId: document.id,
+        date: document.date,
+        isCorrection: previousDocument !== undefined,
+      });
       if (previousDocument) previousFileKeys.push(previousDocument.fileKey);
     }
 

@@ -1,11 +1,7 @@
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
 import { deleteUnreferencedFiles, type FileDependencies } from '../../files/stored-files.ts';
 import { assertNoImportErrors, type ImportRow } from '../../imports/import-row.ts';
-import {
-  deleteDocumentNotifications,
-  deleteDocumentsByCode,
-  lockFacilityDocuments,
-} from './facility-document-repository.ts';
+import { deleteDocumentsByCode, lockFacilityDocuments } from './facility-document-repository.ts';
 
 /** An unknown code rejects the request, so that a mistyped code cannot pass for a retraction. */
 export async function retractFacilityDocuments(
@@ -29,7 +25,6 @@ export async function retractFacilityDocuments(
     );
 
     for (const document of documents) {
-      await deleteDocumentNotifications(transaction, document);
       await publishPatientEvent(
         transaction,
         [document.patientId],

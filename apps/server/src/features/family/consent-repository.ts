@@ -56,14 +56,14 @@ export function lockExpiredGuardianLinks(
 export function markExpiryNotified(
   transaction: Transaction,
   deadline: string,
-): Promise<Pick<ProfileRow, 'id' | 'birthDate'>[]> {
+): Promise<{ id: string }[]> {
   return transaction
     .updateTable('profiles')
     .set({ isExpiryNotified: true })
     .where('consentStatus', '=', 'active')
     .where('consentExpiresAt', '<=', deadline)
     .where('isExpiryNotified', '=', false)
-    .returning(['id', 'birthDate'])
+    .returning('id')
     .execute();
 }
 

@@ -1,10 +1,6 @@
-import { getAdulthoodDate } from '@portal/contract/family';
-import type { Language } from '@portal/contract/fields';
 import { CODE_LIFETIME_MINUTES } from '../../access/verification-codes.ts';
-import type { NewNotification, NotificationText } from '../../notifications/create-notification.ts';
 import type { MailContent } from '../../ports/mail-sender.ts';
 import { collapseWhitespace } from '../../text/collapse-whitespace.ts';
-import { formatDate } from '../../time/hospital-time.ts';
 import type { ConsentParties } from './consent-repository.ts';
 
 export function composeConsentMail(
@@ -35,34 +31,5 @@ export function composeConsentMail(
       `If you agree, give them the code. It is valid for ${CODE_LIFETIME_MINUTES} minutes. If you do not agree, do not share it with anyone.`,
       `Keep this email. You can withdraw your consent at any time here:\n${revocationUrl}`,
     ].join('\n\n'),
-  };
-}
-
-function composeExpiryText(language: Language, name: string, birthDate: string): NotificationText {
-  const endDate = formatDate(getAdulthoodDate(birthDate), language);
-
-  if (language === 'tr') {
-    return {
-      title: 'Veli erişiminiz yakında sona eriyor',
-      body: `${name}, ${endDate} günü 18 yaşını dolduruyor. Kayıtlarına erişiminiz o gün sona erecek. Sonrasında kendisine gönderilecek onay koduyla erişimi yenileyebilirsiniz.`,
-      lockScreenBody: `Erişiminiz ${endDate} günü sona erecek.`,
-    };
-  }
-  return {
-    title: 'Your guardian access ends soon',
-    body: `${name} turns 18 on ${endDate}, and your access to their records ends that day. You can then renew it with a consent code sent to them.`,
-    lockScreenBody: `Your access ends on ${endDate}.`,
-  };
-}
-
-export function buildGuardianExpiryNotification(child: {
-  id: string;
-  birthDate: string;
-}): NewNotification {
-  return {
-    type: 'guardian-expiry',
-    deduplicationKey: 'guardian-expiry',
-    path: `/family/${child.id}`,
-    composeText: (language, name) => composeExpiryText(language, name, child.birthDate),
   };
 }

@@ -3,7 +3,6 @@ import { notifyProfile } from '../../notifications/create-notification.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { lockExpiredGuardianLinks, markExpiryNotified } from './consent-repository.ts';
-import { buildGuardianExpiryNotification } from './family-messages.ts';
 import { applyRevocation } from './revoke-consent.ts';
 
 const EXPIRY_NOTICE_DAYS = 30;
@@ -24,12 +23,13 @@ export async function sendGuardianExpiryNotices(dependencies: ServerDependencies
 
   await dependencies.database.transaction().execute(async (transaction) => {
     for (const child of await markExpiryNotified(transaction, deadline)) {
-      await notifyProfile(
-        dependencies,
-        transaction,
-        child.id,
-        buildGuardianExpiryNotification(child),
-      );
+      await notifyProfile(dependencies, transaction, child.id, {
+        type: 'guardian-expiry',
+        subjectKind: 'profile',
+        subjectId: child.id,
+        parameters: {},
+        deduplicationKey: 'guardian-expiry',
+      });
     }
   });
 }

@@ -9,7 +9,6 @@ import {
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { requestRefund } from './payments/refund-payment.ts';
 import { publishRequestChange } from './request-events.ts';
-import { buildStatusNotification } from './request-messages.ts';
 import {
   getAnyHomeCareRequest,
   insertStatusChange,
@@ -24,7 +23,7 @@ export async function applyStatusTransition(
   dependencies: NotificationDependencies,
   transaction: Transaction,
   request: HomeCareRequest,
-  { status, note, trigger }: HomeCareStatusChange & { trigger: TransitionTrigger },
+  { status, note = '', trigger }: HomeCareStatusChange & { trigger: TransitionTrigger },
 ): Promise<HomeCareRequest> {
   if (!canChangeStatus(request.status, status, trigger)) {
     throw new ApiError(
@@ -43,9 +42,15 @@ export async function applyStatusTransition(
   }
 
   const changedRequest = await getAnyHomeCareRequest(transaction, request.id);
-  const notification = buildStatusNotification(changedRequest);
+
   await publishRequestChange(transaction, 'homeCareRequestStatusChanged', changedRequest, now);
-  await notifyProfile(dependencies, transaction, request.profileId, notification);
+  await notifyProfile(dependencies, transaction, request.profileId, {
+    type: 'homecare-status',
+    subjectKind: 'homeCareRequest',
+    subjectId: request.id,
+    parameters: { status, note, isRefundDue: changedRequest.payment?.isRefundDue ?? false },
+    deduplicationKey: `homecare-status:${request.id}:${status}`,
+  });
   return changedRequest;
 }
 

@@ -1,19 +1,15 @@
+import { getCalendarDate } from '@portal/contract/calendar-dates';
 import type { BundleImportResult, FhirBundle, OutcomeCounts } from '@portal/contract/lab-results';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
 import { assertNoImportErrors } from '../../imports/import-row.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
-import { notifyPatient } from '../../notifications/create-notification.ts';
+import { notifyOfResult } from '../../notifications/create-notification.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { BundleIndex } from './bundle-index.ts';
 import { compareWithStoredVersions, type ComparedResource } from './compare-resources.ts';
-import {
-  deleteOrphanedNotifications,
-  listChangedReports,
-  replaceLabResources,
-} from './lab-import-repository.ts';
-import { buildResultNotification } from './lab-result-messages.ts';
+import { listChangedReports, replaceLabResources } from './lab-import-repository.ts';
 import { readLabResources } from './read-lab-resources.ts';
 import { resolvePatients } from './resolve-patients.ts';
 import { selectLabEntries, type EntryGroup } from './select-lab-entries.ts';
@@ -24,7 +20,12 @@ async function publishLabResultChanges(
   patientId: string,
   changedResources: ComparedResource[],
 ): Promise<void> {
-  await deleteOrphanedNotifications(transaction, patientId);
+  await publishPatientEvent(
+    transaction,
+    [patientId],
+    { topic: 'notifications' },
+    dependencies.clock.now(),
+  );
   await publishPatientEvent(
     transaction,
     [patientId],
@@ -36,16 +37,16 @@ async function publishLabResultChanges(
     transaction,
     changedResources.map(({ id }) => id),
   );
-  if (reports.length === 0) return;
 
   const newIds = new Set(changedResources.filter(({ isNew }) => isNew).map(({ id }) => id));
-  const change = reports.some(({ id }) => newIds.has(id)) ? 'published' : 'updated';
-  await notifyPatient(
-    dependencies,
-    transaction,
-    patientId,
-    buildResultNotification(reports, change),
-  );
+  for (const { id, effectiveAt } of reports) {
+    await notifyOfResult(dependencies, transaction, patientId, {
+      subjectKind: 'labReport',
+      subjectId: id,
+      date: getCalendarDate(effectiveAt),
+      isCorrection: !newIds.has(id),
+    });
+  }
 }
 
 function countOutcomes(resources: ComparedResource[], resourceType: string): OutcomeCounts {

@@ -99,19 +99,3 @@ export function listChangedReports(
     .orderBy('name')
     .execute();
 }
-
-/** Deletes the inbox items of `patientId` that name a removed report, which may be another person's. */
-export async function deleteOrphanedNotifications(
-  transaction: Transaction,
-  patientId: string,
-): Promise<void> {
-  await sql`
-    delete from notifications
-    where patient_id = ${patientId}
-      and starts_with(deduplication_key, 'lab-import:')
-      and not (
-        string_to_array(split_part(deduplication_key, ':', 3), ',')
-          <@ array(select id::text from lab_reports where lab_reports.patient_id = ${patientId})
-      )
-  `.execute(transaction);
-}

@@ -32,7 +32,7 @@ beforeEach(async () => {
 });
 
 function publishDocument(overrides?) {
-  return publishFacilityDocument(server, patient, overrides);
+  return publishFacilityDocument(server, patient, { date: '2027-01-10', ...overrides });
 }
 
 function correctFile({ code }) {

@@ -1,21 +1,15 @@
 import type { Appointment } from '@portal/contract/appointments';
-import type { Language } from '@portal/contract/fields';
 import type { Transaction } from '../../../database/database.ts';
 import {
   notifyProfile,
   type NotificationDependencies,
 } from '../../../notifications/create-notification.ts';
-import { publishAppointmentEvent } from '../appointment-events.ts';
-import { buildCancellationNotification } from '../appointment-messages.ts';
+import { CLINICIAN_ABSENCE_REASONS } from '../../../notifications/messages/appointment-messages.ts';
+import { buildCancellationNotification, publishAppointmentEvent } from '../appointment-events.ts';
 import { updateAppointment } from '../appointment-repository.ts';
 import { applyCancellation } from '../cancel-appointment.ts';
 import { getOwnerLanguage, listAttendanceEvidence } from './attendance-repository.ts';
 import { decideOutcome } from './decide-outcome.ts';
-
-const CLINICIAN_ABSENCE_REASONS: Record<Language, string> = {
-  en: 'The doctor could not join the call. We are sorry. Please book a new appointment.',
-  tr: 'Doktor görüşmeye katılamadı. Özür dileriz. Lütfen yeni bir randevu alın.',
-};
 
 async function cancelForClinicianAbsence(
   dependencies: NotificationDependencies,
@@ -30,7 +24,9 @@ async function cancelForClinicianAbsence(
     dependencies.clock.now(),
   );
 
-  const notification = buildCancellationNotification(cancelledAppointment);
+  const notification = buildCancellationNotification(cancelledAppointment, {
+    wasClinicianAbsent: true,
+  });
   await notifyProfile(dependencies, transaction, appointment.profileId, notification);
 }
 

@@ -1,58 +1,19 @@
-import { HOUR_MS } from '@portal/contract/durations';
-import { sql } from 'kysely';
 import { notifyProfile } from '../../../notifications/create-notification.ts';
-import { buildActiveConsentCondition } from '../../../profiles/consent-conditions.ts';
+import type { LeadHours } from '../../../notifications/notification-types.ts';
 import type { ServerDependencies } from '../../../server-dependencies.ts';
-import { addMilliseconds } from '../../../time/instants.ts';
 import { lockAnyAppointment } from '../appointment-repository.ts';
-import { buildReminder, type LeadHours } from './reminder-messages.ts';
+import {
+  listDueAppointments,
+  type DueAppointment,
+  type ReminderWindow,
+} from './reminder-repository.ts';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'jobQueue'>;
-
-interface ReminderWindow {
-  leadHours: LeadHours;
-  /** A reminder that an outage delays until this many hours before the start is skipped. */
-  cutoffHours: number;
-}
-
-interface DueAppointment {
-  id: string;
-  startsAt: string;
-}
 
 const REMINDER_WINDOWS: ReminderWindow[] = [
   { leadHours: 1, cutoffHours: 0 },
   { leadHours: 24, cutoffHours: 1 },
 ];
-
-function listDueAppointments(
-  { database, clock }: Dependencies,
-  { leadHours, cutoffHours }: ReminderWindow,
-): Promise<DueAppointment[]> {
-  const now = clock.now();
-  const dueAt = sql<string>`appointments.starts_at - make_interval(hours => ${leadHours})`;
-
-  return database
-    .selectFrom('appointments')
-    .innerJoin('profiles', 'profiles.id', 'appointments.profileId')
-    .select(['appointments.id', 'appointments.startsAt'])
-    .where('appointments.status', '=', sql.lit('booked'))
-    .where('appointments.startsAt', '<=', addMilliseconds(now, leadHours * HOUR_MS))
-    .where('appointments.startsAt', '>', addMilliseconds(now, cutoffHours * HOUR_MS))
-    .where('appointments.bookedAt', '<=', dueAt)
-    .where(buildActiveConsentCondition(now))
-    .where((eb) => {
-      const existingReminder = eb
-        .selectFrom('notifications')
-        .select('notifications.id')
-        .whereRef('notifications.appointmentId', '=', 'appointments.id')
-        .whereRef('notifications.appointmentStartsAt', '=', 'appointments.startsAt')
-        .where('notifications.createdAt', '>=', dueAt);
-      return eb.not(eb.exists(existingReminder));
-    })
-    .orderBy('appointments.startsAt')
-    .execute();
-}
 
 async function createReminder(
   dependencies: Dependencies,
@@ -64,15 +25,23 @@ async function createReminder(
     const appointment = await lockAnyAppointment(transaction, id);
     if (appointment.status !== 'booked' || appointment.startsAt !== startsAt) return;
 
-    const reminder = buildReminder(appointment, leadHours);
-    await notifyProfile(dependencies, transaction, appointment.profileId, reminder);
+    await notifyProfile(dependencies, transaction, appointment.profileId, {
+      type: 'appointment-reminder',
+      subjectKind: 'appointment',
+      subjectId: id,
+      parameters: { startsAt, leadHours },
+      // The key includes startsAt, so a rescheduled appointment gets its reminders again.
+      deduplicationKey: `appointment-reminder:${id}:${Date.parse(startsAt)}:${leadHours}`,
+    });
   });
 }
 
 /** Safe to run on several processes at once: the deduplication key admits each reminder once. */
 export async function createDueReminders(dependencies: Dependencies): Promise<void> {
+  const { database, clock } = dependencies;
+
   for (const reminderWindow of REMINDER_WINDOWS) {
-    for (const appointment of await listDueAppointments(dependencies, reminderWindow))
+    for (const appointment of await listDueAppointments(database, reminderWindow, clock.now()))
       await createReminder(dependencies, appointment, reminderWindow.leadHours);
   }
 }

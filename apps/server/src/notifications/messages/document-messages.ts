@@ -1,7 +1,12 @@
-import type { DocumentCategory, DocumentDetails } from '@portal/contract/documents';
+import type { DocumentCategory } from '@portal/contract/documents';
 import type { Language } from '@portal/contract/fields';
-import type { NewNotification } from '../../notifications/create-notification.ts';
 import { formatDate } from '../../time/hospital-time.ts';
+import type {
+  NotificationText,
+  Recipient,
+  ResultParameters,
+  SubjectDetails,
+} from '../notification-types.ts';
 
 interface DocumentMessages {
   newTitle: string;
@@ -37,26 +42,16 @@ const MESSAGES: Record<Language, DocumentMessages> = {
   },
 };
 
-export function buildDocumentPath(documentId: string): string {
-  return `/records/${documentId}`;
-}
+export function composeDocumentText(
+  { language, patientName }: Recipient,
+  { category, facility, date }: SubjectDetails['document'],
+  { isCorrection }: ResultParameters,
+): NotificationText {
+  const { newTitle, correctedTitle, lockScreenBody, categories } = MESSAGES[language];
 
-export function buildDocumentNotification(
-  { id, fileKey, category, facility, date }: DocumentDetails & { id: string; fileKey: string },
-  { isCorrection }: { isCorrection: boolean },
-): NewNotification {
   return {
-    type: 'result-ready',
-    deduplicationKey: `document:${fileKey}`,
-    path: buildDocumentPath(id),
-    composeText: (language, patientName) => {
-      const { newTitle, correctedTitle, lockScreenBody, categories } = MESSAGES[language];
-
-      return {
-        title: isCorrection ? correctedTitle : newTitle,
-        body: [patientName, categories[category], facility, formatDate(date, language)].join('\n'),
-        lockScreenBody,
-      };
-    },
+    title: isCorrection ? correctedTitle : newTitle,
+    body: [patientName, categories[category], facility, formatDate(date, language)].join('\n'),
+    lockScreenBody,
   };
 }

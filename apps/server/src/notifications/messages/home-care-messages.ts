@@ -1,9 +1,14 @@
 import type { Language } from '@portal/contract/fields';
-import type { HomeCareRequest, TimeWindow } from '@portal/contract/home-care';
+import type { TimeWindow } from '@portal/contract/home-care';
 import type { HomeCareStatus } from '@portal/contract/home-care-status';
 import { HOME_CARE_TYPE_NAMES } from '@portal/contract/home-care-type-names';
-import type { NewNotification, NotificationText } from '../../notifications/create-notification.ts';
 import { formatDate } from '../../time/hospital-time.ts';
+import type {
+  HomeCareParameters,
+  NotificationText,
+  Recipient,
+  SubjectDetails,
+} from '../notification-types.ts';
 
 const MINOR_UNITS_PER_MAJOR_UNIT = 100;
 
@@ -48,7 +53,10 @@ const MESSAGES: Record<Language, RequestMessages> = {
   },
 };
 
-function describeTotal({ price, currency }: HomeCareRequest, language: Language): string {
+function describeTotal(
+  { price, currency }: SubjectDetails['homeCareRequest'],
+  language: Language,
+): string {
   if (price === null || currency === null) return '';
 
   const amount = (price / MINOR_UNITS_PER_MAJOR_UNIT).toLocaleString(language, {
@@ -58,33 +66,24 @@ function describeTotal({ price, currency }: HomeCareRequest, language: Language)
   return `${MESSAGES[language].total}: ${amount}`;
 }
 
-function composeStatusText(
-  request: HomeCareRequest,
-  language: Language,
-  patientName: string,
+export function composeHomeCareText(
+  { language, patientName }: Recipient,
+  request: SubjectDetails['homeCareRequest'],
+  { status, note, isRefundDue }: HomeCareParameters,
 ): NotificationText {
   const { title, statuses, timeWindows, refund } = MESSAGES[language];
   const lines = [
-    statuses[request.status],
-    request.history.at(-1)?.note,
+    statuses[status],
+    note,
     `${patientName}, ${HOME_CARE_TYPE_NAMES[language][request.type]}`,
     `${formatDate(request.preferredDate, language)}, ${timeWindows[request.timeWindow]}`,
-    request.status === 'awaitingPayment' && describeTotal(request, language),
-    request.payment?.isRefundDue && refund,
+    status === 'awaitingPayment' && describeTotal(request, language),
+    isRefundDue && refund,
   ];
 
   return {
     title,
     body: lines.filter(Boolean).join('\n'),
-    lockScreenBody: statuses[request.status],
-  };
-}
-
-export function buildStatusNotification(request: HomeCareRequest): NewNotification {
-  return {
-    type: 'homecare-status',
-    deduplicationKey: `homecare-status:${request.id}:${request.status}`,
-    path: `/home-care/${request.id}`,
-    composeText: (language, patientName) => composeStatusText(request, language, patientName),
+    lockScreenBody: statuses[status],
   };
 }

@@ -1,0 +1,90 @@
+import type { Appointment } from '@portal/contract/appointments';
+import type { PatientDocument } from '@portal/contract/documents';
+import type { HomeCareRequest } from '@portal/contract/home-care';
+import type { LabReportSummary } from '@portal/contract/lab-results';
+import type { HomeCareStatus, Language } from '../database/tables.generated.ts';
+
+/** What is stored about an event. The details of its subject are read when the text is rendered. */
+export type NotificationContent =
+  | { type: 'appointment-reminder'; subjectKind: 'appointment'; parameters: ReminderParameters }
+  | {
+      type: 'appointment-cancelled';
+      subjectKind: 'appointment';
+      parameters: CancellationParameters;
+    }
+  | { type: 'result-ready'; subjectKind: 'document' | 'labReport'; parameters: ResultParameters }
+  | { type: 'homecare-status'; subjectKind: 'homeCareRequest'; parameters: HomeCareParameters }
+  | { type: 'guardian-expiry'; subjectKind: 'profile'; parameters: Record<string, never> };
+
+export type SubjectKind = NotificationContent['subjectKind'];
+
+/** How long before the appointment's start a reminder is due. */
+export type LeadHours = 24 | 1;
+
+export interface ReminderParameters {
+  startsAt: string;
+  leadHours: LeadHours;
+}
+
+export interface CancellationParameters {
+  startsAt: string;
+  wasClinicianAbsent: boolean;
+}
+
+export interface ResultParameters {
+  isCorrection: boolean;
+}
+
+export interface HomeCareParameters {
+  status: HomeCareStatus;
+  note: string;
+  isRefundDue: boolean;
+}
+
+/** The current details of each kind of subject. */
+export interface SubjectDetails {
+  appointment: Pick<Appointment, 'kind' | 'startsAt' | 'cancellationReason'> & {
+    doctor: { title: string; name: string };
+    unitName: string;
+    hospitalName: string;
+  };
+  document: Pick<PatientDocument, 'category' | 'facility' | 'date'>;
+  labReport: Pick<LabReportSummary, 'name' | 'effectiveAt'>;
+  homeCareRequest: Pick<
+    HomeCareRequest,
+    'type' | 'preferredDate' | 'timeWindow' | 'price' | 'currency'
+  >;
+  profile: { birthDate: string };
+}
+
+type Subject = {
+  [Kind in SubjectKind]: { subjectKind: Kind; subject: SubjectDetails[Kind] };
+}[SubjectKind];
+
+/** The account's current language, and the current name of the profile. */
+export interface Recipient {
+  language: Language;
+  patientName: string;
+}
+
+interface NotificationColumns {
+  id: string;
+  sequenceNumber: string;
+  userId: string;
+  profileId: string;
+  link: string;
+  createdAt: string;
+  readAt: string | null;
+  storedText: NotificationText | null;
+}
+
+export type StoredNotification = NotificationColumns & NotificationContent & Subject & Recipient;
+
+export interface NotificationText {
+  /** Shown on the lock screen too, so it names no unit, doctor or test. */
+  title: string;
+  /** The full detail, for the inbox. */
+  body: string;
+  /** Names the time or the new status, but no unit, doctor or test. */
+  lockScreenBody: string;
+}

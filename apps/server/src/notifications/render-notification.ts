@@ -1,0 +1,35 @@
+import type { InboxItem } from '@portal/contract/notifications';
+import { composeCancellationText, composeReminderText } from './messages/appointment-messages.ts';
+import { composeDocumentText } from './messages/document-messages.ts';
+import { composeGuardianExpiryText } from './messages/guardian-messages.ts';
+import { composeHomeCareText } from './messages/home-care-messages.ts';
+import { composeLabReportText } from './messages/lab-result-messages.ts';
+import type { NotificationText, StoredNotification } from './notification-types.ts';
+
+export function renderNotificationText(notification: StoredNotification): NotificationText {
+  if (notification.storedText) return notification.storedText;
+
+  switch (notification.type) {
+    case 'appointment-reminder':
+      return composeReminderText(notification, notification.subject, notification.parameters);
+    case 'appointment-cancelled':
+      return composeCancellationText(notification, notification.subject, notification.parameters);
+    case 'result-ready':
+      return notification.subjectKind === 'document'
+        ? composeDocumentText(notification, notification.subject, notification.parameters)
+        : composeLabReportText(notification, notification.subject, notification.parameters);
+    case 'homecare-status':
+      return composeHomeCareText(notification, notification.subject, notification.parameters);
+    case 'guardian-expiry':
+      return composeGuardianExpiryText(notification, notification.subject);
+  }
+}
+
+export function renderInboxItem(notification: StoredNotification): InboxItem {
+  const { id, profileId, type, link, createdAt, readAt } = notification;
+  const { title, body } = renderNotificationText(notification);
+  const appointment = notification.subjectKind === 'appointment' ? notification.subject : null;
+  const videoCallStartsAt = appointment?.kind === 'video' ? appointment.startsAt : null;
+
+  return { id, profileId, type, title, body, link, createdAt, readAt, videoCallStartsAt };
+}

@@ -1,5 +1,4 @@
 import { networkInterfaces } from 'node:os';
-import path from 'node:path';
 import cors from '@fastify/cors';
 import { createDiskFileStorage } from '../src/adapters/disk-file-storage.ts';
 import { createSmtpMailSender } from '../src/adapters/smtp-mail-sender.ts';
@@ -10,7 +9,7 @@ import { createLogger } from '../src/logger.ts';
 import type { MailMessage } from '../src/ports/mail-sender.ts';
 import { runUntilSignal } from '../src/process-lifecycle.ts';
 import { startServer } from '../src/start-server.ts';
-import { createDatabaseIfMissing, REPOSITORY_DIRECTORY } from './database-server.ts';
+import { createDatabaseIfMissing } from './database-server.ts';
 import { directMediaRelay } from './fakes/direct-media-relay.ts';
 import { FakePaymentGateway } from './fakes/fake-payment-gateway.ts';
 import { loggingPushSender } from './fakes/logging-push-sender.ts';
@@ -22,6 +21,7 @@ import { seedSampleData } from './seed/seed-sample-data.ts';
 import { startHomeCareSimulator } from './simulators/home-care-simulator.ts';
 import { startVideoAppointmentSimulator } from './simulators/video-appointment-simulator.ts';
 import { startSmtpListener } from './smtp-listener.ts';
+import { prepareStorageDirectory } from './storage-directory.ts';
 
 /** A phone opens links to this server, so `PUBLIC_URL` needs the local network address. */
 function findLocalNetworkAddress(): string | undefined {
@@ -31,15 +31,16 @@ function findLocalNetworkAddress(): string | undefined {
 }
 
 async function loadDevConfiguration(smtpUrl: string): Promise<Configuration> {
-  const { HOST, PORT = '3000' } = process.env;
+  const { HOST, PORT = '3000', STORAGE_DIRECTORY } = process.env;
+  const databaseUrl = await createDatabaseIfMissing('patient_portal_dev');
 
   return loadConfiguration({
     ...LOCAL_ENVIRONMENT,
     HOST: '0.0.0.0',
     PUBLIC_URL: `http://${HOST ?? findLocalNetworkAddress() ?? 'localhost'}:${PORT}`,
-    STORAGE_DIRECTORY: path.join(REPOSITORY_DIRECTORY, '.data/files'),
     ...process.env,
-    DATABASE_URL: await createDatabaseIfMissing('patient_portal_dev'),
+    DATABASE_URL: databaseUrl,
+    STORAGE_DIRECTORY: STORAGE_DIRECTORY ?? (await prepareStorageDirectory(databaseUrl)),
     SMTP_URL: smtpUrl,
   });
 }

@@ -6,6 +6,7 @@ import { createServer } from './create-server.ts';
 import { createDatabase } from './database/database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { DatabaseListener } from './events/database-listener.ts';
+import { pairStorage } from './files/storage-identity.ts';
 import { JobQueue } from './jobs/job-queue.ts';
 import { registerJobs } from './register-jobs.ts';
 import type { EntryPointDependencies, ServerDependencies } from './server-dependencies.ts';
@@ -24,15 +25,21 @@ interface StartOptions {
   extendServer?: (server: FastifyInstance) => Promise<void> | void;
 }
 
-/** Migrates the database, starts the job workers and listens on `HOST` and `PORT`. */
+/** Migrates the database, verifies the file storage, starts the job workers and listens. */
 export async function startServer(
   entryPointDependencies: EntryPointDependencies,
   { jobClock, extendServer }: StartOptions = {},
 ): Promise<RunningServer> {
-  const { configuration, logger, clock } = entryPointDependencies;
+  const { configuration, logger, clock, fileStorage } = entryPointDependencies;
 
   const database = createDatabase(configuration, logger);
-  await migrateDatabase(database);
+  try {
+    await migrateDatabase(database);
+    await pairStorage({ database, fileStorage });
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
 
   const databaseListener = new DatabaseListener(configuration.DATABASE_URL, logger);
   const jobQueue = new JobQueue(configuration, logger, jobClock);

@@ -1,4 +1,4 @@
-import { mkdir, open, opendir, rm } from 'node:fs/promises';
+import { access, mkdir, open, opendir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { FileStorage } from '../ports/file-storage.ts';
@@ -43,6 +43,16 @@ export async function createDiskFileStorage(storageDirectory: string): Promise<F
         await flushDirectory(storageDirectory);
       } catch (error) {
         await deleteFile(fileKey);
+        throw error;
+      }
+    },
+
+    async hasFile(fileKey) {
+      try {
+        await access(getFilePath(fileKey));
+        return true;
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return false;
         throw error;
       }
     },

@@ -8,6 +8,7 @@ const UNAVAILABLE_MESSAGE_PATTERN =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
 
 const DEADLOCK_CODE = '40P01';
+const LOCK_TIMEOUT_CODE = '55P03';
 
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraintName;
@@ -23,4 +24,8 @@ export function isConnectionError(error: Error & { code?: string }): boolean {
 /** PostgreSQL has rolled the transaction back, so the request can be repeated. */
 export function isDeadlockError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === DEADLOCK_CODE;
+}
+
+export function isLockTimeoutError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === LOCK_TIMEOUT_CODE;
 }

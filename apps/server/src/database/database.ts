@@ -8,12 +8,13 @@ import {
 import pg from 'pg';
 import type { Configuration } from '../configuration.ts';
 import type { Logger } from '../logger.ts';
+import { LOCK_TIMEOUT_MS } from './lock-timeout.ts';
 import { enablePreparedStatements } from './prepared-statements.ts';
 import type { DB } from './tables.generated.ts';
 
 const MAX_POOL_SIZE = 10;
 export const KEEP_ALIVE_DELAY_MS = 30 * SECOND_MS;
-const CONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
+export const CONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** The connection pool or a transaction. */
 export type Database = Kysely<DB>;
@@ -40,7 +41,7 @@ export function createDatabase(
 
   const pool = new pg.Pool({
     connectionString: configuration.DATABASE_URL,
-    options: `-c TimeZone=${configuration.TIME_ZONE} -c DateStyle=ISO -c jit=off`,
+    options: `-c TimeZone=${configuration.TIME_ZONE} -c DateStyle=ISO -c jit=off -c lock_timeout=${LOCK_TIMEOUT_MS}`,
     max: MAX_POOL_SIZE,
     // An idle connection stays open, because closing it discards its prepared statements.
     idleTimeoutMillis: 0,

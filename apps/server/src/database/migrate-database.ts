@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import type { Database } from './database.ts';
+import { disableLockTimeout } from './lock-timeout.ts';
 import { accountsMigration } from './migrations/001-accounts.ts';
 import { appointmentsMigration } from './migrations/002-appointments.ts';
 import { notificationsMigration } from './migrations/003-notifications.ts';
@@ -14,10 +15,12 @@ import { pharmaciesMigration } from './migrations/010-pharmacies.ts';
 import { libraryMigration } from './migrations/011-library.ts';
 import { labResultsMigration } from './migrations/012-lab-results.ts';
 import { notificationSubjectsMigration } from './migrations/013-notification-subjects.ts';
+import { installationMigration } from './migrations/037-installation.ts';
 
 function createMigration(statements: string): Migration {
   return {
     up: async (database) => {
+      await disableLockTimeout(database);
       await sql.raw(statements).execute(database);
     },
   };
@@ -37,14 +40,29 @@ const MIGRATIONS: Record<string, Migration> = {
   '011-library': createMigration(libraryMigration),
   '012-lab-results': createMigration(labResultsMigration),
   '013-notification-subjects': createMigration(notificationSubjectsMigration),
+  '037-installation': createMigration(installationMigration),
 };
+
+/**
+ * Adds an empty migration for each one that a later release has applied, which Kysely would
+ * otherwise report as missing. Migrations are additive, so this release runs on that schema.
+ */
+async function listMigrations(database: Database): Promise<Record<string, Migration>> {
+  const { rows } = await sql<{ name: string }>`
+    select name from public.kysely_migration
+    where name > all (${Object.keys(MIGRATIONS)}::text[])
+  `.execute(database);
+  const laterMigrations = rows.map(({ name }) => [name, createMigration('')] as const);
+
+  return { ...MIGRATIONS, ...Object.fromEntries(laterMigrations) };
+}
 
 /** Applies pending migrations in one transaction. Several processes may call it at once. */
 export async function migrateDatabase(database: Database): Promise<void> {
   const migrator = new Migrator({
     db: database,
     migrationTableSchema: 'public',
-    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+    provider: { getMigrations: () => listMigrations(database) },
   });
 
   const { error } = await migrator.migrateToLatest();

@@ -1,5 +1,6 @@
 import type { JobDefinition } from '../jobs/job-queue.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
+import { hasMatchingIdentity } from './storage-identity.ts';
 import { deleteOrphanedFiles } from './stored-files.ts';
 
 export const orphanedFileCleanupJob: JobDefinition = {
@@ -9,7 +10,11 @@ export const orphanedFileCleanupJob: JobDefinition = {
 };
 
 export function registerFileJobs(dependencies: ServerDependencies): void {
-  dependencies.jobQueue.registerJob(orphanedFileCleanupJob, () =>
-    deleteOrphanedFiles(dependencies),
-  );
+  dependencies.jobQueue.registerJob(orphanedFileCleanupJob, async () => {
+    if (!(await hasMatchingIdentity(dependencies))) {
+      dependencies.logger.warn('File cleanup skipped: the storage is not paired with the database');
+      return;
+    }
+    await deleteOrphanedFiles(dependencies);
+  });
 }

@@ -20,3 +20,10 @@ export async function listReferencedFileKeys(
   }
   return referencedKeys;
 }
+
+export async function hasFileReferences(database: Database): Promise<boolean> {
+  for (const table of FILE_TABLES) {
+    if (await database.selectFrom(table).select('fileKey').limit(1).executeTakeFirst()) return true;
+  }
+  return false;
+}

@@ -7,7 +7,7 @@ import { detectMimeType, FILE_HEADER_BYTES } from './detect-mime-type.ts';
 import { listReferencedFileKeys } from './file-reference-repository.ts';
 
 // A file key is `<creation time in epoch milliseconds>-<UUID>`.
-const FILE_KEY_PATTERN = /^(\d{13})-[\da-f-]{36}$/;
+export const FILE_KEY_PATTERN = /^(\d{13})-[\da-f-]{36}$/;
 
 // A newer file without a row can belong to an upload that has not committed yet.
 const MIN_ORPHAN_AGE_MS = DAY_MS;

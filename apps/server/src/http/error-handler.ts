@@ -1,6 +1,11 @@
 import { ApiError, HTTP_STATUS_BY_ERROR_CODE } from '@portal/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isConnectionError, isDeadlockError } from '../database/database-errors.ts';
+import {
+  isConnectionError,
+  isDeadlockError,
+  isLockTimeoutError,
+} from '../database/database-errors.ts';
+import { LOCK_TIMEOUT_MS } from '../database/lock-timeout.ts';
 
 const MAX_REPORTED_ERROR_COUNT = 20;
 
@@ -41,6 +46,11 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
     return new ApiError(
       'service_unavailable',
       `A deadlock aborted the transaction; repeat the request; requestId=${request.id}`,
+    );
+  if (isLockTimeoutError(error))
+    return new ApiError(
+      'service_unavailable',
+      `A database lock was not released within ${LOCK_TIMEOUT_MS} ms; repeat the request; requestId=${request.id}`,
     );
   if (isConnectionError(error))
     return new ApiError(

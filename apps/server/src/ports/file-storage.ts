@@ -7,6 +7,8 @@ export interface FileStorage {
     fileKey: string,
     content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
   ) => Promise<void>;
+  /** Rejects when the storage cannot be read. */
+  hasFile: (fileKey: string) => Promise<boolean>;
   /** Rejects when the file is missing. */
   openFile: (fileKey: string) => Promise<Readable>;
   /** Does nothing when the file is missing. */

@@ -6,6 +6,8 @@ import { startTestServer } from './start-test-server.ts';
 export default async function createTemplateDatabase(project: TestProject) {
   const templateDatabaseUrl = await createTemporaryDatabase();
   const server = await startTestServer({ databaseUrl: templateDatabaseUrl });
+  // Each clone pairs with a storage directory of its own.
+  await server.database.updateTable('installation').set({ isStoragePaired: false }).execute();
   await server.stop();
 
   project.provide('templateDatabaseUrl', templateDatabaseUrl);

@@ -10,6 +10,7 @@ export function startSecondServer({
 }) {
   return startTestServer({
     databaseUrl: configuration.DATABASE_URL,
+    environment: { STORAGE_DIRECTORY: configuration.STORAGE_DIRECTORY },
     overrides: { clock, mailSender, paymentGateway, pushSender },
   });
 }

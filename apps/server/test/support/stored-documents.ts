@@ -1,8 +1,10 @@
 import { readdir } from 'node:fs/promises';
 import { routes } from '@portal/contract/route-table';
+import { IDENTITY_FILE_KEY } from '../../src/files/storage-identity.ts';
 
 export async function listStoredFiles(server) {
-  return (await readdir(server.configuration.STORAGE_DIRECTORY)).toSorted();
+  const fileNames = await readdir(server.configuration.STORAGE_DIRECTORY);
+  return fileNames.filter((fileName) => fileName !== IDENTITY_FILE_KEY).toSorted();
 }
 
 /** Calls a route under `/v1/profiles/:profileId/documents/:documentId`. */

@@ -1,5 +1,5 @@
 import { sql, type Selectable } from 'kysely';
-import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
+import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { Documents } from '../../database/tables.generated.ts';
 
@@ -19,7 +19,7 @@ export type PublishedDocument = Pick<DocumentRow, (typeof PUBLISHED_COLUMNS)[num
 
 /** Serializes publications and retractions, which read a document before they change it. */
 export function lockFacilityDocuments(transaction: Transaction): Promise<void> {
-  return acquireAdvisoryLock(transaction, 'import:documents');
+  return acquireImportLock(transaction, 'documents');
 }
 
 export function findDocumentByCode(

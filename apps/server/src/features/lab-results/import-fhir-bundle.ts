@@ -1,6 +1,6 @@
 import { getCalendarDate } from '@portal/contract/calendar-dates';
 import type { BundleImportResult, FhirBundle, OutcomeCounts } from '@portal/contract/lab-results';
-import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
+import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
 import { assertNoImportErrors } from '../../imports/import-row.ts';
@@ -87,7 +87,7 @@ export async function importFhirBundle(
 
   return database.transaction().execute(async (transaction) => {
     // Without the lock, two concurrent copies of a bundle would both be new and both notify.
-    await acquireAdvisoryLock(transaction, 'import:fhirBundles');
+    await acquireImportLock(transaction, 'labReports', 'import:fhirBundles');
     const resources = await compareWithStoredVersions(transaction, incomingResources);
 
     const versionRows = resources

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@portal/contract/durations';
 import { z } from 'zod';
-import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
+import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { parseFeedRow } from './parse-feed-row.ts';
 import { deleteFeedDuties, upsertDuties, type PharmacyDuty } from './pharmacy-repository.ts';
@@ -44,7 +44,7 @@ export async function refreshPharmacyFeed({
   if (skippedRowCount > 0) logger.warn({ skippedRowCount }, 'PHARMACY_FEED_URL has invalid rows');
 
   await database.transaction().execute(async (transaction) => {
-    await acquireAdvisoryLock(transaction, 'pharmacy-feed');
+    await acquireImportLock(transaction, 'pharmacyDuties', 'pharmacy-feed');
 
     // Other dates stay: the feed can move to the next date while last night's duty is in progress.
     await deleteFeedDuties(transaction, [...new Set(duties.map((duty) => duty.dutyDate))]);

@@ -1,4 +1,4 @@
-import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
+import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
 import type { ImportRow } from '../../imports/import-row.ts';
@@ -19,7 +19,7 @@ export async function applyVisitChanges(
 
   await database.transaction().execute(async (transaction) => {
     // One lock for both tables, so that no visit is retracted while its follow-ups are imported.
-    await acquireAdvisoryLock(transaction, 'visit-changes');
+    await acquireImportLock(transaction, table, 'visit-changes');
 
     const previousPatientIds = await listLinkedPatientIds(transaction, table, codes);
     await writeRows(transaction);

@@ -48,9 +48,12 @@ const configurationSchema = z.object({
   TRUST_PROXY: z
     .union([
       z.stringbool({ truthy: ['true'], falsy: ['false'] }),
-      z.string().regex(/[.:]|^loopback$/, 'Expected true, false or proxy addresses'),
+      z
+        .string()
+        .regex(/[.:]|loopback|linklocal|uniquelocal/, 'Expected true, false or proxy addresses'),
     ])
-    .default(false),
+    // Fastify's name for the private IPv4 and IPv6 ranges is uniquelocal.
+    .default('loopback,uniquelocal'),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
   EMERGENCY_PHONE: dialledNumberSchema.default(DEFAULT_EMERGENCY_PHONE),
   HELP_PHONE: dialledNumberSchema.optional(),

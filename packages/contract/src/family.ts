@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   calendarDateSchema,
+  codeLengthSchema,
   emailSchema,
   idSchema,
   profileParamsSchema,
@@ -35,6 +36,9 @@ export const profileSchema = z.object({
   birthDate: calendarDateSchema,
   consentStatus: z.enum(['pending', 'active', 'revoked']),
   consentEmail: z.string().nullable().describe("Where an adult relative's consent code goes."),
+  codeLength: codeLengthSchema
+    .nullable()
+    .describe('Digits in the consent code, while consent is pending.'),
   guardianUntil: calendarDateSchema.nullable().describe('The day on which a guardian link ends.'),
   revocationCause: revocationCauseSchema.nullable(),
   isLinked: z.boolean().describe("True when the profile reads a patient's hospital records."),

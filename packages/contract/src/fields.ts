@@ -70,10 +70,22 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.emai
 /** A phone number as typed. The server converts it to E.164. */
 export const phoneSchema = createRequiredTextSchema(40).meta({ format: 'identifier' });
 
+export const SHORT_CODE_LENGTH = 6;
+export const LONG_CODE_LENGTH = 10;
+
+export const codeLengthSchema = z
+  .int()
+  .describe(
+    `Digits in the emailed code: ${SHORT_CODE_LENGTH}, or ${LONG_CODE_LENGTH} after repeated failed attempts.`,
+  );
+
 export const verificationCodeSchema = z
   .string()
   .overwrite((value) => value.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'Expected 6 digits');
+  .regex(
+    new RegExp(`^(\\d{${SHORT_CODE_LENGTH}}|\\d{${LONG_CODE_LENGTH}})$`),
+    `Expected ${SHORT_CODE_LENGTH} or ${LONG_CODE_LENGTH} digits`,
+  );
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

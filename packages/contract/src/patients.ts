@@ -3,6 +3,7 @@ import { patientContactSchema } from './appointments.ts';
 import { profileSchema } from './family.ts';
 import {
   calendarDateSchema,
+  codeLengthSchema,
   codeSchema,
   emailSchema,
   nameSchema,
@@ -38,6 +39,7 @@ export const patientRoutes = {
       "Email a code to the patient's address; the response does not show whether one matches",
     access: 'profile',
     params: profileParamsSchema,
+    response: z.object({ codeLength: codeLengthSchema }),
   }),
   confirmRecordsCode: defineRoute({
     method: 'POST',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  codeLengthSchema,
   emailSchema,
   idSchema,
   languageSchema,
@@ -10,10 +11,20 @@ import { defineRoute } from './route.ts';
 
 const signInCodeRequestSchema = z.object({
   phone: phoneSchema,
-  email: emailSchema.optional().describe('Present to register; absent to sign in.'),
+  email: emailSchema.optional().describe('Registers an unknown number with this address.'),
+  accountEmail: emailSchema
+    .optional()
+    .describe("The account's address, to sign in when the number's send quota is used up."),
   language: languageSchema.default('en'),
 });
 export type SignInCodeRequest = z.output<typeof signInCodeRequestSchema>;
+
+const signInChallengeSchema = z.object({
+  challengeId: idSchema,
+  codeLength: codeLengthSchema,
+  formattedPhone: z.string().describe('The number as the server read it, in international format.'),
+});
+export type SignInChallenge = z.infer<typeof signInChallengeSchema>;
 
 const sessionRequestSchema = z.object({
   challengeId: idSchema,
@@ -28,7 +39,7 @@ export const signInRoutes = {
     summary: 'Email a sign-in code; the response is the same for known and unknown numbers',
     access: 'public',
     body: signInCodeRequestSchema,
-    response: z.object({ challengeId: idSchema }),
+    response: signInChallengeSchema,
   }),
   createSession: defineRoute({
     method: 'POST',

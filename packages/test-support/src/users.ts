@@ -47,7 +47,7 @@ export async function receiveCode<Result>(
   const result = await sendCode();
 
   const mail = await waitUntil(async () => (await server.listMail(address))[previousMailCount]);
-  const verificationCode = /(?<=\s)\d{6}\b/.exec(mail.text)?.[0];
+  const verificationCode = /(?<=\s)\d{6,10}\b/.exec(mail.text)?.[0];
   if (!verificationCode) throw new Error(`No code in the mail with subject="${mail.subject}"`);
 
   return { result, verificationCode };

@@ -1,5 +1,9 @@
 import { ApiError } from '@portal/contract/errors';
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
+import {
+  parsePhoneNumberFromString,
+  parsePhoneNumberWithError,
+  type CountryCode,
+} from 'libphonenumber-js';
 
 /** Converts a number as typed to E.164. A number without a country code belongs to `region`. */
 export function normalizePhoneNumber(phone: string, region: CountryCode): string {
@@ -11,4 +15,9 @@ export function normalizePhoneNumber(phone: string, region: CountryCode): string
     );
   }
   return phoneNumber.number;
+}
+
+/** Groups the digits of an E.164 number for display, as in `+90 532 123 45 67`. */
+export function formatPhoneNumber(phone: string): string {
+  return parsePhoneNumberWithError(phone).formatInternational();
 }

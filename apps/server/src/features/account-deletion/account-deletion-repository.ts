@@ -79,9 +79,5 @@ export function listUserDocuments(
 
 /** Foreign keys cascade to every other row of the user, and detach payments and visits. */
 export async function deleteUser(transaction: Transaction, userId: string): Promise<void> {
-  await transaction
-    .deleteFrom('verificationCodes')
-    .where('subjectId', 'in', selectProfileIds(transaction, userId))
-    .execute();
   await transaction.deleteFrom('users').where('id', '=', userId).execute();
 }

@@ -1,4 +1,5 @@
 import type { Profile } from '@portal/contract/family';
+import { recordCodeAttempt } from '../../access/code-attempts.ts';
 import { deriveCodeSubjectId } from '../../access/code-subject.ts';
 import { refundHourlyQuota } from '../../access/hourly-quotas.ts';
 import { createInvalidCodeError } from '../../access/invalid-code-error.ts';
@@ -6,7 +7,8 @@ import type { OwnedProfile } from '../../access/profile-access.ts';
 import { requireHourlyQuota } from '../../access/require-quota.ts';
 import {
   consumeVerificationCode,
-  createVerificationCode,
+  sendVerificationCode,
+  type CodeScope,
 } from '../../access/verification-codes.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
 import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
@@ -25,43 +27,51 @@ const MAX_FAILED_ATTEMPTS_PER_HOUR = 3;
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'mailSender'>;
 
+function buildCodeScope(profileId: string, relativeEmail: string): CodeScope {
+  return {
+    purpose: 'consent',
+    subjectId: deriveCodeSubjectId([profileId, relativeEmail]),
+    target: relativeEmail,
+    owner: { profileId },
+  };
+}
+
 export async function sendConsentMail(
   dependencies: Dependencies,
   profileId: string,
 ): Promise<void> {
-  const { database, configuration, mailSender } = dependencies;
+  const { database, configuration } = dependencies;
 
   const parties = await findConsentParties(database, profileId);
   if (parties?.consentStatus !== 'pending') return;
   // The back office may have changed the account's address since the job was enqueued.
   if (parties.relativeEmail === parties.requesterEmail) return;
 
-  const code = await createVerificationCode(dependencies, database, {
-    purpose: 'consent',
-    subjectId: deriveCodeSubjectId([profileId, parties.relativeEmail]),
-  });
-  await mailSender.sendMail({
-    to: parties.relativeEmail,
-    ...composeConsentMail(parties, code, buildRevocationUrl(configuration, parties)),
-  });
+  await sendVerificationCode(
+    dependencies,
+    buildCodeScope(profileId, parties.relativeEmail),
+    (code) => ({
+      to: parties.relativeEmail,
+      ...composeConsentMail(parties, code, buildRevocationUrl(configuration, parties)),
+    }),
+  );
 }
 
 async function activateProfile(
   dependencies: Dependencies,
   { id: profileId, ownerUserId: userId }: OwnedProfile,
+  consentEmail: string,
   verificationCode: string,
 ): Promise<void> {
-  await dependencies.database.transaction().execute(async (transaction) => {
-    const { consentStatus, consentEmail } = await lockAnyProfile(transaction, profileId);
-    if (consentStatus !== 'pending' || !consentEmail) throw createInvalidCodeError();
+  const scope = buildCodeScope(profileId, consentEmail);
+  await recordCodeAttempt(dependencies, scope, verificationCode);
 
-    const isCorrect = await consumeVerificationCode(
-      dependencies,
-      transaction,
-      { purpose: 'consent', subjectId: deriveCodeSubjectId([profileId, consentEmail]) },
-      verificationCode,
-    );
-    if (!isCorrect) throw createInvalidCodeError();
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const row = await lockAnyProfile(transaction, profileId);
+    if (row.consentStatus !== 'pending' || row.consentEmail !== consentEmail) {
+      throw createInvalidCodeError();
+    }
+    await consumeVerificationCode(dependencies, transaction, scope, verificationCode);
 
     await updateProfile(transaction, profileId, {
       consentStatus: 'active',
@@ -81,7 +91,7 @@ export async function confirmConsent(
   const { database, clock } = dependencies;
 
   // The subject is the person, not the profile, so adding the relative again does not reset it.
-  const { identityNumber } = await getAnyProfile(database, profile.id);
+  const { identityNumber, consentEmail } = await getAnyProfile(database, profile.id);
   const quota = {
     name: 'consentAttempt',
     subject: `${profile.ownerUserId}:${identityNumber}`,
@@ -89,7 +99,9 @@ export async function confirmConsent(
   };
 
   await requireHourlyQuota(dependencies, quota, 'too_many_attempts');
-  await activateProfile(dependencies, profile, verificationCode);
+  if (!consentEmail) throw createInvalidCodeError();
+
+  await activateProfile(dependencies, profile, consentEmail, verificationCode);
   await refundHourlyQuota(dependencies, quota);
 
   return getProfile(database, profile.id, clock.now());

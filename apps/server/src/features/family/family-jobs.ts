@@ -1,9 +1,13 @@
 import type { JobDefinition } from '../../jobs/job-queue.ts';
+import { MAIL_JOB_OPTIONS } from '../../jobs/mail-job-options.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { sendConsentMail } from './consent-codes.ts';
 import { revokeExpiredGuardianLinks, sendGuardianExpiryNotices } from './guardian-expiry.ts';
 
-export const consentMailJob: JobDefinition<{ profileId: string }> = { name: 'send-consent-mail' };
+export const consentMailJob: JobDefinition<{ profileId: string }> = {
+  name: 'send-consent-mail',
+  ...MAIL_JOB_OPTIONS,
+};
 
 export const guardianExpiryJob: JobDefinition = {
   name: 'expire-guardian-links',

@@ -5,6 +5,7 @@ import {
   isMinor,
   type NewRelative,
 } from '@portal/contract/family';
+import { getCodeLength } from '../../access/code-attempts.ts';
 import { requireHourlyQuota } from '../../access/require-quota.ts';
 import { MAX_CODE_SENDS_PER_HOUR } from '../../access/verification-codes.ts';
 import { getAccount } from '../../profiles/user-repository.ts';
@@ -18,7 +19,12 @@ type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'configurati
 
 export type InitialConsent =
   | { consentStatus: 'active'; consentEmail: null; consentExpiresAt: string; consentAt: string }
-  | { consentStatus: 'pending'; consentEmail: string; consentExpiresAt: null };
+  | {
+      consentStatus: 'pending';
+      consentEmail: string;
+      consentExpiresAt: null;
+      consentCodeLength: number;
+    };
 
 function prepareGuardianConsent(relative: NewRelative, now: Date): InitialConsent {
   if (!relative.guardianDeclaration) {
@@ -66,7 +72,12 @@ async function prepareAdultConsent(
     'too_many_codes',
   );
 
-  return { consentStatus: 'pending', consentEmail: email, consentExpiresAt: null };
+  return {
+    consentStatus: 'pending',
+    consentEmail: email,
+    consentExpiresAt: null,
+    consentCodeLength: await getCodeLength(dependencies, { purpose: 'consent', target: email }),
+  };
 }
 
 /** Checks that the kind of consent fits the relative's age, and reserves the email for an adult. */

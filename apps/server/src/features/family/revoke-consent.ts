@@ -1,5 +1,6 @@
 import { ApiError } from '@portal/contract/errors';
 import type { NewRelative, RevocationCause } from '@portal/contract/family';
+import { deleteProfileCodes } from '../../access/verification-code-repository.ts';
 import type { Transaction } from '../../database/database.ts';
 import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
@@ -53,6 +54,9 @@ export async function applyRevocation(
   assertRelative(row);
   if (row.consentStatus === 'revoked') return;
   if (row.consentStatus === 'active') await reportRevocation(transaction, row.id, cause, now);
+
+  // A renewal would otherwise send, and accept, a code that the relative has already shared.
+  await deleteProfileCodes(transaction, row.id);
 
   // Clearing patientId makes a renewed link prove its access to hospital records again.
   await updateProfile(transaction, row.id, {

@@ -1,8 +1,18 @@
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { SignInChallenges } from '../../database/tables.generated.ts';
 
-export type Challenge = Selectable<SignInChallenges>;
+const CHALLENGE_COLUMNS = [
+  'id',
+  'phone',
+  'registrationEmail',
+  'accountEmail',
+  'recipientEmail',
+  'language',
+  'attemptCount',
+] as const;
+
+export type Challenge = Pick<Selectable<SignInChallenges>, (typeof CHALLENGE_COLUMNS)[number]>;
 
 export async function insertChallenge(
   database: Database,
@@ -23,20 +33,20 @@ export function findUnexpiredChallenge(
 ): Promise<Challenge | undefined> {
   return database
     .selectFrom('signInChallenges')
-    .selectAll()
+    .select(CHALLENGE_COLUMNS)
     .where('id', '=', challengeId)
     .where('expiresAt', '>', now.toISOString())
     .executeTakeFirst();
 }
 
-export async function updateRecipientEmail(
+export async function updateChallenge(
   database: Database,
   challengeId: string,
-  recipientEmail: string,
+  changes: Updateable<SignInChallenges>,
 ): Promise<void> {
   await database
     .updateTable('signInChallenges')
-    .set({ recipientEmail })
+    .set(changes)
     .where('id', '=', challengeId)
     .execute();
 }
@@ -52,7 +62,7 @@ export function incrementAttemptCount(
     .set((eb) => ({ attemptCount: eb('attemptCount', '+', 1) }))
     .where('id', '=', challengeId)
     .where('expiresAt', '>', now.toISOString())
-    .returningAll()
+    .returning(CHALLENGE_COLUMNS)
     .executeTakeFirst();
 }
 

@@ -1,22 +1,17 @@
-import { MINUTE_MS } from '@portal/contract/durations';
-import type { SignInCodeRequest } from '@portal/contract/sign-in';
+import type { SignInChallenge, SignInCodeRequest } from '@portal/contract/sign-in';
+import { getCodeLength } from '../../access/code-attempts.ts';
+import type { HourlyQuota } from '../../access/hourly-quotas.ts';
 import { requireHourlyQuota } from '../../access/require-quota.ts';
-import { CODE_LIFETIME_MINUTES, MAX_CODE_SENDS_PER_HOUR } from '../../access/verification-codes.ts';
+import { getCodeExpiry, MAX_CODE_SENDS_PER_HOUR } from '../../access/verification-codes.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { normalizePhoneNumber } from '../../text/phone-numbers.ts';
-import { addMilliseconds } from '../../time/instants.ts';
+import { formatPhoneNumber, normalizePhoneNumber } from '../../text/phone-numbers.ts';
 import { insertChallenge } from './challenge-repository.ts';
 import { signInMailJob } from './sign-in-jobs.ts';
 
-type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'jobQueue'>;
-
-async function requireSendQuota(
-  dependencies: Dependencies,
-  field: 'phone' | 'email',
-  value: string,
-): Promise<void> {
-  const quota = { name: `signInRequest:${field}`, subject: value, limit: MAX_CODE_SENDS_PER_HOUR };
-  await requireHourlyQuota(dependencies, quota, 'too_many_codes');
+/** A request uses one quota, so knowing only the number or only the address cannot exhaust both. */
+function selectSendQuota(phone: string, email: string | undefined): HourlyQuota {
+  if (email) return { name: 'signInRequest:email', subject: email, limit: MAX_CODE_SENDS_PER_HOUR };
+  return { name: 'signInRequest:phone', subject: phone, limit: MAX_CODE_SENDS_PER_HOUR };
 }
 
 /**
@@ -24,24 +19,26 @@ async function requireSendQuota(
  * whether `request.phone` is registered.
  */
 export async function requestSignInCode(
-  dependencies: Dependencies,
+  dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'jobQueue'>,
   request: SignInCodeRequest,
-): Promise<{ challengeId: string }> {
+): Promise<SignInChallenge> {
   const { database, clock, configuration, jobQueue } = dependencies;
   const phone = normalizePhoneNumber(request.phone, configuration.PHONE_NUMBER_REGION);
 
-  await requireSendQuota(dependencies, 'phone', phone);
-  if (request.email) await requireSendQuota(dependencies, 'email', request.email);
+  const quota = selectSendQuota(phone, request.email ?? request.accountEmail);
+  await requireHourlyQuota(dependencies, quota, 'too_many_codes');
+  const codeLength = await getCodeLength(dependencies, { purpose: 'signIn', target: phone });
 
   return database.transaction().execute(async (transaction) => {
     const challengeId = await insertChallenge(transaction, {
       phone,
       registrationEmail: request.email ?? null,
+      accountEmail: request.accountEmail ?? null,
       language: request.language,
-      expiresAt: addMilliseconds(clock.now(), CODE_LIFETIME_MINUTES * MINUTE_MS),
+      expiresAt: getCodeExpiry(clock.now()),
     });
     await jobQueue.enqueueJob(transaction, signInMailJob, { challengeId });
 
-    return { challengeId };
+    return { challengeId, codeLength, formattedPhone: formatPhoneNumber(phone) };
   });
 }

@@ -1,11 +1,8 @@
-import { consumeHourlyQuota } from '../../access/hourly-quotas.ts';
-import {
-  createVerificationCode,
-  MAX_CODE_SENDS_PER_HOUR,
-} from '../../access/verification-codes.ts';
+import { getCodeExpiry, sendVerificationCode } from '../../access/verification-codes.ts';
 import { findUserByPhone } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { findUnexpiredChallenge, updateRecipientEmail } from './challenge-repository.ts';
+import { findUnexpiredChallenge, updateChallenge } from './challenge-repository.ts';
+import { buildSignInCodeScope } from './sign-in-code-scope.ts';
 import { composeNumberInUseMail, composeSignInCodeMail } from './sign-in-messages.ts';
 
 export async function sendSignInMail(
@@ -17,8 +14,9 @@ export async function sendSignInMail(
   const challenge = await findUnexpiredChallenge(database, challengeId, clock.now());
   if (!challenge) return;
 
-  const { registrationEmail, language } = challenge;
+  const { registrationEmail, accountEmail, language } = challenge;
   const user = await findUserByPhone(database, challenge.phone);
+  if (accountEmail && accountEmail !== user?.email) return;
 
   if (user && registrationEmail && registrationEmail !== user.email) {
     await mailSender.sendMail({ to: registrationEmail, ...composeNumberInUseMail(language) });
@@ -27,18 +25,15 @@ export async function sendSignInMail(
 
   const recipientEmail = user?.email ?? registrationEmail;
   if (!recipientEmail) return;
+  // On a retry, the account's previous address may already have this code.
+  if (challenge.recipientEmail && challenge.recipientEmail !== recipientEmail) return;
 
-  // A retry of this job has recipientEmail stored already and must not use the quota again.
-  if (challenge.recipientEmail !== recipientEmail) {
-    const quota = { name: 'signInMail', subject: recipientEmail, limit: MAX_CODE_SENDS_PER_HOUR };
-    if (!(await consumeHourlyQuota(dependencies, quota))) return;
+  await updateChallenge(database, challengeId, { recipientEmail });
+  await sendVerificationCode(dependencies, buildSignInCodeScope(challenge), (code) => ({
+    to: recipientEmail,
+    ...composeSignInCodeMail(language, code),
+  }));
 
-    await updateRecipientEmail(database, challengeId, recipientEmail);
-  }
-
-  const code = await createVerificationCode(dependencies, database, {
-    purpose: 'signIn',
-    subjectId: challengeId,
-  });
-  await mailSender.sendMail({ to: recipientEmail, ...composeSignInCodeMail(language, code) });
+  // The challenge must last as long as its code, whose lifetime starts when the relay accepts it.
+  await updateChallenge(database, challengeId, { expiresAt: getCodeExpiry(clock.now()) });
 }

@@ -1,14 +1,16 @@
-import { deleteExpiredQuotas } from '../../access/hourly-quotas.ts';
+import { deleteIdleCodeAttempts } from '../../access/code-attempt-repository.ts';
+import { deleteExpiredQuotas } from '../../access/hourly-quota-repository.ts';
 import { deleteExpiredSessions } from '../../access/sessions.ts';
-import { deleteExpiredCodes } from '../../access/verification-codes.ts';
+import { deleteExpiredCodes } from '../../access/verification-code-repository.ts';
 import type { JobDefinition } from '../../jobs/job-queue.ts';
+import { MAIL_JOB_OPTIONS } from '../../jobs/mail-job-options.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { deleteExpiredChallenges } from './challenge-repository.ts';
 import { sendSignInMail } from './send-sign-in-mail.ts';
 
 export const signInMailJob: JobDefinition<{ challengeId: string }> = {
   name: 'send-sign-in-mail',
-  concurrency: 4,
+  ...MAIL_JOB_OPTIONS,
 };
 
 export const credentialCleanupJob: JobDefinition = {
@@ -27,6 +29,7 @@ export function registerSignInJobs(dependencies: ServerDependencies): void {
     const now = clock.now();
     await deleteExpiredChallenges(database, now);
     await deleteExpiredCodes(database, now);
+    await deleteIdleCodeAttempts(database, now);
     await deleteExpiredQuotas(database, now);
     await deleteExpiredSessions(database, now);
   });

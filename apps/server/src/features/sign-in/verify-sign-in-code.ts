@@ -1,12 +1,14 @@
 import { ApiError } from '@portal/contract/errors';
 import type { SessionRequest } from '@portal/contract/sign-in';
+import { recordCodeAttempt } from '../../access/code-attempts.ts';
 import { createInvalidCodeError } from '../../access/invalid-code-error.ts';
 import { createSession } from '../../access/sessions.ts';
 import { consumeVerificationCode } from '../../access/verification-codes.ts';
 import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
 import { insertUserIfAbsent, lockUserByPhone, updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { incrementAttemptCount } from './challenge-repository.ts';
+import { incrementAttemptCount, updateChallenge } from './challenge-repository.ts';
+import { buildSignInCodeScope } from './sign-in-code-scope.ts';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -27,14 +29,13 @@ export async function verifySignInCode(
     );
   }
 
+  const scope = buildSignInCodeScope(challenge);
+  await recordCodeAttempt(dependencies, scope, verificationCode);
+
   return database.transaction().execute(async (transaction) => {
-    const isCorrect = await consumeVerificationCode(
-      dependencies,
-      transaction,
-      { purpose: 'signIn', subjectId: challengeId },
-      verificationCode,
-    );
-    if (!isCorrect) throw createInvalidCodeError();
+    // This stops a retry of the mail job from sending another code.
+    await updateChallenge(transaction, challengeId, { expiresAt: clock.now().toISOString() });
+    await consumeVerificationCode(dependencies, transaction, scope, verificationCode);
 
     const { phone, registrationEmail, language } = challenge;
     if (registrationEmail) {

@@ -95,6 +95,13 @@ describe('the consent code', () => {
       applyEvent: () => confirmConsent(relative, relative.verificationCode),
     },
     { event: 'a change of address', applyEvent: addRelativeAgain },
+    {
+      event: 'a revocation and a new request',
+      applyEvent: async () => {
+        await fetch(relative.revocationUrl, { method: 'POST' });
+        await receiveCode(server, relative.email, resendCode);
+      },
+    },
   ])('is refused after $event', async ({ applyEvent }) => {
     await applyEvent();
 

@@ -163,17 +163,20 @@ export const directoryRoutes = {
   }),
   importHospitals: defineImportRoute({
     collection: 'hospitals',
-    summary: 'Create or replace hospitals by code',
+    summary: 'Create or update hospitals by code',
     itemSchema: hospitalImportSchema,
+    keyFields: ['code'],
   }),
   importUnits: defineImportRoute({
     collection: 'units',
-    summary: 'Create or replace medical units by code',
+    summary: 'Create or update medical units by code',
     itemSchema: unitImportSchema,
+    keyFields: ['code'],
   }),
   importDoctors: defineImportRoute({
     collection: 'doctors',
-    summary: 'Create or replace doctors by code',
+    summary: 'Create or update doctors by code',
     itemSchema: doctorImportSchema,
+    keyFields: ['code'],
   }),
 };

@@ -198,6 +198,7 @@ export const documentRoutes = {
       collection: 'documents',
       summary: 'Publish or correct facility documents by code',
       itemSchema: facilityDocumentImportSchema,
+      keyFields: ['code'],
     }),
     maxBodyBytes: MAX_DOCUMENT_IMPORT_BYTES,
   },
@@ -205,5 +206,6 @@ export const documentRoutes = {
     collection: 'document-retractions',
     summary: 'Remove facility documents with their files and notifications',
     itemSchema: z.object({ code: codeSchema }),
+    keyFields: ['code'],
   }),
 };

@@ -38,7 +38,7 @@ export const idSchema = z.uuid().toLowerCase();
 export const nameSchema = createRequiredTextSchema(200);
 
 /** The hospital's own identifier for a record that the back office publishes. */
-export const codeSchema = createRequiredTextSchema(64).meta({ format: 'identifier' });
+export const codeSchema = createRequiredTextSchema(64).meta({ format: 'code' });
 
 export const calendarDateSchema = z.iso
   .date({ abort: true })

@@ -77,17 +77,20 @@ export const homeCareCatalogueRoutes = {
   }),
   importLabTests: defineImportRoute({
     collection: 'lab-tests',
-    summary: 'Create or replace home care lab tests by code',
+    summary: 'Create or update home care lab tests by code',
     itemSchema: catalogueImportSchema,
+    keyFields: ['code'],
   }),
   importLabPackages: defineImportRoute({
     collection: 'lab-packages',
-    summary: 'Create or replace home care lab packages by code',
+    summary: 'Create or update home care lab packages by code',
     itemSchema: labPackageImportSchema,
+    keyFields: ['code'],
   }),
   importHomeCareServices: defineImportRoute({
     collection: 'home-care-services',
-    summary: 'Create or replace home care services by code',
+    summary: 'Create or update home care services by code',
     itemSchema: serviceImportSchema,
+    keyFields: ['code'],
   }),
 };

@@ -7,7 +7,7 @@ export const languageQuerySchema = z.object({ language: languageSchema.default('
 export const contentImportSchema = z.object({
   code: codeSchema,
   title: nameSchema,
-  language: languageSchema.optional().describe('When omitted, it is listed in every language.'),
+  language: languageSchema.optional().describe('When empty, it is listed in every language.'),
   notice: createTextSchema(500)
     .optional()
     .describe('Shown with the content, such as who reviewed it.'),

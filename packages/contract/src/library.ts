@@ -74,7 +74,8 @@ export const libraryRoutes = {
   }),
   importArticles: defineImportRoute({
     collection: 'articles',
-    summary: 'Create, replace or withdraw articles by code',
+    summary: 'Create, update or withdraw articles by code',
     itemSchema: articleImportSchema,
+    keyFields: ['code'],
   }),
 };

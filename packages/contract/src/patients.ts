@@ -22,7 +22,7 @@ const patientImportSchema = patientKeySchema.extend({
   name: nameSchema,
   birthDate: calendarDateSchema,
   identityNumber: identityNumberSchema,
-  email: emailSchema.nullish(),
+  email: emailSchema.optional(),
 });
 export type PatientImport = z.output<typeof patientImportSchema>;
 
@@ -51,13 +51,15 @@ export const patientRoutes = {
   }),
   importPatients: defineImportRoute({
     collection: 'patients',
-    summary: 'Create or replace patients by patient number',
+    summary: 'Create or update patients by patient number',
     itemSchema: patientImportSchema,
+    keyFields: ['patientNumber'],
   }),
   retractPatients: defineImportRoute({
     collection: 'patient-retractions',
     summary: 'Delete patients that have no published records',
     itemSchema: patientKeySchema,
+    keyFields: ['patientNumber'],
   }),
   searchProfiles: defineRoute({
     method: 'POST',

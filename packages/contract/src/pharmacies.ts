@@ -87,7 +87,8 @@ export const pharmacyRoutes = {
   }),
   importPharmacies: defineImportRoute({
     collection: 'pharmacies',
-    summary: 'Create, replace or withdraw pharmacy duties by code and dutyDate',
+    summary: 'Create, update or withdraw pharmacy duties by code and dutyDate',
     itemSchema: pharmacyImportSchema,
+    keyFields: ['code', 'dutyDate'],
   }),
 };

@@ -149,12 +149,14 @@ export const quizRoutes = {
   }),
   importQuizzes: defineImportRoute({
     collection: 'quizzes',
-    summary: 'Create, replace or withdraw quizzes by code; each row is one question',
+    summary: 'Create, update or withdraw quizzes by code; each row is one question',
     itemSchema: questionImportSchema,
+    keyFields: ['code', 'question', 'option1'],
   }),
   importBadges: defineImportRoute({
     collection: 'badges',
-    summary: 'Create, replace or withdraw badges by code',
+    summary: 'Create, update or withdraw badges by code',
     itemSchema: badgeImportSchema,
+    keyFields: ['code'],
   }),
 };

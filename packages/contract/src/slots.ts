@@ -99,12 +99,14 @@ export const slotRoutes = {
   }),
   importSlots: defineImportRoute({
     collection: 'slots',
-    summary: 'Create or replace slots by doctor and start time',
+    summary: 'Create or update slots by doctor and start time',
     itemSchema: slotImportSchema,
+    keyFields: ['doctorCode', 'date', 'startTime'],
   }),
   withdrawSlots: defineImportRoute({
     collection: 'slot-withdrawals',
     summary: 'Stop offering slots that are not booked',
     itemSchema: slotKeySchema,
+    keyFields: ['doctorCode', 'date', 'startTime'],
   }),
 };

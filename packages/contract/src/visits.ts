@@ -99,22 +99,26 @@ export const visitRoutes = {
   }),
   importVisits: defineImportRoute({
     collection: 'visits',
-    summary: 'Create or replace visits by code',
+    summary: 'Create or update visits by code',
     itemSchema: visitImportSchema,
+    keyFields: ['code'],
   }),
   retractVisits: defineImportRoute({
     collection: 'visit-retractions',
     summary: 'Delete visits with their follow-ups',
     itemSchema: retractionSchema,
+    keyFields: ['code'],
   }),
   importFollowUps: defineImportRoute({
     collection: 'follow-ups',
-    summary: 'Create or replace follow-ups by code',
+    summary: 'Create or update follow-ups by code',
     itemSchema: followUpImportSchema,
+    keyFields: ['code'],
   }),
   retractFollowUps: defineImportRoute({
     collection: 'follow-up-retractions',
     summary: 'Delete follow-ups',
     itemSchema: retractionSchema,
+    keyFields: ['code'],
   }),
 };

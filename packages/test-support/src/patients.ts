@@ -42,7 +42,7 @@ export async function createLinkedPatient(
   server: TestBackend,
   profile: TestProfile & Pick<PatientImport, 'name' | 'birthDate' | 'identityNumber'>,
 ): Promise<PatientImport> {
-  const patient = await publishPatient(server, { ...profile, email: null });
+  const patient = await publishPatient(server, { ...profile, email: undefined });
   await linkPatient(server, profile, patient);
 
   return patient;

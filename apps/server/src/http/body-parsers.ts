@@ -1,21 +1,32 @@
-import { isUtf8 } from 'node:buffer';
-import { ApiError } from '@portal/contract/errors';
+import { IMPORT_MEDIA_TYPES } from '@portal/contract/import-route';
 import type { FastifyInstance } from 'fastify';
+import { parseJson } from './parse-json.ts';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The handler receives a JSON body as a `Buffer`, and passes it to `parseJson` itself. */
+    hasRawBody?: boolean;
+  }
+}
 
 export function addBodyParsers(server: FastifyInstance): void {
-  const parseJson = server.getDefaultJsonParser('error', 'error');
-
-  // The default parser would replace each invalid byte with U+FFFD and store the damaged text.
   server.addContentTypeParser<Buffer>(
     ['application/json', 'application/fhir+json'],
     { parseAs: 'buffer' },
     (request, body, done) => {
-      if (isUtf8(body)) void parseJson(request, body.toString(), done);
-      else done(new ApiError('invalid_request', 'The request body is not UTF-8 text'));
+      let value: unknown;
+      try {
+        value = request.routeOptions.config.hasRawBody ? body : parseJson(body);
+      } catch (error) {
+        return done(error as Error);
+      }
+      done(null, value);
     },
   );
 
-  server.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, body),
+  server.addContentTypeParser(
+    [IMPORT_MEDIA_TYPES.csv, IMPORT_MEDIA_TYPES.xlsx],
+    { parseAs: 'buffer' },
+    (_request, body, done) => done(null, body),
   );
 }

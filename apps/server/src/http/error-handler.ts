@@ -1,4 +1,5 @@
 import { ApiError, HTTP_STATUS_BY_ERROR_CODE } from '@portal/contract/errors';
+import { IMPORT_MEDIA_TYPES } from '@portal/contract/import-route';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import {
   isConnectionError,
@@ -35,7 +36,7 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
   if (error.statusCode === 415) {
     return new ApiError(
       'unsupported_media_type',
-      `Content-Type=${request.headers['content-type']} is not supported; expected application/json, or text/csv for an import`,
+      `Content-Type=${request.headers['content-type']} is not supported; expected application/json, or for an import text/csv or ${IMPORT_MEDIA_TYPES.xlsx}`,
     );
   }
   if (error.statusCode === 429) return new ApiError('rate_limited', error.message);

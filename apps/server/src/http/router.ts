@@ -1,6 +1,10 @@
 import type { WebSocket } from '@fastify/websocket';
 import { errorResponseSchema } from '@portal/contract/errors';
-import type { ImportResult, ImportRouteDefinition } from '@portal/contract/import-route';
+import {
+  IMPORT_MEDIA_TYPES,
+  type ImportResult,
+  type ImportRouteDefinition,
+} from '@portal/contract/import-route';
 import type { RouteDefinition, RouteOutput, ValidatedInput } from '@portal/contract/route';
 import type {
   FastifyInstance,
@@ -11,7 +15,7 @@ import type {
 } from 'fastify';
 import type { z } from 'zod';
 import { authorizeRequest, type AuthorizationByAccess } from '../access/authorize-request.ts';
-import type { ImportRow } from '../imports/import-row.ts';
+import type { PartialRow } from '../imports/import-row.ts';
 import { readImportBody } from '../imports/read-import-body.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 
@@ -69,17 +73,24 @@ export class Router {
     });
   }
 
-  addImportRoute<Item extends z.ZodObject>(
-    route: ImportRouteDefinition<Item>,
-    importRows: (rows: ImportRow<z.output<Item>>[]) => Promise<void>,
+  addImportRoute<Item extends z.ZodObject, KeyField extends keyof z.output<Item> & string>(
+    route: ImportRouteDefinition<Item, KeyField>,
+    importRows: (rows: PartialRow<z.output<Item>, NoInfer<KeyField>>[]) => Promise<void>,
   ): void {
+    const options = this.#buildRouteOptions(route);
+
     this.server.route({
-      ...this.#buildRouteOptions(route),
-      schema: { ...buildSchema(route), consumes: ['application/json', 'text/csv'] },
-      // readImportBody validates both formats and reports errors by row.
+      ...options,
+      config: { ...options.config, hasRawBody: true },
+      schema: { ...buildSchema(route), consumes: Object.values(IMPORT_MEDIA_TYPES) },
+      // readImportBody validates every format and reports errors by row.
       validatorCompiler: () => () => true,
       handler: async (request): Promise<ImportResult> => {
-        const { rows, ignoredFields } = readImportBody(request.body, route.itemSchema);
+        const { rows, ignoredFields } = await readImportBody(
+          route,
+          request.headers['content-type'],
+          request.body,
+        );
         if (rows.length > 0) await importRows(rows);
 
         return { rowCount: rows.length, ignoredFields };

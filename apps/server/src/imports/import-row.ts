@@ -1,18 +1,47 @@
 import { ApiError, type InputError } from '@portal/contract/errors';
+import type { z } from 'zod';
 
 export const MAX_IMPORT_ERROR_COUNT = 100;
 
+// A batch takes a few milliseconds of the event loop, and fits PostgreSQL's 65,535 parameters.
+const BATCH_ROW_COUNT = 1000;
+
 export interface ImportRow<Item> {
-  /** The spreadsheet row number for CSV, or the 1-based index in `items` for JSON. */
+  /** The row number that a spreadsheet shows, or the 1-based index in `items` for JSON. */
   rowNumber: number;
   item: Item;
 }
 
-export type UnvalidatedRow = ImportRow<unknown> & { cellErrors: InputError[] };
+export type PartialItem<Item, KeyField extends keyof Item> = Pick<Item, KeyField> & Partial<Item>;
 
-export interface UnvalidatedTable {
-  rows: UnvalidatedRow[];
-  ignoredFields: string[];
+/** A row as it was sent. `completeRows` converts it to an `ImportRow<Item>`. */
+export interface PartialRow<Item, KeyField extends keyof Item> extends ImportRow<
+  PartialItem<Item, KeyField>
+> {
+  /** These keep their stored values. Any other field that `item` lacks is cleared. */
+  omittedFields: string[];
+}
+
+/** A stored record as the item that would publish it. Null is an empty cell. */
+export type StoredItem<Item> = { [Field in keyof Item]-?: Item[Field] | null };
+
+export function splitIntoBatches<Row>(rows: Row[]): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / BATCH_ROW_COUNT) }, (_batch, index) =>
+    rows.slice(index * BATCH_ROW_COUNT, (index + 1) * BATCH_ROW_COUNT),
+  );
+}
+
+/** `error` must come from a parse with `reportInput`. */
+export function listSchemaErrors(
+  row: number,
+  error: z.ZodError | undefined,
+  missingValueMessage = 'The value is missing',
+): InputError[] {
+  return (error?.issues ?? []).slice(0, MAX_IMPORT_ERROR_COUNT).map(({ path, input, message }) => ({
+    row,
+    field: path.join('.'),
+    message: input === undefined || input === '' ? missingValueMessage : message,
+  }));
 }
 
 /** Rejects the whole import when `errors` is not empty. */
@@ -25,29 +54,4 @@ export function assertNoImportErrors(errors: InputError[]): void {
     `No rows were imported. Row ${firstError.row}, ${firstError.field}: ${firstError.message}`,
     errors.slice(0, MAX_IMPORT_ERROR_COUNT),
   );
-}
-
-/** Rejects the import when two rows have the same values in `keyFields`. */
-export function assertUniqueRows<Item>(
-  rows: ImportRow<Item>[],
-  keyFields: (keyof Item & string)[],
-): void {
-  const rowNumberByKey = new Map<string, number>();
-  const errors: InputError[] = [];
-
-  for (const { rowNumber, item } of rows) {
-    const key = JSON.stringify(keyFields.map((field) => item[field]));
-    const firstRowNumber = rowNumberByKey.get(key);
-
-    if (firstRowNumber === undefined) {
-      rowNumberByKey.set(key, rowNumber);
-    } else {
-      errors.push({
-        row: rowNumber,
-        field: keyFields.join(', '),
-        message: `Duplicate of row ${firstRowNumber}`,
-      });
-    }
-  }
-  assertNoImportErrors(errors);
 }

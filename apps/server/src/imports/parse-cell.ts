@@ -1,7 +1,13 @@
 import { normalizeSearchText } from '@portal/contract/search-text';
 import { CellError } from './cell-error.ts';
-import { parseDateCell, parseTimeCell } from './parse-date-cell.ts';
-import { parseAmountCell, parseIdentifierCell, parseNumberCell } from './parse-number-cell.ts';
+import { parseDateCell, type DateOptions } from './parse-date-cell.ts';
+import {
+  parseAmountCell,
+  parseCodeCell,
+  parseIdentifierCell,
+  parseNumberCell,
+} from './parse-number-cell.ts';
+import { parseTimeCell } from './parse-time-cell.ts';
 
 /** The part of a field's JSON Schema that decides how its cells are read. */
 export interface CellSchema {
@@ -10,11 +16,18 @@ export interface CellSchema {
   enum?: string[];
 }
 
+export interface CellOptions extends DateOptions {
+  schema: CellSchema;
+  /** True for CSV, where `250.0` can be the number 250. In JSON and .xlsx, such a string is text. */
+  hasUntypedCells: boolean;
+}
+
 const TRUE_LABELS = ['true', 't', 'yes', 'y', '1', 'evet', 'dogru'];
 const FALSE_LABELS = ['false', 'f', 'no', 'n', '0', 'hayir', 'yanlis'];
 
-/** The common error values of Excel, in English and Turkish. */
-const FORMULA_ERROR_PATTERN = /^#(N\/A|YOK|(NAME|AD)\?|(REF|BAŞV|VALUE|DEĞER|DIV\/0|SAYI\/0)!)$/;
+/** The error values of Excel, in English and Turkish. */
+const FORMULA_ERROR_PATTERN =
+  /^#(N\/A|YOK|(NAME|AD)\?|(REF|BAŞV|NUM|SAYI|NULL|BOŞ|SPILL|TAŞMA|CALC|HESAPLA|VALUE|DEĞER|DIV\/0|SAYI\/0)!)$/;
 
 /** Makes `Doctor code`, `DOCTOR_CODE` and `doctorCode` equal. */
 export function normalizeLabel(label: string): string {
@@ -42,16 +55,20 @@ function parseEnumCell(text: string, values: string[]): string {
 }
 
 /** Converts the text of a cell to the JSON value of its field. Throws `CellError`. */
-export function parseCell(text: string, schema: CellSchema): unknown {
+export function parseCell(text: string, options: CellOptions): unknown {
+  const { schema, hasUntypedCells } = options;
+
   // The field's schema decides whether it may be empty.
   if (text === '') return text;
   if (FORMULA_ERROR_PATTERN.test(text)) throw new CellError(text, 'is a spreadsheet formula error');
 
   if (schema.enum) return parseEnumCell(text, schema.enum);
-  if (schema.format === 'date') return parseDateCell(text);
+  if (schema.format === 'date') return parseDateCell(text, options);
   if (schema.format === 'clock-time') return parseTimeCell(text);
   if (schema.format === 'decimal') return parseAmountCell(text);
   if (schema.format === 'identifier') return parseIdentifierCell(text);
+  if (schema.format === 'code')
+    return hasUntypedCells ? parseIdentifierCell(text) : parseCodeCell(text);
   if (schema.type === 'integer') return Number(parseAmountCell(text));
   if (schema.type === 'number') return parseNumberCell(text);
   if (schema.type === 'boolean') return parseBooleanCell(text);

@@ -46,9 +46,14 @@ export function parseAmountCell(text: string): string {
   throw new CellError(text, 'is not a number without a sign, currency or unit');
 }
 
-/** Reads a code, a phone number or an identity number that a spreadsheet may have saved as a number. */
-export function parseIdentifierCell(text: string): string {
+/** Reads a code that is known to be text, so `250` and `250.0` differ. */
+export function parseCodeCell(text: string): string {
   assertNoExponent(text);
 
-  return text.replace(ZERO_FRACTION_PATTERN, '$1').normalize('NFC');
+  return text.normalize('NFC');
+}
+
+/** Reads a code, a phone number or an identity number that a spreadsheet may have saved as a number. */
+export function parseIdentifierCell(text: string): string {
+  return parseCodeCell(text).replace(ZERO_FRACTION_PATTERN, '$1');
 }

@@ -1,62 +1,93 @@
-import { isUtf8 } from 'node:buffer';
-import { ApiError, type InputError } from '@portal/contract/errors';
-import { MAX_IMPORT_ROW_COUNT } from '@portal/contract/import-route';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { ApiError } from '@portal/contract/errors';
 import Papa from 'papaparse';
-import type { z } from 'zod';
-import { CellError } from './cell-error.ts';
-import { findCsvHeader, type CsvHeader } from './csv-header.ts';
-import type { UnvalidatedRow, UnvalidatedTable } from './import-row.ts';
-import { parseCell } from './parse-cell.ts';
+import type { ImportField } from './import-fields.ts';
+import { assertRowCount, type RawRow, type RawTable } from './raw-table.ts';
+import {
+  assertValidHeader,
+  findHeader,
+  hasText,
+  MAX_HEADER_ROW_NUMBER,
+  readDataRow,
+  type TableHeader,
+} from './table-header.ts';
 
-function readRow(cells: string[], rowNumber: number, header: CsvHeader): UnvalidatedRow {
-  const item: Record<string, unknown> = {};
-  const cellErrors: InputError[] = [];
+const DELIMITERS = [',', ';', '\t', '|'];
 
-  for (const column of header.columns) {
-    const text = cells[column.index]?.trim() ?? '';
-    if (text === '' && !column.isRequired) continue;
+// A spreadsheet can save every row of its grid, and most of them are empty.
+const MAX_ROW_NUMBER = 1_048_576;
 
-    try {
-      item[column.field] = parseCell(text, column.schema);
-    } catch (error) {
-      if (!(error instanceof CellError)) throw error;
-      cellErrors.push({ row: rowNumber, field: column.field, message: error.message });
-    }
-  }
+// The fast mode splits the whole text into an array of lines.
+const PARSE_OPTIONS = { newline: '\n', fastMode: false } as const;
 
-  // An unquoted delimiter shifts the following values into the wrong columns.
-  if (cells.slice(header.cellCount).some((cell) => cell.trim() !== '')) {
-    const message = `Found ${cells.length} cells, expected ${header.cellCount}; quote values that contain "${header.delimiter}"`;
-    cellErrors.unshift({ row: rowNumber, field: 'row', message });
-  }
+type CsvHeader = TableHeader & { delimiter: string };
 
-  return { rowNumber, item, cellErrors };
-}
+function decodeText(bytes: Buffer, charset: string): string {
+  const encoding = getBOMEncoding(bytes) ?? charset;
 
-/** Converts a spreadsheet's CSV export to the values that the JSON form of the import has. */
-export function readCsvTable(bytes: Buffer, itemSchema: z.ZodObject): UnvalidatedTable {
-  if (!isUtf8(bytes)) {
-    throw new ApiError('invalid_import', 'The file is not UTF-8 text; save it as "CSV UTF-8"');
-  }
-
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
-  const header = findCsvHeader(text, itemSchema);
-  const { data: records, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
-
-  const [syntaxError] = errors;
-  if (syntaxError) {
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+  } catch {
     throw new ApiError(
       'invalid_import',
-      `Row ${(syntaxError.row ?? 0) + 1}: ${syntaxError.message}`,
+      `The file is not ${encoding} text; save it as "CSV UTF-8", or send its Content-Type, such as "text/csv; charset=windows-1254"`,
     );
   }
+}
 
-  const rows = records
-    .entries()
-    .filter(([index, cells]) => index > header.rowIndex && cells.some((cell) => cell.trim() !== ''))
-    .take(MAX_IMPORT_ROW_COUNT + 1)
-    .map(([index, cells]) => readRow(cells, index + 1, header))
-    .toArray();
+/**
+ * Finds the row and the delimiter that name the most `fields`. Guessing the delimiter from the
+ * content fails on a title row and on decimal commas.
+ */
+function findCsvHeader(text: string, fields: ImportField[]): CsvHeader {
+  const candidates = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text, {
+      ...PARSE_OPTIONS,
+      delimiter,
+      preview: MAX_HEADER_ROW_NUMBER,
+    });
+    return { ...findHeader(data, fields), delimiter };
+  });
 
-  return { rows, ignoredFields: header.ignoredLabels };
+  return candidates.reduce((best, candidate) =>
+    candidate.columns.length > best.columns.length ? candidate : best,
+  );
+}
+
+/** An unquoted delimiter shifts the following values into the wrong columns. */
+function describeExtraCells(
+  cells: string[],
+  { cellCount, delimiter }: CsvHeader,
+): string | undefined {
+  if (cells.findLastIndex(hasText) < cellCount) return undefined;
+
+  return `Found ${cells.length} cells, expected ${cellCount}; quote values that contain "${delimiter}"`;
+}
+
+export function readCsvTable(bytes: Buffer, charset: string, fields: ImportField[]): RawTable {
+  const text = decodeText(bytes, charset).trimEnd().replace(/\r\n?/g, '\n');
+  const header = findCsvHeader(text, fields);
+  assertValidHeader(header, fields);
+
+  const rows: RawRow[] = [];
+  let rowNumber = 0;
+
+  function addRow({ data: cells, errors: [syntaxError] }: Papa.ParseStepResult<string[]>): void {
+    rowNumber += 1;
+    if (syntaxError)
+      throw new ApiError('invalid_import', `Row ${rowNumber}: ${syntaxError.message}`);
+    if (rowNumber > MAX_ROW_NUMBER) {
+      throw new ApiError(
+        'payload_too_large',
+        `The file exceeds ${MAX_ROW_NUMBER} rows, including empty ones`,
+      );
+    }
+
+    const row = readDataRow(cells, rowNumber, header);
+    if (row) rows.push({ ...row, shapeError: describeExtraCells(cells, header) });
+    assertRowCount(rows.length);
+  }
+  Papa.parse<string[]>(text, { ...PARSE_OPTIONS, delimiter: header.delimiter, step: addRow });
+
+  return { format: 'csv', rows, ignoredFields: header.ignoredLabels };
 }

@@ -1,41 +1,60 @@
-import { ApiError, type InputError } from '@portal/contract/errors';
-import { MAX_IMPORT_ROW_COUNT } from '@portal/contract/import-route';
+import { setImmediate } from 'node:timers/promises';
+import { deserialize } from 'node:v8';
+import { ApiError } from '@portal/contract/errors';
+import { IMPORT_MEDIA_TYPES, type ImportRouteDefinition } from '@portal/contract/import-route';
 import type { z } from 'zod';
-import { assertNoImportErrors, MAX_IMPORT_ERROR_COUNT, type ImportRow } from './import-row.ts';
-import { readCsvTable } from './read-csv-table.ts';
-import { readJsonTable } from './read-json-table.ts';
+import type { PartialRow } from './import-row.ts';
+import type { ImportTask, ImportTaskResult } from './import-worker.ts';
+import { isHeapLimitError, WorkerThread } from './worker-thread.ts';
 
-function describeMissingValue({ input }: { input: unknown }): string | undefined {
-  return input === undefined || input === '' ? 'The value is missing' : undefined;
+const MAX_HEAP_MEGABYTES = 256;
+
+// One per process, so that its heap limit also bounds concurrent imports. It keeps no state.
+const importThread = new WorkerThread<ImportTask, ImportTaskResult>(
+  new URL('./import-worker.ts', import.meta.url),
+  MAX_HEAP_MEGABYTES,
+);
+
+async function runImportTask(task: ImportTask): Promise<ImportTaskResult> {
+  try {
+    return await importThread.runTask(task);
+  } catch (error) {
+    if (!isHeapLimitError(error)) throw error;
+
+    throw new ApiError(
+      'payload_too_large',
+      `Reading the file needs more than ${MAX_HEAP_MEGABYTES} MB of memory; split it, and delete any cells far outside the table`,
+    );
+  }
 }
 
-/** `body` is the bytes of a CSV file or a parsed JSON value. */
-export function readImportBody<Schema extends z.ZodObject>(
+/** Reads and validates the bytes of `body` outside the event loop. */
+export async function readImportBody<
+  Item extends z.ZodObject,
+  KeyField extends keyof z.output<Item> & string,
+>(
+  route: ImportRouteDefinition<Item, KeyField>,
+  contentType: string | undefined,
   body: unknown,
-  itemSchema: Schema,
-): { rows: ImportRow<z.output<Schema>>[]; ignoredFields: string[] } {
-  const table = Buffer.isBuffer(body)
-    ? readCsvTable(body, itemSchema)
-    : readJsonTable(body, itemSchema);
-  if (table.rows.length > MAX_IMPORT_ROW_COUNT) {
-    throw new ApiError('payload_too_large', `The import exceeds ${MAX_IMPORT_ROW_COUNT} rows`);
+): Promise<{ rows: PartialRow<z.output<Item>, KeyField>[]; ignoredFields: string[] }> {
+  if (!contentType || !Buffer.isBuffer(body)) {
+    const mediaTypes = Object.values(IMPORT_MEDIA_TYPES).join(', ');
+    throw new ApiError(
+      'invalid_import',
+      `Expected a body with one of the content types ${mediaTypes}`,
+    );
   }
 
-  const rows: ImportRow<z.output<Schema>>[] = [];
-  const errors: InputError[] = [];
-
-  for (const { rowNumber, item, cellErrors } of table.rows) {
-    const result = itemSchema.safeParse(item, { error: describeMissingValue });
-    if (result.success) rows.push({ rowNumber, item: result.data });
-
-    const schemaErrors = (result.error?.issues ?? [])
-      .map((issue) => ({ row: rowNumber, field: issue.path.join('.'), message: issue.message }))
-      .filter(({ field }) => !cellErrors.some((cellError) => cellError.field === field));
-
-    errors.push(...cellErrors, ...schemaErrors.slice(0, MAX_IMPORT_ERROR_COUNT));
-    if (errors.length >= MAX_IMPORT_ERROR_COUNT) break;
+  const result = await runImportTask({ collection: route.collection, contentType, bytes: body });
+  if ('refusal' in result) {
+    const { code, message, errors } = result.refusal;
+    throw new ApiError(code, message, errors);
   }
-  assertNoImportErrors(errors);
 
-  return { rows, ignoredFields: table.ignoredFields };
+  const rows: PartialRow<z.output<Item>, KeyField>[] = [];
+  for (const batch of result.serializedBatches) {
+    rows.push(...(deserialize(batch) as typeof rows));
+    await setImmediate();
+  }
+  return { rows, ignoredFields: result.ignoredFields };
 }

@@ -1,50 +1,33 @@
-import { ApiError, type InputError } from '@portal/contract/errors';
-import { MAX_IMPORT_ROW_COUNT } from '@portal/contract/import-route';
+import { ApiError } from '@portal/contract/errors';
 import { z } from 'zod';
-import { CellError } from './cell-error.ts';
-import { listImportFields, type ImportField } from './import-fields.ts';
-import type { UnvalidatedRow, UnvalidatedTable } from './import-row.ts';
-import { parseCell } from './parse-cell.ts';
+import { parseJson } from '../http/parse-json.ts';
+import type { ImportField } from './import-fields.ts';
+import { assertRowCount, MAX_COLUMN_COUNT, type RawRow, type RawTable } from './raw-table.ts';
 
 const jsonBodySchema = z.object({ items: z.custom<unknown[]>(Array.isArray) });
 
-/** Reads `null` as an omitted field, and a string as the CSV cell with that text. */
-function readRow(input: unknown, rowNumber: number, fields: ImportField[]): UnvalidatedRow {
-  if (!(input instanceof Object)) return { rowNumber, item: input, cellErrors: [] };
+/** Reads `null` as an empty cell. */
+export function readJsonTable(bytes: Buffer, fields: ImportField[]): RawTable {
+  const items = jsonBodySchema.safeParse(parseJson(bytes)).data?.items;
+  if (!items) throw new ApiError('invalid_import', 'Expected {"items": [...]}');
+  assertRowCount(items.length);
 
-  const item: Record<string, unknown> = {};
-  const cellErrors: InputError[] = [];
+  const fieldNames = new Set(fields.map(({ field }) => field));
+  const ignoredFields = new Set<string>();
 
-  for (const { field, isRequired, schema } of fields) {
-    const value = (input as Record<string, unknown>)[field];
-    if (value === undefined || value === null) continue;
-    if (!isRequired && typeof value === 'string' && value.trim() === '') continue;
-
-    try {
-      item[field] = typeof value === 'string' ? parseCell(value.trim(), schema) : value;
-    } catch (error) {
-      if (!(error instanceof CellError)) throw error;
-      cellErrors.push({ row: rowNumber, field, message: error.message });
+  function readRow(item: unknown, rowNumber: number): RawRow {
+    const values: RawRow['values'] = {};
+    if (typeof item !== 'object' || item === null || Array.isArray(item)) {
+      return { rowNumber, values, shapeError: 'Expected an object' };
     }
-  }
-  return { rowNumber, item, cellErrors };
-}
 
-export function readJsonTable(body: unknown, itemSchema: z.ZodObject): UnvalidatedTable {
-  const items = jsonBodySchema.safeParse(body).data?.items;
-  if (!items) {
-    throw new ApiError(
-      'invalid_import',
-      'Expected {"items": [...]} as application/json, or a table as text/csv',
-    );
+    for (const [key, value] of Object.entries(item)) {
+      if (fieldNames.has(key)) values[key] = value ?? '';
+      else if (ignoredFields.size < MAX_COLUMN_COUNT) ignoredFields.add(key);
+    }
+    return { rowNumber, values };
   }
 
-  const fields = listImportFields(itemSchema);
-  const keys = new Set(items.flatMap((item) => (item instanceof Object ? Object.keys(item) : [])));
-  return {
-    rows: items
-      .slice(0, MAX_IMPORT_ROW_COUNT + 1)
-      .map((item, index) => readRow(item, index + 1, fields)),
-    ignoredFields: [...keys].filter((key) => !Object.hasOwn(itemSchema.shape, key)),
-  };
+  const rows = items.map((item, index) => readRow(item, index + 1));
+  return { format: 'json', rows, ignoredFields: [...ignoredFields] };
 }

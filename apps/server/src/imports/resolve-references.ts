@@ -1,8 +1,8 @@
 import type { InputError } from '@portal/contract/errors';
-import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { DB } from '../database/tables.generated.ts';
-import { assertNoImportErrors, type ImportRow } from './import-row.ts';
+import { assertNoImportErrors, splitIntoBatches, type ImportRow } from './import-row.ts';
+import { findIdsByCode } from './reference-repository.ts';
 
 interface Reference<Field extends string, Table extends keyof DB, IdField extends string> {
   /** The field of the item that holds the hospital's code, such as `unitCode`. */
@@ -27,28 +27,25 @@ export async function resolveReferences<
   rows: ImportRow<Item>[],
   { field, table, column, idField }: Reference<Field, Table, IdField>,
 ): Promise<ImportRow<ResolvedItem<Item, Field, IdField>>[]> {
-  const codes = [...new Set(rows.map(({ item }) => item[field]))];
-  const records = await sql<{ id: string; code: string }>`
-    select id, ${sql.ref(column)} as code from ${sql.table(table)}
-    where ${sql.ref(column)} = any (${codes})
-  `.execute(database);
-  const idByCode = new Map(records.rows.map(({ id, code }) => [code, id]));
-
+  const resolvedRows: ImportRow<ResolvedItem<Item, Field, IdField>>[] = [];
   const errors: InputError[] = [];
-  const resolvedRows = rows.map(({ rowNumber, item: { [field]: code, ...otherFields } }) => {
-    const id = idByCode.get(code);
-    if (!id)
-      errors.push({
-        row: rowNumber,
-        field,
-        message: `No record in ${table} has ${column}=${code}`,
-      });
 
-    return {
-      rowNumber,
-      item: { ...otherFields, [idField]: id } as ResolvedItem<Item, Field, IdField>,
-    };
-  });
+  for (const batch of splitIntoBatches(rows)) {
+    const codes = batch.map(({ item }) => item[field]);
+    const idByCode = await findIdsByCode(database, table, column, codes);
+
+    for (const { rowNumber, item } of batch) {
+      const { [field]: code, ...otherFields } = item;
+      const id = idByCode.get(code);
+      if (!id) {
+        const message = `No record in ${table} has ${column}=${code}`;
+        errors.push({ row: rowNumber, field, message });
+      }
+
+      const resolvedItem = { ...otherFields, [idField]: id } as ResolvedItem<Item, Field, IdField>;
+      resolvedRows.push({ rowNumber, item: resolvedItem });
+    }
+  }
   assertNoImportErrors(errors);
 
   return resolvedRows;

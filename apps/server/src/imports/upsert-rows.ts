@@ -2,9 +2,7 @@ import { sql, type Insertable } from 'kysely';
 import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
 import type { Transaction } from '../database/database.ts';
 import type { DB } from '../database/tables.generated.ts';
-
-// Keeps a statement under PostgreSQL's limit of 65,535 parameters.
-const BATCH_ROW_COUNT = 1000;
+import { splitIntoBatches } from './import-row.ts';
 
 /**
  * Inserts `rows`, replacing those whose `keyColumn` already exists. Every row must have the same
@@ -24,10 +22,8 @@ export async function upsertRows<Table extends keyof DB>(
   // Two imports that lock the same rows in different orders would deadlock.
   await acquireAdvisoryLock(transaction, `import:${table}`);
 
-  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
-    const tuples = rows
-      .slice(startIndex, startIndex + BATCH_ROW_COUNT)
-      .map((row) => sql`(${sql.join(columns.map((column) => row[column]))})`);
+  for (const batch of splitIntoBatches(rows)) {
+    const tuples = batch.map((row) => sql`(${sql.join(columns.map((column) => row[column]))})`);
 
     await sql`
       insert into ${sql.table(table)} (${sql.join(columns.map((column) => sql.id(column)))})

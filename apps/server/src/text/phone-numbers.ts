@@ -21,3 +21,14 @@ export function normalizePhoneNumber(phone: string, region: CountryCode): string
 export function formatPhoneNumber(phone: string): string {
   return parsePhoneNumberWithError(phone).formatInternational();
 }
+
+/**
+ * Like `normalizePhoneNumber`, but keeps a short number such as 182, which has no E.164 form.
+ * Returns undefined for an invalid number, and for one whose extension E.164 would drop.
+ */
+export function parseFacilityPhoneNumber(phone: string, region: CountryCode): string | undefined {
+  if (/^\d{3,6}$/.test(phone)) return phone;
+
+  const phoneNumber = parsePhoneNumberFromString(phone, { defaultCountry: region, extract: false });
+  return phoneNumber?.isValid() && !phoneNumber.ext ? phoneNumber.number : undefined;
+}

@@ -37,9 +37,7 @@ export function listKnownValues(fieldName: string) {
   return KNOWN_VALUES[fieldName] ?? [];
 }
 
-export const importCollections = Object.values(routes)
-  .filter((route) => route.itemSchema)
-  .map(({ path, itemSchema }) => ({ collection: path.split('/').at(-1), itemSchema }));
+export const importCollections = Object.values(routes).filter((route) => route.itemSchema);
 
 /** Gives `CODE` a record in each collection that a row can refer to or retract. */
 export async function publishKnownRecords(server, user) {

@@ -3,6 +3,7 @@ import { routes } from '@portal/contract/route-table';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { createTestServer } from '../support/test-server.ts';
+import { XLSX_MEDIA_TYPE } from '../support/xlsx-files.ts';
 
 const MALFORMED_BODIES = [
   ['application/json', ''],
@@ -11,6 +12,8 @@ const MALFORMED_BODIES = [
   ['application/json', '{"__proto__":{"id":1}}'],
   ['application/json', `{"items":${'['.repeat(50_000)}${']'.repeat(50_000)}}`],
   ['text/csv', 'code;"\u0000'],
+  ['text/csv; charset=', 'code'],
+  [XLSX_MEDIA_TYPE, 'PK\u0003\u0004'],
   ['text/plain', 'text'],
   ['multipart/form-data', 'no boundary'],
   [

@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
-import { parseDateCell, parseTimeCell } from '../../src/imports/parse-date-cell.ts';
+import { parseDateCell } from '../../src/imports/parse-date-cell.ts';
 import {
   parseAmountCell,
   parseIdentifierCell,
   parseNumberCell,
 } from '../../src/imports/parse-number-cell.ts';
+import { parseTimeCell } from '../../src/imports/parse-time-cell.ts';
 
 test.each([
   '2027-01-15',
@@ -17,12 +18,30 @@ test.each([
   '15 Ocak 2027',
   'January 15, 2027',
   '15.01.2027 00:00:00',
+  '15 Ocak 2027 Cuma',
+  'Friday, January 15, 2027',
+  'Fri 15/Jan 27',
+  '15.01.27',
+  '1/15/27',
+  '01-15-27',
+  '15-Oca-27',
+  '1/15/27 12:00 AM',
+  '2027-01-15T00:00:00.000',
 ])('reads %s as 2027-01-15', (text) => {
   expect(parseDateCell(text)).toBe('2027-01-15');
 });
 
-test.each(['15.01.27', '46402', ''])('rejects the date "%s"', (text) => {
-  expect(() => parseDateCell(text)).toThrow('four-digit year');
+test('reads the two-digit year 98 as 1998', () => {
+  expect(parseDateCell('15.01.98')).toBe('1998-01-15');
+});
+
+test.each([
+  ['46402', 'is not a date'],
+  ['', 'is not a date'],
+  ['27-01-15', 'is ambiguous'],
+  ['18 Şubat 2027 Cuma', 'weekday'],
+])('rejects the date "%s"', (text, expectedMessage) => {
+  expect(() => parseDateCell(text)).toThrow(expectedMessage);
 });
 
 test.each([
@@ -31,6 +50,10 @@ test.each([
   ['12:15 AM', '00:15'],
   ['12:15 pm', '12:15'],
   ['2:30:00 PM', '14:30'],
+  ['2:00 ÖS', '14:00'],
+  ['ÖS 2:00', '14:00'],
+  ['12:15 ÖÖ', '00:15'],
+  ['2:00 p.m.', '14:00'],
 ])('reads the time %s as %s', (text, expected) => {
   expect(parseTimeCell(text)).toBe(expected);
 });

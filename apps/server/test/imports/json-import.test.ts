@@ -2,7 +2,7 @@ import { routes } from '@portal/contract/route-table';
 import { createDoctor, createHospital, getDirectoryEntry } from '@portal/test-support/directory';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
-import { postImport } from '../support/import-requests.ts';
+import { importJson, postImport } from '../support/import-requests.ts';
 import { createTestServer } from '../support/test-server.ts';
 
 const server = await createTestServer();
@@ -21,7 +21,7 @@ function importSlot(overrides) {
   return postImport(server, 'slots', 'application/json', body);
 }
 
-test.each([null, '', ' '])('reads %o as an omitted optional field', async (photoUrl) => {
+test.each([null, '', ' '])('reads %o as an empty optional field', async (photoUrl) => {
   const doctor = await createDoctor(server, { photoUrl });
 
   expect(await getDirectoryEntry(user, doctor)).toMatchObject({ photoUrl: null });
@@ -65,4 +65,30 @@ test('rejects text that is not UTF-8', async () => {
   const { body } = await postImport(server, 'units', 'application/json', bytes);
 
   expect(body.message).toContain('not UTF-8');
+});
+
+test('keeps the codes "250" and "250.0" apart', async () => {
+  await createHospital(server, { code: '250', name: 'Numbered' });
+  await createHospital(server, { code: '250.0', name: 'Numbered' });
+
+  const { items } = await user.api.callRoute(routes.listHospitals, {
+    query: { search: 'Numbered' },
+  });
+
+  expect(items).toHaveLength(2);
+});
+
+test('reads an identity number without its zero fraction', async () => {
+  await importJson(server, 'patients', [
+    {
+      patientNumber: 'P1',
+      name: 'Leyla',
+      birthDate: '1961-08-24',
+      identityNumber: '20000000001.0',
+    },
+  ]);
+
+  expect(await server.database.selectFrom('patients').select('identityNumber').execute()).toEqual([
+    { identityNumber: '20000000001' },
+  ]);
 });

@@ -31,3 +31,22 @@ export function readExampleFile(fileName: string) {
 export async function importExampleCsv(server: { url: string }, collection: string) {
   return importCsv(server, collection, await readExampleFile(`${collection}.csv`));
 }
+
+export function importJson(server: { url: string }, collection: string, items: unknown[]) {
+  return postImport(server, collection, 'application/json', JSON.stringify({ items }));
+}
+
+/** The collections of docs/examples, each after those that it refers to. */
+export const EXAMPLE_COLLECTIONS = [
+  'hospitals',
+  'units',
+  'doctors',
+  'slots',
+  'patients',
+  'visits',
+  'follow-ups',
+  'pharmacies',
+  'articles',
+  'quizzes',
+  'badges',
+];

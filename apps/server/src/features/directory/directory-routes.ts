@@ -12,7 +12,9 @@ import {
 } from './directory-repository.ts';
 import { importDoctors, importHospitals, importUnits } from './import-directory.ts';
 
-export function registerDirectoryRoutes(router: Router, { database }: ServerDependencies): void {
+export function registerDirectoryRoutes(router: Router, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
   router.addRoute(routes.listHospitals, ({ query }) => listHospitals(database, query));
   router.addRoute(routes.getHospital, ({ params }) => getHospital(database, params.hospitalId));
   router.addRoute(routes.listUnits, ({ query }) => listUnits(database, query));
@@ -21,7 +23,7 @@ export function registerDirectoryRoutes(router: Router, { database }: ServerDepe
   router.addRoute(routes.listDoctors, ({ query }) => listDoctors(database, query));
   router.addRoute(routes.getDoctor, ({ params }) => getDoctor(database, params.doctorId));
 
-  router.addImportRoute(routes.importHospitals, (rows) => importHospitals(database, rows));
+  router.addImportRoute(routes.importHospitals, (rows) => importHospitals(dependencies, rows));
   router.addImportRoute(routes.importUnits, (rows) => importUnits(database, rows));
   router.addImportRoute(routes.importDoctors, (rows) => importDoctors(database, rows));
 }

@@ -1,64 +1,109 @@
 import type { DoctorImport, HospitalImport, UnitImport } from '@portal/contract/directory';
+import type { InputError } from '@portal/contract/errors';
+import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
+import type { CountryCode } from 'libphonenumber-js';
 import type { Database } from '../../database/database.ts';
-import { assertUniqueRows, type ImportRow } from '../../imports/import-row.ts';
+import { completeRows } from '../../imports/complete-rows.ts';
+import { assertNoImportErrors, type PartialRow } from '../../imports/import-row.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import { parseFacilityPhoneNumber } from '../../text/phone-numbers.ts';
+import {
+  listStoredDoctors,
+  listStoredHospitals,
+  listStoredUnits,
+} from './directory-import-repository.ts';
+
+type HospitalRow = PartialRow<HospitalImport, 'code'>;
+
+function normalizePhoneNumbers(rows: HospitalRow[], region: CountryCode): HospitalRow[] {
+  const errors: InputError[] = [];
+
+  const normalizedRows = rows.map((row) => {
+    if (row.item.phone === undefined) return row;
+
+    const phone = parseFacilityPhoneNumber(row.item.phone, region);
+    if (!phone) {
+      const message = `Expected one international number or number of region=${region}, without an extension; found "${row.item.phone}"`;
+      errors.push({ row: row.rowNumber, field: 'phone', message });
+    }
+    return { ...row, item: { ...row.item, phone } };
+  });
+  assertNoImportErrors(errors);
+
+  return normalizedRows;
+}
 
 export async function importHospitals(
-  database: Database,
-  rows: ImportRow<HospitalImport>[],
+  { database, configuration }: Pick<ServerDependencies, 'database' | 'configuration'>,
+  sentRows: HospitalRow[],
 ): Promise<void> {
-  assertUniqueRows(rows, ['code']);
+  const partialRows = normalizePhoneNumbers(sentRows, configuration.PHONE_NUMBER_REGION);
 
-  const hospitals = rows.map(({ item }) => ({
-    ...item,
-    searchText: normalizeSearchText(`${item.name} ${item.district} ${item.city}`),
-  }));
-  await database
-    .transaction()
-    .execute((transaction) => upsertRows(transaction, 'hospitals', 'code', hospitals));
+  await database.transaction().execute(async (transaction) => {
+    const rows = await completeRows(
+      transaction,
+      routes.importHospitals,
+      partialRows,
+      listStoredHospitals,
+    );
+
+    const hospitals = rows.map(({ item }) => ({
+      ...item,
+      searchText: normalizeSearchText(`${item.name} ${item.district} ${item.city}`),
+    }));
+    await upsertRows(transaction, 'hospitals', 'code', hospitals);
+  });
 }
 
 export async function importUnits(
   database: Database,
-  rows: ImportRow<UnitImport>[],
+  partialRows: PartialRow<UnitImport, 'code'>[],
 ): Promise<void> {
-  assertUniqueRows(rows, ['code']);
-  const resolvedRows = await resolveReferences(database, rows, {
-    field: 'hospitalCode',
-    table: 'hospitals',
-    column: 'code',
-    idField: 'hospitalId',
-  });
+  await database.transaction().execute(async (transaction) => {
+    const rows = await completeRows(transaction, routes.importUnits, partialRows, listStoredUnits);
 
-  const units = resolvedRows.map(({ item }) => ({
-    ...item,
-    searchText: normalizeSearchText(item.name),
-  }));
-  await database
-    .transaction()
-    .execute((transaction) => upsertRows(transaction, 'units', 'code', units));
+    const resolvedRows = await resolveReferences(transaction, rows, {
+      field: 'hospitalCode',
+      table: 'hospitals',
+      column: 'code',
+      idField: 'hospitalId',
+    });
+
+    const units = resolvedRows.map(({ item }) => ({
+      ...item,
+      searchText: normalizeSearchText(item.name),
+    }));
+    await upsertRows(transaction, 'units', 'code', units);
+  });
 }
 
 export async function importDoctors(
   database: Database,
-  rows: ImportRow<DoctorImport>[],
+  partialRows: PartialRow<DoctorImport, 'code'>[],
 ): Promise<void> {
-  assertUniqueRows(rows, ['code']);
-  const resolvedRows = await resolveReferences(database, rows, {
-    field: 'unitCode',
-    table: 'units',
-    column: 'code',
-    idField: 'unitId',
-  });
+  await database.transaction().execute(async (transaction) => {
+    const rows = await completeRows(
+      transaction,
+      routes.importDoctors,
+      partialRows,
+      listStoredDoctors,
+    );
 
-  const doctors = resolvedRows.map(({ item }) => ({
-    ...item,
-    photoUrl: item.photoUrl ?? null,
-    searchText: normalizeSearchText(`${item.name} ${item.title}`),
-  }));
-  await database
-    .transaction()
-    .execute((transaction) => upsertRows(transaction, 'doctors', 'code', doctors));
+    const resolvedRows = await resolveReferences(transaction, rows, {
+      field: 'unitCode',
+      table: 'units',
+      column: 'code',
+      idField: 'unitId',
+    });
+
+    const doctors = resolvedRows.map(({ item }) => ({
+      ...item,
+      photoUrl: item.photoUrl ?? null,
+      searchText: normalizeSearchText(`${item.name} ${item.title}`),
+    }));
+    await upsertRows(transaction, 'doctors', 'code', doctors);
+  });
 }

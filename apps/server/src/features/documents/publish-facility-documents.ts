@@ -1,19 +1,18 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { FacilityDocumentImport } from '@portal/contract/documents';
 import { ApiError, isTransientError, type InputError } from '@portal/contract/errors';
+import { routes } from '@portal/contract/route-table';
 import type { Transaction } from '../../database/database.ts';
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
 import { deleteUnreferencedFiles, storeFile } from '../../files/stored-files.ts';
-import {
-  assertNoImportErrors,
-  assertUniqueRows,
-  type ImportRow,
-} from '../../imports/import-row.ts';
+import { completeRows } from '../../imports/complete-rows.ts';
+import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { notifyOfResult } from '../../notifications/create-notification.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
+import { listStoredDocuments } from './document-import-repository.ts';
 import { buildDocumentSearchText } from './document-repository.ts';
 import {
   findDocumentByCode,
@@ -96,13 +95,21 @@ async function buildRevision(
 /** Returns the file keys that the documents had before. */
 function commitRows(
   dependencies: ServerDependencies,
-  rows: ResolvedRow[],
+  partialRows: PartialRow<FacilityDocumentImport, 'code'>[],
   newFileByCode: Map<string, FileColumns>,
 ): Promise<string[]> {
   const { database, clock } = dependencies;
 
   return database.transaction().execute(async (transaction) => {
     await lockFacilityDocuments(transaction);
+    const completedRows = await completeRows(
+      transaction,
+      routes.importDocuments,
+      partialRows,
+      listStoredDocuments,
+    );
+    const rows = await resolveReferences(transaction, completedRows, PATIENT_REFERENCE);
+
     const previousFileKeys: string[] = [];
     const errors: InputError[] = [];
 
@@ -136,13 +143,11 @@ function commitRows(
 /** Stores the files, then commits all rows or none. Only a new or changed file is notified. */
 export async function publishFacilityDocuments(
   dependencies: ServerDependencies,
-  rows: ImportRow<FacilityDocumentImport>[],
+  rows: PartialRow<FacilityDocumentImport, 'code'>[],
 ): Promise<void> {
   if (rows.length > MAX_ROW_COUNT) {
     throw new ApiError('payload_too_large', `The import exceeds ${MAX_ROW_COUNT} documents`);
   }
-  assertUniqueRows(rows, ['code']);
-  const resolvedRows = await resolveReferences(dependencies.database, rows, PATIENT_REFERENCE);
 
   const newFileByCode = new Map<string, FileColumns>();
 
@@ -161,7 +166,7 @@ export async function publishFacilityDocuments(
     }
     assertNoImportErrors(errors);
 
-    const previousFileKeys = await commitRows(dependencies, resolvedRows, newFileByCode);
+    const previousFileKeys = await commitRows(dependencies, rows, newFileByCode);
     await deleteUnreferencedFiles(dependencies, [...previousFileKeys, ...listNewFileKeys()]);
   } catch (error) {
     // Only an ApiError proves that nothing was committed.

@@ -5,23 +5,28 @@ import type {
   ServiceImport,
 } from '@portal/contract/home-care-catalogue';
 import { convertToMinorUnits } from '@portal/contract/money';
+import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { Database, Transaction } from '../../database/database.ts';
-import {
-  assertNoImportErrors,
-  assertUniqueRows,
-  type ImportRow,
-} from '../../imports/import-row.ts';
+import { completeRows } from '../../imports/complete-rows.ts';
+import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
+import {
+  buildCatalogueKey,
+  listStoredLabPackages,
+  listStoredLabTests,
+  listStoredServices,
+  type CatalogueCollection,
+} from './catalogue-import-repository.ts';
 import { listAllLabTests } from './catalogue-repository.ts';
 
 async function upsertCatalogueItems(
   transaction: Transaction,
-  collection: 'tests' | 'packages' | 'services',
+  collection: CatalogueCollection,
   items: (CatalogueImport & { type: CatalogueItemType; testCodes?: string[] })[],
 ): Promise<void> {
   const tableRows = items.map((item) => ({
-    importKey: `${collection}:${item.code}`,
+    importKey: buildCatalogueKey(collection, item.code),
     type: item.type,
     code: item.code,
     name: item.name,
@@ -60,13 +65,17 @@ async function assertSingleTestCurrency(
 
 export async function importLabTests(
   database: Database,
-  rows: ImportRow<CatalogueImport>[],
+  partialRows: PartialRow<CatalogueImport, 'code'>[],
 ): Promise<void> {
-  assertUniqueRows(rows, ['code']);
-  const tests = rows.map(({ item }) => ({ ...item, type: 'labTest' as const }));
-
   await database.transaction().execute(async (transaction) => {
-    // The upsert comes first because its lock keeps a concurrent import out of the check.
+    const rows = await completeRows(
+      transaction,
+      routes.importLabTests,
+      partialRows,
+      listStoredLabTests,
+    );
+    const tests = rows.map(({ item }) => ({ ...item, type: 'labTest' as const }));
+
     await upsertCatalogueItems(transaction, 'tests', tests);
     await assertSingleTestCurrency(transaction, rows);
   });
@@ -74,33 +83,43 @@ export async function importLabTests(
 
 export async function importLabPackages(
   database: Database,
-  rows: ImportRow<LabPackageImport>[],
+  partialRows: PartialRow<LabPackageImport, 'code'>[],
 ): Promise<void> {
-  assertUniqueRows(rows, ['code']);
+  await database.transaction().execute(async (transaction) => {
+    const rows = await completeRows(
+      transaction,
+      routes.importLabPackages,
+      partialRows,
+      listStoredLabPackages,
+    );
 
-  const knownTestCodes = new Set((await listAllLabTests(database)).map(({ code }) => code));
-  assertNoImportErrors(
-    rows.flatMap(({ rowNumber, item }) => {
-      const unknownCodes = item.testCodes.filter((code) => !knownTestCodes.has(code));
-      const message = `No lab test has code=${unknownCodes.join(', ')}`;
-      return unknownCodes.length > 0 ? [{ row: rowNumber, field: 'testCodes', message }] : [];
-    }),
-  );
+    const knownTestCodes = new Set((await listAllLabTests(transaction)).map(({ code }) => code));
+    assertNoImportErrors(
+      rows.flatMap(({ rowNumber, item }) => {
+        const unknownCodes = item.testCodes.filter((code) => !knownTestCodes.has(code));
+        const message = `No lab test has code=${unknownCodes.join(', ')}`;
+        return unknownCodes.length > 0 ? [{ row: rowNumber, field: 'testCodes', message }] : [];
+      }),
+    );
 
-  const packages = rows.map(({ item }) => ({ ...item, type: 'labPackage' as const }));
-  await database
-    .transaction()
-    .execute((transaction) => upsertCatalogueItems(transaction, 'packages', packages));
+    const packages = rows.map(({ item }) => ({ ...item, type: 'labPackage' as const }));
+    await upsertCatalogueItems(transaction, 'packages', packages);
+  });
 }
 
 export async function importServices(
   database: Database,
-  rows: ImportRow<ServiceImport>[],
+  partialRows: PartialRow<ServiceImport, 'code'>[],
 ): Promise<void> {
-  assertUniqueRows(rows, ['code']);
+  await database.transaction().execute(async (transaction) => {
+    const rows = await completeRows(
+      transaction,
+      routes.importHomeCareServices,
+      partialRows,
+      listStoredServices,
+    );
 
-  const services = rows.map(({ item }) => item);
-  await database
-    .transaction()
-    .execute((transaction) => upsertCatalogueItems(transaction, 'services', services));
+    const services = rows.map(({ item }) => item);
+    await upsertCatalogueItems(transaction, 'services', services);
+  });
 }

@@ -1,11 +1,9 @@
 import type { PatientImport, PatientKey } from '@portal/contract/patients';
+import { routes } from '@portal/contract/route-table';
 import pg from 'pg';
 import type { Database, Transaction } from '../../database/database.ts';
-import {
-  assertNoImportErrors,
-  assertUniqueRows,
-  type ImportRow,
-} from '../../imports/import-row.ts';
+import { completeRows } from '../../imports/complete-rows.ts';
+import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import {
@@ -14,6 +12,7 @@ import {
 } from '../../profiles/link-confirmed-profiles.ts';
 import { clearMismatchedLinks, clearPatientLinks } from '../../profiles/patient-link-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { listStoredPatients } from './patient-import-repository.ts';
 import { deletePatient } from './patient-repository.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -27,13 +26,18 @@ export const PATIENT_REFERENCE = {
 
 export async function importPatients(
   dependencies: Pick<ServerDependencies, 'database' | 'clock'>,
-  rows: ImportRow<PatientImport>[],
+  partialRows: PartialRow<PatientImport, 'patientNumber'>[],
 ): Promise<void> {
-  assertUniqueRows(rows, ['patientNumber']);
-  const patients = rows.map(({ item }) => ({ ...item, email: item.email ?? null }));
-  const patientNumbers = patients.map((patient) => patient.patientNumber);
+  const patientNumbers = partialRows.map(({ item }) => item.patientNumber);
 
   await dependencies.database.transaction().execute(async (transaction) => {
+    const rows = await completeRows(
+      transaction,
+      routes.importPatients,
+      partialRows,
+      listStoredPatients,
+    );
+    const patients = rows.map(({ item }) => ({ ...item, email: item.email ?? null }));
     await upsertRows(transaction, 'patients', 'patientNumber', patients);
 
     await publishLinkChanges(transaction, await clearMismatchedLinks(transaction, patientNumbers));

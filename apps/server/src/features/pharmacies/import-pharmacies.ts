@@ -1,33 +1,52 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import type { PharmacyImport } from '@portal/contract/pharmacies';
-import {
-  assertNoImportErrors,
-  assertUniqueRows,
-  type ImportRow,
-} from '../../imports/import-row.ts';
+import { routes } from '@portal/contract/route-table';
+import type { Configuration } from '../../configuration.ts';
+import { completeRows } from '../../imports/complete-rows.ts';
+import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { upsertDuties } from './pharmacy-repository.ts';
+import { parseFacilityPhoneNumber } from '../../text/phone-numbers.ts';
+import { listStoredDuties, upsertDuties, type PharmacyDuty } from './pharmacy-repository.ts';
 
-export async function importPharmacies(
-  { database, clock, configuration }: ServerDependencies,
+function convertToDuties(
+  configuration: Configuration,
   rows: ImportRow<PharmacyImport>[],
-): Promise<void> {
-  assertUniqueRows(rows, ['code', 'dutyDate']);
-
+): PharmacyDuty[] {
   const converter = new ImportTimeConverter(configuration.TIME_ZONE);
   const duties = rows.map(({ rowNumber: row, item: { startTime, endTime, ...duty } }) => {
     const endDate = endTime > startTime ? duty.dutyDate : addDays(duty.dutyDate, 1);
 
     return {
       ...duty,
+      // A duty list comes from a third party, so one unusual number does not reject it.
+      phone: parseFacilityPhoneNumber(duty.phone, configuration.PHONE_NUMBER_REGION) ?? duty.phone,
       startsAt: converter.convertTime(duty.dutyDate, startTime, { row, field: 'startTime' }),
       endsAt: converter.convertTime(endDate, endTime, { row, field: 'endTime' }),
     };
   });
   assertNoImportErrors(converter.errors);
 
-  await database
-    .transaction()
-    .execute((transaction) => upsertDuties(transaction, 'backOffice', duties, clock.now()));
+  return duties;
+}
+
+export async function importPharmacies(
+  { database, clock, configuration }: ServerDependencies,
+  partialRows: PartialRow<PharmacyImport, 'code' | 'dutyDate'>[],
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    const rows = await completeRows(
+      transaction,
+      routes.importPharmacies,
+      partialRows,
+      listStoredDuties,
+    );
+
+    await upsertDuties(
+      transaction,
+      'backOffice',
+      convertToDuties(configuration, rows),
+      clock.now(),
+    );
+  });
 }

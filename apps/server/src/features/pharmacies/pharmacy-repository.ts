@@ -11,6 +11,8 @@ import { normalizeSearchText } from '@portal/contract/search-text';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { DB, PharmacySource } from '../../database/tables.generated.ts';
+import type { StoredItem } from '../../imports/import-row.ts';
+import { matchCodes } from '../../imports/reference-repository.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 
 const EARTH_DIAMETER_METERS = 12_742_000;
@@ -90,6 +92,29 @@ export async function listPharmacyCities(database: Database, now: Date): Promise
   return [...cityBySearchText.values()];
 }
 
+type DutyKey = Pick<PharmacyImport, 'code' | 'dutyDate'>;
+
+function buildImportKey(source: PharmacySource, { code, dutyDate }: DutyKey): string {
+  return createHash('sha256').update(`${source} ${dutyDate} ${code}`).digest('hex');
+}
+
+export async function listStoredDuties(
+  database: Database,
+  keys: DutyKey[],
+): Promise<StoredItem<PharmacyImport>[]> {
+  const codeByImportKey = new Map(keys.map((key) => [buildImportKey('backOffice', key), key.code]));
+  const duties = await database
+    .selectFrom('pharmacyDuties')
+    .select(['importKey', 'dutyDate', 'name', 'city', 'district', 'address', 'phone'])
+    .select(['latitude', 'longitude', 'note', 'withdrawn'])
+    .select(sql<string>`to_char(starts_at, 'HH24:MI')`.as('startTime'))
+    .select(sql<string>`to_char(ends_at, 'HH24:MI')`.as('endTime'))
+    .where(matchCodes('importKey', [...codeByImportKey.keys()]))
+    .execute();
+
+  return duties.map((duty) => ({ ...duty, code: codeByImportKey.get(duty.importKey) ?? null }));
+}
+
 /** No two of `duties` may have the same `code` and `dutyDate`. */
 export async function upsertDuties(
   transaction: Transaction,
@@ -99,7 +124,7 @@ export async function upsertDuties(
 ): Promise<void> {
   const rows = duties.map(({ code, note, ...duty }) => ({
     ...duty,
-    importKey: createHash('sha256').update(`${source} ${duty.dutyDate} ${code}`).digest('hex'),
+    importKey: buildImportKey(source, { code, dutyDate: duty.dutyDate }),
     source,
     citySearchText: normalizeSearchText(duty.city),
     districtSearchText: normalizeSearchText(duty.district),

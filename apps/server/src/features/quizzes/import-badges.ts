@@ -1,16 +1,27 @@
 import type { BadgeImport } from '@portal/contract/quizzes';
+import { routes } from '@portal/contract/route-table';
 import type { Database } from '../../database/database.ts';
-import { assertUniqueRows, type ImportRow } from '../../imports/import-row.ts';
+import { completeRows } from '../../imports/complete-rows.ts';
+import type { PartialRow } from '../../imports/import-row.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
+import { listStoredBadges } from './quiz-import-repository.ts';
 
 export async function importBadges(
   database: Database,
-  rows: ImportRow<BadgeImport>[],
+  partialRows: PartialRow<BadgeImport, 'code'>[],
 ): Promise<void> {
-  assertUniqueRows(rows, ['code']);
+  await database.transaction().execute(async (transaction) => {
+    const rows = await completeRows(
+      transaction,
+      routes.importBadges,
+      partialRows,
+      listStoredBadges,
+    );
 
-  const badges = rows.map(({ item }) => ({ ...item, turkishName: item.turkishName ?? item.name }));
-  await database
-    .transaction()
-    .execute((transaction) => upsertRows(transaction, 'badges', 'code', badges));
+    const badges = rows.map(({ item }) => ({
+      ...item,
+      turkishName: item.turkishName ?? item.name,
+    }));
+    await upsertRows(transaction, 'badges', 'code', badges);
+  });
 }

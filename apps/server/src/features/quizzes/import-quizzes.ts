@@ -1,15 +1,14 @@
 import { createHash } from 'node:crypto';
 import type { InputError } from '@portal/contract/errors';
 import { MAX_QUESTION_COUNT, type QuestionImport } from '@portal/contract/quizzes';
+import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { Database } from '../../database/database.ts';
-import {
-  assertNoImportErrors,
-  assertUniqueRows,
-  type ImportRow,
-} from '../../imports/import-row.ts';
+import { completeRows } from '../../imports/complete-rows.ts';
+import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
+import { listStoredQuestions, type QuestionKeyField } from './quiz-import-repository.ts';
 import type { StoredQuestion } from './quiz-repository.ts';
 
 /** Every row of one quiz must have the same value in these fields. */
@@ -97,23 +96,32 @@ function computeRevision(questions: StoredQuestion[]): string {
   return createHash('sha256').update(JSON.stringify(visibleContent)).digest('base64url');
 }
 
-export async function importQuizzes(database: Database, rows: QuestionRow[]): Promise<void> {
-  assertUniqueRows(rows, ['code', 'question', 'option1']);
-  const importedQuizzes = groupRowsByQuiz(rows);
-  const articleIdByQuizCode = await resolveArticleIds(database, importedQuizzes);
+export async function importQuizzes(
+  database: Database,
+  partialRows: PartialRow<QuestionImport, QuestionKeyField>[],
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    const rows = await completeRows(
+      transaction,
+      routes.importQuizzes,
+      partialRows,
+      listStoredQuestions,
+    );
 
-  const quizzes = importedQuizzes.map(({ firstRow: { item }, questions }) => ({
-    code: item.code,
-    articleId: articleIdByQuizCode.get(item.code) ?? null,
-    language: item.language ?? null,
-    title: item.title,
-    titleSearchText: normalizeSearchText(item.title),
-    notice: item.notice || null,
-    questions: JSON.stringify(questions),
-    revision: computeRevision(questions),
-    withdrawn: item.withdrawn,
-  }));
-  await database
-    .transaction()
-    .execute((transaction) => upsertRows(transaction, 'quizzes', 'code', quizzes));
+    const importedQuizzes = groupRowsByQuiz(rows);
+    const articleIdByQuizCode = await resolveArticleIds(transaction, importedQuizzes);
+
+    const quizzes = importedQuizzes.map(({ firstRow: { item }, questions }) => ({
+      code: item.code,
+      articleId: articleIdByQuizCode.get(item.code) ?? null,
+      language: item.language ?? null,
+      title: item.title,
+      titleSearchText: normalizeSearchText(item.title),
+      notice: item.notice || null,
+      questions: JSON.stringify(questions),
+      revision: computeRevision(questions),
+      withdrawn: item.withdrawn,
+    }));
+    await upsertRows(transaction, 'quizzes', 'code', quizzes);
+  });
 }

@@ -1,17 +1,16 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import type { InputError } from '@portal/contract/errors';
+import { routes } from '@portal/contract/route-table';
 import type { SlotImport, SlotKey } from '@portal/contract/slots';
-import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
-import {
-  assertNoImportErrors,
-  assertUniqueRows,
-  type ImportRow,
-} from '../../imports/import-row.ts';
+import type { Database } from '../../database/database.ts';
+import { completeRows } from '../../imports/complete-rows.ts';
+import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import {
   listOverlaps,
+  listStoredSlots,
   lockStoredSlots,
   markSlotsWithdrawn,
   upsertSlots,
@@ -39,10 +38,11 @@ function createBookedSlotError({ rowNumber }: { rowNumber: number }): InputError
 }
 
 async function convertToSlotRows(
-  { database, configuration }: Dependencies,
+  database: Database,
   rows: ImportRow<SlotImport>[],
+  timeZone: string,
 ): Promise<SlotRow[]> {
-  const converter = new ImportTimeConverter(configuration.TIME_ZONE);
+  const converter = new ImportTimeConverter(timeZone);
   const resolvedRows = await resolveReferences(database, rows, DOCTOR_REFERENCE);
 
   const slots = resolvedRows.map(({ rowNumber, item }) => {
@@ -64,15 +64,13 @@ async function convertToSlotRows(
 }
 
 export async function importSlots(
-  dependencies: Dependencies,
-  rows: ImportRow<SlotImport>[],
+  { database, configuration }: Dependencies,
+  partialRows: PartialRow<SlotImport, keyof SlotKey>[],
 ): Promise<void> {
-  assertUniqueRows(rows, ['doctorCode', 'date', 'startTime']);
-  const slots = await convertToSlotRows(dependencies, rows);
-
-  await dependencies.database.transaction().execute(async (transaction) => {
-    // Concurrent imports would not see each other's slots in the overlap check.
-    await acquireAdvisoryLock(transaction, 'import:slots');
+  await database.transaction().execute(async (transaction) => {
+    // The lock that this takes also keeps a concurrent import out of the overlap check.
+    const rows = await completeRows(transaction, routes.importSlots, partialRows, listStoredSlots);
+    const slots = await convertToSlotRows(transaction, rows, configuration.TIME_ZONE);
 
     const storedSlots = await lockStoredSlots(transaction, slots);
     const changedBookedSlots = slots.filter(({ rowNumber, kind, endsAt }) => {

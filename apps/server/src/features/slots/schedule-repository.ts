@@ -1,6 +1,7 @@
-import type { AppointmentKind } from '@portal/contract/slots';
+import type { AppointmentKind, SlotImport, SlotKey } from '@portal/contract/slots';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
+import type { StoredItem } from '../../imports/import-row.ts';
 
 export interface SlotKeyRow {
   rowNumber: number;
@@ -55,6 +56,25 @@ export async function lockStoredSlots(
   `.execute(transaction);
 
   return new Map(result.rows.map((slot) => [slot.rowNumber, slot]));
+}
+
+export async function listStoredSlots(
+  transaction: Transaction,
+  keys: SlotKey[],
+): Promise<StoredItem<SlotImport>[]> {
+  const result = await sql<SlotImport>`
+    select doctor_code, date, start_time, to_char(slots.ends_at, 'HH24:MI') as end_time, slots.kind
+    from unnest(
+      ${keys.map((key) => key.doctorCode)}::text[],
+      ${keys.map((key) => key.date)}::text[],
+      ${keys.map((key) => key.startTime)}::text[]
+    ) as keys (doctor_code, date, start_time)
+    join doctors on doctors.code = doctor_code
+    join slots on slots.doctor_id = doctors.id
+      and slots.starts_at = (date::date + start_time::time)::timestamptz
+  `.execute(transaction);
+
+  return result.rows;
 }
 
 export async function upsertSlots(transaction: Transaction, rows: SlotRow[]): Promise<void> {

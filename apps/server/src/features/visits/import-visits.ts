@@ -1,13 +1,11 @@
+import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { FollowUpImport, Retraction, VisitImport } from '@portal/contract/visits';
 import type { Insertable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Visits } from '../../database/tables.generated.ts';
-import {
-  assertNoImportErrors,
-  assertUniqueRows,
-  type ImportRow,
-} from '../../imports/import-row.ts';
+import { completeRows } from '../../imports/complete-rows.ts';
+import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
@@ -16,7 +14,13 @@ import { recordAttendance } from '../appointments/attendance/record-attendance.t
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { resolveAppointments } from './resolve-appointments.ts';
 import { applyVisitChanges } from './visit-changes.ts';
-import { deleteRecords, listDoctorUnitCodes, type VisitTable } from './visit-import-repository.ts';
+import {
+  deleteRecords,
+  listDoctorUnitCodes,
+  listStoredFollowUps,
+  listStoredVisits,
+  type VisitTable,
+} from './visit-import-repository.ts';
 
 async function fillUnitCodes(
   database: Database,
@@ -70,11 +74,15 @@ async function convertToVisits(
 
 export async function importVisits(
   dependencies: ServerDependencies,
-  rows: ImportRow<VisitImport>[],
+  partialRows: PartialRow<VisitImport, 'code'>[],
 ): Promise<void> {
-  assertUniqueRows(rows, ['code']);
-
-  await applyVisitChanges(dependencies, 'visits', rows, async (transaction) => {
+  await applyVisitChanges(dependencies, 'visits', partialRows, async (transaction) => {
+    const rows = await completeRows(
+      transaction,
+      routes.importVisits,
+      partialRows,
+      listStoredVisits,
+    );
     const visits = await convertToVisits(transaction, rows, dependencies.configuration.TIME_ZONE);
 
     // This locks the appointments in id order, before the upsert would lock them in row order.
@@ -87,11 +95,15 @@ export async function importVisits(
 
 export async function importFollowUps(
   dependencies: ServerDependencies,
-  rows: ImportRow<FollowUpImport>[],
+  partialRows: PartialRow<FollowUpImport, 'code'>[],
 ): Promise<void> {
-  assertUniqueRows(rows, ['code']);
-
-  await applyVisitChanges(dependencies, 'followUps', rows, async (transaction) => {
+  await applyVisitChanges(dependencies, 'followUps', partialRows, async (transaction) => {
+    const rows = await completeRows(
+      transaction,
+      routes.importFollowUps,
+      partialRows,
+      listStoredFollowUps,
+    );
     const resolvedRows = await resolveReferences(transaction, rows, {
       field: 'visitCode',
       table: 'visits',

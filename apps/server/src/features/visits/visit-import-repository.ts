@@ -1,5 +1,8 @@
+import type { FollowUpImport, VisitImport } from '@portal/contract/visits';
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
+import type { PartialItem, StoredItem } from '../../imports/import-row.ts';
+import { matchCodes } from '../../imports/reference-repository.ts';
 
 export type VisitTable = 'visits' | 'followUps';
 
@@ -53,5 +56,44 @@ export async function deleteRecords(
   await transaction
     .deleteFrom(table)
     .where(sql<boolean>`id = any (${ids})`)
+    .execute();
+}
+
+/** A unit that is only the default of the stored doctor is not kept when the doctor is corrected. */
+export async function listStoredVisits(
+  database: Database,
+  items: PartialItem<VisitImport, 'code'>[],
+): Promise<StoredItem<VisitImport>[]> {
+  const doctorCodeByVisitCode = new Map(items.map(({ code, doctorCode }) => [code, doctorCode]));
+  const visits = await database
+    .selectFrom('visits')
+    .innerJoin('patients', 'patients.id', 'visits.patientId')
+    .innerJoin('doctors', 'doctors.id', 'visits.doctorId')
+    .innerJoin('units', 'units.id', 'visits.unitId')
+    .select(['visits.code', 'patientNumber', 'summary', 'appointmentId'])
+    .select(['doctors.code as doctorCode', 'units.code as unitCode'])
+    .select(sql<string>`visited_at::date`.as('date'))
+    .select(sql<string>`to_char(visited_at, 'HH24:MI')`.as('time'))
+    .select(sql<boolean>`visits.unit_id = doctors.unit_id`.as('hasDefaultUnit'))
+    .where(matchCodes('visits.code', [...doctorCodeByVisitCode.keys()]))
+    .execute();
+
+  return visits.map(({ hasDefaultUnit, ...visit }) => {
+    const doctorCode = doctorCodeByVisitCode.get(visit.code) ?? visit.doctorCode;
+    return hasDefaultUnit && doctorCode !== visit.doctorCode ? { ...visit, unitCode: null } : visit;
+  });
+}
+
+export function listStoredFollowUps(
+  database: Database,
+  keys: { code: string }[],
+): Promise<StoredItem<FollowUpImport>[]> {
+  const codes = keys.map((key) => key.code);
+
+  return database
+    .selectFrom('followUps')
+    .innerJoin('visits', 'visits.id', 'followUps.visitId')
+    .select(['followUps.code', 'visits.code as visitCode', 'dueDate', 'description', 'status'])
+    .where(matchCodes('followUps.code', codes))
     .execute();
 }

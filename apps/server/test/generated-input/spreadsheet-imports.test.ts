@@ -1,7 +1,9 @@
+import { routes } from '@portal/contract/route-table';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { createTestServer } from '../support/test-server.ts';
-import { buildArbitraryCsv } from './arbitrary-csv.ts';
+import { XLSX_MEDIA_TYPE } from '../support/xlsx-files.ts';
+import { buildArbitraryCsv, buildArbitraryWorkbook } from './arbitrary-spreadsheet.ts';
 import { checkGeneratedImports, expectReadablePatientViews } from './import-checks.ts';
 import { importCollections, listKnownValues, publishKnownRecords } from './import-fixtures.ts';
 
@@ -24,3 +26,15 @@ test.each(importCollections)(
     await expectReadablePatientViews(server, user);
   },
 );
+
+// Pharmacies have text, number, boolean, date and time cells.
+test('a generated workbook is imported, or refused without a change', async () => {
+  const countByStatus = await checkGeneratedImports(server, {
+    collection: 'pharmacies',
+    contentType: XLSX_MEDIA_TYPE,
+    body: buildArbitraryWorkbook(routes.importPharmacies.itemSchema, listKnownValues),
+    inputCount: 40,
+  });
+
+  expect(countByStatus[200]).toBeGreaterThan(0);
+});

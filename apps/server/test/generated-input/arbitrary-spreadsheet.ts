@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { buildSheet, buildWorkbook, createTypedCell } from '../support/xlsx-files.ts';
 import { corruptSomeBodies } from './arbitrary-bytes.ts';
 import { boundaryValue, buildArbitraryInput, formatValue, mixInFaults } from './arbitrary-input.ts';
 
@@ -61,19 +62,31 @@ function formatCell(value: unknown) {
   return Array.isArray(value) ? value.map(formatValue).join('|') : formatValue(value);
 }
 
-/** Generates the bytes of a CSV file whose rows mostly satisfy `itemSchema`. */
-export function buildArbitraryCsv(itemSchema, listKnownValues) {
+/** Generates a header and rows that mostly satisfy `itemSchema`. */
+function buildArbitraryTable(itemSchema, listKnownValues) {
   const fields = Object.keys(itemSchema.shape);
   const row = buildArbitraryInput(itemSchema, listKnownValues).map((item) =>
     fields.map((field) => formatCell(item[field])),
   );
-  const file = fc.record({
-    header: changeSomeRows(fc.constant(fields)),
-    rows: fc.array(changeSomeRows(row), { minLength: 1, maxLength: 2 }),
-    dialect,
-  });
 
-  return corruptSomeBodies(
-    file.map(({ header, rows, dialect }) => encodeTable([header, ...rows], dialect)),
+  return fc
+    .record({
+      header: changeSomeRows(fc.constant(fields)),
+      rows: fc.array(changeSomeRows(row), { minLength: 1, maxLength: 2 }),
+    })
+    .map(({ header, rows }) => [header, ...rows]);
+}
+
+export function buildArbitraryCsv(itemSchema, listKnownValues) {
+  const file = fc.tuple(buildArbitraryTable(itemSchema, listKnownValues), dialect);
+
+  return corruptSomeBodies(file.map(([rows, dialect]) => encodeTable(rows, dialect)));
+}
+
+export function buildArbitraryWorkbook(itemSchema, listKnownValues) {
+  const sheet = buildArbitraryTable(itemSchema, listKnownValues).map((rows) =>
+    Buffer.from(buildSheet(rows.map((cells) => cells.map(createTypedCell)))),
   );
+
+  return corruptSomeBodies(corruptSomeBodies(sheet).map((xml) => buildWorkbook([xml.toString()])));
 }

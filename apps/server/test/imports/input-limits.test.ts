@@ -1,0 +1,83 @@
+import { routes } from '@portal/contract/route-table';
+import { expect, test } from 'vitest';
+import { importCsv, importJson, postImport } from '../support/import-requests.ts';
+import { createTestServer } from '../support/test-server.ts';
+
+const server = await createTestServer();
+
+const HEADER = 'patientNumber,name,birthDate,identityNumber\n';
+const ROW = 'P1,Leyla,1961-08-24,20000000001';
+
+function buildNestedJson(depth) {
+  return `{"items":${'['.repeat(depth)}${']'.repeat(depth)}}`;
+}
+
+test('imports one row that 10 million line breaks follow', async () => {
+  const { body } = await importCsv(server, 'patients', HEADER + ROW + '\n'.repeat(10_000_000));
+
+  expect(body).toEqual({ rowCount: 1, ignoredFields: [] });
+});
+
+test('refuses more empty rows than a spreadsheet can have', async () => {
+  const { body } = await importCsv(server, 'patients', HEADER + '\n'.repeat(1_100_000) + ROW);
+
+  expect(body.message).toContain('exceeds 1048576 rows');
+});
+
+test.each(['patients', 'fhir-bundles'])(
+  '%s refuses JSON that is nested 5 million deep',
+  async (collection) => {
+    const { body } = await postImport(
+      server,
+      collection,
+      'application/json',
+      buildNestedJson(5_000_000),
+    );
+
+    expect(body.message).toContain('nested more than 64 levels');
+  },
+);
+
+test('a public route refuses deeply nested JSON', async () => {
+  const response = await fetch(server.url + routes.createSession.path, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: buildNestedJson(64),
+  });
+
+  expect((await response.json()).message).toContain('nested more than 64 levels');
+});
+
+test('refuses JSON with millions of values', async () => {
+  const { body } = await postImport(
+    server,
+    'fhir-bundles',
+    'application/json',
+    `[${'0,'.repeat(3_000_000)}0]`,
+  );
+
+  expect(body.message).toContain('exceeds 2000000 values');
+});
+
+test('does not count the brackets in a string as nesting', async () => {
+  const name = `\\"${'['.repeat(100)}`;
+
+  const { status } = await importJson(server, 'patients', [
+    { patientNumber: 'P2', name, birthDate: '1961-08-24', identityNumber: '20000000002' },
+  ]);
+
+  expect(status).toBe(200);
+});
+
+test('stores every row of an import that spans several batches', async () => {
+  const rows = Array.from(
+    { length: 2001 },
+    (_value, index) => `B${index},Batch,1961-08-24,20000000003`,
+  );
+
+  await importCsv(server, 'patients', HEADER + rows.join('\n'));
+
+  expect(
+    await server.database.selectFrom('patients').select('id').where('name', '=', 'Batch').execute(),
+  ).toHaveLength(2001);
+});

@@ -1,0 +1,248 @@
+import { createPdf } from '@portal/test-support/pdf';
+import { beforeEach, expect, test } from 'vitest';
+import { importCsv, importJson } from '../support/import-requests.ts';
+import { sendDuringRowLock } from '../support/row-locks.ts';
+import { readAllRows } from '../support/stored-values.ts';
+import { createTestServer } from '../support/test-server.ts';
+
+const server = await createTestServer();
+
+const KEY = { code: 'A' };
+const PATIENT_KEY = { patientNumber: 'A' };
+const SLOT_KEY = { doctorCode: 'A', date: '2027-03-01', startTime: '09:00' };
+const DUTY_KEY = { code: 'A', dutyDate: '2027-03-01' };
+const QUESTION_KEY = { code: 'A', question: 'How long?', option1: '2 s' };
+const ANSWERS = { option2: '5 s', option3: '10 s', option4: '20 s', correctOption: 4 };
+const FACILITY = {
+  name: 'Moda',
+  city: 'İstanbul',
+  district: 'Kadıköy',
+  address: 'Sokak 3',
+  latitude: 40.98,
+  longitude: 29.02,
+  phone: '+902160000009',
+};
+const CONTENT = { title: 'Hands', language: 'tr', notice: 'Sample', withdrawn: true };
+const PRICED_ITEM = {
+  name: 'Iron',
+  price: '19.05',
+  currency: 'TRY',
+  description: 'Fasting',
+  available: false,
+};
+const DOCTOR = {
+  name: 'Işıl',
+  title: 'Dr.',
+  biography: 'Sample',
+  languages: ['tr'],
+  videoEnabled: true,
+};
+
+// Each entry has a collection, a key and the other fields. No optional field has its default.
+const RECORDS = [
+  ['hospitals', KEY, FACILITY],
+  ['units', KEY, { hospitalCode: 'A', name: 'Neurology', description: 'Headache' }],
+  ['units', { code: 'B' }, { hospitalCode: 'A', name: 'Cardiology', description: '' }],
+  ['doctors', KEY, { ...DOCTOR, unitCode: 'A', photoUrl: 'https://hospital.example/a.jpg' }],
+  ['doctors', { code: 'B' }, { ...DOCTOR, unitCode: 'B' }],
+  ['slots', SLOT_KEY, { endTime: '09:20', kind: 'video' }],
+  [
+    'patients',
+    PATIENT_KEY,
+    {
+      name: 'Leyla',
+      birthDate: '1961-08-24',
+      identityNumber: '20000000001',
+      email: 'leyla@hospital.example',
+    },
+  ],
+  [
+    'visits',
+    KEY,
+    {
+      ...PATIENT_KEY,
+      doctorCode: 'A',
+      unitCode: 'B',
+      date: '2026-11-16',
+      time: '00:30',
+      summary: 'Migraine',
+    },
+  ],
+  [
+    'follow-ups',
+    KEY,
+    { visitCode: 'A', dueDate: '2027-02-15', description: 'Review', status: 'done' },
+  ],
+  [
+    'documents',
+    KEY,
+    {
+      ...PATIENT_KEY,
+      visitCode: 'A',
+      category: 'prescription',
+      date: '2026-11-16',
+      facility: 'Moda',
+      note: 'Daily',
+      rxNames: ['Aspirin'],
+      contentBase64: createPdf().toString('base64'),
+    },
+  ],
+  ['lab-tests', KEY, PRICED_ITEM],
+  ['lab-packages', KEY, { ...PRICED_ITEM, name: 'Anaemia', testCodes: ['A'] }],
+  ['home-care-services', KEY, { ...PRICED_ITEM, name: 'Injection', type: 'nurseVisit' }],
+  [
+    'pharmacies',
+    DUTY_KEY,
+    { ...FACILITY, startTime: '19:00', endTime: '00:00', note: 'Ring', withdrawn: true },
+  ],
+  [
+    'articles',
+    KEY,
+    { ...CONTENT, topic: 'Prevention', body: 'Use soap.', publishedDate: '2027-01-04' },
+  ],
+  ['quizzes', QUESTION_KEY, { ...CONTENT, ...ANSWERS, articleCode: 'A', explanation: 'Germs' }],
+  [
+    'badges',
+    KEY,
+    { name: 'Ten', turkishName: 'On', ruleType: 'quizzesPassed', threshold: 10, withdrawn: true },
+  ],
+];
+
+async function publishItem(collection, item) {
+  const { body } = await importJson(server, collection, [item]);
+  expect(body).toEqual({ rowCount: 1, ignoredFields: [] });
+}
+
+async function readColumn(table, column, key = {}) {
+  const row = await server.database
+    .selectFrom(table)
+    .select(column)
+    .where((builder) => builder.and(key))
+    .executeTakeFirstOrThrow();
+  return row[column];
+}
+
+beforeEach(async () => {
+  for (const [collection, key, fields] of RECORDS)
+    await publishItem(collection, { ...key, ...fields });
+});
+
+test.each(RECORDS)(
+  'a row of %s that has only the key %o changes nothing',
+  async (collection, key) => {
+    const expectedRows = await readAllRows(server.database);
+
+    await publishItem(collection, key);
+
+    expect(await readAllRows(server.database)).toEqual(expectedRows);
+  },
+);
+
+test('a file without the email column keeps the address', async () => {
+  await importCsv(
+    server,
+    'patients',
+    'patientNumber,name,birthDate,identityNumber\nA,Leyla Kaya,1961-08-24,20000000001',
+  );
+
+  expect(await server.database.selectFrom('patients').select(['name', 'email']).execute()).toEqual([
+    { name: 'Leyla Kaya', email: 'leyla@hospital.example' },
+  ]);
+});
+
+test('an empty cell clears the value', async () => {
+  await importCsv(server, 'patients', 'patientNumber,email\nA,');
+
+  expect(await readColumn('patients', 'email')).toBeNull();
+});
+
+test.each([
+  ['doctors', 'photoUrl', null, 'doctors'],
+  ['doctors', 'biography', '', 'doctors'],
+  ['follow-ups', 'status', 'planned', 'followUps'],
+  ['documents', 'rxNames', [], 'documents'],
+  ['articles', 'withdrawn', false, 'articles'],
+])('null in %s resets %s to %o', async (collection, field, expected, table) => {
+  await publishItem(collection, { ...KEY, [field]: null });
+
+  expect(await readColumn(table, field, KEY)).toEqual(expected);
+});
+
+test('the search text has both the kept and the changed values', async () => {
+  await publishItem('documents', { ...KEY, facility: 'Fener' });
+
+  expect(await readColumn('documents', 'searchText')).toBe('fener daily aspirin');
+});
+
+test('the end of a duty follows from the kept start time', async () => {
+  await publishItem('pharmacies', { ...DUTY_KEY, endTime: '09:00' });
+
+  expect(await readColumn('pharmacyDuties', 'endsAt')).toBe('2027-03-02T09:00:00+03:00');
+});
+
+test('a quiz keeps its notice when its questions are replaced', async () => {
+  await publishItem('quizzes', { ...QUESTION_KEY, ...ANSWERS, question: 'For how long?' });
+
+  expect(await readColumn('quizzes', 'notice')).toBe('Sample');
+});
+
+test('a badge without a Turkish name is renamed in both languages', async () => {
+  await publishItem('badges', { ...KEY, turkishName: null });
+
+  await publishItem('badges', { ...KEY, name: 'Ten passed' });
+
+  expect(await readColumn('badges', 'turkishName', KEY)).toBe('Ten passed');
+});
+
+test("a visit in its doctor's unit moves to the unit of a corrected doctor", async () => {
+  await publishItem('visits', { ...KEY, unitCode: null });
+
+  await publishItem('visits', { ...KEY, doctorCode: 'B' });
+
+  expect(await readColumn('visits', 'unitId')).toBe(await readColumn('units', 'id', { code: 'B' }));
+});
+
+test('an omitted field keeps the value of a concurrent import', async () => {
+  const id = await readColumn('patients', 'id');
+
+  await sendDuringRowLock(server, { table: 'patients', id }, [
+    () => publishItem('patients', { ...PATIENT_KEY, email: 'new@hospital.example' }),
+    () => publishItem('patients', { ...PATIENT_KEY, name: 'Leyla Kaya' }),
+  ]);
+
+  expect(await server.database.selectFrom('patients').select(['name', 'email']).execute()).toEqual([
+    { name: 'Leyla Kaya', email: 'new@hospital.example' },
+  ]);
+});
+
+test.each([
+  [
+    'a new record without a required field',
+    'units',
+    { code: 'NEW', hospitalCode: 'A', description: '' },
+    'name: The column or key is missing, and a new record requires it',
+  ],
+  ['a row without its key', 'units', { name: 'Neurology' }, 'code: The value is missing'],
+  [
+    'null in a field that needs a value',
+    'units',
+    { ...KEY, name: null },
+    'name: The value is missing',
+  ],
+  [
+    'a misspelled required field',
+    'lab-tests',
+    { ...KEY, name: 'Iron', currency: 'TRY', prise: '5' },
+    'price: The column or key is missing; rename or remove the unknown ones: prise',
+  ],
+  [
+    'a partial row that breaks a rule between fields',
+    'slots',
+    { ...SLOT_KEY, endTime: '23:00' },
+    'endTime: Expected endTime to be 1 to 480 minutes',
+  ],
+])('refuses %s', async (_cause, collection, item, expectedMessage) => {
+  const { body } = await importJson(server, collection, [item]);
+
+  expect(body.message).toContain(expectedMessage);
+});

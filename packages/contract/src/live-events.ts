@@ -7,7 +7,8 @@ export const UNAUTHENTICATED_CLOSE_CODE = 4401;
 /** The first message that a client sends. A token in the URL would reach proxy logs. */
 export const authenticationMessageSchema = z.object({ token: z.string() });
 
-type LiveEventTopic =
+export type LiveEventTopic =
+  | 'account'
   | 'appointments'
   | 'documents'
   | 'homeCare'

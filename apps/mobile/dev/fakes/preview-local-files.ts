@@ -15,8 +15,10 @@ export const previewLocalFiles: LocalFiles = {
 
   hasFile: (uri) => previewFiles.has(uri),
 
-  copyFile: async (sourceUri, destinationUri) => {
-    previewFiles.set(destinationUri, readPreviewFile(sourceUri));
+  readFile: async (uri) => new Uint8Array(await readPreviewFile(uri).arrayBuffer()),
+
+  writeFile: async (uri, content) => {
+    previewFiles.set(uri, new Blob([content.slice()]));
   },
 
   deleteFile: (uri) => previewFiles.delete(uri),

@@ -5,9 +5,11 @@ import type { FileLocation, LocalFiles } from '../ports/local-files';
 // The cache directories in which Expo modules leave copies. `uploads` holds iOS multipart bodies.
 const LIBRARY_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'uploads'];
 
+const AREAS: FileLocation['area'][] = ['queue', 'uploads', 'downloads'];
+
 function getAreaDirectory(area: FileLocation['area']): Directory {
   // iOS backs up Paths.document, and expo-file-system cannot exclude a file. Android has backups off.
-  const isPersistent = area === 'uploads' && Platform.OS === 'android';
+  const isPersistent = area === 'queue' || (area === 'uploads' && Platform.OS === 'android');
   return new Directory(isPersistent ? Paths.document : Paths.cache, `profile-${area}`);
 }
 
@@ -25,13 +27,14 @@ export const deviceLocalFiles: LocalFiles = {
 
   hasFile: (uri) => new File(uri).exists,
 
-  copyFile: (sourceUri, destinationUri) =>
-    new File(sourceUri).copy(new File(destinationUri), { overwrite: true }),
+  readFile: (uri) => new File(uri).bytes(),
+
+  writeFile: (uri, content) => new File(uri).write(content),
 
   deleteFile: (uri) => deleteEntry(new File(uri)),
 
   retainProfiles: async (profileIds) => {
-    const profileDirectories = [getAreaDirectory('uploads'), getAreaDirectory('downloads')]
+    const profileDirectories = AREAS.map(getAreaDirectory)
       .filter((directory) => directory.exists)
       .flatMap((directory) => directory.list());
     for (const directory of profileDirectories) {

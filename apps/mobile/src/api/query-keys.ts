@@ -18,6 +18,20 @@ export function getQueryProfileId([profileId]: QueryKey): string | null {
   return typeof profileId === 'string' ? profileId : null;
 }
 
+export function getQueryInput([, , input]: QueryKey): { params?: Record<string, string> } {
+  return input as { params?: Record<string, string> };
+}
+
+export function isRouteQuery([, path]: QueryKey, route: RouteDefinition): boolean {
+  return path === route.path;
+}
+
+export function findQueryRoute(queryKey: QueryKey): RouteDefinition | undefined {
+  return Object.values<RouteDefinition>(routes).find(
+    (route) => route.method === 'GET' && isRouteQuery(queryKey, route),
+  );
+}
+
 /** True for the queries that the app needs to draw Home. */
 export function isStartupQuery([, path]: QueryKey): boolean {
   return STARTUP_PATHS.includes(path);

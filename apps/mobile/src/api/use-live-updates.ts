@@ -1,25 +1,21 @@
 import { SECOND_MS } from '@portal/contract/durations';
-import type { LiveEvent } from '@portal/contract/live-events';
-import { useIsRestoring, useQueryClient, type QueryFilters } from '@tanstack/react-query';
+import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useConnection } from '../offline/connection-provider';
 import { useDependencies } from '../ports/portal-dependencies';
 import { useIsInForeground } from '../react/use-is-in-foreground';
 import { useSession } from '../session/session-context';
+import { useAccountCache } from './account-cache-provider';
+import { isKnownTopic } from './data-changes';
 import { connectToLiveEvents } from './live-event-connection';
-import { refetchAfterChange } from './refetch-after-change';
 
 // Some networks block WebSockets. The app then refetches without one after this time.
 const SOCKET_READY_TIMEOUT_MS = 2 * SECOND_MS;
 
-function buildEventFilter({ topic, profileId }: LiveEvent): QueryFilters {
-  return profileId && topic !== 'profiles' ? { queryKey: [profileId] } : {};
-}
-
 /** Refetches when the server reports a change, and after every period without a connection. */
 export function useLiveUpdates(): void {
   const dependencies = useDependencies();
-  const queryClient = useQueryClient();
+  const cache = useAccountCache();
   const { token } = useSession();
   const { isOnline } = useConnection();
   const isInForeground = useIsInForeground();
@@ -31,14 +27,15 @@ export function useLiveUpdates(): void {
 
     function refetchAllQueries(): void {
       clearTimeout(fallbackTimer);
-      void refetchAfterChange(queryClient);
+      void cache.refetchAllQueries();
     }
     const fallbackTimer = setTimeout(refetchAllQueries, SOCKET_READY_TIMEOUT_MS);
 
     const disconnect = connectToLiveEvents(dependencies, token, {
       onMessage: (message) => {
-        if (message.type === 'ready') refetchAllQueries();
-        else void refetchAfterChange(queryClient, buildEventFilter(message));
+        if (message.type === 'changed' && isKnownTopic(message.topic))
+          void cache.applyChange(message);
+        else refetchAllQueries();
       },
       // The refetch gets a 401 response if the session has ended, which signs the user out.
       onTokenRefused: refetchAllQueries,
@@ -48,5 +45,5 @@ export function useLiveUpdates(): void {
       clearTimeout(fallbackTimer);
       disconnect();
     };
-  }, [dependencies, queryClient, token, shouldConnect]);
+  }, [dependencies, cache, token, shouldConnect]);
 }

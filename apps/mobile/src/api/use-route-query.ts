@@ -3,6 +3,7 @@ import type { Page } from '@portal/contract/pagination';
 import type { RouteDefinition, RouteInput, RouteOutput } from '@portal/contract/route';
 import { routes } from '@portal/contract/route-table';
 import {
+  hashKey,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -12,7 +13,10 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useSession } from '../session/session-context';
+import { useAccountCache } from './account-cache-provider';
+import { buildPagedQueryOptions, type PageItem } from './paged-query-options';
 import { buildQueryKey, getQueryProfileId } from './query-keys';
 
 interface RouteQueryOptions {
@@ -23,9 +27,6 @@ interface RouteQueryOptions {
   gcTime?: number;
   refetchInterval?: number | false;
 }
-
-type PageItem<Route extends RouteDefinition> =
-  RouteOutput<Route> extends Page<infer Item> ? Item : never;
 
 /** `data` is the items of all loaded pages. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
@@ -48,17 +49,30 @@ function useQueryOptions(
   return { ...options, queryKey, meta: { isPersisted, isRelativeData } };
 }
 
+/** A screen that opens on outdated data waits for the refetch. See `AccountCache`. */
+function useCurrentResult<Result extends { isFetchedAfterMount: boolean }>(
+  queryKey: QueryKey,
+  result: Result,
+): Result {
+  const cache = useAccountCache();
+  const queryHash = hashKey(queryKey);
+  const wasOutdatedAtMount = useMemo(() => cache.isOutdated(queryHash), [cache, queryHash]);
+
+  return wasOutdatedAtMount && !result.isFetchedAfterMount
+    ? { ...result, data: undefined }
+    : result;
+}
+
 export function useRouteQuery<Route extends RouteDefinition>(
   route: Route,
   input: RouteInput<Route>,
   options: RouteQueryOptions = {},
 ): UseQueryResult<RouteOutput<Route>> {
   const { api } = useSession();
+  const queryOptions = useQueryOptions(route, input, options);
+  const result = useQuery({ ...queryOptions, queryFn: () => api.callRoute(route, input) });
 
-  return useQuery({
-    ...useQueryOptions(route, input, options),
-    queryFn: () => api.callRoute(route, input),
-  });
+  return useCurrentResult(queryOptions.queryKey, result);
 }
 
 function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
@@ -72,16 +86,18 @@ export function usePagedRouteQuery<Route extends RouteDefinition>(
   options: RouteQueryOptions = {},
 ): PagedQuery<PageItem<Route>> {
   const { api } = useSession();
-
-  return useInfiniteQuery({
-    ...useQueryOptions(route, input, options),
-    queryFn: ({ pageParam: cursor }) =>
-      api.callRoute(route, {
-        ...input,
-        query: { ...input.query, cursor: cursor ?? undefined },
-      }) as Promise<Page<PageItem<Route>>>,
-    initialPageParam: null as string | null,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
+  const queryOptions = useQueryOptions(route, input, options);
+  const result = useInfiniteQuery({
+    ...queryOptions,
+    ...buildPagedQueryOptions(api, route, input),
     select: flattenPages,
   });
+
+  // By default the next page cancels a refetch, which would leave the earlier pages outdated.
+  async function fetchNextPage(): Promise<PagedQuery<PageItem<Route>>> {
+    if (result.isRefetching) await result.refetch({ cancelRefetch: false });
+    return result.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return useCurrentResult(queryOptions.queryKey, { ...result, fetchNextPage });
 }

@@ -2,7 +2,7 @@ import type { PortalDependencies } from '../ports/portal-dependencies';
 import type { KeyValueStorage } from '../ports/storage';
 import { SerialExecutor } from './serial-executor';
 
-// The number is the version of the storage format.
+// The number is the version of the encryption format.
 const KEY_PREFIX = 'account.1.';
 const PROFILE_KEY_PATTERN = /\.profile\.([\da-f-]{36})\./;
 
@@ -23,9 +23,12 @@ export function removeAccountValues(keyValueStorage: KeyValueStorage): Promise<v
   return removeMatchingKeys(keyValueStorage, (key) => key.startsWith(KEY_PREFIX));
 }
 
-type StorageDependencies = Pick<PortalDependencies, 'keyValueStorage' | 'cryptography'>;
+export type StorageDependencies = Pick<
+  PortalDependencies,
+  'keyValueStorage' | 'cryptography' | 'localFiles'
+>;
 
-/** The signed-in account's encrypted values. Operations run in the order of their calls. */
+/** The signed-in account's encrypted values and files. Operations on values run in the order of their calls. */
 export class AccountStorage {
   readonly #dependencies: StorageDependencies;
   readonly #encryptionKey: string;
@@ -77,6 +80,22 @@ export class AccountStorage {
     return this.#operations.runTask(() =>
       this.#dependencies.keyValueStorage.removeItem(KEY_PREFIX + name),
     );
+  }
+
+  async encryptFile(sourceUri: string, destinationUri: string): Promise<void> {
+    const { cryptography, localFiles } = this.#dependencies;
+    const plaintext = await localFiles.readFile(sourceUri);
+    const ciphertext = await cryptography.encryptBytes(plaintext, this.#encryptionKey);
+
+    await localFiles.writeFile(destinationUri, ciphertext);
+  }
+
+  async decryptFile(sourceUri: string, destinationUri: string): Promise<void> {
+    const { cryptography, localFiles } = this.#dependencies;
+    const ciphertext = await localFiles.readFile(sourceUri);
+    const plaintext = await cryptography.decryptBytes(ciphertext, this.#encryptionKey);
+
+    await localFiles.writeFile(destinationUri, plaintext);
   }
 
   /** Removes the values of every profile that is not in `profileIds`. */

@@ -1,18 +1,19 @@
 import { HOUR_MS } from '@portal/contract/durations';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, Query } from '@tanstack/react-query';
-import type {
-  PersistedClient,
-  PersistQueryClientOptions,
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientSave,
+  type PersistedClient,
+  type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { isStartupQuery } from '../api/query-keys';
 import type { Clock } from '../ports/clock';
 import type { AccountStorage } from './account-storage';
 
-export const CACHE_VALUE_NAME = 'query-cache';
+export const CACHE_VALUE_NAME = 'response-cache';
 
 // Increase it when a persisted response changes shape. The old cache is then fetched again.
-const CACHE_VERSION = '1';
+export const CACHE_VERSION = '2';
 
 // Under 1 MB after encryption and base64. Android cannot read a value of about 2 MB or more.
 const MAX_CACHE_BYTES = 700_000;
@@ -20,6 +21,12 @@ const MAX_PERSISTED_PAGE_COUNT = 6;
 const RELATIVE_DATA_LIFETIME_MS = 72 * HOUR_MS;
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
+
+export interface CacheStorage {
+  storage: AccountStorage;
+  clock: Clock;
+  isOutdated: (queryHash: string) => boolean;
+}
 
 /** Offline, the app cannot learn of a revocation, so a relative's data has a limited lifetime. */
 export function isExpiredRelativeData(
@@ -68,11 +75,15 @@ function compareByPriority(first: PersistedQuery, second: PersistedQuery): numbe
 }
 
 /** Keeps the startup queries, then the most recent others that fit in `MAX_CACHE_BYTES`. */
-function serializeCache(cache: PersistedClient): string {
+function serializeCache(cache: PersistedClient, isOutdated: CacheStorage['isOutdated']): string {
+  // Checked at this point, because a throttled save holds an earlier snapshot of the cache.
+  const currentQueries = cache.clientState.queries.filter(
+    ({ queryHash }) => !isOutdated(queryHash),
+  );
   const queries: PersistedQuery[] = [];
   let remainingBytes = MAX_CACHE_BYTES;
 
-  for (const query of cache.clientState.queries.map(compactQuery).sort(compareByPriority)) {
+  for (const query of currentQueries.map(compactQuery).sort(compareByPriority)) {
     const byteCount = new TextEncoder().encode(JSON.stringify(query)).length;
     if (byteCount > remainingBytes) continue;
 
@@ -89,19 +100,28 @@ function deserializeCache(text: string, now: Date): PersistedClient {
   return { ...cache, clientState: { mutations: [], queries } };
 }
 
-export function createPersistOptions(
-  storage: AccountStorage,
-  clock: Clock,
-): Omit<PersistQueryClientOptions, 'queryClient'> {
+export function createPersistOptions({
+  storage,
+  clock,
+  isOutdated,
+}: CacheStorage): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: createAsyncStoragePersister({
       storage,
       key: CACHE_VALUE_NAME,
-      serialize: serializeCache,
+      serialize: (cache) => serializeCache(cache, isOutdated),
       deserialize: (text) => deserializeCache(text, clock.now()),
     }),
     buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   };
+}
+
+/** A persister saves at most once a second, so this uses a new one. */
+export function saveCacheImmediately(
+  queryClient: QueryClient,
+  cacheStorage: CacheStorage,
+): Promise<void> {
+  return persistQueryClientSave({ queryClient, ...createPersistOptions(cacheStorage) });
 }

@@ -1,67 +1,40 @@
 import { ApiError } from '@portal/contract/errors';
-import { SnapshotStore } from '../react/snapshot-store';
 import { buildProfileValueName, type AccountStorage } from './account-storage';
+import type { QueueItem, QueueItemKey } from './queue-item';
 
-export interface QueueItemKey {
-  id: string;
-  profileId: string;
+const ITEM_NAME_PATTERN = /^profile\.([^.]+)\.queue\.([^.]+)\.([^.]+)$/;
+
+/** Each item has its own value, so an unreadable one affects no other. */
+export function buildQueueItemName({ profileId, kind, id }: QueueItemKey): string {
+  return buildProfileValueName(profileId, `queue.${kind}.${id}`);
 }
 
-/** Persists the items of one queue. Each has its own value, so an unreadable one affects no other. */
-export class QueueStorage<Item extends QueueItemKey> {
-  /** The items that the last read of their profile could not read, decrypt or parse. */
-  readonly unreadableItems = new SnapshotStore<QueueItemKey[]>([]);
-  readonly #storage: AccountStorage;
-  readonly #queueName: string;
+export async function listQueueItemKeys(storage: AccountStorage): Promise<QueueItemKey[]> {
+  const names = await storage.listNames();
 
-  constructor(storage: AccountStorage, queueName: string) {
-    this.#storage = storage;
-    this.#queueName = queueName;
+  return names.flatMap((name) => {
+    const [, profileId, kind, id] = ITEM_NAME_PATTERN.exec(name) ?? [];
+    return profileId && kind && id ? { profileId, kind, id } : [];
+  });
+}
+
+/** Resolves to null when the item cannot be read, decrypted or parsed. */
+export async function readQueueItem(
+  storage: AccountStorage,
+  key: QueueItemKey,
+): Promise<QueueItem | null> {
+  try {
+    const text = await storage.getItem(buildQueueItemName(key));
+    return text === null ? null : (JSON.parse(text) as QueueItem);
+  } catch {
+    return null;
   }
+}
 
-  /** An unreadable item stays in storage, because a later read may succeed. */
-  async readItems(profileId: string): Promise<Item[]> {
-    const namePrefix = this.#buildNamePrefix(profileId);
-    const names = (await this.#storage.listNames()).filter((name) => name.startsWith(namePrefix));
-    const items: Item[] = [];
-    const unreadableItems: QueueItemKey[] = [];
-
-    for (const name of names) {
-      try {
-        const text = await this.#storage.getItem(name);
-        if (text !== null) items.push(JSON.parse(text) as Item);
-      } catch {
-        unreadableItems.push({ profileId, id: name.slice(namePrefix.length) });
-      }
-    }
-
-    this.unreadableItems.setSnapshot([
-      ...this.unreadableItems.getSnapshot().filter((item) => item.profileId !== profileId),
-      ...unreadableItems,
-    ]);
-    return items;
+export async function writeQueueItem(storage: AccountStorage, item: QueueItem): Promise<void> {
+  // A closed storage ignores a write, which would report the item as saved.
+  if (storage.isClosed) {
+    throw new ApiError('unauthenticated', `Cannot queue id=${item.id}: the storage is closed`);
   }
-
-  async writeItem(item: Item): Promise<void> {
-    // A closed storage ignores a write, which would report the item as saved.
-    if (this.#storage.isClosed) {
-      throw new ApiError('unauthenticated', `Cannot queue id=${item.id}: the storage is closed`);
-    }
-    await this.#storage.setItem(this.#buildName(item), JSON.stringify(item));
-  }
-
-  async removeItem(key: QueueItemKey): Promise<void> {
-    await this.#storage.removeItem(this.#buildName(key));
-    this.unreadableItems.setSnapshot(
-      this.unreadableItems.getSnapshot().filter((item) => item.id !== key.id),
-    );
-  }
-
-  #buildNamePrefix(profileId: string): string {
-    return buildProfileValueName(profileId, `${this.#queueName}.`);
-  }
-
-  #buildName({ profileId, id }: QueueItemKey): string {
-    return this.#buildNamePrefix(profileId) + id;
-  }
+  await storage.setItem(buildQueueItemName(item), JSON.stringify(item));
 }

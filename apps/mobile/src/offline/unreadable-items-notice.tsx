@@ -1,34 +1,33 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SnapshotStore } from '../react/snapshot-store';
 import { useAsyncAction } from '../react/use-async-action';
 import { useSelectedProfile } from '../session/profile-context';
 import { Button } from '../ui/button';
 import { ErrorNotice, Notice } from '../ui/notice';
-import type { QueueItemKey } from './queue-storage';
+import { useWriteQueue } from './write-queue-provider';
 
 interface UnreadableItemsNoticeProps {
-  store: SnapshotStore<QueueItemKey[]>;
+  kind: string;
   formatMessage: (itemCount: number) => string;
-  removeItem: (item: QueueItemKey) => Promise<void>;
 }
 
-/** Reports the selected profile's unreadable items of one queue. Dismissing it removes them. */
+/** Reports the selected profile's unreadable queue items of `kind`. Dismissing it removes them. */
 export function UnreadableItemsNotice({
-  store,
+  kind,
   formatMessage,
-  removeItem,
 }: UnreadableItemsNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { id: profileId } = useSelectedProfile();
-  const allItems = useSyncExternalStore(store.subscribe, store.getSnapshot);
-  const items = allItems.filter((item) => item.profileId === profileId);
-  const removal = useAsyncAction(() => Promise.all(items.map(removeItem)));
+  const queue = useWriteQueue();
+  const { subscribe, getSnapshot } = queue.unreadableKeys;
+  const allKeys = useSyncExternalStore(subscribe, getSnapshot);
+  const keys = allKeys.filter((key) => key.profileId === profileId && key.kind === kind);
+  const removal = useAsyncAction(() => Promise.all(keys.map((key) => queue.discardItem(key))));
 
-  if (items.length === 0) return null;
+  if (keys.length === 0) return null;
 
   return (
-    <Notice tone="warning" message={formatMessage(items.length)}>
+    <Notice tone="warning" message={formatMessage(keys.length)}>
       <ErrorNotice error={removal.error} />
       <Button variant="text" label={t('common.dismiss')} onPress={removal.start} />
     </Notice>

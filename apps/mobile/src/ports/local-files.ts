@@ -1,6 +1,9 @@
 export interface FileLocation {
-  /** Neither is backed up. On low storage the system purges `downloads`, and iOS `uploads` too. */
-  area: 'uploads' | 'downloads';
+  /**
+   * - `queue`: never purged. iOS backs it up, so it may hold only encrypted files.
+   * - `uploads`, `downloads`: never backed up. The system may purge them on low storage.
+   */
+  area: 'queue' | 'uploads' | 'downloads';
   profileId: string;
   fileName: string;
 }
@@ -12,7 +15,9 @@ export interface LocalFiles {
    */
   prepareFileUri: (location: FileLocation) => string;
   hasFile: (uri: string) => boolean;
-  copyFile: (sourceUri: string, destinationUri: string) => Promise<void>;
+  readFile: (uri: string) => Promise<Uint8Array>;
+  /** Creates or replaces the file. */
+  writeFile: (uri: string, content: Uint8Array) => Promise<void>;
   /** Does nothing when the file is missing. */
   deleteFile: (uri: string) => void;
   /** Deletes the files of every profile that is not in `profileIds`. */

@@ -1,4 +1,4 @@
-import { isTransientError } from '@portal/contract/errors';
+import { hasErrorCode } from '@portal/contract/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../offline/connection-provider';
@@ -11,9 +11,9 @@ export interface ViewableQuery<Data> {
   refetch: () => Promise<unknown>;
 }
 
-/** Cached data stays visible only after a network failure, a timeout or a 5xx. */
+/** Only a 404, which also stands for lost access, hides cached data. */
 export function getVisibleData<Data>({ data, error }: ViewableQuery<Data>): Data | undefined {
-  return error && !isTransientError(error) ? undefined : data;
+  return hasErrorCode(error, 'not_found') ? undefined : data;
 }
 
 /** What a query without visible data shows. */

@@ -28,7 +28,11 @@ beforeAll(async () => {
     { keyValueStorage, cryptography: nodeCryptography },
     await nodeCryptography.generateKey(),
   );
-  const options = createPersistOptions(storage, new FakeClock());
+  const options = createPersistOptions({
+    storage,
+    clock: new FakeClock(),
+    isOutdated: () => false,
+  });
   await persistQueryClientSave({ queryClient, ...options });
 
   const { clientState } = await options.persister.restoreClient();

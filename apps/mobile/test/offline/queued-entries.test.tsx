@@ -4,6 +4,7 @@ import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createIndicatorEntry, listIndicatorValues } from '@portal/test-support/indicators';
 import { createSession, createSignedInUser } from '@portal/test-support/users';
 import { screen, waitFor } from '@testing-library/react-native';
+import { CACHE_VALUE_NAME } from '../../src/offline/cache-persister';
 import { createFakeDevice } from '../support/fake-device';
 import { submitEntry, waitForIndicatorValues, waitUntilSynced } from '../support/indicators';
 import { pressButton, pressControl, setConnected } from '../support/interactions';
@@ -102,7 +103,7 @@ test('sends the queued entry when the cache value cannot be read', async () => {
   await queuePulse(user);
   const { getItem } = device.keyValueStorage;
   device.keyValueStorage.getItem = (key) =>
-    key.endsWith('query-cache') ? Promise.reject(new Error('Row too big')) : getItem(key);
+    key.endsWith(CACHE_VALUE_NAME) ? Promise.reject(new Error('Row too big')) : getItem(key);
   await screen.unmount();
   device.network.setConnected(true);
 

@@ -16,9 +16,11 @@ export function useProfileList(): UseQueryResult<Page<Profile>> {
 }
 
 export function useSavePersonalDetails(onSaved?: () => void): AsyncAction<PersonalDetails> {
-  return useApiAction(async (api, body: PersonalDetails) => {
-    await api.callRoute(routes.savePersonalDetails, { body });
-    onSaved?.();
+  return useApiAction({
+    change: { topic: 'profiles' },
+    sendRequest: (api, body: PersonalDetails) =>
+      api.callRoute(routes.savePersonalDetails, { body }),
+    onSuccess: () => onSaved?.(),
   });
 }
 

@@ -1,9 +1,8 @@
 import type { Appointment, AppointmentQuery } from '@portal/contract/appointments';
 import { routes } from '@portal/contract/route-table';
-import { useQueryClient } from '@tanstack/react-query';
-import { buildQueryKey } from '../../api/query-keys';
+import { useAccountCache } from '../../api/account-cache-provider';
+import { replaceResponse, type CacheUpdate } from '../../api/cache-updates';
 import { useApiAction } from '../../api/use-api-action';
-import { useCachedListItem } from '../../api/use-cached-list-item';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
 import type { AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
@@ -20,39 +19,38 @@ export function useAppointments(period: AppointmentQuery['period']): PagedQuery<
 
 export function useAppointment(appointmentId: string): ViewableQuery<Appointment> {
   const { id: profileId } = useSelectedProfile();
-  const listItem = useCachedListItem<Appointment>(
-    routes.listAppointments,
-    profileId,
-    appointmentId,
-  );
+  const cache = useAccountCache();
   const { data, error, refetch } = useRouteQuery(
     routes.getAppointment,
     { params: { profileId, appointmentId } },
     { isPersisted: true },
   );
 
-  return { data: data ?? listItem, error, refetch };
+  function findListedAppointment(): Appointment | undefined {
+    const summary = cache.findResponse(routes.getHomeSummary, { params: { profileId } });
+    if (summary?.nextAppointment?.id === appointmentId) return summary.nextAppointment;
+
+    return cache.findListItem(routes.listAppointments, profileId, appointmentId);
+  }
+
+  return { data: data ?? findListedAppointment(), error, refetch };
 }
 
-/** Caches the response to a change, so that `useAppointment` shows it even when the refetch fails. */
-export function useCacheAppointment(): (appointment: Appointment) => void {
-  const queryClient = useQueryClient();
-
-  return (appointment) => {
-    const params = { profileId: appointment.profileId, appointmentId: appointment.id };
-    queryClient.setQueryData(buildQueryKey(routes.getAppointment, { params }), appointment);
-  };
+/** Lets `useAppointment` show the response to a change even when the refetch fails. */
+export function replaceAppointment(appointment: Appointment): CacheUpdate {
+  const params = { profileId: appointment.profileId, appointmentId: appointment.id };
+  return replaceResponse(routes.getAppointment, { params }, appointment);
 }
 
 export function useCancelAppointment({
   id: appointmentId,
   profileId,
 }: Appointment): AsyncAction<void> {
-  const cacheAppointment = useCacheAppointment();
+  const params = { profileId, appointmentId };
 
-  return useApiAction(async (api) => {
-    cacheAppointment(
-      await api.callRoute(routes.cancelAppointment, { params: { profileId, appointmentId } }),
-    );
+  return useApiAction({
+    change: { topic: 'appointments', profileId, recordId: appointmentId },
+    sendRequest: (api) => api.callRoute(routes.cancelAppointment, { params }),
+    buildCacheUpdates: (appointment) => [replaceAppointment(appointment)],
   });
 }

@@ -10,7 +10,7 @@ import { useRouteQuery } from '../../api/use-route-query';
 import { useDependencies } from '../../ports/portal-dependencies';
 import type { AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
-import { useCacheAppointment } from '../appointments/appointment-queries';
+import { replaceAppointment } from '../appointments/appointment-queries';
 
 // Other patients' bookings send no live event, so availability is fetched on every visit.
 const AVAILABILITY_OPTIONS = { staleTime: 0, gcTime: 0 };
@@ -55,25 +55,25 @@ export function useConfirmBooking({
 }: BookingOptions): AsyncAction<void> {
   const { cryptography } = useDependencies();
   const { id: profileId } = useSelectedProfile();
-  const cacheAppointment = useCacheAppointment();
   // Every attempt sends the same id, so a retry after a lost response returns the same appointment.
   const [id] = useState(cryptography.createUuid);
 
-  return useApiAction(async (api) => {
-    const request = appointmentId
-      ? api.callRoute(routes.rescheduleAppointment, {
-          params: { profileId, appointmentId },
-          body: { slotId },
-        })
-      : api.callRoute(routes.bookSlot, { params: { profileId }, body: { id, slotId } });
+  return useApiAction({
+    change: { topic: 'appointments', profileId, recordId: appointmentId ?? id },
+    sendRequest: (api) => {
+      const request = appointmentId
+        ? api.callRoute(routes.rescheduleAppointment, {
+            params: { profileId, appointmentId },
+            body: { slotId },
+          })
+        : api.callRoute(routes.bookSlot, { params: { profileId }, body: { id, slotId } });
 
-    try {
-      const appointment = await request;
-      cacheAppointment(appointment);
-      onBooked(appointment);
-    } catch (error) {
-      if (!hasErrorCode(error, 'slot_unavailable')) throw error;
-      onSlotTaken();
-    }
+      return request.catch((error: unknown) => {
+        if (hasErrorCode(error, 'slot_unavailable')) return null;
+        throw error;
+      });
+    },
+    buildCacheUpdates: (appointment) => (appointment ? [replaceAppointment(appointment)] : []),
+    onSuccess: (appointment) => (appointment ? onBooked(appointment) : onSlotTaken()),
   });
 }

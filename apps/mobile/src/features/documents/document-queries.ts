@@ -4,16 +4,20 @@ import type {
   PatientDocument,
 } from '@portal/contract/documents';
 import { routes } from '@portal/contract/route-table';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { buildQueryKey } from '../../api/query-keys';
+import { useQuery } from '@tanstack/react-query';
+import { useAccountCache } from '../../api/account-cache-provider';
+import { replaceResponse, updatePageItems } from '../../api/cache-updates';
 import { useApiAction } from '../../api/use-api-action';
-import { useCachedListItem } from '../../api/use-cached-list-item';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
+import { useQueueItems, useWriteQueue } from '../../offline/write-queue-provider';
+import { useDependencies } from '../../ports/portal-dependencies';
 import type { AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useSession } from '../../session/session-context';
 import type { ViewableQuery } from '../../ui/query-view';
 import { buildDownloadUrlQuery } from './download-url-query';
+import type { DocumentUpload } from './send-document';
+import { prepareUploadUris, uploadQueueHandler } from './upload-queue-handler';
 
 export function useDocuments(category: DocumentCategory | undefined): PagedQuery<PatientDocument> {
   const { id: profileId } = useSelectedProfile();
@@ -28,13 +32,14 @@ export function useDocument(documentId: string): ViewableQuery<PatientDocument> 
   const { api } = useSession();
   const { id: profileId } = useSelectedProfile();
   const params = { profileId, documentId };
-  const listItem = useCachedListItem<PatientDocument>(routes.listDocuments, profileId, documentId);
+  const cache = useAccountCache();
   const { data, error, refetch } = useRouteQuery(
     routes.getDocument,
     { params },
     { isPersisted: true },
   );
-  const document = data ?? listItem;
+  const document =
+    data ?? cache.findListItem<PatientDocument>(routes.listDocuments, profileId, documentId);
 
   // The download needs the metadata and the URL, so both are requested in parallel.
   useQuery({ ...buildDownloadUrlQuery(api, params), enabled: document === undefined });
@@ -42,25 +47,59 @@ export function useDocument(documentId: string): ViewableQuery<PatientDocument> 
   return { data: document, error, refetch };
 }
 
+/** The returned function resolves once the upload and its file are stored. The transfer continues. */
+export function useStartUpload(): (upload: DocumentUpload, sourceUri: string) => Promise<void> {
+  const { localFiles } = useDependencies();
+  const { storage } = useSession();
+  const queue = useWriteQueue();
+
+  return async ({ id, profileId, details }, sourceUri) => {
+    const { encryptedUri } = prepareUploadUris(localFiles, { id, profileId });
+
+    try {
+      await storage.encryptFile(sourceUri, encryptedUri);
+      await queue.addItem({ id, profileId, kind: uploadQueueHandler.kind, payload: details });
+    } catch (error) {
+      localFiles.deleteFile(encryptedUri);
+      throw error;
+    }
+    void queue.sendItem(id);
+  };
+}
+
+/** The number of uploads that signing out would lose. */
+export function usePendingUploadCount(): number {
+  return useQueueItems(uploadQueueHandler).length;
+}
+
 export function useUpdateDocument(
   documentId: string,
   onUpdated: () => void,
-): AsyncAction<DocumentDetails> {
-  const queryClient = useQueryClient();
-  const params = { profileId: useSelectedProfile().id, documentId };
+): AsyncAction<Partial<DocumentDetails>> {
+  const { id: profileId } = useSelectedProfile();
+  const params = { profileId, documentId };
 
-  return useApiAction(async (api, body: DocumentDetails) => {
-    const document = await api.callRoute(routes.updateDocument, { params, body });
-    queryClient.setQueryData(buildQueryKey(routes.getDocument, { params }), document);
-    onUpdated();
+  return useApiAction({
+    change: { topic: 'documents', profileId, recordId: documentId },
+    sendRequest: (api, body: Partial<DocumentDetails>) =>
+      api.callRoute(routes.updateDocument, { params, body }),
+    buildCacheUpdates: (document) => [replaceResponse(routes.getDocument, { params }, document)],
+    onSuccess: onUpdated,
   });
 }
 
 export function useDeleteDocument(documentId: string, onDeleted: () => void): AsyncAction<void> {
-  const params = { profileId: useSelectedProfile().id, documentId };
+  const { id: profileId } = useSelectedProfile();
 
-  return useApiAction(async (api) => {
-    await api.callRoute(routes.deleteDocument, { params });
-    onDeleted();
+  return useApiAction({
+    change: { topic: 'documents', profileId, recordId: documentId },
+    sendRequest: (api) =>
+      api.callRoute(routes.deleteDocument, { params: { profileId, documentId } }),
+    buildCacheUpdates: () => [
+      updatePageItems(routes.listDocuments, { params: { profileId }, query: {} }, (documents) =>
+        documents.filter(({ id }) => id !== documentId),
+      ),
+    ],
+    onSuccess: onDeleted,
   });
 }

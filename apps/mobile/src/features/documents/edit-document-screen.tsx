@@ -2,8 +2,10 @@ import type { PatientDocument } from '@portal/contract/documents';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { pickChangedFields } from '../../api/changed-fields';
 import { closeScreen } from '../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
+import { useFirstDefinedValue } from '../../react/use-first-defined-value';
 import { Button } from '../../ui/button';
 import { ErrorNotice } from '../../ui/notice';
 import { QueryFallback } from '../../ui/query-view';
@@ -21,6 +23,9 @@ function EditDocumentForm({ document }: { document: PatientDocument }): ReactNod
     allowLeaving();
     closeScreen();
   });
+  const submitForm = form.handleSubmit((details) =>
+    update.start(pickChangedFields(document, details)),
+  );
 
   return (
     <Screen
@@ -33,7 +38,7 @@ function EditDocumentForm({ document }: { document: PatientDocument }): ReactNod
           <Button
             label={t('common.save')}
             isLoading={update.isPending}
-            onPress={() => void form.handleSubmit(update.start)()}
+            onPress={() => void submitForm()}
           />
         </>
       }
@@ -47,9 +52,9 @@ export function EditDocumentScreen(): ReactNode {
   const { t } = useTranslation();
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
   const documentQuery = useDocument(documentId);
+  const document = useFirstDefinedValue(documentQuery.data);
 
-  // A failed refetch must not unmount the form and lose its input.
-  if (documentQuery.data) return <EditDocumentForm document={documentQuery.data} />;
+  if (document) return <EditDocumentForm document={document} />;
 
   return (
     <Screen title={t('documents.editTitle')} hasPatientData>

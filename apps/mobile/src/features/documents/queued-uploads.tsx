@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/use-error-text';
 import { useConnection } from '../../offline/connection-provider';
 import { UnreadableItemsNotice } from '../../offline/unreadable-items-notice';
+import { useQueueItems, useSendAttempt, useWriteQueue } from '../../offline/write-queue-provider';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { Button } from '../../ui/button';
@@ -14,8 +15,7 @@ import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress';
 import { StatusBadge } from '../../ui/status-badge';
 import { DocumentSummary, useDocumentDescription } from './document-summary';
-import type { QueuedUpload } from './upload-queue';
-import { useQueuedUploads, useUploadQueue } from './upload-queue-provider';
+import { prepareUploadUris, uploadQueueHandler, type QueuedUpload } from './upload-queue-handler';
 
 function UploadFailure({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
@@ -33,10 +33,14 @@ function UploadFailure({ error }: { error: unknown }): ReactNode {
 
 function UploadCard({ upload }: { upload: QueuedUpload }): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useDependencies();
+  const { dialogs, localFiles } = useDependencies();
   const { isOnline } = useConnection();
-  const queue = useUploadQueue();
-  const { state, details } = upload;
+  const queue = useWriteQueue();
+  const attempt = useSendAttempt(upload.id) ?? { status: 'sending', fraction: 0 };
+  const isFileMissing =
+    attempt.status === 'failed' &&
+    !localFiles.hasFile(prepareUploadUris(localFiles, upload).encryptedUri);
+  const { payload: details } = upload;
   const description = useDocumentDescription(details);
   const sendingLabel = t('documents.upload.sending');
 
@@ -47,18 +51,20 @@ function UploadCard({ upload }: { upload: QueuedUpload }): ReactNode {
       confirmLabel: t('documents.upload.discard'),
       cancelLabel: t('documents.upload.keep'),
     });
-    if (isConfirmed) await queue.removeUpload(upload);
+    if (isConfirmed) await queue.discardItem(upload);
   }
 
   return (
     <Card>
       <DocumentSummary details={details}>
-        {state.status === 'sending' && <StatusBadge tone="neutral" label={sendingLabel} />}
+        {attempt.status === 'sending' && <StatusBadge tone="neutral" label={sendingLabel} />}
       </DocumentSummary>
 
-      {state.status === 'sending' && <ProgressBar fraction={state.fraction} label={sendingLabel} />}
-      {state.status === 'failed' && <UploadFailure error={state.error} />}
-      {state.status === 'fileMissing' && (
+      {attempt.status === 'sending' && (
+        <ProgressBar fraction={attempt.fraction} label={sendingLabel} />
+      )}
+      {attempt.status === 'failed' && !isFileMissing && <UploadFailure error={attempt.error} />}
+      {isFileMissing && (
         <Notice
           tone="danger"
           title={t('documents.upload.failed')}
@@ -73,11 +79,11 @@ function UploadCard({ upload }: { upload: QueuedUpload }): ReactNode {
           onPress={() => void confirmDiscard()}
           style={{ flexGrow: 1 }}
         />
-        {state.status === 'failed' && (
+        {attempt.status === 'failed' && !isFileMissing && (
           <Button
             label={t('common.retry')}
             isDisabled={!isOnline}
-            onPress={() => void queue.sendUpload(upload)}
+            onPress={() => void queue.sendItem(upload.id)}
             style={{ flexGrow: 1 }}
           />
         )}
@@ -93,25 +99,24 @@ export function QueuedUploads({
   listedDocuments: PatientDocument[];
 }): ReactNode {
   const { t } = useTranslation();
-  const queue = useUploadQueue();
+  const queue = useWriteQueue();
   const { id: profileId } = useSelectedProfile();
-  const uploads = useQueuedUploads().filter((upload) => upload.profileId === profileId);
+  const uploads = useQueueItems(uploadQueueHandler).filter(
+    (upload) => upload.profileId === profileId,
+  );
   const listedIds = new Set(listedDocuments.map((document) => document.id));
 
-  // The server lists this upload, so only its response was lost.
-  const storedUpload = uploads.find(
-    ({ id, state }) => state.status !== 'sending' && listedIds.has(id),
-  );
+  // The server lists this upload, so it is stored even if its response is lost.
+  const storedUpload = uploads.find(({ id }) => listedIds.has(id));
   useEffect(() => {
-    if (storedUpload) void queue.removeUpload(storedUpload);
+    if (storedUpload) void queue.discardItem(storedUpload);
   }, [queue, storedUpload]);
 
   return (
     <>
       <UnreadableItemsNotice
-        store={queue.storage.unreadableItems}
+        kind={uploadQueueHandler.kind}
         formatMessage={(count) => t('documents.upload.unreadable', { count })}
-        removeItem={(upload) => queue.removeUpload(upload)}
       />
       {uploads
         .filter((upload) => !listedIds.has(upload.id))

@@ -12,9 +12,9 @@ import { Button } from '../../ui/button';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { DocumentFields } from './document-fields';
+import { useStartUpload } from './document-queries';
 import { FileField } from './file-field';
 import { VISIBLE_SUGGESTIONS_HEIGHT } from './rx-names-field';
-import { useUploadQueue } from './upload-queue-provider';
 import { useDocumentForm } from './use-document-form';
 import { useFileSelection } from './use-file-selection';
 import { usePhoneDate } from './use-phone-date';
@@ -23,7 +23,7 @@ export function UploadScreen(): ReactNode {
   const { t } = useTranslation();
   const { isOnline } = useConnection();
   const { id: profileId } = useSelectedProfile();
-  const queue = useUploadQueue();
+  const startUpload = useStartUpload();
   const selection = useFileSelection();
   const { file } = selection;
 
@@ -40,7 +40,7 @@ export function UploadScreen(): ReactNode {
     if (!file) return;
     if (!isOnline) throw new ApiError('network_unavailable', 'An upload cannot start offline');
 
-    await queue.addUpload({ id: file.documentId, profileId, details }, file.uri);
+    await startUpload({ id: file.documentId, profileId, details }, file.uri);
     allowLeaving();
     returnToTab('/records');
   });

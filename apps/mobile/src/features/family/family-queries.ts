@@ -1,29 +1,32 @@
-import type { ApiClient } from '@portal/contract/api-client';
 import type { ConsentRequest, NewRelative, Profile } from '@portal/contract/family';
 import { routes } from '@portal/contract/route-table';
+import { updateResponse, type CacheUpdate } from '../../api/cache-updates';
 import { useApiAction } from '../../api/use-api-action';
 import type { AsyncAction } from '../../react/use-async-action';
-import { useProfileList } from '../account/account-queries';
 
-/** Stays pending until the profile list has the change, because every Family screen renders from it. */
-function useProfileAction<Input = void, Output = void>(
-  sendRequest: (api: ApiClient, input: Input) => Promise<Output>,
-  onSuccess?: (output: Output) => void,
-): AsyncAction<Input> {
-  const { refetch } = useProfileList();
+/** Every Family screen renders from the profile list, so each action writes its result there. */
+function updateProfiles(update: (profiles: Profile[]) => Profile[]): CacheUpdate {
+  return updateResponse(routes.listProfiles, {}, (page) => ({
+    ...page,
+    items: update(page.items),
+  }));
+}
 
-  return useApiAction(async (api, input: Input) => {
-    const output = await sendRequest(api, input);
-    await refetch();
-    onSuccess?.(output);
-  });
+function upsertProfile(profile: Profile): CacheUpdate {
+  return updateProfiles((profiles) =>
+    profiles.some(({ id }) => id === profile.id)
+      ? profiles.map((listedProfile) => (listedProfile.id === profile.id ? profile : listedProfile))
+      : [...profiles, profile],
+  );
 }
 
 export function useAddRelative(onAdded: (relative: Profile) => void): AsyncAction<NewRelative> {
-  return useProfileAction(
-    (api, body: NewRelative) => api.callRoute(routes.addRelative, { body }),
-    onAdded,
-  );
+  return useApiAction({
+    change: { topic: 'profiles' },
+    sendRequest: (api, body: NewRelative) => api.callRoute(routes.addRelative, { body }),
+    buildCacheUpdates: (relative) => [upsertProfile(relative)],
+    onSuccess: onAdded,
+  });
 }
 
 /** `onRequested` receives another profile than `profileId` when the old one cannot be reopened. */
@@ -31,26 +34,47 @@ export function useRequestConsent(
   profileId: string,
   onRequested: (relative: Profile) => void,
 ): AsyncAction<ConsentRequest> {
-  return useProfileAction(
-    (api, body: ConsentRequest) =>
+  return useApiAction({
+    change: { topic: 'profiles', profileId },
+    sendRequest: (api, body: ConsentRequest) =>
       api.callRoute(routes.requestConsent, { params: { profileId }, body }),
-    onRequested,
-  );
+    buildCacheUpdates: (relative) => [upsertProfile(relative)],
+    onSuccess: onRequested,
+  });
 }
 
 export function useConfirmConsent(profileId: string): AsyncAction<string> {
-  return useProfileAction((api, verificationCode: string) =>
-    api.callRoute(routes.confirmConsent, { params: { profileId }, body: { verificationCode } }),
-  );
+  return useApiAction({
+    change: { topic: 'profiles', profileId },
+    sendRequest: (api, verificationCode: string) =>
+      api.callRoute(routes.confirmConsent, { params: { profileId }, body: { verificationCode } }),
+    buildCacheUpdates: (relative) => [upsertProfile(relative)],
+  });
 }
 
 export function useRevokeConsent(profileId: string): AsyncAction<void> {
-  return useProfileAction((api) => api.callRoute(routes.revokeConsent, { params: { profileId } }));
+  const revocation = { consentStatus: 'revoked', revocationCause: 'accountHolder' } as const;
+
+  return useApiAction({
+    change: { topic: 'profiles', profileId },
+    sendRequest: (api) => api.callRoute(routes.revokeConsent, { params: { profileId } }),
+    buildCacheUpdates: () => [
+      updateProfiles((profiles) =>
+        profiles.map((profile) =>
+          profile.id === profileId ? { ...profile, ...revocation } : profile,
+        ),
+      ),
+    ],
+  });
 }
 
 export function useRemoveRelative(profileId: string, onRemoved: () => void): AsyncAction<void> {
-  return useProfileAction(
-    (api) => api.callRoute(routes.removeRelative, { params: { profileId } }),
-    onRemoved,
-  );
+  return useApiAction({
+    change: { topic: 'profiles', profileId },
+    sendRequest: (api) => api.callRoute(routes.removeRelative, { params: { profileId } }),
+    buildCacheUpdates: () => [
+      updateProfiles((profiles) => profiles.filter(({ id }) => id !== profileId)),
+    ],
+    onSuccess: onRemoved,
+  });
 }

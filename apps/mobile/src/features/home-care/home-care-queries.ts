@@ -1,3 +1,4 @@
+import type { ApiClient } from '@portal/contract/api-client';
 import { hasErrorCode } from '@portal/contract/errors';
 import type {
   HomeCareFormDefaults,
@@ -7,8 +8,9 @@ import type {
 } from '@portal/contract/home-care';
 import type { CatalogueItem, CatalogueItemType } from '@portal/contract/home-care-catalogue';
 import { routes } from '@portal/contract/route-table';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { buildQueryKey } from '../../api/query-keys';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useAccountCache } from '../../api/account-cache-provider';
+import { replaceResponse } from '../../api/cache-updates';
 import { useApiAction } from '../../api/use-api-action';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
 import { useDependencies } from '../../ports/portal-dependencies';
@@ -51,7 +53,7 @@ export function useRequest(requestId: string): UseQueryResult<HomeCareRequest> {
 function usePaymentSender(): (request: HomeCareRequest) => Promise<void> {
   const { checkoutBrowser } = useDependencies();
   const { api, lockExemptions } = useSession();
-  const queryClient = useQueryClient();
+  const cache = useAccountCache();
 
   return async ({ id: requestId, profileId }) => {
     const input = { params: { profileId, requestId } };
@@ -62,15 +64,17 @@ function usePaymentSender(): (request: HomeCareRequest) => Promise<void> {
       await api.callRoute(routes.checkHomeCarePayment, input);
     }
     // The button stays busy until the screen has the outcome.
-    await queryClient.invalidateQueries({
-      queryKey: buildQueryKey(routes.getHomeCareRequest, input),
-    });
+    await cache.applyChange({ topic: 'homeCare', profileId, recordId: requestId });
   };
 }
 
-export function usePayRequest(): AsyncAction<HomeCareRequest> {
+export function usePayRequest(request: HomeCareRequest): AsyncAction<void> {
   const sendPayment = usePaymentSender();
-  return useApiAction((_api, request: HomeCareRequest) => sendPayment(request));
+
+  return useApiAction({
+    change: { topic: 'homeCare', profileId: request.profileId, recordId: request.id },
+    sendRequest: () => sendPayment(request),
+  });
 }
 
 interface Submission {
@@ -91,7 +95,10 @@ export function useSubmitRequest({
   const params = { profileId: useSelectedProfile().id };
   const sendPayment = usePaymentSender();
 
-  return useApiAction(async (api, { body, agreedPrice }: Submission) => {
+  async function submitRequest(
+    api: ApiClient,
+    { body, agreedPrice }: Submission,
+  ): Promise<PaymentInterruption | undefined> {
     await uploadPhoto();
 
     let request: HomeCareRequest;
@@ -99,24 +106,37 @@ export function useSubmitRequest({
       request = await api.callRoute(routes.createHomeCareRequest, { params, body });
     } catch (error) {
       // The response to an earlier attempt was lost, and the user has edited the form since.
-      if (hasErrorCode(error, 'id_conflict')) return onStored('alreadyStored');
+      if (hasErrorCode(error, 'id_conflict')) return 'alreadyStored';
       throw error;
     }
 
-    if (agreedPrice === undefined || request.status !== 'awaitingPayment') return onStored();
-    if (request.price !== agreedPrice) return onStored('priceChanged');
+    if (agreedPrice === undefined || request.status !== 'awaitingPayment') return undefined;
+    if (request.price !== agreedPrice) return 'priceChanged';
 
-    // The form closes after a failure too, because sending it again could store a second request.
-    await sendPayment(request).then(
-      () => onStored(),
-      (error: unknown) =>
-        onStored(hasErrorCode(error, 'payment_unavailable') ? 'unavailable' : 'error'),
-    );
+    try {
+      await sendPayment(request);
+      return undefined;
+    } catch (error) {
+      // The form closes after a failure too, because sending it again could store a second request.
+      return hasErrorCode(error, 'payment_unavailable') ? 'unavailable' : 'error';
+    }
+  }
+
+  return useApiAction({
+    change: { topic: 'homeCare', profileId: params.profileId },
+    sendRequest: submitRequest,
+    onSuccess: onStored,
   });
 }
 
-export function useCancelRequest(): AsyncAction<HomeCareRequest> {
-  return useApiAction((api, { id: requestId, profileId }: HomeCareRequest) =>
-    api.callRoute(routes.cancelHomeCareRequest, { params: { profileId, requestId } }),
-  );
+export function useCancelRequest({ id: requestId, profileId }: HomeCareRequest): AsyncAction<void> {
+  const params = { profileId, requestId };
+
+  return useApiAction({
+    change: { topic: 'homeCare', profileId, recordId: requestId },
+    sendRequest: (api) => api.callRoute(routes.cancelHomeCareRequest, { params }),
+    buildCacheUpdates: (request) => [
+      replaceResponse(routes.getHomeCareRequest, { params }, request),
+    ],
+  });
 }

@@ -20,7 +20,7 @@ function usePayLabel({ payment, price, currency }: HomeCareRequest): string {
 
 export function PayButton({ request }: { request: HomeCareRequest }): ReactNode {
   const label = usePayLabel(request);
-  const payment = usePayRequest();
+  const payment = usePayRequest(request);
 
   return (
     <>
@@ -29,7 +29,7 @@ export function PayButton({ request }: { request: HomeCareRequest }): ReactNode 
         icon={CreditCard}
         label={label}
         isLoading={payment.isPending}
-        onPress={() => payment.start(request)}
+        onPress={payment.start}
       />
     </>
   );
@@ -40,7 +40,7 @@ export function CancelButton({ request }: { request: HomeCareRequest }): ReactNo
   const { dialogs } = useDependencies();
   const profile = useSelectedProfile();
   const scheduleText = useScheduleText(request);
-  const cancellation = useCancelRequest();
+  const cancellation = useCancelRequest(request);
 
   async function confirmCancellation(): Promise<void> {
     const lines = [profile.name, t(`homeCare.types.${request.type}`), scheduleText];
@@ -52,7 +52,7 @@ export function CancelButton({ request }: { request: HomeCareRequest }): ReactNo
       confirmLabel: t('homeCare.cancellation.confirm'),
       cancelLabel: t('homeCare.cancellation.keep'),
     });
-    if (isConfirmed) cancellation.start(request);
+    if (isConfirmed) cancellation.start();
   }
 
   return (

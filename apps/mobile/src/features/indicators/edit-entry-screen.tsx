@@ -1,14 +1,17 @@
-import type { MeasuredType } from '@portal/contract/indicator-rules';
+import { indicatorTypeSchema, type MeasuredType } from '@portal/contract/indicator-rules';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useDependencies } from '../../ports/portal-dependencies';
+import { useFirstDefinedValue } from '../../react/use-first-defined-value';
 import { useSelectedProfile } from '../../session/profile-context';
 import { Button } from '../../ui/button';
 import { ErrorNotice, Notice } from '../../ui/notice';
+import { QueryFallback } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
 import { EntryFormScreen } from './entry-form-screen';
-import { useDeleteEntry, useListedEntry, useUpdateEntry } from './indicator-queries';
+import { useDeleteEntry, useIndicatorEntries, useUpdateEntry } from './indicator-queries';
 import { useEntryForm } from './use-entry-form';
 import { useReadingFormat } from './use-reading-format';
 import type { VisibleEntry } from './visible-entries';
@@ -20,8 +23,8 @@ function EditEntryForm({ type, entry }: { type: MeasuredType; entry: VisibleEntr
   const { dialogs } = useDependencies();
   const profile = useSelectedProfile();
   const { form, closeForm } = useEntryForm(type, entry);
-  const update = useUpdateEntry(entry.id, closeForm);
-  const deletion = useDeleteEntry(entry.id, closeForm);
+  const update = useUpdateEntry(entry, closeForm);
+  const deletion = useDeleteEntry(entry, closeForm);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.confirmAction({
@@ -55,17 +58,30 @@ function EditEntryForm({ type, entry }: { type: MeasuredType; entry: VisibleEntr
   );
 }
 
-function ListedEntryForm({ entryId }: { entryId: string }): ReactNode {
-  // Read once, because a deleted entry leaves the list while its form is still closing.
-  const [entry] = useState(useListedEntry(entryId));
-  if (!entry || entry.type === 'bmi') return <Redirect href="/indicators" />;
+function ListedEntryForm({ type, entryId }: { type: MeasuredType; entryId: string }): ReactNode {
+  const { t } = useTranslation();
+  const entriesQuery = useIndicatorEntries(type);
+  // A deleted entry leaves the list while its form is still closing.
+  const entry = useFirstDefinedValue(entriesQuery.data?.find(({ id }) => id === entryId));
 
-  return <EditEntryForm type={entry.type} entry={entry} />;
+  if (entry) return <EditEntryForm type={type} entry={entry} />;
+  if (entriesQuery.isListLoaded) return <Redirect href="/indicators" />;
+
+  return (
+    <Screen title={t(`indicators.types.${type}`)} hasPatientData>
+      <QueryFallback query={entriesQuery} />
+    </Screen>
+  );
 }
 
 export function EditEntryScreen(): ReactNode {
   const profile = useSelectedProfile();
-  const { entryId } = useLocalSearchParams<{ entryId: string }>();
+  const { entryId, type: typeParameter } = useLocalSearchParams<{
+    entryId: string;
+    type: string;
+  }>();
+  const type = indicatorTypeSchema.safeParse(typeParameter).data;
+  if (!type || type === 'bmi') return <Redirect href="/indicators" />;
 
-  return <ListedEntryForm key={`${profile.id}/${entryId}`} entryId={entryId} />;
+  return <ListedEntryForm key={`${profile.id}/${entryId}`} type={type} entryId={entryId} />;
 }

@@ -21,7 +21,11 @@ export function EntryCard({ entry }: { entry: VisibleEntry }): ReactNode {
   return (
     <Card
       style={{ paddingVertical: SPACING.md }}
-      onPress={isEditable ? () => openScreen(`/indicator-entries/${entry.id}`) : undefined}
+      onPress={
+        isEditable
+          ? () => openScreen(`/indicator-entries/${entry.id}?type=${entry.type}`)
+          : undefined
+      }
     >
       <Row>
         <Column isFlexible gap="xs">

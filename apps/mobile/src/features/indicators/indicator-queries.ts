@@ -7,22 +7,30 @@ import type {
 } from '@portal/contract/indicators';
 import type { Page } from '@portal/contract/pagination';
 import { routes } from '@portal/contract/route-table';
-import { useApiAction } from '../../api/use-api-action';
-import { useCachedListItem } from '../../api/use-cached-list-item';
+import { useApiWrite } from '../../api/use-api-action';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
+import { useQueueItems, useWriteQueue } from '../../offline/write-queue-provider';
 import { useAsyncAction, type AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
 import type { ViewableQuery } from '../../ui/query-view';
-import { useEntryQueue, useQueuedEntries } from './entry-queue-provider';
-import type { QueuedEntry } from './queued-entry';
+import { entryQueueHandler, type QueuedEntry } from './entry-queue-handler';
+import { updateEntryList } from './update-entry-list';
 import { mergeEntries, mergeLatestEntries, type VisibleEntry } from './visible-entries';
 
 type EntryListQuery = ViewableQuery<VisibleEntry[]> &
-  Pick<PagedQuery<IndicatorEntry>, 'hasNextPage' | 'isFetchingNextPage' | 'fetchNextPage'>;
+  Pick<PagedQuery<IndicatorEntry>, 'hasNextPage' | 'isFetchingNextPage' | 'fetchNextPage'> & {
+    /** False while `data` has only the queued entries. */
+    isListLoaded: boolean;
+  };
 
 function useSelectedProfileQueue(): QueuedEntry[] {
   const { id: profileId } = useSelectedProfile();
-  return useQueuedEntries().filter((entry) => entry.profileId === profileId);
+  return useQueueItems(entryQueueHandler).filter((entry) => entry.profileId === profileId);
+}
+
+/** The number of entries that signing out would lose. */
+export function useUnsentEntryCount(): number {
+  return useQueueItems(entryQueueHandler).filter((entry) => entry.status !== 'deleted').length;
 }
 
 export function useLatestIndicators(): ViewableQuery<Page<IndicatorEntry>> {
@@ -53,7 +61,7 @@ export function useIndicatorChart(
 
 export function useIndicatorEntries(type: IndicatorType): EntryListQuery {
   const { id: profileId } = useSelectedProfile();
-  const queuedEntries = useSelectedProfileQueue().filter((entry) => entry.input.type === type);
+  const queuedEntries = useSelectedProfileQueue().filter((entry) => entry.payload.type === type);
   const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
     usePagedRouteQuery(
       routes.listIndicatorEntries,
@@ -65,57 +73,71 @@ export function useIndicatorEntries(type: IndicatorType): EntryListQuery {
   const entries = mergeEntries(data ?? [], queuedEntries);
   const visibleData = data || entries.length > 0 ? entries : undefined;
 
-  return { data: visibleData, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage };
-}
-
-export function useListedEntry(entryId: string): VisibleEntry | undefined {
-  const { id: profileId } = useSelectedProfile();
-  const queuedEntries = useSelectedProfileQueue().filter((entry) => entry.id === entryId);
-  const storedEntry = useCachedListItem<IndicatorEntry>(
-    routes.listIndicatorEntries,
-    profileId,
-    entryId,
-  );
-
-  return mergeEntries(storedEntry ? [storedEntry] : [], queuedEntries)[0];
+  return {
+    data: visibleData,
+    isListLoaded: data !== undefined,
+    error,
+    refetch,
+    hasNextPage,
+    isFetchingNextPage,
+    fetchNextPage,
+  };
 }
 
 /** Succeeds once the entry is in the queue, with or without a connection. */
 export function useAddEntry(id: string, onAdded: () => void): AsyncAction<EntryInput> {
   const { id: profileId } = useSelectedProfile();
-  const queue = useEntryQueue();
+  const queue = useWriteQueue();
 
-  return useAsyncAction(async (input: EntryInput) => {
-    await queue.addEntry({ id, profileId, input });
-    void queue.flushEntries();
+  return useAsyncAction(async (payload: EntryInput) => {
+    await queue.addItem({ id, profileId, kind: entryQueueHandler.kind, payload });
+    void queue.flushItems();
     onAdded();
   });
 }
 
 /** A queued entry is edited in the queue. Any other entry needs a connection. */
-export function useUpdateEntry(id: string, onUpdated: () => void): AsyncAction<EntryInput> {
+export function useUpdateEntry(
+  { id, type }: VisibleEntry,
+  onUpdated: () => void,
+): AsyncAction<EntryInput> {
   const { id: profileId } = useSelectedProfile();
-  const queue = useEntryQueue();
+  const queue = useWriteQueue();
   const params = { profileId, entryId: id };
+  const updateStoredEntry = useApiWrite({
+    change: { topic: 'indicators', profileId },
+    sendRequest: (api, body: EntryInput) =>
+      api.callRoute(routes.updateIndicatorEntry, { params, body }),
+    buildCacheUpdates: (entry) => [updateEntryList({ id, profileId, type }, entry)],
+  });
 
-  return useApiAction(async (api, input: EntryInput) => {
-    const isQueued = await queue.changeEntry(id, { status: 'pending', input });
-    if (isQueued) void queue.flushEntries();
-    else await api.callRoute(routes.updateIndicatorEntry, { params, body: input });
+  return useAsyncAction(async (payload: EntryInput) => {
+    const isQueued = await queue.changeItem(id, { status: 'pending', payload });
+    if (isQueued) void queue.flushItems();
+    else await updateStoredEntry(payload);
 
     onUpdated();
   });
 }
 
 /** A queued entry is deleted in the queue. Any other entry needs a connection. */
-export function useDeleteEntry(id: string, onDeleted: () => void): AsyncAction<void> {
+export function useDeleteEntry(
+  { id, type }: VisibleEntry,
+  onDeleted: () => void,
+): AsyncAction<void> {
   const { id: profileId } = useSelectedProfile();
-  const queue = useEntryQueue();
+  const queue = useWriteQueue();
+  const params = { profileId, entryId: id };
+  const deleteStoredEntry = useApiWrite({
+    change: { topic: 'indicators', profileId },
+    sendRequest: (api) => api.callRoute(routes.deleteIndicatorEntry, { params }),
+    buildCacheUpdates: () => [updateEntryList({ id, profileId, type }, null)],
+  });
 
-  return useApiAction(async (api) => {
-    const isQueued = await queue.changeEntry(id, { status: 'deleted' });
-    if (isQueued) void queue.flushEntries();
-    else await api.callRoute(routes.deleteIndicatorEntry, { params: { profileId, entryId: id } });
+  return useAsyncAction(async () => {
+    const isQueued = await queue.changeItem(id, { status: 'deleted' });
+    if (isQueued) void queue.flushItems();
+    else await deleteStoredEntry();
 
     onDeleted();
   });

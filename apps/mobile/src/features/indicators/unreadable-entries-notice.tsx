@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnreadableItemsNotice } from '../../offline/unreadable-items-notice';
-import { useEntryQueue } from './entry-queue-provider';
+import { entryQueueHandler } from './entry-queue-handler';
 
 export function UnreadableEntriesNotice(): ReactNode {
   const { t } = useTranslation();
-  const { storage } = useEntryQueue();
 
   return (
     <UnreadableItemsNotice
-      store={storage.unreadableItems}
+      kind={entryQueueHandler.kind}
       formatMessage={(count) => t('indicators.queueNotice.unreadable', { count })}
-      removeItem={(entry) => storage.removeItem(entry)}
     />
   );
 }

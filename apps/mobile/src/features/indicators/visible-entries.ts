@@ -4,14 +4,14 @@ import {
   type IndicatorType,
 } from '@portal/contract/indicator-rules';
 import { convertToReading, type IndicatorEntry } from '@portal/contract/indicators';
-import type { QueuedEntry } from './queued-entry';
+import type { QueuedEntry } from './entry-queue-handler';
 
 /** An entry from the server, or with `queueStatus` an entry from the queue. */
 export type VisibleEntry = Omit<IndicatorEntry, 'systolic' | 'unit'> & {
   queueStatus?: 'pending' | 'rejected';
 };
 
-function convertQueuedEntry({ id, input, status }: QueuedEntry): VisibleEntry[] {
+function convertQueuedEntry({ id, payload: input, status }: QueuedEntry): VisibleEntry[] {
   if (status === 'deleted') return [];
 
   const { measuredAt, note } = input;

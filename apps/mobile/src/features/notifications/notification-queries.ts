@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@portal/contract/durations';
 import type { InboxItem, NotificationPreferences } from '@portal/contract/notifications';
 import { routes } from '@portal/contract/route-table';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { buildQueryKey } from '../../api/query-keys';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { replaceResponse } from '../../api/cache-updates';
 import { useApiAction } from '../../api/use-api-action';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
 import type { AsyncAction } from '../../react/use-async-action';
@@ -30,9 +30,11 @@ export function useUnreadCount(): number {
 
 /** Without `link`, it marks every item. */
 export function useMarkAsRead(): AsyncAction<{ link?: string }> {
-  return useApiAction((api, body: { link?: string }) =>
-    api.callRoute(routes.markNotificationsRead, { body }),
-  );
+  return useApiAction({
+    change: { topic: 'notifications' },
+    sendRequest: (api, body: { link?: string }) =>
+      api.callRoute(routes.markNotificationsRead, { body }),
+  });
 }
 
 export function useNotificationPreferences(): UseQueryResult<NotificationPreferences> {
@@ -40,11 +42,12 @@ export function useNotificationPreferences(): UseQueryResult<NotificationPrefere
 }
 
 export function useSaveNotificationPreferences(): AsyncAction<NotificationPreferences> {
-  const queryClient = useQueryClient();
-
-  return useApiAction(async (api, body: NotificationPreferences) => {
-    await api.callRoute(routes.saveNotificationPreferences, { body });
-    // The next change may start before the refetch ends, and it must build on this one.
-    queryClient.setQueryData(buildQueryKey(routes.getNotificationPreferences, {}), body);
+  return useApiAction({
+    change: { topic: 'account' },
+    sendRequest: (api, body: NotificationPreferences) =>
+      api.callRoute(routes.saveNotificationPreferences, { body }),
+    buildCacheUpdates: (_output, body) => [
+      replaceResponse(routes.getNotificationPreferences, {}, body),
+    ],
   });
 }

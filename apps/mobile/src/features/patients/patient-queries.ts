@@ -7,9 +7,10 @@ import { useProfileList } from '../account/account-queries';
 export function useRequestRecordsCode(onRequested: () => void): AsyncAction<void> {
   const { id: profileId } = useSelectedProfile();
 
-  return useApiAction(async (api) => {
-    await api.callRoute(routes.requestRecordsCode, { params: { profileId } });
-    onRequested();
+  return useApiAction({
+    change: { topic: 'profiles' },
+    sendRequest: (api) => api.callRoute(routes.requestRecordsCode, { params: { profileId } }),
+    onSuccess: onRequested,
   });
 }
 
@@ -17,12 +18,16 @@ export function useConfirmRecordsCode(): AsyncAction<string> {
   const { id: profileId } = useSelectedProfile();
   const { refetch } = useProfileList();
 
-  return useApiAction(async (api, verificationCode: string) => {
-    await api.callRoute(routes.confirmRecordsCode, {
-      params: { profileId },
-      body: { verificationCode },
-    });
+  return useApiAction({
+    change: { topic: 'profiles', profileId },
+    sendRequest: (api, verificationCode: string) =>
+      api.callRoute(routes.confirmRecordsCode, {
+        params: { profileId },
+        body: { verificationCode },
+      }),
     // The action stays pending until the screen can show the link, so the code is not sent twice.
-    await refetch();
+    onSuccess: async () => {
+      await refetch();
+    },
   });
 }

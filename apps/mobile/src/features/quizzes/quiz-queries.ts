@@ -33,8 +33,10 @@ export function useSubmitAttempt(
 ): AsyncAction<QuizAttemptInput> {
   const { language } = useLanguage();
 
-  return useApiAction(async (api, body: QuizAttemptInput) => {
-    const input = { params: { quizId }, query: { language }, body };
-    onScored(await api.callRoute(routes.submitQuizAttempt, input));
+  return useApiAction({
+    change: { topic: 'quizzes' },
+    sendRequest: (api, body: QuizAttemptInput) =>
+      api.callRoute(routes.submitQuizAttempt, { params: { quizId }, query: { language }, body }),
+    onSuccess: (result) => onScored(result),
   });
 }

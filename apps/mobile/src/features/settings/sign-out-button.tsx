@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmedSignOut } from '../../session/use-confirmed-sign-out';
 import { Button } from '../../ui/button';
 import { ErrorNotice } from '../../ui/notice';
-import { usePendingUploadCount } from '../documents/upload-queue-provider';
-import { useUnsentEntryCount } from '../indicators/entry-queue-provider';
+import { usePendingUploadCount } from '../documents/document-queries';
+import { useUnsentEntryCount } from '../indicators/indicator-queries';
 
 function useSignOutMessage(): string {
   const { t } = useTranslation();

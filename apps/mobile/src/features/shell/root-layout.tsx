@@ -1,13 +1,16 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { WriteQueueProvider } from '../../offline/write-queue-provider';
 import { useLanguageSync } from '../account/account-queries';
-import { UploadQueueProvider } from '../documents/upload-queue-provider';
+import { uploadQueueHandler } from '../documents/upload-queue-handler';
 import { HealthSyncProvider } from '../health-sync/health-sync-provider';
-import { EntryQueueProvider } from '../indicators/entry-queue-provider';
+import { entryQueueHandler } from '../indicators/entry-queue-handler';
 import { usePushNotifications } from '../notifications/use-push-notifications';
 import { useUnlinkedCacheReset } from '../patients/use-unlinked-cache-reset';
 import { ThemedStack } from './themed-stack';
 import { useProfileNavigation } from './use-profile-navigation';
+
+const QUEUE_HANDLERS = [entryQueueHandler, uploadQueueHandler];
 
 /** The tabs, and above them the flows and forms that take the whole screen. */
 export function RootLayout(): ReactNode {
@@ -17,14 +20,12 @@ export function RootLayout(): ReactNode {
   usePushNotifications();
 
   return (
-    <EntryQueueProvider>
+    <WriteQueueProvider handlers={QUEUE_HANDLERS}>
       <HealthSyncProvider>
-        <UploadQueueProvider>
-          <ThemedStack>
-            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-          </ThemedStack>
-        </UploadQueueProvider>
+        <ThemedStack>
+          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        </ThemedStack>
       </HealthSyncProvider>
-    </EntryQueueProvider>
+    </WriteQueueProvider>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccountQueryProvider } from '../../api/account-query-provider';
-import { useDependencies } from '../../ports/portal-dependencies';
+import { AccountCacheProvider } from '../../api/account-cache-provider';
+import { migrateStorage } from '../../offline/migrate-storage';
+import { useDependencies, type PortalDependencies } from '../../ports/portal-dependencies';
 import { SessionProvider } from '../../session/session-context';
 import { loadCredentials, type Credentials } from '../../session/stored-credentials';
 import { AppLock } from '../app-lock/app-lock';
@@ -8,13 +9,20 @@ import { useDeviceUnregistration } from '../notifications/device-registration';
 import { SignInFlow } from '../sign-in/sign-in-flow';
 import { ProfileGate } from './profile-gate';
 
+async function openStoredAccount(dependencies: PortalDependencies): Promise<Credentials | null> {
+  const credentials = await loadCredentials(dependencies);
+  if (credentials) await migrateStorage(dependencies, credentials.encryptionKey);
+
+  return credentials;
+}
+
 /** Shows Sign-in until there is a session, and `children` once the account is ready. */
 export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   const dependencies = useDependencies();
   const [credentials, setCredentials] = useState<Credentials | null>();
 
   useEffect(() => {
-    void loadCredentials(dependencies)
+    void openStoredAccount(dependencies)
       .then(setCredentials, () => setCredentials(null))
       .finally(dependencies.appLifecycle.hideSplashScreen);
   }, [dependencies]);
@@ -30,11 +38,11 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
       credentials={{ ...credentials, token: credentials.token }}
       onSessionEnd={setCredentials}
     >
-      <AccountQueryProvider>
+      <AccountCacheProvider>
         <AppLock>
           <ProfileGate>{children}</ProfileGate>
         </AppLock>
-      </AccountQueryProvider>
+      </AccountCacheProvider>
     </SessionProvider>
   );
 }

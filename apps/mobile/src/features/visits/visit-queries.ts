@@ -1,6 +1,6 @@
 import { routes } from '@portal/contract/route-table';
 import type { FollowUp, Visit } from '@portal/contract/visits';
-import { useCachedListItem } from '../../api/use-cached-list-item';
+import { useAccountCache } from '../../api/account-cache-provider';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
 import { useSelectedProfile } from '../../session/profile-context';
 import type { ViewableQuery } from '../../ui/query-view';
@@ -24,7 +24,7 @@ export function usePlannedFollowUps(): PagedQuery<FollowUp> {
 
 export function useVisit(visitId: string): ViewableQuery<Visit> {
   const params = { profileId: useSelectedProfile().id, visitId };
-  const listItem = useCachedListItem<Visit>(routes.listVisits, params.profileId, visitId);
+  const listItem = useAccountCache().findListItem<Visit>(routes.listVisits, params.profileId, visitId);
   const { data, error, refetch } = useRouteQuery(
     routes.getVisit,
     { params },

@@ -7,10 +7,17 @@ export function createFakeLocalFiles({ files }) {
 
     hasFile: (uri) => files.has(uri),
 
-    copyFile: jest.fn(async (sourceUri, destinationUri) => {
-      if (!files.has(sourceUri)) throw new Error(`No file has uri=${sourceUri}`);
-      files.set(destinationUri, files.get(sourceUri));
-    }),
+    readFile: async (uri) => {
+      if (!files.has(uri)) throw new Error(`No file has uri=${uri}`);
+      return files.get(uri);
+    },
+
+    writeFile: async (uri, content) => void files.set(uri, content),
+
+    /** Deletes what iOS may delete on low storage. */
+    purgeCacheDirectory: () => {
+      for (const uri of files.keys()) if (!uri.includes('/queue/')) files.delete(uri);
+    },
 
     deleteFile: (uri) => files.delete(uri),
 

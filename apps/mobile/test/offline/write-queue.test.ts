@@ -5,49 +5,50 @@ import {
   deleteIndicatorEntry,
   listIndicatorValues,
 } from '@portal/test-support/indicators';
-import { EntryQueue } from '../../src/features/indicators/entry-queue';
+import { entryQueueHandler } from '../../src/features/indicators/entry-queue-handler';
 import { mergeLatestEntries } from '../../src/features/indicators/visible-entries';
+import { WriteQueue } from '../../src/offline/write-queue';
 import { createAccountServices } from '../support/account-services';
 import { server } from '../support/server';
 
 const PULSE = { type: 'pulse', value: 72, measuredAt: '2025-01-10T08:00:00+03:00', note: '' };
 const FUTURE_PULSE = { ...PULSE, measuredAt: '2199-01-01T08:00:00+03:00' };
 
-let services, user, device, queue, onAcknowledged;
+let services, user, device, queue, applyChange;
 
 beforeEach(async () => {
   services = await createAccountServices();
   ({ user, device } = services);
-  onAcknowledged = jest.fn(async () => {});
+  applyChange = jest.fn(async () => {});
   await startQueue();
 });
 
 async function startQueue() {
-  queue = new EntryQueue({ ...services, onAcknowledged });
+  queue = new WriteQueue(services, { applyChange }, [entryQueueHandler]);
   await queue.loadProfiles([user.profileId]);
 }
 
-async function addEntry(input = PULSE) {
+async function addEntry(payload = PULSE) {
   const id = randomUUID();
-  await queue.addEntry({ id, profileId: user.profileId, input });
+  await queue.addItem({ id, profileId: user.profileId, kind: entryQueueHandler.kind, payload });
   return id;
 }
 
 function editValue(entryId, value) {
-  return queue.changeEntry(entryId, { status: 'pending', input: { ...PULSE, value } });
+  return queue.changeItem(entryId, { status: 'pending', payload: { ...PULSE, value } });
 }
 
 async function flushWithFault(stage) {
   device.network.injectFault({ method: 'POST', pathPattern: /indicator-entries/, stage });
-  await queue.flushEntries();
+  await queue.flushItems();
 }
 
 async function flushAndReadState() {
-  await queue.flushEntries();
+  await queue.flushItems();
 
   return {
     serverValues: await listIndicatorValues(user, 'pulse'),
-    queueStatuses: queue.store.getSnapshot().map((entry) => entry.status),
+    queueStatuses: queue.items.getSnapshot().map((entry) => entry.status),
   };
 }
 
@@ -68,7 +69,7 @@ test("sends an entry again after a proxy's rate limit page", async () => {
   });
   await startQueue();
   await addEntry();
-  await queue.flushEntries();
+  await queue.flushItems();
 
   expect(await flushAndReadState()).toEqual({ serverValues: [72], queueStatuses: [] });
 });
@@ -91,7 +92,7 @@ describe.each(['requestLost', 'responseLost'])('after a failure with stage=%s', 
   });
 
   test('applies a deletion of the queued entry', async () => {
-    await queue.changeEntry(entryId, { status: 'deleted' });
+    await queue.changeItem(entryId, { status: 'deleted' });
 
     expect(await flushAndReadState()).toEqual({ serverValues: [], queueStatuses: [] });
   });
@@ -108,9 +109,9 @@ test('drops an entry that was stored and then deleted on another device', async 
 
 test('keeps an edit that is made during a flush', async () => {
   const entryId = await addEntry();
-  onAcknowledged.mockImplementationOnce(() => editValue(entryId, 75));
+  applyChange.mockImplementationOnce(() => editValue(entryId, 75));
 
-  await queue.flushEntries();
+  await queue.flushItems();
 
   expect(await flushAndReadState()).toEqual({ serverValues: [75], queueStatuses: [] });
 });
@@ -124,9 +125,9 @@ test('keeps a rejected entry without blocking later ones', async () => {
 
 test('sends a rejected entry after it is corrected', async () => {
   const entryId = await addEntry(FUTURE_PULSE);
-  await queue.flushEntries();
+  await queue.flushItems();
 
-  await queue.changeEntry(entryId, { status: 'pending', input: PULSE });
+  await queue.changeItem(entryId, { status: 'pending', payload: PULSE });
 
   expect(await flushAndReadState()).toEqual({ serverValues: [72], queueStatuses: [] });
 });
@@ -175,7 +176,7 @@ test('derives a pending BMI from a queued weight', async () => {
   const height = await createIndicatorEntry(server, user, { ...PULSE, type: 'height', value: 180 });
   await addEntry({ ...PULSE, type: 'weight', value: 81 });
 
-  expect(mergeLatestEntries([height], queue.store.getSnapshot())).toContainEqual(
+  expect(mergeLatestEntries([height], queue.items.getSnapshot())).toContainEqual(
     expect.objectContaining({ type: 'bmi', value: 25, queueStatus: 'pending' }),
   );
 });

@@ -1,7 +1,6 @@
-import apn, { type Provider } from '@parse/node-apn';
-import { SECOND_MS } from '@portal/contract/durations';
-import type { PushSender } from '../ports/push-sender.ts';
-import { HttpStatusError } from './http-status-error.ts';
+import apn, { type Provider, type ProviderOptions, type ResponseFailure } from '@parse/node-apn';
+import { MINUTE_MS, SECOND_MS } from '@portal/contract/durations';
+import { PushServiceError, type PushSender } from '../ports/push-sender.ts';
 
 const INVALID_TOKEN_REASONS = [
   'BadDeviceToken',
@@ -10,7 +9,37 @@ const INVALID_TOKEN_REASONS = [
   'Unregistered',
 ];
 
-export function createApnsPushSender(provider: Provider, bundleId: string): PushSender {
+// The next request has a new provider token or connection.
+const TRANSIENT_REASONS = ['ExpiredProviderToken', 'IdleTimeout'];
+
+/** Follows Apple's "Handling notification responses from APNs". */
+function getRetryAfterMs(status: number, reason: string): number | null {
+  if (status >= 500) return 15 * MINUTE_MS;
+  if (status === 429) return MINUTE_MS;
+  return TRANSIENT_REASONS.includes(reason) ? 0 : null;
+}
+
+function getReason({ status, response, error }: ResponseFailure): string {
+  // node-apn reports ExpiredProviderToken and InternalServerError as `error`, without `response`.
+  return response?.reason ?? error?.message ?? `HTTP_${status}`;
+}
+
+function createProvider(options: ProviderOptions): Provider {
+  // By default, node-apn repeats a request three times at once after a 429 or 5xx response.
+  return new apn.Provider({ ...options, connectionRetryLimit: 0 });
+}
+
+export function createApnsPushSender(options: ProviderOptions, bundleId: string): PushSender {
+  let currentProvider = createProvider(options);
+
+  function replaceProvider(failedProvider: Provider): void {
+    // A concurrent request may have replaced it already.
+    if (failedProvider !== currentProvider) return;
+
+    currentProvider = createProvider(options);
+    void failedProvider.shutdown();
+  }
+
   return {
     sendPush: async ({ token }, { id, title, body, link, expiresAt }) => {
       const notification = new apn.Notification({
@@ -24,14 +53,20 @@ export function createApnsPushSender(provider: Provider, bundleId: string): Push
         payload: { body: { link } },
       });
 
+      const provider = currentProvider;
       const [failure] = (await provider.send(notification, token)).failed;
       if (!failure) return 'sent';
 
-      const reason = failure.response?.reason;
-      if (reason && INVALID_TOKEN_REASONS.includes(reason)) return 'invalidToken';
+      if (typeof failure.status !== 'number') {
+        // node-apn keeps a session whose requests and pings time out.
+        replaceProvider(provider);
+        throw new Error('APNs request failed', { cause: failure.error });
+      }
 
-      if (failure.error) throw new Error('APNs request failed', { cause: failure.error });
-      throw new HttpStatusError('APNs', Number(failure.status), reason);
+      const reason = getReason(failure);
+      if (INVALID_TOKEN_REASONS.includes(reason)) return 'invalidToken';
+
+      throw new PushServiceError(reason, getRetryAfterMs(failure.status, reason));
     },
   };
 }

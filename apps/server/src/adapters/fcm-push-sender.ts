@@ -1,9 +1,8 @@
-import { SECOND_MS } from '@portal/contract/durations';
+import { MINUTE_MS, SECOND_MS } from '@portal/contract/durations';
 import { ANDROID_CHANNEL_ID } from '@portal/contract/notifications';
 import { z } from 'zod';
 import type { Clock } from '../ports/clock.ts';
-import type { PushMessage, PushSender } from '../ports/push-sender.ts';
-import { HttpStatusError } from './http-status-error.ts';
+import { PushServiceError, type PushMessage, type PushSender } from '../ports/push-sender.ts';
 
 export const FCM_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -45,6 +44,23 @@ function isInvalidTokenError(responseBody: unknown): boolean {
   return details.some((detail) => invalidTokenDetailSchema.safeParse(detail).success);
 }
 
+/** `Retry-After` is a number of seconds or an HTTP date. Returns null when it is neither. */
+function parseRetryAfterMs(value: string, now: Date): number | null {
+  if (/^\d+$/.test(value)) return Number(value) * SECOND_MS;
+
+  const retryTimeMs = Date.parse(value);
+  return Number.isNaN(retryTimeMs) ? null : retryTimeMs - now.getTime();
+}
+
+/** Follows Google's "Best practices when sending FCM messages at scale". */
+function getRetryAfterMs({ status, headers }: Response, now: Date): number | null {
+  const requestedDelayMs = parseRetryAfterMs(headers.get('retry-after') ?? '', now);
+
+  if (status >= 500) return requestedDelayMs ?? 0;
+  if (status === 429) return requestedDelayMs ?? MINUTE_MS;
+  return null;
+}
+
 /** Sends through the FCM HTTP v1 API. */
 export function createFcmPushSender(options: FcmOptions): PushSender {
   const { baseUrl, projectId, getAuthorizationHeaders, clock } = options;
@@ -65,7 +81,7 @@ export function createFcmPushSender(options: FcmOptions): PushSender {
       if (response.ok) return 'sent';
       if (isInvalidTokenError(responseBody)) return 'invalidToken';
 
-      throw new HttpStatusError('FCM', response.status);
+      throw new PushServiceError(`HTTP_${response.status}`, getRetryAfterMs(response, clock.now()));
     },
   };
 }

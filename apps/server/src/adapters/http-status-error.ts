@@ -2,8 +2,8 @@
 export class HttpStatusError extends Error {
   readonly code: string;
 
-  constructor(serviceName: string, status: number, code = `HTTP_${status}`) {
-    super(`${serviceName} responded with status=${status} and code=${code}`);
-    this.code = code;
+  constructor(serviceName: string, status: number) {
+    super(`${serviceName} responded with status=${status}`);
+    this.code = `HTTP_${status}`;
   }
 }

@@ -31,14 +31,13 @@ async function createIosSender(configuration: Configuration): Promise<PushSender
   const { APNS_KEY_FILE, APNS_KEY_ID, APNS_TEAM_ID, APNS_BUNDLE_ID } = configuration;
   if (!APNS_KEY_FILE || !APNS_KEY_ID || !APNS_TEAM_ID || !APNS_BUNDLE_ID) return null;
 
-  const { default: apn } = await import('@parse/node-apn');
   const { createApnsPushSender } = await import('./apns-push-sender.ts');
-  const provider = new apn.Provider({
+  const providerOptions = {
     token: { key: await readFile(APNS_KEY_FILE), keyId: APNS_KEY_ID, teamId: APNS_TEAM_ID },
     production: configuration.APNS_ENVIRONMENT === 'production',
-  });
+  };
 
-  return createApnsPushSender(provider, APNS_BUNDLE_ID);
+  return createApnsPushSender(providerOptions, APNS_BUNDLE_ID);
 }
 
 async function createAndroidSender(configuration: Configuration): Promise<PushSender | null> {

@@ -8,6 +8,7 @@ import { deleteDeviceToken, findDeviceToken } from './device-token-repository.ts
 import { findVisibleNotification } from './inbox-repository.ts';
 import type { StoredNotification } from './notification-types.ts';
 import { getPreferences } from './preference-repository.ts';
+import { getPushRetryTime } from './push-retry-time.ts';
 import { renderNotificationText } from './render-notification.ts';
 
 // A character takes at most 6 bytes in JSON, and APNs and FCM limit a payload to 4,096 bytes.
@@ -15,11 +16,16 @@ const MAX_BODY_LENGTH = 500;
 const DEFAULT_PUSH_LIFETIME_MS = 3 * DAY_MS;
 const RESULT_PUSH_WINDOW_MS = 5 * MINUTE_MS;
 
-type PushDependencies = Pick<ServerDependencies, 'database' | 'clock' | 'logger' | 'pushSender'>;
+type PushDependencies = Pick<
+  ServerDependencies,
+  'database' | 'clock' | 'jobQueue' | 'logger' | 'pushSender'
+>;
 
 interface PushDelivery {
   notificationId: string;
   sessionId: string;
+  /** Omitted on the first attempt. */
+  retryCount?: number;
 }
 
 /** One job per device, so that a retry does not repeat the push on the other devices. */
@@ -61,11 +67,32 @@ async function isCoveredByEarlierPush(
   return !(await claimResultPush(database, notification, { windowStart, now: clock.now() }));
 }
 
+/** Enqueues a new job, because the queue's own retries cannot take a delay from the response. */
+async function retryOrDiscardPush(
+  { database, clock, jobQueue, logger }: PushDependencies,
+  delivery: PushDelivery,
+  expiresAt: Date,
+  err: unknown,
+): Promise<void> {
+  const { notificationId, retryCount = 0 } = delivery;
+
+  const startAfter = getPushRetryTime(err, retryCount, clock.now());
+  if (!startAfter || startAfter >= expiresAt) {
+    logger.error({ err, notificationId, retryCount }, 'Push discarded');
+    return;
+  }
+
+  logger.warn({ err, notificationId, retryCount }, 'Push retry scheduled');
+  const nextDelivery = { ...delivery, retryCount: retryCount + 1 };
+  await jobQueue.enqueueJob(database, pushJob, nextDelivery, { startAfter });
+}
+
 export async function sendPush(
   dependencies: PushDependencies,
-  { notificationId, sessionId }: PushDelivery,
+  delivery: PushDelivery,
 ): Promise<void> {
   const { database, clock, logger, pushSender } = dependencies;
+  const { notificationId, sessionId } = delivery;
 
   const notification = await findVisibleNotification(database, notificationId, clock.now());
   const device = await findDeviceToken(database, sessionId);
@@ -75,7 +102,12 @@ export async function sendPush(
   if (mutedTypes.some((type) => type === notification.type)) return;
   if (await isCoveredByEarlierPush(dependencies, notification)) return;
 
-  const outcome = await pushSender.sendPush(device, buildPushMessage(notification, showsDetails));
+  const message = buildPushMessage(notification, showsDetails);
+  const outcome = await pushSender
+    .sendPush(device, message)
+    .catch((error: unknown) =>
+      retryOrDiscardPush(dependencies, delivery, message.expiresAt, error),
+    );
   if (outcome !== 'invalidToken') return;
 
   // A wrong APNS_ENVIRONMENT, APNS_BUNDLE_ID or Firebase project makes every token invalid.

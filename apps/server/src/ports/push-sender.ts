@@ -13,7 +13,20 @@ export interface PushMessage {
 /** `unavailable`: the credentials for the device's platform are not configured. */
 type PushOutcome = 'sent' | 'invalidToken' | 'unavailable';
 
+/** An error response from APNs or FCM. The log records `code` and omits `message`. */
+export class PushServiceError extends Error {
+  readonly code: string;
+  /** The delay that the service requires before a retry, or null when the error is permanent. */
+  readonly retryAfterMs: number | null;
+
+  constructor(code: string, retryAfterMs: number | null) {
+    super(`The push service responded with code=${code}, retryAfterMs=${retryAfterMs}`);
+    this.code = code;
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
 export interface PushSender {
-  /** Rejects for a failure after which a retry may succeed. */
+  /** Rejects with `PushServiceError`, or with another error when no response arrives. */
   sendPush: (device: DeviceToken, message: PushMessage) => Promise<PushOutcome>;
 }

@@ -2,7 +2,6 @@ import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createSecureServer } from 'node:http2';
 import { json } from 'node:stream/consumers';
-import apn from '@parse/node-apn';
 import { jwtVerify } from 'jose';
 import forge from 'node-forge';
 import { afterAll, beforeEach, expect, test } from 'vitest';
@@ -38,21 +37,34 @@ function createLoopbackCertificate() {
 
 let lastRequest;
 let errorResponse;
+let requestCount;
+const sessions = new Set();
+const unresponsiveSessions = new Set();
+
 beforeEach(() => {
   errorResponse = undefined;
+  requestCount = 0;
 });
 
 const tlsOptions = createLoopbackCertificate();
 const listener = createSecureServer(tlsOptions, async (request, response) => {
-  lastRequest = { headers: request.headers, body: await json(request) };
+  if (unresponsiveSessions.has(request.stream.session)) return;
+
+  requestCount += 1;
+  lastRequest = {
+    session: request.stream.session,
+    headers: request.headers,
+    body: await json(request),
+  };
   response.statusCode = errorResponse?.status ?? 200;
   response.end(errorResponse ? JSON.stringify({ reason: errorResponse.reason }) : '');
 }).listen(0, '127.0.0.1');
+listener.on('session', (session) => sessions.add(session));
 await once(listener, 'listening');
 
 const { port } = listener.address();
 const signingKeys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-const provider = new apn.Provider({
+const providerOptions = {
   address: `127.0.0.1:${port}`,
   port,
   ca: [tlsOptions.cert],
@@ -61,11 +73,11 @@ const provider = new apn.Provider({
     keyId: 'KEY123',
     teamId: 'TEAM456',
   },
-});
-const sender = createApnsPushSender(provider, 'example.hospital.patient');
+};
+const sender = createApnsPushSender(providerOptions, 'example.hospital.patient');
 
 afterAll(async () => {
-  await provider.shutdown();
+  for (const session of sessions) session.destroy();
   await new Promise((resolve) => listener.close(resolve));
 });
 
@@ -111,9 +123,56 @@ test.each([
 
 test.each([
   { status: 403, reason: 'InvalidProviderToken' },
-  { status: 503, reason: 'ServiceUnavailable' },
-])('rejects for $reason, so that the token is kept', async (response) => {
+  { status: 403, reason: 'Forbidden' },
+  { status: 413, reason: 'PayloadTooLarge' },
+])('reports $reason as permanent', async (response) => {
   errorResponse = response;
 
-  await expect(sender.sendPush(DEVICE, MESSAGE)).rejects.toMatchObject({ code: response.reason });
+  await expect(sender.sendPush(DEVICE, MESSAGE)).rejects.toMatchObject({
+    code: response.reason,
+    retryAfterMs: null,
+  });
+});
+
+test.each([
+  { status: 400, reason: 'IdleTimeout', retryAfterMs: 0 },
+  { status: 403, reason: 'ExpiredProviderToken', retryAfterMs: 0 },
+  { status: 429, reason: 'TooManyRequests', retryAfterMs: 60_000 },
+  { status: 500, reason: 'InternalServerError', retryAfterMs: 900_000 },
+  { status: 503, reason: 'ServiceUnavailable', retryAfterMs: 900_000 },
+])('permits a retry $retryAfterMs ms after $reason', async ({ retryAfterMs, ...response }) => {
+  errorResponse = response;
+
+  await expect(sender.sendPush(DEVICE, MESSAGE)).rejects.toMatchObject({ retryAfterMs });
+});
+
+test('does not repeat a failed request by itself', async () => {
+  errorResponse = { status: 503, reason: 'ServiceUnavailable' };
+
+  await expect(sender.sendPush(DEVICE, MESSAGE)).rejects.toThrow();
+
+  expect(requestCount).toBe(1);
+});
+
+test('keeps the session after an error response', async () => {
+  errorResponse = { status: 429, reason: 'TooManyRequests' };
+  await expect(sender.sendPush(DEVICE, MESSAGE)).rejects.toThrow();
+  const firstSession = lastRequest.session;
+  errorResponse = undefined;
+
+  await sender.sendPush(DEVICE, MESSAGE);
+
+  expect(lastRequest.session).toBe(firstSession);
+});
+
+test('replaces a half-open session', async () => {
+  const shortTimeoutSender = createApnsPushSender(
+    { ...providerOptions, requestTimeout: 1000 },
+    'example.hospital.patient',
+  );
+  await shortTimeoutSender.sendPush(DEVICE, MESSAGE);
+  unresponsiveSessions.add(lastRequest.session);
+  await expect(shortTimeoutSender.sendPush(DEVICE, MESSAGE)).rejects.toThrow('APNs request failed');
+
+  expect(await shortTimeoutSender.sendPush(DEVICE, MESSAGE)).toBe('sent');
 });

@@ -15,13 +15,15 @@ const MESSAGE = {
 
 let lastRequest;
 let error;
+let responseHeaders;
 beforeEach(() => {
   error = undefined;
+  responseHeaders = {};
 });
 
 const listener = createServer(async (request, response) => {
   lastRequest = { url: request.url, headers: request.headers, body: await json(request) };
-  response.statusCode = error?.code ?? 200;
+  response.writeHead(error?.code ?? 200, responseHeaders);
   response.end(JSON.stringify(error ? { error } : { name: 'projects/hospital/messages/1' }));
 }).listen(0, '127.0.0.1');
 await once(listener, 'listening');
@@ -87,3 +89,25 @@ test.each([
     code: `HTTP_${error.code}`,
   });
 });
+
+test.each([400, 401, 403, 404])('reports status %i as permanent', async (code) => {
+  error = { code };
+
+  await expect(sender.sendPush(DEVICE, MESSAGE)).rejects.toMatchObject({ retryAfterMs: null });
+});
+
+test.each([
+  [429, { 'retry-after': '120' }, 120_000],
+  [429, {}, 60_000],
+  [429, { 'retry-after': 'soon' }, 60_000],
+  [503, { 'retry-after': 'Wed, 13 Jan 2027 11:05:00 GMT' }, 300_000],
+  [500, {}, 0],
+])(
+  'status %i with the headers %j permits a retry after %i ms',
+  async (code, headers, retryAfterMs) => {
+    error = { code };
+    responseHeaders = headers;
+
+    await expect(sender.sendPush(DEVICE, MESSAGE)).rejects.toMatchObject({ retryAfterMs });
+  },
+);

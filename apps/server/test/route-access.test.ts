@@ -25,7 +25,12 @@ const INACCESSIBLE_PROFILE_ERROR = {
 };
 
 const allRoutes = Object.values(routes);
-const protectedRoutes = allRoutes.filter((route) => route.access !== 'public');
+const signedUrlRoutes = allRoutes.filter(({ access }) =>
+  ['downloadUrl', 'revocationLink'].includes(access),
+);
+const protectedRoutes = allRoutes.filter(
+  (route) => route.access !== 'public' && !route.isWebSocket && !signedUrlRoutes.includes(route),
+);
 const profileRoutes = allRoutes.filter((route) => route.path.startsWith('/v1/profiles/:profileId'));
 const profileDataRoutes = profileRoutes.filter((route) => !CONSENT_ROUTES.includes(route));
 const backOfficeRoutes = allRoutes.filter((route) => route.path.startsWith('/v1/back-office/'));
@@ -40,6 +45,27 @@ async function sendRequest(route, { token = '', profileId = owner.profileId } = 
 
   return { status: response.status, message: (await response.json()).message };
 }
+
+test('only the listed routes are public', () => {
+  const publicRouteNames = Object.keys(routes).filter((name) => routes[name].access === 'public');
+
+  expect(publicRouteNames.toSorted()).toEqual([
+    'createSession',
+    'getAppConfiguration',
+    'getReadiness',
+    'removeDeviceToken',
+    'requestSignInCode',
+  ]);
+});
+
+test.each(signedUrlRoutes)(
+  '$method $path refuses a URL without a valid signature',
+  async (route) => {
+    const path = route.path.replace(/:\w+/g, pendingRelative.profileId);
+
+    expect(await fetch(server.url + path, { method: route.method })).toMatchObject({ status: 404 });
+  },
+);
 
 test.each(protectedRoutes)('$method $path refuses a missing credential', async (route) => {
   expect(await sendRequest(route)).toMatchObject({ status: 401 });

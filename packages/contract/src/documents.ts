@@ -190,7 +190,7 @@ export const documentRoutes = {
     method: 'GET',
     path: '/v1/document-files',
     summary: 'Download the file of a signed URL, while its session and consent are still valid',
-    access: 'public',
+    access: 'downloadUrl',
     query: downloadGrantSchema.extend({ signature: z.string().max(100) }),
   }),
   importDocuments: {

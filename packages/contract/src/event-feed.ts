@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { actorSchema } from './actor.ts';
 import { instantSchema } from './fields.ts';
 import { pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
@@ -17,6 +18,7 @@ const feedEventSchema = z.object({
     'paymentRefunded',
   ]),
   occurredAt: instantSchema,
+  actor: actorSchema.nullable().describe('Null for an event that version 1 recorded.'),
   data: z
     .record(z.string(), z.union([z.string(), z.number(), z.null(), z.array(z.string())]))
     .describe('Identifiers, codes, times and amounts. Never a name or contact details.'),

@@ -113,14 +113,14 @@ export const familyRoutes = {
     method: 'GET',
     path: '/consent/:relativeId/:signature',
     summary: 'HTML page that asks a relative to confirm revocation; it changes nothing',
-    access: 'public',
+    access: 'revocationLink',
     params: revocationLinkSchema,
   }),
   revokeConsentAsRelative: defineRoute({
     method: 'POST',
     path: '/consent/:relativeId/:signature',
     summary: 'Revoke a link as the relative; responds with an HTML page',
-    access: 'public',
+    access: 'revocationLink',
     params: revocationLinkSchema,
   }),
   revokeConsentAsBackOffice: defineRoute({

@@ -33,6 +33,7 @@ export const liveEventRoutes = {
     method: 'GET',
     path: '/v1/live-events',
     summary: 'WebSocket of change events; the first client message must be {"token": "..."}',
-    access: 'public',
+    access: 'session',
+    isWebSocket: true,
   }),
 };

@@ -7,9 +7,24 @@ import type { z } from 'zod';
  * - `session`: a session token.
  * - `profile`: a session whose user owns `params.profileId`, with active consent.
  * - `profileLink`: a session whose user owns `params.profileId`, in any consent status.
+ * - `downloadUrl`: a signed query that names a session, one of its profiles and a document.
+ * - `revocationLink`: the signature of the link in a relative's consent email.
+ * - `callLink`: the token of the clinician's link for `params.callRoomId`.
+ * - `callDownloadUrl`: a `query.token` that was issued to that link.
+ * - `callRoom`: a participant's room token for `params.callRoomId`.
  * - `backOffice`: the back office API key.
  */
-export type RouteAccess = 'public' | 'session' | 'profile' | 'profileLink' | 'backOffice';
+export type RouteAccess =
+  | 'public'
+  | 'session'
+  | 'profile'
+  | 'profileLink'
+  | 'downloadUrl'
+  | 'revocationLink'
+  | 'callLink'
+  | 'callDownloadUrl'
+  | 'callRoom'
+  | 'backOffice';
 
 export interface RouteDefinition {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -17,6 +32,8 @@ export interface RouteDefinition {
   path: string;
   summary: string;
   access: RouteAccess;
+  /** A WebSocket's first message carries the token, in place of the Authorization header. */
+  isWebSocket?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

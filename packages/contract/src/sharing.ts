@@ -61,7 +61,7 @@ export const sharingRoutes = {
     method: 'GET',
     path: '/v1/call-rooms/:callRoomId/shared-items',
     summary: "Read what the patient shares; the Bearer token must be the call link's",
-    access: 'public',
+    access: 'callLink',
     params: callRoomParamsSchema,
     response: z.object({
       indicators: z.array(sharedIndicatorSchema),
@@ -72,7 +72,7 @@ export const sharingRoutes = {
     method: 'GET',
     path: '/v1/call-rooms/:callRoomId/shared-documents/:documentId',
     summary: 'Download a shared document through the URL that listSharedItems returned',
-    access: 'public',
+    access: 'callDownloadUrl',
     params: callRoomParamsSchema.extend({ documentId: idSchema }),
     query: z.object({ token: createTextSchema(500) }),
   }),

@@ -2,7 +2,7 @@ import type { PersonalDetails } from '@portal/contract/account';
 import { createApiClient } from '@portal/contract/api-client';
 import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
-import { createSession, deleteSession, requireSession } from '../../src/access/sessions.ts';
+import { createSession, deleteSession, requireSessionById } from '../../src/access/sessions.ts';
 import { requireRecord } from '../../src/http/require-record.ts';
 import { findSelfProfile } from '../../src/profiles/profile-repository.ts';
 import { findUserByPhone, insertUserIfAbsent } from '../../src/profiles/user-repository.ts';
@@ -37,7 +37,8 @@ export async function runAsDemoUser(
 
   // Signing in over HTTP would use up the hourly codes of DEMO_PHONE.
   const token = await createSession(server.dependencies, user.id);
-  const session = await requireSession(server.dependencies, token);
+  const { sessionId } = server.dependencies.sessionTokens.readClaims(token);
+  const session = await requireSessionById(server.dependencies, sessionId);
   const api = createApiClient({ baseUrl: server.url, token });
 
   try {

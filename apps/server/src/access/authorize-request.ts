@@ -1,55 +1,173 @@
+import type { Actor } from '@portal/contract/actor';
 import { ApiError, hasErrorCode } from '@portal/contract/errors';
 import type { RouteAccess } from '@portal/contract/route';
-import type { FastifyRequest } from 'fastify';
+import type { ConsentParties } from '../profiles/consent-repository.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
+import { requireCurrentRoom, requireParticipantRoom } from './call-access.ts';
+import type { CallRoom } from './call-room-repository.ts';
+import {
+  verifyDownloadToken,
+  verifyLinkToken,
+  verifyRoomToken,
+  type Participant,
+} from './call-tokens.ts';
 import { isUserDeleted } from './deleted-user-repository.ts';
+import { verifyDownloadGrant } from './download-urls.ts';
 import {
   requireProfileAccess,
   requireProfileOwnership,
   type AuthorizedProfile,
   type OwnedProfile,
 } from './profile-access.ts';
+import { verifyRevocationLink } from './revocation-link.ts';
 import { requireSessionById, type Session } from './sessions.ts';
 import { isSameSecret } from './signing.ts';
+
+interface AccountAuthorization {
+  actor: Actor;
+  session: Session;
+}
+
+interface CallAuthorization {
+  actor: Actor;
+  room: CallRoom;
+}
 
 /** What a handler receives for each access level. */
 export interface AuthorizationByAccess {
   public: object;
-  backOffice: object;
-  session: { session: Session };
-  profile: { session: Session; profile: AuthorizedProfile };
-  profileLink: { session: Session; profile: OwnedProfile };
+  session: AccountAuthorization;
+  profile: AccountAuthorization & { profile: AuthorizedProfile };
+  profileLink: AccountAuthorization & { profile: OwnedProfile };
+  downloadUrl: AccountAuthorization & { profile: AuthorizedProfile };
+  revocationLink: { actor: Actor; parties: ConsentParties };
+  callLink: CallAuthorization;
+  callDownloadUrl: CallAuthorization;
+  callRoom: CallAuthorization & { participant: Participant };
+  backOffice: { actor: Actor };
 }
 
-export async function authorizeRequest(
+/** The parts of a request that can hold a credential. They have not been validated yet. */
+export interface Credentials {
+  token: string;
+  params: Partial<Record<string, string>>;
+  query: Record<string, unknown>;
+}
+
+function buildAccountAuthorization(session: Session): AccountAuthorization {
+  return { actor: { kind: 'account', userId: session.userId }, session };
+}
+
+function buildClinicianAuthorization(room: CallRoom): CallAuthorization {
+  return { actor: { kind: 'clinician', doctorId: room.doctorId }, room };
+}
+
+async function authorizeAccount(
   dependencies: ServerDependencies,
-  access: RouteAccess,
-  request: FastifyRequest,
-): Promise<AuthorizationByAccess[RouteAccess]> {
-  if (access === 'public') return {};
-
-  const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
-
-  if (access === 'backOffice') {
-    if (isSameSecret(token, dependencies.configuration.BACK_OFFICE_API_KEY)) return {};
-    throw new ApiError('unauthenticated', 'The Bearer token is not BACK_OFFICE_API_KEY');
-  }
-
+  access: 'session' | 'profile' | 'profileLink',
+  { token, params: { profileId = '' } }: Credentials,
+): Promise<AuthorizationByAccess[typeof access]> {
   const { sessionId, userId } = dependencies.sessionTokens.readClaims(token);
 
   try {
-    if (access === 'session') return { session: await requireSessionById(dependencies, sessionId) };
+    if (access === 'session')
+      return buildAccountAuthorization(await requireSessionById(dependencies, sessionId));
 
-    const { profileId } = request.params as { profileId: string };
     const requireProfile =
       access === 'profileLink' ? requireProfileOwnership : requireProfileAccess;
     const profile = await requireProfile(dependencies, { id: sessionId }, profileId);
-
-    return { session: { id: sessionId, userId: profile.ownerUserId }, profile };
+    return {
+      ...buildAccountAuthorization({ id: sessionId, userId: profile.ownerUserId }),
+      profile,
+    };
   } catch (error) {
     const hasSessionEnded = hasErrorCode(error, 'unauthenticated');
     if (hasSessionEnded && (await isUserDeleted(dependencies.database, userId)))
       throw new ApiError('account_deleted', 'The account of the session token has been deleted');
+
     throw error;
+  }
+}
+
+/** Repeats the session and consent checks of the request that issued the URL. */
+async function authorizeDownloadUrl(
+  dependencies: ServerDependencies,
+  { query }: Credentials,
+): Promise<AuthorizationByAccess['downloadUrl']> {
+  const { sessionId, profileId } = verifyDownloadGrant(dependencies, query);
+  const profile = await requireProfileAccess(dependencies, { id: sessionId }, profileId);
+
+  return { ...buildAccountAuthorization({ id: sessionId, userId: profile.ownerUserId }), profile };
+}
+
+async function authorizeRelative(
+  dependencies: ServerDependencies,
+  { params: { relativeId = '', signature = '' } }: Credentials,
+): Promise<AuthorizationByAccess['revocationLink']> {
+  const parties = await verifyRevocationLink(dependencies, { relativeId, signature });
+  if (!parties) throw new ApiError('not_found', 'signature is not valid for relativeId');
+
+  return { actor: { kind: 'relative', profileId: parties.profileId }, parties };
+}
+
+async function authorizeClinician(
+  dependencies: ServerDependencies,
+  access: 'callLink' | 'callDownloadUrl',
+  { token, query, params: { callRoomId = '' } }: Credentials,
+): Promise<CallAuthorization> {
+  if (access === 'callLink') verifyLinkToken(dependencies, callRoomId, token);
+  else verifyDownloadToken(dependencies, callRoomId, String(query.token));
+
+  // After a move to an earlier slot, the window closes before the token expires.
+  return buildClinicianAuthorization(await requireCurrentRoom(dependencies, callRoomId));
+}
+
+async function authorizeParticipant(
+  dependencies: ServerDependencies,
+  { token, params: { callRoomId = '' } }: Credentials,
+): Promise<AuthorizationByAccess['callRoom']> {
+  const participant = verifyRoomToken(dependencies, callRoomId, token);
+  const room = await requireParticipantRoom(dependencies, participant, callRoomId);
+  if (participant.role === 'clinician')
+    return { ...buildClinicianAuthorization(room), participant };
+
+  const session = await requireSessionById(dependencies, participant.sessionId);
+  return { ...buildAccountAuthorization(session), room, participant };
+}
+
+function authorizeBackOffice(
+  { configuration }: ServerDependencies,
+  { token }: Credentials,
+): AuthorizationByAccess['backOffice'] {
+  if (!isSameSecret(token, configuration.BACK_OFFICE_API_KEY))
+    throw new ApiError('unauthenticated', 'The Bearer token is not BACK_OFFICE_API_KEY');
+
+  return { actor: { kind: 'integration' } };
+}
+
+/** The one access check of every route. */
+export async function authorizeRequest(
+  dependencies: ServerDependencies,
+  access: RouteAccess,
+  credentials: Credentials,
+): Promise<AuthorizationByAccess[RouteAccess]> {
+  switch (access) {
+    case 'public':
+      return {};
+    case 'session':
+    case 'profile':
+    case 'profileLink':
+      return authorizeAccount(dependencies, access, credentials);
+    case 'downloadUrl':
+      return authorizeDownloadUrl(dependencies, credentials);
+    case 'revocationLink':
+      return authorizeRelative(dependencies, credentials);
+    case 'callLink':
+    case 'callDownloadUrl':
+      return authorizeClinician(dependencies, access, credentials);
+    case 'callRoom':
+      return authorizeParticipant(dependencies, credentials);
+    case 'backOffice':
+      return authorizeBackOffice(dependencies, credentials);
   }
 }

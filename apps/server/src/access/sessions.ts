@@ -70,13 +70,6 @@ export async function requireSessionById(
   return requireValidSession(dependencies, row);
 }
 
-export async function requireSession(
-  dependencies: SessionDependencies,
-  token: string,
-): Promise<Session> {
-  return requireSessionById(dependencies, dependencies.sessionTokens.readClaims(token).sessionId);
-}
-
 export async function deleteSession(database: Database, session: Session): Promise<void> {
   await deleteSessionRow(database, session.id);
   await publishSessionEnd(database, session);

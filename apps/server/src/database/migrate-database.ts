@@ -15,6 +15,7 @@ import { pharmaciesMigration } from './migrations/010-pharmacies.ts';
 import { libraryMigration } from './migrations/011-library.ts';
 import { labResultsMigration } from './migrations/012-lab-results.ts';
 import { notificationSubjectsMigration } from './migrations/013-notification-subjects.ts';
+import { actorsMigration } from './migrations/014-actors.ts';
 import { verificationCodesMigration } from './migrations/031-verification-codes.ts';
 import { installationMigration } from './migrations/037-installation.ts';
 
@@ -41,6 +42,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '011-library': createMigration(libraryMigration),
   '012-lab-results': createMigration(labResultsMigration),
   '013-notification-subjects': createMigration(notificationSubjectsMigration),
+  '014-actors': createMigration(actorsMigration),
   '031-verification-codes': createMigration(verificationCodesMigration),
   '037-installation': createMigration(installationMigration),
 };

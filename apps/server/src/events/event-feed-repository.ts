@@ -1,3 +1,4 @@
+import type { Actor } from '@portal/contract/actor';
 import type { FeedEvent } from '@portal/contract/event-feed';
 import type { PageQuery } from '@portal/contract/pagination';
 import { sql } from 'kysely';
@@ -10,12 +11,12 @@ const sequenceNumberSchema = z.string().regex(/^\d{1,18}$/);
 
 export async function insertFeedEvent(
   transaction: Transaction,
-  { type, data }: Pick<FeedEvent, 'type' | 'data'>,
+  { type, data, actor }: Pick<FeedEvent, 'type' | 'data'> & { actor: Actor },
   now: Date,
 ): Promise<void> {
   await transaction
     .insertInto('feedEvents')
-    .values({ type, data: JSON.stringify(data), occurredAt: now.toISOString() })
+    .values({ type, actor, data: JSON.stringify(data), occurredAt: now.toISOString() })
     .execute();
 }
 
@@ -48,7 +49,7 @@ export async function listFeedEvents(
 
   const items = await database
     .selectFrom('feedEvents')
-    .select(['sequenceNumber as id', 'type', 'occurredAt', 'data'])
+    .select(['sequenceNumber as id', 'type', 'occurredAt', 'actor', 'data'])
     .where('sequenceNumber', '>', lastSequenceNumber)
     .orderBy('sequenceNumber')
     .limit(limit)

@@ -1,9 +1,7 @@
-import type { WebSocket } from '@fastify/websocket';
 import type { LiveMessage } from '@portal/contract/live-events';
 import { routes } from '@portal/contract/route-table';
-import { requireSession, requireSessionById, type Session } from '../access/sessions.ts';
+import { requireSessionById, type Session } from '../access/sessions.ts';
 import type { Router } from '../http/router.ts';
-import { closeWithError, readTokenMessage, startHeartbeat } from '../http/web-sockets.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { LiveConnections } from './live-connections.ts';
 import {
@@ -30,18 +28,12 @@ export function registerLiveEventRoutes(router: Router, dependencies: ServerDepe
     onReconnect: () => connections.closeAllSockets(),
   });
 
-  async function acceptSocket(socket: WebSocket): Promise<void> {
-    const session = await requireSession(dependencies, await readTokenMessage(socket));
+  router.addWebSocketRoute(routes.streamLiveEvents, async (socket, { session }) => {
     if (socket.readyState !== socket.OPEN) return;
     connections.addSocket(session, socket);
 
-    // A session that ended between the first check and addSocket had no socket to close.
+    // A session that ended between the access check and addSocket had no socket to close.
     await requireSessionById(dependencies, session.id);
     socket.send(JSON.stringify({ type: 'ready' } satisfies LiveMessage));
-  }
-
-  router.addWebSocketRoute(routes.streamLiveEvents, (socket) => {
-    startHeartbeat(socket);
-    acceptSocket(socket).catch((error: unknown) => closeWithError(socket, error));
   });
 }

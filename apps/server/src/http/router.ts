@@ -1,11 +1,17 @@
 import type { WebSocket } from '@fastify/websocket';
+import type { Actor } from '@portal/contract/actor';
 import { errorResponseSchema } from '@portal/contract/errors';
 import {
   IMPORT_MEDIA_TYPES,
   type ImportResult,
   type ImportRouteDefinition,
 } from '@portal/contract/import-route';
-import type { RouteDefinition, RouteOutput, ValidatedInput } from '@portal/contract/route';
+import type {
+  RouteAccess,
+  RouteDefinition,
+  RouteOutput,
+  ValidatedInput,
+} from '@portal/contract/route';
 import type {
   FastifyInstance,
   FastifyReply,
@@ -14,10 +20,23 @@ import type {
   RouteOptions,
 } from 'fastify';
 import type { z } from 'zod';
-import { authorizeRequest, type AuthorizationByAccess } from '../access/authorize-request.ts';
+import {
+  authorizeRequest,
+  type AuthorizationByAccess,
+  type Credentials,
+} from '../access/authorize-request.ts';
 import type { PartialRow } from '../imports/import-row.ts';
 import { readImportBody } from '../imports/read-import-body.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
+import { closeWithError, readTokenMessage, startHeartbeat } from './web-sockets.ts';
+
+const BEARER_TOKEN_ACCESS: RouteAccess[] = [
+  'session',
+  'profile',
+  'profileLink',
+  'callLink',
+  'backOffice',
+];
 
 type RouteContext<Route extends RouteDefinition> = ValidatedInput<Route> &
   AuthorizationByAccess[Route['access']] & {
@@ -26,11 +45,23 @@ type RouteContext<Route extends RouteDefinition> = ValidatedInput<Route> &
     reply: FastifyReply;
   };
 
+function readBearerToken(request: FastifyRequest): string {
+  return request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
+}
+
+function readCredentials({ params, query }: FastifyRequest, token: string): Credentials {
+  return { token, params, query } as Credentials;
+}
+
+function requiresBearerToken({ access, isWebSocket }: RouteDefinition): boolean {
+  return BEARER_TOKEN_ACCESS.includes(access) && !isWebSocket;
+}
+
 function buildSchema(route: RouteDefinition): FastifySchema {
   return {
     summary: route.summary,
     tags: [route.access === 'backOffice' ? 'Back office' : 'Patient app'],
-    security: route.access === 'public' ? [] : [{ bearerToken: [] }],
+    security: requiresBearerToken(route) ? [{ bearerToken: [] }] : [],
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
@@ -75,7 +106,10 @@ export class Router {
 
   addImportRoute<Item extends z.ZodObject, KeyField extends keyof z.output<Item> & string>(
     route: ImportRouteDefinition<Item, KeyField>,
-    importRows: (rows: PartialRow<z.output<Item>, NoInfer<KeyField>>[]) => Promise<void>,
+    importRows: (
+      rows: PartialRow<z.output<Item>, NoInfer<KeyField>>[],
+      actor: Actor,
+    ) => Promise<void>,
   ): void {
     const options = this.#buildRouteOptions(route);
 
@@ -91,20 +125,35 @@ export class Router {
           request.headers['content-type'],
           request.body,
         );
-        if (rows.length > 0) await importRows(rows);
+        const { actor } =
+          request.getDecorator<AuthorizationByAccess['backOffice']>('authorization');
+        if (rows.length > 0) await importRows(rows, actor);
 
         return { rowCount: rows.length, ignoredFields };
       },
     });
   }
 
-  addWebSocketRoute(
-    route: RouteDefinition,
-    handleSocket: (socket: WebSocket, request: FastifyRequest) => void,
+  /** An error of the access check or of `handleSocket` closes the socket. */
+  addWebSocketRoute<Route extends RouteDefinition & { isWebSocket: true }>(
+    route: Route,
+    handleSocket: (
+      socket: WebSocket,
+      authorization: AuthorizationByAccess[Route['access']],
+    ) => Promise<void>,
   ): void {
+    const acceptSocket = async (socket: WebSocket, request: FastifyRequest): Promise<void> => {
+      const credentials = readCredentials(request, await readTokenMessage(socket));
+      const authorization = await authorizeRequest(this.#dependencies, route.access, credentials);
+      await handleSocket(socket, authorization as AuthorizationByAccess[Route['access']]);
+    };
+
     this.server.route({
       ...this.#buildRouteOptions(route),
-      wsHandler: handleSocket,
+      wsHandler: (socket, request) => {
+        startHeartbeat(socket);
+        acceptSocket(socket, request).catch((error: unknown) => closeWithError(socket, error));
+      },
       handler: (_request, reply) =>
         reply
           .code(426)
@@ -121,10 +170,11 @@ export class Router {
       config: route.access === 'backOffice' ? { rateLimit: false } : {},
       // onRequest runs before the body is read, so a refused request costs no parsing.
       onRequest: async (request) => {
-        request.setDecorator(
-          'authorization',
-          await authorizeRequest(this.#dependencies, route.access, request),
-        );
+        if (route.isWebSocket) return;
+
+        const credentials = readCredentials(request, readBearerToken(request));
+        const authorization = await authorizeRequest(this.#dependencies, route.access, credentials);
+        request.setDecorator('authorization', authorization);
       },
     };
   }

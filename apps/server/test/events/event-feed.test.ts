@@ -1,5 +1,9 @@
 import { routes } from '@portal/contract/route-table';
-import { cancelAppointment, createAppointment } from '@portal/test-support/appointments';
+import {
+  cancelAppointment,
+  cancelAppointmentAsBackOffice,
+  createAppointment,
+} from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { insertFeedEvent } from '../../src/events/event-feed-repository.ts';
@@ -33,7 +37,7 @@ test('does not skip an event whose transaction commits late', async () => {
   const lateTransaction = await server.database.startTransaction().execute();
   await insertFeedEvent(
     lateTransaction,
-    { type: 'appointmentBooked', data: { appointmentId: 'late' } },
+    { type: 'appointmentBooked', actor: { kind: 'system' }, data: { appointmentId: 'late' } },
     server.clock.now(),
   );
   await createAppointment(server, await createSignedInUser(server));
@@ -42,4 +46,15 @@ test('does not skip an event whose transaction commits late', async () => {
   await lateTransaction.commit().execute();
 
   expect((await readFeed(nextCursor)).items).toMatchObject([{ data: { appointmentId: 'late' } }]);
+});
+
+test('each event names its actor', async () => {
+  const { nextCursor } = await readFeed();
+  const user = await createSignedInUser(server);
+  await cancelAppointmentAsBackOffice(server, await createAppointment(server, user));
+
+  expect((await readFeed(nextCursor)).items).toMatchObject([
+    { actor: { kind: 'account', userId: user.userId } },
+    { actor: { kind: 'integration' } },
+  ]);
 });

@@ -3,8 +3,10 @@ import path from 'node:path';
 import { uploadDocument } from '@portal/test-support/documents';
 import { createPdf } from '@portal/test-support/pdf';
 import { createSignedInUser } from '@portal/test-support/users';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { orphanedFileCleanupJob } from '../../src/files/file-jobs.ts';
+import { FILE_TABLES } from '../../src/files/file-reference-repository.ts';
 import { storeFile } from '../../src/files/stored-files.ts';
 import { downloadDocument, listStoredFiles } from '../support/stored-documents.ts';
 import { createTestServer } from '../support/test-server.ts';
@@ -48,4 +50,15 @@ test('keeps a file that the server did not create', async () => {
   await runCleanupAfter({ days: 2 });
 
   expect(await listStoredFiles(server)).toContain('backup.log');
+});
+
+test('cleanup knows every column that holds a file key', async () => {
+  const { rows } = await sql`
+    select replace(table_name, '_', '') || '.' || column_name as name
+    from information_schema.columns
+    where table_schema = 'public' and column_name like '%file_key%'
+  `.execute(server.database);
+
+  const expectedNames = FILE_TABLES.map((table) => `${table.toLowerCase()}.file_key`);
+  expect(rows.map(({ name }) => name).toSorted()).toEqual(expectedNames.toSorted());
 });

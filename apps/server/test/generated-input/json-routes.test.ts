@@ -52,7 +52,9 @@ const orderedRoutes = Object.entries(routes).toSorted(
 /** On any other route, a 401 would mean that the input never reached the handler. */
 function canReturn401(route) {
   return (
-    route.access === 'public' || route === routes.deleteSession || route === routes.deleteAccount
+    route.access.startsWith('call') ||
+    route === routes.deleteSession ||
+    route === routes.deleteAccount
   );
 }
 

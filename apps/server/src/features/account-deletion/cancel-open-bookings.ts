@@ -1,3 +1,4 @@
+import { SYSTEM_ACTOR } from '@portal/contract/actor';
 import type { Transaction } from '../../database/database.ts';
 import type { NotificationDependencies } from '../../notifications/create-notification.ts';
 import { getAnyAppointment } from '../appointments/appointment-repository.ts';
@@ -11,8 +12,7 @@ import { applyStatusTransition } from '../home-care/status-transitions.ts';
 import { lockSlots } from '../slots/availability-repository.ts';
 import { lockFutureAppointments } from './account-deletion-repository.ts';
 
-const PATIENT_CANCELLATION = { cancelledBy: 'patient', cancellationReason: null } as const;
-const STAFF_CANCELLATION = { status: 'cancelled', trigger: 'staff' } as const;
+const STAFF_CANCELLATION = { status: 'cancelled', trigger: 'staff', actor: SYSTEM_ACTOR } as const;
 
 /** Cancels the future appointments and unconfirmed home care requests of every profile of `userId`. */
 export async function cancelOpenBookings(
@@ -29,7 +29,12 @@ export async function cancelOpenBookings(
   // The cancellation cutoff does not apply: an erased appointment would leave its slot taken.
   for (const { id } of appointments) {
     const appointment = await getAnyAppointment(transaction, id);
-    await applyCancellation(transaction, appointment, PATIENT_CANCELLATION, now);
+    await applyCancellation(
+      transaction,
+      appointment,
+      { actor: { kind: 'account', userId }, cancelledBy: 'patient', cancellationReason: null },
+      now,
+    );
   }
 
   await cancelUnconfirmedRequests(dependencies, transaction, userId);

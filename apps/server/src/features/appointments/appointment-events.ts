@@ -1,19 +1,22 @@
+import type { Actor } from '@portal/contract/actor';
 import type { Appointment } from '@portal/contract/appointments';
 import type { Database, Transaction } from '../../database/database.ts';
 import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import { publishProfileEvent } from '../../events/publish-live-event.ts';
 import type { NewNotification } from '../../notifications/create-notification.ts';
 
+type AppointmentEventType = 'appointmentBooked' | 'appointmentRescheduled' | 'appointmentCancelled';
+
 /** Reports a change of `appointment` to the back office. */
 export async function insertAppointmentFeedEvent(
   transaction: Transaction,
-  type: 'appointmentBooked' | 'appointmentRescheduled' | 'appointmentCancelled',
+  event: { type: AppointmentEventType; actor: Actor },
   { id, doctor, kind, startsAt, cancelledBy }: Appointment,
   now: Date,
 ): Promise<void> {
   await insertFeedEvent(
     transaction,
-    { type, data: { appointmentId: id, doctorCode: doctor.code, kind, startsAt, cancelledBy } },
+    { ...event, data: { appointmentId: id, doctorCode: doctor.code, kind, startsAt, cancelledBy } },
     now,
   );
 }

@@ -10,7 +10,9 @@ import { rescheduleAppointment } from './reschedule-appointment.ts';
 export function registerAppointmentRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database, clock } = dependencies;
 
-  router.addRoute(routes.bookSlot, ({ profile, body }) => bookSlot(dependencies, profile, body));
+  router.addRoute(routes.bookSlot, ({ actor, profile, body }) =>
+    bookSlot(dependencies, actor, profile, body),
+  );
 
   router.addRoute(routes.listAppointments, ({ profile, query }) =>
     listAppointments(database, profile, query, clock.now()),
@@ -20,12 +22,12 @@ export function registerAppointmentRoutes(router: Router, dependencies: ServerDe
     getAppointment(database, profile, params.appointmentId),
   );
 
-  router.addRoute(routes.cancelAppointment, ({ profile, params }) =>
-    cancelAppointment(dependencies, profile, params.appointmentId),
+  router.addRoute(routes.cancelAppointment, ({ actor, profile, params }) =>
+    cancelAppointment(dependencies, actor, profile, params.appointmentId),
   );
 
-  router.addRoute(routes.rescheduleAppointment, ({ profile, params, body }) =>
-    rescheduleAppointment(dependencies, profile, params.appointmentId, body.slotId),
+  router.addRoute(routes.rescheduleAppointment, ({ actor, profile, params, body }) =>
+    rescheduleAppointment(dependencies, actor, profile, params.appointmentId, body.slotId),
   );
 
   router.addRoute(routes.getAppointmentAsBackOffice, async ({ params }) => {
@@ -33,7 +35,7 @@ export function registerAppointmentRoutes(router: Router, dependencies: ServerDe
     return { ...appointment, patient: await getPatientContact(database, appointment.profileId) };
   });
 
-  router.addRoute(routes.cancelAppointmentAsBackOffice, ({ params, body }) =>
-    cancelAppointmentAsHospital(dependencies, params.appointmentId, body),
+  router.addRoute(routes.cancelAppointmentAsBackOffice, ({ actor, params, body }) =>
+    cancelAppointmentAsHospital(dependencies, actor, params.appointmentId, body),
   );
 }

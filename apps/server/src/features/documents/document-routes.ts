@@ -1,10 +1,11 @@
 import { routes } from '@portal/contract/route-table';
+import { createDownloadUrl } from '../../access/download-urls.ts';
+import { sendDocumentFile } from '../../files/send-document-file.ts';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { deleteDocument, updateDocument } from './change-document.ts';
 import { createDocument } from './create-document.ts';
 import { getDocument, listDocuments } from './document-repository.ts';
-import { createDownloadUrl, getGrantedDocument, sendDocumentFile } from './download-document.ts';
 import { publishFacilityDocuments } from './publish-facility-documents.ts';
 import { receiveUpload } from './receive-upload.ts';
 import { retractFacilityDocuments } from './retract-facility-documents.ts';
@@ -43,8 +44,8 @@ export function registerDocumentRoutes(router: Router, dependencies: ServerDepen
     });
   });
 
-  router.addRoute(routes.downloadDocumentFile, async ({ query, reply }) => {
-    const document = await getGrantedDocument(dependencies, query);
+  router.addRoute(routes.downloadDocumentFile, async ({ profile, query, reply }) => {
+    const document = await getDocument(database, profile, query.documentId);
     await sendDocumentFile(dependencies, reply, document);
   });
 

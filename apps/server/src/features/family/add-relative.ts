@@ -24,7 +24,7 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { consentMailJob } from './family-jobs.ts';
 import { prepareConsent, type InitialConsent } from './prepare-consent.ts';
-import { applyRevocation, assertRelative } from './revoke-consent.ts';
+import { applyRevocation, assertRelative, GUARDIAN_EXPIRY } from './revoke-consent.ts';
 
 const MAX_RELATIVE_COUNT = 20;
 
@@ -77,7 +77,8 @@ async function saveRelative(
 ): Promise<string> {
   for (const row of previousRows) {
     // The only active row that reaches this point is a guardian link that has just expired.
-    if (row.consentStatus === 'active') await applyRevocation(transaction, row, 'adulthood', now);
+    if (row.consentStatus === 'active')
+      await applyRevocation(transaction, row, GUARDIAN_EXPIRY, now);
     await updateProfile(transaction, row.id, { consentStatus: 'revoked', isRemoved: true });
   }
 

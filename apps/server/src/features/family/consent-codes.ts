@@ -5,12 +5,14 @@ import { refundHourlyQuota } from '../../access/hourly-quotas.ts';
 import { createInvalidCodeError } from '../../access/invalid-code-error.ts';
 import type { OwnedProfile } from '../../access/profile-access.ts';
 import { requireHourlyQuota } from '../../access/require-quota.ts';
+import { buildRevocationUrl } from '../../access/revocation-link.ts';
 import {
   consumeVerificationCode,
   sendVerificationCode,
   type CodeScope,
 } from '../../access/verification-codes.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
+import { findConsentParties } from '../../profiles/consent-repository.ts';
 import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
 import {
   getAnyProfile,
@@ -19,9 +21,7 @@ import {
   updateProfile,
 } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { findConsentParties } from './consent-repository.ts';
 import { composeConsentMail } from './family-messages.ts';
-import { buildRevocationUrl } from './revocation-link.ts';
 
 const MAX_FAILED_ATTEMPTS_PER_HOUR = 3;
 

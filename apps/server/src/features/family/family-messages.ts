@@ -1,7 +1,7 @@
 import { CODE_LIFETIME_MINUTES } from '../../access/verification-codes.ts';
 import type { MailContent } from '../../ports/mail-sender.ts';
+import type { ConsentParties } from '../../profiles/consent-repository.ts';
 import { collapseWhitespace } from '../../text/collapse-whitespace.ts';
-import type { ConsentParties } from './consent-repository.ts';
 
 export function composeConsentMail(
   parties: ConsentParties,

@@ -27,14 +27,16 @@ export function registerFamilyRoutes(router: Router, dependencies: ServerDepende
     confirmConsent(dependencies, profile, body.verificationCode),
   );
 
-  router.addRoute(routes.revokeConsent, ({ profile }) =>
-    revokeConsent(dependencies, profile.id, 'accountHolder'),
+  router.addRoute(routes.revokeConsent, ({ actor, profile }) =>
+    revokeConsent(dependencies, profile.id, { cause: 'accountHolder', actor }),
   );
 
-  router.addRoute(routes.removeRelative, ({ profile }) => removeRelative(dependencies, profile.id));
+  router.addRoute(routes.removeRelative, ({ actor, profile }) =>
+    removeRelative(dependencies, actor, profile.id),
+  );
 
-  router.addRoute(routes.revokeConsentAsBackOffice, ({ params }) =>
-    revokeConsent(dependencies, params.profileId, 'hospital'),
+  router.addRoute(routes.revokeConsentAsBackOffice, ({ actor, params }) =>
+    revokeConsent(dependencies, params.profileId, { cause: 'hospital', actor }),
   );
 
   registerRevocationPageRoutes(router, dependencies);

@@ -1,9 +1,9 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import { notifyProfile } from '../../notifications/create-notification.ts';
+import { lockExpiredGuardianLinks, markExpiryNotified } from '../../profiles/consent-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
-import { lockExpiredGuardianLinks, markExpiryNotified } from './consent-repository.ts';
-import { applyRevocation } from './revoke-consent.ts';
+import { applyRevocation, GUARDIAN_EXPIRY } from './revoke-consent.ts';
 
 const EXPIRY_NOTICE_DAYS = 30;
 
@@ -13,7 +13,7 @@ export async function revokeExpiredGuardianLinks({
 }: ServerDependencies): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     for (const row of await lockExpiredGuardianLinks(transaction, clock.now())) {
-      await applyRevocation(transaction, row, 'adulthood', clock.now());
+      await applyRevocation(transaction, row, GUARDIAN_EXPIRY, clock.now());
     }
   });
 }

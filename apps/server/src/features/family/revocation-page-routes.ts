@@ -1,8 +1,9 @@
+import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { handleError } from '../../http/error-handler.ts';
 import { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { verifyRevocationLink } from './revocation-link.ts';
 import {
   renderConfirmationPage,
   renderInvalidLinkPage,
@@ -14,17 +15,20 @@ async function sendPage(reply: FastifyReply, html: string): Promise<void> {
   await reply.type('text/html; charset=utf-8').send(html);
 }
 
-function sendInvalidLinkPage(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+async function handlePageError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<void> {
+  if (!hasErrorCode(error, 'not_found')) return handleError(error, request, reply);
+
   const language = request.headers['accept-language']?.startsWith('tr') ? 'tr' : 'en';
-  return sendPage(reply.code(404), renderInvalidLinkPage(language));
+  await sendPage(reply.code(404), renderInvalidLinkPage(language));
 }
 
 function addPageRoutes(router: Router, dependencies: ServerDependencies): void {
   // Mail scanners open links, so GET only asks.
-  router.addRoute(routes.getRevocationPage, async ({ params, request, reply }) => {
-    const parties = await verifyRevocationLink(dependencies, params);
-    if (!parties) return sendInvalidLinkPage(request, reply);
-
+  router.addRoute(routes.getRevocationPage, ({ parties, reply }) => {
     const isRevoked = parties.consentStatus === 'revoked';
     return sendPage(
       reply,
@@ -32,11 +36,8 @@ function addPageRoutes(router: Router, dependencies: ServerDependencies): void {
     );
   });
 
-  router.addRoute(routes.revokeConsentAsRelative, async ({ params, request, reply }) => {
-    const parties = await verifyRevocationLink(dependencies, params);
-    if (!parties) return sendInvalidLinkPage(request, reply);
-
-    await revokeConsent(dependencies, parties.profileId, 'relative');
+  router.addRoute(routes.revokeConsentAsRelative, async ({ actor, parties, reply }) => {
+    await revokeConsent(dependencies, parties.profileId, { cause: 'relative', actor });
     return sendPage(reply, renderRevokedPage(parties));
   });
 }
@@ -52,6 +53,7 @@ export function registerRevocationPageRoutes(
       { parseAs: 'string' },
       (_request, _body, done) => done(null),
     );
+    scope.setErrorHandler(handlePageError);
     addPageRoutes(new Router(scope, dependencies), dependencies);
     onRegistered();
   });

@@ -1,5 +1,5 @@
 import type { Language } from '@portal/contract/fields';
-import type { ConsentParties } from './consent-repository.ts';
+import type { ConsentParties } from '../../profiles/consent-repository.ts';
 
 interface PageText {
   title: string;

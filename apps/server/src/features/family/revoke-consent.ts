@@ -1,9 +1,11 @@
+import { SYSTEM_ACTOR, type Actor } from '@portal/contract/actor';
 import { ApiError } from '@portal/contract/errors';
 import type { NewRelative, RevocationCause } from '@portal/contract/family';
 import { deleteProfileCodes } from '../../access/verification-code-repository.ts';
 import type { Transaction } from '../../database/database.ts';
 import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
+import { listBookedAppointmentIds, listOpenRequestIds } from '../../profiles/consent-repository.ts';
 import { insertLinkBlock } from '../../profiles/patient-link-repository.ts';
 import {
   getPatientContact,
@@ -12,9 +14,15 @@ import {
   type ProfileRow,
 } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { listBookedAppointmentIds, listOpenRequestIds } from './consent-repository.ts';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+
+interface Revocation {
+  cause: RevocationCause;
+  actor: Actor;
+}
+
+export const GUARDIAN_EXPIRY: Revocation = { cause: 'adulthood', actor: SYSTEM_ACTOR };
 
 export function assertRelative(
   row: ProfileRow,
@@ -27,7 +35,7 @@ export function assertRelative(
 async function reportRevocation(
   transaction: Transaction,
   profileId: string,
-  cause: RevocationCause,
+  { cause, actor }: Revocation,
   now: Date,
 ): Promise<void> {
   const { patientNumber } = await getPatientContact(transaction, profileId);
@@ -38,6 +46,7 @@ async function reportRevocation(
     transaction,
     {
       type: 'consentRevoked',
+      actor,
       data: { profileId, patientNumber, cause, appointmentIds, requestIds },
     },
     now,
@@ -48,12 +57,12 @@ async function reportRevocation(
 export async function applyRevocation(
   transaction: Transaction,
   row: ProfileRow,
-  cause: RevocationCause,
+  revocation: Revocation,
   now: Date,
 ): Promise<void> {
   assertRelative(row);
   if (row.consentStatus === 'revoked') return;
-  if (row.consentStatus === 'active') await reportRevocation(transaction, row.id, cause, now);
+  if (row.consentStatus === 'active') await reportRevocation(transaction, row.id, revocation, now);
 
   // A renewal would otherwise send, and accept, a code that the relative has already shared.
   await deleteProfileCodes(transaction, row.id);
@@ -61,7 +70,7 @@ export async function applyRevocation(
   // Clearing patientId makes a renewed link prove its access to hospital records again.
   await updateProfile(transaction, row.id, {
     consentStatus: 'revoked',
-    revocationCause: cause,
+    revocationCause: revocation.cause,
     patientId: null,
   });
   await publishUserEvent(transaction, row.ownerUserId, { topic: 'profiles', profileId: row.id });
@@ -70,28 +79,29 @@ export async function applyRevocation(
 export async function revokeConsent(
   { database, clock }: Dependencies,
   profileId: string,
-  cause: RevocationCause,
+  revocation: Revocation,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     const row = await lockAnyProfile(transaction, profileId);
 
-    await applyRevocation(transaction, row, cause, clock.now());
-    if (cause !== 'hospital') return;
+    await applyRevocation(transaction, row, revocation, clock.now());
+    if (revocation.cause !== 'hospital') return;
 
     // This cause replaces an earlier one, because it stops a guardian from reopening the profile.
-    await updateProfile(transaction, profileId, { revocationCause: cause });
+    await updateProfile(transaction, profileId, { revocationCause: revocation.cause });
     await insertLinkBlock(transaction, row);
   });
 }
 
 export async function removeRelative(
   { database, clock }: Dependencies,
+  actor: Actor,
   profileId: string,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     const row = await lockAnyProfile(transaction, profileId);
 
-    await applyRevocation(transaction, row, 'accountHolder', clock.now());
+    await applyRevocation(transaction, row, { cause: 'accountHolder', actor }, clock.now());
     await updateProfile(transaction, profileId, { isRemoved: true });
     await publishUserEvent(transaction, row.ownerUserId, { topic: 'profiles', profileId });
   });

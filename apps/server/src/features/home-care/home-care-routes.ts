@@ -1,9 +1,9 @@
 import { routes } from '@portal/contract/route-table';
+import { sendDocumentFile } from '../../files/send-document-file.ts';
 import type { Router } from '../../http/router.ts';
 import { getPatientContact } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
-import { sendDocumentFile } from '../documents/download-document.ts';
 import { cancelRequest } from './cancel-request.ts';
 import { listCatalogueItems } from './catalogue-repository.ts';
 import { createRequest } from './create-request.ts';
@@ -30,8 +30,8 @@ function registerPatientRoutes(router: Router, dependencies: ServerDependencies)
     ...getPreferredDateRange(getToday(dependencies)),
   }));
 
-  router.addRoute(routes.createHomeCareRequest, ({ profile, body }) =>
-    createRequest(dependencies, profile, body),
+  router.addRoute(routes.createHomeCareRequest, ({ actor, profile, body }) =>
+    createRequest(dependencies, actor, profile, body),
   );
 
   router.addRoute(routes.listHomeCareRequests, ({ profile, query }) =>
@@ -42,8 +42,8 @@ function registerPatientRoutes(router: Router, dependencies: ServerDependencies)
     getHomeCareRequest(database, profile, params.requestId),
   );
 
-  router.addRoute(routes.cancelHomeCareRequest, ({ profile, params }) =>
-    cancelRequest(dependencies, profile, params.requestId),
+  router.addRoute(routes.cancelHomeCareRequest, ({ actor, profile, params }) =>
+    cancelRequest(dependencies, actor, profile, params.requestId),
   );
 }
 
@@ -67,12 +67,12 @@ function registerBackOfficeRoutes(router: Router, dependencies: ServerDependenci
     sendDocumentFile(dependencies, reply, await getFormDocument(database, params.requestId)),
   );
 
-  router.addRoute(routes.quoteHomeCareRequest, ({ params, body }) =>
-    quoteRequest(dependencies, params.requestId, body),
+  router.addRoute(routes.quoteHomeCareRequest, ({ actor, params, body }) =>
+    quoteRequest(dependencies, actor, params.requestId, body),
   );
 
-  router.addRoute(routes.changeHomeCareStatus, ({ params, body }) =>
-    applyStaffTransition(dependencies, params.requestId, body),
+  router.addRoute(routes.changeHomeCareStatus, ({ actor, params, body }) =>
+    applyStaffTransition(dependencies, actor, params.requestId, body),
   );
 }
 

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Actor } from '@portal/contract/actor';
 import type { HomeCareQuote, HomeCareRequest } from '@portal/contract/home-care';
 import { computeQuotePricing } from './request-pricing.ts';
 import { lockAnyRequest, updateRequest } from './request-repository.ts';
@@ -11,6 +12,7 @@ import {
 /** A quote is final, so that the price on the patient's screen is the price that is charged. */
 export async function quoteRequest(
   dependencies: RequestDependencies,
+  actor: Actor,
   requestId: string,
   quote: HomeCareQuote,
 ): Promise<HomeCareRequest> {
@@ -27,7 +29,8 @@ export async function quoteRequest(
     const quotedRequest = await applyStatusTransition(dependencies, transaction, request, {
       status: 'awaitingPayment',
       trigger: 'quote',
+      actor,
     });
-    return submitIfFree(dependencies, transaction, quotedRequest);
+    return submitIfFree(dependencies, transaction, quotedRequest, actor);
   });
 }

@@ -1,3 +1,4 @@
+import type { Actor } from '@portal/contract/actor';
 import { ApiError } from '@portal/contract/errors';
 import { idSchema, instantSchema } from '@portal/contract/fields';
 import type {
@@ -224,11 +225,11 @@ export async function updateRequest(
 export async function insertStatusChange(
   transaction: Transaction,
   requestId: string,
-  { status, note = '' }: HomeCareStatusChange,
+  { status, note = '', actor }: HomeCareStatusChange & { actor: Actor },
   now: Date,
 ): Promise<void> {
   await transaction
     .insertInto('homeCareStatusChanges')
-    .values({ requestId, status, note, occurredAt: now.toISOString() })
+    .values({ requestId, status, note, actor, occurredAt: now.toISOString() })
     .execute();
 }

@@ -1,3 +1,4 @@
+import type { Actor } from '@portal/contract/actor';
 import { ApiError } from '@portal/contract/errors';
 import type { HomeCareRequest, HomeCareStatusChange } from '@portal/contract/home-care';
 import { canChangeStatus, type TransitionTrigger } from '@portal/contract/home-care-status';
@@ -16,6 +17,8 @@ import {
   updateRequest,
 } from './request-repository.ts';
 
+type StatusTransition = HomeCareStatusChange & { trigger: TransitionTrigger; actor: Actor };
+
 export type RequestDependencies = NotificationDependencies & Pick<ServerDependencies, 'database'>;
 
 /** The only function that changes the status of a request. `request` must be locked in `transaction`. */
@@ -23,7 +26,7 @@ export async function applyStatusTransition(
   dependencies: NotificationDependencies,
   transaction: Transaction,
   request: HomeCareRequest,
-  { status, note = '', trigger }: HomeCareStatusChange & { trigger: TransitionTrigger },
+  { status, note = '', trigger, actor }: StatusTransition,
 ): Promise<HomeCareRequest> {
   if (!canChangeStatus(request.status, status, trigger)) {
     throw new ApiError(
@@ -34,7 +37,7 @@ export async function applyStatusTransition(
 
   const now = dependencies.clock.now();
   await updateRequest(transaction, request.id, { status });
-  await insertStatusChange(transaction, request.id, { status, note }, now);
+  await insertStatusChange(transaction, request.id, { status, note, actor }, now);
 
   // A pending payment is refunded by applyChargeResult, if it succeeds.
   if (status === 'cancelled' && request.payment?.status === 'succeeded') {
@@ -43,7 +46,12 @@ export async function applyStatusTransition(
 
   const changedRequest = await getAnyHomeCareRequest(transaction, request.id);
 
-  await publishRequestChange(transaction, 'homeCareRequestStatusChanged', changedRequest, now);
+  await publishRequestChange(
+    transaction,
+    { type: 'homeCareRequestStatusChanged', actor },
+    changedRequest,
+    now,
+  );
   await notifyProfile(dependencies, transaction, request.profileId, {
     type: 'homecare-status',
     subjectKind: 'homeCareRequest',
@@ -59,17 +67,20 @@ export async function submitIfFree(
   dependencies: NotificationDependencies,
   transaction: Transaction,
   request: HomeCareRequest,
+  actor: Actor,
 ): Promise<HomeCareRequest> {
   if (request.price !== 0) return request;
 
   return applyStatusTransition(dependencies, transaction, request, {
     status: 'submitted',
     trigger: 'payment',
+    actor,
   });
 }
 
 export function applyStaffTransition(
   dependencies: RequestDependencies,
+  actor: Actor,
   requestId: string,
   change: HomeCareStatusChange,
 ): Promise<HomeCareRequest> {
@@ -82,6 +93,7 @@ export function applyStaffTransition(
     return applyStatusTransition(dependencies, transaction, request, {
       ...change,
       trigger: 'staff',
+      actor,
     });
   });
 }

@@ -2,11 +2,11 @@ import { buildRoutePath } from '@portal/contract/api-client';
 import type { PatientDocument } from '@portal/contract/documents';
 import { routes } from '@portal/contract/route-table';
 import type { SharedDocument } from '@portal/contract/sharing';
+import type { CallRoom } from '../../access/call-room-repository.ts';
+import { signDownloadToken } from '../../access/call-tokens.ts';
+import type { Database } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { requireCurrentRoom } from '../video-calls/call-access.ts';
-import type { CallRoom } from '../video-calls/call-room-repository.ts';
-import { signDownloadToken, verifyDownloadToken } from '../video-calls/call-tokens.ts';
 import { listSharedDocuments } from './sharing-repository.ts';
 
 export async function listSharedDocumentLinks(
@@ -32,16 +32,14 @@ export async function listSharedDocumentLinks(
   });
 }
 
-/** Repeats every check of the issuing request, so that a withdrawal also ends issued URLs. */
+/** Reads the current selection, so that a withdrawal also ends issued URLs. */
 export async function requireSharedDocument(
-  dependencies: ServerDependencies,
-  { callRoomId, documentId }: { callRoomId: string; documentId: string },
-  downloadToken: string,
+  database: Database,
+  room: CallRoom,
+  documentId: string,
 ): Promise<PatientDocument> {
-  verifyDownloadToken(dependencies, callRoomId, downloadToken);
-  const room = await requireCurrentRoom(dependencies, callRoomId);
+  const documents = await listSharedDocuments(database, room.appointmentId);
 
-  const documents = await listSharedDocuments(dependencies.database, room.appointmentId);
   return requireRecord(
     documents.find((document) => document.id === documentId),
     `documentId=${documentId}`,

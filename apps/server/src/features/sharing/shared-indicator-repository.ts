@@ -1,8 +1,8 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import { SHARED_PERIOD_DAYS, type SharedIndicator } from '@portal/contract/sharing';
 import { sql } from 'kysely';
+import type { CallRoom } from '../../access/call-room-repository.ts';
 import type { Database } from '../../database/database.ts';
-import type { CallRoom } from '../video-calls/call-room-repository.ts';
 
 /** Reads the daily rollup, so the cost does not depend on the number of entries. */
 export async function listSharedIndicators(

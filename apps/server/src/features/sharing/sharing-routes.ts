@@ -1,10 +1,9 @@
 import { routes } from '@portal/contract/route-table';
+import { sendDocumentFile } from '../../files/send-document-file.ts';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { getAppointment } from '../appointments/appointment-repository.ts';
-import { sendDocumentFile } from '../documents/download-document.ts';
-import { requireClinicianRoom } from '../video-calls/call-access.ts';
 import { saveSharingSelection } from './save-sharing-selection.ts';
 import { listSharedDocumentLinks, requireSharedDocument } from './shared-document-access.ts';
 import { listSharedIndicators } from './shared-indicator-repository.ts';
@@ -22,16 +21,15 @@ export function registerSharingRoutes(router: Router, dependencies: ServerDepend
     saveSharingSelection(dependencies, profile, params.appointmentId, body),
   );
 
-  router.addRoute(routes.listSharedItems, async ({ request, params }) => {
-    const room = await requireClinicianRoom(dependencies, request, params.callRoomId);
+  router.addRoute(routes.listSharedItems, async ({ room }) => {
     return {
       indicators: await listSharedIndicators(database, room, getToday(dependencies)),
       documents: await listSharedDocumentLinks(dependencies, room),
     };
   });
 
-  router.addRoute(routes.downloadSharedDocument, async ({ params, query, reply }) => {
-    const document = await requireSharedDocument(dependencies, params, query.token);
+  router.addRoute(routes.downloadSharedDocument, async ({ room, params, reply }) => {
+    const document = await requireSharedDocument(database, room, params.documentId);
     await sendDocumentFile(dependencies, reply, document);
   });
 }

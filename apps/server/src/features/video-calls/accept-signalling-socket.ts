@@ -3,12 +3,13 @@ import type { WebSocket } from '@fastify/websocket';
 import { SECOND_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
 import { callSignalSchema, type CallSignal } from '@portal/contract/video-calls';
+import { assertCallIsOpen, requireParticipantRoom } from '../../access/call-access.ts';
+import type { CallRoom } from '../../access/call-room-repository.ts';
+import type { Participant } from '../../access/call-tokens.ts';
 import type { Database } from '../../database/database.ts';
-import { closeWithError, readTokenMessage } from '../../http/web-sockets.ts';
+import { closeWithError } from '../../http/web-sockets.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { insertAttendanceEvidence } from '../appointments/attendance/attendance-repository.ts';
-import { assertCallIsOpen, requireParticipantRoom } from './call-access.ts';
-import { verifyRoomToken } from './call-tokens.ts';
 import { publishRoomEvent, type RoomMember } from './room-events.ts';
 import type { RoomSockets } from './room-sockets.ts';
 
@@ -59,13 +60,11 @@ export async function acceptSignallingSocket(
   dependencies: ServerDependencies,
   roomSockets: RoomSockets,
   socket: WebSocket,
-  callRoomId: string,
+  { room, participant }: { room: CallRoom; participant: Participant },
 ): Promise<void> {
   const { database, clock } = dependencies;
 
-  const roomToken = await readTokenMessage(socket);
-  const participant = verifyRoomToken(dependencies, callRoomId, roomToken);
-  const room = await requireParticipantRoom(dependencies, participant, callRoomId);
+  const callRoomId = room.id;
   assertCallIsOpen(room, clock.now());
 
   const { role } = participant;

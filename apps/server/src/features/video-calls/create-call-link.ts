@@ -1,9 +1,9 @@
 import { ApiError } from '@portal/contract/errors';
 import { getCallWindow } from '@portal/contract/video-calls';
+import { requireActiveRoom } from '../../access/call-access.ts';
+import { signLinkToken } from '../../access/call-tokens.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getAnyAppointment } from '../appointments/appointment-repository.ts';
-import { requireActiveRoom } from './call-access.ts';
-import { signLinkToken } from './call-tokens.ts';
 import { CALL_PAGE_PATH } from './serve-call-page.ts';
 
 export async function createCallLink(

@@ -1,10 +1,10 @@
 import { HOUR_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
 import { getCallWindow, type RoomCredentials } from '@portal/contract/video-calls';
+import { assertCallIsOpen } from '../../access/call-access.ts';
+import type { CallRoom } from '../../access/call-room-repository.ts';
+import { signRoomToken, type Participant } from '../../access/call-tokens.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { assertCallIsOpen } from './call-access.ts';
-import type { CallRoom } from './call-room-repository.ts';
-import { signRoomToken, type Participant } from './call-tokens.ts';
 
 // A call in progress continues after its window has closed, and still needs the relay.
 const RELAY_OVERRUN_MS = HOUR_MS;

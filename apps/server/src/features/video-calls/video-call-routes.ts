@@ -1,11 +1,9 @@
 import { routes } from '@portal/contract/route-table';
-import { callRoomParamsSchema } from '@portal/contract/video-calls';
+import { requirePatientRoom } from '../../access/call-access.ts';
 import type { Router } from '../../http/router.ts';
-import { closeWithError, startHeartbeat } from '../../http/web-sockets.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { acceptSignallingSocket } from './accept-signalling-socket.ts';
-import { requireClinicianRoom, requirePatientRoom } from './call-access.ts';
-import { getCallDetails } from './call-room-repository.ts';
+import { getCallDetails } from './call-details-repository.ts';
 import { createCallLink } from './create-call-link.ts';
 import { issueRoomCredentials } from './issue-room-credentials.ts';
 import { subscribeToRoomEvents } from './room-events.ts';
@@ -30,22 +28,13 @@ export function registerVideoCallRoutes(router: Router, dependencies: ServerDepe
     createCallLink(dependencies, params.appointmentId),
   );
 
-  router.addRoute(routes.getCallDetails, async ({ request, params }) => {
-    const room = await requireClinicianRoom(dependencies, request, params.callRoomId);
-    return getCallDetails(dependencies.database, room);
-  });
+  router.addRoute(routes.getCallDetails, ({ room }) => getCallDetails(dependencies.database, room));
 
-  router.addRoute(routes.createClinicianRoomToken, async ({ request, params }) => {
-    const room = await requireClinicianRoom(dependencies, request, params.callRoomId);
-    return issueRoomCredentials(dependencies, room, { role: 'clinician' });
-  });
+  router.addRoute(routes.createClinicianRoomToken, ({ room }) =>
+    Promise.resolve(issueRoomCredentials(dependencies, room, { role: 'clinician' })),
+  );
 
-  router.addWebSocketRoute(routes.streamCallSignals, (socket, request) => {
-    const { callRoomId } = callRoomParamsSchema.parse(request.params);
-
-    startHeartbeat(socket);
-    acceptSignallingSocket(dependencies, roomSockets, socket, callRoomId).catch((error: unknown) =>
-      closeWithError(socket, error),
-    );
-  });
+  router.addWebSocketRoute(routes.streamCallSignals, (socket, { room, participant }) =>
+    acceptSignallingSocket(dependencies, roomSockets, socket, { room, participant }),
+  );
 }

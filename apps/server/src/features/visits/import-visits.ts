@@ -1,3 +1,4 @@
+import type { Actor } from '@portal/contract/actor';
 import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { FollowUpImport, Retraction, VisitImport } from '@portal/contract/visits';
@@ -74,6 +75,7 @@ async function convertToVisits(
 
 export async function importVisits(
   dependencies: ServerDependencies,
+  actor: Actor,
   partialRows: PartialRow<VisitImport, 'code'>[],
 ): Promise<void> {
   await applyVisitChanges(dependencies, 'visits', partialRows, async (transaction) => {
@@ -87,7 +89,7 @@ export async function importVisits(
 
     // This locks the appointments in id order, before the upsert would lock them in row order.
     for (const appointmentId of visits.flatMap((visit) => visit.appointmentId ?? []).toSorted()) {
-      await recordAttendance(dependencies, transaction, appointmentId);
+      await recordAttendance(dependencies, transaction, appointmentId, actor);
     }
     await upsertRows(transaction, 'visits', 'code', visits);
   });

@@ -20,7 +20,9 @@ export function registerVisitRoutes(router: Router, dependencies: ServerDependen
     listPlannedFollowUps(database, profile, query, getToday(dependencies)),
   );
 
-  router.addImportRoute(routes.importVisits, (rows) => importVisits(dependencies, rows));
+  router.addImportRoute(routes.importVisits, (rows, actor) =>
+    importVisits(dependencies, actor, rows),
+  );
   router.addImportRoute(routes.importFollowUps, (rows) => importFollowUps(dependencies, rows));
   router.addImportRoute(routes.retractVisits, (rows) =>
     retractRecords(dependencies, 'visits', rows),

@@ -105,3 +105,15 @@ test('the event feed reports the request, payment, cancellation and refund in or
     { type: 'paymentRefunded', data: { amount: 125000 } },
   ]);
 });
+
+test('stores the actor of each status change', async () => {
+  await changeHomeCareStatus(server, request, 'confirmed');
+
+  const changes = await server.database
+    .selectFrom('homeCareStatusChanges')
+    .select('actor')
+    .where('requestId', '=', request.id)
+    .orderBy('id')
+    .execute();
+  expect(changes.map(({ actor }) => actor.kind)).toEqual(['account', 'account', 'integration']);
+});

@@ -1,3 +1,4 @@
+import { SYSTEM_ACTOR, type Actor } from '@portal/contract/actor';
 import type { Appointment } from '@portal/contract/appointments';
 import type { Transaction } from '../../../database/database.ts';
 import {
@@ -20,7 +21,11 @@ async function cancelForClinicianAbsence(
   const cancelledAppointment = await applyCancellation(
     transaction,
     appointment,
-    { cancelledBy: 'hospital', cancellationReason: CLINICIAN_ABSENCE_REASONS[language] },
+    {
+      actor: SYSTEM_ACTOR,
+      cancelledBy: 'hospital',
+      cancellationReason: CLINICIAN_ABSENCE_REASONS[language],
+    },
     dependencies.clock.now(),
   );
 
@@ -35,6 +40,7 @@ export async function applyAppointmentOutcome(
   dependencies: NotificationDependencies,
   transaction: Transaction,
   appointment: Appointment,
+  actor: Actor,
 ): Promise<Appointment['status']> {
   const evidence = await listAttendanceEvidence(transaction, appointment.id);
 
@@ -44,7 +50,7 @@ export async function applyAppointmentOutcome(
   if (status === 'cancelled') {
     await cancelForClinicianAbsence(dependencies, transaction, appointment);
   } else {
-    await updateAppointment(transaction, appointment.id, { status });
+    await updateAppointment(transaction, appointment.id, { status, statusActor: actor });
     await publishAppointmentEvent(transaction, appointment, dependencies.clock.now());
   }
   return status;

@@ -1,3 +1,4 @@
+import { SYSTEM_ACTOR } from '@portal/contract/actor';
 import type { JobDefinition } from '../../../jobs/job-queue.ts';
 import type { ServerDependencies } from '../../../server-dependencies.ts';
 import { lockAnyAppointment } from '../appointment-repository.ts';
@@ -24,7 +25,7 @@ export function registerAttendanceJobs(dependencies: ServerDependencies): void {
     for (const appointmentId of appointmentIds) {
       await database.transaction().execute(async (transaction) => {
         const appointment = await lockAnyAppointment(transaction, appointmentId);
-        await applyAppointmentOutcome(dependencies, transaction, appointment);
+        await applyAppointmentOutcome(dependencies, transaction, appointment, SYSTEM_ACTOR);
       });
     }
   });

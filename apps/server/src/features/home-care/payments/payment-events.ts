@@ -1,3 +1,4 @@
+import type { Actor } from '@portal/contract/actor';
 import type { Payment } from '@portal/contract/payments';
 import type { Transaction } from '../../../database/database.ts';
 import { insertFeedEvent } from '../../../events/event-feed-repository.ts';
@@ -13,6 +14,7 @@ const EVENT_TYPE_BY_STATUS = {
 /** Tells the back office and the patient's open apps the outcome of `payment`, if it has one. */
 export async function publishPaymentOutcome(
   transaction: Transaction,
+  actor: Actor,
   payment: Payment,
   now: Date,
 ): Promise<void> {
@@ -20,7 +22,7 @@ export async function publishPaymentOutcome(
   if (status === 'pending') return;
 
   const data = { paymentId, requestId, method, amount, currency, reference };
-  await insertFeedEvent(transaction, { type: EVENT_TYPE_BY_STATUS[status], data }, now);
+  await insertFeedEvent(transaction, { type: EVENT_TYPE_BY_STATUS[status], actor, data }, now);
 
   // requestId is null after account deletion.
   if (!requestId) return;

@@ -1,3 +1,4 @@
+import { SYSTEM_ACTOR } from '@portal/contract/actor';
 import type { ServerDependencies } from '../../../server-dependencies.ts';
 import {
   enqueueWithBackoff,
@@ -34,7 +35,7 @@ function registerRepeatingJob(
 
 export function registerPaymentJobs(dependencies: ServerDependencies): void {
   registerRepeatingJob(dependencies, reconciliationJob, async (paymentId) => {
-    const payment = await reconcilePayment(dependencies, paymentId);
+    const payment = await reconcilePayment(dependencies, SYSTEM_ACTOR, paymentId);
     return payment.status !== 'pending';
   });
 

@@ -12,23 +12,26 @@ import { settleRequest } from './settle-request.ts';
 export function registerPaymentRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
 
-  router.addRoute(routes.payHomeCareRequest, ({ profile, params }) =>
-    payRequest(dependencies, profile, params.requestId),
+  router.addRoute(routes.payHomeCareRequest, ({ actor, profile, params }) =>
+    payRequest(dependencies, actor, profile, params.requestId),
   );
 
-  router.addRoute(routes.checkHomeCarePayment, async ({ profile, params: { requestId } }) => {
-    const { payment } = await getHomeCareRequest(database, profile, requestId);
-    const paymentId = requireRecord(payment?.id, `A payment of requestId=${requestId}`);
-    return reconcilePayment(dependencies, paymentId);
-  });
+  router.addRoute(
+    routes.checkHomeCarePayment,
+    async ({ actor, profile, params: { requestId } }) => {
+      const { payment } = await getHomeCareRequest(database, profile, requestId);
+      const paymentId = requireRecord(payment?.id, `A payment of requestId=${requestId}`);
+      return reconcilePayment(dependencies, actor, paymentId);
+    },
+  );
 
-  router.addRoute(routes.settleHomeCareRequest, ({ params, body }) =>
-    settleRequest(dependencies, params.requestId, body.reference),
+  router.addRoute(routes.settleHomeCareRequest, ({ actor, params, body }) =>
+    settleRequest(dependencies, actor, params.requestId, body.reference),
   );
 
   router.addRoute(routes.listDueRefunds, ({ query }) => listDueRefunds(database, query));
 
-  router.addRoute(routes.recordSettlementRefund, ({ params, body }) =>
-    recordSettlementRefund(dependencies, params.paymentId, body.reference),
+  router.addRoute(routes.recordSettlementRefund, ({ actor, params, body }) =>
+    recordSettlementRefund(dependencies, actor, params.paymentId, body.reference),
   );
 }

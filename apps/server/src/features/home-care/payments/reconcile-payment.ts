@@ -1,3 +1,4 @@
+import type { Actor } from '@portal/contract/actor';
 import { MINUTE_MS } from '@portal/contract/durations';
 import type { Payment } from '@portal/contract/payments';
 import type { GatewayResult } from '../../../ports/payment-gateway.ts';
@@ -14,6 +15,7 @@ const CHARGE_DELIVERY_TIMEOUT_MS = 10 * MINUTE_MS;
 /** Stores `result` on a pending payment. A success submits the request, or else is refunded. */
 export function applyChargeResult(
   dependencies: PaymentDependencies,
+  actor: Actor,
   paymentId: string,
   { status, reference, checkoutUrl = null }: GatewayResult,
 ): Promise<Payment> {
@@ -29,7 +31,7 @@ export function applyChargeResult(
       reference,
       checkoutUrl: status === 'pending' ? (checkoutUrl ?? storedPayment.checkoutUrl) : null,
     });
-    await publishPaymentOutcome(transaction, payment, dependencies.clock.now());
+    await publishPaymentOutcome(transaction, actor, payment, dependencies.clock.now());
     if (status !== 'succeeded') return payment;
 
     // The request was cancelled, settled or deleted while the charge was pending.
@@ -38,6 +40,7 @@ export function applyChargeResult(
     await applyStatusTransition(dependencies, transaction, request, {
       status: 'submitted',
       trigger: 'payment',
+      actor,
     });
     return payment;
   });
@@ -46,6 +49,7 @@ export function applyChargeResult(
 /** `lookupTime` is when the lookup that found no charge began. */
 function failIfUndelivered(
   { database, clock }: PaymentDependencies,
+  actor: Actor,
   paymentId: string,
   lookupTime: Date,
 ): Promise<Payment> {
@@ -59,7 +63,7 @@ function failIfUndelivered(
       status: 'failed',
       checkoutUrl: null,
     });
-    await publishPaymentOutcome(transaction, failedPayment, clock.now());
+    await publishPaymentOutcome(transaction, actor, failedPayment, clock.now());
     return failedPayment;
   });
 }
@@ -67,6 +71,7 @@ function failIfUndelivered(
 /** Asks the gateway for the outcome of a pending payment. It never starts a charge. */
 export async function reconcilePayment(
   dependencies: PaymentDependencies,
+  actor: Actor,
   paymentId: string,
 ): Promise<Payment> {
   const payment = await getPayment(dependencies.database, paymentId);
@@ -82,6 +87,6 @@ export async function reconcilePayment(
   }
 
   return result
-    ? applyChargeResult(dependencies, paymentId, result)
-    : failIfUndelivered(dependencies, paymentId, lookupTime);
+    ? applyChargeResult(dependencies, actor, paymentId, result)
+    : failIfUndelivered(dependencies, actor, paymentId, lookupTime);
 }

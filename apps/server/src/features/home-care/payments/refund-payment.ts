@@ -1,3 +1,4 @@
+import { SYSTEM_ACTOR, type Actor } from '@portal/contract/actor';
 import { ApiError } from '@portal/contract/errors';
 import type { Payment } from '@portal/contract/payments';
 import type { Transaction } from '../../../database/database.ts';
@@ -20,6 +21,7 @@ export async function requestRefund(
 
 function completeRefund(
   { database, clock }: PaymentDependencies,
+  actor: Actor,
   paymentId: string,
   refundReference: string | null,
 ): Promise<Payment> {
@@ -32,7 +34,7 @@ function completeRefund(
       isRefundDue: false,
       refundReference,
     });
-    await publishPaymentOutcome(transaction, refundedPayment, clock.now());
+    await publishPaymentOutcome(transaction, actor, refundedPayment, clock.now());
     return refundedPayment;
   });
 }
@@ -49,11 +51,12 @@ export async function sendRefund(
   if (status === 'failed') dependencies.logger.warn({ paymentId }, 'Refund has status=failed');
   if (status === 'pending' || status === 'failed') return payment;
 
-  return completeRefund(dependencies, paymentId, reference);
+  return completeRefund(dependencies, SYSTEM_ACTOR, paymentId, reference);
 }
 
 export async function recordSettlementRefund(
   dependencies: PaymentDependencies,
+  actor: Actor,
   paymentId: string,
   reference: string,
 ): Promise<Payment> {
@@ -65,5 +68,5 @@ export async function recordSettlementRefund(
       `paymentId=${paymentId} has method=${method} and isRefundDue=${isRefundDue}; expected a settlement that awaits a refund`,
     );
   }
-  return completeRefund(dependencies, paymentId, reference);
+  return completeRefund(dependencies, actor, paymentId, reference);
 }

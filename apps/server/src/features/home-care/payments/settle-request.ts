@@ -1,3 +1,4 @@
+import type { Actor } from '@portal/contract/actor';
 import type { Payment } from '@portal/contract/payments';
 import { lockAnyRequest } from '../request-repository.ts';
 import { applyStatusTransition, type RequestDependencies } from '../status-transitions.ts';
@@ -11,6 +12,7 @@ import { insertPayment } from './payment-repository.ts';
  */
 export function settleRequest(
   dependencies: RequestDependencies,
+  actor: Actor,
   requestId: string,
   reference: string,
 ): Promise<Payment> {
@@ -31,10 +33,11 @@ export function settleRequest(
       reference,
       attemptedAt: now.toISOString(),
     });
-    await publishPaymentOutcome(transaction, payment, now);
+    await publishPaymentOutcome(transaction, actor, payment, now);
     await applyStatusTransition(dependencies, transaction, request, {
       status: 'submitted',
       trigger: 'payment',
+      actor,
     });
     return payment;
   });

@@ -86,23 +86,15 @@ test('refunds a charge whose request is cancelled before the gateway responds', 
   await expectOneRefundedCharge();
 });
 
-test('concurrent payments and a cancellation leave no unrefunded charge', async () => {
-  const requests = await Promise.all(
-    Array.from({ length: 20 }, () => createHomeCareRequest(server, user)),
+test('a second payment that races a cancellation during a charge leaves one refunded charge', async () => {
+  listener.interceptNextCharge(() =>
+    Promise.allSettled([payHomeCareRequest(user, request), cancelHomeCareRequest(user, request)]),
   );
 
-  await Promise.allSettled(
-    requests.flatMap((racedRequest) => [
-      payHomeCareRequest(user, racedRequest),
-      cancelHomeCareRequest(user, racedRequest),
-      payHomeCareRequest(user, racedRequest),
-    ]),
-  );
+  await payHomeCareRequest(user, request);
   await runJobsAfterBackoff();
 
-  // A cancellation that precedes both payments leaves its request without a charge.
-  const charges = requests.flatMap(({ id }) => gateway.listCharges(id));
-  expect(charges.filter(({ status }) => status !== 'refunded')).toEqual([]);
+  await expectOneRefundedCharge();
 });
 
 test('refunds a card page payment that succeeds after the cancellation', async () => {

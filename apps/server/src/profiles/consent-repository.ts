@@ -1,8 +1,8 @@
 import type { Language } from '@portal/contract/fields';
 import { FINAL_HOME_CARE_STATUSES } from '@portal/contract/home-care-status';
-import type { Database, Transaction } from '../../database/database.ts';
-import type { ConsentStatus } from '../../database/tables.generated.ts';
-import { selectProfileRows, type ProfileRow } from '../../profiles/profile-repository.ts';
+import type { Database, Transaction } from '../database/database.ts';
+import type { ConsentStatus } from '../database/tables.generated.ts';
+import { selectProfileRows, type ProfileRow } from './profile-repository.ts';
 
 /** Who asks whom for consent, for the email and the revocation page. */
 export interface ConsentParties {

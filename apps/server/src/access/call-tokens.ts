@@ -1,8 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
 import { createSigner, createVerifier } from 'fast-jwt';
-import { computeKeyedHash } from '../../access/signing.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
+import type { ServerDependencies } from '../server-dependencies.ts';
+import { computeKeyedHash } from './signing.ts';
 
 const JWT_ALGORITHM = 'HS256';
 const ROOM_TOKEN_LIFETIME_MS = MINUTE_MS;

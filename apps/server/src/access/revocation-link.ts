@@ -2,10 +2,10 @@ import { buildRoutePath } from '@portal/contract/api-client';
 import type { RevocationLink } from '@portal/contract/family';
 import { idSchema } from '@portal/contract/fields';
 import { routes } from '@portal/contract/route-table';
-import { computeKeyedHash, isSameSecret } from '../../access/signing.ts';
-import type { Configuration } from '../../configuration.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
-import { findConsentParties, type ConsentParties } from './consent-repository.ts';
+import type { Configuration } from '../configuration.ts';
+import { findConsentParties, type ConsentParties } from '../profiles/consent-repository.ts';
+import type { ServerDependencies } from '../server-dependencies.ts';
+import { computeKeyedHash, isSameSecret } from './signing.ts';
 
 /** Covers the address, so a link sent to a mistyped one stops working once it is corrected. */
 function computeSignature(configuration: Configuration, parties: ConsentParties): string {

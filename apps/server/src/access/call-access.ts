@@ -1,12 +1,11 @@
 import { ApiError } from '@portal/contract/errors';
 import { getCallWindowState } from '@portal/contract/video-calls';
-import type { FastifyRequest } from 'fastify';
-import type { AuthorizedProfile } from '../../access/profile-access.ts';
-import { requireSessionById } from '../../access/sessions.ts';
-import { requireRecord } from '../../http/require-record.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
+import { requireRecord } from '../http/require-record.ts';
+import type { ServerDependencies } from '../server-dependencies.ts';
 import { getCallRoom, type CallRoom } from './call-room-repository.ts';
-import { verifyLinkToken, type Participant } from './call-tokens.ts';
+import type { Participant } from './call-tokens.ts';
+import type { AuthorizedProfile } from './profile-access.ts';
+import { requireSessionById } from './sessions.ts';
 
 export function assertCallIsOpen(room: CallRoom, now: Date): void {
   const windowState = getCallWindowState(room, now);
@@ -52,19 +51,6 @@ export async function requireCurrentRoom(
     throw new ApiError('call_not_open', `callRoomId=${callRoomId} has windowState=closed`);
   }
   return room;
-}
-
-/** The Bearer token of `request` must be the token of the call link for `callRoomId`. */
-export async function requireClinicianRoom(
-  dependencies: ServerDependencies,
-  request: FastifyRequest,
-  callRoomId: string,
-): Promise<CallRoom> {
-  const linkToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-  verifyLinkToken(dependencies, callRoomId, linkToken);
-
-  // After a move to an earlier slot, the window closes before the link expires.
-  return requireCurrentRoom(dependencies, callRoomId);
 }
 
 /** Does not check the call window, so a consultation that overruns it continues. */

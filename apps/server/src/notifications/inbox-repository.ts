@@ -3,6 +3,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../database/database.ts';
 import { createPage, decodeCursor } from '../database/pagination.ts';
+import type { QueryValue } from '../database/query-value.ts';
 import type { DB } from '../database/tables.generated.ts';
 import { buildActiveConsentCondition } from '../profiles/consent-conditions.ts';
 import type { StoredNotification } from './notification-types.ts';
@@ -13,7 +14,7 @@ const sortKeySchema = z.string().regex(/^\d{1,18}$/);
 /** An item is visible while its profile has active consent and can see its subject. */
 function selectVisibleNotifications(
   database: Database,
-  now: Date,
+  now: QueryValue<Date>,
 ): SelectQueryBuilder<DB, 'notifications' | 'profiles', object> {
   return database
     .selectFrom('notifications')
@@ -63,8 +64,8 @@ export async function listNotifications(
 
 export function selectUnreadCount(
   database: Database,
-  userId: string,
-  now: Date,
+  userId: QueryValue<string>,
+  now: QueryValue<Date>,
 ): SelectQueryBuilder<DB, 'notifications' | 'profiles', { unreadCount: number }> {
   return selectVisibleNotifications(database, now)
     .select(sql<number>`count(*)::integer`.as('unreadCount'))

@@ -1,8 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
+import type { QueryValue } from '../database/query-value.ts';
 import type { ConsentStatus } from '../database/tables.generated.ts';
 
 /** True for a row of `profiles` whose consent is active and has not expired at `now`. */
-export function buildActiveConsentCondition(now: Date): RawBuilder<boolean> {
+export function buildActiveConsentCondition(now: QueryValue<Date>): RawBuilder<boolean> {
   return sql`(
     profiles.consent_status = 'active'
     and coalesce(profiles.consent_expires_at > ${now}, true)

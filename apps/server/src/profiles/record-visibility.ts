@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { AuthorizedProfile } from '../access/profile-access.ts';
+import type { ProfileParameters } from './profile-query.ts';
 
 /** The row of `profiles` in a query that covers several profiles. The query must check consent. */
 export const JOINED_PROFILE = {
@@ -7,7 +8,7 @@ export const JOINED_PROFILE = {
   patientId: sql.ref<string | null>('profiles.patientId'),
 };
 
-export type ReadingProfile = AuthorizedProfile | typeof JOINED_PROFILE;
+export type ReadingProfile = AuthorizedProfile | ProfileParameters | typeof JOINED_PROFILE;
 
 /** Tables whose rows a profile creates. */
 type ProfileRecordTable = 'appointments' | 'documents' | 'homeCareRequests';

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
 import { createPage, decodeCursor } from '../../database/pagination.ts';
+import type { QueryValue } from '../../database/query-value.ts';
 
 export type EntryRow = Omit<IndicatorEntry, 'systolic' | 'unit'>;
 
@@ -23,7 +24,7 @@ export function convertToEntry(row: EntryRow): IndicatorEntry {
 }
 
 /** One index probe per type, whatever the size of the history. The result is in display order. */
-export function selectLatestEntries(profileId: string): RawBuilder<EntryRow> {
+export function selectLatestEntries(profileId: QueryValue<string>): RawBuilder<EntryRow> {
   return sql`(
     select latest.*
     from unnest(enum_range(null::indicator_type)) as listed_type

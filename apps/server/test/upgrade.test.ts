@@ -2,7 +2,12 @@ import { routes } from '@portal/contract/route-table';
 import { uploadDocument } from '@portal/test-support/documents';
 import { confirmConsent, findProfile } from '@portal/test-support/family';
 import { getHomeCareRequest } from '@portal/test-support/home-care';
-import { createIndicatorEntry, importHealthSamples } from '@portal/test-support/indicators';
+import {
+  createIndicatorEntry,
+  getIndicatorChart,
+  importHealthSamples,
+  listIndicatorValues,
+} from '@portal/test-support/indicators';
 import { listLabReports } from '@portal/test-support/lab-results';
 import { listInboxItems } from '@portal/test-support/notifications';
 import { createTestClient } from '@portal/test-support/test-backend';
@@ -47,6 +52,25 @@ describe('reading the data of version 1', () => {
     const body = await fetchJson(path, server.configuration.BACK_OFFICE_API_KEY);
 
     expect(body).toMatchObject(responses.backOffice[path]);
+  });
+
+  // Heights of 166 and 180 enclose two weights, the 200 has a copy, and 4,000 steps were typed.
+  describe.each([
+    { type: 'bmi', entryValues: [25, 30.1], dayValues: [30.1, 25] },
+    { type: 'glucose', entryValues: [200, 100], dayValues: [150] },
+    { type: 'steps', entryValues: [9000], dayValues: [9000] },
+  ])('the stored $type entries follow the current rules', ({ type, entryValues, dayValues }) => {
+    test('in the list', async () => {
+      const values = await listIndicatorValues(openSession(installation.secondUser), type);
+
+      expect(values).toEqual(entryValues);
+    });
+
+    test('in the chart', async () => {
+      const chart = await getIndicatorChart(openSession(installation.secondUser), type, 'month');
+
+      expect(chart.points.map((point) => point.value)).toEqual(dayValues);
+    });
   });
 
   test('a call link opens the shared items', async () => {

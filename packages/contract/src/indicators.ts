@@ -134,7 +134,7 @@ export type ChartRange = z.infer<typeof chartRangeSchema>;
 const chartPointSchema = z.object({
   date: z.string().describe('YYYY-MM-DD'),
   time: z.string().optional().describe('HH:MM. Present when the point is one entry, not a day.'),
-  value: z.number().describe("The day's mean. For steps, the day's total."),
+  value: z.number().describe("The day's mean. For steps, the day's largest total."),
   min: z.number(),
   max: z.number(),
   // A nested object would take a year of blood pressure above 30 kB.
@@ -173,7 +173,7 @@ export const indicatorRoutes = {
   listIndicatorEntries: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:profileId/indicators/:type/entries',
-    summary: 'List the entries of one indicator type, latest first',
+    summary: 'List the entries of one indicator type, latest first; a day has one step total',
     access: 'profile',
     params: typeParamsSchema,
     query: pageQuerySchema,

@@ -39,9 +39,9 @@ export const previewHealthStore: HealthStore = {
     };
   },
 
-  readDailySteps: async (startOfDay, endTime) => {
+  readDailySteps: async (startOfDay, endOfDay) => {
     const startDate = getCalendarDate(convertToPhoneTime(startOfDay, deviceClock));
-    const dayCount = Math.ceil((endTime.getTime() - startOfDay.getTime()) / DAY_MS);
+    const dayCount = Math.ceil((endOfDay.getTime() - startOfDay.getTime()) / DAY_MS);
 
     return Array.from({ length: dayCount }, (_item, index) => {
       const date = addDays(startDate, index);

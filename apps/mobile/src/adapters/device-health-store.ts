@@ -9,4 +9,4 @@ import { createHealthKitStore } from './health-kit-store';
 export const deviceHealthStore: HealthStore =
   Platform.OS === 'ios'
     ? createHealthKitStore(healthKit, deviceClock)
-    : createHealthConnectStore(healthConnect);
+    : createHealthConnectStore(healthConnect, deviceClock);

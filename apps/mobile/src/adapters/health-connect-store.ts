@@ -1,12 +1,16 @@
 import { getCalendarDate } from '@portal/contract/calendar-dates';
+import { DAY_MS } from '@portal/contract/durations';
 import type * as HealthConnect from 'react-native-health-connect';
+import type { Clock } from '../ports/clock';
 import {
   SYNCED_TYPES,
   type ChangePage,
   type ChangeRequest,
+  type DailySteps,
   type HealthStore,
   type SyncedType,
 } from '../ports/health-store';
+import { convertToPhoneTime } from '../time/phone-time';
 import { convertToSamples, getRecordId, type SampledRecord } from './health-connect-records';
 
 type HealthConnectLibrary = typeof HealthConnect;
@@ -21,6 +25,9 @@ const PAGE_SIZE = 1000;
 
 // One heart rate record can hold hundreds of samples.
 const HEART_RATE_PAGE_SIZE = 250;
+
+// Without ReadHealthDataHistory, a read covers only this period before the first grant.
+const LIMITED_HISTORY_MS = 30 * DAY_MS;
 
 const RECORD_TYPES = {
   weight: 'Weight',
@@ -102,7 +109,21 @@ async function readChangesPage(
   };
 }
 
-export function createHealthConnectStore(healthConnect: HealthConnectLibrary): HealthStore {
+/**
+ * The library reports neither the history permission nor the time of the first grant, so the oldest
+ * of `days` may be partial whenever it is as old as a limited history. `days` is oldest first.
+ */
+function omitPartialDay(days: DailySteps[], clock: Clock): DailySteps[] {
+  const latestHistoryStartTime = new Date(clock.now().getTime() - LIMITED_HISTORY_MS);
+  const latestPartialDate = getCalendarDate(convertToPhoneTime(latestHistoryStartTime, clock));
+
+  return days.filter(({ date }, index) => index > 0 || date > latestPartialDate);
+}
+
+export function createHealthConnectStore(
+  healthConnect: HealthConnectLibrary,
+  clock: Clock,
+): HealthStore {
   return {
     name: 'healthConnect',
 
@@ -113,7 +134,6 @@ export function createHealthConnectStore(healthConnect: HealthConnectLibrary): H
         ...Object.values(RECORD_TYPES).map(
           (recordType) => ({ accessType: 'read', recordType }) as const,
         ),
-        // Without this permission, a read covers only the 30 days before the first grant.
         { accessType: 'read', recordType: 'ReadHealthDataHistory' },
       ]);
       return (await listGrantedTypes(healthConnect)).length > 0 ? 'granted' : 'denied';
@@ -131,24 +151,25 @@ export function createHealthConnectStore(healthConnect: HealthConnectLibrary): H
         : readChangesPage(healthConnect, request, cursor);
     },
 
-    readDailySteps: async (startOfDay, endTime) => {
-      const days = await healthConnect.aggregateGroupByPeriod({
+    readDailySteps: async (startOfDay, endOfDay) => {
+      const periods = await healthConnect.aggregateGroupByPeriod({
         recordType: 'Steps',
         timeRangeFilter: {
           operator: 'between',
           startTime: startOfDay.toISOString(),
-          endTime: endTime.toISOString(),
+          endTime: endOfDay.toISOString(),
         },
         timeRangeSlicer: { period: 'DAYS', length: 1 },
       });
 
       // A day without data has a total of 0 and no origin. `startTime` is a local date-time.
-      return days
+      const days = periods
         .filter(({ result }) => result.COUNT_TOTAL > 0 || result.dataOrigins.length > 0)
-        .map((day) => ({
-          date: getCalendarDate(day.startTime),
-          stepCount: day.result.COUNT_TOTAL,
+        .map(({ startTime, result }) => ({
+          date: getCalendarDate(startTime),
+          stepCount: result.COUNT_TOTAL,
         }));
+      return omitPartialDay(days, clock);
     },
 
     openAccessSettings: async () => healthConnect.openHealthConnectSettings(),

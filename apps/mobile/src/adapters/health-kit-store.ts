@@ -8,6 +8,7 @@ import {
   type ChangeRequest,
   type HealthStore,
   type StoreSample,
+  type SyncedType,
 } from '../ports/health-store';
 import { convertToPhoneTime } from '../time/phone-time';
 
@@ -28,15 +29,16 @@ const SYSTOLIC_IDENTIFIER = 'HKQuantityTypeIdentifierBloodPressureSystolic';
 const DIASTOLIC_IDENTIFIER = 'HKQuantityTypeIdentifierBloodPressureDiastolic';
 const STEPS_IDENTIFIER = 'HKQuantityTypeIdentifierStepCount';
 
-// HealthKit authorizes the two parts of blood pressure, and throws for the correlation type.
-const AUTHORIZATION_REQUEST = {
-  toRead: [
-    ...Object.values(QUANTITY_BY_TYPE).map((quantity) => quantity.identifier),
-    SYSTOLIC_IDENTIFIER,
-    DIASTOLIC_IDENTIFIER,
-    STEPS_IDENTIFIER,
-  ],
-} as const;
+// HealthKit authorizes the two parts of blood pressure together. It throws for the correlation type,
+// and from iOS 26 on for one part alone.
+const IDENTIFIERS_BY_TYPE: Record<SyncedType, HealthKit.ObjectTypeIdentifier[]> = {
+  weight: [QUANTITY_BY_TYPE.weight.identifier],
+  bloodPressure: [SYSTOLIC_IDENTIFIER, DIASTOLIC_IDENTIFIER],
+  glucose: [QUANTITY_BY_TYPE.glucose.identifier],
+  bodyFat: [QUANTITY_BY_TYPE.bodyFat.identifier],
+  steps: [STEPS_IDENTIFIER],
+  heartRate: [QUANTITY_BY_TYPE.heartRate.identifier],
+};
 
 // A correlation query takes no unit, so its parts arrive in the user's preferred one.
 const MMHG_PER_UNIT: Record<string, number> = { mmHg: 1, kPa: 7.50062 };
@@ -97,20 +99,33 @@ async function readPage(
   return buildPage(samples, response, cursor);
 }
 
+/**
+ * A query for a type that the user has never been asked about can crash the app. Each type is
+ * checked alone, because on iOS 26.5 blood pressure can stay `shouldRequest` after the request.
+ */
+async function listRequestedTypes(healthKit: HealthKitLibrary): Promise<SyncedType[]> {
+  const requestedTypes: SyncedType[] = [];
+
+  for (const type of SYNCED_TYPES) {
+    const toRead = IDENTIFIERS_BY_TYPE[type];
+    const status = await healthKit.getRequestStatusForAuthorization({ toRead });
+    if (status === healthKit.AuthorizationRequestStatus.unnecessary) requestedTypes.push(type);
+  }
+  return requestedTypes;
+}
+
 export function createHealthKitStore(healthKit: HealthKitLibrary, clock: Clock): HealthStore {
   return {
     name: 'appleHealth',
 
     requestAccess: async () => {
       if (!healthKit.isHealthDataAvailable()) return 'unavailable';
-      return (await healthKit.requestAuthorization(AUTHORIZATION_REQUEST)) ? 'granted' : 'denied';
+
+      const toRead = Object.values(IDENTIFIERS_BY_TYPE).flat();
+      return (await healthKit.requestAuthorization({ toRead })) ? 'granted' : 'denied';
     },
 
-    // A query for a type that the user has never been asked about can crash the app.
-    listReadableTypes: async () => {
-      const status = await healthKit.getRequestStatusForAuthorization(AUTHORIZATION_REQUEST);
-      return status === healthKit.AuthorizationRequestStatus.unnecessary ? SYNCED_TYPES : [];
-    },
+    listReadableTypes: () => listRequestedTypes(healthKit),
 
     readChanges: async (request) => {
       try {
@@ -124,18 +139,25 @@ export function createHealthKitStore(healthKit: HealthKitLibrary, clock: Clock):
       }
     },
 
-    readDailySteps: async (startOfDay, endTime) => {
+    readDailySteps: async (startOfDay, endOfDay) => {
       const days = await healthKit.queryStatisticsCollectionForQuantity(
         STEPS_IDENTIFIER,
         ['cumulativeSum'],
         startOfDay,
         { day: 1 },
-        { unit: 'count', filter: { date: { startDate: startOfDay, endDate: endTime } } },
+        { unit: 'count', filter: { date: { startDate: startOfDay, endDate: endOfDay } } },
       );
 
+      const historyStartTimes = await healthKit.getEarliestAuthorizedSampleDates([
+        STEPS_IDENTIFIER,
+      ]);
+      const historyStartTime = historyStartTimes[STEPS_IDENTIFIER] ?? startOfDay;
+
       return days.flatMap(({ startDate, sumQuantity }) => {
-        // A sample that spans `startOfDay` yields a partial total for the day before it.
-        if (!startDate || !sumQuantity || startDate < startOfDay) return [];
+        if (!startDate || !sumQuantity) return [];
+
+        // The total is partial when its day begins before the query or the readable history.
+        if (startDate < startOfDay || startDate < historyStartTime) return [];
 
         const date = getCalendarDate(convertToPhoneTime(startDate, clock));
         return { date, stepCount: sumQuantity.quantity };

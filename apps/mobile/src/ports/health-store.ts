@@ -56,7 +56,10 @@ export interface HealthStore {
   listReadableTypes: () => Promise<SyncedType[]>;
   /** Reads what was written after `cursor`, whenever it was measured. */
   readChanges: (request: ChangeRequest) => Promise<ChangePage>;
-  /** Reads the platform's totals, in which overlapping sources count once, for days with data. */
-  readDailySteps: (startOfDay: Date, endTime: Date) => Promise<DailySteps[]>;
+  /**
+   * Reads the platform's totals, in which overlapping sources count once. Omits a day without data,
+   * and a day that the readable history cuts.
+   */
+  readDailySteps: (startOfDay: Date, endOfDay: Date) => Promise<DailySteps[]>;
   openAccessSettings: () => Promise<void>;
 }

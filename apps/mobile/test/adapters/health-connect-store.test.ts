@@ -1,5 +1,6 @@
 import type { GetChangesResults, RecordResult } from 'react-native-health-connect';
 import { createHealthConnectStore } from '../../src/adapters/health-connect-store';
+import { FakeClock } from '../support/fakes/fake-clock';
 
 const START_TIME = new Date('2027-01-01T00:00:00+03:00');
 const TIME = '2027-01-10T05:00:00Z';
@@ -33,7 +34,10 @@ beforeEach(() => {
     readRecords: jest.fn(async () => ({ records: [], pageToken: null })),
     aggregateGroupByPeriod: jest.fn(),
   };
-  store = createHealthConnectStore(healthConnect);
+  store = createHealthConnectStore(healthConnect, {
+    ...new FakeClock(),
+    now: () => new Date(TIME),
+  });
 });
 
 function buildChanges(attributes: Partial<GetChangesResults>): GetChangesResults {

@@ -13,6 +13,7 @@ beforeEach(() => {
     isHealthDataAvailable: jest.fn(() => true),
     requestAuthorization: jest.fn(async () => true),
     getRequestStatusForAuthorization: jest.fn(),
+    getEarliestAuthorizedSampleDates: jest.fn(async () => ({})),
     queryQuantitySamplesWithAnchor: jest.fn(async () => buildResponse({})),
     queryCorrelationSamplesWithAnchor: jest.fn(),
     queryStatisticsCollectionForQuantity: jest.fn(),

@@ -18,6 +18,7 @@ import { notificationSubjectsMigration } from './migrations/013-notification-sub
 import { actorsMigration } from './migrations/014-actors.ts';
 import { verificationCodesMigration } from './migrations/031-verification-codes.ts';
 import { installationMigration } from './migrations/037-installation.ts';
+import { redundantIndicatorEntriesMigration } from './migrations/028-redundant-indicator-entries.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -45,6 +46,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '014-actors': createMigration(actorsMigration),
   '031-verification-codes': createMigration(verificationCodesMigration),
   '037-installation': createMigration(installationMigration),
+  '028-redundant-indicator-entries': createMigration(redundantIndicatorEntriesMigration),
 };
 
 /**

@@ -2,7 +2,7 @@ import type { AccountStorage } from '../../offline/account-storage';
 import type { SyncedType } from '../../ports/health-store';
 import { SnapshotStore } from '../../react/snapshot-store';
 import { convertToPhoneTime } from '../../time/phone-time';
-import { createCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
+import { createCheckpoint, parseCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
 import { syncSamplePage } from './sync-samples';
 import { syncSteps } from './sync-steps';
 import type { SyncContext } from './upload-changes';
@@ -38,7 +38,7 @@ export class HealthSync {
   /** An unreadable checkpoint leaves sync off. Turning it on again imports without duplicates. */
   async loadCheckpoint(): Promise<void> {
     const text = await this.#storage.getItem(CHECKPOINT_VALUE_NAME).catch(() => null);
-    this.#updateStatus({ checkpoint: JSON.parse(text ?? 'null') as SyncCheckpoint | null });
+    this.#updateStatus({ checkpoint: text ? parseCheckpoint(text, this.#dependencies) : null });
   }
 
   /** Asks for permission. Sync stays off unless it is granted. */
@@ -90,6 +90,10 @@ export class HealthSync {
   ): Promise<SyncStatus['failure']> {
     const context = { ...this.#dependencies, signal };
     const { healthStore, clock } = context;
+
+    // A migrated checkpoint has a new stepSourceId, which must be saved before the server has it.
+    await this.#saveCheckpoint(initialCheckpoint);
+
     const types = await healthStore.listReadableTypes();
     if (types.length === 0) return 'denied';
 
@@ -115,8 +119,7 @@ export class HealthSync {
   }
 
   #setEnabled(isEnabled: boolean): Promise<void> {
-    const checkpoint =
-      this.store.getSnapshot().checkpoint ?? createCheckpoint(this.#dependencies.clock);
+    const checkpoint = this.store.getSnapshot().checkpoint ?? createCheckpoint(this.#dependencies);
     return this.#saveCheckpoint({ ...checkpoint, isEnabled });
   }
 

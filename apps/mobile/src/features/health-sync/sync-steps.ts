@@ -1,4 +1,4 @@
-import { addDays } from '@portal/contract/calendar-dates';
+import { addDays, getCalendarDate } from '@portal/contract/calendar-dates';
 import type { DailySteps } from '../../ports/health-store';
 import { convertToPhoneTime } from '../../time/phone-time';
 import { resolveLocalTime } from '../../time/resolve-local-time';
@@ -11,48 +11,75 @@ function getStepsStartDate({ startDate, dailySteps }: SyncCheckpoint): string {
   return recentStartDate > startDate ? recentStartDate : startDate;
 }
 
-function buildStepsExternalId({ date }: DailySteps): string {
-  return `steps:${date}`;
+/** Reads to the end of today, because the platforms prorate a record that the period cuts. */
+async function readDays(
+  { healthStore, clock }: SyncContext,
+  startDate: string,
+): Promise<DailySteps[]> {
+  const today = getCalendarDate(convertToPhoneTime(clock.now(), clock));
+  const days = await healthStore.readDailySteps(
+    resolveLocalTime(startDate, '00:00', clock),
+    resolveLocalTime(addDays(today, 1), '00:00', clock),
+  );
+
+  return days.sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
 }
 
 function findStepCount(days: DailySteps[], date: string): number | undefined {
   return days.find((day) => day.date === date)?.stepCount;
 }
 
-/** Reduced access also hides days, so only a day after the oldest visible one counts as deleted. */
-function listDeletedDays(previousDays: DailySteps[], days: DailySteps[]): DailySteps[] {
-  return previousDays.filter(
-    ({ date }) => days.some((day) => day.date < date) && findStepCount(days, date) === undefined,
-  );
-}
-
-/** Reads the daily totals and uploads those that changed since the last read. */
+/**
+ * Reads the daily totals and uploads those that changed since the last read. Reduced access hides
+ * the days before the oldest readable one and can cut that one, so their totals are never reduced.
+ */
 export async function syncSteps(
   context: SyncContext,
   checkpoint: SyncCheckpoint,
 ): Promise<PageResult> {
-  const { healthStore, clock } = context;
-  const startOfDay = resolveLocalTime(getStepsStartDate(checkpoint), '00:00', clock);
-  const dailySteps = await healthStore.readDailySteps(startOfDay, clock.now());
+  const { clock } = context;
+  const { stepSourceId, dailySteps: previousDays, sharedDailySteps } = checkpoint;
+  const [oldestDay, ...laterDays] = await readDays(context, getStepsStartDate(checkpoint));
 
   // An empty read may be a denied one, so the next read is compared with the same totals.
-  if (dailySteps.length === 0) return { checkpoint, hasMore: false };
-  dailySteps.sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
+  if (!oldestDay) return { checkpoint, hasMore: false };
 
-  const changedDays = dailySteps.filter(
-    ({ date, stepCount }) => stepCount !== findStepCount(checkpoint.dailySteps, date),
+  const previousOldestCount = findStepCount(previousDays, oldestDay.date) ?? 0;
+  const days = [
+    { ...oldestDay, stepCount: Math.max(oldestDay.stepCount, previousOldestCount) },
+    ...laterDays,
+  ];
+
+  const changedDays = days.filter(
+    ({ date, stepCount }) => stepCount !== findStepCount(previousDays, date),
   );
+  const deletedDays = previousDays.filter(
+    ({ date }) => date > oldestDay.date && findStepCount(days, date) === undefined,
+  );
+  const reducedSharedDays = sharedDailySteps.filter(
+    ({ date, stepCount }) => date > oldestDay.date && (findStepCount(days, date) ?? 0) < stepCount,
+  );
+
+  const buildExternalId = ({ date }: DailySteps): string => `steps:${date}:${stepSourceId}`;
   const nextCheckpoint = await uploadChanges(context, checkpoint, {
-    deletedExternalIds: listDeletedDays(checkpoint.dailySteps, dailySteps).map(
-      buildStepsExternalId,
-    ),
+    deletedExternalIds: [
+      ...deletedDays.map(buildExternalId),
+      ...reducedSharedDays.map(({ date }) => `steps:${date}`),
+    ],
     samples: changedDays.map((day) => ({
-      externalId: buildStepsExternalId(day),
+      externalId: buildExternalId(day),
       type: 'steps',
       value: Math.round(day.stepCount),
       measuredAt: convertToPhoneTime(resolveLocalTime(day.date, '00:00', clock), clock),
     })),
   });
 
-  return { checkpoint: { ...nextCheckpoint, dailySteps }, hasMore: false };
+  return {
+    checkpoint: {
+      ...nextCheckpoint,
+      dailySteps: days,
+      sharedDailySteps: sharedDailySteps.filter((day) => !reducedSharedDays.includes(day)),
+    },
+    hasMore: false,
+  };
 }

@@ -23,12 +23,6 @@ function convertToDayPoint(type: IndicatorType, row: DayRow): IndicatorChartPoin
   const [date, mean, min, max, diastolicMean, diastolicMin, diastolicMax] = row;
   const roundValue = (value: number): number => roundIndicatorValue(type, value);
 
-  // Each steps entry is a total for its day, so the entries of one day overlap.
-  if (type === 'steps') {
-    const total = roundValue(max);
-    return { date, value: total, min: total, max: total };
-  }
-
   return {
     date,
     value: roundValue(mean),

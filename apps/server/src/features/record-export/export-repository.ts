@@ -134,7 +134,8 @@ export async function* readIndicatorEntries(
       .selectFrom('indicatorEntries')
       .selectAll()
       .where('profileId', '=', profile.id)
-      .where('type', '=', type);
+      .where('type', '=', type)
+      .where('isRedundant', '=', false);
 
     yield* readBatches(query, 'indicatorEntries', 'measuredAt');
   }

@@ -10,19 +10,6 @@ export async function listSharedIndicators(
   { appointmentId, profileId }: CallRoom,
   today: string,
 ): Promise<SharedIndicator[]> {
-  // A steps entry is a running total for its day, so a day counts once, with its highest total.
-  const periodDays = sql`
-    select
-      case when type = 'steps' then 1 else entry_count end as entry_count,
-      case when type = 'steps' then value_max else value_sum end as value_sum,
-      case when type = 'steps' then value_max else value_min end as value_min,
-      value_max, diastolic_sum, diastolic_min, diastolic_max
-    from indicator_days
-    where profile_id = ${profileId}
-      and type = shared_indicators.type
-      and local_date > ${addDays(today, -SHARED_PERIOD_DAYS)}
-  `;
-
   const statistics = sql`
     select
       coalesce(sum(entry_count), 0)::integer as count,
@@ -36,13 +23,16 @@ export async function listSharedIndicators(
         'min', min(diastolic_min),
         'max', max(diastolic_max)
       ) end as diastolic
-    from (${periodDays}) as period_days
+    from indicator_days
+    where profile_id = ${profileId}
+      and type = shared_indicators.type
+      and local_date > ${addDays(today, -SHARED_PERIOD_DAYS)}
   `;
 
   const latestEntry = sql`
     select json_build_object('value', entry.value, 'diastolic', entry.diastolic, 'measuredAt', local_instant)
     from indicator_entries as entry
-    where profile_id = ${profileId} and type = shared_indicators.type
+    where profile_id = ${profileId} and type = shared_indicators.type and not is_redundant
     order by measured_at desc, id desc
     limit 1
   `;

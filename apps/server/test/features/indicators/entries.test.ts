@@ -161,8 +161,44 @@ describe('BMI', () => {
     await addEntryOnDay('weight', 81, 1);
     await addEntryOnDay('height', 180, 2);
     await addEntryOnDay('height', 150, 3);
+    await addEntryOnDay('weight', 81, 4);
 
-    expect(await listIndicatorValues(user, 'bmi')).toEqual([25]);
+    expect(await listIndicatorValues(user, 'bmi')).toEqual([36, 25]);
+  });
+
+  describe('of 81 kg between heights of 166 cm and 180 cm', () => {
+    beforeEach(async () => {
+      await addEntryOnDay('height', 166, 1);
+      await addEntryOnDay('weight', 81, 2);
+      await addEntryOnDay('height', 180, 3);
+    });
+
+    test('uses the latest height while the weight is the latest', async () => {
+      expect(await listIndicatorValues(user, 'bmi')).toEqual([25]);
+    });
+
+    test('uses the height of its day once there is a later weight', async () => {
+      await addEntryOnDay('weight', 64.8, 9);
+
+      expect(await listIndicatorValues(user, 'bmi')).toEqual([20, 29.4]);
+    });
+
+    test('uses a height that was measured later on its day', async () => {
+      const measuredAt = '2027-01-02T23:00:00+03:00';
+      await addEntryOnDay('weight', 64.8, 9);
+
+      await createIndicatorEntry(server, user, { type: 'height', value: 150, measuredAt });
+
+      expect(await listIndicatorValues(user, 'bmi')).toEqual([20, 36]);
+    });
+
+    test('uses the latest height again after the later weight is deleted', async () => {
+      const laterWeight = await addEntryOnDay('weight', 64.8, 9);
+
+      await deleteIndicatorEntry(user, laterWeight.id);
+
+      expect(await listIndicatorValues(user, 'bmi')).toEqual([25]);
+    });
   });
 
   describe('of 81 kg at 180 cm', () => {

@@ -4,7 +4,10 @@ import { importHealthSamples } from '@portal/test-support/indicators';
 import { createSignedInUser } from '@portal/test-support/users';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { deleteEntries } from '../../../src/features/indicators/entry-writes.ts';
+import {
+  deleteEntries,
+  updateRedundantEntries,
+} from '../../../src/features/indicators/entry-write-repository.ts';
 import { listEntriesByIds } from '../../../src/features/indicators/indicator-repository.ts';
 import {
   listSampleEntryIds,
@@ -28,7 +31,8 @@ const samples = Array.from({ length: HISTORY_SAMPLE_COUNT }, (_value, index) => 
 }));
 await importHealthSamples(user, samples);
 
-const externalIds = samples.slice(0, BATCH_SAMPLE_COUNT).map((sample) => sample.externalId);
+const batch = samples.slice(0, BATCH_SAMPLE_COUNT);
+const externalIds = batch.map((sample) => sample.externalId);
 const entryIds = await listSampleEntryIds(server.database, profile, externalIds);
 
 /** Returns a counter of the rows that this connection read from the table and its indexes. */
@@ -45,6 +49,7 @@ test.each([
   ['listSampleEntryIds', (database) => listSampleEntryIds(database, profile, externalIds)],
   ['updateImportId', (database) => updateImportId(database, profile, entryIds, randomUUID())],
   ['deleteEntries', (database) => deleteEntries(database, profile, entryIds)],
+  ['updateRedundantEntries', (database) => updateRedundantEntries(database, profile, batch)],
 ])('%s does not read the whole history', async (_name, runQuery) => {
   const transaction = await server.database.startTransaction().execute();
   onTestFinished(() => transaction.rollback().execute());

@@ -22,6 +22,12 @@ const measuredAt = fc
   .map((parts) => parts.join(''));
 
 const measurement = fc.oneof(
+  // Few values at one instant make copies and competing step totals.
+  fc.record({
+    type: fc.constantFrom('weight', 'steps'),
+    value: fc.constantFrom(70, 80),
+    measuredAt: fc.constantFrom('2027-01-05T21:00:00Z', '2027-01-06T00:00:00+03:00'),
+  }),
   fc.record({
     type: fc.constantFrom('weight', 'height'),
     value: fc.integer({ min: 500, max: 2000 }).map((tenths) => tenths / 10),
@@ -67,7 +73,7 @@ function aggregateValues(prefix, values) {
 }
 
 async function aggregateEntries(user) {
-  const types = ['weight', 'height', 'bmi', 'bloodPressure'];
+  const types = ['weight', 'height', 'bmi', 'bloodPressure', 'steps'];
   const entries = await Promise.all(types.map((type) => listIndicatorEntries(user, type)));
   const entriesByDay = Map.groupBy(
     entries.flat(),

@@ -88,8 +88,8 @@ test('starts with a UTF-8 byte order mark', async () => {
 test('exports all 1,200 samples that have the same time', async () => {
   const samples = Array.from({ length: 1200 }, (_value, index) => ({
     externalId: String(index),
-    type: 'heartRate',
-    value: 64,
+    type: 'weight',
+    value: 50 + index / 10,
     measuredAt,
   }));
   await importHealthSamples(user, samples);

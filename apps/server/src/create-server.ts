@@ -24,6 +24,7 @@ import { registerSharingRoutes } from './features/sharing/sharing-routes.ts';
 import { registerSignInRoutes } from './features/sign-in/sign-in-routes.ts';
 import { registerSlotRoutes } from './features/slots/slot-routes.ts';
 import { registerTimelineRoutes } from './features/timeline/timeline-routes.ts';
+import { registerUnitPreferenceRoutes } from './features/unit-preferences/unit-preference-routes.ts';
 import { registerVideoCallRoutes } from './features/video-calls/video-call-routes.ts';
 import { registerVisitRoutes } from './features/visits/visit-routes.ts';
 import { createHttpServer } from './http/create-http-server.ts';
@@ -53,6 +54,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   registerDocumentRoutes(router, dependencies);
   registerLabResultRoutes(router, dependencies);
   registerIndicatorRoutes(router, dependencies);
+  registerUnitPreferenceRoutes(router, dependencies);
   registerTimelineRoutes(router, dependencies);
   registerRecordExportRoutes(router, dependencies);
   registerHomeCareRoutes(router, dependencies);

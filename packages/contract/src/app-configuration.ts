@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { instantSchema } from './fields.ts';
 import { defineRoute } from './route.ts';
 
 export const DEFAULT_EMERGENCY_PHONE = '112';
@@ -10,6 +11,7 @@ export const appConfigurationSchema = z.object({
   phoneCallingCode: z
     .string()
     .describe('The calling code of a number typed without one, as digits: 90 for +90.'),
+  serverTime: instantSchema.describe('Lets the app correct a phone clock that is fast.'),
 });
 export type AppConfiguration = z.infer<typeof appConfigurationSchema>;
 

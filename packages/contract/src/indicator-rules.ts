@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MINUTE_MS } from './durations.ts';
+import { HOUR_MS, MINUTE_MS } from './durations.ts';
 
 /** In display order. */
 export const indicatorTypeSchema = z.enum([
@@ -45,7 +45,8 @@ const FRACTION_DIGITS: Record<IndicatorType, number> = {
   weight: 2,
   bmi: 1,
   pulse: 0,
-  temperature: 1,
+  // One decimal of °F needs two of °C.
+  temperature: 2,
   height: 1,
   steps: 0,
   heartRate: 0,
@@ -68,12 +69,29 @@ export const ACCEPTED_RANGES = {
 
 export const MAX_CLOCK_SKEW_MINUTES = 5;
 
+const MAX_ADVICE_AGE_MS = 6 * HOUR_MS;
 const URGENT_SYSTOLIC_MMHG = 180;
 const URGENT_DIASTOLIC_MMHG = 120;
 const URGENT_LOW_GLUCOSE_MG_DL = 54;
 const URGENT_HIGH_GLUCOSE_MG_DL = 400;
 
 export type Urgency = 'highBloodPressure' | 'lowBloodPressure' | 'highGlucose' | 'lowGlucose';
+
+function isInRange(value: number, { min, max }: { min: number; max: number }): boolean {
+  return value >= min && value <= max;
+}
+
+export function isAcceptedReading({ type, value, diastolic }: Reading): boolean {
+  if (type === 'bmi') return false;
+  if (type !== 'bloodPressure') return isInRange(value, ACCEPTED_RANGES[type]);
+
+  return (
+    diastolic !== null &&
+    diastolic < value &&
+    isInRange(value, ACCEPTED_RANGES.systolic) &&
+    isInRange(diastolic, ACCEPTED_RANGES.diastolic)
+  );
+}
 
 /** Also takes values outside `ACCEPTED_RANGES`, and NaN for a value that has not been typed yet. */
 export function findUrgency({ type, value, diastolic }: Reading): Urgency | null {
@@ -85,6 +103,9 @@ export function findUrgency({ type, value, diastolic }: Reading): Urgency | null
   if (type === 'bloodPressure' && diastolic !== null) {
     if (value >= URGENT_SYSTOLIC_MMHG || diastolic >= URGENT_DIASTOLIC_MMHG)
       return 'highBloodPressure';
+
+    // A low value alone can be the first half of "12/8", which is in centimetres of mercury.
+    if (Number.isNaN(value) || Number.isNaN(diastolic)) return null;
     if (value < ACCEPTED_RANGES.systolic.min || diastolic < ACCEPTED_RANGES.diastolic.min)
       return 'lowBloodPressure';
   }
@@ -92,11 +113,16 @@ export function findUrgency({ type, value, diastolic }: Reading): Urgency | null
   return null;
 }
 
+/** Treatment advice applies only to a current measurement. */
+export function isCurrentMeasurement(measuredAt: string, now: Date): boolean {
+  return now.getTime() - Date.parse(measuredAt) <= MAX_ADVICE_AGE_MS;
+}
+
 export function isFutureMeasurement(measuredAt: string, now: Date): boolean {
   return Date.parse(measuredAt) - now.getTime() > MAX_CLOCK_SKEW_MINUTES * MINUTE_MS;
 }
 
-/** Rounds `value` to the precision that is clinically meaningful for `type`. */
+/** Rounds `value` to the precision with which `type` is stored. */
 export function roundIndicatorValue(type: IndicatorType, value: number): number {
   const factor = 10 ** FRACTION_DIGITS[type];
   return Math.round(value * factor) / factor;

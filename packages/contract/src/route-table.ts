@@ -24,6 +24,7 @@ import { sharingRoutes } from './sharing.ts';
 import { signInRoutes } from './sign-in.ts';
 import { slotRoutes } from './slots.ts';
 import { timelineRoutes } from './timeline.ts';
+import { unitPreferenceRoutes } from './unit-preferences.ts';
 import { videoCallRoutes } from './video-calls.ts';
 import { visitRoutes } from './visits.ts';
 
@@ -47,6 +48,7 @@ export const routes = {
   ...documentRoutes,
   ...labResultRoutes,
   ...indicatorRoutes,
+  ...unitPreferenceRoutes,
   ...timelineRoutes,
   ...recordExportRoutes,
   ...homeCareRoutes,

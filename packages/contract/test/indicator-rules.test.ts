@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calculateBmi, findUrgency } from '../src/indicator-rules.ts';
+import { calculateBmi, findUrgency, isCurrentMeasurement } from '../src/indicator-rules.ts';
 import { entryInputSchema } from '../src/indicators.ts';
 
 function isAccepted(attributes) {
@@ -47,6 +47,7 @@ test.each([
   [300, NaN, 'highBloodPressure'],
   [60, 30, null],
   [55, 35, 'lowBloodPressure'],
+  [12, NaN, null],
   [NaN, NaN, null],
 ])('the urgency of blood pressure %d/%d is %s', (value, diastolic, expected) => {
   expect(findUrgency({ type: 'bloodPressure', value, diastolic })).toBe(expected);
@@ -61,6 +62,13 @@ test.each([
   [700, 'highGlucose'],
 ])('the urgency of glucose %d is %s', (value, expected) => {
   expect(findUrgency({ type: 'glucose', value, diastolic: null })).toBe(expected);
+});
+
+test.each([
+  ['2027-01-11T09:00:00+03:00', true],
+  ['2027-01-11T08:59:00+03:00', false],
+])('a measurement at %s is current at 12:00 UTC: %s', (measuredAt, expected) => {
+  expect(isCurrentMeasurement(measuredAt, new Date('2027-01-11T12:00:00Z'))).toBe(expected);
 });
 
 test.each([

@@ -2,10 +2,10 @@ import { createApiClient } from '@portal/contract/api-client';
 import {
   appConfigurationSchema,
   DEFAULT_EMERGENCY_PHONE,
-  type AppConfiguration,
 } from '@portal/contract/app-configuration';
 import { routes } from '@portal/contract/route-table';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { z } from 'zod';
 import { useConnection } from '../offline/connection-provider';
 import { useDependencies, type PortalDependencies } from '../ports/portal-dependencies';
 import { useIsInForeground } from '../react/use-is-in-foreground';
@@ -13,16 +13,20 @@ import { useIsInForeground } from '../react/use-is-in-foreground';
 // The value is public and belongs to no account, so it is unencrypted and outlives sign-out.
 const CONFIGURATION_KEY = 'app-configuration';
 
-type KnownConfiguration = Omit<AppConfiguration, 'phoneCallingCode'> & {
+const knownConfigurationSchema = appConfigurationSchema.omit({ serverTime: true }).extend({
   /** Null until this installation has reached the server once. */
-  phoneCallingCode: string | null;
-};
+  phoneCallingCode: z.string().nullable(),
+  /** How far the phone's clock is ahead of the server's, or 0. */
+  clockLeadMs: z.number(),
+});
+type KnownConfiguration = z.infer<typeof knownConfigurationSchema>;
 
 const DEFAULT_CONFIGURATION: KnownConfiguration = {
   emergencyPhone: DEFAULT_EMERGENCY_PHONE,
   helpPhone: null,
   minimumAppVersion: null,
   phoneCallingCode: null,
+  clockLeadMs: 0,
 };
 
 const AppConfigurationContext = createContext(DEFAULT_CONFIGURATION);
@@ -31,9 +35,24 @@ async function loadStoredConfiguration({
   keyValueStorage,
 }: PortalDependencies): Promise<KnownConfiguration> {
   const text = await keyValueStorage.getItem(CONFIGURATION_KEY);
-  const storedFields = appConfigurationSchema.partial().parse(JSON.parse(text ?? '{}'));
+  const storedFields = knownConfigurationSchema.partial().parse(JSON.parse(text ?? '{}'));
 
   return { ...DEFAULT_CONFIGURATION, ...storedFields };
+}
+
+async function fetchConfiguration({
+  apiBaseUrl,
+  network,
+  clock,
+}: PortalDependencies): Promise<KnownConfiguration> {
+  // This client does not update isOnline, so a failed request cannot trigger another one.
+  const api = createApiClient({ baseUrl: apiBaseUrl, fetch: network.fetch });
+
+  // Read before the request, so that a slow response never counts as a fast clock.
+  const requestTimeMs = clock.now().getTime();
+  const { serverTime, ...configuration } = await api.callRoute(routes.getAppConfiguration, {});
+
+  return { ...configuration, clockLeadMs: Math.max(0, requestTimeMs - Date.parse(serverTime)) };
 }
 
 /** Fetches the configuration at launch, after a reconnection and on return to the foreground. */
@@ -42,7 +61,7 @@ export function AppConfigurationProvider({ children }: { children: ReactNode }):
   const { isOnline } = useConnection();
   const isInForeground = useIsInForeground();
   const [storedConfiguration, setStoredConfiguration] = useState(DEFAULT_CONFIGURATION);
-  const [fetchedConfiguration, setFetchedConfiguration] = useState<AppConfiguration>();
+  const [fetchedConfiguration, setFetchedConfiguration] = useState<KnownConfiguration>();
 
   useEffect(() => {
     loadStoredConfiguration(dependencies).then(setStoredConfiguration, () => undefined);
@@ -50,14 +69,14 @@ export function AppConfigurationProvider({ children }: { children: ReactNode }):
 
   useEffect(() => {
     if (!isOnline || !isInForeground) return;
-    const { apiBaseUrl, network, keyValueStorage } = dependencies;
 
-    // This client does not update isOnline, so a failure cannot trigger this effect again.
-    createApiClient({ baseUrl: apiBaseUrl, fetch: network.fetch })
-      .callRoute(routes.getAppConfiguration, {})
+    fetchConfiguration(dependencies)
       .then((configuration) => {
         setFetchedConfiguration(configuration);
-        return keyValueStorage.setItem(CONFIGURATION_KEY, JSON.stringify(configuration));
+        return dependencies.keyValueStorage.setItem(
+          CONFIGURATION_KEY,
+          JSON.stringify(configuration),
+        );
       })
       .catch(() => undefined);
   }, [dependencies, isOnline, isInForeground]);

@@ -17,7 +17,12 @@ export interface DataChange {
 
 /** The routes whose responses a change can alter. */
 const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
-  account: [routes.getAccount, routes.getNotificationPreferences, routes.listNotifications],
+  account: [
+    routes.getAccount,
+    routes.getUnitPreferences,
+    routes.getNotificationPreferences,
+    routes.listNotifications,
+  ],
   appointments: [
     routes.getAppointment,
     routes.listAppointments,

@@ -1,15 +1,35 @@
+import { MINUTE_MS } from '@portal/contract/durations';
+import { INDICATOR_UNITS } from '@portal/contract/indicator-rules';
 import { validateEntryForm } from '../../src/features/indicators/entry-form-values';
 import { FakeClock } from '../support/fakes/fake-clock';
 
-const INITIAL_MEASURED_AT = '2025-01-10T08:00:42-05:00';
+const NEW_YORK_MEASURED_AT = '2025-01-10T08:00:42-05:00';
 
-function validateForm(type, values) {
+function validateForm(type, values, context = {}) {
   const clock = new FakeClock();
   clock.timeZone = 'Europe/Berlin';
+  clock.now = () => new Date('2026-01-10T12:10:00+01:00');
 
   return validateEntryForm(
-    { value: '72', diastolic: '', date: '2025-01-10', time: '08:00', note: '', ...values },
-    { type, initialMeasuredAt: INITIAL_MEASURED_AT, clock, t: (key) => key },
+    {
+      unit: INDICATOR_UNITS[type],
+      value: '72',
+      diastolic: '',
+      inches: '',
+      date: '2025-01-10',
+      time: '08:00',
+      note: '',
+      ...values,
+    },
+    {
+      type,
+      initialMeasuredAt: '2025-01-10T08:00:42+01:00',
+      clock,
+      clockLeadMs: 0,
+      formatNumber: String,
+      t: (key) => key,
+      ...context,
+    },
   );
 }
 
@@ -18,6 +38,8 @@ test.each([
   ['temperature', '36,6', 36.6],
   ['weight', ' 81.25 ', 81.25],
   ['weight', '3,250', 3.25],
+  ['weight', '81.23456', 81.23],
+  ['pulse', '72.6', 73],
   ['steps', '10,000', 10_000],
   ['steps', '10.000', 10_000],
 ])('reads the %s "%s" as %d', (type, value, expected) => {
@@ -36,6 +58,30 @@ test.each([
   expect(validateForm(type, { value }).errors.value.message).toBe('indicators.form.outOfRange');
 });
 
+test.each([
+  ['5', '11', 180.3],
+  ['6', '', 182.9],
+  ['', '20,5', 52.1],
+])('reads "%s" ft "%s" in as %d cm', (value, inches, expected) => {
+  expect(validateForm('height', { unit: 'in', value, inches }).values.value).toBe(expected);
+});
+
+test.each([
+  ['5.9', ''],
+  ['5', '13'],
+  ['', ''],
+])('refuses "%s" ft "%s" in', (value, inches) => {
+  const { errors } = validateForm('height', { unit: 'in', value, inches });
+
+  expect(errors.value.message).toBe('indicators.form.invalidFeetAndInches');
+});
+
+test('refuses a glucose of 22 until its unit is confirmed', () => {
+  const { errors } = validateForm('glucose', { value: '22' });
+
+  expect(errors.value.message).toBe('indicators.form.unconfirmedUnit');
+});
+
 test('reports each blood pressure value at its own field', () => {
   const { errors } = validateForm('bloodPressure', { value: '12', diastolic: '8' });
 
@@ -49,7 +95,29 @@ test('refuses a future time', () => {
 });
 
 test('keeps the instant and its offset when the date and time are unchanged', () => {
-  expect(validateForm('pulse', {}).values.measuredAt).toBe(INITIAL_MEASURED_AT);
+  const { values } = validateForm('pulse', {}, { initialMeasuredAt: NEW_YORK_MEASURED_AT });
+
+  expect(values.measuredAt).toBe(NEW_YORK_MEASURED_AT);
+});
+
+test('keeps the offset of an entry from another time zone when its time is edited', () => {
+  const { values } = validateForm(
+    'pulse',
+    { time: '08:05' },
+    { initialMeasuredAt: NEW_YORK_MEASURED_AT },
+  );
+
+  expect(values.measuredAt).toBe('2025-01-10T08:05:00.000-05:00');
+});
+
+test("replaces the time that a fast clock shows with the server's time", () => {
+  const { values } = validateForm(
+    'pulse',
+    { date: '2026-01-10', time: '12:10' },
+    { clockLeadMs: 10 * MINUTE_MS },
+  );
+
+  expect(values.measuredAt).toBe('2026-01-10T12:00:00.000+01:00');
 });
 
 test.each([

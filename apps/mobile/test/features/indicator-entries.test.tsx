@@ -66,8 +66,10 @@ test('shows the urgent hint beside the error for a glucose of 700', async () => 
 });
 
 test('an entry that the server refuses stays in the list as not saved', async () => {
-  device.clock.advanceTime(HOUR_MS);
   await openUrl('/indicators/pulse');
+  await screen.findByText('No entries yet');
+  // The app has compared the clocks already, so it sends a time that is in the server's future.
+  device.clock.advanceTime(HOUR_MS);
 
   await submitEntry({ 'Pulse (bpm)': '72' });
 

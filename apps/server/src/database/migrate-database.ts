@@ -17,6 +17,7 @@ import { labResultsMigration } from './migrations/012-lab-results.ts';
 import { notificationSubjectsMigration } from './migrations/013-notification-subjects.ts';
 import { actorsMigration } from './migrations/014-actors.ts';
 import { verificationCodesMigration } from './migrations/031-verification-codes.ts';
+import { unitPreferencesMigration } from './migrations/025-unit-preferences.ts';
 import { installationMigration } from './migrations/037-installation.ts';
 import { redundantIndicatorEntriesMigration } from './migrations/028-redundant-indicator-entries.ts';
 
@@ -45,6 +46,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '013-notification-subjects': createMigration(notificationSubjectsMigration),
   '014-actors': createMigration(actorsMigration),
   '031-verification-codes': createMigration(verificationCodesMigration),
+  '025-unit-preferences': createMigration(unitPreferencesMigration),
   '037-installation': createMigration(installationMigration),
   '028-redundant-indicator-entries': createMigration(redundantIndicatorEntriesMigration),
 };

@@ -66,6 +66,8 @@ export async function createAccountData(server, user) {
   await createBadge(server);
   await submitAttempt(user, await createQuiz(server, user));
 
+  await user.api.callRoute(routes.updateUnitPreferences, { body: { weight: 'lb' } });
+
   const device = await registerDevice(user);
   await user.api.callRoute(routes.saveNotificationPreferences, {
     body: { mutedTypes: [], showsDetails: true },

@@ -8,12 +8,12 @@ import type { VisibleEntry } from './visible-entries';
 export function EntryBadges({ entry }: { entry: VisibleEntry }): ReactNode {
   const { t } = useTranslation();
   const { queueStatus } = entry;
-  const isUrgent = findUrgency(entry) !== null;
-  if (!isUrgent && !queueStatus) return null;
+  const urgency = findUrgency(entry);
+  if (!urgency && !queueStatus) return null;
 
   return (
     <Row gap="xs" isWrapping>
-      {isUrgent && <StatusBadge tone="danger" label={t('indicators.urgent.badge')} />}
+      {urgency && <StatusBadge tone="danger" label={t(`indicators.urgent.badges.${urgency}`)} />}
       {queueStatus && (
         <StatusBadge
           tone={queueStatus === 'pending' ? 'warning' : 'danger'}

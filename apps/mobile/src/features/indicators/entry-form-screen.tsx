@@ -2,7 +2,6 @@ import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { findUrgency, type MeasuredType } from '@portal/contract/indicator-rules';
 import { MAX_ENTRY_NOTE_LENGTH, type EntryInput } from '@portal/contract/indicators';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../ports/portal-dependencies';
 import type { AsyncAction } from '../../react/use-async-action';
@@ -12,10 +11,13 @@ import { DateTimeField } from '../../ui/forms/date-time-field';
 import { TextField } from '../../ui/forms/text-field';
 import { ErrorNotice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { parseReading } from './entry-form-values';
+import { CorrectionNotice } from './correction-notice';
+import { ReadingFields } from './reading-fields';
 import { UrgentHint } from './urgent-hint';
 import type { EntryForm } from './use-entry-form';
-import { useReadingFormat } from './use-reading-format';
+
+// A field error and the correction under it stay above the keyboard.
+const CORRECTION_HEIGHT = 200;
 
 interface EntryFormScreenProps {
   type: MeasuredType;
@@ -29,38 +31,31 @@ interface EntryFormScreenProps {
 
 export function EntryFormScreen({
   type,
-  form: { control, handleSubmit, setFocus },
+  form,
   saveAction,
   notice,
   children,
 }: EntryFormScreenProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useDependencies();
-  const unit = useReadingFormat().formatUnit(type);
-  const typeName = t(`indicators.types.${type}`);
+  const { control, draft, correction } = form;
 
-  // "120" is typed as "1" and "12" first, so a hint about a low value waits until typing ends.
+  // "120" is typed as "1" and "12" first, so a correction or a low value waits until typing ends.
   const [isTyping, setIsTyping] = useState(false);
-  const [value, diastolic] = useWatch({ control, name: ['value', 'diastolic'] });
-  const urgency = findUrgency(parseReading(type, { value, diastolic }));
+  const isCorrectionVisible = correction !== null && !isTyping;
+  const urgency = findUrgency(draft);
   const isHintDeferred = isTyping && (urgency === 'lowBloodPressure' || urgency === 'lowGlucose');
-
-  const numberFieldProps = {
-    control,
-    keyboardType: type === 'bloodPressure' || type === 'steps' ? 'number-pad' : 'decimal-pad',
-    onChange: () => setIsTyping(true),
-    onBlur: () => setIsTyping(false),
-  } as const;
 
   function submitForm(): void {
     setIsTyping(false);
-    void handleSubmit(saveAction.start)();
+    void form.handleSubmit(saveAction.start)();
   }
 
   return (
     <Screen
-      title={typeName}
+      title={t(`indicators.types.${type}`)}
       hasPatientData
+      spaceBelowInput={isCorrectionVisible ? CORRECTION_HEIGHT : undefined}
       footer={
         <>
           <ErrorNotice error={saveAction.error} />
@@ -69,33 +64,9 @@ export function EntryFormScreen({
       }
     >
       {notice}
-      {type === 'bloodPressure' ? (
-        <>
-          <TextField
-            {...numberFieldProps}
-            name="value"
-            label={`${t('indicators.systolic')} (${unit})`}
-            hint={t('indicators.form.systolicHint')}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('diastolic')}
-          />
-          <TextField
-            {...numberFieldProps}
-            name="diastolic"
-            label={`${t('indicators.diastolic')} (${unit})`}
-            hint={t('indicators.form.diastolicHint')}
-          />
-        </>
-      ) : (
-        <TextField
-          {...numberFieldProps}
-          name="value"
-          label={type === 'steps' ? typeName : `${typeName} (${unit})`}
-          hint={type === 'steps' ? t('indicators.form.stepsHint') : undefined}
-        />
-      )}
-      {!isHintDeferred && <UrgentHint urgency={urgency} />}
+      <ReadingFields type={type} form={form} onTypingChange={setIsTyping} />
+      {isCorrectionVisible && <CorrectionNotice form={form} />}
+      {!correction && !isHintDeferred && <UrgentHint entry={draft} />}
 
       <DateTimeField
         control={control}

@@ -1,10 +1,10 @@
-import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
 import {
   ACCEPTED_RANGES,
   isFutureMeasurement,
   type MeasuredType,
   type Reading,
 } from '@portal/contract/indicator-rules';
+import { convertToUnit, splitInches } from '@portal/contract/indicator-units';
 import {
   entryInputSchema,
   MAX_ENTRY_NOTE_LENGTH,
@@ -13,58 +13,60 @@ import {
 import type { TFunction } from 'i18next';
 import type { FieldErrors, ResolverResult } from 'react-hook-form';
 import type { z } from 'zod';
-import type { Clock } from '../../ports/clock';
-import { convertToPhoneTime } from '../../time/phone-time';
-import { resolveLocalTime } from '../../time/resolve-local-time';
+import { resolveMeasuredAt, type EntryTimeContext } from './entry-time';
+import { findCorrection, type UnitConfirmation } from './reading-correction';
+import { formatTypedReading, hasSameText, parseReading, type TypedReading } from './typed-reading';
 
-/** For blood pressure, `value` is the systolic pressure. */
-export type EntryFormValues = Record<'value' | 'diastolic' | 'date' | 'time' | 'note', string>;
+export interface EntryFormValues extends TypedReading, UnitConfirmation {
+  date: string;
+  time: string;
+  note: string;
+}
 
-interface EntryFormContext {
+interface EntryFormContext extends EntryTimeContext {
   type: MeasuredType;
-  initialMeasuredAt: string;
-  clock: Clock;
+  /** The reading that the form edits. */
+  savedReading: Reading | undefined;
+  formatNumber: (value: number) => string;
   t: TFunction;
 }
 
-const DECIMAL_PATTERN = /^\d+([.,]\d*)?$/;
-const GROUPED_INTEGER_PATTERN = /^(\d+|\d{1,3}([.,\s]\d{3})+)$/;
-
-/** A comma or a point is a decimal separator, except in a step count. Returns NaN for other text. */
-function parseNumber(type: MeasuredType, typedText: string): number {
-  const text = typedText.trim();
-
-  if (type === 'steps')
-    return GROUPED_INTEGER_PATTERN.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
-  return DECIMAL_PATTERN.test(text) ? Number(text.replace(',', '.')) : NaN;
+/** True when the number fields are as the form filled them, in either unit. */
+export function isReadingUnchanged(
+  values: TypedReading,
+  { savedReading, formatNumber }: EntryFormContext,
+): boolean {
+  return hasSameText(values, formatTypedReading(savedReading, values.unit, formatNumber));
 }
 
-export function parseReading(
-  type: MeasuredType,
-  { value, diastolic }: Pick<EntryFormValues, 'value' | 'diastolic'>,
-): Reading {
-  return {
-    type,
-    value: parseNumber(type, value),
-    diastolic: type === 'bloodPressure' ? parseNumber(type, diastolic) : null,
-  };
+/** Unchanged text keeps the saved value, which a conversion and its inverse could round. */
+export function resolveReading(values: TypedReading, context: EntryFormContext): Reading {
+  const { type, savedReading } = context;
+  return savedReading && isReadingUnchanged(values, context)
+    ? savedReading
+    : parseReading(type, values);
 }
 
-/** An unchanged date and time keep the seconds and the UTC offset of `initialMeasuredAt`. */
-function resolveMeasuredAt(
-  { date, time }: EntryFormValues,
-  { initialMeasuredAt, clock }: EntryFormContext,
-): string {
-  if (date === getCalendarDate(initialMeasuredAt) && time === getClockTime(initialMeasuredAt))
-    return initialMeasuredAt;
+function describeRange(unit: string, { type, formatNumber, t }: EntryFormContext): string {
+  const range = ACCEPTED_RANGES[type === 'bloodPressure' ? 'systolic' : type];
+  const min = convertToUnit(type, range.min, unit);
+  const max = convertToUnit(type, range.max, unit);
 
-  return convertToPhoneTime(resolveLocalTime(date, time, clock), clock);
+  return unit === 'in'
+    ? t('indicators.form.invalidFeetAndInches', {
+        min: splitInches(Math.ceil(min)),
+        max: splitInches(Math.floor(max)),
+      })
+    : t('indicators.form.outOfRange', { min: formatNumber(min), max: formatNumber(max) });
 }
 
 function describeIssue(
   { path: [field], code }: z.core.$ZodIssue,
-  { type, t }: EntryFormContext,
+  unit: string,
+  context: EntryFormContext,
 ): [fieldName: keyof EntryFormValues, message: string] {
+  const { t } = context;
+
   if (field === 'measuredAt') return ['date', t('indicators.form.invalidDate')];
   if (field === 'note')
     return ['note', t('indicators.form.invalidNote', { maxLength: MAX_ENTRY_NOTE_LENGTH })];
@@ -73,8 +75,7 @@ function describeIssue(
   if (field === 'diastolic')
     return ['diastolic', t('indicators.form.outOfRange', ACCEPTED_RANGES.diastolic)];
 
-  const range = ACCEPTED_RANGES[type === 'bloodPressure' ? 'systolic' : type];
-  return ['value', t('indicators.form.outOfRange', range)];
+  return ['value', describeRange(unit, context)];
 }
 
 /** Validates with the server's schema, and translates each issue for its field. */
@@ -82,24 +83,31 @@ export function validateEntryForm(
   values: EntryFormValues,
   context: EntryFormContext,
 ): ResolverResult<EntryFormValues, EntryInput> {
-  const reading = parseReading(context.type, values);
+  const { type, initialMeasuredAt, clock, t } = context;
+  const { value, diastolic } = resolveReading(values, context);
   const measuredAt = resolveMeasuredAt(values, context);
   const { data, error } = entryInputSchema.safeParse({
-    ...reading,
-    systolic: reading.value,
+    type,
+    value,
+    systolic: value,
+    diastolic,
     measuredAt,
     note: values.note,
   });
 
-  const isFuture = isFutureMeasurement(measuredAt, context.clock.now());
-  if (data && !isFuture) return { values: data, errors: {} };
-
   const errors: FieldErrors<EntryFormValues> = {};
-  if (isFuture) errors.time = { type: 'max', message: context.t('indicators.form.futureTime') };
-
   for (const issue of error?.issues ?? []) {
-    const [fieldName, message] = describeIssue(issue, context);
+    const [fieldName, message] = describeIssue(issue, values.unit, context);
     errors[fieldName] ??= { type: issue.code, message };
   }
-  return { values: {}, errors };
+
+  // On a phone whose clock is slow, a saved time can be in the future.
+  if (measuredAt !== initialMeasuredAt && isFutureMeasurement(measuredAt, clock.now()))
+    errors.time = { type: 'max', message: t('indicators.form.futureTime') };
+  if (data && findCorrection(type, values))
+    errors.value = { type: 'custom', message: t('indicators.form.unconfirmedUnit') };
+
+  return data && Object.keys(errors).length === 0
+    ? { values: data, errors: {} }
+    : { values: {}, errors };
 }

@@ -12,23 +12,6 @@ interface IndicatorSeries {
   points: Required<ChartPoint>[];
 }
 
-function convertValuePoint({
-  date,
-  time,
-  value,
-  min,
-  max,
-}: IndicatorChartPoint): Required<ChartPoint> {
-  return { time: time ? `${date}T${time}` : date, value, min, max };
-}
-
-function convertDiastolicPoint(point: IndicatorChartPoint): Required<ChartPoint>[] {
-  if (!point.diastolic) return [];
-
-  const [value, min, max] = point.diastolic;
-  return [convertValuePoint({ ...point, value, min, max })];
-}
-
 export function IndicatorLineChart({
   type,
   chart: { startDate, endDate, points },
@@ -37,7 +20,7 @@ export function IndicatorLineChart({
   chart: IndicatorChart;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatUnit, formatValue } = useReadingFormat();
+  const { formatUnit, convertValue, formatConvertedValue } = useReadingFormat();
   const name = t(`indicators.types.${type}`);
 
   if (points.length === 0) {
@@ -46,6 +29,28 @@ export function IndicatorLineChart({
         {t('indicators.chart.empty')}
       </AppText>
     );
+  }
+
+  function convertValuePoint({
+    date,
+    time,
+    value,
+    min,
+    max,
+  }: IndicatorChartPoint): Required<ChartPoint> {
+    return {
+      time: time ? `${date}T${time}` : date,
+      value: convertValue(type, value),
+      min: convertValue(type, min),
+      max: convertValue(type, max),
+    };
+  }
+
+  function convertDiastolicPoint(point: IndicatorChartPoint): Required<ChartPoint>[] {
+    if (!point.diastolic) return [];
+
+    const [value, min, max] = point.diastolic;
+    return [convertValuePoint({ ...point, value, min, max })];
   }
 
   const series: IndicatorSeries[] =
@@ -59,8 +64,8 @@ export function IndicatorLineChart({
   function summarizeSeries(item: IndicatorSeries): string {
     return t('indicators.chart.summary', {
       name: item.label,
-      min: formatValue(type, Math.min(...item.points.map((point) => point.min))),
-      max: formatValue(type, Math.max(...item.points.map((point) => point.max))),
+      min: formatConvertedValue(type, Math.min(...item.points.map((point) => point.min))),
+      max: formatConvertedValue(type, Math.max(...item.points.map((point) => point.max))),
       unit: formatUnit(type),
     });
   }
@@ -72,7 +77,7 @@ export function IndicatorLineChart({
       summary={series.map(summarizeSeries).join('\n')}
       series={series}
       timeRange={[startDate, endDate]}
-      formatValue={(value) => formatValue(type, value)}
+      formatValue={(value) => formatConvertedValue(type, value)}
     />
   );
 }

@@ -1,5 +1,4 @@
 import {
-  findUrgency,
   indicatorTypeSchema,
   type IndicatorType,
   type MeasuredType,
@@ -59,7 +58,7 @@ function IndicatorHistory({ type }: { type: IndicatorType }): ReactNode {
 
   const header = latestEntry && (
     <>
-      <UrgentHint urgency={findUrgency(latestEntry)} />
+      <UrgentHint entry={latestEntry} />
       <QueueNotice entries={entries} />
       <SegmentedTabs
         options={chartRangeSchema.options.map((value) => ({

@@ -5,12 +5,14 @@ import { useLanguageSync } from '../account/account-queries';
 import { uploadQueueHandler } from '../documents/upload-queue-handler';
 import { HealthSyncProvider } from '../health-sync/health-sync-provider';
 import { entryQueueHandler } from '../indicators/entry-queue-handler';
+import { UnitPreferencesProvider } from '../indicators/unit-preferences-provider';
+import { unitQueueHandler } from '../indicators/unit-queue-handler';
 import { usePushNotifications } from '../notifications/use-push-notifications';
 import { useUnlinkedCacheReset } from '../patients/use-unlinked-cache-reset';
 import { ThemedStack } from './themed-stack';
 import { useProfileNavigation } from './use-profile-navigation';
 
-const QUEUE_HANDLERS = [entryQueueHandler, uploadQueueHandler];
+const QUEUE_HANDLERS = [entryQueueHandler, unitQueueHandler, uploadQueueHandler];
 
 /** The tabs, and above them the flows and forms that take the whole screen. */
 export function RootLayout(): ReactNode {
@@ -22,9 +24,11 @@ export function RootLayout(): ReactNode {
   return (
     <WriteQueueProvider handlers={QUEUE_HANDLERS}>
       <HealthSyncProvider>
-        <ThemedStack>
-          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-        </ThemedStack>
+        <UnitPreferencesProvider>
+          <ThemedStack>
+            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+          </ThemedStack>
+        </UnitPreferencesProvider>
       </HealthSyncProvider>
     </WriteQueueProvider>
   );

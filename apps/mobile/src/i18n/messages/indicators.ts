@@ -57,6 +57,9 @@ export const indicatorsMessages = defineMessages({
       time: 'Time',
       note: 'Note (optional)',
       outOfRange: 'Enter a number from {{min}} to {{max}}.',
+      invalidFeetAndInches:
+        'Enter whole feet here and inches below, from {{min.feet}} ft {{min.inches}} in to {{max.feet}} ft {{max.inches}} in.',
+      unconfirmedUnit: 'Confirm the unit below, then save.',
       diastolicTooHigh: 'Diastolic must be lower than systolic.',
       futureTime: 'Choose a time that is not in the future.',
       invalidDate: 'Choose a more recent date.',
@@ -64,8 +67,21 @@ export const indicatorsMessages = defineMessages({
       delete: 'Delete entry',
       deleteQuestion: 'Delete this entry?',
     },
+    correction: {
+      unitQuestion: 'Which unit does the meter show?',
+      unitExplanation: 'This number means something very different in each unit.',
+      title: 'Check this reading',
+      otherUnit: 'This number looks like it is in another unit.',
+      bloodPressure: 'The higher number goes first, and both are in mmHg.',
+      accept: 'Change to {{reading}}',
+    },
     urgent: {
-      badge: 'Urgent',
+      badges: {
+        highBloodPressure: 'Very high',
+        lowBloodPressure: 'Very low',
+        highGlucose: 'Very high',
+        lowGlucose: 'Very low',
+      },
       title: 'Urgent: get medical help',
       highBloodPressure:
         'This blood pressure is very high. Contact a doctor now. With chest pain, shortness of breath, weakness, or trouble seeing or speaking, call emergency services.',
@@ -135,6 +151,9 @@ export const indicatorsMessages = defineMessages({
       time: 'Saat',
       note: 'Not (isteğe bağlı)',
       outOfRange: '{{min}} ile {{max}} arasında bir sayı girin.',
+      invalidFeetAndInches:
+        'Buraya tam sayı olarak fit, aşağıya inç girin: {{min.feet}} ft {{min.inches}} in ile {{max.feet}} ft {{max.inches}} in arası.',
+      unconfirmedUnit: 'Aşağıda birimi onaylayıp kaydedin.',
       diastolicTooHigh: 'Küçük tansiyon, büyük tansiyondan düşük olmalıdır.',
       futureTime: 'Gelecekte olmayan bir saat seçin.',
       invalidDate: 'Daha yakın bir tarih seçin.',
@@ -142,8 +161,21 @@ export const indicatorsMessages = defineMessages({
       delete: 'Ölçümü sil',
       deleteQuestion: 'Bu ölçüm silinsin mi?',
     },
+    correction: {
+      unitQuestion: 'Cihaz hangi birimi gösteriyor?',
+      unitExplanation: 'Bu sayının anlamı birime göre çok değişir.',
+      title: 'Bu ölçümü kontrol edin',
+      otherUnit: 'Bu sayı başka bir birimde yazılmış olabilir.',
+      bloodPressure: 'Önce büyük sayı yazılır; ikisi de mmHg cinsindendir.',
+      accept: '{{reading}} olarak değiştir',
+    },
     urgent: {
-      badge: 'Acil',
+      badges: {
+        highBloodPressure: 'Çok yüksek',
+        lowBloodPressure: 'Çok düşük',
+        highGlucose: 'Çok yüksek',
+        lowGlucose: 'Çok düşük',
+      },
       title: 'Acil: tıbbi yardım alın',
       highBloodPressure:
         'Bu tansiyon çok yüksek. Hemen bir doktora başvurun. Göğüs ağrısı, nefes darlığı, güçsüzlük, görme veya konuşma güçlüğü varsa acil yardım hattını arayın.',

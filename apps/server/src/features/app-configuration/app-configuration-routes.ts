@@ -5,7 +5,7 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 
 export function registerAppConfigurationRoutes(
   router: Router,
-  { configuration }: ServerDependencies,
+  { configuration, clock }: ServerDependencies,
 ): void {
   router.addRoute(routes.getAppConfiguration, () =>
     Promise.resolve({
@@ -13,6 +13,7 @@ export function registerAppConfigurationRoutes(
       helpPhone: configuration.HELP_PHONE ?? null,
       minimumAppVersion: configuration.MINIMUM_APP_VERSION ?? null,
       phoneCallingCode: getCountryCallingCode(configuration.PHONE_NUMBER_REGION),
+      serverTime: clock.now().toISOString(),
     }),
   );
 }

@@ -17,5 +17,6 @@ test('returns the configured values without a session', async () => {
     helpPhone: '020 7946 0000',
     minimumAppVersion: '1.2.0',
     phoneCallingCode: '44',
+    serverTime: server.clock.now().toISOString(),
   });
 });

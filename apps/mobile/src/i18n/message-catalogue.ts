@@ -19,6 +19,7 @@ import { patientsMessages } from './messages/patients';
 import { pharmaciesMessages } from './messages/pharmacies';
 import { quizzesMessages } from './messages/quizzes';
 import { recordExportMessages } from './messages/record-export';
+import { relativeTimeMessages } from './messages/relative-time';
 import { settingsMessages } from './messages/settings';
 import { sharingMessages } from './messages/sharing';
 import { shellMessages } from './messages/shell';
@@ -48,6 +49,7 @@ const CATALOGUE = {
   pharmacies: pharmaciesMessages,
   quizzes: quizzesMessages,
   recordExport: recordExportMessages,
+  relativeTime: relativeTimeMessages,
   settings: settingsMessages,
   sharing: sharingMessages,
   shell: shellMessages,

@@ -9,6 +9,9 @@ const DATE_STYLES = {
   monthAndYear: { month: 'long', year: 'numeric' },
   month: { month: 'short' },
   weekday: { weekday: 'short' },
+  longWeekday: { weekday: 'long' },
+  day: { day: 'numeric' },
+  withoutYear: { day: 'numeric', month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;

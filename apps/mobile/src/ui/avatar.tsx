@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from './app-text';
-import { RADIUS, useColors } from './theme';
+import { RADIUS, TONE_COLORS, useColors, type Tint } from './theme';
 
 function getInitials(name: string): string {
   const initials = name.split(/\s+/).map((word) => [...word][0]);
@@ -12,22 +12,25 @@ function getInitials(name: string): string {
 export function Avatar({
   name,
   photoUrl,
+  tone = 'purple',
   size = 44,
 }: {
   name: string;
   photoUrl?: string | null;
+  tone?: Tint;
   size?: number;
 }): ReactNode {
   const colors = useColors();
+  const { foreground, background } = TONE_COLORS[tone];
 
   return (
     <View
       aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: colors.brandSurface }]}
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}
     >
       <AppText
         variant="bodyStrong"
-        color="brand"
+        color={foreground}
         allowFontScaling={false}
         style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
       >

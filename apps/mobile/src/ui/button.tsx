@@ -24,6 +24,8 @@ interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconComponent;
+  /** Smaller text and padding, for a button inside a row or a card. */
+  isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
   /** For a `label` that repeats on the screen, such as "Call" in a list. */
@@ -36,6 +38,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  isCompact = false,
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
@@ -52,13 +55,16 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
-        background && { backgroundColor: colors[background], paddingHorizontal: SPACING.lg },
+        background && {
+          backgroundColor: colors[background],
+          paddingHorizontal: isCompact ? SPACING.md : SPACING.lg,
+        },
         style,
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
       {icon && !isLoading && <Icon icon={icon} color={foreground} size={20} />}
-      <AppText variant="bodyStrong" color={foreground} isCentered>
+      <AppText variant={isCompact ? 'captionStrong' : 'bodyStrong'} color={foreground} isCentered>
         {label}
       </AppText>
     </Touchable>

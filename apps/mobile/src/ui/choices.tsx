@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Row } from './layout';
-import { RADIUS, SPACING, useColors } from './theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
 
 export interface ChoiceOption<Value> {
@@ -75,7 +75,11 @@ export function SegmentedTabs<Value extends string>({
   const colors = useColors();
 
   return (
-    <Row role="tablist" isWrapping style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+    <Row
+      role="tablist"
+      isWrapping
+      style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.divider }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
 
@@ -105,11 +109,11 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     borderWidth: 1,
-    borderRadius: RADIUS.control,
+    borderRadius: MIN_TOUCH_SIZE / 2,
   },
   // The negative margin cancels the list's padding, so the chips scroll to the screen's edges.
   filters: { marginHorizontal: -SPACING.lg },
   filterContent: { paddingHorizontal: SPACING.lg },
-  track: { gap: 0, borderRadius: RADIUS.control },
+  track: { gap: 0, padding: 2, borderWidth: 1, borderRadius: RADIUS.card },
   segment: { flexGrow: 1, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.control },
 });

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, TONE_COLORS, useColors, type ColorName, type Tone } from './theme';
+import { TONE_COLORS, useColors, type ColorName, type Tint } from './theme';
 
 export type IconComponent = LucideIcon;
 
@@ -31,7 +31,7 @@ export function IconTile({
   size = 40,
 }: {
   icon: IconComponent;
-  tone?: Tone;
+  tone?: Tint;
   size?: number;
 }): ReactNode {
   const colors = useColors();
@@ -42,7 +42,7 @@ export function IconTile({
       style={{
         width: size,
         height: size,
-        borderRadius: RADIUS.card,
+        borderRadius: size / 4,
         alignItems: 'center',
         justifyContent: 'center',
         backgroundColor: colors[background],

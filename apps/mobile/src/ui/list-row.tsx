@@ -3,39 +3,51 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { AppText } from './app-text';
+import { Button } from './button';
 import { Card } from './card';
 import { Icon, IconTile, type IconComponent } from './icon';
 import { Column, Row } from './layout';
-import { SPACING, useColors } from './theme';
+import { SPACING, useColors, useHasLargeText, type Tint } from './theme';
 import { Touchable } from './touchable';
 
 interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconComponent;
+  /** The colour of `icon`. */
+  tone?: Tint;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Shown under the subtitle, such as a status badge. */
+  /** A status. It takes the place of the chevron, or follows the text when that is large. */
+  badge?: ReactNode;
+  /** A second control beside the row, or under it when the text is large. */
+  action?: { label: string; onPress: () => void; isLoading?: boolean };
+  /** Shown under the subtitle. */
   children?: ReactNode;
   isSelected?: boolean;
   onPress?: () => void;
 }
 
-/** A row of a `ListGroup`. */
-export function ListRow({
+function RowContent({
   title,
   subtitle,
   icon,
+  tone,
   leading,
   trailing,
+  badge,
+  action,
   children,
   isSelected,
   onPress,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const hasChevron = onPress && !isSelected && !badge && !action;
+
   const content = (
     <Row style={styles.row}>
-      {icon ? <IconTile icon={icon} /> : leading}
-      <Column isFlexible style={styles.text}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Column isFlexible>
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle ? (
           <AppText variant="caption" color="textSecondary">
@@ -43,19 +55,42 @@ export function ListRow({
           </AppText>
         ) : null}
         {children}
+        {hasLargeText && badge}
       </Column>
+      {!hasLargeText && badge ? <View style={styles.badge}>{badge}</View> : null}
       {trailing}
       {isSelected && <Icon icon={Check} />}
-      {onPress && !isSelected && <Icon icon={ChevronRight} color="outline" size={20} />}
+      {hasChevron && <Icon icon={ChevronRight} color="outline" size={20} />}
     </Row>
   );
-
   if (!onPress) return content;
 
   return (
     <Touchable aria-selected={isSelected} onPress={() => onPress()}>
       {content}
     </Touchable>
+  );
+}
+
+/** A row of a `ListGroup`, or of a `ListScreen` with `isGrouped`. */
+export function ListRow(props: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const { title, action } = props;
+  if (!action) return <RowContent {...props} />;
+
+  return (
+    <View style={!hasLargeText && styles.rowWithAction}>
+      <Column isFlexible={!hasLargeText}>
+        <RowContent {...props} />
+      </Column>
+      <Button
+        isCompact
+        variant="secondary"
+        accessibilityLabel={`${action.label}: ${title}`}
+        style={hasLargeText ? styles.stackedAction : styles.action}
+        {...action}
+      />
+    </View>
   );
 }
 
@@ -109,8 +144,11 @@ export function ListGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, minHeight: 56 },
-  text: { gap: 2 },
+  row: { paddingHorizontal: SPACING.md, paddingVertical: 10, minHeight: 56 },
+  rowWithAction: { flexDirection: 'row', alignItems: 'center' },
+  badge: { maxWidth: '40%' },
+  action: { maxWidth: '40%', marginRight: SPACING.md, marginVertical: SPACING.sm },
+  stackedAction: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },
   group: { padding: 0, gap: 0 },
   switchIndicator: { pointerEvents: 'none' },
 });

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column } from './layout';
+import { addSectionPositions, ListCell } from './list-cell';
 import { getVisibleData, QueryFallback, StaleDataNotice, type ViewableQuery } from './query-view';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { EmptyState, LoadingState, type EmptyStateProps } from './state-views';
@@ -20,10 +21,10 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Scrolls with the list and stays mounted in every state, so a search field keeps its focus. */
   header?: ReactNode;
   emptyState: EmptyStateProps;
-}
-
-function ItemSeparator(): ReactNode {
-  return <View style={styles.separator} />;
+  /** Joins the items of a section into one card. Each item is then a `ListRow`. */
+  isGrouped?: boolean;
+  /** Adjacent items with the same title form a section. */
+  getSectionTitle?: (item: Item) => string;
 }
 
 /** A virtualized list that loads the next page at its end and refreshes on pull. */
@@ -32,6 +33,8 @@ export function ListScreen<Item extends { id: string }>({
   renderItem,
   header,
   emptyState,
+  isGrouped,
+  getSectionTitle,
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
   const items = getVisibleData(query);
@@ -44,10 +47,13 @@ export function ListScreen<Item extends { id: string }>({
   return (
     <ScreenFrame {...frameProps}>
       <FlashList
-        data={items ?? []}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => renderItem(item)}
-        ItemSeparatorComponent={ItemSeparator}
+        data={addSectionPositions(items ?? [], getSectionTitle)}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: { item, ...position } }) => (
+          <ListCell isGrouped={isGrouped} {...position}>
+            {renderItem(item)}
+          </ListCell>
+        )}
         ListHeaderComponent={
           <Column gap="lg" style={header || query.error ? styles.header : undefined}>
             {header}
@@ -57,7 +63,7 @@ export function ListScreen<Item extends { id: string }>({
         ListEmptyComponent={
           items ? <EmptyState {...emptyState} /> : <QueryFallback query={query} />
         }
-        ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
+        ListFooterComponent={query.isFetchingNextPage ? <LoadingState rowCount={1} /> : null}
         onEndReached={loadNextPage}
         // The default keeps the first row in place, which hides a new item above it.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -73,5 +79,4 @@ export function ListScreen<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg },
   header: { marginBottom: SPACING.lg },
-  separator: { height: SPACING.sm },
 });

@@ -7,7 +7,8 @@ import { useSelectedProfile } from '../session/profile-context';
 import { AppText } from './app-text';
 import { Icon, type IconComponent } from './icon';
 import { Row } from './layout';
-import { SPACING, TONE_COLORS, useColors, type Tone } from './theme';
+import { useProfileTint } from './profile-avatar';
+import { SPACING, TONE_COLORS, useColors, type Tint } from './theme';
 
 function Banner({
   icon,
@@ -15,7 +16,7 @@ function Banner({
   label,
 }: {
   icon: IconComponent;
-  tone: Tone;
+  tone: Tint;
   label: string;
 }): ReactNode {
   const colors = useColors();
@@ -49,11 +50,12 @@ export function OfflineBanner(): ReactNode {
 
 export function RelativeBanner(): ReactNode {
   const { t } = useTranslation();
-  const { relation, name } = useSelectedProfile();
+  const { id, relation, name } = useSelectedProfile();
+  const tint = useProfileTint(id);
 
   return (
     relation !== 'self' && (
-      <Banner icon={UsersRound} tone="warning" label={t('common.actingFor', { name })} />
+      <Banner icon={UsersRound} tone={tint} label={t('common.actingFor', { name })} />
     )
   );
 }

@@ -12,7 +12,7 @@ interface SectionProps {
 
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
-    <Column gap="md" style={{ marginTop: SPACING.xs }}>
+    <Column gap="sm">
       <Row style={{ justifyContent: 'space-between' }}>
         <AppText variant="subheading">{title}</AppText>
         {action && (

@@ -1,13 +1,15 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useErrorText } from '../i18n/use-error-text';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { IconTile, type IconComponent } from './icon';
 import { Column } from './layout';
-import { SPACING, useColors, type Tone } from './theme';
+import { ListGroup } from './list-row';
+import { SkeletonRow } from './skeleton-row';
+import { SPACING, type Tone } from './theme';
 
 export interface EmptyStateProps {
   icon: IconComponent;
@@ -34,13 +36,16 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
   );
 }
 
-export function LoadingState(): ReactNode {
+export function LoadingState({ rowCount = 3 }: { rowCount?: number }): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
 
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')} style={styles.state}>
-      <ActivityIndicator size="large" color={colors.brand} />
+    <Column accessible role="progressbar" aria-label={t('common.loading')}>
+      <ListGroup>
+        {Array.from({ length: rowCount }, (_value, index) => (
+          <SkeletonRow key={index} />
+        ))}
+      </ListGroup>
     </Column>
   );
 }

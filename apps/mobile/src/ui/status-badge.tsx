@@ -3,13 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './app-text';
 import { SPACING, TONE_COLORS, useColors, type Tone } from './theme';
 
-export function StatusBadge({ label, tone }: { label: string; tone: Tone }): ReactNode {
+interface StatusBadgeProps {
+  label: string;
+  tone: Tone;
+  /** For a status that needs action now, such as a critical result. */
+  isSolid?: boolean;
+}
+
+export function StatusBadge({ label, tone, isSolid }: StatusBadgeProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
 
   return (
-    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <AppText variant="captionStrong" color={foreground}>
+    <View style={[styles.badge, { backgroundColor: colors[isSolid ? foreground : background] }]}>
+      <AppText variant="captionStrong" color={isSolid ? 'surface' : foreground}>
         {label}
       </AppText>
     </View>

@@ -1,4 +1,4 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 
 export const LIGHT_COLORS = {
   background: '#F1F3F7',
@@ -19,6 +19,11 @@ export const LIGHT_COLORS = {
   warningSurface: '#FFF0CF',
   danger: '#B01F24',
   dangerSurface: '#FDE7E6',
+  purple: '#55309E',
+  purpleSurface: '#EAE3FA',
+  teal: '#0B6069',
+  tealSurface: '#D9F1F3',
+  headerControl: '#3762B8',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -43,27 +48,38 @@ export const DARK_COLORS: Colors = {
   warningSurface: '#3B2C0A',
   danger: '#FFA39E',
   dangerSurface: '#46191A',
+  purple: '#CDB6FF',
+  purpleSurface: '#32235A',
+  teal: '#7FD8E2',
+  tealSurface: '#0F353A',
+  headerControl: '#294074',
 };
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
 
-export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: ColorName }> = {
+/** Also the colours that tell people and kinds of record apart, and carry no status. */
+export type Tint = Tone | 'purple' | 'teal';
+
+export const TONE_COLORS: Record<Tint, { foreground: ColorName; background: ColorName }> = {
   neutral: { foreground: 'textSecondary', background: 'surfaceMuted' },
   info: { foreground: 'brand', background: 'brandSurface' },
   success: { foreground: 'success', background: 'successSurface' },
   warning: { foreground: 'warning', background: 'warningSurface' },
   danger: { foreground: 'danger', background: 'dangerSurface' },
+  purple: { foreground: 'purple', background: 'purpleSurface' },
+  teal: { foreground: 'teal', background: 'tealSurface' },
 };
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { control: 8, card: 12, full: 999 };
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_FONT_SCALE = 2;
+const LARGE_FONT_SCALE = 1.3;
 
 export const TEXT_STYLES = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   heading: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
-  subheading: { fontSize: 20, lineHeight: 26, fontWeight: '600' },
+  subheading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   body: { fontSize: 17, lineHeight: 24 },
   bodyStrong: { fontSize: 17, lineHeight: 24, fontWeight: '600' },
   caption: { fontSize: 15, lineHeight: 20 },
@@ -72,4 +88,9 @@ export const TEXT_STYLES = {
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
+
+/** True when text is so large that a row must stack its parts. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }

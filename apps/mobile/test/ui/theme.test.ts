@@ -11,6 +11,8 @@ const TEXT_PAIRS = [
   ]),
   ['onBrand', 'brand'],
   ['onHeader', 'header'],
+  ['onHeader', 'headerControl'],
+  ['surface', 'danger'],
 ];
 
 // The formulas of WCAG 2.2.

@@ -1,0 +1,16 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileText from 'lucide-react-native/icons/file-text';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { IconComponent } from './icon';
+import type { Tint } from './theme';
+
+/** Each kind of record has the same icon and colour on every screen. */
+export const RECORD_APPEARANCE = {
+  appointment: { icon: CalendarDays, tone: 'info' },
+  visit: { icon: Stethoscope, tone: 'success' },
+  labReport: { icon: FlaskConical, tone: 'purple' },
+  document: { icon: FileText, tone: 'warning' },
+  homeCare: { icon: HandHeart, tone: 'teal' },
+} satisfies Record<string, { icon: IconComponent; tone: Tint }>;

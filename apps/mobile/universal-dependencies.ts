@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { nativeApplicationVersion } from 'expo-application';
 import { getLocales } from 'expo-localization';
 import {
   KeyboardAwareScrollView,
@@ -14,6 +15,7 @@ import type { PortalDependencies } from './src/ports/portal-dependencies';
 
 /** The production adapters whose libraries also run in a browser, so the dev entry point reuses them. */
 export const universalDependencies = {
+  appVersion: nativeApplicationVersion,
   deviceLanguageCode: getLocales()[0].languageCode,
   appLifecycle: createDeviceAppLifecycle(),
   clock: deviceClock,

@@ -4,6 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppConfigurationProvider } from './api/app-configuration-provider';
+import { AppVersionGate } from './features/shell/app-version-gate';
 import { SessionGate } from './features/shell/session-gate';
 import { LanguageProvider } from './i18n/language-provider';
 import { ConnectionProvider } from './offline/connection-provider';
@@ -28,10 +29,12 @@ export function PortalRoot({ dependencies, routeContext, initialUrl }: PortalRoo
             <LanguageProvider>
               <ConnectionProvider>
                 <AppConfigurationProvider>
-                  {/* The router is inside the gate, so no link opens a screen before sign-in. */}
-                  <SessionGate>
-                    <ExpoRoot context={routeContext} location={initialUrl} />
-                  </SessionGate>
+                  <AppVersionGate>
+                    {/* The router is inside the gate, so no link opens a screen before sign-in. */}
+                    <SessionGate>
+                      <ExpoRoot context={routeContext} location={initialUrl} />
+                    </SessionGate>
+                  </AppVersionGate>
                 </AppConfigurationProvider>
               </ConnectionProvider>
             </LanguageProvider>

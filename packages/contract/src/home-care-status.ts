@@ -13,11 +13,10 @@ export type HomeCareStatus = z.infer<typeof homeCareStatusSchema>;
 
 export type TransitionTrigger = 'patient' | 'staff' | 'quote' | 'payment';
 
+type Transitions = Partial<Record<HomeCareStatus, TransitionTrigger[]>>;
+
 /** For each status, the statuses that can follow it and the triggers that may cause each change. */
-const STATUS_TRANSITIONS: Record<
-  HomeCareStatus,
-  Partial<Record<HomeCareStatus, TransitionTrigger[]>>
-> = {
+const STATUS_TRANSITIONS: Record<HomeCareStatus, Transitions> = {
   awaitingQuote: { awaitingPayment: ['quote'], cancelled: ['patient', 'staff'] },
   awaitingPayment: { submitted: ['payment'], cancelled: ['patient', 'staff'] },
   submitted: { confirmed: ['staff'], cancelled: ['patient', 'staff'] },
@@ -27,12 +26,17 @@ const STATUS_TRANSITIONS: Record<
   cancelled: {},
 };
 
+/** An installed app can receive a status that is newer than it, and then offers no transition. */
+function getTransitions(status: HomeCareStatus): Transitions {
+  return status in STATUS_TRANSITIONS ? STATUS_TRANSITIONS[status] : {};
+}
+
 export function canChangeStatus(
   status: HomeCareStatus,
   nextStatus: HomeCareStatus,
   trigger: TransitionTrigger,
 ): boolean {
-  return STATUS_TRANSITIONS[status][nextStatus]?.includes(trigger) ?? false;
+  return getTransitions(status)[nextStatus]?.includes(trigger) ?? false;
 }
 
 export function canPatientCancel(status: HomeCareStatus): boolean {
@@ -42,7 +46,7 @@ export function canPatientCancel(status: HomeCareStatus): boolean {
 /** Returns the statuses that follow `status`, in order, unless the request is cancelled. */
 export function listRemainingStatuses(status: HomeCareStatus): HomeCareStatus[] {
   const nextStatus = homeCareStatusSchema.options.find(
-    (candidate) => candidate !== 'cancelled' && candidate in STATUS_TRANSITIONS[status],
+    (candidate) => candidate !== 'cancelled' && candidate in getTransitions(status),
   );
   return nextStatus ? [nextStatus, ...listRemainingStatuses(nextStatus)] : [];
 }

@@ -41,6 +41,15 @@ const notificationPreferencesSchema = z.object({
 });
 export type NotificationPreferences = z.infer<typeof notificationPreferencesSchema>;
 
+const typeListSchema = z.array(notificationTypeSchema).max(notificationTypeSchema.options.length);
+
+const notificationPreferenceChangesSchema = z.object({
+  typesToMute: typeListSchema.optional(),
+  typesToUnmute: typeListSchema.optional().describe('Applied after `typesToMute`.'),
+  showsDetails: notificationPreferencesSchema.shape.showsDetails.optional(),
+});
+export type NotificationPreferenceChanges = z.infer<typeof notificationPreferenceChangesSchema>;
+
 const deviceTokenSchema = z.object({
   platform: z.enum(['ios', 'android']),
   // An APNs token becomes a segment of the request path.
@@ -84,6 +93,14 @@ export const notificationRoutes = {
     summary: 'Replace the push preferences',
     access: 'session',
     body: notificationPreferencesSchema,
+  }),
+  updateNotificationPreferences: defineRoute({
+    method: 'PATCH',
+    path: '/v1/account/notification-preferences',
+    summary: 'Change some of the push preferences',
+    access: 'session',
+    body: notificationPreferenceChangesSchema,
+    response: notificationPreferencesSchema,
   }),
   saveDeviceToken: defineRoute({
     method: 'PUT',

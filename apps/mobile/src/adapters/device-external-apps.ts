@@ -1,3 +1,4 @@
+import { applicationId } from 'expo-application';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 import type { ExternalApps } from '../ports/external-apps';
@@ -6,6 +7,12 @@ const DIRECTIONS_URL_PREFIX =
   Platform.OS === 'ios'
     ? 'https://maps.apple.com/?daddr='
     : 'https://www.google.com/maps/dir/?api=1&destination=';
+
+// An App Store address has a numeric id, which the bundle identifier does not reveal.
+const APP_STORE_URL =
+  Platform.OS === 'ios'
+    ? (process.env.EXPO_PUBLIC_APP_STORE_URL ?? 'itms-apps://apps.apple.com')
+    : `https://play.google.com/store/apps/details?id=${applicationId}`;
 
 async function dialPhoneNumber(phone: string): Promise<void> {
   const url = `tel:${phone.replace(/[^\d+]/g, '')}`;
@@ -20,6 +27,7 @@ async function dialPhoneNumber(phone: string): Promise<void> {
 
 export const deviceExternalApps: ExternalApps = {
   dialPhoneNumber,
+  openAppStore: () => Linking.openURL(APP_STORE_URL),
   openDirections: ({ latitude, longitude }) =>
     Linking.openURL(`${DIRECTIONS_URL_PREFIX}${latitude},${longitude}`),
   openSystemSettings: () => Linking.openSettings(),

@@ -32,6 +32,8 @@ async function createI18n({
     resources: { en: { translation: getMessages('en') }, tr: { translation: getMessages('tr') } },
     // React Native renders text, never markup.
     interpolation: { escapeValue: false },
+    // Keys are type-checked, so a missing one names a status or type that is newer than this app.
+    parseMissingKeyHandler: (): string => i18n.t('common.unknownValue'),
   });
   return i18n;
 }

@@ -31,6 +31,8 @@ export interface PortalUrls {
 
 /** Everything that an entry point passes to `PortalRoot`. */
 export interface PortalDependencies extends PortalUrls {
+  /** The installed version, or null when the platform reports none. */
+  appVersion: string | null;
   deviceLanguageCode: string | null;
 
   appLifecycle: AppLifecycle;

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Circle from 'lucide-react-native/icons/circle';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONE_COLORS, useColors, type ColorName, type Tint } from './theme';
@@ -7,11 +8,12 @@ export type IconComponent = LucideIcon;
 
 /** Decorative: the adjacent text or the enclosing control carries the meaning. */
 export const Icon = memo(function Icon({
-  icon: Glyph,
+  icon: Glyph = Circle,
   color = 'brand',
   size = 24,
 }: {
-  icon: IconComponent;
+  /** Undefined when it was looked up for a value that is newer than this app. */
+  icon: IconComponent | undefined;
   color?: ColorName;
   size?: number;
 }): ReactNode {

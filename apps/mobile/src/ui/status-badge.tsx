@@ -5,12 +5,13 @@ import { SPACING, TONE_COLORS, useColors, type Tone } from './theme';
 
 interface StatusBadgeProps {
   label: string;
-  tone: Tone;
+  /** Undefined when it was looked up for a status that is newer than this app. */
+  tone: Tone | undefined;
   /** For a status that needs action now, such as a critical result. */
   isSolid?: boolean;
 }
 
-export function StatusBadge({ label, tone, isSolid }: StatusBadgeProps): ReactNode {
+export function StatusBadge({ label, tone = 'neutral', isSolid }: StatusBadgeProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
 

@@ -1,8 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { deviceLocalFiles } from '../../src/adapters/device-local-files';
 
-function prepareUploadUri(profileId) {
-  return deviceLocalFiles.prepareFileUri({ area: 'uploads', profileId, fileName: 'report' });
+function prepareUploadUri(profileId, area = 'uploads') {
+  return deviceLocalFiles.prepareFileUri({ area, profileId, fileName: 'report' });
 }
 
 function createFile(uri) {
@@ -10,18 +10,25 @@ function createFile(uri) {
   return uri;
 }
 
-test('an upload is in the cache directory, which iOS never backs up', () => {
+test('a queued file is in the document directory, which iOS never purges', () => {
+  expect(prepareUploadUri('self', 'queue')).toBe(`${Paths.document.uri}profile-queue/self/report`);
+});
+
+test('the decrypted copy of an upload is in the cache directory, which iOS never backs up', () => {
   expect(prepareUploadUri('self')).toBe(`${Paths.cache.uri}profile-uploads/self/report`);
 });
 
-test('retainProfiles deletes only the files of other profiles', async () => {
-  const selfUri = createFile(prepareUploadUri('self'));
-  const relativeUri = createFile(prepareUploadUri('relative'));
+test.each(['queue', 'uploads', 'downloads'])(
+  'retainProfiles deletes only the files of other profiles in %s',
+  async (area) => {
+    const selfUri = createFile(prepareUploadUri('self', area));
+    const relativeUri = createFile(prepareUploadUri('relative', area));
 
-  await deviceLocalFiles.retainProfiles(['self']);
+    await deviceLocalFiles.retainProfiles(['self']);
 
-  expect([selfUri, relativeUri].filter(deviceLocalFiles.hasFile)).toEqual([selfUri]);
-});
+    expect([selfUri, relativeUri].filter(deviceLocalFiles.hasFile)).toEqual([selfUri]);
+  },
+);
 
 test.each(['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'uploads'])(
   'retaining no profile deletes the copies that a library left in %s',

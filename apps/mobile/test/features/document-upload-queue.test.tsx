@@ -44,7 +44,25 @@ test('Retry sends an upload that a restart interrupted', async () => {
   expect(await screen.findByRole('button', { name: /City Clinic/ })).toBeOnTheScreen();
 });
 
-test('an upload whose file the system purged says so instead of offering Retry', async () => {
+test('Retry sends an upload after the system has purged the cache directory', async () => {
+  await startFaultyUpload({ stage: 'requestLost' });
+  await screen.findByText('Not uploaded');
+  device.localFiles.purgeCacheDirectory();
+  await restartPortal(device, '/records');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: /City Clinic/ })).toBeOnTheScreen();
+});
+
+test('the only file of a failed upload is encrypted', async () => {
+  await startFaultyUpload({ stage: 'requestLost' });
+  await screen.findByText('Not uploaded');
+
+  expect([...device.files.values()].map((content) => content.includes('%PDF'))).toEqual([false]);
+});
+
+test('an upload whose file is missing says so instead of offering Retry', async () => {
   await startFaultyUpload({ stage: 'requestLost' });
   await screen.findByText('Not uploaded');
   device.files.clear();

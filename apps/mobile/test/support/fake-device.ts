@@ -24,6 +24,7 @@ export function createFakeDevice() {
   const baseDevice = {
     apiBaseUrl: server.url,
     privacyPolicyUrl: 'https://hospital.example/privacy',
+    appVersion: '1.0.0',
     deviceLanguageCode: 'en',
     appLifecycle: new FakeAppLifecycle(),
     calendar: { openEventDialog: jest.fn(async () => {}) },
@@ -32,6 +33,7 @@ export function createFakeDevice() {
     dialogs: { confirmAction: jest.fn(async () => true), showMessage: jest.fn() },
     externalApps: {
       dialPhoneNumber: jest.fn(async () => {}),
+      openAppStore: jest.fn(async () => {}),
       openDirections: jest.fn(async () => {}),
       openSystemSettings: jest.fn(async () => {}),
       openWebPage: jest.fn(async () => {}),

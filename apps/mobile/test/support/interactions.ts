@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { AppStatus } from '../../src/ports/app-lifecycle';
 import type { FakeDevice } from './fake-device';
 
@@ -31,4 +31,9 @@ export function setConnected(device: FakeDevice, isConnected: boolean) {
 
 export function setAppStatus(device: FakeDevice, status: AppStatus) {
   return act(async () => device.appLifecycle.setStatus(status));
+}
+
+/** The app misses the live event of a change that is made earlier. */
+export function waitForLiveConnection(device: FakeDevice) {
+  return waitFor(() => expect(device.network.hasReadySocket).toBe(true));
 }

@@ -2,13 +2,14 @@ import { routes } from '@portal/contract/route-table';
 import { publishUserEvent } from '../events/publish-live-event.ts';
 import type { Router } from '../http/router.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
+import { replacePreferences, updatePreferences } from './change-preferences.ts';
 import { deleteDeviceToken, saveDeviceToken } from './device-token-repository.ts';
 import {
   countUnreadNotifications,
   listNotifications,
   markNotificationsRead,
 } from './inbox-repository.ts';
-import { getPreferences, savePreferences } from './preference-repository.ts';
+import { getPreferences } from './preference-repository.ts';
 import { renderInboxItem } from './render-notification.ts';
 
 export function registerNotificationRoutes(
@@ -34,7 +35,11 @@ export function registerNotificationRoutes(
   );
 
   router.addRoute(routes.saveNotificationPreferences, ({ session, body }) =>
-    savePreferences(database, session.userId, body),
+    replacePreferences(database, session.userId, body),
+  );
+
+  router.addRoute(routes.updateNotificationPreferences, ({ session, body }) =>
+    updatePreferences(database, session.userId, body),
   );
 
   router.addRoute(routes.saveDeviceToken, ({ session, body }) =>

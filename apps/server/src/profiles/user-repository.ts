@@ -16,6 +16,15 @@ export function findUserByPhone(database: Database, phone: string): Promise<User
     .executeTakeFirst();
 }
 
+export async function lockUser(transaction: Transaction, userId: string): Promise<void> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export function lockUserByPhone(
   transaction: Transaction,
   phone: string,

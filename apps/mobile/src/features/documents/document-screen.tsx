@@ -1,4 +1,4 @@
-import { FILE_EXTENSION_BY_MIME_TYPE, type PatientDocument } from '@portal/contract/documents';
+import type { PatientDocument } from '@portal/contract/documents';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -18,6 +18,7 @@ import { StatusBadge } from '../../ui/status-badge';
 import { DocumentPreview } from './document-preview';
 import { useDeleteDocument, useDocument } from './document-queries';
 import { useDocumentDescription } from './document-summary';
+import { getFileExtension } from './file-extension';
 import { useFileSizeText } from './use-file-size-text';
 
 function UploadedDocumentActions({ document }: { document: PatientDocument }): ReactNode {
@@ -79,7 +80,7 @@ function DocumentContent({ document }: { document: PatientDocument }): ReactNode
         {note ? <DetailRow label={t('documents.fields.note')} value={note} /> : null}
         <DetailRow
           label={t('documents.file.label')}
-          value={`${FILE_EXTENSION_BY_MIME_TYPE[mimeType].toUpperCase()}, ${sizeText}`}
+          value={`${getFileExtension(mimeType).toUpperCase()}, ${sizeText}`}
         />
       </Card>
 

@@ -1,4 +1,4 @@
-import { FILE_EXTENSION_BY_MIME_TYPE, type PatientDocument } from '@portal/contract/documents';
+import type { PatientDocument } from '@portal/contract/documents';
 import { routes } from '@portal/contract/route-table';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { buildQueryKey } from '../../api/query-keys';
@@ -6,6 +6,7 @@ import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useSession } from '../../session/session-context';
 import { buildDownloadUrlQuery } from './download-url-query';
+import { getFileExtension } from './file-extension';
 
 /** Downloads the file once for all mounted callers. `data` is its local URI. */
 export function useDocumentFile({
@@ -21,7 +22,7 @@ export function useDocumentFile({
 
   async function downloadFile(signal: AbortSignal): Promise<string> {
     const { url } = await queryClient.fetchQuery(buildDownloadUrlQuery(api, params));
-    const fileName = `${fileKey}.${FILE_EXTENSION_BY_MIME_TYPE[mimeType]}`;
+    const fileName = `${fileKey}.${getFileExtension(mimeType)}`;
     const fileUri = localFiles.prepareFileUri({ area: 'downloads', profileId, fileName });
 
     await api.downloadSignedUrl(url, { fileUri, signal });

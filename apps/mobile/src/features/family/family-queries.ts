@@ -1,19 +1,12 @@
 import type { ConsentRequest, NewRelative, Profile } from '@portal/contract/family';
 import { routes } from '@portal/contract/route-table';
-import { updateResponse, type CacheUpdate } from '../../api/cache-updates';
+import type { CacheUpdate } from '../../api/cache-updates';
 import { useApiAction } from '../../api/use-api-action';
 import type { AsyncAction } from '../../react/use-async-action';
-
-/** Every Family screen renders from the profile list, so each action writes its result there. */
-function updateProfiles(update: (profiles: Profile[]) => Profile[]): CacheUpdate {
-  return updateResponse(routes.listProfiles, {}, (page) => ({
-    ...page,
-    items: update(page.items),
-  }));
-}
+import { updateProfileList } from '../account/account-queries';
 
 function upsertProfile(profile: Profile): CacheUpdate {
-  return updateProfiles((profiles) =>
+  return updateProfileList((profiles) =>
     profiles.some(({ id }) => id === profile.id)
       ? profiles.map((listedProfile) => (listedProfile.id === profile.id ? profile : listedProfile))
       : [...profiles, profile],
@@ -59,7 +52,7 @@ export function useRevokeConsent(profileId: string): AsyncAction<void> {
     change: { topic: 'profiles', profileId },
     sendRequest: (api) => api.callRoute(routes.revokeConsent, { params: { profileId } }),
     buildCacheUpdates: () => [
-      updateProfiles((profiles) =>
+      updateProfileList((profiles) =>
         profiles.map((profile) =>
           profile.id === profileId ? { ...profile, ...revocation } : profile,
         ),
@@ -73,7 +66,7 @@ export function useRemoveRelative(profileId: string, onRemoved: () => void): Asy
     change: { topic: 'profiles', profileId },
     sendRequest: (api) => api.callRoute(routes.removeRelative, { params: { profileId } }),
     buildCacheUpdates: () => [
-      updateProfiles((profiles) => profiles.filter(({ id }) => id !== profileId)),
+      updateProfileList((profiles) => profiles.filter(({ id }) => id !== profileId)),
     ],
     onSuccess: onRemoved,
   });

@@ -1,5 +1,6 @@
 import {
   notificationTypeSchema,
+  type NotificationPreferenceChanges,
   type NotificationPreferences,
   type NotificationType,
 } from '@portal/contract/notifications';
@@ -17,16 +18,14 @@ import { PushBlockedNotice, PushPermissionRequest } from './push-permission-noti
 
 interface PreferenceSwitchesProps {
   preferences: NotificationPreferences;
-  savePreferences: AsyncAction<NotificationPreferences>;
+  savePreferences: AsyncAction<NotificationPreferenceChanges>;
 }
 
 function PreferenceSwitches({ preferences, savePreferences }: PreferenceSwitchesProps): ReactNode {
   const { t } = useTranslation();
 
   function saveType(type: NotificationType, isEnabled: boolean): void {
-    const otherTypes = preferences.mutedTypes.filter((mutedType) => mutedType !== type);
-    const mutedTypes = isEnabled ? otherTypes : [...otherTypes, type];
-    savePreferences.start({ ...preferences, mutedTypes });
+    savePreferences.start(isEnabled ? { typesToUnmute: [type] } : { typesToMute: [type] });
   }
 
   return (
@@ -50,7 +49,7 @@ function PreferenceSwitches({ preferences, savePreferences }: PreferenceSwitches
           subtitle={t('notifications.showDetailsHint')}
           value={preferences.showsDetails}
           isDisabled={savePreferences.isPending}
-          onChange={(showsDetails) => savePreferences.start({ ...preferences, showsDetails })}
+          onChange={(showsDetails) => savePreferences.start({ showsDetails })}
         />
       </ListGroup>
     </>

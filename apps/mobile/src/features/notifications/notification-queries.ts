@@ -1,5 +1,9 @@
 import { MINUTE_MS } from '@portal/contract/durations';
-import type { InboxItem, NotificationPreferences } from '@portal/contract/notifications';
+import type {
+  InboxItem,
+  NotificationPreferenceChanges,
+  NotificationPreferences,
+} from '@portal/contract/notifications';
 import { routes } from '@portal/contract/route-table';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { replaceResponse } from '../../api/cache-updates';
@@ -41,13 +45,13 @@ export function useNotificationPreferences(): UseQueryResult<NotificationPrefere
   return useRouteQuery(routes.getNotificationPreferences, {}, { isPersisted: true });
 }
 
-export function useSaveNotificationPreferences(): AsyncAction<NotificationPreferences> {
+export function useSaveNotificationPreferences(): AsyncAction<NotificationPreferenceChanges> {
   return useApiAction({
     change: { topic: 'account' },
-    sendRequest: (api, body: NotificationPreferences) =>
-      api.callRoute(routes.saveNotificationPreferences, { body }),
-    buildCacheUpdates: (_output, body) => [
-      replaceResponse(routes.getNotificationPreferences, {}, body),
+    sendRequest: (api, body: NotificationPreferenceChanges) =>
+      api.callRoute(routes.updateNotificationPreferences, { body }),
+    buildCacheUpdates: (preferences) => [
+      replaceResponse(routes.getNotificationPreferences, {}, preferences),
     ],
   });
 }

@@ -25,7 +25,9 @@ const MEDAL_COLORS: Record<Badge['ruleType'] | 'locked', MedalColors> = {
 
 export function BadgeMedal({ badge }: { badge: Badge }): ReactNode {
   const colors = useColors();
-  const { fill, border, glyph } = MEDAL_COLORS[badge.earnedAt ? badge.ruleType : 'locked'];
+  // ruleType can be newer than this app.
+  const { fill, border, glyph } =
+    MEDAL_COLORS[badge.earnedAt ? badge.ruleType : 'locked'] ?? MEDAL_COLORS.quizzesPassed;
 
   return (
     <View style={[styles.medal, { backgroundColor: colors[fill], borderColor: colors[border] }]}>

@@ -6,8 +6,10 @@ import {
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { pickChangedFields } from '../../api/changed-fields';
 import { closeScreen } from '../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
+import { useFirstDefinedValue } from '../../react/use-first-defined-value';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -16,9 +18,8 @@ import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { useSavePersonalDetails } from '../account/account-queries';
+import { useAccount, useUpdatePersonalDetails } from '../account/account-queries';
 import { PersonalDetailsFields } from '../account/personal-details-fields';
-import { useAccount } from './settings-queries';
 
 function ProfileForm({ account }: { account: Account }): ReactNode {
   const { t } = useTranslation();
@@ -31,10 +32,13 @@ function ProfileForm({ account }: { account: Account }): ReactNode {
     dirtyFields.birthDate || dirtyFields.identityType || dirtyFields.identityNumber;
 
   const { allowLeaving } = useDiscardConfirmation(isDirty);
-  const saveDetails = useSavePersonalDetails(() => {
+  const saveDetails = useUpdatePersonalDetails(() => {
     allowLeaving();
     closeScreen();
   });
+  const submitForm = form.handleSubmit((details) =>
+    saveDetails.start(pickChangedFields(account.personalDetails ?? {}, details)),
+  );
 
   return (
     <Screen
@@ -45,7 +49,7 @@ function ProfileForm({ account }: { account: Account }): ReactNode {
           <Button
             label={t('common.save')}
             isLoading={saveDetails.isPending}
-            onPress={() => void form.handleSubmit(saveDetails.start)()}
+            onPress={() => void submitForm()}
           />
         </>
       }
@@ -66,8 +70,9 @@ function ProfileForm({ account }: { account: Account }): ReactNode {
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const accountQuery = useAccount();
+  const account = useFirstDefinedValue(accountQuery.data);
 
-  if (accountQuery.data) return <ProfileForm account={accountQuery.data} />;
+  if (account) return <ProfileForm account={account} />;
 
   return (
     <Screen title={t('settings.profile')}>

@@ -2,11 +2,11 @@ import type { Language } from '@portal/contract/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language-provider';
-import { useAsyncAction } from '../../react/use-async-action';
 import { Card } from '../../ui/card';
 import { ChipGroup, type ChoiceOption } from '../../ui/choices';
 import { FieldFrame } from '../../ui/forms/field-frame';
 import { ErrorNotice } from '../../ui/notice';
+import { useSaveLanguage } from '../account/account-queries';
 
 // Each name is in its own language, so that a user finds it whatever the current language is.
 const LANGUAGE_OPTIONS: ChoiceOption<Language>[] = [
@@ -16,8 +16,8 @@ const LANGUAGE_OPTIONS: ChoiceOption<Language>[] = [
 
 export function LanguageSetting(): ReactNode {
   const { t } = useTranslation();
-  const { language, changeLanguage } = useLanguage();
-  const saveLanguage = useAsyncAction(changeLanguage);
+  const { language } = useLanguage();
+  const saveLanguage = useSaveLanguage();
 
   return (
     <Card>

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { WriteQueueProvider } from '../../offline/write-queue-provider';
-import { useLanguageSync } from '../account/account-queries';
+import { useAccountLanguage } from '../account/account-queries';
 import { uploadQueueHandler } from '../documents/upload-queue-handler';
 import { HealthSyncProvider } from '../health-sync/health-sync-provider';
 import { entryQueueHandler } from '../indicators/entry-queue-handler';
@@ -18,7 +18,7 @@ const QUEUE_HANDLERS = [entryQueueHandler, unitQueueHandler, uploadQueueHandler]
 export function RootLayout(): ReactNode {
   useProfileNavigation();
   useUnlinkedCacheReset();
-  useLanguageSync();
+  useAccountLanguage();
   usePushNotifications();
 
   return (

@@ -18,13 +18,15 @@ import { TONE_BY_STATUS as TONE_BY_REQUEST_STATUS } from '../home-care/request-a
 
 const MAX_DETAIL_LINE_COUNT = 2;
 
-const KIND_PROPERTIES: Record<TimelineKind, { icon: IconComponent; basePath: string }> = {
-  visit: { icon: Stethoscope, basePath: '/visits' },
-  labReport: { icon: FlaskConical, basePath: '/lab-results' },
-  document: { icon: FileText, basePath: '/records' },
-  appointment: { icon: CalendarDays, basePath: '/appointments' },
-  homeCare: { icon: HandHeart, basePath: '/home-care' },
-};
+/** A kind that is newer than this app has no entry, and its row opens no screen. */
+const KIND_PROPERTIES: Record<TimelineKind, { icon: IconComponent; basePath: string } | undefined> =
+  {
+    visit: { icon: Stethoscope, basePath: '/visits' },
+    labReport: { icon: FlaskConical, basePath: '/lab-results' },
+    document: { icon: FileText, basePath: '/records' },
+    appointment: { icon: CalendarDays, basePath: '/appointments' },
+    homeCare: { icon: HandHeart, basePath: '/home-care' },
+  };
 
 interface ItemDescription {
   title: string;
@@ -36,9 +38,6 @@ function describeItem(item: TimelineItem, t: TFunction): ItemDescription {
   const { title, details } = item;
 
   switch (item.kind) {
-    case 'visit':
-    case 'labReport':
-      return { title, details };
     case 'document':
       return { title: t(`documents.categories.${item.type}`), details };
     case 'appointment':
@@ -59,13 +58,15 @@ function describeItem(item: TimelineItem, t: TFunction): ItemDescription {
           tone: TONE_BY_REQUEST_STATUS[item.status],
         },
       };
+    default:
+      return { title: title || t(`timeline.kinds.${item.kind}`), details };
   }
 }
 
 export function TimelineCard({ item }: { item: TimelineItem }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { icon, basePath } = KIND_PROPERTIES[item.kind];
+  const { icon = FileText, basePath } = KIND_PROPERTIES[item.kind] ?? {};
   const { title, details, badge } = describeItem(item, t);
 
   return (
@@ -74,7 +75,7 @@ export function TimelineCard({ item }: { item: TimelineItem }): ReactNode {
         icon={icon}
         title={title}
         subtitle={`${t(`timeline.kinds.${item.kind}`)}, ${formatDate(item.date)}`}
-        onPress={() => openScreen(`${basePath}/${item.id}`)}
+        onPress={basePath ? () => openScreen(`${basePath}/${item.id}`) : undefined}
       >
         {details.map((detail, index) => (
           <AppText key={index} variant="caption" numberOfLines={MAX_DETAIL_LINE_COUNT}>

@@ -12,6 +12,13 @@ export const shellMessages = defineMessages({
     tabLabel: '{{name}} tab',
     notFound: 'This link does not open a page',
     goHome: 'Go to Home',
+    update: {
+      title: 'Update the app to continue',
+      message:
+        'This version is no longer supported. Entries and documents that have not been sent stay on this phone, so do not delete the app.',
+      emergency: 'In an emergency, call {{emergencyPhone}}.',
+      action: 'Update the app',
+    },
     menu: {
       timeline: { title: 'Timeline', subtitle: 'Everything in date order' },
       records: { title: 'Records', subtitle: 'Reports, images and prescriptions' },
@@ -38,6 +45,13 @@ export const shellMessages = defineMessages({
     tabLabel: '{{name}} sekmesi',
     notFound: 'Bu bağlantı bir sayfa açmıyor',
     goHome: 'Ana sayfaya git',
+    update: {
+      title: 'Devam etmek için uygulamayı güncelleyin',
+      message:
+        'Bu sürüm artık desteklenmiyor. Gönderilmemiş ölçümler ve belgeler bu telefonda saklanır; bu yüzden uygulamayı silmeyin.',
+      emergency: 'Acil bir durumda {{emergencyPhone}} numarasını arayın.',
+      action: 'Uygulamayı güncelle',
+    },
     menu: {
       timeline: { title: 'Sağlık geçmişi', subtitle: 'Tarih sırasıyla tüm kayıtlar' },
       records: { title: 'Belgeler', subtitle: 'Raporlar, görüntüler ve reçeteler' },

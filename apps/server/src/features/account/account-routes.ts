@@ -1,9 +1,10 @@
 import { routes } from '@portal/contract/route-table';
+import { publishUserEvent } from '../../events/publish-live-event.ts';
 import type { Router } from '../../http/router.ts';
 import { getAccount, updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { changeSignInDetails } from './change-sign-in-details.ts';
-import { savePersonalDetails } from './save-personal-details.ts';
+import { savePersonalDetails, updatePersonalDetails } from './save-personal-details.ts';
 
 export function registerAccountRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
@@ -15,9 +16,15 @@ export function registerAccountRoutes(router: Router, dependencies: ServerDepend
     return getAccount(database, session.userId);
   });
 
-  router.addRoute(routes.saveLanguage, ({ session, body }) =>
-    updateUser(database, session.userId, { language: body.language }),
-  );
+  router.addRoute(routes.updatePersonalDetails, async ({ session, body }) => {
+    await updatePersonalDetails(dependencies, session.userId, body);
+    return getAccount(database, session.userId);
+  });
+
+  router.addRoute(routes.saveLanguage, async ({ session, body }) => {
+    await updateUser(database, session.userId, { language: body.language });
+    await publishUserEvent(database, session.userId, { topic: 'account' });
+  });
 
   router.addRoute(routes.changeAccountEmail, ({ body }) =>
     changeSignInDetails(dependencies, body.phone, { email: body.email }),

@@ -22,6 +22,30 @@ function saveDetails({ api }, overrides = {}) {
   return api.callRoute(routes.savePersonalDetails, { body: { ...DETAILS, ...overrides } });
 }
 
+function updateDetails({ api }, body) {
+  return api.callRoute(routes.updatePersonalDetails, { body });
+}
+
+test('concurrent changes of different details are both kept', async () => {
+  const user = await createSignedInUser(server, DETAILS);
+
+  await Promise.all([
+    updateDetails(user, { name: 'Can Yeni' }),
+    updateDetails(user, { sex: 'other' }),
+  ]);
+
+  const { personalDetails } = await user.api.callRoute(routes.getAccount, {});
+  expect(personalDetails).toEqual({ ...DETAILS, name: 'Can Yeni', sex: 'other' });
+});
+
+test('refuses a partial change before the details are saved', async () => {
+  const user = await createSession(server, createContact());
+
+  await expect(updateDetails(user, { name: 'Can Yeni' })).rejects.toMatchObject({
+    code: 'not_found',
+  });
+});
+
 test('a new account has no personal details', async () => {
   const { api } = await createSession(server, createContact());
 

@@ -1,3 +1,5 @@
+import { INDICATOR_UNITS, type IndicatorType } from '@portal/contract/indicator-rules';
+import { convertToUnit } from '@portal/contract/indicator-units';
 import type { IndicatorStatistics, SharedIndicator } from '@portal/contract/sharing';
 import type { ReactNode } from 'react';
 import { formatDateTime, formatNumber } from './formatters.ts';
@@ -9,6 +11,10 @@ interface StatisticsRowProps {
   statistics: IndicatorStatistics;
 }
 
+function formatValue(type: IndicatorType, value: number): string {
+  return formatNumber(convertToUnit(type, value, INDICATOR_UNITS[type]));
+}
+
 function StatisticsRow({ label, indicator, statistics }: StatisticsRowProps): ReactNode {
   // An infant's weight is recorded to 10 grams.
   const fractionDigits = indicator.type === 'weight' ? 2 : 1;
@@ -18,8 +24,8 @@ function StatisticsRow({ label, indicator, statistics }: StatisticsRowProps): Re
       <th scope="row">{label}</th>
       <td>{formatNumber(indicator.count)}</td>
       <td>{formatNumber(statistics.mean, fractionDigits)}</td>
-      <td>{formatNumber(statistics.min)}</td>
-      <td>{formatNumber(statistics.max)}</td>
+      <td>{formatValue(indicator.type, statistics.min)}</td>
+      <td>{formatValue(indicator.type, statistics.max)}</td>
     </tr>
   );
 }
@@ -28,7 +34,7 @@ function describeLatestReading({ type, latest }: SharedIndicator): string {
   if (!latest) return sharingMessages.noReadings;
 
   const values = latest.diastolic === null ? [latest.value] : [latest.value, latest.diastolic];
-  const reading = values.map((value) => formatNumber(value)).join('/');
+  const reading = values.map((value) => formatValue(type, value)).join('/');
   return `${sharingMessages.latest}: ${reading} ${sharingMessages.units[type]}, ${formatDateTime(latest.measuredAt)}`;
 }
 

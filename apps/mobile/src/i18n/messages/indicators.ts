@@ -58,7 +58,7 @@ export const indicatorsMessages = defineMessages({
       note: 'Note (optional)',
       outOfRange: 'Enter a number from {{min}} to {{max}}.',
       invalidFeetAndInches:
-        'Enter whole feet here and inches below, from {{min.feet}} ft {{min.inches}} in to {{max.feet}} ft {{max.inches}} in.',
+        'Enter whole feet here and fewer than 12 inches below, from {{min.feet}} ft {{min.inches}} in to {{max.feet}} ft {{max.inches}} in.',
       unconfirmedUnit: 'Confirm the unit below, then save.',
       diastolicTooHigh: 'Diastolic must be lower than systolic.',
       futureTime: 'Choose a time that is not in the future.',
@@ -152,7 +152,7 @@ export const indicatorsMessages = defineMessages({
       note: 'Not (isteğe bağlı)',
       outOfRange: '{{min}} ile {{max}} arasında bir sayı girin.',
       invalidFeetAndInches:
-        'Buraya tam sayı olarak fit, aşağıya inç girin: {{min.feet}} ft {{min.inches}} in ile {{max.feet}} ft {{max.inches}} in arası.',
+        'Buraya tam sayı olarak fit, aşağıya 12’den küçük inç girin: {{min.feet}} ft {{min.inches}} in ile {{max.feet}} ft {{max.inches}} in arası.',
       unconfirmedUnit: 'Aşağıda birimi onaylayıp kaydedin.',
       diastolicTooHigh: 'Küçük tansiyon, büyük tansiyondan düşük olmalıdır.',
       futureTime: 'Gelecekte olmayan bir saat seçin.',

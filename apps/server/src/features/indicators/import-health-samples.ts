@@ -46,6 +46,13 @@ function buildSampleRows(samples: HealthSample[], importId: string | undefined):
   }));
 }
 
+/** A sample without a recorded time zone arrives with the phone's UTC offset, which travel changes. */
+function keepStoredOffset(storedRow: EntryRow | undefined, row: NewEntryRow): NewEntryRow {
+  if (!storedRow || Date.parse(storedRow.measuredAt) !== Date.parse(row.measuredAt)) return row;
+
+  return { ...row, measuredAt: storedRow.measuredAt };
+}
+
 /** A sample that the user edited in the app has `source=manual` and is never overwritten. */
 function isOutdated(storedRow: EntryRow | undefined, row: EntryRow): boolean {
   return (
@@ -99,7 +106,9 @@ export function importHealthSamples(
 
     const newRows = rows.filter(({ id }) => !storedRowById.has(id));
     const insertedRows = await omitRemovedSamples(transaction, profile, newRows);
-    const updatedRows = rows.filter((row) => isOutdated(storedRowById.get(row.id), row));
+    const updatedRows = rows
+      .map((row) => keepStoredOffset(storedRowById.get(row.id), row))
+      .filter((row) => isOutdated(storedRowById.get(row.id), row));
     await applyEntryChanges(transaction, profile, {
       deletedIds: updatedRows.map((row) => row.id),
       newRows: [...insertedRows, ...updatedRows],

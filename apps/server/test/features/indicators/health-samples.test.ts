@@ -35,6 +35,21 @@ test('stores a sample once when it repeats within and across concurrent requests
   ]);
 });
 
+test.each([81, 82])(
+  'keeps the time and day of a sample that is sent again from another time zone with the value %d',
+  async (value) => {
+    await importHealthSamples(user, [SAMPLE]);
+
+    await importHealthSamples(user, [
+      { ...SAMPLE, value, measuredAt: '2027-01-09T21:00:00-08:00' },
+    ]);
+
+    expect(await listIndicatorEntries(user, 'weight')).toMatchObject([
+      { value, measuredAt: SAMPLE.measuredAt },
+    ]);
+  },
+);
+
 test('keeps a manual entry that has the time of a sample', async () => {
   await createIndicatorEntry(server, user, { ...SAMPLE, value: 80 });
 

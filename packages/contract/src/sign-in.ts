@@ -29,6 +29,9 @@ export type SignInChallenge = z.infer<typeof signInChallengeSchema>;
 const sessionRequestSchema = z.object({
   challengeId: idSchema,
   verificationCode: verificationCodeSchema,
+  language: languageSchema
+    .optional()
+    .describe("Replaces the account's language. Send it only when the user has chosen it."),
 });
 export type SessionRequest = z.output<typeof sessionRequestSchema>;
 

@@ -87,7 +87,7 @@ describe('managing a link', () => {
 
     const { verificationCode } = await receiveCode(server, relative.email, async () => {
       await pressButton('Send a new code');
-      await screen.findByText(/We sent a new code/);
+      await screen.findByText(/We sent another email/);
     });
     await submitCode(verificationCode);
 

@@ -34,6 +34,23 @@ test('shows visits after "Connect hospital records"', async () => {
   expect(await screen.findByText(visit.summary)).toBeOnTheScreen();
 });
 
+test('asks for a 10-digit records code after strangers have entered 21 incorrect ones', async () => {
+  for (let index = 0; index < 7; index += 1) {
+    const { api, profileId } = await createSignedInUser(server, {
+      identityNumber: user.identityNumber,
+    });
+    const request = { params: { profileId }, body: { verificationCode: '000000' } };
+    await Promise.allSettled(
+      Array.from({ length: 3 }, () => api.callRoute(routes.confirmRecordsCode, request)),
+    );
+  }
+  await renderPortal({ user, initialUrl: '/connect-records' });
+
+  await pressButton('Send the code');
+
+  expect(await screen.findByLabelText('10-digit code')).toBeOnTheScreen();
+});
+
 describe('with connected records', () => {
   let doctor;
   let patient;

@@ -70,7 +70,7 @@ function CodeStep({
   const [isResent, setIsResent] = useState(false);
   const resendCode = useRequestConsent(relative.id, () => setIsResent(true));
   const confirmConsent = useConfirmConsent(relative.id);
-  const { codeField, submitForm } = useCodeForm((verificationCode) => {
+  const { codeField, submitForm } = useCodeForm(relative.codeLength, (verificationCode) => {
     setIsResent(false);
     confirmConsent.start(verificationCode);
   });

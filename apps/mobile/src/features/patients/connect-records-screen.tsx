@@ -10,14 +10,18 @@ import { useCodeForm } from '../../ui/forms/use-code-form';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/state-views';
-import { useConfirmRecordsCode, useRequestRecordsCode } from './patient-queries';
+import {
+  useConfirmRecordsCode,
+  useRequestRecordsCode,
+  type CodeRequestHandler,
+} from './patient-queries';
 
 function IntroductionStep({
   name,
   onRequested,
 }: {
   name: string;
-  onRequested: () => void;
+  onRequested: CodeRequestHandler;
 }): ReactNode {
   const { t } = useTranslation();
   const requestCode = useRequestRecordsCode(onRequested);
@@ -44,12 +48,23 @@ function IntroductionStep({
   );
 }
 
-function CodeStep({ name }: { name: string }): ReactNode {
+function CodeStep({
+  name,
+  codeLength,
+  onRequested,
+}: {
+  name: string;
+  codeLength: number;
+  onRequested: CodeRequestHandler;
+}): ReactNode {
   const { t } = useTranslation();
   const [isResent, setIsResent] = useState(false);
-  const resendCode = useRequestRecordsCode(() => setIsResent(true));
+  const resendCode = useRequestRecordsCode((response) => {
+    setIsResent(true);
+    onRequested(response);
+  });
   const confirmCode = useConfirmRecordsCode();
-  const { codeField, submitForm } = useCodeForm((verificationCode) => {
+  const { codeField, submitForm } = useCodeForm(codeLength, (verificationCode) => {
     setIsResent(false);
     confirmCode.start(verificationCode);
   });
@@ -89,7 +104,7 @@ function CodeStep({ name }: { name: string }): ReactNode {
 export function ConnectRecordsScreen(): ReactNode {
   const { t } = useTranslation();
   const { name, isLinked } = useSelectedProfile();
-  const [isCodeRequested, setIsCodeRequested] = useState(false);
+  const [requestedCode, setRequestedCode] = useState<{ codeLength: number }>();
 
   if (isLinked) {
     return (
@@ -108,6 +123,10 @@ export function ConnectRecordsScreen(): ReactNode {
     );
   }
 
-  if (isCodeRequested) return <CodeStep name={name} />;
-  return <IntroductionStep name={name} onRequested={() => setIsCodeRequested(true)} />;
+  if (requestedCode) {
+    return (
+      <CodeStep name={name} codeLength={requestedCode.codeLength} onRequested={setRequestedCode} />
+    );
+  }
+  return <IntroductionStep name={name} onRequested={setRequestedCode} />;
 }

@@ -4,7 +4,9 @@ import type { AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useProfileList } from '../account/account-queries';
 
-export function useRequestRecordsCode(onRequested: () => void): AsyncAction<void> {
+export type CodeRequestHandler = (response: { codeLength: number }) => void;
+
+export function useRequestRecordsCode(onRequested: CodeRequestHandler): AsyncAction<void> {
   const { id: profileId } = useSelectedProfile();
 
   return useApiAction({

@@ -1,39 +1,56 @@
 import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { SignInChallenge } from '@portal/contract/sign-in';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useAsyncAction } from '../../react/use-async-action';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { TextField } from '../../ui/forms/text-field';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
 import { PrivacyPolicyButton } from '../privacy-policy/privacy-policy-links';
+import { PhoneField } from './phone-field';
+import { ServiceOverview } from './service-overview';
 import { SignInError } from './sign-in-error';
-import { useRequestCode, type CodeSentHandler, type SignInContact } from './sign-in-queries';
+import { isEmailNeeded, useSendCode, type SignInContact, type SignInMode } from './sign-in-queries';
 
 const contactSchema = routes.requestSignInCode.body.pick({ phone: true, email: true });
 
 interface ContactScreenProps {
+  mode: SignInMode;
+  headerAction: ReactNode;
   initialContact: SignInContact;
   hasSessionExpired: boolean;
-  onCodeSent: CodeSentHandler;
+  onModeChange: (mode: SignInMode) => void;
+  onCodeSent: (contact: SignInContact, challenge: SignInChallenge) => void;
 }
 
 export function ContactScreen({
+  mode,
+  headerAction,
   initialContact,
   hasSessionExpired,
+  onModeChange,
   onCodeSent,
 }: ContactScreenProps): ReactNode {
   const { t } = useTranslation();
-  const requestCode = useRequestCode(onCodeSent);
-  const [isRegistering, setIsRegistering] = useState(initialContact.email !== undefined);
-  const mode = isRegistering ? 'register' : 'signIn';
+  const sendCode = useSendCode(mode);
+  const requestCode = useAsyncAction(async (contact: SignInContact) => {
+    try {
+      onCodeSent(contact, await sendCode(contact));
+    } catch (error) {
+      if (!isEmailNeeded(mode, error)) throw error;
+      onModeChange('confirmEmail');
+    }
+  });
 
   const { control, handleSubmit, setError } = useForm<SignInContact>({
     resolver: createSchemaResolver(
-      isRegistering ? contactSchema.required() : contactSchema.omit({ email: true }),
+      mode === 'signIn' ? contactSchema.omit({ email: true }) : contactSchema.required(),
     ),
     defaultValues: initialContact,
   });
@@ -46,6 +63,7 @@ export function ContactScreen({
 
   return (
     <StandaloneScreen
+      headerAction={headerAction}
       footer={
         <Button
           label={t('signIn.sendCode')}
@@ -56,24 +74,19 @@ export function ContactScreen({
     >
       {hasSessionExpired && <Notice message={t('errors.unauthenticated')} />}
       <AppText variant="title">{t(`signIn.${mode}.title`)}</AppText>
-      <AppText color="textSecondary">{t(`signIn.${mode}.introduction`)}</AppText>
+      {mode === 'register' && (
+        <AppText color="textSecondary">{t('signIn.register.introduction')}</AppText>
+      )}
+      {mode === 'confirmEmail' && <Notice tone="warning" message={t('signIn.emailNeeded')} />}
 
-      <TextField
-        control={control}
-        name="phone"
-        label={t('signIn.phone')}
-        errorMessage={t('errors.invalid_phone')}
-        keyboardType="phone-pad"
-        autoComplete="tel"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
-      {isRegistering && (
+      <PhoneField control={control} onSubmitEditing={submitForm} />
+      {mode !== 'signIn' && (
         <TextField
           control={control}
           name="email"
           label={t('signIn.email')}
-          hint={t('signIn.emailHint')}
+          hint={t(`signIn.${mode}.emailHint`)}
+          autoFocus={mode === 'confirmEmail'}
           errorMessage={t('signIn.emailError')}
           keyboardType="email-address"
           autoComplete="email"
@@ -85,13 +98,19 @@ export function ContactScreen({
       )}
       {!isPhoneRefused && <SignInError error={requestCode.error} />}
 
-      <Button
-        variant="text"
-        label={t(`signIn.${mode}.switchMode`)}
-        style={{ alignSelf: 'flex-start' }}
-        onPress={() => setIsRegistering(!isRegistering)}
-      />
-      <PrivacyPolicyButton />
+      <Column gap="xs">
+        {mode === 'signIn' ? (
+          <ServiceOverview onRegister={() => onModeChange('register')} />
+        ) : (
+          <Button
+            variant="text"
+            label={t(`signIn.${mode}.switchMode`)}
+            style={{ alignSelf: 'flex-start' }}
+            onPress={() => onModeChange('signIn')}
+          />
+        )}
+        <PrivacyPolicyButton />
+      </Column>
     </StandaloneScreen>
   );
 }

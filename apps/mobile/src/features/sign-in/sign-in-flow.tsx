@@ -1,8 +1,10 @@
+import type { Language } from '@portal/contract/fields';
 import { useState, type ReactNode } from 'react';
 import type { Credentials } from '../../session/stored-credentials';
 import { CodeScreen } from './code-screen';
 import { ContactScreen } from './contact-screen';
-import type { SignInContact } from './sign-in-queries';
+import { LanguageButton } from './language-button';
+import type { Challenges, SignInContact, SignInMode } from './sign-in-queries';
 
 interface SignInFlowProps {
   hasSessionExpired: boolean;
@@ -11,29 +13,41 @@ interface SignInFlowProps {
 
 export function SignInFlow({ hasSessionExpired, onSignedIn }: SignInFlowProps): ReactNode {
   const [contact, setContact] = useState<SignInContact>({ phone: '' });
-  const [challengeId, setChallengeId] = useState<string>();
+  const [mode, setMode] = useState<SignInMode>('signIn');
+  const [challenges, setChallenges] = useState<Challenges>();
+  const [chosenLanguage, setChosenLanguage] = useState<Language>();
+  const languageButton = <LanguageButton onChosen={setChosenLanguage} />;
 
-  function handleCodeSent(sentContact: SignInContact, newChallengeId: string): void {
-    setContact(sentContact);
-    setChallengeId(newChallengeId);
+  function openContactScreen(nextMode: SignInMode): void {
+    setMode(nextMode);
+    setChallenges(undefined);
   }
 
-  if (!challengeId) {
+  if (!challenges) {
     return (
       <ContactScreen
+        mode={mode}
+        headerAction={languageButton}
         initialContact={contact}
         hasSessionExpired={hasSessionExpired}
-        onCodeSent={handleCodeSent}
+        onModeChange={setMode}
+        onCodeSent={(sentContact, challenge) => {
+          setContact(sentContact);
+          setChallenges([challenge]);
+        }}
       />
     );
   }
   return (
     <CodeScreen
       contact={contact}
-      challengeId={challengeId}
-      onCodeSent={handleCodeSent}
+      mode={mode}
+      headerAction={languageButton}
+      challenges={challenges}
+      chosenLanguage={chosenLanguage}
+      onCodeResent={(challenge) => setChallenges([challenge, ...challenges])}
       onSignedIn={onSignedIn}
-      onBack={() => setChallengeId(undefined)}
+      onBack={openContactScreen}
     />
   );
 }

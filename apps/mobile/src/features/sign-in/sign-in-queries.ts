@@ -1,39 +1,71 @@
+import type { ApiClient } from '@portal/contract/api-client';
+import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
-import type { SessionRequest } from '@portal/contract/sign-in';
+import type { SessionRequest, SignInChallenge } from '@portal/contract/sign-in';
 import { useLanguage } from '../../i18n/language-provider';
 import { useConnection } from '../../offline/connection-provider';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useAsyncAction, type AsyncAction } from '../../react/use-async-action';
 import { storeNewSession, type Credentials } from '../../session/stored-credentials';
 
+/** `confirmEmail` signs in with the account's address, once the number's send quota is used up. */
+export type SignInMode = 'signIn' | 'confirmEmail' | 'register';
+
 export interface SignInContact {
   phone: string;
-  /** Present for a registration. */
+  /** Absent in the `signIn` mode. */
   email?: string;
 }
 
-export type CodeSentHandler = (contact: SignInContact, challengeId: string) => void;
+/** One challenge for each email that was requested, newest first. */
+export type Challenges = [SignInChallenge, ...SignInChallenge[]];
 
-export function useRequestCode(onCodeSent: CodeSentHandler): AsyncAction<SignInContact> {
+type CodeSubmission = Omit<SessionRequest, 'challengeId'>;
+
+export function isEmailNeeded(mode: SignInMode, sendError: unknown): boolean {
+  return mode === 'signIn' && hasErrorCode(sendError, 'too_many_codes');
+}
+
+export function useSendCode(
+  mode: SignInMode,
+): (contact: SignInContact) => Promise<SignInChallenge> {
   const { createClient } = useConnection();
   const { language } = useLanguage();
 
-  return useAsyncAction(async (contact: SignInContact) => {
-    const { challengeId } = await createClient().callRoute(routes.requestSignInCode, {
-      body: { ...contact, language },
+  return ({ phone, email }) =>
+    createClient().callRoute(routes.requestSignInCode, {
+      body:
+        mode === 'register' ? { phone, email, language } : { phone, accountEmail: email, language },
     });
-    onCodeSent(contact, challengeId);
-  });
+}
+
+/** A code is valid for one challenge only, and a delayed email can arrive after a resend. */
+async function createSession(
+  api: ApiClient,
+  [{ challengeId }, previousChallenge, ...earlierChallenges]: Challenges,
+  submission: CodeSubmission,
+): Promise<{ token: string; userId: string }> {
+  try {
+    return await api.callRoute(routes.createSession, { body: { challengeId, ...submission } });
+  } catch (error) {
+    if (!previousChallenge || !hasErrorCode(error, 'invalid_code')) throw error;
+
+    return createSession(api, [previousChallenge, ...earlierChallenges], submission).catch(() => {
+      // The newest challenge decides the message, because an earlier one may be out of attempts.
+      throw error;
+    });
+  }
 }
 
 export function useVerifyCode(
+  challenges: Challenges,
   onSignedIn: (credentials: Credentials) => void,
-): AsyncAction<SessionRequest> {
+): AsyncAction<CodeSubmission> {
   const dependencies = useDependencies();
   const { createClient } = useConnection();
 
-  return useAsyncAction(async (body: SessionRequest) => {
-    const session = await createClient().callRoute(routes.createSession, { body });
+  return useAsyncAction(async (submission: CodeSubmission) => {
+    const session = await createSession(createClient(), challenges, submission);
     onSignedIn(await storeNewSession(dependencies, session));
   });
 }

@@ -11,7 +11,7 @@ export const patientsMessages = defineMessages({
     sendCode: 'Send the code',
     codeSent:
       'If the details of {{name}} match a patient, we sent a code to the address that the hospital holds. The code is valid for 10 minutes.',
-    codeResent: 'A new code was requested. Use the latest email.',
+    codeResent: 'Another email with a code was requested.',
     confirm: 'Connect',
     helpTitle: 'No email?',
     help: 'The hospital may hold a different ID number, date of birth or address, or an address that several adults share. Reception at any of our hospitals can connect the records. Take an ID with you.',
@@ -28,7 +28,7 @@ export const patientsMessages = defineMessages({
     sendCode: 'Kodu gönder',
     codeSent:
       '{{name}} için girilen bilgiler bir hasta kaydıyla eşleşiyorsa hastanede kayıtlı adrese bir kod gönderdik. Kod 10 dakika geçerlidir.',
-    codeResent: 'Yeni bir kod istendi. En son e-postayı kullanın.',
+    codeResent: 'Kod içeren bir e-posta daha istendi.',
     confirm: 'Bağla',
     helpTitle: 'E-posta gelmedi mi?',
     help: 'Hastanede kayıtlı kimlik numarası, doğum tarihi veya adres farklı olabilir ya da adresi birden fazla yetişkin kullanıyor olabilir. Kimliğinizle hasta kabule başvurarak kayıtları bağlatabilirsiniz.',

@@ -5,6 +5,9 @@ import { TEXT_STYLES } from '../theme';
 import { TextField } from './text-field';
 import type { FormFieldProps } from './use-form-field';
 
+// At a larger scale, 10 digits would not fit on a screen that is 360 points wide.
+const MAX_CODE_FONT_SCALE = 1.4;
+
 /** Has no `maxLength`, which would cut a pasted code that contains spaces. */
 export function CodeField<Values extends FieldValues, Output>(
   props: FormFieldProps<Values, Output> & { onSubmitEditing: () => void },
@@ -13,6 +16,7 @@ export function CodeField<Values extends FieldValues, Output>(
     <TextField
       {...props}
       autoFocus
+      maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
       keyboardType="number-pad"
       autoComplete="one-time-code"
       returnKeyType="done"

@@ -1,4 +1,4 @@
-import { verificationCodeSchema } from '@portal/contract/fields';
+import { SHORT_CODE_LENGTH, verificationCodeSchema } from '@portal/contract/fields';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,10 @@ import { createSchemaResolver } from './schema-resolver';
 const codeFormSchema = z.object({ verificationCode: verificationCodeSchema });
 
 /** A form of one emailed code. The screen places `codeField`, and its footer calls `submitForm`. */
-export function useCodeForm(onSubmit: (verificationCode: string) => void): {
+export function useCodeForm(
+  codeLength: number | null,
+  onSubmit: (verificationCode: string) => void,
+): {
   codeField: ReactNode;
   submitForm: () => void;
 } {
@@ -17,12 +20,14 @@ export function useCodeForm(onSubmit: (verificationCode: string) => void): {
   const { control, handleSubmit } = useForm({ resolver: createSchemaResolver(codeFormSchema) });
   const submitForm = (): void => void handleSubmit((values) => onSubmit(values.verificationCode))();
 
+  // The schema accepts either length, because it can change between the response and the email.
+  const digitCount = codeLength ?? SHORT_CODE_LENGTH;
   const codeField = (
     <CodeField
       control={control}
       name="verificationCode"
-      label={t('signIn.code')}
-      errorMessage={t('signIn.codeError')}
+      label={t('signIn.code', { digitCount })}
+      errorMessage={t('signIn.codeError', { digitCount })}
       onSubmitEditing={submitForm}
     />
   );

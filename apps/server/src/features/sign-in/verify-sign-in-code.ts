@@ -15,7 +15,7 @@ const MAX_ATTEMPT_COUNT = 5;
 /** Creates a session, and first the account when the challenge is a registration. */
 export async function verifySignInCode(
   dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'sessionTokens'>,
-  { challengeId, verificationCode }: SessionRequest,
+  { challengeId, verificationCode, language: chosenLanguage }: SessionRequest,
 ): Promise<{ token: string; userId: string }> {
   const { database, clock } = dependencies;
 
@@ -51,7 +51,10 @@ export async function verifySignInCode(
     const user = await lockUserByPhone(transaction, phone);
     if (user?.email !== challenge.recipientEmail) throw createInvalidCodeError();
 
-    await updateUser(transaction, user.id, { confirmedEmail: user.email });
+    await updateUser(transaction, user.id, {
+      confirmedEmail: user.email,
+      ...(chosenLanguage && { language: chosenLanguage }),
+    });
     await linkConfirmedProfiles(dependencies, transaction, { userId: user.id });
 
     const token = await createSession({ ...dependencies, database: transaction }, user.id);

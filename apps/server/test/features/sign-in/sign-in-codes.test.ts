@@ -84,6 +84,23 @@ test('writes the email in the requested language', async () => {
   expect(await server.listMail(contact.email)).toMatchObject([{ subject: 'Giriş kodunuz' }]);
 });
 
+test.each([
+  { language: 'tr', expectedLanguage: 'tr' },
+  { language: undefined, expectedLanguage: 'en' },
+])(
+  'a sign-in with language=$language leaves the account in $expectedLanguage',
+  async ({ language, expectedLanguage }) => {
+    const user = await createSignedInUser(server, { language: 'en' });
+    const body = await requestSignInCode(server, { ...user, language: 'tr' });
+
+    await submitCode({ ...body, language });
+
+    expect(await user.api.callRoute(routes.getAccount, {})).toMatchObject({
+      language: expectedLanguage,
+    });
+  },
+);
+
 test('accepts a code once', async () => {
   const body = await requestSignInCode(server, createContact());
 

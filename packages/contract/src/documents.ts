@@ -34,6 +34,7 @@ export type DocumentCategory = z.infer<typeof documentCategorySchema>;
 
 export const documentMimeTypeSchema = z.enum([
   'application/pdf',
+  'application/rtf',
   'image/jpeg',
   'image/png',
   'image/heic',
@@ -41,8 +42,12 @@ export const documentMimeTypeSchema = z.enum([
 ]);
 export type DocumentMimeType = z.infer<typeof documentMimeTypeSchema>;
 
+/** Only a hospital can publish RTF. */
+export const UPLOAD_MIME_TYPES = documentMimeTypeSchema.exclude(['application/rtf']).options;
+
 export const FILE_EXTENSION_BY_MIME_TYPE: Record<DocumentMimeType, string> = {
   'application/pdf': 'pdf',
+  'application/rtf': 'rtf',
   'image/jpeg': 'jpg',
   'image/png': 'png',
   'image/heic': 'heic',

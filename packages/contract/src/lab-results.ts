@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { documentSchema } from './documents.ts';
+import { errorResponseSchema } from './errors.ts';
 import { createTextSchema, idSchema, instantSchema, profileParamsSchema } from './fields.ts';
 import { MAX_IMPORT_BYTES } from './import-route.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
@@ -29,7 +31,26 @@ const labFlagSchema = z.enum([
 ]);
 export type LabFlag = z.infer<typeof labFlagSchema>;
 
+export const CRITICAL_FLAGS: LabFlag[] = ['criticalLow', 'criticalHigh', 'critical'];
+
+export const reportCategorySchema = z.enum([
+  'laboratory',
+  'pathology',
+  'genetics',
+  'imaging',
+  'other',
+]);
+export type ReportCategory = z.infer<typeof reportCategorySchema>;
+
 export const comparatorSchema = z.enum(['<', '<=', '>=', '>']);
+
+// The defaults complete a response that the app cached before those fields existed.
+
+const digitsSchema = z
+  .string()
+  .nullable()
+  .default(null)
+  .describe('The number as the laboratory wrote it, such as "1.020", when that is known.');
 
 const labValueSchema = z.object({
   id: idSchema,
@@ -38,14 +59,30 @@ const labValueSchema = z.object({
   effectiveAt: instantSchema,
   hasTime: z.boolean().describe('False when the laboratory gave only the date of `effectiveAt`.'),
   value: z.number().nullable(),
+  valueDigits: digitsSchema,
   comparator: comparatorSchema.nullable().describe('Set when `value` is a limit, as in "< 5".'),
   valueText: z.string().nullable().describe('A result that is not a number.'),
   unit: z.string().nullable(),
   rangeLow: z.number().nullable(),
   rangeHigh: z.number().nullable(),
+  rangeLowDigits: digitsSchema,
+  rangeHighDigits: digitsSchema,
+  isRangeLowExclusive: z
+    .boolean()
+    .default(false)
+    .describe('True when `rangeLow` itself is low, as in ">59".'),
+  isRangeHighExclusive: z.boolean().default(false),
   rangeText: z.string().nullable().describe('The conditions of the limits, or the whole range.'),
+  otherRanges: z
+    .array(z.string())
+    .default([])
+    .describe('Ranges that decide no flag, such as a treatment target.'),
   flag: labFlagSchema.nullable(),
   note: z.string().nullable(),
+  hasAttachment: z
+    .boolean()
+    .default(false)
+    .describe("True when a file in the report's `attachments` belongs to it."),
 });
 export type LabValue = z.infer<typeof labValueSchema>;
 
@@ -54,14 +91,22 @@ const labReportSummarySchema = z.object({
   name: z.string(),
   status: labStatusSchema,
   effectiveAt: instantSchema,
+  category: reportCategorySchema.default('laboratory'),
   valueCount: z.int(),
   flaggedCount: z.int().describe('Values with a flag other than `normal`.'),
+  criticalCount: z.int().default(0),
 });
 export type LabReportSummary = z.infer<typeof labReportSummarySchema>;
 
 const labReportSchema = labReportSummarySchema.extend({
   conclusion: z.string().nullable(),
+  narrative: z.string().nullable().default(null).describe('The text of the report.'),
   values: z.array(labValueSchema),
+  attachments: z.array(documentSchema).default([]),
+  isIncomplete: z
+    .boolean()
+    .default(false)
+    .describe('True when a listed result or a readable file has not arrived.'),
 });
 export type LabReport = z.infer<typeof labReportSchema>;
 
@@ -80,8 +125,13 @@ export const fhirResourceSchema = z.looseObject({
 });
 export type FhirResource = z.infer<typeof fhirResourceSchema>;
 
+export const securityMetaSchema = z.object({
+  security: z.array(z.object({ code: createTextSchema(500).optional() })).optional(),
+});
+
 const fhirBundleSchema = z.object({
   resourceType: z.literal('Bundle'),
+  meta: securityMetaSchema.optional(),
   entry: z
     .array(
       z.object({
@@ -96,7 +146,7 @@ export type FhirBundle = z.output<typeof fhirBundleSchema>;
 
 const outcomeCountsSchema = z.object({
   imported: z.int().describe('New or changed.'),
-  retracted: z.int(),
+  retracted: z.int().describe('Entered in error, or withheld by a security label.'),
   unchanged: z.int(),
   outdated: z.int().describe('Ignored, because a later version is stored.'),
 });
@@ -106,6 +156,9 @@ const bundleImportResultSchema = z.object({
   reports: outcomeCountsSchema,
   observations: outcomeCountsSchema,
   skipped: z.record(z.string(), z.int()).describe('Entry count by resource type.'),
+  warnings: errorResponseSchema.shape.errors.describe(
+    'Results and files that an imported report lacks.',
+  ),
 });
 export type BundleImportResult = z.infer<typeof bundleImportResultSchema>;
 
@@ -113,7 +166,7 @@ export const labResultRoutes = {
   importFhirBundle: defineRoute({
     method: 'POST',
     path: '/v1/back-office/fhir-bundles',
-    summary: 'Publish, amend or retract the laboratory results in a FHIR R4 Bundle',
+    summary: 'Publish, amend or retract the reports and laboratory results in a FHIR R4 Bundle',
     access: 'backOffice',
     body: fhirBundleSchema,
     maxBodyBytes: MAX_IMPORT_BYTES,

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { appointmentSchema } from './appointments.ts';
 import { documentCategorySchema } from './documents.ts';
 import { calendarDateSchema, createTextSchema, idSchema, profileParamsSchema } from './fields.ts';
-import { homeCareTypeSchema } from './home-care.ts';
 import { homeCareStatusSchema } from './home-care-status.ts';
+import { homeCareTypeSchema } from './home-care.ts';
+import { reportCategorySchema } from './lab-results.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
 
@@ -24,7 +25,11 @@ const commonItemSchema = z.object({
 });
 
 const timelineItemSchema = z.discriminatedUnion('kind', [
-  commonItemSchema.extend({ kind: timelineKindSchema.extract(['visit', 'labReport']) }),
+  commonItemSchema.extend({ kind: z.literal('visit') }),
+  commonItemSchema.extend({
+    kind: z.literal('labReport'),
+    type: reportCategorySchema.default('laboratory'),
+  }),
   commonItemSchema.extend({ kind: z.literal('document'), type: documentCategorySchema }),
   commonItemSchema.extend({
     kind: z.literal('appointment'),

@@ -18,6 +18,14 @@ export function buildLoincConcept(code: string, display: string) {
   return { coding: [{ system: 'http://loinc.org', code, display }] };
 }
 
+export function buildCodedConcept(code: string) {
+  return { coding: [{ code }] };
+}
+
+export function buildAttachment(content: Buffer | string, contentType = 'application/pdf') {
+  return { contentType, data: Buffer.from(content).toString('base64') };
+}
+
 export function buildPatient(patientNumber: string, id = 'patient') {
   return {
     resourceType: 'Patient',

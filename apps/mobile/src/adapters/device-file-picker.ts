@@ -1,4 +1,4 @@
-import { documentMimeTypeSchema } from '@portal/contract/documents';
+import { UPLOAD_MIME_TYPES } from '@portal/contract/documents';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import {
@@ -24,7 +24,7 @@ function convertImageResult({ assets }: ImagePickerResult): PickResult {
 
 async function pickDocument(): Promise<PickResult> {
   const { assets } = await getDocumentAsync({
-    type: documentMimeTypeSchema.options,
+    type: UPLOAD_MIME_TYPES,
     copyToCacheDirectory: true,
   });
   const asset = assets?.[0];

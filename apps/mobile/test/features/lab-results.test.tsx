@@ -1,12 +1,16 @@
 import {
+  buildAttachment,
+  buildCodedConcept,
   buildQuantity,
   listLabReports,
   publishLabReport,
   publishLabResources,
 } from '@portal/test-support/lab-results';
 import { createLinkedPatient } from '@portal/test-support/patients';
+import { createPdf } from '@portal/test-support/pdf';
 import { createSignedInUser } from '@portal/test-support/users';
 import { screen } from '@testing-library/react-native';
+import { LIGHT_COLORS } from '../../src/ui/theme';
 import { pressButton } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
@@ -27,9 +31,9 @@ async function openReport(observationOverrides, reportOverrides?) {
     reportOverrides,
   );
   const [{ id }] = await listLabReports(user);
-  await renderPortal({ user, initialUrl: `/lab-results/${id}` });
+  const device = await renderPortal({ user, initialUrl: `/lab-results/${id}` });
 
-  return resources;
+  return { ...resources, device };
 }
 
 function buildResult(effectiveDateTime: string, value: number, unit?: string) {
@@ -100,6 +104,63 @@ test('advises a call when the laboratory marks a value as critical', async () =>
   await openReport([{ interpretation: [{ coding: [{ code: 'HH' }] }] }]);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/call your doctor/);
+});
+
+test('gives no advice for a critical value of a cancelled report', async () => {
+  await openReport([{ interpretation: [buildCodedConcept('HH')] }], { status: 'cancelled' });
+  await screen.findByText(/The laboratory cancelled this test/);
+
+  expect(screen.queryByText(/call your doctor/)).toBeNull();
+});
+
+test('marks a critical report in the list, in the danger colour', async () => {
+  await publishLabReport(server, patientNumber, [{ interpretation: [buildCodedConcept('HH')] }]);
+
+  await renderPortal({ user, initialUrl: '/lab-results' });
+
+  expect(await screen.findByText('Critical')).toHaveStyle({ color: LIGHT_COLORS.danger });
+});
+
+test.each([
+  ['1.020', { valueQuantity: buildQuantity(JSON.rawJSON('1.020'), '1') }],
+  ['Reference range: above 59 mg/dL', { referenceRange: [{ text: '>59' }] }],
+  [
+    'Target: ≤ 80 mg/dL',
+    {
+      referenceRange: [{ text: '70 - 100' }, { type: { text: 'Target' }, high: buildQuantity(80) }],
+    },
+  ],
+  ['Resistant', { valueQuantity: undefined, interpretation: [buildCodedConcept('R')] }],
+])('shows "%s"', async (expectedText, elements) => {
+  await openReport([elements]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('labels a report with its category', async () => {
+  await openReport([], { category: [buildCodedConcept('RAD')], conclusion: 'No fracture' });
+
+  expect(await screen.findByText('Imaging')).toBeOnTheScreen();
+});
+
+test("opens the report's PDF", async () => {
+  await openReport([{}], { presentedForm: [buildAttachment(createPdf())] });
+
+  await pressButton(/PDF/);
+
+  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+});
+
+test("opens an RTF note in the system's viewer", async () => {
+  const { device } = await openReport([{ note: [{ text: '{\\rtf1 Repeat fasting}' }] }]);
+  await pressButton(/RTF/);
+
+  await pressButton('Open in another app');
+
+  expect(device.shareSheet.openFile).toHaveBeenCalledWith({
+    uri: expect.stringMatching(/\.rtf$/),
+    mimeType: 'application/rtf',
+  });
 });
 
 test('says that an amended report has changed', async () => {

@@ -1,11 +1,11 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import type { FhirResource } from '@portal/contract/lab-results';
 import { routes } from '@portal/contract/route-table';
-import { UCUM_SYSTEM } from '../../src/features/lab-results/fhir-schemas.ts';
 import {
   buildHl7Concept,
   buildLoincConcept,
 } from '../../src/features/record-export/fhir-elements.ts';
+import { UCUM_SYSTEM } from '../../src/fhir/element-schemas.ts';
 import type { SeedContext } from './seed-context.ts';
 import { DEMO_PATIENT_NUMBER } from './seed-family.ts';
 

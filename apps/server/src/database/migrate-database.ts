@@ -16,6 +16,7 @@ import { libraryMigration } from './migrations/011-library.ts';
 import { labResultsMigration } from './migrations/012-lab-results.ts';
 import { notificationSubjectsMigration } from './migrations/013-notification-subjects.ts';
 import { actorsMigration } from './migrations/014-actors.ts';
+import { labResultDetailsMigration } from './migrations/020-lab-result-details.ts';
 import { verificationCodesMigration } from './migrations/031-verification-codes.ts';
 import { unitPreferencesMigration } from './migrations/025-unit-preferences.ts';
 import { installationMigration } from './migrations/037-installation.ts';
@@ -45,6 +46,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '012-lab-results': createMigration(labResultsMigration),
   '013-notification-subjects': createMigration(notificationSubjectsMigration),
   '014-actors': createMigration(actorsMigration),
+  '020-lab-result-details': createMigration(labResultDetailsMigration),
   '031-verification-codes': createMigration(verificationCodesMigration),
   '025-unit-preferences': createMigration(unitPreferencesMigration),
   '037-installation': createMigration(installationMigration),

@@ -8,6 +8,7 @@ const PDF_SIGNATURE_PATTERN = /%PDF-\d\.\d/;
 
 const ACCEPTED_TYPE_BY_DETECTED_TYPE: Record<string, DocumentMimeType> = {
   'application/pdf': 'application/pdf',
+  'application/rtf': 'application/rtf',
   'image/jpeg': 'image/jpeg',
   'image/png': 'image/png',
   'image/apng': 'image/png',
@@ -23,8 +24,11 @@ function hasAvifBrand(header: Buffer): boolean {
   return fileTypeBox.includes('avif') || fileTypeBox.includes('avis');
 }
 
-/** `header` is the first `FILE_HEADER_BYTES` of a file. Throws for a type that is not accepted. */
-export async function detectMimeType(header: Buffer): Promise<DocumentMimeType> {
+/** `header` is the first `FILE_HEADER_BYTES` of a file. Throws for a type outside `acceptedTypes`. */
+export async function detectMimeType(
+  header: Buffer,
+  acceptedTypes: DocumentMimeType[],
+): Promise<DocumentMimeType> {
   // file-type can throw for a container, such as ZIP or TIFF, that continues after `header`.
   const detectedType = await fileTypeFromBuffer(header).catch(() => undefined);
 
@@ -34,8 +38,13 @@ export async function detectMimeType(header: Buffer): Promise<DocumentMimeType> 
   }
 
   const mimeType = detectedType && ACCEPTED_TYPE_BY_DETECTED_TYPE[detectedType.mime];
-  if (!mimeType || (mimeType === 'image/heif' && hasAvifBrand(header))) {
-    throw new ApiError('unsupported_file_type', 'The file content is not PDF, JPEG, PNG or HEIC');
+  const isAvif = mimeType === 'image/heif' && hasAvifBrand(header);
+  if (!mimeType || isAvif || !acceptedTypes.includes(mimeType)) {
+    const documentTypes = acceptedTypes.includes('application/rtf') ? 'PDF, RTF' : 'PDF';
+    throw new ApiError(
+      'unsupported_file_type',
+      `The file content is not ${documentTypes}, JPEG, PNG or HEIC`,
+    );
   }
   return mimeType;
 }

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { assertAcceptedFileSize, type DocumentMimeType } from '@portal/contract/documents';
+import {
+  assertAcceptedFileSize,
+  UPLOAD_MIME_TYPES,
+  type DocumentMimeType,
+} from '@portal/contract/documents';
 import { DAY_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
 import type { ServerDependencies } from '../server-dependencies.ts';
@@ -28,6 +32,7 @@ export interface StoredFile {
 export async function storeFile(
   { fileStorage, clock, logger }: FileDependencies,
   content: AsyncIterable<Buffer> | Iterable<Buffer>,
+  acceptedTypes: DocumentMimeType[] = UPLOAD_MIME_TYPES,
 ): Promise<StoredFile> {
   const fileKey = `${clock.now().getTime()}-${randomUUID()}`;
   const header = Buffer.alloc(FILE_HEADER_BYTES);
@@ -52,7 +57,8 @@ export async function storeFile(
 
   try {
     assertAcceptedFileSize(sizeBytes);
-    return { fileKey, sizeBytes, mimeType: await detectMimeType(header.subarray(0, sizeBytes)) };
+    const mimeType = await detectMimeType(header.subarray(0, sizeBytes), acceptedTypes);
+    return { fileKey, sizeBytes, mimeType };
   } catch (error) {
     await fileStorage.deleteFile(fileKey);
     throw error;

@@ -1,14 +1,14 @@
 import { buildBundle, buildObservation, buildReport } from '@portal/test-support/lab-results';
+import { createPdf } from '@portal/test-support/pdf';
 import * as fc from 'fast-check';
 import { z } from 'zod';
 import {
   diagnosticReportSchema,
-  LOINC_SYSTEM,
+  labHeaderSchema,
   observationSchema,
-  resourceHeaderSchema,
   resourceVersionSchema,
-  UCUM_SYSTEM,
-} from '../../src/features/lab-results/fhir-schemas.ts';
+} from '../../src/features/lab-results/lab-schemas.ts';
+import { LOINC_SYSTEM, UCUM_SYSTEM } from '../../src/fhir/element-schemas.ts';
 import { buildArbitraryInput, mixInFaults } from './arbitrary-input.ts';
 
 // Repeated ids make a bundle amend, retract and refer to the resources of earlier bundles.
@@ -24,13 +24,14 @@ const KNOWN_VALUES = {
   id: RESOURCE_IDS,
   reference: ['Patient/patient', '#a', ...RESOURCE_IDS.map((id) => `Observation/${id}`)],
   resourceType: ['Observation', 'Patient', 'DiagnosticReport'],
+  data: [createPdf().toString('base64')],
   system: [LOINC_SYSTEM, UCUM_SYSTEM],
-  code: ['laboratory', 'MR', 'HH', 'normal', 'mg/dL'],
+  code: ['laboratory', 'MR', 'HH', 'NOPAT', 'normal', 'mg/dL'],
 };
 
 /** Generates an id, a status and up to two other elements of those that the import reads. */
 function buildOverrides(resourceSchema: z.ZodObject) {
-  const elements = Object.entries({ ...resourceHeaderSchema.shape, ...resourceSchema.shape }).map(
+  const elements = Object.entries({ ...labHeaderSchema.shape, ...resourceSchema.shape }).map(
     ([name, schema]) =>
       buildArbitraryInput(z.object({ [name]: schema }), (field) => KNOWN_VALUES[field] ?? []),
   );

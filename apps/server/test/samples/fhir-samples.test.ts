@@ -34,6 +34,7 @@ describe.each([
   let sourceBundle;
   let importResult;
   let exportedBundle;
+  let reports;
 
   beforeAll(async () => {
     sourceBundle = await readSample(name);
@@ -46,6 +47,7 @@ describe.each([
       body: sourceBundle,
     });
     exportedBundle = await exportFhirBundle(server, user);
+    reports = await listLabReports(user);
   });
 
   test('imports every laboratory report and Observation', () => {
@@ -63,6 +65,15 @@ describe.each([
 
   test('exports every lab value with the same code, value, unit and time', () => {
     expect(listLabValues(exportedBundle)).toEqual(listLabValues(sourceBundle));
+  });
+
+  test('returns every lab value in a report', () => {
+    const sentValues = listResources(sourceBundle, 'Observation')
+      .filter(({ category }) => category[0].coding[0].code === 'laboratory')
+      .map(({ valueQuantity }) => valueQuantity.value);
+    const values = reports.flatMap((report) => report.values.map(({ value }) => value));
+
+    expect(values.toSorted()).toEqual(sentValues.toSorted());
   });
 
   test('exports a valid FHIR R4 Bundle', () => {

@@ -19,6 +19,7 @@ export function DocumentPreview({ document }: { document: PatientDocument }): Re
   const { localFiles } = useDependencies();
   const fileQuery = useDocumentFile(document);
   const uri = fileQuery.data;
+  const hasFullScreenView = document.mimeType !== 'application/rtf';
 
   useEffect(() => {
     if (!uri) return;
@@ -35,11 +36,16 @@ export function DocumentPreview({ document }: { document: PatientDocument }): Re
 
   return (
     <Column gap="sm">
-      <Card style={styles.card} onPress={() => openScreen(`/documents/${document.id}/view`)}>
+      <Card
+        style={styles.card}
+        onPress={hasFullScreenView ? () => openScreen(`/documents/${document.id}/view`) : undefined}
+      >
         <DocumentViewer document={document} uri={uri} style={styles.viewer} />
-        <Column style={styles.caption}>
-          <IconLine icon={Maximize} text={t('documents.viewer.fullScreen')} isStrong />
-        </Column>
+        {hasFullScreenView && (
+          <Column style={styles.caption}>
+            <IconLine icon={Maximize} text={t('documents.viewer.fullScreen')} isStrong />
+          </Column>
+        )}
       </Card>
       <OpenExternallyButton document={document} uri={uri} />
     </Column>

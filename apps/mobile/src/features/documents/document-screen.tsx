@@ -73,7 +73,7 @@ function DocumentContent({ document }: { document: PatientDocument }): ReactNode
 
       <Card>
         <DetailRow label={t('documents.fields.date')} value={formatDate(date)} />
-        <DetailRow label={t('documents.fields.facility')} value={facility} />
+        {facility ? <DetailRow label={t('documents.fields.facility')} value={facility} /> : null}
         {rxNames.length > 0 && (
           <DetailRow label={t('documents.medicines.label')} value={rxNames.join('\n')} />
         )}

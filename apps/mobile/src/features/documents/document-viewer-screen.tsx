@@ -14,7 +14,7 @@ function FullScreenFile({ document }: { document: PatientDocument }): ReactNode 
 
   return (
     <ScreenFrame
-      title={document.facility}
+      title={document.facility || document.note}
       hasPatientData
       footer={uri && <OpenExternallyButton document={document} uri={uri} />}
     >

@@ -1,6 +1,7 @@
 import type { PatientDocument } from '@portal/contract/documents';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileLock from 'lucide-react-native/icons/file-lock';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
@@ -24,6 +25,17 @@ export function DocumentViewer({
   const { PdfView, ImageView } = useDependencies().documentViews;
   const [unreadableUri, setUnreadableUri] = useState<string>();
   const FileView = document.mimeType === 'application/pdf' ? PdfView : ImageView;
+
+  if (document.mimeType === 'application/rtf') {
+    return (
+      <EmptyState
+        icon={FileText}
+        tone="neutral"
+        title={t('documents.viewer.externalTitle')}
+        message={t('documents.viewer.externalMessage')}
+      />
+    );
+  }
 
   if (uri === unreadableUri) {
     return (

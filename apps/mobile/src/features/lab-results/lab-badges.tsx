@@ -1,4 +1,4 @@
-import type { LabFlag, LabStatus } from '@portal/contract/lab-results';
+import { CRITICAL_FLAGS, type LabFlag, type LabStatus } from '@portal/contract/lab-results';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../ui/status-badge';
@@ -15,7 +15,7 @@ const TONE_BY_FLAG: Record<LabFlag, Tone> = {
 };
 
 export function isCriticalFlag(flag: LabFlag | null): boolean {
-  return flag !== null && TONE_BY_FLAG[flag] === 'danger';
+  return flag !== null && CRITICAL_FLAGS.includes(flag);
 }
 
 export function LabFlagBadge({ flag }: { flag: LabFlag | null }): ReactNode {

@@ -14,17 +14,32 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { EmptyState } from '../../ui/state-views';
+import { LabAttachments } from './lab-attachments';
 import { isCriticalFlag } from './lab-badges';
 import { LabReportHeading } from './lab-report-heading';
 import { useLabReport } from './lab-result-queries';
 import { LabValueDetails } from './lab-value-details';
 
+function TextSection({ title, text }: { title: string; text: string | null }): ReactNode {
+  if (!text) return null;
+
+  return (
+    <Section title={title}>
+      <Card>
+        <AppText>{text}</AppText>
+      </Card>
+    </Section>
+  );
+}
+
 function LabReportDetails({ report }: { report: LabReport }): ReactNode {
   const { t } = useTranslation();
-  const { status, values, conclusion } = report;
+  const { status, category, values, conclusion, narrative, attachments, isIncomplete } = report;
   const hasStatusNotice =
     status === 'preliminary' || status === 'amended' || status === 'cancelled';
-  const isMissingResults = values.length === 0 && conclusion === null && status !== 'cancelled';
+  const hasContent =
+    values.length > 0 || attachments.length > 0 || Boolean(conclusion ?? narrative);
+  const isMissingResults = !hasContent && !isIncomplete && status !== 'cancelled';
 
   return (
     <>
@@ -34,6 +49,9 @@ function LabReportDetails({ report }: { report: LabReport }): ReactNode {
         <Notice tone="danger" message={t('labResults.criticalNotice')} />
       )}
 
+      {isIncomplete && status !== 'cancelled' && (
+        <Notice tone="warning" message={t('labResults.incomplete')} />
+      )}
       {isMissingResults && (
         <Notice message={t('labResults.noValues')}>
           <Button
@@ -57,14 +75,18 @@ function LabReportDetails({ report }: { report: LabReport }): ReactNode {
         </ListGroup>
       )}
 
-      {conclusion !== null && (
-        <Section title={t('labResults.conclusion')}>
-          <Card>
-            <AppText>{conclusion}</AppText>
-          </Card>
-        </Section>
-      )}
-      <Notice tone="neutral" message={t('labResults.advice')} />
+      <TextSection
+        title={t(
+          category === 'laboratory' ? 'labResults.laboratoryComment' : 'labResults.conclusion',
+        )}
+        text={conclusion}
+      />
+      <TextSection title={t('labResults.narrative')} text={narrative} />
+      <LabAttachments attachments={attachments} />
+      <Notice
+        tone="neutral"
+        message={t(values.length > 0 ? 'labResults.advice' : 'labResults.reportAdvice')}
+      />
     </>
   );
 }
@@ -73,9 +95,14 @@ export function LabReportScreen(): ReactNode {
   const { t } = useTranslation();
   const { reportId } = useLocalSearchParams<{ reportId: string }>();
   const reportQuery = useLabReport(reportId);
+  const isLaboratoryReport = (reportQuery.data?.category ?? 'laboratory') === 'laboratory';
 
   return (
-    <Screen title={t('labResults.reportTitle')} hasPatientData onRefresh={reportQuery.refetch}>
+    <Screen
+      title={t(isLaboratoryReport ? 'labResults.reportTitle' : 'labResults.otherReportTitle')}
+      hasPatientData
+      onRefresh={reportQuery.refetch}
+    >
       {hasErrorCode(reportQuery.error, 'not_found') ? (
         <EmptyState
           icon={FlaskConicalOff}

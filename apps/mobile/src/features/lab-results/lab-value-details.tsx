@@ -10,14 +10,16 @@ import { useLabFormat } from './use-lab-format';
 /** A result with its unit, flag, range and the laboratory's note. */
 export function LabValueDetails({ labValue }: { labValue: LabValue }): ReactNode {
   const { t } = useTranslation();
-  const { formatResult, formatReferenceRange } = useLabFormat();
+  const { formatResult, formatReferenceRange, translateTerms } = useLabFormat();
   const range = formatReferenceRange(labValue);
   const isNumeric = labValue.value !== null;
+  const result = formatResult(labValue);
+  const repeatsFlag = labValue.flag !== null && result === t(`labResults.flags.${labValue.flag}`);
 
   return (
     <Column gap="xs">
       <Row isWrapping gap="sm">
-        <AppText style={isNumeric && TEXT_STYLES.subheading}>{formatResult(labValue)}</AppText>
+        {!repeatsFlag && <AppText style={isNumeric && TEXT_STYLES.subheading}>{result}</AppText>}
         <LabFlagBadge flag={labValue.flag} />
         <LabStatusBadge status={labValue.status} />
       </Row>
@@ -26,7 +28,17 @@ export function LabValueDetails({ labValue }: { labValue: LabValue }): ReactNode
           {range === null ? t('labResults.noRange') : t('labResults.range', { range })}
         </AppText>
       )}
-      {labValue.note !== null && <AppText variant="caption">{labValue.note}</AppText>}
+      {labValue.otherRanges.length > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {labValue.otherRanges.join('\n')}
+        </AppText>
+      )}
+      {labValue.note !== null && (
+        <AppText variant="caption">{translateTerms(labValue.note)}</AppText>
+      )}
+      {labValue.hasAttachment && (isNumeric || labValue.valueText !== null) && (
+        <AppText variant="caption">{t('labResults.seeAttachment')}</AppText>
+      )}
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import type { LabValue } from '@portal/contract/lab-results';
 import { useTranslation } from 'react-i18next';
+import { labResultsMessages } from '../../i18n/messages/lab-results';
 import { useFormatters } from '../../i18n/use-formatters';
 
 const MAX_DIGIT_COUNT = 4;
@@ -10,6 +11,12 @@ interface LabFormat {
   formatResult: (labValue: LabValue) => string;
   /** Returns null when the laboratory gave no range. */
   formatReferenceRange: (labValue: LabValue) => string | null;
+  /** Translates each line that is a standard term, such as "Resistant". */
+  translateTerms: (text: string) => string;
+}
+
+function isStandardTerm(text: string): text is keyof typeof labResultsMessages.en.terms {
+  return Object.keys(labResultsMessages.en.terms).includes(text);
 }
 
 function joinWords(...words: (string | null)[]): string {
@@ -35,20 +42,47 @@ export function useLabFormat(): LabFormat {
     return amount.toLocaleString(locale, { ...precision, useGrouping: false });
   }
 
-  function formatResult({ value, comparator, valueText, unit }: LabValue): string {
-    if (value !== null)
-      return joinWords(comparator && COMPARATOR_SYMBOLS[comparator], formatAmount(value), unit);
-    if (valueText === 'true' || valueText === 'false') return t(`labResults.booleans.${valueText}`);
-    return valueText ?? t('labResults.noResult');
+  /** `digits` is `amount` as the laboratory wrote it. Only its decimal separator changes. */
+  function formatDigits(amount: number, digits: string | null): string {
+    const decimalSeparator = formatAmount(1.5).charAt(1);
+    return digits?.replace('.', decimalSeparator) ?? formatAmount(amount);
   }
 
-  function formatLimits({ rangeLow, rangeHigh, unit }: LabValue): string | null {
-    const low = rangeLow === null ? null : formatAmount(rangeLow);
-    const high = rangeHigh === null ? null : formatAmount(rangeHigh);
+  function translateTerms(text: string): string {
+    return text
+      .split('\n')
+      .map((line) => (isStandardTerm(line) ? t(`labResults.terms.${line}`) : line))
+      .join('\n');
+  }
 
-    if (low && high) return joinWords(`${low} – ${high}`, unit);
-    if (low) return t('labResults.atLeast', { limit: joinWords(low, unit) });
-    if (high) return t('labResults.atMost', { limit: joinWords(high, unit) });
+  function formatResult(labValue: LabValue): string {
+    const { value, valueDigits, comparator, valueText, unit, hasAttachment } = labValue;
+
+    if (value !== null) {
+      const symbol = comparator && COMPARATOR_SYMBOLS[comparator];
+      return joinWords(symbol, formatDigits(value, valueDigits), unit);
+    }
+    if (valueText !== null) return translateTerms(valueText);
+    return t(hasAttachment ? 'labResults.seeAttachment' : 'labResults.noResult');
+  }
+
+  function formatLimits(labValue: LabValue): string | null {
+    const { rangeLow, rangeHigh, isRangeLowExclusive, isRangeHighExclusive, unit } = labValue;
+    const low = rangeLow === null ? null : formatDigits(rangeLow, labValue.rangeLowDigits);
+    const high = rangeHigh === null ? null : formatDigits(rangeHigh, labValue.rangeHighDigits);
+
+    if (low && high) {
+      return joinWords(
+        isRangeLowExclusive ? `> ${low}` : low,
+        '–',
+        isRangeHighExclusive ? `< ${high}` : high,
+        unit,
+      );
+    }
+
+    const limit = joinWords(low ?? high, unit);
+    if (low) return t(isRangeLowExclusive ? 'labResults.above' : 'labResults.atLeast', { limit });
+    if (high) return t(isRangeHighExclusive ? 'labResults.below' : 'labResults.atMost', { limit });
     return null;
   }
 
@@ -59,5 +93,5 @@ export function useLabFormat(): LabFormat {
     return hasRangeCondition(labValue) ? `${limits} (${labValue.rangeText})` : limits;
   }
 
-  return { formatAmount, formatResult, formatReferenceRange };
+  return { formatAmount, formatResult, formatReferenceRange, translateTerms };
 }

@@ -63,6 +63,12 @@ function describeItem(item: TimelineItem, t: TFunction): ItemDescription {
   }
 }
 
+function describeKind(item: TimelineItem, t: TFunction): string {
+  return item.kind === 'labReport' && item.type !== 'laboratory'
+    ? t(`labResults.categories.${item.type}`)
+    : t(`timeline.kinds.${item.kind}`);
+}
+
 export function TimelineCard({ item }: { item: TimelineItem }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -74,7 +80,7 @@ export function TimelineCard({ item }: { item: TimelineItem }): ReactNode {
       <ListRow
         icon={icon}
         title={title}
-        subtitle={`${t(`timeline.kinds.${item.kind}`)}, ${formatDate(item.date)}`}
+        subtitle={`${describeKind(item, t)}, ${formatDate(item.date)}`}
         onPress={basePath ? () => openScreen(`${basePath}/${item.id}`) : undefined}
       >
         {details.map((detail, index) => (

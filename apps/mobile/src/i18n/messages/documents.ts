@@ -67,6 +67,8 @@ export const documentsMessages = defineMessages({
     viewer: {
       fullScreen: 'View full screen',
       openExternally: 'Open in another app',
+      externalTitle: 'This file opens in another app',
+      externalMessage: 'If it does not open, you need an app that reads Word documents.',
       unreadableTitle: 'This file cannot be shown here',
       unreadableMessage: 'It may have a password. Another app may be able to open it.',
     },
@@ -140,6 +142,8 @@ export const documentsMessages = defineMessages({
     viewer: {
       fullScreen: 'Tam ekran görüntüle',
       openExternally: 'Başka uygulamada aç',
+      externalTitle: 'Bu dosya başka bir uygulamada açılır',
+      externalMessage: 'Açılmazsa Word belgelerini okuyan bir uygulama gerekir.',
       unreadableTitle: 'Bu dosya burada gösterilemiyor',
       unreadableMessage: 'Dosya parolalı olabilir. Başka bir uygulamada açmayı deneyin.',
     },

@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import type { FacilityDocumentImport } from '@portal/contract/documents';
+import { documentMimeTypeSchema, type FacilityDocumentImport } from '@portal/contract/documents';
 import { ApiError, isTransientError, type InputError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import type { Transaction } from '../../database/database.ts';
@@ -41,7 +41,10 @@ async function storeRowFile(
   const content = Buffer.from(contentBase64, 'base64');
 
   try {
-    return { ...(await storeFile(dependencies, [content])), contentHash: hash('sha256', content) };
+    return {
+      ...(await storeFile(dependencies, [content], documentMimeTypeSchema.options)),
+      contentHash: hash('sha256', content),
+    };
   } catch (error) {
     if (!(error instanceof ApiError) || isTransientError(error)) throw error;
     return { row: rowNumber, field: 'contentBase64', message: error.message };

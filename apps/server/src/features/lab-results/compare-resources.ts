@@ -1,11 +1,30 @@
 import type { Transaction } from '../../database/database.ts';
-import { findStoredVersions } from './lab-import-repository.ts';
-import type { LabResource } from './read-lab-resources.ts';
-import { determineOutcome, mergeVersions, type ImportOutcome } from './resource-versions.ts';
+import { findStoredVersions } from '../../fhir/resource-version-repository.ts';
+import {
+  determineOutcome,
+  mergeVersions,
+  type ResourceVersion,
+} from '../../fhir/resource-versions.ts';
+import type { ComparedResource, LabResource } from './lab-resource.ts';
+import { markRepeatedVersion1Resources } from './version-1-resources.ts';
+import { withholdObservations } from './withhold-observations.ts';
 
-export interface ComparedResource extends LabResource {
-  outcome: ImportOutcome;
-  isNew: boolean;
+function compareResource(
+  resource: LabResource,
+  storedVersion: ResourceVersion | undefined,
+): ComparedResource {
+  const outcome = determineOutcome(resource.id, resource.version, storedVersion);
+  const isChanged = outcome === 'imported' || outcome === 'retracted';
+
+  return {
+    ...resource,
+    version: mergeVersions(resource.version, storedVersion),
+    storedVersion,
+    outcome,
+    // The stored row has no narrative if the report has listed a withheld Observation.
+    shouldReplaceRows: isChanged || Boolean(resource.report?.narrative),
+    shouldNotify: isChanged && !resource.version.withheldBy,
+  };
 }
 
 function collectObservationIds(resources: LabResource[]): Set<string> {
@@ -39,15 +58,12 @@ export async function compareWithStoredVersions(
     transaction,
     resources.map(({ id }) => id),
   );
-  const comparedResources = resources.map((resource) => {
-    const storedVersion = storedVersions.get(resource.id);
-    return {
-      ...resource,
-      version: mergeVersions(resource.version, storedVersion),
-      outcome: determineOutcome(resource.version, storedVersion),
-      isNew: !storedVersion,
-    };
-  });
+  const comparedResources = markOutdatedObservations(
+    resources.map((resource) => compareResource(resource, storedVersions.get(resource.id))),
+  );
 
-  return markOutdatedObservations(comparedResources);
+  return withholdObservations(
+    transaction,
+    await markRepeatedVersion1Resources(transaction, comparedResources),
+  );
 }

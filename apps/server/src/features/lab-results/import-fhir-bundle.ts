@@ -3,49 +3,65 @@ import type { BundleImportResult, FhirBundle, OutcomeCounts } from '@portal/cont
 import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
+import { BundleIndex } from '../../fhir/bundle-index.ts';
+import { saveVersions } from '../../fhir/resource-version-repository.ts';
+import { deleteUnreferencedFiles } from '../../files/stored-files.ts';
 import { assertNoImportErrors } from '../../imports/import-row.ts';
-import { upsertRows } from '../../imports/upsert-rows.ts';
 import { notifyOfResult } from '../../notifications/create-notification.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { BundleIndex } from './bundle-index.ts';
-import { compareWithStoredVersions, type ComparedResource } from './compare-resources.ts';
-import { listChangedReports, replaceLabResources } from './lab-import-repository.ts';
+import { compareWithStoredVersions } from './compare-resources.ts';
+import { groupLabEntries, type EntryGroup } from './group-lab-entries.ts';
+import {
+  listChangedReports,
+  removeWithheldNarratives,
+  replaceLabResources,
+} from './lab-import-repository.ts';
+import type { ComparedResource } from './lab-resource.ts';
+import { labHeaderSchema } from './lab-schemas.ts';
+import { publishAttachments } from './publish-attachments.ts';
 import { readLabResources } from './read-lab-resources.ts';
-import { resolvePatients } from './resolve-patients.ts';
-import { selectLabEntries, type EntryGroup } from './select-lab-entries.ts';
+import { selectLabEntries } from './select-lab-entries.ts';
 
 async function publishLabResultChanges(
   dependencies: ServerDependencies,
   transaction: Transaction,
   patientId: string,
-  changedResources: ComparedResource[],
+  resources: ComparedResource[],
 ): Promise<void> {
-  await publishPatientEvent(
-    transaction,
-    [patientId],
-    { topic: 'notifications' },
-    dependencies.clock.now(),
-  );
-  await publishPatientEvent(
-    transaction,
-    [patientId],
-    { topic: 'labResults' },
-    dependencies.clock.now(),
-  );
+  const now = dependencies.clock.now();
+  await publishPatientEvent(transaction, [patientId], { topic: 'notifications' }, now);
+  await publishPatientEvent(transaction, [patientId], { topic: 'labResults' }, now);
 
-  const reports = await listChangedReports(
-    transaction,
-    changedResources.map(({ id }) => id),
+  const changedIds = resources.filter(({ shouldNotify }) => shouldNotify).map(({ id }) => id);
+  const newResources = resources.filter(
+    ({ storedVersion }) => !storedVersion || storedVersion.withheldBy,
   );
+  const newIds = new Set(newResources.map(({ id }) => id));
 
-  const newIds = new Set(changedResources.filter(({ isNew }) => isNew).map(({ id }) => id));
-  for (const { id, effectiveAt } of reports) {
+  for (const { id, effectiveAt } of await listChangedReports(transaction, changedIds)) {
     await notifyOfResult(dependencies, transaction, patientId, {
       subjectKind: 'labReport',
       subjectId: id,
       date: getCalendarDate(effectiveAt),
       isCorrection: !newIds.has(id),
     });
+  }
+}
+
+async function saveResources(
+  dependencies: ServerDependencies,
+  transaction: Transaction,
+  resources: ComparedResource[],
+): Promise<void> {
+  await saveVersions(transaction, resources);
+
+  const replacedResources = resources.filter(({ shouldReplaceRows }) => shouldReplaceRows);
+  await replaceLabResources(transaction, replacedResources);
+
+  const resourcesByPatientId = Map.groupBy(replacedResources, ({ patientId }) => patientId);
+  await removeWithheldNarratives(transaction, [...resourcesByPatientId.keys()]);
+  for (const [patientId, patientResources] of resourcesByPatientId) {
+    await publishLabResultChanges(dependencies, transaction, patientId, patientResources);
   }
 }
 
@@ -73,42 +89,37 @@ function countSkippedEntries(bundle: FhirBundle, groups: EntryGroup[]): Record<s
   return countByType;
 }
 
-/** Applies all laboratory resources of `bundle`, or none. */
+/** Applies all reports and laboratory Observations of `bundle`, or none. */
 export async function importFhirBundle(
   dependencies: ServerDependencies,
   bundle: FhirBundle,
 ): Promise<BundleImportResult> {
   const { database } = dependencies;
+  const index = new BundleIndex(bundle, ['DiagnosticReport', 'Observation'], labHeaderSchema);
 
-  const index = new BundleIndex(bundle);
-  const groups = await resolvePatients(database, index, selectLabEntries(index));
-  const incomingResources = readLabResources(index, groups);
-  assertNoImportErrors(index.errors);
-
-  return database.transaction().execute(async (transaction) => {
+  const { result, removedFileKeys } = await database.transaction().execute(async (transaction) => {
     // Without the lock, two concurrent copies of a bundle would both be new and both notify.
     await acquireImportLock(transaction, 'labReports', 'import:fhirBundles');
+
+    const entries = await selectLabEntries(transaction, index);
+    const groups = await groupLabEntries(transaction, index, entries);
+    const incomingResources = await readLabResources(transaction, index, groups);
+    assertNoImportErrors(index.errors);
+
     const resources = await compareWithStoredVersions(transaction, incomingResources);
-
-    const versionRows = resources
-      .filter(({ outcome }) => outcome !== 'outdated')
-      .map(({ id, version }) => ({ id, ...version }));
-    await upsertRows(transaction, 'labResourceVersions', 'id', versionRows);
-
-    const changedResources = resources.filter(
-      ({ outcome }) => outcome === 'imported' || outcome === 'retracted',
-    );
-    await replaceLabResources(transaction, changedResources);
-
-    const resourcesByPatientId = Map.groupBy(changedResources, ({ patientId }) => patientId);
-    for (const [patientId, patientResources] of resourcesByPatientId) {
-      await publishLabResultChanges(dependencies, transaction, patientId, patientResources);
-    }
+    const currentResources = resources.filter(({ outcome }) => outcome !== 'outdated');
+    await saveResources(dependencies, transaction, currentResources);
 
     return {
-      reports: countOutcomes(resources, 'DiagnosticReport'),
-      observations: countOutcomes(resources, 'Observation'),
-      skipped: countSkippedEntries(bundle, groups),
+      removedFileKeys: await publishAttachments(dependencies, transaction, index, currentResources),
+      result: {
+        reports: countOutcomes(resources, 'DiagnosticReport'),
+        observations: countOutcomes(resources, 'Observation'),
+        skipped: countSkippedEntries(bundle, groups),
+      },
     };
   });
+
+  await deleteUnreferencedFiles(dependencies, removedFileKeys);
+  return { ...result, warnings: index.warnings.length > 0 ? index.warnings : undefined };
 }

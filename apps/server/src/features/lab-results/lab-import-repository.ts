@@ -2,25 +2,13 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { deriveUuid } from '../../text/derive-uuid.ts';
-import type { LabResource } from './read-lab-resources.ts';
-import type { ResourceVersion } from './resource-versions.ts';
+import { LISTS_WITHHELD_OBSERVATION } from './lab-attachment-repository.ts';
+import type { LabResource } from './lab-resource.ts';
 
 export interface ChangedReport {
   id: string;
   name: string;
   effectiveAt: string;
-}
-
-export async function findStoredVersions(
-  transaction: Transaction,
-  resourceIds: string[],
-): Promise<Map<string, ResourceVersion>> {
-  const rows = await transaction
-    .selectFrom('labResourceVersions')
-    .selectAll()
-    .where(sql<boolean>`id = any (${resourceIds})`)
-    .execute();
-  return new Map(rows.map(({ id, ...version }) => [id, version]));
 }
 
 async function insertReportObservations(
@@ -78,6 +66,19 @@ export async function replaceLabResources(
     transaction,
     resources.filter(({ report }) => report),
   );
+}
+
+export async function removeWithheldNarratives(
+  transaction: Transaction,
+  patientIds: string[],
+): Promise<void> {
+  await transaction
+    .updateTable('labReports')
+    .set({ narrative: null })
+    .where(sql<boolean>`patient_id = any (${patientIds})`)
+    .where('narrative', 'is not', null)
+    .where(LISTS_WITHHELD_OBSERVATION)
+    .execute();
 }
 
 /** Returns the reports that are in `resourceIds` or list one of them, latest first. */

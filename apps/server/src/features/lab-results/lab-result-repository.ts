@@ -1,5 +1,6 @@
 import { idSchema, instantSchema } from '@portal/contract/fields';
 import {
+  CRITICAL_FLAGS,
   MAX_TREND_VALUE_COUNT,
   type LabReport,
   type LabReportSummary,
@@ -15,7 +16,12 @@ import type { DB } from '../../database/tables.generated.ts';
 import { requireRecord } from '../../http/require-record.ts';
 import { buildVisibilityCondition } from '../../profiles/record-visibility.ts';
 
+import { UNITY_UNIT } from '../../fhir/quantities.ts';
+import { listReportDocuments, REPORT_ATTACHMENTS } from './lab-attachment-repository.ts';
+
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+const DISPLAYED_UNIT = sql<string | null>`nullif(unit, ${UNITY_UNIT})`.as('unit');
 
 const VALUE_COLUMNS = [
   'id',
@@ -24,15 +30,34 @@ const VALUE_COLUMNS = [
   'effectiveAt',
   sql<boolean>`effective_text like '%T%'`.as('hasTime'),
   'value',
+  'valueDigits',
   'comparator',
   'valueText',
-  'unit',
+  DISPLAYED_UNIT,
   'rangeLow',
   'rangeHigh',
+  'rangeLowDigits',
+  'rangeHighDigits',
+  'isRangeLowExclusive',
+  'isRangeHighExclusive',
   'rangeText',
+  'otherRanges',
   'flag',
   'note',
+  'hasAttachment',
 ] as const;
+
+// An Observation is missing until it arrives, and again after a label of this report removed it.
+const IS_INCOMPLETE = sql<boolean>`(
+  exists (
+    select from lab_report_observations
+    left join lab_resource_versions as version on version.id = observation_id
+    where report_id = lab_reports.id and (version.id is null or withheld_by = report_id)
+  ) or exists (
+    select from ${REPORT_ATTACHMENTS} left join documents on documents.id = document_id
+    where report_id = lab_reports.id and documents.id is null
+  )
+)`;
 
 function selectReports(
   database: Database,
@@ -42,6 +67,8 @@ function selectReports(
     lab_report_observations join lab_values using (observation_id) where report_id = lab_reports.id
   `;
 
+  const validValues = sql`${reportValues} and lab_reports.status <> 'cancelled'`;
+
   return database
     .selectFrom('labReports')
     .select([
@@ -49,10 +76,14 @@ function selectReports(
       'name',
       'status',
       'effectiveAt',
+      'category',
       sql<number>`(select count(*)::int from ${reportValues})`.as('valueCount'),
-      sql<number>`(select count(*)::int from ${reportValues} and flag <> 'normal')`.as(
+      sql<number>`(select count(*)::int from ${validValues} and flag <> 'normal')`.as(
         'flaggedCount',
       ),
+      sql<number>`(
+        select count(*)::int from ${validValues} and flag = any (${CRITICAL_FLAGS})
+      )`.as('criticalCount'),
     ])
     .where(buildVisibilityCondition('labReports', profile));
 }
@@ -97,7 +128,13 @@ export async function getLabReport(
 ): Promise<LabReport> {
   const report = requireRecord(
     await selectReports(database, profile)
-      .select('conclusion')
+      .select([
+        sql<string | null>`nullif(concat_ws(chr(10), conclusion, coded_conclusion), '')`.as(
+          'conclusion',
+        ),
+        'narrative',
+        IS_INCOMPLETE.as('isIncomplete'),
+      ])
       .where('id', '=', reportId)
       .executeTakeFirst(),
     `reportId=${reportId}`,
@@ -112,7 +149,13 @@ export async function getLabReport(
     .orderBy('labValues.sortIndex')
     .execute();
 
-  return { ...report, values };
+  return {
+    ...report,
+    // A laboratory can cancel a report without changing the status of its Observations.
+    values:
+      report.status === 'cancelled' ? values.map((value) => ({ ...value, flag: null })) : values,
+    attachments: await listReportDocuments(database, profile, reportId),
+  };
 }
 
 export async function getLabTrend(
@@ -122,7 +165,7 @@ export async function getLabTrend(
 ): Promise<LabTrend> {
   const { name, unit, testKey, unitKey } = requireRecord(
     await selectVisibleLabValues(database, profile)
-      .select(['name', 'unit', 'testKey', 'unitKey'])
+      .select(['name', DISPLAYED_UNIT, 'testKey', 'unitKey'])
       .where('id', '=', valueId)
       .executeTakeFirst(),
     `valueId=${valueId}`,
@@ -148,7 +191,7 @@ export async function getLabTrend(
     .execute();
   const otherUnits = await testResults
     .distinctOn('unitKey')
-    .select(['unit', 'id as valueId'])
+    .select([DISPLAYED_UNIT, 'id as valueId'])
     .where('unitKey', '<>', unitKey)
     .orderBy('unitKey')
     .orderBy('effectiveAt', 'desc')

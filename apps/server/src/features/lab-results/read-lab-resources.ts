@@ -1,162 +1,220 @@
-import { deriveUuid } from '../../text/derive-uuid.ts';
-import type { BundleEntry, BundleIndex } from './bundle-index.ts';
+import type { Transaction } from '../../database/database.ts';
 import {
-  convertCommonElements,
+  deriveResourceId,
+  isRetractedOrWithheld,
+  type ResourceVersion,
+} from '../../fhir/resource-versions.ts';
+import {
   convertObservation,
-  findEffectiveTime,
-  type ReportContent,
-  type ValueContent,
+  convertObservationToReport,
+  convertReport,
 } from './convert-resource.ts';
+import type { AbsentObservation, EntryGroup } from './group-lab-entries.ts';
+import {
+  createLabVersion,
+  EMPTY_CONTENT,
+  type LabContent,
+  type LabResource,
+} from './lab-resource.ts';
 import {
   diagnosticReportSchema,
   observationSchema,
   resourceVersionSchema,
+  type FhirVersion,
+  type LabEntry,
+  type LabIndex,
   type PublishedResource,
-} from './fhir-schemas.ts';
-import type { PatientEntryGroup } from './resolve-patients.ts';
-import { createVersion, type ResourceVersion } from './resource-versions.ts';
-import { isRetraction } from './select-lab-entries.ts';
-
-/** A DiagnosticReport or an Observation, as the rows that replace its stored ones. */
-export interface LabResource {
-  id: string;
-  patientId: string;
-  resourceType: string;
-  version: ResourceVersion;
-  /** Null for a retraction, and for an Observation that a report of the bundle lists. */
-  report: ReportContent | null;
-  /** The Observations that `report` lists, or that a retraction hides. */
-  observationIds: string[];
-  values: ValueContent[];
-}
+} from './lab-schemas.ts';
+import { readObservationAttachments, readReportAttachments } from './read-lab-attachments.ts';
+import { getReportCategory } from './report-categories.ts';
+import { readResultTimes, selectResultTime, type ResultTimes } from './result-times.ts';
+import { findKnownResources, type KnownResource } from './stored-resource-repository.ts';
 
 interface ReadContext {
-  index: BundleIndex;
+  index: LabIndex;
   patientId: string;
+  knownResources: Map<string, KnownResource>;
 }
 
-const MISSING_TIME_MESSAGE = 'Expected effectiveDateTime, effectivePeriod or issued';
-
-function deriveResourceId({ index, patientId }: ReadContext, entry: BundleEntry): string {
-  if (!entry.sourceKey)
-    index.addError(entry.rowNumber, 'id', 'Expected an id, an identifier or a fullUrl');
-
-  return deriveUuid(`${patientId}/${entry.sourceKey ?? ''}`);
+interface ParentReport {
+  version: FhirVersion;
+  times: ResultTimes;
 }
 
-function createEmptyResource(
-  context: ReadContext,
-  entry: BundleEntry,
+const MISSING_TIME_MESSAGE =
+  'Expected effective[x], issued, or a dated Specimen or Encounter in the bundle';
+
+function getResourceId(
+  patientId: string,
+  { sourceKey = '' }: LabEntry | AbsentObservation,
+): string {
+  return deriveResourceId(patientId, sourceKey);
+}
+
+function createResource(
+  { index, patientId }: ReadContext,
+  entry: LabEntry,
   version: ResourceVersion,
+  content: LabContent,
 ): LabResource {
-  return {
-    id: deriveResourceId(context, entry),
-    patientId: context.patientId,
-    resourceType: entry.resource.resourceType,
-    version,
-    report: null,
-    observationIds: [],
-    values: [],
-  };
+  if (!entry.sourceKey) {
+    index.addError(entry.rowNumber, 'id', 'Expected an id, an identifier or a fullUrl');
+  }
+
+  const { resourceType } = entry.resource;
+  return { id: getResourceId(patientId, entry), patientId, resourceType, version, ...content };
+}
+
+function readTimes(
+  { index, patientId, knownResources }: ReadContext,
+  entry: LabEntry,
+  resource: PublishedResource,
+): ResultTimes {
+  const stored = knownResources.get(getResourceId(patientId, entry))?.effectiveText;
+  return { ...readResultTimes(index, entry, resource), stored };
+}
+
+/** Reports each member of `group` that is neither in the bundle nor stored. */
+function reportMissingMembers(
+  { index, patientId, knownResources }: ReadContext,
+  { members }: EntryGroup,
+  severity: 'error' | 'warning',
+): void {
+  for (const member of members) {
+    if ('resource' in member || knownResources.get(getResourceId(patientId, member))?.isStored)
+      continue;
+
+    const message = `The bundle has no Observation with reference=${member.sourceKey}, and none is stored`;
+    if (severity === 'error') index.addError(member.rowNumber, member.field, message);
+    else index.addWarning(member.rowNumber, member.field, message);
+  }
 }
 
 // Each function below returns no resource for an invalid entry, and adds its errors to the index.
 
-function readRetraction(context: ReadContext, entry: BundleEntry): LabResource[] {
+/** Reads an entry that is retracted or withheld. */
+function readHiddenResource(
+  context: ReadContext,
+  entry: LabEntry,
+  parent?: ParentReport,
+): LabResource[] {
   const fhirVersion = context.index.parseResource(entry, resourceVersionSchema);
-  return fhirVersion ? [createEmptyResource(context, entry, createVersion(fhirVersion, null))] : [];
-}
+  if (!fhirVersion) return [];
 
-/** The result is also a report that lists itself. `parentReport` supplies the missing times. */
-function readObservation(
-  context: ReadContext,
-  entry: BundleEntry,
-  parentReport?: PublishedResource,
-): LabResource[] {
-  if (isRetraction(entry)) return readRetraction(context, entry);
-
-  const observation = context.index.parseResource(entry, observationSchema);
-  if (!observation) return [];
-
-  const issued = observation.issued ?? parentReport?.issued;
-  const effectiveTime =
-    findEffectiveTime(observation) ?? (parentReport && findEffectiveTime(parentReport)) ?? issued;
-  if (!effectiveTime) {
-    context.index.addError(entry.rowNumber, 'effectiveDateTime', MISSING_TIME_MESSAGE);
-    return [];
-  }
-
-  const values = convertObservation(observation, effectiveTime);
-  const resource = createEmptyResource(
-    context,
-    entry,
-    createVersion({ ...observation, issued }, values),
-  );
-  if (values.length === 0) return [resource];
-
-  const report = { ...convertCommonElements(observation, effectiveTime), conclusion: null };
-  return [{ ...resource, report, observationIds: [resource.id], values }];
-}
-
-function readReport(
-  context: ReadContext,
-  entry: BundleEntry,
-  observationEntries: BundleEntry[],
-): LabResource[] {
-  const fhirReport = context.index.parseResource(entry, diagnosticReportSchema);
-  if (!fhirReport) return [];
-
-  const observations = observationEntries
-    .flatMap((observationEntry) => readObservation(context, observationEntry, fhirReport))
-    .map((observation) => ({ ...observation, report: null, observationIds: [] }));
-
-  const [firstValue] = observations.flatMap(({ values }) => values);
-  const effectiveTime =
-    findEffectiveTime(fhirReport) ?? firstValue?.effectiveText ?? fhirReport.issued;
-  if (!effectiveTime) {
-    context.index.addError(entry.rowNumber, 'effectiveDateTime', MISSING_TIME_MESSAGE);
-    return [];
-  }
-
-  const content = {
-    report: {
-      ...convertCommonElements(fhirReport, effectiveTime),
-      conclusion: fhirReport.conclusion ?? null,
-    },
-    observationIds: observations.map(({ id }) => id),
+  const version = {
+    ...createLabVersion(fhirVersion, EMPTY_CONTENT, parent?.version),
+    withheldBy: entry.isWithheld ? getResourceId(context.patientId, entry) : null,
   };
-  const resource = createEmptyResource(context, entry, createVersion(fhirReport, content));
-  return [{ ...resource, ...content }, ...observations];
+  return [createResource(context, entry, version, EMPTY_CONTENT)];
 }
 
-function readRetractedGroup(
+function readHiddenGroup(
   context: ReadContext,
-  root: BundleEntry,
-  observationEntries: BundleEntry[],
+  { root, members, observations }: EntryGroup,
 ): LabResource[] {
-  const listedEntries = observationEntries.filter((entry) => entry !== root);
-  const observationIds = listedEntries.map((entry) => deriveResourceId(context, entry));
+  const observationIds = members
+    .filter((member) => member !== root)
+    .map((member) => getResourceId(context.patientId, member));
+  const hiddenMembers = observations.filter(
+    (entry) => entry !== root && isRetractedOrWithheld(entry),
+  );
 
   return [
-    ...readRetraction(context, root).map((retraction) => ({ ...retraction, observationIds })),
-    ...listedEntries.filter(isRetraction).flatMap((entry) => readRetraction(context, entry)),
+    ...readHiddenResource(context, root).map((resource) => ({ ...resource, observationIds })),
+    ...hiddenMembers.flatMap((entry) => readHiddenResource(context, entry)),
   ];
 }
 
-function readGroup(
-  index: BundleIndex,
-  { root, observations, patientId }: PatientEntryGroup,
+/** Without `parent`, the result is also a report that lists itself. */
+function readObservation(
+  context: ReadContext,
+  entry: LabEntry,
+  parent?: ParentReport,
 ): LabResource[] {
-  const context = { index, patientId };
+  if (isRetractedOrWithheld(entry)) return readHiddenResource(context, entry, parent);
 
-  if (isRetraction(root)) return readRetractedGroup(context, root, observations);
-  if (root.resource.resourceType === 'DiagnosticReport')
-    return readReport(context, root, observations);
-  return observations.flatMap((entry) => readObservation(context, entry));
+  const { index, patientId } = context;
+  const resource = index.parseResource(entry, observationSchema);
+  if (!resource) return [];
+
+  const effectiveTime = selectResultTime(readTimes(context, entry, resource), parent?.times);
+  if (!effectiveTime) {
+    index.addError(entry.rowNumber, 'effectiveDateTime', MISSING_TIME_MESSAGE);
+    return [];
+  }
+
+  const resourceId = getResourceId(patientId, entry);
+  const attachments = readObservationAttachments({ index, entry, resourceId, resource });
+  const values = convertObservation(resource, effectiveTime, attachments);
+  const content = { ...EMPTY_CONTENT, values, files: attachments.files };
+  const version = createLabVersion(resource, content, parent?.version);
+  const observation = createResource(context, entry, version, content);
+
+  const isEmptyPanel = values.length === 0 && attachments.files.length === 0;
+  if (parent || isEmptyPanel) return [observation];
+
+  const report = convertObservationToReport(resource, effectiveTime);
+  return [{ ...observation, report, observationIds: [resourceId] }];
+}
+
+function readReport(context: ReadContext, group: EntryGroup): LabResource[] {
+  const { index, patientId, knownResources } = context;
+  const { root: entry } = group;
+  const resource = index.parseResource(entry, diagnosticReportSchema);
+  if (!resource) return [];
+
+  const times = readTimes(context, entry, resource);
+  const observations = group.observations.flatMap((observationEntry) =>
+    readObservation(context, observationEntry, { version: resource, times }),
+  );
+
+  const [firstValue] = observations.flatMap(({ values }) => values);
+  const effectiveTime =
+    times.effective ?? times.stored ?? firstValue?.effectiveText ?? selectResultTime(times);
+  if (!effectiveTime) {
+    index.addError(entry.rowNumber, 'effectiveDateTime', MISSING_TIME_MESSAGE);
+    return [];
+  }
+
+  const resourceId = getResourceId(patientId, entry);
+  const attachments = readReportAttachments({ index, entry, resourceId, resource });
+  const report = convertReport(resource, getReportCategory(entry), effectiveTime, attachments);
+  const observationIds = group.members.map((member) => getResourceId(patientId, member));
+  const content = { report, observationIds, values: [], files: attachments.files };
+
+  // A report that has only missing results would announce an empty page.
+  const hasContent =
+    Boolean(report.conclusion ?? report.codedConclusion ?? report.narrative) ||
+    attachments.files.length > 0 ||
+    group.observations.length > 0 ||
+    observationIds.some((id) => knownResources.get(id)?.isStored);
+  reportMissingMembers(context, group, hasContent ? 'warning' : 'error');
+
+  const version = createLabVersion(resource, content);
+  return [createResource(context, entry, version, content), ...observations];
+}
+
+function readGroup(context: ReadContext, group: EntryGroup): LabResource[] {
+  if (isRetractedOrWithheld(group.root)) return readHiddenGroup(context, group);
+  if (group.root.resource.resourceType === 'DiagnosticReport') return readReport(context, group);
+
+  reportMissingMembers(context, group, 'error');
+  return group.observations.flatMap((entry) => readObservation(context, entry));
 }
 
 /** Returns each resource once, although several groups can list the same Observation. */
-export function readLabResources(index: BundleIndex, groups: PatientEntryGroup[]): LabResource[] {
-  const resources = groups.flatMap((group) => readGroup(index, group));
+export async function readLabResources(
+  transaction: Transaction,
+  index: LabIndex,
+  groups: EntryGroup[],
+): Promise<LabResource[]> {
+  const resourceIds = groups.flatMap(({ root, members, patientId }) =>
+    [root, ...members].map((member) => getResourceId(patientId, member)),
+  );
+  const knownResources = await findKnownResources(transaction, [...new Set(resourceIds)]);
+
+  const resources = groups.flatMap((group) =>
+    readGroup({ index, patientId: group.patientId, knownResources }, group),
+  );
   return [...new Map(resources.map((resource) => [resource.id, resource])).values()];
 }

@@ -3,9 +3,26 @@ import {
   getConceptText,
   listConceptCodes,
   type Quantity,
-  type ReferenceRange,
-} from './fhir-schemas.ts';
-import { formatRange, getUnit } from './quantities.ts';
+  type Range,
+} from '../../fhir/element-schemas.ts';
+import { formatRange, getNumber, getUnit } from '../../fhir/quantities.ts';
+import type { ReferenceRange } from './lab-schemas.ts';
+import { parseRangeText } from './parse-range-text.ts';
+
+// 4.000 and 4,000 can each be four or four thousand.
+const AMBIGUOUS_DIGITS_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
+
+type RangeColumns = Pick<
+  LabValue,
+  | 'rangeLow'
+  | 'rangeHigh'
+  | 'rangeLowDigits'
+  | 'rangeHighDigits'
+  | 'isRangeLowExclusive'
+  | 'isRangeHighExclusive'
+  | 'rangeText'
+  | 'otherRanges'
+>;
 
 /** A limit that names no unit has the unit of the value. */
 function hasSameUnit(limit: Quantity | undefined, quantity: Quantity): boolean {
@@ -28,28 +45,80 @@ function describeRange(range: ReferenceRange): string {
   return [label, formatRange(range)].filter(Boolean).join(': ');
 }
 
+/** Returns the limits in `text` when it has nothing else but the unit of `quantity`. */
+function findTextLimits(text: string | undefined, quantity: Quantity): Range | undefined {
+  const limits = parseRangeText(text);
+  if (!limits || quantity.value === undefined) return undefined;
+
+  const { low, high, suffix } = limits;
+  const units = ['', quantity.unit?.toLowerCase(), quantity.code?.toLowerCase()];
+  if (!units.includes(suffix.toLowerCase())) return undefined;
+
+  // A value such as 1.020 shows that the separator in 1.005 - 1.030 is a decimal one.
+  const value = Number(quantity.value);
+  const isDecimalValue =
+    AMBIGUOUS_DIGITS_PATTERN.test(quantity.value) || (value < 1000 && !Number.isInteger(value));
+  const isAmbiguous = [low, high].some((limit) =>
+    AMBIGUOUS_DIGITS_PATTERN.test(limit?.value ?? ''),
+  );
+  return isAmbiguous && !isDecimalValue ? undefined : limits;
+}
+
+/** `low` and `high` are inclusive in FHIR, so a laboratory sends `>59` as 59 with that text. */
+function addTextComparator(
+  limit: Quantity | undefined,
+  textLimit: Quantity | undefined,
+): Quantity | undefined {
+  const isSameLimit = Number(limit?.value) === Number(textLimit?.value);
+  return isSameLimit ? { comparator: textLimit?.comparator, ...limit } : limit;
+}
+
+function findComparableLimits(
+  { low, high, text }: ReferenceRange,
+  quantity: Quantity,
+): Range | undefined {
+  if (low?.value === undefined && high?.value === undefined) {
+    return findTextLimits(text, quantity) ?? {};
+  }
+  if (!hasSameUnit(low, quantity) || !hasSameUnit(high, quantity)) return undefined;
+
+  const textLimits = parseRangeText(text);
+  return {
+    low: addTextComparator(low, textLimits?.low),
+    high: addTextComparator(high, textLimits?.high),
+  };
+}
+
+function buildRangeColumns(
+  { low, high }: Range,
+  text: string,
+  otherRanges: ReferenceRange[],
+): RangeColumns {
+  return {
+    rangeLow: getNumber(low),
+    rangeHigh: getNumber(high),
+    rangeLowDigits: low?.value ?? null,
+    rangeHighDigits: high?.value ?? null,
+    isRangeLowExclusive: low?.comparator === '>',
+    isRangeHighExclusive: high?.comparator === '<',
+    rangeText: text || null,
+    otherRanges: otherRanges.map(describeRange).filter(Boolean),
+  };
+}
+
 /**
  * Returns numeric limits only for a single normal range in the unit of `quantity`. Other ranges,
  * such as one per age group, become text: choosing or converting one could give a wrong flag.
  */
-export function convertReferenceRanges(
-  ranges: ReferenceRange[],
-  quantity: Quantity,
-): Pick<LabValue, 'rangeLow' | 'rangeHigh' | 'rangeText'> {
-  const [range, ...otherRanges] = ranges.filter(isNormalRange);
-  const isComparable =
-    range &&
-    otherRanges.length === 0 &&
-    hasSameUnit(range.low, quantity) &&
-    hasSameUnit(range.high, quantity);
+export function convertReferenceRanges(ranges: ReferenceRange[], quantity: Quantity): RangeColumns {
+  const normalRanges = ranges.filter(isNormalRange);
+  const range = normalRanges.length === 1 ? normalRanges[0] : undefined;
+  const limits = range && findComparableLimits(range, quantity);
 
-  if (!isComparable) {
-    const rangeText = ranges.map(describeRange).filter(Boolean).join('\n');
-    return { rangeLow: null, rangeHigh: null, rangeText: rangeText || null };
+  if (!range || !limits) {
+    return buildRangeColumns({}, ranges.map(describeRange).filter(Boolean).join('\n'), []);
   }
-  return {
-    rangeLow: range.low?.value ?? null,
-    rangeHigh: range.high?.value ?? null,
-    rangeText: describeConditions(range) || null,
-  };
+
+  const otherRanges = ranges.filter((otherRange) => otherRange !== range);
+  return buildRangeColumns(limits, describeConditions(range), otherRanges);
 }

@@ -1,119 +1,69 @@
-import { ApiError } from '@portal/contract/errors';
-import { MAX_IMPORT_ROW_COUNT } from '@portal/contract/import-route';
-import type { BundleEntry, BundleIndex } from './bundle-index.ts';
-import { listConceptCodes } from './fhir-schemas.ts';
+import type { Transaction } from '../../database/database.ts';
+import { createPatientResolver } from '../../fhir/resolve-patients.ts';
+import { deriveResourceId, isRetractedOrWithheld } from '../../fhir/resource-versions.ts';
+import type { LabEntry, LabIndex } from './lab-schemas.ts';
+import { findCategory } from './report-categories.ts';
+import { findKnownResources } from './stored-resource-repository.ts';
 
-// The Observation category, and the laboratory sections of HL7 table 0074, in lower case.
-const LABORATORY_CATEGORIES = [
-  'laboratory',
-  'lab',
-  'bg',
-  'blb',
-  'ch',
-  'hm',
-  'imm',
-  'mb',
-  'mcb',
-  'myc',
-  'osl',
-  'sr',
-  'tx',
-  'vr',
-];
+const LABORATORY_ELEMENTS = ['referenceRange', 'specimen', 'interpretation'];
+const CORRECTION_STATUSES = ['amended', 'corrected'];
 
-/** A DiagnosticReport with its Observations, or an Observation in no report with its members. */
-export interface EntryGroup {
-  root: BundleEntry;
-  /** Starts with `root` when that is an Observation. */
-  observations: BundleEntry[];
+/** `category` is optional in FHIR, so an Observation without one is classified by its content. */
+function isLaboratoryObservation({ category, status = '', resource }: LabEntry): boolean {
+  if (category.length > 0)
+    return category.some((concept) => findCategory([concept]) === 'laboratory');
+
+  // A correction that arrives before its original must be stored, or the original would be shown.
+  return (
+    CORRECTION_STATUSES.includes(status) ||
+    LABORATORY_ELEMENTS.some((element) => element in resource)
+  );
 }
 
-export function isRetraction(entry: BundleEntry): boolean {
-  return entry.status === 'entered-in-error';
+function isImportedWhenNew(entry: LabEntry): boolean {
+  // A report can list an Observation of any category, so every retraction and label is relevant.
+  if (isRetractedOrWithheld(entry)) return true;
+  // A `registered` resource is an order with no result.
+  if (entry.status === 'registered') return false;
+
+  return entry.resource.resourceType === 'DiagnosticReport' || isLaboratoryObservation(entry);
 }
 
-function hasLaboratoryCategory({ category }: BundleEntry): boolean {
-  const labels = [...listConceptCodes(...category), ...category.flatMap(({ text }) => text ?? [])];
-  return labels.some((label) => LABORATORY_CATEGORIES.includes(label.toLowerCase()));
-}
+/** Returns those of `entries` that are not stored and that no stored report lists. */
+async function listUnknownEntries(
+  transaction: Transaction,
+  index: LabIndex,
+  entries: LabEntry[],
+): Promise<LabEntry[]> {
+  if (entries.length === 0) return [];
 
-// `category` is optional in FHIR, so a resource without one is classified by its content.
-
-function isLaboratoryObservation(entry: BundleEntry): boolean {
-  if (entry.category.length > 0) return hasLaboratoryCategory(entry);
-  return 'referenceRange' in entry.resource || 'specimen' in entry.resource;
-}
-
-function isLaboratoryReport(index: BundleIndex, entry: BundleEntry): boolean {
-  if (entry.category.length > 0) return hasLaboratoryCategory(entry);
-  if (isRetraction(entry)) return true;
-
-  return entry.result
-    .flatMap(({ reference }) => index.resolveReference(entry, 'Observation', reference) ?? [])
-    .some(isLaboratoryObservation);
-}
-
-/** Follows `result` and `hasMember` references depth first, which keeps a panel together. */
-function listObservations(index: BundleIndex, root: BundleEntry): BundleEntry[] {
-  const visitedEntries = new Set<BundleEntry>();
-  const stack = [root];
-
-  for (let entry = stack.pop(); entry; entry = stack.pop()) {
-    if (visitedEntries.has(entry)) continue;
-    visitedEntries.add(entry);
-
-    const field = entry.resource.resourceType === 'Observation' ? 'hasMember' : 'result';
-    for (const { reference } of entry[field].toReversed()) {
-      const observation = index.resolveReference(entry, 'Observation', reference);
-
-      if (observation) stack.push(observation);
-      else if (!isRetraction(root)) {
-        index.addError(
-          entry.rowNumber,
-          field,
-          `The bundle has no Observation with reference=${reference}`,
-        );
-      }
+  const { findPatientId } = await createPatientResolver(transaction, index, entries);
+  const idByEntry = new Map<LabEntry, string>();
+  for (const entry of entries) {
+    const patientId = findPatientId(entry);
+    if (patientId && entry.sourceKey) {
+      idByEntry.set(entry, deriveResourceId(patientId, entry.sourceKey));
     }
   }
-  return [...visitedEntries].filter(({ resource }) => resource.resourceType === 'Observation');
+
+  const knownResources = await findKnownResources(transaction, [...idByEntry.values()]);
+  return entries.filter((entry) => !knownResources.has(idByEntry.get(entry) ?? ''));
 }
 
-/** Returns reports, then panels, then other Observations, whatever their order in the bundle. */
-function listRootCandidates(index: BundleIndex): BundleEntry[] {
-  const reports = index
-    .listEntries('DiagnosticReport')
-    .filter((entry) => isLaboratoryReport(index, entry));
-  // A report can list an Observation of any category, so every retraction is relevant.
+/**
+ * Returns the entries that are imported even when no other entry lists them: reports, then panels,
+ * then other Observations. An update to a stored resource is always among them.
+ */
+export async function selectLabEntries(
+  transaction: Transaction,
+  index: LabIndex,
+): Promise<LabEntry[]> {
   const observations = index
     .listEntries('Observation')
-    .filter((entry) => isRetraction(entry) || isLaboratoryObservation(entry))
     .toSorted((first, second) => second.hasMember.length - first.hasMember.length);
+  const entries = [...index.listEntries('DiagnosticReport'), ...observations];
 
-  // A `registered` resource is an order with no result.
-  return [...reports, ...observations].filter(({ status }) => status !== 'registered');
-}
-
-/** Selects and groups the laboratory resources of a bundle. */
-export function selectLabEntries(index: BundleIndex): EntryGroup[] {
-  const groups: EntryGroup[] = [];
-  const groupedEntries = new Set<BundleEntry>();
-  let observationCount = 0;
-
-  for (const root of listRootCandidates(index)) {
-    if (groupedEntries.has(root)) continue;
-
-    const observations = listObservations(index, root);
-    groups.push({ root, observations });
-    for (const observation of observations) groupedEntries.add(observation);
-
-    observationCount += observations.length;
-    if (observationCount > MAX_IMPORT_ROW_COUNT) {
-      throw new ApiError(
-        'payload_too_large',
-        `The bundle's reports list more than ${MAX_IMPORT_ROW_COUNT} results`,
-      );
-    }
-  }
-  return groups;
+  const otherEntries = entries.filter((entry) => !isImportedWhenNew(entry));
+  const skippedEntries = new Set(await listUnknownEntries(transaction, index, otherEntries));
+  return entries.filter((entry) => !skippedEntries.has(entry));
 }

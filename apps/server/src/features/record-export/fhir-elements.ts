@@ -1,4 +1,4 @@
-import { LOINC_SYSTEM } from '../lab-results/fhir-schemas.ts';
+import { LOINC_SYSTEM } from '../../fhir/element-schemas.ts';
 
 // FHIR JSON allows no null, empty string or empty array. The builders use undefined for an absent
 // element, which JSON.stringify omits.

@@ -1,5 +1,5 @@
 import { INDICATOR_UNITS, type IndicatorType } from '@portal/contract/indicator-rules';
-import { UCUM_SYSTEM } from '../lab-results/fhir-schemas.ts';
+import { UCUM_SYSTEM } from '../../fhir/element-schemas.ts';
 import type { IndicatorRow } from './export-repository.ts';
 import {
   buildHl7Concept,

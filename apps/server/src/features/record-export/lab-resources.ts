@@ -1,5 +1,5 @@
-import { UCUM_SYSTEM } from '../lab-results/fhir-schemas.ts';
-import { findInterpretationCode } from '../lab-results/lab-flags.ts';
+import { UCUM_SYSTEM } from '../../fhir/element-schemas.ts';
+import { findInterpretationCode } from '../lab-results/interpretations.ts';
 import type { LabReportRow, LabValueRow } from './export-repository.ts';
 import {
   buildHl7Concept,
@@ -9,14 +9,30 @@ import {
   type Reference,
 } from './fhir-elements.ts';
 
+import type { ReportCategory } from '@portal/contract/lab-results';
+import { buildJsonDecimal } from '../../fhir/decimals.ts';
+
+// Sections of HL7 table 0074.
+const SECTION_BY_CATEGORY: Record<ReportCategory, string> = {
+  laboratory: 'LAB',
+  pathology: 'SP',
+  genetics: 'GE',
+  imaging: 'RAD',
+  other: 'OTH',
+};
+
 function buildConcept(system: string | null, code: string | null, text: string): object {
   return { coding: code ? [{ system: system ?? undefined, code }] : undefined, text };
 }
 
-function buildQuantity(value: number | null, { unit, ucumCode }: LabValueRow): object | undefined {
+function buildQuantity(
+  value: number | null,
+  digits: string | null,
+  { unit, ucumCode }: LabValueRow,
+): object | undefined {
   if (value === null) return undefined;
   return {
-    value,
+    value: digits === null ? value : buildJsonDecimal(digits),
     unit: unit ?? undefined,
     ...(ucumCode && { system: UCUM_SYSTEM, code: ucumCode }),
   };
@@ -26,7 +42,12 @@ function buildValueElement(row: LabValueRow): object {
   const { value, comparator, valueText, valueCodeSystem, valueCode } = row;
 
   if (value !== null)
-    return { valueQuantity: { ...buildQuantity(value, row), comparator: comparator ?? undefined } };
+    return {
+      valueQuantity: {
+        ...buildQuantity(value, row.valueDigits, row),
+        comparator: comparator ?? undefined,
+      },
+    };
   if (valueText === null) return {};
   if (valueCode)
     return { valueCodeableConcept: buildConcept(valueCodeSystem, valueCode, valueText) };
@@ -34,11 +55,15 @@ function buildValueElement(row: LabValueRow): object {
 }
 
 function buildReferenceRanges(row: LabValueRow): object[] | undefined {
-  const low = buildQuantity(row.rangeLow, row);
-  const high = buildQuantity(row.rangeHigh, row);
+  const low = buildQuantity(row.rangeLow, row.rangeLowDigits, row);
+  const high = buildQuantity(row.rangeHigh, row.rangeHighDigits, row);
   const text = row.rangeText ?? undefined;
 
-  return low || high || text ? [{ low, high, text }] : undefined;
+  const ranges = [
+    ...(low || high || text ? [{ low, high, text }] : []),
+    ...row.otherRanges.map((otherText) => ({ type: { text: 'Other' }, text: otherText })),
+  ];
+  return ranges.length > 0 ? ranges : undefined;
 }
 
 export function buildLabObservation(row: LabValueRow, subject: Reference): ExportedResource {
@@ -61,16 +86,22 @@ export function buildLabObservation(row: LabValueRow, subject: Reference): Expor
   };
 }
 
+function buildTextAttachment(text: string): object {
+  return { contentType: 'text/plain; charset=utf-8', data: Buffer.from(text).toString('base64') };
+}
+
 export function buildDiagnosticReport(row: LabReportRow, subject: Reference): ExportedResource {
   return {
     resourceType: 'DiagnosticReport',
     id: row.id,
     status: row.status,
-    category: [buildHl7Concept('v2-0074', 'LAB')],
+    category: [buildHl7Concept('v2-0074', SECTION_BY_CATEGORY[row.category])],
     code: buildConcept(row.codeSystem, row.code, row.name),
     subject,
     effectiveDateTime: row.effectiveText,
     result: row.valueIds.length > 0 ? row.valueIds.map(buildReference) : undefined,
     conclusion: row.conclusion ?? undefined,
+    conclusionCode: buildTextList(row.codedConclusion),
+    presentedForm: row.narrative ? [buildTextAttachment(row.narrative)] : undefined,
   };
 }

@@ -64,7 +64,7 @@ export function buildDocumentReference(row: DocumentRow, subject: Reference): Ex
     type: DOCUMENT_TYPES[row.category],
     subject,
     date: row.createdAt,
-    author: [{ display: row.facility }],
+    author: row.facility ? [{ display: row.facility }] : undefined,
     description: [row.note, ...row.rxNames].filter(Boolean).join('\n') || undefined,
     content: [
       { attachment: { contentType: row.mimeType, size: row.sizeBytes, creation: row.date } },

@@ -23,6 +23,10 @@ const LABELS: Record<TimelineKind | TimelineType, string[]> = {
   exam: ['Exam report', 'Muayene raporu'],
   other: ['Other', 'Diğer'],
 
+  laboratory: ['Laboratory', 'Laboratuvar'],
+  pathology: ['Pathology', 'Patoloji'],
+  genetics: ['Genetics', 'Genetik'],
+
   inPerson: ['In person', 'Yüz yüze'],
   video: ['Video call', 'Görüntülü görüşme'],
 

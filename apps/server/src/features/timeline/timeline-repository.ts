@@ -38,7 +38,7 @@ function selectRecords(profile: AuthorizedProfile): RawBuilder<unknown> {
     union all
     select
       'labReport', id, effective_at::timestamp,
-      null, null, name,
+      category::text, null, name,
       array[]::text[],
       concat_ws(' ', search_text, (
         select string_agg(lab_values.search_text, ' ')

@@ -48,12 +48,12 @@ describe('selection', () => {
     const { skipped } = await user.publishResources(
       buildObservation(),
       buildObservation({ category: [{ coding: [{ code: 'vital-signs' }] }] }),
-      buildReport([], { category: [{ coding: [{ code: 'RAD' }] }] }),
+
       buildReport([], { status: 'registered' }),
       { resourceType: 'Claim' },
     );
 
-    expect(skipped).toEqual({ Observation: 1, DiagnosticReport: 2, Claim: 1 });
+    expect(skipped).toEqual({ Observation: 1, DiagnosticReport: 1, Claim: 1 });
   });
 
   test('imports a report without a category when it lists a laboratory Observation', async () => {
@@ -182,7 +182,7 @@ describe('invalid bundles', () => {
     await expect(publishLabReport(server, 'P-404')).rejects.toThrow('patientNumber=P-404');
   });
 
-  test('rejects a report whose result is not in the bundle', async () => {
+  test('rejects a report whose only content is a result that is not in the bundle', async () => {
     await expect(user.publishResources(buildReport([{ id: 'absent' }]))).rejects.toThrow(
       'reference=Observation/absent',
     );

@@ -1,4 +1,9 @@
-import { buildQuantity, listLabReports } from '@portal/test-support/lab-results';
+import {
+  buildCodedConcept,
+  buildQuantity,
+  listLabReports,
+  publishLabReport,
+} from '@portal/test-support/lab-results';
 import { beforeEach, expect, test } from 'vitest';
 import { createTestServer } from '../../support/test-server.ts';
 import { createLabUser } from './lab-fixtures.ts';
@@ -126,4 +131,87 @@ test('counts the flagged values of a report', async () => {
   );
 
   expect(await listLabReports(user)).toMatchObject([{ valueCount: 3, flaggedCount: 1 }]);
+});
+
+test('counts the critical values of a report', async () => {
+  await user.publishValues(
+    { interpretation: [buildCodedConcept('H')] },
+    { interpretation: [buildCodedConcept('LL')] },
+  );
+
+  expect(await listLabReports(user)).toMatchObject([{ flaggedCount: 2, criticalCount: 1 }]);
+});
+
+test('gives the values of a cancelled report no flag', async () => {
+  await publishLabReport(
+    server,
+    user.patientNumber,
+    [{ interpretation: [buildCodedConcept('HH')] }],
+    { status: 'cancelled' },
+  );
+
+  expect(await listLabReports(user)).toMatchObject([
+    { flaggedCount: 0, criticalCount: 0, values: [{ flag: null }] },
+  ]);
+});
+
+test.each([
+  [{ text: 'Above high normal' }, 'high'],
+  [{ text: 'BELOW LOW NORMAL' }, 'low'],
+  [{ text: 'HH' }, 'criticalHigh'],
+  [{ text: 'Kritik yüksek' }, 'criticalHigh'],
+  [{ coding: [{ system: 'https://lab.example/codes', code: '7', display: 'High' }] }, 'high'],
+  [{ text: 'High risk' }, null],
+])('flags the interpretation %j as %s', async (concept, flag) => {
+  expect(await user.publishValues({ interpretation: [concept] })).toMatchObject({ flag });
+});
+
+test.each([
+  [130, '70 - 100', 'high'],
+  [100, '70-100 mg/dL', 'normal'],
+  [3.4, '3,5 – 5,1', 'low'],
+  [-3, '-2 to +2', 'low'],
+  [59, '>59', 'low'],
+  [60, '>59', 'normal'],
+  [5.7, '<5.7', 'high'],
+  [5.7, '≤ 5.7', 'normal'],
+  [60, '> OR = 60', 'normal'],
+  [1.035, '1.005-1.030', 'high'],
+  [7500, '4.000 - 10.000', null],
+  [7500, '4,000 - 10,000', null],
+  [90, '3.9 - 5.6 mmol/L', null],
+  [90, '<1:40', null],
+  [90, '18-60 years: 70-100', null],
+])('flags %s with the range text "%s" as %s', async (value, text, flag) => {
+  const labValue = await user.publishValues({
+    valueQuantity: buildQuantity(value),
+    referenceRange: [{ text }],
+  });
+
+  expect(labValue).toMatchObject({ flag, rangeText: text });
+});
+
+test.each([
+  ['its text', { low: buildQuantity(59), text: '>59' }],
+  ['its comparator', { low: { ...buildQuantity(59), comparator: '>' } }],
+])('excludes a numeric limit when %s says so', async (_description, range) => {
+  const labValue = await user.publishValues({
+    valueQuantity: buildQuantity(59),
+    referenceRange: [range],
+  });
+
+  expect(labValue).toMatchObject({ flag: 'low', isRangeLowExclusive: true });
+});
+
+test('shows a second range beside the normal one', async () => {
+  const referenceRange = [
+    buildRange(70, 100),
+    { ...buildRange(80, 130), type: { text: 'Treatment' } },
+  ];
+
+  expect(await user.publishValues({ referenceRange })).toMatchObject({
+    flag: 'normal',
+    rangeHigh: 100,
+    otherRanges: ['Treatment: 80 mg/dL – 130 mg/dL'],
+  });
 });

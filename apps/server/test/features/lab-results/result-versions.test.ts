@@ -1,4 +1,5 @@
 import {
+  buildCodedConcept,
   buildObservation,
   buildQuantity,
   buildReport,
@@ -95,6 +96,43 @@ describe('amendments', () => {
     expect(await listLabReports(user)).toMatchObject([
       { name: 'Basic metabolic panel', values: [{ value: 95 }] },
     ]);
+  });
+
+  test('a correction with no category or range replaces a stored value', async () => {
+    const potassium = buildObservation({ valueQuantity: buildQuantity(4.2, 'mmol/L') });
+    await user.publishResources(buildReport([potassium]), potassium);
+
+    await user.publishResources({
+      ...potassium,
+      status: 'corrected',
+      category: undefined,
+      valueQuantity: buildQuantity(6.8, 'mmol/L'),
+      interpretation: [buildCodedConcept('HH')],
+    });
+
+    expect(await listLabReports(user)).toMatchObject([
+      { values: [{ value: 6.8, flag: 'criticalHigh' }] },
+    ]);
+  });
+
+  test('an update to a stored Observation applies in any category', async () => {
+    await user.publishResources(report, observation);
+
+    await user.publishResources({ ...correctedObservation, category: [buildCodedConcept('exam')] });
+
+    expect(await listValues()).toEqual([[95]]);
+  });
+
+  test('a correction with no category survives the later arrival of the original', async () => {
+    await user.publishResources({
+      ...correctedObservation,
+      status: 'corrected',
+      category: undefined,
+    });
+
+    await user.publishResources(report, observation);
+
+    expect(await listValues()).toEqual([[95]]);
   });
 
   test('a report replaces the standalone report of an Observation that it lists', async () => {

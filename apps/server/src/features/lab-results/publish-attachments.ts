@@ -1,0 +1,103 @@
+import { documentMimeTypeSchema, type DocumentCategory } from '@portal/contract/documents';
+import { ApiError, isTransientError } from '@portal/contract/errors';
+import type { ReportCategory } from '@portal/contract/lab-results';
+import type { Insertable } from 'kysely';
+import type { Transaction } from '../../database/database.ts';
+import type { Documents } from '../../database/tables.generated.ts';
+import { storeFile, type FileDependencies, type StoredFile } from '../../files/stored-files.ts';
+import { upsertRows } from '../../imports/upsert-rows.ts';
+import { buildDocumentSearchText } from '../documents/document-repository.ts';
+import {
+  deleteHiddenDocuments,
+  findVisibleAttachments,
+  replaceAttachments,
+  type VisibleAttachment,
+} from './lab-attachment-repository.ts';
+import type { LabResource } from './lab-resource.ts';
+import type { LabIndex } from './lab-schemas.ts';
+import type { AttachedFile } from './read-lab-attachments.ts';
+
+const DOCUMENT_CATEGORIES: Record<ReportCategory, DocumentCategory> = {
+  laboratory: 'lab',
+  pathology: 'lab',
+  genetics: 'lab',
+  imaging: 'radiology',
+  other: 'exam',
+};
+
+/** A file that is not accepted gives a warning, so that it cannot hold back the report's values. */
+async function storeAttachedFile(
+  dependencies: FileDependencies,
+  index: LabIndex,
+  { rowNumber, field, content }: AttachedFile,
+): Promise<StoredFile | undefined> {
+  if (!content) {
+    index.addWarning(
+      rowNumber,
+      field,
+      'Expected Base64 data, or the url of a Binary in the bundle',
+    );
+    return undefined;
+  }
+
+  try {
+    return await storeFile(dependencies, [content], documentMimeTypeSchema.options);
+  } catch (error) {
+    if (!(error instanceof ApiError) || isTransientError(error)) throw error;
+    index.addWarning(rowNumber, field, error.message);
+    return undefined;
+  }
+}
+
+function buildDocumentRow(
+  { facility, note, contentHash }: AttachedFile,
+  { documentId, patientId, category, date, createdAt }: VisibleAttachment,
+  file: StoredFile,
+  now: Date,
+): Insertable<Documents> {
+  const details = { category: DOCUMENT_CATEGORIES[category], date, facility, note, rxNames: [] };
+
+  return {
+    ...details,
+    ...file,
+    id: documentId,
+    patientId,
+    contentHash,
+    searchText: buildDocumentSearchText(details),
+    createdAt: createdAt ?? now.toISOString(),
+  };
+}
+
+/**
+ * Gives an attachment a hospital document for as long as a report shows it. Call it after the
+ * reports are saved. Returns the file keys to delete after the commit.
+ */
+export async function publishAttachments(
+  dependencies: FileDependencies,
+  transaction: Transaction,
+  index: LabIndex,
+  resources: LabResource[],
+): Promise<string[]> {
+  const previousDocumentIds = await replaceAttachments(transaction, resources);
+
+  const attachedFiles = resources.flatMap(({ files }) => files);
+  const attachments = await findVisibleAttachments(
+    transaction,
+    attachedFiles.map(({ documentId }) => documentId),
+  );
+
+  const documentRows: Insertable<Documents>[] = [];
+  for (const attachedFile of attachedFiles) {
+    const attachment = attachments.get(attachedFile.documentId);
+    if (!attachment) continue;
+
+    const file = attachment.file ?? (await storeAttachedFile(dependencies, index, attachedFile));
+    if (!file) continue;
+
+    documentRows.push(buildDocumentRow(attachedFile, attachment, file, dependencies.clock.now()));
+  }
+  if (documentRows.length > 0) await upsertRows(transaction, 'documents', 'id', documentRows);
+
+  const patientIds = new Set(resources.map(({ patientId }) => patientId));
+  return deleteHiddenDocuments(transaction, [...patientIds], previousDocumentIds);
+}

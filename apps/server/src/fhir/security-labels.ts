@@ -1,0 +1,7 @@
+// HL7's codes for "no disclosure to the patient", "taboo" and "very restricted". The code system is
+// ignored, because a misspelled system must not disclose a record.
+const WITHHOLDING_CODES = ['NOPAT', 'TBOO', 'V'];
+
+export function hasWithholdingLabel(labels: { code?: string }[] = []): boolean {
+  return labels.some(({ code = '' }) => WITHHOLDING_CODES.includes(code.toUpperCase()));
+}

@@ -126,7 +126,8 @@ export type DownloadGrant = z.output<typeof downloadGrantSchema>;
 const base64Schema = z
   .string()
   .overwrite((value) => value.replace(/\s+/g, ''))
-  .regex(/^[A-Za-z0-9+/]*={0,2}$/, 'Expected Base64 text');
+  .regex(/^[A-Za-z0-9+/]*={0,2}$/, 'Expected Base64 text')
+  .meta({ contentEncoding: 'base64' });
 
 const facilityDocumentImportSchema = documentDetailsSchema.extend({
   code: codeSchema,

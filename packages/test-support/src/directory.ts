@@ -19,7 +19,7 @@ export async function createHospital(server: TestBackend, overrides: Partial<Hos
     address: 'Test Caddesi 1',
     latitude: 39.9,
     longitude: 32.86,
-    phone: '+90 312 000 00 00',
+    phone: '+903120000000',
     ...overrides,
   };
 

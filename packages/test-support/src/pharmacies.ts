@@ -15,7 +15,7 @@ export async function createPharmacy(server: TestBackend, overrides: Partial<Pha
     city: 'Ankara',
     district: 'Çankaya',
     address: 'Test Sokak 2',
-    phone: '+90 312 000 00 10',
+    phone: '+903120000010',
     latitude: 39.9,
     longitude: 32.86,
     dutyDate: start.date,

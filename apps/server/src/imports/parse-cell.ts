@@ -8,11 +8,13 @@ import {
   parseNumberCell,
 } from './parse-number-cell.ts';
 import { parseTimeCell } from './parse-time-cell.ts';
+import { MAX_CELL_LENGTH } from './raw-table.ts';
 
 /** The part of a field's JSON Schema that decides how its cells are read. */
 export interface CellSchema {
   type?: string;
   format?: string;
+  contentEncoding?: string;
   enum?: string[];
 }
 
@@ -61,6 +63,9 @@ export function parseCell(text: string, options: CellOptions): unknown {
   // The field's schema decides whether it may be empty.
   if (text === '') return text;
   if (FORMULA_ERROR_PATTERN.test(text)) throw new CellError(text, 'is a spreadsheet formula error');
+  if (schema.contentEncoding === 'base64') return text;
+  if (text.length > MAX_CELL_LENGTH)
+    throw new CellError(text, `exceeds ${MAX_CELL_LENGTH} characters`);
 
   if (schema.enum) return parseEnumCell(text, schema.enum);
   if (schema.format === 'date') return parseDateCell(text, options);

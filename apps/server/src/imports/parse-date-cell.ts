@@ -101,7 +101,9 @@ function readDateParts(
   }
 
   const parts = LOCALE_DEPENDENT_DATE_PATTERN.exec(dateText)?.groups;
-  if (!parts) throw new CellError(text, `is not a date; ${FORMAT_ADVICE}`);
+  if (!parts) {
+    throw new CellError(text, `is not a date; format the column as a date, or ${FORMAT_ADVICE}`);
+  }
 
   const { first, second, year } = parts;
   const order = findCellDateOrder(dateText) ?? columnOrder;

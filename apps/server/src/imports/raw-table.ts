@@ -3,6 +3,9 @@ import { MAX_IMPORT_ROW_COUNT } from '@portal/contract/import-route';
 
 export const MAX_COLUMN_COUNT = 200;
 
+/** Applies to every field except a file's content. */
+export const MAX_CELL_LENGTH = 200_000;
+
 export interface RawRow {
   rowNumber: number;
   /** The text of a cell or a JSON value, by field. An empty cell is `''`; an omitted field has no key. */

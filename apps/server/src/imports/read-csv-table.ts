@@ -13,9 +13,12 @@ import {
 } from './table-header.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const SEPARATORS = new Set([...DELIMITERS, '"']);
 
 // A spreadsheet can save every row of its grid, and most of them are empty.
-const MAX_ROW_NUMBER = 1_048_576;
+const MAX_LINE_COUNT = 1_048_576;
+const MAX_SEPARATORS_PER_LINE = 100_000;
+const MAX_HEADER_SEARCH_LENGTH = 1_000_000;
 
 // The fast mode splits the whole text into an array of lines.
 const PARSE_OPTIONS = { newline: '\n', fastMode: false } as const;
@@ -32,6 +35,33 @@ function decodeText(bytes: Buffer, charset: string): string {
       'invalid_import',
       `The file is not ${encoding} text; save it as "CSV UTF-8", or send its Content-Type, such as "text/csv; charset=windows-1254"`,
     );
+  }
+}
+
+/** The parser allocates memory for each separator before it returns the row. */
+function assertBoundedLines(text: string): void {
+  let lineNumber = 1;
+  let separatorCount = 0;
+
+  for (let index = 0; index < text.length; index += 1) {
+    const character = text.charAt(index);
+
+    if (character === '\n' || (character === '\r' && text[index + 1] !== '\n')) {
+      lineNumber += 1;
+      separatorCount = 0;
+    } else if (SEPARATORS.has(character)) {
+      separatorCount += 1;
+    }
+
+    if (lineNumber > MAX_LINE_COUNT) {
+      throw new ApiError('payload_too_large', `The file exceeds ${MAX_LINE_COUNT} lines`);
+    }
+    if (separatorCount > MAX_SEPARATORS_PER_LINE) {
+      throw new ApiError(
+        'payload_too_large',
+        `Line ${lineNumber} exceeds ${MAX_SEPARATORS_PER_LINE} delimiters and quotes`,
+      );
+    }
   }
 }
 
@@ -65,8 +95,12 @@ function describeExtraCells(
 }
 
 export function readCsvTable(bytes: Buffer, charset: string, fields: ImportField[]): RawTable {
-  const text = decodeText(bytes, charset).trimEnd().replace(/\r\n?/g, '\n');
-  const header = findCsvHeader(text, fields);
+  const decodedText = decodeText(bytes, charset).trimEnd();
+  if (decodedText === '') throw new ApiError('invalid_import', 'The file is empty');
+  assertBoundedLines(decodedText);
+
+  const text = decodedText.replace(/\r\n?/g, '\n');
+  const header = findCsvHeader(text.slice(0, MAX_HEADER_SEARCH_LENGTH), fields);
   assertValidHeader(header, fields);
 
   const rows: RawRow[] = [];
@@ -76,12 +110,6 @@ export function readCsvTable(bytes: Buffer, charset: string, fields: ImportField
     rowNumber += 1;
     if (syntaxError)
       throw new ApiError('invalid_import', `Row ${rowNumber}: ${syntaxError.message}`);
-    if (rowNumber > MAX_ROW_NUMBER) {
-      throw new ApiError(
-        'payload_too_large',
-        `The file exceeds ${MAX_ROW_NUMBER} rows, including empty ones`,
-      );
-    }
 
     const row = readDataRow(cells, rowNumber, header);
     if (row) rows.push({ ...row, shapeError: describeExtraCells(cells, header) });

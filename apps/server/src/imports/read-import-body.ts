@@ -1,29 +1,30 @@
 import { setImmediate } from 'node:timers/promises';
 import { deserialize } from 'node:v8';
+import { MINUTE_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
 import { IMPORT_MEDIA_TYPES, type ImportRouteDefinition } from '@portal/contract/import-route';
 import type { z } from 'zod';
 import type { PartialRow } from './import-row.ts';
 import type { ImportTask, ImportTaskResult } from './import-worker.ts';
-import { isHeapLimitError, WorkerThread } from './worker-thread.ts';
+import { isTaskLimitError, WorkerThread } from './worker-thread.ts';
 
-const MAX_HEAP_MEGABYTES = 256;
+const LIMITS = { heapMegabytes: 256, timeoutMs: MINUTE_MS };
 
 // One per process, so that its heap limit also bounds concurrent imports. It keeps no state.
 const importThread = new WorkerThread<ImportTask, ImportTaskResult>(
   new URL('./import-worker.ts', import.meta.url),
-  MAX_HEAP_MEGABYTES,
+  LIMITS,
 );
 
 async function runImportTask(task: ImportTask): Promise<ImportTaskResult> {
   try {
     return await importThread.runTask(task);
   } catch (error) {
-    if (!isHeapLimitError(error)) throw error;
+    if (!isTaskLimitError(error)) throw error;
 
     throw new ApiError(
       'payload_too_large',
-      `Reading the file needs more than ${MAX_HEAP_MEGABYTES} MB of memory; split it, and delete any cells far outside the table`,
+      `Reading the file needs more than ${LIMITS.heapMegabytes} MB of memory or ${LIMITS.timeoutMs} ms; split it, and delete any cells far outside the table`,
     );
   }
 }

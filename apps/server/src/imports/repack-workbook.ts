@@ -1,9 +1,9 @@
-import { buffer } from 'node:stream/consumers';
 import { ApiError } from '@portal/contract/errors';
 import { zipSync } from 'fflate';
 import yauzl from 'yauzl';
 
-const MAX_UNCOMPRESSED_BYTES = 80 * 1024 * 1024;
+const MAX_UNCOMPRESSED_BYTES = 64 * 1024 * 1024;
+const MAX_TEXT_BYTES = 1_000_000;
 
 // Maps each byte to one character and back, so that editing the ASCII markup keeps all other bytes.
 const BYTE_ENCODING = 'latin1';
@@ -16,10 +16,13 @@ const ZERO_PADDED_FORMAT_PATTERN = /<numFmt numFmtId="(\d+)" formatCode="(0{2,20
 const UNCALCULATED_CELL_PATTERN =
   /<c r="(\w+)"(?![^<>]*t="str")[^<>]*><f[^<]*(?:<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/;
 
-/** Returns the XML of each part by its path. */
-async function extractParts(bytes: Buffer): Promise<Map<string, string>> {
+/** A cell with content beyond column ZZ or row 199,999. */
+const DISTANT_CELL_PATTERN = /<c r="([A-Z]{3,}\d+|[A-Z]+(?:[2-9]\d{5}|\d{7,}))"[^<>/]*>/;
+
+/** Returns the content of each XML part by its path. */
+async function extractParts(bytes: Buffer): Promise<Map<string, Buffer>> {
   const zipFile = await yauzl.fromBufferPromise(bytes, { validateEntrySizes: true });
-  const xmlByPath = new Map<string, string>();
+  const contentByPath = new Map<string, Buffer>();
   let uncompressedBytes = 0;
 
   for await (const entry of zipFile.eachEntry()) {
@@ -33,10 +36,10 @@ async function extractParts(bytes: Buffer): Promise<Map<string, string>> {
       );
     }
 
-    const content = await buffer(await zipFile.openReadStreamPromise(entry));
-    xmlByPath.set(entry.fileName, content.toString(BYTE_ENCODING));
+    const stream = await zipFile.openReadStreamPromise(entry);
+    contentByPath.set(entry.fileName, Buffer.concat((await stream.toArray()) as Buffer[]));
   }
-  return xmlByPath;
+  return contentByPath;
 }
 
 /** Returns a digit count by style index: 6 for the number format `000000`, and 0 without padding. */
@@ -60,6 +63,26 @@ function addLeadingZeros(xml: string, paddedLengths: number[]): string {
     (_cell, startTags: string, styleIndex: string, digits: string) =>
       startTags + digits.padStart(paddedLengths[Number(styleIndex)] ?? 0, '0'),
   );
+}
+
+/** The parsing time of read-excel-file grows faster than the length of a text. */
+function assertNoLongText(xml: string): void {
+  for (let index = 0; index < xml.length - MAX_TEXT_BYTES; index += MAX_TEXT_BYTES) {
+    if (!xml.slice(index, index + MAX_TEXT_BYTES).includes('<')) {
+      throw new ApiError('payload_too_large', `A cell exceeds ${MAX_TEXT_BYTES} bytes`);
+    }
+  }
+}
+
+/** read-excel-file allocates the whole rectangle from A1 to the last cell. */
+function assertNoDistantCell(xml: string): void {
+  const [, cellAddress] = DISTANT_CELL_PATTERN.exec(xml) ?? [];
+  if (cellAddress) {
+    throw new ApiError(
+      'payload_too_large',
+      `Cell ${cellAddress} is beyond the row or column limit of an import; delete it or split the file`,
+    );
+  }
 }
 
 /**
@@ -87,12 +110,18 @@ function correctPart(xml: string, paddedLengths: number[]): string {
  * read-excel-file reads the local headers, which can describe other content.
  */
 export async function repackWorkbook(bytes: Buffer): Promise<Buffer> {
-  const xmlByPath = await extractParts(bytes);
-  const paddedLengths = listPaddedLengths(xmlByPath.get('xl/styles.xml') ?? '');
+  const contentByPath = await extractParts(bytes);
+  const paddedLengths = listPaddedLengths(
+    contentByPath.get('xl/styles.xml')?.toString(BYTE_ENCODING) ?? '',
+  );
 
-  const contentByPath: Record<string, Buffer> = {};
-  for (const [path, xml] of xmlByPath) {
-    contentByPath[path] = Buffer.from(correctPart(xml, paddedLengths), BYTE_ENCODING);
+  for (const [path, content] of contentByPath) {
+    const xml = content.toString(BYTE_ENCODING);
+    assertNoLongText(xml);
+    assertNoDistantCell(xml);
+
+    const correctedXml = correctPart(xml, paddedLengths);
+    if (correctedXml !== xml) contentByPath.set(path, Buffer.from(correctedXml, BYTE_ENCODING));
   }
-  return Buffer.from(zipSync(contentByPath, { level: 0 }).buffer);
+  return Buffer.from(zipSync(Object.fromEntries(contentByPath), { level: 0 }).buffer);
 }

@@ -10,12 +10,16 @@ import {
 } from './import-row.ts';
 import { parseCell, type CellOptions } from './parse-cell.ts';
 import { findDateOrder } from './parse-date-cell.ts';
-import type { RawRow, RawTable } from './raw-table.ts';
+import { MAX_CELL_LENGTH, type RawRow, type RawTable } from './raw-table.ts';
 
 const MAX_MESSAGE_LENGTH = 300;
 
 type Column = ImportField & CellOptions;
 type Item = Record<string, unknown>;
+
+function isParsableText(value: unknown): value is string {
+  return typeof value === 'string' && value.length <= MAX_CELL_LENGTH;
+}
 
 function buildColumn(importField: ImportField, { format, rows }: RawTable): Column {
   const { field, schema } = importField;
@@ -24,7 +28,7 @@ function buildColumn(importField: ImportField, { format, rows }: RawTable): Colu
   return {
     ...importField,
     hasUntypedCells: format === 'csv',
-    dateOrder: findDateOrder(dateCells.filter((cell) => typeof cell === 'string')),
+    dateOrder: findDateOrder(dateCells.filter(isParsableText)),
     // Living patients were born in both 1926 and 2026.
     requiresFullYear: field === 'birthDate',
   };

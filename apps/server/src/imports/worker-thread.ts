@@ -3,26 +3,38 @@ import { Worker } from 'node:worker_threads';
 import { MINUTE_MS } from '@portal/contract/durations';
 
 const IDLE_TIMEOUT_MS = MINUTE_MS;
+const YOUNG_GENERATION_MEGABYTES = 24;
 
-export function isHeapLimitError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
+interface TaskLimits {
+  /**
+   * Node extends a full heap by only 16 MB to stop the thread, and a larger allocation at that
+   * point aborts the process. The module must bound the size of each array and string itself.
+   */
+  heapMegabytes: number;
+  timeoutMs: number;
+}
+
+/** True when `runTask` failed because the task exceeded one of its `TaskLimits`. */
+export function isTaskLimitError(error: unknown): boolean {
+  const { code } = error as NodeJS.ErrnoException;
+  return code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR';
 }
 
 /**
  * Runs tasks in the module at `moduleUrl`, which responds to each message with one message. Tasks
- * run one at a time, so one that exhausts the heap fails alone. The thread starts on demand, stops
+ * run one at a time, so one that exceeds a limit fails alone. The thread starts on demand, stops
  * when idle to release its memory, and keeps the process alive only during a task.
  */
 export class WorkerThread<Task, Result> {
   readonly #moduleUrl: URL;
-  readonly #maxHeapMegabytes: number;
+  readonly #limits: TaskLimits;
   #worker: Worker | undefined;
   #idleTimer: NodeJS.Timeout | undefined;
-  #previousTask: Promise<unknown> = Promise.resolve();
+  #previousTask: Promise<void> = Promise.resolve();
 
-  constructor(moduleUrl: URL, maxHeapMegabytes: number) {
+  constructor(moduleUrl: URL, limits: TaskLimits) {
     this.#moduleUrl = moduleUrl;
-    this.#maxHeapMegabytes = maxHeapMegabytes;
+    this.#limits = limits;
   }
 
   runTask(task: Task): Promise<Result> {
@@ -35,18 +47,29 @@ export class WorkerThread<Task, Result> {
   async #sendTask(task: Task): Promise<Result> {
     clearTimeout(this.#idleTimer);
     this.#worker ??= this.#startWorker();
-    this.#worker.postMessage(task);
 
-    const [result] = (await once(this.#worker, 'message')) as [Result];
-    this.#idleTimer = setTimeout(() => this.#stopWorker(), IDLE_TIMEOUT_MS).unref();
-    return result;
+    try {
+      this.#worker.postMessage(task);
+      const signal = AbortSignal.timeout(this.#limits.timeoutMs);
+      const [result] = (await once(this.#worker, 'message', { signal })) as [Result];
+
+      this.#idleTimer = setTimeout(() => this.#stopWorker(), IDLE_TIMEOUT_MS).unref();
+      return result;
+    } catch (error) {
+      this.#stopWorker();
+      throw error;
+    }
   }
 
   #startWorker(): Worker {
     const worker = new Worker(this.#moduleUrl, {
-      resourceLimits: { maxOldGenerationSizeMb: this.#maxHeapMegabytes },
+      resourceLimits: {
+        maxOldGenerationSizeMb: this.#limits.heapMegabytes,
+        maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES,
+      },
     });
     worker.unref();
+    // An `error` event outside a task, as after its timeout, would otherwise end the process.
     worker.on('error', () => {
       if (this.#worker === worker) this.#worker = undefined;
     });

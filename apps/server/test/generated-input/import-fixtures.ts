@@ -26,6 +26,7 @@ const KNOWN_VALUES = {
   articleCode: [CODE],
   identityNumber: ['20000000001'],
   currency: ['TRY'],
+  phone: ['0216 000 00 09'],
   languages: ['tr', 'en'],
   date: [SLOT.date],
   startTime: [SLOT.startTime],

@@ -75,6 +75,7 @@ test.each([
     'doctorCode,date,startTime,kind\nD1,2027-01-15,09:00,video',
     'endTime: The column or key is missing',
   ],
+  ['no content', '\n', 'The file is empty'],
   ['a repeated column', `${HEADER},Date`, 'more than one date column'],
   [
     'an unquoted delimiter',

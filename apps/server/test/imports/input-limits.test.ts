@@ -18,10 +18,16 @@ test('imports one row that 10 million line breaks follow', async () => {
   expect(body).toEqual({ rowCount: 1, ignoredFields: [] });
 });
 
-test('refuses more empty rows than a spreadsheet can have', async () => {
-  const { body } = await importCsv(server, 'patients', HEADER + '\n'.repeat(1_100_000) + ROW);
+test.each([
+  ['line feeds', '\n', 'exceeds 1048576 lines'],
+  ['carriage returns', '\r', 'exceeds 1048576 lines'],
+  ['delimiters', ',', 'Line 2 exceeds 100000 delimiters'],
+  ['stray quotes', '"a', 'Line 2 exceeds 100000 delimiters and quotes'],
+  ['words', 'a ', 'exceeds 200000 characters'],
+])('refuses a row after 10 MB of %s', async (_name, filler, expectedMessage) => {
+  const { body } = await importCsv(server, 'patients', HEADER.padEnd(10_000_000, filler) + ROW);
 
-  expect(body.message).toContain('exceeds 1048576 rows');
+  expect(body.message).toContain(expectedMessage);
 });
 
 test.each(['patients', 'fhir-bundles'])(

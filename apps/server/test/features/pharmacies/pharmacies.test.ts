@@ -111,7 +111,7 @@ test("does not log the user's position", async () => {
 test('an import replaces the duty with the same code and dutyDate', async () => {
   const pharmacy = await createPharmacy(server, { note: 'Until midnight' });
 
-  await createPharmacy(server, { ...pharmacy, name: 'Renamed', note: undefined });
+  await createPharmacy(server, { ...pharmacy, name: 'Renamed', note: null });
 
   expect(await searchPharmacies()).toMatchObject([{ name: 'Renamed', note: null }]);
 });

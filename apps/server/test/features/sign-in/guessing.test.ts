@@ -1,4 +1,3 @@
-import { routes } from '@portal/contract/route-table';
 import {
   createContact,
   createEmailAddress,
@@ -11,16 +10,10 @@ import { describe, expect, test } from 'vitest';
 import { credentialCleanupJob } from '../../../src/features/sign-in/sign-in-jobs.ts';
 import { countOutcomes } from '../../support/request-outcomes.ts';
 import { createTestServer } from '../../support/test-server.ts';
+import { createSignInRequests } from './sign-in-requests.ts';
 
 const server = await createTestServer();
-
-function sendCodeRequest(body) {
-  return server.publicApi.callRoute(routes.requestSignInCode, { body });
-}
-
-function submitCode(body) {
-  return server.publicApi.callRoute(routes.createSession, { body });
-}
+const { sendCodeRequest, submitCode } = createSignInRequests(server);
 
 function repeatRequest(requestCount: number, sendRequest) {
   return countOutcomes(Array.from({ length: requestCount }, sendRequest));

@@ -10,16 +10,10 @@ import {
 import { expect, test } from 'vitest';
 import { countOutcomes } from '../../support/request-outcomes.ts';
 import { createTestServer } from '../../support/test-server.ts';
+import { createSignInRequests } from './sign-in-requests.ts';
 
 const server = await createTestServer();
-
-function sendCodeRequest(body) {
-  return server.publicApi.callRoute(routes.requestSignInCode, { body });
-}
-
-function submitCode(body) {
-  return server.publicApi.callRoute(routes.createSession, { body });
-}
+const { sendCodeRequest, submitCode } = createSignInRequests(server);
 
 function submitIncorrectCodes({ challengeId, verificationCode }, attemptCount: number) {
   const incorrectCode = createIncorrectCode(verificationCode);

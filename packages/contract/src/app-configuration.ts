@@ -13,7 +13,6 @@ export const appConfigurationSchema = z.object({
     .describe('The calling code of a number typed without one, as digits: 90 for +90.'),
   serverTime: instantSchema.describe('Lets the app correct a phone clock that is fast.'),
 });
-export type AppConfiguration = z.infer<typeof appConfigurationSchema>;
 
 export const appConfigurationRoutes = {
   getAppConfiguration: defineRoute({

@@ -9,7 +9,7 @@ export const unitPreferencesSchema = z.object({
 });
 export type UnitPreferences = z.infer<typeof unitPreferencesSchema>;
 
-export const unitChangesSchema = unitPreferencesSchema.partial();
+const unitChangesSchema = unitPreferencesSchema.partial();
 export type UnitChanges = z.infer<typeof unitChangesSchema>;
 
 export const DEFAULT_UNIT_PREFERENCES: UnitPreferences = {

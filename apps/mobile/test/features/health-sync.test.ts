@@ -1,6 +1,7 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@portal/contract/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@portal/contract/durations';
 import { getHospitalDateTime } from '@portal/test-support/hospital-time';
 import { listIndicatorEntries, listIndicatorValues } from '@portal/test-support/indicators';
+import { waitFor } from '@testing-library/react-native';
 import { HealthSync } from '../../src/features/health-sync/health-sync';
 import { createAccountServices } from '../support/account-services';
 
@@ -159,6 +160,17 @@ test('counts an invalid sample and imports the rest', async () => {
   await sync.runSync();
 
   expect(sync.store.getSnapshot().checkpoint).toMatchObject({ importedCount: 1, skippedCount: 1 });
+});
+
+test('imports a sample from a fast phone clock once the server accepts its time', async () => {
+  services.device.clock.advanceTime(10 * MINUTE_MS);
+  // The server accepts a time that is at most 5 minutes ahead.
+  writeSample('weight', { ageMs: -(5 * MINUTE_MS + SECOND_MS), value: 81 });
+
+  await waitFor(async () => {
+    await sync.runSync();
+    expect(await listIndicatorValues(user, 'weight')).toEqual([81]);
+  });
 });
 
 test("stores the platform's step total once as it grows during the day", async () => {

@@ -1,4 +1,4 @@
-import { roundIndicatorValue } from '@portal/contract/indicator-rules';
+import { isFutureMeasurement, roundIndicatorValue } from '@portal/contract/indicator-rules';
 import type { HealthSample } from '@portal/contract/indicators';
 import { routes } from '@portal/contract/route-table';
 import type { Clock } from '../../ports/clock';
@@ -63,6 +63,23 @@ async function deleteSupersededSamples(
   }
 }
 
+/** True when a sample's time is in the future on the server's clock, but not on the phone's. */
+async function hasFastClockSample(
+  { api, clock }: SyncContext,
+  samples: HealthSample[],
+  uploadStartMs: number,
+): Promise<boolean> {
+  const { serverTime } = await api.callRoute(routes.getAppConfiguration, {});
+  const elapsedMs = clock.now().getTime() - uploadStartMs;
+  const serverUploadTime = new Date(Date.parse(serverTime) - elapsedMs);
+
+  return samples.some(
+    ({ measuredAt }) =>
+      isFutureMeasurement(measuredAt, serverUploadTime) &&
+      !isFutureMeasurement(measuredAt, clock.now()),
+  );
+}
+
 /** Reads one page of `type` and uploads it. */
 export async function syncSamplePage(
   context: SyncContext,
@@ -77,13 +94,21 @@ export async function syncSamplePage(
   });
   const importState = advanceImport(context, checkpoint.imports[type], page);
 
+  const samples = page.samples.map((sample) => convertToHealthSample(type, sample, clock));
+  const uploadStartMs = clock.now().getTime();
   const nextCheckpoint = await uploadChanges(context, checkpoint, {
-    samples: page.samples.map((sample) => convertToHealthSample(type, sample, clock)),
+    samples,
     deletedExternalIds: page.deletedExternalIds,
     importId: importState.importId,
   });
 
   if (!page.hasMore) {
+    // The server will accept such a sample later, so the next sync reads this page again.
+    const { skippedCount } = checkpoint;
+    const hasSkippedSample = nextCheckpoint.skippedCount > skippedCount;
+    if (hasSkippedSample && (await hasFastClockSample(context, samples, uploadStartMs)))
+      return { checkpoint: { ...nextCheckpoint, skippedCount }, hasMore: false };
+
     await deleteSupersededSamples(context, type, importState);
     importState.supersededImportIds = [];
   }

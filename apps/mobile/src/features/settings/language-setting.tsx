@@ -1,6 +1,7 @@
-import type { Language } from '@portal/contract/fields';
+import { languageSchema, type Language } from '@portal/contract/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LANGUAGE_NAMES } from '../../i18n/language-names';
 import { useLanguage } from '../../i18n/language-provider';
 import { Card } from '../../ui/card';
 import { ChipGroup, type ChoiceOption } from '../../ui/choices';
@@ -8,11 +9,10 @@ import { FieldFrame } from '../../ui/forms/field-frame';
 import { ErrorNotice } from '../../ui/notice';
 import { useSaveLanguage } from '../account/account-queries';
 
-// Each name is in its own language, so that a user finds it whatever the current language is.
-const LANGUAGE_OPTIONS: ChoiceOption<Language>[] = [
-  { value: 'en', label: 'English' },
-  { value: 'tr', label: 'Türkçe' },
-];
+const LANGUAGE_OPTIONS: ChoiceOption<Language>[] = languageSchema.options.map((value) => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
 
 export function LanguageSetting(): ReactNode {
   const { t } = useTranslation();

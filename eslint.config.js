@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -6,6 +7,21 @@ import tseslint from 'typescript-eslint';
 const TEST_FILES = ['**/test/**', 'e2e/**', 'packages/test-support/**'];
 const HERMES_FILES = ['apps/mobile/{src,dev}/**', 'packages/{contract,video-call}/src/**'];
 const HERMES_MESSAGE = 'Hermes does not implement this, although Node does.';
+
+const TABLE_TYPES_FILE = `${import.meta.dirname}/apps/server/src/database/tables.generated.ts`;
+const WILDCARD_MESSAGE =
+  'List the columns. A prepared statement with * fails after a migration adds a column.';
+
+/** Returns a regular expression group that matches the SQL name of any table. */
+function buildTableNamePattern() {
+  const [, tableList] = readFileSync(TABLE_TYPES_FILE, 'utf8').split('export interface DB');
+  const camelCaseNames = tableList.match(/\w+(?=:)/g).join('|');
+
+  return `(${camelCaseNames.replace(/[A-Z]/g, '_$&').toLowerCase()})`;
+}
+
+const TABLE_NAME_PATTERN = buildTableNamePattern();
+const SQL_WILDCARD_PATTERN = String.raw`returning\s+\*|\b${TABLE_NAME_PATTERN}\.\*|\*\s+from\s+${TABLE_NAME_PATTERN}\b`;
 
 export default defineConfig(
   globalIgnores([
@@ -37,6 +53,23 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['apps/server/src/**'],
+    ignores: ['apps/server/src/database/migrations/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[property.name=/^(selectAll|returningAll)$/]',
+          message: WILDCARD_MESSAGE,
+        },
+        {
+          selector: `TemplateElement[value.raw=/${SQL_WILDCARD_PATTERN}/]`,
+          message: WILDCARD_MESSAGE,
+        },
+      ],
     },
   },
   {

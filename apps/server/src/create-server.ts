@@ -32,39 +32,45 @@ import { Router } from './http/router.ts';
 import { registerNotificationRoutes } from './notifications/notification-routes.ts';
 import type { ServerDependencies } from './server-dependencies.ts';
 
+const FEATURE_ROUTES = [
+  registerReadinessRoutes,
+  registerAppConfigurationRoutes,
+  registerSignInRoutes,
+  registerAccountRoutes,
+  registerAccountDeletionRoutes,
+  registerFamilyRoutes,
+  registerPatientRoutes,
+  registerDirectoryRoutes,
+  registerSlotRoutes,
+  registerAppointmentRoutes,
+  registerAttendanceRoutes,
+  registerVideoCallRoutes,
+  registerSharingRoutes,
+  registerHomeRoutes,
+  registerVisitRoutes,
+  registerDocumentRoutes,
+  registerLabResultRoutes,
+  registerIndicatorRoutes,
+  registerUnitPreferenceRoutes,
+  registerTimelineRoutes,
+  registerRecordExportRoutes,
+  registerHomeCareRoutes,
+  registerPaymentRoutes,
+  registerNotificationRoutes,
+  registerPharmacyRoutes,
+  registerLibraryRoutes,
+  registerQuizRoutes,
+  registerLiveEventRoutes,
+  registerEventFeedRoutes,
+];
+
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const server = await createHttpServer(dependencies);
-  const router = new Router(server, dependencies);
 
-  registerReadinessRoutes(router, dependencies);
-  registerAppConfigurationRoutes(router, dependencies);
-  registerSignInRoutes(router, dependencies);
-  registerAccountRoutes(router, dependencies);
-  registerAccountDeletionRoutes(router, dependencies);
-  registerFamilyRoutes(router, dependencies);
-  registerPatientRoutes(router, dependencies);
-  registerDirectoryRoutes(router, dependencies);
-  registerSlotRoutes(router, dependencies);
-  registerAppointmentRoutes(router, dependencies);
-  registerAttendanceRoutes(router, dependencies);
-  registerVideoCallRoutes(router, dependencies);
-  registerSharingRoutes(router, dependencies);
-  registerHomeRoutes(router, dependencies);
-  registerVisitRoutes(router, dependencies);
-  registerDocumentRoutes(router, dependencies);
-  registerLabResultRoutes(router, dependencies);
-  registerIndicatorRoutes(router, dependencies);
-  registerUnitPreferenceRoutes(router, dependencies);
-  registerTimelineRoutes(router, dependencies);
-  registerRecordExportRoutes(router, dependencies);
-  registerHomeCareRoutes(router, dependencies);
-  registerPaymentRoutes(router, dependencies);
-  registerNotificationRoutes(router, dependencies);
-  registerPharmacyRoutes(router, dependencies);
-  registerLibraryRoutes(router, dependencies);
-  registerQuizRoutes(router, dependencies);
-  registerLiveEventRoutes(router, dependencies);
-  registerEventFeedRoutes(router, dependencies);
+  // Each router has its own limit on database reads, so a blocked feature cannot stop the others.
+  for (const registerRoutes of FEATURE_ROUTES) {
+    registerRoutes(new Router(server, dependencies), dependencies);
+  }
 
   return server;
 }

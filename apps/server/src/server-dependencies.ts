@@ -28,6 +28,8 @@ export interface EntryPointDependencies {
 
 export interface ServerDependencies extends EntryPointDependencies {
   database: Database;
+  /** A separate pool for the long transactions of exports. */
+  exportDatabase: Database;
   databaseListener: DatabaseListener;
   jobQueue: JobQueue;
   sessionLoader: SessionLoader;

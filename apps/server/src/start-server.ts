@@ -3,7 +3,7 @@ import type { Clock as JobClock } from 'pg-boss';
 import { createSessionLoader } from './access/session-loader.ts';
 import { createSessionTokens } from './access/session-tokens.ts';
 import { createServer } from './create-server.ts';
-import { createDatabase } from './database/database.ts';
+import { createDatabase, EXPORT_POOL_SIZE } from './database/database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { DatabaseListener } from './events/database-listener.ts';
 import { pairStorage } from './files/storage-identity.ts';
@@ -41,11 +41,13 @@ export async function startServer(
     throw error;
   }
 
+  const exportDatabase = createDatabase(configuration, logger, EXPORT_POOL_SIZE);
   const databaseListener = new DatabaseListener(configuration.DATABASE_URL, logger);
   const jobQueue = new JobQueue(configuration, logger, jobClock);
   const dependencies = {
     ...entryPointDependencies,
     database,
+    exportDatabase,
     databaseListener,
     jobQueue,
     sessionLoader: createSessionLoader(database, clock),
@@ -65,6 +67,7 @@ export async function startServer(
     stop: async () => {
       await server.close();
       await Promise.all([databaseListener.stop(), jobQueue.stop()]);
+      await exportDatabase.destroy();
       await database.destroy();
     },
   };

@@ -2,7 +2,21 @@ import { z } from 'zod';
 import { languageSchema, profileParamsSchema } from './fields.ts';
 import { defineRoute } from './route.ts';
 
+const csvQuerySchema = z.object({
+  language: languageSchema
+    .default('en')
+    .describe('Sets the labels, the delimiter and the decimal separator of the CSV file.'),
+});
+
 export const recordExportRoutes = {
+  exportRecordArchive: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/record-archive',
+    summary: "Download all of the profile's records and files (application/zip)",
+    access: 'profile',
+    params: profileParamsSchema,
+    query: csvQuerySchema,
+  }),
   exportFhirBundle: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:profileId/fhir-export',
@@ -16,10 +30,6 @@ export const recordExportRoutes = {
     summary: "Download the profile's indicator entries (text/csv)",
     access: 'profile',
     params: profileParamsSchema,
-    query: z.object({
-      language: languageSchema
-        .default('en')
-        .describe('Sets the labels, the delimiter and the decimal separator.'),
-    }),
+    query: csvQuerySchema,
   }),
 };

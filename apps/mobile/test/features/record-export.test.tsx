@@ -1,3 +1,4 @@
+import { uploadDocument } from '@portal/test-support/documents';
 import { createRelative } from '@portal/test-support/family';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
 import { createSignedInUser } from '@portal/test-support/users';
@@ -17,8 +18,29 @@ async function exportFile(device) {
   await waitFor(() => expect(device.shareSheet.shareFile).toHaveBeenCalled());
 
   const [{ uri, mimeType }] = device.shareSheet.shareFile.mock.calls[0];
-  return { mimeType, text: device.files.get(uri).toString() };
+  return { uri, mimeType, text: device.files.get(uri).toString() };
 }
+
+test("shares the archive by default, under the patient's name", async () => {
+  user = await createSignedInUser(server, { name: 'Işıl Çağ/Örnek' });
+  const device = await renderPortal({ user, initialUrl: '/export' });
+
+  expect(await exportFile(device)).toEqual({
+    uri: expect.stringContaining('isil-cag-ornek-health-archive.zip'),
+    mimeType: 'application/zip',
+    text: expect.stringContaining('appointments.json'),
+  });
+});
+
+test("account deletion offers a relative's archive", async () => {
+  const relative = await createRelative(server, user, { name: 'Kemal Örnek' });
+  const document = await uploadDocument(server, relative);
+  const device = await renderPortal({ user, initialUrl: '/settings/delete-account' });
+
+  await pressButton(/Kemal Örnek/);
+
+  expect((await exportFile(device)).text).toContain(`${document.id}.pdf`);
+});
 
 test("shares the selected relative's record as a FHIR Bundle", async () => {
   const relative = await createRelative(server, user);
@@ -27,6 +49,7 @@ test("shares the selected relative's record as a FHIR Bundle", async () => {
     initialUrl: `/export?profileId=${relative.profileId}`,
   });
   await screen.findByText(`Acting for ${relative.name}`);
+  await pressControl('radio', /For another hospital or app/);
 
   const { text } = await exportFile(device);
 
@@ -42,7 +65,7 @@ test('shares the indicators as CSV', async () => {
 
   await pressControl('radio', /Indicators only/);
 
-  expect(await exportFile(device)).toEqual({
+  expect(await exportFile(device)).toMatchObject({
     mimeType: 'text/csv',
     text: expect.stringMatching(/^Pulse,.*,72,/m),
   });
@@ -50,7 +73,11 @@ test('shares the indicators as CSV', async () => {
 
 test('reports a failed download and shares nothing', async () => {
   const device = await renderPortal({ user, initialUrl: '/export' });
-  device.network.injectFault({ method: 'GET', pathPattern: /fhir-export/, stage: 'requestLost' });
+  device.network.injectFault({
+    method: 'GET',
+    pathPattern: /record-archive/,
+    stage: 'requestLost',
+  });
 
   await pressButton('Export and share');
   await screen.findByText(/The export did not finish/);

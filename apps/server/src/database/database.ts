@@ -12,7 +12,8 @@ import { LOCK_TIMEOUT_MS } from './lock-timeout.ts';
 import { enablePreparedStatements } from './prepared-statements.ts';
 import type { DB } from './tables.generated.ts';
 
-const MAX_POOL_SIZE = 10;
+const DEFAULT_POOL_SIZE = 10;
+export const EXPORT_POOL_SIZE = 3;
 export const KEEP_ALIVE_DELAY_MS = 30 * SECOND_MS;
 export const CONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
 
@@ -34,6 +35,7 @@ function parseInstant(text: string): string {
 export function createDatabase(
   configuration: Pick<Configuration, 'DATABASE_URL' | 'TIME_ZONE'>,
   logger: Logger,
+  poolSize = DEFAULT_POOL_SIZE,
 ): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -42,7 +44,7 @@ export function createDatabase(
   const pool = new pg.Pool({
     connectionString: configuration.DATABASE_URL,
     options: `-c TimeZone=${configuration.TIME_ZONE} -c DateStyle=ISO -c jit=off -c lock_timeout=${LOCK_TIMEOUT_MS}`,
-    max: MAX_POOL_SIZE,
+    max: poolSize,
     // An idle connection stays open, because closing it discards its prepared statements.
     idleTimeoutMillis: 0,
     keepAlive: true,

@@ -17,10 +17,11 @@ import { labResultsMigration } from './migrations/012-lab-results.ts';
 import { notificationSubjectsMigration } from './migrations/013-notification-subjects.ts';
 import { actorsMigration } from './migrations/014-actors.ts';
 import { labResultDetailsMigration } from './migrations/020-lab-result-details.ts';
-import { verificationCodesMigration } from './migrations/031-verification-codes.ts';
 import { unitPreferencesMigration } from './migrations/025-unit-preferences.ts';
-import { installationMigration } from './migrations/037-installation.ts';
 import { redundantIndicatorEntriesMigration } from './migrations/028-redundant-indicator-entries.ts';
+import { verificationCodesMigration } from './migrations/031-verification-codes.ts';
+import { installationMigration } from './migrations/037-installation.ts';
+import { fileLeasesMigration } from './migrations/038-file-leases.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -51,6 +52,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '025-unit-preferences': createMigration(unitPreferencesMigration),
   '037-installation': createMigration(installationMigration),
   '028-redundant-indicator-entries': createMigration(redundantIndicatorEntriesMigration),
+  '038-file-leases': createMigration(fileLeasesMigration),
 };
 
 /**

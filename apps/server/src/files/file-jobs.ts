@@ -1,5 +1,6 @@
 import type { JobDefinition } from '../jobs/job-queue.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
+import { deleteExpiredFileLeases } from './file-lease-repository.ts';
 import { hasMatchingIdentity } from './storage-identity.ts';
 import { deleteOrphanedFiles } from './stored-files.ts';
 
@@ -15,6 +16,7 @@ export function registerFileJobs(dependencies: ServerDependencies): void {
       dependencies.logger.warn('File cleanup skipped: the storage is not paired with the database');
       return;
     }
+    await deleteExpiredFileLeases(dependencies.database, dependencies.clock.now());
     await deleteOrphanedFiles(dependencies);
   });
 }

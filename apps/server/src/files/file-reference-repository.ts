@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 
 /** Every table with a `file_key` column. Cleanup deletes a file that none of them references. */
-export const FILE_TABLES = ['documents'] as const;
+export const FILE_TABLES = ['documents', 'fileLeases'] as const;
 
 export async function listReferencedFileKeys(
   database: Database,

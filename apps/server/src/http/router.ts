@@ -25,6 +25,7 @@ import {
   type AuthorizationByAccess,
   type Credentials,
 } from '../access/authorize-request.ts';
+import { ReadLimiter } from '../database/read-limiter.ts';
 import type { PartialRow } from '../imports/import-row.ts';
 import { readImportBody } from '../imports/read-import-body.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
@@ -69,10 +70,11 @@ function buildSchema(route: RouteDefinition): FastifySchema {
   };
 }
 
-/** Binds entries of the route table to handlers, with their access check and validation. */
+/** Binds the routes of one feature to handlers, with their access check and validation. */
 export class Router {
   readonly server: FastifyInstance;
   readonly #dependencies: ServerDependencies;
+  readonly #readLimiter = new ReadLimiter();
 
   constructor(server: FastifyInstance, dependencies: ServerDependencies) {
     this.server = server;
@@ -89,17 +91,21 @@ export class Router {
       handler: async (request, reply) => {
         const { params, query, body } = request;
         const authorization = request.getDecorator<object>('authorization');
-        const output = await handler({
+        const context = {
           ...authorization,
           params,
           query,
           body,
           request,
           reply,
-        } as unknown as RouteContext<Route>);
+        } as unknown as RouteContext<Route>;
 
-        if (route.response) return output;
-        return reply.raw.headersSent ? reply : reply.code(204).send();
+        if (!route.response) {
+          await handler(context);
+          return reply.raw.headersSent ? reply : reply.code(204).send();
+        }
+        if (route.method === 'GET') return this.#readLimiter.runRead(() => handler(context));
+        return handler(context);
       },
     });
   }

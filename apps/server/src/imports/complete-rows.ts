@@ -1,8 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import type { InputError } from '@portal/contract/errors';
 import type { z } from 'zod';
-import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
+import { acquireImportLock } from '../database/advisory-lock.ts';
 import type { Transaction } from '../database/database.ts';
+import type { DB } from '../database/tables.generated.ts';
 import {
   assertNoImportErrors,
   listSchemaErrors,
@@ -16,7 +17,6 @@ import {
 
 /** The part of an `ImportRouteDefinition` that describes its records. */
 interface Collection<Item, KeyField> {
-  collection: string;
   itemSchema: z.ZodType<Item>;
   keyFields: readonly KeyField[];
 }
@@ -68,7 +68,8 @@ function mergeItem(item: Fields, omittedFields: string[], storedItem: Fields = {
  */
 export async function completeRows<Item extends Fields, KeyField extends keyof Item & string>(
   transaction: Transaction,
-  { collection, itemSchema, keyFields }: Collection<Item, KeyField>,
+  table: keyof DB,
+  { itemSchema, keyFields }: Collection<Item, KeyField>,
   partialRows: PartialRow<NoInfer<Item>, NoInfer<KeyField>>[],
   listStoredItems: (
     transaction: Transaction,
@@ -78,7 +79,7 @@ export async function completeRows<Item extends Fields, KeyField extends keyof I
   await assertUniqueKeys(partialRows, keyFields);
 
   // Otherwise a value that is read here could overwrite the change of a concurrent import.
-  await acquireAdvisoryLock(transaction, `import:${collection}`);
+  await acquireImportLock(transaction, table);
 
   const rows: ImportRow<Item>[] = [];
   const errors: InputError[] = [];

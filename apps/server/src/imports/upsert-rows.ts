@@ -1,5 +1,5 @@
 import { sql, type Insertable } from 'kysely';
-import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
+import { acquireImportLock } from '../database/advisory-lock.ts';
 import type { Transaction } from '../database/database.ts';
 import type { DB } from '../database/tables.generated.ts';
 import { splitIntoBatches } from './import-row.ts';
@@ -20,7 +20,7 @@ export async function upsertRows<Table extends keyof DB>(
   );
 
   // Two imports that lock the same rows in different orders would deadlock.
-  await acquireAdvisoryLock(transaction, `import:${table}`);
+  await acquireImportLock(transaction, table);
 
   for (const batch of splitIntoBatches(rows)) {
     const tuples = batch.map((row) => sql`(${sql.join(columns.map((column) => row[column]))})`);

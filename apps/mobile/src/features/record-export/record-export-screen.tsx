@@ -1,6 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileHeart from 'lucide-react-native/icons/file-heart';
+import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Share from 'lucide-react-native/icons/share';
 import Sheet from 'lucide-react-native/icons/sheet';
 import { useState, type ReactNode } from 'react';
@@ -18,6 +19,7 @@ import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
 import { useRecordExport, type ExportFormat } from './record-export-queries';
 
 const FORMAT_OPTIONS: { format: ExportFormat; icon: IconComponent }[] = [
+  { format: 'archive', icon: FolderArchive },
   { format: 'fhir', icon: FileHeart },
   { format: 'csv', icon: Sheet },
 ];
@@ -45,7 +47,7 @@ function ExportActions({ format }: { format: ExportFormat }): ReactNode {
 export function RecordExportScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useSelectedProfile();
-  const [selectedFormat, setSelectedFormat] = useState<ExportFormat>('fhir');
+  const [selectedFormat, setSelectedFormat] = useState<ExportFormat>('archive');
 
   return (
     <Screen

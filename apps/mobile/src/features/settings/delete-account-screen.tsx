@@ -1,16 +1,17 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Hospital from 'lucide-react-native/icons/hospital';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
-import { AppText } from '../../ui/app-text';
+import { useProfiles } from '../../session/profile-context';
+import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ErrorNotice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
 import { useDeleteAccount } from './settings-queries';
 
 const CONSEQUENCES = [
@@ -19,6 +20,30 @@ const CONSEQUENCES = [
   { name: 'data', icon: Trash },
   { name: 'hospitalRecords', icon: Hospital },
 ] as const;
+
+function ProfileExportList(): ReactNode {
+  const { t } = useTranslation();
+  const { activeProfiles, selectProfile } = useProfiles();
+
+  function openExport(profileId: string): void {
+    selectProfile(profileId);
+    openScreen('/export');
+  }
+
+  return (
+    <ListGroup>
+      {activeProfiles.map(({ id, name }) => (
+        <ListRow
+          key={id}
+          leading={<Avatar name={name} size={40} />}
+          title={name}
+          subtitle={t('settings.deletion.exportProfile')}
+          onPress={() => openExport(id)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -44,23 +69,21 @@ export function DeleteAccountScreen(): ReactNode {
         </>
       }
     >
-      <AppText variant="heading">{t('settings.deletion.heading')}</AppText>
-      <ListGroup>
-        {CONSEQUENCES.map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            title={t(`settings.deletion.${name}.title`)}
-            subtitle={t(`settings.deletion.${name}.detail`)}
-          />
-        ))}
-      </ListGroup>
-      <Button
-        variant="secondary"
-        icon={Share}
-        label={t('settings.deletion.exportFirst')}
-        onPress={() => openScreen('/export')}
-      />
+      <Section title={t('settings.deletion.exportFirst')}>
+        <ProfileExportList />
+      </Section>
+      <Section title={t('settings.deletion.heading')}>
+        <ListGroup>
+          {CONSEQUENCES.map(({ name, icon }) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`settings.deletion.${name}.title`)}
+              subtitle={t(`settings.deletion.${name}.detail`)}
+            />
+          ))}
+        </ListGroup>
+      </Section>
     </Screen>
   );
 }

@@ -5,10 +5,14 @@ export const recordExportMessages = defineMessages({
     title: 'Export',
     introduction: 'Choose what to export for {{name}}. You can then save the file or send it.',
     formats: {
+      archive: {
+        title: 'Everything',
+        description: 'All records, documents, appointments and home care, as a ZIP file.',
+        fileName: 'health-archive.zip',
+      },
       fhir: {
-        title: 'Full health record',
-        description:
-          'Visits, lab results, indicators and the list of documents, as a FHIR file for other hospitals and health apps.',
+        title: 'For another hospital or app',
+        description: 'Visits, lab results, indicators and the list of documents, as a FHIR file.',
         fileName: 'health-record.json',
       },
       csv: {
@@ -28,10 +32,14 @@ export const recordExportMessages = defineMessages({
     introduction:
       '{{name}} için dışa aktarılacak bilgileri seçin. Ardından dosyayı kaydedebilir veya gönderebilirsiniz.',
     formats: {
+      archive: {
+        title: 'Her şey',
+        description: 'Tüm kayıtlar, belgeler, randevular ve evde bakım. ZIP dosyası.',
+        fileName: 'saglik-arsivi.zip',
+      },
       fhir: {
-        title: 'Tüm sağlık kaydı',
-        description:
-          'Muayeneler, tahliller, ölçümler ve belge listesi. Diğer hastaneler ve sağlık uygulamaları için FHIR dosyası.',
+        title: 'Başka hastane veya uygulama için',
+        description: 'Muayeneler, tahliller, ölçümler ve belge listesi. FHIR dosyası.',
         fileName: 'saglik-kaydi.json',
       },
       csv: {

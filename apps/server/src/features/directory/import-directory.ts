@@ -45,6 +45,7 @@ export async function importHospitals(
   await database.transaction().execute(async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'hospitals',
       routes.importHospitals,
       partialRows,
       listStoredHospitals,
@@ -63,7 +64,13 @@ export async function importUnits(
   partialRows: PartialRow<UnitImport, 'code'>[],
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(transaction, routes.importUnits, partialRows, listStoredUnits);
+    const rows = await completeRows(
+      transaction,
+      'units',
+      routes.importUnits,
+      partialRows,
+      listStoredUnits,
+    );
 
     const resolvedRows = await resolveReferences(transaction, rows, {
       field: 'hospitalCode',
@@ -87,6 +94,7 @@ export async function importDoctors(
   await database.transaction().execute(async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'doctors',
       routes.importDoctors,
       partialRows,
       listStoredDoctors,

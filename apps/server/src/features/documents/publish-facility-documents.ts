@@ -107,6 +107,7 @@ function commitRows(
     await lockFacilityDocuments(transaction);
     const completedRows = await completeRows(
       transaction,
+      'documents',
       routes.importDocuments,
       partialRows,
       listStoredDocuments,

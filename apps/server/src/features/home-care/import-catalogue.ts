@@ -70,6 +70,7 @@ export async function importLabTests(
   await database.transaction().execute(async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'catalogueItems',
       routes.importLabTests,
       partialRows,
       listStoredLabTests,
@@ -88,6 +89,7 @@ export async function importLabPackages(
   await database.transaction().execute(async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'catalogueItems',
       routes.importLabPackages,
       partialRows,
       listStoredLabPackages,
@@ -114,6 +116,7 @@ export async function importServices(
   await database.transaction().execute(async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'catalogueItems',
       routes.importHomeCareServices,
       partialRows,
       listStoredServices,

@@ -103,7 +103,7 @@ export async function listReportDocuments(
   const documents = selectDocuments(database).where(buildVisibilityCondition('documents', profile));
 
   const { rows } = await sql<PatientDocument>`
-    select documents.* from ${REPORT_ATTACHMENTS} join ${documents} as documents on id = document_id
+    select document.* from ${REPORT_ATTACHMENTS} join ${documents} as document on id = document_id
     where report_id = ${reportId}
     order by observation_index, sort_index
   `.execute(database);

@@ -25,6 +25,7 @@ export async function importArticles(
   await database.transaction().execute(async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'articles',
       routes.importArticles,
       partialRows,
       listStoredArticles,

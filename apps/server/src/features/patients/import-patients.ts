@@ -33,6 +33,7 @@ export async function importPatients(
   await dependencies.database.transaction().execute(async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'patients',
       routes.importPatients,
       partialRows,
       listStoredPatients,

@@ -37,6 +37,7 @@ export async function importPharmacies(
   await database.transaction().execute(async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'pharmacyDuties',
       routes.importPharmacies,
       partialRows,
       listStoredDuties,

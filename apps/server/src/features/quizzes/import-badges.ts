@@ -13,6 +13,7 @@ export async function importBadges(
   await database.transaction().execute(async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'badges',
       routes.importBadges,
       partialRows,
       listStoredBadges,

@@ -103,6 +103,7 @@ export async function importQuizzes(
   await database.transaction().execute(async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'quizzes',
       routes.importQuizzes,
       partialRows,
       listStoredQuestions,

@@ -90,7 +90,7 @@ export async function insertAttemptIfAbsent(
 
   return database
     .selectFrom('quizAttempts')
-    .selectAll()
+    .select(['id', 'userId', 'quizId', 'answers', 'score', 'takenAt'])
     .where('id', '=', attempt.id)
     .executeTakeFirstOrThrow();
 }

@@ -69,7 +69,13 @@ export async function importSlots(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     // The lock that this takes also keeps a concurrent import out of the overlap check.
-    const rows = await completeRows(transaction, routes.importSlots, partialRows, listStoredSlots);
+    const rows = await completeRows(
+      transaction,
+      'slots',
+      routes.importSlots,
+      partialRows,
+      listStoredSlots,
+    );
     const slots = await convertToSlotRows(transaction, rows, configuration.TIME_ZONE);
 
     const storedSlots = await lockStoredSlots(transaction, slots);

@@ -81,6 +81,7 @@ export async function importVisits(
   await applyVisitChanges(dependencies, 'visits', partialRows, async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'visits',
       routes.importVisits,
       partialRows,
       listStoredVisits,
@@ -102,6 +103,7 @@ export async function importFollowUps(
   await applyVisitChanges(dependencies, 'followUps', partialRows, async (transaction) => {
     const rows = await completeRows(
       transaction,
+      'followUps',
       routes.importFollowUps,
       partialRows,
       listStoredFollowUps,

@@ -1,0 +1,128 @@
+// Each table of the database's catalogue must be exported and erased, or be listed here with a reason.
+import { createSignedInUser } from '@portal/test-support/users';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { ARCHIVE_SECTIONS } from '../../src/features/record-export/archive-sections.ts';
+import { createTestServer } from '../support/test-server.ts';
+
+const TABLES_WITHOUT_PERSONAL_DATA = [
+  'articles',
+  'badges',
+  'catalogue_items',
+  'doctors',
+  'hospitals',
+  'installation',
+  'kysely_migration',
+  'kysely_migration_lock',
+  'pharmacy_duties',
+  'quizzes',
+  'slots',
+  'units',
+];
+
+const REASON_BY_UNEXPORTED_TABLE = {
+  code_attempts: 'Counters that limit abuse',
+  deleted_documents: 'Only the ids of deleted records',
+  deleted_users: 'Only the ids of deleted accounts',
+  device_tokens: 'Credentials',
+  feed_events: "The back office's log of changes to exported records",
+  file_leases: 'The state of downloads in progress',
+  hourly_quotas: 'Counters that limit abuse',
+  indicator_days: 'Derived from indicator_entries',
+  indicator_tombstones: 'Only the ids of deleted records',
+  lab_attachments: 'Only ids; each file is exported as a document',
+  lab_resource_versions: 'Hashes and times that order imports',
+  patient_link_blocks: "Staff's access decisions, which protect another person",
+  sessions: 'Credentials',
+  sign_in_challenges: 'Credentials',
+  verification_codes: 'Credentials',
+};
+
+const REASON_BY_TABLE_WITHOUT_CASCADE = {
+  code_attempts: 'Counters that a job deletes when they expire',
+  deleted_users: 'Only the id, which tells a phone that its account was deleted',
+  feed_events: 'Ids and statuses that the back office has still to read',
+  file_leases: 'Only file keys; deleted when the download ends, or after a day',
+  follow_ups: "The hospital's record",
+  hourly_quotas: 'Counters that a job deletes when they expire',
+  lab_attachments: "The hospital's record",
+  lab_report_observations: "The hospital's record",
+  lab_reports: "The hospital's record",
+  lab_resource_versions: "The hospital's record",
+  lab_values: "The hospital's record",
+  patients: "The hospital's record",
+  payments: "The hospital's accounts; detached from the user",
+  sign_in_challenges: 'Deleted by phone number with the deletion request',
+  visits: "The hospital's record",
+};
+
+const server = await createTestServer();
+
+async function listTableNames(query, database = server.database) {
+  return (await query.execute(database)).rows.map(({ tableName }) => tableName);
+}
+
+async function listPersonalTablesExcept(tableNames: string[]) {
+  const allNames = await listTableNames(
+    sql`select tablename as table_name from pg_tables where schemaname = 'public'`,
+  );
+  const exceptions = [...TABLES_WITHOUT_PERSONAL_DATA, ...tableNames];
+
+  return allNames.filter((tableName) => !exceptions.includes(tableName)).toSorted();
+}
+
+/** Lists `rootTable` and each table that reaches it through foreign keys that meet `condition`. */
+function listDependentTables(rootTable: string, condition = sql`true`) {
+  return listTableNames(sql`
+    with recursive dependent_tables (table_id) as (
+      select ${rootTable}::regclass::oid
+      union
+      select conrelid from pg_constraint join dependent_tables on confrelid = table_id and ${condition}
+    )
+    select table_id::regclass::text as table_name from dependent_tables
+  `);
+}
+
+/** A transaction keeps a lock on each table that it has read, with or without rows. */
+async function listTablesReadByArchive() {
+  const { profileId, userId } = await createSignedInUser(server);
+  const profile = {
+    id: profileId,
+    ownerUserId: userId,
+    patientId: crypto.randomUUID(),
+    authorizedAt: server.clock.now(),
+  };
+
+  return server.database.transaction().execute(async (transaction) => {
+    for (const { generateText } of ARCHIVE_SECTIONS) {
+      await Array.fromAsync(generateText(transaction, profile, 'en'));
+    }
+    return listTableNames(
+      sql`select relation::regclass::text as table_name from pg_locks where pid = pg_backend_pid()`,
+      transaction,
+    );
+  });
+}
+
+test('the archive reads every table with personal data, except those with a reason', async () => {
+  const unexportedTables = await listPersonalTablesExcept(await listTablesReadByArchive());
+
+  expect(unexportedTables).toEqual(Object.keys(REASON_BY_UNEXPORTED_TABLE).toSorted());
+});
+
+test('deleting a user cascades to every table with personal data, except those with a reason', async () => {
+  const erasedTables = await listDependentTables('users', sql`confdeltype = 'c'`);
+
+  expect(await listPersonalTablesExcept(erasedTables)).toEqual(
+    Object.keys(REASON_BY_TABLE_WITHOUT_CASCADE).toSorted(),
+  );
+});
+
+test.each(['users', 'patients'])(
+  'no table that is listed without personal data references %s',
+  async (rootTable) => {
+    const tableNames = await listDependentTables(rootTable);
+
+    expect(tableNames.filter((name) => TABLES_WITHOUT_PERSONAL_DATA.includes(name))).toEqual([]);
+  },
+);

@@ -1,3 +1,4 @@
+import { routes } from '@portal/contract/route-table';
 import { createPdf } from '@portal/test-support/pdf';
 import { beforeEach, expect, test } from 'vitest';
 import { importCsv, importJson } from '../support/import-requests.ts';
@@ -125,6 +126,17 @@ async function readColumn(table, column, key = {}) {
 beforeEach(async () => {
   for (const [collection, key, fields] of RECORDS)
     await publishItem(collection, { ...key, ...fields });
+});
+
+test('RECORDS has every collection whose rows have more than a key', () => {
+  const collections = Object.values(routes)
+    .filter(
+      ({ itemSchema, keyFields }) =>
+        itemSchema && Object.keys(itemSchema.shape).length > keyFields.length,
+    )
+    .map(({ collection }) => collection);
+
+  expect(new Set(RECORDS.map(([collection]) => collection))).toEqual(new Set(collections));
 });
 
 test.each(RECORDS)(

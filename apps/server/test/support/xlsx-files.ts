@@ -18,7 +18,7 @@ export function createDateCell(date: string, epoch = '1899-12-30') {
   return { attributes: CELL_STYLES.date, xml: `<v>${dayCount}</v>` };
 }
 
-export function createTimeCell(time: string) {
+function createTimeCell(time: string) {
   const dayFraction = Date.parse(`1970-01-01T${time}Z`) / DAY_MS;
   return { attributes: CELL_STYLES.time, xml: `<v>${dayFraction}</v>` };
 }

@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <!-- Without viewport-fit=cover, a browser reports no safe area insets. -->
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+
+      body {
+        overflow: hidden;
+      }
+
+      #root {
+        display: flex;
+      }
+
+      /* A phone has one system font. In a browser, headers and SVG text would each get another. */
+      #root * {
+        font-family:
+          -apple-system, Roboto, BlinkMacSystemFont, 'Segoe UI', Arial, sans-serif !important;
+      }
+    </style>
+  </head>
+
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

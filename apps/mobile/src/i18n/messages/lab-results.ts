@@ -9,7 +9,7 @@ export const labResultsMessages = defineMessages({
       pathology: 'Pathology',
       genetics: 'Genetics',
       imaging: 'Imaging',
-      other: 'Test report',
+      other: 'Hospital report',
     },
     emptyTitle: 'No lab results yet',
     emptyMessage:
@@ -107,7 +107,7 @@ export const labResultsMessages = defineMessages({
       pathology: 'Patoloji',
       genetics: 'Genetik',
       imaging: 'Görüntüleme',
-      other: 'Tetkik raporu',
+      other: 'Hastane raporu',
     },
     emptyTitle: 'Henüz tahlil sonucu yok',
     emptyMessage:

@@ -1,4 +1,8 @@
-import { listDocuments, uploadDocument } from '@portal/test-support/documents';
+import {
+  listDocuments,
+  publishFacilityDocument,
+  uploadDocument,
+} from '@portal/test-support/documents';
 import {
   buildAttachment,
   buildCodedConcept,
@@ -220,9 +224,24 @@ describe('RTF', () => {
     expect(content.toString()).toBe('{\\rtf1 5 {\\uc1\\u181?}g}');
   });
 
+  test('can be published as a hospital document', async () => {
+    await publishFacilityDocument(server, user, { contentBase64: buildAttachment(rtf).data });
+
+    expect(await listDocuments(user)).toMatchObject([{ mimeType: 'application/rtf' }]);
+  });
+
   test('cannot be uploaded by a patient', async () => {
     await expect(uploadDocument(server, user, { content: Buffer.from(rtf) })).rejects.toMatchObject(
       { code: 'unsupported_file_type' },
     );
+  });
+});
+
+test('refuses a bundle with more than 2,000 attachments', async () => {
+  const presentedForm = Array(700).fill(buildAttachment('x'));
+  const reports = Array.from({ length: 3 }, () => buildReport([], { presentedForm }));
+
+  await expect(user.publishResources(...reports)).rejects.toMatchObject({
+    code: 'payload_too_large',
   });
 });

@@ -1,3 +1,4 @@
+import { routes } from '@portal/contract/route-table';
 import {
   buildCodedConcept,
   buildLoincConcept,
@@ -18,6 +19,17 @@ beforeEach(async () => {
 });
 
 describe('categories', () => {
+  test('gives a timeline item the category of its report', async () => {
+    await user.publishResources(buildReport([], { category: [buildCodedConcept('RAD')] }));
+
+    const { items } = await user.api.callRoute(routes.listTimeline, {
+      params: { profileId: user.profileId },
+      query: {},
+    });
+
+    expect(items).toMatchObject([{ kind: 'labReport', type: 'imaging' }]);
+  });
+
   test('imports a report and values with no category', async () => {
     await publishLabReport(server, user.patientNumber, [{ category: undefined }], {
       category: undefined,

@@ -36,8 +36,10 @@ export const profileSchema = z.object({
   birthDate: calendarDateSchema,
   consentStatus: z.enum(['pending', 'active', 'revoked']),
   consentEmail: z.string().nullable().describe("Where an adult relative's consent code goes."),
+  // The default applies to a profile list that version 1 cached.
   codeLength: codeLengthSchema
     .nullable()
+    .default(null)
     .describe('Digits in the consent code, while consent is pending.'),
   guardianUntil: calendarDateSchema.nullable().describe('The day on which a guardian link ends.'),
   revocationCause: revocationCauseSchema.nullable(),

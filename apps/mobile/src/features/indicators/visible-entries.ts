@@ -1,3 +1,4 @@
+import { getCalendarDate } from '@portal/contract/calendar-dates';
 import {
   calculateBmi,
   indicatorTypeSchema,
@@ -20,17 +21,37 @@ function convertQueuedEntry({ id, payload: input, status }: QueuedEntry): Visibl
   ];
 }
 
-/** Returns the entries latest first. The queue has the newer version of an id that is in both. */
+/** As on the server, only the largest step total of a day counts. */
+function hasLargerStepTotal(entries: VisibleEntry[], entry: VisibleEntry): boolean {
+  if (entry.type !== 'steps') return false;
+
+  return entries.some(
+    ({ type, value, measuredAt, queueStatus }) =>
+      type === 'steps' &&
+      queueStatus !== 'rejected' &&
+      value > entry.value &&
+      getCalendarDate(measuredAt) === getCalendarDate(entry.measuredAt),
+  );
+}
+
+/**
+ * Returns the entries latest first. The queue has the newer version of an id that is in both, and a
+ * queued entry is listed until the server has it.
+ */
 export function mergeEntries(
   storedEntries: IndicatorEntry[],
   queuedEntries: QueuedEntry[],
 ): VisibleEntry[] {
   const queuedIds = new Set(queuedEntries.map((entry) => entry.id));
 
-  return [
+  const entries: VisibleEntry[] = [
     ...queuedEntries.flatMap(convertQueuedEntry),
     ...storedEntries.filter((entry) => !queuedIds.has(entry.id)),
-  ].sort((first, second) => Date.parse(second.measuredAt) - Date.parse(first.measuredAt));
+  ];
+
+  return entries
+    .filter((entry) => entry.queueStatus || !hasLargerStepTotal(entries, entry))
+    .sort((first, second) => Date.parse(second.measuredAt) - Date.parse(first.measuredAt));
 }
 
 /** The BMI that the server will derive when it receives a pending weight or height. */
@@ -42,7 +63,6 @@ function derivePendingBmi(
 
   const statuses = [weight.queueStatus, height.queueStatus];
   if (!statuses.includes('pending') || statuses.includes('rejected')) return undefined;
-  if (Date.parse(height.measuredAt) > Date.parse(weight.measuredAt)) return undefined;
 
   const value = calculateBmi(weight.value, height.value);
   return { ...weight, type: 'bmi', value, source: 'derived', queueStatus: 'pending' };
@@ -56,7 +76,7 @@ export function mergeLatestEntries(
   const entries = mergeEntries(storedEntries, queuedEntries);
 
   function findLatestEntry(type: IndicatorType): VisibleEntry | undefined {
-    return entries.find((entry) => entry.type === type);
+    return entries.find((entry) => entry.type === type && !hasLargerStepTotal(entries, entry));
   }
 
   const pendingBmi = derivePendingBmi(findLatestEntry('weight'), findLatestEntry('height'));

@@ -52,7 +52,7 @@ export const indicatorsMessages = defineMessages({
     form: {
       systolicHint: 'The upper number',
       diastolicHint: 'The lower number',
-      stepsHint: 'The total for the day',
+      stepsHint: 'The total for the day. Only a day’s largest total is shown.',
       date: 'Date',
       time: 'Time',
       note: 'Note (optional)',
@@ -146,7 +146,7 @@ export const indicatorsMessages = defineMessages({
     form: {
       systolicHint: 'Üstteki sayı (12 yerine 120 yazın)',
       diastolicHint: 'Alttaki sayı (8 yerine 80 yazın)',
-      stepsHint: 'Günün toplamı',
+      stepsHint: 'Günün toplamı. Bir günün yalnızca en yüksek toplamı gösterilir.',
       date: 'Tarih',
       time: 'Saat',
       note: 'Not (isteğe bağlı)',

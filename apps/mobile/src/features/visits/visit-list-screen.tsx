@@ -1,3 +1,4 @@
+import { formatDoctorName } from '@portal/contract/directory';
 import type { FollowUp, Visit } from '@portal/contract/visits';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
@@ -6,24 +7,33 @@ import type { PagedQuery } from '../../api/use-route-query';
 import { openScreen } from '../../navigation/open-screen';
 import { startBooking } from '../../navigation/start-booking';
 import { useSelectedProfile } from '../../session/profile-context';
+import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
+import { ListGroup, ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { getVisibleData, QueryView } from '../../ui/query-view';
+import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
-import { FollowUpCard } from './follow-up-card';
-import { VisitHeading } from './visit-heading';
+import { FollowUpRow } from './follow-up-row';
 import { usePlannedFollowUps, useVisits } from './visit-queries';
 
-function VisitCard({ visit }: { visit: Visit }): ReactNode {
+function VisitRow({ visit }: { visit: Visit }): ReactNode {
+  const { formatRelativeDate } = useRelativeTime();
+
   return (
-    <Card onPress={() => openScreen(`/visits/${visit.id}`)}>
-      <VisitHeading visit={visit} />
-      <AppText numberOfLines={2}>{visit.summary}</AppText>
-    </Card>
+    <ListRow
+      {...RECORD_APPEARANCE.visit}
+      title={visit.unit.name}
+      subtitle={`${formatRelativeDate(visit.visitedAt)} · ${formatDoctorName(visit.doctor)}`}
+      onPress={() => openScreen(`/visits/${visit.id}`)}
+    >
+      <AppText variant="caption" numberOfLines={2}>
+        {visit.summary}
+      </AppText>
+    </ListRow>
   );
 }
 
@@ -34,9 +44,13 @@ function PlannedFollowUps({ query }: { query: PagedQuery<FollowUp> }): ReactNode
   return (
     <Section title={t('visits.plannedFollowUps')}>
       <QueryView query={query}>
-        {(followUps) =>
-          followUps.map((followUp) => <FollowUpCard key={followUp.id} followUp={followUp} />)
-        }
+        {(followUps) => (
+          <ListGroup>
+            {followUps.map((followUp) => (
+              <FollowUpRow key={followUp.id} followUp={followUp} />
+            ))}
+          </ListGroup>
+        )}
       </QueryView>
       {query.hasNextPage && (
         <Button
@@ -72,7 +86,8 @@ function LinkedVisitList({ title }: { title: string }): ReactNode {
           </>
         )
       }
-      renderItem={(visit) => <VisitCard visit={visit} />}
+      isGrouped
+      renderItem={(visit) => <VisitRow visit={visit} />}
       emptyState={{
         icon: Stethoscope,
         title: t('visits.emptyTitle'),

@@ -1,6 +1,5 @@
 import type { Visit } from '@portal/contract/visits';
 import { useLocalSearchParams } from 'expo-router';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
@@ -9,9 +8,10 @@ import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
+import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
-import { FollowUpCard } from './follow-up-card';
+import { FollowUpRow } from './follow-up-row';
 import { VisitHeading } from './visit-heading';
 import { useVisit } from './visit-queries';
 
@@ -38,7 +38,7 @@ function VisitDetails({ visit }: { visit: Visit }): ReactNode {
             {documents.map(({ id, category, date, note }) => (
               <ListRow
                 key={id}
-                icon={FileText}
+                {...RECORD_APPEARANCE.document}
                 title={t(`documents.categories.${category}`)}
                 subtitle={note ? `${note}\n${formatDate(date)}` : formatDate(date)}
                 onPress={() => openScreen(`/records/${id}`)}
@@ -50,9 +50,11 @@ function VisitDetails({ visit }: { visit: Visit }): ReactNode {
 
       {followUps.length > 0 && (
         <Section title={t('visits.followUps')}>
-          {followUps.map((followUp) => (
-            <FollowUpCard key={followUp.id} followUp={followUp} />
-          ))}
+          <ListGroup>
+            {followUps.map((followUp) => (
+              <FollowUpRow key={followUp.id} followUp={followUp} />
+            ))}
+          </ListGroup>
         </Section>
       )}
     </>

@@ -37,6 +37,7 @@ async function loadDevConfiguration(smtpUrl: string): Promise<Configuration> {
   return loadConfiguration({
     ...LOCAL_ENVIRONMENT,
     HOST: '0.0.0.0',
+    HELP_PHONE: '+90 850 000 00 00',
     PUBLIC_URL: `http://${HOST ?? findLocalNetworkAddress() ?? 'localhost'}:${PORT}`,
     ...process.env,
     DATABASE_URL: databaseUrl,

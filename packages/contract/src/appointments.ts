@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { doctorReferenceSchema, hospitalSchema, namedReferenceSchema } from './directory.ts';
-import { HOUR_MS } from './durations.ts';
+import { HOUR_MS, MINUTE_MS } from './durations.ts';
 import {
   createRequiredTextSchema,
   idSchema,
@@ -23,6 +23,9 @@ export const appointmentSchema = z.object({
   slotId: idSchema,
   kind: appointmentKindSchema,
   status: z.enum(['booked', 'cancelled', 'completed', 'noShow']),
+  isAttendanceUnconfirmed: z
+    .boolean()
+    .describe('True when status is completed only because the hospital reported nothing.'),
   startsAt: instantSchema,
   endsAt: instantSchema,
   callRoomId: idSchema.nullable(),
@@ -33,6 +36,14 @@ export const appointmentSchema = z.object({
   hospital: hospitalSchema,
 });
 export type Appointment = z.infer<typeof appointmentSchema>;
+
+export function isUpcomingAppointment(
+  { status, endsAt }: Pick<Appointment, 'status' | 'endsAt'>,
+  now: Date,
+): boolean {
+  const elapsedMs = now.getTime() - Date.parse(endsAt);
+  return status === 'booked' && elapsedMs < APPOINTMENT_GRACE_MINUTES * MINUTE_MS;
+}
 
 /** Also decides whether the appointment can be rescheduled. */
 export function canCancelAppointment(

@@ -7,7 +7,15 @@ export const attendanceRoutes = {
   reportAttendance: defineRoute({
     method: 'POST',
     path: '/v1/back-office/appointments/:appointmentId/attendance',
-    summary: 'Report that the patient attended; a video appointment completes when its call closes',
+    summary: "Report that the patient attended, from the appointment's day on",
+    access: 'backOffice',
+    params: z.object({ appointmentId: idSchema }),
+    response: appointmentSchema.pick({ status: true }),
+  }),
+  reportNoShow: defineRoute({
+    method: 'POST',
+    path: '/v1/back-office/appointments/:appointmentId/no-show',
+    summary: "Report that the patient did not come, from the appointment's start on",
     access: 'backOffice',
     params: z.object({ appointmentId: idSchema }),
     response: appointmentSchema.pick({ status: true }),

@@ -26,6 +26,13 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   appointment_overlap: 409,
   cancellation_closed: 409,
 
+  appointment_limit: 409,
+  doctor_appointment_limit: 409,
+  unpaid_request_limit: 409,
+  added_relative_limit: 409,
+  listed_relative_limit: 409,
+  storage_limit: 409,
+
   guardian_not_allowed: 400,
   guardian_declaration_required: 400,
   relative_email_is_own: 400,

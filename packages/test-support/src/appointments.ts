@@ -48,6 +48,20 @@ export async function createSlot(
   return slot;
 }
 
+/** Publishes `slotCount` slots, an hour apart, from 3 days ahead. */
+export async function createSlots(
+  server: TestBackend,
+  user: TestProfile,
+  { slotCount, doctor }: Pick<SlotOptions, 'doctor'> & { slotCount: number },
+): Promise<Slot[]> {
+  const slots = [];
+  for (let index = 0; index < slotCount; index++) {
+    const startsInMinutes = (3 * 24 + index) * 60;
+    slots.push(await createSlot(server, user, { doctor, startsInMinutes }));
+  }
+  return slots;
+}
+
 export function bookSlot(
   user: TestProfile,
   slot: Pick<Slot, 'id'>,
@@ -105,4 +119,12 @@ export function rescheduleAppointment(
     params: { profileId: user.profileId, appointmentId: appointment.id },
     body: { slotId },
   });
+}
+
+export function reportAttendance(server: TestBackend, { id }: Pick<Appointment, 'id'>) {
+  return server.backOffice.callRoute(routes.reportAttendance, { params: { appointmentId: id } });
+}
+
+export function reportNoShow(server: TestBackend, { id }: Pick<Appointment, 'id'>) {
+  return server.backOffice.callRoute(routes.reportNoShow, { params: { appointmentId: id } });
 }

@@ -21,21 +21,60 @@ function useReportMissingApp(): () => void {
   return () => dialogs.showMessage(t('common.noAppAvailable'));
 }
 
-/** Renders nothing when `facility.phone` is empty. */
-export function CallButton({ facility }: { facility: FacilityContact }): ReactNode {
-  const { t } = useTranslation();
+type DialButtonProps = Pick<
+  ComponentProps<typeof Button>,
+  'label' | 'accessibilityLabel' | 'variant'
+>;
+
+/** Renders nothing when `phone` is null or empty. */
+function DialButton({
+  phone,
+  ...buttonProps
+}: DialButtonProps & { phone: string | null }): ReactNode {
   const { externalApps } = useDependencies();
   const reportMissingApp = useReportMissingApp();
-  if (facility.phone === '') return null;
+  if (!phone) return null;
 
   return (
     <Button
-      variant="secondary"
       icon={Phone}
+      style={styles.button}
+      onPress={() => void externalApps.dialPhoneNumber(phone).catch(reportMissingApp)}
+      {...buttonProps}
+    />
+  );
+}
+
+export function CallButton({ facility }: { facility: FacilityContact }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <DialButton
+      variant="secondary"
+      phone={facility.phone}
       label={t('common.call')}
       accessibilityLabel={`${t('common.call')}: ${facility.name}`}
-      style={styles.button}
-      onPress={() => void externalApps.dialPhoneNumber(facility.phone).catch(reportMissingApp)}
+    />
+  );
+}
+
+export interface HospitalCallButtonProps {
+  /** Omit it where no hospital applies. The button then calls the server's `HELP_PHONE`, if any. */
+  hospital?: Pick<FacilityContact, 'phone'>;
+}
+
+export function HospitalCallButton({
+  hospital,
+  variant = 'secondary',
+}: HospitalCallButtonProps & Pick<DialButtonProps, 'variant'>): ReactNode {
+  const { t } = useTranslation();
+  const { helpPhone } = useAppConfiguration();
+
+  return (
+    <DialButton
+      variant={variant}
+      phone={hospital?.phone ?? helpPhone}
+      label={t('common.callHospital')}
     />
   );
 }
@@ -43,21 +82,11 @@ export function CallButton({ facility }: { facility: FacilityContact }): ReactNo
 /** Calls the server's `EMERGENCY_PHONE`. Pass `variant` where another action is the main one. */
 export function EmergencyCallButton({
   variant = 'emergency',
-}: Pick<ComponentProps<typeof Button>, 'variant'>): ReactNode {
+}: Pick<DialButtonProps, 'variant'>): ReactNode {
   const { t } = useTranslation();
-  const { externalApps } = useDependencies();
-  const { emergencyPhone } = useAppConfiguration();
-  const reportMissingApp = useReportMissingApp();
+  const { emergencyPhone: phone } = useAppConfiguration();
 
-  return (
-    <Button
-      variant={variant}
-      icon={Phone}
-      label={t('common.callNumber', { phone: emergencyPhone })}
-      style={styles.button}
-      onPress={() => void externalApps.dialPhoneNumber(emergencyPhone).catch(reportMissingApp)}
-    />
-  );
+  return <DialButton variant={variant} phone={phone} label={t('common.callNumber', { phone })} />;
 }
 
 /** Call and Directions for a hospital or a pharmacy. */

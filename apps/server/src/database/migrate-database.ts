@@ -22,6 +22,7 @@ import { redundantIndicatorEntriesMigration } from './migrations/028-redundant-i
 import { verificationCodesMigration } from './migrations/031-verification-codes.ts';
 import { installationMigration } from './migrations/037-installation.ts';
 import { fileLeasesMigration } from './migrations/038-file-leases.ts';
+import { attendanceMigration } from './migrations/040-attendance.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -53,6 +54,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '037-installation': createMigration(installationMigration),
   '028-redundant-indicator-entries': createMigration(redundantIndicatorEntriesMigration),
   '038-file-leases': createMigration(fileLeasesMigration),
+  '040-attendance': createMigration(attendanceMigration),
 };
 
 /**

@@ -72,7 +72,7 @@ describe.each([
       for (const { api, profileId, acknowledgedIds } of load.users) {
         const { items } = await api.callRoute(routes[routeName], {
           params: { profileId, type: 'pulse' },
-          query: { limit: 200 },
+          query: { limit: 200, period: 'past' },
         });
 
         expect(items.map((item) => item.id).toSorted()).toEqual(acknowledgedIds.toSorted());

@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '@portal/contract/calendar-dates';
 import { ApiError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
-import { bookSlot } from '@portal/test-support/appointments';
-import { createDoctor, getDirectoryEntry } from '@portal/test-support/directory';
+import { bookSlot, cancelAppointment, createSlot } from '@portal/test-support/appointments';
 import { uploadDocument } from '@portal/test-support/documents';
-import { createPdf } from '@portal/test-support/pdf';
 import {
   createHomeCareRequest,
   createLabTest,
   payHomeCareRequest,
 } from '@portal/test-support/home-care';
-import { getHospitalDateTime } from '@portal/test-support/hospital-time';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
+import { createPdf } from '@portal/test-support/pdf';
 import { createTestClient } from '@portal/test-support/test-backend';
 import { createSignedInUser } from '@portal/test-support/users';
 import { waitUntil } from '@portal/test-support/wait-until';
@@ -23,22 +20,10 @@ const MAX_ITERATION_COUNT = 100;
 
 export const UPLOADED_PDF = createPdf({ sizeBytes: 300_000 });
 
-/** Creates a user with a doctor of their own, who has one slot per iteration. */
+/** Creates a user with a slot of their own. */
 async function createLoadUser(server) {
   const user = await createSignedInUser(server);
-  const doctor = await createDoctor(server);
-  const today = getHospitalDateTime(new Date()).date;
-
-  const items = Array.from({ length: MAX_ITERATION_COUNT }, (_value, index) => ({
-    doctorCode: doctor.code,
-    date: addDays(today, 2 + index),
-    startTime: '10:00',
-    endTime: '10:30',
-    kind: 'inPerson',
-  }));
-  await server.backOffice.callRoute(routes.importSlots, { body: { items } });
-
-  const { id: doctorId } = await getDirectoryEntry(user, doctor);
+  const { doctorId } = await createSlot(server, user);
   const { code: testCode } = await createLabTest(server);
   return { ...user, doctorId, testCode, acknowledgedIds: [] as string[] };
 }
@@ -80,6 +65,8 @@ export async function startMixedLoad({ servers }) {
       }),
     );
     await sendAsUser((_server, client) => bookSlot(client, slot, id));
+    // The cancellation keeps the user below the limit of upcoming appointments.
+    await sendAsUser((_server, client) => cancelAppointment(client, { id }));
     await sendAsUser((server, client) =>
       createIndicatorEntry(server, client, { id, type: 'pulse', value: 72 }),
     );

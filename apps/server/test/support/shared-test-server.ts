@@ -12,6 +12,7 @@ const paymentGateway = new FakePaymentGateway();
 
 const server = await startTestServer({
   databaseUrl,
+  environment: { HELP_PHONE: '+90 850 000 00 00' },
   overrides: { clock: systemClock, paymentGateway },
   extendServer: (fastify) => {
     // Jest blocks its event loop while it transforms modules, and would then reuse a closed socket.

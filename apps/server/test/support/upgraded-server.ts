@@ -18,20 +18,26 @@ export function readVersion1File(relativePath: string) {
 
 export const installation = JSON.parse(await readVersion1File('installation.json'));
 
-async function restoreDatabase() {
+async function restoreDatabase(setupSql: string) {
   const databaseUrl = await createTemporaryDatabase();
   const client = new pg.Client(databaseUrl);
 
   await client.connect();
   await client.query(String(await readVersion1File('database.sql')));
+  await client.query(setupSql);
   await client.end();
 
   return databaseUrl;
 }
 
+interface UpgradeOptions extends Pick<TestServerOptions, 'extendServer'> {
+  /** Runs on the schema of version 1, before the migrations. */
+  setupSql?: string;
+}
+
 /** Starts the current server on a copy of the database and storage directory of version 1. */
-export async function startUpgradedServer(options: Pick<TestServerOptions, 'extendServer'> = {}) {
-  const databaseUrl = await restoreDatabase();
+export async function startUpgradedServer({ setupSql = '', ...options }: UpgradeOptions = {}) {
+  const databaseUrl = await restoreDatabase(setupSql);
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'portal-version-1-'));
   await cp(path.join(FIXTURE_DIRECTORY, 'storage'), storageDirectory, { recursive: true });
 

@@ -2,7 +2,6 @@ import type { PatientDocument } from '@portal/contract/documents';
 import { hasErrorCode } from '@portal/contract/errors';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useConnection } from '../../offline/connection-provider';
 import { UnreadableItemsNotice } from '../../offline/unreadable-items-notice';
 import { useQueueItems, useSendAttempt, useWriteQueue } from '../../offline/write-queue-provider';
@@ -11,7 +10,7 @@ import { useSelectedProfile } from '../../session/profile-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
+import { ErrorNotice, Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress';
 import { StatusBadge } from '../../ui/status-badge';
 import { DocumentSummary, useDocumentDescription } from './document-summary';
@@ -19,15 +18,13 @@ import { prepareUploadUris, uploadQueueHandler, type QueuedUpload } from './uplo
 
 function UploadFailure({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
-  const errorText = useErrorText(error);
+  const title = t('documents.upload.failed');
   const isInterrupted = error === null || hasErrorCode(error, 'network_unavailable');
 
-  return (
-    <Notice
-      tone="warning"
-      title={t('documents.upload.failed')}
-      message={isInterrupted ? t('documents.upload.interrupted') : errorText}
-    />
+  return isInterrupted ? (
+    <Notice tone="warning" title={title} message={t('documents.upload.interrupted')} />
+  ) : (
+    <ErrorNotice tone="warning" title={title} error={error} />
   );
 }
 

@@ -24,6 +24,17 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     appointment_overlap:
       'This patient already has an appointment at that time. Choose another time.',
     cancellation_closed: 'This can no longer be changed in the app. Please call the hospital.',
+    appointment_limit:
+      'Your account has reached its limit of upcoming appointments. Cancel one, or call the hospital.',
+    doctor_appointment_limit:
+      'You have reached the limit of upcoming appointments with this doctor. Cancel one, or call the hospital.',
+    unpaid_request_limit:
+      'You have too many unpaid requests. Pay for one or cancel it, or call the hospital.',
+    added_relative_limit:
+      'Too many relatives were added in the last 30 days. Try again later, or call the hospital.',
+    listed_relative_limit: 'Your family list is full. Remove a relative, or call the hospital.',
+    storage_limit:
+      'Your 5 GB of storage is full. Delete documents that you no longer need, or call the hospital.',
     guardian_not_allowed: 'A relative aged 18 or over must give their own consent.',
     guardian_declaration_required: 'A relative under 18 is added with a guardian declaration.',
     relative_email_is_own: "Enter your relative's own email address, not yours.",
@@ -63,6 +74,17 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     slot_unavailable: 'Bu saat artık müsait değil',
     appointment_overlap: 'Bu hastanın o saatte başka bir randevusu var. Başka bir saat seçin.',
     cancellation_closed: 'Bu işlem artık uygulamadan yapılamıyor. Lütfen hastaneyi arayın.',
+    appointment_limit:
+      'Hesabınız yaklaşan randevu sınırına ulaştı. Birini iptal edin veya hastaneyi arayın.',
+    doctor_appointment_limit:
+      'Bu doktor için yaklaşan randevu sınırına ulaştınız. Birini iptal edin veya hastaneyi arayın.',
+    unpaid_request_limit:
+      'Ödenmemiş çok fazla talebiniz var. Birini ödeyin, iptal edin veya hastaneyi arayın.',
+    added_relative_limit:
+      'Son 30 günde çok fazla yakın eklendi. Daha sonra tekrar deneyin veya hastaneyi arayın.',
+    listed_relative_limit: 'Aile listeniz dolu. Bir yakınınızı çıkarın veya hastaneyi arayın.',
+    storage_limit:
+      '5 GB depolama alanınız doldu. Gerekmeyen belgeleri silin veya hastaneyi arayın.',
     guardian_not_allowed: '18 yaşını doldurmuş yakınınızın kendisi onay vermelidir.',
     guardian_declaration_required: '18 yaşından küçük yakınlar veli beyanıyla eklenir.',
     relative_email_is_own: 'Kendi adresinizi değil, yakınınızın e-posta adresini girin.',

@@ -28,7 +28,7 @@ const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 type NewAppointment = Omit<
   Selectable<Appointments>,
-  'status' | 'cancelledBy' | 'cancellationReason'
+  'status' | 'isAttendanceUnconfirmed' | 'cancelledBy' | 'cancellationReason'
 >;
 
 type AppointmentSelection = SelectQueryBuilder<
@@ -50,6 +50,7 @@ function selectAppointments(database: Database): AppointmentSelection {
       'appointments.slotId',
       'appointments.kind',
       'appointments.status',
+      'appointments.isAttendanceUnconfirmed',
       'appointments.startsAt',
       'appointments.endsAt',
       'appointments.callRoomId',

@@ -3,6 +3,7 @@ import type { Actor } from '@portal/contract/actor';
 import type { Appointment, BookingRequest } from '@portal/contract/appointments';
 import { hasErrorCode } from '@portal/contract/errors';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
+import { enforceAppointmentLimits } from '../../profiles/account-limits.ts';
 import { lockProfile } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { takeSlot } from '../slots/availability-repository.ts';
@@ -42,6 +43,7 @@ function createAppointment(
       bookedAt: now.toISOString(),
       statusActor: actor,
     }).catch(throwBookingError);
+    await enforceAppointmentLimits(transaction, profile, doctorId, now);
 
     await insertAppointmentFeedEvent(
       transaction,

@@ -3,6 +3,7 @@ import { ApiError } from '@portal/contract/errors';
 import { requireProfileAccess, type AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Session } from '../../access/sessions.ts';
 import { publishProfileEvent } from '../../events/publish-live-event.ts';
+import { enforceStorageLimit } from '../../profiles/account-limits.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { findDocument, insertUploadedDocument, isDeletedDocument } from './document-repository.ts';
 import type { ReceivedUpload } from './receive-upload.ts';
@@ -25,6 +26,7 @@ function commitDocument(
     if (document?.source !== 'user') {
       throw new ApiError('id_conflict', `id=${upload.id} belongs to another document`);
     }
+    if (document.fileKey === upload.fileKey) await enforceStorageLimit(transaction, profile);
 
     await publishProfileEvent(
       transaction,

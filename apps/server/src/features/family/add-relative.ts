@@ -9,6 +9,7 @@ import {
 import type { OwnedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
+import { enforceAddedRelativeLimit } from '../../profiles/account-limits.ts';
 import { assertValidBirthDate } from '../../profiles/birth-date.ts';
 import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
 import {
@@ -30,6 +31,10 @@ const MAX_RELATIVE_COUNT = 20;
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'jobQueue'>;
 
+function filterSamePerson(rows: ProfileRow[], { identityNumber }: NewRelative): ProfileRow[] {
+  return rows.filter((row) => row.identityNumber === identityNumber);
+}
+
 function assertCanAddRelative(
   dependencies: Dependencies,
   listedProfiles: Profile[],
@@ -50,7 +55,7 @@ function assertCanAddRelative(
   }
   if (!samePerson && listedProfiles.length > MAX_RELATIVE_COUNT) {
     throw new ApiError(
-      'invalid_request',
+      'listed_relative_limit',
       `An account lists at most ${MAX_RELATIVE_COUNT} relatives`,
     );
   }
@@ -70,11 +75,12 @@ function canReopenProfile(row: ProfileRow, relative: NewRelative): boolean {
 /** Stores `relative` as the account's only listed profile of that person, and returns its id. */
 async function saveRelative(
   transaction: Transaction,
-  previousRows: ProfileRow[],
+  accountProfiles: ProfileRow[],
   relative: NewRelative & { ownerUserId: string },
   consent: InitialConsent,
   now: Date,
 ): Promise<string> {
+  const previousRows = filterSamePerson(accountProfiles, relative);
   for (const row of previousRows) {
     // The only active row that reaches this point is a guardian link that has just expired.
     if (row.consentStatus === 'active')
@@ -88,6 +94,7 @@ async function saveRelative(
     previousRows.find((row) => canReopenProfile(row, relative)) ??
     previousRows.find((row) => row.consentAt === null);
   if (!reusedRow) {
+    enforceAddedRelativeLimit(accountProfiles, now);
     return insertProfile(transaction, { ...values, ownerUserId, createdAt: now.toISOString() });
   }
 
@@ -110,15 +117,13 @@ export async function addRelative(
 
   return database.transaction().execute(async (transaction) => {
     const accountProfiles = await lockAccountProfiles(transaction, userId);
-    const samePersonRows = accountProfiles.filter(
-      (row) => row.identityNumber === relative.identityNumber,
-    );
+    const samePersonRows = filterSamePerson(accountProfiles, relative);
     const listedProfiles = await listProfiles(transaction, userId, clock.now());
     assertCanAddRelative(dependencies, listedProfiles, samePersonRows, relative);
 
     const profileId = await saveRelative(
       transaction,
-      samePersonRows,
+      accountProfiles,
       { ...relative, ownerUserId: userId },
       consent,
       clock.now(),

@@ -4,6 +4,7 @@ import { ApiError } from '@portal/contract/errors';
 import type { HomeCareRequest, NewHomeCareRequest } from '@portal/contract/home-care';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
+import { enforceUnpaidRequestLimit } from '../../profiles/account-limits.ts';
 import { lockProfile } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
@@ -90,6 +91,9 @@ export function createRequest(
       request,
       now,
     );
-    return submitIfFree(dependencies, transaction, request, actor);
+    const createdRequest = await submitIfFree(dependencies, transaction, request, actor);
+
+    await enforceUnpaidRequestLimit(transaction, profile, input.id);
+    return createdRequest;
   });
 }

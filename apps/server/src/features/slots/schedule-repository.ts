@@ -133,3 +133,17 @@ export async function markSlotsWithdrawn(
     .where(sql<boolean>`id = any (${slotIds}::uuid[])`)
     .execute();
 }
+
+/** Returns false when the slot is taken. */
+export async function withdrawSlotIfFree(
+  transaction: Transaction,
+  slotId: string,
+): Promise<boolean> {
+  const { numUpdatedRows } = await transaction
+    .updateTable('slots')
+    .set({ withdrawn: true })
+    .where('id', '=', slotId)
+    .where('taken', '=', false)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}

@@ -11,6 +11,8 @@ import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { getToday } from '../../time/hospital-time.ts';
+import { lockAnyAppointment } from '../appointments/appointment-repository.ts';
 import { recordAttendance } from '../appointments/attendance/record-attendance.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { resolveAppointments } from './resolve-appointments.ts';
@@ -39,9 +41,9 @@ async function fillUnitCodes(
 }
 
 async function convertToVisits(
+  dependencies: ServerDependencies,
   database: Database,
   rows: ImportRow<VisitImport>[],
-  timeZone: string,
 ): Promise<Insertable<Visits>[]> {
   const completeRows = await fillUnitCodes(database, rows);
   const rowsWithPatient = await resolveReferences(database, completeRows, PATIENT_REFERENCE);
@@ -57,9 +59,9 @@ async function convertToVisits(
     column: 'code',
     idField: 'unitId',
   });
-  const appointmentIds = await resolveAppointments(database, resolvedRows);
+  const appointmentIds = await resolveAppointments(database, resolvedRows, getToday(dependencies));
 
-  const converter = new ImportTimeConverter(timeZone);
+  const converter = new ImportTimeConverter(dependencies.configuration.TIME_ZONE);
   const visits = resolvedRows.map(
     ({ rowNumber, item: { date, time, appointmentId, ...visit } }) => ({
       ...visit,
@@ -86,11 +88,15 @@ export async function importVisits(
       partialRows,
       listStoredVisits,
     );
-    const visits = await convertToVisits(transaction, rows, dependencies.configuration.TIME_ZONE);
+    const visits = await convertToVisits(dependencies, transaction, rows);
 
     // This locks the appointments in id order, before the upsert would lock them in row order.
     for (const appointmentId of visits.flatMap((visit) => visit.appointmentId ?? []).toSorted()) {
-      await recordAttendance(dependencies, transaction, appointmentId, actor);
+      const appointment = await lockAnyAppointment(transaction, appointmentId);
+      await recordAttendance(dependencies, transaction, appointment, {
+        report: 'reportedByHospital',
+        actor,
+      });
     }
     await upsertRows(transaction, 'visits', 'code', visits);
   });

@@ -1,3 +1,4 @@
+import { getCalendarDate } from '@portal/contract/calendar-dates';
 import type { InputError } from '@portal/contract/errors';
 import type { Database } from '../../database/database.ts';
 import { assertNoImportErrors, type ImportRow } from '../../imports/import-row.ts';
@@ -5,30 +6,31 @@ import { listAppointmentPatients } from './visit-import-repository.ts';
 
 /**
  * Returns the appointment ids of `rows` that exist. A missing one is no error, because account
- * deletion removes appointments. One whose profile is linked to another patient rejects the import.
+ * deletion removes appointments. One of another patient, or after `today`, rejects the import.
  */
 export async function resolveAppointments(
   database: Database,
   rows: ImportRow<{ patientId: string; appointmentId?: string }>[],
+  today: string,
 ): Promise<Set<string>> {
   const appointmentIds = rows.flatMap(({ item }) => item.appointmentId ?? []);
   const appointments = await listAppointmentPatients(database, appointmentIds);
-  const patientIdByAppointmentId = new Map(
-    appointments.map(({ id, patientId }) => [id, patientId]),
-  );
+  const appointmentById = new Map(appointments.map((appointment) => [appointment.id, appointment]));
 
   const errors: InputError[] = [];
   for (const { rowNumber, item } of rows) {
-    const bookedPatientId = item.appointmentId && patientIdByAppointmentId.get(item.appointmentId);
-    if (!bookedPatientId || bookedPatientId === item.patientId) continue;
+    const appointment = item.appointmentId && appointmentById.get(item.appointmentId);
+    if (!appointment) continue;
 
-    errors.push({
-      row: rowNumber,
-      field: 'appointmentId',
-      message: 'The appointment belongs to another patientNumber',
-    });
+    const cell = { row: rowNumber, field: 'appointmentId' };
+    const date = getCalendarDate(appointment.startsAt);
+    if (appointment.patientId && appointment.patientId !== item.patientId) {
+      errors.push({ ...cell, message: 'The appointment belongs to another patientNumber' });
+    } else if (date > today) {
+      errors.push({ ...cell, message: `The appointment is on a later day, ${date}` });
+    }
   }
   assertNoImportErrors(errors);
 
-  return new Set(patientIdByAppointmentId.keys());
+  return new Set(appointmentById.keys());
 }

@@ -39,11 +39,11 @@ export function listDoctorUnitCodes(
 export function listAppointmentPatients(
   database: Database,
   appointmentIds: string[],
-): Promise<{ id: string; patientId: string | null }[]> {
+): Promise<{ id: string; startsAt: string; patientId: string | null }[]> {
   return database
     .selectFrom('appointments')
     .innerJoin('profiles', 'profiles.id', 'appointments.profileId')
-    .select(['appointments.id', 'profiles.patientId'])
+    .select(['appointments.id', 'appointments.startsAt', 'profiles.patientId'])
     .where(sql<boolean>`appointments.id = any (${appointmentIds})`)
     .execute();
 }

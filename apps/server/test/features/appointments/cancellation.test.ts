@@ -77,3 +77,20 @@ test('withdrawSlot keeps the slot from being booked again', async () => {
 
   await expect(bookSlotAsNewUser(appointment)).rejects.toMatchObject({ code: 'slot_unavailable' });
 });
+
+test('withdrawSlot withdraws the slot after the patient has cancelled', async () => {
+  const appointment = await cancelAppointment(user, await createAppointment(server, user));
+
+  await cancelAppointmentAsBackOffice(server, appointment, { withdrawSlot: true });
+
+  await expect(bookSlotAsNewUser(appointment)).rejects.toMatchObject({ code: 'slot_unavailable' });
+});
+
+test('withdrawSlot reports a conflict when the slot has been booked again', async () => {
+  const appointment = await cancelAppointment(user, await createAppointment(server, user));
+  await bookSlotAsNewUser(appointment);
+
+  await expect(
+    cancelAppointmentAsBackOffice(server, appointment, { withdrawSlot: true }),
+  ).rejects.toMatchObject({ code: 'slot_unavailable' });
+});

@@ -156,10 +156,18 @@ describe('appointmentId', () => {
   });
 
   test("is refused when it is another patient's", async () => {
-    const appointment = await createAppointment(server, user);
+    const appointment = await createAppointment(server, user, { startsInMinutes: 60 });
 
     await expect(
       publishVisit(server, await publishPatient(server), { appointmentId: appointment.id }),
+    ).rejects.toMatchObject({ errors: [{ row: 1, field: 'appointmentId' }] });
+  });
+
+  test("is refused before the appointment's day", async () => {
+    const appointment = await createAppointment(server, user);
+
+    await expect(
+      publishVisit(server, patient, { appointmentId: appointment.id }),
     ).rejects.toMatchObject({ errors: [{ row: 1, field: 'appointmentId' }] });
   });
 

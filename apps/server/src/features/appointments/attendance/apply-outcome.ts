@@ -9,7 +9,11 @@ import { CLINICIAN_ABSENCE_REASONS } from '../../../notifications/messages/appoi
 import { buildCancellationNotification, publishAppointmentEvent } from '../appointment-events.ts';
 import { updateAppointment } from '../appointment-repository.ts';
 import { applyCancellation } from '../cancel-appointment.ts';
-import { getOwnerLanguage, listAttendanceEvidence } from './attendance-repository.ts';
+import {
+  getOwnerLanguage,
+  hasAttendanceOnDoctorDay,
+  listAttendanceEvidence,
+} from './attendance-repository.ts';
 import { decideOutcome } from './decide-outcome.ts';
 
 async function cancelForClinicianAbsence(
@@ -35,23 +39,35 @@ async function cancelForClinicianAbsence(
   await notifyProfile(dependencies, transaction, appointment.profileId, notification);
 }
 
-/** Applies and returns the outcome of `appointment`, which must be locked in `transaction`. */
+/** Applies the outcome of `appointment`, which must be locked in `transaction`, and returns its status. */
 export async function applyAppointmentOutcome(
   dependencies: NotificationDependencies,
   transaction: Transaction,
   appointment: Appointment,
   actor: Actor,
 ): Promise<Appointment['status']> {
+  const now = dependencies.clock.now();
   const evidence = await listAttendanceEvidence(transaction, appointment.id);
+  const isDoctorDayReported = await hasAttendanceOnDoctorDay(transaction, appointment);
 
-  const status = decideOutcome(appointment, evidence, dependencies.clock.now());
-  if (status === appointment.status) return status;
+  const outcome = decideOutcome(appointment, { evidence, isDoctorDayReported }, now);
+  const isAttendanceUnconfirmed = outcome === 'unconfirmed';
+  const status = isAttendanceUnconfirmed ? 'completed' : outcome;
+
+  const isUnchanged =
+    status === appointment.status &&
+    isAttendanceUnconfirmed === appointment.isAttendanceUnconfirmed;
+  if (isUnchanged) return status;
 
   if (status === 'cancelled') {
     await cancelForClinicianAbsence(dependencies, transaction, appointment);
   } else {
-    await updateAppointment(transaction, appointment.id, { status, statusActor: actor });
-    await publishAppointmentEvent(transaction, appointment, dependencies.clock.now());
+    await updateAppointment(transaction, appointment.id, {
+      status,
+      isAttendanceUnconfirmed,
+      statusActor: actor,
+    });
+    await publishAppointmentEvent(transaction, appointment, now);
   }
   return status;
 }

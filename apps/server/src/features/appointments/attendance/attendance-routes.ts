@@ -1,20 +1,14 @@
-import { ApiError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../../http/router.ts';
 import type { ServerDependencies } from '../../../server-dependencies.ts';
-import { recordAttendance } from './record-attendance.ts';
+import { reportAttendance } from './record-attendance.ts';
 
 export function registerAttendanceRoutes(router: Router, dependencies: ServerDependencies): void {
-  router.addRoute(routes.reportAttendance, ({ actor, params: { appointmentId } }) =>
-    dependencies.database.transaction().execute(async (transaction) => {
-      const status = await recordAttendance(dependencies, transaction, appointmentId, actor);
-      if (status === 'cancelled') {
-        throw new ApiError(
-          'invalid_status_transition',
-          `appointmentId=${appointmentId} has status=cancelled`,
-        );
-      }
-      return { status };
-    }),
+  router.addRoute(routes.reportAttendance, ({ actor, params }) =>
+    reportAttendance(dependencies, actor, params.appointmentId, 'reportedByHospital'),
+  );
+
+  router.addRoute(routes.reportNoShow, ({ actor, params }) =>
+    reportAttendance(dependencies, actor, params.appointmentId, 'noShowReportedByHospital'),
   );
 }

@@ -5,39 +5,36 @@ import type { AttendanceEvidence } from '../../../database/tables.generated.ts';
 
 export const IN_PERSON_REPORTING_PERIOD_MS = DAY_MS;
 
-function decideVideoOutcome(
-  appointment: Appointment,
-  evidence: AttendanceEvidence[],
-  now: Date,
-): Appointment['status'] {
-  // Only a booked appointment can be joined, and a dropped call must stay joinable.
-  if (getCallWindowState(appointment, now) !== 'closed') return 'booked';
+/** `unconfirmed` is stored as the status `completed` with `isAttendanceUnconfirmed`. */
+type Outcome = Appointment['status'] | 'unconfirmed';
 
-  if (evidence.includes('reportedByHospital')) return 'completed';
+interface AttendanceFacts {
+  evidence: AttendanceEvidence[];
+  /** True when the hospital has reported attendance for an appointment of the same doctor and day. */
+  isDoctorDayReported: boolean;
+}
+
+function decideVideoOutcome(evidence: AttendanceEvidence[]): Outcome {
   if (!evidence.includes('clinicianJoined')) return 'cancelled';
   return evidence.includes('patientJoined') ? 'completed' : 'noShow';
 }
 
-function decideInPersonOutcome(
-  appointment: Appointment,
-  evidence: AttendanceEvidence[],
-  now: Date,
-): Appointment['status'] {
-  if (evidence.includes('reportedByHospital')) return 'completed';
-
-  const elapsedMs = now.getTime() - Date.parse(appointment.endsAt);
-  return elapsedMs >= IN_PERSON_REPORTING_PERIOD_MS ? 'noShow' : 'booked';
-}
-
-/** Returns the status that `appointment` should have at `now`. A cancellation is final. */
+/** Returns the outcome that `appointment` should have at `now`. A cancellation is final. */
 export function decideOutcome(
   appointment: Appointment,
-  evidence: AttendanceEvidence[],
+  { evidence, isDoctorDayReported }: AttendanceFacts,
   now: Date,
-): Appointment['status'] {
-  if (appointment.status === 'cancelled') return 'cancelled';
+): Outcome {
+  const { kind, status, endsAt } = appointment;
+  if (status === 'cancelled') return 'cancelled';
 
-  return appointment.kind === 'video'
-    ? decideVideoOutcome(appointment, evidence, now)
-    : decideInPersonOutcome(appointment, evidence, now);
+  // Only a booked appointment can be joined, and a dropped call must stay joinable.
+  if (kind === 'video' && getCallWindowState(appointment, now) !== 'closed') return 'booked';
+
+  if (evidence.includes('reportedByHospital')) return 'completed';
+  if (evidence.includes('noShowReportedByHospital')) return 'noShow';
+  if (kind === 'video') return decideVideoOutcome(evidence);
+
+  if (now.getTime() - Date.parse(endsAt) < IN_PERSON_REPORTING_PERIOD_MS) return 'booked';
+  return isDoctorDayReported ? 'noShow' : 'unconfirmed';
 }

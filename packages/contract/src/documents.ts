@@ -16,6 +16,7 @@ import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
 
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_DOCUMENT_TITLE_LENGTH = 200;
 export const MAX_DOCUMENT_NOTE_LENGTH = 2000;
 export const MAX_RX_NAME_COUNT = 30;
 
@@ -56,6 +57,7 @@ export const FILE_EXTENSION_BY_MIME_TYPE: Record<DocumentMimeType, string> = {
 
 export const documentSchema = z.object({
   id: idSchema,
+  title: z.string().describe('Empty when the document has none.'),
   category: documentCategorySchema,
   source: z.enum(['user', 'facility']),
   date: calendarDateSchema,
@@ -70,6 +72,14 @@ export const documentSchema = z.object({
 });
 export type PatientDocument = z.infer<typeof documentSchema>;
 
+/** Without a `title`: the first line of `note`, then `rxNames`, then the translated `categoryName`. */
+export function getDocumentTitle(
+  { title, note, rxNames }: Pick<PatientDocument, 'title' | 'note' | 'rxNames'>,
+  categoryName: string,
+): string {
+  return title || note.split(/\r?\n/)[0] || rxNames.join(', ') || categoryName;
+}
+
 /** Contains no text that a user typed, so it is safe in a header and as a path segment. */
 export function buildDocumentFileName({
   category,
@@ -79,12 +89,14 @@ export function buildDocumentFileName({
   return `${category}-${date}.${FILE_EXTENSION_BY_MIME_TYPE[mimeType]}`;
 }
 
+const titleSchema = createTextSchema(MAX_DOCUMENT_TITLE_LENGTH);
 const noteSchema = createTextSchema(MAX_DOCUMENT_NOTE_LENGTH);
 const rxNamesSchema = z
   .array(createRequiredTextSchema(MAX_DRUG_NAME_LENGTH))
   .max(MAX_RX_NAME_COUNT);
 
 export const documentDetailsSchema = z.object({
+  title: titleSchema,
   category: documentCategorySchema,
   date: calendarDateSchema,
   facility: nameSchema,
@@ -96,6 +108,7 @@ export type DocumentDetails = z.infer<typeof documentDetailsSchema>;
 /** The text fields of the multipart body of `uploadDocument`. `rxNames` has one name per line. */
 export const uploadFieldsSchema = documentDetailsSchema.extend({
   id: idSchema,
+  title: titleSchema.default(''),
   note: noteSchema.default(''),
   rxNames: z
     .string()
@@ -111,7 +124,9 @@ export function buildUploadFields(id: string, details: DocumentDetails): Record<
 const documentQuerySchema = pageQuerySchema.extend({
   category: documentCategorySchema.optional(),
   visitId: idSchema.optional(),
-  search: createTextSchema(100).optional().describe('Words of the facility, note or drug names.'),
+  search: createTextSchema(100)
+    .optional()
+    .describe('Words of the title, facility, note or drug names.'),
 });
 export type DocumentQuery = z.output<typeof documentQuerySchema>;
 
@@ -133,6 +148,7 @@ const facilityDocumentImportSchema = documentDetailsSchema.extend({
   code: codeSchema,
   patientNumber: codeSchema,
   visitCode: codeSchema.optional(),
+  title: titleSchema.default(''),
   note: noteSchema.default(''),
   rxNames: rxNamesSchema.default([]),
   contentBase64: base64Schema.optional().describe('The file. Omit it to keep the published file.'),
@@ -146,7 +162,7 @@ export const documentRoutes = {
     method: 'POST',
     path: '/v1/profiles/:profileId/documents',
     summary:
-      'Upload a document as multipart/form-data: id, category, date, facility, file, and optionally note and rxNames',
+      'Upload a document as multipart/form-data: id, category, date, facility, file, and optionally title, note and rxNames',
     access: 'profile',
     params: profileParamsSchema,
     response: documentSchema,

@@ -13,6 +13,7 @@ import type { TestBackend } from './test-backend.ts';
 import type { TestProfile } from './users.ts';
 
 const DEFAULT_DETAILS: DocumentDetails = {
+  title: '',
   category: 'lab',
   date: '2026-12-01',
   facility: 'Test Laboratory',

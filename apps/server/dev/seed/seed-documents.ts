@@ -90,7 +90,7 @@ const UPLOADED_SAMPLES: SampleDocument[] = [
 
 function buildDetails(sample: SampleDocument, firstSeedDate: string): DocumentDetails {
   const { category, dayOffset, facility, note, rxNames = [] } = sample;
-  return { category, date: addDays(firstSeedDate, dayOffset), facility, note, rxNames };
+  return { title: '', category, date: addDays(firstSeedDate, dayOffset), facility, note, rxNames };
 }
 
 function createSamplePdf({ note, lines }: SampleDocument): Buffer {

@@ -80,6 +80,7 @@ const RECORDS = [
     {
       ...PATIENT_KEY,
       visitCode: 'A',
+      title: 'Refill',
       category: 'prescription',
       date: '2026-11-16',
       facility: 'Moda',
@@ -183,7 +184,7 @@ test.each([
 test('the search text has both the kept and the changed values', async () => {
   await publishItem('documents', { ...KEY, facility: 'Fener' });
 
-  expect(await readColumn('documents', 'searchText')).toBe('fener daily aspirin');
+  expect(await readColumn('documents', 'searchText')).toBe('refill fener daily aspirin');
 });
 
 test('the end of a duty follows from the kept start time', async () => {

@@ -34,12 +34,13 @@ const formSchema = formValuesSchema.transform(convertToDetails).pipe(documentDet
 export function useDocumentForm({
   category,
   date,
+  title = '',
   facility = '',
   note = '',
   rxNames = [],
 }: Partial<DocumentDetails>): DocumentForm {
   return useForm<DocumentFormValues, unknown, DocumentDetails>({
     resolver: createSchemaResolver(formSchema),
-    defaultValues: { category, date, facility, note, rxNames, typedRxName: '' },
+    defaultValues: { title, category, date, facility, note, rxNames, typedRxName: '' },
   });
 }

@@ -16,7 +16,7 @@ export function listStoredDocuments(
     .innerJoin('patients', 'patients.id', 'documents.patientId')
     .leftJoin('visits', 'visits.id', 'documents.visitId')
     .select(['documents.code', 'patientNumber', 'visits.code as visitCode'])
-    .select(['category', 'date', 'facility', 'note', 'rxNames'])
+    .select(['documents.title', 'category', 'date', 'facility', 'note', 'rxNames'])
     .select(sql<null>`null`.as('contentBase64'))
     .where(matchCodes('documents.code', codes))
     .execute();

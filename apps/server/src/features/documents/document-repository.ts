@@ -21,14 +21,20 @@ const sortKeySchema = z.tuple([calendarDateSchema, instantSchema, idSchema]);
 
 type DocumentSelection = SelectQueryBuilder<DB, 'documents', PatientDocument>;
 
-export function buildDocumentSearchText({ facility, note, rxNames }: DocumentDetails): string {
-  return normalizeSearchText([facility, note, ...rxNames].join(' '));
+export function buildDocumentSearchText({
+  title,
+  facility,
+  note,
+  rxNames,
+}: DocumentDetails): string {
+  return normalizeSearchText([title, facility, note, ...rxNames].join(' '));
 }
 
 /** Not limited to a profile: the caller must add that condition. */
 export function selectDocuments(database: Database): DocumentSelection {
   return database.selectFrom('documents').select([
     'documents.id',
+    'documents.title',
     'documents.category',
     'documents.date',
     'documents.facility',
@@ -127,11 +133,19 @@ export async function updateDocumentDetails(
   documentId: string,
   details: DocumentDetails,
 ): Promise<void> {
-  const { category, date, facility, note, rxNames } = details;
+  const { title, category, date, facility, note, rxNames } = details;
 
   await transaction
     .updateTable('documents')
-    .set({ category, date, facility, note, rxNames, searchText: buildDocumentSearchText(details) })
+    .set({
+      title,
+      category,
+      date,
+      facility,
+      note,
+      rxNames,
+      searchText: buildDocumentSearchText(details),
+    })
     .where('id', '=', documentId)
     .execute();
 }

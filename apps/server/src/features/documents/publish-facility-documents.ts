@@ -57,7 +57,7 @@ async function buildRevision(
   newFile: FileColumns | undefined,
   now: Date,
 ): Promise<Revision | InputError> {
-  const { code, patientId, visitCode, category, date, facility, note, rxNames } = item;
+  const { code, patientId, visitCode, title, category, date, facility, note, rxNames } = item;
 
   const previousDocument = await findDocumentByCode(transaction, code);
   if (previousDocument && previousDocument.patientId !== patientId) {
@@ -81,6 +81,7 @@ async function buildRevision(
     code,
     patientId,
     visitId,
+    title,
     category,
     date,
     facility,

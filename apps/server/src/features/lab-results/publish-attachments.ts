@@ -55,7 +55,14 @@ function buildDocumentRow(
   file: StoredFile,
   now: Date,
 ): Insertable<Documents> {
-  const details = { category: DOCUMENT_CATEGORIES[category], date, facility, note, rxNames: [] };
+  const details = {
+    title: '',
+    category: DOCUMENT_CATEGORIES[category],
+    date,
+    facility,
+    note,
+    rxNames: [],
+  };
 
   return {
     ...details,

@@ -51,6 +51,7 @@ const DOCUMENT_COLUMNS = [
   'facility',
   'note',
   'rxNames',
+  'title',
   'visitId',
   'fileKey',
   'mimeType',

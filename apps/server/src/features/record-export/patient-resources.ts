@@ -67,7 +67,14 @@ export function buildDocumentReference(row: DocumentRow, subject: Reference): Ex
     author: row.facility ? [{ display: row.facility }] : undefined,
     description: [row.note, ...row.rxNames].filter(Boolean).join('\n') || undefined,
     content: [
-      { attachment: { contentType: row.mimeType, size: row.sizeBytes, creation: row.date } },
+      {
+        attachment: {
+          contentType: row.mimeType,
+          size: row.sizeBytes,
+          title: row.title || undefined,
+          creation: row.date,
+        },
+      },
     ],
     context: row.visitId ? { encounter: [buildReference(row.visitId)] } : undefined,
   };

@@ -28,6 +28,7 @@ export function useFormPhotoUpload(photo: SelectedFile | null): FormPhotoUpload 
       date,
       facility: t('shell.tabs.homeCare'),
       note: t('homeCare.types.formUpload'),
+      title: '',
       rxNames: [],
     };
     const upload = { id: photo.documentId, profileId, fileUri: photo.uri, details };

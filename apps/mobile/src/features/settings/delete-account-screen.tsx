@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
 import { useProfiles } from '../../session/profile-context';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ErrorNotice } from '../../ui/notice';
+import { ProfileAvatar } from '../../ui/profile-avatar';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useDeleteAccount } from './settings-queries';
@@ -35,7 +35,7 @@ function ProfileExportList(): ReactNode {
       {activeProfiles.map(({ id, name }) => (
         <ListRow
           key={id}
-          leading={<Avatar name={name} size={40} />}
+          leading={<ProfileAvatar profile={{ id, name }} />}
           title={name}
           subtitle={t('settings.deletion.exportProfile')}
           onPress={() => openExport(id)}

@@ -3,6 +3,7 @@ import { registerEventFeedRoutes } from './events/event-feed-routes.ts';
 import { registerLiveEventRoutes } from './events/live-event-routes.ts';
 import { registerAccountDeletionRoutes } from './features/account-deletion/account-deletion-routes.ts';
 import { registerAccountRoutes } from './features/account/account-routes.ts';
+import { registerAgendaRoutes } from './features/agenda/agenda-routes.ts';
 import { registerAppConfigurationRoutes } from './features/app-configuration/app-configuration-routes.ts';
 import { registerAppointmentRoutes } from './features/appointments/appointment-routes.ts';
 import { registerAttendanceRoutes } from './features/appointments/attendance/attendance-routes.ts';
@@ -47,6 +48,7 @@ const FEATURE_ROUTES = [
   registerVideoCallRoutes,
   registerSharingRoutes,
   registerHomeRoutes,
+  registerAgendaRoutes,
   registerVisitRoutes,
   registerDocumentRoutes,
   registerLabResultRoutes,

@@ -6,9 +6,17 @@ import { indicatorEntrySchema } from './indicators.ts';
 import { unreadCountSchema } from './notifications.ts';
 import { defineRoute } from './route.ts';
 
+const latestIndicatorSchema = indicatorEntrySchema.extend({
+  trend: z
+    .array(z.number())
+    .optional()
+    .describe('The mean `value` of each of the last 14 days that have entries, oldest first.'),
+});
+export type LatestIndicator = z.infer<typeof latestIndicatorSchema>;
+
 const homeSummarySchema = z.object({
   nextAppointment: appointmentSchema.nullable(),
-  latestIndicators: z.array(indicatorEntrySchema),
+  latestIndicators: z.array(latestIndicatorSchema),
   activeRequests: z.array(homeCareSummarySchema),
   unreadCount: unreadCountSchema,
 });
@@ -18,7 +26,7 @@ export const homeRoutes = {
   getHomeSummary: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:profileId/home-summary',
-    summary: 'Read everything that the Home screen shows',
+    summary: 'Read what the Home screen shows about one profile',
     access: 'profile',
     params: profileParamsSchema,
     response: homeSummarySchema,

@@ -1,5 +1,6 @@
 import { accountDeletionRoutes } from './account-deletion.ts';
 import { accountRoutes } from './account.ts';
+import { agendaRoutes } from './agenda.ts';
 import { appConfigurationRoutes } from './app-configuration.ts';
 import { appointmentRoutes } from './appointments.ts';
 import { attendanceRoutes } from './attendance.ts';
@@ -44,6 +45,7 @@ export const routes = {
   ...videoCallRoutes,
   ...sharingRoutes,
   ...homeRoutes,
+  ...agendaRoutes,
   ...visitRoutes,
   ...documentRoutes,
   ...labResultRoutes,

@@ -20,15 +20,20 @@ export type TimelineKind = z.infer<typeof timelineKindSchema>;
 const commonItemSchema = z.object({
   id: idSchema.describe('The id of the record that `kind` names.'),
   date: calendarDateSchema,
-  title: z.string().describe('The unit or the report. Empty for a document and for home care.'),
+  title: z.string().describe('The unit, report or document. Empty when only `type` names it.'),
   details: z.array(z.string()).describe('Further lines, such as the doctor and the diagnosis.'),
 });
 
 const timelineItemSchema = z.discriminatedUnion('kind', [
-  commonItemSchema.extend({ kind: z.literal('visit') }),
+  commonItemSchema.extend({
+    kind: z.literal('visit'),
+    followUpDate: calendarDateSchema.nullable().describe('The earliest planned follow-up.'),
+  }),
   commonItemSchema.extend({
     kind: z.literal('labReport'),
     type: reportCategorySchema.default('laboratory'),
+    flaggedCount: z.int(),
+    criticalCount: z.int(),
   }),
   commonItemSchema.extend({ kind: z.literal('document'), type: documentCategorySchema }),
   commonItemSchema.extend({
@@ -50,7 +55,27 @@ const timelineQuerySchema = pageQuerySchema.extend({
 });
 export type TimelineQuery = z.output<typeof timelineQuerySchema>;
 
+const healthSummarySchema = z.object({
+  recentRecords: z.array(timelineItemSchema).describe('The latest visits, reports and documents.'),
+  counts: z.object({
+    indicatorTypes: z.int(),
+    labReports: z.int(),
+    documents: z.int(),
+    visits: z.int(),
+    plannedFollowUps: z.int(),
+  }),
+});
+export type HealthSummary = z.infer<typeof healthSummarySchema>;
+
 export const timelineRoutes = {
+  getHealthSummary: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/health-summary',
+    summary: 'Read the latest records and the number of records of each kind',
+    access: 'profile',
+    params: profileParamsSchema,
+    response: healthSummarySchema,
+  }),
   listTimeline: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:profileId/timeline',

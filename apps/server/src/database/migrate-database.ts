@@ -23,6 +23,7 @@ import { verificationCodesMigration } from './migrations/031-verification-codes.
 import { installationMigration } from './migrations/037-installation.ts';
 import { fileLeasesMigration } from './migrations/038-file-leases.ts';
 import { attendanceMigration } from './migrations/040-attendance.ts';
+import { agendaMigration } from './migrations/045-agenda.ts';
 import { documentTitlesMigration } from './migrations/054-document-titles.ts';
 
 function createMigration(statements: string): Migration {
@@ -56,6 +57,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '028-redundant-indicator-entries': createMigration(redundantIndicatorEntriesMigration),
   '038-file-leases': createMigration(fileLeasesMigration),
   '040-attendance': createMigration(attendanceMigration),
+  '045-agenda': createMigration(agendaMigration),
   '054-document-titles': createMigration(documentTitlesMigration),
 };
 

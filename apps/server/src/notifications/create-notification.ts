@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@portal/contract/calendar-dates';
+import { buildRecordLink } from '@portal/contract/record-links';
 import type { Transaction } from '../database/database.ts';
 import { publishUserEvent } from '../events/publish-live-event.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
@@ -10,20 +11,11 @@ import {
   type RecipientScope,
 } from './delivery-repository.ts';
 import { listSessionsWithDevice } from './device-token-repository.ts';
-import type { NotificationContent, SubjectKind } from './notification-types.ts';
+import type { NotificationContent } from './notification-types.ts';
 import { pushJob } from './send-push.ts';
 
 /** A record that is older than this when it is first published is history, not news. */
 const MAX_NEW_RECORD_AGE_DAYS = 30;
-
-/** The app route of a subject is this path, followed by the subject's id. */
-const PATH_BY_SUBJECT_KIND: Record<SubjectKind, string> = {
-  appointment: '/appointments',
-  document: '/records',
-  labReport: '/lab-results',
-  homeCareRequest: '/home-care',
-  profile: '/family',
-};
 
 export type NotificationDependencies = Pick<ServerDependencies, 'clock' | 'jobQueue'>;
 
@@ -48,15 +40,13 @@ async function createNotifications(
   scope: RecipientScope,
   notification: NewNotification,
 ): Promise<void> {
-  const path = `${PATH_BY_SUBJECT_KIND[notification.subjectKind]}/${notification.subjectId}`;
-
   for (const { userId, profileId } of await listRecipients(transaction, scope, clock.now())) {
     const notificationId = await insertNotificationIfAbsent(transaction, {
       ...notification,
       userId,
       profileId,
       parameters: JSON.stringify(notification.parameters),
-      link: `${path}?profileId=${profileId}`,
+      link: buildRecordLink(notification.subjectKind, notification.subjectId, profileId),
       createdAt: clock.now().toISOString(),
     });
     if (!notificationId) continue;

@@ -95,7 +95,9 @@ export async function markNotificationsRead(
     .where('userId', '=', userId)
     .where('readAt', 'is', null);
 
-  if (link) query = query.where('link', '=', link);
+  // An item of format version 1 for several reports links to their list, so its subject matches too.
+  if (link)
+    query = query.where(sql<boolean>`(link = ${link} or strpos(${link}, '/' || subject_id) > 0)`);
 
   await query.execute();
 }

@@ -63,7 +63,7 @@ function selectAppointments(database: Database): AppointmentSelection {
 }
 
 /** No slot is longer than a day, so the bound on `starts_at` only lets the index skip older rows. */
-function buildUpcomingCondition(now: QueryValue<Date>): RawBuilder<boolean> {
+export function buildUpcomingCondition(now: QueryValue<Date>): RawBuilder<boolean> {
   return sql`(
     appointments.status = 'booked'
     and appointments.starts_at > ${now}::timestamptz - interval '1 day'

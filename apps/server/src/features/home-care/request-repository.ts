@@ -31,6 +31,11 @@ const SHARED_COLUMNS = [
   'createdAt',
 ] as const;
 
+// The statuses are literals, so that a prepared statement can use the partial index.
+export const IS_ACTIVE_REQUEST = sql<boolean>`
+  home_care_requests.status not in (${sql.join(FINAL_HOME_CARE_STATUSES.map((status) => sql.lit(status)))})
+`;
+
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 type RequestQuery<Row> = SelectQueryBuilder<DB, 'homeCareRequests', Row>;
@@ -110,7 +115,7 @@ export function selectActiveRequests(
 ): RequestQuery<HomeCareSummary> {
   return selectSummaries(database)
     .where(buildVisibilityCondition('homeCareRequests', profile))
-    .where('status', 'not in', FINAL_HOME_CARE_STATUSES)
+    .where(IS_ACTIVE_REQUEST)
     .orderBy(sql`status desc, preferred_date, id`)
     .limit(sql.lit(HOME_REQUEST_COUNT));
 }
@@ -179,7 +184,7 @@ export function lockActiveRequestsOfUser(
 
   return selectForUpdate(transaction)
     .where('profileId', 'in', profileIds)
-    .where('status', 'not in', FINAL_HOME_CARE_STATUSES)
+    .where(IS_ACTIVE_REQUEST)
     .orderBy('id')
     .execute();
 }

@@ -10,8 +10,9 @@ function listHomeCareLabels(type: HomeCareType): string[] {
 }
 
 // The app shows these words for a record, so a search must find the record by them.
-const LABELS: Record<TimelineKind | TimelineType, string[]> = {
+const LABELS: Record<TimelineKind | TimelineType | 'followUp', string[]> = {
   visit: ['Visits', 'Muayeneler'],
+  followUp: ['Follow-ups', 'Kontroller'],
   labReport: ['Lab results', 'Tahlil sonucu', 'Tahlil sonuçları'],
   document: ['Documents', 'Belgeler'],
   appointment: ['Appointments', 'Randevular'],

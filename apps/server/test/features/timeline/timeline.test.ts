@@ -4,10 +4,11 @@ import { createDoctor } from '@portal/test-support/directory';
 import { publishFacilityDocument, uploadDocument } from '@portal/test-support/documents';
 import { createRelative } from '@portal/test-support/family';
 import { createHomeCareRequest, createLabTest } from '@portal/test-support/home-care';
-import { publishLabReport } from '@portal/test-support/lab-results';
+import { createIndicatorEntry } from '@portal/test-support/indicators';
+import { buildCodedConcept, publishLabReport } from '@portal/test-support/lab-results';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
-import { publishVisit } from '@portal/test-support/visits';
+import { publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { expect, test } from 'vitest';
 import { createTestServer } from '../../support/test-server.ts';
 
@@ -28,14 +29,20 @@ await uploadDocument(server, user, {
   rxNames: ['metformin'],
 });
 await publishFacilityDocument(server, patient, { category: 'radiology', date: '2026-12-01' });
-await publishLabReport(server, patient.patientNumber, [{}], {
-  effectiveDateTime: '2026-11-01T22:30:00Z',
-});
-await publishVisit(server, patient, {
+await publishLabReport(
+  server,
+  patient.patientNumber,
+  [{ interpretation: [buildCodedConcept('H')] }],
+  {
+    effectiveDateTime: '2026-11-01T22:30:00Z',
+  },
+);
+const visit = await publishVisit(server, patient, {
   doctorCode: doctor.code,
   date: '2026-10-05',
   summary: 'Migraine',
 });
+await publishFollowUp(server, visit, { description: 'Baş ağrısı diary', dueDate: '2027-03-01' });
 
 function listTimeline(query = {}, { api, profileId } = user) {
   return api.callRoute(routes.listTimeline, { params: { profileId }, query });
@@ -68,6 +75,17 @@ test.each([
   ['prescription', ['document']],
   ['reçete', ['document']],
   ['idrar kulturu', ['homeCare']],
+  ['diary', ['visit']],
+  ['BAŞ AĞRISI', ['visit']],
+  ['follow-up', ['visit']],
+  ['December 2026', ['document', 'document']],
+  ['Aralık 2026', ['document', 'document']],
+  ['December 2027', []],
+  ['2027', ['appointment', 'homeCare']],
+  ['reçete dec', ['document']],
+  ['2 KASIM', ['labReport']],
+  ['October 5, 2026', ['visit']],
+  ['glucose 2', []],
   ['%', []],
 ])('the search "%s" finds %j', async (search, expectedKinds) => {
   const { items } = await listTimeline({ search });
@@ -90,4 +108,32 @@ test('rejects a malformed cursor', async () => {
   await expect(listTimeline({ cursor: 'page-2' })).rejects.toMatchObject({
     code: 'invalid_request',
   });
+});
+
+test('the health summary has the three latest visits, reports and documents', async () => {
+  const { recentRecords } = await user.api.callRoute(routes.getHealthSummary, { params: user });
+
+  expect(recentRecords.map(({ kind }) => kind)).toEqual(['document', 'document', 'labReport']);
+});
+
+test('the health summary counts each kind of record', async () => {
+  await createIndicatorEntry(server, user, { type: 'pulse', value: 72 });
+  await createIndicatorEntry(server, user, { type: 'pulse', value: 75 });
+
+  const { counts } = await user.api.callRoute(routes.getHealthSummary, { params: user });
+
+  expect(counts).toEqual({
+    indicatorTypes: 1,
+    labReports: 1,
+    documents: 2,
+    visits: 1,
+    plannedFollowUps: 1,
+  });
+});
+
+test.each([
+  ['labReport', { flaggedCount: 1, criticalCount: 0 }],
+  ['visit', { followUpDate: '2027-03-01' }],
+])('a %s item has %j', async (kind, expected) => {
+  expect((await listTimeline({ kind })).items).toMatchObject([expected]);
 });

@@ -1,0 +1,35 @@
+import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
+import type { Database } from './database.ts';
+
+class Placeholder {
+  readonly name: string;
+
+  constructor(name: string) {
+    this.name = name;
+  }
+}
+
+/** An SQL expression for the property `name` of a compiled query's input. */
+export function createPlaceholder<Value>(name: string): RawBuilder<Value> {
+  return sql`${new Placeholder(name)}`;
+}
+
+/**
+ * Compiles a query once, and returns a function that runs it with `input` in its placeholders. It is
+ * for the routes of Home, where building the SQL takes as long as the rest of the request.
+ */
+export function defineCompiledQuery<Input, Row>(
+  buildQuery: (database: Database) => Compilable<Row>,
+): (database: Database, input: Input) => Promise<Row[]> {
+  let compiledQuery: CompiledQuery<Row> | undefined;
+
+  return async (database, input) => {
+    compiledQuery ??= buildQuery(database).compile();
+
+    const parameters = compiledQuery.parameters.map((parameter) =>
+      parameter instanceof Placeholder ? input[parameter.name as keyof Input] : parameter,
+    );
+    const { rows } = await database.executeQuery<Row>({ ...compiledQuery, parameters });
+    return rows;
+  };
+}

@@ -1,0 +1,158 @@
+import type { AgendaItem } from '@portal/contract/agenda';
+import { buildRecordLink, type RecordKind } from '@portal/contract/record-links';
+import { sql, type RawBuilder } from 'kysely';
+import { createPlaceholder, defineCompiledQuery } from '../../database/compiled-query.ts';
+import type { Database } from '../../database/database.ts';
+import { buildJsonObject } from '../../database/json-object.ts';
+import { buildActiveConsentCondition } from '../../profiles/consent-conditions.ts';
+import { buildVisibilityCondition, JOINED_PROFILE } from '../../profiles/record-visibility.ts';
+import { buildUpcomingCondition } from '../appointments/appointment-repository.ts';
+import { IS_ACTIVE_REQUEST } from '../home-care/request-repository.ts';
+import { REPORT_COUNTS } from '../lab-results/value-count-repository.ts';
+
+const APPOINTMENT_HORIZON_DAYS = 7;
+const FOLLOW_UP_HORIZON_DAYS = 14;
+
+/** Per profile, for the kinds that a hospital's import can create in any number. */
+const MAX_RECORD_COUNT = 20;
+
+interface AgendaInput {
+  userId: string;
+  now: Date;
+}
+
+const USER_ID = createPlaceholder<string>('userId');
+const NOW = createPlaceholder<Date>('now');
+
+/** `recordKind` and `recordId` name the record that `link` opens. */
+type AgendaRow = Omit<AgendaItem, 'profileId' | 'link'> & {
+  recordKind: RecordKind;
+  recordId: string;
+};
+
+function selectAppointments(): RawBuilder<AgendaRow> {
+  return sql`
+    select 'appointment' as kind, id, 'appointment' as record_kind, id as record_id,
+      appointments.kind as type, starts_at, ends_at, array[]::uuid[] as overlapping_profile_ids,
+      (select name from units where units.id = unit_id) as unit_name
+    from appointments
+    where ${buildVisibilityCondition('appointments', JOINED_PROFILE)}
+      and ${buildUpcomingCondition(NOW)}
+      and starts_at <= ${NOW}::timestamptz + make_interval(days => ${sql.lit(APPOINTMENT_HORIZON_DAYS)})
+  `;
+}
+
+/** One row per subject, because each correction adds a notification. */
+function selectUnreadSubjects(subjectKind: 'labReport' | 'document'): RawBuilder<unknown> {
+  return sql`(
+    select subject_id, max(notifications.created_at) as published_at,
+      bool_and(parameters @> '{"isCorrection": true}') as is_correction
+    from notifications
+    where user_id = profiles.owner_user_id and profile_id = profiles.id and read_at is null
+      and type = 'result-ready' and subject_kind = ${sql.lit(subjectKind)}
+    group by subject_id
+  )`;
+}
+
+function selectUnreadLabReports(): RawBuilder<AgendaRow> {
+  return sql`
+    select 'labReport' as kind, id, 'labReport' as record_kind, id as record_id,
+      published_at, is_correction, name, is_critical
+    from ${selectUnreadSubjects('labReport')} as unread, lateral (
+      select id, name, ${REPORT_COUNTS.criticalCount} > 0 as is_critical from lab_reports
+      where id = subject_id and ${buildVisibilityCondition('labReports', JOINED_PROFILE)}
+      limit 1
+    ) as report
+    order by is_critical desc, published_at desc, id
+    limit ${sql.lit(MAX_RECORD_COUNT)}
+  `;
+}
+
+function selectUnreadDocuments(): RawBuilder<AgendaRow> {
+  return sql`
+    select 'document' as kind, id, 'document' as record_kind, id as record_id,
+      published_at, is_correction, category as type
+    from ${selectUnreadSubjects('document')} as unread, lateral (
+      select id, category from documents
+      where id = subject_id and ${buildVisibilityCondition('documents', JOINED_PROFILE)}
+      limit 1
+    ) as document
+    order by published_at desc, id
+    limit ${sql.lit(MAX_RECORD_COUNT)}
+  `;
+}
+
+function selectDueFollowUps(): RawBuilder<AgendaRow> {
+  const today = sql`${NOW}::timestamptz::date`;
+
+  return sql`
+    select 'followUp' as kind, id, 'visit' as record_kind, visit_id as record_id,
+      description, due_date, due_date < ${today} as is_overdue, doctor,
+      exists (
+        select from appointments
+        where ${buildVisibilityCondition('appointments', JOINED_PROFILE)}
+          and ${buildUpcomingCondition(NOW)} and appointments.doctor_id = visit.doctor_id
+      ) as is_booked
+    from follow_ups, lateral (
+      select doctor_id, ${buildJsonObject('doctors', ['id', 'videoEnabled'])} as doctor
+      from visits join doctors on doctors.id = doctor_id
+      where visits.id = visit_id and ${buildVisibilityCondition('visits', JOINED_PROFILE)}
+      limit 1
+    ) as visit
+    where follow_ups.patient_id = profiles.patient_id and status = 'planned'
+      and due_date <= ${today} + ${sql.lit(FOLLOW_UP_HORIZON_DAYS)}
+    order by due_date desc, id
+    limit ${sql.lit(MAX_RECORD_COUNT)}
+  `;
+}
+
+function selectActiveRequests(): RawBuilder<AgendaRow> {
+  return sql`
+    select 'homeCare' as kind, id, 'homeCareRequest' as record_kind, id as record_id,
+      type, status, preferred_date, price, currency
+    from home_care_requests
+    where ${buildVisibilityCondition('homeCareRequests', JOINED_PROFILE)} and ${IS_ACTIVE_REQUEST}
+  `;
+}
+
+/**
+ * Each source selects the items of one kind for the joined row of `profiles`. A lateral subquery with
+ * `limit 1` forces a primary key probe, where a join could read the patient's whole history.
+ */
+const ITEM_SOURCES = [
+  selectAppointments(),
+  selectUnreadLabReports(),
+  selectUnreadDocuments(),
+  selectDueFollowUps(),
+  selectActiveRequests(),
+];
+
+// One statement, because every launch of the app requests it.
+const queryAgenda = defineCompiledQuery<AgendaInput, { profileId: string; item: AgendaRow }>(
+  (database) => {
+    const selections = ITEM_SOURCES.map(
+      (source) => sql`select to_json(source) as item from (${source}) as source`,
+    );
+    const items = sql<{ item: AgendaRow }>`(${sql.join(selections, sql` union all `)})`;
+
+    return database
+      .selectFrom('profiles')
+      .crossJoinLateral(items.as('items'))
+      .select(['profiles.id as profileId', 'item'])
+      .where('profiles.ownerUserId', '=', USER_ID)
+      .where(buildActiveConsentCondition(NOW));
+  },
+);
+
+/** The items are unordered, and `overlappingProfileIds` is empty. */
+export async function listAgendaItems(
+  database: Database,
+  input: AgendaInput,
+): Promise<AgendaItem[]> {
+  const rows = await queryAgenda(database, input);
+
+  return rows.map(({ profileId, item: { recordKind, recordId, ...item } }) => {
+    const link = buildRecordLink(recordKind, recordId, profileId);
+    return { ...item, profileId, link } as AgendaItem;
+  });
+}

@@ -1,0 +1,15 @@
+const PATH_BY_RECORD_KIND = {
+  appointment: '/appointments',
+  document: '/records',
+  labReport: '/lab-results',
+  homeCareRequest: '/home-care',
+  profile: '/family',
+  visit: '/visits',
+};
+
+export type RecordKind = keyof typeof PATH_BY_RECORD_KIND;
+
+/** Returns the app route that selects `profileId` and opens the record. */
+export function buildRecordLink(kind: RecordKind, recordId: string, profileId: string): string {
+  return `${PATH_BY_RECORD_KIND[kind]}/${recordId}?profileId=${profileId}`;
+}

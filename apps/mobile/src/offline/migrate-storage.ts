@@ -12,12 +12,21 @@ const VERSION_1_KEY_PREFIX = 'account.1.';
 const VERSION_1_CACHE_NAME = 'query-cache';
 const VERSION_1_ITEM_NAME_PATTERN = /^profile\.([^.]+)\.(entries|uploads)\.([^.]+)$/;
 
+/** The fields that appointments, documents and timeline items have gained since version 1. */
+const ADDED_RECORD_FIELDS = {
+  criticalCount: 0,
+  flaggedCount: 0,
+  followUpDate: null,
+  isAttendanceUnconfirmed: false,
+  title: '',
+};
+
 interface Version1Entry extends Pick<QueueItem, 'revision' | 'status'> {
   input: unknown;
 }
 
 interface Version1Upload {
-  details: unknown;
+  details: object;
 }
 
 interface Migration extends StorageDependencies {
@@ -67,11 +76,20 @@ async function migrateUpload(migration: Migration, name: string, key: QueueItemK
     ...key,
     revision: 0,
     status: 'pending',
-    payload: upload.details,
+    payload: { title: '', ...upload.details },
   });
 }
 
-/** Returns undefined when `data` lacks a field that this version's screens read. */
+/** Gives every record every added field. The response schema then strips those that do not apply. */
+function addRecordFields(data: unknown): unknown {
+  return JSON.parse(JSON.stringify(data), (_name, value: unknown) =>
+    typeof value === 'object' && value !== null && 'id' in value
+      ? { ...ADDED_RECORD_FIELDS, ...value }
+      : value,
+  );
+}
+
+/** Returns undefined when `data` still lacks a field that this version's screens read. */
 function parseCachedData(route: RouteDefinition | undefined, data: unknown): unknown {
   if (!route?.response) return undefined;
 
@@ -79,7 +97,7 @@ function parseCachedData(route: RouteDefinition | undefined, data: unknown): unk
     pages: z.array(route.response),
     pageParams: z.array(z.unknown()),
   });
-  return pagesSchema.or(route.response).safeParse(data).data;
+  return pagesSchema.or(route.response).safeParse(addRecordFields(data)).data;
 }
 
 async function migrateCache(migration: Migration): Promise<void> {

@@ -236,7 +236,7 @@ describe('preferences', () => {
 
   test('a change that fails leaves the switch as it was and shows the error', async () => {
     device.network.injectFault({
-      method: 'PUT',
+      method: 'PATCH',
       pathPattern: /preferences$/,
       stage: 'requestLost',
     });

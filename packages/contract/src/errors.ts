@@ -15,6 +15,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   service_unavailable: 503,
   /** Raised by the client when a request fails or times out without a response. */
   network_unavailable: 503,
+  /** Raised by the client when a check shows that a request without a response had no effect. */
+  change_not_applied: 503,
 
   invalid_phone: 400,
   invalid_code: 400,

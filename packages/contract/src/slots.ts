@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { doctorSchema, unitFilterSchema } from './directory.ts';
+import { doctorSchema, hospitalSchema, unitFilterSchema } from './directory.ts';
 import {
   calendarDateSchema,
   calendarMonthSchema,
@@ -27,7 +27,7 @@ const slotSchema = z.object({
 });
 export type Slot = z.infer<typeof slotSchema>;
 
-const slotDetailsSchema = slotSchema.extend({ doctor: doctorSchema });
+const slotDetailsSchema = slotSchema.extend({ doctor: doctorSchema, hospital: hospitalSchema });
 export type SlotDetails = z.infer<typeof slotDetailsSchema>;
 
 const slotFilterSchema = unitFilterSchema

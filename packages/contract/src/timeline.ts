@@ -40,6 +40,7 @@ const timelineItemSchema = z.discriminatedUnion('kind', [
     kind: z.literal('appointment'),
     type: appointmentSchema.shape.kind,
     status: appointmentSchema.shape.status,
+    isAttendanceUnconfirmed: appointmentSchema.shape.isAttendanceUnconfirmed,
   }),
   commonItemSchema.extend({
     kind: z.literal('homeCare'),

@@ -6,7 +6,7 @@ import { useAccountCache } from './account-cache-provider';
 import type { CacheUpdate } from './cache-updates';
 import type { DataChange } from './data-changes';
 
-interface ApiWrite<Input, Output> {
+export interface ApiWrite<Input, Output> {
   /** What the request changes. */
   change: DataChange;
   sendRequest: (api: ApiClient, input: Input) => Promise<Output>;

@@ -80,6 +80,22 @@ test('lists a cancelled appointment under Past', async () => {
   expect(await screen.findByText(appointment.unit.name)).toBeOnTheScreen();
 });
 
+// The shared server runs on the system clock, so these appointments cannot be created through it.
+test.each([
+  ['completed with attendance unconfirmed', { status: 'completed', isAttendanceUnconfirmed: true }],
+  ['over and awaits its outcome', { endsAt: '2020-01-01T10:00:00+03:00' }],
+])('labels an appointment that is %s as Past', async (_case, overrides) => {
+  const appointment = await createAppointment(server, user);
+  const device = createFakeDevice();
+  device.network.interceptGets(new RegExp(appointment.id), async () =>
+    Response.json({ ...appointment, ...overrides }),
+  );
+
+  await renderPortal({ user, device, initialUrl: `/appointments/${appointment.id}` });
+
+  expect(await screen.findByText('Past')).toBeVisible();
+});
+
 test('opens the calendar dialog with the times of the appointment', async () => {
   const { appointment, device } = await openAppointment();
 

@@ -11,3 +11,11 @@ export async function chooseSlot({ startsAt }: Slot) {
   await pressButton(new RegExp(`^\\w+day,? ${dateLabel}$`));
   await pressButton(startsAt.slice(11, 16));
 }
+
+export function buildConfirmStepUrl(
+  { id, kind, doctorId, startsAt }: Slot,
+  answers: object = { doctorId },
+) {
+  const params = Object.entries({ ...answers, kind, date: startsAt.slice(0, 10), slotId: id });
+  return `/book/confirm?${params.map((param) => param.join('=')).join('&')}`;
+}

@@ -14,7 +14,8 @@ import { useNow } from '../../time/use-now';
 import { Button } from '../../ui/button';
 import { CallButton } from '../../ui/contact-buttons';
 import { Column } from '../../ui/layout';
-import { ErrorNotice, Notice } from '../../ui/notice';
+import { Notice } from '../../ui/notice';
+import { OutcomeNotice } from '../../ui/outcome-notice';
 import { AddToCalendarButton } from './add-to-calendar-button';
 import { useCancelAppointment } from './appointment-queries';
 import { useAppointmentTime } from './use-appointment-time';
@@ -51,7 +52,11 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
           onPress={() => startRescheduling(appointment)}
         />
       )}
-      <ErrorNotice error={cancellation.error} />
+      <OutcomeNotice
+        action={cancellation}
+        checkingTitle={t('appointments.checkingCancellation')}
+        hospital={appointment.hospital}
+      />
       {canCancel ? (
         <Button
           variant="destructive"

@@ -10,9 +10,11 @@ export const ICON_BY_KIND: Record<AppointmentKind, IconComponent> = {
   video: Video,
 };
 
-export const TONE_BY_STATUS: Record<Appointment['status'], Tone> = {
+/** `past` is for an appointment that is over, without word of whether the patient attended. */
+export const TONE_BY_STATUS: Record<Appointment['status'] | 'past', Tone> = {
   booked: 'success',
   completed: 'neutral',
+  past: 'neutral',
   cancelled: 'danger',
   noShow: 'warning',
 };

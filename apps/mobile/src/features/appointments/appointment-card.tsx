@@ -11,22 +11,22 @@ import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
 import { IconLine } from '../../ui/icon-line';
 import { Column, Row } from '../../ui/layout';
-import { StatusBadge } from '../../ui/status-badge';
-import { ICON_BY_KIND, TONE_BY_STATUS } from './appointment-appearance';
+import { ICON_BY_KIND } from './appointment-appearance';
+import { AppointmentBadge } from './appointment-badge';
 import { useAppointmentTime } from './use-appointment-time';
 
 export function AppointmentCard({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { formatStartTime } = useAppointmentTime();
-  const { id, kind, status, startsAt, unit, doctor, hospital } = appointment;
+  const { id, kind, startsAt, unit, doctor, hospital } = appointment;
   const kindLabel = t(`appointments.kinds.${kind}`);
 
   return (
     <Card onPress={() => openScreen(`/appointments/${id}`)}>
       <Row isWrapping gap="sm" style={{ justifyContent: 'space-between' }}>
         <AppText variant="subheading">{unit.name}</AppText>
-        <StatusBadge label={t(`appointments.statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
+        <AppointmentBadge appointment={appointment} />
       </Row>
       <Column gap="xs">
         <IconLine icon={CalendarDays} text={formatDate(startsAt, 'full')} isStrong />

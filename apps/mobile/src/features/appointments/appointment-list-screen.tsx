@@ -1,6 +1,7 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startBooking } from '../../navigation/start-booking';
 import { Button } from '../../ui/button';
@@ -13,7 +14,7 @@ const PERIODS = ['upcoming', 'past'] as const;
 
 export function AppointmentListScreen(): ReactNode {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  const period = useLocalSearchParams().period === 'past' ? 'past' : 'upcoming';
   const appointmentsQuery = useAppointments(period);
 
   return (
@@ -24,7 +25,7 @@ export function AppointmentListScreen(): ReactNode {
         <SegmentedTabs
           options={PERIODS.map((value) => ({ value, label: t(`appointments.${value}.label`) }))}
           value={period}
-          onChange={setPeriod}
+          onChange={(value) => router.setParams({ period: value })}
         />
       }
       query={appointmentsQuery}

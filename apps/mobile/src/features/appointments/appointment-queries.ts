@@ -2,9 +2,8 @@ import type { Appointment, AppointmentQuery } from '@portal/contract/appointment
 import { routes } from '@portal/contract/route-table';
 import { useAccountCache } from '../../api/account-cache-provider';
 import { replaceResponse, type CacheUpdate } from '../../api/cache-updates';
-import { useApiAction } from '../../api/use-api-action';
+import { useCheckedAction, type CheckedAction } from '../../api/use-checked-action';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
-import type { AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
 import type { ViewableQuery } from '../../ui/query-view';
 
@@ -45,12 +44,14 @@ export function replaceAppointment(appointment: Appointment): CacheUpdate {
 export function useCancelAppointment({
   id: appointmentId,
   profileId,
-}: Appointment): AsyncAction<void> {
+}: Appointment): CheckedAction<void> {
   const params = { profileId, appointmentId };
 
-  return useApiAction({
+  return useCheckedAction({
     change: { topic: 'appointments', profileId, recordId: appointmentId },
     sendRequest: (api) => api.callRoute(routes.cancelAppointment, { params }),
+    readRecord: (api) => api.callRoute(routes.getAppointment, { params }),
+    hasChange: ({ status }) => status === 'cancelled',
     buildCacheUpdates: (appointment) => [replaceAppointment(appointment)],
   });
 }

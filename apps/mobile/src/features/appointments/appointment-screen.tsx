@@ -1,30 +1,31 @@
-import type { Appointment } from '@portal/contract/appointments';
+import { isUpcomingAppointment, type Appointment } from '@portal/contract/appointments';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startBooking } from '../../navigation/start-booking';
+import { useNow } from '../../time/use-now';
 import { Button } from '../../ui/button';
 import { ContactButtons } from '../../ui/contact-buttons';
 import { DetailRow } from '../../ui/detail-row';
 import { Notice } from '../../ui/notice';
 import { getVisibleData, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { StatusBadge } from '../../ui/status-badge';
 import { formatHospitalAddress } from '../directory/format-hospital-address';
 import { SharingSection } from '../sharing/sharing-section';
 import { AppointmentActions } from './appointment-actions';
-import { TONE_BY_STATUS } from './appointment-appearance';
+import { AppointmentBadge } from './appointment-badge';
 import { useAppointment } from './appointment-queries';
 import { AppointmentSummary } from './appointment-summary';
 import { JoinCallButton } from './join-call-button';
 
 function AppointmentDetails({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
-  const { kind, status, hospital, cancelledBy, cancellationReason } = appointment;
+  const { kind, hospital, cancelledBy, cancellationReason } = appointment;
+  const isUpcoming = isUpcomingAppointment(appointment, useNow());
 
   return (
     <>
-      <StatusBadge label={t(`appointments.statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
+      <AppointmentBadge appointment={appointment} />
       {cancelledBy === 'hospital' && (
         <Notice
           tone="neutral"
@@ -42,8 +43,8 @@ function AppointmentDetails({ appointment }: { appointment: Appointment }): Reac
         )}
       </AppointmentSummary>
 
-      {status === 'booked' && kind === 'video' && <SharingSection appointment={appointment} />}
-      {status === 'booked' ? (
+      {isUpcoming && kind === 'video' && <SharingSection appointment={appointment} />}
+      {isUpcoming ? (
         <AppointmentActions appointment={appointment} />
       ) : (
         <Button variant="secondary" label={t('appointments.bookAnother')} onPress={startBooking} />

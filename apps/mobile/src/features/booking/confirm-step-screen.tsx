@@ -1,29 +1,39 @@
-import { CANCELLATION_CUTOFF_HOURS } from '@portal/contract/appointments';
+import { canCancelAppointment, CANCELLATION_CUTOFF_HOURS } from '@portal/contract/appointments';
+import { formatDoctorName } from '@portal/contract/directory';
+import type { SlotDetails } from '@portal/contract/slots';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { leaveFlow } from '../../navigation/open-screen';
 import { buildStepHref } from '../../navigation/start-booking';
+import { useNow } from '../../time/use-now';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
-import { ErrorNotice } from '../../ui/notice';
-import { QueryView } from '../../ui/query-view';
+import { Notice } from '../../ui/notice';
+import { OutcomeNotice } from '../../ui/outcome-notice';
+import { QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { AppointmentSummary } from '../appointments/appointment-summary';
-import { useConfirmBooking, useSlot } from './booking-queries';
+import { useSlot } from './booking-queries';
 import { useBookingStep } from './use-booking-step';
+import { useConfirmBooking } from './use-confirm-booking';
 
-export function ConfirmStepScreen(): ReactNode {
+function ConfirmationForm({ chosenSlot }: { chosenSlot: SlotDetails }): ReactNode {
   const { t } = useTranslation();
-  const { slotId } = useLocalSearchParams<{ slotId: string }>();
   const { answers, screenProps, header } = useBookingStep('confirm');
-  const slotQuery = useSlot(slotId);
+  const [offeredSlot, setOfferedSlot] = useState<SlotDetails>();
+  const slot = offeredSlot ?? chosenSlot;
+  const doctorName = formatDoctorName(slot.doctor);
+  const canCancel = canCancelAppointment({ ...slot, status: 'booked' }, useNow());
+  const confirmLabel = t(answers.appointmentId ? 'booking.confirmReschedule' : 'booking.confirm');
 
-  const confirmBooking = useConfirmBooking({
-    slotId,
-    appointmentId: answers.appointmentId,
+  const booking = useConfirmBooking(slot, answers, {
     onBooked: (appointment) => leaveFlow(`/appointments/${appointment.id}/confirmation`),
-    onSlotTaken: () => router.dismissTo(buildStepHref('time', { ...answers, isSlotTaken: 'true' })),
+    onSlotTaken: (alternativeSlot) => {
+      if (alternativeSlot) return setOfferedSlot(alternativeSlot);
+
+      router.dismissTo(buildStepHref('time', { ...answers, isSlotTaken: 'true' }));
+    },
   });
 
   return (
@@ -31,27 +41,49 @@ export function ConfirmStepScreen(): ReactNode {
       {...screenProps}
       footer={
         <>
-          <ErrorNotice error={confirmBooking.error} />
+          {offeredSlot && !booking.error && !booking.isChecking && (
+            <Notice tone="warning" message={t('booking.otherDoctorOffer', { doctorName })} />
+          )}
+          <OutcomeNotice
+            action={booking}
+            checkingTitle={t('booking.checking')}
+            hospital={slot.hospital}
+          />
           <Button
-            label={t(answers.appointmentId ? 'booking.confirmReschedule' : 'booking.confirm')}
-            isDisabled={!slotQuery.data}
-            isLoading={confirmBooking.isPending}
-            onPress={confirmBooking.start}
+            label={offeredSlot ? t('booking.confirmOtherDoctor', { doctorName }) : confirmLabel}
+            isLoading={booking.isPending}
+            onPress={booking.start}
           />
         </>
       }
     >
       {header}
-      <QueryView query={slotQuery}>
-        {(slot) => (
-          <AppointmentSummary
-            appointment={{ ...slot, unit: slot.doctor.unit, hospital: slot.doctor.hospital }}
-          />
-        )}
-      </QueryView>
-      <AppText variant="caption" color="textSecondary">
-        {t('booking.cancellationPolicy', { hours: CANCELLATION_CUTOFF_HOURS })}
-      </AppText>
+      {!canCancel && (
+        <Notice
+          tone="warning"
+          message={t('booking.cannotCancel', { hours: CANCELLATION_CUTOFF_HOURS })}
+        />
+      )}
+      <AppointmentSummary appointment={{ ...slot, unit: slot.doctor.unit }} />
+      {canCancel && (
+        <AppText variant="caption" color="textSecondary">
+          {t('booking.cancellationPolicy', { hours: CANCELLATION_CUTOFF_HOURS })}
+        </AppText>
+      )}
+    </Screen>
+  );
+}
+
+export function ConfirmStepScreen(): ReactNode {
+  const { slotId } = useLocalSearchParams<{ slotId: string }>();
+  const { screenProps, header } = useBookingStep('confirm');
+  const slotQuery = useSlot(slotId);
+  if (slotQuery.data) return <ConfirmationForm chosenSlot={slotQuery.data} />;
+
+  return (
+    <Screen {...screenProps}>
+      {header}
+      <QueryFallback query={slotQuery} />
     </Screen>
   );
 }

@@ -27,7 +27,12 @@ export function ConfirmationScreen(): ReactNode {
     <Screen
       title={t('appointments.detailTitle')}
       hasPatientData
-      footer={<Button label={t('common.done')} onPress={() => leaveFlow('/appointments')} />}
+      footer={
+        <Button
+          label={t('common.done')}
+          onPress={() => leaveFlow('/appointments?period=upcoming')}
+        />
+      }
     >
       <QueryView query={appointmentQuery}>
         {(appointment) => (

@@ -40,15 +40,17 @@ function describeItem(item: TimelineItem, t: TFunction): ItemDescription {
   switch (item.kind) {
     case 'document':
       return { title: t(`documents.categories.${item.type}`), details };
-    case 'appointment':
+    case 'appointment': {
+      const status = item.isAttendanceUnconfirmed ? 'past' : item.status;
       return {
         title,
         details: [...details, t(`appointments.kinds.${item.type}`)],
         badge: {
-          label: t(`appointments.statuses.${item.status}`),
-          tone: TONE_BY_APPOINTMENT_STATUS[item.status],
+          label: t(`appointments.statuses.${status}`),
+          tone: TONE_BY_APPOINTMENT_STATUS[status],
         },
       };
+    }
     case 'homeCare':
       return {
         title: t(`homeCare.types.${item.type}`),

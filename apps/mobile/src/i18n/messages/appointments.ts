@@ -19,6 +19,7 @@ export const appointmentsMessages = defineMessages({
       cancelled: 'Cancelled',
       completed: 'Completed',
       noShow: 'Missed',
+      past: 'Past',
     },
     when: 'When',
     where: 'Where',
@@ -29,6 +30,7 @@ export const appointmentsMessages = defineMessages({
     cancel: 'Cancel appointment',
     cancelQuestion: 'Cancel this appointment?',
     keep: 'Keep it',
+    checkingCancellation: 'Checking your cancellation',
     cancellationClosed:
       'Changes in the app close {{hours}} hours before the start. Call the hospital on {{phone}}.',
     cancelledByHospital: 'Cancelled by the hospital',
@@ -55,6 +57,7 @@ export const appointmentsMessages = defineMessages({
       cancelled: 'İptal edildi',
       completed: 'Tamamlandı',
       noShow: 'Gelinmedi',
+      past: 'Geçmiş',
     },
     when: 'Zaman',
     where: 'Yer',
@@ -65,6 +68,7 @@ export const appointmentsMessages = defineMessages({
     cancel: 'Randevuyu iptal et',
     cancelQuestion: 'Randevu iptal edilsin mi?',
     keep: 'Vazgeç',
+    checkingCancellation: 'İptal işleminiz kontrol ediliyor',
     cancellationClosed:
       'Randevuya {{hours}} saatten az kala uygulamadan değişiklik yapılamaz. Hastaneyi arayın: {{phone}}',
     cancelledByHospital: 'Hastane tarafından iptal edildi',

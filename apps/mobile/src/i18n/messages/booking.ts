@@ -33,6 +33,11 @@ export const bookingMessages = defineMessages({
     chooseAnotherTime: 'Please choose another time.',
     cancellationPolicy:
       'You can reschedule or cancel in the app until {{hours}} hours before the start.',
+    cannotCancel:
+      'This appointment starts within {{hours}} hours, so it cannot be cancelled or rescheduled in the app.',
+    otherDoctorOffer: 'That time was just taken. {{doctorName}} is free at the same time.',
+    confirmOtherDoctor: 'Book with {{doctorName}}',
+    checking: 'Checking your booking',
     confirm: 'Confirm booking',
     confirmReschedule: 'Confirm new time',
     booked: 'Appointment booked',
@@ -73,6 +78,11 @@ export const bookingMessages = defineMessages({
     chooseAnotherTime: 'Lütfen başka bir saat seçin.',
     cancellationPolicy:
       'Randevuya {{hours}} saat kalana kadar uygulamadan değiştirebilir veya iptal edebilirsiniz.',
+    cannotCancel:
+      'Bu randevuya {{hours}} saatten az kaldığı için uygulamadan iptal edilemez ve değiştirilemez.',
+    otherDoctorOffer: 'Bu randevu az önce alındı. {{doctorName}} aynı saatte müsait.',
+    confirmOtherDoctor: '{{doctorName}} ile randevu al',
+    checking: 'Randevunuz kontrol ediliyor',
     confirm: 'Randevuyu onayla',
     confirmReschedule: 'Yeni saati onayla',
     booked: 'Randevu alındı',

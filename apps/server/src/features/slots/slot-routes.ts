@@ -2,7 +2,7 @@ import { routes } from '@portal/contract/route-table';
 import { createSinglePage } from '../../database/pagination.ts';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { getDoctor } from '../directory/directory-repository.ts';
+import { getDoctor, getHospital } from '../directory/directory-repository.ts';
 import {
   findEarliestSlot,
   getSlot,
@@ -25,7 +25,8 @@ export function registerSlotRoutes(router: Router, dependencies: ServerDependenc
   }));
   router.addRoute(routes.getSlot, async ({ params }) => {
     const slot = await getSlot(database, params.slotId);
-    return { ...slot, doctor: await getDoctor(database, slot.doctorId) };
+    const doctor = await getDoctor(database, slot.doctorId);
+    return { ...slot, doctor, hospital: await getHospital(database, doctor.hospital.id) };
   });
 
   router.addImportRoute(routes.importSlots, (rows) => importSlots(dependencies, rows));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { routes } from '@portal/contract/route-table';
 
 import {
   createAppointment,
@@ -131,6 +132,17 @@ describe('an in-person appointment from 10:00 to 10:30', () => {
     await runOutcomeJobAt('2027-01-12T10:30:00');
 
     expect(await getAppointment(user, appointment)).toMatchObject(UNCONFIRMED);
+  });
+
+  test('has attendance unconfirmed in the timeline too', async () => {
+    await runOutcomeJobAt('2027-01-12T10:30:00');
+
+    const { items } = await user.api.callRoute(routes.listTimeline, {
+      params: { profileId: user.profileId },
+      query: {},
+    });
+
+    expect(items).toMatchObject([UNCONFIRMED]);
   });
 
   test("is a no-show when only the doctor's other appointment of the day is reported", async () => {

@@ -1,0 +1,95 @@
+import type { ApiClient } from '@portal/contract/api-client';
+import { SECOND_MS } from '@portal/contract/durations';
+import { ApiError, hasErrorCode, isTransientError } from '@portal/contract/errors';
+import { routes } from '@portal/contract/route-table';
+import { useEffect, useRef, useState } from 'react';
+import { useConnection } from '../offline/connection-provider';
+import type { AsyncAction } from '../react/use-async-action';
+import { useApiAction, type ApiWrite } from './use-api-action';
+
+const POLL_INTERVAL_MS = 2 * SECOND_MS;
+
+interface CheckedWrite<Input, Output> extends ApiWrite<Input, Output> {
+  /** Reads the record that `sendRequest` writes. A 404 means that the change was not applied. */
+  readRecord: (api: ApiClient, input: Input) => Promise<Output>;
+  /** Omit it when `sendRequest` creates the record. */
+  hasChange?: (record: Output) => boolean;
+}
+
+export interface CheckedAction<Input> extends AsyncAction<Input> {
+  /** True from a request that failed without a clear result until its outcome is known. */
+  isChecking: boolean;
+}
+
+/** A rate limit refuses a request before the server looks at the record. */
+function isInconclusiveError(error: unknown): boolean {
+  return isTransientError(error) || hasErrorCode(error, 'rate_limited');
+}
+
+/**
+ * `useApiAction` for a change whose outcome the user must know. `sendRequest` must be idempotent.
+ *
+ * After a network failure, a timeout or a 5xx response, the request is repeated once, which also
+ * waits for a first request that the server is still processing. If that fails too, `readRecord` is
+ * polled until the server responds or the caller unmounts. A change is thus never sent later.
+ */
+export function useCheckedAction<Input = void, Output = void>({
+  sendRequest,
+  readRecord,
+  hasChange = () => true,
+  ...write
+}: CheckedWrite<Input, Output>): CheckedAction<Input> {
+  const { isOnline } = useConnection();
+  const [isChecking, setIsChecking] = useState(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  async function pollRecord(api: ApiClient, input: Input): Promise<Output | undefined> {
+    while (true) {
+      try {
+        return await readRecord(api, input);
+      } catch (error) {
+        if (hasErrorCode(error, 'not_found')) return undefined;
+        if (!isInconclusiveError(error) || !isMountedRef.current) throw error;
+      }
+      await new Promise<void>((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    }
+  }
+
+  async function checkOutcome(api: ApiClient, input: Input): Promise<Output> {
+    try {
+      return await sendRequest(api, input);
+    } catch (error) {
+      if (!isInconclusiveError(error)) throw error;
+    }
+
+    const record = await pollRecord(api, input);
+    if (record !== undefined && hasChange(record)) return record;
+    throw new ApiError(
+      'change_not_applied',
+      `The change with topic=${write.change.topic} was not applied`,
+    );
+  }
+
+  async function sendCheckedRequest(api: ApiClient, input: Input): Promise<Output> {
+    // Offline, this fails before the change is sent, so there is no outcome to check.
+    if (!isOnline) await api.callRoute(routes.getReadiness, {});
+
+    try {
+      return await sendRequest(api, input);
+    } catch (error) {
+      if (!isTransientError(error) || !isMountedRef.current) throw error;
+    }
+
+    setIsChecking(true);
+    return checkOutcome(api, input).finally(() => setIsChecking(false));
+  }
+
+  return { ...useApiAction({ ...write, sendRequest: sendCheckedRequest }), isChecking };
+}

@@ -52,7 +52,7 @@ describe('a relative with an item of each kind', () => {
     await createHomeCareRequest(server, relative);
     await publishFollowUp(server, await publishVisit(server, relativePatient), { dueDate: today });
     await publishResult(relativePatient, CRITICAL_VALUE);
-    await publishFacilityDocument(server, relativePatient);
+    await publishFacilityDocument(server, relativePatient, { date: today });
   });
 
   test('has them listed most urgent first', async () => {

@@ -54,6 +54,18 @@ describe('reading the data of version 1', () => {
     expect(body).toMatchObject(responses.backOffice[path]);
   });
 
+  test.each(['Cardiology', 'English'])('search %s finds the stored doctor', async (search) => {
+    const { items } = await user.api.callRoute(routes.listDoctors, { query: { search } });
+
+    expect(items).toMatchObject([{ name: 'Işıl Örnek' }]);
+  });
+
+  test('a question finds the stored article by a stem', async () => {
+    const query = { search: 'Why am I not sleeping?' };
+
+    expect((await user.api.callRoute(routes.listArticles, { query })).items).toHaveLength(1);
+  });
+
   // Heights of 166 and 180 enclose two weights, the 200 has a copy, and 4,000 steps were typed.
   describe.each([
     { type: 'bmi', entryValues: [25, 30.1], dayValues: [30.1, 25] },

@@ -22,6 +22,12 @@ export const hospitalSchema = namedReferenceSchema.extend({
   latitude: z.number(),
   longitude: z.number(),
   phone: z.string(),
+  // The default applies to an appointment that version 1 cached.
+  formattedPhone: z
+    .string()
+    .nullable()
+    .default(null)
+    .describe('Grouped for reading. When null, show phone.'),
 });
 export type Hospital = z.infer<typeof hospitalSchema>;
 
@@ -82,6 +88,8 @@ const unitImportSchema = z.object({
   hospitalCode: codeSchema,
   name: nameSchema,
   description: createTextSchema(5000),
+  turkishName: nameSchema.optional(),
+  turkishDescription: createTextSchema(5000).optional(),
 });
 export type UnitImport = z.output<typeof unitImportSchema>;
 
@@ -97,6 +105,7 @@ const doctorImportSchema = z.object({
   name: nameSchema,
   title: createRequiredTextSchema(100),
   biography: createTextSchema(5000),
+  turkishBiography: createTextSchema(5000).optional(),
   languages: z.array(languageCodeSchema).min(1).max(20),
   videoEnabled: z.boolean(),
   photoUrl: createTextSchema(2000)
@@ -148,7 +157,7 @@ export const directoryRoutes = {
   listDoctors: defineRoute({
     method: 'GET',
     path: '/v1/doctors',
-    summary: 'List doctors by name',
+    summary: 'List doctors by name; a search also matches their unit and languages',
     access: 'session',
     query: doctorQuerySchema,
     response: createPageSchema(doctorSchema),

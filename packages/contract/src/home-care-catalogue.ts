@@ -55,6 +55,8 @@ export const pricedItemSchema = z.object({
 });
 
 const catalogueImportSchema = pricedItemSchema.extend({
+  turkishName: nameSchema.optional(),
+  turkishDescription: createTextSchema(500).optional(),
   currency: currencySchema,
   available: z.boolean().optional().describe('False stops offering the item. The default is true.'),
 });

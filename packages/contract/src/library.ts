@@ -59,7 +59,7 @@ export const libraryRoutes = {
   listArticles: defineRoute({
     method: 'GET',
     path: '/v1/articles',
-    summary: 'List articles, newest first; a search lists title matches before body matches',
+    summary: 'List articles, newest first; a search ranks them by matching words and stems',
     access: 'session',
     query: articleQuerySchema,
     response: createPageSchema(articleSummarySchema),

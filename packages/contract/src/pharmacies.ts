@@ -20,6 +20,8 @@ export const DUTY_DAY_START_TIME = '08:00';
 
 export const MAX_PHARMACY_RESULT_COUNT = 200;
 
+const MAX_NEARBY_DISTANCE_METERS = 50_000;
+
 const pharmacySchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -27,6 +29,7 @@ const pharmacySchema = z.object({
   district: z.string(),
   city: z.string(),
   phone: z.string().describe('Empty when the feed gives no number.'),
+  formattedPhone: z.string().describe('Grouped for reading.'),
   latitude: z.number(),
   longitude: z.number(),
   distanceMeters: z.number().nullable().describe('Straight line. Null in a search by area.'),
@@ -36,6 +39,26 @@ const pharmacySchema = z.object({
   updatedAt: z.string().describe('When the back office or the feed last sent this duty.'),
 });
 export type Pharmacy = z.infer<typeof pharmacySchema>;
+
+const PHARMACY_GROUPS = ['open', 'later', 'distant'] as const;
+
+/** By day, the only open duties can be in other cities, which must not precede the user's own. */
+export function getPharmacyGroup(
+  { distanceMeters, startsAt }: Pharmacy,
+  now: Date,
+): (typeof PHARMACY_GROUPS)[number] {
+  if ((distanceMeters ?? 0) > MAX_NEARBY_DISTANCE_METERS) return 'distant';
+  return Date.parse(startsAt) > now.getTime() ? 'later' : 'open';
+}
+
+/** Sorts by group and then by distance. Pharmacies without a distance keep their order in a group. */
+export function sortPharmacies(pharmacies: Pharmacy[], now: Date): Pharmacy[] {
+  return PHARMACY_GROUPS.flatMap((group) =>
+    pharmacies
+      .filter((pharmacy) => getPharmacyGroup(pharmacy, now) === group)
+      .sort((first, second) => (first.distanceMeters ?? 0) - (second.distanceMeters ?? 0)),
+  );
+}
 
 const pharmacyCitySchema = z.object({ city: z.string(), districts: z.array(z.string()) });
 export type PharmacyCity = z.infer<typeof pharmacyCitySchema>;
@@ -73,7 +96,7 @@ export const pharmacyRoutes = {
   searchPharmacies: defineRoute({
     method: 'POST',
     path: '/v1/pharmacies/search',
-    summary: `List up to ${MAX_PHARMACY_RESULT_COUNT} on-duty pharmacies, nearest first or in an area`,
+    summary: `List up to ${MAX_PHARMACY_RESULT_COUNT} on-duty pharmacies nearby or in an area, open ones first`,
     access: 'session',
     body: pharmacySearchSchema,
     response: createPageSchema(pharmacySchema),

@@ -30,7 +30,7 @@ export const quizSummarySchema = z.object({
   id: idSchema,
   title: z.string(),
   questionCount: z.int(),
-  bestScore: z.int().nullable().describe("Null before the user's first attempt."),
+  bestScore: z.int().nullable().describe("In any language. Null before the user's first attempt."),
 });
 export type QuizSummary = z.infer<typeof quizSummarySchema>;
 
@@ -90,6 +90,9 @@ const optionSchema = createRequiredTextSchema(300);
 
 const questionImportSchema = contentImportSchema.extend({
   articleCode: codeSchema.optional(),
+  translationOf: codeSchema
+    .optional()
+    .describe('The code of the original quiz. Both then share their scores and count as one.'),
   question: createRequiredTextSchema(500),
   option1: optionSchema,
   option2: optionSchema,

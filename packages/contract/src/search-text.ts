@@ -12,3 +12,8 @@ export function normalizeSearchText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Returns the distinct normalized words of `text`, without punctuation. */
+export function splitSearchWords(text: string): string[] {
+  return [...new Set(normalizeSearchText(text).match(/[a-z\d]+/g))];
+}

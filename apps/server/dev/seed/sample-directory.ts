@@ -49,6 +49,18 @@ const SPECIALTIES = {
 
 type SpecialtyCode = keyof typeof SPECIALTIES;
 
+const TURKISH_SPECIALTIES: typeof SPECIALTIES = {
+  CARD: { name: 'Kardiyoloji', focus: 'Yüksek tansiyon, ritim bozuklukları ve göğüs ağrısı' },
+  INT: {
+    name: 'İç Hastalıkları',
+    focus: 'Genel kontroller, kronik hastalıklar ve nedeni bilinmeyen yakınmalar',
+  },
+  PED: { name: 'Çocuk Sağlığı', focus: 'Doğumdan 18 yaşa kadar büyüme, aşılar ve hastalıklar' },
+  DERM: { name: 'Dermatoloji', focus: 'Cilt, saç ve tırnak hastalıkları ile benler' },
+  ORTH: { name: 'Ortopedi', focus: 'Eklem ağrıları, kırıklar ve spor yaralanmaları' },
+  ENDO: { name: 'Endokrinoloji', focus: 'Diyabet, tiroit hastalıkları ve kemik sağlığı' },
+};
+
 const UNIT_STAFF: [hospitalCode: string, specialty: SpecialtyCode, doctorNames: string[]][] = [
   ['IST', 'CARD', ['Elif Karaca', 'Murat Işıklı']],
   ['IST', 'INT', ['Selin Aydoğan', 'Kerem Tunalı']],
@@ -74,6 +86,8 @@ export const SAMPLE_UNITS: UnitImport[] = UNIT_STAFF.map(([hospitalCode, special
   hospitalCode,
   name: SPECIALTIES[specialty].name,
   description: `Assessment, treatment and follow-up for ${SPECIALTIES[specialty].focus}.`,
+  turkishName: TURKISH_SPECIALTIES[specialty].name,
+  turkishDescription: `${TURKISH_SPECIALTIES[specialty].focus} için muayene, tedavi ve takip.`,
 }));
 
 /** Codes are the unit code and a number, such as `IST-CARD-1`. Doctor 1 of each unit is video-enabled. */
@@ -85,6 +99,7 @@ export const SAMPLE_DOCTORS: DoctorImport[] = UNIT_STAFF.flatMap(
       name,
       title: TITLES[(unitIndex + doctorIndex) % TITLES.length] ?? 'Dr.',
       biography: `${name} has worked in ${SPECIALTIES[specialty].name.toLowerCase()} for ${22 - unitIndex - doctorIndex} years and sees patients for ${SPECIALTIES[specialty].focus}. This profile is sample data.`,
+      turkishBiography: `${name}, ${22 - unitIndex - doctorIndex} yıldır ${TURKISH_SPECIALTIES[specialty].name} alanında çalışıyor. ${TURKISH_SPECIALTIES[specialty].focus} için hasta kabul ediyor. Bu profil örnek veridir.`,
       languages: unitIndex % 4 === doctorIndex ? ['tr', 'en', 'de'] : ['tr', 'en'],
       videoEnabled: doctorIndex === 0,
     })),

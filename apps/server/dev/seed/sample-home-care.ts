@@ -1,3 +1,4 @@
+import type { Language } from '@portal/contract/fields';
 import type {
   CatalogueImport,
   LabPackageImport,
@@ -6,91 +7,136 @@ import type {
 
 export const SAMPLE_CURRENCY = 'TRY';
 
-const FASTING_NOTE = 'Fasting may be needed. Our team will tell you how to prepare.';
+const FASTING_NOTE = {
+  en: 'Fasting may be needed. Our team will tell you how to prepare.',
+  tr: 'Aç olmanız gerekebilir. Ekibimiz nasıl hazırlanacağınızı anlatır.',
+};
 
 function buildItem(
   code: string,
-  name: string,
+  name: Record<Language, string>,
   price: string,
-  description?: string,
+  description?: Record<Language, string>,
 ): CatalogueImport {
-  return { code, name, price, description, currency: SAMPLE_CURRENCY };
+  return {
+    code,
+    name: name.en,
+    turkishName: name.tr,
+    description: description?.en,
+    turkishDescription: description?.tr,
+    price,
+    currency: SAMPLE_CURRENCY,
+  };
 }
 
 export const SAMPLE_LAB_TESTS: CatalogueImport[] = [
-  buildItem('ALT', 'ALT (liver enzyme)', '140.00'),
-  buildItem('AST', 'AST (liver enzyme)', '140.00'),
-  buildItem('B12', 'Vitamin B12', '420.00'),
-  buildItem('CBC', 'Complete blood count', '320.00'),
-  buildItem('CREA', 'Creatinine', '150.00'),
-  buildItem('CRP', 'C-reactive protein', '260.00'),
-  buildItem('FE', 'Iron', '180.00'),
-  buildItem('FER', 'Ferritin', '380.00'),
-  buildItem('FOL', 'Folate', '390.00'),
-  buildItem('FT4', 'Free T4', '310.00'),
-  buildItem('GLU', 'Fasting glucose', '120.00', FASTING_NOTE),
-  buildItem('HBA1C', 'HbA1c', '360.00'),
-  buildItem('INR', 'Prothrombin time (INR)', '240.00'),
-  buildItem('LIPID', 'Lipid panel', '540.00', FASTING_NOTE),
-  buildItem('TSH', 'TSH (thyroid)', '310.00'),
-  buildItem('UA', 'Urinalysis', '190.00'),
-  buildItem('VITD', 'Vitamin D', '690.00'),
+  buildItem('ALT', { en: 'ALT (liver enzyme)', tr: 'ALT (karaciğer enzimi)' }, '140.00'),
+  buildItem('AST', { en: 'AST (liver enzyme)', tr: 'AST (karaciğer enzimi)' }, '140.00'),
+  buildItem('B12', { en: 'Vitamin B12', tr: 'B12 vitamini' }, '420.00'),
+  buildItem('CBC', { en: 'Complete blood count', tr: 'Tam kan sayımı' }, '320.00'),
+  buildItem('CREA', { en: 'Creatinine', tr: 'Kreatinin' }, '150.00'),
+  buildItem('CRP', { en: 'C-reactive protein', tr: 'C-reaktif protein' }, '260.00'),
+  buildItem('FE', { en: 'Iron', tr: 'Demir' }, '180.00'),
+  buildItem('FER', { en: 'Ferritin', tr: 'Ferritin' }, '380.00'),
+  buildItem('FOL', { en: 'Folate', tr: 'Folat' }, '390.00'),
+  buildItem('FT4', { en: 'Free T4', tr: 'Serbest T4' }, '310.00'),
+  buildItem('GLU', { en: 'Fasting glucose', tr: 'Açlık kan şekeri' }, '120.00', FASTING_NOTE),
+  buildItem('HBA1C', { en: 'HbA1c', tr: 'HbA1c' }, '360.00'),
+  buildItem('INR', { en: 'Prothrombin time (INR)', tr: 'Protrombin zamanı (INR)' }, '240.00'),
+  buildItem('LIPID', { en: 'Lipid panel', tr: 'Lipit paneli' }, '540.00', FASTING_NOTE),
+  buildItem('TSH', { en: 'TSH (thyroid)', tr: 'TSH (tiroit)' }, '310.00'),
+  buildItem('UA', { en: 'Urinalysis', tr: 'İdrar tahlili' }, '190.00'),
+  buildItem('VITD', { en: 'Vitamin D', tr: 'D vitamini' }, '690.00'),
 ];
 
 export const SAMPLE_LAB_PACKAGES: LabPackageImport[] = [
   {
-    ...buildItem('ANAEMIA', 'Anaemia check', '1450.00'),
+    ...buildItem('ANAEMIA', { en: 'Anaemia check', tr: 'Kansızlık taraması' }, '1450.00'),
     testCodes: ['CBC', 'FE', 'FER', 'B12', 'FOL'],
   },
   {
-    ...buildItem('DIABETES', 'Diabetes follow-up', '1250.00', FASTING_NOTE),
+    ...buildItem(
+      'DIABETES',
+      { en: 'Diabetes follow-up', tr: 'Diyabet takibi' },
+      '1250.00',
+      FASTING_NOTE,
+    ),
     testCodes: ['GLU', 'HBA1C', 'CREA', 'LIPID', 'UA'],
   },
   {
-    ...buildItem('GENERAL', 'General check-up', '1590.00', FASTING_NOTE),
+    ...buildItem(
+      'GENERAL',
+      { en: 'General check-up', tr: 'Genel sağlık taraması' },
+      '1590.00',
+      FASTING_NOTE,
+    ),
     testCodes: ['CBC', 'GLU', 'LIPID', 'ALT', 'AST', 'CREA', 'TSH'],
   },
-  { ...buildItem('THYROID', 'Thyroid check', '560.00'), testCodes: ['TSH', 'FT4'] },
+  {
+    ...buildItem('THYROID', { en: 'Thyroid check', tr: 'Tiroit taraması' }, '560.00'),
+    testCodes: ['TSH', 'FT4'],
+  },
 ];
 
 export const SAMPLE_SERVICES: ServiceImport[] = [
   {
     type: 'doctorVisit',
-    ...buildItem('GP', 'General practitioner', '2800.00', 'An examination and a treatment plan.'),
+    ...buildItem('GP', { en: 'General practitioner', tr: 'Pratisyen hekim' }, '2800.00', {
+      en: 'An examination and a treatment plan.',
+      tr: 'Muayene ve tedavi planı.',
+    }),
   },
   {
     type: 'doctorVisit',
     ...buildItem(
       'INTERNIST',
-      'Internal medicine specialist',
+      { en: 'Internal medicine specialist', tr: 'İç hastalıkları uzmanı' },
       '4200.00',
-      'For long-term conditions.',
+      { en: 'For long-term conditions.', tr: 'Kronik hastalıklar için.' },
     ),
   },
   {
     type: 'nurseVisit',
-    ...buildItem('INJECTION', 'Injection', '750.00', 'Have your prescription and medicine ready.'),
+    ...buildItem('INJECTION', { en: 'Injection', tr: 'Enjeksiyon' }, '750.00', {
+      en: 'Have your prescription and medicine ready.',
+      tr: 'Reçetenizi ve ilacınızı hazır bulundurun.',
+    }),
   },
   {
     type: 'nurseVisit',
-    ...buildItem('DRESSING', 'Wound dressing', '1100.00', 'Materials are included.'),
+    ...buildItem('DRESSING', { en: 'Wound dressing', tr: 'Pansuman' }, '1100.00', {
+      en: 'Materials are included.',
+      tr: 'Malzemeler dahildir.',
+    }),
   },
   {
     type: 'device',
-    ...buildItem(
-      'BED',
-      'Adjustable bed',
-      '3900.00',
-      'Rental for 30 days, with delivery and setup.',
-    ),
+    ...buildItem('BED', { en: 'Adjustable bed', tr: 'Ayarlanabilir hasta yatağı' }, '3900.00', {
+      en: 'Rental for 30 days, with delivery and setup.',
+      tr: 'Teslimat ve kurulum dahil 30 günlük kiralama.',
+    }),
   },
   {
     type: 'device',
-    ...buildItem('WHEELCHAIR', 'Wheelchair', '1200.00', 'Rental for 30 days, with delivery.'),
+    ...buildItem('WHEELCHAIR', { en: 'Wheelchair', tr: 'Tekerlekli sandalye' }, '1200.00', {
+      en: 'Rental for 30 days, with delivery.',
+      tr: 'Teslimat dahil 30 günlük kiralama.',
+    }),
   },
   {
     type: 'imaging',
-    ...buildItem('XRAY', 'Chest X-ray', '2400.00', "A radiologist's report is included."),
+    ...buildItem('XRAY', { en: 'Chest X-ray', tr: 'Akciğer röntgeni' }, '2400.00', {
+      en: "A radiologist's report is included.",
+      tr: 'Radyolog raporu dahildir.',
+    }),
   },
-  { type: 'imaging', ...buildItem('ULTRASOUND', 'Abdominal ultrasound', '3600.00', FASTING_NOTE) },
+  {
+    type: 'imaging',
+    ...buildItem(
+      'ULTRASOUND',
+      { en: 'Abdominal ultrasound', tr: 'Karın ultrasonu' },
+      '3600.00',
+      FASTING_NOTE,
+    ),
+  },
 ];

@@ -51,6 +51,7 @@ async function publishQuizzes(
       ...question,
       code: `${articleCode}-${language}`,
       articleCode: `${articleCode}-${language}`,
+      translationOf: language === 'en' ? undefined : `${articleCode}-en`,
       title,
       language,
       notice: NOTICE_BY_LANGUAGE[language],

@@ -24,6 +24,10 @@ import { installationMigration } from './migrations/037-installation.ts';
 import { fileLeasesMigration } from './migrations/038-file-leases.ts';
 import { attendanceMigration } from './migrations/040-attendance.ts';
 import { agendaMigration } from './migrations/045-agenda.ts';
+import { turkishNamesMigration } from './migrations/050-turkish-names.ts';
+import { articleSearchMigration } from './migrations/051-article-search.ts';
+import { quizTranslationsMigration } from './migrations/052-quiz-translations.ts';
+import { formattedPhoneMigration } from './migrations/053-formatted-phone.ts';
 import { documentTitlesMigration } from './migrations/054-document-titles.ts';
 
 function createMigration(statements: string): Migration {
@@ -57,6 +61,10 @@ const MIGRATIONS: Record<string, Migration> = {
   '028-redundant-indicator-entries': createMigration(redundantIndicatorEntriesMigration),
   '038-file-leases': createMigration(fileLeasesMigration),
   '040-attendance': createMigration(attendanceMigration),
+  '050-turkish-names': createMigration(turkishNamesMigration),
+  '051-article-search': createMigration(articleSearchMigration),
+  '052-quiz-translations': createMigration(quizTranslationsMigration),
+  '053-formatted-phone': createMigration(formattedPhoneMigration),
   '045-agenda': createMigration(agendaMigration),
   '054-document-titles': createMigration(documentTitlesMigration),
 };

@@ -32,3 +32,9 @@ export function parseFacilityPhoneNumber(phone: string, region: CountryCode): st
   const phoneNumber = parsePhoneNumberFromString(phone, { defaultCountry: region, extract: false });
   return phoneNumber?.isValid() && !phoneNumber.ext ? phoneNumber.number : undefined;
 }
+
+/** Keeps a short number, and a pharmacy's number that is stored as written. */
+export function formatFacilityPhoneNumber(phone: string): string {
+  const phoneNumber = parsePhoneNumberFromString(phone, { extract: false });
+  return phoneNumber?.number === phone ? phoneNumber.formatInternational() : phone;
+}

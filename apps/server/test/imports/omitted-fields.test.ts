@@ -29,12 +29,15 @@ const PRICED_ITEM = {
   price: '19.05',
   currency: 'TRY',
   description: 'Fasting',
+  turkishName: 'Demir',
+  turkishDescription: 'Aç karnına',
   available: false,
 };
 const DOCTOR = {
   name: 'Işıl',
   title: 'Dr.',
   biography: 'Sample',
+  turkishBiography: 'Örnek',
   languages: ['tr'],
   videoEnabled: true,
 };
@@ -42,7 +45,17 @@ const DOCTOR = {
 // Each entry has a collection, a key and the other fields. No optional field has its default.
 const RECORDS = [
   ['hospitals', KEY, FACILITY],
-  ['units', KEY, { hospitalCode: 'A', name: 'Neurology', description: 'Headache' }],
+  [
+    'units',
+    KEY,
+    {
+      hospitalCode: 'A',
+      name: 'Neurology',
+      description: 'Headache',
+      turkishName: 'Nöroloji',
+      turkishDescription: 'Baş ağrısı',
+    },
+  ],
   ['units', { code: 'B' }, { hospitalCode: 'A', name: 'Cardiology', description: '' }],
   ['doctors', KEY, { ...DOCTOR, unitCode: 'A', photoUrl: 'https://hospital.example/a.jpg' }],
   ['doctors', { code: 'B' }, { ...DOCTOR, unitCode: 'B' }],
@@ -103,6 +116,7 @@ const RECORDS = [
     { ...CONTENT, topic: 'Prevention', body: 'Use soap.', publishedDate: '2027-01-04' },
   ],
   ['quizzes', QUESTION_KEY, { ...CONTENT, ...ANSWERS, articleCode: 'A', explanation: 'Germs' }],
+  ['quizzes', { ...QUESTION_KEY, code: 'B' }, { ...CONTENT, ...ANSWERS, translationOf: 'A' }],
   [
     'badges',
     KEY,

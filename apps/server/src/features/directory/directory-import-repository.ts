@@ -26,6 +26,7 @@ export function listStoredUnits(
     .selectFrom('units')
     .innerJoin('hospitals', 'hospitals.id', 'units.hospitalId')
     .select(['units.code', 'hospitals.code as hospitalCode', 'units.name', 'units.description'])
+    .select(['turkishName', 'turkishDescription'])
     .where(matchCodes('units.code', codes))
     .execute();
 }
@@ -40,7 +41,7 @@ export function listStoredDoctors(
     .selectFrom('doctors')
     .innerJoin('units', 'units.id', 'doctors.unitId')
     .select(['doctors.code', 'units.code as unitCode', 'doctors.name', 'title', 'biography'])
-    .select(['languages', 'videoEnabled', 'photoUrl'])
+    .select(['turkishBiography', 'languages', 'videoEnabled', 'photoUrl'])
     .where(matchCodes('doctors.code', codes))
     .execute();
 }

@@ -7,20 +7,21 @@ import type {
   UnitQuery,
 } from '@portal/contract/directory';
 import type { Page } from '@portal/contract/pagination';
-import { normalizeSearchText } from '@portal/contract/search-text';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
+import {
+  buildAccountLanguage,
+  buildBilingualSearchText,
+  buildLocalizedText,
+  buildUnitReference,
+} from '../../database/localized-text.ts';
 import { createSinglePage } from '../../database/pagination.ts';
-import { fetchSearchPage } from '../../database/search-page.ts';
+import { buildSearchCondition } from '../../database/search-condition.ts';
+import { fetchSortedPage } from '../../database/sorted-page.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { requireRecord } from '../../http/require-record.ts';
-
-type DirectoryQuery<Tables extends keyof DB, Row> = SelectQueryBuilder<
-  DB,
-  Tables,
-  Row & { searchText: string }
->;
+import { buildDoctorSearchCondition, buildVideoUnitCondition } from './doctor-search-repository.ts';
 
 export const HOSPITAL_COLUMNS = [
   'id',
@@ -31,28 +32,36 @@ export const HOSPITAL_COLUMNS = [
   'latitude',
   'longitude',
   'phone',
+  'formattedPhone',
 ] as const;
 
-function selectHospitals(database: Database): DirectoryQuery<'hospitals', Hospital> {
-  return database.selectFrom('hospitals').select([...HOSPITAL_COLUMNS, 'searchText']);
+function selectHospitals(database: Database): SelectQueryBuilder<DB, 'hospitals', Hospital> {
+  return database.selectFrom('hospitals').select(HOSPITAL_COLUMNS);
 }
 
-function selectUnits(database: Database): DirectoryQuery<'units' | 'hospitals', Unit> {
+function selectUnits(
+  database: Database,
+  userId: string,
+): SelectQueryBuilder<DB, 'units' | 'hospitals', Unit> {
+  const language = buildAccountLanguage(userId);
+
   return database
     .selectFrom('units')
     .innerJoin('hospitals', 'hospitals.id', 'units.hospitalId')
     .select([
       'units.id',
-      'units.name',
-      'units.searchText',
-      'units.description',
+      buildLocalizedText('units', 'name', language).as('name'),
+      buildLocalizedText('units', 'description', language).as('description'),
       buildJsonObject('hospitals', ['id', 'name']).as('hospital'),
     ]);
 }
 
 function selectDoctors(
   database: Database,
-): DirectoryQuery<'doctors' | 'units' | 'hospitals', Doctor> {
+  userId: string,
+): SelectQueryBuilder<DB, 'doctors' | 'units' | 'hospitals', Doctor> {
+  const language = buildAccountLanguage(userId);
+
   return database
     .selectFrom('doctors')
     .innerJoin('units', 'units.id', 'doctors.unitId')
@@ -60,19 +69,21 @@ function selectDoctors(
     .select([
       'doctors.id',
       'doctors.name',
-      'doctors.searchText',
       'doctors.title',
       'doctors.photoUrl',
-      'doctors.biography',
       'doctors.languages',
       'doctors.videoEnabled',
-      buildJsonObject('units', ['id', 'name']).as('unit'),
+      buildLocalizedText('doctors', 'biography', language).as('biography'),
+      buildUnitReference(language).as('unit'),
       buildJsonObject('hospitals', ['id', 'name']).as('hospital'),
     ]);
 }
 
 export function listHospitals(database: Database, filter: HospitalQuery): Promise<Page<Hospital>> {
-  return fetchSearchPage(selectHospitals(database), 'hospitals', filter);
+  let query = selectHospitals(database);
+  if (filter.search) query = query.where(buildSearchCondition('searchText', filter.search));
+
+  return fetchSortedPage(query, 'hospitals', filter);
 }
 
 export async function getHospital(database: Database, hospitalId: string): Promise<Hospital> {
@@ -80,49 +91,80 @@ export async function getHospital(database: Database, hospitalId: string): Promi
   return requireRecord(hospital, `hospitalId=${hospitalId}`);
 }
 
-export function listUnits(database: Database, filter: UnitQuery): Promise<Page<Unit>> {
-  let query = selectUnits(database);
+export function listUnits(
+  database: Database,
+  userId: string,
+  filter: UnitQuery,
+): Promise<Page<Unit>> {
+  let query = selectUnits(database, userId);
   if (filter.hospitalId) query = query.where('units.hospitalId', '=', filter.hospitalId);
+  if (filter.search)
+    query = query.where(buildSearchCondition(buildBilingualSearchText('units'), filter.search));
 
-  return fetchSearchPage(query, 'units', filter);
+  const sortText = buildLocalizedText('units', 'searchText', buildAccountLanguage(userId));
+  return fetchSortedPage(query, 'units', filter, sortText);
 }
 
-export async function getUnit(database: Database, unitId: string): Promise<Unit> {
-  const unit = await selectUnits(database).where('units.id', '=', unitId).executeTakeFirst();
+export async function getUnit(database: Database, userId: string, unitId: string): Promise<Unit> {
+  const unit = await selectUnits(database, userId)
+    .where('units.id', '=', unitId)
+    .executeTakeFirst();
   return requireRecord(unit, `unitId=${unitId}`);
 }
 
-export async function listVideoUnits(database: Database): Promise<Page<{ name: string }>> {
-  const units = await database
+/** Units with the same `name` are one choice, also when only some of them have a `turkishName`. */
+export async function listVideoUnits(
+  database: Database,
+  userId: string,
+): Promise<Page<{ name: string }>> {
+  const language = buildAccountLanguage(userId);
+  const choices = database
     .selectFrom('units')
     .distinctOn('units.searchText')
-    .select('units.name')
+    .select(buildLocalizedText('units', 'name', language).as('name'))
+    .select(buildLocalizedText('units', 'searchText', language).as('sortText'))
     .where(
       'units.id',
       'in',
       database.selectFrom('doctors').select('unitId').where('videoEnabled', '=', true),
     )
     .orderBy('units.searchText')
-    .orderBy('units.name')
-    .execute();
+    .orderBy('units.turkishName')
+    .orderBy('units.name');
 
-  return createSinglePage(units);
+  return createSinglePage(
+    await database
+      .selectFrom(choices.as('choices'))
+      .distinctOn('sortText')
+      .select('name')
+      .orderBy('sortText')
+      .execute(),
+  );
 }
 
-export function listDoctors(database: Database, filter: DoctorQuery): Promise<Page<Doctor>> {
-  let query = selectDoctors(database);
+export function listDoctors(
+  database: Database,
+  userId: string,
+  filter: DoctorQuery,
+): Promise<Page<Doctor>> {
+  let query = selectDoctors(database, userId);
+  if (filter.search) query = query.where(buildDoctorSearchCondition(filter.search));
   if (filter.unitId) query = query.where('doctors.unitId', '=', filter.unitId);
   if (filter.videoUnitName) {
     query = query
-      .where('units.searchText', '=', normalizeSearchText(filter.videoUnitName))
+      .where(buildVideoUnitCondition(filter.videoUnitName))
       .where('doctors.videoEnabled', '=', true);
   }
 
-  return fetchSearchPage(query, 'doctors', filter);
+  return fetchSortedPage(query, 'doctors', filter);
 }
 
-export async function getDoctor(database: Database, doctorId: string): Promise<Doctor> {
-  const doctor = await selectDoctors(database)
+export async function getDoctor(
+  database: Database,
+  userId: string,
+  doctorId: string,
+): Promise<Doctor> {
+  const doctor = await selectDoctors(database, userId)
     .where('doctors.id', '=', doctorId)
     .executeTakeFirst();
   return requireRecord(doctor, `doctorId=${doctorId}`);

@@ -17,11 +17,19 @@ export function registerDirectoryRoutes(router: Router, dependencies: ServerDepe
 
   router.addRoute(routes.listHospitals, ({ query }) => listHospitals(database, query));
   router.addRoute(routes.getHospital, ({ params }) => getHospital(database, params.hospitalId));
-  router.addRoute(routes.listUnits, ({ query }) => listUnits(database, query));
-  router.addRoute(routes.getUnit, ({ params }) => getUnit(database, params.unitId));
-  router.addRoute(routes.listVideoUnits, () => listVideoUnits(database));
-  router.addRoute(routes.listDoctors, ({ query }) => listDoctors(database, query));
-  router.addRoute(routes.getDoctor, ({ params }) => getDoctor(database, params.doctorId));
+  router.addRoute(routes.listUnits, ({ session, query }) =>
+    listUnits(database, session.userId, query),
+  );
+  router.addRoute(routes.getUnit, ({ session, params }) =>
+    getUnit(database, session.userId, params.unitId),
+  );
+  router.addRoute(routes.listVideoUnits, ({ session }) => listVideoUnits(database, session.userId));
+  router.addRoute(routes.listDoctors, ({ session, query }) =>
+    listDoctors(database, session.userId, query),
+  );
+  router.addRoute(routes.getDoctor, ({ session, params }) =>
+    getDoctor(database, session.userId, params.doctorId),
+  );
 
   router.addImportRoute(routes.importHospitals, (rows) => importHospitals(dependencies, rows));
   router.addImportRoute(routes.importUnits, (rows) => importUnits(database, rows));

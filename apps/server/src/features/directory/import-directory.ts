@@ -9,7 +9,7 @@ import { assertNoImportErrors, type PartialRow } from '../../imports/import-row.
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { parseFacilityPhoneNumber } from '../../text/phone-numbers.ts';
+import { formatFacilityPhoneNumber, parseFacilityPhoneNumber } from '../../text/phone-numbers.ts';
 import {
   listStoredDoctors,
   listStoredHospitals,
@@ -53,6 +53,7 @@ export async function importHospitals(
 
     const hospitals = rows.map(({ item }) => ({
       ...item,
+      formattedPhone: formatFacilityPhoneNumber(item.phone),
       searchText: normalizeSearchText(`${item.name} ${item.district} ${item.city}`),
     }));
     await upsertRows(transaction, 'hospitals', 'code', hospitals);
@@ -82,6 +83,9 @@ export async function importUnits(
     const units = resolvedRows.map(({ item }) => ({
       ...item,
       searchText: normalizeSearchText(item.name),
+      turkishName: item.turkishName ?? null,
+      turkishDescription: item.turkishDescription || null,
+      turkishSearchText: item.turkishName ? normalizeSearchText(item.turkishName) : null,
     }));
     await upsertRows(transaction, 'units', 'code', units);
   });
@@ -110,6 +114,7 @@ export async function importDoctors(
     const doctors = resolvedRows.map(({ item }) => ({
       ...item,
       photoUrl: item.photoUrl ?? null,
+      turkishBiography: item.turkishBiography || null,
       searchText: normalizeSearchText(`${item.name} ${item.title}`),
     }));
     await upsertRows(transaction, 'doctors', 'code', doctors);

@@ -4,37 +4,58 @@ import type {
   CatalogueQuery,
 } from '@portal/contract/home-care-catalogue';
 import type { Page } from '@portal/contract/pagination';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import { fetchSearchPage } from '../../database/search-page.ts';
+import {
+  BACK_OFFICE_LANGUAGE,
+  buildAccountLanguage,
+  buildBilingualSearchText,
+  buildLocalizedText,
+  type LanguageExpression,
+} from '../../database/localized-text.ts';
+import { buildSearchCondition } from '../../database/search-condition.ts';
+import { fetchSortedPage } from '../../database/sorted-page.ts';
 import type { DB } from '../../database/tables.generated.ts';
 
-const packageTests = sql<CatalogueItem['tests']>`(
-  select coalesce(
-    json_agg(json_build_object('code', tests.code, 'name', tests.name) order by tests.search_text),
-    '[]'
-  )
-  from catalogue_items as tests
-  where tests.type = 'labTest' and tests.code = any (catalogue_items.test_codes)
-)`;
+function buildPackageTests(language: LanguageExpression): RawBuilder<CatalogueItem['tests']> {
+  return sql`(
+    select coalesce(json_agg(
+      json_build_object('code', tests.code, 'name', ${buildLocalizedText('tests', 'name', language)})
+      order by ${buildLocalizedText('tests', 'searchText', language)}
+    ), '[]')
+    from catalogue_items as tests
+    where tests.type = 'labTest' and tests.code = any (catalogue_items.test_codes)
+  )`;
+}
 
 function selectAvailableItems(
   database: Database,
   type: CatalogueItemType,
-): SelectQueryBuilder<DB, 'catalogueItems', CatalogueItem & { searchText: string }> {
+  language: LanguageExpression,
+): SelectQueryBuilder<DB, 'catalogueItems', CatalogueItem> {
   return database
     .selectFrom('catalogueItems')
-    .select(['id', 'code', 'name', 'description', 'price', 'currency', 'searchText'])
-    .select(packageTests.as('tests'))
+    .select(['id', 'code', 'price', 'currency'])
+    .select(buildLocalizedText('catalogueItems', 'name', language).as('name'))
+    .select(buildLocalizedText('catalogueItems', 'description', language).as('description'))
+    .select(buildPackageTests(language).as('tests'))
     .where('type', '=', type)
     .where('available', '=', true);
 }
 
 export function listCatalogueItems(
   database: Database,
-  query: CatalogueQuery,
+  userId: string,
+  { type, search, ...pageQuery }: CatalogueQuery,
 ): Promise<Page<CatalogueItem>> {
-  return fetchSearchPage(selectAvailableItems(database, query.type), 'catalogueItems', query);
+  const language = buildAccountLanguage(userId);
+
+  let query = selectAvailableItems(database, type, language);
+  if (search)
+    query = query.where(buildSearchCondition(buildBilingualSearchText('catalogueItems'), search));
+
+  const sortText = buildLocalizedText('catalogueItems', 'searchText', language);
+  return fetchSortedPage(query, 'catalogueItems', pageQuery, sortText);
 }
 
 export function findAvailableItems(
@@ -42,7 +63,7 @@ export function findAvailableItems(
   type: CatalogueItemType,
   codes: string[],
 ): Promise<CatalogueItem[]> {
-  return selectAvailableItems(database, type)
+  return selectAvailableItems(database, type, BACK_OFFICE_LANGUAGE)
     .where(sql<boolean>`code = any (${codes})`)
     .orderBy('searchText')
     .execute();

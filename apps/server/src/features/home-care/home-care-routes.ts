@@ -23,7 +23,9 @@ import { applyStaffTransition } from './status-transitions.ts';
 function registerPatientRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
 
-  router.addRoute(routes.listCatalogueItems, ({ query }) => listCatalogueItems(database, query));
+  router.addRoute(routes.listCatalogueItems, ({ session, query }) =>
+    listCatalogueItems(database, session.userId, query),
+  );
 
   router.addRoute(routes.getHomeCareFormDefaults, async ({ profile }) => ({
     address: (await findLastAddress(database, profile)) ?? '',

@@ -7,13 +7,13 @@ import { z } from 'zod';
 import type { Database } from '../../database/database.ts';
 import { buildLanguageCondition } from '../../database/language-condition.ts';
 import { createPage, createSinglePage, decodeCursor } from '../../database/pagination.ts';
-import { buildSearchCondition } from '../../database/search-condition.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { prepareSearchRank } from './article-search-repository.ts';
 
 const SUMMARY_COLUMNS = ['id', 'topic', 'title', 'excerpt', 'publishedDate'] as const;
 
-const sortKeySchema = z.tuple([z.boolean(), calendarDateSchema, idSchema]);
+const sortKeySchema = z.tuple([z.int32(), calendarDateSchema, idSchema]);
 
 function selectPublishedArticles(
   database: Database,
@@ -46,25 +46,25 @@ export async function listArticles(
   today: string,
   { language, topic, search, cursor, limit }: ArticleQuery,
 ): Promise<Page<ArticleSummary>> {
-  const isTitleMatch = sql<boolean>`(${buildSearchCondition('titleSearchText', search)})`;
+  const rank = search ? await prepareSearchRank(database, search, language) : sql<number>`0`;
 
   let query = selectPublishedArticles(database, today)
-    .select([...SUMMARY_COLUMNS, isTitleMatch.as('isTitleMatch')])
+    .select([...SUMMARY_COLUMNS, rank.as('rank')])
     .where(buildLanguageCondition(language))
-    .orderBy('isTitleMatch', 'desc')
+    .orderBy('rank', 'desc')
     .orderBy('publishedDate', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);
 
-  if (search) query = query.where(buildSearchCondition('searchText', search));
+  if (search) query = query.where(rank, '>', 0);
   if (topic) query = query.where('topicSearchText', '=', normalizeSearchText(topic));
   if (cursor) {
     const sortKey = sql.join(decodeCursor(cursor, sortKeySchema));
-    query = query.where(sql<boolean>`(${isTitleMatch}, published_date, id) < (${sortKey})`);
+    query = query.where(sql<boolean>`(${rank}, published_date, id) < (${sortKey})`);
   }
 
   const rows = await query.execute();
-  return createPage(rows, limit, (row) => [row.isTitleMatch, row.publishedDate, row.id]);
+  return createPage(rows, limit, (row) => [row.rank, row.publishedDate, row.id]);
 }
 
 export async function getArticle(

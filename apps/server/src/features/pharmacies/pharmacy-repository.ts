@@ -45,11 +45,11 @@ function buildDistanceMeters(latitude: number, longitude: number): RawBuilder<nu
   ))))`;
 }
 
-export function searchPharmacies(
+export function listCurrentDuties(
   database: Database,
   now: Date,
   search: PharmacySearch,
-): Promise<Pharmacy[]> {
+): Promise<Omit<Pharmacy, 'formattedPhone'>[]> {
   let query = selectCurrentDuties(database, now)
     .select(['id', 'name', 'address', 'district', 'city', 'phone', 'latitude', 'longitude'])
     .select(['startsAt', 'endsAt', 'note', 'updatedAt'])

@@ -2,11 +2,13 @@ import type { Language } from '@portal/contract/fields';
 import { PASSING_SCORE, PERFECT_SCORE, type Badge } from '@portal/contract/quizzes';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { buildOriginalCode } from './quiz-repository.ts';
 
 /** Counts the distinct quizzes in which `userId` has met the rule of the current `badges` row. */
 function buildQuizCount(userId: string): RawBuilder<number> {
   return sql`(
-    select count(distinct quiz_id)::integer from quiz_attempts
+    select count(distinct ${buildOriginalCode('quizzes')})::integer
+    from quiz_attempts join quizzes on quizzes.id = quiz_id
     where quiz_attempts.user_id = ${userId} and score >= case badges.rule_type
       when 'quizzesPassed' then ${sql.lit(PASSING_SCORE)}
       when 'perfectScore' then ${sql.lit(PERFECT_SCORE)}

@@ -8,11 +8,22 @@ import { completeRows } from '../../imports/complete-rows.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
-import { listStoredQuestions, type QuestionKeyField } from './quiz-import-repository.ts';
+import {
+  listInvalidTranslations,
+  listStoredQuestions,
+  type QuestionKeyField,
+} from './quiz-import-repository.ts';
 import type { StoredQuestion } from './quiz-repository.ts';
 
 /** Every row of one quiz must have the same value in these fields. */
-const QUIZ_FIELDS = ['title', 'language', 'articleCode', 'notice', 'withdrawn'] as const;
+const QUIZ_FIELDS = [
+  'title',
+  'language',
+  'articleCode',
+  'translationOf',
+  'notice',
+  'withdrawn',
+] as const;
 
 type QuestionRow = ImportRow<QuestionImport>;
 
@@ -96,6 +107,22 @@ function computeRevision(questions: StoredQuestion[]): string {
   return createHash('sha256').update(JSON.stringify(visibleContent)).digest('base64url');
 }
 
+/** Runs after the upsert, because an original can be in the same import as its translation. */
+async function assertValidTranslations(database: Database, quizzes: ImportedQuiz[]): Promise<void> {
+  const rowNumberByCode = new Map<string | null, number>(
+    quizzes.map(({ firstRow }) => [firstRow.item.code, firstRow.rowNumber]),
+  );
+  const invalidTranslations = await listInvalidTranslations(database);
+
+  assertNoImportErrors(
+    invalidTranslations.map(({ code, translationOf }) => ({
+      row: rowNumberByCode.get(code) ?? rowNumberByCode.get(translationOf),
+      field: 'translationOf',
+      message: `code=${code} has translationOf=${translationOf}, which is unknown or is a translation too`,
+    })),
+  );
+}
+
 export async function importQuizzes(
   database: Database,
   partialRows: PartialRow<QuestionImport, QuestionKeyField>[],
@@ -116,6 +143,7 @@ export async function importQuizzes(
       code: item.code,
       articleId: articleIdByQuizCode.get(item.code) ?? null,
       language: item.language ?? null,
+      translationOf: item.translationOf ?? null,
       title: item.title,
       titleSearchText: normalizeSearchText(item.title),
       notice: item.notice || null,
@@ -124,5 +152,6 @@ export async function importQuizzes(
       withdrawn: item.withdrawn,
     }));
     await upsertRows(transaction, 'quizzes', 'code', quizzes);
+    await assertValidTranslations(transaction, importedQuizzes);
   });
 }

@@ -43,6 +43,7 @@ export async function listStoredQuestions(
     .leftJoin('articles', 'articles.id', 'quizzes.articleId')
     .select(['quizzes.code', 'quizzes.title', 'quizzes.language', 'quizzes.notice'])
     .select(['quizzes.withdrawn', 'quizzes.questions', 'articles.code as articleCode'])
+    .select('quizzes.translationOf')
     .where(matchCodes('quizzes.code', codes))
     .execute();
   const quizByCode = new Map(quizzes.map((quiz) => [quiz.code, quiz]));
@@ -63,4 +64,21 @@ export async function listStoredQuestions(
       explanation: question?.explanation ?? null,
     };
   });
+}
+
+/** Lists the translations whose original does not exist or is a translation too. */
+export function listInvalidTranslations(
+  database: Database,
+): Promise<{ code: string; translationOf: string | null }[]> {
+  const originalCodes = database
+    .selectFrom('quizzes')
+    .select('code')
+    .where('translationOf', 'is', null);
+
+  return database
+    .selectFrom('quizzes')
+    .select(['code', 'translationOf'])
+    .where('translationOf', 'is not', null)
+    .where('translationOf', 'not in', originalCodes)
+    .execute();
 }

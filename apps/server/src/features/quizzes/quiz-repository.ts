@@ -1,7 +1,7 @@
 import { createTextSchema, idSchema } from '@portal/contract/fields';
 import type { Page } from '@portal/contract/pagination';
 import type { Quiz, QuizQuery, QuizSummary, ReviewedQuestion } from '@portal/contract/quizzes';
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database.ts';
 import { buildLanguageCondition } from '../../database/language-condition.ts';
@@ -19,12 +19,18 @@ export type QuizAttempt = Selectable<QuizAttempts>;
 
 const sortKeySchema = z.tuple([createTextSchema(1000), idSchema]);
 
+/** The code that identifies a quiz across languages, for a row of `quizzes` named `alias`. */
+export function buildOriginalCode(alias: string): RawBuilder<string> {
+  return sql`coalesce(${sql.id(alias, 'translationOf')}, ${sql.id(alias, 'code')})`;
+}
+
 function selectQuizSummaries(
   database: Database,
   userId: string,
 ): SelectQueryBuilder<DB, 'quizzes', QuizSummary & { titleSearchText: string }> {
   const bestScore = sql<number | null>`(
-    select max(score) from quiz_attempts where user_id = ${userId} and quiz_id = quizzes.id
+    select max(score) from quiz_attempts join quizzes as attempted on attempted.id = quiz_id
+    where user_id = ${userId} and ${buildOriginalCode('attempted')} = ${buildOriginalCode('quizzes')}
   )`;
 
   return database

@@ -1,8 +1,8 @@
-import { normalizeSearchText } from '@portal/contract/search-text';
 import type { Slot, SlotFilter } from '@portal/contract/slots';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { buildVideoUnitCondition } from '../directory/doctor-search-repository.ts';
 
 type TakenSlot = Slot & { unitId: string };
 
@@ -28,8 +28,7 @@ function buildDoctorCondition({
   if (doctorId) return sql`doctors.id = ${doctorId}`;
   if (unitId) return sql`doctors.unit_id = ${unitId}`;
 
-  const searchText = normalizeSearchText(videoUnitName);
-  return sql`doctors.unit_id in (select id from units where search_text = ${searchText})`;
+  return buildVideoUnitCondition(videoUnitName);
 }
 
 /** A lateral subquery of `doctors`. */

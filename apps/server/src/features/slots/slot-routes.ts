@@ -23,9 +23,9 @@ export function registerSlotRoutes(router: Router, dependencies: ServerDependenc
   router.addRoute(routes.findEarliestSlot, async ({ query }) => ({
     slot: (await findEarliestSlot(database, query, clock.now())) ?? null,
   }));
-  router.addRoute(routes.getSlot, async ({ params }) => {
+  router.addRoute(routes.getSlot, async ({ session, params }) => {
     const slot = await getSlot(database, params.slotId);
-    const doctor = await getDoctor(database, slot.doctorId);
+    const doctor = await getDoctor(database, session.userId, slot.doctorId);
     return { ...slot, doctor, hospital: await getHospital(database, doctor.hospital.id) };
   });
 

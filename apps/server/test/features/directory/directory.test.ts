@@ -30,6 +30,17 @@ test.each(['istanbul', 'İSTANBUL', 'Istanbul', 'ıstanbul'])(
   },
 );
 
+test.each([
+  ['0216 000 00 01', '+90 216 000 00 01'],
+  ['182', '182'],
+])('the hospital number %s is shown as %s', async (phone, formattedPhone) => {
+  const { name } = await createHospital(server, { phone });
+
+  const { items } = await user.api.callRoute(routes.listHospitals, { query: { search: name } });
+
+  expect(items).toMatchObject([{ formattedPhone }]);
+});
+
 test('search matches words in any order and without diacritics', async () => {
   await createDoctor(server, { name: 'Çağrı Şahin' });
 

@@ -11,9 +11,10 @@ import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
 const user = await createSignedInUser(server);
+const turkishUser = await createSignedInUser(server, { language: 'tr' });
 
-async function searchCatalogue(type, search) {
-  const page = await user.api.callRoute(routes.listCatalogueItems, { query: { type, search } });
+async function searchCatalogue(type, search, { api } = user) {
+  const page = await api.callRoute(routes.listCatalogueItems, { query: { type, search } });
   return page.items;
 }
 
@@ -43,6 +44,28 @@ test('lists a package with the names of its tests', async () => {
 
   expect(await searchCatalogue('labPackage', 'Thyroid')).toMatchObject([
     { price: 56000, tests: [{ name: 'Free T4' }, { name: 'TSH' }] },
+  ]);
+});
+
+test.each(['wound', 'pansuman'])('search %s lists a service in Turkish', async (search) => {
+  await createHomeCareService(server, {
+    code: 'DRESSING',
+    name: 'Wound dressing',
+    turkishName: 'Pansuman',
+    turkishDescription: 'Malzeme dahildir.',
+  });
+
+  expect(await searchCatalogue('nurseVisit', search, turkishUser)).toMatchObject([
+    { name: 'Pansuman', description: 'Malzeme dahildir.' },
+  ]);
+});
+
+test('lists the tests of a package in Turkish', async () => {
+  const labTest = await createLabTest(server, { name: 'Iron', turkishName: 'Demir' });
+  const { code } = await createLabPackage(server, { testCodes: [labTest.code] });
+
+  expect(await searchCatalogue('labPackage', code, turkishUser)).toMatchObject([
+    { tests: [{ name: 'Demir' }] },
   ]);
 });
 

@@ -54,6 +54,37 @@ test.each([
   expect(await searchPharmacies()).toMatchObject([{ name: expectedName }]);
 });
 
+test.each([{ latitude: 40, longitude: 30 }, { city: 'Ankara' }])(
+  'the search %j lists an open pharmacy before a nearer one that opens later',
+  async (search) => {
+    await createPharmacy(server, {
+      name: 'Later',
+      latitude: 40,
+      longitude: 30,
+      startTime: '19:00',
+    });
+    await createPharmacy(server, { name: 'Open', latitude: 40.05, longitude: 30 });
+
+    expect(await searchPharmacies(search)).toMatchObject([{ name: 'Open' }, { name: 'Later' }]);
+  },
+);
+
+test('lists an open pharmacy in a distant city after a near one that opens later', async () => {
+  await createPharmacy(server, { name: 'Later', latitude: 40, longitude: 30, startTime: '19:00' });
+  await createPharmacy(server, { name: 'Distant', latitude: 42, longitude: 30 });
+
+  expect(await searchPharmacies()).toMatchObject([{ name: 'Later' }, { name: 'Distant' }]);
+});
+
+test.each([
+  ['03120000010', '+90 312 000 00 10'],
+  ['000 10', '000 10'],
+])('the number %s is shown as %s', async (phone, formattedPhone) => {
+  await createPharmacy(server, { phone });
+
+  expect(await searchPharmacies()).toMatchObject([{ formattedPhone }]);
+});
+
 test("lists tonight's duty before it starts", async () => {
   await createPharmacy(server, { dutyDate: '2027-01-11', startTime: '19:00', endTime: '09:00' });
 

@@ -85,6 +85,20 @@ test('closes the media connection when the appointment is cancelled', async ({
     .toBe('closed');
 });
 
+test("continues the call without the patient's details after the link expires", async ({
+  page,
+  user,
+  appointment,
+  patientPage,
+}) => {
+  await page.route(`**/v1/call-rooms/${appointment.callRoomId}`, (route) =>
+    route.continue({ headers: { authorization: 'Bearer expired' } }),
+  );
+
+  await expect(page.getByRole('heading', { name: user.name })).toBeHidden();
+  await expectIncomingMedia(patientPage);
+});
+
 test('explains a link that is not valid', async ({ page }) => {
   await page.goto(`${page.url()}x`);
 

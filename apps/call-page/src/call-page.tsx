@@ -1,11 +1,12 @@
 import { hasErrorCode } from '@portal/contract/errors';
-import { videoCallRoutes } from '@portal/contract/video-calls';
+import { videoCallRoutes, type CallDetails } from '@portal/contract/video-calls';
 import type { ReactNode } from 'react';
 import type { CallLink } from './call-link.ts';
 import { CallPanel } from './call-panel.tsx';
 import { messages } from './messages.ts';
 import { PatientCard } from './patient-card.tsx';
 import { SharedItemsCard } from './shared-items-card.tsx';
+import { useClinicianCall } from './use-clinician-call.ts';
 import { isRetryableError, usePolledData } from './use-polled-data.ts';
 
 function describeLoadingState(error: unknown): string {
@@ -16,12 +17,56 @@ function describeLoadingState(error: unknown): string {
     : messages.failures.refused;
 }
 
+function StatusCard({ text }: { text: string }): ReactNode {
+  return (
+    <p className="card" role="status">
+      {text}
+    </p>
+  );
+}
+
+interface ConsultationProps {
+  link: CallLink;
+  details: CallDetails;
+  hasAccessEnded: boolean;
+}
+
+function Consultation({ link, details, hasAccessEnded }: ConsultationProps): ReactNode {
+  const call = useClinicianCall(link);
+  const isInCall = call.state !== null && !call.state.failure;
+
+  if (hasAccessEnded && !isInCall) {
+    return (
+      <main className="message">
+        <StatusCard text={messages.accessEnded} />
+      </main>
+    );
+  }
+
+  // A call in progress outlasts the link's expiry. The patient's details do not.
+  return (
+    <main className="consultation">
+      <CallPanel call={call} details={details} />
+      <aside>
+        {hasAccessEnded ? (
+          <StatusCard text={messages.accessEnded} />
+        ) : (
+          <>
+            <PatientCard details={details} />
+            <SharedItemsCard link={link} />
+          </>
+        )}
+      </aside>
+    </main>
+  );
+}
+
 export function CallPage({ link }: { link: CallLink }): ReactNode {
   const { api, callRoomId } = link;
-  // An error keeps the last details, so that a call in progress outlasts the link's expiry.
   const { data: details, error } = usePolledData(() =>
     api.callRoute(videoCallRoutes.getCallDetails, { params: { callRoomId } }),
   );
+  const hasAccessEnded = Boolean(error) && !isRetryableError(error);
 
   return (
     <>
@@ -32,18 +77,10 @@ export function CallPage({ link }: { link: CallLink }): ReactNode {
       </header>
 
       {details ? (
-        <main className="consultation">
-          <CallPanel link={link} details={details} />
-          <aside>
-            <PatientCard details={details} />
-            <SharedItemsCard link={link} />
-          </aside>
-        </main>
+        <Consultation link={link} details={details} hasAccessEnded={hasAccessEnded} />
       ) : (
         <main className="message">
-          <p className="card" role="status">
-            {describeLoadingState(error)}
-          </p>
+          <StatusCard text={describeLoadingState(error)} />
         </main>
       )}
     </>

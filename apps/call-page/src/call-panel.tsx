@@ -5,9 +5,8 @@ import {
 } from '@portal/contract/video-calls';
 import type { CallState } from '@portal/video-call/call-state';
 import type { ReactNode } from 'react';
-import type { CallLink } from './call-link.ts';
 import { messages } from './messages.ts';
-import { useClinicianCall, type ClinicianCall } from './use-clinician-call.ts';
+import type { ClinicianCall } from './use-clinician-call.ts';
 import { VideoFeed } from './video-feed.tsx';
 
 function JoinPrompt({ details, call }: { details: CallDetails; call: ClinicianCall }): ReactNode {
@@ -69,8 +68,13 @@ function CallInProgress({
   );
 }
 
-export function CallPanel({ link, details }: { link: CallLink; details: CallDetails }): ReactNode {
-  const call = useClinicianCall(link);
+export function CallPanel({
+  call,
+  details,
+}: {
+  call: ClinicianCall;
+  details: CallDetails;
+}): ReactNode {
   const { state } = call;
 
   return (

@@ -4,6 +4,8 @@ const ENGLISH_MESSAGES = {
   title: 'Video appointment',
   loading: 'Loading',
   serverUnreachable: 'The server cannot be reached. This page keeps trying.',
+  accessEnded:
+    "Access to this patient's details has ended. The appointment has closed or was cancelled, or consent was withdrawn.",
   patient: 'Patient',
   birthDate: 'Date of birth',
   patientNumber: 'Patient number',
@@ -57,6 +59,8 @@ const TURKISH_MESSAGES: typeof ENGLISH_MESSAGES = {
   title: 'Görüntülü randevu',
   loading: 'Yükleniyor',
   serverUnreachable: 'Sunucuya ulaşılamıyor. Sayfa denemeye devam ediyor.',
+  accessEnded:
+    'Bu hastanın bilgilerine erişim sona erdi. Randevunun süresi dolmuş, randevu iptal edilmiş veya onay geri çekilmiş.',
   patient: 'Hasta',
   birthDate: 'Doğum tarihi',
   patientNumber: 'Hasta numarası',

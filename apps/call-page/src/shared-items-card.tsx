@@ -1,24 +1,12 @@
-import { SHARED_PERIOD_DAYS, sharingRoutes, type SharedDocument } from '@portal/contract/sharing';
+import { SHARED_PERIOD_DAYS, sharingRoutes } from '@portal/contract/sharing';
 import type { ReactNode } from 'react';
 import type { CallLink } from './call-link.ts';
-import { formatDate } from './formatters.ts';
+import { DocumentLink } from './document-link.tsx';
 import { IndicatorTable } from './indicator-table.tsx';
+import { LabReportTable } from './lab-report-table.tsx';
 import { messages } from './messages.ts';
 import { sharingMessages } from './sharing-messages.ts';
 import { isRetryableError, usePolledData } from './use-polled-data.ts';
-
-function DocumentLink({ document }: { document: SharedDocument }): ReactNode {
-  const { url, category, date, facility, source } = document;
-
-  return (
-    <div className="shared-item">
-      <a href={url} target="_blank" rel="noreferrer">
-        {`${sharingMessages.categories[category]}, ${formatDate(date)}`}
-      </a>
-      <p className="secondary">{`${facility} · ${sharingMessages.sources[source]}`}</p>
-    </div>
-  );
-}
 
 function SharedItems({ link: { api, callRoomId } }: { link: CallLink }): ReactNode {
   const { data, error } = usePolledData(() =>
@@ -30,8 +18,8 @@ function SharedItems({ link: { api, callRoomId } }: { link: CallLink }): ReactNo
     return <p>{isRetryableError(error) ? messages.serverUnreachable : sharingMessages.ended}</p>;
   if (!data) return <p>{messages.loading}</p>;
 
-  const { indicators, documents } = data;
-  if (indicators.length + documents.length === 0)
+  const { indicators, labReports, documents } = data;
+  if (indicators.length + labReports.length + documents.length === 0)
     return <p className="secondary">{sharingMessages.empty}</p>;
 
   return (
@@ -41,6 +29,9 @@ function SharedItems({ link: { api, callRoomId } }: { link: CallLink }): ReactNo
       )}
       {indicators.map((indicator) => (
         <IndicatorTable key={indicator.type} indicator={indicator} />
+      ))}
+      {labReports.map((report) => (
+        <LabReportTable key={report.id} report={report} />
       ))}
       {documents.map((document) => (
         <DocumentLink key={document.id} document={document} />

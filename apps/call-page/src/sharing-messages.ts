@@ -33,6 +33,25 @@ const ENGLISH_MESSAGES = {
     other: 'Document',
   },
   sources: { user: 'Uploaded by the patient', facility: 'Hospital record' },
+  labColumns: ['Test', 'Result', 'Range'],
+  labStatuses: {
+    registered: 'Pending',
+    preliminary: 'Preliminary',
+    final: 'Final',
+    amended: 'Corrected',
+    cancelled: 'Cancelled',
+    unknown: 'Status unknown',
+  },
+  labFlags: {
+    low: 'Low',
+    high: 'High',
+    abnormal: 'Abnormal',
+    criticalLow: 'Critically low',
+    criticalHigh: 'Critically high',
+    critical: 'Critical',
+  },
+  noResult: 'No result',
+  incompleteReport: 'Part of this report has not reached the app.',
 };
 
 const TURKISH_MESSAGES: typeof ENGLISH_MESSAGES = {
@@ -67,6 +86,25 @@ const TURKISH_MESSAGES: typeof ENGLISH_MESSAGES = {
     other: 'Belge',
   },
   sources: { user: 'Hasta yükledi', facility: 'Hastane kaydı' },
+  labColumns: ['Test', 'Sonuç', 'Aralık'],
+  labStatuses: {
+    registered: 'Bekleniyor',
+    preliminary: 'Ön sonuç',
+    final: 'Kesin sonuç',
+    amended: 'Düzeltildi',
+    cancelled: 'İptal edildi',
+    unknown: 'Durumu bilinmiyor',
+  },
+  labFlags: {
+    low: 'Düşük',
+    high: 'Yüksek',
+    abnormal: 'Anormal',
+    criticalLow: 'Kritik düşük',
+    criticalHigh: 'Kritik yüksek',
+    critical: 'Kritik',
+  },
+  noResult: 'Sonuç yok',
+  incompleteReport: 'Bu raporun bir bölümü uygulamaya ulaşmadı.',
 };
 
 export const sharingMessages = language === 'tr' ? TURKISH_MESSAGES : ENGLISH_MESSAGES;

@@ -12,6 +12,7 @@
   --success-surface: light-dark(#dff3e6, #14331f);
   --warning: light-dark(#764600, #f6cb72);
   --warning-surface: light-dark(#fff0cf, #3b2c0a);
+  --danger: light-dark(#b01f24, #ffa39e);
   --video-background: #0d111a;
 }
 
@@ -243,6 +244,28 @@ table {
   }
   tbody th {
     text-align: left;
+  }
+}
+
+.lab-report {
+  white-space: pre-line;
+
+  table {
+    text-align: left;
+  }
+  th,
+  td {
+    padding: 2px 8px 2px 0;
+    vertical-align: top;
+  }
+}
+
+.flag {
+  font-weight: 600;
+  color: var(--warning);
+
+  &[data-flag^='critical'] {
+    color: var(--danger);
   }
 }
 

@@ -45,6 +45,12 @@ export const homeVisitDetailsSchema = z.object({
 });
 export type HomeVisitDetails = z.infer<typeof homeVisitDetailsSchema>;
 
+export const homeVisitScheduleSchema = homeVisitDetailsSchema.pick({
+  preferredDate: true,
+  timeWindow: true,
+});
+export type HomeVisitSchedule = z.infer<typeof homeVisitScheduleSchema>;
+
 const requestFieldsSchema = homeVisitDetailsSchema.extend({ id: idSchema });
 
 const newRequestSchema = z.discriminatedUnion('type', [
@@ -77,11 +83,20 @@ const homeCareRequestSchema = homeCareSummarySchema.omit({ itemNames: true }).ex
     .describe("In minor units. Null until a doctor's form is quoted."),
   currency: z.string().nullable(),
   payment: paymentSchema.nullable().describe('The latest payment.'),
+  payments: z.array(paymentSchema).default([]).describe('Every payment, oldest first.'),
   history: z.array(
     z.object({ status: homeCareStatusSchema, note: z.string(), occurredAt: instantSchema }),
   ),
 });
 export type HomeCareRequest = z.infer<typeof homeCareRequestSchema>;
+
+const patientRequestSchema = homeCareRequestSchema.extend({
+  paymentBlocker: z
+    .enum(['unavailable', 'datePassed'])
+    .optional()
+    .describe('Why a request that awaits payment cannot be paid in the app now.'),
+});
+export type PatientHomeCareRequest = z.infer<typeof patientRequestSchema>;
 
 const formDefaultsSchema = z.object({
   address: z.string().describe("The address of the profile's latest request, or empty."),
@@ -138,10 +153,19 @@ export const homeCareRoutes = {
   getHomeCareRequest: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:profileId/home-care-requests/:requestId',
-    summary: 'Read a home care request with its items, payment and status history',
+    summary: 'Read a home care request with its items, payments and status history',
     access: 'profile',
     params: profileRequestParamsSchema,
-    response: homeCareRequestSchema,
+    response: patientRequestSchema,
+  }),
+  rescheduleHomeCareRequest: defineRoute({
+    method: 'PUT',
+    path: '/v1/profiles/:profileId/home-care-requests/:requestId/schedule',
+    summary: 'Change the preferred date and time window of a request that awaits payment',
+    access: 'profile',
+    params: profileRequestParamsSchema,
+    body: homeVisitScheduleSchema,
+    response: patientRequestSchema,
   }),
   cancelHomeCareRequest: defineRoute({
     method: 'POST',

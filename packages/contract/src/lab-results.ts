@@ -52,7 +52,7 @@ const digitsSchema = z
   .default(null)
   .describe('The number as the laboratory wrote it, such as "1.020", when that is known.');
 
-const labValueSchema = z.object({
+export const labValueSchema = z.object({
   id: idSchema,
   name: z.string(),
   status: labStatusSchema,
@@ -98,7 +98,7 @@ const labReportSummarySchema = z.object({
 });
 export type LabReportSummary = z.infer<typeof labReportSummarySchema>;
 
-const labReportSchema = labReportSummarySchema.extend({
+export const labReportSchema = labReportSummarySchema.extend({
   conclusion: z.string().nullable(),
   narrative: z.string().nullable().default(null).describe('The text of the report.'),
   values: z.array(labValueSchema),

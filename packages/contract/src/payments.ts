@@ -23,6 +23,12 @@ export const paymentSchema = z.object({
     .describe("The hospital's card page, while it awaits the user."),
   isRefundDue: z.boolean(),
   attemptedAt: instantSchema.describe('When the user last tried to pay, or the settlement time.'),
+  // The defaults complete a response that the app cached before these fields existed.
+  refundReference: z.string().nullable().default(null),
+  refundedAt: instantSchema
+    .nullable()
+    .default(null)
+    .describe('Also null for a refund that version 1 made.'),
 });
 export type Payment = z.infer<typeof paymentSchema>;
 

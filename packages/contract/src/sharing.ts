@@ -3,10 +3,12 @@ import { appointmentParamsSchema } from './appointments.ts';
 import { documentSchema } from './documents.ts';
 import { createTextSchema, idSchema, instantSchema } from './fields.ts';
 import { indicatorTypeSchema } from './indicator-rules.ts';
+import { labReportSchema, labValueSchema } from './lab-results.ts';
 import { defineRoute } from './route.ts';
 import { callRoomParamsSchema } from './video-calls.ts';
 
 export const MAX_SHARED_DOCUMENT_COUNT = 20;
+export const MAX_SHARED_LAB_REPORT_COUNT = 10;
 
 /** The statistics of a shared indicator cover this many days, today included. */
 export const SHARED_PERIOD_DAYS = 90;
@@ -14,6 +16,7 @@ export const SHARED_PERIOD_DAYS = 90;
 const sharingSelectionSchema = z.object({
   indicatorTypes: z.array(indicatorTypeSchema).max(indicatorTypeSchema.options.length),
   documentIds: z.array(idSchema).max(MAX_SHARED_DOCUMENT_COUNT),
+  labReportIds: z.array(idSchema).max(MAX_SHARED_LAB_REPORT_COUNT).default([]),
 });
 export type SharingSelection = z.infer<typeof sharingSelectionSchema>;
 
@@ -33,11 +36,53 @@ const sharedIndicatorSchema = z.object({
 export type SharedIndicator = z.infer<typeof sharedIndicatorSchema>;
 
 const sharedDocumentSchema = documentSchema
-  .pick({ id: true, category: true, source: true, date: true, facility: true })
+  .pick({ id: true, title: true, category: true, source: true, date: true, facility: true })
   .extend({
     url: z.string().describe('Valid for a minute, and only while the document is shared.'),
   });
 export type SharedDocument = z.infer<typeof sharedDocumentSchema>;
+
+// The fields are listed, so that nothing from a report that is not shared can reach the doctor.
+const sharedLabValueSchema = labValueSchema.pick({
+  id: true,
+  name: true,
+  status: true,
+  value: true,
+  valueDigits: true,
+  comparator: true,
+  valueText: true,
+  unit: true,
+  rangeLow: true,
+  rangeHigh: true,
+  rangeLowDigits: true,
+  rangeHighDigits: true,
+  isRangeLowExclusive: true,
+  isRangeHighExclusive: true,
+  rangeText: true,
+  flag: true,
+  note: true,
+});
+export type SharedLabValue = z.infer<typeof sharedLabValueSchema>;
+
+const sharedLabReportSchema = labReportSchema
+  .pick({
+    id: true,
+    name: true,
+    status: true,
+    effectiveAt: true,
+    conclusion: true,
+    narrative: true,
+    isIncomplete: true,
+  })
+  .extend({ values: z.array(sharedLabValueSchema), attachments: z.array(sharedDocumentSchema) });
+export type SharedLabReport = z.infer<typeof sharedLabReportSchema>;
+
+const sharedItemsSchema = z.object({
+  indicators: z.array(sharedIndicatorSchema),
+  documents: z.array(sharedDocumentSchema),
+  labReports: z.array(sharedLabReportSchema),
+});
+export type SharedItems = z.infer<typeof sharedItemsSchema>;
 
 export const sharingRoutes = {
   getSharingSelection: defineRoute({
@@ -51,7 +96,8 @@ export const sharingRoutes = {
   saveSharingSelection: defineRoute({
     method: 'PUT',
     path: '/v1/profiles/:profileId/appointments/:appointmentId/sharing',
-    summary: 'Replace what is shared with the doctor; empty lists withdraw everything',
+    summary:
+      'Replace what is shared with the doctor; a record that the profile cannot read is left out',
     access: 'profile',
     params: appointmentParamsSchema,
     body: sharingSelectionSchema,
@@ -63,10 +109,7 @@ export const sharingRoutes = {
     summary: "Read what the patient shares; the Bearer token must be the call link's",
     access: 'callLink',
     params: callRoomParamsSchema,
-    response: z.object({
-      indicators: z.array(sharedIndicatorSchema),
-      documents: z.array(sharedDocumentSchema),
-    }),
+    response: sharedItemsSchema,
   }),
   downloadSharedDocument: defineRoute({
     method: 'GET',

@@ -90,8 +90,12 @@ export function cancelHomeCareRequest(user: TestProfile, request: RequestReferen
 }
 
 /** Returns a request with the status `submitted`. */
-export async function createPaidHomeCareRequest(server: TestBackend, user: TestProfile) {
-  const request = await createHomeCareRequest(server, user);
+export async function createPaidHomeCareRequest(
+  server: TestBackend,
+  user: TestProfile,
+  overrides: Partial<NewHomeCareRequest> = {},
+) {
+  const request = await createHomeCareRequest(server, user, overrides);
   await payHomeCareRequest(user, request);
   return getHomeCareRequest(user, request);
 }
@@ -127,5 +131,19 @@ export function settleHomeCareRequest(
   return server.backOffice.callRoute(routes.settleHomeCareRequest, {
     params: { requestId: request.id },
     body: { reference },
+  });
+}
+
+export function rescheduleHomeCareRequest(
+  server: TestBackend,
+  user: TestProfile,
+  request: RequestReference,
+  daysAhead = 5,
+) {
+  const preferredDate = addDays(getHospitalDateTime(server.clock.now()).date, daysAhead);
+
+  return user.api.callRoute(routes.rescheduleHomeCareRequest, {
+    ...buildRequestInput(user, request),
+    body: { preferredDate, timeWindow: 'evening' },
   });
 }

@@ -76,7 +76,11 @@ test('withdraws everything on "Stop sharing"', async () => {
   await pressButton('Stop sharing');
 
   await screen.findByText(/^Nothing is shared/);
-  expect(await clinician.listSharedItems()).toEqual({ indicators: [], documents: [] });
+  expect(await clinician.listSharedItems()).toEqual({
+    indicators: [],
+    documents: [],
+    labReports: [],
+  });
 });
 
 test('keeps the selection when saving fails offline', async () => {

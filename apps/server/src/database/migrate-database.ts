@@ -28,6 +28,9 @@ import { turkishNamesMigration } from './migrations/050-turkish-names.ts';
 import { articleSearchMigration } from './migrations/051-article-search.ts';
 import { quizTranslationsMigration } from './migrations/052-quiz-translations.ts';
 import { formattedPhoneMigration } from './migrations/053-formatted-phone.ts';
+import { refundTimesMigration } from './migrations/047-refund-times.ts';
+import { sharedLabReportsMigration } from './migrations/048-shared-lab-reports.ts';
+import { deletionConfirmationsMigration } from './migrations/049-deletion-confirmations.ts';
 import { documentTitlesMigration } from './migrations/054-document-titles.ts';
 
 function createMigration(statements: string): Migration {
@@ -67,6 +70,9 @@ const MIGRATIONS: Record<string, Migration> = {
   '053-formatted-phone': createMigration(formattedPhoneMigration),
   '045-agenda': createMigration(agendaMigration),
   '054-document-titles': createMigration(documentTitlesMigration),
+  '047-refund-times': createMigration(refundTimesMigration),
+  '048-shared-lab-reports': createMigration(sharedLabReportsMigration),
+  '049-deletion-confirmations': createMigration(deletionConfirmationsMigration),
 };
 
 /**

@@ -10,6 +10,14 @@ export const JOINED_PROFILE = {
 
 export type ReadingProfile = AuthorizedProfile | ProfileParameters | typeof JOINED_PROFILE;
 
+/** For a reader other than the account, such as a call's clinician. The caller must check consent. */
+export function buildProfileLookup(profileId: string): ReadingProfile {
+  return {
+    id: sql<string>`${profileId}`,
+    patientId: sql<string | null>`(select patient_id from profiles where id = ${profileId})`,
+  };
+}
+
 /** Tables whose rows a profile creates. */
 type ProfileRecordTable = 'appointments' | 'documents' | 'homeCareRequests';
 

@@ -9,6 +9,7 @@ import {
 } from '@portal/test-support/family';
 import { createPaidHomeCareRequest } from '@portal/test-support/home-care';
 import { createIndicatorEntry, deleteIndicatorEntry } from '@portal/test-support/indicators';
+import { listLabReports } from '@portal/test-support/lab-results';
 import { createBadge, createQuiz, submitAttempt } from '@portal/test-support/library';
 import { registerDevice } from '@portal/test-support/notifications';
 import { createLinkedPatient, unlinkPatient } from '@portal/test-support/patients';
@@ -35,10 +36,11 @@ async function createAttendedCall(server, user) {
     startsInMinutes: 5,
   });
   const document = await uploadDocument(server, user);
+  const labReportIds = (await listLabReports(user)).map(({ id }) => id);
 
   await user.api.callRoute(routes.saveSharingSelection, {
     params: { profileId: user.profileId, appointmentId },
-    body: { indicatorTypes: ['pulse'], documentIds: [document.id] },
+    body: { indicatorTypes: ['pulse'], documentIds: [document.id], labReportIds },
   });
   await server.backOffice.callRoute(routes.reportAttendance, { params: { appointmentId } });
 }

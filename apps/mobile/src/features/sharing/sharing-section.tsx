@@ -53,7 +53,9 @@ function SharingSummary({
           variant="text"
           label={t('sharing.stop')}
           isLoading={withdrawal.isPending}
-          onPress={() => withdrawal.start({ indicatorTypes: [], documentIds: [] })}
+          onPress={() =>
+            withdrawal.start({ indicatorTypes: [], documentIds: [], labReportIds: [] })
+          }
         />
       )}
     </>

@@ -1,7 +1,21 @@
+import { DAY_MS } from '@portal/contract/durations';
 import type { JobDefinition } from '../../jobs/job-queue.ts';
+import { MAIL_JOB_OPTIONS } from '../../jobs/mail-job-options.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { listUsersAwaitingErasure } from './account-deletion-repository.ts';
+import { deleteConfirmationsUntil } from './deletion-confirmation-repository.ts';
 import { eraseAccount } from './erase-account.ts';
+import { sendDeletionConfirmation } from './send-deletion-confirmation.ts';
+
+// The retries of deletionConfirmationJob end before its address is removed.
+const UNSENT_CONFIRMATION_LIFETIME_MS = DAY_MS;
+
+export const deletionConfirmationJob: JobDefinition<{ userId: string }> = {
+  name: 'send-deletion-confirmation',
+  ...MAIL_JOB_OPTIONS,
+  // The user cannot request this email again, so its retries outlast an outage of several hours.
+  queueOptions: { ...MAIL_JOB_OPTIONS.queueOptions, retryDelayMax: 60 * 60 },
+};
 
 export const accountErasureJob: JobDefinition<{ userId: string }> = { name: 'erase-account' };
 
@@ -12,11 +26,18 @@ export const erasureResumptionJob: JobDefinition = {
 };
 
 export function registerAccountDeletionJobs(dependencies: ServerDependencies): void {
-  const { jobQueue, database } = dependencies;
+  const { jobQueue, database, clock } = dependencies;
 
   jobQueue.registerJob(accountErasureJob, ({ userId }) => eraseAccount(dependencies, userId));
 
+  jobQueue.registerJob(deletionConfirmationJob, ({ userId }) =>
+    sendDeletionConfirmation(dependencies, userId),
+  );
+
   jobQueue.registerJob(erasureResumptionJob, async () => {
+    const maxCreatedAt = new Date(clock.now().getTime() - UNSENT_CONFIRMATION_LIFETIME_MS);
+    await deleteConfirmationsUntil(database, maxCreatedAt);
+
     for (const user of await listUsersAwaitingErasure(database))
       await jobQueue.enqueueJob(database, accountErasureJob, { userId: user.id });
   });

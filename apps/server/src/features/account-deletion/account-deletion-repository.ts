@@ -54,15 +54,21 @@ export function lockFutureAppointments(
     .execute();
 }
 
-export async function hasConfirmedRequest(database: Database, userId: string): Promise<boolean> {
-  const request = await database
+export async function listProfileIds(database: Database, userId: string): Promise<string[]> {
+  return (await selectProfileIds(database, userId).execute()).map(({ id }) => id);
+}
+
+export function listConfirmedRequests(
+  database: Database,
+  userId: string,
+): Promise<{ id: string; preferredDate: string }[]> {
+  return database
     .selectFrom('homeCareRequests')
-    .select('id')
+    .select(['id', 'preferredDate'])
     .where('profileId', 'in', selectProfileIds(database, userId))
     .where('status', 'in', ['confirmed', 'onTheWay'])
-    .limit(1)
-    .executeTakeFirst();
-  return request !== undefined;
+    .orderBy('preferredDate')
+    .execute();
 }
 
 /** Facility documents have no `profileId`, so they are not listed. */

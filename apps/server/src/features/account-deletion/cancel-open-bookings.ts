@@ -40,6 +40,22 @@ export async function cancelOpenBookings(
   await cancelUnconfirmedRequests(dependencies, transaction, userId);
 }
 
+/** Cancels and refunds the confirmed home visits of `userId` that are after `lastVisitDate`. */
+export async function cancelLaterVisits(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  userId: string,
+  lastVisitDate: string,
+): Promise<void> {
+  for (const { id } of await lockActiveRequestsOfUser(transaction, userId)) {
+    const request = await getAnyHomeCareRequest(transaction, id);
+
+    if (request.status === 'confirmed' && request.preferredDate > lastVisitDate) {
+      await applyStatusTransition(dependencies, transaction, request, STAFF_CANCELLATION);
+    }
+  }
+}
+
 /** Cancels and refunds every active home care request of `userId`, including confirmed ones. */
 export async function cancelRemainingRequests(
   dependencies: NotificationDependencies,

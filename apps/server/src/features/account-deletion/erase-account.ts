@@ -1,29 +1,29 @@
-import { DAY_MS } from '@portal/contract/durations';
+import { getCalendarDate } from '@portal/contract/calendar-dates';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { getToday } from '../../time/hospital-time.ts';
 import {
   deleteUser,
   findDeletionRequestTime,
-  hasConfirmedRequest,
   listUserDocuments,
 } from './account-deletion-repository.ts';
 import { cancelOpenBookings, cancelRemainingRequests } from './cancel-open-bookings.ts';
-
-// Leaves a margin for outages inside the 30 days that the app promises.
-const MAX_POSTPONEMENT_MS = 21 * DAY_MS;
+import { hasRemainingVisit } from './remaining-visits.ts';
 
 /** Removes the files and rows of a closed account. It can be repeated after a failure at any step. */
 export async function eraseAccount(
-  dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'jobQueue' | 'fileStorage'>,
+  dependencies: Pick<
+    ServerDependencies,
+    'database' | 'clock' | 'configuration' | 'jobQueue' | 'fileStorage'
+  >,
   userId: string,
 ): Promise<void> {
-  const { database, clock, fileStorage } = dependencies;
+  const { database, fileStorage } = dependencies;
 
   const requestedAt = await findDeletionRequestTime(database, userId);
   if (!requestedAt) return;
 
-  // Staff need a confirmed home care request in order to complete it, or to cancel and refund it.
-  const canPostpone = clock.now().getTime() - Date.parse(requestedAt) < MAX_POSTPONEMENT_MS;
-  if (canPostpone && (await hasConfirmedRequest(database, userId))) return;
+  const dates = { deletionDate: getCalendarDate(requestedAt), today: getToday(dependencies) };
+  if (await hasRemainingVisit(database, userId, dates)) return;
 
   // The files go first, because only the rows record which files belong to the user.
   for (const { fileKey } of await listUserDocuments(database, userId))

@@ -1,17 +1,46 @@
 import { insertDeletedUser } from '../../access/deleted-user-repository.ts';
 import { deleteUserSessions } from '../../access/sessions.ts';
+import type { Transaction } from '../../database/database.ts';
+import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import { updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { accountErasureJob } from './account-deletion-jobs.ts';
-import { deleteUserChallenges } from './account-deletion-repository.ts';
-import { cancelOpenBookings } from './cancel-open-bookings.ts';
+import { getToday } from '../../time/hospital-time.ts';
+import { accountErasureJob, deletionConfirmationJob } from './account-deletion-jobs.ts';
+import {
+  deleteUserChallenges,
+  listConfirmedRequests,
+  listProfileIds,
+} from './account-deletion-repository.ts';
+import { cancelLaterVisits, cancelOpenBookings } from './cancel-open-bookings.ts';
+import { insertDeletionConfirmation } from './deletion-confirmation-repository.ts';
+import { getLastVisitDate } from './remaining-visits.ts';
+
+async function publishAccountDeletion(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  const profileIds = await listProfileIds(transaction, userId);
+  const requestIds = (await listConfirmedRequests(transaction, userId)).map(({ id }) => id);
+
+  await insertFeedEvent(
+    transaction,
+    {
+      type: 'accountDeleted',
+      actor: { kind: 'account', userId },
+      data: { userId, profileIds, requestIds },
+    },
+    now,
+  );
+}
 
 /** Closes the account in one transaction. `accountErasureJob` then removes its rows and files. */
 export async function requestAccountDeletion(
-  dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'jobQueue'>,
+  dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'jobQueue'>,
   userId: string,
 ): Promise<void> {
   const { database, clock, jobQueue } = dependencies;
+  const lastVisitDate = getLastVisitDate(getToday(dependencies));
 
   await database.transaction().execute(async (transaction) => {
     await deleteUserChallenges(transaction, userId);
@@ -19,6 +48,11 @@ export async function requestAccountDeletion(
     await deleteUserSessions(transaction, userId);
     await insertDeletedUser(transaction, userId);
     await cancelOpenBookings(dependencies, transaction, userId);
+    await cancelLaterVisits(dependencies, transaction, userId, lastVisitDate);
+    await publishAccountDeletion(transaction, userId, clock.now());
+
+    await insertDeletionConfirmation(transaction, userId, clock.now());
+    await jobQueue.enqueueJob(transaction, deletionConfirmationJob, { userId });
 
     // This prevents sign-in and frees the number. It follows the cancellations, because changing a
     // unique column blocks notification inserts, whose transactions hold the locks of the bookings.

@@ -2,6 +2,7 @@ import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { handleError } from '../../http/error-handler.ts';
+import { getBrowserLanguage, sendPage } from '../../http/message-page.ts';
 import { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import {
@@ -11,10 +12,6 @@ import {
 } from './revocation-pages.ts';
 import { revokeConsent } from './revoke-consent.ts';
 
-async function sendPage(reply: FastifyReply, html: string): Promise<void> {
-  await reply.type('text/html; charset=utf-8').send(html);
-}
-
 async function handlePageError(
   error: FastifyError,
   request: FastifyRequest,
@@ -22,8 +19,7 @@ async function handlePageError(
 ): Promise<void> {
   if (!hasErrorCode(error, 'not_found')) return handleError(error, request, reply);
 
-  const language = request.headers['accept-language']?.startsWith('tr') ? 'tr' : 'en';
-  await sendPage(reply.code(404), renderInvalidLinkPage(language));
+  await sendPage(reply.code(404), renderInvalidLinkPage(getBrowserLanguage(request)));
 }
 
 function addPageRoutes(router: Router, dependencies: ServerDependencies): void {

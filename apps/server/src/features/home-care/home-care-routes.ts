@@ -8,6 +8,7 @@ import { cancelRequest } from './cancel-request.ts';
 import { listCatalogueItems } from './catalogue-repository.ts';
 import { createRequest } from './create-request.ts';
 import { importLabPackages, importLabTests, importServices } from './import-catalogue.ts';
+import { addPaymentBlocker } from './payments/payment-preconditions.ts';
 import { getPreferredDateRange } from './preferred-dates.ts';
 import { quoteRequest } from './quote-request.ts';
 import { getFormDocument } from './request-form-document.ts';
@@ -18,6 +19,7 @@ import {
   listRequests,
   listRequestsByStatus,
 } from './request-repository.ts';
+import { rescheduleRequest } from './reschedule-request.ts';
 import { applyStaffTransition } from './status-transitions.ts';
 
 function registerPatientRoutes(router: Router, dependencies: ServerDependencies): void {
@@ -40,9 +42,14 @@ function registerPatientRoutes(router: Router, dependencies: ServerDependencies)
     listRequests(database, profile, query),
   );
 
-  router.addRoute(routes.getHomeCareRequest, ({ profile, params }) =>
-    getHomeCareRequest(database, profile, params.requestId),
+  router.addRoute(routes.getHomeCareRequest, async ({ profile, params }) =>
+    addPaymentBlocker(dependencies, await getHomeCareRequest(database, profile, params.requestId)),
   );
+
+  router.addRoute(routes.rescheduleHomeCareRequest, async ({ actor, profile, params, body }) => {
+    const request = await rescheduleRequest(dependencies, actor, profile, { ...params, ...body });
+    return addPaymentBlocker(dependencies, request);
+  });
 
   router.addRoute(routes.cancelHomeCareRequest, ({ actor, profile, params }) =>
     cancelRequest(dependencies, actor, profile, params.requestId),

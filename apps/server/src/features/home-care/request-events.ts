@@ -7,7 +7,10 @@ import { publishProfileEvent } from '../../events/publish-live-event.ts';
 /** Tells the back office and the patient's open apps about `request`, when `transaction` commits. */
 export async function publishRequestChange(
   transaction: Transaction,
-  event: { type: 'homeCareRequestCreated' | 'homeCareRequestStatusChanged'; actor: Actor },
+  event: {
+    type: 'homeCareRequestCreated' | 'homeCareRequestRescheduled' | 'homeCareRequestStatusChanged';
+    actor: Actor;
+  },
   request: HomeCareRequest,
   now: Date,
 ): Promise<void> {

@@ -48,20 +48,19 @@ function selectSummaries(database: Database): RequestQuery<HomeCareSummary> {
 }
 
 function selectRequest(database: Database, requestId: string): RequestQuery<HomeCareRequest> {
+  const payments = database
+    .selectFrom('payments')
+    .select(PAYMENT_COLUMNS)
+    .where('requestId', '=', requestId);
+
   return database
     .selectFrom('homeCareRequests')
     .select(SHARED_COLUMNS)
     .select(['profileId', 'address', 'notes', 'formDocumentId', 'price', 'currency'])
     .select((eb) => [
       sql<LineItem[]>`items`.as('items'),
-      jsonObjectFrom(
-        eb
-          .selectFrom('payments')
-          .select(PAYMENT_COLUMNS)
-          .where('requestId', '=', requestId)
-          .orderBy('sequenceNumber', 'desc')
-          .limit(1),
-      ).as('payment'),
+      jsonObjectFrom(payments.orderBy('sequenceNumber', 'desc').limit(1)).as('payment'),
+      jsonArrayFrom(payments.orderBy('sequenceNumber')).as('payments'),
       jsonArrayFrom(
         eb
           .selectFrom('homeCareStatusChanges as changes')

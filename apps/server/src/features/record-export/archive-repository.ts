@@ -90,6 +90,12 @@ export function listArchivedAppointments(
           .select('documentId')
           .whereRef('appointmentId', '=', 'appointments.id'),
       ).as('sharedDocuments'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('sharedLabReports')
+          .select('reportId')
+          .whereRef('appointmentId', '=', 'appointments.id'),
+      ).as('sharedLabReports'),
     ])
     .where(buildVisibilityCondition('appointments', profile))
     .orderBy('startsAt')

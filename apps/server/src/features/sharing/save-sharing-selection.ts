@@ -5,7 +5,6 @@ import { getCallWindowState } from '@portal/contract/video-calls';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { lockAppointment } from '../appointments/appointment-repository.ts';
-import { lockDocument } from '../documents/document-repository.ts';
 import { getSharingSelection, replaceSharingSelection } from './sharing-repository.ts';
 
 function assertCanShare(appointment: Appointment, now: Date): void {
@@ -28,12 +27,7 @@ export function saveSharingSelection(
   return database.transaction().execute(async (transaction) => {
     assertCanShare(await lockAppointment(transaction, profile, appointmentId), clock.now());
 
-    // Throws for a document that `profile` cannot read. A fixed order avoids a deadlock.
-    for (const documentId of selection.documentIds.toSorted()) {
-      await lockDocument(transaction, profile, documentId);
-    }
-
-    await replaceSharingSelection(transaction, appointmentId, selection);
+    await replaceSharingSelection(transaction, profile, appointmentId, selection);
     return getSharingSelection(transaction, appointmentId);
   });
 }

@@ -1,13 +1,19 @@
 import { routes } from '@portal/contract/route-table';
 import { sendDocumentFile } from '../../files/send-document-file.ts';
-import type { Router } from '../../http/router.ts';
+import { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { getToday } from '../../time/hospital-time.ts';
 import { getAppointment } from '../appointments/appointment-repository.ts';
+import { handleDownloadError } from './download-error-page.ts';
 import { saveSharingSelection } from './save-sharing-selection.ts';
-import { listSharedDocumentLinks, requireSharedDocument } from './shared-document-access.ts';
-import { listSharedIndicators } from './shared-indicator-repository.ts';
+import { listSharedItems, requireSharedDocument } from './shared-items.ts';
 import { getSharingSelection } from './sharing-repository.ts';
+
+function addDownloadRoute(router: Router, dependencies: ServerDependencies): void {
+  router.addRoute(routes.downloadSharedDocument, async ({ room, params, reply }) => {
+    const document = await requireSharedDocument(dependencies.database, room, params.documentId);
+    await sendDocumentFile(dependencies, reply, document);
+  });
+}
 
 export function registerSharingRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
@@ -21,15 +27,11 @@ export function registerSharingRoutes(router: Router, dependencies: ServerDepend
     saveSharingSelection(dependencies, profile, params.appointmentId, body),
   );
 
-  router.addRoute(routes.listSharedItems, async ({ room }) => {
-    return {
-      indicators: await listSharedIndicators(database, room, getToday(dependencies)),
-      documents: await listSharedDocumentLinks(dependencies, room),
-    };
-  });
+  router.addRoute(routes.listSharedItems, ({ room }) => listSharedItems(dependencies, room));
 
-  router.addRoute(routes.downloadSharedDocument, async ({ room, params, reply }) => {
-    const document = await requireSharedDocument(database, room, params.documentId);
-    await sendDocumentFile(dependencies, reply, document);
+  router.server.register((scope, _options, onRegistered) => {
+    scope.setErrorHandler(handleDownloadError);
+    addDownloadRoute(new Router(scope, dependencies), dependencies);
+    onRegistered();
   });
 }

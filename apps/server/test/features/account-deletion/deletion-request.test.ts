@@ -1,7 +1,9 @@
+import { addDays } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
 import { bookSlot, createAppointment } from '@portal/test-support/appointments';
 import { createRelative } from '@portal/test-support/family';
 import { changeHomeCareStatus, createPaidHomeCareRequest } from '@portal/test-support/home-care';
+import { getHospitalDateTime } from '@portal/test-support/hospital-time';
 import { createSession, createSignedInUser, requestSignInCode } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { erasureResumptionJob } from '../../../src/features/account-deletion/account-deletion-jobs.ts';
@@ -110,11 +112,41 @@ test('refunds a paid home care request that is not confirmed', async () => {
   ]);
 });
 
+async function createConfirmedVisit(daysAhead) {
+  const preferredDate = addDays(getHospitalDateTime(server.clock.now()).date, daysAhead);
+  const request = await createPaidHomeCareRequest(server, user, { preferredDate });
+
+  return changeHomeCareStatus(server, request, 'confirmed');
+}
+
+test.each([
+  [21, 'succeeded'],
+  [22, 'refunded'],
+])(
+  'the charge of a confirmed visit %i days ahead is %s after the deletion',
+  async (daysAhead, status) => {
+    const request = await createConfirmedVisit(daysAhead);
+
+    await deleteAccount();
+
+    expect(server.paymentGateway.listCharges(request.id)).toMatchObject([{ status }]);
+  },
+);
+
+test('postpones the erasure throughout the day of a visit 21 days ahead', async () => {
+  await createConfirmedVisit(21);
+  await deleteAccount();
+  await server.clock.advanceTime({ days: 21 });
+
+  await server.runJob(erasureResumptionJob);
+
+  expect(await isUserErased()).toBe(false);
+});
+
 describe('with a confirmed home care request', () => {
   let request;
   beforeEach(async () => {
-    request = await createPaidHomeCareRequest(server, user);
-    await changeHomeCareStatus(server, request, 'confirmed');
+    request = await createConfirmedVisit(3);
     await deleteAccount();
   });
 

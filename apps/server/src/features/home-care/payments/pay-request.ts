@@ -5,6 +5,7 @@ import type { GatewayResult } from '../../../ports/payment-gateway.ts';
 import { lockRequest } from '../request-repository.ts';
 import { enqueueWithBackoff, reconciliationJob } from './payment-job-queue.ts';
 import {
+  assertDateNotPassed,
   requireAmountDue,
   requireGateway,
   type PaymentDependencies,
@@ -26,6 +27,7 @@ function findOrCreatePayment(
 
     const amountDue = requireAmountDue(request);
     requireGateway(dependencies);
+    assertDateNotPassed(dependencies, request);
     const attemptedAt = dependencies.clock.now().toISOString();
 
     if (request.payment?.status === 'pending') {

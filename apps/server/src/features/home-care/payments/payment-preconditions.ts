@@ -1,12 +1,13 @@
 import { ApiError } from '@portal/contract/errors';
-import type { HomeCareRequest } from '@portal/contract/home-care';
+import type { HomeCareRequest, PatientHomeCareRequest } from '@portal/contract/home-care';
 import { canChangeStatus } from '@portal/contract/home-care-status';
 import type { ChargeRequest, PaymentGateway } from '../../../ports/payment-gateway.ts';
 import type { ServerDependencies } from '../../../server-dependencies.ts';
+import { getToday } from '../../../time/hospital-time.ts';
 
 export type PaymentDependencies = Pick<
   ServerDependencies,
-  'database' | 'clock' | 'jobQueue' | 'logger' | 'paymentGateway'
+  'database' | 'clock' | 'configuration' | 'jobQueue' | 'logger' | 'paymentGateway'
 >;
 
 export function requireGateway({ paymentGateway }: PaymentDependencies): PaymentGateway {
@@ -16,6 +17,33 @@ export function requireGateway({ paymentGateway }: PaymentDependencies): Payment
 
 export function isPayable(request: HomeCareRequest): boolean {
   return canChangeStatus(request.status, 'submitted', 'payment');
+}
+
+function hasDatePassed(dependencies: PaymentDependencies, request: HomeCareRequest): boolean {
+  return request.preferredDate < getToday(dependencies);
+}
+
+export function assertDateNotPassed(
+  dependencies: PaymentDependencies,
+  request: HomeCareRequest,
+): void {
+  if (!hasDatePassed(dependencies, request)) return;
+
+  throw new ApiError(
+    'invalid_preferred_date',
+    `preferredDate=${request.preferredDate} has passed; change the schedule of requestId=${request.id} first`,
+  );
+}
+
+export function addPaymentBlocker(
+  dependencies: PaymentDependencies,
+  request: HomeCareRequest,
+): PatientHomeCareRequest {
+  if (!isPayable(request)) return request;
+  if (!dependencies.paymentGateway) return { ...request, paymentBlocker: 'unavailable' };
+  if (hasDatePassed(dependencies, request)) return { ...request, paymentBlocker: 'datePassed' };
+
+  return request;
 }
 
 /** Returns the stored price of `request`. Throws unless it awaits a payment. */

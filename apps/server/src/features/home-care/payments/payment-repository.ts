@@ -18,6 +18,8 @@ export const PAYMENT_COLUMNS = [
   'payments.checkoutUrl',
   'payments.isRefundDue',
   'payments.attemptedAt',
+  'payments.refundReference',
+  'payments.refundedAt',
 ] as const;
 
 function selectPayments(database: Database): SelectQueryBuilder<DB, 'payments', Payment> {

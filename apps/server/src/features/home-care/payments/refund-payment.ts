@@ -33,6 +33,7 @@ function completeRefund(
       status: 'refunded',
       isRefundDue: false,
       refundReference,
+      refundedAt: clock.now().toISOString(),
     });
     await publishPaymentOutcome(transaction, actor, refundedPayment, clock.now());
     return refundedPayment;

@@ -44,6 +44,12 @@ describe('without a payment gateway', () => {
     });
   });
 
+  test('the request has paymentBlocker=unavailable', async () => {
+    expect(await getHomeCareRequest(user, request)).toMatchObject({
+      paymentBlocker: 'unavailable',
+    });
+  });
+
   test('a settlement submits the request', async () => {
     await settleHomeCareRequest(server, request, 'RECEIPT-7');
 
@@ -110,6 +116,10 @@ describe('with a payment gateway', () => {
     expect(await getHomeCareRequest(user, request)).toMatchObject({
       status: 'submitted',
       payment: settlement,
+      payments: [
+        { method: 'gateway', status: 'refunded', refundedAt: expect.any(String) },
+        settlement,
+      ],
     });
   });
 

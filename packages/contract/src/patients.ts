@@ -26,6 +26,12 @@ const patientImportSchema = patientKeySchema.extend({
 });
 export type PatientImport = z.output<typeof patientImportSchema>;
 
+const patientMergeSchema = z.object({
+  patientNumber: codeSchema.describe('The surviving patient.'),
+  mergedPatientNumber: codeSchema.describe('The duplicate, whose number is retired.'),
+});
+export type PatientMerge = z.output<typeof patientMergeSchema>;
+
 const profileMatchSchema = profileSchema
   .pick({ id: true, relation: true, consentStatus: true })
   .extend(patientContactSchema.shape);
@@ -60,6 +66,12 @@ export const patientRoutes = {
     summary: 'Delete patients that have no published records',
     itemSchema: patientKeySchema,
     keyFields: ['patientNumber'],
+  }),
+  mergePatients: defineImportRoute({
+    collection: 'patient-merges',
+    summary: 'Move all records of a duplicate patient to the surviving one',
+    itemSchema: patientMergeSchema,
+    keyFields: ['patientNumber', 'mergedPatientNumber'],
   }),
   searchProfiles: defineRoute({
     method: 'POST',

@@ -1,4 +1,4 @@
-import type { PatientImport } from '@portal/contract/patients';
+import type { PatientImport, PatientKey } from '@portal/contract/patients';
 import { routes } from '@portal/contract/route-table';
 import { createUniqueCode } from './directory.ts';
 import type { TestBackend } from './test-backend.ts';
@@ -46,4 +46,12 @@ export async function createLinkedPatient(
   await linkPatient(server, profile, patient);
 
   return patient;
+}
+
+export function mergePatients(server: TestBackend, survivor: PatientKey, duplicate: PatientKey) {
+  const merge = {
+    patientNumber: survivor.patientNumber,
+    mergedPatientNumber: duplicate.patientNumber,
+  };
+  return server.backOffice.callRoute(routes.mergePatients, { body: { items: [merge] } });
 }

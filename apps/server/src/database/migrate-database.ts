@@ -32,6 +32,7 @@ import { refundTimesMigration } from './migrations/047-refund-times.ts';
 import { sharedLabReportsMigration } from './migrations/048-shared-lab-reports.ts';
 import { deletionConfirmationsMigration } from './migrations/049-deletion-confirmations.ts';
 import { documentTitlesMigration } from './migrations/054-document-titles.ts';
+import { patientMergesMigration } from './migrations/060-patient-merges.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -73,6 +74,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '047-refund-times': createMigration(refundTimesMigration),
   '048-shared-lab-reports': createMigration(sharedLabReportsMigration),
   '049-deletion-confirmations': createMigration(deletionConfirmationsMigration),
+  '060-patient-merges': createMigration(patientMergesMigration),
 };
 
 /**

@@ -1,7 +1,7 @@
 import type { Database } from '../database/database.ts';
+import { findPatientIdsByNumber } from '../imports/patient-number-repository.ts';
 import type { BundleEntry, BundleIndex } from './bundle-index.ts';
 import { listConceptCodes, type Identifier } from './element-schemas.ts';
-import { findPatientIdsByNumber } from './patient-number-repository.ts';
 
 /** Finds the published patient of an entry by the `MR` identifier of its subject. */
 export interface PatientResolver {

@@ -11,6 +11,8 @@ interface Reference<Field extends string, Table extends keyof DB, IdField extend
   column: keyof DB[Table] & string;
   /** The field that replaces `field` in the result, such as `unitId`. */
   idField: IdField;
+  /** Replaces the lookup of the codes in `column`. */
+  findIds?: (database: Database, codes: string[]) => Promise<Map<string, string>>;
 }
 
 type ResolvedItem<Item, Field extends string, IdField extends string> = Omit<Item, Field> &
@@ -25,14 +27,15 @@ export async function resolveReferences<
 >(
   database: Database,
   rows: ImportRow<Item>[],
-  { field, table, column, idField }: Reference<Field, Table, IdField>,
+  { field, table, column, idField, findIds }: Reference<Field, Table, IdField>,
 ): Promise<ImportRow<ResolvedItem<Item, Field, IdField>>[]> {
   const resolvedRows: ImportRow<ResolvedItem<Item, Field, IdField>>[] = [];
   const errors: InputError[] = [];
 
   for (const batch of splitIntoBatches(rows)) {
     const codes = batch.map(({ item }) => item[field]);
-    const idByCode = await findIdsByCode(database, table, column, codes);
+    const idByCode = await (findIds?.(database, codes) ??
+      findIdsByCode(database, table, column, codes));
 
     for (const { rowNumber, item } of batch) {
       const { [field]: code, ...otherFields } = item;

@@ -9,6 +9,8 @@ export type LinkScope = { userId: string } | { patientNumbers: string[] };
 
 export type ChangedProfile = Pick<ProfileRow, 'id' | 'ownerUserId'>;
 
+export type ProposedLink = ChangedProfile & { patientId: string };
+
 /** The patient that a code can link a profile to, and who asks for it. */
 export interface LinkCandidate {
   patientId: string;
@@ -109,6 +111,29 @@ export function updateConfirmedLinks(
       .returning(['profiles.id', 'profiles.ownerUserId'])
       .execute()
   );
+}
+
+/**
+ * Makes each of `links` that the evidence of the profile's previous link also grants: the same
+ * identity for a link by staff, and otherwise a code that went to the new patient's address.
+ */
+export async function restoreGrantableLinks(
+  transaction: Transaction,
+  links: ProposedLink[],
+  now: Date,
+): Promise<void> {
+  await sql`
+    update profiles set patient_id = patients.id
+    from users, patients, unnest(
+      ${links.map((link) => link.id)}::uuid[], ${links.map((link) => link.patientId)}::uuid[]
+    ) as links (profile_id, patient_id)
+    where profiles.id = links.profile_id and patients.id = links.patient_id
+      and users.id = profiles.owner_user_id
+      and case
+        when profiles.link_email is null then ${HAS_SAME_IDENTITY}
+        else profiles.link_email = patients.email and ${buildCodeLinkCondition(now)}
+      end
+  `.execute(transaction);
 }
 
 /**

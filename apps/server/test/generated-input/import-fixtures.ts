@@ -3,11 +3,12 @@ import { createDoctor, createHospital, createUnit } from '@portal/test-support/d
 import { publishFacilityDocument } from '@portal/test-support/documents';
 import { createLabTest } from '@portal/test-support/home-care';
 import { createArticle } from '@portal/test-support/library';
-import { createLinkedPatient } from '@portal/test-support/patients';
+import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
 import { createPdf } from '@portal/test-support/pdf';
 import { publishFollowUp, publishVisit } from '@portal/test-support/visits';
 
 const CODE = 'A';
+const DUPLICATE_NUMBER = 'DUPLICATE';
 const SLOT = {
   doctorCode: CODE,
   date: '2027-01-10',
@@ -21,6 +22,7 @@ const KNOWN_VALUES = {
   unitCode: [CODE],
   doctorCode: [CODE],
   patientNumber: [CODE],
+  mergedPatientNumber: [DUPLICATE_NUMBER],
   visitCode: [CODE],
   testCodes: [CODE],
   articleCode: [CODE],
@@ -49,6 +51,7 @@ export async function publishKnownRecords(server, user) {
   await createLabTest(server, { code: CODE });
   await createArticle(server, { code: CODE });
 
+  await publishPatient(server, { patientNumber: DUPLICATE_NUMBER });
   const patient = await createLinkedPatient(server, { ...user, patientNumber: CODE });
   const visit = await publishVisit(server, patient, { code: CODE, doctorCode: CODE });
   await publishFollowUp(server, visit, { code: CODE });

@@ -1,9 +1,5 @@
 import type { Transaction } from '../../database/database.ts';
-import {
-  deriveResourceId,
-  isRetractedOrWithheld,
-  type ResourceVersion,
-} from '../../fhir/resource-versions.ts';
+import { isRetractedOrWithheld, type ResourceVersion } from '../../fhir/resource-versions.ts';
 import {
   convertObservation,
   convertObservationToReport,
@@ -27,12 +23,14 @@ import {
 } from './lab-schemas.ts';
 import { readObservationAttachments, readReportAttachments } from './read-lab-attachments.ts';
 import { getReportCategory } from './report-categories.ts';
+import { resolveResourceIds, type ResourceIdLookup } from './resolve-resource-ids.ts';
 import { readResultTimes, selectResultTime, type ResultTimes } from './result-times.ts';
 import { findKnownResources, type KnownResource } from './stored-resource-repository.ts';
 
 interface ReadContext {
   index: LabIndex;
   patientId: string;
+  lookUpId: ResourceIdLookup;
   knownResources: Map<string, KnownResource>;
 }
 
@@ -45,43 +43,46 @@ const MISSING_TIME_MESSAGE =
   'Expected effective[x], issued, or a dated Specimen or Encounter in the bundle';
 
 function getResourceId(
-  patientId: string,
+  { patientId, lookUpId }: ReadContext,
   { sourceKey = '' }: LabEntry | AbsentObservation,
 ): string {
-  return deriveResourceId(patientId, sourceKey);
+  return lookUpId({ patientId, sourceKey });
 }
 
 function createResource(
-  { index, patientId }: ReadContext,
+  context: ReadContext,
   entry: LabEntry,
   version: ResourceVersion,
   content: LabContent,
 ): LabResource {
+  const { index, patientId } = context;
   if (!entry.sourceKey) {
     index.addError(entry.rowNumber, 'id', 'Expected an id, an identifier or a fullUrl');
   }
 
   const { resourceType } = entry.resource;
-  return { id: getResourceId(patientId, entry), patientId, resourceType, version, ...content };
+  return { id: getResourceId(context, entry), patientId, resourceType, version, ...content };
 }
 
 function readTimes(
-  { index, patientId, knownResources }: ReadContext,
+  context: ReadContext,
   entry: LabEntry,
   resource: PublishedResource,
 ): ResultTimes {
-  const stored = knownResources.get(getResourceId(patientId, entry))?.effectiveText;
-  return { ...readResultTimes(index, entry, resource), stored };
+  const stored = context.knownResources.get(getResourceId(context, entry))?.effectiveText;
+  return { ...readResultTimes(context.index, entry, resource), stored };
 }
 
 /** Reports each member of `group` that is neither in the bundle nor stored. */
 function reportMissingMembers(
-  { index, patientId, knownResources }: ReadContext,
+  context: ReadContext,
   { members }: EntryGroup,
   severity: 'error' | 'warning',
 ): void {
+  const { index, knownResources } = context;
+
   for (const member of members) {
-    if ('resource' in member || knownResources.get(getResourceId(patientId, member))?.isStored)
+    if ('resource' in member || knownResources.get(getResourceId(context, member))?.isStored)
       continue;
 
     const message = `The bundle has no Observation with reference=${member.sourceKey}, and none is stored`;
@@ -103,7 +104,7 @@ function readHiddenResource(
 
   const version = {
     ...createLabVersion(fhirVersion, EMPTY_CONTENT, parent?.version),
-    withheldBy: entry.isWithheld ? getResourceId(context.patientId, entry) : null,
+    withheldBy: entry.isWithheld ? getResourceId(context, entry) : null,
   };
   return [createResource(context, entry, version, EMPTY_CONTENT)];
 }
@@ -114,7 +115,7 @@ function readHiddenGroup(
 ): LabResource[] {
   const observationIds = members
     .filter((member) => member !== root)
-    .map((member) => getResourceId(context.patientId, member));
+    .map((member) => getResourceId(context, member));
   const hiddenMembers = observations.filter(
     (entry) => entry !== root && isRetractedOrWithheld(entry),
   );
@@ -133,7 +134,7 @@ function readObservation(
 ): LabResource[] {
   if (isRetractedOrWithheld(entry)) return readHiddenResource(context, entry, parent);
 
-  const { index, patientId } = context;
+  const { index } = context;
   const resource = index.parseResource(entry, observationSchema);
   if (!resource) return [];
 
@@ -143,7 +144,7 @@ function readObservation(
     return [];
   }
 
-  const resourceId = getResourceId(patientId, entry);
+  const resourceId = getResourceId(context, entry);
   const attachments = readObservationAttachments({ index, entry, resourceId, resource });
   const values = convertObservation(resource, effectiveTime, attachments);
   const content = { ...EMPTY_CONTENT, values, files: attachments.files };
@@ -158,7 +159,7 @@ function readObservation(
 }
 
 function readReport(context: ReadContext, group: EntryGroup): LabResource[] {
-  const { index, patientId, knownResources } = context;
+  const { index, knownResources } = context;
   const { root: entry } = group;
   const resource = index.parseResource(entry, diagnosticReportSchema);
   if (!resource) return [];
@@ -176,10 +177,10 @@ function readReport(context: ReadContext, group: EntryGroup): LabResource[] {
     return [];
   }
 
-  const resourceId = getResourceId(patientId, entry);
+  const resourceId = getResourceId(context, entry);
   const attachments = readReportAttachments({ index, entry, resourceId, resource });
   const report = convertReport(resource, getReportCategory(entry), effectiveTime, attachments);
-  const observationIds = group.members.map((member) => getResourceId(patientId, member));
+  const observationIds = group.members.map((member) => getResourceId(context, member));
   const content = { report, observationIds, values: [], files: attachments.files };
 
   // A report that has only missing results would announce an empty page.
@@ -208,13 +209,14 @@ export async function readLabResources(
   index: LabIndex,
   groups: EntryGroup[],
 ): Promise<LabResource[]> {
-  const resourceIds = groups.flatMap(({ root, members, patientId }) =>
-    [root, ...members].map((member) => getResourceId(patientId, member)),
+  const keys = groups.flatMap(({ root, members, patientId }) =>
+    [root, ...members].map(({ sourceKey = '' }) => ({ patientId, sourceKey })),
   );
-  const knownResources = await findKnownResources(transaction, [...new Set(resourceIds)]);
+  const lookUpId = await resolveResourceIds(transaction, keys);
+  const knownResources = await findKnownResources(transaction, [...new Set(keys.map(lookUpId))]);
 
   const resources = groups.flatMap((group) =>
-    readGroup({ index, patientId: group.patientId, knownResources }, group),
+    readGroup({ index, patientId: group.patientId, lookUpId, knownResources }, group),
   );
   return [...new Map(resources.map((resource) => [resource.id, resource])).values()];
 }

@@ -1,8 +1,9 @@
 import type { Transaction } from '../../database/database.ts';
 import { createPatientResolver } from '../../fhir/resolve-patients.ts';
-import { deriveResourceId, isRetractedOrWithheld } from '../../fhir/resource-versions.ts';
+import { isRetractedOrWithheld } from '../../fhir/resource-versions.ts';
 import type { LabEntry, LabIndex } from './lab-schemas.ts';
 import { findCategory } from './report-categories.ts';
+import { resolveResourceIds } from './resolve-resource-ids.ts';
 import { findKnownResources } from './stored-resource-repository.ts';
 
 const LABORATORY_ELEMENTS = ['referenceRange', 'specimen', 'interpretation'];
@@ -38,13 +39,12 @@ async function listUnknownEntries(
   if (entries.length === 0) return [];
 
   const { findPatientId } = await createPatientResolver(transaction, index, entries);
-  const idByEntry = new Map<LabEntry, string>();
-  for (const entry of entries) {
+  const keys = entries.flatMap((entry) => {
     const patientId = findPatientId(entry);
-    if (patientId && entry.sourceKey) {
-      idByEntry.set(entry, deriveResourceId(patientId, entry.sourceKey));
-    }
-  }
+    return patientId && entry.sourceKey ? { entry, patientId, sourceKey: entry.sourceKey } : [];
+  });
+  const lookUpId = await resolveResourceIds(transaction, keys);
+  const idByEntry = new Map(keys.map((key) => [key.entry, lookUpId(key)]));
 
   const knownResources = await findKnownResources(transaction, [...idByEntry.values()]);
   return entries.filter((entry) => !knownResources.has(idByEntry.get(entry) ?? ''));

@@ -3,7 +3,16 @@ import { routes } from '@portal/contract/route-table';
 import pg from 'pg';
 import type { Database, Transaction } from '../../database/database.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
-import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
+import {
+  assertNoImportErrors,
+  splitIntoBatches,
+  type ImportRow,
+  type PartialRow,
+} from '../../imports/import-row.ts';
+import {
+  findPatientIdsByNumber,
+  findPatientsByNumber,
+} from '../../imports/patient-number-repository.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import {
@@ -22,7 +31,27 @@ export const PATIENT_REFERENCE = {
   table: 'patients',
   column: 'patientNumber',
   idField: 'patientId',
+  findIds: findPatientIdsByNumber,
 } as const;
+
+/** A row under a merged number describes the duplicate, so it must not change the surviving patient. */
+async function omitMergedPatients<Row extends ImportRow<PatientKey>>(
+  transaction: Transaction,
+  rows: Row[],
+): Promise<Row[]> {
+  const remainingRows: Row[] = [];
+
+  for (const batch of splitIntoBatches(rows)) {
+    const patientNumbers = batch.map(({ item }) => item.patientNumber);
+    const patients = await findPatientsByNumber(transaction, patientNumbers);
+
+    for (const row of batch) {
+      const patient = patients.get(row.item.patientNumber);
+      if (!patient || patient.patientNumber === row.item.patientNumber) remainingRows.push(row);
+    }
+  }
+  return remainingRows;
+}
 
 export async function importPatients(
   dependencies: Pick<ServerDependencies, 'database' | 'clock'>,
@@ -35,7 +64,7 @@ export async function importPatients(
       transaction,
       'patients',
       routes.importPatients,
-      partialRows,
+      await omitMergedPatients(transaction, partialRows),
       listStoredPatients,
     );
     const patients = rows.map(({ item }) => ({ ...item, email: item.email ?? null }));
@@ -67,7 +96,9 @@ export async function retractPatients(
   rows: ImportRow<PatientKey>[],
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    for (const row of await resolveReferences(transaction, rows, PATIENT_REFERENCE)) {
+    const currentRows = await omitMergedPatients(transaction, rows);
+
+    for (const row of await resolveReferences(transaction, currentRows, PATIENT_REFERENCE)) {
       await retractPatient(transaction, row);
     }
   });

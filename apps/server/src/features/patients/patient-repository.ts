@@ -1,14 +1,18 @@
 import type { Transaction } from '../../database/database.ts';
+import { findPatientIdsByNumber } from '../../imports/patient-number-repository.ts';
 
 /** Blocks a change of the patient's identity until `transaction` ends. */
-export function lockPatientIdentity(
+export async function lockPatientIdentity(
   transaction: Transaction,
   patientNumber: string,
 ): Promise<{ id: string; identityNumber: string; birthDate: string } | undefined> {
+  const patientId = (await findPatientIdsByNumber(transaction, [patientNumber])).get(patientNumber);
+  if (!patientId) return undefined;
+
   return transaction
     .selectFrom('patients')
     .select(['id', 'identityNumber', 'birthDate'])
-    .where('patientNumber', '=', patientNumber)
+    .where('id', '=', patientId)
     .forShare()
     .executeTakeFirst();
 }

@@ -4,6 +4,7 @@ import type { Router } from '../../http/router.ts';
 import { searchProfiles } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { importPatients, retractPatients } from './import-patients.ts';
+import { mergePatients } from './merge-patients.ts';
 import { confirmRecordsCode } from './records-codes.ts';
 import { requestRecordsCode } from './request-records-code.ts';
 import { linkPatientAsStaff, unlinkPatientAsStaff } from './staff-links.ts';
@@ -21,6 +22,7 @@ export function registerPatientRoutes(router: Router, dependencies: ServerDepend
 
   router.addImportRoute(routes.importPatients, (rows) => importPatients(dependencies, rows));
   router.addImportRoute(routes.retractPatients, (rows) => retractPatients(database, rows));
+  router.addImportRoute(routes.mergePatients, (rows) => mergePatients(dependencies, rows));
 
   router.addRoute(routes.searchProfiles, async ({ body }) =>
     createSinglePage(await searchProfiles(database, body.identityNumber, clock.now())),

@@ -1,0 +1,66 @@
+import type { Transaction } from '../../database/database.ts';
+import { deriveResourceId } from '../../fhir/resource-versions.ts';
+import { listMergedPatientIds } from '../../imports/patient-number-repository.ts';
+import {
+  deleteDuplicateResources,
+  listKnownResourceIds,
+  type DuplicateResource,
+} from './resource-id-repository.ts';
+
+interface ResourceKey {
+  patientId: string;
+  sourceKey: string;
+}
+
+export type ResourceIdLookup = (key: ResourceKey) => string;
+
+/** Maps each id that a resource of a merged patient can have to the id that it would get now. */
+async function findCandidateIds(
+  transaction: Transaction,
+  keys: ResourceKey[],
+): Promise<Map<string, string>> {
+  const patientIds = [...new Set(keys.map((key) => key.patientId))];
+  const merges = await listMergedPatientIds(transaction, patientIds);
+  const mergesByPatientId = Map.groupBy(merges, (merge) => merge.patientId);
+
+  const defaultIdByCandidateId = new Map<string, string>();
+  for (const { patientId, sourceKey } of keys) {
+    for (const { mergedPatientId } of mergesByPatientId.get(patientId) ?? []) {
+      const defaultId = deriveResourceId(patientId, sourceKey);
+      defaultIdByCandidateId.set(defaultId, defaultId);
+      defaultIdByCandidateId.set(deriveResourceId(mergedPatientId, sourceKey), defaultId);
+    }
+  }
+  return defaultIdByCandidateId;
+}
+
+/**
+ * A resource's id derives from its patient, and stays the same when that patient is merged. Of a
+ * resource that was published under both numbers, only the later version is kept, because a
+ * correction would leave the other copy outdated.
+ */
+export async function resolveResourceIds(
+  transaction: Transaction,
+  keys: ResourceKey[],
+): Promise<ResourceIdLookup> {
+  const defaultIdByCandidateId = await findCandidateIds(transaction, keys);
+  const candidateIds = [...defaultIdByCandidateId.keys()];
+  const knownIds =
+    candidateIds.length > 0 ? await listKnownResourceIds(transaction, candidateIds) : [];
+
+  const keptIdByDefaultId = new Map<string, string>();
+  const duplicates: DuplicateResource[] = [];
+  for (const id of knownIds) {
+    const defaultId = defaultIdByCandidateId.get(id) ?? id;
+    const keptId = keptIdByDefaultId.get(defaultId);
+
+    if (keptId) duplicates.push({ id, keptId });
+    else keptIdByDefaultId.set(defaultId, id);
+  }
+  if (duplicates.length > 0) await deleteDuplicateResources(transaction, duplicates);
+
+  return ({ patientId, sourceKey }) => {
+    const defaultId = deriveResourceId(patientId, sourceKey);
+    return keptIdByDefaultId.get(defaultId) ?? defaultId;
+  };
+}

@@ -70,7 +70,7 @@ describe('reading the data of version 1', () => {
   describe.each([
     { type: 'bmi', entryValues: [25, 30.1], dayValues: [30.1, 25] },
     { type: 'glucose', entryValues: [200, 100], dayValues: [150] },
-    { type: 'steps', entryValues: [9000], dayValues: [9000] },
+    { type: 'steps', entryValues: [4000, 9000], dayValues: [9000] },
   ])('the stored $type entries follow the current rules', ({ type, entryValues, dayValues }) => {
     test('in the list', async () => {
       const values = await listIndicatorValues(openSession(installation.secondUser), type);
@@ -83,6 +83,12 @@ describe('reading the data of version 1', () => {
 
       expect(chart.points.map((point) => point.value)).toEqual(dayValues);
     });
+  });
+
+  test('the morning mean has the stored entry of 08:00 and not that of 13:00', async () => {
+    const chart = await getIndicatorChart(openSession(installation.secondUser), 'glucose', 'month');
+
+    expect(chart.statistics).toMatchObject({ morning: { count: 1, mean: 100 }, evening: null });
   });
 
   test('a call link opens the shared items', async () => {

@@ -8,6 +8,8 @@ import {
   profileParamsSchema,
 } from './fields.ts';
 import { ACCEPTED_RANGES, indicatorTypeSchema, type Reading } from './indicator-rules.ts';
+import { indicatorStatisticsSchema } from './indicator-statistics.ts';
+import { indicatorTargetSchema } from './indicator-targets.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
 
@@ -27,11 +29,21 @@ const measuredAtSchema = instantSchema
   .max(40)
   .describe('Its UTC offset decides the calendar day of the entry.');
 
+export const mealContextSchema = z.enum(['fasting', 'beforeMeal', 'afterMeal']);
+export type MealContext = z.infer<typeof mealContextSchema>;
+
 const singleValueSchema = z
   .object({
     type: indicatorTypeSchema.exclude(['bloodPressure', 'bmi']),
     value: z.number(),
     measuredAt: measuredAtSchema,
+    mealContext: mealContextSchema
+      .nullish()
+      .describe('Only for glucose. Omitting it keeps the stored value, and null clears it.'),
+  })
+  .refine(({ type, mealContext }) => type === 'glucose' || !mealContext, {
+    path: ['mealContext'],
+    message: 'Expected mealContext only for type=glucose',
   })
   .superRefine(({ type, value }, context) => {
     const { min, max } = ACCEPTED_RANGES[type];
@@ -59,6 +71,15 @@ export function convertToReading(measurement: Measurement): Reading {
   return measurement.type === 'bloodPressure'
     ? { type: measurement.type, value: measurement.systolic, diastolic: measurement.diastolic }
     : { type: measurement.type, value: measurement.value, diastolic: null };
+}
+
+/** Returns `storedContext` when `measurement` omits `mealContext`. */
+export function resolveMealContext(
+  measurement: Measurement,
+  storedContext: MealContext | null = null,
+): MealContext | null {
+  if (measurement.type !== 'glucose') return null;
+  return measurement.mealContext === undefined ? storedContext : measurement.mealContext;
 }
 
 const entryInputShape = { note: createTextSchema(MAX_ENTRY_NOTE_LENGTH).default('') };
@@ -125,6 +146,7 @@ export const indicatorEntrySchema = z.object({
   measuredAt: measuredAtSchema,
   source: z.enum(['manual', 'healthStore', 'derived']),
   note: z.string(),
+  mealContext: mealContextSchema.nullable().default(null),
 });
 export type IndicatorEntry = z.infer<typeof indicatorEntrySchema>;
 
@@ -146,6 +168,9 @@ const indicatorChartSchema = z.object({
   startDate: calendarDateSchema,
   endDate: calendarDateSchema,
   points: z.array(chartPointSchema),
+  // Null only in a response that version 1 of the app has cached.
+  statistics: indicatorStatisticsSchema.nullable().default(null),
+  target: indicatorTargetSchema.nullable().default(null),
 });
 export type IndicatorChart = z.infer<typeof indicatorChartSchema>;
 
@@ -164,7 +189,8 @@ export const indicatorRoutes = {
   getIndicatorChart: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:profileId/indicators/:type/chart',
-    summary: 'Read the chart points of one indicator type, oldest first',
+    summary:
+      'Read the chart points of one indicator type, oldest first, with statistics and target',
     access: 'profile',
     params: typeParamsSchema,
     query: z.object({ range: chartRangeSchema.default('month') }),
@@ -173,7 +199,7 @@ export const indicatorRoutes = {
   listIndicatorEntries: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:profileId/indicators/:type/entries',
-    summary: 'List the entries of one indicator type, latest first; a day has one step total',
+    summary: 'List the entries of one indicator type, latest first, including every typed one',
     access: 'profile',
     params: typeParamsSchema,
     query: pageQuerySchema,

@@ -10,6 +10,7 @@ import { eventFeedRoutes } from './event-feed.ts';
 import { familyRoutes } from './family.ts';
 import { homeCareRoutes } from './home-care.ts';
 import { homeRoutes } from './home.ts';
+import { indicatorTargetRoutes } from './indicator-targets.ts';
 import { indicatorRoutes } from './indicators.ts';
 import { labResultRoutes } from './lab-results.ts';
 import { libraryRoutes } from './library.ts';
@@ -50,6 +51,7 @@ export const routes = {
   ...documentRoutes,
   ...labResultRoutes,
   ...indicatorRoutes,
+  ...indicatorTargetRoutes,
   ...unitPreferenceRoutes,
   ...timelineRoutes,
   ...recordExportRoutes,

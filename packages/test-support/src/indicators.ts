@@ -1,17 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import type { IndicatorType } from '@portal/contract/indicator-rules';
+import type { IndicatorTarget, TargetType } from '@portal/contract/indicator-targets';
 import type {
   ChartRange,
   EntryInput,
   HealthSample,
   IndicatorEntry,
+  MealContext,
 } from '@portal/contract/indicators';
 import { routes } from '@portal/contract/route-table';
 import type { TestBackend } from './test-backend.ts';
 import type { TestProfile } from './users.ts';
 
 type EntryAttributes = { id?: string; measuredAt?: string; note?: string } & (
-  | { type: Exclude<IndicatorType, 'bloodPressure' | 'bmi'>; value: number }
+  | {
+      type: Exclude<IndicatorType, 'bloodPressure' | 'bmi'>;
+      value: number;
+      mealContext?: MealContext;
+    }
   | { type: 'bloodPressure'; systolic: number; diastolic: number }
 );
 
@@ -80,4 +86,16 @@ export function getIndicatorChart(
   range: ChartRange,
 ) {
   return api.callRoute(routes.getIndicatorChart, { params: { profileId, type }, query: { range } });
+}
+
+export function saveIndicatorTarget(
+  { api, profileId }: TestProfile,
+  type: TargetType,
+  target: Partial<IndicatorTarget>,
+) {
+  return api.callRoute(routes.saveIndicatorTarget, { params: { profileId, type }, body: target });
+}
+
+export function deleteIndicatorTarget({ api, profileId }: TestProfile, type: TargetType) {
+  return api.callRoute(routes.deleteIndicatorTarget, { params: { profileId, type } });
 }

@@ -1,4 +1,4 @@
-import { SAMPLE_SUFFIX_SEPARATOR } from '@portal/contract/indicators';
+import { SAMPLE_SUFFIX_SEPARATOR, type MealContext } from '@portal/contract/indicators';
 import type { RecordResult } from 'react-native-health-connect';
 import type { StoreSample } from '../ports/health-store';
 
@@ -15,6 +15,13 @@ type HeartRateRecord = RecordResult<'HeartRate'> & {
 
 export type SampledRecord = InstantRecord | HeartRateRecord;
 
+// The keys are the library's `RelationToMeal`. UNKNOWN (0) and GENERAL (1) state no context.
+const MEAL_CONTEXT_BY_RELATION: Record<number, MealContext> = {
+  2: 'fasting',
+  3: 'beforeMeal',
+  4: 'afterMeal',
+};
+
 /** `metadata.id` is optional only in a record that is being written. */
 export function getRecordId(record: SampledRecord): string {
   if (!record.metadata?.id) throw new Error('Health Connect returned a record without metadata.id');
@@ -26,10 +33,17 @@ function getOffsetMinutes(zoneOffset: InstantRecord['zoneOffset']): number | und
 }
 
 // `readRecords` returns records without `recordType`, so their fields identify them.
-function getValues(record: InstantRecord): Pick<StoreSample, 'value' | 'diastolic'> {
+function getValues(
+  record: InstantRecord,
+): Pick<StoreSample, 'value' | 'diastolic' | 'mealContext'> {
   if ('weight' in record) return { value: record.weight.inKilograms };
-  if ('level' in record) return { value: record.level.inMilligramsPerDeciliter };
   if ('percentage' in record) return { value: record.percentage };
+  if ('level' in record) {
+    return {
+      value: record.level.inMilligramsPerDeciliter,
+      mealContext: MEAL_CONTEXT_BY_RELATION[record.relationToMeal],
+    };
+  }
 
   return {
     value: record.systolic.inMillimetersOfMercury,

@@ -1,5 +1,6 @@
 import type * as HealthKit from '@kingstinct/react-native-healthkit';
 import { getCalendarDate } from '@portal/contract/calendar-dates';
+import type { MealContext } from '@portal/contract/indicators';
 import { Linking } from 'react-native';
 import type { Clock } from '../ports/clock';
 import {
@@ -52,6 +53,13 @@ function getPressure({ objects }: HealthKit.CorrelationSampleTyped, identifier: 
   return part ? part.quantity * (MMHG_PER_UNIT[part.unit] ?? NaN) : NaN;
 }
 
+// The keys are the library's `BloodGlucoseMealTime`, which has no value for fasting.
+const MEAL_CONTEXT_BY_MEAL_TIME: Record<number, MealContext> = { 1: 'beforeMeal', 2: 'afterMeal' };
+
+function findMealContext({ metadata }: HealthKit.QuantitySample): MealContext | undefined {
+  return MEAL_CONTEXT_BY_MEAL_TIME[Number(metadata?.HKBloodGlucoseMealTime)];
+}
+
 function buildPage(
   samples: StoreSample[],
   response: { deletedSamples: readonly HealthKit.DeletedSample[]; newAnchor: string },
@@ -95,6 +103,7 @@ async function readPage(
     externalId: sample.uuid,
     time: sample.startDate,
     value: sample.quantity * factor,
+    mealContext: findMealContext(sample),
   }));
   return buildPage(samples, response, cursor);
 }

@@ -1,3 +1,5 @@
+import type { MealContext } from '@portal/contract/indicators';
+
 /** The types that are read sample by sample. */
 export type SampledType = 'weight' | 'bloodPressure' | 'glucose' | 'bodyFat' | 'heartRate';
 export type SyncedType = SampledType | 'steps';
@@ -20,6 +22,8 @@ export interface StoreSample {
   /** In the unit of `INDICATOR_UNITS`. For blood pressure, the systolic pressure. */
   value: number;
   diastolic?: number;
+  /** Only for glucose, when the store recorded it. */
+  mealContext?: MealContext;
 }
 
 export interface ChangeRequest {

@@ -1,6 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@portal/contract/durations';
 import { getHospitalDateTime } from '@portal/test-support/hospital-time';
-import { getIndicatorChart, listIndicatorValues } from '@portal/test-support/indicators';
+import {
+  getIndicatorChart,
+  listIndicatorEntries,
+  listIndicatorValues,
+} from '@portal/test-support/indicators';
 import { createSignedInUser } from '@portal/test-support/users';
 import { createHealthConnectStore } from '../../src/adapters/health-connect-store';
 import { createHealthKitStore } from '../../src/adapters/health-kit-store';
@@ -148,4 +152,21 @@ test('HealthKit syncs the other types while blood pressure has status=shouldRequ
   });
 
   expect(await listIndicatorValues(user, 'glucose')).toEqual([100]);
+});
+
+test.each([
+  [{ metadata: { HKBloodGlucoseMealTime: 1 } }, 'beforeMeal', HEALTH_KIT],
+  [{ metadata: { HKBloodGlucoseMealTime: 2 } }, 'afterMeal', HEALTH_KIT],
+  [{ metadata: {} }, null, HEALTH_KIT],
+  [{ relationToMeal: 0 }, null, HEALTH_CONNECT],
+  [{ relationToMeal: 1 }, null, HEALTH_CONNECT],
+  [{ relationToMeal: 2 }, 'fasting', HEALTH_CONNECT],
+  [{ relationToMeal: 3 }, 'beforeMeal', HEALTH_CONNECT],
+  [{ relationToMeal: 4 }, 'afterMeal', HEALTH_CONNECT],
+])('a glucose sample with %j has mealContext=%s', async (libraryFields, mealContext, platform) => {
+  await createSyncedPhone(platform, {
+    glucoseSamples: [{ ...buildGlucoseSample('first', 100, 4), libraryFields }],
+  });
+
+  expect(await listIndicatorEntries(user, 'glucose')).toMatchObject([{ mealContext }]);
 });

@@ -3,7 +3,7 @@ import { createIndicatorEntry } from '@portal/test-support/indicators';
 import { createSignedInUser } from '@portal/test-support/users';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../support/fake-device';
-import { submitEntry } from '../support/indicators';
+import { submitEntry, waitUntilSynced } from '../support/indicators';
 import { enterText, pressButton, pressControl, setConnected } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
@@ -35,6 +35,56 @@ test('the list shows an edited value and note', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: /75 bpm.*Resting/ })).toBeOnTheScreen();
+});
+
+test('the list shows the meal context of a new glucose entry', async () => {
+  await openUrl('/indicators/glucose');
+  await pressButton('Add entry');
+
+  await enterText('Blood sugar (mg/dL)', '96');
+  await pressControl('radio', 'Fasting');
+  await pressButton('Save');
+
+  await waitUntilSynced(/96 mg\/dL.*Fasting/);
+});
+
+test('"Not stated" clears a saved meal context', async () => {
+  await createIndicatorEntry(server, user, { type: 'glucose', value: 96, mealContext: 'fasting' });
+  await openUrl('/indicators/glucose');
+  await pressButton(/96 mg\/dL.*Fasting/);
+
+  await pressControl('radio', 'Not stated');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /^96 mg\/dL\s*\d\d:\d\d$/ })).toBeOnTheScreen();
+});
+
+test('a smaller typed step total stays in the list with its note', async () => {
+  await createIndicatorEntry(server, user, { type: 'steps', value: 9000 });
+  await createIndicatorEntry(server, user, { type: 'steps', value: 4000, note: 'Park' });
+
+  await openUrl('/indicators/steps');
+
+  expect(
+    await screen.findByRole('button', { name: /4,000 steps.*Park.*Not counted/ }),
+  ).toBeOnTheScreen();
+});
+
+test('entries are grouped by the day of their own UTC offset', async () => {
+  for (const measuredAt of [
+    '2025-01-10T08:00:00-05:00',
+    '2025-01-10T22:30:00-05:00',
+    '2025-01-12T08:00:00+03:00',
+  ])
+    await createIndicatorEntry(server, user, { type: 'pulse', value: 72, measuredAt });
+
+  await openUrl('/indicators/pulse');
+
+  const headings = await screen.findAllByRole('heading', { name: /January 2025/ });
+  expect(headings.map((heading) => heading.props.children)).toEqual([
+    '12 January 2025',
+    '10 January 2025',
+  ]);
 });
 
 test('a deleted entry leaves the list', async () => {

@@ -33,6 +33,7 @@ import { sharedLabReportsMigration } from './migrations/048-shared-lab-reports.t
 import { deletionConfirmationsMigration } from './migrations/049-deletion-confirmations.ts';
 import { documentTitlesMigration } from './migrations/054-document-titles.ts';
 import { patientMergesMigration } from './migrations/060-patient-merges.ts';
+import { indicatorStatisticsMigration } from './migrations/057-indicator-statistics.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -63,6 +64,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '025-unit-preferences': createMigration(unitPreferencesMigration),
   '037-installation': createMigration(installationMigration),
   '028-redundant-indicator-entries': createMigration(redundantIndicatorEntriesMigration),
+  '057-indicator-statistics': createMigration(indicatorStatisticsMigration),
   '038-file-leases': createMigration(fileLeasesMigration),
   '040-attendance': createMigration(attendanceMigration),
   '050-turkish-names': createMigration(turkishNamesMigration),

@@ -8,7 +8,11 @@ import {
   revokeRelative,
 } from '@portal/test-support/family';
 import { createPaidHomeCareRequest } from '@portal/test-support/home-care';
-import { createIndicatorEntry, deleteIndicatorEntry } from '@portal/test-support/indicators';
+import {
+  createIndicatorEntry,
+  deleteIndicatorEntry,
+  saveIndicatorTarget,
+} from '@portal/test-support/indicators';
 import { listLabReports } from '@portal/test-support/lab-results';
 import { createBadge, createQuiz, submitAttempt } from '@portal/test-support/library';
 import { registerDevice } from '@portal/test-support/notifications';
@@ -20,6 +24,7 @@ const NOTE = 'A private note';
 async function createRecords(server, profile) {
   await uploadDocument(server, profile, { note: NOTE });
   await createIndicatorEntry(server, profile, { type: 'pulse', value: 72, note: NOTE });
+  await saveIndicatorTarget(profile, 'pulse', { max: 90 });
   await createAppointment(server, profile);
 }
 

@@ -16,6 +16,8 @@ function convertToHealthSample(type: SampledType, sample: StoreSample, clock: Cl
   });
 
   const value = roundIndicatorValue(type, sample.value);
+  if (type === 'glucose')
+    return { externalId, type, measuredAt, value, mealContext: sample.mealContext ?? null };
   if (type !== 'bloodPressure') return { externalId, type, measuredAt, value };
 
   const diastolic = roundIndicatorValue(type, sample.diastolic ?? NaN);

@@ -1,12 +1,18 @@
 import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { findUrgency, type MeasuredType } from '@portal/contract/indicator-rules';
-import { MAX_ENTRY_NOTE_LENGTH, type EntryInput } from '@portal/contract/indicators';
+import {
+  MAX_ENTRY_NOTE_LENGTH,
+  mealContextSchema,
+  type EntryInput,
+} from '@portal/contract/indicators';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../ports/portal-dependencies';
 import type { AsyncAction } from '../../react/use-async-action';
 import { convertToPhoneTime } from '../../time/phone-time';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { ChoiceField } from '../../ui/forms/choice-field';
 import { DateTimeField } from '../../ui/forms/date-time-field';
 import { TextField } from '../../ui/forms/text-field';
 import { ErrorNotice } from '../../ui/notice';
@@ -64,10 +70,26 @@ export function EntryFormScreen({
       }
     >
       {notice}
-      <ReadingFields type={type} form={form} onTypingChange={setIsTyping} />
+      <Card>
+        <ReadingFields type={type} form={form} onTypingChange={setIsTyping} />
+      </Card>
       {isCorrectionVisible && <CorrectionNotice form={form} />}
       {!correction && !isHintDeferred && <UrgentHint entry={draft} />}
 
+      {type === 'glucose' && (
+        <ChoiceField
+          control={control}
+          name="mealContext"
+          label={t('indicators.form.mealContext')}
+          options={[
+            ...mealContextSchema.options.map((value) => ({
+              value,
+              label: t(`indicators.mealContexts.${value}`),
+            })),
+            { value: '', label: t('indicators.form.noMealContext') },
+          ]}
+        />
+      )}
       <DateTimeField
         control={control}
         name="date"

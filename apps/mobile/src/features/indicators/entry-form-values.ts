@@ -9,6 +9,7 @@ import {
   entryInputSchema,
   MAX_ENTRY_NOTE_LENGTH,
   type EntryInput,
+  type MealContext,
 } from '@portal/contract/indicators';
 import type { TFunction } from 'i18next';
 import type { FieldErrors, ResolverResult } from 'react-hook-form';
@@ -21,6 +22,8 @@ export interface EntryFormValues extends TypedReading, UnitConfirmation {
   date: string;
   time: string;
   note: string;
+  /** Empty when none is selected. */
+  mealContext: MealContext | '';
 }
 
 interface EntryFormContext extends EntryTimeContext {
@@ -93,6 +96,7 @@ export function validateEntryForm(
     diastolic,
     measuredAt,
     note: values.note,
+    mealContext: values.mealContext || null,
   });
 
   const errors: FieldErrors<EntryFormValues> = {};

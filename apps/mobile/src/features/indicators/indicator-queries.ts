@@ -1,4 +1,5 @@
 import type { IndicatorType } from '@portal/contract/indicator-rules';
+import type { IndicatorTarget, TargetType } from '@portal/contract/indicator-targets';
 import type {
   ChartRange,
   EntryInput,
@@ -7,7 +8,7 @@ import type {
 } from '@portal/contract/indicators';
 import type { Page } from '@portal/contract/pagination';
 import { routes } from '@portal/contract/route-table';
-import { useApiWrite } from '../../api/use-api-action';
+import { useApiAction, useApiWrite } from '../../api/use-api-action';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
 import { useQueueItems, useWriteQueue } from '../../offline/write-queue-provider';
 import { useAsyncAction, type AsyncAction } from '../../react/use-async-action';
@@ -140,5 +141,23 @@ export function useDeleteEntry(
     else await deleteStoredEntry();
 
     onDeleted();
+  });
+}
+
+/** A null target deletes the saved one. Both need a connection. */
+export function useReplaceTarget(
+  type: TargetType,
+  onReplaced: () => void,
+): AsyncAction<IndicatorTarget | null> {
+  const { id: profileId } = useSelectedProfile();
+  const params = { profileId, type };
+
+  return useApiAction({
+    change: { topic: 'indicators', profileId },
+    sendRequest: (api, target: IndicatorTarget | null) =>
+      target
+        ? api.callRoute(routes.saveIndicatorTarget, { params, body: target })
+        : api.callRoute(routes.deleteIndicatorTarget, { params }),
+    onSuccess: onReplaced,
   });
 }

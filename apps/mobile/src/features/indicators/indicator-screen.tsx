@@ -1,3 +1,4 @@
+import { getCalendarDate } from '@portal/contract/calendar-dates';
 import {
   indicatorTypeSchema,
   type IndicatorType,
@@ -9,20 +10,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
-import { useConnection } from '../../offline/connection-provider';
-import { AppText } from '../../ui/app-text';
+import { useRelativeTime } from '../../time/use-relative-time';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { SegmentedTabs } from '../../ui/choices';
 import { Row } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
-import { getVisibleData, QueryView } from '../../ui/query-view';
-import { EntryCard } from './entry-card';
-import { IndicatorLineChart } from './indicator-chart';
+import { getVisibleData } from '../../ui/query-view';
+import { ChartCard } from './chart-card';
+import { EntryRow } from './entry-row';
 import { INDICATOR_ICONS } from './indicator-icons';
 import { useIndicatorChart, useIndicatorEntries } from './indicator-queries';
 import { QueueNotice } from './queue-notice';
 import { UrgentHint } from './urgent-hint';
+import { hasLargerStepTotal } from './visible-entries';
 
 function AddEntryButton({ type, label }: { type: MeasuredType; label: string }): ReactNode {
   return (
@@ -49,7 +49,7 @@ function AddEntryButtons({ type }: { type: IndicatorType }): ReactNode {
 
 function IndicatorHistory({ type }: { type: IndicatorType }): ReactNode {
   const { t } = useTranslation();
-  const { isOnline } = useConnection();
+  const { formatRelativeDate } = useRelativeTime();
   const [range, setRange] = useState<ChartRange>('month');
   const chartQuery = useIndicatorChart(type, range);
   const entriesQuery = useIndicatorEntries(type);
@@ -68,18 +68,7 @@ function IndicatorHistory({ type }: { type: IndicatorType }): ReactNode {
         value={range}
         onChange={setRange}
       />
-      <Card>
-        {isOnline || chartQuery.data ? (
-          <QueryView query={chartQuery}>
-            {(chart) => <IndicatorLineChart key={`${type}/${range}`} type={type} chart={chart} />}
-          </QueryView>
-        ) : (
-          <AppText color="textSecondary" isCentered>
-            {t('indicators.chart.offline')}
-          </AppText>
-        )}
-      </Card>
-      <AppText variant="subheading">{t('indicators.entries')}</AppText>
+      <ChartCard type={type} range={range} query={chartQuery} />
     </>
   );
 
@@ -92,7 +81,11 @@ function IndicatorHistory({ type }: { type: IndicatorType }): ReactNode {
         refetch: () => Promise.all([entriesQuery.refetch(), chartQuery.refetch()]),
       }}
       header={header}
-      renderItem={(entry) => <EntryCard entry={entry} />}
+      isGrouped
+      getSectionTitle={(entry) => formatRelativeDate(getCalendarDate(entry.measuredAt))}
+      renderItem={(entry) => (
+        <EntryRow entry={entry} hasLargerTotal={hasLargerStepTotal(entries, entry)} />
+      )}
       emptyState={{
         icon: INDICATOR_ICONS[type],
         title: t('indicators.noEntries'),

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../ui/choices';
 import { TextField } from '../../ui/forms/text-field';
+import { TileGrid } from '../../ui/tile-grid';
+import { getNumberFieldProps } from './number-field-props';
 import type { EntryForm } from './use-entry-form';
 import { useReadingFormat } from './use-reading-format';
 
@@ -25,10 +27,10 @@ export function ReadingFields({
 
   const fieldProps = {
     control,
-    keyboardType: type === 'bloodPressure' || type === 'steps' ? 'number-pad' : 'decimal-pad',
+    ...getNumberFieldProps(type),
     onChange: () => onTypingChange(true),
     onBlur: () => onTypingChange(false),
-  } as const;
+  };
 
   const unitOptions = listUnits(type).map((value) => ({
     value,
@@ -40,7 +42,7 @@ export function ReadingFields({
 
   if (type === 'bloodPressure') {
     return (
-      <>
+      <TileGrid>
         <TextField
           {...fieldProps}
           name="value"
@@ -56,7 +58,7 @@ export function ReadingFields({
           label={`${t('indicators.diastolic')} (${unit})`}
           hint={t('indicators.form.diastolicHint')}
         />
-      </>
+      </TileGrid>
     );
   }
 

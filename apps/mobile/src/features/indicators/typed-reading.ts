@@ -1,4 +1,4 @@
-import type { MeasuredType, Reading } from '@portal/contract/indicator-rules';
+import type { IndicatorType, MeasuredType, Reading } from '@portal/contract/indicator-rules';
 import {
   convertFromUnit,
   convertToUnit,
@@ -27,6 +27,11 @@ function parseGroupedInteger(text: string): number {
   return GROUPED_INTEGER_PATTERN.test(text.trim()) ? Number(text.replace(/\D/g, '')) : NaN;
 }
 
+/** In a step count, a comma or a point groups thousands. */
+export function parseTypedNumber(type: IndicatorType, text: string): number {
+  return type === 'steps' ? parseGroupedInteger(text) : parseDecimal(text);
+}
+
 /** Either field can be empty, as in `6 ft` and `70 in`. */
 function parseTotalInches({ value, inches }: TypedReading): number {
   const footCount = parseDecimal(value.trim() || '0');
@@ -40,9 +45,8 @@ function parseTotalInches({ value, inches }: TypedReading): number {
 }
 
 function parseValue(type: MeasuredType, typedReading: TypedReading): number {
-  if (type === 'steps') return parseGroupedInteger(typedReading.value);
   if (typedReading.unit === 'in') return parseTotalInches(typedReading);
-  return parseDecimal(typedReading.value);
+  return parseTypedNumber(type, typedReading.value);
 }
 
 /** Returns the reading in the API's unit and precision, with NaN for text that is not a number. */

@@ -58,6 +58,7 @@ export function useEntryForm(
       date: getCalendarDate(initialMeasuredAt),
       time: getClockTime(initialMeasuredAt),
       note: entry?.note ?? '',
+      mealContext: entry?.mealContext ?? '',
     },
   });
   const values = useWatch({ control: form.control }) as EntryFormValues;
@@ -65,7 +66,13 @@ export function useEntryForm(
 
   const isReadingEdited = !isReadingUnchanged(values, context);
   const { allowLeaving } = useDiscardConfirmation(
-    [isReadingEdited, dirtyFields.date, dirtyFields.time, dirtyFields.note].some(Boolean),
+    [
+      isReadingEdited,
+      dirtyFields.date,
+      dirtyFields.time,
+      dirtyFields.note,
+      dirtyFields.mealContext,
+    ].some(Boolean),
   );
 
   function fillReadingFields(typedReading: TypedReading, confirmedValue: string): void {

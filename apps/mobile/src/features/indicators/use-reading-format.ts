@@ -1,5 +1,5 @@
 import type { IndicatorType, Reading } from '@portal/contract/indicator-rules';
-import { convertToUnit, splitInches } from '@portal/contract/indicator-units';
+import { convertToUnit, INCHES_PER_FOOT, splitInches } from '@portal/contract/indicator-units';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useUnitPreferences } from './unit-preferences-provider';
@@ -11,6 +11,8 @@ interface ReadingFormat {
   convertValue: (type: IndicatorType, value: number) => number;
   /** Takes a result of `convertValue`. */
   formatConvertedValue: (type: IndicatorType, convertedValue: number) => string;
+  /** Takes a value in the account's unit, and returns an axis label such as `120` or `5′ 11″`. */
+  formatAxisValue: (type: IndicatorType, convertedValue: number) => string;
   /** The text before the unit, as in `120/80` or `5 ft 11`. */
   formatValues: (reading: Reading) => string;
   /** As in `120/80 mmHg` or `5 ft 11 in`. */
@@ -37,6 +39,13 @@ export function useReadingFormat(): ReadingFormat {
     return `${feet} ft ${formatNumber(inches)}`;
   }
 
+  function formatAxisValue(type: IndicatorType, convertedValue: number): string {
+    if (getUnit(type) !== 'in') return formatNumber(convertedValue);
+
+    const feet = Math.floor(convertedValue / INCHES_PER_FOOT);
+    return `${feet}′ ${formatNumber(convertedValue % INCHES_PER_FOOT)}″`;
+  }
+
   function formatValues({ type, value, diastolic }: Reading, unit = getUnit(type)): string {
     const values = diastolic === null ? [value] : [value, diastolic];
     return values
@@ -48,6 +57,7 @@ export function useReadingFormat(): ReadingFormat {
     formatUnit,
     convertValue: (type, value) => convertToUnit(type, value, getUnit(type)),
     formatConvertedValue,
+    formatAxisValue,
     formatValues,
     formatReading: (reading, unit) =>
       `${formatValues(reading, unit)} ${formatUnit(reading.type, unit)}`,

@@ -4,7 +4,11 @@ import {
   indicatorTypeSchema,
   type IndicatorType,
 } from '@portal/contract/indicator-rules';
-import { convertToReading, type IndicatorEntry } from '@portal/contract/indicators';
+import {
+  convertToReading,
+  resolveMealContext,
+  type IndicatorEntry,
+} from '@portal/contract/indicators';
 import type { QueuedEntry } from './entry-queue-handler';
 
 /** An entry from the server, or with `queueStatus` an entry from the queue. */
@@ -16,13 +20,22 @@ function convertQueuedEntry({ id, payload: input, status }: QueuedEntry): Visibl
   if (status === 'deleted') return [];
 
   const { measuredAt, note } = input;
+  const mealContext = resolveMealContext(input);
   return [
-    { ...convertToReading(input), id, measuredAt, note, source: 'manual', queueStatus: status },
+    {
+      ...convertToReading(input),
+      id,
+      measuredAt,
+      note,
+      mealContext,
+      source: 'manual',
+      queueStatus: status,
+    },
   ];
 }
 
 /** As on the server, only the largest step total of a day counts. */
-function hasLargerStepTotal(entries: VisibleEntry[], entry: VisibleEntry): boolean {
+export function hasLargerStepTotal(entries: VisibleEntry[], entry: VisibleEntry): boolean {
   if (entry.type !== 'steps') return false;
 
   return entries.some(
@@ -36,7 +49,7 @@ function hasLargerStepTotal(entries: VisibleEntry[], entry: VisibleEntry): boole
 
 /**
  * Returns the entries latest first. The queue has the newer version of an id that is in both, and a
- * queued entry is listed until the server has it.
+ * typed entry is always listed.
  */
 export function mergeEntries(
   storedEntries: IndicatorEntry[],
@@ -50,7 +63,7 @@ export function mergeEntries(
   ];
 
   return entries
-    .filter((entry) => entry.queueStatus || !hasLargerStepTotal(entries, entry))
+    .filter((entry) => entry.source === 'manual' || !hasLargerStepTotal(entries, entry))
     .sort((first, second) => Date.parse(second.measuredAt) - Date.parse(first.measuredAt));
 }
 

@@ -46,8 +46,14 @@ export function LabTrendChart({ trend }: { trend: LabTrend }): ReactNode {
       <LineChart
         label={t('labResults.trend.chartLabel', { name: trend.name })}
         unit={trend.unit ?? ''}
-        series={[{ label: t('labResults.trend.seriesLabel'), points }]}
-        referenceBand={hasBand ? { label: t('labResults.trend.bandLabel'), low, high } : undefined}
+        series={[
+          {
+            label: t('labResults.trend.seriesLabel'),
+            points,
+            band: hasBand ? { low, high } : undefined,
+          },
+        ]}
+        bandLabel={t('labResults.trend.bandLabel')}
         formatValue={formatAmount}
         summary={t('labResults.trend.summary', {
           oldestResult: formatResult(oldest),

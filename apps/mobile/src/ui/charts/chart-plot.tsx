@@ -4,6 +4,7 @@ import { Circle, G, Line, Path, Polygon, Polyline, Rect, Text } from 'react-nati
 import { useFormatters } from '../../i18n/use-formatters';
 import { useColors, type ColorName } from '../theme';
 import {
+  AXIS_LABEL_GAP,
   getAxisTime,
   type ChartData,
   type ChartPoint,
@@ -11,20 +12,20 @@ import {
   type ReferenceBand,
 } from './chart-scales';
 
-const AXIS_FONT_SIZE = 13;
 const MAX_MARKER_COUNT = 40;
 const BAND_OPACITY = 0.2;
+const REFERENCE_OPACITY = 0.14;
 const MIN_MONTH_MS = 28 * DAY_MS;
 
 export function getSeriesColor(seriesIndex: number): ColorName {
-  return seriesIndex % 2 === 0 ? 'brand' : 'warning';
+  return seriesIndex % 2 === 0 ? 'brand' : 'purple';
 }
 
 function Axes({ scales }: { scales: ChartScales }): ReactNode {
-  const { xScale, yScale, xTicks, yTicks, bounds } = scales;
-  const { formatDate, formatNumber } = useFormatters();
+  const { xScale, yScale, xTicks, yTicks, fontSize, bounds } = scales;
+  const { formatDate } = useFormatters();
   const colors = useColors();
-  const labelProps = { fontSize: AXIS_FONT_SIZE, fill: colors.textSecondary };
+  const labelProps = { fontSize, fill: colors.textSecondary };
   const hasMonthTicks = Number(xTicks[1]) - Number(xTicks[0]) >= MIN_MONTH_MS;
 
   function formatTick(tick: Date): string {
@@ -36,18 +37,18 @@ function Axes({ scales }: { scales: ChartScales }): ReactNode {
 
   return (
     <G>
-      {yTicks.map((tick) => (
-        <G key={tick} transform={`translate(0, ${yScale(tick)})`}>
+      {yTicks.map(({ value, label }) => (
+        <G key={value} transform={`translate(0, ${yScale(value)})`}>
           <Line x1={bounds.left} x2={bounds.right} stroke={colors.divider} />
-          <Text {...labelProps} x={bounds.left - 6} y={4} textAnchor="end">
-            {formatNumber(tick)}
+          <Text {...labelProps} x={bounds.left - AXIS_LABEL_GAP} y={fontSize / 3} textAnchor="end">
+            {label}
           </Text>
         </G>
       ))}
       {xTicks.map((tick) => (
         <G key={tick.getTime()} transform={`translate(${xScale(tick)}, ${bounds.bottom})`}>
           <Line y2={5} stroke={colors.outline} />
-          <Text {...labelProps} y={20} textAnchor="middle">
+          <Text {...labelProps} y={AXIS_LABEL_GAP + fontSize} textAnchor="middle">
             {formatTick(tick)}
           </Text>
         </G>
@@ -57,20 +58,35 @@ function Axes({ scales }: { scales: ChartScales }): ReactNode {
   );
 }
 
-function ReferenceArea({ band, scales }: { band: ReferenceBand; scales: ChartScales }): ReactNode {
-  const { yScale, bounds } = scales;
+/** Two bands can overlap, so each limit is a line in the `color` of its series. */
+function ReferenceArea({
+  band: { low, high },
+  color,
+  scales: { yScale, bounds },
+}: {
+  band: ReferenceBand;
+  color: string;
+  scales: ChartScales;
+}): ReactNode {
   const colors = useColors();
-  const top = band.high === null ? bounds.top : yScale(band.high);
-  const bottom = band.low === null ? bounds.bottom : yScale(band.low);
+  const top = high === null ? bounds.top : yScale(high);
+  const bottom = low === null ? bounds.bottom : yScale(low);
+  const limitLines = [low, high]
+    .filter((limit) => limit !== null)
+    .map((limit) => `M${bounds.left},${yScale(limit)}H${bounds.right}`);
 
   return (
-    <Rect
-      x={bounds.left}
-      y={top}
-      width={bounds.right - bounds.left}
-      height={bottom - top}
-      fill={colors.successSurface}
-    />
+    <G>
+      <Rect
+        x={bounds.left}
+        y={top}
+        width={bounds.right - bounds.left}
+        height={bottom - top}
+        fill={colors.success}
+        opacity={REFERENCE_OPACITY}
+      />
+      <Path d={limitLines.join('')} stroke={color} strokeDasharray="2 4" />
+    </G>
   );
 }
 
@@ -122,14 +138,23 @@ function SeriesLine({
 /** The part of a chart that does not change while a finger moves over it. */
 export const ChartPlot = memo(function ChartPlot({
   series,
-  referenceBand,
   scales,
 }: Omit<ChartData, 'timeRange'> & { scales: ChartScales }): ReactNode {
   const colors = useColors();
 
   return (
     <G>
-      {referenceBand && <ReferenceArea band={referenceBand} scales={scales} />}
+      {series.map(
+        ({ label, band }, index) =>
+          band && (
+            <ReferenceArea
+              key={label}
+              band={band}
+              color={colors[getSeriesColor(index)]}
+              scales={scales}
+            />
+          ),
+      )}
       <Axes scales={scales} />
       {series.map(({ label, points }, index) => (
         <SeriesLine

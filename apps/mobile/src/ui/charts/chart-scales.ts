@@ -10,14 +10,14 @@ export interface ChartPoint {
   max?: number;
 }
 
-interface ChartSeries {
+export interface ChartSeries {
   label: string;
   /** Oldest first. All series of a chart have the same times. */
   points: ChartPoint[];
+  band?: ReferenceBand;
 }
 
 export interface ReferenceBand {
-  label: string;
   /** A null limit extends the band to the edge of the chart. */
   low: number | null;
   high: number | null;
@@ -27,22 +27,33 @@ export interface ChartData {
   series: ChartSeries[];
   /** The extent of the time axis. It defaults to the extent of the points. */
   timeRange?: [start: string, end: string];
-  referenceBand?: ReferenceBand;
 }
 
 export interface ChartScales {
   xScale: ScaleTime<number, number>;
   yScale: ScaleLinear<number, number>;
   xTicks: Date[];
-  yTicks: number[];
+  yTicks: { value: number; label: string }[];
+  fontSize: number;
   bounds: { left: number; right: number; top: number; bottom: number };
 }
 
-export const CHART_HEIGHT = 220;
+interface AxisOptions {
+  width: number;
+  fontScale: number;
+  formatAxisValue: (value: number) => string;
+}
 
-const MARGIN = { top: 12, right: 20, bottom: 28, left: 48 };
+export const CHART_HEIGHT = 190;
+export const AXIS_LABEL_GAP = 6;
+
+const AXIS_FONT_SIZE = 13;
+// Larger labels would leave no room for the plot. The readout and the summary scale fully.
+const MAX_AXIS_FONT_SCALE = 1.4;
+const CHARACTER_WIDTH_EM = 0.6;
+const MARGIN_EM = { top: 0.8, right: 1.5, bottom: 2 };
 const Y_TICK_COUNT = 4;
-const MIN_X_TICK_SPACING = 64;
+const MIN_X_TICK_SPACING_EM = 5;
 const VALUE_PADDING_FRACTION = 0.05;
 
 /** Maps a local time to the same time in UTC, so that the phone's time zone never moves a point. */
@@ -58,10 +69,10 @@ function getTimeDomain({ series, timeRange }: ChartData): [number, number] {
   return end - start < DAY_MS ? [start - DAY_MS, end + DAY_MS] : [start, end];
 }
 
-function getValueDomain({ series, referenceBand }: ChartData): [number, number] {
+function getValueDomain({ series }: ChartData): [number, number] {
   const values = series
     .flatMap(({ points }) => points.flatMap(({ value, min, max }) => [value, min, max]))
-    .concat(referenceBand?.low ?? undefined, referenceBand?.high ?? undefined)
+    .concat(series.flatMap(({ band }) => [band?.low ?? undefined, band?.high ?? undefined]))
     .filter((value) => value !== undefined);
   const [min, max] = [Math.min(...values), Math.max(...values)];
   const padding = (max - min || Math.abs(max) || 1) * VALUE_PADDING_FRACTION;
@@ -78,24 +89,27 @@ function listDayTicks(xScale: ChartScales['xScale'], maxCount: number): Date[] {
 }
 
 /** `data` must have at least one point. */
-export function createChartScales(data: ChartData, width: number): ChartScales {
-  const bounds = {
-    left: MARGIN.left,
-    right: width - MARGIN.right,
-    top: MARGIN.top,
-    bottom: CHART_HEIGHT - MARGIN.bottom,
-  };
-  const xScale = scaleUtc(getTimeDomain(data), [bounds.left, bounds.right]);
-  const yScale = scaleLinear(getValueDomain(data), [bounds.bottom, bounds.top]).nice(Y_TICK_COUNT);
-  const xTickCount = Math.max(2, Math.round((bounds.right - bounds.left) / MIN_X_TICK_SPACING));
+export function createChartScales(
+  data: ChartData,
+  { width, fontScale, formatAxisValue }: AxisOptions,
+): ChartScales {
+  const fontSize = AXIS_FONT_SIZE * Math.min(fontScale, MAX_AXIS_FONT_SCALE);
 
-  return {
-    xScale,
-    yScale,
-    xTicks: listDayTicks(xScale, xTickCount),
-    yTicks: yScale.ticks(Y_TICK_COUNT),
-    bounds,
-  };
+  const top = MARGIN_EM.top * fontSize;
+  const bottom = CHART_HEIGHT - MARGIN_EM.bottom * fontSize;
+  const yScale = scaleLinear(getValueDomain(data), [bottom, top]).nice(Y_TICK_COUNT);
+  const yTicks = yScale
+    .ticks(Y_TICK_COUNT)
+    .map((value) => ({ value, label: formatAxisValue(value) }));
+
+  const maxLabelLength = Math.max(0, ...yTicks.map(({ label }) => label.length));
+  const left = maxLabelLength * CHARACTER_WIDTH_EM * fontSize + 2 * AXIS_LABEL_GAP;
+  const right = width - MARGIN_EM.right * fontSize;
+  const xScale = scaleUtc(getTimeDomain(data), [left, right]);
+  const xTickCount = Math.max(2, Math.round((right - left) / (MIN_X_TICK_SPACING_EM * fontSize)));
+  const xTicks = listDayTicks(xScale, xTickCount);
+
+  return { xScale, yScale, xTicks, yTicks, fontSize, bounds: { left, right, top, bottom } };
 }
 
 export function findNearestPointIndex(

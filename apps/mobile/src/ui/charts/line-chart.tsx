@@ -1,11 +1,14 @@
+import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
 import { useFormatters } from '../../i18n/use-formatters';
 import { AppText } from '../app-text';
+import { IconButton } from '../button';
 import { Column, Row } from '../layout';
-import { SPACING, useColors, type ColorName } from '../theme';
+import { RADIUS, useColors } from '../theme';
+import { ChartHeadline } from './chart-headline';
 import { ChartPlot, getSeriesColor, SelectionMarker } from './chart-plot';
 import {
   CHART_HEIGHT,
@@ -23,23 +26,44 @@ interface LineChartProps extends ChartData {
   unit: string;
   /** What the chart shows, in a sentence. */
   summary: string;
-  formatValue?: (value: number) => string;
+  /** Takes the place of the readout while no point is selected. */
+  headline?: ReactNode;
+  /** Names the bands of `series` in the legend. */
+  bandLabel: string;
+  formatValue: (value: number) => string;
+  formatAxisValue?: (value: number) => string;
 }
 
-function LegendItem({ label, color }: { label: string; color: ColorName }): ReactNode {
+function Legend({ series, bandLabel }: Pick<LineChartProps, 'series' | 'bandLabel'>): ReactNode {
   const colors = useColors();
+  const hasBand = series.some(({ band }) => band);
+  if (series.length === 1 && !hasBand) return null;
 
   return (
-    <Row gap="xs">
-      <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-      <AppText variant="caption">{label}</AppText>
+    <Row aria-hidden isWrapping style={styles.legend}>
+      {series.map(({ label }, index) => (
+        <Row key={label} gap="xs">
+          <View style={[styles.seriesSwatch, { backgroundColor: colors[getSeriesColor(index)] }]} />
+          <AppText variant="caption" color="textSecondary">
+            {label}
+          </AppText>
+        </Row>
+      ))}
+      {hasBand && (
+        <Row gap="xs">
+          <View style={[styles.bandSwatch, { backgroundColor: colors.success }]} />
+          <AppText variant="caption" color="textSecondary">
+            {bandLabel}
+          </AppText>
+        </Row>
+      )}
     </Row>
   );
 }
 
 /**
- * A time series chart. The readout shows the latest point until a touch or a screen reader's swipe
- * selects another. It renders nothing without points.
+ * A time series chart. It shows `headline`, or else the latest point, until a touch or a screen
+ * reader's swipe selects a point. It renders nothing without points.
  */
 export function LineChart({
   label,
@@ -47,32 +71,39 @@ export function LineChart({
   summary,
   series,
   timeRange,
-  referenceBand,
+  headline,
+  bandLabel,
   formatValue,
+  formatAxisValue,
 }: LineChartProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDateTime, formatNumber } = useFormatters();
   const [width, setWidth] = useState(INITIAL_WIDTH);
-  const [requestedIndex, setRequestedIndex] = useState(Infinity);
+  const [headlineHeight, setHeadlineHeight] = useState(0);
+  const [requestedIndex, setRequestedIndex] = useState<number | null>(null);
+  const { fontScale } = useWindowDimensions();
   const scales = useMemo(
-    () => createChartScales({ series, timeRange, referenceBand }, width),
-    [series, timeRange, referenceBand, width],
+    () =>
+      createChartScales(
+        { series, timeRange },
+        { width, fontScale, formatAxisValue: formatAxisValue ?? formatNumber },
+      ),
+    [series, timeRange, width, fontScale, formatAxisValue, formatNumber],
   );
 
   const points = series[0]?.points ?? [];
-  const selectedIndex = Math.max(0, Math.min(requestedIndex, points.length - 1));
+  const selectedIndex = Math.max(0, Math.min(requestedIndex ?? Infinity, points.length - 1));
   const selectedPoints = series.flatMap((item) => item.points[selectedIndex] ?? []);
   const time = selectedPoints[0]?.time;
   if (time === undefined) return null;
 
-  const formatAmount = formatValue ?? formatNumber;
-  const valueText = `${selectedPoints.map(({ value }) => formatAmount(value)).join('/')} ${unit}`;
+  const valueText = selectedPoints.map(({ value }) => formatValue(value)).join('/');
   const timeText = time.includes('T') ? formatDateTime(time) : formatDate(time);
   const range = selectedPoints
-    .map(({ value, min = value, max = value }) => `${formatAmount(min)}–${formatAmount(max)}`)
+    .map(({ value, min = value, max = value }) => `${formatValue(min)}–${formatValue(max)}`)
     .join(' / ');
-  const hasBand = series.some((item) => item.points.some(({ min, max }) => min !== max));
-  const rangeText = hasBand ? t('indicators.chart.dailyRange', { range }) : '';
+  const hasRanges = series.some((item) => item.points.some(({ min, max }) => min !== max));
+  const rangeText = hasRanges ? t('indicators.chart.dailyRange', { range }) : '';
 
   function selectTouchedPoint({ nativeEvent }: GestureResponderEvent): void {
     setRequestedIndex(findNearestPointIndex(points, scales, nativeEvent.locationX));
@@ -80,54 +111,54 @@ export function LineChart({
 
   return (
     <Column gap="sm">
-      <Column aria-hidden>
-        <Row isWrapping style={styles.readout}>
-          <AppText variant="bodyStrong">{valueText}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {timeText}
-          </AppText>
-        </Row>
-        {hasBand && (
-          <AppText variant="caption" color="textSecondary">
-            {rangeText}
-          </AppText>
-        )}
-      </Column>
-
-      <Column style={styles.plotArea}>
-        <AppText aria-hidden variant="caption" color="textSecondary">
-          {unit}
-        </AppText>
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={label}
-          aria-valuetext={[valueText, timeText, rangeText].filter(Boolean).join(', ')}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            setRequestedIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-          }
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || INITIAL_WIDTH)}
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={selectTouchedPoint}
-          onResponderMove={selectTouchedPoint}
-          style={styles.plot}
-        >
-          <Svg width={width} height={CHART_HEIGHT}>
-            <ChartPlot series={series} referenceBand={referenceBand} scales={scales} />
-            <SelectionMarker points={selectedPoints} scales={scales} />
-          </Svg>
+      {headline && requestedIndex === null ? (
+        <View onLayout={({ nativeEvent }) => setHeadlineHeight(nativeEvent.layout.height)}>
+          {headline}
         </View>
-      </Column>
-
-      {(series.length > 1 || referenceBand) && (
-        <Row isWrapping>
-          {series.map((item, index) => (
-            <LegendItem key={item.label} label={item.label} color={getSeriesColor(index)} />
-          ))}
-          {referenceBand && <LegendItem label={referenceBand.label} color="successSurface" />}
+      ) : (
+        // `minHeight` keeps the plot from moving up under the finger.
+        <Row style={[styles.readout, { minHeight: headlineHeight }]}>
+          <Column aria-hidden isFlexible>
+            <ChartHeadline caption={timeText} value={valueText} unit={unit}>
+              {hasRanges && (
+                <AppText variant="caption" color="textSecondary">
+                  {rangeText}
+                </AppText>
+              )}
+            </ChartHeadline>
+          </Column>
+          {headline ? (
+            <IconButton
+              icon={X}
+              label={t('indicators.chart.clearSelection')}
+              onPress={() => setRequestedIndex(null)}
+            />
+          ) : null}
         </Row>
       )}
+
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={[`${valueText} ${unit}`, timeText, rangeText].filter(Boolean).join(', ')}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          setRequestedIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || INITIAL_WIDTH)}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={selectTouchedPoint}
+        onResponderMove={selectTouchedPoint}
+        style={styles.plot}
+      >
+        <Svg width={width} height={CHART_HEIGHT}>
+          <ChartPlot series={series} scales={scales} />
+          <SelectionMarker points={selectedPoints} scales={scales} />
+        </Svg>
+      </View>
+
+      <Legend series={series} bandLabel={bandLabel} />
       <AppText variant="caption" color="textSecondary">
         {summary}
       </AppText>
@@ -136,9 +167,10 @@ export function LineChart({
 }
 
 const styles = StyleSheet.create({
-  readout: { justifyContent: 'space-between', rowGap: 0 },
-  plotArea: { marginTop: SPACING.sm },
+  readout: { alignItems: 'flex-start', gap: 0 },
   // box-only makes `locationX` relative to this view rather than to a touched SVG shape.
   plot: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
-  swatch: { width: 14, height: 14, borderRadius: 4 },
+  legend: { rowGap: 0 },
+  seriesSwatch: { width: 10, height: 10, borderRadius: RADIUS.full },
+  bandSwatch: { width: 14, height: 14, borderRadius: 4, opacity: 0.25 },
 });

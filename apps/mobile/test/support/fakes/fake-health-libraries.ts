@@ -5,7 +5,8 @@ const GLUCOSE_IDENTIFIER = 'HKQuantityTypeIdentifierBloodGlucose';
 
 /** The data of a platform's health store. The phone is in the hospital's time zone. */
 class FakeHealthLibrary {
-  glucoseSamples: { id: string; time: Date; value: number }[] = [];
+  /** `libraryFields` are added to the library's sample or record. */
+  glucoseSamples: { id: string; time: Date; value: number; libraryFields?: object }[] = [];
   stepRecords: { startMs: number; endMs: number; stepCount: number }[] = [];
   /** The app cannot read the steps before this time. */
   historyStartTime?: Date;
@@ -55,7 +56,12 @@ export class FakeHealthKit extends FakeHealthLibrary {
     return {
       samples: samples
         .slice(Number(anchor))
-        .map(({ id, time, value }) => ({ uuid: id, startDate: time, quantity: value })),
+        .map(({ id, time, value, libraryFields }) => ({
+          uuid: id,
+          startDate: time,
+          quantity: value,
+          ...libraryFields,
+        })),
       deletedSamples: [],
       newAnchor: String(samples.length),
     };
@@ -106,6 +112,7 @@ export class FakeHealthConnect extends FakeHealthLibrary {
       metadata: { id: sample.id },
       time: sample.time.toISOString(),
       level: { inMilligramsPerDeciliter: sample.value },
+      ...sample.libraryFields,
     })),
   });
 

@@ -1,6 +1,6 @@
 export const redundantIndicatorEntriesMigration = `
-  -- True for a copy of another sample, and for a step total below the largest of its day. No route
-  -- returns such an entry and indicator_days omits it, until the entry that counts is removed.
+  -- True for a copy of another sample, and for a step total below the largest of its day.
+  -- indicator_days omits such an entry until the entry that counts is removed.
   alter table indicator_entries add column is_redundant boolean not null default false;
 
   update indicator_entries set is_redundant = true

@@ -4,6 +4,7 @@ import type { ChartRange, IndicatorChart, IndicatorChartPoint } from '@portal/co
 import { sql } from 'kysely';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
+import { getStatisticsAndTarget } from './statistics-repository.ts';
 
 const DAY_COUNT_BY_RANGE: Record<ChartRange, number> = {
   week: 7,
@@ -77,6 +78,7 @@ async function listEntryPoints(
     .where('type', '=', type)
     .where('localDate', '>=', startDate)
     .where('measuredAt', '>', `${addDays(startDate, -1)}T00:00:00Z`)
+    .where('isRedundant', '=', false)
     .orderBy('measuredAt')
     .limit(MAX_ENTRY_POINT_COUNT + 1)
     .execute();
@@ -112,10 +114,15 @@ export async function getIndicatorChart(
   selection: { type: IndicatorType; range: ChartRange },
   today: string,
 ): Promise<IndicatorChart> {
-  const startDate = addDays(today, 1 - DAY_COUNT_BY_RANGE[selection.range]);
+  const dayCount = DAY_COUNT_BY_RANGE[selection.range];
+  const startDate = addDays(today, 1 - dayCount);
   const points = await listPoints(database, profile, selection, startDate);
+  const { statistics, target } = await getStatisticsAndTarget(database, profile, selection.type, {
+    startDate,
+    previousStartDate: addDays(startDate, -dayCount),
+  });
 
   // An entry that was measured east of the hospital can be dated after `today`.
   const lastDate = points.at(-1)?.date ?? today;
-  return { startDate, endDate: lastDate > today ? lastDate : today, points };
+  return { startDate, endDate: lastDate > today ? lastDate : today, points, statistics, target };
 }

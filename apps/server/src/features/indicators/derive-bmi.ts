@@ -63,6 +63,7 @@ function buildBmiRows(
       diastolic: null,
       measuredAt,
       note: '',
+      mealContext: null,
     };
   });
 }

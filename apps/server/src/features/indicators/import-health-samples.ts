@@ -2,6 +2,7 @@ import { ApiError } from '@portal/contract/errors';
 import { isFutureMeasurement } from '@portal/contract/indicator-rules';
 import {
   convertToReading,
+  resolveMealContext,
   type HealthSample,
   type SampleBatch,
   type SampleCounts,
@@ -31,26 +32,26 @@ async function requireSelfProfile(database: Database, profile: AuthorizedProfile
   }
 }
 
-/** `id` is derived from `externalId`, so the primary key deduplicates. The last duplicate is kept. */
-function buildSampleRows(samples: HealthSample[], importId: string | undefined): NewEntryRow[] {
-  const sampleByExternalId = new Map(samples.map((sample) => [sample.externalId, sample]));
-
-  return [...sampleByExternalId].map(([externalId, sample]) => ({
-    id: deriveSampleId(externalId),
-    externalId,
-    importId,
-    source: 'healthStore',
-    measuredAt: sample.measuredAt,
-    note: '',
-    ...convertToReading(sample),
-  }));
+/** A sample without a recorded time zone arrives with the phone's UTC offset, which travel changes. */
+function keepStoredOffset(measuredAt: string, storedRow: EntryRow | undefined): string {
+  const isSameInstant = storedRow && Date.parse(storedRow.measuredAt) === Date.parse(measuredAt);
+  return isSameInstant ? storedRow.measuredAt : measuredAt;
 }
 
-/** A sample without a recorded time zone arrives with the phone's UTC offset, which travel changes. */
-function keepStoredOffset(storedRow: EntryRow | undefined, row: NewEntryRow): NewEntryRow {
-  if (!storedRow || Date.parse(storedRow.measuredAt) !== Date.parse(row.measuredAt)) return row;
-
-  return { ...row, measuredAt: storedRow.measuredAt };
+function buildSampleRow(
+  id: string,
+  sample: HealthSample,
+  storedRow: EntryRow | undefined,
+): NewEntryRow {
+  return {
+    id,
+    externalId: sample.externalId,
+    source: 'healthStore',
+    measuredAt: keepStoredOffset(sample.measuredAt, storedRow),
+    note: '',
+    mealContext: resolveMealContext(sample, storedRow?.mealContext),
+    ...convertToReading(sample),
+  };
 }
 
 /** A sample that the user edited in the app has `source=manual` and is never overwritten. */
@@ -60,6 +61,7 @@ function isOutdated(storedRow: EntryRow | undefined, row: EntryRow): boolean {
     (storedRow.type !== row.type ||
       storedRow.value !== row.value ||
       storedRow.diastolic !== row.diastolic ||
+      storedRow.mealContext !== row.mealContext ||
       storedRow.measuredAt !== row.measuredAt)
   );
 }
@@ -86,8 +88,11 @@ export function importHealthSamples(
   const validSamples = samples
     .filter((sample) => sample !== null)
     .filter((sample) => !isFutureMeasurement(sample.measuredAt, now));
-  const rows = buildSampleRows(validSamples, importId);
-  const rowIds = rows.map((row) => row.id);
+
+  // The id is derived from `externalId`, so the primary key deduplicates. The last duplicate is kept.
+  const sampleById = new Map(
+    validSamples.map((sample) => [deriveSampleId(sample.externalId), sample]),
+  );
 
   return database.transaction().execute(async (transaction) => {
     await lockProfile(transaction, profile);
@@ -100,15 +105,17 @@ export function importHealthSamples(
     const deletedIds = new Set([...reportedIds, ...supersededIds]);
     await applyEntryChanges(transaction, profile, { deletedIds: [...deletedIds] });
 
-    const storedRows = await listEntriesByIds(transaction, profile, rowIds);
+    const storedRows = await listEntriesByIds(transaction, profile, [...sampleById.keys()]);
     const storedRowById = new Map(storedRows.map((row) => [row.id, row]));
     if (importId) await updateImportId(transaction, profile, [...storedRowById.keys()], importId);
 
+    const rows = [...sampleById].map(([id, sample]) => ({
+      ...buildSampleRow(id, sample, storedRowById.get(id)),
+      importId,
+    }));
     const newRows = rows.filter(({ id }) => !storedRowById.has(id));
     const insertedRows = await omitRemovedSamples(transaction, profile, newRows);
-    const updatedRows = rows
-      .map((row) => keepStoredOffset(storedRowById.get(row.id), row))
-      .filter((row) => isOutdated(storedRowById.get(row.id), row));
+    const updatedRows = rows.filter((row) => isOutdated(storedRowById.get(row.id), row));
     await applyEntryChanges(transaction, profile, {
       deletedIds: updatedRows.map((row) => row.id),
       newRows: [...insertedRows, ...updatedRows],

@@ -13,7 +13,12 @@ export type EntryRow = Omit<IndicatorEntry, 'systolic' | 'unit'>;
 
 const sortKeySchema = z.tuple([instantSchema.max(40), idSchema]);
 
-const ENTRY_COLUMNS = sql`id, type, source, value, diastolic, note, local_instant as "measuredAt"`;
+const ENTRY_COLUMNS = sql`
+  id, type, source, value, diastolic, note, meal_context as "mealContext", local_instant as "measuredAt"
+`;
+
+/** Lists and exports keep what the user typed, also a step total that does not count. */
+export const IS_LISTED_ENTRY = sql<boolean>`(not is_redundant or source = 'manual')`;
 
 /** Matches the entries of `date`. The bounds cover every UTC offset and let the index be used. */
 export function buildDayCondition(date: RawBuilder<unknown>): RawBuilder<boolean> {
@@ -81,7 +86,7 @@ export async function listEntries(
 
   const { rows } = await sql<EntryRow>`
     select ${ENTRY_COLUMNS} from indicator_entries
-    where profile_id = ${profile.id} and type = ${type} and not is_redundant and ${cursorCondition}
+    where profile_id = ${profile.id} and type = ${type} and ${IS_LISTED_ENTRY} and ${cursorCondition}
     order by measured_at desc, id desc
     limit ${limit + 1}
   `.execute(database);

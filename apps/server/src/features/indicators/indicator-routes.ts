@@ -7,6 +7,7 @@ import { getIndicatorChart } from './chart-repository.ts';
 import { importHealthSamples } from './import-health-samples.ts';
 import { listEntries, listLatestEntries } from './indicator-repository.ts';
 import { createEntry, deleteEntry, updateEntry } from './manual-entries.ts';
+import { replaceTarget } from './replace-target.ts';
 
 export function registerIndicatorRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
@@ -17,6 +18,14 @@ export function registerIndicatorRoutes(router: Router, dependencies: ServerDepe
 
   router.addRoute(routes.getIndicatorChart, ({ profile, params: { type }, query: { range } }) =>
     getIndicatorChart(database, profile, { type, range }, getToday(dependencies)),
+  );
+
+  router.addRoute(routes.saveIndicatorTarget, ({ profile, params, body }) =>
+    replaceTarget(database, profile, params.type, body),
+  );
+
+  router.addRoute(routes.deleteIndicatorTarget, ({ profile, params }) =>
+    replaceTarget(database, profile, params.type, null),
   );
 
   router.addRoute(routes.listIndicatorEntries, ({ profile, params, query }) =>

@@ -2,6 +2,7 @@ import { ApiError } from '@portal/contract/errors';
 import { isFutureMeasurement, MAX_CLOCK_SKEW_MINUTES } from '@portal/contract/indicator-rules';
 import {
   convertToReading,
+  resolveMealContext,
   type EntryInput,
   type IndicatorEntry,
 } from '@portal/contract/indicators';
@@ -23,7 +24,7 @@ import { listSameReadingIds } from './sample-import-repository.ts';
 
 type EntryDependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
-function buildManualRow(id: string, input: EntryInput, now: Date): EntryRow {
+function buildManualRow(id: string, input: EntryInput, now: Date, storedRow?: EntryRow): EntryRow {
   const { measuredAt, note } = input;
 
   if (isFutureMeasurement(measuredAt, now)) {
@@ -33,7 +34,8 @@ function buildManualRow(id: string, input: EntryInput, now: Date): EntryRow {
     ]);
   }
 
-  return { ...convertToReading(input), id, source: 'manual', measuredAt, note };
+  const mealContext = resolveMealContext(input, storedRow?.mealContext);
+  return { ...convertToReading(input), id, source: 'manual', measuredAt, note, mealContext };
 }
 
 /** The user sees `sample` and its copies as one entry, so a later sync must restore none of them. */
@@ -88,7 +90,7 @@ export function updateEntry(
       );
     }
 
-    const row = buildManualRow(entryId, input, clock.now());
+    const row = buildManualRow(entryId, input, clock.now(), storedRow);
     if (storedRow?.source === 'healthStore') await deleteSample(transaction, profile, storedRow);
     await applyEntryChanges(transaction, profile, { deletedIds: [entryId], newRows: [row] });
     return convertToEntry(row);

@@ -5,6 +5,7 @@ import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 import type { DB, Sex } from '../../database/tables.generated.ts';
 import { buildVisibilityCondition } from '../../profiles/record-visibility.ts';
+import { IS_LISTED_ENTRY } from '../indicators/indicator-repository.ts';
 import { selectVisibleLabValues } from '../lab-results/lab-result-repository.ts';
 
 const BATCH_ROW_COUNT = 500;
@@ -68,6 +69,8 @@ const INDICATOR_COLUMNS = [
   'localInstant',
   'localDate',
   'note',
+  'mealContext',
+  'isRedundant',
 ] as const;
 
 type SelectedRow<
@@ -197,7 +200,7 @@ export async function* readIndicatorEntries(
       .select(INDICATOR_COLUMNS)
       .where('profileId', '=', profile.id)
       .where('type', '=', type)
-      .where('isRedundant', '=', false);
+      .where(IS_LISTED_ENTRY);
 
     yield* readBatches(query, 'indicatorEntries', 'measuredAt');
   }

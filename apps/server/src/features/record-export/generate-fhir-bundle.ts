@@ -1,5 +1,6 @@
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
+import { listTargets } from '../indicators/target-repository.ts';
 import {
   getPatientRow,
   readDocuments,
@@ -9,7 +10,7 @@ import {
   readVisits,
 } from './export-repository.ts';
 import { buildReference, type ExportedResource, type Reference } from './fhir-elements.ts';
-import { buildIndicatorObservation } from './indicator-resources.ts';
+import { buildIndicatorGoal, buildIndicatorObservation } from './indicator-resources.ts';
 import { buildDiagnosticReport, buildLabObservation } from './lab-resources.ts';
 import { buildDocumentReference, buildEncounter, buildPatient } from './patient-resources.ts';
 
@@ -18,7 +19,7 @@ function serializeEntry(resource: ExportedResource): string {
 }
 
 async function* generateEntries<Row>(
-  batches: AsyncIterable<Row[]>,
+  batches: AsyncIterable<Row[]> | Iterable<Row[]>,
   buildResource: (row: Row, subject: Reference) => ExportedResource,
   subject: Reference,
 ): AsyncGenerator<string> {
@@ -46,5 +47,6 @@ export async function* generateFhirBundle(
     buildIndicatorObservation,
     subject,
   );
+  yield* generateEntries([await listTargets(database, profile)], buildIndicatorGoal, subject);
   yield '\n]}\n';
 }

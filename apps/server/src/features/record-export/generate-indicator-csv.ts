@@ -5,7 +5,12 @@ import Papa from 'papaparse';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
 import { readIndicatorEntries, type IndicatorRow } from './export-repository.ts';
-import { INDICATOR_LABELS, SOURCE_LABELS } from './indicator-labels.ts';
+import {
+  INDICATOR_LABELS,
+  MEAL_CONTEXT_LABELS,
+  REDUNDANT_ENTRY_LABEL,
+  SOURCE_LABELS,
+} from './indicator-labels.ts';
 
 // Excel reads a file without this mark in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -28,6 +33,8 @@ const CSV_FORMATS: Record<
       'Source',
       'Note',
       'Timestamp',
+      'Meal',
+      'Not counted',
     ],
   },
   tr: {
@@ -43,6 +50,8 @@ const CSV_FORMATS: Record<
       'Kaynak',
       'Not',
       'Zaman damgası',
+      'Öğün',
+      'Hesaba katılmadı',
     ],
   },
 };
@@ -68,6 +77,8 @@ function buildCells(row: IndicatorRow, language: Language): string[] {
     SOURCE_LABELS[row.source][language],
     escapeFormulas(row.note),
     row.localInstant,
+    row.mealContext ? MEAL_CONTEXT_LABELS[row.mealContext][language] : '',
+    row.isRedundant ? REDUNDANT_ENTRY_LABEL[language] : '',
   ];
 }
 

@@ -1,5 +1,5 @@
 import type { Language } from '@portal/contract/fields';
-import type { IndicatorEntry } from '@portal/contract/indicators';
+import type { IndicatorEntry, MealContext } from '@portal/contract/indicators';
 
 type Label = Record<Language, string>;
 
@@ -20,4 +20,15 @@ export const SOURCE_LABELS: Record<IndicatorEntry['source'], Label> = {
   manual: { en: 'Entered in the app', tr: 'Uygulamada girildi' },
   healthStore: { en: 'Phone health store', tr: 'Telefonun sağlık verileri' },
   derived: { en: 'Calculated', tr: 'Hesaplandı' },
+};
+
+export const MEAL_CONTEXT_LABELS: Record<MealContext, Label> = {
+  fasting: { en: 'Fasting', tr: 'Açlık' },
+  beforeMeal: { en: 'Before a meal', tr: 'Yemekten önce' },
+  afterMeal: { en: 'After a meal', tr: 'Yemekten sonra' },
+};
+
+export const REDUNDANT_ENTRY_LABEL: Label = {
+  en: 'Another total counts for this day',
+  tr: 'Bu gün için başka bir toplam geçerli',
 };

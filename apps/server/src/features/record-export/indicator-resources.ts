@@ -1,5 +1,7 @@
 import { INDICATOR_UNITS, type IndicatorType } from '@portal/contract/indicator-rules';
 import { UCUM_SYSTEM } from '../../fhir/element-schemas.ts';
+import { deriveUuid } from '../../text/derive-uuid.ts';
+import type { TargetRow } from '../indicators/target-repository.ts';
 import type { IndicatorRow } from './export-repository.ts';
 import {
   buildHl7Concept,
@@ -8,7 +10,12 @@ import {
   type ExportedResource,
   type Reference,
 } from './fhir-elements.ts';
-import { INDICATOR_LABELS, SOURCE_LABELS } from './indicator-labels.ts';
+import {
+  INDICATOR_LABELS,
+  MEAL_CONTEXT_LABELS,
+  REDUNDANT_ENTRY_LABEL,
+  SOURCE_LABELS,
+} from './indicator-labels.ts';
 
 const INDICATOR_CODES: Record<IndicatorType, { loinc: string; ucum: string; category?: string }> = {
   bloodPressure: { loinc: '85354-9', ucum: 'mm[Hg]', category: 'vital-signs' },
@@ -27,36 +34,79 @@ const INDICATOR_CODES: Record<IndicatorType, { loinc: string; ucum: string; cate
 const SYSTOLIC_CONCEPT = buildLoincConcept('8480-6', 'Systolic blood pressure');
 const DIASTOLIC_CONCEPT = buildLoincConcept('8462-4', 'Diastolic blood pressure');
 
-function buildValueElement({ type, value, diastolic }: IndicatorRow): object {
-  const unit = {
+function buildIndicatorConcept(type: IndicatorType): object {
+  return buildLoincConcept(INDICATOR_CODES[type].loinc, INDICATOR_LABELS[type].en);
+}
+
+function buildQuantity(type: IndicatorType, value: number | null): object | undefined {
+  if (value === null) return undefined;
+
+  return {
+    value,
     unit: INDICATOR_UNITS[type],
     system: UCUM_SYSTEM,
     code: INDICATOR_CODES[type].ucum,
   };
-  if (diastolic === null) return { valueQuantity: { value, ...unit } };
+}
 
-  return {
-    component: [
-      { code: SYSTOLIC_CONCEPT, valueQuantity: { value, ...unit } },
-      { code: DIASTOLIC_CONCEPT, valueQuantity: { value: diastolic, ...unit } },
-    ],
-  };
+function buildValueElement({ type, value, diastolic, mealContext }: IndicatorRow): object {
+  const valueQuantity = buildQuantity(type, value);
+
+  if (diastolic !== null) {
+    return {
+      component: [
+        { code: SYSTOLIC_CONCEPT, valueQuantity },
+        { code: DIASTOLIC_CONCEPT, valueQuantity: buildQuantity(type, diastolic) },
+      ],
+    };
+  }
+  if (!mealContext) return { valueQuantity };
+
+  const valueCodeableConcept = { text: MEAL_CONTEXT_LABELS[mealContext].en };
+  return { valueQuantity, component: [{ code: { text: 'Meal context' }, valueCodeableConcept }] };
+}
+
+function buildNotes({ note, isRedundant }: IndicatorRow): object[] | undefined {
+  const notes = buildTextList(note);
+  return isRedundant ? [...(notes ?? []), { text: REDUNDANT_ENTRY_LABEL.en }] : notes;
 }
 
 export function buildIndicatorObservation(row: IndicatorRow, subject: Reference): ExportedResource {
-  const { loinc, category } = INDICATOR_CODES[row.type];
+  const { category } = INDICATOR_CODES[row.type];
 
   return {
     resourceType: 'Observation',
     id: row.id,
     status: 'final',
     category: category && [buildHl7Concept('observation-category', category)],
-    code: buildLoincConcept(loinc, INDICATOR_LABELS[row.type].en),
+    code: buildIndicatorConcept(row.type),
     subject,
     effectiveDateTime: row.localInstant,
     performer: [subject],
     ...buildValueElement(row),
-    note: buildTextList(row.note),
+    note: buildNotes(row),
     method: { text: SOURCE_LABELS[row.source].en },
+  };
+}
+
+export function buildIndicatorGoal(row: TargetRow, subject: Reference): ExportedResource {
+  const { type } = row;
+  const concept = type === 'bloodPressure' ? SYSTOLIC_CONCEPT : buildIndicatorConcept(type);
+  const ranges = [
+    { measure: concept, min: row.min, max: row.max },
+    { measure: DIASTOLIC_CONCEPT, min: row.diastolicMin, max: row.diastolicMax },
+  ].filter(({ min, max }) => min !== null || max !== null);
+
+  return {
+    resourceType: 'Goal',
+    id: deriveUuid(`target:${subject.reference} ${type}`),
+    lifecycleStatus: 'active',
+    description: { text: `${INDICATOR_LABELS[type].en} target` },
+    subject,
+    expressedBy: subject,
+    target: ranges.map(({ measure, min, max }) => ({
+      measure,
+      detailRange: { low: buildQuantity(type, min), high: buildQuantity(type, max) },
+    })),
   };
 }

@@ -1,5 +1,9 @@
 import { addDays } from '@portal/contract/calendar-dates';
-import { getIndicatorChart, importHealthSamples } from '@portal/test-support/indicators';
+import {
+  getIndicatorChart,
+  importHealthSamples,
+  saveIndicatorTarget,
+} from '@portal/test-support/indicators';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { createTestServer } from '../../support/test-server.ts';
@@ -50,11 +54,31 @@ test.each([
   expect(points).toHaveLength(dayCount);
 });
 
-test('a full year of blood pressure is under 30 kB', async () => {
-  await importDailyPressures(400);
+test('a full year of blood pressure with a target is under 30 kB', async () => {
+  // A UTC offset of +14:00 adds a 366th day.
+  await server.clock.setTime(`${TODAY}T20:00:00+03:00`);
+  const times = Array.from({ length: 400 }, (_item, daysAgo) => [
+    `${addDays(TODAY, 1 - daysAgo)}T05:00:00+14:00`,
+    `${addDays(TODAY, -daysAgo)}T20:00:00+14:00`,
+  ]).flat();
+  await importSamples(
+    'bloodPressure',
+    times.map((measuredAt, index) => ({
+      measuredAt,
+      systolic: 170 + Math.sin(index),
+      diastolic: 110 + Math.sin(index),
+    })),
+  );
+  await saveIndicatorTarget(user, 'bloodPressure', {
+    min: 150,
+    max: 180,
+    diastolicMin: 100,
+    diastolicMax: 120,
+  });
 
   const chart = await getIndicatorChart(user, 'bloodPressure', 'year');
 
+  expect(chart.points).toHaveLength(366);
   expect(JSON.stringify(chart).length).toBeLessThan(30_000);
 });
 

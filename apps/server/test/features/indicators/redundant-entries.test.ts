@@ -35,7 +35,7 @@ function syncSteps(externalId, value) {
 
 function typeSteps(value) {
   const measuredAt = '2027-01-10T20:00:00+03:00';
-  return createIndicatorEntry(server, user, { type: 'steps', value, measuredAt });
+  return createIndicatorEntry(server, user, { type: 'steps', value, measuredAt, note: 'Park' });
 }
 
 describe('a day with synced totals of 9,000 and 6,000 steps and a typed total of 4,000', () => {
@@ -60,8 +60,18 @@ describe('a day with synced totals of 9,000 and 6,000 steps and a typed total of
     expect(latestIndicators).toMatchObject([{ value: 9000 }]);
   });
 
-  test('has 9,000 in the list', async () => {
-    expect(await listIndicatorValues(user, 'steps')).toEqual([9000]);
+  test('has 9,000 and the typed total in the list', async () => {
+    expect(await listIndicatorEntries(user, 'steps')).toMatchObject([
+      { value: 4000, note: 'Park' },
+      { value: 9000 },
+    ]);
+  });
+
+  test('has 9,000 in the statistics', async () => {
+    expect((await getIndicatorChart(user, 'steps', 'week')).statistics).toMatchObject({
+      count: 1,
+      mean: 9000,
+    });
   });
 
   test.each(['week', 'month'])('has 9,000 in the chart with range=%s', async (range) => {
@@ -78,16 +88,23 @@ describe('a day with synced totals of 9,000 and 6,000 steps and a typed total of
     ]);
   });
 
-  test('has 9,000 in the CSV export', async () => {
+  test('has 9,000 and the marked typed total in the CSV export', async () => {
     const response = await fetchExport(server, user, routes.exportIndicatorCsv);
     const { data } = Papa.parse(await response.text(), { header: true, skipEmptyLines: true });
 
-    expect(data).toMatchObject([{ Value: '9000' }]);
+    expect(data).toMatchObject([
+      { Value: '9000', 'Not counted': '' },
+      { Value: '4000', Note: 'Park', 'Not counted': 'Another total counts for this day' },
+    ]);
   });
 
-  test('has 9,000 in the FHIR export', async () => {
+  test('has 9,000 and the marked typed total in the FHIR export', async () => {
     expect(listResources(await exportFhirBundle(server, user), 'Observation')).toMatchObject([
       { valueQuantity: { value: 9000 } },
+      {
+        valueQuantity: { value: 4000 },
+        note: [{ text: 'Park' }, { text: 'Another total counts for this day' }],
+      },
     ]);
   });
 });
@@ -144,6 +161,10 @@ describe('a sample and its copy under another id', () => {
     expect((await getIndicatorChart(user, 'glucose', 'month')).points).toMatchObject([
       { value: 150 },
     ]);
+  });
+
+  test('are one point of the week', async () => {
+    expect((await getIndicatorChart(user, 'glucose', 'week')).points).toHaveLength(1);
   });
 
   test('count once with a later copy whose UTC offset gives another day', async () => {

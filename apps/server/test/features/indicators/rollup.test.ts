@@ -1,8 +1,10 @@
 import {
   createIndicatorEntry,
   deleteIndicatorEntry,
+  getIndicatorChart,
   importHealthSamples,
   listIndicatorEntries,
+  saveIndicatorTarget,
   updateIndicatorEntry,
 } from '@portal/test-support/indicators';
 import { createSignedInUser } from '@portal/test-support/users';
@@ -16,7 +18,7 @@ const server = await createTestServer();
 const measuredAt = fc
   .tuple(
     fc.constantFrom('2027-01-05T', '2027-01-06T'),
-    fc.constantFrom('00:00:00', '12:30:00', '23:59:59'),
+    fc.constantFrom('00:00:00', '08:30:00', '23:59:59'),
     fc.constantFrom('Z', '+03:00', '+14:00', '-12:00'),
   )
   .map((parts) => parts.join(''));
@@ -42,7 +44,7 @@ const measurement = fc.oneof(
 );
 
 const operation = fc.record({
-  name: fc.constantFrom('create', 'import', 'edit', 'delete', 'deleteAtSource'),
+  name: fc.constantFrom('create', 'import', 'edit', 'delete', 'deleteAtSource', 'saveTarget'),
   targetIndex: fc.nat(3),
   attributes: measurement,
 });
@@ -52,6 +54,8 @@ async function applyOperation(user, { name, targetIndex, attributes }) {
   if (name === 'create') return createIndicatorEntry(server, user, attributes);
   if (name === 'import') return importHealthSamples(user, [{ ...attributes, externalId }]);
   if (name === 'deleteAtSource') return importHealthSamples(user, [], [externalId]);
+  if (name === 'saveTarget')
+    return saveIndicatorTarget(user, 'weight', { max: 60 + 10 * targetIndex });
 
   const entries = await listIndicatorEntries(user, attributes.type);
   const entry = entries[targetIndex % entries.length];
@@ -66,13 +70,35 @@ function aggregateValues(prefix, values) {
   const hasValues = !values.includes(null);
 
   return {
-    [`${prefix}Sum`]: hasValues ? expect.closeTo(values.reduce((sum, value) => sum + value)) : null,
+    [`${prefix}Sum`]: sumValues(values),
     [`${prefix}Min`]: hasValues ? Math.min(...values) : null,
     [`${prefix}Max`]: hasValues ? Math.max(...values) : null,
   };
 }
 
+function sumValues(values) {
+  if (values.length === 0 || values.includes(null)) return null;
+  return expect.closeTo(values.reduce((sum, value) => sum + value));
+}
+
+function aggregateDayPart(dayPart, dayEntries, timePattern) {
+  const entries = dayEntries.filter((entry) => timePattern.test(entry.measuredAt));
+
+  return {
+    [`${dayPart}Count`]: entries.length,
+    [`${dayPart}ValueSum`]: sumValues(entries.map((entry) => entry.value)),
+    [`${dayPart}DiastolicSum`]: sumValues(entries.map((entry) => entry.diastolic)),
+  };
+}
+
+function omitSmallerStepTotals(dayEntries) {
+  if (dayEntries[0].type !== 'steps') return dayEntries;
+  return dayEntries.toSorted((first, second) => second.value - first.value).slice(0, 1);
+}
+
 async function aggregateEntries(user) {
+  const { target } = await getIndicatorChart(user, 'weight', 'week');
+  const isOutOfTarget = ({ type, value }) => target && type === 'weight' && value > target.max;
   const types = ['weight', 'height', 'bmi', 'bloodPressure', 'steps'];
   const entries = await Promise.all(types.map((type) => listIndicatorEntries(user, type)));
   const entriesByDay = Map.groupBy(
@@ -81,13 +107,17 @@ async function aggregateEntries(user) {
   );
 
   const aggregateByDay = {};
-  for (const [day, dayEntries] of entriesByDay) {
+  for (const [day, listedEntries] of entriesByDay) {
+    const dayEntries = omitSmallerStepTotals(listedEntries);
     const values = dayEntries.map((entry) => entry.value);
     const diastolicValues = dayEntries.map((entry) => entry.diastolic);
     aggregateByDay[day] = expect.objectContaining({
       entryCount: dayEntries.length,
       ...aggregateValues('value', values),
       ...aggregateValues('diastolic', diastolicValues),
+      ...aggregateDayPart('morning', dayEntries, /T08/),
+      ...aggregateDayPart('evening', dayEntries, /T2[13]/),
+      outOfTargetCount: dayEntries.filter(isOutOfTarget).length,
     });
   }
   return aggregateByDay;

@@ -41,6 +41,8 @@ test('writes an entry at the local time of its measurement', async () => {
       Source: 'Entered in the app',
       Note: '',
       Timestamp: measuredAt,
+      Meal: '',
+      'Not counted': '',
     },
   ]);
 });

@@ -1,0 +1,1 @@
+export { TargetScreen as default } from '../../features/indicators/target-screen';

@@ -49,8 +49,16 @@ export default defineConfig(
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, '*.config.ts'],
+    extends: [tseslint.configs.recommendedTypeCheckedOnly],
+    languageOptions: {
+      parserOptions: {
+        project: ['tsconfig.json', 'apps/*/tsconfig.json', 'apps/mobile/plugins/tsconfig.json'],
+      },
+    },
     rules: {
+      // A port's method is async without an await, so that a thrown error becomes a rejection.
+      '@typescript-eslint/require-await': 'off',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
     },

@@ -7,7 +7,8 @@ function isDrugName(concept: Partial<DrugName> | null): concept is DrugName {
 
 /** Parses the body of RxNav's `allconcepts.json`. Throws when it has no concept or an invalid one. */
 export function parseRxNavResponse(bodyText: string): DrugName[] {
-  const concepts: unknown = JSON.parse(bodyText)?.minConceptGroup?.minConcept;
+  const body = JSON.parse(bodyText) as { minConceptGroup?: { minConcept?: unknown } } | null;
+  const concepts = body?.minConceptGroup?.minConcept;
 
   if (!Array.isArray(concepts) || concepts.length === 0 || !concepts.every(isDrugName)) {
     throw new Error('Expected minConceptGroup.minConcept to list {rxcui, name, tty} records');

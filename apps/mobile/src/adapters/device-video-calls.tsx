@@ -86,14 +86,14 @@ function createCall({ server, notification, onStateChange }: VideoCallOptions): 
 
 export const deviceVideoCalls: VideoCalls = {
   hasPermissions: async () => {
-    const cameraStatus = await permissions.query({ name: 'camera' });
-    const microphoneStatus = await permissions.query({ name: 'microphone' });
+    const cameraStatus: unknown = await permissions.query({ name: 'camera' });
+    const microphoneStatus: unknown = await permissions.query({ name: 'microphone' });
     return cameraStatus === 'granted' && microphoneStatus === 'granted';
   },
 
   requestPermissions: async () => {
-    const isCameraGranted = await permissions.request({ name: 'camera' });
-    const isMicrophoneGranted = await permissions.request({ name: 'microphone' });
+    const isCameraGranted: unknown = await permissions.request({ name: 'camera' });
+    const isMicrophoneGranted: unknown = await permissions.request({ name: 'microphone' });
     await requestBluetoothPermission();
 
     return Boolean(isCameraGranted && isMicrophoneGranted);

@@ -37,7 +37,7 @@ import { indicatorStatisticsMigration } from './migrations/057-indicator-statist
 
 function createMigration(statements: string): Migration {
   return {
-    up: async (database) => {
+    up: async (database: Database) => {
       await disableLockTimeout(database);
       await sql.raw(statements).execute(database);
     },

@@ -14,9 +14,8 @@ const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 /** Call it in the tick that accepts `socket`; a message that arrives without a listener is lost. */
 export async function readTokenMessage(socket: WebSocket): Promise<string> {
   try {
-    const [data]: unknown[] = await once(socket, 'message', {
-      signal: AbortSignal.timeout(AUTHENTICATION_TIMEOUT_MS),
-    });
+    const signal = AbortSignal.timeout(AUTHENTICATION_TIMEOUT_MS);
+    const [data] = (await once(socket, 'message', { signal })) as [Buffer];
     return authenticationMessageSchema.parse(JSON.parse(String(data))).token;
   } catch {
     throw new ApiError(

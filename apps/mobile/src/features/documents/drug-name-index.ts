@@ -1,9 +1,9 @@
-import { buildDrugNameIndex, type DrugNameIndex } from '@portal/contract/drug-names';
+import { buildDrugNameIndex, type DrugName, type DrugNameIndex } from '@portal/contract/drug-names';
 
 let drugNameIndex: DrugNameIndex | undefined;
 
 /** Loads the list on the first call. An import would evaluate 25,000 records at startup. */
 export function getDrugNameIndex(): DrugNameIndex {
-  drugNameIndex ??= buildDrugNameIndex(require('./drug-names.json'));
+  drugNameIndex ??= buildDrugNameIndex(require('./drug-names.json') as DrugName[]);
   return drugNameIndex;
 }

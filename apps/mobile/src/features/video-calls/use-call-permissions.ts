@@ -20,8 +20,12 @@ export function useCallPermissions(): PermissionStatus {
   useEffect(() => {
     if (status !== 'denied') return;
 
-    return appLifecycle.subscribeToStatus(async (appStatus) => {
-      if (appStatus === 'active' && (await videoCalls.hasPermissions())) setStatus('granted');
+    async function checkPermissions(): Promise<void> {
+      if (await videoCalls.hasPermissions()) setStatus('granted');
+    }
+
+    return appLifecycle.subscribeToStatus((appStatus) => {
+      if (appStatus === 'active') void checkPermissions();
     });
   }, [appLifecycle, videoCalls, status]);
 

@@ -9,10 +9,12 @@ export function useHangUpConfirmation(isInConsultation: boolean): void {
   const { dialogs } = useDependencies();
   const [isConfirmed, setIsConfirmed] = useState(false);
 
-  usePreventRemove(isInConsultation && !isConfirmed, async ({ repeat }) => {
+  async function confirmHangUp(repeatNavigation: () => void): Promise<void> {
     if (!(await dialogs.confirmAction(t('videoCalls.hangUp', { returnObjects: true })))) return;
 
     setIsConfirmed(true);
-    repeat();
-  });
+    repeatNavigation();
+  }
+
+  usePreventRemove(isInConsultation && !isConfirmed, ({ repeat }) => void confirmHangUp(repeat));
 }

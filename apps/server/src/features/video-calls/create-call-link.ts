@@ -26,5 +26,5 @@ export async function createCallLink(
   // A browser does not send the fragment, so the token stays out of proxy logs.
   const token = signLinkToken(dependencies, callRoomId, closesAt);
   const fragment = new URLSearchParams({ room: callRoomId, token });
-  return { url: `${configuration.PUBLIC_URL}${CALL_PAGE_PATH}#${fragment}`, expiresAt };
+  return { url: `${configuration.PUBLIC_URL}${CALL_PAGE_PATH}#${fragment.toString()}`, expiresAt };
 }

@@ -14,11 +14,15 @@ import {
 import { defineImportRoute } from './import-route.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
+import { normalizeSearchText } from './search-text.ts';
 
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_DOCUMENT_TITLE_LENGTH = 200;
 export const MAX_DOCUMENT_NOTE_LENGTH = 2000;
 export const MAX_RX_NAME_COUNT = 30;
+export const MAX_PAGE_COUNT = 20;
+
+const MAX_NOTE_SUMMARY_LENGTH = 80;
 
 // Fits one file of MAX_FILE_BYTES in Base64.
 const MAX_DOCUMENT_IMPORT_BYTES = 30 * 1024 * 1024;
@@ -28,6 +32,10 @@ export function assertAcceptedFileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) {
     throw new ApiError('file_too_large', `The file exceeds 20 MB (${MAX_FILE_BYTES} bytes)`);
   }
+}
+
+export function sumFileSizes(files: { sizeBytes: number }[]): number {
+  return files.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
 }
 
 export const documentCategorySchema = z.enum(['lab', 'radiology', 'prescription', 'exam', 'other']);
@@ -67,17 +75,30 @@ export const documentSchema = z.object({
   fileKey: z.string().describe('Changes when the hospital replaces the file. It grants no access.'),
   mimeType: documentMimeTypeSchema,
   sizeBytes: z.int(),
+  pageCount: z.int().nullable().describe('Set for a PDF that was joined from several images.'),
   visitId: idSchema.nullable(),
   createdAt: instantSchema,
 });
 export type PatientDocument = z.infer<typeof documentSchema>;
 
-/** Without a `title`: the first line of `note`, then `rxNames`, then the translated `categoryName`. */
+function summarizeNote(note: string): string {
+  const characters = [...note.replace(/[\r\n][^]*/, '')];
+  const summary = characters.slice(0, MAX_NOTE_SUMMARY_LENGTH).join('');
+
+  return characters.length > MAX_NOTE_SUMMARY_LENGTH ? `${summary}…` : summary;
+}
+
+/** Without a `title`: the start of `note`, then `rxNames`, then the translated `categoryName`. */
 export function getDocumentTitle(
   { title, note, rxNames }: Pick<PatientDocument, 'title' | 'note' | 'rxNames'>,
   categoryName: string,
 ): string {
-  return title || note.split(/\r?\n/)[0] || rxNames.join(', ') || categoryName;
+  return title || summarizeNote(note) || rxNames.join(', ') || categoryName;
+}
+
+/** True for the image types that the server decodes. HEIC would need a patented codec. */
+export function isDecodableImage({ mimeType }: Pick<PatientDocument, 'mimeType'>): boolean {
+  return mimeType === 'image/jpeg' || mimeType === 'image/png';
 }
 
 /** Contains no text that a user typed, so it is safe in a header and as a path segment. */
@@ -104,6 +125,15 @@ export const documentDetailsSchema = z.object({
   rxNames: rxNamesSchema,
 });
 export type DocumentDetails = z.infer<typeof documentDetailsSchema>;
+
+export function buildDocumentSearchText({
+  title,
+  facility,
+  note,
+  rxNames,
+}: DocumentDetails): string {
+  return normalizeSearchText([title, facility, note, ...rxNames].join(' '));
+}
 
 /** The text fields of the multipart body of `uploadDocument`. `rxNames` has one name per line. */
 export const uploadFieldsSchema = documentDetailsSchema.extend({
@@ -162,7 +192,7 @@ export const documentRoutes = {
     method: 'POST',
     path: '/v1/profiles/:profileId/documents',
     summary:
-      'Upload a document as multipart/form-data: id, category, date, facility, file, and optionally title, note and rxNames',
+      'Upload a document as multipart/form-data: id, category, date, facility, file, and optionally title, note and rxNames. Several JPEG or PNG files become the pages of one PDF',
     access: 'profile',
     params: profileParamsSchema,
     response: documentSchema,
@@ -207,6 +237,16 @@ export const documentRoutes = {
     access: 'profile',
     params: documentParamsSchema,
     response: z.object({ url: z.string(), expiresAt: instantSchema }),
+  }),
+  getDocumentThumbnail: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/documents/:documentId/thumbnail',
+    summary: 'Read a small JPEG of an image, or of the first page of joined images',
+    access: 'profile',
+    params: documentParamsSchema,
+    response: z.object({
+      contentBase64: z.string().nullable().describe('Null when the file has no thumbnail.'),
+    }),
   }),
   downloadDocumentFile: defineRoute({
     method: 'GET',

@@ -31,7 +31,9 @@ const visitDocumentSchema = documentSchema.pick({
   id: true,
   category: true,
   date: true,
+  title: true,
   note: true,
+  rxNames: true,
 });
 
 const visitSchema = z.object({

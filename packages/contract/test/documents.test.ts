@@ -6,6 +6,7 @@ const rxNames = ['ramipril', 'atorvastatin'];
 test.each([
   [{ title: 'Discharge report', note: 'Fasting', rxNames }, 'Discharge report'],
   [{ title: '', note: 'Chest X-ray\r\nNo findings', rxNames }, 'Chest X-ray'],
+  [{ title: '', note: 'a'.repeat(81), rxNames }, `${'a'.repeat(80)}…`],
   [{ title: '', note: '', rxNames }, 'ramipril, atorvastatin'],
   [{ title: '', note: '', rxNames: [] }, 'Prescription'],
 ])('the display title of %j is %s', (document, expected) => {

@@ -22,7 +22,8 @@ const DEFAULT_DETAILS: DocumentDetails = {
 };
 
 interface FilePart {
-  content: Uint8Array;
+  /** Each item of an array is sent as its own part. */
+  content: Uint8Array | Uint8Array[];
   fileName?: string;
   declaredType?: string;
 }
@@ -36,6 +37,9 @@ export function buildUploadRequest(token: string, fields: Record<string, string>
     ([name, value]) => `${partStart}"${name}"\r\n\r\n${value}\r\n`,
   );
   const fileHeader = `${partStart}"file"; filename="${fileName}"\r\nContent-Type: ${declaredType}`;
+  const fileParts = [content]
+    .flat()
+    .flatMap((bytes) => [Buffer.from(`${fileHeader}\r\n\r\n`), bytes, Buffer.from('\r\n')]);
 
   return {
     method: 'POST',
@@ -44,9 +48,9 @@ export function buildUploadRequest(token: string, fields: Record<string, string>
       'content-type': `multipart/form-data; boundary=${boundary}`,
     },
     body: Buffer.concat([
-      Buffer.from(`${fieldParts.join('')}${fileHeader}\r\n\r\n`),
-      content,
-      Buffer.from(`\r\n--${boundary}--\r\n`),
+      Buffer.from(fieldParts.join('')),
+      ...fileParts,
+      Buffer.from(`--${boundary}--\r\n`),
     ]),
   };
 }

@@ -13,14 +13,18 @@ function encodeChunk(type: string, data: Buffer): Buffer {
   return Buffer.concat([encodeUint32(data.length), body, encodeUint32(crc32(body))]);
 }
 
-/** Returns an 8-bit greyscale PNG of one white pixel. */
-export function createPng(): Buffer {
-  const header = Buffer.concat([encodeUint32(1), encodeUint32(1), Buffer.from([8, 0, 0, 0, 0])]);
+/** Returns an 8-bit greyscale PNG of one row of `width` white pixels. */
+export function createPng({ width = 1 } = {}): Buffer {
+  const header = Buffer.concat([
+    encodeUint32(width),
+    encodeUint32(1),
+    Buffer.from([8, 0, 0, 0, 0]),
+  ]);
 
   return Buffer.concat([
     SIGNATURE,
     encodeChunk('IHDR', header),
-    encodeChunk('IDAT', deflateSync(Buffer.from([0, 255]))),
+    encodeChunk('IDAT', deflateSync(Buffer.from([0, ...Buffer.alloc(width, 255)]))),
     encodeChunk('IEND', Buffer.alloc(0)),
   ]);
 }

@@ -4,15 +4,20 @@ import { previewFiles } from './preview-local-files';
 
 /** Every source opens the browser's file dialog. */
 export const previewFilePicker: FilePicker = {
-  pickFile: async (source) => {
-    const type = source === 'files' ? ['application/pdf', 'image/*'] : 'image/*';
-    const asset = (await getDocumentAsync({ type, base64: false })).assets?.[0];
-    if (!asset?.file) return 'cancelled';
+  pickFiles: async (source, maxFileCount) => {
+    const { assets } = await getDocumentAsync({
+      type: source === 'files' ? ['application/pdf', 'image/*'] : 'image/*',
+      multiple: source === 'gallery' && maxFileCount > 1,
+      base64: false,
+    });
 
-    const { uri, name, file } = asset;
-    previewFiles.set(uri, file);
-    return { uri, name, mimeType: file.type, sizeBytes: file.size };
+    return (assets ?? []).flatMap(({ uri, name, file }) => {
+      if (!file) return [];
+
+      previewFiles.set(uri, file);
+      return { uri, name, mimeType: file.type, sizeBytes: file.size };
+    });
   },
 
-  recoverPickedFile: async () => 'cancelled',
+  recoverPickedFiles: async () => [],
 };

@@ -3,10 +3,10 @@ import { previewFiles, readPreviewFile } from './preview-local-files';
 
 /** Uses `fetch`, which reports no progress. */
 export const previewFileTransfer: FileTransfer = {
-  uploadFile: async ({ url, token, fields, fileUri, signal }) => {
+  uploadFile: async ({ url, token, fields, fileUris, signal }) => {
     const body = new FormData();
     for (const [name, value] of Object.entries(fields)) body.append(name, value);
-    body.append('file', readPreviewFile(fileUri));
+    for (const uri of fileUris) body.append('file', readPreviewFile(uri));
 
     const headers = { authorization: `Bearer ${token}` };
     const response = await fetch(url, { method: 'POST', headers, body, signal });
@@ -16,8 +16,8 @@ export const previewFileTransfer: FileTransfer = {
   downloadFile: async ({ url, token, fileUri, signal }) => {
     const headers = token ? { authorization: `Bearer ${token}` } : undefined;
     const response = await fetch(url, { headers, signal });
-    if (!response.ok) throw new Error(`The download failed with status=${response.status}`);
+    if (response.ok) previewFiles.set(fileUri, await response.blob());
 
-    previewFiles.set(fileUri, await response.blob());
+    return { status: response.status };
   },
 };

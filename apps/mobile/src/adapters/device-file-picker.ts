@@ -14,12 +14,13 @@ import type { FilePicker, PickResult } from '../ports/file-picker';
 const IMAGE_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
 
 function convertImageResult({ assets }: ImagePickerResult): PickResult {
-  const asset = assets?.[0];
-  if (!asset) return 'cancelled';
-
   // The picker can omit the size and the type. The compressor decodes by content.
-  const { uri, mimeType } = asset;
-  return { uri, name: null, mimeType: mimeType ?? 'image/jpeg', sizeBytes: new File(uri).size };
+  return (assets ?? []).map(({ uri, mimeType }) => ({
+    uri,
+    name: null,
+    mimeType: mimeType ?? 'image/jpeg',
+    sizeBytes: new File(uri).size,
+  }));
 }
 
 async function pickDocument(): Promise<PickResult> {
@@ -28,11 +29,11 @@ async function pickDocument(): Promise<PickResult> {
     copyToCacheDirectory: true,
   });
   const asset = assets?.[0];
-  if (!asset) return 'cancelled';
+  if (!asset) return [];
 
   const { uri, name, mimeType } = asset;
   const file = new File(uri);
-  return { uri, name, mimeType: mimeType ?? file.type, sizeBytes: file.size };
+  return [{ uri, name, mimeType: mimeType ?? file.type, sizeBytes: file.size }];
 }
 
 async function takePhoto(): Promise<PickResult> {
@@ -41,16 +42,22 @@ async function takePhoto(): Promise<PickResult> {
 }
 
 export const deviceFilePicker: FilePicker = {
-  pickFile: async (source) => {
+  pickFiles: async (source, maxFileCount) => {
     if (source === 'files') return pickDocument();
     if (source === 'camera') return takePhoto();
 
     // The system photo picker needs no permission.
-    return convertImageResult(await launchImageLibraryAsync(IMAGE_OPTIONS));
+    const result = await launchImageLibraryAsync({
+      ...IMAGE_OPTIONS,
+      allowsMultipleSelection: maxFileCount > 1,
+      selectionLimit: maxFileCount,
+      orderedSelection: true,
+    });
+    return convertImageResult(result);
   },
 
-  recoverPickedFile: async () => {
+  recoverPickedFiles: async () => {
     const result = await getPendingResultAsync();
-    return result && 'assets' in result ? convertImageResult(result) : 'cancelled';
+    return result && 'assets' in result ? convertImageResult(result) : [];
   },
 };

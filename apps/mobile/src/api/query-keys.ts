@@ -6,6 +6,7 @@ const STARTUP_PATHS: unknown[] = [routes.listProfiles.path, routes.getHomeSummar
 const DOWNLOAD_PATHS: unknown[] = [
   routes.getDocumentDownloadUrl.path,
   routes.downloadDocumentFile.path,
+  routes.getDocumentThumbnail.path,
 ];
 
 /** The key is `[profileId or null, route path, input]`, so patient data always carries its profile. */
@@ -37,7 +38,7 @@ export function isStartupQuery([, path]: QueryKey): boolean {
   return STARTUP_PATHS.includes(path);
 }
 
-/** True for the queries of a document's file and of its signed URL. */
+/** True for the queries of a document's file, signed URL and thumbnail. */
 export function isDownloadQuery([, path]: QueryKey): boolean {
   return DOWNLOAD_PATHS.includes(path);
 }

@@ -1,7 +1,8 @@
 import { buildRoutePath, parseErrorResponse, type ApiClient } from '@portal/contract/api-client';
+import { ApiError } from '@portal/contract/errors';
 import type { RouteDefinition, RouteInput, RouteOutput } from '@portal/contract/route';
 import { routes } from '@portal/contract/route-table';
-import type { TransferControls } from '../ports/file-transfer';
+import type { MultipartBody, TransferControls } from '../ports/file-transfer';
 import type { PortalDependencies } from '../ports/portal-dependencies';
 import { runTransfer } from './run-transfer';
 
@@ -14,7 +15,7 @@ export interface SessionClient extends ApiClient {
   uploadFile: <Route extends RouteDefinition>(
     route: Route,
     input: RouteInput<Route>,
-    transfer: Transfer & { fields: Record<string, string> },
+    transfer: Partial<TransferControls> & MultipartBody,
   ) => Promise<RouteOutput<Route>>;
   downloadFile: <Route extends RouteDefinition>(
     route: Route,
@@ -37,10 +38,10 @@ export function createSessionClient(
   }
 
   /**
-   * A native download exposes no error response, and a refused upload can end as a connection
+   * A native download exposes no error body, and a refused upload can end as a connection
    * reset. This request lets `callRoute` detect and handle an ended session or a lost connection.
    */
-  async function checkSession({ signal }: Transfer): Promise<void> {
+  async function checkSession({ signal }: Partial<TransferControls>): Promise<void> {
     if (!signal?.aborted) await callRoute(routes.getAccount, {});
   }
 
@@ -51,10 +52,12 @@ export function createSessionClient(
     const { fileUri } = transfer;
 
     try {
-      await runTransfer(
+      const { status } = await runTransfer(
         (controls) => fileTransfer.downloadFile({ ...source, fileUri, ...controls }),
         transfer,
       );
+      if (status === 404) throw new ApiError('not_found', 'The download has status=404');
+      if (status !== 200) throw parseErrorResponse(status, '');
     } catch (error) {
       localFiles.deleteFile(fileUri);
       await checkSession(transfer);
@@ -67,11 +70,11 @@ export function createSessionClient(
 
     uploadFile: async (route, input, transfer) => {
       const url = buildUrl(route, input);
-      const { fields, fileUri } = transfer;
+      const { fields, fileUris } = transfer;
 
       try {
         const { status, body } = await runTransfer(
-          (controls) => fileTransfer.uploadFile({ url, token, fields, fileUri, ...controls }),
+          (controls) => fileTransfer.uploadFile({ url, token, fields, fileUris, ...controls }),
           transfer,
         );
         if (status !== 200) throw parseErrorResponse(status, body);

@@ -18,6 +18,8 @@ const ADDED_RECORD_FIELDS = {
   flaggedCount: 0,
   followUpDate: null,
   isAttendanceUnconfirmed: false,
+  pageCount: null,
+  rxNames: [],
   title: '',
 };
 

@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@portal/contract/errors';
 import type { CacheUpdate } from '../api/cache-updates';
 import type { DataChange } from '../api/data-changes';
 import type { SessionClient } from '../api/session-client';
@@ -18,6 +19,8 @@ export interface QueueItem<Payload = unknown> extends QueueItemKey {
   revision: number;
   /** A `deleted` item is hidden. It stays queued because the server may have stored it already. */
   status: 'pending' | 'rejected' | 'deleted';
+  /** The server's reason for the last rejection. */
+  errorCode?: ErrorCode;
   payload: Payload;
 }
 

@@ -1,4 +1,4 @@
-import { hasErrorCode, isTransientError } from '@portal/contract/errors';
+import { ApiError, hasErrorCode, isTransientError } from '@portal/contract/errors';
 import type { AccountCache } from '../api/account-cache';
 import { SnapshotStore } from '../react/snapshot-store';
 import type { QueueHandler, QueueItem, QueueItemKey, QueueServices } from './queue-item';
@@ -144,7 +144,8 @@ export class WriteQueue {
 
   async #recordFailure(item: QueueItem, error: unknown): Promise<void> {
     if (item.status === 'pending' && !isRetryableError(error)) {
-      const rejectedItem: QueueItem = { ...item, status: 'rejected' };
+      const errorCode = error instanceof ApiError ? error.code : undefined;
+      const rejectedItem: QueueItem = { ...item, status: 'rejected', errorCode };
       // After a failed write the item stays pending, and the next flush rejects it again.
       await this.#runUnlessChanged(item, () => this.#saveItem(rejectedItem)).catch(() => undefined);
     }

@@ -10,10 +10,12 @@ export interface PickedFile {
   sizeBytes: number;
 }
 
-export type PickResult = PickedFile | 'cancelled' | 'permissionDenied';
+/** The files in the order of selection, where the system reports it. None after a cancellation. */
+export type PickResult = PickedFile[] | 'permissionDenied';
 
 export interface FilePicker {
-  pickFile: (source: FileSource) => Promise<PickResult>;
-  /** Returns, once, the photo that was picked while Android had destroyed the app's activity. */
-  recoverPickedFile: () => Promise<PickResult>;
+  /** Only `gallery` yields several files. An older Android picker can exceed `maxFileCount`. */
+  pickFiles: (source: FileSource, maxFileCount: number) => Promise<PickResult>;
+  /** Returns, once, the photos that were picked while Android had destroyed the app's activity. */
+  recoverPickedFiles: () => Promise<PickResult>;
 }

@@ -4,16 +4,19 @@ export interface TransferControls {
   onProgress: (fraction: number) => void;
 }
 
-interface Transfer extends TransferControls {
-  url: string;
-  fileUri: string;
+export interface MultipartBody {
+  fields: Record<string, string>;
+  /** Each is sent as a part named `file`, in this order. */
+  fileUris: string[];
 }
 
+/** A transfer resolves for every HTTP status, and rejects when it gets no complete response. */
 export interface FileTransfer {
-  /** Posts `fields` and the part `file` as multipart/form-data. Resolves for every HTTP status. */
   uploadFile: (
-    transfer: Transfer & { token: string; fields: Record<string, string> },
+    transfer: TransferControls & MultipartBody & { url: string; token: string },
   ) => Promise<{ status: number; body: string }>;
-  /** Replaces the file at `fileUri`. Rejects unless the HTTP status is 2xx. */
-  downloadFile: (transfer: Transfer & { token?: string }) => Promise<void>;
+  /** Replaces the file at `fileUri` when `status` is 200. */
+  downloadFile: (
+    transfer: TransferControls & { url: string; token?: string; fileUri: string },
+  ) => Promise<{ status: number }>;
 }

@@ -1,4 +1,8 @@
-import { publishFacilityDocument, uploadDocument } from '@portal/test-support/documents';
+import {
+  listDocuments,
+  publishFacilityDocument,
+  uploadDocument,
+} from '@portal/test-support/documents';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createPdf } from '@portal/test-support/pdf';
 import { createPng } from '@portal/test-support/png';
@@ -7,7 +11,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { expectNoLocalFiles } from '../support/documents';
 import { createFakeDevice } from '../support/fake-device';
-import { pressButton } from '../support/interactions';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
@@ -24,7 +28,7 @@ function openApp(initialUrl) {
 
 async function openFirstDocument() {
   await openApp('/records');
-  await pressButton(/Lab, 1 December 2026/);
+  await pressButton(/1 December/);
 }
 
 function expectViewedContent(testId, content) {
@@ -106,4 +110,21 @@ test('an open document shows the file that the hospital corrects', async () => {
   });
 
   await expectViewedContent('pdf-view', correctedPdf);
+});
+
+test('a prescription keeps its medicines when its category is changed and changed back', async () => {
+  await uploadDocument(server, user, { category: 'prescription', rxNames: ['ramipril'] });
+  await openApp('/records');
+  await pressButton(/Test Laboratory/);
+
+  for (const category of ['Other', 'Prescription']) {
+    await pressButton('Edit details');
+    await pressControl('radio', category);
+    await pressButton('Save');
+  }
+  await screen.findByRole('button', { name: 'Edit details' });
+
+  expect(await listDocuments(user)).toMatchObject([
+    { category: 'prescription', rxNames: ['ramipril'] },
+  ]);
 });

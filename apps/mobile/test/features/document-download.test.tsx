@@ -47,3 +47,15 @@ test('a live event does not abort a download in progress', async () => {
   const [[{ signal }]] = downloadFile.mock.calls;
   expect(signal.aborted).toBe(false);
 });
+
+test.each([
+  [503, 'The service is unavailable right now. Try again shortly.'],
+  [429, /^Too many/],
+])('a download with status %i names its cause', async (status, expectedText) => {
+  device.network.interceptGets(/document-files/, async () => new Response('', { status }));
+
+  await openDocumentLink();
+  await screen.findByText('This could not be loaded');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

@@ -1,7 +1,9 @@
 import { MAX_FILE_BYTES } from '@portal/contract/documents';
 import { runTransfer, TRANSFER_IDLE_TIMEOUT_MS } from '../../src/api/run-transfer';
 import {
+  PageLimitError,
   preparePickedFile,
+  preparePickedFiles,
   UnreadableImageError,
 } from '../../src/features/documents/prepare-picked-file';
 import { createFakeDevice } from '../support/fake-device';
@@ -37,6 +39,27 @@ describe('preparePickedFile', () => {
     device.imageCompressor.compressImage.mockRejectedValue(new Error('Decoding failed'));
 
     await expect(prepareFile('image/heic', 100)).rejects.toBeInstanceOf(UnreadableImageError);
+  });
+});
+
+describe('preparePickedFiles', () => {
+  test.each([
+    ['the page count', { sizeBytes: 100 }, 3],
+    ['20 MB in all', { sizeBytes: MAX_FILE_BYTES - 200 }, 20],
+  ])('skips and deletes the photos beyond %s', async (_description, selectedFile, maxFileCount) => {
+    const device = createFakeDevice();
+    const photo = { mimeType: 'image/png', content: Buffer.alloc(100) };
+    const pickedFiles = Array(5).fill(photo).map(device.filePicker.createPickedFile);
+
+    const { skipError } = await preparePickedFiles(
+      device,
+      pickedFiles,
+      [selectedFile],
+      maxFileCount,
+    );
+
+    expect(skipError).toMatchObject({ skippedCount: 3, reason: expect.any(PageLimitError) });
+    expect(device.files.size).toBe(2);
   });
 });
 

@@ -1,9 +1,10 @@
 import { publishFacilityDocument, uploadDocument } from '@portal/test-support/documents';
 import { createLinkedPatient } from '@portal/test-support/patients';
+import { createPng } from '@portal/test-support/png';
 import { createSignedInUser } from '@portal/test-support/users';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../support/fake-device';
-import { pressButton, pressControl, setConnected } from '../support/interactions';
+import { enterText, pressButton, pressControl, setConnected } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
 import { waitUntilCached } from '../support/stored-values';
@@ -49,4 +50,43 @@ test("a listed document's metadata is readable offline after a restart", async (
   await pressButton(/City Clinic/);
 
   expect(await screen.findByText('PDF, 1 KB')).toBeOnTheScreen();
+});
+
+describe('documents of two months', () => {
+  beforeEach(async () => {
+    await uploadDocument(server, user, { title: 'Göğüs filmi', date: '2026-11-30' });
+    await uploadDocument(server, user, { title: 'Discharge report', date: '2026-12-01' });
+    await openApp('/records');
+    await screen.findByText('Discharge report');
+  });
+
+  test('have a heading for each month', () => {
+    const headings = screen.getAllByRole('heading', { name: /2026/ });
+
+    expect(headings.map(({ props }) => props.children)).toEqual(['December 2026', 'November 2026']);
+  });
+
+  test.each([true, false])('are searched by title when isConnected=%s', async (isConnected) => {
+    await setConnected(device, isConnected);
+
+    await enterText('Search documents', 'gogus');
+    await waitFor(() => expect(screen.queryByText('Discharge report')).toBeNull());
+
+    expect(screen.getByText('Göğüs filmi')).toBeOnTheScreen();
+  });
+
+  test('are replaced by a message when the search matches neither', async () => {
+    await enterText('Search documents', 'knee');
+
+    expect(await screen.findByText('No documents found')).toBeOnTheScreen();
+  });
+});
+
+test("shows an image's thumbnail without writing a file to the phone", async () => {
+  await uploadDocument(server, user, { content: createPng() });
+
+  await openApp('/records');
+  await screen.findByTestId('thumbnail', { includeHiddenElements: true });
+
+  expect(device.files.size).toBe(0);
 });

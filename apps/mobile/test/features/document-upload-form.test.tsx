@@ -28,14 +28,14 @@ function openApp(initialUrl) {
 
 test.each([
   ['Take a photo', 'camera'],
-  ['Choose a photo', 'gallery'],
+  ['Choose photos', 'gallery'],
 ])('"%s" uploads the compressed image from the %s', async (label, source) => {
   await openApp('/documents/upload');
 
   await fillUploadForm(device, { file: PHOTO, source: label });
   await submitUploadForm();
 
-  expect(device.filePicker.pickFile).toHaveBeenCalledWith(source);
+  expect(device.filePicker.pickFiles).toHaveBeenCalledWith(source, 20);
   expect(await listDocuments(user)).toMatchObject([{ sizeBytes: createPng().length }]);
 });
 
@@ -49,7 +49,7 @@ test('a finished upload leaves no file on the phone', async () => {
 });
 
 test('a denied camera links to the system settings', async () => {
-  device.filePicker.pickFile.mockResolvedValue('permissionDenied');
+  device.filePicker.pickFiles.mockResolvedValue('permissionDenied');
   await openApp('/documents/upload');
 
   await pressButton('Take a photo');
@@ -59,9 +59,9 @@ test('a denied camera links to the system settings', async () => {
 });
 
 test('recovers a photo that was taken while Android had destroyed the app', async () => {
-  device.filePicker.recoverPickedFile.mockResolvedValueOnce(
+  device.filePicker.recoverPickedFiles.mockResolvedValueOnce([
     device.filePicker.createPickedFile(PHOTO),
-  );
+  ]);
 
   await openApp('/documents/upload');
 

@@ -1,7 +1,8 @@
 import { createRelative, revokeRelative } from '@portal/test-support/family';
+import { createPdf } from '@portal/test-support/pdf';
 import { createSignedInUser } from '@portal/test-support/users';
-import { screen } from '@testing-library/react-native';
-import { expectNoLocalFiles, fillUploadForm } from '../support/documents';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { expectNoLocalFiles, fillUploadForm, submitUploadForm } from '../support/documents';
 import { createFakeDevice } from '../support/fake-device';
 import { pressButton, pressTab } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
@@ -108,4 +109,31 @@ test("revocation deletes the file of a relative's failed upload", async () => {
   await revokeRelative(relative);
 
   await expectNoLocalFiles(device);
+});
+
+describe('a file whose type the server refuses', () => {
+  beforeEach(async () => {
+    await openApp('/documents/upload');
+    await fillUploadForm(device, { file: { content: Buffer.from('<html></html>') } });
+    await pressButton('Upload');
+    await screen.findByText('Not uploaded');
+  });
+
+  test('offers no Retry, also after a restart', async () => {
+    await restartPortal(device, '/records');
+    await screen.findByText('Not uploaded');
+
+    expect(screen.getByText(/Choose a PDF, JPEG, PNG or HEIC file/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  test('is replaced by another file without typing the details again', async () => {
+    await fireEvent.press(screen.getByRole('button', { name: 'Choose another file' }));
+    device.filePicker.setNextFile({ content: createPdf() });
+    await pressButton('Choose a file');
+
+    await submitUploadForm();
+
+    expect(screen.queryByText('Not uploaded')).toBeNull();
+  });
 });

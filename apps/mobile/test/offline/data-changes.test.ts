@@ -2,8 +2,12 @@ import { routes } from '@portal/contract/route-table';
 import { isAffectedQuery, listQueryTopics } from '../../src/api/data-changes';
 import { buildQueryKey } from '../../src/api/query-keys';
 
-// The app fetches these on every use.
-const UNCACHED_ROUTE_NAMES = ['getDocumentDownloadUrl', 'getHomeCareFormDefaults'];
+// The app fetches these on every use, or under a `fileKey` whose content never changes.
+const UNCACHED_ROUTE_NAMES = [
+  'getDocumentDownloadUrl',
+  'getDocumentThumbnail',
+  'getHomeCareFormDefaults',
+];
 
 test("every cached route of a profile's data belongs to a topic", () => {
   const namesWithoutTopic = Object.entries(routes)

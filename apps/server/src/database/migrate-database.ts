@@ -24,16 +24,17 @@ import { installationMigration } from './migrations/037-installation.ts';
 import { fileLeasesMigration } from './migrations/038-file-leases.ts';
 import { attendanceMigration } from './migrations/040-attendance.ts';
 import { agendaMigration } from './migrations/045-agenda.ts';
+import { refundTimesMigration } from './migrations/047-refund-times.ts';
+import { sharedLabReportsMigration } from './migrations/048-shared-lab-reports.ts';
+import { deletionConfirmationsMigration } from './migrations/049-deletion-confirmations.ts';
 import { turkishNamesMigration } from './migrations/050-turkish-names.ts';
 import { articleSearchMigration } from './migrations/051-article-search.ts';
 import { quizTranslationsMigration } from './migrations/052-quiz-translations.ts';
 import { formattedPhoneMigration } from './migrations/053-formatted-phone.ts';
-import { refundTimesMigration } from './migrations/047-refund-times.ts';
-import { sharedLabReportsMigration } from './migrations/048-shared-lab-reports.ts';
-import { deletionConfirmationsMigration } from './migrations/049-deletion-confirmations.ts';
 import { documentTitlesMigration } from './migrations/054-document-titles.ts';
-import { patientMergesMigration } from './migrations/060-patient-merges.ts';
+import { documentPagesMigration } from './migrations/055-document-pages.ts';
 import { indicatorStatisticsMigration } from './migrations/057-indicator-statistics.ts';
+import { patientMergesMigration } from './migrations/060-patient-merges.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -77,6 +78,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '048-shared-lab-reports': createMigration(sharedLabReportsMigration),
   '049-deletion-confirmations': createMigration(deletionConfirmationsMigration),
   '060-patient-merges': createMigration(patientMergesMigration),
+  '055-document-pages': createMigration(documentPagesMigration),
 };
 
 /**

@@ -1,18 +1,15 @@
 import { buildDocumentFileName, type PatientDocument } from '@portal/contract/documents';
-import { ApiError } from '@portal/contract/errors';
 import type { FastifyReply } from 'fastify';
 import type { ServerDependencies } from '../server-dependencies.ts';
+import { openStoredFile } from './stored-files.ts';
 
 /** The caller must have checked access to `document`. */
 export async function sendDocumentFile(
-  { fileStorage, logger }: Pick<ServerDependencies, 'fileStorage' | 'logger'>,
+  dependencies: Pick<ServerDependencies, 'fileStorage' | 'logger'>,
   reply: FastifyReply,
   document: Pick<PatientDocument, 'fileKey' | 'mimeType' | 'sizeBytes' | 'category' | 'date'>,
 ): Promise<void> {
-  const content = await fileStorage.openFile(document.fileKey).catch((err: unknown) => {
-    logger.error({ err, fileKey: document.fileKey }, 'File read failed');
-    throw new ApiError('storage_unavailable', 'The file could not be read from storage');
-  });
+  const content = await openStoredFile(dependencies, document.fileKey);
 
   await reply
     .type(document.mimeType)

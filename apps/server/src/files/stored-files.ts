@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
 import {
   assertAcceptedFileSize,
   UPLOAD_MIME_TYPES,
@@ -63,6 +64,16 @@ export async function storeFile(
     await fileStorage.deleteFile(fileKey);
     throw error;
   }
+}
+
+export function openStoredFile(
+  { fileStorage, logger }: Pick<FileDependencies, 'fileStorage' | 'logger'>,
+  fileKey: string,
+): Promise<Readable> {
+  return fileStorage.openFile(fileKey).catch((err: unknown) => {
+    logger.error({ err, fileKey }, 'File read failed');
+    throw new ApiError('storage_unavailable', 'The file could not be read from storage');
+  });
 }
 
 /** Deletes each of `fileKeys` that no row references. A failure is left to `deleteOrphanedFiles`. */

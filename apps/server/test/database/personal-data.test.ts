@@ -25,6 +25,7 @@ const REASON_BY_UNEXPORTED_TABLE = {
   deleted_documents: 'Only the ids of deleted records',
   deleted_users: 'Only the ids of deleted accounts',
   device_tokens: 'Credentials',
+  document_thumbnails: 'Derived from the exported files',
   feed_events: "The back office's log of changes to exported records",
   file_leases: 'The state of downloads in progress',
   hourly_quotas: 'Counters that limit abuse',

@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { routes } from '@portal/contract/route-table';
 import { uploadDocument } from '@portal/test-support/documents';
 import { createSignedInUser } from '@portal/test-support/users';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { getSamplePath } from '../support/samples-directory.ts';
-import { downloadDocument } from '../support/stored-documents.ts';
+import { callDocumentRoute, downloadDocument } from '../support/stored-documents.ts';
 import { createTestServer } from '../support/test-server.ts';
 
 const server = await createTestServer();
@@ -36,3 +37,25 @@ test.each(unsupported)(
     });
   },
 );
+
+const images = await Promise.all(
+  accepted
+    .filter(({ file }) => /^(jpeg|png)\//.test(file))
+    .map(async ({ file }) => ({ file, content: await readFile(getSamplePath(`uploads/${file}`)) })),
+);
+
+test.each(images)('$file has a thumbnail of under 20 kB', async ({ content }) => {
+  const document = await uploadDocument(server, user, { content });
+
+  const { contentBase64 } = await callDocumentRoute(routes.getDocumentThumbnail, user, document);
+
+  expect(contentBase64.length).toBeLessThan(20_000);
+});
+
+test('every JPEG and PNG sample can be a page of one document', async () => {
+  const document = await uploadDocument(server, user, {
+    content: images.map(({ content }) => content),
+  });
+
+  expect(document.pageCount).toBe(images.length);
+});

@@ -1,4 +1,8 @@
-import { documentCategorySchema, MAX_DOCUMENT_NOTE_LENGTH } from '@portal/contract/documents';
+import {
+  documentCategorySchema,
+  MAX_DOCUMENT_NOTE_LENGTH,
+  MAX_DOCUMENT_TITLE_LENGTH,
+} from '@portal/contract/documents';
 import { nameSchema } from '@portal/contract/fields';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -13,7 +17,12 @@ import { usePhoneDate } from './use-phone-date';
 export function DocumentFields({ control }: Pick<DocumentForm, 'control'>): ReactNode {
   const { t } = useTranslation();
   const today = usePhoneDate();
-  const category = useWatch({ control, name: 'category' });
+  const [category, rxNames, typedRxName] = useWatch({
+    control,
+    name: ['category', 'rxNames', 'typedRxName'],
+  });
+  // Medicines are saved with any category, so they stay in view until the user removes them.
+  const hasMedicinesField = category === 'prescription' || rxNames.length > 0 || typedRxName !== '';
 
   return (
     <>
@@ -27,7 +36,16 @@ export function DocumentFields({ control }: Pick<DocumentForm, 'control'>): Reac
           label: t(`documents.categories.${value}`),
         }))}
       />
-      {category === 'prescription' && <RxNamesField control={control} />}
+      {hasMedicinesField && <RxNamesField control={control} />}
+      <TextField
+        control={control}
+        name="title"
+        label={t('documents.fields.optionalTitle')}
+        placeholder={t('documents.fields.titleExample')}
+        errorMessage={t('documents.fields.textError', { maxLength: MAX_DOCUMENT_TITLE_LENGTH })}
+        maxLength={MAX_DOCUMENT_TITLE_LENGTH}
+        returnKeyType="done"
+      />
       <DateTimeField
         control={control}
         name="date"
@@ -49,7 +67,7 @@ export function DocumentFields({ control }: Pick<DocumentForm, 'control'>): Reac
         control={control}
         name="note"
         label={t('documents.fields.optionalNote')}
-        errorMessage={t('documents.fields.noteError', { maxLength: MAX_DOCUMENT_NOTE_LENGTH })}
+        errorMessage={t('documents.fields.textError', { maxLength: MAX_DOCUMENT_NOTE_LENGTH })}
         multiline
       />
     </>

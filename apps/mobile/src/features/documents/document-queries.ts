@@ -1,12 +1,15 @@
-import type {
-  DocumentCategory,
-  DocumentDetails,
-  PatientDocument,
+import {
+  isDecodableImage,
+  type DocumentCategory,
+  type DocumentDetails,
+  type PatientDocument,
 } from '@portal/contract/documents';
+import { MINUTE_MS } from '@portal/contract/durations';
 import { routes } from '@portal/contract/route-table';
 import { useQuery } from '@tanstack/react-query';
 import { useAccountCache } from '../../api/account-cache-provider';
 import { replaceResponse, updatePageItems } from '../../api/cache-updates';
+import { buildQueryKey } from '../../api/query-keys';
 import { useApiAction } from '../../api/use-api-action';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
 import { useQueueItems, useWriteQueue } from '../../offline/write-queue-provider';
@@ -17,15 +20,36 @@ import { useSession } from '../../session/session-context';
 import type { ViewableQuery } from '../../ui/query-view';
 import { buildDownloadUrlQuery } from './download-url-query';
 import type { DocumentUpload } from './send-document';
-import { prepareUploadUris, uploadQueueHandler } from './upload-queue-handler';
+import { deleteUploadFiles, prepareUploadUris, uploadQueueHandler } from './upload-queue-handler';
 
-export function useDocuments(category: DocumentCategory | undefined): PagedQuery<PatientDocument> {
+const THUMBNAIL_RETENTION_MS = 10 * MINUTE_MS;
+
+export function useDocuments(
+  category: DocumentCategory | undefined,
+  search = '',
+): PagedQuery<PatientDocument> {
   const { id: profileId } = useSelectedProfile();
   return usePagedRouteQuery(
     routes.listDocuments,
-    { params: { profileId }, query: { category } },
-    { isPersisted: true },
+    { params: { profileId }, query: { category, search: search || undefined } },
+    search ? { gcTime: MINUTE_MS } : { isPersisted: true },
   );
+}
+
+/** Returns a data URI that exists only in the query cache, which sign-out and revocation clear. */
+export function useThumbnailUri(document: PatientDocument): string | undefined {
+  const { api } = useSession();
+  const params = { profileId: useSelectedProfile().id, documentId: document.id };
+
+  const { data } = useQuery({
+    queryKey: buildQueryKey(routes.getDocumentThumbnail, { params, fileKey: document.fileKey }),
+    queryFn: () => api.callRoute(routes.getDocumentThumbnail, { params }),
+    enabled: isDecodableImage(document) || Boolean(document.pageCount),
+    staleTime: (query) => (query.state.data ? 'static' : 0),
+    gcTime: THUMBNAIL_RETENTION_MS,
+  });
+
+  return data?.contentBase64 ? `data:image/jpeg;base64,${data.contentBase64}` : undefined;
 }
 
 export function useDocument(documentId: string): ViewableQuery<PatientDocument> {
@@ -47,20 +71,23 @@ export function useDocument(documentId: string): ViewableQuery<PatientDocument> 
   return { data: document, error, refetch };
 }
 
-/** The returned function resolves once the upload and its file are stored. The transfer continues. */
-export function useStartUpload(): (upload: DocumentUpload, sourceUri: string) => Promise<void> {
+/** The returned function resolves once the upload and its files are stored. The transfer continues. */
+export function useStartUpload(): (upload: DocumentUpload, sourceUris: string[]) => Promise<void> {
   const { localFiles } = useDependencies();
   const { storage } = useSession();
   const queue = useWriteQueue();
 
-  return async ({ id, profileId, details }, sourceUri) => {
-    const { encryptedUri } = prepareUploadUris(localFiles, { id, profileId });
-
+  return async ({ id, profileId, details }, sourceUris) => {
     try {
-      await storage.encryptFile(sourceUri, encryptedUri);
-      await queue.addItem({ id, profileId, kind: uploadQueueHandler.kind, payload: details });
+      for (const [index, sourceUri] of sourceUris.entries()) {
+        const { encryptedUri } = prepareUploadUris(localFiles, { id, profileId }, index);
+        await storage.encryptFile(sourceUri, encryptedUri);
+      }
+
+      const payload = { ...details, fileCount: sourceUris.length };
+      await queue.addItem({ id, profileId, kind: uploadQueueHandler.kind, payload });
     } catch (error) {
-      localFiles.deleteFile(encryptedUri);
+      deleteUploadFiles(localFiles, { id, profileId });
       throw error;
     }
     void queue.sendItem(id);

@@ -17,14 +17,14 @@ import { Screen } from '../../ui/screen';
 import { StatusBadge } from '../../ui/status-badge';
 import { DocumentPreview } from './document-preview';
 import { useDeleteDocument, useDocument } from './document-queries';
-import { useDocumentDescription } from './document-summary';
 import { getFileExtension } from './file-extension';
+import { useDocumentText } from './use-document-text';
 import { useFileSizeText } from './use-file-size-text';
 
 function UploadedDocumentActions({ document }: { document: PatientDocument }): ReactNode {
   const { t } = useTranslation();
   const { dialogs } = useDependencies();
-  const description = useDocumentDescription(document);
+  const { description } = useDocumentText(document);
   const deletion = useDeleteDocument(document.id, closeScreen);
 
   async function confirmDeletion(): Promise<void> {
@@ -60,27 +60,38 @@ function DocumentContent({ document }: { document: PatientDocument }): ReactNode
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { category, source, date, facility, note, rxNames, mimeType, sizeBytes } = document;
-  const sizeText = useFileSizeText(sizeBytes);
+  const { title } = useDocumentText(document);
+  const fileDetails = [
+    getFileExtension(mimeType).toUpperCase(),
+    document.pageCount && t('documents.pages.count', { count: document.pageCount }),
+    useFileSizeText(sizeBytes),
+  ];
 
   return (
     <>
       <Row isWrapping gap="sm" style={{ justifyContent: 'space-between' }}>
-        <AppText variant="heading">{t(`documents.categories.${category}`)}</AppText>
+        <AppText variant="heading">{title}</AppText>
         {source === 'facility' && <StatusBadge tone="info" label={t('documents.fromHospital')} />}
       </Row>
 
       <DocumentPreview document={document} />
 
       <Card>
+        <DetailRow
+          label={t('documents.fields.category')}
+          value={t(`documents.categories.${category}`)}
+        />
         <DetailRow label={t('documents.fields.date')} value={formatDate(date)} />
         {facility ? <DetailRow label={t('documents.fields.facility')} value={facility} /> : null}
         {rxNames.length > 0 && (
           <DetailRow label={t('documents.medicines.label')} value={rxNames.join('\n')} />
         )}
-        {note ? <DetailRow label={t('documents.fields.note')} value={note} /> : null}
+        {note && note !== title ? (
+          <DetailRow label={t('documents.fields.note')} value={note} />
+        ) : null}
         <DetailRow
           label={t('documents.file.label')}
-          value={`${getFileExtension(mimeType).toUpperCase()}, ${sizeText}`}
+          value={fileDetails.filter(Boolean).join(', ')}
         />
       </Card>
 

@@ -7,14 +7,16 @@ import { ScreenFrame } from '../../ui/screen-frame';
 import { useDocument } from './document-queries';
 import { DocumentViewer, OpenExternallyButton } from './document-viewer';
 import { useDocumentFile } from './use-document-file';
+import { useDocumentText } from './use-document-text';
 
 function FullScreenFile({ document }: { document: PatientDocument }): ReactNode {
+  const { title } = useDocumentText(document);
   const fileQuery = useDocumentFile(document);
   const uri = fileQuery.data;
 
   return (
     <ScreenFrame
-      title={document.facility || document.note}
+      title={title}
       hasPatientData
       footer={uri && <OpenExternallyButton document={document} uri={uri} />}
     >

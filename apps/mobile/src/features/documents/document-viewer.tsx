@@ -9,6 +9,7 @@ import { useDependencies } from '../../ports/portal-dependencies';
 import { useAsyncAction } from '../../react/use-async-action';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/state-views';
+import { useDocumentText } from './use-document-text';
 
 interface DownloadedFileProps {
   document: PatientDocument;
@@ -23,6 +24,7 @@ export function DocumentViewer({
 }: DownloadedFileProps & { style: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation();
   const { PdfView, ImageView } = useDependencies().documentViews;
+  const { title } = useDocumentText(document);
   const [unreadableUri, setUnreadableUri] = useState<string>();
   const FileView = document.mimeType === 'application/pdf' ? PdfView : ImageView;
 
@@ -53,7 +55,7 @@ export function DocumentViewer({
       <FileView
         key={uri}
         uri={uri}
-        accessibilityLabel={`${t(`documents.categories.${document.category}`)}, ${document.facility}`}
+        accessibilityLabel={title}
         onError={() => setUnreadableUri(uri)}
       />
     </View>

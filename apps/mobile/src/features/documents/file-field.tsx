@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { MAX_PAGE_COUNT } from '@portal/contract/documents';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -6,22 +6,22 @@ import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useErrorText } from '../../i18n/use-error-text';
 import type { FileSource } from '../../ports/file-picker';
 import { useDependencies } from '../../ports/portal-dependencies';
-import { Button, IconButton } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { FieldFrame, type FieldFrameProps } from '../../ui/forms/field-frame';
-import { IconTile, type IconComponent } from '../../ui/icon';
+import type { IconComponent } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { LoadingState } from '../../ui/state-views';
-import { RADIUS } from '../../ui/theme';
-import { UnreadableImageError } from './prepare-picked-file';
-import type { FileSelection, SelectedFile } from './use-file-selection';
-import { useFileSizeText } from './use-file-size-text';
+import { PageLimitError, SkippedFilesError, UnreadableImageError } from './prepare-picked-file';
+import { SelectedFileRow } from './selected-file-row';
+import type { FileSelection } from './use-file-selection';
 
 const ALL_SOURCES: FileSource[] = ['camera', 'gallery', 'files'];
+const PAGE_SOURCES = ['camera', 'gallery'] as const;
 
 const ICON_BY_SOURCE: Record<FileSource, IconComponent> = {
   camera: Camera,
@@ -35,29 +35,36 @@ interface FileFieldProps extends FieldFrameProps {
   sources?: FileSource[];
 }
 
-function SelectedFileRow({
-  file,
-  onRemove,
-}: {
-  file: SelectedFile;
-  onRemove: () => void;
-}): ReactNode {
+function useSelectionErrorText(error: unknown): string {
   const { t } = useTranslation();
-  const sizeText = useFileSizeText(file.sizeBytes);
-  const thumbnail =
-    file.mimeType === 'application/pdf' ? (
-      <IconTile icon={FileText} />
-    ) : (
-      <Image source={{ uri: file.uri }} cachePolicy="none" style={styles.thumbnail} />
-    );
+  const reason = error instanceof SkippedFilesError ? error.reason : error;
+
+  let reasonText = useErrorText(reason);
+  if (reason instanceof UnreadableImageError) reasonText = t('documents.file.unreadableImage');
+  if (reason instanceof PageLimitError)
+    reasonText = t('documents.pages.limit', { maxCount: MAX_PAGE_COUNT });
+
+  if (!(error instanceof SkippedFilesError)) return reasonText;
+  return `${t('documents.pages.skipped', { count: error.skippedCount })} ${reasonText}`;
+}
+
+function AddPageButtons({ selection }: Pick<FileFieldProps, 'selection'>): ReactNode {
+  const { t } = useTranslation();
 
   return (
-    <ListRow
-      title={file.name ?? t('documents.file.photo')}
-      subtitle={sizeText}
-      leading={thumbnail}
-      trailing={<IconButton icon={X} label={t('documents.file.remove')} onPress={onRemove} />}
-    />
+    <Row isWrapping gap="sm">
+      {PAGE_SOURCES.map((source) => (
+        <Button
+          key={source}
+          isCompact
+          variant="secondary"
+          icon={ICON_BY_SOURCE[source]}
+          label={t(`documents.pages.sources.${source}`)}
+          style={{ flexGrow: 1 }}
+          onPress={() => selection.pickFiles(source)}
+        />
+      ))}
+    </Row>
   );
 }
 
@@ -70,30 +77,29 @@ export function FileField({
 }: FileFieldProps): ReactNode {
   const { t } = useTranslation();
   const { externalApps } = useDependencies();
-  const { file, isPending } = selection;
-
-  const apiErrorText = useErrorText(selection.error);
-  const selectionErrorText =
-    selection.error instanceof UnreadableImageError
-      ? t('documents.file.unreadableImage')
-      : apiErrorText;
+  const { files, remainingCount, isPending } = selection;
+  const selectionErrorText = useSelectionErrorText(selection.error);
+  const canPick = !isPending && remainingCount > 0;
 
   return (
     <FieldFrame {...frameProps} error={selection.error ? selectionErrorText : error}>
       <ListGroup>
-        {file && <SelectedFileRow file={file} onRemove={selection.clearFile} />}
-        {!file && isPending && <LoadingState />}
-        {!file &&
-          !isPending &&
+        {files.map((file) => (
+          <SelectedFileRow key={file.uri} file={file} selection={selection} />
+        ))}
+        {isPending && <LoadingState rowCount={files.length > 0 ? 1 : sources.length} />}
+        {canPick &&
+          files.length === 0 &&
           sources.map((source) => (
             <ListRow
               key={source}
               icon={ICON_BY_SOURCE[source]}
-              title={t(`documents.file.sources.${source}`)}
-              onPress={() => selection.pickFile(source)}
+              title={t(`documents.file.sources.${source}`, { count: remainingCount })}
+              onPress={() => selection.pickFiles(source)}
             />
           ))}
       </ListGroup>
+      {canPick && files.length > 0 && <AddPageButtons selection={selection} />}
 
       {selection.isCameraDenied && (
         <Notice tone="warning" message={t('documents.file.cameraDenied')}>
@@ -107,7 +113,3 @@ export function FileField({
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: 64, height: 80, borderRadius: RADIUS.control },
-});

@@ -16,12 +16,12 @@ export interface DocumentUpload {
 
 export function sendDocument(
   api: SessionClient,
-  { id, profileId, details, fileUri }: DocumentUpload & { fileUri: string },
+  { id, profileId, details, fileUris }: DocumentUpload & { fileUris: string[] },
   controls: Partial<TransferControls>,
 ): Promise<PatientDocument> {
   return api.uploadFile(
     routes.uploadDocument,
     { params: { profileId } },
-    { fields: buildUploadFields(id, details), fileUri, ...controls },
+    { fields: buildUploadFields(id, details), fileUris, ...controls },
   );
 }

@@ -1,47 +1,77 @@
-import type { DocumentDetails } from '@portal/contract/documents';
+import { MAX_PAGE_COUNT, type DocumentDetails } from '@portal/contract/documents';
 import { routes } from '@portal/contract/route-table';
 import { replaceResponse } from '../../api/cache-updates';
 import type { QueueHandler, QueueItem } from '../../offline/queue-item';
 import type { LocalFiles } from '../../ports/local-files';
 import { sendDocument } from './send-document';
 
-export type QueuedUpload = QueueItem<DocumentDetails>;
+/** An upload without `fileCount` has one file. */
+type UploadPayload = DocumentDetails & { fileCount?: number };
+
+export type QueuedUpload = QueueItem<UploadPayload>;
+
+type UploadKey = Pick<QueuedUpload, 'id' | 'profileId'>;
 
 /** The native upload reads a file, so a decrypted copy exists for the duration of a transfer. */
+interface UploadUris {
+  encryptedUri: string;
+  decryptedUri: string;
+}
+
 export function prepareUploadUris(
   localFiles: LocalFiles,
-  { id: fileName, profileId }: Pick<QueuedUpload, 'id' | 'profileId'>,
-): { encryptedUri: string; decryptedUri: string } {
+  { id, profileId }: UploadKey,
+  fileIndex: number,
+): UploadUris {
+  const fileName = fileIndex === 0 ? id : `${id}-${fileIndex}`;
+
   return {
     encryptedUri: localFiles.prepareFileUri({ area: 'queue', profileId, fileName }),
     decryptedUri: localFiles.prepareFileUri({ area: 'uploads', profileId, fileName }),
   };
 }
 
-export const uploadQueueHandler: QueueHandler<DocumentDetails> = {
+function listUploadUris(localFiles: LocalFiles, key: UploadKey, fileCount = 1): UploadUris[] {
+  return Array.from({ length: fileCount }, (_value, index) =>
+    prepareUploadUris(localFiles, key, index),
+  );
+}
+
+export function hasUploadFiles(localFiles: LocalFiles, upload: QueuedUpload): boolean {
+  const uris = listUploadUris(localFiles, upload, upload.payload.fileCount);
+  return uris.every(({ encryptedUri }) => localFiles.hasFile(encryptedUri));
+}
+
+/** Tries every file index, because the `fileCount` of an unreadable item is unknown. */
+export function deleteUploadFiles(localFiles: LocalFiles, key: UploadKey): void {
+  for (const { encryptedUri, decryptedUri } of listUploadUris(localFiles, key, MAX_PAGE_COUNT)) {
+    localFiles.deleteFile(encryptedUri);
+    localFiles.deleteFile(decryptedUri);
+  }
+}
+
+export const uploadQueueHandler: QueueHandler<UploadPayload> = {
   kind: 'upload',
   topic: 'documents',
   // A transfer can be 20 MB of mobile data, so only the user repeats it.
   isSentAutomatically: false,
 
-  sendItem: async ({ api, storage, localFiles }, { id, profileId, payload: details }, controls) => {
-    const { encryptedUri, decryptedUri } = prepareUploadUris(localFiles, { id, profileId });
+  sendItem: async ({ api, storage, localFiles }, { id, profileId, payload }, controls) => {
+    const { fileCount, ...details } = payload;
+    const uris = listUploadUris(localFiles, { id, profileId }, fileCount);
+    const fileUris = uris.map(({ decryptedUri }) => decryptedUri);
 
     try {
-      await storage.decryptFile(encryptedUri, decryptedUri);
-      const upload = { id, profileId, details, fileUri: decryptedUri };
-      const document = await sendDocument(api, upload, controls);
+      for (const { encryptedUri, decryptedUri } of uris)
+        await storage.decryptFile(encryptedUri, decryptedUri);
+      const document = await sendDocument(api, { id, profileId, details, fileUris }, controls);
 
       const params = { profileId, documentId: id };
       return [replaceResponse(routes.getDocument, { params }, document)];
     } finally {
-      localFiles.deleteFile(decryptedUri);
+      for (const uri of fileUris) localFiles.deleteFile(uri);
     }
   },
 
-  deleteFiles: ({ localFiles }, key) => {
-    const { encryptedUri, decryptedUri } = prepareUploadUris(localFiles, key);
-    localFiles.deleteFile(encryptedUri);
-    localFiles.deleteFile(decryptedUri);
-  },
+  deleteFiles: ({ localFiles }, key) => deleteUploadFiles(localFiles, key),
 };

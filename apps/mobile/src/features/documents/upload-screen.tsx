@@ -1,4 +1,8 @@
-import { documentCategorySchema, type DocumentDetails } from '@portal/contract/documents';
+import {
+  documentCategorySchema,
+  MAX_PAGE_COUNT,
+  type DocumentDetails,
+} from '@portal/contract/documents';
 import { ApiError } from '@portal/contract/errors';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -6,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { returnToTab } from '../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { useConnection } from '../../offline/connection-provider';
+import { useQueueItems, useWriteQueue } from '../../offline/write-queue-provider';
 import { useAsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
 import { Button } from '../../ui/button';
@@ -15,6 +20,7 @@ import { DocumentFields } from './document-fields';
 import { useStartUpload } from './document-queries';
 import { FileField } from './file-field';
 import { VISIBLE_SUGGESTIONS_HEIGHT } from './rx-names-field';
+import { uploadQueueHandler } from './upload-queue-handler';
 import { useDocumentForm } from './use-document-form';
 import { useFileSelection } from './use-file-selection';
 import { usePhoneDate } from './use-phone-date';
@@ -24,13 +30,19 @@ export function UploadScreen(): ReactNode {
   const { isOnline } = useConnection();
   const { id: profileId } = useSelectedProfile();
   const startUpload = useStartUpload();
-  const selection = useFileSelection();
-  const { file } = selection;
+  const selection = useFileSelection(MAX_PAGE_COUNT);
+  const { file, files } = selection;
 
-  const { category } = useLocalSearchParams();
+  const { category, replacedUploadId } = useLocalSearchParams();
+  const queue = useWriteQueue();
+  const replacedUpload = useQueueItems(uploadQueueHandler).find(
+    (upload) => upload.id === replacedUploadId && upload.profileId === profileId,
+  );
+
   const form = useDocumentForm({
     category: documentCategorySchema.safeParse(category).data,
     date: usePhoneDate(),
+    ...replacedUpload?.payload,
   });
   const { isDirty, isSubmitted, errors } = form.formState;
   const { allowLeaving } = useDiscardConfirmation(isDirty || file !== null);
@@ -40,7 +52,10 @@ export function UploadScreen(): ReactNode {
     if (!file) return;
     if (!isOnline) throw new ApiError('network_unavailable', 'An upload cannot start offline');
 
-    await startUpload({ id: file.documentId, profileId, details }, file.uri);
+    const sourceUris = files.map(({ uri }) => uri);
+    await startUpload({ id: file.documentId, profileId, details }, sourceUris);
+    if (replacedUpload) await queue.discardItem(replacedUpload);
+
     allowLeaving();
     returnToTab('/records');
   });
@@ -69,7 +84,7 @@ export function UploadScreen(): ReactNode {
       <FileField
         selection={selection}
         label={t('documents.file.label')}
-        hint={t('documents.file.hint')}
+        hint={t('documents.file.hint', { maxCount: MAX_PAGE_COUNT })}
         error={isFileMissing ? t('documents.file.required') : undefined}
       />
       <DocumentFields control={form.control} />

@@ -19,14 +19,9 @@ export function appendRxName(rxNames: string[], text: string): string[] {
   return [...new Set([...rxNames, normalizeDrugName(getDrugNameIndex(), text)])];
 }
 
-/** Keeps a name that was typed but not added. Only a prescription has drug names. */
-function convertToDetails({
-  typedRxName,
-  rxNames,
-  ...details
-}: DocumentFormValues): DocumentDetails {
-  const isPrescription = details.category === 'prescription';
-  return { ...details, rxNames: isPrescription ? appendRxName(rxNames, typedRxName) : [] };
+/** Keeps a name that was typed but not added. */
+function convertToDetails({ typedRxName, ...details }: DocumentFormValues): DocumentDetails {
+  return { ...details, rxNames: appendRxName(details.rxNames, typedRxName) };
 }
 
 const formSchema = formValuesSchema.transform(convertToDetails).pipe(documentDetailsSchema);

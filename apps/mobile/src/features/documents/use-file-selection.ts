@@ -3,7 +3,7 @@ import type { FileSource, PickedFile, PickResult } from '../../ports/file-picker
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useAsyncAction } from '../../react/use-async-action';
 import { useSession } from '../../session/session-context';
-import { preparePickedFile } from './prepare-picked-file';
+import { preparePickedFiles } from './prepare-picked-file';
 
 export interface SelectedFile extends PickedFile {
   /** New for each picked file. */
@@ -11,48 +11,85 @@ export interface SelectedFile extends PickedFile {
 }
 
 export interface FileSelection {
-  /** Checked, compressed and ready to upload. */
+  /** One PDF, or images in page order. Each is checked, compressed and ready to upload. */
+  files: SelectedFile[];
+  /** The first of `files`. */
   file: SelectedFile | null;
+  /** How many more files can be picked. */
+  remainingCount: number;
   isPending: boolean;
   isCameraDenied: boolean;
   error: unknown;
-  pickFile: (source: FileSource) => void;
-  clearFile: () => void;
+  pickFiles: (source: FileSource) => void;
+  moveFile: (file: SelectedFile, newIndex: number) => void;
+  removeFile: (file: SelectedFile) => void;
+  clearFiles: () => void;
 }
 
-/** The selected file is temporary: it is deleted when it is replaced or the caller unmounts. */
-export function useFileSelection(): FileSelection {
+/** A selected file is temporary: it is deleted when it is removed or the caller unmounts. */
+export function useFileSelection(maxFileCount = 1): FileSelection {
   const dependencies = useDependencies();
   const { filePicker, localFiles, cryptography } = dependencies;
   const { lockExemptions } = useSession();
-  const [file, setFile] = useState<SelectedFile | null>(null);
+  const [files, setFiles] = useState<SelectedFile[]>([]);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const remainingCount = files[0]?.mimeType === 'application/pdf' ? 0 : maxFileCount - files.length;
 
   const { start, isPending, error } = useAsyncAction(
     async (getResult: () => Promise<PickResult>) => {
       const result = await getResult();
       setIsCameraDenied(result === 'permissionDenied');
-      if (result === 'cancelled' || result === 'permissionDenied') return;
+      if (result === 'permissionDenied') return;
 
-      const preparedFile = await preparePickedFile(dependencies, result);
-      setFile({ ...preparedFile, documentId: cryptography.createUuid() });
+      const { preparedFiles, skipError } = await preparePickedFiles(
+        dependencies,
+        result,
+        files,
+        maxFileCount,
+      );
+      const addedFiles = preparedFiles.map((file) => ({
+        ...file,
+        documentId: cryptography.createUuid(),
+      }));
+      setFiles((currentFiles) => [...currentFiles, ...addedFiles]);
+      if (skipError) throw skipError;
     },
   );
 
-  const recoverPickedFile = useEffectEvent(() => start(filePicker.recoverPickedFile));
-  useEffect(() => recoverPickedFile(), []);
+  function moveFile(file: SelectedFile, newIndex: number): void {
+    setFiles((currentFiles) => {
+      const otherFiles = currentFiles.filter((otherFile) => otherFile !== file);
+      return [...otherFiles.slice(0, newIndex), file, ...otherFiles.slice(newIndex)];
+    });
+  }
 
+  function removeFile(file: SelectedFile): void {
+    setFiles((currentFiles) => currentFiles.filter((otherFile) => otherFile !== file));
+    localFiles.deleteFile(file.uri);
+  }
+
+  function clearFiles(): void {
+    files.forEach(removeFile);
+  }
+
+  const recoverPickedFiles = useEffectEvent(() => start(filePicker.recoverPickedFiles));
+  const clearLatestFiles = useEffectEvent(clearFiles);
   useEffect(() => {
-    if (!file) return;
-    return () => localFiles.deleteFile(file.uri);
-  }, [file, localFiles]);
+    recoverPickedFiles();
+    return () => clearLatestFiles();
+  }, []);
 
   return {
-    file,
+    files,
+    file: files[0] ?? null,
+    remainingCount,
     isPending,
     isCameraDenied,
     error,
-    pickFile: (source) => start(() => lockExemptions.runExempt(() => filePicker.pickFile(source))),
-    clearFile: () => setFile(null),
+    pickFiles: (source) =>
+      start(() => lockExemptions.runExempt(() => filePicker.pickFiles(source, remainingCount))),
+    moveFile,
+    removeFile,
+    clearFiles,
   };
 }

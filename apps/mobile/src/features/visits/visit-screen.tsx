@@ -1,3 +1,4 @@
+import { getDocumentTitle } from '@portal/contract/documents';
 import type { Visit } from '@portal/contract/visits';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -35,12 +36,12 @@ function VisitDetails({ visit }: { visit: Visit }): ReactNode {
       {documents.length > 0 && (
         <Section title={t('visits.documents')}>
           <ListGroup>
-            {documents.map(({ id, category, date, note }) => (
+            {documents.map(({ id, category, date, ...details }) => (
               <ListRow
                 key={id}
                 {...RECORD_APPEARANCE.document}
-                title={t(`documents.categories.${category}`)}
-                subtitle={note ? `${note}\n${formatDate(date)}` : formatDate(date)}
+                title={getDocumentTitle(details, t(`documents.categories.${category}`))}
+                subtitle={formatDate(date)}
                 onPress={() => openScreen(`/records/${id}`)}
               />
             ))}

@@ -4,6 +4,9 @@ export const documentsMessages = defineMessages({
   en: {
     title: 'Records',
     detailTitle: 'Document',
+    search: 'Search documents',
+    noMatchTitle: 'No documents found',
+    noMatchMessage: 'Try a word from the title, facility, note or medicines.',
     allCategories: 'All',
     categories: {
       lab: 'Lab',
@@ -18,15 +21,36 @@ export const documentsMessages = defineMessages({
     emptyMessage: 'Upload results, reports and prescriptions from other medical centres.',
     file: {
       label: 'File',
-      hint: 'PDF, JPEG, PNG or HEIC, up to 20 MB',
+      hint: 'A PDF or up to {{maxCount}} photos, 20 MB in all',
       required: 'Take a photo or choose a file.',
-      sources: { camera: 'Take a photo', gallery: 'Choose a photo', files: 'Choose a file' },
+      sources: {
+        camera: 'Take a photo',
+        gallery_one: 'Choose a photo',
+        gallery_other: 'Choose photos',
+        files: 'Choose a file',
+      },
       photo: 'Photo',
+      enlarge: 'Enlarge: {{title}}',
       remove: 'Remove file',
       unreadableImage: 'This phone could not read that image. Take a photo or choose another file.',
       cameraDenied: 'To photograph a document, allow this app to use the camera in Settings.',
     },
+    pages: {
+      title: 'Page {{pageNumber}}',
+      count_one: '{{count}} page',
+      count_other: '{{count}} pages',
+      sources: { camera: 'Next page', gallery: 'Add photos' },
+      moveUp: 'Move page {{pageNumber}} up',
+      moveDown: 'Move page {{pageNumber}} down',
+      remove: 'Remove page {{pageNumber}}',
+      skipped_one: '{{count}} photo was not added.',
+      skipped_other: '{{count}} photos were not added.',
+      limit:
+        'A document holds up to {{maxCount}} pages and 20 MB. Upload the rest as a second document.',
+    },
     fields: {
+      optionalTitle: 'Title (optional)',
+      titleExample: 'For example, Discharge report',
       category: 'Category',
       categoryError: 'Choose a category.',
       date: 'Date of the document',
@@ -35,7 +59,7 @@ export const documentsMessages = defineMessages({
       facilityError: 'Enter the hospital, clinic or laboratory that issued it.',
       note: 'Note',
       optionalNote: 'Note (optional)',
-      noteError: 'Use plain text of up to {{maxLength}} characters.',
+      textError: 'Use plain text of up to {{maxLength}} characters.',
       incomplete: 'Some details are missing. Check the marked fields.',
     },
     medicines: {
@@ -54,12 +78,12 @@ export const documentsMessages = defineMessages({
       sending: 'Uploading',
       failed: 'Not uploaded',
       interrupted: 'The upload was interrupted. The document is still on this phone.',
-      fileMissing:
-        'The phone removed the file to free up space. Discard this upload and add the document again.',
+      fileMissing: 'The phone removed the file to free up space. Choose it again.',
       unreadable_one:
         '{{count}} unfinished upload could not be read from this phone. If the document is not listed, upload it again.',
       unreadable_other:
         '{{count}} unfinished uploads could not be read from this phone. If the documents are not listed, upload them again.',
+      chooseAnotherFile: 'Choose another file',
       discard: 'Discard',
       discardQuestion: 'Discard this upload?',
       keep: 'Keep',
@@ -79,6 +103,9 @@ export const documentsMessages = defineMessages({
   tr: {
     title: 'Belgeler',
     detailTitle: 'Belge',
+    search: 'Belgelerde ara',
+    noMatchTitle: 'Belge bulunamadı',
+    noMatchMessage: 'Başlıkta, kuruluş adında, notta veya ilaçlarda geçen bir sözcüğü deneyin.',
     allCategories: 'Tümü',
     categories: {
       lab: 'Tahlil',
@@ -93,15 +120,36 @@ export const documentsMessages = defineMessages({
     emptyMessage: 'Başka sağlık kuruluşlarından aldığınız sonuç, rapor ve reçeteleri yükleyin.',
     file: {
       label: 'Dosya',
-      hint: 'PDF, JPEG, PNG veya HEIC, en fazla 20 MB',
+      hint: 'Bir PDF veya en fazla {{maxCount}} fotoğraf, toplam 20 MB',
       required: 'Fotoğraf çekin veya dosya seçin.',
-      sources: { camera: 'Fotoğraf çek', gallery: 'Galeriden seç', files: 'Dosya seç' },
+      sources: {
+        camera: 'Fotoğraf çek',
+        gallery_one: 'Galeriden seç',
+        gallery_other: 'Galeriden seç',
+        files: 'Dosya seç',
+      },
       photo: 'Fotoğraf',
+      enlarge: 'Büyüt: {{title}}',
       remove: 'Dosyayı kaldır',
       unreadableImage: 'Bu görsel telefonda açılamadı. Fotoğraf çekin veya başka bir dosya seçin.',
       cameraDenied: "Belgenin fotoğrafını çekmek için Ayarlar'dan kamera izni verin.",
     },
+    pages: {
+      title: 'Sayfa {{pageNumber}}',
+      count_one: '{{count}} sayfa',
+      count_other: '{{count}} sayfa',
+      sources: { camera: 'Sonraki sayfa', gallery: 'Fotoğraf ekle' },
+      moveUp: '{{pageNumber}}. sayfayı yukarı taşı',
+      moveDown: '{{pageNumber}}. sayfayı aşağı taşı',
+      remove: '{{pageNumber}}. sayfayı kaldır',
+      skipped_one: '{{count}} fotoğraf eklenmedi.',
+      skipped_other: '{{count}} fotoğraf eklenmedi.',
+      limit:
+        'Bir belge en fazla {{maxCount}} sayfa ve 20 MB olabilir. Kalanını ikinci bir belge olarak yükleyin.',
+    },
     fields: {
+      optionalTitle: 'Başlık (isteğe bağlı)',
+      titleExample: 'Örneğin, Taburcu raporu',
       category: 'Kategori',
       categoryError: 'Bir kategori seçin.',
       date: 'Belge tarihi',
@@ -110,7 +158,7 @@ export const documentsMessages = defineMessages({
       facilityError: 'Belgeyi veren hastane, klinik veya laboratuvarı yazın.',
       note: 'Not',
       optionalNote: 'Not (isteğe bağlı)',
-      noteError: 'En fazla {{maxLength}} karakterlik düz metin yazın.',
+      textError: 'En fazla {{maxLength}} karakterlik düz metin yazın.',
       incomplete: 'Bazı bilgiler eksik. İşaretli alanları kontrol edin.',
     },
     medicines: {
@@ -129,12 +177,12 @@ export const documentsMessages = defineMessages({
       sending: 'Yükleniyor',
       failed: 'Yüklenemedi',
       interrupted: 'Yükleme yarıda kaldı. Belge hâlâ bu telefonda duruyor.',
-      fileMissing:
-        'Telefon yer açmak için dosyayı sildi. Bu yüklemeyi kaldırıp belgeyi yeniden ekleyin.',
+      fileMissing: 'Telefon yer açmak için dosyayı sildi. Dosyayı yeniden seçin.',
       unreadable_one:
         'Tamamlanmamış {{count}} yükleme bu telefondan okunamadı. Belge listede yoksa yeniden yükleyin.',
       unreadable_other:
         'Tamamlanmamış {{count}} yükleme bu telefondan okunamadı. Belgeler listede yoksa yeniden yükleyin.',
+      chooseAnotherFile: 'Başka dosya seç',
       discard: 'Kaldır',
       discardQuestion: 'Bu yükleme kaldırılsın mı?',
       keep: 'Kalsın',

@@ -44,7 +44,8 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     document_read_only: 'Documents from the hospital cannot be changed or deleted.',
     document_in_use: 'This document belongs to an open home care request.',
     file_too_large: 'That file is larger than 20 MB. Choose a smaller file.',
-    unsupported_file_type: 'Choose a PDF, JPEG, PNG or HEIC file.',
+    unsupported_file_type:
+      'That type of file is not supported. Choose a PDF, JPEG, PNG or HEIC file.',
     storage_unavailable: 'The file could not be saved. Try again later.',
     invalid_preferred_date: 'Choose a date from 1 to 30 days ahead.',
     catalogue_item_unavailable: 'One of the items is no longer offered. Go back and choose again.',
@@ -95,7 +96,7 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     document_read_only: 'Hastaneden gelen belgeler değiştirilemez ve silinemez.',
     document_in_use: 'Bu belge devam eden bir evde bakım talebine ait.',
     file_too_large: "Dosya 20 MB'tan büyük. Daha küçük bir dosya seçin.",
-    unsupported_file_type: 'PDF, JPEG, PNG veya HEIC dosyası seçin.',
+    unsupported_file_type: 'Bu dosya türü desteklenmiyor. PDF, JPEG, PNG veya HEIC dosyası seçin.',
     storage_unavailable: 'Dosya kaydedilemedi. Daha sonra tekrar deneyin.',
     invalid_preferred_date: '1 ile 30 gün sonrası için bir tarih seçin.',
     catalogue_item_unavailable: 'Seçtiklerinizden biri artık sunulmuyor. Geri dönüp yeniden seçin.',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 export function createFakeFilePicker({ files }) {
-  const pickFile = jest.fn(async () => 'cancelled');
+  const pickFiles = jest.fn(async () => []);
 
   function createPickedFile({ content, name = 'report.pdf', mimeType = 'application/pdf' }) {
     const uri = `file:///picker/${randomUUID()}`;
@@ -11,10 +11,12 @@ export function createFakeFilePicker({ files }) {
   }
 
   return {
-    pickFile,
-    recoverPickedFile: jest.fn(async () => 'cancelled'),
+    pickFiles,
+    recoverPickedFiles: jest.fn(async () => []),
     createPickedFile,
-    /** Makes the next `pickFile` call return `{content, name?, mimeType?}`. */
-    setNextFile: (file) => pickFile.mockImplementationOnce(async () => createPickedFile(file)),
+    /** Makes the next `pickFiles` call return `{content, name?, mimeType?}`. */
+    setNextFile: (file) => pickFiles.mockImplementationOnce(async () => [createPickedFile(file)]),
+    setNextFiles: (nextFiles) =>
+      pickFiles.mockImplementationOnce(async () => nextFiles.map(createPickedFile)),
   };
 }

@@ -1,11 +1,11 @@
 import { createPng } from '@portal/test-support/png';
 
-/** Every image becomes the result of `createPng`. */
+/** A PNG is copied, and any other image becomes the result of `createPng`. */
 export function createFakeImageCompressor({ files }) {
   return {
     compressImage: jest.fn(async (image) => {
       const uri = `${image.uri}-compressed`;
-      const content = createPng();
+      const content = image.mimeType === 'image/png' ? files.get(image.uri) : createPng();
       files.set(uri, content);
 
       return { uri, name: image.name, mimeType: 'image/png', sizeBytes: content.length };

@@ -1,8 +1,12 @@
-import type { DocumentDetails, DocumentQuery, PatientDocument } from '@portal/contract/documents';
+import {
+  buildDocumentSearchText,
+  type DocumentDetails,
+  type DocumentQuery,
+  type PatientDocument,
+} from '@portal/contract/documents';
 import { calendarDateSchema, idSchema, instantSchema } from '@portal/contract/fields';
 import { FINAL_HOME_CARE_STATUSES } from '@portal/contract/home-care-status';
 import type { Page } from '@portal/contract/pagination';
-import { normalizeSearchText } from '@portal/contract/search-text';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
@@ -21,15 +25,6 @@ const sortKeySchema = z.tuple([calendarDateSchema, instantSchema, idSchema]);
 
 type DocumentSelection = SelectQueryBuilder<DB, 'documents', PatientDocument>;
 
-export function buildDocumentSearchText({
-  title,
-  facility,
-  note,
-  rxNames,
-}: DocumentDetails): string {
-  return normalizeSearchText([title, facility, note, ...rxNames].join(' '));
-}
-
 /** Not limited to a profile: the caller must add that condition. */
 export function selectDocuments(database: Database): DocumentSelection {
   return database.selectFrom('documents').select([
@@ -43,6 +38,7 @@ export function selectDocuments(database: Database): DocumentSelection {
     'documents.fileKey',
     'documents.mimeType',
     'documents.sizeBytes',
+    'documents.pageCount',
     'documents.visitId',
     'documents.createdAt',
     sql<PatientDocument['source']>`

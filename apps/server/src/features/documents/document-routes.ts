@@ -6,6 +6,7 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 import { deleteDocument, updateDocument } from './change-document.ts';
 import { createDocument } from './create-document.ts';
 import { getDocument, listDocuments } from './document-repository.ts';
+import { getThumbnail } from './get-thumbnail.ts';
 import { publishFacilityDocuments } from './publish-facility-documents.ts';
 import { receiveUpload } from './receive-upload.ts';
 import { retractFacilityDocuments } from './retract-facility-documents.ts';
@@ -42,6 +43,13 @@ export function registerDocumentRoutes(router: Router, dependencies: ServerDepen
       profileId: profile.id,
       sessionId: session.id,
     });
+  });
+
+  router.addRoute(routes.getDocumentThumbnail, async ({ profile, params }) => {
+    const document = await getDocument(database, profile, params.documentId);
+    const thumbnail = await getThumbnail(dependencies, document);
+
+    return { contentBase64: thumbnail?.toString('base64') ?? null };
   });
 
   router.addRoute(routes.downloadDocumentFile, async ({ profile, query, reply }) => {

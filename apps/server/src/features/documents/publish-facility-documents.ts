@@ -1,5 +1,9 @@
 import { hash, randomUUID } from 'node:crypto';
-import { documentMimeTypeSchema, type FacilityDocumentImport } from '@portal/contract/documents';
+import {
+  buildDocumentSearchText,
+  documentMimeTypeSchema,
+  type FacilityDocumentImport,
+} from '@portal/contract/documents';
 import { ApiError, isTransientError, type InputError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import type { Transaction } from '../../database/database.ts';
@@ -13,7 +17,6 @@ import { notifyOfResult } from '../../notifications/create-notification.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { listStoredDocuments } from './document-import-repository.ts';
-import { buildDocumentSearchText } from './document-repository.ts';
 import {
   findDocumentByCode,
   findPatientVisitId,
@@ -91,6 +94,7 @@ async function buildRevision(
     fileKey: file.fileKey,
     mimeType: file.mimeType,
     sizeBytes: file.sizeBytes,
+    pageCount: null,
     contentHash: file.contentHash,
   };
   return { document, previousDocument };

@@ -1,21 +1,32 @@
 import type { Multipart } from '@fastify/multipart';
 import {
+  assertAcceptedFileSize,
   MAX_FILE_BYTES,
+  MAX_PAGE_COUNT,
+  sumFileSizes,
   uploadFieldsSchema,
   type DocumentDetails,
 } from '@portal/contract/documents';
 import { ApiError } from '@portal/contract/errors';
 import type { FastifyRequest } from 'fastify';
+import { createThumbnail } from '../../files/convert-images.ts';
 import { storeFile, type FileDependencies, type StoredFile } from '../../files/stored-files.ts';
+import { joinPages } from './join-pages.ts';
 
 const MULTIPART_LIMITS = {
   // The parser truncates a file at this size. The extra byte makes storeFile refuse such a file.
   fileSize: MAX_FILE_BYTES + 1,
   fieldSize: 64 * 1024,
-  parts: 20,
+  parts: 20 + MAX_PAGE_COUNT,
 };
 
-export type ReceivedUpload = DocumentDetails & StoredFile & { id: string };
+interface UploadedFile extends StoredFile {
+  /** Null, like `thumbnail`, unless the file was joined from several images. */
+  pageCount: number | null;
+  thumbnail: Buffer | null;
+}
+
+export type ReceivedUpload = DocumentDetails & UploadedFile & { id: string };
 
 /** Reports a malformed or interrupted body as the client's error, unlike a failed disk write. */
 async function* readBodyStream<Item>(stream: AsyncIterable<Item>): AsyncIterable<Item> {
@@ -38,6 +49,26 @@ function parseFields(fields: Map<string, string>): DocumentDetails & { id: strin
   throw new ApiError('invalid_request', `Missing or invalid fields: ${fieldNames}`, errors);
 }
 
+async function deleteFiles({ fileStorage }: FileDependencies, files: StoredFile[]): Promise<void> {
+  for (const { fileKey } of files) await fileStorage.deleteFile(fileKey);
+}
+
+/** Keeps a single file unchanged, and replaces several files with one PDF. */
+async function combineFiles(
+  dependencies: FileDependencies,
+  files: StoredFile[],
+): Promise<UploadedFile> {
+  const [firstFile] = files;
+  if (!firstFile) throw new ApiError('invalid_request', 'The body has no file part');
+  if (files.length === 1) return { ...firstFile, pageCount: null, thumbnail: null };
+
+  const pdf = await joinPages(dependencies, files);
+  const thumbnail = await createThumbnail(dependencies, firstFile.fileKey);
+  await deleteFiles(dependencies, files);
+
+  return { ...pdf, pageCount: files.length, thumbnail };
+}
+
 /** Stores the file of a multipart request, whose parts can be in any order. An error leaves no file. */
 export async function receiveUpload(
   dependencies: FileDependencies,
@@ -48,14 +79,17 @@ export async function receiveUpload(
   }
 
   const fields = new Map<string, string>();
-  let file: StoredFile | undefined;
+  const files: StoredFile[] = [];
 
   try {
     const parts = readBodyStream<Multipart>(request.parts({ limits: MULTIPART_LIMITS }));
     for await (const part of parts) {
       if (part.type === 'file') {
-        if (file) throw new ApiError('invalid_request', 'The body has more than one file part');
-        file = await storeFile(dependencies, readBodyStream<Buffer>(part.file));
+        if (files.length === MAX_PAGE_COUNT) {
+          throw new ApiError('invalid_request', `The body has more than ${MAX_PAGE_COUNT} files`);
+        }
+        files.push(await storeFile(dependencies, readBodyStream<Buffer>(part.file)));
+        assertAcceptedFileSize(sumFileSizes(files));
       } else if (part.valueTruncated || fields.has(part.fieldname)) {
         throw new ApiError('invalid_request', `Field ${part.fieldname} is too long or repeated`);
       } else if (typeof part.value !== 'string') {
@@ -65,13 +99,12 @@ export async function receiveUpload(
         fields.set(part.fieldname, part.value.replaceAll('\r\n', '\n'));
       }
     }
-    if (!file) throw new ApiError('invalid_request', 'The body has no file part');
 
-    return { ...parseFields(fields), ...file };
+    return { ...parseFields(fields), ...(await combineFiles(dependencies, files)) };
   } catch (error) {
     // A phone reads the response only after it has sent the whole body, so discard the remainder.
     request.raw.unpipe().resume();
-    if (file) await dependencies.fileStorage.deleteFile(file.fileKey);
+    await deleteFiles(dependencies, files);
     throw error;
   }
 }

@@ -1,4 +1,8 @@
-import { documentMimeTypeSchema, type DocumentCategory } from '@portal/contract/documents';
+import {
+  buildDocumentSearchText,
+  documentMimeTypeSchema,
+  type DocumentCategory,
+} from '@portal/contract/documents';
 import { ApiError, isTransientError } from '@portal/contract/errors';
 import type { ReportCategory } from '@portal/contract/lab-results';
 import type { Insertable } from 'kysely';
@@ -6,7 +10,7 @@ import type { Transaction } from '../../database/database.ts';
 import type { Documents } from '../../database/tables.generated.ts';
 import { storeFile, type FileDependencies, type StoredFile } from '../../files/stored-files.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
-import { buildDocumentSearchText } from '../documents/document-repository.ts';
+
 import {
   deleteHiddenDocuments,
   findVisibleAttachments,

@@ -50,7 +50,8 @@ function selectVisits(
       jsonArrayFrom(
         eb
           .selectFrom('documents')
-          .select(['documents.id', 'documents.category', 'documents.date', 'documents.note'])
+          .select(['documents.id', 'documents.category', 'documents.date'])
+          .select(['documents.title', 'documents.note', 'documents.rxNames'])
           .whereRef('documents.visitId', '=', 'visits.id')
           // A correction can move a visit to another patient than that of its documents.
           .where(buildVisibilityCondition('documents', profile))

@@ -63,6 +63,7 @@ test('a repeated deletion succeeds', async () => {
 test.each([
   ['getDocument', undefined],
   ['getDocumentDownloadUrl', undefined],
+  ['getDocumentThumbnail', undefined],
   ['updateDocument', { note: 'Changed' }],
   ['deleteDocument', undefined],
 ])("%s does not find another account's document", async (routeName, body) => {

@@ -76,6 +76,7 @@ async function startUpload(profile) {
 
 test('returns the details of an uploaded document', async () => {
   const details = {
+    title: 'Taburcu reçetesi',
     category: 'prescription',
     date: '2027-01-10',
     facility: 'Şişli "Özel" Kliniği',
@@ -155,7 +156,7 @@ test.each([
   expect(await countStoredData()).toEqual({ rowCount: 0, fileCount: 0 });
 });
 
-test.each([0, 2])(
+test.each([0, 21])(
   'refuses a body with %i files and leaves no row and no file',
   async (fileCount) => {
     const fileParts = Array(fileCount).fill(['file', new Blob([createPdf()])]);

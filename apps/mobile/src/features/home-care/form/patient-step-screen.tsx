@@ -22,7 +22,7 @@ export function PatientStepScreen(): ReactNode {
     // The photo, and a request that an earlier attempt stored, belong to the previous patient.
     if (profileId !== selectedProfile.id) {
       form.setValue('id', cryptography.createUuid());
-      photoSelection.clearFile();
+      photoSelection.clearFiles();
     }
 
     selectProfile(profileId);

@@ -31,7 +31,7 @@ export function useFormPhotoUpload(photo: SelectedFile | null): FormPhotoUpload 
       title: '',
       rxNames: [],
     };
-    const upload = { id: photo.documentId, profileId, fileUri: photo.uri, details };
+    const upload = { id: photo.documentId, profileId, fileUris: [photo.uri], details };
     await sendDocument(api, upload, { onProgress: setUploadedFraction });
   }
 

@@ -5,7 +5,7 @@ import { formatDate, formatDateTime } from './formatters.ts';
 import { messages } from './messages.ts';
 
 export function PatientCard({ details }: { details: CallDetails }): ReactNode {
-  const { patient, caller, startsAt, endsAt } = details;
+  const { patient, caller, reason, startsAt, endsAt } = details;
 
   return (
     <section className="card" aria-label={messages.patient}>
@@ -23,7 +23,8 @@ export function PatientCard({ details }: { details: CallDetails }): ReactNode {
         <dd>{patient.patientNumber ?? messages.notLinked}</dd>
         <dt>{messages.appointmentTime}</dt>
         <dd>{`${formatDateTime(startsAt)}–${getClockTime(endsAt)}`}</dd>
-      </dl>
+      {reason && (<><dt>{messages.reason}</dt><dd className="reason">{reason}</dd></>)}
+</dl>
     </section>
   );
 }

@@ -128,6 +128,11 @@ dt,
   color: var(--text-secondary);
 }
 
+.reason {
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}
+
 .caller {
   padding: 8px 12px;
   border-radius: 8px;

@@ -1,12 +1,7 @@
 import { z } from 'zod';
 import { doctorReferenceSchema, hospitalSchema, namedReferenceSchema } from './directory.ts';
 import { HOUR_MS, MINUTE_MS } from './durations.ts';
-import {
-  createRequiredTextSchema,
-  idSchema,
-  instantSchema,
-  profileParamsSchema,
-} from './fields.ts';
+import { createRequiredTextSchema, createTextSchema, idSchema, instantSchema, profileParamsSchema } from './fields.ts';
 import { identitySchema } from './identity.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
@@ -16,6 +11,8 @@ export const CANCELLATION_CUTOFF_HOURS = 2;
 
 /** An appointment stays under Upcoming, and a video call stays joinable, this long after its end. */
 export const APPOINTMENT_GRACE_MINUTES = 30;
+
+export const MAX_REASON_LENGTH = 500;
 
 export const appointmentSchema = z.object({
   id: idSchema,
@@ -28,7 +25,8 @@ export const appointmentSchema = z.object({
     .describe('True when status is completed only because the hospital reported nothing.'),
   startsAt: instantSchema,
   endsAt: instantSchema,
-  callRoomId: idSchema.nullable(),
+  reason: z.string().describe("The patient's reason for the visit. Empty when none was given."),
+callRoomId: idSchema.nullable(),
   cancelledBy: z.enum(['patient', 'hospital']).nullable(),
   cancellationReason: z.string().nullable(),
   doctor: doctorReferenceSchema.extend({ code: z.string() }),
@@ -66,7 +64,8 @@ const appointmentQuerySchema = pageQuerySchema.extend({
 });
 export type AppointmentQuery = z.output<typeof appointmentQuerySchema>;
 
-const bookingRequestSchema = z.object({ id: idSchema, slotId: idSchema });
+const bookingRequestSchema = z.object({
+id: idSchema, slotId: idSchema, reason: createTextSchema(MAX_REASON_LENGTH).default('') });
 export type BookingRequest = z.output<typeof bookingRequestSchema>;
 
 const hospitalCancellationSchema = z.object({

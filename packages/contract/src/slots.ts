@@ -1,13 +1,6 @@
 import { z } from 'zod';
 import { doctorSchema, hospitalSchema, unitFilterSchema } from './directory.ts';
-import {
-  calendarDateSchema,
-  calendarMonthSchema,
-  clockTimeSchema,
-  codeSchema,
-  idSchema,
-  instantSchema,
-} from './fields.ts';
+import { calendarDateSchema, calendarMonthSchema, clockTimeSchema, codeSchema, idSchema, instantSchema, profileParamsSchema } from './fields.ts';
 import { defineImportRoute } from './import-route.ts';
 import { createPageSchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
@@ -29,6 +22,18 @@ export type Slot = z.infer<typeof slotSchema>;
 
 const slotDetailsSchema = slotSchema.extend({ doctor: doctorSchema, hospital: hospitalSchema });
 export type SlotDetails = z.infer<typeof slotDetailsSchema>;
+
+export const NEXT_SLOT_COUNT = 2;
+
+const doctorAvailabilitySchema = z.object({
+  doctorId: idSchema,
+  nextSlots: z.array(slotSchema).describe(`The first ${NEXT_SLOT_COUNT} available slots.`),
+  lastVisitAt: instantSchema.nullable(),
+});
+export type DoctorAvailability = z.infer<typeof doctorAvailabilitySchema>;
+
+const lastVisitSchema = z.object({ doctor: doctorSchema, kind: appointmentKindSchema, visitedAt: instantSchema });
+export type LastVisit = z.infer<typeof lastVisitSchema>;
 
 const slotFilterSchema = unitFilterSchema
   .extend({ doctorId: idSchema.optional(), kind: appointmentKindSchema })
@@ -88,6 +93,23 @@ export const slotRoutes = {
     access: 'session',
     query: slotFilterSchema,
     response: z.object({ slot: slotSchema.nullable() }),
+  }),
+  listDoctorAvailability: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/doctor-availability',
+    summary: "List each selected doctor's next available slots and the profile's last visit to them",
+    access: 'profile',
+    params: profileParamsSchema,
+    query: slotFilterSchema,
+    response: createPageSchema(doctorAvailabilitySchema),
+  }),
+  findLastVisit: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/last-visit',
+    summary: 'Find the doctor of the latest published visit or completed appointment',
+    access: 'profile',
+    params: profileParamsSchema,
+    response: z.object({ lastVisit: lastVisitSchema.nullable() }),
   }),
   getSlot: defineRoute({
     method: 'GET',

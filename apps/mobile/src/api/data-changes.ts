@@ -30,6 +30,8 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.findEarliestSlot,
     routes.listAvailableDates,
     routes.listAvailableSlots,
+routes.listDoctorAvailability,
+routes.findLastVisit,
     routes.getHomeSummary,
     routes.listAgenda,
     routes.listTimeline,
@@ -84,7 +86,7 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
   sharing: [routes.getSharingSelection],
   visits: [
     routes.getVisit,
-    routes.listPlannedFollowUps,
+    routes.listPlannedFollowUps, routes.listDoctorAvailability, routes.findLastVisit,
     routes.listVisits,
     routes.getHealthSummary,
     routes.listAgenda,

@@ -1,8 +1,9 @@
 import type { Appointment } from '@portal/contract/appointments';
-import type { Doctor } from '@portal/contract/directory';
-import type { AppointmentKind } from '@portal/contract/slots';
+import { formatDoctorName, type Doctor } from '@portal/contract/directory';
+import type { AppointmentKind, Slot } from '@portal/contract/slots';
 import type { Href } from 'expo-router';
 import { openScreen } from './open-screen';
+import { getCalendarDate } from '@portal/contract/calendar-dates';
 
 export type BookingStep = 'kind' | 'hospital' | 'unit' | 'doctor' | 'date' | 'time' | 'confirm';
 
@@ -20,6 +21,12 @@ export type BookingAnswers = {
   doctorId?: string;
   date?: string;
   slotId?: string;
+  /** What the user had typed on Confirm when the slot was taken. */
+  reason?: string;
+  /** The names of the choices, for the header of later steps. */
+  hospitalName?: string;
+  unitName?: string;
+  doctorName?: string;
 };
 
 export function buildStepHref(
@@ -33,16 +40,33 @@ export function startBooking(): void {
   openScreen(buildStepHref('kind', {}));
 }
 
-export function startDoctorBooking({
-  id,
-  videoEnabled,
-}: Pick<Doctor, 'id' | 'videoEnabled'>): void {
-  if (videoEnabled) openScreen(buildStepHref('kind', { firstStep: 'kind', doctorId: id }));
-  else openScreen(buildStepHref('date', { firstStep: 'date', doctorId: id, kind: 'inPerson' }));
+type NamedDoctor = Pick<Doctor, 'id' | 'title' | 'name'>;
+
+function buildDoctorAnswers(doctor: NamedDoctor, firstStep: 'kind' | 'date'): BookingAnswers {
+  return { firstStep, doctorId: doctor.id, doctorName: formatDoctorName(doctor) };
+}
+
+/** Includes the date, whose times the user sees when the slot is taken before confirmation. */
+export function buildSlotAnswers({ id, kind, startsAt }: Slot): BookingAnswers {
+  return { kind, date: getCalendarDate(startsAt), slotId: id };
+}
+
+/** Opens the calendar of `doctor`, for "Book again". */
+export function startDateSelection(doctor: NamedDoctor, kind: AppointmentKind): void {
+  openScreen(buildStepHref('date', { ...buildDoctorAnswers(doctor, 'date'), kind }));
+}
+
+export function startDoctorBooking(doctor: NamedDoctor & Pick<Doctor, 'videoEnabled'>): void {
+  if (doctor.videoEnabled) openScreen(buildStepHref('kind', buildDoctorAnswers(doctor, 'kind')));
+  else startDateSelection(doctor, 'inPerson');
+}
+
+export function startSlotBooking(doctor: NamedDoctor, slot: Slot): void {
+  openScreen(buildStepHref('confirm', { ...buildDoctorAnswers(doctor, 'date'), ...buildSlotAnswers(slot) }));
 }
 
 export function startRescheduling({ id, doctor, kind }: Appointment): void {
   openScreen(
-    buildStepHref('date', { firstStep: 'date', appointmentId: id, doctorId: doctor.id, kind }),
+    buildStepHref('date', { ...buildDoctorAnswers(doctor, 'date'), appointmentId: id, kind }),
   );
 }

@@ -20,6 +20,7 @@ const ADDED_RECORD_FIELDS = {
   isAttendanceUnconfirmed: false,
   pageCount: null,
   rxNames: [],
+  reason: '',
   title: '',
 };
 

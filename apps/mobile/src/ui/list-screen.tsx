@@ -20,7 +20,9 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the list and stays mounted in every state, so a search field keeps its focus. */
   header?: ReactNode;
-  emptyState: EmptyStateProps;
+  /** Follows the last item, or the empty state. */
+endContent?: ReactElement;
+emptyState: EmptyStateProps;
   /** Joins the items of a section into one card. Each item is then a `ListRow`. */
   isGrouped?: boolean;
   /** Adjacent items with the same title form a section. */
@@ -32,7 +34,8 @@ export function ListScreen<Item extends { id: string }>({
   query,
   renderItem,
   header,
-  emptyState,
+endContent,
+emptyState,
   isGrouped,
   getSectionTitle,
   ...frameProps
@@ -63,7 +66,7 @@ export function ListScreen<Item extends { id: string }>({
         ListEmptyComponent={
           items ? <EmptyState {...emptyState} /> : <QueryFallback query={query} />
         }
-        ListFooterComponent={query.isFetchingNextPage ? <LoadingState rowCount={1} /> : null}
+        ListFooterComponent={query.isFetchingNextPage ? <LoadingState rowCount={1} /> : endContent}
         onEndReached={loadNextPage}
         // The default keeps the first row in place, which hides a new item above it.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -30,10 +30,13 @@ export function StepHeader({
   stepNumber,
   stepCount,
   question,
+choices = [],
 }: {
   stepNumber: number;
   stepCount: number;
   question: string;
+/** Earlier answers, shown after the step number. */
+choices?: string[];
 }): ReactNode {
   const { t } = useTranslation();
   const label = t('common.step', { stepNumber, stepCount });
@@ -41,8 +44,8 @@ export function StepHeader({
   return (
     <Column gap="sm">
       <AppText aria-hidden variant="caption" color="textSecondary">
-        {label}
-      </AppText>
+        {[label, ...choices].join(' · ')}
+</AppText>
       <ProgressBar fraction={stepNumber / stepCount} label={label} />
       <AppText variant="heading" style={styles.question}>
         {question}

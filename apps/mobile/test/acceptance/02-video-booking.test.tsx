@@ -22,7 +22,7 @@ beforeEach(async () => {
   await pressButton('Book');
   await pressButton(/^Video call/);
   await pressButton(unit.name);
-  await pressButton(new RegExp(doctor.name));
+  await pressButton(new RegExp(`^Dr. ${doctor.name}`));
   await chooseSlot(slot);
   await pressButton('Confirm booking');
   await screen.findByText('Appointment booked');
@@ -33,7 +33,7 @@ test('a booked video appointment shows under Upcoming', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Upcoming' })).toBeSelected();
   expect(await screen.findByRole('button', { name: new RegExp(doctor.name) })).toHaveTextContent(
-    /Booked.*Video call/,
+    /Video call.*Booked/,
   );
 });
 

@@ -40,7 +40,7 @@ test("leads from a hospital through its unit to a doctor's languages", async () 
   await pressButton(doctor.unit.name);
   await pressButton(new RegExp(doctor.name));
 
-  expect(await screen.findByText('Turkish, German')).toBeOnTheScreen();
+  expect(await screen.findByText('Languages: Turkish, German')).toBeOnTheScreen();
 });
 
 test("shows the map at the hospital's coordinates", async () => {

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@portal/contract/durations';
-import { createPendingRelative, createRelative, revokeRelative } from '@portal/test-support/family';
+import { createChild, createPendingRelative, createRelative, revokeRelative } from '@portal/test-support/family';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import {
   createEmailAddress,
@@ -69,6 +69,17 @@ describe('adding a relative', () => {
     await pressButton('Add as guardian');
 
     expect(await screen.findByText('The link is active')).toBeOnTheScreen();
+  });
+
+  test('offers a call to HELP_PHONE when the family list is full', async () => {
+    await fillIdentity('Child', 8);
+    await pressControl('switch', /legal guardian/);
+    await Promise.all(Array.from({ length: 20 }, () => createChild(server, user)));
+
+    await pressButton('Add as guardian');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Remove a relative/);
+    expect(screen.getByRole('button', { name: 'Call the hospital' })).toBeOnTheScreen();
   });
 
   test('requires the declaration for a child', async () => {

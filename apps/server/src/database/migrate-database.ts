@@ -23,6 +23,7 @@ import { verificationCodesMigration } from './migrations/031-verification-codes.
 import { installationMigration } from './migrations/037-installation.ts';
 import { fileLeasesMigration } from './migrations/038-file-leases.ts';
 import { attendanceMigration } from './migrations/040-attendance.ts';
+import { appointmentReasonMigration } from './migrations/041-appointment-reason.ts';
 import { agendaMigration } from './migrations/045-agenda.ts';
 import { refundTimesMigration } from './migrations/047-refund-times.ts';
 import { sharedLabReportsMigration } from './migrations/048-shared-lab-reports.ts';
@@ -72,6 +73,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '051-article-search': createMigration(articleSearchMigration),
   '052-quiz-translations': createMigration(quizTranslationsMigration),
   '053-formatted-phone': createMigration(formattedPhoneMigration),
+  '041-appointment-reason': createMigration(appointmentReasonMigration),
   '045-agenda': createMigration(agendaMigration),
   '054-document-titles': createMigration(documentTitlesMigration),
   '047-refund-times': createMigration(refundTimesMigration),

@@ -8,7 +8,7 @@ import { useAsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { formatHospitalAddress } from '../directory/format-hospital-address';
+import { formatHospitalAddress } from '../../i18n/format-hospital-address';
 
 export function AddToCalendarButton({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,5 @@
-import {
-  canCancelAppointment,
-  CANCELLATION_CUTOFF_HOURS,
-  type Appointment,
-} from '@portal/contract/appointments';
+import { canCancelAppointment, CANCELLATION_CUTOFF_HOURS, type Appointment } from '@portal/contract/appointments';
 import { formatDoctorName } from '@portal/contract/directory';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startRescheduling } from '../../navigation/start-booking';
@@ -12,13 +7,14 @@ import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useNow } from '../../time/use-now';
 import { Button } from '../../ui/button';
-import { CallButton } from '../../ui/contact-buttons';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { OutcomeNotice } from '../../ui/outcome-notice';
 import { AddToCalendarButton } from './add-to-calendar-button';
 import { useCancelAppointment } from './appointment-queries';
 import { useAppointmentTime } from './use-appointment-time';
+import { HospitalCallButton } from '../../ui/contact-buttons';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
 /** The actions of a booked appointment. */
 export function AppointmentActions({ appointment }: { appointment: Appointment }): ReactNode {
@@ -70,11 +66,7 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
           message={t('appointments.cancellationClosed', {
             hours: CANCELLATION_CUTOFF_HOURS,
             phone: appointment.hospital.phone,
-          })}
-        />
-      )}
-      {/* An in-person appointment already has this button beside its address. */}
-      {!canCancel && appointment.kind === 'video' && <CallButton facility={appointment.hospital} />}
+})}><HospitalCallButton hospital={appointment.hospital} variant="primary" /></Notice>)}
     </Column>
   );
 }

@@ -1,42 +1,60 @@
-import type { Appointment } from '@portal/contract/appointments';
+import { isUpcomingAppointment, type Appointment } from '@portal/contract/appointments';
 import { formatDoctorName } from '@portal/contract/directory';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Clock from 'lucide-react-native/icons/clock';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n/use-formatters';
+import { StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/open-screen';
+import { startDateSelection } from '../../navigation/start-booking';
+import { useNow } from '../../time/use-now';
 import { AppText } from '../../ui/app-text';
-import { Card } from '../../ui/card';
-import { IconLine } from '../../ui/icon-line';
-import { Column, Row } from '../../ui/layout';
-import { ICON_BY_KIND } from './appointment-appearance';
+import { Button } from '../../ui/button';
+import { DateTile } from '../../ui/date-tile';
+import { Row } from '../../ui/layout';
+import { ListGroup, ListRow } from '../../ui/list-row';
+import { SPACING, useHasLargeText } from '../../ui/theme';
 import { AppointmentBadge } from './appointment-badge';
 import { useAppointmentTime } from './use-appointment-time';
 
 export function AppointmentCard({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { formatStartTime } = useAppointmentTime();
+  const { formatRelativeStart } = useAppointmentTime();
+  const hasLargeText = useHasLargeText();
+  const isUpcoming = isUpcomingAppointment(appointment, useNow());
   const { id, kind, startsAt, unit, doctor, hospital } = appointment;
-  const kindLabel = t(`appointments.kinds.${kind}`);
+  const doctorName = formatDoctorName(doctor);
 
   return (
-    <Card onPress={() => openScreen(`/appointments/${id}`)}>
-      <Row isWrapping gap="sm" style={{ justifyContent: 'space-between' }}>
-        <AppText variant="subheading">{unit.name}</AppText>
-        <AppointmentBadge appointment={appointment} />
-      </Row>
-      <Column gap="xs">
-        <IconLine icon={CalendarDays} text={formatDate(startsAt, 'full')} isStrong />
-        <IconLine icon={Clock} text={formatStartTime(appointment)} isStrong />
-        <IconLine icon={UserRound} text={formatDoctorName(doctor)} />
-        <IconLine
-          icon={ICON_BY_KIND[kind]}
-          text={kind === 'video' ? kindLabel : `${kindLabel}, ${hospital.name}`}
-        />
-      </Column>
-    </Card>
+    <ListGroup>
+      <View>
+        <ListRow
+          leading={!hasLargeText && <DateTile date={startsAt} tone={isUpcoming ? 'info' : 'neutral'} />}
+          title={formatRelativeStart(appointment)}
+          onPress={() => openScreen(`/appointments/${id}`)}
+        >
+          <AppText variant="caption">{`${unit.name} · ${doctorName}`}</AppText>
+          <Row isWrapping style={styles.location}>
+            <AppText variant="caption" color="textSecondary">
+              {kind === 'inPerson' ? hospital.name : t(`appointments.kinds.${kind}`)}
+            </AppText>
+            <AppointmentBadge appointment={appointment} />
+          </Row>
+        </ListRow>
+        {!isUpcoming && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('appointments.bookAgain')}
+            accessibilityLabel={`${t('appointments.bookAgain')}: ${doctorName}`}
+            style={styles.action}
+            onPress={() => startDateSelection(doctor, kind)}
+          />
+        )}
+      </View>
+    </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  location: { columnGap: SPACING.sm, rowGap: SPACING.xs },
+  action: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },
+});

@@ -1,6 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startBooking } from '../../navigation/start-booking';
@@ -9,6 +7,9 @@ import { SegmentedTabs } from '../../ui/choices';
 import { ListScreen } from '../../ui/list-screen';
 import { AppointmentCard } from './appointment-card';
 import { useAppointments } from './appointment-queries';
+import { LastDoctorCard } from './last-visit';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
@@ -30,7 +31,8 @@ export function AppointmentListScreen(): ReactNode {
       }
       query={appointmentsQuery}
       renderItem={(appointment) => <AppointmentCard appointment={appointment} />}
-      emptyState={{
+      endContent={period === 'upcoming' ? <LastDoctorCard /> : undefined}
+emptyState={{
         icon: CalendarDays,
         title: t(`appointments.${period}.emptyTitle`),
         message: t(`appointments.${period}.emptyMessage`),

@@ -6,6 +6,7 @@ import { useCheckedAction, type CheckedAction } from '../../api/use-checked-acti
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
 import { useSelectedProfile } from '../../session/profile-context';
 import type { ViewableQuery } from '../../ui/query-view';
+import type { LastVisit } from '@portal/contract/slots';
 
 export function useAppointments(period: AppointmentQuery['period']): PagedQuery<Appointment> {
   const { id: profileId } = useSelectedProfile();
@@ -54,4 +55,9 @@ export function useCancelAppointment({
     hasChange: ({ status }) => status === 'cancelled',
     buildCacheUpdates: (appointment) => [replaceAppointment(appointment)],
   });
+}
+
+export function useLastVisit(): LastVisit | null {
+  const { id: profileId } = useSelectedProfile();
+  return useRouteQuery(routes.findLastVisit, { params: { profileId } }).data?.lastVisit ?? null;
 }

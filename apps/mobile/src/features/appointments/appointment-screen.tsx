@@ -2,7 +2,6 @@ import { isUpcomingAppointment, type Appointment } from '@portal/contract/appoin
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { startBooking } from '../../navigation/start-booking';
 import { useNow } from '../../time/use-now';
 import { Button } from '../../ui/button';
 import { ContactButtons } from '../../ui/contact-buttons';
@@ -10,45 +9,37 @@ import { DetailRow } from '../../ui/detail-row';
 import { Notice } from '../../ui/notice';
 import { getVisibleData, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { formatHospitalAddress } from '../directory/format-hospital-address';
 import { SharingSection } from '../sharing/sharing-section';
 import { AppointmentActions } from './appointment-actions';
 import { AppointmentBadge } from './appointment-badge';
 import { useAppointment } from './appointment-queries';
 import { AppointmentSummary } from './appointment-summary';
 import { JoinCallButton } from './join-call-button';
+import { startDateSelection } from '../../navigation/start-booking';
+import { Card } from '../../ui/card';
+import { Column } from '../../ui/layout';
 
-function AppointmentDetails({ appointment }: { appointment: Appointment }): ReactNode {
+function AppointmentDetails({ appointment, isUpcoming }: { appointment: Appointment; isUpcoming: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { kind, hospital, cancelledBy, cancellationReason } = appointment;
-  const isUpcoming = isUpcomingAppointment(appointment, useNow());
+  const { kind, hospital, reason, cancelledBy, cancellationReason } = appointment;
 
   return (
     <>
-      <AppointmentBadge appointment={appointment} />
       {cancelledBy === 'hospital' && (
-        <Notice
-          tone="neutral"
-          title={t('appointments.cancelledByHospital')}
-          message={cancellationReason ?? ''}
-        />
+        <Notice tone="warning" title={t('appointments.cancelledByHospital')} message={cancellationReason ?? ''} />
       )}
-
-      <AppointmentSummary appointment={appointment}>
-        {kind === 'inPerson' && (
-          <>
-            <DetailRow label={t('directory.address')} value={formatHospitalAddress(hospital)} />
-            <ContactButtons facility={hospital} />
-          </>
-        )}
-      </AppointmentSummary>
+      <Column gap="sm">
+        <AppointmentSummary appointment={appointment} badge={<AppointmentBadge appointment={appointment} />} />
+        {kind === 'inPerson' && <ContactButtons facility={hospital} />}
+      </Column>
+      {reason ? (
+        <Card>
+          <DetailRow label={t('appointments.reason')} value={reason} />
+        </Card>
+      ) : null}
 
       {isUpcoming && kind === 'video' && <SharingSection appointment={appointment} />}
-      {isUpcoming ? (
-        <AppointmentActions appointment={appointment} />
-      ) : (
-        <Button variant="secondary" label={t('appointments.bookAnother')} onPress={startBooking} />
-      )}
+      {isUpcoming && <AppointmentActions appointment={appointment} />}
     </>
   );
 }
@@ -57,19 +48,27 @@ export function AppointmentScreen(): ReactNode {
   const { t } = useTranslation();
   const { appointmentId } = useLocalSearchParams<{ appointmentId: string }>();
   const appointmentQuery = useAppointment(appointmentId);
+  const now = useNow();
 
   const visibleAppointment = getVisibleData(appointmentQuery);
-  const hasCall = visibleAppointment?.kind === 'video' && visibleAppointment.status === 'booked';
+  const isUpcoming = visibleAppointment !== undefined && isUpcomingAppointment(visibleAppointment, now);
+
+  function renderMainAction(appointment: Appointment): ReactNode {
+    const { doctor, kind } = appointment;
+    if (isUpcoming) return kind === 'video' && <JoinCallButton appointment={appointment} />;
+
+    return <Button label={t('appointments.bookAgain')} onPress={() => startDateSelection(doctor, kind)} />;
+  }
 
   return (
     <Screen
       title={t('appointments.detailTitle')}
       hasPatientData
       onRefresh={appointmentQuery.refetch}
-      footer={hasCall && <JoinCallButton appointment={visibleAppointment} />}
+      footer={visibleAppointment && renderMainAction(visibleAppointment)}
     >
       <QueryView query={appointmentQuery}>
-        {(appointment) => <AppointmentDetails appointment={appointment} />}
+        {(appointment) => <AppointmentDetails appointment={appointment} isUpcoming={isUpcoming} />}
       </QueryView>
     </Screen>
   );

@@ -1,45 +1,54 @@
 import type { Appointment } from '@portal/contract/appointments';
 import { formatDoctorName } from '@portal/contract/directory';
+import { formatHospitalAddress } from '../../i18n/format-hospital-address';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
 import { useSelectedProfile } from '../../session/profile-context';
-import { AppText } from '../../ui/app-text';
+import { useRelativeTime } from '../../time/use-relative-time';
 import { Avatar } from '../../ui/avatar';
-import { Card } from '../../ui/card';
-import { DetailRow } from '../../ui/detail-row';
-import { Column, Row } from '../../ui/layout';
+import { DateTile } from '../../ui/date-tile';
+import { ListGroup, ListRow } from '../../ui/list-row';
+import { ProfileAvatar } from '../../ui/profile-avatar';
+import { ICON_BY_KIND } from './appointment-appearance';
 import { useAppointmentTime } from './use-appointment-time';
 
 interface AppointmentSummaryProps {
-  appointment: Pick<Appointment, 'kind' | 'startsAt' | 'unit'> & {
+  appointment: Pick<Appointment, 'kind' | 'startsAt' | 'unit' | 'hospital'> & {
     doctor: Omit<Appointment['doctor'], 'code'>;
-    hospital: { name: string };
   };
-  children?: ReactNode;
+  badge?: ReactNode;
 }
 
-export function AppointmentSummary({ appointment, children }: AppointmentSummaryProps): ReactNode {
+export function AppointmentSummary({ appointment, badge }: AppointmentSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { formatStart } = useAppointmentTime();
+  const { formatDate } = useFormatters();
+  const { countDaysUntil } = useRelativeTime();
+  const { formatStartTime, formatRelativeStart } = useAppointmentTime();
   const profile = useSelectedProfile();
-  const { kind, doctor, unit, hospital } = appointment;
+  const { kind, startsAt, doctor, unit, hospital } = appointment;
+
+  const startText =
+    Math.abs(countDaysUntil(startsAt)) <= 1
+      ? { title: formatRelativeStart(appointment), subtitle: formatDate(startsAt, 'full') }
+      : { title: `${formatDate(startsAt, 'longWeekday')}, ${formatStartTime(appointment)}`, subtitle: formatDate(startsAt) };
+  const locationText =
+    kind === 'video'
+      ? { title: t('appointments.kinds.video') }
+      : { title: hospital.name, subtitle: formatHospitalAddress(hospital) };
 
   return (
-    <Card>
-      <Row>
-        <Avatar name={doctor.name} photoUrl={doctor.photoUrl} size={52} />
-        <Column isFlexible>
-          <AppText variant="subheading">{formatDoctorName(doctor)}</AppText>
-          <AppText color="textSecondary">{unit.name}</AppText>
-        </Column>
-      </Row>
-      <DetailRow label={t('appointments.when')} value={formatStart(appointment)} />
-      <DetailRow label={t('common.patient')} value={profile.name} />
-      <DetailRow
-        label={t('appointments.where')}
-        value={kind === 'video' ? t('appointments.kinds.video') : hospital.name}
+    <ListGroup>
+      <ListRow leading={<DateTile date={startsAt} />} {...startText}>
+        {badge}
+      </ListRow>
+      <ListRow leading={<ProfileAvatar profile={profile} />} title={profile.name} subtitle={t('common.patient')} />
+      <ListRow
+        leading={<Avatar name={doctor.name} photoUrl={doctor.photoUrl} size={40} />}
+        title={formatDoctorName(doctor)}
+        subtitle={unit.name}
       />
-      {children}
-    </Card>
+      <ListRow icon={ICON_BY_KIND[kind]} {...locationText} />
+    </ListGroup>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { convertToPhoneTime } from '../../time/phone-time';
+import { useRelativeTime } from '../../time/use-relative-time';
 
 type ScheduledTime = Pick<Slot, 'kind' | 'startsAt'>;
 
@@ -13,6 +14,10 @@ interface AppointmentTimeFormatters {
   formatStartTime: (scheduledTime: ScheduledTime) => string;
   /** The weekday, the date and the start time. */
   formatStart: (scheduledTime: ScheduledTime) => string;
+  /** "Tomorrow, 10:30" or "Friday, 10:30" within a week, and otherwise with the date. */
+  formatRelativeStart: (scheduledTime: ScheduledTime) => string;
+  /** For a free slot: "Today, 15:20", "Tomorrow, 11:00" or "Mon 11 Jan, 09:00". */
+  formatShortStart: (scheduledTime: ScheduledTime) => string;
 }
 
 /** Shows hospital time. When the phone's offset differs it says so, and a video call shows both times. */
@@ -20,6 +25,7 @@ export function useAppointmentTime(): AppointmentTimeFormatters {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const { formatDate, formatDateTime } = useFormatters();
+const { countDaysUntil, formatRelativeDate } = useRelativeTime();
 
   function formatPhoneTime(startsAt: string): string | null {
     const phoneStartsAt = convertToPhoneTime(new Date(startsAt), clock);
@@ -41,9 +47,16 @@ export function useAppointmentTime(): AppointmentTimeFormatters {
     return t('appointments.bothTimes', { hospitalTime, phoneTime });
   }
 
+  function formatShortDate(startsAt: string): string {
+    if (countDaysUntil(startsAt) <= 1) return formatRelativeDate(startsAt);
+    return `${formatDate(startsAt, 'weekday')} ${formatDate(startsAt, 'dayAndMonth')}`;
+  }
+
   return {
     formatPhoneTime,
     formatStartTime,
+    formatRelativeStart: (scheduledTime) => `${formatRelativeDate(scheduledTime.startsAt)}, ${formatStartTime(scheduledTime)}`,
+    formatShortStart: (scheduledTime) => `${formatShortDate(scheduledTime.startsAt)}, ${formatStartTime(scheduledTime)}`,
     formatStart: (scheduledTime) =>
       `${formatDate(scheduledTime.startsAt, 'full')}\n${formatStartTime(scheduledTime)}`,
   };

@@ -3,9 +3,9 @@ import { routes } from '@portal/contract/route-table';
 import type { Slot, SlotDetails, SlotFilter } from '@portal/contract/slots';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRouteQuery } from '../../api/use-route-query';
+import { AVAILABILITY_OPTIONS } from '../directory/directory-queries';
 
-// Other patients' bookings send no live event, so availability is fetched on every visit.
-const AVAILABILITY_OPTIONS = { staleTime: 0, gcTime: 0 };
+
 
 export function useEarliestSlot(filter: SlotFilter): UseQueryResult<{ slot: Slot | null }> {
   return useRouteQuery(routes.findEarliestSlot, { query: filter }, AVAILABILITY_OPTIONS);

@@ -1,4 +1,4 @@
-import { canCancelAppointment, CANCELLATION_CUTOFF_HOURS } from '@portal/contract/appointments';
+import { canCancelAppointment, CANCELLATION_CUTOFF_HOURS, MAX_REASON_LENGTH } from '@portal/contract/appointments';
 import { formatDoctorName } from '@portal/contract/directory';
 import type { SlotDetails } from '@portal/contract/slots';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -17,22 +17,33 @@ import { AppointmentSummary } from '../appointments/appointment-summary';
 import { useSlot } from './booking-queries';
 import { useBookingStep } from './use-booking-step';
 import { useConfirmBooking } from './use-confirm-booking';
+import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
+import { TextBox } from '../../ui/forms/text-box';
+import { FieldFrame } from '../../ui/forms/field-frame';
 
 function ConfirmationForm({ chosenSlot }: { chosenSlot: SlotDetails }): ReactNode {
   const { t } = useTranslation();
   const { answers, screenProps, header } = useBookingStep('confirm');
   const [offeredSlot, setOfferedSlot] = useState<SlotDetails>();
-  const slot = offeredSlot ?? chosenSlot;
-  const doctorName = formatDoctorName(slot.doctor);
+  const [reason, setReason] = useState(answers.reason ?? '');
+const { allowLeaving } = useDiscardConfirmation(reason !== (answers.reason ?? ''));
+
+const slot = offeredSlot ?? chosenSlot;
+  const currentAnswers = { ...answers, reason };
+const doctorName = formatDoctorName(slot.doctor);
   const canCancel = canCancelAppointment({ ...slot, status: 'booked' }, useNow());
   const confirmLabel = t(answers.appointmentId ? 'booking.confirmReschedule' : 'booking.confirm');
 
-  const booking = useConfirmBooking(slot, answers, {
-    onBooked: (appointment) => leaveFlow(`/appointments/${appointment.id}/confirmation`),
+  const booking = useConfirmBooking(slot, currentAnswers, {
+    onBooked: (appointment) => {
+allowLeaving();
+leaveFlow(`/appointments/${appointment.id}/confirmation`);
+},
     onSlotTaken: (alternativeSlot) => {
       if (alternativeSlot) return setOfferedSlot(alternativeSlot);
 
-      router.dismissTo(buildStepHref('time', { ...answers, isSlotTaken: 'true' }));
+      allowLeaving();
+router.dismissTo(buildStepHref('time', { ...currentAnswers, isSlotTaken: 'true' }));
     },
   });
 
@@ -65,8 +76,12 @@ function ConfirmationForm({ chosenSlot }: { chosenSlot: SlotDetails }): ReactNod
         />
       )}
       <AppointmentSummary appointment={{ ...slot, unit: slot.doctor.unit }} />
-      {canCancel && (
-        <AppText variant="caption" color="textSecondary">
+      {!answers.appointmentId && (
+        <FieldFrame label={t('appointments.reason')} hint={t('booking.reasonHint')}>
+          <TextBox multiline aria-label={t('appointments.reason')} accessibilityHint={t('booking.reasonHint')} maxLength={MAX_REASON_LENGTH} readOnly={booking.isPending} value={reason} onChangeText={setReason} />
+        </FieldFrame>
+      )}
+      {canCancel && ( <AppText variant="caption" color="textSecondary">
           {t('booking.cancellationPolicy', { hours: CANCELLATION_CUTOFF_HOURS })}
         </AppText>
       )}

@@ -1,17 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { leaveFlow } from '../../navigation/open-screen';
 import { Button } from '../../ui/button';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { EmptyState } from '../../ui/state-views';
 import { AddToCalendarButton } from '../appointments/add-to-calendar-button';
 import { useAppointment } from '../appointments/appointment-queries';
 import { AppointmentScreen } from '../appointments/appointment-screen';
 import { AppointmentSummary } from '../appointments/appointment-summary';
 import { PushPermissionRequest } from '../notifications/push-permission-notice';
+import { Notice } from '../../ui/notice';
+
 
 export function ConfirmationScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,8 +37,7 @@ export function ConfirmationScreen(): ReactNode {
       <QueryView query={appointmentQuery}>
         {(appointment) => (
           <>
-            <EmptyState
-              icon={CircleCheck}
+            <Notice
               tone="success"
               title={t('booking.booked')}
               message={t(`booking.instructions.${appointment.kind}`)}

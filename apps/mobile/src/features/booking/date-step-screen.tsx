@@ -1,7 +1,5 @@
-import { getCalendarDate, getCalendarMonth } from '@portal/contract/calendar-dates';
+import { getCalendarMonth } from '@portal/contract/calendar-dates';
 import type { Slot, SlotFilter } from '@portal/contract/slots';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { closeScreen } from '../../navigation/open-screen';
@@ -15,6 +13,9 @@ import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { useAvailableDates, useEarliestSlot } from './booking-queries';
 import { getSlotFilter } from './booking-steps';
 import { useBookingStep } from './use-booking-step';
+import { buildSlotAnswers } from '../../navigation/start-booking';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Zap from 'lucide-react-native/icons/zap';
 
 interface AvailabilityCalendarProps {
   filter: SlotFilter;
@@ -55,7 +56,7 @@ function AvailabilityCalendar({
 
 export function DateStepScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatStart } = useAppointmentTime();
+  const { formatShortStart } = useAppointmentTime();
   const { answers, screenProps, header, previousAnswer, submitAnswer } = useBookingStep('date');
   const filter = getSlotFilter(answers);
   const earliestSlotQuery = useEarliestSlot(filter);
@@ -71,10 +72,10 @@ export function DateStepScreen(): ReactNode {
                 <ListRow
                   icon={Zap}
                   title={t('booking.earliest')}
-                  subtitle={formatStart(slot)}
+                  subtitle={formatShortStart(slot)}
                   onPress={() =>
                     submitAnswer(
-                      { date: getCalendarDate(slot.startsAt), slotId: slot.id },
+                      buildSlotAnswers(slot),
                       'confirm',
                     )
                   }

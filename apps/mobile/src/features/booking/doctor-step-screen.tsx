@@ -1,17 +1,70 @@
+import { formatDoctorName, type Doctor } from '@portal/contract/directory';
+import type { DoctorAvailability, Slot } from '@portal/contract/slots';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { buildSlotAnswers, type BookingAnswers, type BookingStep } from '../../navigation/start-booking';
+import { AppText } from '../../ui/app-text';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
-import { DoctorCard } from '../directory/directory-cards';
-import { useDoctors } from '../directory/directory-queries';
+import { LastVisitText } from '../appointments/last-visit';
+import { useAppointmentTime } from '../appointments/use-appointment-time';
+import { useDoctorAvailability, useDoctors } from '../directory/directory-queries';
+import { DoctorRow } from '../directory/directory-rows';
+import { formatLanguages } from '../directory/format-languages';
+import { NextSlotButtons } from '../directory/next-slot-buttons';
+import { getSlotFilter } from './booking-steps';
 import { useBookingStep } from './use-booking-step';
+
+interface DoctorChoiceProps {
+  doctor: Doctor;
+  /** Undefined when its request failed. The row still leads to the doctor's calendar. */
+  availability: DoctorAvailability | undefined;
+  isSelected: boolean;
+  onAnswer: (answer: BookingAnswers, nextStep?: BookingStep) => void;
+}
+
+function DoctorChoice({ doctor, availability, isSelected, onAnswer }: DoctorChoiceProps): ReactNode {
+  const { t } = useTranslation();
+  const answer = { doctorId: doctor.id, doctorName: formatDoctorName(doctor) };
+
+  return (
+    <ListGroup>
+      <View>
+        <DoctorRow doctor={doctor} subtitle={formatLanguages(doctor, t)} isSelected={isSelected} onPress={() => onAnswer(answer)}>
+          {availability?.lastVisitAt ? <LastVisitText visitedAt={availability.lastVisitAt} /> : null}
+          {availability?.nextSlots.length === 0 && (
+            <AppText variant="caption" color="textSecondary">
+              {t('directory.noFreeTimes')}
+            </AppText>
+          )}
+        </DoctorRow>
+        <NextSlotButtons
+          doctor={doctor}
+          slots={availability?.nextSlots}
+          onSelect={(slot) => onAnswer({ ...answer, ...buildSlotAnswers(slot) }, 'confirm')}
+        />
+      </View>
+    </ListGroup>
+  );
+}
+
+function findFirstSlot(availabilities: DoctorAvailability[]): Slot | undefined {
+  return availabilities
+    .flatMap(({ nextSlots }) => nextSlots)
+    .sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt))[0];
+}
 
 export function DoctorStepScreen(): ReactNode {
   const { t } = useTranslation();
+  const { formatShortStart } = useAppointmentTime();
   const { answers, screenProps, header, previousAnswer, submitAnswer } = useBookingStep('doctor');
   const doctorsQuery = useDoctors({ unitId: answers.unitId, videoUnitName: answers.videoUnitName });
+  const availabilityQuery = useDoctorAvailability(getSlotFilter(answers));
+  const availabilities = availabilityQuery.data?.items ?? [];
+  const firstSlot = findFirstSlot(availabilities);
 
   return (
     <ListScreen
@@ -23,19 +76,25 @@ export function DoctorStepScreen(): ReactNode {
             <ListRow
               icon={UsersRound}
               title={t('booking.anyDoctor')}
-              subtitle={t('booking.anyDoctorDescription')}
+              subtitle={firstSlot && t('booking.firstFree', { time: formatShortStart(firstSlot) })}
               isSelected={previousAnswer && !previousAnswer.doctorId}
               onPress={() => submitAnswer({})}
             />
           </ListGroup>
         </>
       }
-      query={doctorsQuery}
+      query={{
+        ...doctorsQuery,
+        // Rows that grew when their times arrived would move under the user's finger.
+        data: availabilityQuery.isPending ? undefined : doctorsQuery.data,
+        refetch: () => Promise.all([doctorsQuery.refetch(), availabilityQuery.refetch()]),
+      }}
       renderItem={(doctor) => (
-        <DoctorCard
+        <DoctorChoice
           doctor={doctor}
+          availability={availabilities.find(({ doctorId }) => doctorId === doctor.id)}
           isSelected={previousAnswer?.doctorId === doctor.id}
-          onPress={() => submitAnswer({ doctorId: doctor.id })}
+          onAnswer={submitAnswer}
         />
       )}
       emptyState={{ icon: UserRound, title: t('directory.noDoctors') }}

@@ -2,7 +2,7 @@ import Hospital from 'lucide-react-native/icons/hospital';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../ui/list-screen';
-import { HospitalCard } from '../directory/directory-cards';
+import { HospitalRow } from '../directory/directory-rows';
 import { useHospitals } from '../directory/directory-queries';
 import { useBookingStep } from './use-booking-step';
 
@@ -16,11 +16,12 @@ export function HospitalStepScreen(): ReactNode {
       {...screenProps}
       header={header}
       query={hospitalsQuery}
+      isGrouped
       renderItem={(hospital) => (
-        <HospitalCard
+        <HospitalRow
           hospital={hospital}
           isSelected={previousAnswer?.hospitalId === hospital.id}
-          onPress={() => submitAnswer({ hospitalId: hospital.id })}
+          onPress={() => submitAnswer({ hospitalId: hospital.id, hospitalName: hospital.name })}
         />
       )}
       emptyState={{ icon: Hospital, title: t('directory.noHospitals') }}

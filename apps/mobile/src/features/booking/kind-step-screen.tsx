@@ -7,11 +7,12 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { ICON_BY_KIND } from '../appointments/appointment-appearance';
 import { useBookingStep } from './use-booking-step';
+import { LastDoctorCard } from '../appointments/last-visit';
 
 export function KindStepScreen(): ReactNode {
   const { t } = useTranslation();
   const { emergencyPhone } = useAppConfiguration();
-  const { screenProps, header, previousAnswer, submitAnswer } = useBookingStep('kind');
+  const { answers, screenProps, header, previousAnswer, submitAnswer } = useBookingStep('kind');
 
   return (
     <Screen {...screenProps}>
@@ -28,7 +29,8 @@ export function KindStepScreen(): ReactNode {
           />
         ))}
       </ListGroup>
-      <Notice tone="neutral" message={t('booking.emergency', { emergencyPhone })} />
+      {!answers.doctorId && <LastDoctorCard />}
+<Notice tone="neutral" message={t('booking.emergency', { emergencyPhone })} />
     </Screen>
   );
 }

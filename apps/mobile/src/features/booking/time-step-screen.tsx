@@ -1,12 +1,10 @@
 import { getClockTime } from '@portal/contract/calendar-dates';
 import type { Slot } from '@portal/contract/slots';
-import { useLocalSearchParams } from 'expo-router';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
-import { closeScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
@@ -19,6 +17,8 @@ import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { useAvailableSlots } from './booking-queries';
 import { getSlotFilter } from './booking-steps';
 import { useBookingStep } from './use-booking-step';
+import { buildStepHref } from '../../navigation/start-booking';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 
 const DAY_PERIODS = ['morning', 'afternoon', 'evening'] as const;
 type DayPeriod = (typeof DAY_PERIODS)[number];
@@ -75,8 +75,8 @@ function HospitalTimeNotice({ slot }: { slot: Slot }): ReactNode {
 export function TimeStepScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { date, isSlotTaken } = useLocalSearchParams<{ date: string; isSlotTaken?: string }>();
-  const { answers, screenProps, header, previousAnswer, submitAnswer } = useBookingStep('time');
+  const { date } = useLocalSearchParams<{ date: string }>();
+  const { answers, isSlotTaken, screenProps, header, previousAnswer, submitAnswer } = useBookingStep('time');
   const slotsQuery = useAvailableSlots(getSlotFilter(answers), date);
   const firstSlot = slotsQuery.data?.items[0];
 
@@ -99,7 +99,7 @@ export function TimeStepScreen(): ReactNode {
             <EmptyState
               icon={CalendarX}
               title={t('booking.noTimes')}
-              action={{ label: t('booking.chooseAnotherDate'), onPress: closeScreen }}
+              action={{ label: t('booking.chooseAnotherDate'), onPress: () => router.dismissTo(buildStepHref('date', answers)) }}
             />
           ) : (
             DAY_PERIODS.map((period) => (

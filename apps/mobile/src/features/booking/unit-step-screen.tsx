@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { closeScreen } from '../../navigation/open-screen';
 import type { BookingAnswers } from '../../navigation/start-booking';
-import { ListGroup, ListRow } from '../../ui/list-row';
+import { ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
-import { UnitCard } from '../directory/directory-cards';
+import { UNIT_APPEARANCE, UnitRow } from '../directory/directory-rows';
 import { useUnits, useVideoUnits } from '../directory/directory-queries';
 import { useBookingStep } from './use-booking-step';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
 function HospitalUnitStep(): ReactNode {
   const { t } = useTranslation();
@@ -20,12 +20,13 @@ function HospitalUnitStep(): ReactNode {
       {...screenProps}
       header={header}
       query={unitsQuery}
+      isGrouped
       renderItem={(unit) => (
-        <UnitCard
+        <UnitRow
           unit={unit}
-          subtitle=""
+         
           isSelected={previousAnswer?.unitId === unit.id}
-          onPress={() => submitAnswer({ unitId: unit.id })}
+          onPress={() => submitAnswer({ unitId: unit.id, unitName: unit.name })}
         />
       )}
       emptyState={{
@@ -48,15 +49,16 @@ function VideoUnitStep(): ReactNode {
       {...screenProps}
       header={header}
       query={{ data: units, error, refetch }}
+      isGrouped
       renderItem={({ name }) => (
-        <ListGroup>
+        
           <ListRow
-            icon={Stethoscope}
+            {...UNIT_APPEARANCE}
             title={name}
             isSelected={previousAnswer?.videoUnitName === name}
-            onPress={() => submitAnswer({ videoUnitName: name })}
+            onPress={() => submitAnswer({ videoUnitName: name, unitName: name })}
           />
-        </ListGroup>
+        
       )}
       emptyState={{
         icon: Stethoscope,

@@ -14,7 +14,9 @@ import { listBookingSteps } from './booking-steps';
 
 interface BookingStepState {
   answers: BookingAnswers;
-  /** What the user chose on this step before coming back to it. */
+/** True when Confirm returned to this step because its slot was taken. */
+isSlotTaken: boolean;
+/** What the user chose on this step before coming back to it. */
   previousAnswer: BookingAnswers | undefined;
   screenProps: ScreenFrameProps;
   header: ReactNode;
@@ -24,9 +26,11 @@ interface BookingStepState {
 
 export function useBookingStep(step: BookingStep): BookingStepState {
   const { t } = useTranslation();
-  const answers = useLocalSearchParams<BookingAnswers>();
+  const { isSlotTaken, ...answers } = useLocalSearchParams<BookingAnswers & { isSlotTaken?: 'true' }>();
   const [previousAnswer, setPreviousAnswer] = useState<BookingAnswers>();
   const steps = listBookingSteps(answers);
+const { hospitalName, unitName, doctorName } = answers;
+const choices = doctorName ? [doctorName] : [hospitalName, unitName];
 
   function submitAnswer(answer: BookingAnswers, nextStep?: BookingStep): void {
     const nextAnswers = { ...answers, ...answer };
@@ -39,7 +43,8 @@ export function useBookingStep(step: BookingStep): BookingStepState {
   }
 
   return {
-    answers,
+answers,
+isSlotTaken: isSlotTaken === 'true',
     previousAnswer,
     screenProps: {
       title: t(answers.appointmentId ? 'booking.rescheduleTitle' : 'booking.title'),
@@ -51,6 +56,7 @@ export function useBookingStep(step: BookingStep): BookingStepState {
         <StepHeader
           stepNumber={steps.indexOf(step) + 1}
           stepCount={steps.length}
+choices={step === 'confirm' ? [] : choices.filter((name) => name !== undefined)}
           question={t(`booking.questions.${step}`)}
         />
       </>

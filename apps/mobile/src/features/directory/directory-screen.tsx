@@ -6,7 +6,7 @@ import { SegmentedTabs } from '../../ui/choices';
 import { SearchField } from '../../ui/forms/search-field';
 import { ListScreen } from '../../ui/list-screen';
 import type { EmptyStateProps } from '../../ui/state-views';
-import { DoctorCard, HospitalCard, UnitCard } from './directory-cards';
+import { DoctorRow, HospitalRow, UnitRow } from './directory-rows';
 import { useDoctors, useHospitals, useUnits } from './directory-queries';
 
 const CATEGORIES = ['doctors', 'units', 'hospitals'] as const;
@@ -23,7 +23,8 @@ function DoctorList({ search, ...screenProps }: ResultListProps): ReactNode {
     <ListScreen
       {...screenProps}
       query={useDoctors({ search })}
-      renderItem={(doctor) => <DoctorCard doctor={doctor} />}
+      isGrouped
+      renderItem={(doctor) => <DoctorRow doctor={doctor} />}
     />
   );
 }
@@ -33,7 +34,8 @@ function UnitList({ search, ...screenProps }: ResultListProps): ReactNode {
     <ListScreen
       {...screenProps}
       query={useUnits({ search })}
-      renderItem={(unit) => <UnitCard unit={unit} />}
+      isGrouped
+      renderItem={(unit) => <UnitRow unit={unit} subtitle={unit.hospital.name} />}
     />
   );
 }
@@ -43,7 +45,8 @@ function HospitalList({ search, ...screenProps }: ResultListProps): ReactNode {
     <ListScreen
       {...screenProps}
       query={useHospitals({ search })}
-      renderItem={(hospital) => <HospitalCard hospital={hospital} />}
+      isGrouped
+      renderItem={(hospital) => <HospitalRow hospital={hospital} />}
     />
   );
 }

@@ -2,47 +2,61 @@ import { formatDoctorName, type Doctor } from '@portal/contract/directory';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { startDoctorBooking } from '../../navigation/start-booking';
+import { startDoctorBooking, startSlotBooking } from '../../navigation/start-booking';
 import { AppText } from '../../ui/app-text';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { DetailRow } from '../../ui/detail-row';
 import { Column, Row } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
-import { useDoctor } from './directory-queries';
+import { useDoctor, useDoctorAvailability } from './directory-queries';
+import { NextSlotButtons } from './next-slot-buttons';
+import { ListGroup, ListRow } from '../../ui/list-row';
+import { formatLanguages } from './format-languages';
+import type { AppointmentKind } from '@portal/contract/slots';
+import { ICON_BY_KIND } from '../appointments/appointment-appearance';
+import { SkeletonRow } from '../../ui/skeleton-row';
+import { UnitRow } from './directory-rows';
+
+function NextSlots({ doctor, kind }: { doctor: Doctor; kind: AppointmentKind }): ReactNode {
+  const { t } = useTranslation();
+  const { data, error } = useDoctorAvailability({ doctorId: doctor.id, kind });
+  if (!data && !error) return <SkeletonRow />;
+
+  const slots = data?.items[0]?.nextSlots;
+  const emptyText = t(slots ? 'directory.noFreeTimes' : 'common.loadFailed');
+  return (
+    <>
+      <ListRow icon={ICON_BY_KIND[kind]} title={t(`appointments.kinds.${kind}`)} subtitle={slots?.length ? undefined : emptyText} />
+      <NextSlotButtons doctor={doctor} slots={slots} onSelect={(slot) => startSlotBooking(doctor, slot)} />
+    </>
+  );
+}
 
 function DoctorDetails({ doctor }: { doctor: Doctor }): ReactNode {
   const { t } = useTranslation();
-  // Hermes has no Intl.DisplayNames. A language without a translated name shows its code.
-  const languageNames: Partial<Record<string, string>> = t('directory.languageNames', {
-    returnObjects: true,
-  });
 
   return (
     <>
       <Row gap="lg">
-        <Avatar name={doctor.name} photoUrl={doctor.photoUrl} size={80} />
+        <Avatar name={doctor.name} photoUrl={doctor.photoUrl} size={64} />
         <Column isFlexible>
           <AppText variant="heading">{formatDoctorName(doctor)}</AppText>
-          <AppText color="textSecondary">{doctor.unit.name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {`${t('directory.languages')}: ${formatLanguages(doctor, t)}`}
+          </AppText>
         </Column>
       </Row>
-      <Card>
-        <DetailRow label={t('directory.hospital')} value={doctor.hospital.name} />
-        <DetailRow
-          label={t('directory.languages')}
-          value={doctor.languages
-            .map((code) => languageNames[code] ?? code.toUpperCase())
-            .join(', ')}
-        />
-        <DetailRow
-          label={t('directory.appointmentKinds')}
-          value={t(doctor.videoEnabled ? 'directory.inPersonAndVideo' : 'directory.inPersonOnly')}
-        />
-      </Card>
+      <ListGroup>
+        <UnitRow unit={doctor.unit} subtitle={doctor.hospital.name} />
+      </ListGroup>
+      <Section title={t('directory.nextTimes')}>
+        <ListGroup>
+          <NextSlots doctor={doctor} kind="inPerson" />
+          {doctor.videoEnabled && <NextSlots doctor={doctor} kind="video" />}
+        </ListGroup>
+      </Section>
       {doctor.biography !== '' && (
         <Section title={t('directory.biography')}>
           <AppText>{doctor.biography}</AppText>

@@ -1,6 +1,5 @@
 import type { Hospital } from '@portal/contract/directory';
 import { useLocalSearchParams } from 'expo-router';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,9 +11,10 @@ import { DetailRow } from '../../ui/detail-row';
 import { ListScreen } from '../../ui/list-screen';
 import { QueryView } from '../../ui/query-view';
 import { RADIUS } from '../../ui/theme';
-import { UnitCard } from './directory-cards';
+import { UnitRow } from './directory-rows';
 import { useHospital, useUnits } from './directory-queries';
-import { formatHospitalAddress } from './format-hospital-address';
+import { formatHospitalAddress } from '../../i18n/format-hospital-address';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
 function HospitalDetails({ hospital }: { hospital: Hospital }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ function HospitalDetails({ hospital }: { hospital: Hospital }): ReactNode {
 
   return (
     <>
-      <AppText variant="title">{hospital.name}</AppText>
+      <AppText variant="heading">{hospital.name}</AppText>
       <Card>
         {MapPreview && (
           <View aria-hidden style={styles.map}>
@@ -53,7 +53,8 @@ export function HospitalScreen(): ReactNode {
         </QueryView>
       }
       query={unitsQuery}
-      renderItem={(unit) => <UnitCard unit={unit} subtitle="" />}
+      isGrouped
+      renderItem={(unit) => <UnitRow unit={unit} />}
       emptyState={{ icon: Stethoscope, title: t('directory.noUnits') }}
     />
   );

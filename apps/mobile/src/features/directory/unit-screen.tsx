@@ -1,13 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../ui/app-text';
 import { Column } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
 import { QueryView } from '../../ui/query-view';
-import { DoctorCard } from './directory-cards';
+import { DoctorRow } from './directory-rows';
 import { useDoctors, useUnit } from './directory-queries';
+import { formatLanguages } from './format-languages';
+import UserRound from 'lucide-react-native/icons/user-round';
 
 export function UnitScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,17 +24,18 @@ export function UnitScreen(): ReactNode {
           {(unit) => (
             <>
               <Column>
-                <AppText variant="title">{unit.name}</AppText>
+                <AppText variant="heading">{unit.name}</AppText>
                 <AppText color="textSecondary">{unit.hospital.name}</AppText>
               </Column>
-              <AppText>{unit.description}</AppText>
+              {unit.description !== '' && <AppText>{unit.description}</AppText>}
               <AppText variant="subheading">{t('directory.doctors')}</AppText>
             </>
           )}
         </QueryView>
       }
       query={doctorsQuery}
-      renderItem={(doctor) => <DoctorCard doctor={doctor} />}
+      isGrouped
+      renderItem={(doctor) => <DoctorRow doctor={doctor} subtitle={formatLanguages(doctor, t)} />}
       emptyState={{ icon: UserRound, title: t('directory.noDoctors') }}
     />
   );

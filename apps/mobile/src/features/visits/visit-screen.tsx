@@ -8,13 +8,15 @@ import { openScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
 import { ListGroup, ListRow } from '../../ui/list-row';
-import { QueryView } from '../../ui/query-view';
+import { getVisibleData, QueryView } from '../../ui/query-view';
 import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { FollowUpRow } from './follow-up-row';
 import { VisitHeading } from './visit-heading';
 import { useVisit } from './visit-queries';
+import { Button } from '../../ui/button';
+import { startDateSelection } from '../../navigation/start-booking';
 
 function VisitDetails({ visit }: { visit: Visit }): ReactNode {
   const { t } = useTranslation();
@@ -66,9 +68,11 @@ export function VisitScreen(): ReactNode {
   const { t } = useTranslation();
   const { visitId } = useLocalSearchParams<{ visitId: string }>();
   const visitQuery = useVisit(visitId);
+const doctor = getVisibleData(visitQuery)?.doctor;
 
   return (
-    <Screen title={t('visits.detailTitle')} hasPatientData onRefresh={visitQuery.refetch}>
+    <Screen title={t('visits.detailTitle')} hasPatientData onRefresh={visitQuery.refetch}
+footer={doctor && <Button label={t('appointments.bookAgain')} onPress={() => startDateSelection(doctor, 'inPerson')} />}>
       <QueryView query={visitQuery}>{(visit) => <VisitDetails visit={visit} />}</QueryView>
     </Screen>
   );

@@ -18,10 +18,10 @@ export const directoryMessages = defineMessages({
     address: 'Address',
     phone: 'Phone',
     languages: 'Languages',
+nextTimes: 'Next free times',
+noFreeTimes: 'No free times',
     biography: 'About',
-    appointmentKinds: 'Appointments',
-    inPersonAndVideo: 'In person and by video',
-    inPersonOnly: 'In person',
+    
     languageNames: {
       ar: 'Arabic',
       az: 'Azerbaijani',
@@ -53,10 +53,10 @@ export const directoryMessages = defineMessages({
     address: 'Adres',
     phone: 'Telefon',
     languages: 'Diller',
+nextTimes: 'En yakın uygun saatler',
+noFreeTimes: 'Uygun saat yok',
     biography: 'Hakkında',
-    appointmentKinds: 'Randevular',
-    inPersonAndVideo: 'Yüz yüze ve görüntülü',
-    inPersonOnly: 'Yüz yüze',
+    
     languageNames: {
       ar: 'Arapça',
       az: 'Azerbaycanca',

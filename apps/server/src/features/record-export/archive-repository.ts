@@ -67,7 +67,7 @@ export function listArchivedAppointments(
     .innerJoin('units', 'units.id', 'appointments.unitId')
     .innerJoin('hospitals', 'hospitals.id', 'units.hospitalId')
     .select(['appointments.id', 'kind', 'status', 'startsAt', 'endsAt', 'bookedAt'])
-    .select(['isAttendanceUnconfirmed', 'cancelledBy', 'cancellationReason'])
+    .select(['reason', 'isAttendanceUnconfirmed', 'cancelledBy', 'cancellationReason'])
     .select((eb) => [
       buildJsonObject('doctors', ['title', 'name']).as('doctor'),
       'units.name as unitName',

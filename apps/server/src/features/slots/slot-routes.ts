@@ -3,13 +3,9 @@ import { createSinglePage } from '../../database/pagination.ts';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getDoctor, getHospital } from '../directory/directory-repository.ts';
-import {
-  findEarliestSlot,
-  getSlot,
-  listAvailableDates,
-  listAvailableSlots,
-} from './availability-repository.ts';
+import { findEarliestSlot, getSlot, listAvailableDates, listAvailableSlots, listDoctorAvailability } from './availability-repository.ts';
 import { importSlots, withdrawSlots } from './publish-slots.ts';
+import { findLastVisit } from './last-visit-repository.ts';
 
 export function registerSlotRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database, clock } = dependencies;
@@ -23,6 +19,16 @@ export function registerSlotRoutes(router: Router, dependencies: ServerDependenc
   router.addRoute(routes.findEarliestSlot, async ({ query }) => ({
     slot: (await findEarliestSlot(database, query, clock.now())) ?? null,
   }));
+  router.addRoute(routes.listDoctorAvailability, async ({ profile, query }) =>
+    createSinglePage(await listDoctorAvailability(database, profile, query, clock.now())),
+  );
+  router.addRoute(routes.findLastVisit, async ({ profile }) => {
+    const visit = await findLastVisit(database, profile);
+    if (!visit) return { lastVisit: null };
+
+    const doctor = await getDoctor(database, profile.ownerUserId, visit.doctorId);
+return { lastVisit: { ...visit, doctor } };
+  });
   router.addRoute(routes.getSlot, async ({ session, params }) => {
     const slot = await getSlot(database, params.slotId);
     const doctor = await getDoctor(database, session.userId, slot.doctorId);

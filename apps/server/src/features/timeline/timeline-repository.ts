@@ -123,7 +123,7 @@ async function listRecords(
     from (
       select kind, id, occurred_at::date as date, sort_time, type, status, title,
         array_remove(details, '') as details,
-      (select is_attendance_unconfirmed from appointments where appointments.id = records.id)
+        (select is_attendance_unconfirmed from appointments where appointments.id = records.id)
       from (${selectRecords(profile)}) as records, lateral (
         select
           occurred_at::text collate "C" as sort_time,

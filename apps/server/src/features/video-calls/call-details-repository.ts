@@ -5,7 +5,7 @@ import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 
 export async function getCallDetails(database: Database, room: CallRoom): Promise<CallDetails> {
-  const { doctor, unitName, relation, callerName, ...patient } = await database
+  const { doctor, unitName, reason, relation, callerName, ...patient } = await database
     .selectFrom('appointments')
     .innerJoin('doctors', 'doctors.id', 'appointments.doctorId')
     .innerJoin('units', 'units.id', 'appointments.unitId')
@@ -15,6 +15,7 @@ export async function getCallDetails(database: Database, room: CallRoom): Promis
     .select([
       buildJsonObject('doctors', ['title', 'name']).as('doctor'),
       'units.name as unitName',
+'appointments.reason',
       'callers.name as callerName',
       'profiles.relation',
       'profiles.name',
@@ -30,7 +31,8 @@ export async function getCallDetails(database: Database, room: CallRoom): Promis
     endsAt: room.endsAt,
     doctorName: formatDoctorName(doctor),
     unitName,
-    patient,
+reason,
+patient,
     caller: relation === 'self' ? null : { name: callerName, patientRelation: relation },
   };
 }

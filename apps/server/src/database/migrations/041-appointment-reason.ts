@@ -1,0 +1,3 @@
+export const appointmentReasonMigration = `
+  alter table appointments add column reason text not null default '';
+`;

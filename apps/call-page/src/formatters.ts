@@ -1,7 +1,8 @@
 import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
+import { LOCALE_BY_LANGUAGE } from '@portal/contract/fields';
 import { language } from './messages.ts';
 
-const locale = language === 'tr' ? 'tr-TR' : 'en-GB';
+const locale = LOCALE_BY_LANGUAGE[language];
 
 /** Takes a calendar date, or an instant, which is shown at the offset that it is written with. */
 export function formatDate(isoValue: string): string {

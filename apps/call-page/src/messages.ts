@@ -11,7 +11,7 @@ const ENGLISH_MESSAGES = {
   patientNumber: 'Patient number',
   notLinked: 'Not connected to a hospital record. Check their identity.',
   appointmentTime: 'Hospital time',
-reason: 'Reason for the visit',
+  reason: 'Reason for the visit',
   describeCaller: (name: string): string => `${name} is calling for the patient.`,
   patientRelations: {
     spouse: 'The patient is their spouse.',
@@ -67,7 +67,7 @@ const TURKISH_MESSAGES: typeof ENGLISH_MESSAGES = {
   patientNumber: 'Hasta numarası',
   notLinked: 'Hastane kaydına bağlı değil. Kimliğini doğrulayın.',
   appointmentTime: 'Hastane saati',
-reason: 'Başvuru nedeni',
+  reason: 'Başvuru nedeni',
   describeCaller: (name) => `Hasta adına ${name} katılıyor.`,
   patientRelations: {
     spouse: 'Hasta, bu kişinin eşi.',
@@ -115,4 +115,4 @@ reason: 'Başvuru nedeni',
 
 export const language: Language = navigator.language.startsWith('tr') ? 'tr' : 'en';
 
-export const messages = language === 'tr' ? TURKISH_MESSAGES : ENGLISH_MESSAGES;
+export const messages = { en: ENGLISH_MESSAGES, tr: TURKISH_MESSAGES }[language];

@@ -107,4 +107,4 @@ const TURKISH_MESSAGES: typeof ENGLISH_MESSAGES = {
   incompleteReport: 'Bu raporun bir bölümü uygulamaya ulaşmadı.',
 };
 
-export const sharingMessages = language === 'tr' ? TURKISH_MESSAGES : ENGLISH_MESSAGES;
+export const sharingMessages = { en: ENGLISH_MESSAGES, tr: TURKISH_MESSAGES }[language];

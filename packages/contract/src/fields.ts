@@ -93,4 +93,6 @@ export const longitudeSchema = z.number().min(-180).max(180);
 export const languageSchema = z.enum(['en', 'tr']);
 export type Language = z.infer<typeof languageSchema>;
 
+export const LOCALE_BY_LANGUAGE: Record<Language, string> = { en: 'en-GB', tr: 'tr-TR' };
+
 export const profileParamsSchema = z.object({ profileId: idSchema });

@@ -1,5 +1,5 @@
 import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
-import type { Language } from '@portal/contract/fields';
+import { LOCALE_BY_LANGUAGE, type Language } from '@portal/contract/fields';
 import { useLanguage } from './language-provider';
 
 const DATE_STYLES = {
@@ -55,8 +55,8 @@ function createFormatters(locale: string): Formatters {
 }
 
 const FORMATTERS_BY_LANGUAGE: Record<Language, Formatters> = {
-  en: createFormatters('en-GB'),
-  tr: createFormatters('tr-TR'),
+  en: createFormatters(LOCALE_BY_LANGUAGE.en),
+  tr: createFormatters(LOCALE_BY_LANGUAGE.tr),
 };
 
 export function useFormatters(): Formatters {

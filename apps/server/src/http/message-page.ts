@@ -1,7 +1,7 @@
 import type { Language } from '@portal/contract/fields';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-interface PageText {
+export interface PageText {
   title: string;
   message: string;
   buttonLabel?: string;

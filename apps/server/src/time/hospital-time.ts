@@ -1,9 +1,7 @@
 import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
-import type { Language } from '@portal/contract/fields';
+import { LOCALE_BY_LANGUAGE, type Language } from '@portal/contract/fields';
 import { Temporal } from 'temporal-polyfill';
 import type { ServerDependencies } from '../server-dependencies.ts';
-
-const LOCALE_BY_LANGUAGE: Record<Language, string> = { en: 'en-GB', tr: 'tr-TR' };
 
 /** Returns the current `YYYY-MM-DD` date in `TIME_ZONE`. */
 export function getToday({

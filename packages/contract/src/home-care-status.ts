@@ -53,3 +53,7 @@ export function listRemainingStatuses(status: HomeCareStatus): HomeCareStatus[] 
 
 /** A request in any other status is active. */
 export const FINAL_HOME_CARE_STATUSES: HomeCareStatus[] = ['completed', 'cancelled'];
+
+export function isActiveRequest({ status }: { status: HomeCareStatus }): boolean {
+  return !FINAL_HOME_CARE_STATUSES.includes(status);
+}

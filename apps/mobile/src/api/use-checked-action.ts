@@ -2,9 +2,10 @@ import type { ApiClient } from '@portal/contract/api-client';
 import { SECOND_MS } from '@portal/contract/durations';
 import { ApiError, hasErrorCode, isTransientError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useConnection } from '../offline/connection-provider';
 import type { AsyncAction } from '../react/use-async-action';
+import { useIsMountedRef } from '../react/use-is-mounted-ref';
 import { useApiAction, type ApiWrite } from './use-api-action';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
@@ -41,14 +42,7 @@ export function useCheckedAction<Input = void, Output = void>({
 }: CheckedWrite<Input, Output>): CheckedAction<Input> {
   const { isOnline } = useConnection();
   const [isChecking, setIsChecking] = useState(false);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   async function pollRecord(api: ApiClient, input: Input): Promise<Output | undefined> {
     while (true) {

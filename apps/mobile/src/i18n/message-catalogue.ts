@@ -9,6 +9,7 @@ import { documentsMessages } from './messages/documents';
 import { errorsMessages } from './messages/errors';
 import { familyMessages } from './messages/family';
 import { healthSyncMessages } from './messages/health-sync';
+import { helpMessages } from './messages/help';
 import { homeMessages } from './messages/home';
 import { homeCareMessages } from './messages/home-care';
 import { indicatorsMessages } from './messages/indicators';
@@ -39,6 +40,7 @@ const CATALOGUE = {
   errors: errorsMessages,
   family: familyMessages,
   healthSync: healthSyncMessages,
+  help: helpMessages,
   home: homeMessages,
   homeCare: homeCareMessages,
   indicators: indicatorsMessages,

@@ -1,6 +1,5 @@
 import { routes } from '@portal/contract/route-table';
 import { createContext, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createSessionClient, type SessionClient } from '../api/session-client';
 import { AccountStorage } from '../offline/account-storage';
 import { CACHE_VALUE_NAME } from '../offline/cache-persister';
@@ -17,11 +16,14 @@ interface Session {
   lockExemptions: LockExemptions;
   /** Removes all local data of the account. It also works offline. */
   signOut: () => Promise<void>;
+  /** Signs out of an account that has been deleted, and tells the user so. */
+  closeDeletedAccount: () => Promise<void>;
 }
 
 interface SessionProviderProps {
   credentials: Credentials & { token: string };
   onSessionEnd: (remainingCredentials: Credentials | null) => void;
+  onAccountDeleted: () => void;
   children: ReactNode;
 }
 
@@ -31,9 +33,9 @@ const SessionContext = createContext<Session | null>(null);
 export function SessionProvider({
   credentials,
   onSessionEnd,
+  onAccountDeleted,
   children,
 }: SessionProviderProps): ReactNode {
-  const { i18n } = useTranslation();
   const dependencies = useDependencies();
   const { createClient } = useConnection();
 
@@ -49,9 +51,7 @@ export function SessionProvider({
         if (!storage.isClosed) expiration = expireSession();
       },
       onAccountDeleted: () => {
-        if (storage.isClosed) return;
-        dependencies.dialogs.showMessage(i18n.t('errors.account_deleted'));
-        void signOut();
+        if (!storage.isClosed) void closeDeletedAccount();
       },
     });
     const api = createSessionClient(dependencies, client, token);
@@ -76,7 +76,19 @@ export function SessionProvider({
       onSessionEnd(null);
     }
 
-    return { token, api, storage, lockExemptions: new LockExemptions(), signOut };
+    function closeDeletedAccount(): Promise<void> {
+      onAccountDeleted();
+      return signOut();
+    }
+
+    return {
+      token,
+      api,
+      storage,
+      lockExemptions: new LockExemptions(),
+      signOut,
+      closeDeletedAccount,
+    };
   });
 
   return <SessionContext value={session}>{children}</SessionContext>;

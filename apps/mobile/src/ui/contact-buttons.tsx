@@ -4,6 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppConfiguration } from '../api/app-configuration-provider';
+import { openScreen } from '../navigation/open-screen';
 import type { Coordinates } from '../ports/external-apps';
 import { useDependencies } from '../ports/portal-dependencies';
 import { Button } from './button';
@@ -21,6 +22,13 @@ function useReportMissingApp(): () => void {
   return () => dialogs.showMessage(t('common.noAppAvailable'));
 }
 
+export function useDialer(): (phone: string) => void {
+  const { externalApps } = useDependencies();
+  const reportMissingApp = useReportMissingApp();
+
+  return (phone) => void externalApps.dialPhoneNumber(phone).catch(reportMissingApp);
+}
+
 type DialButtonProps = Pick<
   ComponentProps<typeof Button>,
   'label' | 'accessibilityLabel' | 'variant'
@@ -31,17 +39,11 @@ function DialButton({
   phone,
   ...buttonProps
 }: DialButtonProps & { phone: string | null }): ReactNode {
-  const { externalApps } = useDependencies();
-  const reportMissingApp = useReportMissingApp();
+  const dialPhone = useDialer();
   if (!phone) return null;
 
   return (
-    <Button
-      icon={Phone}
-      style={styles.button}
-      onPress={() => void externalApps.dialPhoneNumber(phone).catch(reportMissingApp)}
-      {...buttonProps}
-    />
+    <Button icon={Phone} style={styles.button} onPress={() => dialPhone(phone)} {...buttonProps} />
   );
 }
 
@@ -59,24 +61,32 @@ export function CallButton({ facility }: { facility: FacilityContact }): ReactNo
 }
 
 export interface HospitalCallButtonProps {
-  /** Omit it where no hospital applies. The button then calls the server's `HELP_PHONE`, if any. */
+  /** Omit it where no hospital applies. The button then calls the server's `HELP_PHONE`. */
   hospital?: Pick<FacilityContact, 'phone'>;
 }
 
+/** Without a number to call, it opens Help, which lists the hospitals' numbers. */
 export function HospitalCallButton({
   hospital,
   variant = 'secondary',
 }: HospitalCallButtonProps & Pick<DialButtonProps, 'variant'>): ReactNode {
   const { t } = useTranslation();
   const { helpPhone } = useAppConfiguration();
+  const phone = hospital?.phone || helpPhone;
 
-  return (
-    <DialButton
-      variant={variant}
-      phone={hospital?.phone ?? helpPhone}
-      label={t('common.callHospital')}
-    />
-  );
+  if (!phone) {
+    return (
+      <Button
+        variant={variant}
+        icon={Phone}
+        label={t('help.hospitalNumbers')}
+        style={styles.button}
+        onPress={() => openScreen('/help')}
+      />
+    );
+  }
+
+  return <DialButton variant={variant} phone={phone} label={t('common.callHospital')} />;
 }
 
 /** Calls the server's `EMERGENCY_PHONE`. Pass `variant` where another action is the main one. */

@@ -94,7 +94,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;

@@ -4,12 +4,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../i18n/use-error-text';
 import { AppText } from './app-text';
 import { HospitalCallButton, type HospitalCallButtonProps } from './contact-buttons';
 import { Icon, type IconComponent } from './icon';
 import { Column, Row } from './layout';
+import { useScrollIntoView } from './scroll-into-view';
 import { RADIUS, SPACING, TONE_COLORS, useColors, type Tone } from './theme';
 import { useAnnouncement } from './use-announcement';
 
@@ -25,19 +26,30 @@ interface NoticeProps {
   tone?: Tone;
   title?: string;
   message: string;
+  /** For the result of an action: it scrolls into view, and is announced in every tone. */
+  isResult?: boolean;
   /** Actions, shown under the message. */
   children?: ReactNode;
 }
 
 /** A message in the flow of a screen. A warning or a danger is announced to screen readers. */
-export function Notice({ tone = 'info', title, message, children }: NoticeProps): ReactNode {
+export function Notice({
+  tone = 'info',
+  title,
+  message,
+  isResult,
+  children,
+}: NoticeProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
   const isAlert = tone === 'warning' || tone === 'danger';
-  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
+
+  const text = [title, message].filter(Boolean).join('. ');
+  useAnnouncement(isAlert || isResult ? text : undefined);
+  const viewRef = useScrollIntoView(isResult ? text : undefined);
 
   return (
-    <Column gap="md" style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <View ref={viewRef} style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Row accessible role={isAlert ? 'alert' : undefined} style={styles.content}>
         <Icon icon={ICON_BY_TONE[tone]} color={foreground} size={22} />
         <Column isFlexible>
@@ -50,7 +62,7 @@ export function Notice({ tone = 'info', title, message, children }: NoticeProps)
         </Column>
       </Row>
       {children}
-    </Column>
+    </View>
   );
 }
 
@@ -81,13 +93,13 @@ export function ErrorNotice({
 
   const offersCall = CALL_ERROR_CODES.some((code) => hasErrorCode(error, code));
   return (
-    <Notice tone={tone} title={title} message={message}>
+    <Notice isResult tone={tone} title={title} message={message}>
       {offersCall && <HospitalCallButton hospital={hospital} />}
     </Notice>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: SPACING.md, borderRadius: RADIUS.control },
+  notice: { gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.control },
   content: { alignItems: 'flex-start' },
 });

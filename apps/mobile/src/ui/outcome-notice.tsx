@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { CheckedAction } from '../api/use-checked-action';
 import type { HospitalCallButtonProps } from './contact-buttons';
 import { ErrorNotice, Notice } from './notice';
-import { useAnnouncement } from './use-announcement';
 
 interface OutcomeNoticeProps extends HospitalCallButtonProps {
   action: Pick<CheckedAction<unknown>, 'isChecking' | 'error'>;
@@ -14,10 +13,9 @@ interface OutcomeNoticeProps extends HospitalCallButtonProps {
 /** Shows that the outcome of `action` is being checked, or else its error. */
 export function OutcomeNotice({ action, checkingTitle, hospital }: OutcomeNoticeProps): ReactNode {
   const { t } = useTranslation();
-  useAnnouncement(action.isChecking ? checkingTitle : undefined);
 
   return action.isChecking ? (
-    <Notice title={checkingTitle} message={t('common.checkingOutcome')} />
+    <Notice isResult title={checkingTitle} message={t('common.checkingOutcome')} />
   ) : (
     <ErrorNotice error={action.error} hospital={hospital} />
   );

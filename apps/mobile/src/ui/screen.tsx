@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDependencies } from '../ports/portal-dependencies';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
+import { ScrollIntoViewContext, useScrollContainer } from './scroll-into-view';
 import { SPACING } from './theme';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -23,17 +24,19 @@ export function Screen({
   const { KeyboardAwareScrollView } = useDependencies().keyboard;
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
+  const { scrollIntoView, scrollViewProps } = useScrollContainer();
 
   return (
     <ScreenFrame {...frameProps} onFooterHeightChange={setFooterHeight}>
       <KeyboardAwareScrollView
+        {...scrollViewProps}
         bottomOffset={footerHeight + spaceBelowInput}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
         refreshControl={refreshControl}
       >
-        {children}
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </KeyboardAwareScrollView>
     </ScreenFrame>
   );

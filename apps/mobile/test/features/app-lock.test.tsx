@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { enterText, pressButton, pressControl, setAppStatus } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
+import { signIn } from '../support/sign-in';
 import { waitUntilCached } from '../support/stored-values';
 
 let user;
@@ -40,6 +41,34 @@ test('explains that the lock needs a passcode on a phone that has none', async (
 
   expect(await screen.findByText(/^Set a passcode/)).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Biometric lock' })).not.toBeChecked();
+});
+
+describe('after sign-out with the lock on, and sign-in', () => {
+  beforeEach(async () => {
+    await pressControl('switch', 'Biometric lock');
+    await screen.findByRole('switch', { name: 'Biometric lock', checked: true });
+    await pressButton('Sign out');
+    await signIn(user);
+  });
+
+  test('accepting the offer turns the lock on again', async () => {
+    await pressButton('Turn on the lock');
+    await screen.findByLabelText('Home tab');
+    device.biometrics.outcome = 'refused';
+
+    await restartPortal(device);
+
+    expect(await screen.findByText('The app is locked')).toBeOnTheScreen();
+  });
+
+  test('a declined offer is not repeated', async () => {
+    await pressButton('Leave it off');
+    await screen.findByLabelText('Home tab');
+
+    await restartPortal(device, '/settings');
+
+    expect(await screen.findByRole('switch', { name: 'Biometric lock' })).not.toBeChecked();
+  });
 });
 
 describe('with the lock on and authentication refused', () => {

@@ -6,6 +6,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../support/fake-device';
 import { waitForIndicatorValues } from '../support/indicators';
 import { pressButton, pressControl, setAppStatus } from '../support/interactions';
+import { setNoticePosition, waitForRevealedNotice } from '../support/notices';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
@@ -55,6 +56,15 @@ test('keeps the switch off and explains when permission is denied', async () => 
   await screen.findByRole('alert', { name: /Permission was not given/ });
 
   expect(screen.getByRole('switch', { name: 'Sync health store' })).not.toBeChecked();
+});
+
+test('scrolls to a refusal that is below the screen, and announces it', async () => {
+  device.healthStore.access = 'denied';
+  setNoticePosition(640);
+
+  await pressSyncSwitch();
+
+  expect(await waitForRevealedNotice(/^Permission was not given/)).toBeGreaterThanOrEqual(80);
 });
 
 test('links to the access settings when the store returns no data', async () => {

@@ -1,9 +1,9 @@
 import { listDocuments } from '@portal/test-support/documents';
 import { createPng } from '@portal/test-support/png';
 import { createSignedInUser } from '@portal/test-support/users';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { enterVisitDetails, findTimelineEntry } from '../support/home-care';
-import { pressButton } from '../support/interactions';
+import { pressButton, setConnected } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
@@ -12,7 +12,7 @@ beforeEach(async () => {
   user = await createSignedInUser(server);
 });
 
-async function sendRequestWithUploadFault(fault) {
+async function sendRequestWithFault(fault) {
   const device = await renderPortal({ user, initialUrl: '/home-care' });
   device.network.injectFault({ method: 'POST', pathPattern: /documents$/, ...fault });
   device.filePicker.setNextFile({ content: createPng(), name: null, mimeType: 'image/png' });
@@ -22,10 +22,11 @@ async function sendRequestWithUploadFault(fault) {
   await pressButton('Continue');
   await enterVisitDetails();
   await pressButton('Send request');
+  return device;
 }
 
 test('asks the user to keep the app open during the upload', async () => {
-  await sendRequestWithUploadFault({ stage: 'requestLost', isPending: true });
+  await sendRequestWithFault({ stage: 'requestLost', isPending: true });
 
   expect(await screen.findByText(/Keep the app open/)).toBeOnTheScreen();
 });
@@ -33,7 +34,7 @@ test('asks the user to keep the app open during the upload', async () => {
 test.each(['requestLost', 'responseLost'])(
   'sending again stores the photo once after a failure with stage=%s',
   async (stage) => {
-    await sendRequestWithUploadFault({ stage });
+    await sendRequestWithFault({ stage });
     await screen.findByRole('alert');
 
     await pressButton('Send request');
@@ -42,3 +43,19 @@ test.each(['requestLost', 'responseLost'])(
     expect(await listDocuments(user)).toHaveLength(1);
   },
 );
+
+test('removes the uploaded photo of a request that was discarded offline', async () => {
+  const device = await sendRequestWithFault({
+    pathPattern: /home-care-requests$/,
+    stage: 'requestLost',
+    isPending: true,
+  });
+  await waitFor(async () => expect(await listDocuments(user)).toHaveLength(1));
+  await setConnected(device, false);
+
+  await pressButton('Close');
+  await screen.findByText('Start a request');
+  await setConnected(device, true);
+
+  await waitFor(async () => expect(await listDocuments(user)).toEqual([]));
+});

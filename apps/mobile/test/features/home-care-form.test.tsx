@@ -11,7 +11,12 @@ import { createPng } from '@portal/test-support/png';
 import { createSignedInUser } from '@portal/test-support/users';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { chooseLabTest, enterVisitDetails, findTimelineEntry } from '../support/home-care';
+import {
+  chooseLabTest,
+  enterVisitDetails,
+  findTimelineEntry,
+  loseResponses,
+} from '../support/home-care';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
@@ -186,18 +191,14 @@ test('does not charge a price that changed after the review', async () => {
   expect(screen.getByRole('button', { name: /^Pay TRY\s1,400\.00$/ })).toBeOnTheScreen();
 });
 
-test('orders a custom package once when the first response is lost', async () => {
+test('checks a request whose responses are lost, and then orders it once', async () => {
   const { device } = await openAddressStep();
   await enterVisitDetails();
-  device.network.injectFault({
-    method: 'POST',
-    pathPattern: /home-care-requests$/,
-    stage: 'responseLost',
-  });
-  await pressButton(/^Pay /);
-  await screen.findByRole('alert');
+  const releaseCheck = loseResponses(device, /home-care-requests$/);
 
   await pressButton(/^Pay /);
+  await screen.findByText('Checking your request');
+  releaseCheck();
 
   expect(await findTimelineEntry('Submitted')).toBeOnTheScreen();
   expect(await listRequests(user)).toHaveLength(1);

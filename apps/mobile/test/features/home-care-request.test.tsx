@@ -4,12 +4,21 @@ import {
   createPaidHomeCareRequest,
   getHomeCareRequest,
   payHomeCareRequest,
+  settleHomeCareRequest,
 } from '@portal/test-support/home-care';
 import { createSignedInUser } from '@portal/test-support/users';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { getPaymentState } from '../../src/features/home-care/payment-state';
-import { findTimelineEntry, setPaymentMode } from '../support/home-care';
+import { createFakeDevice } from '../support/fake-device';
+import {
+  chooseSchedule,
+  findTimelineEntry,
+  loseResponses,
+  setPaymentMode,
+} from '../support/home-care';
 import { pressButton, setConnected } from '../support/interactions';
+import { setNoticePosition, waitForRevealedNotice } from '../support/notices';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
@@ -79,6 +88,56 @@ describe('the request screen', () => {
     expect(await screen.findByText(/^We returned TRY\s1,250\.00/)).toBeOnTheScreen();
   });
 
+  test('scrolls to a decline and announces it', async () => {
+    await setPaymentMode(request, 'decline');
+    setNoticePosition(-300);
+
+    await pressButton(/^Pay /);
+
+    expect(await waitForRevealedNotice(/^The payment did not go through/)).toBe(0);
+  });
+
+  test('scrolls to a refund and announces it', async () => {
+    await payHomeCareRequest(user, request);
+    await findTimelineEntry('Submitted');
+    setNoticePosition(-300);
+
+    await pressButton('Cancel request');
+
+    expect(await waitForRevealedNotice(/^Refund/)).toBe(0);
+  });
+
+  test('shows the outcome of a retry during a payment outage', async () => {
+    await setPaymentMode(request, 'unreachable');
+    await pressButton(/^Pay /);
+
+    await pressButton('Retry payment');
+
+    expect(await screen.findByRole('alert', { name: /^Still no answer/ })).toBeOnTheScreen();
+  });
+
+  test('lists a late charge and its refund beside the settlement', async () => {
+    await setPaymentMode(request, 'checkout');
+    const { checkoutUrl } = await payHomeCareRequest(user, request);
+    await settleHomeCareRequest(server, request);
+
+    await fetch(`${checkoutUrl}?status=succeeded`);
+
+    expect(await screen.findByText('Refund')).toBeOnTheScreen();
+    expect(screen.getByText('Card payment')).toBeOnTheScreen();
+    expect(screen.getByText('Paid to the hospital')).toBeOnTheScreen();
+  });
+
+  test('checks a cancellation whose responses are lost, and then shows it', async () => {
+    const releaseCheck = loseResponses(device, /cancellation$/);
+
+    await pressButton('Cancel request');
+    await screen.findByText('Checking your cancellation');
+    releaseCheck();
+
+    expect(await findTimelineEntry('Cancelled')).toBeOnTheScreen();
+  });
+
   test('offers notifications once the request waits for the hospital', async () => {
     await payHomeCareRequest(user, request);
 
@@ -95,6 +154,55 @@ describe('the request screen', () => {
   });
 });
 
+describe('a request that cannot be paid in the app', () => {
+  let user;
+  let request;
+
+  // The shared server has a gateway and the real clock, so it never reports a paymentBlocker itself.
+  async function openBlockedRequest(paymentBlocker) {
+    user = await createSignedInUser(server);
+    request = await createHomeCareRequest(server, user);
+
+    const device = createFakeDevice();
+    device.network.interceptGets(new RegExp(`${request.id}$`), async (sendRequest) => {
+      const body = await (await sendRequest()).json();
+      return Response.json(
+        body.timeWindow === request.timeWindow ? { ...body, paymentBlocker } : body,
+      );
+    });
+    await renderPortal({ user, device, initialUrl: `/home-care/${request.id}` });
+  }
+
+  test('explains that the hospital will arrange payment', async () => {
+    await openBlockedRequest('unavailable');
+
+    expect(await screen.findByText('Payment in the app is unavailable')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Pay / })).toBeNull();
+  });
+
+  test('offers Pay once a passed date has been replaced', async () => {
+    await openBlockedRequest('datePassed');
+
+    await pressButton('Choose a new date');
+    await chooseSchedule();
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /^Pay / })).toBeOnTheScreen();
+    expect(await getHomeCareRequest(user, request)).toMatchObject({ timeWindow: 'afternoon' });
+  });
+});
+
+test('a link to a request opens it in the Home care tab', async () => {
+  const user = await createSignedInUser(server);
+  const request = await createHomeCareRequest(server, user);
+  await renderPortal({ user, initialUrl: `/home-care/${request.id}` });
+  await screen.findByText('Not paid yet');
+
+  await act(async () => router.back());
+
+  expect(await screen.findByText('Start a request')).toBeOnTheScreen();
+});
+
 test('Home updates an active request when staff confirm it', async () => {
   const user = await createSignedInUser(server);
   const request = await createPaidHomeCareRequest(server, user);
@@ -107,7 +215,7 @@ test('Home updates an active request when staff confirm it', async () => {
 });
 
 test.each([
-  ['awaitingPayment', null, 'unavailable', 'unavailable'],
+  ['awaitingPayment', null, 'priceChanged', 'priceChanged'],
   ['awaitingPayment', { status: 'pending' }, 'error', 'unknown'],
   ['submitted', { status: 'succeeded' }, 'error', 'paid'],
   ['submitted', null, undefined, null],

@@ -36,7 +36,7 @@ describe('account deletion on another phone', () => {
     const device = await openAppWithFailedUpload();
 
     await deleteAccount();
-    await waitForSignInScreen();
+    await screen.findByText('Your account has been deleted');
 
     expect([...device.files.keys()]).toEqual([]);
   });
@@ -50,7 +50,7 @@ describe('account deletion on another phone', () => {
     await deleteAccount();
 
     await setConnected(device, true);
-    await waitForSignInScreen();
+    await screen.findByText('Your account has been deleted');
 
     const remainingKeys = await device.keyValueStorage.getAllKeys();
     expect(['app-configuration', 'installed', 'language']).toEqual(
@@ -59,13 +59,12 @@ describe('account deletion on another phone', () => {
     expect(await device.secureStorage.getAllKeys()).toEqual([]);
   });
 
-  test('is reported once at the next launch', async () => {
+  test('is reported at the next launch', async () => {
     await deleteAccount();
 
-    const device = await renderPortal({ user });
-    await waitForSignInScreen();
+    await renderPortal({ user });
 
-    expect(device.dialogs.showMessage.mock.calls).toEqual([['Your account has been deleted.']]);
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
   });
 });
 

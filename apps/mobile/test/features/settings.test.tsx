@@ -91,16 +91,24 @@ describe('account deletion', () => {
 
   test('requests the deletion from the server', async () => {
     await pressButton('Delete my account');
-    await screen.findByLabelText('Phone number');
+    await screen.findByText('Your account has been deleted');
 
     expect(device.network.requests).toContain('DELETE /v1/account');
   });
 
   test("erases the phone's credentials", async () => {
     await pressButton('Delete my account');
-    await screen.findByLabelText('Phone number');
+    await screen.findByText('Your account has been deleted');
 
     expect(device.secureStorage.values.size).toBe(0);
+  });
+
+  test('leads from its confirmation to Sign-in', async () => {
+    await pressButton('Delete my account');
+
+    await pressButton('Done');
+
+    expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
   });
 
   test('keeps the account when the user cancels the confirmation', async () => {

@@ -1,6 +1,9 @@
+import { routes } from '@portal/contract/route-table';
 import { createAppointment } from '@portal/test-support/appointments';
 import { uploadDocument } from '@portal/test-support/documents';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
+import { publishLabReport } from '@portal/test-support/lab-results';
+import { createLinkedPatient } from '@portal/test-support/patients';
 import { saveSharingSelection } from '@portal/test-support/sharing';
 import { createSignedInUser } from '@portal/test-support/users';
 import { createClinician } from '@portal/test-support/video-calls';
@@ -14,13 +17,13 @@ async function renderAppointment(savedSelection?) {
   const user = await createSignedInUser(server);
   await createIndicatorEntry(server, user, { type: 'pulse', value: 72 });
   await createIndicatorEntry(server, user, { type: 'weight', value: 81 });
-  const document = await uploadDocument(server, user, { date: '2024-03-01' });
-  const appointment = await createAppointment(server, user, { kind: 'video' });
+  const document = await uploadDocument(server, user, { title: 'Thyroid tests' });
+  const appointment = await createAppointment(server, user, { kind: 'video', startsInMinutes: 5 });
   if (savedSelection) await saveSharingSelection({ user, appointment }, savedSelection);
 
   const clinician = await createClinician(server, appointment);
   const device = await renderPortal({ user, initialUrl: `/appointments/${appointment.id}` });
-  return { device, document, clinician };
+  return { user, device, document, clinician };
 }
 
 test('selects nothing by default', async () => {
@@ -29,7 +32,7 @@ test('selects nothing by default', async () => {
   await pressButton('Choose what to share');
 
   await screen.findByRole('switch', { name: 'Pulse' });
-  await screen.findByRole('switch', { name: 'Lab, 1 March 2024' });
+  await screen.findByRole('switch', { name: 'Thyroid tests' });
   expect(screen.queryAllByRole('switch', { checked: true })).toEqual([]);
 });
 
@@ -38,7 +41,7 @@ test('shares the selected indicator and document with the doctor', async () => {
   await pressButton('Choose what to share');
 
   await pressControl('switch', 'Pulse');
-  await pressControl('switch', 'Lab, 1 March 2024');
+  await pressControl('switch', 'Thyroid tests');
   await pressButton('Save');
 
   await screen.findByText('1 document');
@@ -93,4 +96,50 @@ test('keeps the selection when saving fails offline', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/You're offline/);
   expect(screen.getByRole('switch', { name: 'Pulse' })).toBeChecked();
+});
+
+test('tells documents of the same day and facility apart by their titles', async () => {
+  const { user, clinician } = await renderAppointment();
+  await uploadDocument(server, user, { title: 'Blood count' });
+  await pressButton('Choose what to share');
+
+  await pressControl('switch', 'Blood count');
+  await pressButton('Save');
+
+  await screen.findByText('1 document');
+  expect(await clinician.listSharedItems()).toMatchObject({
+    documents: [{ title: 'Blood count' }],
+  });
+});
+
+test('saves a selection whose document has been deleted meanwhile', async () => {
+  const { user, document } = await renderAppointment();
+  await pressButton('Choose what to share');
+  await pressControl('switch', 'Pulse');
+  await pressControl('switch', 'Thyroid tests');
+  await user.api.callRoute(routes.deleteDocument, {
+    params: { profileId: user.profileId, documentId: document.id },
+  });
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Stop sharing' })).toBeOnTheScreen();
+});
+
+test('shares a lab result without leaving the call', async () => {
+  const { user, device, clinician } = await renderAppointment();
+  await publishLabReport(server, (await createLinkedPatient(server, user)).patientNumber);
+  await pressButton('Join');
+  await screen.findByText('Connected');
+  const { activeCall } = device.videoCalls;
+
+  await pressButton('Share with the doctor');
+  await pressControl('switch', 'Basic metabolic panel');
+  await pressButton('Save');
+
+  await screen.findByText('Connected');
+  expect(device.videoCalls.activeCall).toBe(activeCall);
+  expect(await clinician.listSharedItems()).toMatchObject({
+    labReports: [{ name: 'Basic metabolic panel' }],
+  });
 });

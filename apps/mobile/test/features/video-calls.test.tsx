@@ -54,6 +54,17 @@ test('shows "You\'re offline" when Join is pressed offline', async () => {
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
 });
 
+test("offers the hospital's number when the call cannot start", async () => {
+  const { device, appointment } = await renderVideoAppointment();
+  await setConnected(device, false);
+  await pressButton('Join');
+  await screen.findByText('Call could not start');
+
+  await pressButton('Call the hospital');
+
+  expect(device.externalApps.dialPhoneNumber).toHaveBeenCalledWith(appointment.hospital.phone);
+});
+
 test.each([
   { control: 'Mute', expectedSettings: { isMuted: true, isCameraOff: false } },
   { control: 'Turn off camera', expectedSettings: { isMuted: false, isCameraOff: true } },

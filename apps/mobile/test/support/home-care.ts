@@ -14,15 +14,19 @@ export async function chooseLabTest({ name }: { name: string }) {
   await pressControl('checkbox', new RegExp(`^${name}`));
 }
 
+export async function chooseSchedule() {
+  await pressControl('radio', 'Afternoon');
+  // The last date of the month, unlike tomorrow, stays valid when a test runs across midnight.
+  const dates = await screen.findAllByRole('button', { name: /^\w+day,? \d/, disabled: false });
+  await fireEvent.press(dates.at(-1));
+}
+
 /** Answers the address and schedule steps, and waits for the review. */
 export async function enterVisitDetails() {
   await enterText('Address', 'Örnek Sokak 5');
   await pressButton('Continue');
 
-  await pressControl('radio', 'Afternoon');
-  // The last date of the month, unlike tomorrow, stays valid when a test runs across midnight.
-  const dates = await screen.findAllByRole('button', { name: /^\w+day,? \d/, disabled: false });
-  await fireEvent.press(dates.at(-1));
+  await chooseSchedule();
   await pressButton('Continue');
 
   await screen.findByText('Check your request');
@@ -31,4 +35,12 @@ export async function enterVisitDetails() {
 /** Waits until the timeline shows `statusLabel` as reached, with its date. */
 export function findTimelineEntry(statusLabel: string) {
   return screen.findByLabelText(new RegExp(`^${statusLabel}, \\d`));
+}
+
+/** Loses the responses to a POST and its repetition. The returned function lets the check finish. */
+export function loseResponses({ network }, pathPattern: RegExp) {
+  network.injectFault({ method: 'POST', pathPattern, stage: 'responseLost' });
+  network.injectFault({ method: 'POST', pathPattern, stage: 'responseLost' });
+
+  return network.delayGets(/home-care-requests\/[\da-f-]+$/);
 }

@@ -17,6 +17,7 @@ export function AppLockSetting(): ReactNode {
       <ListGroup>
         <SwitchRow
           icon={LockKeyhole}
+          tone="purple"
           title={t('appLock.title')}
           subtitle={t('appLock.description')}
           value={isEnabled}
@@ -24,7 +25,7 @@ export function AppLockSetting(): ReactNode {
         />
       </ListGroup>
       {authentication.isUnavailable && (
-        <Notice tone="warning" message={t('appLock.passcodeRequired')} />
+        <Notice isResult tone="warning" message={t('appLock.passcodeRequired')} />
       )}
       <ErrorNotice error={authentication.error} />
     </>

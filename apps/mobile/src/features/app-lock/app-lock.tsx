@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useColors } from '../../ui/theme';
 import { AppLockContext } from './app-lock-context';
+import { LockOfferScreen } from './lock-offer-screen';
 import { LockScreen } from './lock-screen';
 import { useLockStatus } from './use-lock-status';
 
@@ -35,6 +36,7 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => screenPrivacy.enableAppSwitcherProtection(), [screenPrivacy]);
 
   if (status === 'loading') return null;
+  if (status === 'offered') return <LockOfferScreen saveIsEnabled={saveIsEnabled} />;
 
   const isEnabled = status !== 'disabled';
   const isLocked = status === 'lockedAtLaunch' || status === 'lockedByTimeout';

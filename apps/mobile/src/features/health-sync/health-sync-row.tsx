@@ -1,5 +1,5 @@
 import Watch from 'lucide-react-native/icons/watch';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDependencies } from '../../ports/portal-dependencies';
@@ -21,18 +21,21 @@ export function HealthSyncRow(): ReactNode {
   const healthSync = useHealthSync();
   const status = useSyncExternalStore(healthSync.store.subscribe, healthSync.store.getSnapshot);
   const isEnabled = status.checkpoint?.isEnabled ?? false;
+  const [wasToggled, setWasToggled] = useState(false);
 
-  // On Android the permission screen is another activity, which would trigger the app lock.
-  const toggle = useAsyncAction((shouldEnable: boolean) =>
-    shouldEnable
+  const toggle = useAsyncAction((shouldEnable: boolean) => {
+    setWasToggled(true);
+    // On Android the permission screen is another activity, which would trigger the app lock.
+    return shouldEnable
       ? lockExemptions.runExempt(() => healthSync.enableSync())
-      : healthSync.disableSync(),
-  );
+      : healthSync.disableSync();
+  });
 
   return (
     <Column>
       <SwitchRow
         icon={Watch}
+        tone="success"
         title={t('healthSync.title')}
         subtitle={t(`healthSync.${healthStore.name}.purpose`)}
         value={isEnabled}
@@ -41,7 +44,13 @@ export function HealthSyncRow(): ReactNode {
       />
       <Column gap="sm" style={styles.details}>
         <SyncSummary status={status} />
-        <SyncNotice status={status} onRetry={() => void healthSync.runSync()} />
+        {!toggle.isPending && (
+          <SyncNotice
+            status={status}
+            isResult={wasToggled}
+            onRetry={() => void healthSync.runSync()}
+          />
+        )}
         <ErrorNotice error={toggle.error} />
         <PrivacyPolicyButton />
       </Column>

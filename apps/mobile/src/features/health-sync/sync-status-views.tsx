@@ -51,7 +51,11 @@ export function SyncSummary({ status }: { status: SyncStatus }): ReactNode {
   );
 }
 
-function AccessNotice({ title, tone }: { title: string; tone: 'info' | 'warning' }): ReactNode {
+function AccessNotice(props: {
+  title: string;
+  tone: 'info' | 'warning';
+  isResult: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { healthStore, dialogs } = useDependencies();
 
@@ -60,7 +64,7 @@ function AccessNotice({ title, tone }: { title: string; tone: 'info' | 'warning'
   }
 
   return (
-    <Notice tone={tone} title={title} message={t(`healthSync.${healthStore.name}.checkAccess`)}>
+    <Notice {...props} message={t(`healthSync.${healthStore.name}.checkAccess`)}>
       <Button variant="text" label={t('common.openSettings')} onPress={openSettings} />
     </Notice>
   );
@@ -68,18 +72,28 @@ function AccessNotice({ title, tone }: { title: string; tone: 'info' | 'warning'
 
 export function SyncNotice({
   status: { checkpoint, progress, failure },
+  isResult,
   onRetry,
 }: {
   status: SyncStatus;
+  /** False for a status that the user did not cause on this screen. */
+  isResult: boolean;
   onRetry: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const { healthStore } = useDependencies();
   const { isOnline } = useConnection();
 
-  if (failure === 'denied') return <AccessNotice tone="warning" title={t('healthSync.denied')} />;
+  if (failure === 'denied')
+    return <AccessNotice isResult={isResult} tone="warning" title={t('healthSync.denied')} />;
   if (failure === 'unavailable')
-    return <Notice tone="warning" message={t(`healthSync.${healthStore.name}.unavailable`)} />;
+    return (
+      <Notice
+        isResult={isResult}
+        tone="warning"
+        message={t(`healthSync.${healthStore.name}.unavailable`)}
+      />
+    );
   if (!checkpoint?.isEnabled || progress) return null;
   if (!isOnline) return <Notice tone="neutral" message={t('healthSync.waitingForConnection')} />;
 
@@ -93,5 +107,7 @@ export function SyncNotice({
 
   // HealthKit reports a denied read as an empty store.
   const hasNoData = checkpoint.lastSyncedAt !== null && checkpoint.earliestDate === null;
-  return hasNoData && <AccessNotice tone="info" title={t('healthSync.noData')} />;
+  return (
+    hasNoData && <AccessNotice isResult={isResult} tone="info" title={t('healthSync.noData')} />
+  );
 }

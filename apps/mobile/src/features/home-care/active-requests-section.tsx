@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
 import { Section } from '../../ui/section';
-import { RequestCard } from './request-card';
+import { RequestRow } from './request-row';
 
 /** Renders nothing when `requests` is empty. */
 export function ActiveRequestsSection({ requests }: { requests: HomeCareSummary[] }): ReactNode {
@@ -16,7 +16,7 @@ export function ActiveRequestsSection({ requests }: { requests: HomeCareSummary[
       action={{ label: t('common.seeAll'), onPress: () => openScreen('/home-care') }}
     >
       {requests.map((request) => (
-        <RequestCard key={request.id} request={request} />
+        <RequestRow key={request.id} request={request} />
       ))}
     </Section>
   );

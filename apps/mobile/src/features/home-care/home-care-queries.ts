@@ -1,10 +1,9 @@
-import type { ApiClient } from '@portal/contract/api-client';
-import { hasErrorCode } from '@portal/contract/errors';
 import type {
   HomeCareFormDefaults,
   HomeCareRequest,
   HomeCareSummary,
-  NewHomeCareRequest,
+  HomeVisitSchedule,
+  PatientHomeCareRequest,
 } from '@portal/contract/home-care';
 import type { CatalogueItem, CatalogueItemType } from '@portal/contract/home-care-catalogue';
 import { routes } from '@portal/contract/route-table';
@@ -12,12 +11,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useAccountCache } from '../../api/account-cache-provider';
 import { replaceResponse } from '../../api/cache-updates';
 import { useApiAction } from '../../api/use-api-action';
+import { useCheckedAction, type CheckedAction } from '../../api/use-checked-action';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
 import { useDependencies } from '../../ports/portal-dependencies';
 import type { AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useSession } from '../../session/session-context';
-import type { PaymentInterruption } from './payment-state';
 
 // Prices and the hospital's date change without a live event, so they are fetched on every visit.
 const UNCACHED_OPTIONS = { staleTime: 0, gcTime: 0 };
@@ -44,13 +43,13 @@ export function useRequests(): PagedQuery<HomeCareSummary> {
   );
 }
 
-export function useRequest(requestId: string): UseQueryResult<HomeCareRequest> {
+export function useRequest(requestId: string): UseQueryResult<PatientHomeCareRequest> {
   const params = { profileId: useSelectedProfile().id, requestId };
   return useRouteQuery(routes.getHomeCareRequest, { params }, { isPersisted: true });
 }
 
 /** Returns a function that pays a request, on the card page when the payment system asks for it. */
-function usePaymentSender(): (request: HomeCareRequest) => Promise<void> {
+export function usePaymentSender(): (request: HomeCareRequest) => Promise<void> {
   const { checkoutBrowser } = useDependencies();
   const { api, lockExemptions } = useSession();
   const cache = useAccountCache();
@@ -77,64 +76,34 @@ export function usePayRequest(request: HomeCareRequest): AsyncAction<void> {
   });
 }
 
-interface Submission {
-  body: NewHomeCareRequest;
-  /** The total that the user agreed to pay now. Without it, the request is only stored. */
-  agreedPrice?: number;
-}
-
-interface SubmissionOptions {
-  uploadPhoto: () => Promise<void>;
-  onStored: (interruption?: PaymentInterruption) => void;
-}
-
-export function useSubmitRequest({
-  uploadPhoto,
-  onStored,
-}: SubmissionOptions): AsyncAction<Submission> {
-  const params = { profileId: useSelectedProfile().id };
-  const sendPayment = usePaymentSender();
-
-  async function submitRequest(
-    api: ApiClient,
-    { body, agreedPrice }: Submission,
-  ): Promise<PaymentInterruption | undefined> {
-    await uploadPhoto();
-
-    let request: HomeCareRequest;
-    try {
-      request = await api.callRoute(routes.createHomeCareRequest, { params, body });
-    } catch (error) {
-      // The response to an earlier attempt was lost, and the user has edited the form since.
-      if (hasErrorCode(error, 'id_conflict')) return 'alreadyStored';
-      throw error;
-    }
-
-    if (agreedPrice === undefined || request.status !== 'awaitingPayment') return undefined;
-    if (request.price !== agreedPrice) return 'priceChanged';
-
-    try {
-      await sendPayment(request);
-      return undefined;
-    } catch (error) {
-      // The form closes after a failure too, because sending it again could store a second request.
-      return hasErrorCode(error, 'payment_unavailable') ? 'unavailable' : 'error';
-    }
-  }
-
-  return useApiAction({
-    change: { topic: 'homeCare', profileId: params.profileId },
-    sendRequest: submitRequest,
-    onSuccess: onStored,
-  });
-}
-
-export function useCancelRequest({ id: requestId, profileId }: HomeCareRequest): AsyncAction<void> {
+export function useRescheduleRequest(
+  { id: requestId, profileId }: HomeCareRequest,
+  onSaved: () => void,
+): AsyncAction<HomeVisitSchedule> {
   const params = { profileId, requestId };
 
   return useApiAction({
     change: { topic: 'homeCare', profileId, recordId: requestId },
+    sendRequest: (api, body: HomeVisitSchedule) =>
+      api.callRoute(routes.rescheduleHomeCareRequest, { params, body }),
+    buildCacheUpdates: (request) => [
+      replaceResponse(routes.getHomeCareRequest, { params }, request),
+    ],
+    onSuccess: onSaved,
+  });
+}
+
+export function useCancelRequest({
+  id: requestId,
+  profileId,
+}: HomeCareRequest): CheckedAction<void> {
+  const params = { profileId, requestId };
+
+  return useCheckedAction({
+    change: { topic: 'homeCare', profileId, recordId: requestId },
     sendRequest: (api) => api.callRoute(routes.cancelHomeCareRequest, { params }),
+    readRecord: (api) => api.callRoute(routes.getHomeCareRequest, { params }),
+    hasChange: (request) => request.status === 'cancelled',
     buildCacheUpdates: (request) => [
       replaceResponse(routes.getHomeCareRequest, { params }, request),
     ],

@@ -1,15 +1,20 @@
+import type { HomeCareSummary } from '@portal/contract/home-care';
+import { isActiveRequest } from '@portal/contract/home-care-status';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import HandHeart from 'lucide-react-native/icons/hand-heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openScreen } from '../../navigation/open-screen';
-import { AppText } from '../../ui/app-text';
-import { ListGroup, ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { Section } from '../../ui/section';
 import { useRequests } from './home-care-queries';
-import { RequestCard } from './request-card';
-import { RequestTypeRow } from './request-type-row';
+import { RequestRow } from './request-row';
+import { RequestTypeTiles } from './request-type-tiles';
+
+function sortActiveFirst(requests: HomeCareSummary[]): HomeCareSummary[] {
+  return [
+    ...requests.filter(isActiveRequest),
+    ...requests.filter((request) => !isActiveRequest(request)),
+  ];
+}
 
 export function HomeCareScreen(): ReactNode {
   const { t } = useTranslation();
@@ -20,25 +25,16 @@ export function HomeCareScreen(): ReactNode {
       title={t('shell.tabs.homeCare')}
       hasPatientData
       header={
-        <>
-          <Section title={t('homeCare.startRequest')}>
-            <ListGroup>
-              <RequestTypeRow type="labPackage" />
-              <RequestTypeRow type="customPackage" />
-              <RequestTypeRow type="formUpload" />
-              <ListRow
-                icon={HandHeart}
-                title={t('homeCare.services')}
-                subtitle={t('homeCare.servicesDescription')}
-                onPress={() => openScreen('/home-care/services')}
-              />
-            </ListGroup>
-          </Section>
-          <AppText variant="subheading">{t('homeCare.requests')}</AppText>
-        </>
+        <Section title={t('homeCare.startRequest')}>
+          <RequestTypeTiles />
+        </Section>
       }
-      query={requestsQuery}
-      renderItem={(request) => <RequestCard request={request} />}
+      query={{ ...requestsQuery, data: requestsQuery.data && sortActiveFirst(requestsQuery.data) }}
+      isGrouped
+      getSectionTitle={(request) =>
+        t(isActiveRequest(request) ? 'homeCare.sections.active' : 'homeCare.sections.past')
+      }
+      renderItem={(request) => <RequestRow request={request} />}
       emptyState={{
         icon: ClipboardList,
         title: t('homeCare.noRequests'),

@@ -1,8 +1,9 @@
-import type { HomeCareRequest } from '@portal/contract/home-care';
+import type { PatientHomeCareRequest } from '@portal/contract/home-care';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
+import { HospitalCallButton } from '../../ui/contact-buttons';
 import { Notice } from '../../ui/notice';
 import type { Tone } from '../../ui/theme';
 import { getPaymentState, PAYMENT_INTERRUPTIONS, type PaymentState } from './payment-state';
@@ -13,6 +14,7 @@ const TONE_BY_STATE: Record<PaymentState, Tone> = {
   priceChanged: 'warning',
   alreadyStored: 'warning',
   unavailable: 'warning',
+  datePassed: 'warning',
   error: 'warning',
   checkoutOpen: 'warning',
   unknown: 'warning',
@@ -23,7 +25,7 @@ const TONE_BY_STATE: Record<PaymentState, Tone> = {
   refunded: 'success',
 };
 
-export function PaymentNotice({ request }: { request: HomeCareRequest }): ReactNode {
+export function PaymentNotice({ request }: { request: PatientHomeCareRequest }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const params = useLocalSearchParams<{ interruption?: string }>();
@@ -34,16 +36,17 @@ export function PaymentNotice({ request }: { request: HomeCareRequest }): ReactN
 
   const { payment } = request;
   const amount = payment ? formatMoney(payment.amount, payment.currency) : '';
-  const lines: string[] = [t(`homeCare.payment.${state}.message`, { amount })];
-  if (payment?.reference) lines.push(t('homeCare.reference', { reference: payment.reference }));
 
   // The key makes a screen reader announce a second decline, which has the same text as the first.
   return (
     <Notice
       key={payment?.id}
+      isResult
       tone={TONE_BY_STATE[state]}
       title={t(`homeCare.payment.${state}.title`)}
-      message={lines.join('\n')}
-    />
+      message={t(`homeCare.payment.${state}.message`, { amount })}
+    >
+      {(state === 'unknown' || state === 'unavailable') && <HospitalCallButton variant="text" />}
+    </Notice>
   );
 }

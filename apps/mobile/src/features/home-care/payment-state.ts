@@ -1,18 +1,15 @@
-import type { HomeCareRequest } from '@portal/contract/home-care';
+import type { PatientHomeCareRequest } from '@portal/contract/home-care';
 
 /** Why the form closed with a stored request but without a payment. */
-export const PAYMENT_INTERRUPTIONS = [
-  'priceChanged',
-  'alreadyStored',
-  'unavailable',
-  'error',
-] as const;
+export const PAYMENT_INTERRUPTIONS = ['priceChanged', 'alreadyStored', 'error'] as const;
 export type PaymentInterruption = (typeof PAYMENT_INTERRUPTIONS)[number];
 
 export type PaymentState =
   | PaymentInterruption
   | 'awaitingQuote'
   | 'unpaid'
+  | 'unavailable'
+  | 'datePassed'
   | 'checkoutOpen'
   | 'unknown'
   | 'failed'
@@ -23,7 +20,7 @@ export type PaymentState =
 
 /** Returns null when the request is free, or was cancelled without a charge. */
 export function getPaymentState(
-  { status, payment }: Pick<HomeCareRequest, 'status' | 'payment'>,
+  { status, payment, paymentBlocker }: PatientHomeCareRequest,
   interruption?: PaymentInterruption,
 ): PaymentState | null {
   if (status === 'awaitingQuote') return 'awaitingQuote';
@@ -32,6 +29,7 @@ export function getPaymentState(
   if (status === 'cancelled' && payment?.status === 'pending') return 'cancelledWhilePending';
   if (status !== 'awaitingPayment') return null;
 
+  if (paymentBlocker) return paymentBlocker;
   if (!payment) return interruption ?? 'unpaid';
   if (payment.status === 'failed') return 'failed';
   return payment.checkoutUrl ? 'checkoutOpen' : 'unknown';

@@ -1,13 +1,17 @@
 import type { HomeCareRequest } from '@portal/contract/home-care';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
+import { openScreen } from '../../navigation/open-screen';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { Button } from '../../ui/button';
-import { ErrorNotice } from '../../ui/notice';
+import { ErrorNotice, Notice } from '../../ui/notice';
+import { OutcomeNotice } from '../../ui/outcome-notice';
 import { useCancelRequest, usePayRequest } from './home-care-queries';
+import { getPaymentState } from './payment-state';
 import { useScheduleText } from './use-schedule-text';
 
 function usePayLabel({ payment, price, currency }: HomeCareRequest): string {
@@ -19,19 +23,46 @@ function usePayLabel({ payment, price, currency }: HomeCareRequest): string {
 }
 
 export function PayButton({ request }: { request: HomeCareRequest }): ReactNode {
+  const { t } = useTranslation();
   const label = usePayLabel(request);
   const payment = usePayRequest(request);
+  const [retriedPaymentId, setRetriedPaymentId] = useState<string>();
+
+  // Such a retry changes nothing else on the screen.
+  const isRetryUnanswered =
+    !payment.isPending &&
+    !payment.error &&
+    getPaymentState(request) === 'unknown' &&
+    request.payment?.id === retriedPaymentId;
+
+  function startPayment(): void {
+    setRetriedPaymentId(request.payment?.id);
+    payment.start();
+  }
 
   return (
     <>
       <ErrorNotice error={payment.error} />
+      {isRetryUnanswered && <Notice tone="warning" message={t('homeCare.retryUnanswered')} />}
       <Button
         icon={CreditCard}
         label={label}
         isLoading={payment.isPending}
-        onPress={payment.start}
+        onPress={startPayment}
       />
     </>
+  );
+}
+
+export function NewDateButton({ request }: { request: HomeCareRequest }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      icon={CalendarDays}
+      label={t('homeCare.chooseNewDate')}
+      onPress={() => openScreen(`/reschedule-home-care/${request.id}`)}
+    />
   );
 }
 
@@ -57,7 +88,7 @@ export function CancelButton({ request }: { request: HomeCareRequest }): ReactNo
 
   return (
     <>
-      <ErrorNotice error={cancellation.error} />
+      <OutcomeNotice action={cancellation} checkingTitle={t('homeCare.cancellation.checking')} />
       <Button
         variant="destructive"
         label={t('homeCare.cancellation.confirm')}

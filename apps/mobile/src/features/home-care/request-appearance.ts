@@ -8,7 +8,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Syringe from 'lucide-react-native/icons/syringe';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 import type { IconComponent } from '../../ui/icon';
-import type { Tone } from '../../ui/theme';
+import type { Tint, Tone } from '../../ui/theme';
 
 export const ICON_BY_TYPE: Record<HomeCareType, IconComponent> = {
   labPackage: TestTubes,
@@ -18,6 +18,16 @@ export const ICON_BY_TYPE: Record<HomeCareType, IconComponent> = {
   nurseVisit: Syringe,
   device: Accessibility,
   imaging: ScanLine,
+};
+
+export const TINT_BY_TYPE: Record<HomeCareType, Tint> = {
+  labPackage: 'purple',
+  customPackage: 'info',
+  formUpload: 'warning',
+  doctorVisit: 'success',
+  nurseVisit: 'teal',
+  device: 'info',
+  imaging: 'purple',
 };
 
 export const TONE_BY_STATUS: Record<HomeCareStatus, Tone> = {

@@ -1,21 +1,36 @@
-import type { HomeCareSummary } from '@portal/contract/home-care';
+import type { HomeCareRequest } from '@portal/contract/home-care';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../ui/app-text';
-import { Row } from '../../ui/layout';
+import { IconTile } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
 import { StatusBadge } from '../../ui/status-badge';
-import { TONE_BY_STATUS } from './request-appearance';
+import { ICON_BY_TYPE, TINT_BY_TYPE, TONE_BY_STATUS } from './request-appearance';
+import { useRelativeSchedule } from './use-schedule-text';
 
-export function RequestHeading({
-  type,
-  status,
-}: Pick<HomeCareSummary, 'type' | 'status'>): ReactNode {
+export function RequestBadge({ status }: Pick<HomeCareRequest, 'status'>): ReactNode {
   const { t } = useTranslation();
 
+  return <StatusBadge label={t(`homeCare.statuses.${status}`)} tone={TONE_BY_STATUS[status]} />;
+}
+
+export function RequestHeading({ request }: { request: HomeCareRequest }): ReactNode {
+  const { t } = useTranslation();
+  const scheduleText = useRelativeSchedule(request);
+  const { type, status } = request;
+
   return (
-    <Row isWrapping gap="sm" style={{ justifyContent: 'space-between' }}>
-      <AppText variant="subheading">{t(`homeCare.types.${type}`)}</AppText>
-      <StatusBadge label={t(`homeCare.statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
+    <Row>
+      <IconTile icon={ICON_BY_TYPE[type]} tone={TINT_BY_TYPE[type]} size={56} />
+      <Column isFlexible gap="xs">
+        <AppText variant="subheading">{t(`homeCare.types.${type}`)}</AppText>
+        <Row isWrapping gap="sm">
+          <AppText variant="caption" color="textSecondary">
+            {scheduleText}
+          </AppText>
+          <RequestBadge status={status} />
+        </Row>
+      </Column>
     </Row>
   );
 }

@@ -1,10 +1,11 @@
-import type { HomeCareRequest } from '@portal/contract/home-care';
-import { canPatientCancel } from '@portal/contract/home-care-status';
+import type { PatientHomeCareRequest } from '@portal/contract/home-care';
+import { canPatientCancel, isActiveRequest } from '@portal/contract/home-care-status';
 import { useLocalSearchParams } from 'expo-router';
 import FileImage from 'lucide-react-native/icons/file-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
+import { HospitalCallButton } from '../../ui/contact-buttons';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { getVisibleData, QueryView } from '../../ui/query-view';
@@ -12,22 +13,24 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { PushPermissionRequest } from '../notifications/push-permission-notice';
 import { useRequest } from './home-care-queries';
+import { PaymentList } from './payment-list';
 import { PaymentNotice } from './payment-notice';
 import { PriceCard } from './price-card';
-import { CancelButton, PayButton } from './request-actions';
+import { CancelButton, NewDateButton, PayButton } from './request-actions';
+import { TINT_BY_TYPE } from './request-appearance';
 import { RequestHeading } from './request-heading';
 import { StatusTimeline } from './status-timeline';
 import { VisitDetailsCard } from './visit-details-card';
 
-function RequestDetails({ request }: { request: HomeCareRequest }): ReactNode {
+function RequestDetails({ request }: { request: PatientHomeCareRequest }): ReactNode {
   const { t } = useTranslation();
-  const { type, status, items, currency, formDocumentId } = request;
+  const { status, items, currency, formDocumentId } = request;
   const canCancel = canPatientCancel(status);
-  const isActive = status !== 'completed' && status !== 'cancelled';
+  const isActive = isActiveRequest(request);
 
   return (
     <>
-      <RequestHeading type={type} status={status} />
+      <RequestHeading request={request} />
       <PaymentNotice request={request} />
       <StatusTimeline request={request} />
       {isActive && status !== 'awaitingPayment' && <PushPermissionRequest />}
@@ -38,6 +41,7 @@ function RequestDetails({ request }: { request: HomeCareRequest }): ReactNode {
           <ListGroup>
             <ListRow
               icon={FileImage}
+              tone={TINT_BY_TYPE.formUpload}
               title={t('homeCare.viewForm')}
               onPress={() => openScreen(`/records/${formDocumentId}`)}
             />
@@ -45,13 +49,24 @@ function RequestDetails({ request }: { request: HomeCareRequest }): ReactNode {
         ) : null}
         <VisitDetailsCard details={request} />
       </Section>
+      <PaymentList payments={request.payments} />
 
       {canCancel && <CancelButton request={request} />}
       {isActive && !canCancel && (
-        <Notice tone="neutral" message={t('homeCare.cancellation.closed')} />
+        <Notice tone="neutral" message={t('homeCare.cancellation.closed')}>
+          <HospitalCallButton variant="text" />
+        </Notice>
       )}
     </>
   );
+}
+
+/** Returns null rather than an empty component, for which the screen would still draw a footer. */
+function renderMainAction(request: PatientHomeCareRequest): ReactNode {
+  if (request.paymentBlocker === 'datePassed') return <NewDateButton request={request} />;
+  if (request.status !== 'awaitingPayment' || request.paymentBlocker) return null;
+
+  return <PayButton request={request} />;
 }
 
 export function RequestScreen(): ReactNode {
@@ -65,9 +80,7 @@ export function RequestScreen(): ReactNode {
       title={t('homeCare.detailTitle')}
       hasPatientData
       onRefresh={requestQuery.refetch}
-      footer={
-        visibleRequest?.status === 'awaitingPayment' && <PayButton request={visibleRequest} />
-      }
+      footer={visibleRequest && renderMainAction(visibleRequest)}
     >
       <QueryView query={requestQuery}>
         {(request) => <RequestDetails request={request} />}

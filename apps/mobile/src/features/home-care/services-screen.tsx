@@ -2,6 +2,7 @@ import { serviceTypeSchema } from '@portal/contract/home-care-catalogue';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppConfiguration } from '../../api/app-configuration-provider';
+import { EmergencyCallButton } from '../../ui/contact-buttons';
 import { ListGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -18,7 +19,9 @@ export function ServicesScreen(): ReactNode {
           <RequestTypeRow key={type} type={type} />
         ))}
       </ListGroup>
-      <Notice tone="neutral" message={t('homeCare.emergency', { emergencyPhone })} />
+      <Notice tone="neutral" message={t('homeCare.emergency', { emergencyPhone })}>
+        <EmergencyCallButton variant="text" />
+      </Notice>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { MAX_REMAINING_VISIT_DAYS } from '@portal/contract/account-deletion';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Hospital from 'lucide-react-native/icons/hospital';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -15,10 +16,10 @@ import { Section } from '../../ui/section';
 import { useDeleteAccount } from './settings-queries';
 
 const CONSEQUENCES = [
-  { name: 'sessions', icon: LogOut },
-  { name: 'bookings', icon: CalendarX },
-  { name: 'data', icon: Trash },
-  { name: 'hospitalRecords', icon: Hospital },
+  { name: 'sessions', icon: LogOut, tone: 'neutral' },
+  { name: 'bookings', icon: CalendarX, tone: 'warning' },
+  { name: 'data', icon: Trash, tone: 'danger' },
+  { name: 'hospitalRecords', icon: Hospital, tone: 'success' },
 ] as const;
 
 function ProfileExportList(): ReactNode {
@@ -74,12 +75,15 @@ export function DeleteAccountScreen(): ReactNode {
       </Section>
       <Section title={t('settings.deletion.heading')}>
         <ListGroup>
-          {CONSEQUENCES.map(({ name, icon }) => (
+          {CONSEQUENCES.map(({ name, icon, tone }) => (
             <ListRow
               key={name}
               icon={icon}
+              tone={tone}
               title={t(`settings.deletion.${name}.title`)}
-              subtitle={t(`settings.deletion.${name}.detail`)}
+              subtitle={t(`settings.deletion.${name}.detail`, {
+                dayCount: MAX_REMAINING_VISIT_DAYS,
+              })}
             />
           ))}
         </ListGroup>

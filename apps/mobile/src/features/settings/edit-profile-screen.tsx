@@ -13,6 +13,7 @@ import { useFirstDefinedValue } from '../../react/use-first-defined-value';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { HospitalCallButton } from '../../ui/contact-buttons';
 import { DetailRow } from '../../ui/detail-row';
 import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { ErrorNotice, Notice } from '../../ui/notice';
@@ -62,6 +63,7 @@ function ProfileForm({ account }: { account: Account }): ReactNode {
         <AppText variant="caption" color="textSecondary">
           {t('settings.contactHint')}
         </AppText>
+        <HospitalCallButton />
       </Card>
     </Screen>
   );

@@ -7,12 +7,12 @@ import { useSession } from '../../session/session-context';
 /** Deletes the account and its local data after the user accepts `confirmation`. */
 export function useDeleteAccount(confirmation: Confirmation): AsyncAction<void> {
   const { dialogs } = useDependencies();
-  const { api, signOut } = useSession();
+  const { api, closeDeletedAccount } = useSession();
 
   return useAsyncAction(async () => {
     if (!(await dialogs.confirmAction(confirmation))) return;
 
     await api.callRoute(routes.deleteAccount, {});
-    await signOut();
+    await closeDeletedAccount();
   });
 }

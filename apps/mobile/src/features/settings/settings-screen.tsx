@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
 import { useProfiles } from '../../session/profile-context';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list-row';
+import { ProfileAvatar } from '../../ui/profile-avatar';
 import { Screen } from '../../ui/screen';
 import { AppLockSetting } from '../app-lock/app-lock-setting';
 import { HealthSyncRow } from '../health-sync/health-sync-row';
@@ -21,13 +21,14 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('shell.menu.settings.title')}>
       <ListGroup>
         <ListRow
-          leading={<Avatar name={selfProfile.name} size={40} />}
+          leading={<ProfileAvatar profile={selfProfile} />}
           title={t('settings.profile')}
           subtitle={selfProfile.name}
           onPress={() => openScreen('/edit-profile')}
         />
         <ListRow
           icon={Bell}
+          tone="warning"
           title={t('notifications.preferencesTitle')}
           subtitle={t('settings.notificationsHint')}
           onPress={() => openScreen('/settings/notifications')}

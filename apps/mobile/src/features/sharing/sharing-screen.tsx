@@ -19,6 +19,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useDocuments } from '../documents/document-queries';
 import { useLatestIndicators } from '../indicators/indicator-queries';
+import { LabReportSection } from './lab-report-section';
 import { useSaveSharingSelection, useSharingSelection } from './sharing-queries';
 import { DocumentSwitch, IndicatorSwitches } from './sharing-switches';
 
@@ -29,6 +30,7 @@ interface SharingFormProps {
 
 function SharingForm({ appointmentId, savedSelection }: SharingFormProps): ReactNode {
   const { t } = useTranslation();
+  const { isInCall } = useLocalSearchParams<{ isInCall?: 'true' }>();
   const indicatorsQuery = useLatestIndicators();
   const documentsQuery = useDocuments(undefined);
   const [draftSelection, setDraftSelection] = useState<SharingSelection>();
@@ -42,6 +44,7 @@ function SharingForm({ appointmentId, savedSelection }: SharingFormProps): React
 
   const header = (
     <>
+      {isInCall ? <Notice tone="success" message={t('sharing.callContinues')} /> : null}
       <Notice message={t('sharing.explanation', { minutes: APPOINTMENT_GRACE_MINUTES })} />
       <Section title={t('sharing.indicators')}>
         <AppText variant="caption" color="textSecondary">
@@ -58,6 +61,11 @@ function SharingForm({ appointmentId, savedSelection }: SharingFormProps): React
           )}
         </QueryView>
       </Section>
+      <LabReportSection
+        savedIds={savedSelection.labReportIds}
+        selection={selection}
+        onChange={setDraftSelection}
+      />
       <Section title={t('sharing.documents')}>
         <AppText variant="caption" color="textSecondary">
           {t('sharing.documentsHint', { maxCount: MAX_SHARED_DOCUMENT_COUNT })}
@@ -72,6 +80,7 @@ function SharingForm({ appointmentId, savedSelection }: SharingFormProps): React
       hasPatientData
       header={header}
       query={documentsQuery}
+      isGrouped
       renderItem={(document) => (
         <DocumentSwitch document={document} selection={selection} onChange={setDraftSelection} />
       )}

@@ -1,7 +1,6 @@
 import type { Appointment } from '@portal/contract/appointments';
 import type { SharingSelection } from '@portal/contract/sharing';
 import Activity from 'lucide-react-native/icons/activity';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
@@ -11,6 +10,7 @@ import { Card } from '../../ui/card';
 import { IconLine } from '../../ui/icon-line';
 import { ErrorNotice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
+import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { Section } from '../../ui/section';
 import { useSaveSharingSelection, useSharingSelection } from './sharing-queries';
 
@@ -21,12 +21,12 @@ interface SharingSummaryProps {
 
 function SharingSummary({
   appointmentId,
-  selection: { indicatorTypes, documentIds },
+  selection: { indicatorTypes, documentIds, labReportIds },
 }: SharingSummaryProps): ReactNode {
   const { t } = useTranslation();
   const withdrawal = useSaveSharingSelection(appointmentId);
 
-  const isSharing = indicatorTypes.length + documentIds.length > 0;
+  const isSharing = indicatorTypes.length + labReportIds.length + documentIds.length > 0;
   const indicatorNames = indicatorTypes.map((type) => t(`indicators.types.${type}`));
 
   return (
@@ -35,10 +35,17 @@ function SharingSummary({
       {indicatorNames.length > 0 && (
         <IconLine isStrong icon={Activity} text={indicatorNames.join(', ')} />
       )}
+      {labReportIds.length > 0 && (
+        <IconLine
+          isStrong
+          icon={RECORD_APPEARANCE.labReport.icon}
+          text={t('sharing.labReportCount', { count: labReportIds.length })}
+        />
+      )}
       {documentIds.length > 0 && (
         <IconLine
           isStrong
-          icon={FileText}
+          icon={RECORD_APPEARANCE.document.icon}
           text={t('sharing.documentCount', { count: documentIds.length })}
         />
       )}

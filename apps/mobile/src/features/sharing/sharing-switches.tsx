@@ -1,16 +1,22 @@
-import type { PatientDocument } from '@portal/contract/documents';
+import { getDocumentTitle, type PatientDocument } from '@portal/contract/documents';
 import { indicatorTypeSchema, type IndicatorType } from '@portal/contract/indicator-rules';
 import type { IndicatorEntry } from '@portal/contract/indicators';
-import { MAX_SHARED_DOCUMENT_COUNT, type SharingSelection } from '@portal/contract/sharing';
+import type { LabReportSummary } from '@portal/contract/lab-results';
+import {
+  MAX_SHARED_DOCUMENT_COUNT,
+  MAX_SHARED_LAB_REPORT_COUNT,
+  type SharingSelection,
+} from '@portal/contract/sharing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n/use-formatters';
+import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
 import { ListGroup, SwitchRow } from '../../ui/list-row';
+import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { INDICATOR_ICONS } from '../indicators/indicator-icons';
 import { useReadingFormat } from '../indicators/use-reading-format';
 
-interface SelectionProps {
+export interface SelectionProps {
   selection: SharingSelection;
   onChange: (selection: SharingSelection) => void;
 }
@@ -64,27 +70,45 @@ export function IndicatorSwitches({
   );
 }
 
+export function LabReportSwitch({
+  report,
+  selection,
+  onChange,
+}: SelectionProps & { report: LabReportSummary }): ReactNode {
+  const { formatRelativeDate } = useRelativeTime();
+  const { labReportIds } = selection;
+  const isSelected = labReportIds.includes(report.id);
+
+  return (
+    <SwitchRow
+      {...RECORD_APPEARANCE.labReport}
+      title={report.name}
+      subtitle={formatRelativeDate(report.effectiveAt)}
+      value={isSelected}
+      isDisabled={!isSelected && labReportIds.length >= MAX_SHARED_LAB_REPORT_COUNT}
+      onChange={() => onChange({ ...selection, labReportIds: toggleItem(labReportIds, report.id) })}
+    />
+  );
+}
+
 export function DocumentSwitch({
   document,
   selection,
   onChange,
 }: SelectionProps & { document: PatientDocument }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatRelativeDate } = useRelativeTime();
   const { documentIds } = selection;
   const isSelected = documentIds.includes(document.id);
 
   return (
-    <ListGroup>
-      <SwitchRow
-        title={`${t(`documents.categories.${document.category}`)}, ${formatDate(document.date)}`}
-        subtitle={document.facility}
-        value={isSelected}
-        isDisabled={!isSelected && documentIds.length >= MAX_SHARED_DOCUMENT_COUNT}
-        onChange={() =>
-          onChange({ ...selection, documentIds: toggleItem(documentIds, document.id) })
-        }
-      />
-    </ListGroup>
+    <SwitchRow
+      {...RECORD_APPEARANCE.document}
+      title={getDocumentTitle(document, t(`documents.categories.${document.category}`))}
+      subtitle={[formatRelativeDate(document.date), document.facility].filter(Boolean).join(' · ')}
+      value={isSelected}
+      isDisabled={!isSelected && documentIds.length >= MAX_SHARED_DOCUMENT_COUNT}
+      onChange={() => onChange({ ...selection, documentIds: toggleItem(documentIds, document.id) })}
+    />
   );
 }

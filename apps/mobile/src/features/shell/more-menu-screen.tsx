@@ -1,6 +1,7 @@
 import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Hospital from 'lucide-react-native/icons/hospital';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Pill from 'lucide-react-native/icons/pill';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -30,6 +31,7 @@ export function MoreMenuScreen(): ReactNode {
         items={[
           { name: 'family', icon: UsersRound, href: '/family' },
           { name: 'settings', icon: Settings, href: '/settings' },
+          { name: 'help', icon: LifeBuoy, href: '/help' },
         ]}
       />
     </Screen>

@@ -4,6 +4,7 @@ import { WriteQueueProvider } from '../../offline/write-queue-provider';
 import { useAccountLanguage } from '../account/account-queries';
 import { uploadQueueHandler } from '../documents/upload-queue-handler';
 import { HealthSyncProvider } from '../health-sync/health-sync-provider';
+import { photoRemovalQueueHandler } from '../home-care/form/discarded-photo-removal';
 import { entryQueueHandler } from '../indicators/entry-queue-handler';
 import { UnitPreferencesProvider } from '../indicators/unit-preferences-provider';
 import { unitQueueHandler } from '../indicators/unit-queue-handler';
@@ -12,7 +13,12 @@ import { useUnlinkedCacheReset } from '../patients/use-unlinked-cache-reset';
 import { ThemedStack } from './themed-stack';
 import { useProfileNavigation } from './use-profile-navigation';
 
-const QUEUE_HANDLERS = [entryQueueHandler, unitQueueHandler, uploadQueueHandler];
+const QUEUE_HANDLERS = [
+  entryQueueHandler,
+  photoRemovalQueueHandler,
+  unitQueueHandler,
+  uploadQueueHandler,
+];
 
 /** The tabs, and above them the flows and forms that take the whole screen. */
 export function RootLayout(): ReactNode {

@@ -6,6 +6,7 @@ import { SessionProvider } from '../../session/session-context';
 import { loadCredentials, type Credentials } from '../../session/stored-credentials';
 import { AppLock } from '../app-lock/app-lock';
 import { useDeviceUnregistration } from '../notifications/device-registration';
+import { AccountDeletedScreen } from '../settings/account-deleted-screen';
 import { SignInFlow } from '../sign-in/sign-in-flow';
 import { ProfileGate } from './profile-gate';
 
@@ -20,6 +21,7 @@ async function openStoredAccount(dependencies: PortalDependencies): Promise<Cred
 export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   const dependencies = useDependencies();
   const [credentials, setCredentials] = useState<Credentials | null>();
+  const [isAccountDeleted, setIsAccountDeleted] = useState(false);
 
   useEffect(() => {
     void openStoredAccount(dependencies)
@@ -30,6 +32,8 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   useDeviceUnregistration(credentials !== undefined && !credentials?.token);
 
   if (credentials === undefined) return null;
+  if (!credentials && isAccountDeleted)
+    return <AccountDeletedScreen onClose={() => setIsAccountDeleted(false)} />;
   if (!credentials?.token)
     return <SignInFlow hasSessionExpired={credentials !== null} onSignedIn={setCredentials} />;
 
@@ -37,6 +41,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
     <SessionProvider
       credentials={{ ...credentials, token: credentials.token }}
       onSessionEnd={setCredentials}
+      onAccountDeleted={() => setIsAccountDeleted(true)}
     >
       <AccountCacheProvider>
         <AppLock>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { closeScreen } from '../../navigation/open-screen';
 import { Button } from '../../ui/button';
+import { HospitalCallButton } from '../../ui/contact-buttons';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/state-views';
@@ -46,7 +47,9 @@ export function CallFailureScreen({
         title={title}
         message={t(`videoCalls.failures.${failure}`)}
       />
-      <Notice tone="neutral" message={t('videoCalls.help', { phone: hospitalPhone })} />
+      <Notice tone="neutral" message={t('videoCalls.help', { phone: hospitalPhone })}>
+        <HospitalCallButton hospital={{ phone: hospitalPhone }} variant="text" />
+      </Notice>
     </Screen>
   );
 }

@@ -1,12 +1,15 @@
 import type { Appointment } from '@portal/contract/appointments';
 import { formatDoctorName } from '@portal/contract/directory';
+import Share from 'lucide-react-native/icons/share';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { openScreen } from '../../navigation/open-screen';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { AppText } from '../../ui/app-text';
 import { Avatar } from '../../ui/avatar';
+import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { DARK_COLORS, RADIUS, SPACING } from '../../ui/theme';
@@ -36,7 +39,7 @@ function DoctorFeed({ call, appointment: { doctor } }: VideoFeedsProps): ReactNo
   );
 }
 
-function DoctorCaption({ call, appointment: { doctor, unit } }: VideoFeedsProps): ReactNode {
+function DoctorCaption({ call, appointment: { id, doctor, unit } }: VideoFeedsProps): ReactNode {
   const { t } = useTranslation();
   const { isMuted, isCameraOff } = call.remoteSettings;
 
@@ -52,6 +55,15 @@ function DoctorCaption({ call, appointment: { doctor, unit } }: VideoFeedsProps)
       <AppText variant="caption" color="onHeader">
         {lines.join('\n')}
       </AppText>
+      <Button
+        isCompact
+        variant="secondary"
+        icon={Share}
+        label={t('videoCalls.share')}
+        accessibilityLabel={t('sharing.title')}
+        style={styles.shareButton}
+        onPress={() => openScreen({ pathname: `/sharing/${id}`, params: { isInCall: 'true' } })}
+      />
     </Column>
   );
 }
@@ -90,6 +102,7 @@ export function VideoFeeds(props: VideoFeedsProps): ReactNode {
 const styles = StyleSheet.create({
   container: { backgroundColor: DARK_COLORS.background, overflow: 'hidden' },
   centered: { alignItems: 'center', justifyContent: 'center' },
+  shareButton: { alignSelf: 'flex-start', marginTop: SPACING.sm },
   bottomRow: { alignItems: 'flex-end', padding: SPACING.lg },
   patientFeed: {
     width: 96,

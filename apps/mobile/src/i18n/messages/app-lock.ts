@@ -8,6 +8,13 @@ export const appLockMessages = defineMessages({
     locked: 'The app is locked',
     unlockHint: "Unlock it with your face, your fingerprint or your phone's passcode.",
     unlock: 'Unlock',
+    offer: {
+      title: 'Turn the lock back on?',
+      message:
+        'Signing out turned off the biometric lock. Without it, anyone who holds this phone can open the app.',
+      accept: 'Turn on the lock',
+      decline: 'Leave it off',
+    },
     passcodeRequired: "Set a passcode in your phone's settings first, then turn on the lock.",
     passcodeRemoved:
       "This phone no longer has a passcode. Set one in your phone's settings, or sign out and sign in again.",
@@ -21,6 +28,13 @@ export const appLockMessages = defineMessages({
     locked: 'Uygulama kilitli',
     unlockHint: 'Kilidi yüzünüzle, parmak izinizle veya telefon şifrenizle açın.',
     unlock: 'Kilidi aç',
+    offer: {
+      title: 'Kilit yeniden etkinleştirilsin mi?',
+      message:
+        'Çıkış yapınca biyometrik kilit devre dışı kaldı. Kilit olmadan, telefonu eline alan herkes uygulamayı açabilir.',
+      accept: 'Kilidi etkinleştir',
+      decline: 'Kilitsiz devam et',
+    },
     passcodeRequired:
       'Önce telefonunuzun ayarlarından bir ekran şifresi belirleyin, ardından kilidi etkinleştirin.',
     passcodeRemoved:

@@ -41,6 +41,7 @@ export const homeCareFormMessages = defineMessages({
     timeWindowError: 'Choose a time of day.',
     noPriceYet: 'Nothing to pay now',
     payLater: 'Save and pay later',
+    checking: 'Checking your request',
     send: 'Send request',
   },
   tr: {
@@ -83,6 +84,7 @@ export const homeCareFormMessages = defineMessages({
     timeWindowError: 'Bir zaman aralığı seçin.',
     noPriceYet: 'Şimdi ödeme yapmayacaksınız',
     payLater: 'Kaydet, sonra öde',
+    checking: 'Talebiniz kontrol ediliyor',
     send: 'Talebi gönder',
   },
 });

@@ -24,6 +24,10 @@ export const homeCarePaymentMessages = defineMessages({
       title: 'Payment in the app is unavailable',
       message: 'Your request is saved, and the hospital will arrange payment with you.',
     },
+    datePassed: {
+      title: 'Your preferred date has passed',
+      message: 'Choose a new date before you pay.',
+    },
     error: {
       title: 'The payment did not start',
       message: 'Your request is saved. Try paying again.',
@@ -75,6 +79,10 @@ export const homeCarePaymentMessages = defineMessages({
     unavailable: {
       title: 'Uygulamadan ödeme yapılamıyor',
       message: 'Talebiniz kaydedildi. Hastane ödeme için sizinle iletişime geçecek.',
+    },
+    datePassed: {
+      title: 'Tercih ettiğiniz tarih geçti',
+      message: 'Ödemeden önce yeni bir tarih seçin.',
     },
     error: {
       title: 'Ödeme başlatılamadı',

@@ -29,7 +29,7 @@ export const settingsMessages = defineMessages({
       bookings: {
         title: 'Bookings are cancelled',
         detail:
-          "This covers future appointments and unconfirmed home care requests, including your relatives'. Paid requests are refunded. Confirmed home care visits in the next 3 weeks still go ahead; later ones are cancelled and refunded.",
+          "This covers future appointments and unconfirmed home care requests, including your relatives'. Paid requests are refunded. Confirmed home care visits in the next {{dayCount}} days still go ahead; later ones are cancelled and refunded.",
       },
       data: {
         title: 'Your data is erased',
@@ -45,6 +45,9 @@ export const settingsMessages = defineMessages({
       submit: 'Delete my account',
       confirmTitle: 'Delete your account?',
       confirmMessage: 'This cannot be undone.',
+      doneTitle: 'Your account has been deleted',
+      doneMessage:
+        'Your data has been removed from this phone and will be erased from the service within 30 days. We are emailing you a confirmation.',
     },
   },
   tr: {
@@ -75,7 +78,7 @@ export const settingsMessages = defineMessages({
       bookings: {
         title: 'Randevu ve talepler iptal edilir',
         detail:
-          'Sizin ve yakınlarınızın gelecekteki randevuları ile onaylanmamış evde bakım talepleri iptal edilir, ödemeleri iade edilir. Önümüzdeki 3 hafta içindeki onaylanmış evde bakım ziyaretleri yapılır; sonrakiler iptal edilir ve ücreti iade edilir.',
+          'Sizin ve yakınlarınızın gelecekteki randevuları ile onaylanmamış evde bakım talepleri iptal edilir, ödemeleri iade edilir. Önümüzdeki {{dayCount}} gün içindeki onaylanmış evde bakım ziyaretleri yapılır; sonrakiler iptal edilir ve ücreti iade edilir.',
       },
       data: {
         title: 'Verileriniz silinir',
@@ -90,6 +93,9 @@ export const settingsMessages = defineMessages({
       submit: 'Hesabımı sil',
       confirmTitle: 'Hesabınız silinsin mi?',
       confirmMessage: 'Bu işlem geri alınamaz.',
+      doneTitle: 'Hesabınız silindi',
+      doneMessage:
+        'Verileriniz bu telefondan kaldırıldı; sistemden de 30 gün içinde silinecek. Size bir onay e-postası gönderiyoruz.',
     },
   },
 });

@@ -4,7 +4,7 @@ export const sharingMessages = defineMessages({
   en: {
     title: 'Share with the doctor',
     nothingShared:
-      'Nothing is shared. You can show the doctor readings and documents for this call.',
+      'Nothing is shared. You can show the doctor readings, lab results and documents for this call.',
     visibleToDoctor: 'For this call, the doctor can see:',
     documentCount_one: '{{count}} document',
     documentCount_other: '{{count}} documents',
@@ -16,6 +16,11 @@ export const sharingMessages = defineMessages({
     indicators: 'Indicators',
     indicatorsHint: 'The doctor sees the latest reading and a summary of the last {{days}} days.',
     noIndicators: 'No readings to share yet.',
+    callContinues: 'The call continues while you choose.',
+    labReportCount_one: '{{count}} lab report',
+    labReportCount_other: '{{count}} lab reports',
+    labReportsHint: 'Choose up to {{maxCount}}. The doctor sees their values and files.',
+    olderLabReports: 'Show older results',
     documents: 'Documents',
     documentsHint: 'Choose up to {{maxCount}}. The doctor can open and save them.',
     noDocuments: 'No documents to share',
@@ -24,7 +29,7 @@ export const sharingMessages = defineMessages({
   tr: {
     title: 'Doktorla paylaş',
     nothingShared:
-      'Hiçbir şey paylaşılmıyor. Bu görüşme için doktora ölçüm ve belge gösterebilirsiniz.',
+      'Hiçbir şey paylaşılmıyor. Bu görüşme için doktora ölçüm, tahlil sonucu ve belge gösterebilirsiniz.',
     visibleToDoctor: 'Doktorun bu görüşme için görebildikleri:',
     documentCount_one: '{{count}} belge',
     documentCount_other: '{{count}} belge',
@@ -36,6 +41,11 @@ export const sharingMessages = defineMessages({
     indicators: 'Ölçümler',
     indicatorsHint: 'Doktor son ölçümü ve son {{days}} günün özetini görür.',
     noIndicators: 'Henüz paylaşılacak ölçüm yok.',
+    callContinues: 'Siz seçerken görüşme devam ediyor.',
+    labReportCount_one: '{{count}} tahlil raporu',
+    labReportCount_other: '{{count}} tahlil raporu',
+    labReportsHint: 'En fazla {{maxCount}} rapor seçin. Doktor değerleri ve dosyaları görür.',
+    olderLabReports: 'Daha eski sonuçları göster',
     documents: 'Belgeler',
     documentsHint: 'En fazla {{maxCount}} belge seçin. Doktor bunları açıp kaydedebilir.',
     noDocuments: 'Paylaşılacak belge yok',

@@ -32,6 +32,7 @@ export const shellMessages = defineMessages({
       quizzes: { title: 'Quizzes', subtitle: 'Test your knowledge, earn badges' },
       family: { title: 'Family', subtitle: 'Relatives you care for' },
       settings: { title: 'Settings', subtitle: 'Profile, privacy and language' },
+      help: { title: 'Help', subtitle: 'Hospital and emergency numbers' },
     },
   },
   tr: {
@@ -65,6 +66,7 @@ export const shellMessages = defineMessages({
       quizzes: { title: 'Bilgi testleri', subtitle: 'Bilginizi sınayın, rozet kazanın' },
       family: { title: 'Aile', subtitle: 'İlgilendiğiniz yakınlarınız' },
       settings: { title: 'Ayarlar', subtitle: 'Profil, gizlilik ve dil' },
+      help: { title: 'Yardım', subtitle: 'Hastane ve acil durum numaraları' },
     },
   },
 });

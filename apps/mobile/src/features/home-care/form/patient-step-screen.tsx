@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { useDependencies } from '../../../ports/portal-dependencies';
 import { useProfiles } from '../../../session/profile-context';
-import { Avatar } from '../../../ui/avatar';
 import { Button } from '../../../ui/button';
 import { ListGroup, ListRow } from '../../../ui/list-row';
+import { ProfileAvatar } from '../../../ui/profile-avatar';
 import { Screen } from '../../../ui/screen';
 import { useRequestForm } from './request-draft';
 import { useRequestStep } from './use-request-step';
@@ -36,7 +36,7 @@ export function PatientStepScreen(): ReactNode {
         {activeProfiles.map(({ id, name, birthDate }) => (
           <ListRow
             key={id}
-            leading={<Avatar name={name} />}
+            leading={<ProfileAvatar profile={{ id, name }} />}
             title={name}
             subtitle={formatDate(birthDate)}
             isSelected={id === selectedProfile.id}

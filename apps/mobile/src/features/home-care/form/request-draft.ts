@@ -9,6 +9,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useRequiredContext } from '../../../react/use-required-context';
 import type { FileSelection } from '../../documents/use-file-selection';
+import type { PhotoRemoval } from './discarded-photo-removal';
 
 export const requestDraftSchema = homeVisitDetailsSchema.extend({
   // Every attempt sends the same id, so a retry after a lost response stores no second request.
@@ -20,8 +21,9 @@ export type RequestDraft = z.infer<typeof requestDraftSchema>;
 interface RequestForm {
   type: HomeCareType;
   form: UseFormReturn<RequestDraft>;
-  /** The doctor's form. It is uploaded with the request, so an abandoned draft stores nothing. */
+  /** The doctor's form. It is uploaded when the request is sent. */
   photoSelection: FileSelection;
+  photoRemoval: PhotoRemoval;
   allowLeaving: () => void;
 }
 

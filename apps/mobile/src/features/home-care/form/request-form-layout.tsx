@@ -8,6 +8,7 @@ import { createSchemaResolver } from '../../../ui/forms/schema-resolver';
 import { useFileSelection } from '../../documents/use-file-selection';
 import { NotFoundScreen } from '../../shell/error-screens';
 import { ThemedStack } from '../../shell/themed-stack';
+import { useDiscardedPhotoRemoval } from './discarded-photo-removal';
 import { requestDraftSchema, RequestFormContext, type RequestDraft } from './request-draft';
 
 /** Holds the draft above a stack of steps, so that going back a step keeps every field value. */
@@ -21,13 +22,14 @@ export function RequestFormLayout(): ReactNode {
     defaultValues: { id, items: [], address: '', notes: '', preferredDate: '' },
   });
   const photoSelection = useFileSelection();
+  const photoRemoval = useDiscardedPhotoRemoval(photoSelection.file?.documentId);
   const hasUnsavedInput = form.formState.isDirty || photoSelection.file !== null;
   const { allowLeaving } = useDiscardConfirmation(hasUnsavedInput);
 
   if (!type) return <NotFoundScreen />;
 
   return (
-    <RequestFormContext value={{ type, form, photoSelection, allowLeaving }}>
+    <RequestFormContext value={{ type, form, photoSelection, photoRemoval, allowLeaving }}>
       <Stack.Screen options={{ headerShown: false }} />
       <ThemedStack />
     </RequestFormContext>

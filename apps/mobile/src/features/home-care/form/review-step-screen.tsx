@@ -7,10 +7,10 @@ import { useFormatters } from '../../../i18n/use-formatters';
 import { leaveFlow } from '../../../navigation/open-screen';
 import { AppText } from '../../../ui/app-text';
 import { Button } from '../../../ui/button';
-import { ErrorNotice, Notice } from '../../../ui/notice';
+import { Notice } from '../../../ui/notice';
+import { OutcomeNotice } from '../../../ui/outcome-notice';
 import { ProgressBar } from '../../../ui/progress';
 import { Screen } from '../../../ui/screen';
-import { useSubmitRequest } from '../home-care-queries';
 import type { PaymentInterruption } from '../payment-state';
 import { PriceCard } from '../price-card';
 import { VisitDetailsCard } from '../visit-details-card';
@@ -22,18 +22,24 @@ import {
 } from './request-draft';
 import { useFormPhotoUpload } from './use-form-photo-upload';
 import { useRequestStep } from './use-request-step';
+import { useSubmitRequest } from './use-submit-request';
 
 function SubmitButtons({ draft }: { draft: RequestDraft }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { type, photoSelection, allowLeaving } = useRequestForm();
+  const { type, photoSelection, photoRemoval, allowLeaving } = useRequestForm();
   const { uploadPhoto, uploadedFraction } = useFormPhotoUpload(photoSelection.file);
 
   function showRequest(interruption?: PaymentInterruption): void {
+    // The request of an earlier attempt can have another photo.
+    if (interruption !== 'alreadyStored') photoRemoval.keepPhoto();
     allowLeaving();
     leaveFlow({ pathname: `/(home-care)/home-care/${draft.id}`, params: { interruption } });
   }
-  const submission = useSubmitRequest({ uploadPhoto, onStored: showRequest });
+  const submission = useSubmitRequest({
+    uploadPhoto: () => photoRemoval.trackUpload(uploadPhoto()),
+    onStored: showRequest,
+  });
 
   const body = buildRequestBody(type, draft, photoSelection.file?.documentId);
   const total = sumPrices(draft.items);
@@ -41,8 +47,8 @@ function SubmitButtons({ draft }: { draft: RequestDraft }): ReactNode {
 
   return (
     <>
-      <ErrorNotice error={submission.error} />
-      {submission.isPending && photoSelection.file && (
+      <OutcomeNotice action={submission} checkingTitle={t('homeCare.form.checking')} />
+      {submission.isPending && !submission.isChecking && photoSelection.file && (
         <>
           <ProgressBar fraction={uploadedFraction} label={t('homeCare.form.sendingPhoto')} />
           <AppText variant="caption" color="textSecondary">

@@ -1,0 +1,27 @@
+import type { HomeCareSummary } from '@portal/contract/home-care';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openScreen } from '../../navigation/open-screen';
+import { ListRow } from '../../ui/list-row';
+import { ICON_BY_TYPE, TINT_BY_TYPE } from './request-appearance';
+import { RequestBadge } from './request-heading';
+import { useRelativeSchedule } from './use-schedule-text';
+
+export function RequestRow({ request }: { request: HomeCareSummary }): ReactNode {
+  const { t } = useTranslation();
+  const scheduleText = useRelativeSchedule(request);
+  const { id, type, status, itemNames } = request;
+  const itemsText =
+    itemNames.length > 1 ? t('homeCare.testCount', { count: itemNames.length }) : itemNames[0];
+
+  return (
+    <ListRow
+      icon={ICON_BY_TYPE[type]}
+      tone={TINT_BY_TYPE[type]}
+      title={itemsText ?? t(`homeCare.types.${type}`)}
+      subtitle={scheduleText}
+      badge={<RequestBadge status={status} />}
+      onPress={() => openScreen(`/home-care/${id}`)}
+    />
+  );
+}

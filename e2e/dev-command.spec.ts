@@ -69,7 +69,7 @@ test('npm run dev leads to a booked appointment', async ({ page }) => {
     .getByLabel('6-digit code')
     .fill(await waitUntil(() => output.match(/sign-in code: (\d{6})/)?.[1]));
 
-  for (const name of ['Sign in', 'Book a visit', /^Video call/, /^Paediatrics$/, 'Any doctor'])
+  for (const name of ['Sign in', /^Book$/, /^Video call/, /^Paediatrics$/, 'Any doctor'])
     await clickButton(name);
   // The last available day is free of the demo account's other appointments.
   await page

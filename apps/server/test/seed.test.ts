@@ -1,12 +1,24 @@
+import { routes } from '@portal/contract/route-table';
 import { expect, test } from 'vitest';
+import { runAsDemoUser } from '../dev/seed/seed-demo-account.ts';
 import { seedSampleData } from '../dev/seed/seed-sample-data.ts';
 import { readAllRows } from './support/stored-values.ts';
 import { createTestServer } from './support/test-server.ts';
 
 const server = await createTestServer();
 
+await seedSampleData(server);
+
+test("the demo family's agenda has one unread result, which is critical", () =>
+  runAsDemoUser(server, async ({ demoUser }) => {
+    expect((await demoUser.api.callRoute(routes.listAgenda, {})).items).toMatchObject([
+      { kind: 'labReport', isCritical: true },
+      { kind: 'homeCare', status: 'awaitingPayment' },
+      { kind: 'followUp', description: 'HbA1c check' },
+    ]);
+  }));
+
 test('seeding twice changes nothing', async () => {
-  await seedSampleData(server);
   await server.runDueJobs();
   const expectedRows = await readAllRows(server.database);
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { doctorReferenceSchema } from './directory.ts';
 import { documentCategorySchema } from './documents.ts';
 import { calendarDateSchema, idSchema, instantSchema } from './fields.ts';
 import { homeCareSummarySchema } from './home-care.ts';
@@ -39,7 +40,7 @@ const agendaItemSchema = z.discriminatedUnion('kind', [
     description: z.string(),
     dueDate: calendarDateSchema,
     isOverdue: z.boolean(),
-    doctor: z.object({ id: idSchema, videoEnabled: z.boolean() }),
+    doctor: doctorReferenceSchema.extend({ videoEnabled: z.boolean() }),
     isBooked: z.boolean().describe('True when an appointment with `doctor` is upcoming.'),
   }),
   commonItemSchema.extend({

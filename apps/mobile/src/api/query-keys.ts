@@ -2,7 +2,11 @@ import type { RouteDefinition } from '@portal/contract/route';
 import { routes } from '@portal/contract/route-table';
 import type { QueryKey } from '@tanstack/react-query';
 
-const STARTUP_PATHS: unknown[] = [routes.listProfiles.path, routes.getHomeSummary.path];
+const STARTUP_PATHS: unknown[] = [
+  routes.listProfiles.path,
+  routes.getHomeSummary.path,
+  routes.listAgenda.path,
+];
 const DOWNLOAD_PATHS: unknown[] = [
   routes.getDocumentDownloadUrl.path,
   routes.downloadDocumentFile.path,

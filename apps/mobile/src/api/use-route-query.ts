@@ -22,6 +22,8 @@ import { buildQueryKey, getQueryProfileId } from './query-keys';
 interface RouteQueryOptions {
   /** Stores the response in the encrypted cache, for offline reading. */
   isPersisted?: boolean;
+  /** For a response that mixes the account's profiles. It expires like a relative's data. */
+  coversAllProfiles?: boolean;
   enabled?: boolean;
   staleTime?: number;
   gcTime?: number;
@@ -34,7 +36,7 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 function useQueryOptions(
   route: RouteDefinition,
   input: object,
-  { isPersisted, ...options }: RouteQueryOptions,
+  { isPersisted, coversAllProfiles = false, ...options }: RouteQueryOptions,
 ): Omit<RouteQueryOptions, 'isPersisted'> & { queryKey: QueryKey; meta: QueryMeta } {
   const queryKey = buildQueryKey(route, input);
   const profileId = getQueryProfileId(queryKey);
@@ -43,7 +45,7 @@ function useQueryOptions(
     buildQueryKey(routes.listProfiles, {}),
   );
   const isRelativeData = profiles?.items.some(
-    ({ id, relation }) => id === profileId && relation !== 'self',
+    ({ id, relation }) => (coversAllProfiles || id === profileId) && relation !== 'self',
   );
 
   return { ...options, queryKey, meta: { isPersisted, isRelativeData } };

@@ -1,5 +1,6 @@
 import type { Language } from '@portal/contract/fields';
 import { accountMessages } from './messages/account';
+import { agendaMessages } from './messages/agenda';
 import { appLockMessages } from './messages/app-lock';
 import { appointmentsMessages } from './messages/appointments';
 import { bookingMessages } from './messages/booking';
@@ -8,6 +9,7 @@ import { directoryMessages } from './messages/directory';
 import { documentsMessages } from './messages/documents';
 import { errorsMessages } from './messages/errors';
 import { familyMessages } from './messages/family';
+import { healthMessages } from './messages/health';
 import { healthSyncMessages } from './messages/health-sync';
 import { helpMessages } from './messages/help';
 import { homeMessages } from './messages/home';
@@ -31,6 +33,7 @@ import { visitsMessages } from './messages/visits';
 
 const CATALOGUE = {
   account: accountMessages,
+  agenda: agendaMessages,
   appLock: appLockMessages,
   appointments: appointmentsMessages,
   booking: bookingMessages,
@@ -39,6 +42,7 @@ const CATALOGUE = {
   documents: documentsMessages,
   errors: errorsMessages,
   family: familyMessages,
+  health: healthMessages,
   healthSync: healthSyncMessages,
   help: helpMessages,
   home: homeMessages,

@@ -1,8 +1,11 @@
+import type { AgendaItem } from '@portal/contract/agenda';
 import { MINUTE_MS } from '@portal/contract/durations';
 import type { Profile } from '@portal/contract/family';
+import type { Page } from '@portal/contract/pagination';
+import { routes } from '@portal/contract/route-table';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { getQueryProfileId } from '../api/query-keys';
+import { buildQueryKey, getQueryProfileId } from '../api/query-keys';
 import { isExpiredRelativeData } from '../offline/cache-persister';
 import { useDependencies } from '../ports/portal-dependencies';
 import { useIsInForeground } from '../react/use-is-in-foreground';
@@ -24,6 +27,12 @@ export function useProfileDataRemoval(activeProfiles: Profile[]): void {
         return profileId !== null && !activeProfileIds.includes(profileId);
       },
     });
+
+    const agendaKey = buildQueryKey(routes.listAgenda, {});
+    const agenda = queryClient.getQueryData<Page<AgendaItem>>(agendaKey);
+    if (agenda?.items.some(({ profileId }) => !activeProfileIds.includes(profileId)))
+      void queryClient.resetQueries({ queryKey: agendaKey });
+
     void storage.retainProfiles(activeProfileIds);
     void localFiles.retainProfiles(activeProfileIds);
   }, [activeProfiles, queryClient, storage, localFiles]);

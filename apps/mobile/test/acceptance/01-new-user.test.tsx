@@ -1,6 +1,6 @@
 import { createContact } from '@portal/test-support/users';
 import { screen } from '@testing-library/react-native';
-import { enterText, pressButton, pressControl } from '../support/interactions';
+import { enterText, pressButton, pressControl, pressTab } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { registerAccount } from '../support/sign-in';
 
@@ -22,7 +22,8 @@ test('a new user sees "No appointments yet" on Home', async () => {
 });
 
 test("a new user's Family list contains only Self", async () => {
-  await pressButton('Family');
+  await pressTab('More');
+  await pressButton(/^Family/);
   await screen.findByText('Self');
 
   expect(screen.queryByText(/^(Spouse|Child|Parent|Sibling|Other relative)$/)).toBeNull();

@@ -23,7 +23,6 @@ test('the correct code makes the link active', async () => {
 
 test('the profile switcher lists the relative after consent', async () => {
   await pressTab('Home');
-  await pressButton(/^Switch profile/);
 
-  expect(await screen.findByRole('button', { name: /Kemal Test/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Kemal Test' })).toBeOnTheScreen();
 });

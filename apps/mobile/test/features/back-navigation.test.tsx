@@ -2,6 +2,7 @@ import { createAppointment } from '@portal/test-support/appointments';
 import { publishFacilityDocument } from '@portal/test-support/documents';
 import { createPendingRelative, createRelative } from '@portal/test-support/family';
 import { createHomeCareRequest, createPaidHomeCareRequest } from '@portal/test-support/home-care';
+import { getHospitalDateTime } from '@portal/test-support/hospital-time';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
 import { publishLabReport } from '@portal/test-support/lab-results';
 import { createHospitalCancellation, listInboxItems } from '@portal/test-support/notifications';
@@ -26,8 +27,8 @@ async function goBackFrom(text: string | RegExp) {
   await act(async () => router.back());
 }
 
-function findHomeHeading() {
-  return screen.findByRole('heading', { name: 'Services' });
+function findHomeAction() {
+  return screen.findByRole('button', { name: 'Pharmacy' });
 }
 
 async function createNotificationLink(profile) {
@@ -37,21 +38,16 @@ async function createNotificationLink(profile) {
 
 describe('Back returns to Home', () => {
   test.each([
-    ['Find a doctor', 'Hospitals'],
-    ['Lab results', 'No lab results yet'],
-    ['Records', 'No documents yet'],
-    ['Indicators', 'Sync health store'],
-    ['Pharmacies', 'Use my location'],
-    ['Family', 'Add a relative'],
-    ['Library', 'All'],
-    ['Quizzes', 'Your badges'],
+    ['Pharmacy', 'Use my location'],
+    ['Add entry', 'Blood sugar'],
+    [/^Turn on health sync/, 'Sync health store'],
   ])('from the shortcut %s', async (shortcutName, screenText) => {
     await renderPortal({ user });
     await pressButton(shortcutName);
 
     await goBackFrom(screenText);
 
-    expect(await findHomeHeading()).toBeOnTheScreen();
+    expect(await findHomeAction()).toBeOnTheScreen();
   });
 
   test('from the next appointment', async () => {
@@ -61,17 +57,17 @@ describe('Back returns to Home', () => {
 
     await goBackFrom('Cancel appointment');
 
-    expect(await findHomeHeading()).toBeOnTheScreen();
+    expect(await findHomeAction()).toBeOnTheScreen();
   });
 
   test('from an active request', async () => {
     const { address } = await createHomeCareRequest(server, user);
     await renderPortal({ user });
-    await pressButton(/Awaiting payment/);
+    await pressButton(/^Pay:/);
 
     await goBackFrom(address);
 
-    expect(await findHomeHeading()).toBeOnTheScreen();
+    expect(await findHomeAction()).toBeOnTheScreen();
   });
 
   test('from an indicator', async () => {
@@ -81,19 +77,18 @@ describe('Back returns to Home', () => {
 
     await goBackFrom('Add entry');
 
-    expect(await findHomeHeading()).toBeOnTheScreen();
+    expect(await findHomeAction()).toBeOnTheScreen();
   });
 
   test('from Records after an upload', async () => {
     const device = await renderPortal({ user });
-    await pressButton('Records');
-    await pressButton('Upload document');
+    await pressButton('Upload');
     await fillUploadForm(device);
     await submitUploadForm();
 
     await goBackFrom('Upload document');
 
-    expect(await findHomeHeading()).toBeOnTheScreen();
+    expect(await findHomeAction()).toBeOnTheScreen();
   });
 
   test('from a push that was tapped while another record was open', async () => {
@@ -105,7 +100,7 @@ describe('Back returns to Home', () => {
 
     await goBackFrom('Cancelled');
 
-    expect(await findHomeHeading()).toBeOnTheScreen();
+    expect(await findHomeAction()).toBeOnTheScreen();
   });
 
   test('from a push that was tapped in another tab', async () => {
@@ -116,7 +111,7 @@ describe('Back returns to Home', () => {
 
     await goBackFrom('Cancelled');
 
-    expect(await findHomeHeading()).toBeOnTheScreen();
+    expect(await findHomeAction()).toBeOnTheScreen();
   });
 
   test('from a push that started the app', async () => {
@@ -126,16 +121,27 @@ describe('Back returns to Home', () => {
 
     await goBackFrom('Cancelled');
 
-    expect(await findHomeHeading()).toBeOnTheScreen();
+    expect(await findHomeAction()).toBeOnTheScreen();
   });
 });
 
 describe('Back returns to the inbox', () => {
+  const today = getHospitalDateTime(Date.now()).date;
+
   test.each([
     ['an appointment', () => createHospitalCancellation(server, user), 'Cancelled'],
     ['a home care request', () => createPaidHomeCareRequest(server, user), 'Cancel request'],
-    ['a document', (patient) => publishFacilityDocument(server, patient), 'From the hospital'],
-    ['a lab report', (patient) => publishLabReport(server, patient.patientNumber), '90 mg/dL'],
+    [
+      'a document',
+      (patient) => publishFacilityDocument(server, patient, { date: today }),
+      'From the hospital',
+    ],
+    [
+      'a lab report',
+      (patient) =>
+        publishLabReport(server, patient.patientNumber, [{}], { effectiveDateTime: today }),
+      '90 mg/dL',
+    ],
   ])('from %s', async (_recordName, createRecord, screenText) => {
     await createRecord(await createLinkedPatient(server, user));
     await renderPortal({ user, initialUrl: '/notifications' });
@@ -149,8 +155,8 @@ describe('Back returns to the inbox', () => {
 
 describe('Back returns to the timeline', () => {
   test.each([
-    [/Appointment, /, createAppointment, 'Cancel appointment'],
-    [/Home care, /, createHomeCareRequest, 'Cancel request'],
+    [/Appointment · /, createAppointment, 'Cancel appointment'],
+    [/Home care · /, createHomeCareRequest, 'Cancel request'],
   ])('from the item %s', async (itemName, createRecord, screenText) => {
     await createRecord(server, user);
     await renderPortal({ user, initialUrl: '/timeline' });
@@ -200,12 +206,11 @@ test('Done after consent returns to the relative', async () => {
 
 test('switching to a relative leaves no screen under Home', async () => {
   const relative = await createRelative(server, user);
-  await renderPortal({ user });
-  await pressButton('Family');
+  await renderPortal({ user, initialUrl: '/(home)/family' });
   await pressButton(new RegExp(relative.name));
 
   await pressButton(`Switch to ${relative.name}`);
-  await findHomeHeading();
+  await findHomeAction();
 
   expect(router.canGoBack()).toBe(false);
 });

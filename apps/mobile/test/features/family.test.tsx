@@ -1,5 +1,10 @@
 import { HOUR_MS } from '@portal/contract/durations';
-import { createChild, createPendingRelative, createRelative, revokeRelative } from '@portal/test-support/family';
+import {
+  createChild,
+  createPendingRelative,
+  createRelative,
+  revokeRelative,
+} from '@portal/test-support/family';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import {
   createEmailAddress,
@@ -140,7 +145,7 @@ describe('managing a link', () => {
     await pressButton(`Switch to ${relative.name}`);
 
     expect(
-      await screen.findByRole('button', { name: `Switch profile: ${relative.name}` }),
+      await screen.findByRole('radio', { name: relative.name, checked: true }),
     ).toBeOnTheScreen();
   });
 
@@ -148,10 +153,9 @@ describe('managing a link', () => {
     const relative = await createPendingRelative(server, user);
     await renderPortal({ user });
 
-    await pressButton(/^Switch profile/);
-    await screen.findByText('Self');
+    await screen.findByRole('radio', { name: user.name });
 
-    expect(screen.queryByText(relative.name)).toBeNull();
+    expect(screen.queryByRole('radio', { name: relative.name })).toBeNull();
   });
 });
 
@@ -161,10 +165,9 @@ describe("a relative's data", () => {
   let device;
 
   async function openRelativeVisits() {
-    await pressButton(/^Switch profile/);
-    await pressButton(new RegExp(relative.name));
+    await pressControl('radio', relative.name);
     await pressTab('Health');
-    await pressButton(/^Visits and follow-ups/);
+    await pressButton(/^Visits/);
   }
 
   beforeEach(async () => {
@@ -180,7 +183,7 @@ describe("a relative's data", () => {
   test('leaves every screen when the relative revokes', async () => {
     await fetch(relative.revocationUrl, { method: 'POST' });
 
-    await screen.findByRole('button', { name: `Switch profile: ${user.name}` });
+    await screen.findByRole('radio', { name: user.name, checked: true });
     expect(screen.queryByText(DIAGNOSIS, { includeHiddenElements: true })).toBeNull();
   });
 

@@ -58,7 +58,7 @@ describe('unknown values', () => {
   });
 
   beforeEach(() => {
-    device.network.rewriteResponses(/^\/v1\/(profiles\/|notifications|badges)/, {
+    device.network.rewriteResponses(/^\/v1\/(profiles\/|agenda|notifications|badges)/, {
       ...Object.fromEntries(ENUM_NAMES.map((name) => [name, NEW_VALUE])),
       earnedAt: '2027-01-05T08:00:00+03:00',
       link: '/added-later/1',
@@ -71,14 +71,20 @@ describe('unknown values', () => {
     expect(screen.queryByText(new RegExp(NEW_VALUE))).toBeNull();
   }
 
-  test.each(['/', '/appointments', '/home-care', '/lab-results', '/quizzes/badges', '/timeline'])(
-    'get neutral labels at %s',
-    async (url) => {
-      await openUrl(url);
+  test.each([
+    '/',
+    '/agenda',
+    '/health',
+    '/appointments',
+    '/home-care',
+    '/lab-results',
+    '/quizzes/badges',
+    '/timeline',
+  ])('get neutral labels at %s', async (url) => {
+    await openUrl(url);
 
-      await expectNeutralLabels();
-    },
-  );
+    await expectNeutralLabels();
+  });
 
   test.each(['appointments', 'home-care', 'lab-results', 'records', 'visits'])(
     'get neutral labels at /%s/{id}',

@@ -6,7 +6,7 @@ import {
 import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createHospitalCancellation, listInboxItems } from '@portal/test-support/notifications';
 import { createSignedInUser } from '@portal/test-support/users';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../support/fake-device';
 import {
   enterText,
@@ -119,8 +119,7 @@ describe('a tapped push', () => {
     await screen.findByText('No appointments yet');
     await screen.findByText(await tapPush(relative));
     await pressTab('Home');
-    await pressButton(/^Switch profile/);
-    await fireEvent.press(screen.getByText(user.name));
+    await pressControl('radio', user.name);
 
     const doctorName = await tapPush(relative);
 

@@ -10,8 +10,8 @@ import { enterText, pressButton, pressControl } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
-// Matches a card's subtitle, as in "Visit, 5 October 2026".
-const SUBTITLE_PATTERN = /, \d+ \w+ \d{4}$/;
+// Matches a row's subtitle, as in "Visit · 5 October".
+const SUBTITLE_PATTERN = / · /;
 
 let user;
 
@@ -31,11 +31,11 @@ beforeAll(async () => {
 beforeEach(() => renderPortal({ user, initialUrl: '/timeline' }));
 
 test.each([
-  [/Visit, /, /Pressure review/],
-  [/Lab result, /, /90 mg\/dL/],
-  [/Document, /, /metformin/],
-  [/Appointment, /, /Cancel appointment/],
-  [/Home care, /, /Çınar Sokak 12/],
+  [/Visit · /, /Pressure review/],
+  [/Lab result · /, /90 mg\/dL/],
+  [/Prescription · /, /^Medicines/],
+  [/Appointment · /, /Cancel appointment/],
+  [/Home care · /, /Çınar Sokak 12/],
 ])('the item %s opens its record', async (itemName, expectedText) => {
   await pressButton(itemName);
 
@@ -51,5 +51,7 @@ test('finds a lab report by the name of a test in it', async () => {
 test('shows only the chosen kind of record', async () => {
   await pressControl('radio', 'Documents');
 
-  await waitFor(() => expect(screen.getByText(SUBTITLE_PATTERN)).toHaveTextContent(/^Document/));
+  await waitFor(() =>
+    expect(screen.getByText(SUBTITLE_PATTERN)).toHaveTextContent(/^Prescription/),
+  );
 });

@@ -104,7 +104,7 @@ describe('with connected records', () => {
 
   test("unlinking removes a closed screen's records from the persisted cache", async () => {
     const device = await renderPortal({ user, initialUrl: '/health' });
-    await pressButton(/^Visits and follow-ups/);
+    await pressButton(/^Visits/);
     await waitUntilCached(device, visit.summary);
     await act(async () => router.back());
 

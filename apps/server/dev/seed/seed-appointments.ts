@@ -4,8 +4,8 @@ import { addDays } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
 import type { SeedContext } from './seed-context.ts';
 
-// No sample doctor is away on more than two consecutive days.
-const CANDIDATE_DAY_OFFSETS = [3, 4, 5];
+// Shortly before the follow-up is due. No sample doctor is away on more than two consecutive days.
+const CANDIDATE_DAY_OFFSETS = [17, 18, 19];
 
 async function bookVisit(
   { demoUser: { api, profileId }, today }: SeedContext,

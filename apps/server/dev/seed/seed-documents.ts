@@ -1,10 +1,10 @@
-import { addDays } from '@portal/contract/calendar-dates';
 import type { DocumentCategory, DocumentDetails } from '@portal/contract/documents';
 import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import { uploadDocument } from '@portal/test-support/documents';
 import { createPdf } from '@portal/test-support/pdf';
 import { deriveUuid } from '../../src/text/derive-uuid.ts';
+import { getClinicDate } from './clinic-date.ts';
 import type { SeedContext } from './seed-context.ts';
 import { DEMO_PATIENT_NUMBER, PARENT_PATIENT_NUMBER } from './seed-family.ts';
 
@@ -63,7 +63,7 @@ const FACILITY_SAMPLES: FacilitySample[] = [
     patientNumber: PARENT_PATIENT_NUMBER,
     visitCode: 'V-1004',
     category: 'exam',
-    dayOffset: -35,
+    dayOffset: -85,
     facility: HOSPITAL_NAME,
     note: 'Diabetes review',
     lines: ['Foot examination is normal.', 'Treatment continues unchanged.'],
@@ -90,7 +90,14 @@ const UPLOADED_SAMPLES: SampleDocument[] = [
 
 function buildDetails(sample: SampleDocument, firstSeedDate: string): DocumentDetails {
   const { category, dayOffset, facility, note, rxNames = [] } = sample;
-  return { title: '', category, date: addDays(firstSeedDate, dayOffset), facility, note, rxNames };
+  return {
+    title: '',
+    category,
+    date: getClinicDate(firstSeedDate, dayOffset),
+    facility,
+    note,
+    rxNames,
+  };
 }
 
 function createSamplePdf({ note, lines }: SampleDocument): Buffer {

@@ -1,5 +1,6 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
+import { requireRecord } from '../../src/http/require-record.ts';
 import { deriveUuid } from '../../src/text/derive-uuid.ts';
 import { SAMPLE_LAB_PACKAGES, SAMPLE_LAB_TESTS, SAMPLE_SERVICES } from './sample-home-care.ts';
 import type { SeedContext } from './seed-context.ts';
@@ -14,8 +15,8 @@ async function seedRefundedRequest({ backOffice, demoUser, today }: SeedContext)
     params: { profileId },
     body: {
       id: requestId,
-      type: 'nurseVisit',
-      serviceCode: 'INJECTION',
+      type: 'labPackage',
+      packageCode: 'ANAEMIA',
       address: DEMO_ADDRESS,
       preferredDate: addDays(today, 1),
       timeWindow: 'afternoon',
@@ -33,8 +34,29 @@ async function seedRefundedRequest({ backOffice, demoUser, today }: SeedContext)
   });
 }
 
+async function seedUnpaidRequest({ demoUser: { api }, today }: SeedContext): Promise<void> {
+  const profiles = await api.callRoute(routes.listProfiles, {});
+  const child = requireRecord(
+    profiles.items.find(({ relation }) => relation === 'child'),
+    'The demo child',
+  );
+
+  await api.callRoute(routes.createHomeCareRequest, {
+    params: { profileId: child.id },
+    body: {
+      id: deriveUuid('home-care:unpaid'),
+      type: 'nurseVisit',
+      serviceCode: 'DRESSING',
+      address: DEMO_ADDRESS,
+      preferredDate: addDays(today, 3),
+      timeWindow: 'afternoon',
+      notes: 'Second floor. Please ring the bell twice.',
+    },
+  });
+}
+
 export async function seedHomeCare(context: SeedContext): Promise<void> {
-  const { backOffice, demoUser, today } = context;
+  const { backOffice, demoUser } = context;
   const params = { profileId: demoUser.profileId };
 
   await backOffice.callRoute(routes.importLabTests, { body: { items: SAMPLE_LAB_TESTS } });
@@ -45,16 +67,5 @@ export async function seedHomeCare(context: SeedContext): Promise<void> {
   if (requests.items.length > 0) return;
 
   await seedRefundedRequest(context);
-  await demoUser.api.callRoute(routes.createHomeCareRequest, {
-    params,
-    body: {
-      id: deriveUuid('home-care:unpaid'),
-      type: 'labPackage',
-      packageCode: 'DIABETES',
-      address: DEMO_ADDRESS,
-      preferredDate: addDays(today, 6),
-      timeWindow: 'morning',
-      notes: 'Second floor. Please ring the bell twice.',
-    },
-  });
+  await seedUnpaidRequest(context);
 }

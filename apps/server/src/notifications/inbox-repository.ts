@@ -82,13 +82,13 @@ export async function countUnreadNotifications(
   return unreadCount;
 }
 
-/** Marks every item of `userId` when `link` is undefined. */
+/** Marks every item of `userId` when `link` is undefined. Returns false when none was unread. */
 export async function markNotificationsRead(
   database: Database,
   userId: string,
   link: string | undefined,
   now: Date,
-): Promise<void> {
+): Promise<boolean> {
   let query = database
     .updateTable('notifications')
     .set({ readAt: now.toISOString() })
@@ -99,5 +99,6 @@ export async function markNotificationsRead(
   if (link)
     query = query.where(sql<boolean>`(link = ${link} or strpos(${link}, '/' || subject_id) > 0)`);
 
-  await query.execute();
+  const { numUpdatedRows } = await query.executeTakeFirst();
+  return numUpdatedRows > 0n;
 }

@@ -26,8 +26,13 @@ export function registerNotificationRoutes(
   }));
 
   router.addRoute(routes.markNotificationsRead, async ({ session, body }) => {
-    await markNotificationsRead(database, session.userId, body.link, clock.now());
-    await publishUserEvent(database, session.userId, { topic: 'notifications' });
+    const hasChanged = await markNotificationsRead(
+      database,
+      session.userId,
+      body.link,
+      clock.now(),
+    );
+    if (hasChanged) await publishUserEvent(database, session.userId, { topic: 'notifications' });
   });
 
   router.addRoute(routes.getNotificationPreferences, ({ session }) =>

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReadReceipt } from '../../api/use-read-receipt';
 import { useFormatters } from '../../i18n/use-formatters';
 import { closeScreen, openScreen } from '../../navigation/open-screen';
 import { useDependencies } from '../../ports/portal-dependencies';
@@ -108,6 +109,7 @@ export function DocumentScreen(): ReactNode {
   const { t } = useTranslation();
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
   const documentQuery = useDocument(documentId);
+  useReadReceipt('document', documentQuery.data);
 
   return (
     <Screen title={t('documents.detailTitle')} hasPatientData onRefresh={documentQuery.refetch}>

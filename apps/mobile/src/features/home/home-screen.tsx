@@ -1,35 +1,54 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../ui/query-view';
+import { Column } from '../../ui/layout';
+import { getVisibleData, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { LoadingState } from '../../ui/state-views';
+import { useAgenda } from '../agenda/agenda-queries';
 import { ProfileSwitcher } from '../family/profile-switcher';
-import { ActiveRequestsSection } from '../home-care/active-requests-section';
 import { LatestIndicatorsSection } from '../indicators/latest-indicators-section';
 import { InboxButton } from '../notifications/inbox-button';
+import { AgendaSection } from './agenda-section';
+import { FirstStepsSection } from './first-steps-section';
 import { useHomeSummary } from './home-queries';
+import { MainActions } from './main-actions';
 import { NextAppointmentSection } from './next-appointment-section';
-import { ServiceShortcuts } from './service-shortcuts';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const summaryQuery = useHomeSummary();
-  const unreadCount = summaryQuery.data?.unreadCount ?? 0;
+  const agendaQuery = useAgenda();
+  const summary = getVisibleData(summaryQuery);
+  const unreadCount = summary?.unreadCount ?? 0;
 
   return (
-    <Screen title={t('common.appName')} hasPatientData onRefresh={summaryQuery.refetch}>
+    <Column isFlexible>
       <Stack.Screen options={{ headerRight: () => <InboxButton unreadCount={unreadCount} /> }} />
       <ProfileSwitcher />
-      <QueryView query={summaryQuery}>
-        {(summary) => (
+      <Screen
+        title={t('common.appName')}
+        hasPatientData
+        onRefresh={() => Promise.all([summaryQuery.refetch(), agendaQuery.refetch()])}
+      >
+        <Column gap="sm">
+          {summary || summaryQuery.error ? (
+            <QueryView query={summaryQuery}>
+              {({ nextAppointment }) => <NextAppointmentSection appointment={nextAppointment} />}
+            </QueryView>
+          ) : (
+            <LoadingState rowCount={1} />
+          )}
+          <MainActions />
+        </Column>
+        <AgendaSection query={agendaQuery} summary={summary} />
+        {summary && (
           <>
-            <NextAppointmentSection appointment={summary.nextAppointment} />
-            <ActiveRequestsSection requests={summary.activeRequests} />
             <LatestIndicatorsSection entries={summary.latestIndicators} />
+            <FirstStepsSection />
           </>
         )}
-      </QueryView>
-      <ServiceShortcuts />
-    </Screen>
+      </Screen>
+    </Column>
   );
 }

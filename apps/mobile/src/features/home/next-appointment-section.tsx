@@ -1,12 +1,9 @@
 import type { Appointment } from '@portal/contract/appointments';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openScreen } from '../../navigation/open-screen';
 import { startBooking } from '../../navigation/start-booking';
-import { Card } from '../../ui/card';
-import { Section } from '../../ui/section';
-import { EmptyState } from '../../ui/state-views';
+import { ListGroup, ListRow } from '../../ui/list-row';
+import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { AppointmentCard } from '../appointments/appointment-card';
 import { JoinCallButton } from '../appointments/join-call-button';
 
@@ -19,26 +16,22 @@ export function NextAppointmentSection({
 
   if (!appointment) {
     return (
-      <Card style={{ padding: 0 }}>
-        <EmptyState
-          icon={CalendarDays}
+      <ListGroup>
+        <ListRow
+          {...RECORD_APPEARANCE.appointment}
           title={t('home.noAppointments')}
-          message={t('appointments.upcoming.emptyMessage')}
           action={{ label: t('booking.book'), onPress: startBooking }}
         />
-      </Card>
+      </ListGroup>
     );
   }
 
   return (
-    <Section
-      title={t('home.nextAppointment')}
-      action={{ label: t('common.seeAll'), onPress: () => openScreen('/appointments') }}
-    >
+    <>
       <AppointmentCard appointment={appointment} />
       {appointment.kind === 'video' && (
         <JoinCallButton appointment={appointment} isHiddenUntilOpen />
       )}
-    </Section>
+    </>
   );
 }

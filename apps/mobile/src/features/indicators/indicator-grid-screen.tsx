@@ -8,9 +8,10 @@ import { ListGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { getVisibleData, StaleDataNotice } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { TileGrid } from '../../ui/tile-grid';
 import { HealthSyncRow } from '../health-sync/health-sync-row';
 import { useLatestIndicators, useLatestVisibleEntries } from './indicator-queries';
-import { IndicatorGrid, IndicatorTile } from './indicator-tile';
+import { IndicatorTile } from './indicator-tile';
 import { UnreadableEntriesNotice } from './unreadable-entries-notice';
 
 /** The tiles are shown in every query state, so that an entry can always be added. */
@@ -36,7 +37,7 @@ export function IndicatorGridScreen(): ReactNode {
         </Notice>
       )}
 
-      <IndicatorGrid>
+      <TileGrid>
         {indicatorTypeSchema.options.map((type) => (
           <IndicatorTile
             key={type}
@@ -45,7 +46,7 @@ export function IndicatorGridScreen(): ReactNode {
             placeholder={getPlaceholder(type)}
           />
         ))}
-      </IndicatorGrid>
+      </TileGrid>
 
       {relation === 'self' && (
         <ListGroup>

@@ -1,9 +1,10 @@
+import { getCalendarDate } from '@portal/contract/calendar-dates';
 import type { IndicatorType } from '@portal/contract/indicator-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useFormatters } from '../../i18n/use-formatters';
+import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/open-screen';
+import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -11,32 +12,41 @@ import { Row } from '../../ui/layout';
 import { SPACING, TEXT_STYLES } from '../../ui/theme';
 import { EntryBadges } from './entry-badges';
 import { INDICATOR_ICONS } from './indicator-icons';
+import { IndicatorSparkline } from './indicator-sparkline';
 import { useReadingFormat } from './use-reading-format';
 import type { VisibleEntry } from './visible-entries';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface IndicatorTileProps {
   type: IndicatorType;
   entry: VisibleEntry | undefined;
   /** Shown when there is no `entry`. */
   placeholder?: string;
+  /** Daily means, oldest first. */
+  trend?: number[];
 }
 
-/** A cell of a wrapping `Row`. It takes half the width, or all of it when the text is large. */
-export function IndicatorTile({ type, entry, placeholder }: IndicatorTileProps): ReactNode {
+/** A cell of a `TileGrid`. */
+export function IndicatorTile({
+  type,
+  entry,
+  placeholder,
+  trend = [],
+}: IndicatorTileProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatAge, formatRelativeDate } = useRelativeTime();
   const { formatValues, formatUnit } = useReadingFormat();
-  const { fontScale } = useWindowDimensions();
+
+  function formatReadingAge(measuredAt: string): string {
+    // A step total covers its whole day.
+    return type === 'steps'
+      ? formatRelativeDate(getCalendarDate(measuredAt))
+      : formatAge(measuredAt);
+  }
 
   return (
-    <Card
-      style={[styles.tile, { flexBasis: fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '45%' }]}
-      onPress={() => openScreen(`/indicators/${type}`)}
-    >
+    <Card style={styles.tile} onPress={() => openScreen(`/indicators/${type}`)}>
       <Row gap="sm">
-        <Icon icon={INDICATOR_ICONS[type]} size={20} />
+        <Icon icon={INDICATOR_ICONS[type]} size={18} />
         <AppText variant="captionStrong">{t(`indicators.types.${type}`)}</AppText>
       </Row>
       {entry ? (
@@ -48,24 +58,16 @@ export function IndicatorTile({ type, entry, placeholder }: IndicatorTileProps):
           –
         </AppText>
       )}
+      <IndicatorSparkline type={type} trend={trend} />
       <AppText variant="caption" color="textSecondary">
-        {entry ? formatDate(entry.measuredAt) : placeholder}
+        {entry ? formatReadingAge(entry.measuredAt) : placeholder}
       </AppText>
       {entry && <EntryBadges entry={entry} />}
     </Card>
   );
 }
 
-export function IndicatorGrid({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row gap="sm" isWrapping style={styles.grid}>
-      {children}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
-  grid: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, justifyContent: 'flex-start', padding: SPACING.md, gap: SPACING.xs },
+  tile: { flexGrow: 1, justifyContent: 'flex-start', padding: SPACING.md, gap: 2 },
   reading: { lineHeight: TEXT_STYLES.heading.lineHeight },
 });

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import FlaskConicalOff from 'lucide-react-native/icons/flask-conical-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReadReceipt } from '../../api/use-read-receipt';
 import { closeScreen, openScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
@@ -95,6 +96,7 @@ export function LabReportScreen(): ReactNode {
   const { t } = useTranslation();
   const { reportId } = useLocalSearchParams<{ reportId: string }>();
   const reportQuery = useLabReport(reportId);
+  useReadReceipt('labReport', reportQuery.data);
   const isLaboratoryReport = (reportQuery.data?.category ?? 'laboratory') === 'laboratory';
 
   return (

@@ -8,7 +8,7 @@ import { Row } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
 import { ErrorNotice } from '../../ui/notice';
 import { SPACING } from '../../ui/theme';
-import { InboxCard } from './inbox-card';
+import { InboxRow } from './inbox-row';
 import { useInbox, useMarkAsRead, useUnreadCount } from './notification-queries';
 import { PushPermissionRequest } from './push-permission-notice';
 import { useOpenNotification } from './use-open-notification';
@@ -50,8 +50,9 @@ export function InboxScreen(): ReactNode {
           <UnreadSummary />
         </>
       }
+      isGrouped
       query={inboxQuery}
-      renderItem={(item) => <InboxCard item={item} onPress={() => openNotification(item.link)} />}
+      renderItem={(item) => <InboxRow item={item} onPress={() => openNotification(item.link)} />}
       emptyState={{
         icon: Bell,
         title: t('notifications.emptyTitle'),

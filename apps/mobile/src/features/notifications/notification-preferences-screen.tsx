@@ -12,7 +12,7 @@ import { ListGroup, SwitchRow } from '../../ui/list-row';
 import { ErrorNotice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { ICON_BY_NOTIFICATION_TYPE } from './notification-icons';
+import { getNotificationAppearance } from './notification-appearance';
 import { useNotificationPreferences, useSaveNotificationPreferences } from './notification-queries';
 import { PushBlockedNotice, PushPermissionRequest } from './push-permission-notice';
 
@@ -35,7 +35,7 @@ function PreferenceSwitches({ preferences, savePreferences }: PreferenceSwitches
         {notificationTypeSchema.options.map((type) => (
           <SwitchRow
             key={type}
-            icon={ICON_BY_NOTIFICATION_TYPE[type]}
+            icon={getNotificationAppearance(type).icon}
             title={t(`notifications.types.${type}`)}
             value={!preferences.mutedTypes.includes(type)}
             isDisabled={savePreferences.isPending}

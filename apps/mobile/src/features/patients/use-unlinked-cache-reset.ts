@@ -1,5 +1,7 @@
+import { routes } from '@portal/contract/route-table';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { buildQueryKey } from '../../api/query-keys';
 import { useProfiles } from '../../session/profile-context';
 
 /**
@@ -14,7 +16,10 @@ export function useUnlinkedCacheReset(): void {
   useEffect(() => {
     for (const { id, isLinked } of activeProfiles) {
       const wasLinked = linkedProfileIdsRef.current.includes(id);
-      if (wasLinked && !isLinked) void queryClient.resetQueries({ queryKey: [id] });
+      if (!wasLinked || isLinked) continue;
+
+      void queryClient.resetQueries({ queryKey: [id] });
+      void queryClient.resetQueries({ queryKey: buildQueryKey(routes.listAgenda, {}) });
     }
 
     linkedProfileIdsRef.current = activeProfiles

@@ -4,10 +4,12 @@ import type { Messages } from '../../i18n/message-catalogue';
 import { openScreen } from '../../navigation/open-screen';
 import type { IconComponent } from '../../ui/icon';
 import { ListGroup, ListRow } from '../../ui/list-row';
+import type { Tint } from '../../ui/theme';
 
 interface MenuItem {
   name: keyof Messages['shell']['menu'];
   icon: IconComponent;
+  tone: Tint;
   href: string;
 }
 
@@ -16,10 +18,11 @@ export function MenuGroup({ items }: { items: MenuItem[] }): ReactNode {
 
   return (
     <ListGroup>
-      {items.map(({ name, icon, href }) => (
+      {items.map(({ name, icon, tone, href }) => (
         <ListRow
           key={name}
           icon={icon}
+          tone={tone}
           title={t(`shell.menu.${name}.title`)}
           subtitle={t(`shell.menu.${name}.subtitle`)}
           onPress={() => openScreen(href)}

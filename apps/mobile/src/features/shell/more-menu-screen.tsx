@@ -2,7 +2,7 @@ import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Hospital from 'lucide-react-native/icons/hospital';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import Pill from 'lucide-react-native/icons/pill';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
@@ -17,21 +17,21 @@ export function MoreMenuScreen(): ReactNode {
     <Screen title={t('shell.tabs.more')}>
       <MenuGroup
         items={[
-          { name: 'directory', icon: Hospital, href: '/directory' },
-          { name: 'pharmacies', icon: Pill, href: '/pharmacies' },
+          { name: 'directory', icon: Hospital, tone: 'info', href: '/directory' },
+          { name: 'pharmacies', icon: MapPinPlus, tone: 'success', href: '/pharmacies' },
         ]}
       />
       <MenuGroup
         items={[
-          { name: 'library', icon: BookOpen, href: '/library' },
-          { name: 'quizzes', icon: Award, href: '/quizzes' },
+          { name: 'library', icon: BookOpen, tone: 'teal', href: '/library' },
+          { name: 'quizzes', icon: Award, tone: 'purple', href: '/quizzes' },
         ]}
       />
       <MenuGroup
         items={[
-          { name: 'family', icon: UsersRound, href: '/family' },
-          { name: 'settings', icon: Settings, href: '/settings' },
-          { name: 'help', icon: LifeBuoy, href: '/help' },
+          { name: 'family', icon: UsersRound, tone: 'warning', href: '/family' },
+          { name: 'settings', icon: Settings, tone: 'neutral', href: '/settings' },
+          { name: 'help', icon: LifeBuoy, tone: 'danger', href: '/help' },
         ]}
       />
     </Screen>

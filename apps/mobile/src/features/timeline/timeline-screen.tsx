@@ -1,31 +1,20 @@
-import { getCalendarMonth } from '@portal/contract/calendar-dates';
-import { timelineKindSchema, type TimelineItem } from '@portal/contract/timeline';
+import { timelineKindSchema } from '@portal/contract/timeline';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { startBooking } from '../../navigation/start-booking';
 import { useDebouncedValue } from '../../react/use-debounced-value';
-import { AppText } from '../../ui/app-text';
 import { FilterChips } from '../../ui/choices';
 import { SearchField } from '../../ui/forms/search-field';
-import { Column } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
 import type { EmptyStateProps } from '../../ui/state-views';
-import { SPACING } from '../../ui/theme';
 import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
-import { TimelineCard } from './timeline-card';
 import { useTimeline } from './timeline-queries';
+import { TimelineRow } from './timeline-row';
 
 const FILTERS = ['all', ...timelineKindSchema.options] as const;
-
-/** Returns the first item of each calendar month. */
-function findMonthStarts(items: TimelineItem[]): Set<TimelineItem> {
-  const months = items.map(({ date }) => getCalendarMonth(date));
-  return new Set(items.filter((_item, index) => months[index] !== months[index - 1]));
-}
 
 export function TimelineScreen(): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +23,6 @@ export function TimelineScreen(): ReactNode {
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search.trim());
   const timelineQuery = useTimeline(debouncedSearch, filter === 'all' ? undefined : filter);
-  const monthStarts = findMonthStarts(timelineQuery.data ?? []);
 
   function clearFilters(): void {
     setFilter('all');
@@ -72,21 +60,10 @@ export function TimelineScreen(): ReactNode {
         </>
       }
       query={timelineQuery}
-      renderItem={(item) => (
-        <Column>
-          {monthStarts.has(item) && (
-            <AppText variant="subheading" style={styles.month}>
-              {formatDate(item.date, 'monthAndYear')}
-            </AppText>
-          )}
-          <TimelineCard item={item} />
-        </Column>
-      )}
+      isGrouped
+      getSectionTitle={(item) => formatDate(item.date, 'monthAndYear')}
+      renderItem={(item) => <TimelineRow item={item} hasDetails />}
       emptyState={emptyState}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  month: { marginVertical: SPACING.sm },
-});

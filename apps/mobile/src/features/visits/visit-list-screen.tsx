@@ -27,7 +27,7 @@ function VisitRow({ visit }: { visit: Visit }): ReactNode {
     <ListRow
       {...RECORD_APPEARANCE.visit}
       title={visit.unit.name}
-      subtitle={`${formatRelativeDate(visit.visitedAt)} · ${formatDoctorName(visit.doctor)}`}
+      subtitle={`${formatRelativeDate(visit.visitedAt)}\n${formatDoctorName(visit.doctor)}`}
       onPress={() => openScreen(`/visits/${visit.id}`)}
     >
       <AppText variant="caption" numberOfLines={2}>
@@ -101,7 +101,7 @@ function LinkedVisitList({ title }: { title: string }): ReactNode {
 export function VisitListScreen(): ReactNode {
   const { t } = useTranslation();
   const { isLinked } = useSelectedProfile();
-  const title = t('shell.menu.visits.title');
+  const title = t('visits.title');
   if (isLinked) return <LinkedVisitList title={title} />;
 
   // "No visits yet" could be untrue for a profile that cannot read the hospital's records.

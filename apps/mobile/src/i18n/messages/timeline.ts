@@ -7,7 +7,8 @@ export const timelineMessages = defineMessages({
     emptyTitle: 'Nothing here yet',
     emptyMessage: 'Visits, results, documents, appointments and home care appear here by date.',
     noMatchesTitle: 'Nothing found',
-    noMatchesMessage: 'Try the name of a doctor, unit, test or medicine.',
+    noMatchesMessage: 'Try the name of a doctor, unit, test, medicine or month.',
+    followUpOn: 'Follow-up: {{date}}',
     clearFilters: 'Show everything',
     filters: {
       all: 'All',
@@ -32,7 +33,8 @@ export const timelineMessages = defineMessages({
     emptyMessage:
       'Muayeneler, tahliller, belgeler, randevular ve evde bakım burada tarih sırasıyla görünür.',
     noMatchesTitle: 'Kayıt bulunamadı',
-    noMatchesMessage: 'Doktor, birim, test veya ilaç adıyla aramayı deneyin.',
+    noMatchesMessage: 'Doktor, birim, test, ilaç veya ay adıyla aramayı deneyin.',
+    followUpOn: 'Kontrol: {{date}}',
     clearFilters: 'Tümünü göster',
     filters: {
       all: 'Tümü',

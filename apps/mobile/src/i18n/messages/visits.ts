@@ -2,6 +2,7 @@ import { defineMessages } from '../define-messages';
 
 export const visitsMessages = defineMessages({
   en: {
+    title: 'Visits and follow-ups',
     pastVisits: 'Past visits',
     plannedFollowUps: 'Planned follow-ups',
     moreFollowUps: 'Show more follow-ups',
@@ -16,6 +17,7 @@ export const visitsMessages = defineMessages({
     statuses: { planned: 'Planned', overdue: 'Overdue', done: 'Done', missed: 'Missed' },
   },
   tr: {
+    title: 'Muayene ve kontroller',
     pastVisits: 'Geçmiş muayeneler',
     plannedFollowUps: 'Planlanan kontroller',
     moreFollowUps: 'Diğer kontrolleri göster',

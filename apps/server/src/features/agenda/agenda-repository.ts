@@ -94,7 +94,7 @@ function selectDueFollowUps(): RawBuilder<AgendaRow> {
           and ${buildUpcomingCondition(NOW)} and appointments.doctor_id = visit.doctor_id
       ) as is_booked
     from follow_ups, lateral (
-      select doctor_id, ${buildJsonObject('doctors', ['id', 'videoEnabled'])} as doctor
+      select doctor_id, ${buildJsonObject('doctors', ['id', 'name', 'title', 'photoUrl', 'videoEnabled'])} as doctor
       from visits join doctors on doctors.id = doctor_id
       where visits.id = visit_id and ${buildVisibilityCondition('visits', JOINED_PROFILE)}
       limit 1

@@ -1,1 +1,1 @@
-export { HealthMenuScreen as default } from '../../../features/shell/health-menu-screen';
+export { HealthScreen as default } from '../../../features/health/health-screen';

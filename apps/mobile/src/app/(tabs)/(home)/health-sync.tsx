@@ -1,0 +1,1 @@
+export { HealthSyncScreen as default } from '../../../features/health-sync/health-sync-screen';

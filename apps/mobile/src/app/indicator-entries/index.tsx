@@ -1,0 +1,1 @@
+export { EntryTypeScreen as default } from '../../features/indicators/entry-type-screen';

@@ -1,0 +1,83 @@
+import type { TimelineItem } from '@portal/contract/timeline';
+import { Stack } from 'expo-router';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openScreen } from '../../navigation/open-screen';
+import { useDebouncedValue } from '../../react/use-debounced-value';
+import { IconButton } from '../../ui/button';
+import { SearchField } from '../../ui/forms/search-field';
+import { ListGroup, ListRow } from '../../ui/list-row';
+import { getVisibleData, QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
+import { TimelineRow } from '../timeline/timeline-row';
+import { useHealthSummary } from './health-queries';
+import { HealthSections } from './health-sections';
+import { SearchResults } from './search-results';
+
+function ExportButton(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <IconButton
+      icon={Share}
+      color="onHeader"
+      label={t('health.export')}
+      onPress={() => openScreen('/export')}
+    />
+  );
+}
+
+function RecentRecords({ records }: { records: TimelineItem[] }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <ListGroup>
+      {records.map((record) => (
+        <TimelineRow key={record.id} item={record} />
+      ))}
+      {records.length === 0 && (
+        <ListRow
+          icon={ListTree}
+          title={t('timeline.emptyTitle')}
+          action={{
+            label: t('home.actions.upload'),
+            onPress: () => openScreen('/documents/upload'),
+          }}
+        />
+      )}
+    </ListGroup>
+  );
+}
+
+export function HealthScreen(): ReactNode {
+  const { t } = useTranslation();
+  const summaryQuery = useHealthSummary();
+  const [search, setSearch] = useState('');
+  const debouncedSearch = useDebouncedValue(search.trim());
+
+  return (
+    <Screen title={t('shell.tabs.health')} hasPatientData onRefresh={summaryQuery.refetch}>
+      <Stack.Screen options={{ headerRight: () => <ExportButton /> }} />
+      <SearchField label={t('health.search')} value={search} onChange={setSearch} />
+
+      {debouncedSearch ? (
+        <SearchResults search={debouncedSearch} />
+      ) : (
+        <Section
+          title={t('health.recent')}
+          action={{ label: t('timeline.title'), onPress: () => openScreen('/timeline') }}
+        >
+          <QueryView query={summaryQuery}>
+            {({ recentRecords }) => <RecentRecords records={recentRecords} />}
+          </QueryView>
+          <HealthSections counts={getVisibleData(summaryQuery)?.counts} />
+        </Section>
+      )}
+      <ConnectRecordsPrompt />
+    </Screen>
+  );
+}

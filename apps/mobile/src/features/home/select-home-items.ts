@@ -1,0 +1,28 @@
+import type { AgendaItem } from '@portal/contract/agenda';
+
+const LEADING_ITEM_COUNT = 5;
+
+function hasOverlap(item: AgendaItem): boolean {
+  return item.kind === 'appointment' && item.overlappingProfileIds.length > 0;
+}
+
+/**
+ * Returns the part of the agenda that Home shows: its first items, each profile's first item, and
+ * whatever must never be hidden. The next appointment has a card of its own.
+ */
+export function selectHomeItems(
+  agenda: AgendaItem[],
+  selectedProfileId: string,
+  nextAppointmentId: string | undefined,
+): AgendaItem[] {
+  const items = agenda.filter((item) => item.id !== nextAppointmentId || hasOverlap(item));
+
+  return items.filter(
+    (item, index) =>
+      index < LEADING_ITEM_COUNT ||
+      item === items.find(({ profileId }) => profileId === item.profileId) ||
+      hasOverlap(item) ||
+      (item.kind === 'labReport' && item.isCritical) ||
+      (item.kind === 'homeCare' && item.profileId === selectedProfileId),
+  );
+}

@@ -1,0 +1,121 @@
+import type { TimelineItem, TimelineKind } from '@portal/contract/timeline';
+import type { TFunction } from 'i18next';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+import { openScreen } from '../../navigation/open-screen';
+import { useRelativeTime } from '../../time/use-relative-time';
+import { AppText } from '../../ui/app-text';
+import { ListRow } from '../../ui/list-row';
+import { RECORD_APPEARANCE } from '../../ui/record-appearance';
+import { StatusBadge } from '../../ui/status-badge';
+import { TONE_BY_STATUS as TONE_BY_APPOINTMENT_STATUS } from '../appointments/appointment-appearance';
+import { TONE_BY_STATUS as TONE_BY_REQUEST_STATUS } from '../home-care/request-appearance';
+
+const MAX_DETAIL_LINE_COUNT = 2;
+const UNKNOWN_KIND_APPEARANCE = { icon: FileText, tone: 'neutral' } as const;
+
+/** A kind that is newer than this app has no entry, and its row opens no screen. */
+const PATH_BY_KIND: Record<TimelineKind, string | undefined> = {
+  visit: '/visits',
+  labReport: '/lab-results',
+  document: '/records',
+  appointment: '/appointments',
+  homeCare: '/home-care',
+};
+
+interface ItemDescription {
+  title: string;
+  /** What kind of record it is, when `title` does not say. */
+  category?: string;
+  badge?: ComponentProps<typeof StatusBadge>;
+}
+
+function getFlagBadge(
+  { flaggedCount, criticalCount }: Extract<TimelineItem, { kind: 'labReport' }>,
+  t: TFunction,
+): ItemDescription['badge'] {
+  if (criticalCount > 0)
+    return { label: t('labResults.flags.critical'), tone: 'danger', isSolid: true };
+  if (flaggedCount > 0)
+    return { label: t('labResults.flaggedCount', { flaggedCount }), tone: 'warning' };
+  return undefined;
+}
+
+function describeItem(item: TimelineItem, t: TFunction): ItemDescription {
+  const { title } = item;
+  const kindName = t(`timeline.kinds.${item.kind}`);
+
+  switch (item.kind) {
+    case 'labReport':
+      return {
+        title,
+        category: item.type === 'laboratory' ? kindName : t(`labResults.categories.${item.type}`),
+        badge: getFlagBadge(item, t),
+      };
+    case 'document': {
+      const category = t(`documents.categories.${item.type}`);
+      return title ? { title, category } : { title: category, category: kindName };
+    }
+    case 'appointment': {
+      const status = item.isAttendanceUnconfirmed ? 'past' : item.status;
+      return {
+        title,
+        category: item.type === 'video' ? t('appointments.kinds.video') : kindName,
+        badge: {
+          label: t(`appointments.statuses.${status}`),
+          tone: TONE_BY_APPOINTMENT_STATUS[status],
+        },
+      };
+    }
+    case 'homeCare':
+      return {
+        title: t(`homeCare.types.${item.type}`),
+        category: kindName,
+        badge: {
+          label: t(`homeCare.statuses.${item.status}`),
+          tone: TONE_BY_REQUEST_STATUS[item.status],
+        },
+      };
+    default:
+      return title ? { title, category: kindName } : { title: kindName };
+  }
+}
+
+interface TimelineRowProps {
+  item: TimelineItem;
+  /** Adds lines such as the doctor and the diagnosis. */
+  hasDetails?: boolean;
+}
+
+export function TimelineRow({ item, hasDetails }: TimelineRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { formatRelativeDate } = useRelativeTime();
+  const { title, category, badge } = describeItem(item, t);
+  const path = PATH_BY_KIND[item.kind];
+  const details = hasDetails ? item.details.filter((detail) => detail !== title) : [];
+  const followUpDate = item.kind === 'visit' && item.followUpDate;
+
+  return (
+    <ListRow
+      {...(path ? RECORD_APPEARANCE[item.kind] : UNKNOWN_KIND_APPEARANCE)}
+      title={title}
+      subtitle={[category, formatRelativeDate(item.date)].filter(Boolean).join(' · ')}
+      badge={badge && <StatusBadge {...badge} />}
+      onPress={path ? () => openScreen(`${path}/${item.id}`) : undefined}
+    >
+      {details.map((detail, index) => (
+        <AppText key={index} variant="caption" numberOfLines={MAX_DETAIL_LINE_COUNT}>
+          {detail}
+        </AppText>
+      ))}
+      {followUpDate ? (
+        <AppText variant="captionStrong" color="brand">
+          {t('timeline.followUpOn', { date: formatDate(followUpDate) })}
+        </AppText>
+      ) : null}
+    </ListRow>
+  );
+}

@@ -1,0 +1,28 @@
+import { selectHomeItems } from '../../src/features/home/select-home-items';
+
+const LEADING_ITEMS = ['self', 'father', 'father', 'father', 'father'].map((profileId, index) => ({
+  id: `document-${index}`,
+  kind: 'document',
+  profileId,
+}));
+
+test.each([
+  [{ kind: 'followUp', profileId: 'father' }, false],
+  [{ kind: 'followUp', profileId: 'child' }, true],
+  [{ kind: 'homeCare', profileId: 'father' }, false],
+  [{ kind: 'homeCare', profileId: 'self' }, true],
+  [{ kind: 'labReport', profileId: 'father', isCritical: true }, true],
+  [{ kind: 'appointment', profileId: 'father', overlappingProfileIds: ['self'] }, true],
+])('whether Home shows a sixth item %j is %s', (attributes, expected) => {
+  const item = { id: 'sixth', ...attributes };
+
+  expect(selectHomeItems([...LEADING_ITEMS, item], 'self', undefined).includes(item)).toBe(
+    expected,
+  );
+});
+
+test('omits the next appointment, which has its own card', () => {
+  const item = { id: 'next', kind: 'appointment', profileId: 'self', overlappingProfileIds: [] };
+
+  expect(selectHomeItems([item], 'self', 'next')).toEqual([]);
+});

@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import cors from '@fastify/cors';
 import { createDiskFileStorage } from '../src/adapters/disk-file-storage.ts';
+import { createOidcIdentityProvider } from '../src/adapters/oidc-identity-provider.ts';
 import { createSmtpMailSender } from '../src/adapters/smtp-mail-sender.ts';
 import { systemClock } from '../src/adapters/system-clock.ts';
 import { createTurnMediaRelay } from '../src/adapters/turn-media-relay.ts';
@@ -15,6 +16,7 @@ import { FakePaymentGateway } from './fakes/fake-payment-gateway.ts';
 import { loggingPushSender } from './fakes/logging-push-sender.ts';
 import { registerPaymentControlRoutes } from './fakes/payment-control-routes.ts';
 import { registerPrivacyPolicyRoute } from './fakes/privacy-policy-route.ts';
+import { startIdentityProvider } from './identity-provider/start-identity-provider.ts';
 import { LOCAL_ENVIRONMENT } from './local-environment.ts';
 import { DEMO_PHONE } from './seed/seed-demo-account.ts';
 import { seedSampleData } from './seed/seed-sample-data.ts';
@@ -23,6 +25,8 @@ import { startVideoAppointmentSimulator } from './simulators/video-appointment-s
 import { startSmtpListener } from './smtp-listener.ts';
 import { prepareStorageDirectory } from './storage-directory.ts';
 
+const { HOST, PORT = '3000', STORAGE_DIRECTORY } = process.env;
+
 /** A phone opens links to this server, so `PUBLIC_URL` needs the local network address. */
 function findLocalNetworkAddress(): string | undefined {
   return Object.values(networkInterfaces())
@@ -30,12 +34,15 @@ function findLocalNetworkAddress(): string | undefined {
     .find((address) => address?.family === 'IPv4' && !address.internal)?.address;
 }
 
-async function loadDevConfiguration(smtpUrl: string): Promise<Configuration> {
-  const { HOST, PORT = '3000', STORAGE_DIRECTORY } = process.env;
+async function loadDevConfiguration(
+  smtpUrl: string,
+  providerEnvironment: NodeJS.ProcessEnv,
+): Promise<Configuration> {
   const databaseUrl = await createDatabaseIfMissing('patient_portal_dev');
 
   return loadConfiguration({
     ...LOCAL_ENVIRONMENT,
+    ...providerEnvironment,
     HOST: '0.0.0.0',
     HELP_PHONE: '+90 850 000 00 00',
     PUBLIC_URL: `http://${HOST ?? findLocalNetworkAddress() ?? 'localhost'}:${PORT}`,
@@ -52,7 +59,9 @@ function printMail({ to, subject, text }: MailMessage): void {
 
 await runUntilSignal(async () => {
   const smtpListener = await startSmtpListener(printMail);
-  const configuration = await loadDevConfiguration(smtpListener.url);
+  // Over HTTP, a browser grants the camera to localhost only, and a clinician joins calls.
+  const localProvider = await startIdentityProvider(`http://localhost:${PORT}`);
+  const configuration = await loadDevConfiguration(smtpListener.url, localProvider.environment);
   const paymentGateway = new FakePaymentGateway();
 
   const server = await startServer(
@@ -65,6 +74,7 @@ await runUntilSignal(async () => {
       paymentGateway,
       pushSender: loggingPushSender,
       mediaRelay: createTurnMediaRelay(configuration) ?? directMediaRelay,
+      identityProvider: await createOidcIdentityProvider(configuration),
     },
     {
       extendServer: async (fastify) => {
@@ -94,7 +104,7 @@ Demo account      ${DEMO_PHONE} (sample data; emailed codes are printed here)
     stop: async () => {
       await Promise.all(simulators.map((simulator) => simulator.stop()));
       await server.stop();
-      await smtpListener.stop();
+      await Promise.all([smtpListener.stop(), localProvider.stop()]);
     },
   };
 });

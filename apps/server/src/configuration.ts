@@ -68,6 +68,13 @@ const configurationSchema = z.object({
     .regex(/^turns?:/, 'Expected a turn: or turns: URL')
     .optional(),
   TURN_SECRET: z.string().optional(),
+  OIDC_ISSUER: httpUrlSchema
+    .regex(/^(https:|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$))/, 'Expected an HTTPS URL')
+    .optional(),
+  OIDC_CLIENT_ID: z.string().optional(),
+  OIDC_CLIENT_SECRET: z.string().optional(),
+  OIDC_ROLES_CLAIM: z.string().default('roles'),
+  STAFF_URL: baseUrlSchema.optional(),
   PHARMACY_FEED_URL: httpUrlSchema.optional(),
   APNS_KEY_FILE: z.string().optional(),
   APNS_KEY_ID: z.string().optional(),
@@ -79,10 +86,16 @@ const configurationSchema = z.object({
 
 export type Configuration = z.output<typeof configurationSchema>;
 
+/** The address at which staff's browsers reach this server. */
+export function getStaffUrl({ STAFF_URL, PUBLIC_URL }: Configuration): string {
+  return STAFF_URL ?? PUBLIC_URL;
+}
+
 /** Each optional service needs all of its variables or none. */
 const VARIABLE_GROUPS: (keyof Configuration)[][] = [
   ['PAYMENT_URL', 'PAYMENT_API_KEY'],
   ['TURN_URL', 'TURN_SECRET'],
+  ['OIDC_ISSUER', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'],
   ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'],
 ];
 

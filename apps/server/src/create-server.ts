@@ -7,6 +7,7 @@ import { registerAgendaRoutes } from './features/agenda/agenda-routes.ts';
 import { registerAppConfigurationRoutes } from './features/app-configuration/app-configuration-routes.ts';
 import { registerAppointmentRoutes } from './features/appointments/appointment-routes.ts';
 import { registerAttendanceRoutes } from './features/appointments/attendance/attendance-routes.ts';
+import { registerConsoleRoutes } from './features/console/console-routes.ts';
 import { registerDirectoryRoutes } from './features/directory/directory-routes.ts';
 import { registerDocumentRoutes } from './features/documents/document-routes.ts';
 import { registerFamilyRoutes } from './features/family/family-routes.ts';
@@ -64,6 +65,7 @@ const FEATURE_ROUTES = [
   registerQuizRoutes,
   registerLiveEventRoutes,
   registerEventFeedRoutes,
+  registerConsoleRoutes,
 ];
 
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {

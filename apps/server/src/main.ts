@@ -1,5 +1,6 @@
 import { createDiskFileStorage } from './adapters/disk-file-storage.ts';
 import { createHttpPaymentGateway } from './adapters/http-payment-gateway.ts';
+import { createOidcIdentityProvider } from './adapters/oidc-identity-provider.ts';
 import { createPlatformPushSender } from './adapters/platform-push-sender.ts';
 import { createSmtpMailSender } from './adapters/smtp-mail-sender.ts';
 import { systemClock } from './adapters/system-clock.ts';
@@ -21,5 +22,6 @@ await runUntilSignal(async () => {
     paymentGateway: createHttpPaymentGateway(configuration),
     pushSender: await createPlatformPushSender(configuration),
     mediaRelay: createTurnMediaRelay(configuration),
+    identityProvider: await createOidcIdentityProvider(configuration),
   });
 });

@@ -7,6 +7,7 @@ import type { JobQueue } from './jobs/job-queue.ts';
 import type { Logger } from './logger.ts';
 import type { Clock } from './ports/clock.ts';
 import type { FileStorage } from './ports/file-storage.ts';
+import type { IdentityProvider } from './ports/identity-provider.ts';
 import type { MailSender } from './ports/mail-sender.ts';
 import type { MediaRelay } from './ports/media-relay.ts';
 import type { PaymentGateway } from './ports/payment-gateway.ts';
@@ -24,6 +25,8 @@ export interface EntryPointDependencies {
   pushSender: PushSender;
   /** Null when `TURN_URL` is not configured. */
   mediaRelay: MediaRelay | null;
+  /** Null when `OIDC_ISSUER` is not configured. */
+  identityProvider: IdentityProvider | null;
 }
 
 export interface ServerDependencies extends EntryPointDependencies {

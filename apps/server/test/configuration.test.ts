@@ -20,6 +20,7 @@ test.each([
   ['SIGNING_SECRET', 'short'],
   ['PHONE_NUMBER_REGION', 'XX'],
   ['PORT', 'http'],
+  ['OIDC_ISSUER', 'http://sign-in.hospital.example'],
   ['EMERGENCY_PHONE', '112 or 911'],
   ['MINIMUM_APP_VERSION', 'v2'],
   ['DATABASE_URL', 'postgres://127.0.0.1/portal?options=-cjit%3Don'],

@@ -50,11 +50,13 @@ test('only the listed routes are public', () => {
   const publicRouteNames = Object.keys(routes).filter((name) => routes[name].access === 'public');
 
   expect(publicRouteNames.toSorted()).toEqual([
+    'completeStaffSignIn',
     'createSession',
     'getAppConfiguration',
     'getReadiness',
     'removeDeviceToken',
     'requestSignInCode',
+    'startStaffSignIn',
   ]);
 });
 

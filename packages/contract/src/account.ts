@@ -53,6 +53,7 @@ export const accountRoutes = {
     path: '/v1/back-office/account-email-changes',
     summary: "Change an account's email address and end its sessions",
     access: 'backOffice',
+    roles: ['reception'],
     body: z.object({ phone: phoneSchema, email: emailSchema }),
   }),
   releasePhoneNumber: defineRoute({
@@ -60,6 +61,7 @@ export const accountRoutes = {
     path: '/v1/back-office/phone-number-releases',
     summary: "Detach a phone number from its account and end that account's sessions",
     access: 'backOffice',
+    roles: ['reception'],
     body: z.object({ phone: phoneSchema }),
   }),
 };

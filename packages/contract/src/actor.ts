@@ -5,6 +5,7 @@ import { idSchema } from './fields.ts';
 export const actorSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('account'), userId: idSchema }),
   z.object({ kind: z.literal('integration') }),
+  z.object({ kind: z.literal('staff'), staffId: idSchema }),
   z.object({ kind: z.literal('clinician'), doctorId: idSchema }),
   z.object({ kind: z.literal('relative'), profileId: idSchema }),
   z.object({ kind: z.literal('system') }),

@@ -6,6 +6,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   unauthenticated: 401,
   /** The token belongs to a deleted account, so the app erases its local data. */
   account_deleted: 401,
+  /** A staff member lacks the role, or the request comes from another origin. */
+  forbidden: 403,
   not_found: 404,
   id_conflict: 409,
   payload_too_large: 413,

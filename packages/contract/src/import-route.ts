@@ -47,6 +47,7 @@ export function defineImportRoute<
     path: `/v1/back-office/${options.collection}`,
     summary: options.summary,
     access: 'backOffice',
+    roles: ['administrator'],
     collection: options.collection,
     itemSchema: options.itemSchema,
     keyFields: options.keyFields,

@@ -78,6 +78,7 @@ export const patientRoutes = {
     path: '/v1/back-office/profiles/search',
     summary: 'List the profiles of all accounts that have an identity number',
     access: 'backOffice',
+    roles: ['reception'],
     body: z.object({ identityNumber: identityNumberSchema }),
     response: createPageSchema(profileMatchSchema),
   }),
@@ -86,6 +87,7 @@ export const patientRoutes = {
     path: '/v1/back-office/profiles/:profileId/patient-link',
     summary: 'Link an active profile to the patient with the same identity number and birth date',
     access: 'backOffice',
+    roles: ['reception'],
     params: profileParamsSchema,
     body: patientKeySchema,
   }),
@@ -94,6 +96,7 @@ export const patientRoutes = {
     path: '/v1/back-office/profiles/:profileId/patient-link',
     summary: 'Unlink a profile; only staff can then link that account to the patient',
     access: 'backOffice',
+    roles: ['reception'],
     params: profileParamsSchema,
   }),
 };

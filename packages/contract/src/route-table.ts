@@ -25,6 +25,7 @@ import { recordExportRoutes } from './record-export.ts';
 import { sharingRoutes } from './sharing.ts';
 import { signInRoutes } from './sign-in.ts';
 import { slotRoutes } from './slots.ts';
+import { staffSessionRoutes } from './staff-sessions.ts';
 import { timelineRoutes } from './timeline.ts';
 import { unitPreferenceRoutes } from './unit-preferences.ts';
 import { videoCallRoutes } from './video-calls.ts';
@@ -63,4 +64,5 @@ export const routes = {
   ...quizRoutes,
   ...liveEventRoutes,
   ...eventFeedRoutes,
+  ...staffSessionRoutes,
 };

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { StaffRole } from './staff-roles.ts';
 
 /**
  * The credential that a route requires.
@@ -12,7 +13,8 @@ import type { z } from 'zod';
  * - `callLink`: the token of the clinician's link for `params.callRoomId`.
  * - `callDownloadUrl`: a `query.token` that was issued to that link.
  * - `callRoom`: a participant's room token for `params.callRoomId`.
- * - `backOffice`: the back office API key.
+ * - `staffSession`: a staff member's session cookie, in a request from the console's origin.
+ * - `backOffice`: the back office API key, or a `staffSession` with one of the route's `roles`.
  */
 export type RouteAccess =
   | 'public'
@@ -24,6 +26,7 @@ export type RouteAccess =
   | 'callLink'
   | 'callDownloadUrl'
   | 'callRoom'
+  | 'staffSession'
   | 'backOffice';
 
 export interface RouteDefinition {
@@ -32,6 +35,8 @@ export interface RouteDefinition {
   path: string;
   summary: string;
   access: RouteAccess;
+  /** The staff who may call a `backOffice` route. Without it, only the API key may. */
+  roles?: readonly StaffRole[];
   /** A WebSocket's first message carries the token, in place of the Authorization header. */
   isWebSocket?: true;
   params?: z.ZodObject;

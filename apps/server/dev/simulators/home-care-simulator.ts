@@ -3,6 +3,8 @@ import { SECOND_MS } from '@portal/contract/durations';
 import type { HomeCareRequest } from '@portal/contract/home-care';
 import { listRemainingStatuses } from '@portal/contract/home-care-status';
 import { routes } from '@portal/contract/route-table';
+import { getExpiryCutoffs } from '../../src/access/staff-sessions.ts';
+import type { ServerDependencies } from '../../src/server-dependencies.ts';
 import type { RunningServer } from '../../src/start-server.ts';
 import { SAMPLE_CURRENCY, SAMPLE_LAB_TESTS } from '../seed/sample-home-care.ts';
 import { startSimulator, type Simulator } from './simulator.ts';
@@ -36,12 +38,26 @@ async function advanceRequest(backOffice: ApiClient, request: HomeCareRequest): 
   }
 }
 
-/** Acts as the hospital's staff: quotes each doctor's form and advances each paid request. */
+async function isConsoleInUse({ database, clock }: ServerDependencies): Promise<boolean> {
+  const session = await database
+    .selectFrom('staffSessions')
+    .select('staffId')
+    .where('lastActiveAt', '>', getExpiryCutoffs(clock.now()).lastActiveAt)
+    .executeTakeFirst();
+  return session !== undefined;
+}
+
+/**
+ * Acts as the hospital's staff while nobody is signed in to the console: quotes each doctor's form
+ * and advances each paid request.
+ */
 export function startHomeCareSimulator({ url, dependencies }: RunningServer): Simulator {
   const { configuration, clock } = dependencies;
   const backOffice = createApiClient({ baseUrl: url, token: configuration.BACK_OFFICE_API_KEY });
 
   return startSimulator(POLL_INTERVAL_MS, async () => {
+    if (await isConsoleInUse(dependencies)) return;
+
     for (const { status, delayMs } of STAFF_DELAYS) {
       const page = await backOffice.callRoute(routes.listHomeCareRequestsAsBackOffice, {
         query: { status },

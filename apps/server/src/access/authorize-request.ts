@@ -1,6 +1,7 @@
 import type { Actor } from '@portal/contract/actor';
 import { ApiError, hasErrorCode } from '@portal/contract/errors';
-import type { RouteAccess } from '@portal/contract/route';
+import type { RouteAccess, RouteDefinition } from '@portal/contract/route';
+import type { FastifyRequest } from 'fastify';
 import type { ConsentParties } from '../profiles/consent-repository.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { requireCurrentRoom, requireParticipantRoom } from './call-access.ts';
@@ -21,7 +22,12 @@ import {
 } from './profile-access.ts';
 import { verifyRevocationLink } from './revocation-link.ts';
 import { requireSessionById, type Session } from './sessions.ts';
-import { isSameSecret } from './signing.ts';
+import {
+  authorizeBackOffice,
+  authorizeStaff,
+  type BackOfficeAuthorization,
+  type StaffAuthorization,
+} from './staff-access.ts';
 
 interface AccountAuthorization {
   actor: Actor;
@@ -44,11 +50,12 @@ export interface AuthorizationByAccess {
   callLink: CallAuthorization;
   callDownloadUrl: CallAuthorization;
   callRoom: CallAuthorization & { participant: Participant };
-  backOffice: { actor: Actor };
+  staffSession: StaffAuthorization;
+  backOffice: BackOfficeAuthorization;
 }
 
 /** The parts of a request that can hold a credential. They have not been validated yet. */
-export interface Credentials {
+interface Credentials {
   token: string;
   params: Partial<Record<string, string>>;
   query: Record<string, unknown>;
@@ -135,22 +142,16 @@ async function authorizeParticipant(
   return { ...buildAccountAuthorization(session), room, participant };
 }
 
-function authorizeBackOffice(
-  { configuration }: ServerDependencies,
-  { token }: Credentials,
-): AuthorizationByAccess['backOffice'] {
-  if (!isSameSecret(token, configuration.BACK_OFFICE_API_KEY))
-    throw new ApiError('unauthenticated', 'The Bearer token is not BACK_OFFICE_API_KEY');
-
-  return { actor: { kind: 'integration' } };
-}
-
-/** The one access check of every route. */
+/** The one access check of every route. `token` is the Bearer token, or that of a WebSocket. */
 export async function authorizeRequest(
   dependencies: ServerDependencies,
-  access: RouteAccess,
-  credentials: Credentials,
+  route: RouteDefinition,
+  request: FastifyRequest,
+  token: string,
 ): Promise<AuthorizationByAccess[RouteAccess]> {
+  const { access } = route;
+  const credentials = { token, params: request.params, query: request.query } as Credentials;
+
   switch (access) {
     case 'public':
       return {};
@@ -167,7 +168,9 @@ export async function authorizeRequest(
       return authorizeClinician(dependencies, access, credentials);
     case 'callRoom':
       return authorizeParticipant(dependencies, credentials);
+    case 'staffSession':
+      return authorizeStaff(dependencies, request);
     case 'backOffice':
-      return authorizeBackOffice(dependencies, credentials);
+      return authorizeBackOffice(dependencies, route, request, token);
   }
 }

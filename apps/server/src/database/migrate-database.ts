@@ -36,6 +36,7 @@ import { documentTitlesMigration } from './migrations/054-document-titles.ts';
 import { documentPagesMigration } from './migrations/055-document-pages.ts';
 import { indicatorStatisticsMigration } from './migrations/057-indicator-statistics.ts';
 import { patientMergesMigration } from './migrations/060-patient-merges.ts';
+import { staffMigration } from './migrations/080-staff.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -81,6 +82,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '049-deletion-confirmations': createMigration(deletionConfirmationsMigration),
   '060-patient-merges': createMigration(patientMergesMigration),
   '055-document-pages': createMigration(documentPagesMigration),
+  '080-staff': createMigration(staffMigration),
 };
 
 /**

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -91,6 +92,8 @@ export async function createHttpServer({
     max: (request) =>
       configuration.RATE_LIMIT_PER_MINUTE * (findSession(request) ? 1 : SESSIONS_PER_ADDRESS),
   });
+  // Only staff's requests have cookies, so the access check parses them.
+  await server.register(cookie, { hook: false });
   await server.register(multipart);
   await server.register(websocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
   await server.register(swagger, {

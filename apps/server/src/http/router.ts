@@ -12,6 +12,7 @@ import type {
   RouteOutput,
   ValidatedInput,
 } from '@portal/contract/route';
+import { CONSOLE_PATH } from '@portal/contract/staff-sessions';
 import type {
   FastifyInstance,
   FastifyReply,
@@ -20,11 +21,7 @@ import type {
   RouteOptions,
 } from 'fastify';
 import type { z } from 'zod';
-import {
-  authorizeRequest,
-  type AuthorizationByAccess,
-  type Credentials,
-} from '../access/authorize-request.ts';
+import { authorizeRequest, type AuthorizationByAccess } from '../access/authorize-request.ts';
 import { ReadLimiter } from '../database/read-limiter.ts';
 import type { PartialRow } from '../imports/import-row.ts';
 import { readImportBody } from '../imports/read-import-body.ts';
@@ -50,8 +47,9 @@ function readBearerToken(request: FastifyRequest): string {
   return request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
 }
 
-function readCredentials({ params, query }: FastifyRequest, token: string): Credentials {
-  return { token, params, query } as Credentials;
+function getTag({ access, path }: RouteDefinition): string {
+  if (access === 'backOffice') return 'Back office';
+  return access === 'staffSession' || path.startsWith(CONSOLE_PATH) ? 'Console' : 'Patient app';
 }
 
 function requiresBearerToken({ access, isWebSocket }: RouteDefinition): boolean {
@@ -61,7 +59,7 @@ function requiresBearerToken({ access, isWebSocket }: RouteDefinition): boolean 
 function buildSchema(route: RouteDefinition): FastifySchema {
   return {
     summary: route.summary,
-    tags: [route.access === 'backOffice' ? 'Back office' : 'Patient app'],
+    tags: [getTag(route)],
     security: requiresBearerToken(route) ? [{ bearerToken: [] }] : [],
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
@@ -149,8 +147,8 @@ export class Router {
     ) => Promise<void>,
   ): void {
     const acceptSocket = async (socket: WebSocket, request: FastifyRequest): Promise<void> => {
-      const credentials = readCredentials(request, await readTokenMessage(socket));
-      const authorization = await authorizeRequest(this.#dependencies, route.access, credentials);
+      const token = await readTokenMessage(socket);
+      const authorization = await authorizeRequest(this.#dependencies, route, request, token);
       await handleSocket(socket, authorization as AuthorizationByAccess[Route['access']]);
     };
 
@@ -178,8 +176,8 @@ export class Router {
       onRequest: async (request) => {
         if (route.isWebSocket) return;
 
-        const credentials = readCredentials(request, readBearerToken(request));
-        const authorization = await authorizeRequest(this.#dependencies, route.access, credentials);
+        const token = readBearerToken(request);
+        const authorization = await authorizeRequest(this.#dependencies, route, request, token);
         request.setDecorator('authorization', authorization);
       },
     };

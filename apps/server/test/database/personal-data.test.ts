@@ -37,6 +37,8 @@ const REASON_BY_UNEXPORTED_TABLE = {
   patient_merges: "The hospital's retired patient numbers, which only route imports",
   sessions: 'Credentials',
   sign_in_challenges: 'Credentials',
+  staff_members: 'About staff, not patients',
+  staff_sessions: 'About staff, not patients',
   verification_codes: 'Credentials',
 };
 
@@ -56,6 +58,8 @@ const REASON_BY_TABLE_WITHOUT_CASCADE = {
   patients: "The hospital's record",
   payments: "The hospital's accounts; detached from the user",
   sign_in_challenges: 'Deleted by phone number with the deletion request',
+  staff_members: 'About staff, not patients',
+  staff_sessions: 'About staff, not patients',
   visits: "The hospital's record",
 };
 

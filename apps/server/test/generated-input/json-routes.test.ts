@@ -53,6 +53,7 @@ const orderedRoutes = Object.entries(routes).toSorted(
 function canReturn401(route) {
   return (
     route.access.startsWith('call') ||
+    route.access === 'staffSession' ||
     route === routes.deleteSession ||
     route === routes.deleteAccount
   );

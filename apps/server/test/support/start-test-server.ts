@@ -7,6 +7,7 @@ import { directMediaRelay } from '../../dev/fakes/direct-media-relay.ts';
 import { FakePaymentGateway } from '../../dev/fakes/fake-payment-gateway.ts';
 import { LOCAL_ENVIRONMENT } from '../../dev/local-environment.ts';
 import { createDiskFileStorage } from '../../src/adapters/disk-file-storage.ts';
+import { createOidcIdentityProvider } from '../../src/adapters/oidc-identity-provider.ts';
 import { createTurnMediaRelay } from '../../src/adapters/turn-media-relay.ts';
 import { loadConfiguration } from '../../src/configuration.ts';
 import { consentMailJob } from '../../src/features/family/family-jobs.ts';
@@ -56,6 +57,7 @@ export async function startTestServer({
     paymentGateway: new FakePaymentGateway(),
     pushSender: new FakePushSender(),
     mediaRelay: createTurnMediaRelay(configuration) ?? directMediaRelay,
+    identityProvider: await createOidcIdentityProvider(configuration),
     ...overrides,
   };
 

@@ -1,6 +1,7 @@
 import { deleteIdleCodeAttempts } from '../../access/code-attempt-repository.ts';
 import { deleteExpiredQuotas } from '../../access/hourly-quota-repository.ts';
 import { deleteExpiredSessions } from '../../access/sessions.ts';
+import { deleteExpiredStaffSessions } from '../../access/staff-sessions.ts';
 import { deleteExpiredCodes } from '../../access/verification-code-repository.ts';
 import type { JobDefinition } from '../../jobs/job-queue.ts';
 import { MAIL_JOB_OPTIONS } from '../../jobs/mail-job-options.ts';
@@ -32,5 +33,6 @@ export function registerSignInJobs(dependencies: ServerDependencies): void {
     await deleteIdleCodeAttempts(database, now);
     await deleteExpiredQuotas(database, now);
     await deleteExpiredSessions(database, now);
+    await deleteExpiredStaffSessions(database, now);
   });
 }

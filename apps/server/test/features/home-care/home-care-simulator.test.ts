@@ -1,3 +1,4 @@
+import { routes } from '@portal/contract/route-table';
 import { uploadDocument } from '@portal/test-support/documents';
 import {
   createHomeCareRequest,
@@ -8,6 +9,7 @@ import { createPng } from '@portal/test-support/png';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, onTestFinished, test } from 'vitest';
 import { startHomeCareSimulator } from '../../../dev/simulators/home-care-simulator.ts';
+import { createStaffMember } from '../../support/staff-members.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
@@ -35,4 +37,16 @@ test('confirms a submitted request', async () => {
   await startSimulatorAfterOneMinute();
 
   await expect.poll(() => getHomeCareRequest(user, request)).toMatchObject({ status: 'confirmed' });
+});
+
+test('changes nothing while someone is signed in to the console', async () => {
+  const request = await createPaidHomeCareRequest(server, user);
+  const staff = await createStaffMember(server, ['reception']);
+  onTestFinished(() => staff.api.callRoute(routes.deleteStaffSession, {}));
+  await server.clock.advanceTime({ minutes: 1 });
+
+  // stop resolves after the first step.
+  await startHomeCareSimulator(server).stop();
+
+  expect(await getHomeCareRequest(user, request)).toMatchObject({ status: 'submitted' });
 });

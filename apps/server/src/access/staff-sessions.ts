@@ -1,0 +1,77 @@
+import { randomBytes } from 'node:crypto';
+import { HOUR_MS } from '@portal/contract/durations';
+import { ApiError } from '@portal/contract/errors';
+import { staffRoleSchema, type StaffRole } from '@portal/contract/staff-roles';
+import { STAFF_IDLE_TIMEOUT_MS, type StaffMember } from '@portal/contract/staff-sessions';
+import type { Database } from '../database/database.ts';
+import type { StaffIdentity } from '../ports/identity-provider.ts';
+import type { ServerDependencies } from '../server-dependencies.ts';
+import { addMilliseconds } from '../time/instants.ts';
+import { computeKeyedHash } from './signing.ts';
+import {
+  deleteStaffSessionsBefore,
+  findSignedInStaffMember,
+  insertStaffSession,
+  upsertStaffMember,
+  type ExpiryCutoffs,
+} from './staff-session-repository.ts';
+
+// Roles are read at sign-in, so this also bounds the time for which a withdrawn role still works.
+const STAFF_SESSION_LIFETIME_MS = 12 * HOUR_MS;
+const TOKEN_BYTES = 32;
+
+export interface StaffSession {
+  tokenHash: string;
+  staff: StaffMember;
+}
+
+type SessionDependencies = Pick<ServerDependencies, 'configuration' | 'database' | 'clock'>;
+
+function computeTokenHash({ configuration }: SessionDependencies, token: string): string {
+  return computeKeyedHash(configuration.SIGNING_SECRET, ['staff-session', token]);
+}
+
+export function getExpiryCutoffs(now: Date): ExpiryCutoffs {
+  return {
+    lastActiveAt: addMilliseconds(now, -STAFF_IDLE_TIMEOUT_MS),
+    createdAt: addMilliseconds(now, -STAFF_SESSION_LIFETIME_MS),
+  };
+}
+
+export function listStaffRoles({ roleNames }: StaffIdentity): StaffRole[] {
+  return staffRoleSchema.options.filter((role) => roleNames.includes(role));
+}
+
+/** Returns the token of a new session. */
+export async function createStaffSession(
+  dependencies: SessionDependencies,
+  identity: StaffIdentity,
+): Promise<string> {
+  const { database, clock } = dependencies;
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+
+  const { id: staffId } = await upsertStaffMember(database, identity);
+  await insertStaffSession(
+    database,
+    { tokenHash: computeTokenHash(dependencies, token), staffId, roles: listStaffRoles(identity) },
+    clock.now(),
+  );
+  return token;
+}
+
+export async function requireStaffSession(
+  dependencies: SessionDependencies,
+  token: string,
+): Promise<StaffSession> {
+  const { database, clock } = dependencies;
+  const tokenHash = computeTokenHash(dependencies, token);
+
+  const staff = await findSignedInStaffMember(database, tokenHash, getExpiryCutoffs(clock.now()));
+  if (!staff) throw new ApiError('unauthenticated', 'The staff session has ended or expired');
+
+  return { tokenHash, staff };
+}
+
+export function deleteExpiredStaffSessions(database: Database, now: Date): Promise<void> {
+  return deleteStaffSessionsBefore(database, getExpiryCutoffs(now));
+}

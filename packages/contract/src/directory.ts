@@ -90,6 +90,10 @@ const unitImportSchema = z.object({
   description: createTextSchema(5000),
   turkishName: nameSchema.optional(),
   turkishDescription: createTextSchema(5000).optional(),
+  confidential: z
+    .boolean()
+    .optional()
+    .describe("Limits the unit's visits and appointments to the patient's own account."),
 });
 export type UnitImport = z.output<typeof unitImportSchema>;
 

@@ -13,6 +13,7 @@ import {
 } from './fields.ts';
 import { defineImportRoute } from './import-route.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
+import { restrictionFields } from './record-restrictions.ts';
 import { defineRoute } from './route.ts';
 import { normalizeSearchText } from './search-text.ts';
 
@@ -182,6 +183,7 @@ const facilityDocumentImportSchema = documentDetailsSchema.extend({
   note: noteSchema.default(''),
   rxNames: rxNamesSchema.default([]),
   contentBase64: base64Schema.optional().describe('The file. Omit it to keep the published file.'),
+  ...restrictionFields,
 });
 export type FacilityDocumentImport = z.output<typeof facilityDocumentImportSchema>;
 

@@ -44,6 +44,10 @@ export const profileSchema = z.object({
   guardianUntil: calendarDateSchema.nullable().describe('The day on which a guardian link ends.'),
   revocationCause: revocationCauseSchema.nullable(),
   isLinked: z.boolean().describe("True when the profile reads a patient's hospital records."),
+  accessRevision: z
+    .int()
+    .default(0)
+    .describe('Increases when the profile loses a record that it could read.'),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

@@ -4,6 +4,7 @@ import { errorResponseSchema } from './errors.ts';
 import { createTextSchema, idSchema, instantSchema, profileParamsSchema } from './fields.ts';
 import { MAX_IMPORT_BYTES } from './import-route.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
+import { restrictionQueryFields } from './record-restrictions.ts';
 import { defineRoute } from './route.ts';
 
 const MAX_BUNDLE_ENTRY_COUNT = 20_000;
@@ -168,6 +169,7 @@ export const labResultRoutes = {
     path: '/v1/back-office/fhir-bundles',
     summary: 'Publish, amend or retract the reports and laboratory results in a FHIR R4 Bundle',
     access: 'backOffice',
+    query: z.strictObject(restrictionQueryFields),
     body: fhirBundleSchema,
     maxBodyBytes: MAX_IMPORT_BYTES,
     response: bundleImportResultSchema,

@@ -12,6 +12,7 @@ import {
 } from './fields.ts';
 import { defineImportRoute } from './import-route.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
+import { restrictionFields } from './record-restrictions.ts';
 import { defineRoute } from './route.ts';
 
 const followUpStatusSchema = z.enum(['planned', 'done', 'missed']);
@@ -60,6 +61,7 @@ const visitImportSchema = z.object({
   summary: createRequiredTextSchema(4000),
   unitCode: codeSchema.optional().describe("The default is the doctor's current unit."),
   appointmentId: idSchema.optional().describe('The appointment that the patient attended.'),
+  ...restrictionFields,
 });
 export type VisitImport = z.output<typeof visitImportSchema>;
 

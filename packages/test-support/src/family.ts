@@ -1,9 +1,12 @@
 import type { NewRelative, Profile } from '@portal/contract/family';
+import type { PatientImport } from '@portal/contract/patients';
 import { routes } from '@portal/contract/route-table';
+import { linkPatient } from './patients.ts';
 import type { TestBackend } from './test-backend.ts';
 import {
   createEmailAddress,
   createIdentityNumber,
+  createSignedInUser,
   receiveCode,
   type TestProfile,
 } from './users.ts';
@@ -82,4 +85,14 @@ export function revokeRelative({ api, profileId }: TestProfile): Promise<void> {
 export async function findProfile({ api, profileId }: TestProfile): Promise<Profile | undefined> {
   const { items } = await api.callRoute(routes.listProfiles, {});
   return items.find(({ id }) => id === profileId);
+}
+
+/** Creates another account that reads the records of `patient`, an adult, as those of a relative. */
+export async function createCaregiver(server: TestBackend, patient: PatientImport) {
+  const { name, birthDate, identityNumber } = patient;
+  const user = await createSignedInUser(server);
+  const relative = await createRelative(server, user, { name, birthDate, identityNumber });
+  await linkPatient(server, relative, patient);
+
+  return { ...relative, user };
 }

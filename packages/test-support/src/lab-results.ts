@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { FhirResource } from '@portal/contract/lab-results';
+import type { RouteInput } from '@portal/contract/route';
 import { routes } from '@portal/contract/route-table';
 import type { TestBackend } from './test-backend.ts';
 import type { TestProfile } from './users.ts';
@@ -72,8 +73,10 @@ export function publishLabResources(
   server: TestBackend,
   patientNumber: string,
   resources: FhirResource[],
+  query: RouteInput<typeof routes.importFhirBundle>['query'] = {},
 ) {
   return server.backOffice.callRoute(routes.importFhirBundle, {
+    query,
     body: buildBundle(patientNumber, resources),
   });
 }

@@ -51,6 +51,7 @@ export async function seedLabResults({ backOffice, firstSeedDate }: SeedContext)
   const resources = SAMPLE_PANELS.flatMap((panel) => buildPanelResources(panel, firstSeedDate));
 
   await backOffice.callRoute(routes.importFhirBundle, {
+    query: {},
     body: { resourceType: 'Bundle', entry: resources.map((resource) => ({ resource })) },
   });
 }

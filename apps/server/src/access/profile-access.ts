@@ -11,6 +11,8 @@ export interface OwnedProfile {
   ownerUserId: string;
   /** The hospital's patient record, when the profile is linked to one. */
   patientId: string | null;
+  /** False for a relative, whose records the user reads as a caregiver. */
+  isSelf: boolean;
   hasActiveConsent: boolean;
   /** The time of the access check. */
   authorizedAt: Date;
@@ -40,11 +42,12 @@ export async function requireProfileOwnership(
   const session = await requireValidSession(dependencies, row);
   if (!row?.profileId) throw createProfileNotFoundError();
 
-  const { patientId, hasActiveConsent } = row;
+  const { patientId, isSelf, hasActiveConsent } = row;
   return {
     id: row.profileId,
     ownerUserId: session.userId,
     patientId,
+    isSelf,
     hasActiveConsent,
     authorizedAt: dependencies.clock.now(),
   };

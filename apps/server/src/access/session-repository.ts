@@ -13,6 +13,7 @@ export interface SessionRow extends Selectable<Sessions> {
   /** Null unless the session's user owns the `profileId` of the key. */
   profileId: string | null;
   patientId: string | null;
+  isSelf: boolean;
   hasActiveConsent: boolean;
 }
 
@@ -30,6 +31,7 @@ export async function listSessionsByKey(
       select
         sessions.id, sessions.user_id, sessions.created_at, sessions.last_used_at,
         profiles.id as profile_id, profiles.patient_id,
+        (profiles.relation = 'self') is true as is_self,
         ${buildActiveConsentCondition(now)} is true as has_active_consent
       from sessions
       left join profiles

@@ -37,6 +37,7 @@ import { documentPagesMigration } from './migrations/055-document-pages.ts';
 import { indicatorStatisticsMigration } from './migrations/057-indicator-statistics.ts';
 import { patientMergesMigration } from './migrations/060-patient-merges.ts';
 import { staffMigration } from './migrations/080-staff.ts';
+import { recordRestrictionsMigration } from './migrations/061-record-restrictions.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -83,6 +84,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '060-patient-merges': createMigration(patientMergesMigration),
   '055-document-pages': createMigration(documentPagesMigration),
   '080-staff': createMigration(staffMigration),
+  '061-record-restrictions': createMigration(recordRestrictionsMigration),
 };
 
 /**

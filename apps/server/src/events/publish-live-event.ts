@@ -11,13 +11,16 @@ export interface LiveEventPayload extends LiveEvent {
 
 type RecordEvent = Omit<LiveEvent, 'profileId'>;
 
-export async function publishUserEvent(
+export function publishUserEvents(database: Database, events: LiveEventPayload[]): Promise<void> {
+  return notifyChannel(database, LIVE_EVENT_CHANNEL, events);
+}
+
+export function publishUserEvent(
   database: Database,
   userId: string,
   event: LiveEvent,
 ): Promise<void> {
-  const payload: LiveEventPayload = { userId, ...event };
-  await notifyChannel(database, LIVE_EVENT_CHANNEL, [payload]);
+  return publishUserEvents(database, [{ userId, ...event }]);
 }
 
 /** Publishes to the owner of `profileId`, only while its consent is active. */

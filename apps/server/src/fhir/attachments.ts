@@ -61,6 +61,7 @@ export function readAttachment(
 
   const binary = index.findOtherResource(entry, element.url, binarySchema);
   if (hasWithholdingLabel(binary?.meta?.security)) return [];
+  index.addFileLabels(entry, binary?.meta?.security);
 
   const { title, contentType = binary?.contentType, data = binary?.data } = element;
   const content = data && BASE64_PATTERN.test(data) ? Buffer.from(data, 'base64') : undefined;
@@ -82,6 +83,7 @@ export function readReferencedAttachments(
   const { meta, securityLabel, status, docStatus, content } = resource;
   const labels = [...(meta?.security ?? []), ...securityLabel.flatMap(({ coding }) => coding)];
   if (hasWithholdingLabel(labels) || [status, docStatus].includes('entered-in-error')) return [];
+  index.addFileLabels(entry, labels);
 
   return content.flatMap(({ attachment }) => readAttachment(index, entry, field, attachment));
 }

@@ -4,7 +4,7 @@ import type { FhirBundle, FhirResource } from '@portal/contract/lab-results';
 import type { z } from 'zod';
 import { assertNoImportErrors, MAX_IMPORT_ERROR_COUNT } from '../imports/import-row.ts';
 import type { ResourceHeader } from './element-schemas.ts';
-import { hasWithholdingLabel } from './security-labels.ts';
+import { hasSelfOnlyLabel, hasWithholdingLabel } from './security-labels.ts';
 
 const MAX_ATTACHMENT_COUNT = 2000;
 const MAX_ATTACHMENT_BYTES = 100 * 1024 * 1024;
@@ -44,6 +44,8 @@ export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
   readonly #resourceTypes: string[];
   readonly #headerSchema: z.ZodType<Header>;
   readonly #isBundleWithheld: boolean;
+  readonly #isBundleSelfOnly: boolean;
+  readonly #entriesWithSelfOnlyFile = new Set<BundleEntry>();
   readonly #entryByReference = new Map<string, BundleEntry<Header>>();
   readonly #otherResourceByReference = new Map<string, FhirResource>();
   #attachmentCount = 0;
@@ -54,6 +56,7 @@ export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
     this.#resourceTypes = ['Patient', ...resourceTypes];
     this.#headerSchema = headerSchema;
     this.#isBundleWithheld = hasWithholdingLabel(bundle.meta?.security);
+    this.#isBundleSelfOnly = hasSelfOnlyLabel(bundle.meta?.security);
 
     for (const [entryIndex, { fullUrl, resource }] of bundle.entry.entries()) {
       if (resource) this.#addResource(entryIndex + 1, resource, fullUrl);
@@ -82,6 +85,20 @@ export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
   ): Output | undefined {
     const resource = this.#otherResourceByReference.get(buildLookupKey(source, reference));
     return resource && schema.safeParse(resource).data;
+  }
+
+  /** Applies the security labels of a resource that holds a file of `entry`. */
+  addFileLabels(entry: BundleEntry, labels: { code?: string }[] | undefined): void {
+    if (hasSelfOnlyLabel(labels)) this.#entriesWithSelfOnlyFile.add(entry);
+  }
+
+  /** Call it after the files of `entry` are read, because their labels count too. */
+  isSelfOnly(entry: BundleEntry): boolean {
+    return (
+      this.#isBundleSelfOnly ||
+      hasSelfOnlyLabel(entry.meta?.security) ||
+      this.#entriesWithSelfOnlyFile.has(entry)
+    );
   }
 
   /** Rejects the import at once when the error limit is reached. */

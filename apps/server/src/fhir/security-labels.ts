@@ -5,3 +5,8 @@ const WITHHOLDING_CODES = ['NOPAT', 'TBOO', 'V'];
 export function hasWithholdingLabel(labels: { code?: string }[] = []): boolean {
   return labels.some(({ code = '' }) => WITHHOLDING_CODES.includes(code.toUpperCase()));
 }
+
+/** `R` is HL7's code for "restricted". */
+export function hasSelfOnlyLabel(labels: { code?: string }[] = []): boolean {
+  return labels.some(({ code = '' }) => code.toUpperCase() === 'R');
+}

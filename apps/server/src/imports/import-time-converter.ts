@@ -2,6 +2,10 @@ import type { InputError } from '@portal/contract/errors';
 import { convertToInstant } from '../time/hospital-time.ts';
 import { DATE_RANGE_MESSAGE, isInImportDateRange } from './import-date-range.ts';
 
+const UTC_OFFSET_PATTERN = /[Z+-]/;
+
+type Cell = Omit<InputError, 'message'>;
+
 /** Converts the local times of one import to instants, and collects the errors. */
 export class ImportTimeConverter {
   readonly errors: InputError[] = [];
@@ -13,11 +17,18 @@ export class ImportTimeConverter {
     this.#timeZone = timeZone;
   }
 
-  convertTime(date: string, time: string, cell: { row: number; field: string }): string {
-    if (!isInImportDateRange(date)) {
-      this.errors.push({ ...cell, message: `${DATE_RANGE_MESSAGE}, found ${date}` });
-      return '';
-    }
+  /** `dateTime` is ISO 8601 text, with or without an offset. Returns null when it is empty. */
+  convertDateTime(dateTime: string | undefined, cell: Cell): string | null {
+    if (!dateTime) return null;
+
+    const [date = '', time = ''] = dateTime.split('T');
+    if (!UTC_OFFSET_PATTERN.test(time)) return this.convertTime(date, time, cell);
+
+    return this.#checkDateRange(date, cell) ? new Date(dateTime).toISOString() : '';
+  }
+
+  convertTime(date: string, time: string, cell: Cell): string {
+    if (!this.#checkDateRange(date, cell)) return '';
 
     const localTime = `${date} ${time}`;
     const instant =
@@ -31,5 +42,12 @@ export class ImportTimeConverter {
       });
     }
     return instant ?? '';
+  }
+
+  #checkDateRange(date: string, cell: Cell): boolean {
+    if (isInImportDateRange(date)) return true;
+
+    this.errors.push({ ...cell, message: `${DATE_RANGE_MESSAGE}, found ${date}` });
+    return false;
   }
 }

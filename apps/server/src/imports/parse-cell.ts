@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@portal/contract/search-text';
 import { CellError } from './cell-error.ts';
 import { parseDateCell, type DateOptions } from './parse-date-cell.ts';
+import { parseDateTimeCell } from './parse-date-time-cell.ts';
 import {
   parseAmountCell,
   parseCodeCell,
@@ -69,6 +70,7 @@ export function parseCell(text: string, options: CellOptions): unknown {
 
   if (schema.enum) return parseEnumCell(text, schema.enum);
   if (schema.format === 'date') return parseDateCell(text, options);
+  if (schema.format === 'date-time') return parseDateTimeCell(text, options);
   if (schema.format === 'clock-time') return parseTimeCell(text);
   if (schema.format === 'decimal') return parseAmountCell(text);
   if (schema.format === 'identifier') return parseIdentifierCell(text);

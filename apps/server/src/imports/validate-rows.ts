@@ -10,6 +10,7 @@ import {
 } from './import-row.ts';
 import { parseCell, type CellOptions } from './parse-cell.ts';
 import { findDateOrder } from './parse-date-cell.ts';
+import { removeTimeSuffix } from './parse-date-time-cell.ts';
 import { MAX_CELL_LENGTH, type RawRow, type RawTable } from './raw-table.ts';
 
 const MAX_MESSAGE_LENGTH = 300;
@@ -23,12 +24,13 @@ function isParsableText(value: unknown): value is string {
 
 function buildColumn(importField: ImportField, { format, rows }: RawTable): Column {
   const { field, schema } = importField;
-  const dateCells = schema.format === 'date' ? rows.map(({ values }) => values[field]) : [];
+  const hasDates = schema.format === 'date' || schema.format === 'date-time';
+  const dateCells = hasDates ? rows.map(({ values }) => values[field]) : [];
 
   return {
     ...importField,
     hasUntypedCells: format === 'csv',
-    dateOrder: findDateOrder(dateCells.filter(isParsableText)),
+    dateOrder: findDateOrder(dateCells.filter(isParsableText).map(removeTimeSuffix)),
     // Living patients were born in both 1926 and 2026.
     requiresFullYear: field === 'birthDate',
   };

@@ -12,6 +12,7 @@ import {
 } from './delivery-repository.ts';
 import { listSessionsWithDevice } from './device-token-repository.ts';
 import type { NotificationContent } from './notification-types.ts';
+import { deferUnreleasedNotification } from './release-repository.ts';
 import { pushJob } from './send-push.ts';
 
 /** A record that is older than this when it is first published is history, not news. */
@@ -26,8 +27,8 @@ export type NewNotification = NotificationContent & {
 };
 
 interface PublishedResult {
-  subjectKind: 'document' | 'labReport';
-  subjectId: string;
+  table: 'documents' | 'labReports';
+  recordId: string;
   /** The `YYYY-MM-DD` date of the examination. */
   date: string;
   isCorrection: boolean;
@@ -67,26 +68,42 @@ export function notifyProfile(
   return createNotifications(dependencies, transaction, { profileId }, notification);
 }
 
-/** Notifies each active profile of `patientId`. Call it only for a result that is new or has changed. */
-export async function notifyOfResult(
-  dependencies: NotificationDependencies & Pick<ServerDependencies, 'configuration'>,
+/** Notifies each active profile that can read the result now. */
+export function notifyResultReaders(
+  dependencies: NotificationDependencies,
   transaction: Transaction,
-  patientId: string,
-  { subjectKind, subjectId, date, isCorrection }: PublishedResult,
+  { table, recordId, isCorrection }: Omit<PublishedResult, 'date'>,
 ): Promise<void> {
-  const isHistorical = date < addDays(getToday(dependencies), -MAX_NEW_RECORD_AGE_DAYS);
-  if (isHistorical && !isCorrection) return;
-
-  await createNotifications(
+  return createNotifications(
     dependencies,
     transaction,
-    { patientId },
+    { table, recordId },
     {
       type: 'result-ready',
-      subjectKind,
-      subjectId,
+      subjectKind: table === 'documents' ? 'document' : 'labReport',
+      subjectId: recordId,
       parameters: { isCorrection },
       deduplicationKey: randomUUID(),
     },
   );
+}
+
+/**
+ * Call it inside `applyRecordChanges`, for a result that is new or has changed. The notification of
+ * an unreleased result is deferred until its release.
+ */
+export async function notifyOfResult(
+  dependencies: NotificationDependencies & Pick<ServerDependencies, 'configuration'>,
+  transaction: Transaction,
+  result: PublishedResult,
+): Promise<void> {
+  const isHistorical = result.date < addDays(getToday(dependencies), -MAX_NEW_RECORD_AGE_DAYS);
+  if (isHistorical && !result.isCorrection) return;
+
+  const isDeferred = await deferUnreleasedNotification(
+    transaction,
+    result,
+    dependencies.clock.now(),
+  );
+  if (!isDeferred) await notifyResultReaders(dependencies, transaction, result);
 }

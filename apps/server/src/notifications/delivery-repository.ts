@@ -1,10 +1,26 @@
-import { sql, type Insertable } from 'kysely';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
 import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
 import type { Database, Transaction } from '../database/database.ts';
 import type { Notifications } from '../database/tables.generated.ts';
 import { buildActiveConsentCondition } from '../profiles/consent-conditions.ts';
+import {
+  buildJoinedProfile,
+  buildVisibilityCondition,
+  type RecordTable,
+} from '../profiles/record-visibility.ts';
 
-export type RecipientScope = { profileId: string } | { patientId: string };
+/** One profile, or every profile that can read a record. */
+export type RecipientScope = { profileId: string } | { table: RecordTable; recordId: string };
+
+function buildScopeCondition(scope: RecipientScope, now: Date): RawBuilder<boolean> {
+  if ('profileId' in scope) return sql`profiles.id = ${scope.profileId}`;
+
+  return sql`profiles.id in (
+    select profiles.id from ${sql.table(scope.table)}
+    join profiles on ${buildVisibilityCondition(scope.table, buildJoinedProfile(now))}
+    where ${sql.id(scope.table, 'id')} = ${scope.recordId}
+  )`;
+}
 
 export function listRecipients(
   transaction: Transaction,
@@ -15,11 +31,7 @@ export function listRecipients(
     .selectFrom('profiles')
     .innerJoin('users', 'users.id', 'profiles.ownerUserId')
     .select(['users.id as userId', 'profiles.id as profileId'])
-    .where((eb) =>
-      'profileId' in scope
-        ? eb('profiles.id', '=', scope.profileId)
-        : eb('profiles.patientId', '=', scope.patientId),
-    )
+    .where(buildScopeCondition(scope, now))
     .where('users.deletionRequestedAt', 'is', null)
     .where(buildActiveConsentCondition(now))
     .execute();

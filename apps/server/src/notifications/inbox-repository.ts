@@ -20,7 +20,7 @@ function selectVisibleNotifications(
     .selectFrom('notifications')
     .innerJoin('profiles', 'profiles.id', 'notifications.profileId')
     .where(buildActiveConsentCondition(now))
-    .where(buildSubjectCondition());
+    .where(buildSubjectCondition(now));
 }
 
 function selectStoredNotifications(
@@ -32,7 +32,7 @@ function selectStoredNotifications(
     .select(['notifications.id', 'notifications.createdAt', 'sequenceNumber', 'readAt', 'link'])
     .select(['userId', 'profileId', 'users.language', 'profiles.name as patientName'])
     .select(['type', 'subjectKind', 'parameters', 'storedText'])
-    .select(buildSubjectDetails().as('subject'))
+    .select(buildSubjectDetails(now).as('subject'))
     .$castTo<StoredNotification>();
 }
 

@@ -1,8 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
 import { buildJsonObject } from '../database/json-object.ts';
+import type { QueryValue } from '../database/query-value.ts';
 import {
+  buildJoinedProfile,
   buildVisibilityCondition,
-  JOINED_PROFILE,
   type RecordTable,
 } from '../profiles/record-visibility.ts';
 import type { SubjectDetails, SubjectKind } from './notification-types.ts';
@@ -45,12 +46,13 @@ const SUBJECT_SOURCES: SubjectSource[] = [
     kind: 'labReport',
     table: 'labReports',
     details: buildJsonObject('labReports', ['name', 'effectiveAt']),
-    // stored_text can name further reports, and a retracted one may have been another person's.
+    // stored_text can name further reports, which may have been retracted or restricted since.
     isCurrent: sql`not exists (
       select from jsonb_array_elements_text(notifications.parameters -> 'namedReportIds') as named_id
       where not exists (
         select from lab_reports as named
         where named.id = named_id::uuid and named.patient_id = lab_reports.patient_id
+          and (named.id = lab_reports.id or (named.release_at is null and not named.self_only))
       )
     )`,
   },
@@ -71,24 +73,25 @@ const SUBJECT_SOURCES: SubjectSource[] = [
 function buildSubjectCase(
   { kind, table, isCurrent }: SubjectSource,
   value: RawBuilder<unknown>,
+  now: QueryValue<Date>,
 ): RawBuilder<unknown> {
   return sql`when ${sql.lit(kind)} then (
     select ${value} from ${sql.table(table)}
     where id = notifications.subject_id
-      and ${buildVisibilityCondition(table, JOINED_PROFILE)}
+      and ${buildVisibilityCondition(table, buildJoinedProfile(now))}
       and ${isCurrent ?? sql`true`}
   )`;
 }
 
 /** True for a row of `notifications`, joined with its profile, whose subject is visible and current. */
-export function buildSubjectCondition(): RawBuilder<boolean> {
-  const cases = SUBJECT_SOURCES.map((source) => buildSubjectCase(source, sql`true`));
+export function buildSubjectCondition(now: QueryValue<Date>): RawBuilder<boolean> {
+  const cases = SUBJECT_SOURCES.map((source) => buildSubjectCase(source, sql`true`, now));
 
   return sql`case subject_kind when 'profile' then true ${sql.join(cases, sql` `)} end`;
 }
 
-export function buildSubjectDetails(): RawBuilder<SubjectDetails[SubjectKind]> {
-  const cases = SUBJECT_SOURCES.map((source) => buildSubjectCase(source, source.details));
+export function buildSubjectDetails(now: Date): RawBuilder<SubjectDetails[SubjectKind]> {
+  const cases = SUBJECT_SOURCES.map((source) => buildSubjectCase(source, source.details, now));
 
   return sql`case subject_kind
     when 'profile' then ${buildJsonObject('profiles', ['birthDate'])}

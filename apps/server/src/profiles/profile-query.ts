@@ -3,7 +3,7 @@ import type { AuthorizedProfile } from '../access/profile-access.ts';
 import { createPlaceholder, defineCompiledQuery } from '../database/compiled-query.ts';
 import type { Database } from '../database/database.ts';
 
-type ParameterName = 'id' | 'ownerUserId' | 'patientId' | 'authorizedAt';
+type ParameterName = 'id' | 'ownerUserId' | 'patientId' | 'isSelf' | 'authorizedAt';
 
 /** SQL expressions for the fields of an `AuthorizedProfile`. They have no value to branch on. */
 export type ProfileParameters = { [Name in ParameterName]: RawBuilder<AuthorizedProfile[Name]> };
@@ -12,6 +12,7 @@ const PROFILE_PARAMETERS: ProfileParameters = {
   id: createPlaceholder('id'),
   ownerUserId: createPlaceholder('ownerUserId'),
   patientId: createPlaceholder('patientId'),
+  isSelf: createPlaceholder('isSelf'),
   authorizedAt: createPlaceholder('authorizedAt'),
 };
 

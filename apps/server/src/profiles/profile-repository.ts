@@ -26,6 +26,7 @@ const PROFILE_COLUMNS = [
   'confirmedEmail',
   'revocationCause',
   'isRemoved',
+  'accessRevision',
   'createdAt',
 ] as const;
 
@@ -52,6 +53,7 @@ function convertToProfile(row: ProfileRow & { currentStatus: ConsentStatus }): P
     guardianUntil: consentExpiresAt && getCalendarDate(consentExpiresAt),
     revocationCause: isExpired ? 'adulthood' : row.revocationCause,
     isLinked: !isExpired && row.patientId !== null,
+    accessRevision: row.accessRevision,
   };
 }
 

@@ -1,20 +1,32 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { AuthorizedProfile } from '../access/profile-access.ts';
+import type { QueryValue } from '../database/query-value.ts';
 import type { ProfileParameters } from './profile-query.ts';
 
 /** The row of `profiles` in a query that covers several profiles. The query must check consent. */
-export const JOINED_PROFILE = {
-  id: sql.ref<string>('profiles.id'),
-  patientId: sql.ref<string | null>('profiles.patientId'),
-};
+export function buildJoinedProfile(now: QueryValue<Date>): ProfileParameters {
+  return {
+    id: sql.ref('profiles.id'),
+    ownerUserId: sql.ref('profiles.ownerUserId'),
+    patientId: sql.ref('profiles.patientId'),
+    isSelf: sql`(profiles.relation = 'self')`,
+    authorizedAt: sql`${now}`,
+  };
+}
 
-export type ReadingProfile = AuthorizedProfile | ProfileParameters | typeof JOINED_PROFILE;
+export type ReadingProfile = AuthorizedProfile | ProfileParameters;
 
 /** For a reader other than the account, such as a call's clinician. The caller must check consent. */
-export function buildProfileLookup(profileId: string): ReadingProfile {
+export function buildProfileLookup(profileId: string, now: Date): ReadingProfile {
+  const { ownerUserId, patientId, isSelf, authorizedAt } = buildJoinedProfile(now);
+  const fromProfile = sql`from profiles where id = ${profileId}`;
+
   return {
     id: sql<string>`${profileId}`,
-    patientId: sql<string | null>`(select patient_id from profiles where id = ${profileId})`,
+    ownerUserId: sql<string>`(select ${ownerUserId} ${fromProfile})`,
+    patientId: sql<string | null>`(select ${patientId} ${fromProfile})`,
+    isSelf: sql<boolean>`(select ${isSelf} ${fromProfile})`,
+    authorizedAt,
   };
 }
 
@@ -22,9 +34,9 @@ export function buildProfileLookup(profileId: string): ReadingProfile {
 type ProfileRecordTable = 'appointments' | 'documents' | 'homeCareRequests';
 
 /** Tables whose rows the hospital publishes to a patient. */
-type HospitalRecordTable = 'documents' | 'labReports' | 'labValues' | 'visits';
+export type HospitalRecordTable = 'documents' | 'labReports' | 'visits';
 
-export type RecordTable = ProfileRecordTable | HospitalRecordTable;
+export type RecordTable = ProfileRecordTable | HospitalRecordTable | 'labValues';
 
 export function buildProfileRecordCondition(
   table: ProfileRecordTable,
@@ -33,12 +45,48 @@ export function buildProfileRecordCondition(
   return sql`${sql.id(table, 'profileId')} = ${profile.id}`;
 }
 
+// The subqueries below are scalar, so that each is one primary key probe in every plan.
+
+/** True when the unit that `unitIdColumn` references is confidential. */
+function buildConfidentialUnitCondition(unitIdColumn: string): RawBuilder<boolean> {
+  return sql`(select confidential from units where units.id = ${sql.ref(unitIdColumn)})`;
+}
+
+/** A document of a visit has the restrictions of that visit as well as its own. */
+function selectFromDocumentVisit(expression: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(select ${expression} from visits where visits.id = documents.visit_id)`;
+}
+
+/** Null for a row of `table` that was released when it was published. */
+export function buildReleaseTime(table: HospitalRecordTable): RawBuilder<string | null> {
+  if (table !== 'documents') return sql`${sql.id(table, 'releaseAt')}`;
+
+  return sql`greatest(documents.release_at, ${selectFromDocumentVisit(buildReleaseTime('visits'))})`;
+}
+
+export function buildSelfOnlyCondition(table: HospitalRecordTable): RawBuilder<boolean> {
+  switch (table) {
+    case 'visits':
+      return sql`(visits.self_only or ${buildConfidentialUnitCondition('visits.unitId')})`;
+    case 'documents':
+      return sql`(
+        documents.self_only or ${selectFromDocumentVisit(buildSelfOnlyCondition('visits'))} is true
+      )`;
+    case 'labReports':
+      return sql`lab_reports.self_only`;
+  }
+}
+
 /** The `patientId` of an unlinked profile is null, which equals no row. */
 export function buildHospitalRecordCondition(
   table: HospitalRecordTable,
   profile: ReadingProfile,
 ): RawBuilder<boolean> {
-  return sql`${sql.id(table, 'patientId')} = ${profile.patientId}`;
+  return sql`(
+    ${sql.id(table, 'patientId')} = ${profile.patientId}
+    and (${buildReleaseTime(table)} > ${profile.authorizedAt}) is not true
+    and (${profile.isSelf} or not ${buildSelfOnlyCondition(table)})
+  )`;
 }
 
 /** True for a row of `table` that `profile` may read. Every read for a patient applies it. */
@@ -55,6 +103,13 @@ export function buildVisibilityCondition(
         ${buildProfileRecordCondition(table, profile)}
         or ${buildHospitalRecordCondition(table, profile)}
       )`;
+    case 'labValues':
+      return sql`(lab_values.patient_id = ${profile.patientId} and exists (
+        select from lab_report_observations as listing
+        join lab_reports on lab_reports.id = listing.report_id
+        where listing.observation_id = lab_values.observation_id
+          and ${buildHospitalRecordCondition('labReports', profile)}
+      ))`;
     default:
       return buildHospitalRecordCondition(table, profile);
   }

@@ -24,6 +24,7 @@ const REASON_BY_UNEXPORTED_TABLE = {
   code_attempts: 'Counters that limit abuse',
   deleted_documents: 'Only the ids of deleted records',
   deleted_users: 'Only the ids of deleted accounts',
+  deletion_confirmations: 'Exists only after the account is deleted',
   device_tokens: 'Credentials',
   document_thumbnails: 'Derived from the exported files',
   feed_events: "The back office's log of changes to exported records",
@@ -35,6 +36,7 @@ const REASON_BY_UNEXPORTED_TABLE = {
   lab_resource_versions: 'Hashes and times that order imports',
   patient_link_blocks: "Staff's access decisions, which protect another person",
   patient_merges: "The hospital's retired patient numbers, which only route imports",
+  pending_releases: 'Only the ids of records that are not released yet',
   sessions: 'Credentials',
   sign_in_challenges: 'Credentials',
   staff_members: 'About staff, not patients',
@@ -45,6 +47,7 @@ const REASON_BY_UNEXPORTED_TABLE = {
 const REASON_BY_TABLE_WITHOUT_CASCADE = {
   code_attempts: 'Counters that a job deletes when they expire',
   deleted_users: 'Only the id, which tells a phone that its account was deleted',
+  deletion_confirmations: 'Deleted when the email is sent',
   feed_events: 'Ids and statuses that the back office has still to read',
   file_leases: 'Only file keys; deleted when the download ends, or after a day',
   follow_ups: "The hospital's record",
@@ -57,6 +60,7 @@ const REASON_BY_TABLE_WITHOUT_CASCADE = {
   patient_merges: "The hospital's record",
   patients: "The hospital's record",
   payments: "The hospital's accounts; detached from the user",
+  pending_releases: "Only the ids of the hospital's records",
   sign_in_challenges: 'Deleted by phone number with the deletion request',
   staff_members: 'About staff, not patients',
   staff_sessions: 'About staff, not patients',
@@ -97,6 +101,7 @@ async function listTablesReadByArchive() {
     id: profileId,
     ownerUserId: userId,
     patientId: crypto.randomUUID(),
+    isSelf: true,
     authorizedAt: server.clock.now(),
   };
 

@@ -23,6 +23,7 @@ const FACILITY = {
   longitude: 29.02,
   phone: '+902160000009',
 };
+const RESTRICTIONS = { releaseAt: '2027-02-01T09:00', selfOnly: true };
 const CONTENT = { title: 'Hands', language: 'tr', notice: 'Sample', withdrawn: true };
 const PRICED_ITEM = {
   name: 'Iron',
@@ -52,6 +53,7 @@ const RECORDS = [
       hospitalCode: 'A',
       name: 'Neurology',
       description: 'Headache',
+      confidential: true,
       turkishName: 'Nöroloji',
       turkishDescription: 'Baş ağrısı',
     },
@@ -80,6 +82,7 @@ const RECORDS = [
       date: '2026-11-16',
       time: '00:30',
       summary: 'Migraine',
+      ...RESTRICTIONS,
     },
   ],
   [
@@ -99,6 +102,7 @@ const RECORDS = [
       facility: 'Moda',
       note: 'Daily',
       rxNames: ['Aspirin'],
+      ...RESTRICTIONS,
       contentBase64: createPdf().toString('base64'),
     },
   ],

@@ -5,7 +5,7 @@ import { createPlaceholder, defineCompiledQuery } from '../../database/compiled-
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 import { buildActiveConsentCondition } from '../../profiles/consent-conditions.ts';
-import { buildVisibilityCondition, JOINED_PROFILE } from '../../profiles/record-visibility.ts';
+import { buildJoinedProfile, buildVisibilityCondition } from '../../profiles/record-visibility.ts';
 import { buildUpcomingCondition } from '../appointments/appointment-repository.ts';
 import { IS_ACTIVE_REQUEST } from '../home-care/request-repository.ts';
 import { REPORT_COUNTS } from '../lab-results/value-count-repository.ts';
@@ -23,6 +23,7 @@ interface AgendaInput {
 
 const USER_ID = createPlaceholder<string>('userId');
 const NOW = createPlaceholder<Date>('now');
+const JOINED_PROFILE = buildJoinedProfile(NOW);
 
 /** `recordKind` and `recordId` name the record that `link` opens. */
 type AgendaRow = Omit<AgendaItem, 'profileId' | 'link'> & {

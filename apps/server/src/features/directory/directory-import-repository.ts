@@ -1,4 +1,5 @@
 import type { DoctorImport, HospitalImport, UnitImport } from '@portal/contract/directory';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { StoredItem } from '../../imports/import-row.ts';
 import { matchCodes } from '../../imports/reference-repository.ts';
@@ -26,9 +27,23 @@ export function listStoredUnits(
     .selectFrom('units')
     .innerJoin('hospitals', 'hospitals.id', 'units.hospitalId')
     .select(['units.code', 'hospitals.code as hospitalCode', 'units.name', 'units.description'])
-    .select(['turkishName', 'turkishDescription'])
+    .select(['turkishName', 'turkishDescription', 'confidential'])
     .where(matchCodes('units.code', codes))
     .execute();
+}
+
+/** Returns the ids of the stored units whose `confidential` flag differs from that in `units`. */
+export async function listConfidentialityChanges(
+  database: Database,
+  units: { code: string; confidential: boolean }[],
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from units join unnest(
+      ${units.map((unit) => unit.code)}::text[], ${units.map((unit) => unit.confidential)}::boolean[]
+    ) as sent (code, confidential) using (code)
+    where units.confidential <> sent.confidential
+  `.execute(database);
+  return rows.map(({ id }) => id);
 }
 
 export function listStoredDoctors(

@@ -32,6 +32,6 @@ export function registerDirectoryRoutes(router: Router, dependencies: ServerDepe
   );
 
   router.addImportRoute(routes.importHospitals, (rows) => importHospitals(dependencies, rows));
-  router.addImportRoute(routes.importUnits, (rows) => importUnits(database, rows));
+  router.addImportRoute(routes.importUnits, (rows) => importUnits(dependencies, rows));
   router.addImportRoute(routes.importDoctors, (rows) => importDoctors(database, rows));
 }

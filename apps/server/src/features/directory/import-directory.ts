@@ -8,9 +8,12 @@ import { completeRows } from '../../imports/complete-rows.ts';
 import { assertNoImportErrors, type PartialRow } from '../../imports/import-row.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
+import { applyRecordChanges } from '../../notifications/record-changes.ts';
+import { buildUnitScopes } from '../../profiles/record-reader-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { formatFacilityPhoneNumber, parseFacilityPhoneNumber } from '../../text/phone-numbers.ts';
 import {
+  listConfidentialityChanges,
   listStoredDoctors,
   listStoredHospitals,
   listStoredUnits,
@@ -61,10 +64,10 @@ export async function importHospitals(
 }
 
 export async function importUnits(
-  database: Database,
+  dependencies: ServerDependencies,
   partialRows: PartialRow<UnitImport, 'code'>[],
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
+  await dependencies.database.transaction().execute(async (transaction) => {
     const rows = await completeRows(
       transaction,
       'units',
@@ -86,8 +89,13 @@ export async function importUnits(
       turkishName: item.turkishName ?? null,
       turkishDescription: item.turkishDescription || null,
       turkishSearchText: item.turkishName ? normalizeSearchText(item.turkishName) : null,
+      confidential: item.confidential ?? false,
     }));
-    await upsertRows(transaction, 'units', 'code', units);
+
+    const scopes = buildUnitScopes(await listConfidentialityChanges(transaction, units));
+    await applyRecordChanges(dependencies, transaction, scopes, () =>
+      upsertRows(transaction, 'units', 'code', units),
+    );
   });
 }
 

@@ -17,6 +17,7 @@ export function listStoredDocuments(
     .leftJoin('visits', 'visits.id', 'documents.visitId')
     .select(['documents.code', 'patientNumber', 'visits.code as visitCode'])
     .select(['documents.title', 'category', 'date', 'facility', 'note', 'rxNames'])
+    .select(['documents.releaseAt', 'documents.selfOnly'])
     .select(sql<null>`null`.as('contentBase64'))
     .where(matchCodes('documents.code', codes))
     .execute();

@@ -2,6 +2,8 @@ import { sql, type Selectable } from 'kysely';
 import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { Documents } from '../../database/tables.generated.ts';
+import { matchCodes } from '../../imports/reference-repository.ts';
+import type { RecordScope } from '../../profiles/record-reader-repository.ts';
 
 export type DocumentRow = Selectable<Documents>;
 
@@ -20,6 +22,10 @@ export type PublishedDocument = Pick<DocumentRow, (typeof PUBLISHED_COLUMNS)[num
 /** Serializes publications and retractions, which read a document before they change it. */
 export function lockFacilityDocuments(transaction: Transaction): Promise<void> {
   return acquireImportLock(transaction, 'documents');
+}
+
+export function buildDocumentScopes(codes: string[]): RecordScope[] {
+  return [{ table: 'documents', condition: matchCodes('documents.code', codes) }];
 }
 
 export function findDocumentByCode(
@@ -52,11 +58,11 @@ export async function findPatientVisitId(
 export function deleteDocumentsByCode(
   transaction: Transaction,
   codes: string[],
-): Promise<{ id: string; code: string; patientId: string; fileKey: string }[]> {
+): Promise<{ code: string; fileKey: string }[]> {
   return transaction
     .deleteFrom('documents')
     .where(sql<boolean>`code = any (${codes})`)
-    .returning(['id', 'code', 'patientId', 'fileKey'])
-    .$narrowType<{ code: string; patientId: string }>()
+    .returning(['code', 'fileKey'])
+    .$narrowType<{ code: string }>()
     .execute();
 }

@@ -7,17 +7,19 @@ import {
 import { ApiError, isTransientError, type InputError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import type { Transaction } from '../../database/database.ts';
-import { publishPatientEvent } from '../../events/publish-live-event.ts';
 import { deleteUnreferencedFiles, storeFile } from '../../files/stored-files.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
+import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { notifyOfResult } from '../../notifications/create-notification.ts';
+import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { listStoredDocuments } from './document-import-repository.ts';
 import {
+  buildDocumentScopes,
   findDocumentByCode,
   findPatientVisitId,
   lockFacilityDocuments,
@@ -28,7 +30,13 @@ import {
 // Each row flushes a file to the disk and can send a notification.
 const MAX_ROW_COUNT = 200;
 
-type ResolvedRow = ImportRow<Omit<FacilityDocumentImport, 'patientNumber'> & { patientId: string }>;
+type SentRow = PartialRow<FacilityDocumentImport, 'code'>;
+type ResolvedRow = ImportRow<
+  Omit<FacilityDocumentImport, 'patientNumber' | 'releaseAt'> & {
+    patientId: string;
+    releaseAt: string | null;
+  }
+>;
 type FileColumns = Pick<DocumentRow, 'fileKey' | 'mimeType' | 'sizeBytes' | 'contentHash'>;
 
 interface Revision {
@@ -90,6 +98,8 @@ async function buildRevision(
     facility,
     note,
     rxNames,
+    releaseAt: item.releaseAt,
+    selfOnly: item.selfOnly ?? false,
     searchText: buildDocumentSearchText(item),
     fileKey: file.fileKey,
     mimeType: file.mimeType,
@@ -100,59 +110,88 @@ async function buildRevision(
   return { document, previousDocument };
 }
 
+async function resolveRows(
+  { configuration }: ServerDependencies,
+  transaction: Transaction,
+  sentRows: SentRow[],
+): Promise<ResolvedRow[]> {
+  const completedRows = await completeRows(
+    transaction,
+    'documents',
+    routes.importDocuments,
+    sentRows,
+    listStoredDocuments,
+  );
+
+  const converter = new ImportTimeConverter(configuration.TIME_ZONE);
+  const rows = completedRows.map(({ rowNumber, item }) => {
+    const cell = { row: rowNumber, field: 'releaseAt' };
+    return {
+      rowNumber,
+      item: { ...item, releaseAt: converter.convertDateTime(item.releaseAt, cell) },
+    };
+  });
+  assertNoImportErrors(converter.errors);
+
+  return resolveReferences(transaction, rows, PATIENT_REFERENCE);
+}
+
 /** Returns the file keys that the documents had before. */
-function commitRows(
+async function saveRows(
   dependencies: ServerDependencies,
-  partialRows: PartialRow<FacilityDocumentImport, 'code'>[],
+  transaction: Transaction,
+  rows: ResolvedRow[],
   newFileByCode: Map<string, FileColumns>,
 ): Promise<string[]> {
-  const { database, clock } = dependencies;
+  const previousFileKeys: string[] = [];
+  const errors: InputError[] = [];
 
-  return database.transaction().execute(async (transaction) => {
-    await lockFacilityDocuments(transaction);
-    const completedRows = await completeRows(
-      transaction,
-      'documents',
-      routes.importDocuments,
-      partialRows,
-      listStoredDocuments,
-    );
-    const rows = await resolveReferences(transaction, completedRows, PATIENT_REFERENCE);
-
-    const previousFileKeys: string[] = [];
-    const errors: InputError[] = [];
-
-    for (const row of rows) {
-      const { code, patientId } = row.item;
-      const revision = await buildRevision(transaction, row, newFileByCode.get(code), clock.now());
-      if ('message' in revision) {
-        errors.push(revision);
-        continue;
-      }
-
-      const { document, previousDocument } = revision;
-      await upsertRows(transaction, 'documents', 'code', [document]);
-      await publishPatientEvent(transaction, [patientId], { topic: 'documents' }, clock.now());
-      if (document.fileKey === previousDocument?.fileKey) continue;
-
-      await notifyOfResult(dependencies, transaction, patientId, {
-        subjectKind: 'document',
-        subjectId: document.id,
-        date: document.date,
-        isCorrection: previousDocument !== undefined,
-      });
-      if (previousDocument) previousFileKeys.push(previousDocument.fileKey);
+  for (const row of rows) {
+    const newFile = newFileByCode.get(row.item.code);
+    const revision = await buildRevision(transaction, row, newFile, dependencies.clock.now());
+    if ('message' in revision) {
+      errors.push(revision);
+      continue;
     }
 
-    assertNoImportErrors(errors);
-    return previousFileKeys;
+    const { document, previousDocument } = revision;
+    await upsertRows(transaction, 'documents', 'code', [document]);
+    if (document.fileKey === previousDocument?.fileKey) continue;
+
+    await notifyOfResult(dependencies, transaction, {
+      table: 'documents',
+      recordId: document.id,
+      date: document.date,
+      isCorrection: previousDocument !== undefined,
+    });
+    if (previousDocument) previousFileKeys.push(previousDocument.fileKey);
+  }
+
+  assertNoImportErrors(errors);
+  return previousFileKeys;
+}
+
+function commitRows(
+  dependencies: ServerDependencies,
+  sentRows: SentRow[],
+  newFileByCode: Map<string, FileColumns>,
+): Promise<string[]> {
+  const scopes = buildDocumentScopes(sentRows.map(({ item }) => item.code));
+
+  return dependencies.database.transaction().execute(async (transaction) => {
+    await lockFacilityDocuments(transaction);
+    const rows = await resolveRows(dependencies, transaction, sentRows);
+
+    return applyRecordChanges(dependencies, transaction, scopes, () =>
+      saveRows(dependencies, transaction, rows, newFileByCode),
+    );
   });
 }
 
 /** Stores the files, then commits all rows or none. Only a new or changed file is notified. */
 export async function publishFacilityDocuments(
   dependencies: ServerDependencies,
-  rows: PartialRow<FacilityDocumentImport, 'code'>[],
+  rows: SentRow[],
 ): Promise<void> {
   if (rows.length > MAX_ROW_COUNT) {
     throw new ApiError('payload_too_large', `The import exceeds ${MAX_ROW_COUNT} documents`);

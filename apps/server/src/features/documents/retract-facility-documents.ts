@@ -1,17 +1,27 @@
-import { publishPatientEvent } from '../../events/publish-live-event.ts';
-import { deleteUnreferencedFiles, type FileDependencies } from '../../files/stored-files.ts';
+import { deleteUnreferencedFiles } from '../../files/stored-files.ts';
 import { assertNoImportErrors, type ImportRow } from '../../imports/import-row.ts';
-import { deleteDocumentsByCode, lockFacilityDocuments } from './facility-document-repository.ts';
+import { applyRecordChanges } from '../../notifications/record-changes.ts';
+import type { ServerDependencies } from '../../server-dependencies.ts';
+import {
+  buildDocumentScopes,
+  deleteDocumentsByCode,
+  lockFacilityDocuments,
+} from './facility-document-repository.ts';
 
 /** An unknown code rejects the request, so that a mistyped code cannot pass for a retraction. */
 export async function retractFacilityDocuments(
-  dependencies: FileDependencies,
+  dependencies: ServerDependencies,
   rows: ImportRow<{ code: string }>[],
 ): Promise<void> {
   const fileKeys = await dependencies.database.transaction().execute(async (transaction) => {
     await lockFacilityDocuments(transaction);
     const codes = rows.map(({ item }) => item.code);
-    const documents = await deleteDocumentsByCode(transaction, codes);
+    const documents = await applyRecordChanges(
+      dependencies,
+      transaction,
+      buildDocumentScopes(codes),
+      () => deleteDocumentsByCode(transaction, codes),
+    );
 
     const deletedCodes = new Set(documents.map((document) => document.code));
     assertNoImportErrors(
@@ -24,20 +34,6 @@ export async function retractFacilityDocuments(
         })),
     );
 
-    for (const document of documents) {
-      await publishPatientEvent(
-        transaction,
-        [document.patientId],
-        { topic: 'documents' },
-        dependencies.clock.now(),
-      );
-      await publishPatientEvent(
-        transaction,
-        [document.patientId],
-        { topic: 'notifications' },
-        dependencies.clock.now(),
-      );
-    }
     return documents.map((document) => document.fileKey);
   });
 

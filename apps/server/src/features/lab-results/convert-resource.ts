@@ -17,7 +17,10 @@ import { computeRangeFlag } from './range-flag.ts';
 import { listExtensionTexts, type ResourceAttachments } from './read-lab-attachments.ts';
 import { convertReferenceRanges } from './reference-range.ts';
 
-export type ReportContent = Omit<Selectable<LabReports>, 'id' | 'patientId'>;
+export type ReportContent = Omit<
+  Selectable<LabReports>,
+  'id' | 'patientId' | 'releaseAt' | 'selfOnly'
+>;
 export type ValueContent = Omit<
   Selectable<LabValues>,
   'id' | 'patientId' | 'observationId' | 'sortIndex' | 'testKey' | 'unitKey'

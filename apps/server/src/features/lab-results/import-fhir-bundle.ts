@@ -1,13 +1,14 @@
 import { getCalendarDate } from '@portal/contract/calendar-dates';
 import type { BundleImportResult, FhirBundle, OutcomeCounts } from '@portal/contract/lab-results';
+import type { RequestedRestrictions } from '@portal/contract/record-restrictions';
 import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { Transaction } from '../../database/database.ts';
-import { publishPatientEvent } from '../../events/publish-live-event.ts';
 import { BundleIndex } from '../../fhir/bundle-index.ts';
 import { saveVersions } from '../../fhir/resource-version-repository.ts';
 import { deleteUnreferencedFiles } from '../../files/stored-files.ts';
 import { assertNoImportErrors } from '../../imports/import-row.ts';
 import { notifyOfResult } from '../../notifications/create-notification.ts';
+import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { compareWithStoredVersions } from './compare-resources.ts';
 import { groupLabEntries, type EntryGroup } from './group-lab-entries.ts';
@@ -17,21 +18,23 @@ import {
   replaceLabResources,
 } from './lab-import-repository.ts';
 import type { ComparedResource } from './lab-resource.ts';
-import { labHeaderSchema } from './lab-schemas.ts';
+import {
+  buildLabScopes,
+  propagateRestrictions,
+  saveRestrictions,
+  type Restrictions,
+} from './lab-restriction-repository.ts';
+import { labHeaderSchema, type LabIndex } from './lab-schemas.ts';
 import { publishAttachments } from './publish-attachments.ts';
 import { readLabResources } from './read-lab-resources.ts';
+import { convertRequestedRestrictions, findRestrictionChanges } from './restrict-resources.ts';
 import { selectLabEntries } from './select-lab-entries.ts';
 
-async function publishLabResultChanges(
+async function notifyOfChangedReports(
   dependencies: ServerDependencies,
   transaction: Transaction,
-  patientId: string,
   resources: ComparedResource[],
 ): Promise<void> {
-  const now = dependencies.clock.now();
-  await publishPatientEvent(transaction, [patientId], { topic: 'notifications' }, now);
-  await publishPatientEvent(transaction, [patientId], { topic: 'labResults' }, now);
-
   const changedIds = resources.filter(({ shouldNotify }) => shouldNotify).map(({ id }) => id);
   const newResources = resources.filter(
     ({ storedVersion }) => !storedVersion || storedVersion.withheldBy,
@@ -39,30 +42,46 @@ async function publishLabResultChanges(
   const newIds = new Set(newResources.map(({ id }) => id));
 
   for (const { id, effectiveAt } of await listChangedReports(transaction, changedIds)) {
-    await notifyOfResult(dependencies, transaction, patientId, {
-      subjectKind: 'labReport',
-      subjectId: id,
+    await notifyOfResult(dependencies, transaction, {
+      table: 'labReports',
+      recordId: id,
       date: getCalendarDate(effectiveAt),
       isCorrection: !newIds.has(id),
     });
   }
 }
 
-async function saveResources(
+/** Returns the file keys to delete after the commit. */
+function saveResources(
   dependencies: ServerDependencies,
   transaction: Transaction,
+  index: LabIndex,
   resources: ComparedResource[],
-): Promise<void> {
-  await saveVersions(transaction, resources);
+  restrictionChanges: Map<string, Restrictions>,
+): Promise<string[]> {
+  const currentResources = resources.filter(({ outcome }) => outcome !== 'outdated');
+  const replacedResources = currentResources.filter(({ shouldReplaceRows }) => shouldReplaceRows);
+  const patientIds = new Set(replacedResources.map(({ patientId }) => patientId));
+  const restrictedIds = [...restrictionChanges.keys()];
+  const scopes = buildLabScopes([...replacedResources.map(({ id }) => id), ...restrictedIds]);
 
-  const replacedResources = resources.filter(({ shouldReplaceRows }) => shouldReplaceRows);
-  await replaceLabResources(transaction, replacedResources);
+  return applyRecordChanges(dependencies, transaction, scopes, async () => {
+    await saveVersions(transaction, currentResources);
+    await replaceLabResources(transaction, replacedResources);
+    await removeWithheldNarratives(transaction, [...patientIds]);
+    const removedFileKeys = await publishAttachments(
+      dependencies,
+      transaction,
+      index,
+      currentResources,
+    );
 
-  const resourcesByPatientId = Map.groupBy(replacedResources, ({ patientId }) => patientId);
-  await removeWithheldNarratives(transaction, [...resourcesByPatientId.keys()]);
-  for (const [patientId, patientResources] of resourcesByPatientId) {
-    await publishLabResultChanges(dependencies, transaction, patientId, patientResources);
-  }
+    await saveRestrictions(transaction, restrictionChanges);
+    await propagateRestrictions(transaction, [...resources.map(({ id }) => id), ...restrictedIds]);
+
+    await notifyOfChangedReports(dependencies, transaction, replacedResources);
+    return removedFileKeys;
+  });
 }
 
 function countOutcomes(resources: ComparedResource[], resourceType: string): OutcomeCounts {
@@ -93,8 +112,10 @@ function countSkippedEntries(bundle: FhirBundle, groups: EntryGroup[]): Record<s
 export async function importFhirBundle(
   dependencies: ServerDependencies,
   bundle: FhirBundle,
+  requestedRestrictions: RequestedRestrictions = {},
 ): Promise<BundleImportResult> {
-  const { database } = dependencies;
+  const { database, configuration } = dependencies;
+  const requested = convertRequestedRestrictions(requestedRestrictions, configuration.TIME_ZONE);
   const index = new BundleIndex(bundle, ['DiagnosticReport', 'Observation'], labHeaderSchema);
 
   const { result, removedFileKeys } = await database.transaction().execute(async (transaction) => {
@@ -103,15 +124,25 @@ export async function importFhirBundle(
 
     const entries = await selectLabEntries(transaction, index);
     const groups = await groupLabEntries(transaction, index, entries);
-    const incomingResources = await readLabResources(transaction, index, groups);
+    const incoming = await readLabResources(transaction, index, groups);
     assertNoImportErrors(index.errors);
 
-    const resources = await compareWithStoredVersions(transaction, incomingResources);
-    const currentResources = resources.filter(({ outcome }) => outcome !== 'outdated');
-    await saveResources(dependencies, transaction, currentResources);
+    const resources = await compareWithStoredVersions(transaction, incoming.resources);
+    const restrictionChanges = await findRestrictionChanges(
+      transaction,
+      incoming.resourceGroups,
+      resources,
+      requested,
+    );
 
     return {
-      removedFileKeys: await publishAttachments(dependencies, transaction, index, currentResources),
+      removedFileKeys: await saveResources(
+        dependencies,
+        transaction,
+        index,
+        resources,
+        restrictionChanges,
+      ),
       result: {
         reports: countOutcomes(resources, 'DiagnosticReport'),
         observations: countOutcomes(resources, 'Observation'),

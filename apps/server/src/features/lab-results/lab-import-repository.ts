@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { deriveUuid } from '../../text/derive-uuid.ts';
@@ -81,7 +81,16 @@ export async function removeWithheldNarratives(
     .execute();
 }
 
-/** Returns the reports that are in `resourceIds` or list one of them, latest first. */
+/** An SQL array that has the id of each report that is in `resourceIds` or lists one of them. */
+export function selectAffectedReportIds(resourceIds: string[]): RawBuilder<string[]> {
+  return sql`array(
+    select id from lab_reports where id = any (${resourceIds})
+    union
+    select report_id from lab_report_observations where observation_id = any (${resourceIds})
+  )`;
+}
+
+/** Returns the reports of `selectAffectedReportIds`, latest first. */
 export function listChangedReports(
   transaction: Transaction,
   resourceIds: string[],
@@ -89,13 +98,7 @@ export function listChangedReports(
   return transaction
     .selectFrom('labReports')
     .select(['id', 'name', 'effectiveAt'])
-    .where(
-      sql<boolean>`id in (
-        select unnest(${resourceIds}::uuid[])
-        union
-        select report_id from lab_report_observations where observation_id = any (${resourceIds})
-      )`,
-    )
+    .where(sql<boolean>`id = any (${selectAffectedReportIds(resourceIds)})`)
     .orderBy('effectiveAt', 'desc')
     .orderBy('name')
     .execute();

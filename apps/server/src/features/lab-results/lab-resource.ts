@@ -25,6 +25,13 @@ export interface LabResource extends LabContent {
   version: ResourceVersion;
 }
 
+/** A report or a panel with its Observations, which all have the same restrictions. */
+export interface ResourceGroup {
+  rootId: string;
+  memberIds: string[];
+  hasSelfOnlyLabel: boolean;
+}
+
 export interface ComparedResource extends LabResource {
   storedVersion: ResourceVersion | undefined;
   outcome: ImportOutcome;

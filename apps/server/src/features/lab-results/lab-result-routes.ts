@@ -7,7 +7,9 @@ import { getLabReport, getLabTrend, listLabReports } from './lab-result-reposito
 export function registerLabResultRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
 
-  router.addRoute(routes.importFhirBundle, ({ body }) => importFhirBundle(dependencies, body));
+  router.addRoute(routes.importFhirBundle, ({ body, query }) =>
+    importFhirBundle(dependencies, body, query),
+  );
 
   router.addRoute(routes.listLabReports, ({ profile, query }) =>
     listLabReports(database, profile, query),

@@ -11,6 +11,7 @@ import {
   EMPTY_CONTENT,
   type LabContent,
   type LabResource,
+  type ResourceGroup,
 } from './lab-resource.ts';
 import {
   diagnosticReportSchema,
@@ -208,15 +209,25 @@ export async function readLabResources(
   transaction: Transaction,
   index: LabIndex,
   groups: EntryGroup[],
-): Promise<LabResource[]> {
+): Promise<{ resources: LabResource[]; resourceGroups: ResourceGroup[] }> {
   const keys = groups.flatMap(({ root, members, patientId }) =>
     [root, ...members].map(({ sourceKey = '' }) => ({ patientId, sourceKey })),
   );
   const lookUpId = await resolveResourceIds(transaction, keys);
   const knownResources = await findKnownResources(transaction, [...new Set(keys.map(lookUpId))]);
 
-  const resources = groups.flatMap((group) =>
-    readGroup({ index, patientId: group.patientId, lookUpId, knownResources }, group),
-  );
-  return [...new Map(resources.map((resource) => [resource.id, resource])).values()];
+  const resourceById = new Map<string, LabResource>();
+  const resourceGroups: ResourceGroup[] = [];
+  for (const group of groups) {
+    const { root, members, observations, patientId } = group;
+    const context = { index, patientId, lookUpId, knownResources };
+
+    for (const resource of readGroup(context, group)) resourceById.set(resource.id, resource);
+    resourceGroups.push({
+      rootId: getResourceId(context, root),
+      memberIds: members.map((member) => getResourceId(context, member)),
+      hasSelfOnlyLabel: [root, ...observations].some((entry) => index.isSelfOnly(entry)),
+    });
+  }
+  return { resources: [...resourceById.values()], resourceGroups };
 }

@@ -10,17 +10,17 @@ import { getSharingSelection } from './sharing-repository.ts';
 
 function addDownloadRoute(router: Router, dependencies: ServerDependencies): void {
   router.addRoute(routes.downloadSharedDocument, async ({ room, params, reply }) => {
-    const document = await requireSharedDocument(dependencies.database, room, params.documentId);
+    const document = await requireSharedDocument(dependencies, room, params.documentId);
     await sendDocumentFile(dependencies, reply, document);
   });
 }
 
 export function registerSharingRoutes(router: Router, dependencies: ServerDependencies): void {
-  const { database } = dependencies;
+  const { database, clock } = dependencies;
 
   router.addRoute(routes.getSharingSelection, async ({ profile, params }) => {
     const appointment = await getAppointment(database, profile, params.appointmentId);
-    return getSharingSelection(database, appointment.id);
+    return getSharingSelection(database, appointment.id, clock.now());
   });
 
   router.addRoute(routes.saveSharingSelection, ({ profile, params, body }) =>

@@ -18,6 +18,7 @@ import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { resolveAppointments } from './resolve-appointments.ts';
 import { applyVisitChanges } from './visit-changes.ts';
 import {
+  copyRestrictionsToDocuments,
   deleteRecords,
   listDoctorUnitCodes,
   listStoredFollowUps,
@@ -67,6 +68,8 @@ async function convertToVisits(
       ...visit,
       appointmentId: appointmentId && appointmentIds.has(appointmentId) ? appointmentId : null,
       visitedAt: converter.convertTime(date, time, { row: rowNumber, field: 'time' }),
+      releaseAt: converter.convertDateTime(visit.releaseAt, { row: rowNumber, field: 'releaseAt' }),
+      selfOnly: visit.selfOnly ?? false,
       searchText: normalizeSearchText(visit.summary),
     }),
   );
@@ -140,6 +143,7 @@ export async function retractRecords(
     });
 
     const ids = resolvedRows.map(({ item }) => item.id);
+    if (table === 'visits') await copyRestrictionsToDocuments(transaction, ids);
     await deleteRecords(transaction, table, ids);
   });
 }

@@ -1,26 +1,32 @@
 import type { FollowUpImport, VisitImport } from '@portal/contract/visits';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { PartialItem, StoredItem } from '../../imports/import-row.ts';
 import { matchCodes } from '../../imports/reference-repository.ts';
+import { buildReleaseTime, buildSelfOnlyCondition } from '../../profiles/record-visibility.ts';
 
 export type VisitTable = 'visits' | 'followUps';
 
-/** Lists the patients that have a linked profile and a row of `table` with one of `codes`. */
-export async function listLinkedPatientIds(
+/** True for a visit that is, or that has, a row of `table` with one of `codes`. */
+export function buildVisitCodeCondition(table: VisitTable, codes: string[]): RawBuilder<boolean> {
+  if (table === 'visits') return matchCodes('visits.code', codes);
+
+  return sql`visits.id in (select visit_id from follow_ups where ${matchCodes('followUps.code', codes)})`;
+}
+
+/** Call it before the visits are deleted, which would otherwise disclose their documents. */
+export async function copyRestrictionsToDocuments(
   transaction: Transaction,
-  table: VisitTable,
-  codes: string[],
-): Promise<string[]> {
-  const rows = await transaction
-    .selectFrom('visits')
-    .innerJoin('profiles', 'profiles.patientId', 'visits.patientId')
-    .leftJoin('followUps', 'followUps.visitId', 'visits.id')
-    .select('visits.patientId')
-    .distinct()
-    .where(sql<boolean>`${sql.id(table, 'code')} = any (${codes})`)
+  visitIds: string[],
+): Promise<void> {
+  await transaction
+    .updateTable('documents')
+    .set({
+      releaseAt: buildReleaseTime('documents'),
+      selfOnly: buildSelfOnlyCondition('documents'),
+    })
+    .where(sql<boolean>`visit_id = any (${visitIds})`)
     .execute();
-  return rows.map(({ patientId }) => patientId);
 }
 
 export function listDoctorUnitCodes(
@@ -70,7 +76,7 @@ export async function listStoredVisits(
     .innerJoin('patients', 'patients.id', 'visits.patientId')
     .innerJoin('doctors', 'doctors.id', 'visits.doctorId')
     .innerJoin('units', 'units.id', 'visits.unitId')
-    .select(['visits.code', 'patientNumber', 'summary', 'appointmentId'])
+    .select(['visits.code', 'patientNumber', 'summary', 'appointmentId', 'releaseAt', 'selfOnly'])
     .select(['doctors.code as doctorCode', 'units.code as unitCode'])
     .select(sql<string>`visited_at::date`.as('date'))
     .select(sql<string>`to_char(visited_at, 'HH24:MI')`.as('time'))

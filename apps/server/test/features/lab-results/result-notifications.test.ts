@@ -89,9 +89,10 @@ test('a retraction keeps the notification of another import', async () => {
   expect(await listInboxItems(user)).toHaveLength(1);
 });
 
-test.each([report, retractedReport])(
+test.each([{ ...report, status: 'amended' }, retractedReport])(
   'a report with status=$status publishes a live event',
   async (resource) => {
+    await user.publishResources(report, observation);
     const { messages } = await openLiveEventSocket(server, user.token);
 
     await user.publishResources(resource, observation);

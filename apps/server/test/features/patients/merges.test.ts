@@ -100,7 +100,7 @@ test('moves the rows of every table that references patients', async () => {
   await mergePatients(server, survivor, duplicate);
 
   expect(emptyTables, 'Tables that createPatientWithAllRecords must fill').toEqual([]);
-  expect(await countRowsByTable(survivor)).toEqual(expectedCounts);
+  expect(await countRowsByTable(survivor)).toEqual({ ...expectedCounts, patient_merges: 2 });
 });
 
 describe('merged numbers', () => {

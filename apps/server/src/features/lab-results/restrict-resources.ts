@@ -1,0 +1,80 @@
+import { ApiError } from '@portal/contract/errors';
+import type { RequestedRestrictions } from '@portal/contract/record-restrictions';
+import type { Transaction } from '../../database/database.ts';
+import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
+import type { ComparedResource, ResourceGroup } from './lab-resource.ts';
+import { findStoredRestrictions, type Restrictions } from './lab-restriction-repository.ts';
+
+const UNRESTRICTED: Restrictions = { releaseAt: null, selfOnly: false };
+
+/** The result has a property only for a parameter that was sent. */
+export function convertRequestedRestrictions(
+  { releaseAt, selfOnly }: RequestedRestrictions,
+  timeZone: string,
+): Partial<Restrictions> {
+  const converter = new ImportTimeConverter(timeZone);
+  const instant = converter.convertDateTime(releaseAt, { field: 'releaseAt' });
+
+  const [error] = converter.errors;
+  if (error) throw new ApiError('invalid_request', `releaseAt: ${error.message}`, [error]);
+
+  return {
+    ...(releaseAt !== undefined && { releaseAt: instant }),
+    ...(selfOnly !== undefined && { selfOnly }),
+  };
+}
+
+function getReleaseMs({ releaseAt }: Restrictions): number {
+  return releaseAt ? Date.parse(releaseAt) : -Infinity;
+}
+
+/** Returns the stricter value of each restriction. */
+function combineRestrictions(first: Restrictions, second = UNRESTRICTED): Restrictions {
+  return {
+    releaseAt: getReleaseMs(first) > getReleaseMs(second) ? first.releaseAt : second.releaseAt,
+    selfOnly: first.selfOnly || second.selfOnly,
+  };
+}
+
+function areSameRestrictions(first: Restrictions, second = UNRESTRICTED): boolean {
+  return first.selfOnly === second.selfOnly && getReleaseMs(first) === getReleaseMs(second);
+}
+
+/**
+ * Returns the restrictions that change, by resource id. Only `requested` lifts a restriction, so a
+ * correction without the label or the parameters discloses nothing.
+ */
+export async function findRestrictionChanges(
+  transaction: Transaction,
+  groups: ResourceGroup[],
+  resources: ComparedResource[],
+  requested: Partial<Restrictions>,
+): Promise<Map<string, Restrictions>> {
+  const allIds = groups.flatMap(({ rootId, memberIds }) => [rootId, ...memberIds]);
+  const storedById = await findStoredRestrictions(transaction, allIds);
+  const outcomeById = new Map(resources.map(({ id, outcome }) => [id, outcome]));
+
+  const restrictionsById = new Map<string, Restrictions>();
+  for (const { rootId, memberIds, hasSelfOnlyLabel } of groups) {
+    const ids = [rootId, ...memberIds];
+    const stored = ids.reduce(
+      (result, id) => combineRestrictions(result, storedById.get(id)),
+      UNRESTRICTED,
+    );
+    const sent = { ...stored, ...requested, ...(hasSelfOnlyLabel && { selfOnly: true }) };
+
+    // A delayed copy of an earlier version must not release the current one.
+    const isOutdated = ids.some((id) => outcomeById.get(id) === 'outdated');
+    const restrictions = isOutdated ? combineRestrictions(sent, stored) : sent;
+
+    for (const id of ids) {
+      restrictionsById.set(id, combineRestrictions(restrictions, restrictionsById.get(id)));
+    }
+  }
+
+  return new Map(
+    [...restrictionsById].filter(
+      ([id, restrictions]) => !areSameRestrictions(restrictions, storedById.get(id)),
+    ),
+  );
+}

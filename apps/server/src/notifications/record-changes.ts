@@ -1,0 +1,109 @@
+import type { LiveEventTopic } from '@portal/contract/live-events';
+import type { Transaction } from '../database/database.ts';
+import { publishUserEvents } from '../events/publish-live-event.ts';
+import type { JobDefinition } from '../jobs/job-queue.ts';
+import {
+  incrementAccessRevisions,
+  listRecordReaders,
+  type RecordReader,
+  type RecordScope,
+} from '../profiles/record-reader-repository.ts';
+import type { HospitalRecordTable } from '../profiles/record-visibility.ts';
+import type { ServerDependencies } from '../server-dependencies.ts';
+import { notifyResultReaders, type NotificationDependencies } from './create-notification.ts';
+import {
+  buildReleaseScopes,
+  deleteDueReleases,
+  updatePendingReleases,
+} from './release-repository.ts';
+
+const RELEASE_BATCH_SIZE = 200;
+
+const TOPICS_BY_TABLE: Record<HospitalRecordTable, LiveEventTopic[]> = {
+  documents: ['notifications', 'documents'],
+  labReports: ['notifications', 'labResults'],
+  visits: ['visits'],
+};
+
+export const releaseJob: JobDefinition = {
+  name: 'announce-released-records',
+  cron: '* * * * *',
+  // The next run announces whatever a failed run has left.
+  queueOptions: { retryLimit: 0 },
+};
+
+function publishToReaders(transaction: Transaction, readers: RecordReader[]): Promise<void> {
+  const events = readers.flatMap(({ table, userId, profileId }) =>
+    TOPICS_BY_TABLE[table].map((topic) => ({ userId, topic, profileId })),
+  );
+  return publishUserEvents(transaction, events);
+}
+
+function listProfilesWithLostRecords(
+  previousReaders: RecordReader[],
+  currentReaders: RecordReader[],
+): string[] {
+  const currentKeys = new Set(
+    currentReaders.flatMap(({ profileId, recordIds }) => recordIds.map((id) => profileId + id)),
+  );
+
+  return previousReaders
+    .filter(({ profileId, recordIds }) => recordIds.some((id) => !currentKeys.has(profileId + id)))
+    .map(({ profileId }) => profileId);
+}
+
+/**
+ * Runs `writeRows`, which changes the records of `scopes`, and schedules their release. Only the
+ * profiles that can read one of them before or after the change get a live event, because an event
+ * would reveal a restricted record to the others.
+ */
+export async function applyRecordChanges<Result>(
+  { clock }: Pick<ServerDependencies, 'clock'>,
+  transaction: Transaction,
+  scopes: RecordScope[],
+  writeRows: () => Promise<Result>,
+): Promise<Result> {
+  const previousReaders = await listRecordReaders(transaction, scopes, clock.now());
+  const result = await writeRows();
+
+  const now = clock.now();
+  const currentReaders = await listRecordReaders(transaction, scopes, now);
+  await publishToReaders(transaction, [...previousReaders, ...currentReaders]);
+
+  const profileIds = listProfilesWithLostRecords(previousReaders, currentReaders);
+  if (profileIds.length > 0) await incrementAccessRevisions(transaction, profileIds);
+
+  for (const scope of scopes) await updatePendingReleases(transaction, scope, now);
+  return result;
+}
+
+/** Returns false when no release is due. */
+async function announceBatch(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+): Promise<boolean> {
+  const now = dependencies.clock.now();
+  const releases = await deleteDueReleases(transaction, RELEASE_BATCH_SIZE, now);
+  if (releases.length === 0) return false;
+
+  const readers = await listRecordReaders(transaction, buildReleaseScopes(releases), now);
+  await publishToReaders(transaction, readers);
+
+  for (const { table, recordId, isCorrection } of releases) {
+    if (table === 'visits' || isCorrection === null) continue;
+    await notifyResultReaders(dependencies, transaction, { table, recordId, isCorrection });
+  }
+  return true;
+}
+
+/** Sends the live events and deferred notifications. Visibility itself depends on the clock alone. */
+export async function announceReleasedRecords(
+  dependencies: NotificationDependencies & Pick<ServerDependencies, 'database'>,
+): Promise<void> {
+  let hasDueReleases = true;
+  while (hasDueReleases) {
+    hasDueReleases = await dependencies.database
+      .transaction()
+      .execute((transaction) => announceBatch(dependencies, transaction));
+  }
+}

@@ -1,7 +1,15 @@
 import { z } from 'zod';
-import { doctorReferenceSchema, hospitalSchema, namedReferenceSchema } from './directory.ts';
+import { appointmentUnitSchema, bookableDoctorSchema, hospitalSchema } from './directory.ts';
 import { HOUR_MS, MINUTE_MS } from './durations.ts';
-import { createRequiredTextSchema, createTextSchema, idSchema, instantSchema, profileParamsSchema } from './fields.ts';
+import {
+  calendarDateSchema,
+  codeSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  profileParamsSchema,
+} from './fields.ts';
 import { identitySchema } from './identity.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
@@ -14,24 +22,38 @@ export const APPOINTMENT_GRACE_MINUTES = 30;
 
 export const MAX_REASON_LENGTH = 500;
 
-export const appointmentSchema = z.object({
+export const appointmentStatusSchema = z.enum(['booked', 'cancelled', 'completed', 'noShow']);
+
+/** The fields that are the same for every reader. */
+const appointmentDetailsSchema = z.object({
   id: idSchema,
-  profileId: idSchema,
-  slotId: idSchema,
+  code: z.string().nullable().describe("The hospital's code. Null until an import names it."),
+  slotId: idSchema.nullable().describe('Null when the hospital chose the time.'),
   kind: appointmentKindSchema,
-  status: z.enum(['booked', 'cancelled', 'completed', 'noShow']),
+  status: appointmentStatusSchema,
   isAttendanceUnconfirmed: z
     .boolean()
     .describe('True when status is completed only because the hospital reported nothing.'),
   startsAt: instantSchema,
   endsAt: instantSchema,
-  reason: z.string().describe("The patient's reason for the visit. Empty when none was given."),
-callRoomId: idSchema.nullable(),
+  instructions: z.string(),
+  callRoomId: idSchema.nullable(),
   cancelledBy: z.enum(['patient', 'hospital']).nullable(),
   cancellationReason: z.string().nullable(),
-  doctor: doctorReferenceSchema.extend({ code: z.string() }),
-  unit: namedReferenceSchema,
+  doctor: bookableDoctorSchema.extend({ code: z.string() }),
+  unit: appointmentUnitSchema,
   hospital: hospitalSchema,
+});
+export type AppointmentDetails = z.infer<typeof appointmentDetailsSchema>;
+
+export const appointmentSchema = appointmentDetailsSchema.extend({
+  profileId: idSchema.describe('The profile that reads the appointment.'),
+  reason: z.string().describe('The reason for the visit. Empty unless this profile gave one.'),
+  bookedBy: z.object({
+    kind: z.enum(['hospital', 'account']),
+    name: z.string().nullable().describe("The account holder's name. Null for a deleted account."),
+    isOwnAccount: z.boolean(),
+  }),
 });
 export type Appointment = z.infer<typeof appointmentSchema>;
 
@@ -59,13 +81,34 @@ export const patientContactSchema = identitySchema.extend({
 });
 export type PatientContact = z.infer<typeof patientContactSchema>;
 
+const backOfficeAppointmentSchema = appointmentDetailsSchema.extend({
+  isHospitalBooked: z.boolean(),
+  profileId: idSchema.nullable().describe('The profile that booked in the app.'),
+  reason: z.string().describe("The patient's reason for the visit. Empty when none was given."),
+  patient: patientContactSchema.extend({
+    identityType: patientContactSchema.shape.identityType.nullable(),
+  }),
+});
+export type BackOfficeAppointment = z.infer<typeof backOfficeAppointmentSchema>;
+
+const backOfficeAppointmentQuerySchema = pageQuerySchema.extend({
+  date: calendarDateSchema.optional().describe('The default is today.'),
+  unitCode: codeSchema.optional(),
+  doctorCode: codeSchema.optional(),
+  status: appointmentStatusSchema.optional(),
+});
+export type BackOfficeAppointmentQuery = z.output<typeof backOfficeAppointmentQuerySchema>;
+
 const appointmentQuerySchema = pageQuerySchema.extend({
   period: z.enum(['upcoming', 'past']).default('upcoming'),
 });
 export type AppointmentQuery = z.output<typeof appointmentQuerySchema>;
 
 const bookingRequestSchema = z.object({
-id: idSchema, slotId: idSchema, reason: createTextSchema(MAX_REASON_LENGTH).default('') });
+  id: idSchema,
+  slotId: idSchema,
+  reason: createTextSchema(MAX_REASON_LENGTH).default(''),
+});
 export type BookingRequest = z.output<typeof bookingRequestSchema>;
 
 const hospitalCancellationSchema = z.object({
@@ -120,13 +163,21 @@ export const appointmentRoutes = {
     body: z.object({ slotId: idSchema }),
     response: appointmentSchema,
   }),
+  listAppointmentsAsBackOffice: defineRoute({
+    method: 'GET',
+    path: '/v1/back-office/appointments',
+    summary: 'List the appointments of a day with their patients, earliest first',
+    access: 'backOffice',
+    query: backOfficeAppointmentQuerySchema,
+    response: createPageSchema(backOfficeAppointmentSchema),
+  }),
   getAppointmentAsBackOffice: defineRoute({
     method: 'GET',
     path: '/v1/back-office/appointments/:appointmentId',
     summary: 'Read an appointment with its patient',
     access: 'backOffice',
     params: z.object({ appointmentId: idSchema }),
-    response: appointmentSchema.extend({ patient: patientContactSchema }),
+    response: backOfficeAppointmentSchema,
   }),
   cancelAppointmentAsBackOffice: defineRoute({
     method: 'POST',

@@ -3,6 +3,7 @@ import {
   codeSchema,
   createRequiredTextSchema,
   createTextSchema,
+  decimalAmountSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -10,6 +11,7 @@ import {
   phoneSchema,
 } from './fields.ts';
 import { defineImportRoute } from './import-route.ts';
+import { currencySchema, minorUnitsSchema } from './money.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
 
@@ -37,12 +39,25 @@ const unitSchema = namedReferenceSchema.extend({
 });
 export type Unit = z.infer<typeof unitSchema>;
 
+export const appointmentUnitSchema = namedReferenceSchema.extend({
+  code: z.string(),
+  preparation: z.string(),
+  location: z.string(),
+});
+export type AppointmentUnit = z.infer<typeof appointmentUnitSchema>;
+
 export const doctorReferenceSchema = namedReferenceSchema.extend({
   title: z.string(),
   photoUrl: z.string().nullable(),
 });
 
-export const doctorSchema = doctorReferenceSchema.extend({
+export const bookableDoctorSchema = doctorReferenceSchema.extend({
+  fee: minorUnitsSchema.nullable(),
+  currency: z.string().nullable(),
+  isActive: z.boolean().describe('False when the doctor, the unit or the hospital is not active.'),
+});
+
+export const doctorSchema = bookableDoctorSchema.extend({
   biography: z.string(),
   languages: z.array(z.string()),
   videoEnabled: z.boolean(),
@@ -71,6 +86,11 @@ export const unitFilterSchema = z.object({
 const doctorQuerySchema = searchQuerySchema.extend(unitFilterSchema.shape);
 export type DoctorQuery = z.output<typeof doctorQuerySchema>;
 
+const activeSchema = z
+  .boolean()
+  .optional()
+  .describe('False hides the record and ends its booking. The default is true.');
+
 const hospitalImportSchema = z.object({
   code: codeSchema,
   name: nameSchema,
@@ -80,6 +100,7 @@ const hospitalImportSchema = z.object({
   latitude: latitudeSchema,
   longitude: longitudeSchema,
   phone: phoneSchema,
+  active: activeSchema,
 });
 export type HospitalImport = z.output<typeof hospitalImportSchema>;
 
@@ -88,6 +109,11 @@ const unitImportSchema = z.object({
   hospitalCode: codeSchema,
   name: nameSchema,
   description: createTextSchema(5000),
+  preparation: createTextSchema(2000).optional().describe('How to prepare for an appointment.'),
+  location: createTextSchema(200).optional().describe('Inside the hospital: Block B, floor 2.'),
+  active: activeSchema,
+  turkishPreparation: createTextSchema(2000).optional(),
+  turkishLocation: createTextSchema(200).optional(),
   turkishName: nameSchema.optional(),
   turkishDescription: createTextSchema(5000).optional(),
   confidential: z
@@ -103,19 +129,29 @@ const languageCodeSchema = z
   .toLowerCase()
   .regex(/^[a-z]{2}$/, 'Expected an ISO 639-1 code such as tr');
 
-const doctorImportSchema = z.object({
-  code: codeSchema,
-  unitCode: codeSchema,
-  name: nameSchema,
-  title: createRequiredTextSchema(100),
-  biography: createTextSchema(5000),
-  turkishBiography: createTextSchema(5000).optional(),
-  languages: z.array(languageCodeSchema).min(1).max(20),
-  videoEnabled: z.boolean(),
-  photoUrl: createTextSchema(2000)
-    .check(z.url({ protocol: /^https$/, error: 'Expected an https URL' }))
-    .optional(),
-});
+const doctorImportSchema = z
+  .object({
+    code: codeSchema,
+    unitCode: codeSchema,
+    name: nameSchema,
+    title: createRequiredTextSchema(100),
+    biography: createTextSchema(5000),
+    turkishBiography: createTextSchema(5000).optional(),
+    languages: z.array(languageCodeSchema).min(1).max(20),
+    videoEnabled: z.boolean(),
+    photoUrl: createTextSchema(2000)
+      .check(z.url({ protocol: /^https$/, error: 'Expected an https URL' }))
+      .optional(),
+    fee: decimalAmountSchema
+      .optional()
+      .describe('Shown to the patient. The app does not charge it.'),
+    currency: currencySchema.optional(),
+    active: activeSchema,
+  })
+  .refine(({ fee, currency }) => fee === undefined || currency !== undefined, {
+    path: ['currency'],
+    error: 'Expected a currency for fee',
+  });
 export type DoctorImport = z.output<typeof doctorImportSchema>;
 
 export const directoryRoutes = {

@@ -10,6 +10,7 @@ const feedEventSchema = z.object({
     'appointmentBooked',
     'appointmentRescheduled',
     'appointmentCancelled',
+    'appointmentClash',
     'consentRevoked',
     'accountDeleted',
     'homeCareRequestCreated',

@@ -10,7 +10,7 @@ export const IMPORT_MEDIA_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
-const importResultSchema = z.object({
+export const importResultSchema = z.object({
   rowCount: z.int(),
   ignoredFields: z.array(z.string()).describe('Columns or keys that the collection does not have.'),
 });

@@ -8,6 +8,7 @@ export const ANDROID_CHANNEL_ID = 'default';
 
 export const notificationTypeSchema = z.enum([
   'appointment-reminder',
+  'appointment-changed',
   'appointment-cancelled',
   'result-ready',
   'homecare-status',

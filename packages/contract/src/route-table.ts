@@ -2,6 +2,7 @@ import { accountDeletionRoutes } from './account-deletion.ts';
 import { accountRoutes } from './account.ts';
 import { agendaRoutes } from './agenda.ts';
 import { appConfigurationRoutes } from './app-configuration.ts';
+import { appointmentImportRoutes } from './appointment-imports.ts';
 import { appointmentRoutes } from './appointments.ts';
 import { attendanceRoutes } from './attendance.ts';
 import { directoryRoutes } from './directory.ts';
@@ -43,6 +44,7 @@ export const routes = {
   ...directoryRoutes,
   ...slotRoutes,
   ...appointmentRoutes,
+  ...appointmentImportRoutes,
   ...attendanceRoutes,
   ...videoCallRoutes,
   ...sharingRoutes,

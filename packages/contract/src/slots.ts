@@ -1,11 +1,24 @@
 import { z } from 'zod';
-import { doctorSchema, hospitalSchema, unitFilterSchema } from './directory.ts';
-import { calendarDateSchema, calendarMonthSchema, clockTimeSchema, codeSchema, idSchema, instantSchema, profileParamsSchema } from './fields.ts';
+import {
+  appointmentUnitSchema,
+  doctorSchema,
+  hospitalSchema,
+  unitFilterSchema,
+} from './directory.ts';
+import {
+  calendarDateSchema,
+  calendarMonthSchema,
+  clockTimeSchema,
+  codeSchema,
+  idSchema,
+  instantSchema,
+  profileParamsSchema,
+} from './fields.ts';
 import { defineImportRoute } from './import-route.ts';
 import { createPageSchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
 
-const MAX_SLOT_MINUTES = 8 * 60;
+export const MAX_SLOT_MINUTES = 8 * 60;
 const MINUTES_PER_DAY = 24 * 60;
 
 export const appointmentKindSchema = z.enum(['inPerson', 'video']);
@@ -20,7 +33,11 @@ const slotSchema = z.object({
 });
 export type Slot = z.infer<typeof slotSchema>;
 
-const slotDetailsSchema = slotSchema.extend({ doctor: doctorSchema, hospital: hospitalSchema });
+const slotDetailsSchema = slotSchema.extend({
+  doctor: doctorSchema,
+  unit: appointmentUnitSchema,
+  hospital: hospitalSchema,
+});
 export type SlotDetails = z.infer<typeof slotDetailsSchema>;
 
 export const NEXT_SLOT_COUNT = 2;
@@ -32,7 +49,11 @@ const doctorAvailabilitySchema = z.object({
 });
 export type DoctorAvailability = z.infer<typeof doctorAvailabilitySchema>;
 
-const lastVisitSchema = z.object({ doctor: doctorSchema, kind: appointmentKindSchema, visitedAt: instantSchema });
+const lastVisitSchema = z.object({
+  doctor: doctorSchema,
+  kind: appointmentKindSchema,
+  visitedAt: instantSchema,
+});
 export type LastVisit = z.infer<typeof lastVisitSchema>;
 
 const slotFilterSchema = unitFilterSchema
@@ -61,7 +82,7 @@ function hasValidDuration({ startTime, endTime }: { startTime: string; endTime: 
   return minutes > 0 && minutes <= MAX_SLOT_MINUTES;
 }
 
-const slotImportSchema = slotKeySchema
+export const slotImportSchema = slotKeySchema
   .extend({ endTime: clockTimeSchema, kind: appointmentKindSchema })
   .refine(hasValidDuration, {
     path: ['endTime'],
@@ -97,7 +118,8 @@ export const slotRoutes = {
   listDoctorAvailability: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:profileId/doctor-availability',
-    summary: "List each selected doctor's next available slots and the profile's last visit to them",
+    summary:
+      "List each selected doctor's next available slots and the profile's last visit to them",
     access: 'profile',
     params: profileParamsSchema,
     query: slotFilterSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { APPOINTMENT_GRACE_MINUTES, appointmentSchema, type Appointment } from './appointments.ts';
+import { APPOINTMENT_GRACE_MINUTES, type Appointment } from './appointments.ts';
 import { MINUTE_MS } from './durations.ts';
 import { relativeRelationSchema } from './family.ts';
 import { idSchema, instantSchema, profileParamsSchema } from './fields.ts';
@@ -89,7 +89,7 @@ const callDetailsSchema = z.object({
   endsAt: instantSchema,
   doctorName: z.string(),
   unitName: z.string(),
-reason: appointmentSchema.shape.reason,
+  reason: z.string().describe("The patient's reason for the visit. Empty when none was given."),
   patient: z.object({
     name: z.string(),
     birthDate: z.string(),

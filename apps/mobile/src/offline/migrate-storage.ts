@@ -14,10 +14,18 @@ const VERSION_1_ITEM_NAME_PATTERN = /^profile\.([^.]+)\.(entries|uploads)\.([^.]
 
 /** The fields that appointments, documents and timeline items have gained since version 1. */
 const ADDED_RECORD_FIELDS = {
+  bookedBy: { kind: 'account', name: null, isOwnAccount: true },
+  code: '',
   criticalCount: 0,
+  currency: null,
+  fee: null,
   flaggedCount: 0,
   followUpDate: null,
+  instructions: '',
+  isActive: true,
   isAttendanceUnconfirmed: false,
+  location: '',
+  preparation: '',
   pageCount: null,
   rxNames: [],
   reason: '',

@@ -8,7 +8,8 @@ const JWT_ALGORITHM = 'HS256';
 const ROOM_TOKEN_LIFETIME_MS = MINUTE_MS;
 const DOWNLOAD_TOKEN_LIFETIME_MS = MINUTE_MS;
 
-export type Participant = { role: 'patient'; sessionId: string } | { role: 'clinician' };
+export type Participant =
+  { role: 'patient'; sessionId: string; profileId: string } | { role: 'clinician' };
 
 type TokenDependencies = Pick<ServerDependencies, 'configuration' | 'clock'>;
 

@@ -8,6 +8,8 @@ const TURKISH_COLUMNS = {
   name: 'turkishName',
   description: 'turkishDescription',
   biography: 'turkishBiography',
+  preparation: 'turkishPreparation',
+  location: 'turkishLocation',
   searchText: 'turkishSearchText',
 };
 

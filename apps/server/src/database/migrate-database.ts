@@ -38,6 +38,10 @@ import { indicatorStatisticsMigration } from './migrations/057-indicator-statist
 import { patientMergesMigration } from './migrations/060-patient-merges.ts';
 import { staffMigration } from './migrations/080-staff.ts';
 import { recordRestrictionsMigration } from './migrations/061-record-restrictions.ts';
+import { hospitalAppointmentsMigration } from './migrations/064-hospital-appointments.ts';
+import { sharingProfilesMigration } from './migrations/065-sharing-profiles.ts';
+import { doctorAbsencesMigration } from './migrations/066-doctor-absences.ts';
+import { directoryDetailsMigration } from './migrations/067-directory-details.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -85,6 +89,10 @@ const MIGRATIONS: Record<string, Migration> = {
   '055-document-pages': createMigration(documentPagesMigration),
   '080-staff': createMigration(staffMigration),
   '061-record-restrictions': createMigration(recordRestrictionsMigration),
+  '064-hospital-appointments': createMigration(hospitalAppointmentsMigration),
+  '065-sharing-profiles': createMigration(sharingProfilesMigration),
+  '066-doctor-absences': createMigration(doctorAbsencesMigration),
+  '067-directory-details': createMigration(directoryDetailsMigration),
 };
 
 /**

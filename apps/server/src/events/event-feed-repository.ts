@@ -9,15 +9,28 @@ import { decodeCursor, encodeCursor } from '../database/pagination.ts';
 
 const sequenceNumberSchema = z.string().regex(/^\d{1,18}$/);
 
-export async function insertFeedEvent(
+export type NewFeedEvent = Pick<FeedEvent, 'type' | 'data'> & { actor: Actor };
+
+export async function insertFeedEvents(
   transaction: Transaction,
-  { type, data, actor }: Pick<FeedEvent, 'type' | 'data'> & { actor: Actor },
+  events: NewFeedEvent[],
   now: Date,
 ): Promise<void> {
+  if (events.length === 0) return;
+
+  const occurredAt = now.toISOString();
   await transaction
     .insertInto('feedEvents')
-    .values({ type, actor, data: JSON.stringify(data), occurredAt: now.toISOString() })
+    .values(events.map((event) => ({ ...event, data: JSON.stringify(event.data), occurredAt })))
     .execute();
+}
+
+export function insertFeedEvent(
+  transaction: Transaction,
+  event: NewFeedEvent,
+  now: Date,
+): Promise<void> {
+  return insertFeedEvents(transaction, [event], now);
 }
 
 /**

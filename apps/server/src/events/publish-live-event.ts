@@ -1,5 +1,6 @@
 import type { LiveEvent } from '@portal/contract/live-events';
 import type { Database } from '../database/database.ts';
+import type { RecordTable } from '../profiles/record-visibility.ts';
 import { notifyChannel, notifyChannelPerProfile } from './channel-repository.ts';
 
 export const LIVE_EVENT_CHANNEL = 'live_events';
@@ -43,6 +44,17 @@ export async function publishPatientEvent(
 ): Promise<void> {
   const message = { channel: LIVE_EVENT_CHANNEL, payload: event };
   await notifyChannelPerProfile(database, message, { patientIds }, now);
+}
+
+/** Publishes to the owner of each active profile that can read `event.recordId` in `table`. */
+export async function publishRecordEvent(
+  database: Database,
+  table: RecordTable,
+  event: RecordEvent & { recordId: string },
+  now: Date,
+): Promise<void> {
+  const message = { channel: LIVE_EVENT_CHANNEL, payload: event };
+  await notifyChannelPerProfile(database, message, { table, recordId: event.recordId }, now);
 }
 
 /** Closes the WebSockets of `session` on every server process. */

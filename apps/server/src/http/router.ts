@@ -108,12 +108,13 @@ export class Router {
     });
   }
 
+  /** The response also has the fields that `importRows` returns. */
   addImportRoute<Item extends z.ZodObject, KeyField extends keyof z.output<Item> & string>(
     route: ImportRouteDefinition<Item, KeyField>,
     importRows: (
       rows: PartialRow<z.output<Item>, NoInfer<KeyField>>[],
       actor: Actor,
-    ) => Promise<void>,
+    ) => Promise<object | void>,
   ): void {
     const options = this.#buildRouteOptions(route);
 
@@ -131,9 +132,9 @@ export class Router {
         );
         const { actor } =
           request.getDecorator<AuthorizationByAccess['backOffice']>('authorization');
-        if (rows.length > 0) await importRows(rows, actor);
+        const report = rows.length > 0 ? await importRows(rows, actor) : undefined;
 
-        return { rowCount: rows.length, ignoredFields };
+        return { rowCount: rows.length, ignoredFields, ...report };
       },
     });
   }

@@ -15,9 +15,10 @@ export async function upsertRows<Table extends keyof DB>(
   rows: Insertable<DB[Table]>[],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}) as (keyof Insertable<DB[Table]> & string)[];
-  const assignments = columns.map(
-    (column) => sql`${sql.id(column)} = ${sql.id('excluded', column)}`,
-  );
+  // Assigning a unique column would take a lock that blocks every insert that references the row.
+  const assignments = columns
+    .filter((column: string) => column !== keyColumn)
+    .map((column) => sql`${sql.id(column)} = ${sql.id('excluded', column)}`);
 
   // Two imports that lock the same rows in different orders would deadlock.
   await acquireImportLock(transaction, table);

@@ -68,6 +68,16 @@ export function notifyProfile(
   return createNotifications(dependencies, transaction, { profileId }, notification);
 }
 
+/** Notifies each active profile that can read the appointment `notification.subjectId`. */
+export function notifyAppointmentReaders(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  notification: NewNotification,
+): Promise<void> {
+  const scope = { table: 'appointments', recordId: notification.subjectId } as const;
+  return createNotifications(dependencies, transaction, scope, notification);
+}
+
 /** Notifies each active profile that can read the result now. */
 export function notifyResultReaders(
   dependencies: NotificationDependencies,

@@ -4,22 +4,17 @@ import type { Database, Transaction } from '../database/database.ts';
 import type { Notifications } from '../database/tables.generated.ts';
 import { buildActiveConsentCondition } from '../profiles/consent-conditions.ts';
 import {
-  buildJoinedProfile,
-  buildVisibilityCondition,
-  type RecordTable,
-} from '../profiles/record-visibility.ts';
+  buildReaderCondition,
+  type RecordReference,
+} from '../profiles/record-reader-repository.ts';
 
 /** One profile, or every profile that can read a record. */
-export type RecipientScope = { profileId: string } | { table: RecordTable; recordId: string };
+export type RecipientScope = { profileId: string } | RecordReference;
 
 function buildScopeCondition(scope: RecipientScope, now: Date): RawBuilder<boolean> {
   if ('profileId' in scope) return sql`profiles.id = ${scope.profileId}`;
 
-  return sql`profiles.id in (
-    select profiles.id from ${sql.table(scope.table)}
-    join profiles on ${buildVisibilityCondition(scope.table, buildJoinedProfile(now))}
-    where ${sql.id(scope.table, 'id')} = ${scope.recordId}
-  )`;
+  return buildReaderCondition(scope, now);
 }
 
 export function listRecipients(

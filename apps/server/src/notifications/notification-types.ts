@@ -7,6 +7,7 @@ import type { HomeCareStatus, Language } from '../database/tables.generated.ts';
 /** What is stored about an event. The details of its subject are read when the text is rendered. */
 export type NotificationContent =
   | { type: 'appointment-reminder'; subjectKind: 'appointment'; parameters: ReminderParameters }
+  | { type: 'appointment-changed'; subjectKind: 'appointment'; parameters: ChangeParameters }
   | {
       type: 'appointment-cancelled';
       subjectKind: 'appointment';
@@ -26,9 +27,15 @@ export interface ReminderParameters {
   leadHours: LeadHours;
 }
 
+export interface ChangeParameters {
+  startsAt: string;
+  change: 'booked' | 'moved' | 'instructions';
+}
+
 export interface CancellationParameters {
   startsAt: string;
-  wasClinicianAbsent: boolean;
+  wasClinicianAbsent?: boolean;
+  offersNewTime?: boolean;
 }
 
 export interface ResultParameters {
@@ -43,7 +50,7 @@ export interface HomeCareParameters {
 
 /** The current details of each kind of subject. */
 export interface SubjectDetails {
-  appointment: Pick<Appointment, 'kind' | 'startsAt' | 'cancellationReason'> & {
+  appointment: Pick<Appointment, 'kind' | 'startsAt' | 'cancellationReason' | 'instructions'> & {
     doctor: { title: string; name: string };
     unitName: string;
     hospitalName: string;

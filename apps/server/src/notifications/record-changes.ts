@@ -20,6 +20,7 @@ import {
 const RELEASE_BATCH_SIZE = 200;
 
 const TOPICS_BY_TABLE: Record<HospitalRecordTable, LiveEventTopic[]> = {
+  appointments: ['notifications', 'appointments'],
   documents: ['notifications', 'documents'],
   labReports: ['notifications', 'labResults'],
   visits: ['visits'],
@@ -90,7 +91,7 @@ async function announceBatch(
   await publishToReaders(transaction, readers);
 
   for (const { table, recordId, isCorrection } of releases) {
-    if (table === 'visits' || isCorrection === null) continue;
+    if (table === 'appointments' || table === 'visits' || isCorrection === null) continue;
     await notifyResultReaders(dependencies, transaction, { table, recordId, isCorrection });
   }
   return true;

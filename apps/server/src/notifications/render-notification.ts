@@ -1,5 +1,9 @@
 import type { InboxItem } from '@portal/contract/notifications';
-import { composeCancellationText, composeReminderText } from './messages/appointment-messages.ts';
+import {
+  composeCancellationText,
+  composeChangeText,
+  composeReminderText,
+} from './messages/appointment-messages.ts';
 import { composeDocumentText } from './messages/document-messages.ts';
 import { composeGuardianExpiryText } from './messages/guardian-messages.ts';
 import { composeHomeCareText } from './messages/home-care-messages.ts';
@@ -12,6 +16,8 @@ export function renderNotificationText(notification: StoredNotification): Notifi
   switch (notification.type) {
     case 'appointment-reminder':
       return composeReminderText(notification, notification.subject, notification.parameters);
+    case 'appointment-changed':
+      return composeChangeText(notification, notification.subject, notification.parameters);
     case 'appointment-cancelled':
       return composeCancellationText(notification, notification.subject, notification.parameters);
     case 'result-ready':

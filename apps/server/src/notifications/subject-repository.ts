@@ -25,6 +25,7 @@ const SUBJECT_SOURCES: SubjectSource[] = [
       'kind', kind,
       'startsAt', starts_at,
       'cancellationReason', cancellation_reason,
+      'instructions', instructions,
       'doctor', (select json_build_object('title', title, 'name', name) from doctors where id = doctor_id),
       'unitName', (select name from units where id = unit_id),
       'hospitalName', (
@@ -35,6 +36,7 @@ const SUBJECT_SOURCES: SubjectSource[] = [
     isCurrent: sql`
       starts_at = (notifications.parameters ->> 'startsAt')::timestamptz
       and (status = 'cancelled') = (notifications.type = 'appointment-cancelled')
+      and (notifications.type = 'appointment-reminder' or notifications.created_at >= booked_at)
     `,
   },
   {

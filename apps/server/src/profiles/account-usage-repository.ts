@@ -15,7 +15,7 @@ export async function lockAppointmentUsage(
   transaction: Transaction,
   userId: string,
   now: Date,
-): Promise<{ profileId: string; doctorId: string }[]> {
+): Promise<{ profileId: string | null; doctorId: string }[]> {
   await acquireAdvisoryLock(transaction, `appointment-usage:${userId}`);
 
   return transaction

@@ -2,9 +2,10 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../database/database.ts';
 import { buildActiveConsentCondition } from './consent-conditions.ts';
 import {
-  buildHospitalRecordCondition,
   buildJoinedProfile,
+  buildVisibilityCondition,
   type HospitalRecordTable,
+  type RecordTable,
 } from './record-visibility.ts';
 
 /** The rows of `table` that meet `condition`. */
@@ -34,7 +35,27 @@ export function buildVisitScopes(condition: RawBuilder<boolean>): RecordScope[] 
 
 /** The records that the `confidential` flag of `unitIds` restricts. */
 export function buildUnitScopes(unitIds: string[]): RecordScope[] {
-  return buildVisitScopes(sql`visits.unit_id = any (${unitIds})`);
+  return [
+    ...buildVisitScopes(sql`visits.unit_id = any (${unitIds})`),
+    { table: 'appointments', condition: sql`appointments.unit_id = any (${unitIds})` },
+  ];
+}
+
+export interface RecordReference {
+  table: RecordTable;
+  recordId: string;
+}
+
+/** True for a row of `profiles` that can read the record. The query must check consent. */
+export function buildReaderCondition(
+  { table, recordId }: RecordReference,
+  now: Date,
+): RawBuilder<boolean> {
+  return sql`profiles.id in (
+    select profiles.id from ${sql.table(table)}
+    join profiles on ${buildVisibilityCondition(table, buildJoinedProfile(now))}
+    where ${sql.id(table, 'id')} = ${recordId}
+  )`;
 }
 
 export async function listRecordReaders(
@@ -47,7 +68,7 @@ export async function listRecordReaders(
       select ${sql.lit(table)} as "table", profiles.id as profile_id, owner_user_id as user_id,
         array_agg(${sql.id(table, 'id')}) as record_ids
       from ${sql.table(table)}
-      join profiles on ${buildHospitalRecordCondition(table, buildJoinedProfile(now))}
+      join profiles on ${buildVisibilityCondition(table, buildJoinedProfile(now))}
       where ${condition} and ${buildActiveConsentCondition(now)}
       group by profiles.id
     `,

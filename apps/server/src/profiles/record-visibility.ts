@@ -34,7 +34,7 @@ export function buildProfileLookup(profileId: string, now: Date): ReadingProfile
 type ProfileRecordTable = 'appointments' | 'documents' | 'homeCareRequests';
 
 /** Tables whose rows the hospital publishes to a patient. */
-export type HospitalRecordTable = 'documents' | 'labReports' | 'visits';
+export type HospitalRecordTable = 'appointments' | 'documents' | 'labReports' | 'visits';
 
 export type RecordTable = ProfileRecordTable | HospitalRecordTable | 'labValues';
 
@@ -59,6 +59,7 @@ function selectFromDocumentVisit(expression: RawBuilder<unknown>): RawBuilder<un
 
 /** Null for a row of `table` that was released when it was published. */
 export function buildReleaseTime(table: HospitalRecordTable): RawBuilder<string | null> {
+  if (table === 'appointments') return sql`null::timestamptz`;
   if (table !== 'documents') return sql`${sql.id(table, 'releaseAt')}`;
 
   return sql`greatest(documents.release_at, ${selectFromDocumentVisit(buildReleaseTime('visits'))})`;
@@ -66,6 +67,8 @@ export function buildReleaseTime(table: HospitalRecordTable): RawBuilder<string 
 
 export function buildSelfOnlyCondition(table: HospitalRecordTable): RawBuilder<boolean> {
   switch (table) {
+    case 'appointments':
+      return sql`(appointments.self_only or ${buildConfidentialUnitCondition('appointments.unitId')})`;
     case 'visits':
       return sql`(visits.self_only or ${buildConfidentialUnitCondition('visits.unitId')})`;
     case 'documents':
@@ -96,6 +99,10 @@ export function buildVisibilityCondition(
 ): RawBuilder<boolean> {
   switch (table) {
     case 'appointments':
+      return sql`(
+        ${buildProfileRecordCondition(table, profile)}
+        or (${buildHospitalRecordCondition(table, profile)} and not appointments.withheld)
+      )`;
     case 'homeCareRequests':
       return buildProfileRecordCondition(table, profile);
     case 'documents':

@@ -9,6 +9,7 @@ const TABLES_WITHOUT_PERSONAL_DATA = [
   'articles',
   'badges',
   'catalogue_items',
+  'doctor_absences',
   'doctors',
   'hospitals',
   'installation',

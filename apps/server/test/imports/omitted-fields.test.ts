@@ -41,11 +41,14 @@ const DOCTOR = {
   turkishBiography: 'Örnek',
   languages: ['tr'],
   videoEnabled: true,
+  fee: '900.05',
+  currency: 'TRY',
+  active: false,
 };
 
 // Each entry has a collection, a key and the other fields. No optional field has its default.
 const RECORDS = [
-  ['hospitals', KEY, FACILITY],
+  ['hospitals', KEY, { ...FACILITY, active: false }],
   [
     'units',
     KEY,
@@ -56,6 +59,11 @@ const RECORDS = [
       confidential: true,
       turkishName: 'Nöroloji',
       turkishDescription: 'Baş ağrısı',
+      preparation: 'Fast',
+      turkishPreparation: 'Aç gelin',
+      location: 'Floor 2',
+      turkishLocation: '2. kat',
+      active: false,
     },
   ],
   ['units', { code: 'B' }, { hospitalCode: 'A', name: 'Cardiology', description: '' }],
@@ -70,6 +78,32 @@ const RECORDS = [
       birthDate: '1961-08-24',
       identityNumber: '20000000001',
       email: 'leyla@hospital.example',
+    },
+  ],
+  [
+    'appointments',
+    KEY,
+    {
+      ...PATIENT_KEY,
+      ...SLOT_KEY,
+      endTime: '09:40',
+      kind: 'video',
+      status: 'cancelled',
+      instructions: 'Fast',
+      selfOnly: true,
+      withheld: true,
+      appointmentId: crypto.randomUUID(),
+    },
+  ],
+  [
+    'doctor-absences',
+    KEY,
+    {
+      doctorCode: 'A',
+      startDate: '2027-04-01',
+      endDate: '2027-04-03',
+      reason: 'Leave',
+      withdrawn: true,
     },
   ],
   [

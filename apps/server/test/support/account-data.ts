@@ -17,12 +17,14 @@ import { listLabReports } from '@portal/test-support/lab-results';
 import { createBadge, createQuiz, submitAttempt } from '@portal/test-support/library';
 import { registerDevice } from '@portal/test-support/notifications';
 import { createLinkedPatient, unlinkPatient } from '@portal/test-support/patients';
+import { createPng } from '@portal/test-support/png';
 import { callDocumentRoute } from './stored-documents.ts';
 
 const NOTE = 'A private note';
 
 async function createRecords(server, profile) {
-  await uploadDocument(server, profile, { note: NOTE });
+  const document = await uploadDocument(server, profile, { note: NOTE, content: createPng() });
+  await callDocumentRoute(routes.getDocumentThumbnail, profile, document);
   await createIndicatorEntry(server, profile, { type: 'pulse', value: 72, note: NOTE });
   await saveIndicatorTarget(profile, 'pulse', { max: 90 });
   await createAppointment(server, profile);

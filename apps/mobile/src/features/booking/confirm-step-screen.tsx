@@ -1,4 +1,8 @@
-import { canCancelAppointment, CANCELLATION_CUTOFF_HOURS, MAX_REASON_LENGTH } from '@portal/contract/appointments';
+import {
+  canCancelAppointment,
+  CANCELLATION_CUTOFF_HOURS,
+  MAX_REASON_LENGTH,
+} from '@portal/contract/appointments';
 import { formatDoctorName } from '@portal/contract/directory';
 import type { SlotDetails } from '@portal/contract/slots';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -26,24 +30,24 @@ function ConfirmationForm({ chosenSlot }: { chosenSlot: SlotDetails }): ReactNod
   const { answers, screenProps, header } = useBookingStep('confirm');
   const [offeredSlot, setOfferedSlot] = useState<SlotDetails>();
   const [reason, setReason] = useState(answers.reason ?? '');
-const { allowLeaving } = useDiscardConfirmation(reason !== (answers.reason ?? ''));
+  const { allowLeaving } = useDiscardConfirmation(reason !== (answers.reason ?? ''));
 
-const slot = offeredSlot ?? chosenSlot;
+  const slot = offeredSlot ?? chosenSlot;
   const currentAnswers = { ...answers, reason };
-const doctorName = formatDoctorName(slot.doctor);
+  const doctorName = formatDoctorName(slot.doctor);
   const canCancel = canCancelAppointment({ ...slot, status: 'booked' }, useNow());
   const confirmLabel = t(answers.appointmentId ? 'booking.confirmReschedule' : 'booking.confirm');
 
   const booking = useConfirmBooking(slot, currentAnswers, {
     onBooked: (appointment) => {
-allowLeaving();
-leaveFlow(`/appointments/${appointment.id}/confirmation`);
-},
+      allowLeaving();
+      leaveFlow(`/appointments/${appointment.id}/confirmation`);
+    },
     onSlotTaken: (alternativeSlot) => {
       if (alternativeSlot) return setOfferedSlot(alternativeSlot);
 
       allowLeaving();
-router.dismissTo(buildStepHref('time', { ...currentAnswers, isSlotTaken: 'true' }));
+      router.dismissTo(buildStepHref('time', { ...currentAnswers, isSlotTaken: 'true' }));
     },
   });
 
@@ -75,13 +79,22 @@ router.dismissTo(buildStepHref('time', { ...currentAnswers, isSlotTaken: 'true' 
           message={t('booking.cannotCancel', { hours: CANCELLATION_CUTOFF_HOURS })}
         />
       )}
-      <AppointmentSummary appointment={{ ...slot, unit: slot.doctor.unit }} />
+      <AppointmentSummary appointment={slot} />
       {!answers.appointmentId && (
         <FieldFrame label={t('appointments.reason')} hint={t('booking.reasonHint')}>
-          <TextBox multiline aria-label={t('appointments.reason')} accessibilityHint={t('booking.reasonHint')} maxLength={MAX_REASON_LENGTH} readOnly={booking.isPending} value={reason} onChangeText={setReason} />
+          <TextBox
+            multiline
+            aria-label={t('appointments.reason')}
+            accessibilityHint={t('booking.reasonHint')}
+            maxLength={MAX_REASON_LENGTH}
+            readOnly={booking.isPending}
+            value={reason}
+            onChangeText={setReason}
+          />
         </FieldFrame>
       )}
-      {canCancel && ( <AppText variant="caption" color="textSecondary">
+      {canCancel && (
+        <AppText variant="caption" color="textSecondary">
           {t('booking.cancellationPolicy', { hours: CANCELLATION_CUTOFF_HOURS })}
         </AppText>
       )}

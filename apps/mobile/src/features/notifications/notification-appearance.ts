@@ -14,6 +14,7 @@ interface Appearance {
 /** A type that is newer than this app has no entry. */
 const APPEARANCE_BY_TYPE: Record<NotificationType, Appearance | undefined> = {
   'appointment-reminder': RECORD_APPEARANCE.appointment,
+  'appointment-changed': RECORD_APPEARANCE.appointment,
   'appointment-cancelled': { icon: CalendarX, tone: 'danger' },
   'result-ready': RECORD_APPEARANCE.labReport,
   'homecare-status': RECORD_APPEARANCE.homeCare,

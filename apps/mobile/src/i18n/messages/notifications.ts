@@ -23,6 +23,7 @@ export const notificationsMessages = defineMessages({
       'Choose what your phone alerts you about. Everything still appears under Notifications in the app.',
     types: {
       'appointment-reminder': 'Appointment reminders',
+      'appointment-changed': 'Bookings and changes by the hospital',
       'appointment-cancelled': 'Cancellations by the hospital',
       'result-ready': 'New results',
       'homecare-status': 'Home care updates',
@@ -53,6 +54,7 @@ export const notificationsMessages = defineMessages({
       'Telefonunuza hangi bildirimlerin geleceğini seçin. Tümü uygulamadaki Bildirimler sayfasında görünmeye devam eder.',
     types: {
       'appointment-reminder': 'Randevu hatırlatmaları',
+      'appointment-changed': 'Hastanenin oluşturduğu veya değiştirdiği randevular',
       'appointment-cancelled': 'Hastanenin iptal ettiği randevular',
       'result-ready': 'Yeni sonuçlar',
       'homecare-status': 'Evde bakım gelişmeleri',

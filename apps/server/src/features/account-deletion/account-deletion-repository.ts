@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { DB } from '../../database/tables.generated.ts';
 
@@ -42,7 +42,7 @@ export function lockFutureAppointments(
   transaction: Transaction,
   userId: string,
   now: Date,
-): Promise<{ id: string; slotId: string }[]> {
+): Promise<{ id: string; slotId: string | null }[]> {
   return transaction
     .selectFrom('appointments')
     .select(['id', 'slotId'])
@@ -81,6 +81,19 @@ export function listUserDocuments(
     .select('fileKey')
     .where('profileId', 'in', selectProfileIds(database, userId))
     .execute();
+}
+
+/**
+ * Keeps the bookings that are a relative's record, and those that an import has named, which it would
+ * otherwise create again.
+ */
+export async function detachAppointments(transaction: Transaction, userId: string): Promise<void> {
+  await sql`
+    update appointments set profile_id = null, reason = ''
+    from profiles
+    where profiles.id = profile_id and owner_user_id = ${userId}
+      and appointments.patient_id is not null and (code is not null or relation <> 'self')
+  `.execute(transaction);
 }
 
 /** Foreign keys cascade to every other row of the user, and detach payments and visits. */

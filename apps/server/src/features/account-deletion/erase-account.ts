@@ -3,6 +3,7 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import {
   deleteUser,
+  detachAppointments,
   findDeletionRequestTime,
   listUserDocuments,
 } from './account-deletion-repository.ts';
@@ -34,6 +35,7 @@ export async function eraseAccount(
     await cancelOpenBookings(dependencies, transaction, userId);
     // Staff can neither complete nor refund a home care request after its row is deleted.
     await cancelRemainingRequests(dependencies, transaction, userId);
+    await detachAppointments(transaction, userId);
     await deleteUser(transaction, userId);
   });
 }

@@ -1,44 +1,86 @@
+import { randomUUID } from 'node:crypto';
 import type { Actor } from '@portal/contract/actor';
-import type { Appointment } from '@portal/contract/appointments';
+import type { AppointmentDetails } from '@portal/contract/appointments';
 import type { Database, Transaction } from '../../database/database.ts';
-import { insertFeedEvent } from '../../events/event-feed-repository.ts';
-import { publishProfileEvent } from '../../events/publish-live-event.ts';
-import type { NewNotification } from '../../notifications/create-notification.ts';
+import { insertFeedEvent, type NewFeedEvent } from '../../events/event-feed-repository.ts';
+import { publishRecordEvent } from '../../events/publish-live-event.ts';
+import {
+  notifyAppointmentReaders,
+  type NotificationDependencies,
+} from '../../notifications/create-notification.ts';
+import type {
+  CancellationParameters,
+  ChangeParameters,
+} from '../../notifications/notification-types.ts';
 
-type AppointmentEventType = 'appointmentBooked' | 'appointmentRescheduled' | 'appointmentCancelled';
+export interface AppointmentEvent {
+  type: 'appointmentBooked' | 'appointmentRescheduled' | 'appointmentCancelled';
+  actor: Actor;
+}
+
+type FeedDetails = Pick<AppointmentDetails, 'id' | 'code' | 'kind' | 'startsAt' | 'cancelledBy'> & {
+  doctor: { code: string };
+};
+
+type AppointmentTime = Pick<AppointmentDetails, 'id' | 'startsAt'>;
+
+export function buildAppointmentFeedEvent(
+  event: AppointmentEvent,
+  { id, code, doctor, kind, startsAt, cancelledBy }: FeedDetails,
+): NewFeedEvent {
+  return {
+    ...event,
+    data: { appointmentId: id, code, doctorCode: doctor.code, kind, startsAt, cancelledBy },
+  };
+}
 
 /** Reports a change of `appointment` to the back office. */
 export async function insertAppointmentFeedEvent(
   transaction: Transaction,
-  event: { type: AppointmentEventType; actor: Actor },
-  { id, doctor, kind, startsAt, cancelledBy }: Appointment,
+  event: AppointmentEvent,
+  appointment: FeedDetails,
   now: Date,
 ): Promise<void> {
-  await insertFeedEvent(
-    transaction,
-    { ...event, data: { appointmentId: id, doctorCode: doctor.code, kind, startsAt, cancelledBy } },
-    now,
-  );
+  await insertFeedEvent(transaction, buildAppointmentFeedEvent(event, appointment), now);
 }
 
-/** Reports a change of `appointment` to the patient's open apps. */
+/** Reports a change of `appointment` to the open apps of every profile that can read it. */
 export async function publishAppointmentEvent(
   database: Database,
-  { id, profileId }: Appointment,
+  { id }: AppointmentDetails,
   now: Date,
 ): Promise<void> {
-  await publishProfileEvent(database, profileId, { topic: 'appointments', recordId: id }, now);
+  await publishRecordEvent(database, 'appointments', { topic: 'appointments', recordId: id }, now);
 }
 
-export function buildCancellationNotification(
-  { id, startsAt }: Appointment,
-  { wasClinicianAbsent = false } = {},
-): NewNotification {
-  return {
+// Each change is made once, under the appointment's lock, so these need no deduplication.
+
+export function notifyOfCancellation(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  { id, startsAt }: AppointmentTime,
+  parameters: Omit<CancellationParameters, 'startsAt'> = {},
+): Promise<void> {
+  return notifyAppointmentReaders(dependencies, transaction, {
     type: 'appointment-cancelled',
     subjectKind: 'appointment',
     subjectId: id,
-    parameters: { startsAt, wasClinicianAbsent },
-    deduplicationKey: `appointment-cancelled:${id}`,
-  };
+    parameters: { ...parameters, startsAt },
+    deduplicationKey: randomUUID(),
+  });
+}
+
+export function notifyOfChange(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  { id, startsAt }: AppointmentTime,
+  change: ChangeParameters['change'],
+): Promise<void> {
+  return notifyAppointmentReaders(dependencies, transaction, {
+    type: 'appointment-changed',
+    subjectKind: 'appointment',
+    subjectId: id,
+    parameters: { startsAt, change },
+    deduplicationKey: randomUUID(),
+  });
 }

@@ -1,10 +1,13 @@
 import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
-import { getPatientContact } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { getAnyAppointment, getAppointment, listAppointments } from './appointment-repository.ts';
+import { getToday } from '../../time/hospital-time.ts';
+import { getAppointment, listAppointments } from './appointment-repository.ts';
+import { getBackOfficeAppointment, listBackOfficeAppointments } from './back-office-repository.ts';
 import { bookSlot } from './book-slot.ts';
 import { cancelAppointment, cancelAppointmentAsHospital } from './cancel-appointment.ts';
+import { importDoctorAbsences } from './imports/import-absences.ts';
+import { importAppointments } from './imports/import-appointments.ts';
 import { rescheduleAppointment } from './reschedule-appointment.ts';
 
 export function registerAppointmentRoutes(router: Router, dependencies: ServerDependencies): void {
@@ -30,12 +33,22 @@ export function registerAppointmentRoutes(router: Router, dependencies: ServerDe
     rescheduleAppointment(dependencies, actor, profile, params.appointmentId, body.slotId),
   );
 
-  router.addRoute(routes.getAppointmentAsBackOffice, async ({ params }) => {
-    const appointment = await getAnyAppointment(database, params.appointmentId);
-    return { ...appointment, patient: await getPatientContact(database, appointment.profileId) };
-  });
+  router.addRoute(routes.listAppointmentsAsBackOffice, ({ query }) =>
+    listBackOfficeAppointments(database, { ...query, date: query.date ?? getToday(dependencies) }),
+  );
+
+  router.addRoute(routes.getAppointmentAsBackOffice, ({ params }) =>
+    getBackOfficeAppointment(database, params.appointmentId),
+  );
 
   router.addRoute(routes.cancelAppointmentAsBackOffice, ({ actor, params, body }) =>
     cancelAppointmentAsHospital(dependencies, actor, params.appointmentId, body),
+  );
+
+  router.addImportRoute(routes.importAppointments, (rows, actor) =>
+    importAppointments(dependencies, actor, rows),
+  );
+  router.addImportRoute(routes.importDoctorAbsences, (rows, actor) =>
+    importDoctorAbsences(dependencies, actor, rows),
   );
 }

@@ -8,14 +8,13 @@ export function createSlotUnavailableError(slotId: string): ApiError {
   );
 }
 
+export function createOverlapError(): ApiError {
+  return new ApiError('appointment_overlap', 'slotId overlaps another appointment of this patient');
+}
+
 /** Rethrows a violated constraint of `appointments` as its `ApiError`, and any other error unchanged. */
 export function throwBookingError(error: unknown): never {
-  if (isConstraintViolation(error, 'appointments_no_overlap')) {
-    throw new ApiError(
-      'appointment_overlap',
-      'slotId overlaps another appointment of this profile',
-    );
-  }
+  if (isConstraintViolation(error, 'appointments_no_overlap')) throw createOverlapError();
   if (isConstraintViolation(error, 'appointments_pkey')) {
     throw new ApiError('id_conflict', 'id belongs to another appointment');
   }

@@ -13,6 +13,7 @@ export function listStoredHospitals(
   return database
     .selectFrom('hospitals')
     .select(['code', 'name', 'city', 'district', 'address', 'latitude', 'longitude', 'phone'])
+    .select('active')
     .where(matchCodes('hospitals.code', codes))
     .execute();
 }
@@ -26,6 +27,7 @@ export function listStoredUnits(
   return database
     .selectFrom('units')
     .innerJoin('hospitals', 'hospitals.id', 'units.hospitalId')
+    .select(['preparation', 'location', 'turkishPreparation', 'turkishLocation', 'units.active'])
     .select(['units.code', 'hospitals.code as hospitalCode', 'units.name', 'units.description'])
     .select(['turkishName', 'turkishDescription', 'confidential'])
     .where(matchCodes('units.code', codes))
@@ -56,7 +58,8 @@ export function listStoredDoctors(
     .selectFrom('doctors')
     .innerJoin('units', 'units.id', 'doctors.unitId')
     .select(['doctors.code', 'units.code as unitCode', 'doctors.name', 'title', 'biography'])
-    .select(['turkishBiography', 'languages', 'videoEnabled', 'photoUrl'])
+    .select(['turkishBiography', 'languages', 'videoEnabled', 'photoUrl', 'doctors.active'])
+    .select(['currency', sql<string | null>`round(fee / 100.0, 2)::text`.as('fee')])
     .where(matchCodes('doctors.code', codes))
     .execute();
 }

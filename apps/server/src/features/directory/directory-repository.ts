@@ -1,4 +1,5 @@
 import type {
+  AppointmentUnit,
   Doctor,
   DoctorQuery,
   Hospital,
@@ -7,7 +8,7 @@ import type {
   UnitQuery,
 } from '@portal/contract/directory';
 import type { Page } from '@portal/contract/pagination';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 import {
@@ -15,12 +16,14 @@ import {
   buildBilingualSearchText,
   buildLocalizedText,
   buildUnitReference,
+  type LanguageExpression,
 } from '../../database/localized-text.ts';
 import { createSinglePage } from '../../database/pagination.ts';
 import { buildSearchCondition } from '../../database/search-condition.ts';
 import { fetchSortedPage } from '../../database/sorted-page.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { IS_ACTIVE_DOCTOR, IS_ACTIVE_UNIT } from './active-conditions.ts';
 import { buildDoctorSearchCondition, buildVideoUnitCondition } from './doctor-search-repository.ts';
 
 export const HOSPITAL_COLUMNS = [
@@ -34,6 +37,17 @@ export const HOSPITAL_COLUMNS = [
   'phone',
   'formattedPhone',
 ] as const;
+
+/** The `unit` of a slot or an appointment, from a joined row of `units`. */
+export function buildAppointmentUnit(language: LanguageExpression): RawBuilder<AppointmentUnit> {
+  return sql`json_build_object(
+    'id', units.id,
+    'code', units.code,
+    'name', ${buildLocalizedText('units', 'name', language)},
+    'preparation', ${buildLocalizedText('units', 'preparation', language)},
+    'location', ${buildLocalizedText('units', 'location', language)}
+  )`;
+}
 
 function selectHospitals(database: Database): SelectQueryBuilder<DB, 'hospitals', Hospital> {
   return database.selectFrom('hospitals').select(HOSPITAL_COLUMNS);
@@ -73,6 +87,9 @@ function selectDoctors(
       'doctors.photoUrl',
       'doctors.languages',
       'doctors.videoEnabled',
+      'doctors.fee',
+      'doctors.currency',
+      IS_ACTIVE_DOCTOR.as('isActive'),
       buildLocalizedText('doctors', 'biography', language).as('biography'),
       buildUnitReference(language).as('unit'),
       buildJsonObject('hospitals', ['id', 'name']).as('hospital'),
@@ -80,7 +97,7 @@ function selectDoctors(
 }
 
 export function listHospitals(database: Database, filter: HospitalQuery): Promise<Page<Hospital>> {
-  let query = selectHospitals(database);
+  let query = selectHospitals(database).where('active', '=', true);
   if (filter.search) query = query.where(buildSearchCondition('searchText', filter.search));
 
   return fetchSortedPage(query, 'hospitals', filter);
@@ -96,7 +113,7 @@ export function listUnits(
   userId: string,
   filter: UnitQuery,
 ): Promise<Page<Unit>> {
-  let query = selectUnits(database, userId);
+  let query = selectUnits(database, userId).where(IS_ACTIVE_UNIT);
   if (filter.hospitalId) query = query.where('units.hospitalId', '=', filter.hospitalId);
   if (filter.search)
     query = query.where(buildSearchCondition(buildBilingualSearchText('units'), filter.search));
@@ -110,6 +127,19 @@ export async function getUnit(database: Database, userId: string, unitId: string
     .where('units.id', '=', unitId)
     .executeTakeFirst();
   return requireRecord(unit, `unitId=${unitId}`);
+}
+
+export async function getAppointmentUnit(
+  database: Database,
+  userId: string,
+  unitId: string,
+): Promise<AppointmentUnit> {
+  const { unit } = await database
+    .selectFrom('units')
+    .select(buildAppointmentUnit(buildAccountLanguage(userId)).as('unit'))
+    .where('id', '=', unitId)
+    .executeTakeFirstOrThrow();
+  return unit;
 }
 
 /** Units with the same `name` are one choice, also when only some of them have a `turkishName`. */
@@ -126,7 +156,11 @@ export async function listVideoUnits(
     .where(
       'units.id',
       'in',
-      database.selectFrom('doctors').select('unitId').where('videoEnabled', '=', true),
+      database
+        .selectFrom('doctors')
+        .select('unitId')
+        .where('videoEnabled', '=', true)
+        .where(IS_ACTIVE_DOCTOR),
     )
     .orderBy('units.searchText')
     .orderBy('units.turkishName')
@@ -147,7 +181,7 @@ export function listDoctors(
   userId: string,
   filter: DoctorQuery,
 ): Promise<Page<Doctor>> {
-  let query = selectDoctors(database, userId);
+  let query = selectDoctors(database, userId).where(IS_ACTIVE_DOCTOR);
   if (filter.search) query = query.where(buildDoctorSearchCondition(filter.search));
   if (filter.unitId) query = query.where('doctors.unitId', '=', filter.unitId);
   if (filter.videoUnitName) {

@@ -1,5 +1,6 @@
 import type { DoctorImport, HospitalImport, UnitImport } from '@portal/contract/directory';
 import type { InputError } from '@portal/contract/errors';
+import { convertToMinorUnits } from '@portal/contract/money';
 import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { CountryCode } from 'libphonenumber-js';
@@ -56,6 +57,7 @@ export async function importHospitals(
 
     const hospitals = rows.map(({ item }) => ({
       ...item,
+      active: item.active ?? true,
       formattedPhone: formatFacilityPhoneNumber(item.phone),
       searchText: normalizeSearchText(`${item.name} ${item.district} ${item.city}`),
     }));
@@ -85,6 +87,11 @@ export async function importUnits(
 
     const units = resolvedRows.map(({ item }) => ({
       ...item,
+      active: item.active ?? true,
+      preparation: item.preparation ?? '',
+      location: item.location ?? '',
+      turkishPreparation: item.turkishPreparation ?? '',
+      turkishLocation: item.turkishLocation ?? '',
       searchText: normalizeSearchText(item.name),
       turkishName: item.turkishName ?? null,
       turkishDescription: item.turkishDescription || null,
@@ -121,6 +128,9 @@ export async function importDoctors(
 
     const doctors = resolvedRows.map(({ item }) => ({
       ...item,
+      active: item.active ?? true,
+      fee: item.fee === undefined ? null : convertToMinorUnits(item.fee),
+      currency: item.currency ?? null,
       photoUrl: item.photoUrl ?? null,
       turkishBiography: item.turkishBiography || null,
       searchText: normalizeSearchText(`${item.name} ${item.title}`),

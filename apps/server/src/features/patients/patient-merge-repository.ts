@@ -5,6 +5,7 @@ import type { ProposedLink } from '../../profiles/patient-link-repository.ts';
 
 /** The links in `profiles` are checked again, and a trigger moves `follow_ups` with their visits. */
 const PATIENT_RECORD_TABLES: (keyof DB)[] = [
+  'appointments',
   'documents',
   'labAttachments',
   'labReports',

@@ -17,7 +17,20 @@ export async function lockPatientIdentity(
     .executeTakeFirst();
 }
 
-/** Violates a foreign key while the patient has published records. */
+/** Violates a foreign key while the patient has published records, other than cancelled appointments. */
 export async function deletePatient(transaction: Transaction, patientId: string): Promise<void> {
+  // An app booking stays with its profile.
+  await transaction
+    .updateTable('appointments')
+    .set({ patientId: null, code: null, importedRow: null })
+    .where('patientId', '=', patientId)
+    .where('profileId', 'is not', null)
+    .execute();
+  await transaction
+    .deleteFrom('appointments')
+    .where('patientId', '=', patientId)
+    .where('status', '=', 'cancelled')
+    .execute();
+
   await transaction.deleteFrom('patients').where('id', '=', patientId).execute();
 }

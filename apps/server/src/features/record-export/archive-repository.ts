@@ -3,6 +3,10 @@ import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 import { buildVisibilityCondition } from '../../profiles/record-visibility.ts';
+import {
+  buildBookedBy,
+  buildVisibleReason,
+} from '../appointments/appointment-selection-repository.ts';
 
 function getArchivedAccount(database: Database, userId: string): Promise<object> {
   const notificationPreferences = database
@@ -67,7 +71,8 @@ export function listArchivedAppointments(
     .innerJoin('units', 'units.id', 'appointments.unitId')
     .innerJoin('hospitals', 'hospitals.id', 'units.hospitalId')
     .select(['appointments.id', 'kind', 'status', 'startsAt', 'endsAt', 'bookedAt'])
-    .select(['reason', 'isAttendanceUnconfirmed', 'cancelledBy', 'cancellationReason'])
+    .select([buildVisibleReason(profile).as('reason'), buildBookedBy(profile).as('bookedBy')])
+    .select(['instructions', 'isAttendanceUnconfirmed', 'cancelledBy', 'cancellationReason'])
     .select((eb) => [
       buildJsonObject('doctors', ['title', 'name']).as('doctor'),
       'units.name as unitName',
@@ -82,19 +87,22 @@ export function listArchivedAppointments(
         eb
           .selectFrom('sharedIndicators')
           .select('type')
-          .whereRef('appointmentId', '=', 'appointments.id'),
+          .whereRef('appointmentId', '=', 'appointments.id')
+          .where('sharedIndicators.profileId', '=', profile.id),
       ).as('sharedIndicators'),
       jsonArrayFrom(
         eb
           .selectFrom('sharedDocuments')
           .select('documentId')
-          .whereRef('appointmentId', '=', 'appointments.id'),
+          .whereRef('appointmentId', '=', 'appointments.id')
+          .where('sharedDocuments.profileId', '=', profile.id),
       ).as('sharedDocuments'),
       jsonArrayFrom(
         eb
           .selectFrom('sharedLabReports')
           .select('reportId')
-          .whereRef('appointmentId', '=', 'appointments.id'),
+          .whereRef('appointmentId', '=', 'appointments.id')
+          .where('sharedLabReports.profileId', '=', profile.id),
       ).as('sharedLabReports'),
     ])
     .where(buildVisibilityCondition('appointments', profile))

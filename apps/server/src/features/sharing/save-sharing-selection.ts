@@ -28,6 +28,6 @@ export function saveSharingSelection(
     assertCanShare(await lockAppointment(transaction, profile, appointmentId), clock.now());
 
     await replaceSharingSelection(transaction, profile, appointmentId, selection);
-    return getSharingSelection(transaction, appointmentId, clock.now());
+    return getSharingSelection(transaction, profile, appointmentId);
   });
 }

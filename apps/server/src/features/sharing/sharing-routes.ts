@@ -16,11 +16,11 @@ function addDownloadRoute(router: Router, dependencies: ServerDependencies): voi
 }
 
 export function registerSharingRoutes(router: Router, dependencies: ServerDependencies): void {
-  const { database, clock } = dependencies;
+  const { database } = dependencies;
 
   router.addRoute(routes.getSharingSelection, async ({ profile, params }) => {
     const appointment = await getAppointment(database, profile, params.appointmentId);
-    return getSharingSelection(database, appointment.id, clock.now());
+    return getSharingSelection(database, profile, appointment.id);
   });
 
   router.addRoute(routes.saveSharingSelection, ({ profile, params, body }) =>

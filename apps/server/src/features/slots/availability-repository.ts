@@ -1,25 +1,23 @@
-import { NEXT_SLOT_COUNT, type DoctorAvailability, type Slot, type SlotFilter } from '@portal/contract/slots';
+import {
+  NEXT_SLOT_COUNT,
+  type DoctorAvailability,
+  type Slot,
+  type SlotFilter,
+} from '@portal/contract/slots';
 import { sql, type RawBuilder } from 'kysely';
+import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
-import { selectPastVisits } from './last-visit-repository.ts';
-import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import { buildVideoUnitCondition } from '../directory/doctor-search-repository.ts';
+import { buildAvailabilityCondition } from './availability-conditions.ts';
+import { selectPastVisits } from './last-visit-repository.ts';
 
-type TakenSlot = Slot & { unitId: string };
+export type TakenSlot = Slot & { unitId: string };
 
 const SLOT_COLUMNS = sql`slots.id, slots.doctor_id, slots.kind, slots.starts_at, slots.ends_at`;
 
 // Picks one of several doctors who are free at the same time, without favouring any.
 const TIE_BREAKER = sql`uuid_hash(slots.id)`;
-
-/** The one definition of "available", for a query that joins `slots` and `doctors`. */
-function buildAvailabilityCondition(now: Date): RawBuilder<boolean> {
-  return sql`(
-    not slots.taken and not slots.withdrawn and slots.starts_at > ${now}
-    and (slots.kind = 'inPerson' or doctors.video_enabled)
-  )`;
-}
 
 /** Applies the most specific of the fields that select doctors. */
 function buildDoctorCondition({
@@ -152,12 +150,23 @@ export async function takeSlot(
   return rows[0];
 }
 
-export async function releaseSlot(transaction: Transaction, slotId: string): Promise<void> {
-  await transaction.updateTable('slots').set({ taken: false }).where('id', '=', slotId).execute();
+/** A null in `slotIds` stands for an appointment without a slot, and matches no row. */
+export async function releaseSlots(
+  transaction: Transaction,
+  slotIds: (string | null)[],
+): Promise<void> {
+  await transaction
+    .updateTable('slots')
+    .set({ taken: false })
+    .where(sql<boolean>`id = any (${slotIds}::uuid[])`)
+    .execute();
 }
 
 /** Every transaction that locks several slots does so in id order, which rules out a deadlock. */
-export async function lockSlots(transaction: Transaction, slotIds: string[]): Promise<void> {
+export async function lockSlots(
+  transaction: Transaction,
+  slotIds: (string | null)[],
+): Promise<void> {
   await transaction
     .selectFrom('slots')
     .select('id')

@@ -19,7 +19,7 @@ import {
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'configuration'>;
 
-const DOCTOR_REFERENCE = {
+export const DOCTOR_REFERENCE = {
   field: 'doctorCode',
   table: 'doctors',
   column: 'code',
@@ -37,6 +37,20 @@ function createBookedSlotError({ rowNumber }: { rowNumber: number }): InputError
   );
 }
 
+/** An `endTime` before `startTime` is on the next day. */
+export function convertToPeriod(
+  converter: ImportTimeConverter,
+  row: number,
+  { date, startTime, endTime }: Pick<SlotImport, 'date' | 'startTime' | 'endTime'>,
+): Pick<SlotRow, 'startsAt' | 'endsAt'> {
+  const endDate = endTime < startTime ? addDays(date, 1) : date;
+
+  return {
+    startsAt: converter.convertTime(date, startTime, { row, field: 'startTime' }),
+    endsAt: converter.convertTime(endDate, endTime, { row, field: 'endTime' }),
+  };
+}
+
 async function convertToSlotRows(
   database: Database,
   rows: ImportRow<SlotImport>[],
@@ -45,19 +59,12 @@ async function convertToSlotRows(
   const converter = new ImportTimeConverter(timeZone);
   const resolvedRows = await resolveReferences(database, rows, DOCTOR_REFERENCE);
 
-  const slots = resolvedRows.map(({ rowNumber, item }) => {
-    const endDate = item.endTime < item.startTime ? addDays(item.date, 1) : item.date;
-    return {
-      rowNumber,
-      doctorId: item.doctorId,
-      kind: item.kind,
-      startsAt: converter.convertTime(item.date, item.startTime, {
-        row: rowNumber,
-        field: 'startTime',
-      }),
-      endsAt: converter.convertTime(endDate, item.endTime, { row: rowNumber, field: 'endTime' }),
-    };
-  });
+  const slots = resolvedRows.map(({ rowNumber, item }) => ({
+    rowNumber,
+    doctorId: item.doctorId,
+    kind: item.kind,
+    ...convertToPeriod(converter, rowNumber, item),
+  }));
   assertNoImportErrors(converter.errors);
 
   return slots;

@@ -2,6 +2,7 @@ import type { AppointmentKind, SlotImport, SlotKey } from '@portal/contract/slot
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import type { StoredItem } from '../../imports/import-row.ts';
+import { MAX_DURATION } from './availability-conditions.ts';
 
 export interface SlotKeyRow {
   rowNumber: number;
@@ -134,16 +135,19 @@ export async function markSlotsWithdrawn(
     .execute();
 }
 
-/** Returns false when the slot is taken. */
-export async function withdrawSlotIfFree(
+export function lockOverlappingSlots(
   transaction: Transaction,
-  slotId: string,
-): Promise<boolean> {
-  const { numUpdatedRows } = await transaction
-    .updateTable('slots')
-    .set({ withdrawn: true })
-    .where('id', '=', slotId)
-    .where('taken', '=', false)
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
+  doctorId: string,
+  { startsAt, endsAt }: Pick<SlotRow, 'startsAt' | 'endsAt'>,
+): Promise<Pick<StoredSlot, 'id' | 'taken'>[]> {
+  return transaction
+    .selectFrom('slots')
+    .select(['id', 'taken'])
+    .where('doctorId', '=', doctorId)
+    .where('startsAt', '>', sql<string>`${startsAt}::timestamptz - ${MAX_DURATION}`)
+    .where('startsAt', '<', endsAt)
+    .where('endsAt', '>', startsAt)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }

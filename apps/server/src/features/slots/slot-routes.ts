@@ -2,8 +2,14 @@ import { routes } from '@portal/contract/route-table';
 import { createSinglePage } from '../../database/pagination.ts';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { getDoctor, getHospital } from '../directory/directory-repository.ts';
-import { findEarliestSlot, getSlot, listAvailableDates, listAvailableSlots, listDoctorAvailability } from './availability-repository.ts';
+import { getAppointmentUnit, getDoctor, getHospital } from '../directory/directory-repository.ts';
+import {
+  findEarliestSlot,
+  getSlot,
+  listAvailableDates,
+  listAvailableSlots,
+  listDoctorAvailability,
+} from './availability-repository.ts';
 import { importSlots, withdrawSlots } from './publish-slots.ts';
 import { findLastVisit } from './last-visit-repository.ts';
 
@@ -27,12 +33,13 @@ export function registerSlotRoutes(router: Router, dependencies: ServerDependenc
     if (!visit) return { lastVisit: null };
 
     const doctor = await getDoctor(database, profile.ownerUserId, visit.doctorId);
-return { lastVisit: { ...visit, doctor } };
+    return { lastVisit: { ...visit, doctor } };
   });
   router.addRoute(routes.getSlot, async ({ session, params }) => {
     const slot = await getSlot(database, params.slotId);
     const doctor = await getDoctor(database, session.userId, slot.doctorId);
-    return { ...slot, doctor, hospital: await getHospital(database, doctor.hospital.id) };
+    const unit = await getAppointmentUnit(database, session.userId, doctor.unit.id);
+    return { ...slot, doctor, unit, hospital: await getHospital(database, doctor.hospital.id) };
   });
 
   router.addImportRoute(routes.importSlots, (rows) => importSlots(dependencies, rows));

@@ -1,14 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import type { WebSocket } from '@fastify/websocket';
 import { SECOND_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
 import { callSignalSchema, type CallSignal } from '@portal/contract/video-calls';
+import { randomUUID } from 'node:crypto';
 import { assertCallIsOpen, requireParticipantRoom } from '../../access/call-access.ts';
 import type { CallRoom } from '../../access/call-room-repository.ts';
 import type { Participant } from '../../access/call-tokens.ts';
 import type { Database } from '../../database/database.ts';
 import { closeWithError } from '../../http/web-sockets.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { updateAppointment } from '../appointments/appointment-repository.ts';
 import { insertAttendanceEvidence } from '../appointments/attendance/attendance-repository.ts';
 import { publishRoomEvent, type RoomMember } from './room-events.ts';
 import type { RoomSockets } from './room-sockets.ts';
@@ -68,7 +69,12 @@ export async function acceptSignallingSocket(
   assertCallIsOpen(room, clock.now());
 
   const { role } = participant;
-  await insertAttendanceEvidence(database, room.appointmentId, `${role}Joined`, clock.now());
+  await insertAttendanceEvidence(database, [room.appointmentId], `${role}Joined`, clock.now());
+  if (role === 'patient') {
+    await updateAppointment(database, room.appointmentId, {
+      callerProfileId: participant.profileId,
+    });
+  }
   if (socket.readyState !== socket.OPEN) return;
 
   const member = { callRoomId, role, socketId: randomUUID() };

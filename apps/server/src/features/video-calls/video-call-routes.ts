@@ -1,5 +1,5 @@
 import { routes } from '@portal/contract/route-table';
-import { requirePatientRoom } from '../../access/call-access.ts';
+import { getCallRoom } from '../../access/call-room-repository.ts';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { acceptSignallingSocket } from './accept-signalling-socket.ts';
@@ -20,15 +20,19 @@ export function registerVideoCallRoutes(router: Router, dependencies: ServerDepe
   serveCallPage(router.server);
 
   router.addRoute(routes.createPatientRoomToken, async ({ session, profile, params }) => {
-    const room = await requirePatientRoom(dependencies, profile, params.callRoomId);
-    return issueRoomCredentials(dependencies, room, { role: 'patient', sessionId: session.id });
+    const room = await getCallRoom(dependencies, params.callRoomId, profile.id);
+    return issueRoomCredentials(dependencies, room, {
+      role: 'patient',
+      sessionId: session.id,
+      profileId: profile.id,
+    });
   });
 
   router.addRoute(routes.createCallLink, ({ params }) =>
     createCallLink(dependencies, params.appointmentId),
   );
 
-  router.addRoute(routes.getCallDetails, ({ room }) => getCallDetails(dependencies.database, room));
+  router.addRoute(routes.getCallDetails, ({ room }) => getCallDetails(dependencies, room));
 
   router.addRoute(routes.createClinicianRoomToken, ({ room }) =>
     Promise.resolve(issueRoomCredentials(dependencies, room, { role: 'clinician' })),

@@ -48,8 +48,7 @@ export function listAppointmentPatients(
 ): Promise<{ id: string; startsAt: string; patientId: string | null }[]> {
   return database
     .selectFrom('appointments')
-    .innerJoin('profiles', 'profiles.id', 'appointments.profileId')
-    .select(['appointments.id', 'appointments.startsAt', 'profiles.patientId'])
+    .select(['id', 'startsAt', 'patientId'])
     .where(sql<boolean>`appointments.id = any (${appointmentIds})`)
     .execute();
 }

@@ -3,6 +3,7 @@ import type { Language } from '../../database/tables.generated.ts';
 import { formatDateTime } from '../../time/hospital-time.ts';
 import type {
   CancellationParameters,
+  ChangeParameters,
   LeadHours,
   NotificationText,
   Recipient,
@@ -12,7 +13,9 @@ import type {
 
 interface AppointmentMessages {
   reminderTitles: Record<LeadHours, string>;
+  changeTitles: Record<ChangeParameters['change'], string>;
   cancellationTitle: string;
+  newTimeOffer: string;
   videoCall: string;
   hospitalTime: string;
   reason: string;
@@ -22,7 +25,13 @@ interface AppointmentMessages {
 const MESSAGES: Record<Language, AppointmentMessages> = {
   en: {
     reminderTitles: { 24: 'Appointment reminder', 1: 'Your appointment starts soon' },
+    changeTitles: {
+      booked: 'The hospital booked an appointment',
+      moved: 'The hospital changed your appointment',
+      instructions: 'New instructions for your appointment',
+    },
     cancellationTitle: 'The hospital cancelled your appointment',
+    newTimeOffer: 'Open it to choose another time.',
     videoCall: 'Video call',
     hospitalTime: 'hospital time',
     reason: 'Reason',
@@ -30,7 +39,13 @@ const MESSAGES: Record<Language, AppointmentMessages> = {
   },
   tr: {
     reminderTitles: { 24: 'Randevu hatırlatması', 1: 'Randevunuz yaklaşıyor' },
+    changeTitles: {
+      booked: 'Hastane randevunuzu oluşturdu',
+      moved: 'Hastane randevunuzu değiştirdi',
+      instructions: 'Randevunuz için yeni bilgiler var',
+    },
     cancellationTitle: 'Hastane randevunuzu iptal etti',
+    newTimeOffer: 'Başka bir saat seçmek için randevuyu açın.',
     videoCall: 'Görüntülü görüşme',
     hospitalTime: 'hastane saati',
     reason: 'Neden',
@@ -60,6 +75,25 @@ function describeAppointment(
   ].join('\n');
 }
 
+function describeWithInstructions(
+  recipient: Recipient,
+  appointment: SubjectDetails['appointment'],
+): string {
+  return `${describeAppointment(recipient, appointment)}\n${appointment.instructions}`.trimEnd();
+}
+
+export function composeChangeText(
+  recipient: Recipient,
+  appointment: SubjectDetails['appointment'],
+  { change }: ChangeParameters,
+): NotificationText {
+  return {
+    title: MESSAGES[recipient.language].changeTitles[change],
+    body: describeWithInstructions(recipient, appointment),
+    lockScreenBody: formatStartTime(appointment.startsAt, recipient.language),
+  };
+}
+
 export function composeReminderText(
   recipient: Recipient,
   appointment: SubjectDetails['appointment'],
@@ -67,7 +101,7 @@ export function composeReminderText(
 ): NotificationText {
   return {
     title: MESSAGES[recipient.language].reminderTitles[leadHours],
-    body: describeAppointment(recipient, appointment),
+    body: describeWithInstructions(recipient, appointment),
     lockScreenBody: formatStartTime(appointment.startsAt, recipient.language),
   };
 }
@@ -75,7 +109,7 @@ export function composeReminderText(
 export function composeCancellationText(
   recipient: Recipient,
   appointment: SubjectDetails['appointment'],
-  { wasClinicianAbsent }: CancellationParameters,
+  { wasClinicianAbsent, offersNewTime }: CancellationParameters,
 ): NotificationText {
   const { language } = recipient;
   const messages = MESSAGES[language];
@@ -84,9 +118,9 @@ export function composeCancellationText(
     ? CLINICIAN_ABSENCE_REASONS[language]
     : appointment.cancellationReason;
 
-  return {
-    title: messages.cancellationTitle,
-    body: reason ? `${details}\n${messages.reason}: ${reason}` : details,
-    lockScreenBody: messages.formatCancellation(formatStartTime(appointment.startsAt, language)),
-  };
+  const body = reason ? `${details}\n${messages.reason}: ${reason}` : details;
+  const summary = messages.formatCancellation(formatStartTime(appointment.startsAt, language));
+  const offer = offersNewTime ? `\n${messages.newTimeOffer}` : '';
+
+  return { title: messages.cancellationTitle, body: body + offer, lockScreenBody: summary + offer };
 }

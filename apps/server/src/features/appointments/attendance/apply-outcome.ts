@@ -1,16 +1,13 @@
 import { SYSTEM_ACTOR, type Actor } from '@portal/contract/actor';
-import type { Appointment } from '@portal/contract/appointments';
+import type { AppointmentDetails } from '@portal/contract/appointments';
 import type { Transaction } from '../../../database/database.ts';
-import {
-  notifyProfile,
-  type NotificationDependencies,
-} from '../../../notifications/create-notification.ts';
+import { type NotificationDependencies } from '../../../notifications/create-notification.ts';
 import { CLINICIAN_ABSENCE_REASONS } from '../../../notifications/messages/appointment-messages.ts';
-import { buildCancellationNotification, publishAppointmentEvent } from '../appointment-events.ts';
+import { notifyOfCancellation, publishAppointmentEvent } from '../appointment-events.ts';
 import { updateAppointment } from '../appointment-repository.ts';
 import { applyCancellation } from '../cancel-appointment.ts';
 import {
-  getOwnerLanguage,
+  getAppointmentLanguage,
   hasAttendanceOnDoctorDay,
   listAttendanceEvidence,
 } from './attendance-repository.ts';
@@ -19,10 +16,10 @@ import { decideOutcome } from './decide-outcome.ts';
 async function cancelForClinicianAbsence(
   dependencies: NotificationDependencies,
   transaction: Transaction,
-  appointment: Appointment,
+  appointment: AppointmentDetails,
 ): Promise<void> {
-  const language = await getOwnerLanguage(transaction, appointment.profileId);
-  const cancelledAppointment = await applyCancellation(
+  const language = await getAppointmentLanguage(transaction, appointment.id);
+  await applyCancellation(
     transaction,
     appointment,
     {
@@ -33,19 +30,16 @@ async function cancelForClinicianAbsence(
     dependencies.clock.now(),
   );
 
-  const notification = buildCancellationNotification(cancelledAppointment, {
-    wasClinicianAbsent: true,
-  });
-  await notifyProfile(dependencies, transaction, appointment.profileId, notification);
+  await notifyOfCancellation(dependencies, transaction, appointment, { wasClinicianAbsent: true });
 }
 
 /** Applies the outcome of `appointment`, which must be locked in `transaction`, and returns its status. */
 export async function applyAppointmentOutcome(
   dependencies: NotificationDependencies,
   transaction: Transaction,
-  appointment: Appointment,
+  appointment: AppointmentDetails,
   actor: Actor,
-): Promise<Appointment['status']> {
+): Promise<AppointmentDetails['status']> {
   const now = dependencies.clock.now();
   const evidence = await listAttendanceEvidence(transaction, appointment.id);
   const isDoctorDayReported = await hasAttendanceOnDoctorDay(transaction, appointment);

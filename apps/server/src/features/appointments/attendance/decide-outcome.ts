@@ -5,6 +5,9 @@ import type { AttendanceEvidence } from '../../../database/tables.generated.ts';
 
 export const IN_PERSON_REPORTING_PERIOD_MS = DAY_MS;
 
+export const ATTENDANCE_REPORTS = ['reportedByHospital', 'noShowReportedByHospital'] as const;
+export type AttendanceReport = (typeof ATTENDANCE_REPORTS)[number];
+
 /** `unconfirmed` is stored as the status `completed` with `isAttendanceUnconfirmed`. */
 type Outcome = Appointment['status'] | 'unconfirmed';
 
@@ -14,6 +17,12 @@ interface AttendanceFacts {
   isDoctorDayReported: boolean;
 }
 
+/** The report that the hospital makes by importing `status`. */
+export function findAttendanceReport(status: Appointment['status']): AttendanceReport | undefined {
+  if (status === 'completed') return 'reportedByHospital';
+  return status === 'noShow' ? 'noShowReportedByHospital' : undefined;
+}
+
 function decideVideoOutcome(evidence: AttendanceEvidence[]): Outcome {
   if (!evidence.includes('clinicianJoined')) return 'cancelled';
   return evidence.includes('patientJoined') ? 'completed' : 'noShow';
@@ -21,7 +30,7 @@ function decideVideoOutcome(evidence: AttendanceEvidence[]): Outcome {
 
 /** Returns the outcome that `appointment` should have at `now`. A cancellation is final. */
 export function decideOutcome(
-  appointment: Appointment,
+  appointment: Pick<Appointment, 'kind' | 'status' | 'startsAt' | 'endsAt'>,
   { evidence, isDoctorDayReported }: AttendanceFacts,
   now: Date,
 ): Outcome {

@@ -1,4 +1,4 @@
-import { notifyProfile } from '../../../notifications/create-notification.ts';
+import { notifyAppointmentReaders } from '../../../notifications/create-notification.ts';
 import type { LeadHours } from '../../../notifications/notification-types.ts';
 import type { ServerDependencies } from '../../../server-dependencies.ts';
 import { lockAnyAppointment } from '../appointment-repository.ts';
@@ -25,7 +25,7 @@ async function createReminder(
     const appointment = await lockAnyAppointment(transaction, id);
     if (appointment.status !== 'booked' || appointment.startsAt !== startsAt) return;
 
-    await notifyProfile(dependencies, transaction, appointment.profileId, {
+    await notifyAppointmentReaders(dependencies, transaction, {
       type: 'appointment-reminder',
       subjectKind: 'appointment',
       subjectId: id,

@@ -3,6 +3,10 @@ import { sql } from 'kysely';
 import type { Database } from '../../../database/database.ts';
 import type { LeadHours } from '../../../notifications/notification-types.ts';
 import { buildActiveConsentCondition } from '../../../profiles/consent-conditions.ts';
+import {
+  buildJoinedProfile,
+  buildVisibilityCondition,
+} from '../../../profiles/record-visibility.ts';
 import { addMilliseconds } from '../../../time/instants.ts';
 
 export interface ReminderWindow {
@@ -25,8 +29,11 @@ export function listDueAppointments(
 
   return database
     .selectFrom('appointments')
-    .innerJoin('profiles', 'profiles.id', 'appointments.profileId')
+    .innerJoin('profiles', (join) =>
+      join.on(buildVisibilityCondition('appointments', buildJoinedProfile(now))),
+    )
     .select(['appointments.id', 'appointments.startsAt'])
+    .distinct()
     .where('appointments.status', '=', sql.lit('booked'))
     .where('appointments.startsAt', '<=', addMilliseconds(now, leadHours * HOUR_MS))
     .where('appointments.startsAt', '>', addMilliseconds(now, cutoffHours * HOUR_MS))
@@ -37,6 +44,8 @@ export function listDueAppointments(
         .selectFrom('notifications')
         .select('notifications.id')
         .whereRef('notifications.subjectId', '=', 'appointments.id')
+        .whereRef('notifications.profileId', '=', 'profiles.id')
+        .where('notifications.type', '=', 'appointment-reminder')
         .where(sql<boolean>`(parameters ->> 'startsAt')::timestamptz = appointments.starts_at`)
         .where('notifications.createdAt', '>=', dueAt);
       return eb.not(eb.exists(existingReminder));

@@ -1,0 +1,91 @@
+import type { Actor } from '@portal/contract/actor';
+import type { DoctorAbsenceImport } from '@portal/contract/appointment-imports';
+import { addDays } from '@portal/contract/calendar-dates';
+import { routes } from '@portal/contract/route-table';
+import type { Transaction } from '../../../database/database.ts';
+import { completeRows } from '../../../imports/complete-rows.ts';
+import type { ImportRow, PartialRow } from '../../../imports/import-row.ts';
+import { resolveReferences } from '../../../imports/resolve-references.ts';
+import { upsertRows } from '../../../imports/upsert-rows.ts';
+import type { NotificationDependencies } from '../../../notifications/create-notification.ts';
+import type { ServerDependencies } from '../../../server-dependencies.ts';
+import { lockSlots } from '../../slots/availability-repository.ts';
+import { DOCTOR_REFERENCE } from '../../slots/publish-slots.ts';
+import { acquireScheduleLocks } from '../../slots/schedule-lock-repository.ts';
+import { notifyOfCancellation } from '../appointment-events.ts';
+import { getAnyAppointment } from '../appointment-repository.ts';
+import { applyCancellation } from '../cancel-appointment.ts';
+import { listStoredAbsences, lockAppointmentsInAbsences } from './absence-repository.ts';
+
+const PERIOD_FIELDS = ['doctorCode', 'startDate', 'endDate', 'withdrawn'] as const;
+
+/** An unchanged absence must not cancel what the hospital has since booked in spite of it. */
+async function listCodesWithNewPeriod(
+  transaction: Transaction,
+  rows: ImportRow<DoctorAbsenceImport>[],
+): Promise<Set<string>> {
+  const absences = rows.map(({ item }) => item).filter(({ withdrawn }) => !withdrawn);
+  const storedAbsences = await listStoredAbsences(transaction, absences);
+  const storedByCode = new Map(storedAbsences.map((absence) => [absence.code, absence]));
+
+  const changedAbsences = absences.filter((absence) =>
+    PERIOD_FIELDS.some((field) => absence[field] !== storedByCode.get(absence.code)?.[field]),
+  );
+  return new Set(changedAbsences.map(({ code }) => code));
+}
+
+async function cancelAppointmentsInAbsences(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  actor: Actor,
+  absenceCodes: Set<string>,
+): Promise<void> {
+  const now = dependencies.clock.now();
+  const appointments = await lockAppointmentsInAbsences(transaction, [...absenceCodes], now);
+  const slotIds = appointments.map(({ slotId }) => slotId);
+  await lockSlots(transaction, slotIds);
+
+  for (const { id, reason } of appointments) {
+    const appointment = await getAnyAppointment(transaction, id);
+    await applyCancellation(
+      transaction,
+      appointment,
+      { actor, cancelledBy: 'hospital', cancellationReason: reason },
+      now,
+    );
+    await notifyOfCancellation(dependencies, transaction, appointment, { offersNewTime: true });
+  }
+}
+
+export async function importDoctorAbsences(
+  dependencies: NotificationDependencies & Pick<ServerDependencies, 'database'>,
+  actor: Actor,
+  partialRows: PartialRow<DoctorAbsenceImport, 'code'>[],
+): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const rows = await completeRows(
+      transaction,
+      'doctorAbsences',
+      routes.importDoctorAbsences,
+      partialRows,
+      listStoredAbsences,
+    );
+    const changedCodes = await listCodesWithNewPeriod(transaction, rows);
+
+    // The database session reads a date as midnight in TIME_ZONE.
+    const resolvedRows = await resolveReferences(transaction, rows, DOCTOR_REFERENCE);
+    const absences = resolvedRows.map(({ item: { startDate, endDate, ...absence } }) => ({
+      ...absence,
+      startsAt: startDate,
+      endsAt: addDays(endDate, 1),
+    }));
+    await upsertRows(transaction, 'doctorAbsences', 'code', absences);
+    await cancelAppointmentsInAbsences(dependencies, transaction, actor, changedCodes);
+
+    // Booking is suspended only for this second pass, which finds the bookings made during the first.
+    const changedAbsences = absences.filter(({ code }) => changedCodes.has(code));
+    const doctorIds = changedAbsences.map(({ doctorId }) => doctorId);
+    await acquireScheduleLocks(transaction, doctorIds);
+    await cancelAppointmentsInAbsences(dependencies, transaction, actor, changedCodes);
+  });
+}

@@ -1,0 +1,124 @@
+import type { Actor } from '@portal/contract/actor';
+import type { AppointmentClash, AppointmentImport } from '@portal/contract/appointment-imports';
+import type { Transaction } from '../../../database/database.ts';
+import { assertNoImportErrors, type PartialRow } from '../../../imports/import-row.ts';
+import { upsertRows } from '../../../imports/upsert-rows.ts';
+import { applyRecordChanges } from '../../../notifications/record-changes.ts';
+import type { ServerDependencies } from '../../../server-dependencies.ts';
+import { lockSlots, releaseSlots } from '../../slots/availability-repository.ts';
+import {
+  deleteAttendanceEvidence,
+  insertAttendanceEvidence,
+} from '../attendance/attendance-repository.ts';
+import { ATTENDANCE_REPORTS, findAttendanceReport } from '../attendance/decide-outcome.ts';
+import { findRefusalReason } from '../attendance/record-attendance.ts';
+import { announceChanges } from './announce-changes.ts';
+import { buildAppointmentScope } from './import-repository.ts';
+import type { AppointmentChange, AppointmentState, HospitalRow } from './import-types.ts';
+import { lockMatchingAppointments } from './match-appointments.ts';
+import { planChange } from './plan-change.ts';
+import { reportClashes } from './report-clashes.ts';
+import { resolveChangedRows } from './resolve-rows.ts';
+
+type Dependencies = Pick<ServerDependencies, 'clock' | 'configuration' | 'jobQueue'>;
+
+function assertNoEarlyAttendance(dependencies: Dependencies, rows: HospitalRow[]): void {
+  const now = dependencies.clock.now();
+  const futureRows = rows.filter(({ startsAt }) => new Date(startsAt) > now);
+
+  assertNoImportErrors(
+    futureRows.flatMap((row) => {
+      const report = findAttendanceReport(row.status);
+      const reason = report && findRefusalReason(dependencies, row, report);
+      return reason
+        ? { row: row.rowNumber, field: 'status', message: `The appointment ${reason}` }
+        : [];
+    }),
+  );
+}
+
+function findHeldSlotId(appointment: AppointmentState | undefined): string | null {
+  return appointment && appointment.status !== 'cancelled' ? appointment.slotId : null;
+}
+
+async function releaseVacatedSlots(
+  transaction: Transaction,
+  changes: AppointmentChange[],
+): Promise<void> {
+  const slotIds = changes
+    .filter(({ current }) => !findHeldSlotId(current))
+    .flatMap(({ previous }) => findHeldSlotId(previous) ?? []);
+
+  await lockSlots(transaction, slotIds);
+  await releaseSlots(transaction, slotIds);
+}
+
+function listIds(changes: AppointmentChange[]): string[] {
+  return changes.map(({ current }) => current.id);
+}
+
+/** The outcome job and later reports decide from this evidence. */
+async function updateAttendanceEvidence(
+  transaction: Transaction,
+  changes: AppointmentChange[],
+  now: Date,
+): Promise<void> {
+  const movedIds = listIds(changes.filter(({ isMoved }) => isMoved));
+  await deleteAttendanceEvidence(transaction, movedIds, ['patientJoined', 'clinicianJoined']);
+
+  const statusChanges = changes.filter(({ isStatusApplied }) => isStatusApplied);
+  await deleteAttendanceEvidence(transaction, listIds(statusChanges), [...ATTENDANCE_REPORTS]);
+
+  for (const report of ATTENDANCE_REPORTS) {
+    const reported = statusChanges.filter(({ row }) => findAttendanceReport(row.status) === report);
+    await insertAttendanceEvidence(transaction, listIds(reported), report, now);
+  }
+}
+
+/**
+ * The `appointments` import, in the caller's transaction. It ends by suspending booking with the
+ * affected doctors until the commit, so make it the transaction's last long step.
+ */
+export async function applyAppointmentRows(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  actor: Actor,
+  partialRows: PartialRow<AppointmentImport, 'code'>[],
+): Promise<AppointmentClash[]> {
+  const { clock, configuration } = dependencies;
+
+  const rows = await resolveChangedRows(transaction, partialRows, configuration.TIME_ZONE);
+  if (rows.length === 0) return [];
+  assertNoEarlyAttendance(dependencies, rows);
+
+  const appointmentByCode = await lockMatchingAppointments(transaction, rows);
+  const now = clock.now();
+  const changes = rows.map((row) =>
+    planChange(row, appointmentByCode.get(row.code), { actor, now }),
+  );
+
+  const appointments = changes.map(({ current }) => current);
+  await applyRecordChanges(
+    dependencies,
+    transaction,
+    [buildAppointmentScope(listIds(changes))],
+    () => upsertRows(transaction, 'appointments', 'id', appointments),
+  );
+  await releaseVacatedSlots(transaction, changes);
+  await updateAttendanceEvidence(transaction, changes, now);
+
+  await announceChanges(dependencies, transaction, actor, changes);
+  return reportClashes(transaction, actor, changes, now);
+}
+
+export async function importAppointments(
+  dependencies: Dependencies & Pick<ServerDependencies, 'database'>,
+  actor: Actor,
+  partialRows: PartialRow<AppointmentImport, 'code'>[],
+): Promise<{ clashes?: AppointmentClash[] }> {
+  const clashes = await dependencies.database
+    .transaction()
+    .execute((transaction) => applyAppointmentRows(dependencies, transaction, actor, partialRows));
+
+  return clashes.length > 0 ? { clashes } : {};
+}

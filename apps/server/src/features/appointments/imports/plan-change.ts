@@ -1,0 +1,176 @@
+import { randomUUID } from 'node:crypto';
+import type { Actor } from '@portal/contract/actor';
+import { decideOutcome, findAttendanceReport } from '../attendance/decide-outcome.ts';
+import {
+  SCHEDULE_FIELDS,
+  type AppointmentChange,
+  type AppointmentState,
+  type HospitalRow,
+} from './import-types.ts';
+
+interface ImportContext {
+  actor: Actor;
+  now: Date;
+}
+
+type Schedule = Pick<AppointmentState, 'doctorId' | 'startsAt' | 'endsAt' | 'kind'>;
+
+type HospitalColumns = Pick<
+  AppointmentState,
+  'code' | 'patientId' | 'instructions' | 'importedRow' | 'selfOnly' | 'withheld'
+>;
+
+function isSameInstant(first: string, second: string): boolean {
+  return Date.parse(first) === Date.parse(second);
+}
+
+function hasSameDoctorAndStart(first: Schedule, second: Schedule): boolean {
+  return first.doctorId === second.doctorId && isSameInstant(first.startsAt, second.startsAt);
+}
+
+export function hasSameSchedule(first: Schedule, second: Schedule): boolean {
+  return (
+    hasSameDoctorAndStart(first, second) &&
+    isSameInstant(first.endsAt, second.endsAt) &&
+    first.kind === second.kind
+  );
+}
+
+/** The columns that the app never changes, so that a row always replaces them. */
+function pickHospitalColumns({
+  code,
+  patientId,
+  instructions,
+  importedRow,
+}: HospitalRow): HospitalColumns {
+  const { selfOnly, withheld } = importedRow;
+  return { code, patientId, instructions, importedRow, selfOnly, withheld };
+}
+
+function buildNewAppointment(row: HospitalRow, { actor, now }: ImportContext): AppointmentState {
+  const { doctorId, unitId, kind, startsAt, endsAt } = row;
+
+  return {
+    ...pickHospitalColumns(row),
+    id: randomUUID(),
+    doctorId,
+    unitId,
+    kind,
+    startsAt,
+    endsAt,
+    isHospitalBooked: true,
+    slotId: null,
+    callRoomId: kind === 'video' ? randomUUID() : null,
+    bookedAt: now.toISOString(),
+    supersededStarts: [],
+    status: 'booked',
+    statusActor: actor,
+    isAttendanceUnconfirmed: false,
+    cancelledBy: null,
+    cancellationReason: null,
+  };
+}
+
+function applySchedule(
+  appointment: AppointmentState,
+  row: HospitalRow,
+  now: Date,
+): AppointmentState {
+  if (hasSameSchedule(appointment, row)) return { ...appointment, supersededStarts: [] };
+
+  const { doctorId, kind, startsAt, endsAt } = row;
+  return {
+    ...appointment,
+    doctorId,
+    kind,
+    startsAt,
+    endsAt,
+    unitId: doctorId === appointment.doctorId ? appointment.unitId : row.unitId,
+    slotId: null,
+    callRoomId: kind === 'video' ? (appointment.callRoomId ?? randomUUID()) : null,
+    bookedAt: hasSameDoctorAndStart(appointment, row) ? appointment.bookedAt : now.toISOString(),
+    supersededStarts: [],
+  };
+}
+
+function applyStatus(
+  appointment: AppointmentState,
+  { status }: HospitalRow,
+  { actor, now }: ImportContext,
+): AppointmentState {
+  if (status === 'cancelled') {
+    if (appointment.status === 'cancelled') return appointment;
+    return {
+      ...appointment,
+      status,
+      statusActor: actor,
+      isAttendanceUnconfirmed: false,
+      cancelledBy: 'hospital',
+    };
+  }
+
+  const report = findAttendanceReport(status);
+  const facts = { evidence: report ? [report] : [], isDoctorDayReported: false };
+  const outcome = decideOutcome({ ...appointment, status: 'booked' }, facts, now);
+  // A video call that ended before its import had no room here, so its clinician was not absent.
+  const isAttendanceUnconfirmed = outcome === 'unconfirmed' || outcome === 'cancelled';
+
+  return {
+    ...appointment,
+    status: isAttendanceUnconfirmed ? 'completed' : outcome,
+    statusActor: actor,
+    isAttendanceUnconfirmed,
+    cancelledBy: null,
+    cancellationReason: null,
+    bookedAt: appointment.status === 'cancelled' ? now.toISOString() : appointment.bookedAt,
+    // The slot, or the profile's time, may have been booked again since the appointment ended.
+    slotId: appointment.status === 'booked' ? appointment.slotId : null,
+  };
+}
+
+/** False when the hospital repeats its last schedule, or reports one that the patient has since left. */
+function hasNewSchedule(row: HospitalRow, stored: AppointmentState): boolean {
+  const isRepeated = SCHEDULE_FIELDS.every(
+    (field) => row.importedRow[field] === stored.importedRow?.[field],
+  );
+  const isSuperseded =
+    row.doctorId === stored.doctorId &&
+    !isSameInstant(row.startsAt, stored.startsAt) &&
+    stored.supersededStarts.some((startsAt) => isSameInstant(startsAt, row.startsAt));
+
+  return !isRepeated && !isSuperseded;
+}
+
+/** Applies what the hospital has changed since its last import, and keeps the app's other changes. */
+export function planChange(
+  row: HospitalRow,
+  previous: AppointmentState | undefined,
+  context: ImportContext,
+): AppointmentChange {
+  if (!previous) {
+    const current = applyStatus(buildNewAppointment(row, context), row, context);
+    return { row, previous, current, isMoved: false, isStatusApplied: true };
+  }
+
+  const { status } = row;
+  // The hospital first learned of an app booking as booked.
+  const lastStatus = previous.importedRow?.status ?? 'booked';
+  const hasNewStatus = status !== lastStatus;
+  const isReinstated =
+    previous.status === 'cancelled' &&
+    hasNewStatus &&
+    (lastStatus === 'cancelled' || status === 'completed');
+
+  let current: AppointmentState = { ...previous, ...pickHospitalColumns(row) };
+  if (isReinstated || hasNewSchedule(row, previous))
+    current = applySchedule(current, row, context.now);
+
+  const isMoved = !hasSameDoctorAndStart(previous, current);
+  // Attendance at a time that the patient has cancelled or left says nothing about the appointment.
+  const isRowCurrent = previous.status !== 'cancelled' && hasSameDoctorAndStart(current, row);
+  const isStatusApplied =
+    isMoved || isReinstated || (hasNewStatus && (status === 'cancelled' || isRowCurrent));
+  if (isStatusApplied) current = applyStatus(current, row, context);
+
+  return { row, previous, current, isMoved, isStatusApplied };
+}

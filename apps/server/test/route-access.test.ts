@@ -14,6 +14,8 @@ await revokeRelative(revokedRelative);
 
 // These routes manage the link itself, so they accept a profile in any consent status.
 const CONSENT_ROUTES = [
+  routes.getRelativeDetails,
+  routes.updateRelative,
   routes.requestConsent,
   routes.confirmConsent,
   routes.revokeConsent,

@@ -41,6 +41,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   guardian_declaration_required: 400,
   relative_email_is_own: 400,
   duplicate_profile: 409,
+  implausible_relation: 400,
+  own_consent_required: 409,
 
   empty_file: 400,
   document_read_only: 409,

@@ -12,11 +12,16 @@ import { createPageSchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
 
 export const ADULT_AGE_YEARS = 18;
+const MIN_SPOUSE_AGE_YEARS = 16;
 
-/** Returns the 18th birthday. For a birth on 29 February it is 28 February, as in PostgreSQL. */
-export function getAdulthoodDate(birthDate: string): string {
-  const year = Number(birthDate.slice(0, 4)) + ADULT_AGE_YEARS;
+/** For a birth on 29 February it is 28 February, as PostgreSQL gives for the 18th birthday. */
+function getBirthday(birthDate: string, ageYears: number): string {
+  const year = Number(birthDate.slice(0, 4)) + ageYears;
   return `${year}${birthDate.slice(4).replace('-02-29', '-02-28')}`;
+}
+
+export function getAdulthoodDate(birthDate: string): string {
+  return getBirthday(birthDate, ADULT_AGE_YEARS);
 }
 
 export function isMinor(birthDate: string, today: string): boolean {
@@ -57,10 +62,23 @@ const consentRequestSchema = z.object({
 });
 export type ConsentRequest = z.output<typeof consentRequestSchema>;
 
-const newRelativeSchema = identitySchema.extend({
-  relation: relativeRelationSchema,
-  ...consentRequestSchema.shape,
-});
+export const relativeDetailsSchema = identitySchema.extend({ relation: relativeRelationSchema });
+export type RelativeDetails = z.output<typeof relativeDetailsSchema>;
+
+/** False when `birthDate` or `relation` is probably mistyped. A step-relative can be `other`. */
+export function isPlausibleRelation(
+  { relation, birthDate }: Pick<RelativeDetails, 'relation' | 'birthDate'>,
+  accountHolderBirthDate: string,
+  today: string,
+): boolean {
+  if (relation === 'parent') return birthDate < accountHolderBirthDate;
+  if (relation === 'child') return birthDate > accountHolderBirthDate;
+  if (relation === 'spouse') return getBirthday(birthDate, MIN_SPOUSE_AGE_YEARS) <= today;
+
+  return true;
+}
+
+const newRelativeSchema = relativeDetailsSchema.extend(consentRequestSchema.shape);
 export type NewRelative = z.output<typeof newRelativeSchema>;
 
 // Both are unchecked strings, so that a truncated link gets a page instead of a JSON error.
@@ -81,6 +99,23 @@ export const familyRoutes = {
     summary: 'Add a minor by guardian declaration, or email a consent code to an adult',
     access: 'session',
     body: newRelativeSchema,
+    response: profileSchema,
+  }),
+  getRelativeDetails: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId',
+    summary: 'Read the details that the account holder entered for a relative',
+    access: 'profileLink',
+    params: profileParamsSchema,
+    response: relativeDetailsSchema,
+  }),
+  updateRelative: defineRoute({
+    method: 'PATCH',
+    path: '/v1/profiles/:profileId',
+    summary: 'Correct a relative; another birth date or identity document needs consent again',
+    access: 'profileLink',
+    params: profileParamsSchema,
+    body: newRelativeSchema.partial(),
     response: profileSchema,
   }),
   requestConsent: defineRoute({

@@ -23,3 +23,12 @@ export const identitySchema = z.object({
   identityNumber: identityNumberSchema,
 });
 export type Identity = z.output<typeof identitySchema>;
+
+/** The name plays no part in linking or consent, so correcting its spelling keeps both. */
+export function isSamePerson(stored: Identity, edited: Identity): boolean {
+  return (
+    stored.identityType === edited.identityType &&
+    stored.identityNumber === edited.identityNumber &&
+    stored.birthDate === edited.birthDate
+  );
+}

@@ -46,6 +46,18 @@ export function confirmConsent(
   });
 }
 
+/** Resends the code, corrects the address or renews the link, and returns the code. */
+export async function requestConsentCode(
+  server: TestBackend,
+  { api, profileId }: TestProfile,
+  email: string,
+): Promise<string> {
+  const { verificationCode } = await receiveCode(server, email, () =>
+    api.callRoute(routes.requestConsent, { params: { profileId }, body: { email } }),
+  );
+  return verificationCode;
+}
+
 /** Adds an adult whose consent is active. */
 export async function createRelative(
   server: TestBackend,

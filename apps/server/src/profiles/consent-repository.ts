@@ -56,14 +56,14 @@ export function lockExpiredGuardianLinks(
 export function markExpiryNotified(
   transaction: Transaction,
   deadline: string,
-): Promise<{ id: string }[]> {
+): Promise<{ id: string; birthDate: string }[]> {
   return transaction
     .updateTable('profiles')
     .set({ isExpiryNotified: true })
     .where('consentStatus', '=', 'active')
     .where('consentExpiresAt', '<=', deadline)
     .where('isExpiryNotified', '=', false)
-    .returning('id')
+    .returning(['id', 'birthDate'])
     .execute();
 }
 

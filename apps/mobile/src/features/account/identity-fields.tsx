@@ -9,8 +9,11 @@ import { TextField } from '../../ui/forms/text-field';
 /** The fields of `identitySchema`. Render it inside a `FormProvider`. */
 export function IdentityFields({
   isAccountHolder = false,
+  birthDateError,
 }: {
   isAccountHolder?: boolean;
+  /** Replaces the message for an invalid birth date. */
+  birthDateError?: string;
 }): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<Identity>();
@@ -32,7 +35,7 @@ export function IdentityFields({
         name="birthDate"
         allowsAutofill={isAccountHolder}
         label={t('account.birthDate')}
-        errorMessage={t('account.birthDateError')}
+        errorMessage={birthDateError ?? t('account.birthDateError')}
       />
       <ChoiceField
         control={control}

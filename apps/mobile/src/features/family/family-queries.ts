@@ -1,7 +1,14 @@
-import type { ConsentRequest, NewRelative, Profile } from '@portal/contract/family';
+import type {
+  ConsentRequest,
+  NewRelative,
+  Profile,
+  RelativeDetails,
+} from '@portal/contract/family';
 import { routes } from '@portal/contract/route-table';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { CacheUpdate } from '../../api/cache-updates';
 import { useApiAction } from '../../api/use-api-action';
+import { useRouteQuery } from '../../api/use-route-query';
 import type { AsyncAction } from '../../react/use-async-action';
 import { updateProfileList } from '../account/account-queries';
 
@@ -19,6 +26,23 @@ export function useAddRelative(onAdded: (relative: Profile) => void): AsyncActio
     sendRequest: (api, body: NewRelative) => api.callRoute(routes.addRelative, { body }),
     buildCacheUpdates: (relative) => [upsertProfile(relative)],
     onSuccess: onAdded,
+  });
+}
+
+export function useRelativeDetails(profileId: string): UseQueryResult<RelativeDetails> {
+  return useRouteQuery(routes.getRelativeDetails, { params: { profileId } }, { gcTime: 0 });
+}
+
+export function useUpdateRelative(
+  profileId: string,
+  onUpdated: (relative: Profile) => void,
+): AsyncAction<Partial<NewRelative>> {
+  return useApiAction({
+    change: { topic: 'profiles', profileId },
+    sendRequest: (api, body: Partial<NewRelative>) =>
+      api.callRoute(routes.updateRelative, { params: { profileId }, body }),
+    buildCacheUpdates: (relative) => [upsertProfile(relative)],
+    onSuccess: onUpdated,
   });
 }
 

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
 import { useProfiles } from '../../session/profile-context';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list-row';
+import { ProfileAvatar } from '../../ui/profile-avatar';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { EmptyState } from '../../ui/state-views';
@@ -33,7 +33,7 @@ export function FamilyScreen(): ReactNode {
     >
       <ListGroup>
         <ListRow
-          leading={<Avatar name={selfProfile.name} />}
+          leading={<ProfileAvatar profile={selfProfile} />}
           title={selfProfile.name}
           subtitle={t('family.relations.self')}
         />
@@ -51,13 +51,12 @@ export function FamilyScreen(): ReactNode {
             {relatives.map(({ id, name, relation, consentStatus }) => (
               <ListRow
                 key={id}
-                leading={<Avatar name={name} />}
+                leading={<ProfileAvatar profile={{ id, name }} />}
                 title={name}
                 subtitle={t(`family.relations.${relation}`)}
+                badge={<ConsentBadge status={consentStatus} />}
                 onPress={() => openScreen(`/family/${id}`)}
-              >
-                <ConsentBadge status={consentStatus} />
-              </ListRow>
+              />
             ))}
           </ListGroup>
         </Section>

@@ -1,15 +1,16 @@
 import type { Profile } from '@portal/contract/family';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { openScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
-import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { DetailRow } from '../../ui/detail-row';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { ProfileAvatar } from '../../ui/profile-avatar';
 import { Screen } from '../../ui/screen';
 import { ConsentBadge } from './consent-badge';
 import { EndLinkButton } from './end-link-button';
@@ -37,7 +38,7 @@ function RelativeDetails({ relative }: { relative: Profile }): ReactNode {
   return (
     <Screen title={t('family.relativeTitle')} footer={<MainAction relative={relative} />}>
       <Row gap="lg">
-        <Avatar name={name} size={64} />
+        <ProfileAvatar profile={relative} size={56} />
         <Column isFlexible gap="xs">
           <AppText variant="heading">{name}</AppText>
           <ConsentBadge status={consentStatus} />
@@ -74,6 +75,14 @@ function RelativeDetails({ relative }: { relative: Profile }): ReactNode {
         )}
       </Card>
 
+      {consentStatus !== 'revoked' && (
+        <Button
+          variant="secondary"
+          icon={Pencil}
+          label={t('family.edit')}
+          onPress={() => openScreen(`/edit-relative/${relative.id}`)}
+        />
+      )}
       <EndLinkButton relative={relative} />
     </Screen>
   );

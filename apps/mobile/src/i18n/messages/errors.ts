@@ -40,7 +40,11 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     guardian_not_allowed: 'A relative aged 18 or over must give their own consent.',
     guardian_declaration_required: 'A relative under 18 is added with a guardian declaration.',
     relative_email_is_own: "Enter your relative's own email address, not yours.",
-    duplicate_profile: 'This person is already in your family list.',
+    duplicate_profile:
+      'Someone in your family list already has this ID number. Check it, or edit or remove that person.',
+    implausible_relation: 'This birth date does not fit the relationship you chose. Check both.',
+    own_consent_required:
+      'This relative must give their own consent. Keep their email address and an adult birth date, or add a new relative.',
     empty_file: 'That file is empty. Choose another file.',
     document_read_only: 'Documents from the hospital cannot be changed or deleted.',
     document_in_use: 'This document belongs to an open home care request.',
@@ -93,7 +97,11 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     guardian_not_allowed: '18 yaşını doldurmuş yakınınızın kendisi onay vermelidir.',
     guardian_declaration_required: '18 yaşından küçük yakınlar veli beyanıyla eklenir.',
     relative_email_is_own: 'Kendi adresinizi değil, yakınınızın e-posta adresini girin.',
-    duplicate_profile: 'Bu kişi zaten aile listenizde.',
+    duplicate_profile:
+      'Aile listenizde bu kimlik numarasına sahip biri var. Numarayı kontrol edin ya da o kişiyi düzenleyin veya listeden çıkarın.',
+    implausible_relation: 'Bu doğum tarihi seçtiğiniz yakınlığa uymuyor. İkisini de kontrol edin.',
+    own_consent_required:
+      'Bu yakınınızın kendisi onay vermelidir. E-posta adresini değiştirmeyin ve yetişkin bir doğum tarihi girin ya da yeni bir yakın ekleyin.',
     empty_file: 'Dosya boş. Başka bir dosya seçin.',
     document_read_only: 'Hastaneden gelen belgeler değiştirilemez ve silinemez.',
     document_in_use: 'Bu belge devam eden bir evde bakım talebine ait.',

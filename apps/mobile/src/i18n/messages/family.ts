@@ -17,6 +17,17 @@ export const familyMessages = defineMessages({
       hospital: 'The hospital ended this link.',
       adulthood: '{{name}} has turned 18 and must now give their own consent.',
     },
+    linkEnded: {
+      relative: '{{name}} withdrew consent, so you can no longer see their records.',
+      hospital: 'The hospital ended your link to {{name}}, so you can no longer see their records.',
+      adulthood: '{{name}} has turned 18. To see their records again, renew the link in Family.',
+    },
+    edit: 'Edit details',
+    identityChange: {
+      code: 'Another birth date or ID needs a new consent code. Appointments, documents and readings are kept, and return when you enter it.',
+      guardian:
+        'Another birth date or ID needs your declaration again, and may disconnect hospital records. Appointments, documents and readings are kept.',
+    },
     relatives: 'Relatives',
     emptyTitle: 'No relatives yet',
     emptyMessage: 'Add someone you care for to see their records and book for them.',
@@ -75,6 +86,18 @@ export const familyMessages = defineMessages({
       relative: '{{name}} onayını geri çekti.',
       hospital: 'Bu bağlantıyı hastane sonlandırdı.',
       adulthood: '{{name}} 18 yaşını doldurdu; artık kendisinin onay vermesi gerekiyor.',
+    },
+    linkEnded: {
+      relative: '{{name}} onayını geri çektiği için kayıtlarını artık göremezsiniz.',
+      hospital: 'Hastane, {{name}} ile bağlantınızı sonlandırdı. Kayıtlarını artık göremezsiniz.',
+      adulthood:
+        '{{name}} 18 yaşını doldurdu. Kayıtlarını görmek için Aile bölümünden bağlantıyı yenileyin.',
+    },
+    edit: 'Bilgileri düzenle',
+    identityChange: {
+      code: 'Doğum tarihi veya kimlik değişirse yeni bir onay kodu gerekir. Randevular, belgeler ve ölçümler saklanır; kodu girdiğinizde yeniden görünür.',
+      guardian:
+        'Doğum tarihi veya kimlik değişirse beyanınız yeniden gerekir ve hastane kayıtlarının bağlantısı kesilebilir. Randevular, belgeler ve ölçümler saklanır.',
     },
     relatives: 'Yakınlarım',
     emptyTitle: 'Henüz yakın eklemediniz',

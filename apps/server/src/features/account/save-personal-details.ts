@@ -1,6 +1,6 @@
 import type { PersonalDetails } from '@portal/contract/account';
 import { ApiError } from '@portal/contract/errors';
-import type { Identity } from '@portal/contract/identity';
+import { isSamePerson } from '@portal/contract/identity';
 import type { Transaction } from '../../database/database.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
 import { assertValidBirthDate } from '../../profiles/birth-date.ts';
@@ -14,15 +14,6 @@ import { getAccount, lockUser, updateUser } from '../../profiles/user-repository
 import type { ServerDependencies } from '../../server-dependencies.ts';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'configuration'>;
-
-/** The name plays no part in linking, so correcting its spelling keeps the link. */
-function isSamePerson(stored: Identity, edited: Identity): boolean {
-  return (
-    stored.identityType === edited.identityType &&
-    stored.identityNumber === edited.identityNumber &&
-    stored.birthDate === edited.birthDate
-  );
-}
 
 async function writePersonalDetails(
   dependencies: Dependencies,

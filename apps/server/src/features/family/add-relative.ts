@@ -1,17 +1,11 @@
 import { ApiError } from '@portal/contract/errors';
-import {
-  ADULT_AGE_YEARS,
-  isMinor,
-  type ConsentRequest,
-  type NewRelative,
-  type Profile,
-} from '@portal/contract/family';
+import type { ConsentRequest, NewRelative, Profile } from '@portal/contract/family';
 import type { OwnedProfile } from '../../access/profile-access.ts';
+import { deleteProfileCodes } from '../../access/verification-code-repository.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
 import { enforceAddedRelativeLimit } from '../../profiles/account-limits.ts';
 import { assertValidBirthDate } from '../../profiles/birth-date.ts';
-import { linkConfirmedProfiles } from '../../profiles/link-confirmed-profiles.ts';
 import {
   getAnyProfile,
   getProfile,
@@ -23,9 +17,14 @@ import {
 } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
-import { consentMailJob } from './family-jobs.ts';
 import { prepareConsent, type InitialConsent } from './prepare-consent.ts';
+import {
+  assertAdultGuardian,
+  assertPlausibleRelation,
+  requireAccountHolder,
+} from './relative-rules.ts';
 import { applyRevocation, assertRelative, GUARDIAN_EXPIRY } from './revoke-consent.ts';
+import { startConsent } from './start-consent.ts';
 
 const MAX_RELATIVE_COUNT = 20;
 
@@ -35,21 +34,19 @@ function filterSamePerson(rows: ProfileRow[], { identityNumber }: NewRelative): 
   return rows.filter((row) => row.identityNumber === identityNumber);
 }
 
-function assertCanAddRelative(
-  dependencies: Dependencies,
-  listedProfiles: Profile[],
-  samePersonRows: ProfileRow[],
-  relative: NewRelative,
-): void {
-  const today = getToday(dependencies);
+/** A repeated request and a renewal name the same person. Anything else would replace `row`. */
+function assertSameEntry(row: ProfileRow, { name, birthDate, email }: NewRelative): void {
+  const isRepeatedRequest = row.name === name && row.consentEmail === email;
+  if (row.birthDate === birthDate && (row.consentStatus !== 'pending' || isRepeatedRequest)) return;
 
-  const self = listedProfiles.find((profile) => profile.relation === 'self');
-  if (!self) throw new ApiError('invalid_request', 'PUT /v1/account must be called first');
-  if (isMinor(relative.birthDate, today) && isMinor(self.birthDate, today)) {
-    throw new ApiError('guardian_not_allowed', `The account holder is under ${ADULT_AGE_YEARS}`);
-  }
+  throw new ApiError(
+    'duplicate_profile',
+    'identityNumber belongs to a listed profile with other details',
+  );
+}
 
-  const samePerson = listedProfiles.find(({ id }) => samePersonRows.some((row) => row.id === id));
+function assertCanListRelative(listedProfiles: Profile[], listedRow: ProfileRow | undefined): void {
+  const samePerson = listedProfiles.find(({ id }) => id === listedRow?.id);
   if (samePerson?.consentStatus === 'active') {
     throw new ApiError('duplicate_profile', 'identityNumber has an active profile in this account');
   }
@@ -80,11 +77,16 @@ async function saveRelative(
   consent: InitialConsent,
   now: Date,
 ): Promise<string> {
-  const previousRows = filterSamePerson(accountProfiles, relative);
+  // An edit can give the listed profile the identity of a removed one, so the listed one goes first.
+  const previousRows = filterSamePerson(accountProfiles, relative).toSorted(
+    (first, second) => Number(first.isRemoved) - Number(second.isRemoved),
+  );
   for (const row of previousRows) {
     // The only active row that reaches this point is a guardian link that has just expired.
     if (row.consentStatus === 'active')
       await applyRevocation(transaction, row, GUARDIAN_EXPIRY, now);
+    // Only a resend to the same address keeps its code.
+    if (row.consentEmail !== consent.consentEmail) await deleteProfileCodes(transaction, row.id);
     await updateProfile(transaction, row.id, { consentStatus: 'revoked', isRemoved: true });
   }
 
@@ -106,20 +108,29 @@ async function saveRelative(
   return reusedRow.id;
 }
 
-export async function addRelative(
+/** `source` is `stored` for the details of a listed profile, which are not checked for typing errors. */
+async function requestLink(
   dependencies: Dependencies,
   userId: string,
   relative: NewRelative,
+  source: 'typed' | 'stored',
 ): Promise<Profile> {
-  const { database, clock, jobQueue } = dependencies;
-  assertValidBirthDate(dependencies, relative.birthDate);
+  const { database, clock } = dependencies;
+  const today = getToday(dependencies);
   const consent = await prepareConsent(dependencies, userId, relative);
 
   return database.transaction().execute(async (transaction) => {
     const accountProfiles = await lockAccountProfiles(transaction, userId);
-    const samePersonRows = filterSamePerson(accountProfiles, relative);
+    const listedRow = filterSamePerson(accountProfiles, relative).find((row) => !row.isRemoved);
     const listedProfiles = await listProfiles(transaction, userId, clock.now());
-    assertCanAddRelative(dependencies, listedProfiles, samePersonRows, relative);
+    const accountHolder = requireAccountHolder(listedProfiles);
+
+    assertAdultGuardian(accountHolder, relative, today);
+    assertCanListRelative(listedProfiles, listedRow);
+    if (source === 'typed') {
+      assertPlausibleRelation(accountHolder, relative, today);
+      if (listedRow) assertSameEntry(listedRow, relative);
+    }
 
     const profileId = await saveRelative(
       transaction,
@@ -128,16 +139,20 @@ export async function addRelative(
       consent,
       clock.now(),
     );
-
-    if (consent.consentStatus === 'pending') {
-      await jobQueue.enqueueJob(transaction, consentMailJob, { profileId });
-    } else {
-      await linkConfirmedProfiles(dependencies, transaction, { userId });
-    }
+    await startConsent(dependencies, transaction, { userId, profileId }, consent);
 
     await publishUserEvent(transaction, userId, { topic: 'profiles', profileId });
     return getProfile(transaction, profileId, clock.now());
   });
+}
+
+export function addRelative(
+  dependencies: Dependencies,
+  userId: string,
+  relative: NewRelative,
+): Promise<Profile> {
+  assertValidBirthDate(dependencies, relative.birthDate);
+  return requestLink(dependencies, userId, relative, 'typed');
 }
 
 /** Resending a code and renewing a link both add the relative again, with the stored identity. */
@@ -149,9 +164,10 @@ export async function requestConsent(
   const row = await getAnyProfile(dependencies.database, profile.id);
   assertRelative(row);
 
-  return addRelative(dependencies, profile.ownerUserId, {
+  const relative = {
     ...row,
     email: request.email ?? row.consentEmail ?? undefined,
     guardianDeclaration: request.guardianDeclaration,
-  });
+  };
+  return requestLink(dependencies, profile.ownerUserId, relative, 'stored');
 }

@@ -7,6 +7,7 @@ import { addRelative, requestConsent } from './add-relative.ts';
 import { confirmConsent } from './consent-codes.ts';
 import { registerRevocationPageRoutes } from './revocation-page-routes.ts';
 import { removeRelative, revokeConsent } from './revoke-consent.ts';
+import { getRelativeRow, updateRelative } from './update-relative.ts';
 
 export function registerFamilyRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database, clock } = dependencies;
@@ -17,6 +18,12 @@ export function registerFamilyRoutes(router: Router, dependencies: ServerDepende
 
   router.addRoute(routes.addRelative, ({ session, body }) =>
     addRelative(dependencies, session.userId, body),
+  );
+
+  router.addRoute(routes.getRelativeDetails, ({ profile }) => getRelativeRow(database, profile));
+
+  router.addRoute(routes.updateRelative, ({ actor, profile, body }) =>
+    updateRelative(dependencies, actor, profile, body),
   );
 
   router.addRoute(routes.requestConsent, ({ profile, body }) =>

@@ -28,7 +28,8 @@ export async function sendGuardianExpiryNotices(dependencies: ServerDependencies
         subjectKind: 'profile',
         subjectId: child.id,
         parameters: {},
-        deduplicationKey: 'guardian-expiry',
+        // A corrected birth date moves the end of the link, which needs its own notice.
+        deduplicationKey: `guardian-expiry:${child.birthDate}`,
       });
     }
   });

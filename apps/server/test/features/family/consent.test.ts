@@ -5,9 +5,15 @@ import {
   createPendingRelative,
   createRelative,
   findProfile,
+  requestConsentCode,
   revokeRelative,
 } from '@portal/test-support/family';
-import { createIncorrectCode, createSignedInUser, receiveCode } from '@portal/test-support/users';
+import {
+  createEmailAddress,
+  createIncorrectCode,
+  createSignedInUser,
+  receiveCode,
+} from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { countOutcomes } from '../../support/request-outcomes.ts';
 import { createTestServer } from '../../support/test-server.ts';
@@ -35,8 +41,9 @@ function submitIncorrectCodes(attemptCount: number) {
   );
 }
 
-function addRelativeAgain() {
-  return createPendingRelative(server, user, { identityNumber: relative.identityNumber });
+function addRelativeAgain(overrides = {}) {
+  const { identityNumber, email } = relative;
+  return createPendingRelative(server, user, { identityNumber, email, ...overrides });
 }
 
 describe('adding an adult', () => {
@@ -68,6 +75,23 @@ describe('adding an adult', () => {
     await expect(addRelativeAgain()).rejects.toMatchObject({ code: 'duplicate_profile' });
   });
 
+  test.each([{ name: 'Fatma Test' }, { birthDate: '1952-01-01' }, { email: createEmailAddress() }])(
+    "refuses a pending relative's identity number with %j",
+    async (overrides) => {
+      await expect(addRelativeAgain(overrides)).rejects.toMatchObject({
+        code: 'duplicate_profile',
+      });
+    },
+  );
+
+  test("refuses a revoked relative's identity number with another birth date", async () => {
+    await revokeRelative(relative);
+
+    await expect(addRelativeAgain({ birthDate: '1952-01-01' })).rejects.toMatchObject({
+      code: 'duplicate_profile',
+    });
+  });
+
   test('returns the same profile when the request is repeated', async () => {
     expect(await addRelativeAgain()).toMatchObject({ profileId: relative.profileId });
   });
@@ -76,7 +100,7 @@ describe('adding an adult', () => {
     await Promise.all(Array.from({ length: 19 }, () => createChild(server, user)));
 
     await expect(createPendingRelative(server, user)).rejects.toMatchObject({
-      code: 'invalid_request',
+      code: 'listed_relative_limit',
     });
   });
 });
@@ -94,7 +118,17 @@ describe('the consent code', () => {
       event: 'its first use',
       applyEvent: () => confirmConsent(relative, relative.verificationCode),
     },
-    { event: 'a change of address', applyEvent: addRelativeAgain },
+    {
+      event: 'a change of address',
+      applyEvent: () => requestConsentCode(server, relative, createEmailAddress()),
+    },
+    {
+      event: 'a change of address and back',
+      applyEvent: async () => {
+        await requestConsentCode(server, relative, createEmailAddress());
+        await requestConsentCode(server, relative, relative.email);
+      },
+    },
     {
       event: 'a revocation and a new request',
       applyEvent: async () => {

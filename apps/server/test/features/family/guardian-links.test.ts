@@ -32,6 +32,7 @@ test.each([
   { overrides: { guardianDeclaration: false }, code: 'guardian_declaration_required' },
   { overrides: { birthDate: '2009-01-11' }, code: 'guardian_not_allowed' },
   { overrides: { birthDate: '2027-01-12' }, code: 'invalid_birth_date' },
+  { overrides: { birthDate: '2025-01-01', relation: 'parent' }, code: 'implausible_relation' },
 ])('refuses $overrides with $code', async ({ overrides, code }) => {
   await expect(createChild(server, user, overrides)).rejects.toMatchObject({ code });
 });
@@ -85,6 +86,7 @@ describe('at the 18th birthday', () => {
     return createRelative(server, user, {
       identityNumber: child.identityNumber,
       birthDate: child.birthDate,
+      relation: 'child',
     });
   }
 

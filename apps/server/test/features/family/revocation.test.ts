@@ -9,6 +9,7 @@ import {
   createPendingRelative,
   createRelative,
   findProfile,
+  requestConsentCode,
   revokeRelative,
 } from '@portal/test-support/family';
 import { createHomeCareRequest } from '@portal/test-support/home-care';
@@ -121,7 +122,7 @@ describe('the emailed link', () => {
   test('stops working after a mistyped address is corrected', async () => {
     const user = await createSignedInUser(server);
     const pendingRelative = await createPendingRelative(server, user);
-    await createRelative(server, user, { identityNumber: pendingRelative.identityNumber });
+    await requestConsentCode(server, pendingRelative, createEmailAddress());
 
     expect(await submitRevocationForm(pendingRelative)).toMatchObject({ status: 404 });
   });
@@ -226,6 +227,7 @@ describe('after revocation', () => {
     const user = await createSignedInUser(server);
     const relative = await createRelative(server, user);
     await submitRevocationForm(relative);
+    await user.api.callRoute(routes.removeRelative, { params: { profileId: relative.profileId } });
 
     const child = await createChild(server, user, {
       identityNumber: relative.identityNumber,

@@ -1,0 +1,1 @@
+export { EditRelativeScreen as default } from '../../features/family/edit-relative-screen';

@@ -33,6 +33,10 @@ export const hospitalSchema = namedReferenceSchema.extend({
 });
 export type Hospital = z.infer<typeof hospitalSchema>;
 
+export function formatHospitalPhone({ phone, formattedPhone }: Hospital): string {
+  return formattedPhone ?? phone;
+}
+
 const unitSchema = namedReferenceSchema.extend({
   description: z.string(),
   hospital: namedReferenceSchema,

@@ -19,5 +19,5 @@ test('hides Cancel when the appointment starts in 90 minutes', () => {
 });
 
 test("shows the hospital's phone number when the appointment starts in 90 minutes", () => {
-  expect(screen.getByText(appointment.hospital.phone, { exact: false })).toBeOnTheScreen();
+  expect(screen.getByText(appointment.hospital.formattedPhone, { exact: false })).toBeOnTheScreen();
 });

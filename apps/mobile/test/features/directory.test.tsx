@@ -29,7 +29,7 @@ async function openHospital() {
 test('finds a doctor by a name typed without Turkish letters', async () => {
   await renderPortal({ user, initialUrl: '/directory' });
 
-  await enterText('Search by name', `isil ${nameSuffix}`);
+  await enterText('Name, unit or language', `isil ${nameSuffix}`);
 
   expect(await screen.findByText(`Dr. ${doctor.name}`)).toBeOnTheScreen();
 });

@@ -42,6 +42,12 @@ export function buildUnitReference(
   return sql`json_build_object('id', units.id, 'name', ${name})`;
 }
 
+/** For a row with a `unit_id`, in the language of the joined row of `profiles`. */
+export function buildJoinedUnitName(): RawBuilder<string> {
+  const language = buildAccountLanguage(sql.ref('profiles.ownerUserId'));
+  return sql`(select ${buildLocalizedText('units', 'name', language)} from units where units.id = unit_id)`;
+}
+
 export function buildBilingualSearchText(table: 'units' | 'catalogueItems'): RawBuilder<string> {
   return sql`concat_ws(' ', ${sql.id(table, 'searchText')}, ${sql.id(table, 'turkishSearchText')})`;
 }

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { buildJsonObject } from '../database/json-object.ts';
+import { buildJoinedUnitName } from '../database/localized-text.ts';
 import type { QueryValue } from '../database/query-value.ts';
 import {
   buildJoinedProfile,
@@ -27,7 +28,7 @@ const SUBJECT_SOURCES: SubjectSource[] = [
       'cancellationReason', cancellation_reason,
       'instructions', instructions,
       'doctor', (select json_build_object('title', title, 'name', name) from doctors where id = doctor_id),
-      'unitName', (select name from units where id = unit_id),
+      'unitName', ${buildJoinedUnitName()},
       'hospitalName', (
         select hospitals.name from units join hospitals on hospitals.id = hospital_id
         where units.id = unit_id

@@ -4,7 +4,8 @@ import type { Language } from '@portal/contract/fields';
 import type { Page } from '@portal/contract/pagination';
 import { routes } from '@portal/contract/route-table';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useAccountCache } from '../../api/account-cache-provider';
 import { replaceResponse, updateResponse, type CacheUpdate } from '../../api/cache-updates';
 import { useApiAction } from '../../api/use-api-action';
 import { useRouteQuery } from '../../api/use-route-query';
@@ -72,8 +73,15 @@ export function useSaveLanguage(): AsyncAction<Language> {
 export function useAccountLanguage(): void {
   const accountLanguage = useAccount().data?.language;
   const changeLanguage = useEffectEvent(useLanguage().changeLanguage);
+  const cache = useAccountCache();
+  const previousLanguage = useRef(useLanguage().language);
 
   useEffect(() => {
-    if (accountLanguage) void changeLanguage(accountLanguage);
-  }, [accountLanguage]);
+    if (!accountLanguage) return;
+    void changeLanguage(accountLanguage);
+
+    // The server names units and catalogue items in the account's language.
+    if (accountLanguage !== previousLanguage.current) void cache.refetchAllQueries();
+    previousLanguage.current = accountLanguage;
+  }, [accountLanguage, cache]);
 }

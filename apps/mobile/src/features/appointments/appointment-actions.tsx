@@ -1,5 +1,9 @@
-import { canCancelAppointment, CANCELLATION_CUTOFF_HOURS, type Appointment } from '@portal/contract/appointments';
-import { formatDoctorName } from '@portal/contract/directory';
+import {
+  canCancelAppointment,
+  CANCELLATION_CUTOFF_HOURS,
+  type Appointment,
+} from '@portal/contract/appointments';
+import { formatDoctorName, formatHospitalPhone } from '@portal/contract/directory';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startRescheduling } from '../../navigation/start-booking';
@@ -65,8 +69,12 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
           tone="neutral"
           message={t('appointments.cancellationClosed', {
             hours: CANCELLATION_CUTOFF_HOURS,
-            phone: appointment.hospital.phone,
-})}><HospitalCallButton hospital={appointment.hospital} variant="primary" /></Notice>)}
+            phone: formatHospitalPhone(appointment.hospital),
+          })}
+        >
+          <HospitalCallButton hospital={appointment.hospital} variant="primary" />
+        </Notice>
+      )}
     </Column>
   );
 }

@@ -66,7 +66,11 @@ export function DirectoryScreen(): ReactNode {
       title={t('directory.title')}
       header={
         <>
-          <SearchField label={t('directory.search')} value={search} onChange={setSearch} />
+          <SearchField
+            label={t(category === 'doctors' ? 'directory.searchDoctors' : 'directory.search')}
+            value={search}
+            onChange={setSearch}
+          />
           <SegmentedTabs
             options={CATEGORIES.map((value) => ({ value, label: t(`directory.${value}`) }))}
             value={category}

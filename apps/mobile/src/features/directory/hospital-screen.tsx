@@ -1,4 +1,4 @@
-import type { Hospital } from '@portal/contract/directory';
+import { formatHospitalPhone, type Hospital } from '@portal/contract/directory';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ function HospitalDetails({ hospital }: { hospital: Hospital }): ReactNode {
           </View>
         )}
         <DetailRow label={t('directory.address')} value={formatHospitalAddress(hospital)} />
-        <DetailRow label={t('directory.phone')} value={hospital.phone} />
+        <DetailRow label={t('directory.phone')} value={formatHospitalPhone(hospital)} />
         <ContactButtons facility={hospital} />
       </Card>
       <AppText variant="subheading">{t('directory.units')}</AppText>

@@ -1,4 +1,5 @@
 import type { Appointment } from '@portal/contract/appointments';
+import { formatHospitalPhone } from '@portal/contract/directory';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,7 @@ function Call({ appointment, callRoomId }: CallProps): ReactNode {
       <CallFailureScreen
         failure={call.failure}
         hasBeenConnected={call.hasBeenConnected}
-        hospitalPhone={appointment.hospital.phone}
+        hospitalPhone={formatHospitalPhone(appointment.hospital)}
         onRetry={call.rejoinCall}
       />
     );

@@ -4,6 +4,7 @@ export const directoryMessages = defineMessages({
   en: {
     title: 'Directory',
     search: 'Search by name',
+    searchDoctors: 'Name, unit or language',
     doctors: 'Doctors',
     units: 'Units',
     hospitals: 'Hospitals',
@@ -18,10 +19,10 @@ export const directoryMessages = defineMessages({
     address: 'Address',
     phone: 'Phone',
     languages: 'Languages',
-nextTimes: 'Next free times',
-noFreeTimes: 'No free times',
+    nextTimes: 'Next free times',
+    noFreeTimes: 'No free times',
     biography: 'About',
-    
+
     languageNames: {
       ar: 'Arabic',
       az: 'Azerbaijani',
@@ -39,6 +40,7 @@ noFreeTimes: 'No free times',
   tr: {
     title: 'Rehber',
     search: 'Ada göre ara',
+    searchDoctors: 'Ad, birim veya dil',
     doctors: 'Doktorlar',
     units: 'Birimler',
     hospitals: 'Hastaneler',
@@ -53,10 +55,10 @@ noFreeTimes: 'No free times',
     address: 'Adres',
     phone: 'Telefon',
     languages: 'Diller',
-nextTimes: 'En yakın uygun saatler',
-noFreeTimes: 'Uygun saat yok',
+    nextTimes: 'En yakın uygun saatler',
+    noFreeTimes: 'Uygun saat yok',
     biography: 'Hakkında',
-    
+
     languageNames: {
       ar: 'Arapça',
       az: 'Azerbaycanca',

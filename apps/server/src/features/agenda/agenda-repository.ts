@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { createPlaceholder, defineCompiledQuery } from '../../database/compiled-query.ts';
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
+import { buildJoinedUnitName } from '../../database/localized-text.ts';
 import { buildActiveConsentCondition } from '../../profiles/consent-conditions.ts';
 import { buildJoinedProfile, buildVisibilityCondition } from '../../profiles/record-visibility.ts';
 import { buildUpcomingCondition } from '../appointments/appointment-repository.ts';
@@ -35,7 +36,7 @@ function selectAppointments(): RawBuilder<AgendaRow> {
   return sql`
     select 'appointment' as kind, id, 'appointment' as record_kind, id as record_id,
       appointments.kind as type, starts_at, ends_at, array[]::uuid[] as overlapping_profile_ids,
-      (select name from units where units.id = unit_id) as unit_name
+      ${buildJoinedUnitName()} as unit_name
     from appointments
     where ${buildVisibilityCondition('appointments', JOINED_PROFILE)}
       and ${buildUpcomingCondition(NOW)}

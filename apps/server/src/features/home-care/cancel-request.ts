@@ -6,6 +6,7 @@ import type { Transaction } from '../../database/database.ts';
 import type { NotificationDependencies } from '../../notifications/create-notification.ts';
 import {
   getAnyHomeCareRequest,
+  getHomeCareRequest,
   lockActiveRequestsOfUser,
   lockRequest,
 } from './request-repository.ts';
@@ -21,11 +22,12 @@ export function cancelRequest(
     const request = await lockRequest(transaction, profile, requestId);
     if (request.status === 'cancelled') return request;
 
-    return applyStatusTransition(dependencies, transaction, request, {
+    await applyStatusTransition(dependencies, transaction, request, {
       status: 'cancelled',
       trigger: 'patient',
       actor,
     });
+    return getHomeCareRequest(transaction, profile, requestId);
   });
 }
 

@@ -91,9 +91,9 @@ export function createRequest(
       request,
       now,
     );
-    const createdRequest = await submitIfFree(dependencies, transaction, request, actor);
+    await submitIfFree(dependencies, transaction, request, actor);
 
     await enforceUnpaidRequestLimit(transaction, profile, input.id);
-    return createdRequest;
+    return getHomeCareRequest(transaction, profile, input.id);
   });
 }

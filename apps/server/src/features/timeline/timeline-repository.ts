@@ -7,9 +7,15 @@ import { z } from 'zod';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
+import {
+  buildAccountLanguage,
+  buildBilingualSearchText,
+  buildLocalizedText,
+} from '../../database/localized-text.ts';
 import { createPage, decodeCursor } from '../../database/pagination.ts';
 import { buildSearchCondition } from '../../database/search-condition.ts';
 import { buildVisibilityCondition } from '../../profiles/record-visibility.ts';
+import { buildLineItemNames } from '../home-care/line-item-repository.ts';
 import { REPORT_COUNTS } from '../lab-results/value-count-repository.ts';
 import { parseSearchWords } from './search-dates.ts';
 import { SEARCH_LABELS } from './search-labels.ts';
@@ -31,12 +37,16 @@ function normalizeColumnText(column: string): RawBuilder<string> {
 
 /** `occurred_at` is in hospital time. A record that has only a date is placed at its midnight. */
 function selectRecords(profile: AuthorizedProfile): RawBuilder<unknown> {
+  const language = buildAccountLanguage(profile.ownerUserId);
+  const unitName = buildLocalizedText('units', 'name', language);
+  const unitSearchText = buildBilingualSearchText('units');
+
   return sql`
     select
       'visit' as kind, visits.id, visited_at::timestamp as occurred_at,
-      null::text as type, null::text as status, units.name as title,
+      null::text as type, null::text as status, ${unitName} as title,
       array[concat_ws(' ', doctors.title, doctors.name), left(summary, ${MAX_DETAIL_LENGTH})] as details,
-      concat_ws(' ', visits.search_text, units.search_text, doctors.search_text, hospitals.search_text, (
+      concat_ws(' ', visits.search_text, ${unitSearchText}, doctors.search_text, hospitals.search_text, (
         select ${SEARCH_LABELS.followUp}::text || ' ' || string_agg(${normalizeColumnText('followUps.description')}, ' ')
         from follow_ups where visit_id = visits.id
       )) as search_text
@@ -71,9 +81,9 @@ function selectRecords(profile: AuthorizedProfile): RawBuilder<unknown> {
     union all
     select
       'appointment', appointments.id, starts_at::timestamp,
-      kind::text, status::text, units.name,
+      kind::text, status::text, ${unitName},
       array[concat_ws(' ', doctors.title, doctors.name)],
-      concat_ws(' ', units.search_text, doctors.search_text, hospitals.search_text)
+      concat_ws(' ', ${unitSearchText}, doctors.search_text, hospitals.search_text)
     from appointments
     join doctors on doctors.id = appointments.doctor_id
     join units on units.id = appointments.unit_id
@@ -85,10 +95,10 @@ function selectRecords(profile: AuthorizedProfile): RawBuilder<unknown> {
       'homeCare', id, preferred_date::timestamp,
       type::text, status::text, '',
       array[left(item_names, ${MAX_DETAIL_LENGTH})],
-      ${normalizeColumnText('item_names')}
+      ${normalizeColumnText('bilingual_names')}
     from home_care_requests, lateral (
-      select coalesce(string_agg(item ->> 'name', ', '), '') as item_names
-      from jsonb_array_elements(items) as item
+      select array_to_string(${buildLineItemNames(language)}, ', ') as item_names,
+        array_to_string(${buildLineItemNames(sql.lit('en'))} || ${buildLineItemNames(sql.lit('tr'))}, ' ') as bilingual_names
     ) as line_items
     where ${buildVisibilityCondition('homeCareRequests', profile)}
   `;

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
+import { buildAccountLanguage, buildUnitReference } from '../../database/localized-text.ts';
 import { createPage, decodeCursor } from '../../database/pagination.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { requireRecord } from '../../http/require-record.ts';
@@ -45,7 +46,7 @@ function selectVisits(
       'visits.visitedAt',
       'visits.summary',
       buildJsonObject('doctors', ['id', 'name', 'title', 'photoUrl']).as('doctor'),
-      buildJsonObject('units', ['id', 'name']).as('unit'),
+      buildUnitReference(buildAccountLanguage(profile.ownerUserId)).as('unit'),
       buildJsonObject('hospitals', ['id', 'name']).as('hospital'),
       jsonArrayFrom(
         eb

@@ -3,6 +3,7 @@ import { createArticle, createQuiz, getArticleId } from '@portal/test-support/li
 import { createSignedInUser } from '@portal/test-support/users';
 import { screen, waitFor } from '@testing-library/react-native';
 import { enterText, pressButton, pressControl, setConnected } from '../support/interactions';
+import { answerQuiz } from '../support/quizzes';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
 import { waitUntilCached } from '../support/stored-values';
@@ -31,6 +32,16 @@ test('search finds an article by a word in its body', async () => {
   await waitFor(() => expect(listArticleTitles()).toEqual([article.title]));
 });
 
+test('a question lists the article that answers it first', async () => {
+  const article = await createArticle(server, { title: 'Article on drinking water' });
+  await createArticle(server, { body: 'Wash with water.', publishedDate: '2021-01-01' });
+  await renderPortal({ user, initialUrl: '/library' });
+
+  await enterText('Search articles', 'How much water should I drink?');
+
+  await waitFor(() => expect(listArticleTitles()[0]).toBe(article.title));
+});
+
 test('lists only the articles of the chosen topic', async () => {
   const article = await createArticle(server, { topic: `Topic ${createUniqueCode()}` });
   await createArticle(server);
@@ -49,6 +60,18 @@ test('opens a related quiz from an article', async () => {
   await pressButton(new RegExp(quiz.title));
 
   expect(await screen.findByRole('heading', { name: 'Question text 1' })).toBeOnTheScreen();
+});
+
+test('shows the score of a related quiz on the return to its article', async () => {
+  const article = await createArticle(server);
+  const quiz = await createQuiz(server, user, { articleCode: article.code, questionCount: 1 });
+  await openArticle(article);
+  await pressButton(new RegExp(quiz.title));
+  await answerQuiz(['Correct option']);
+
+  await pressButton('Done');
+
+  expect(await screen.findByRole('button', { name: /Passed.*100%/ })).toBeOnTheScreen();
 });
 
 test('opens a viewed article from the library after an offline restart', async () => {

@@ -3,33 +3,28 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/open-screen';
 import { useConnection } from '../../offline/connection-provider';
 import { useDebouncedValue } from '../../react/use-debounced-value';
-import { AppText } from '../../ui/app-text';
-import { Card } from '../../ui/card';
 import { FilterChips } from '../../ui/choices';
 import { SearchField } from '../../ui/forms/search-field';
+import { ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { Notice } from '../../ui/notice';
 import type { EmptyStateProps } from '../../ui/state-views';
-import { SPACING } from '../../ui/theme';
 import { useArticles, useArticleTopics, useViewedArticleSearch } from './library-queries';
+import { getTopicAppearance } from './topic-appearance';
 
 const ALL_TOPICS = '';
 
-function ArticleCard({ article }: { article: ArticleSummary }): ReactNode {
+function ArticleRow({ article }: { article: ArticleSummary }): ReactNode {
   return (
-    <Card style={styles.card} onPress={() => openScreen(`/library/${article.id}`)}>
-      <AppText variant="captionStrong" color="brand">
-        {article.topic}
-      </AppText>
-      <AppText variant="bodyStrong">{article.title}</AppText>
-      <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-        {article.excerpt}
-      </AppText>
-    </Card>
+    <ListRow
+      {...getTopicAppearance(article.topic)}
+      title={article.title}
+      subtitle={article.topic}
+      onPress={() => openScreen(`/library/${article.id}`)}
+    />
   );
 }
 
@@ -97,12 +92,9 @@ export function LibraryScreen(): ReactNode {
               refetch: articlesQuery.refetch,
             }
       }
-      renderItem={(article) => <ArticleCard article={article} />}
+      isGrouped
+      renderItem={(article) => <ArticleRow article={article} />}
       emptyState={isFiltered ? noMatchState : noArticleState}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.xs },
-});

@@ -10,6 +10,7 @@ import { ListScreen } from '../../ui/list-screen';
 import type { ViewableQuery } from '../../ui/query-view';
 import { PharmacyListScreen } from './pharmacy-list-screen';
 import { useAreaPharmacies, usePharmacyCities } from './pharmacy-queries';
+import { isInArea, useSavedPharmacies } from './use-saved-pharmacies';
 
 interface AreaPickerProps {
   header: ReactNode;
@@ -25,11 +26,8 @@ function AreaPicker({ header, query, onSelect }: AreaPickerProps): ReactNode {
       title={t('pharmacies.title')}
       header={header}
       query={{ ...query, data: query.data?.map((name) => ({ id: name })) }}
-      renderItem={({ id: name }) => (
-        <ListGroup>
-          <ListRow title={name} onPress={() => onSelect(name)} />
-        </ListGroup>
-      )}
+      isGrouped
+      renderItem={({ id: name }) => <ListRow title={name} onPress={() => onSelect(name)} />}
       emptyState={{ icon: Pill, title: t('pharmacies.empty'), message: t('pharmacies.emptyHint') }}
     />
   );
@@ -84,11 +82,15 @@ export function DistrictListScreen(): ReactNode {
 export function AreaPharmaciesScreen(): ReactNode {
   const { city, district } = useLocalSearchParams<{ city: string; district?: string }>();
   const { data, error, refetch } = useAreaPharmacies({ city, district });
+  const savedPharmacies = useSavedPharmacies(data?.items).filter((pharmacy) =>
+    isInArea(pharmacy, { city, district }),
+  );
+  const fallback = error && savedPharmacies.length > 0 ? savedPharmacies : undefined;
 
   return (
     <PharmacyListScreen
       heading={district ? `${district}, ${city}` : city}
-      query={{ data: data?.items, error, refetch }}
+      query={{ data: data?.items ?? fallback, error, refetch }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { getClockTime } from '@portal/contract/calendar-dates';
 import type { Pharmacy } from '@portal/contract/pharmacies';
-import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,8 +12,13 @@ import { ContactButtons } from '../../ui/contact-buttons';
 import { IconLine } from '../../ui/icon-line';
 import { Column, Row } from '../../ui/layout';
 import { StatusBadge } from '../../ui/status-badge';
-import { RADIUS, SPACING, useColors } from '../../ui/theme';
+import { RADIUS, SPACING, useColors, useHasLargeText } from '../../ui/theme';
 import { formatDistance } from './format-distance';
+
+interface PharmacyCardProps {
+  pharmacy: Pharmacy;
+  now: Date;
+}
 
 // A warning Notice would be announced for every row that scrolls into view.
 function DutyNote({ note }: { note: string }): ReactNode {
@@ -30,40 +35,43 @@ function DutyNote({ note }: { note: string }): ReactNode {
   );
 }
 
-export function PharmacyCard({ pharmacy, now }: { pharmacy: Pharmacy; now: Date }): ReactNode {
+function DutyHours({ pharmacy, now }: PharmacyCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatters();
-  const { name, address, district, city, distanceMeters, startsAt, endsAt, note } = pharmacy;
-
-  function formatDutyTime(instant: string): string {
-    return `${formatDate(instant, 'dayAndMonth')} ${getClockTime(instant)}`;
-  }
+  const { formatDate } = useFormatters();
+  const { startsAt, endsAt } = pharmacy;
+  const isOpen = Date.parse(startsAt) <= now.getTime();
 
   return (
-    <Card>
-      <Row>
-        <AppText role="heading" variant="bodyStrong" style={styles.name}>
-          {name}
-        </AppText>
-        {distanceMeters !== null && (
-          <StatusBadge tone="info" label={formatDistance(distanceMeters, formatNumber)} />
-        )}
-      </Row>
-      {Date.parse(startsAt) > now.getTime() && (
-        <StatusBadge
-          tone="warning"
-          label={t('pharmacies.startsLater', { time: getClockTime(startsAt) })}
-        />
-      )}
-      <Column gap="sm">
+    <AppText variant="captionStrong" color={isOpen ? 'success' : 'warning'}>
+      {t(isOpen ? 'pharmacies.openUntil' : 'pharmacies.startsLater', {
+        start: getClockTime(startsAt),
+        end: `${formatDate(endsAt, 'dayAndMonth')} ${getClockTime(endsAt)}`,
+      })}
+    </AppText>
+  );
+}
+
+export function PharmacyCard({ pharmacy, now }: PharmacyCardProps): ReactNode {
+  const { formatNumber } = useFormatters();
+  const hasLargeText = useHasLargeText();
+  const { name, address, district, city, distanceMeters, formattedPhone, note } = pharmacy;
+
+  return (
+    <Card style={styles.card}>
+      <Column>
+        <Row gap="sm" isWrapping={hasLargeText}>
+          <AppText role="heading" variant="bodyStrong" style={styles.name}>
+            {name}
+          </AppText>
+          {distanceMeters !== null && (
+            <StatusBadge tone="info" label={formatDistance(distanceMeters, formatNumber)} />
+          )}
+        </Row>
+        <DutyHours pharmacy={pharmacy} now={now} />
+      </Column>
+      <Column gap="xs">
         <IconLine icon={MapPin} text={[address, district, city].filter(Boolean).join(', ')} />
-        <IconLine
-          icon={Clock}
-          text={t('pharmacies.dutyHours', {
-            start: formatDutyTime(startsAt),
-            end: formatDutyTime(endsAt),
-          })}
-        />
+        {formattedPhone ? <IconLine icon={Phone} text={formattedPhone} /> : null}
       </Column>
       {note ? <DutyNote note={note} /> : null}
       <ContactButtons facility={pharmacy} />
@@ -72,6 +80,7 @@ export function PharmacyCard({ pharmacy, now }: { pharmacy: Pharmacy; now: Date 
 }
 
 const styles = StyleSheet.create({
+  card: { padding: SPACING.md, gap: SPACING.sm },
   name: { flexGrow: 1 },
-  note: { padding: SPACING.md, borderRadius: RADIUS.control },
+  note: { padding: SPACING.sm, borderRadius: RADIUS.control },
 });

@@ -1,4 +1,4 @@
-import type { Pharmacy } from '@portal/contract/pharmacies';
+import { getPharmacyGroup, sortPharmacies, type Pharmacy } from '@portal/contract/pharmacies';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
 import type { ViewableQuery } from '../../ui/query-view';
 import { PharmacyCard } from './pharmacy-card';
+import { hasDutyEnded } from './use-saved-pharmacies';
 
 interface PharmacyListScreenProps {
   heading: string;
@@ -21,8 +22,10 @@ export function PharmacyListScreen({ heading, query, footer }: PharmacyListScree
   const { formatDateTime } = useFormatters();
   const now = useNow();
 
-  // A duty can end while the screen is open, also when the list cannot be refetched.
-  const pharmacies = query.data?.filter(({ endsAt }) => Date.parse(endsAt) > now.getTime());
+  // A duty can start or end while the screen is open, also when the list cannot be refetched.
+  const pharmacies =
+    query.data &&
+    sortPharmacies(query.data, now).filter((pharmacy) => !hasDutyEnded(pharmacy, now));
   // Each city can have its own source. The first row's source is the one that covers the user.
   const updatedAt = pharmacies?.[0]?.updatedAt;
 
@@ -31,7 +34,9 @@ export function PharmacyListScreen({ heading, query, footer }: PharmacyListScree
       title={t('pharmacies.title')}
       header={
         <Column>
-          <AppText variant="subheading">{heading}</AppText>
+          <AppText role="heading" variant="bodyStrong">
+            {heading}
+          </AppText>
           {updatedAt ? (
             <AppText variant="caption" color="textSecondary">
               {t('pharmacies.updatedAt', { time: formatDateTime(updatedAt) })}
@@ -40,6 +45,7 @@ export function PharmacyListScreen({ heading, query, footer }: PharmacyListScree
         </Column>
       }
       query={{ ...query, data: pharmacies }}
+      getSectionTitle={(pharmacy) => t(`pharmacies.groups.${getPharmacyGroup(pharmacy, now)}`)}
       renderItem={(pharmacy) => <PharmacyCard pharmacy={pharmacy} now={now} />}
       emptyState={{
         icon: Pill,

@@ -2,20 +2,18 @@ import type { Badge } from '@portal/contract/quizzes';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/state-views';
+import { TileGrid } from '../../ui/tile-grid';
 import { BadgeMedal } from './badge-medal';
 import { useBadges } from './quiz-queries';
-
-// Larger text would break inside words in a half-width tile.
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 function BadgeStatus({ badge: { earnedAt, progress, threshold } }: { badge: Badge }): ReactNode {
   const { t } = useTranslation();
@@ -47,11 +45,9 @@ function BadgeStatus({ badge: { earnedAt, progress, threshold } }: { badge: Badg
 
 function BadgeTile({ badge }: { badge: Badge }): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '48.5%';
 
   return (
-    <Column accessible role="listitem" style={{ width }}>
+    <Column accessible role="listitem" style={styles.tile}>
       <Card style={styles.tile}>
         <Column gap="xs" style={styles.description}>
           <BadgeMedal badge={badge} />
@@ -78,11 +74,13 @@ function BadgeGrid({ badges }: { badges: Badge[] }): ReactNode {
   }
 
   return (
-    <Row role="list" gap="sm" isWrapping style={styles.grid}>
-      {badges.map((badge) => (
-        <BadgeTile key={badge.id} badge={badge} />
-      ))}
-    </Row>
+    <Column role="list">
+      <TileGrid>
+        {badges.map((badge) => (
+          <BadgeTile key={badge.id} badge={badge} />
+        ))}
+      </TileGrid>
+    </Column>
   );
 }
 
@@ -98,7 +96,6 @@ export function BadgesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'stretch', justifyContent: 'space-between' },
   tile: { flexGrow: 1, justifyContent: 'space-between' },
   description: { alignItems: 'center' },
 });

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
-import { IconTile } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
@@ -21,7 +20,8 @@ function BadgesLink(): ReactNode {
   return (
     <ListGroup>
       <ListRow
-        leading={<IconTile icon={Award} tone="warning" />}
+        icon={Award}
+        tone="warning"
         title={t('quizzes.badges')}
         subtitle={badges.length > 0 ? summary : undefined}
         onPress={() => openScreen('/quizzes/badges')}
@@ -48,11 +48,8 @@ export function QuizListScreen(): ReactNode {
         </>
       }
       query={useQuizzes()}
-      renderItem={(quiz) => (
-        <ListGroup>
-          <QuizRow quiz={quiz} />
-        </ListGroup>
-      )}
+      isGrouped
+      renderItem={(quiz) => <QuizRow quiz={quiz} />}
       emptyState={{
         icon: ListChecks,
         title: t('quizzes.empty'),

@@ -11,6 +11,7 @@ import { registerConsoleRoutes } from './features/console/console-routes.ts';
 import { registerDirectoryRoutes } from './features/directory/directory-routes.ts';
 import { registerDocumentRoutes } from './features/documents/document-routes.ts';
 import { registerFamilyRoutes } from './features/family/family-routes.ts';
+import { registerFhirBundleRoutes } from './features/fhir-bundles/fhir-bundle-routes.ts';
 import { registerHomeCareRoutes } from './features/home-care/home-care-routes.ts';
 import { registerPaymentRoutes } from './features/home-care/payments/payment-routes.ts';
 import { registerHomeRoutes } from './features/home/home-routes.ts';
@@ -53,6 +54,7 @@ const FEATURE_ROUTES = [
   registerVisitRoutes,
   registerDocumentRoutes,
   registerLabResultRoutes,
+  registerFhirBundleRoutes,
   registerIndicatorRoutes,
   registerUnitPreferenceRoutes,
   registerTimelineRoutes,

@@ -64,7 +64,7 @@ export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
 const errorCodes = Object.keys(HTTP_STATUS_BY_ERROR_CODE) as ErrorCode[];
 
-const inputErrorSchema = z.object({
+export const inputErrorSchema = z.object({
   row: z.int().optional().describe('Spreadsheet row number, or 1-based index in `items`.'),
   field: z.string(),
   message: z.string(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { dryRunReportSchema } from './dry-run.ts';
 import type { RouteDefinition } from './route.ts';
 
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
@@ -13,6 +14,7 @@ export const IMPORT_MEDIA_TYPES = {
 export const importResultSchema = z.object({
   rowCount: z.int(),
   ignoredFields: z.array(z.string()).describe('Columns or keys that the collection does not have.'),
+  dryRun: dryRunReportSchema.optional(),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 

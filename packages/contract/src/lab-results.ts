@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import { documentSchema } from './documents.ts';
-import { errorResponseSchema } from './errors.ts';
-import { createTextSchema, idSchema, instantSchema, profileParamsSchema } from './fields.ts';
-import { MAX_IMPORT_BYTES } from './import-route.ts';
+import { idSchema, instantSchema, profileParamsSchema } from './fields.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
-import { restrictionQueryFields } from './record-restrictions.ts';
 import { defineRoute } from './route.ts';
 
-const MAX_BUNDLE_ENTRY_COUNT = 20_000;
 export const MAX_TREND_VALUE_COUNT = 200;
 
 /** Each value is a status code of both DiagnosticReport and Observation in FHIR R4. */
@@ -121,59 +117,7 @@ const labTrendSchema = z.object({
 });
 export type LabTrend = z.infer<typeof labTrendSchema>;
 
-export const fhirResourceSchema = z.looseObject({
-  resourceType: z.string().regex(/^[A-Z][A-Za-z]{1,63}$/, 'Expected a FHIR resource type'),
-});
-export type FhirResource = z.infer<typeof fhirResourceSchema>;
-
-export const securityMetaSchema = z.object({
-  security: z.array(z.object({ code: createTextSchema(500).optional() })).optional(),
-});
-
-const fhirBundleSchema = z.object({
-  resourceType: z.literal('Bundle'),
-  meta: securityMetaSchema.optional(),
-  entry: z
-    .array(
-      z.object({
-        fullUrl: createTextSchema(2000).optional(),
-        resource: fhirResourceSchema.optional(),
-      }),
-    )
-    .max(MAX_BUNDLE_ENTRY_COUNT)
-    .default([]),
-});
-export type FhirBundle = z.output<typeof fhirBundleSchema>;
-
-const outcomeCountsSchema = z.object({
-  imported: z.int().describe('New or changed.'),
-  retracted: z.int().describe('Entered in error, or withheld by a security label.'),
-  unchanged: z.int(),
-  outdated: z.int().describe('Ignored, because a later version is stored.'),
-});
-export type OutcomeCounts = z.infer<typeof outcomeCountsSchema>;
-
-const bundleImportResultSchema = z.object({
-  reports: outcomeCountsSchema,
-  observations: outcomeCountsSchema,
-  skipped: z.record(z.string(), z.int()).describe('Entry count by resource type.'),
-  warnings: errorResponseSchema.shape.errors.describe(
-    'Results and files that an imported report lacks.',
-  ),
-});
-export type BundleImportResult = z.infer<typeof bundleImportResultSchema>;
-
 export const labResultRoutes = {
-  importFhirBundle: defineRoute({
-    method: 'POST',
-    path: '/v1/back-office/fhir-bundles',
-    summary: 'Publish, amend or retract the reports and laboratory results in a FHIR R4 Bundle',
-    access: 'backOffice',
-    query: z.strictObject(restrictionQueryFields),
-    body: fhirBundleSchema,
-    maxBodyBytes: MAX_IMPORT_BYTES,
-    response: bundleImportResultSchema,
-  }),
   listLabReports: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:profileId/lab-reports',

@@ -9,6 +9,7 @@ import { directoryRoutes } from './directory.ts';
 import { documentRoutes } from './documents.ts';
 import { eventFeedRoutes } from './event-feed.ts';
 import { familyRoutes } from './family.ts';
+import { fhirBundleRoutes } from './fhir-bundles.ts';
 import { homeCareRoutes } from './home-care.ts';
 import { homeRoutes } from './home.ts';
 import { indicatorTargetRoutes } from './indicator-targets.ts';
@@ -53,6 +54,7 @@ export const routes = {
   ...visitRoutes,
   ...documentRoutes,
   ...labResultRoutes,
+  ...fhirBundleRoutes,
   ...indicatorRoutes,
   ...indicatorTargetRoutes,
   ...unitPreferenceRoutes,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { FhirResource } from '@portal/contract/lab-results';
+import type { FhirResource } from '@portal/contract/fhir-bundles';
 import type { RouteInput } from '@portal/contract/route';
 import { routes } from '@portal/contract/route-table';
 import type { TestBackend } from './test-backend.ts';

@@ -1,4 +1,4 @@
-import type { FhirResource } from '@portal/contract/lab-results';
+import type { FhirResource } from '@portal/contract/fhir-bundles';
 import { routes } from '@portal/contract/route-table';
 import {
   buildHl7Concept,

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError, type InputError } from '@portal/contract/errors';
-import type { FhirBundle, FhirResource } from '@portal/contract/lab-results';
+import type { FhirResource } from '@portal/contract/fhir-bundles';
 import type { z } from 'zod';
 import { assertNoImportErrors, MAX_IMPORT_ERROR_COUNT } from '../imports/import-row.ts';
 import type { ResourceHeader } from './element-schemas.ts';
+import type { ReceivedBundle } from './received-bundle.ts';
 import { hasSelfOnlyLabel, hasWithholdingLabel } from './security-labels.ts';
 
 const MAX_ATTACHMENT_COUNT = 2000;
@@ -40,7 +41,7 @@ function buildLookupKey({ rowNumber }: BundleEntry, reference = ''): string {
 export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
   readonly entries: BundleEntry<Header>[] = [];
   readonly errors: InputError[] = [];
-  readonly warnings: InputError[] = [];
+  readonly #warnings: InputError[];
   readonly #resourceTypes: string[];
   readonly #headerSchema: z.ZodType<Header>;
   readonly #isBundleWithheld: boolean;
@@ -52,14 +53,15 @@ export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
   #attachmentBytes = 0;
 
   /** Each Patient and each resource of `resourceTypes` must match `headerSchema`, and is an entry. */
-  constructor(bundle: FhirBundle, resourceTypes: string[], headerSchema: z.ZodType<Header>) {
+  constructor(bundle: ReceivedBundle, resourceTypes: string[], headerSchema: z.ZodType<Header>) {
+    this.#warnings = bundle.warnings;
     this.#resourceTypes = ['Patient', ...resourceTypes];
     this.#headerSchema = headerSchema;
     this.#isBundleWithheld = hasWithholdingLabel(bundle.meta?.security);
     this.#isBundleSelfOnly = hasSelfOnlyLabel(bundle.meta?.security);
 
-    for (const [entryIndex, { fullUrl, resource }] of bundle.entry.entries()) {
-      if (resource) this.#addResource(entryIndex + 1, resource, fullUrl);
+    for (const { rowNumber, item } of bundle.rows) {
+      if (item.resource) this.#addResource(rowNumber, item.resource, item.fullUrl);
     }
     assertNoImportErrors(this.errors);
   }
@@ -109,8 +111,8 @@ export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
 
   /** Reports a part of a resource that the import leaves out. */
   addWarning(rowNumber: number, field: string, message: string): void {
-    if (this.warnings.length >= MAX_IMPORT_ERROR_COUNT) return;
-    this.warnings.push({ row: rowNumber, field, message });
+    if (this.#warnings.length >= MAX_IMPORT_ERROR_COUNT) return;
+    this.#warnings.push({ row: rowNumber, field, message });
   }
 
   /** Rejects the import past the limits. Many elements can refer to one Binary, and each is a file. */

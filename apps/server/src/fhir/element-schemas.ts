@@ -1,9 +1,6 @@
+import { fhirResourceSchema, securityMetaSchema } from '@portal/contract/fhir-bundles';
 import { calendarDateSchema, createTextSchema, instantSchema } from '@portal/contract/fields';
-import {
-  comparatorSchema,
-  fhirResourceSchema,
-  securityMetaSchema,
-} from '@portal/contract/lab-results';
+import { comparatorSchema } from '@portal/contract/lab-results';
 import { z } from 'zod';
 import { DATE_RANGE_MESSAGE, isInImportDateRange } from '../imports/import-date-range.ts';
 import { decimalSchema } from './decimals.ts';

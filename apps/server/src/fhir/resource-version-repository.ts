@@ -1,9 +1,14 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../database/database.ts';
 import { upsertRows } from '../imports/upsert-rows.ts';
-import type { ResourceVersion } from './resource-versions.ts';
+import { RETRACTED_STATUS_RANK, type ResourceVersion } from './resource-versions.ts';
 
 // Despite its name, lab_resource_versions has no column that is specific to lab results.
+
+export interface Restrictions {
+  releaseAt: string | null;
+  selfOnly: boolean;
+}
 
 export async function findStoredVersions(
   transaction: Transaction,
@@ -23,4 +28,49 @@ export async function saveVersions(
 ): Promise<void> {
   const rows = resources.map(({ id, version }) => ({ id, ...version }));
   await upsertRows(transaction, 'labResourceVersions', 'id', rows);
+}
+
+export async function findStoredRestrictions(
+  transaction: Transaction,
+  resourceIds: string[],
+): Promise<Map<string, Restrictions>> {
+  const rows = await transaction
+    .selectFrom('labResourceVersions')
+    .select(['id', 'releaseAt', 'selfOnly'])
+    .where(sql<boolean>`id = any (${resourceIds})`)
+    .execute();
+  return new Map(rows.map(({ id, ...restrictions }) => [id, restrictions]));
+}
+
+export async function saveRestrictions(
+  transaction: Transaction,
+  restrictionsById: Map<string, Restrictions>,
+): Promise<void> {
+  const restrictions = [...restrictionsById.values()];
+
+  await sql`
+    update lab_resource_versions set release_at = sent.release_at, self_only = sent.self_only
+    from unnest(
+      ${[...restrictionsById.keys()]}::uuid[],
+      ${restrictions.map(({ releaseAt }) => releaseAt)}::timestamptz[],
+      ${restrictions.map(({ selfOnly }) => selfOnly)}::boolean[]
+    ) as sent (id, release_at, self_only)
+    where lab_resource_versions.id = sent.id
+  `.execute(transaction);
+}
+
+/** Returns those of `resourceIds` that are stored or listed, the latest published version first. */
+export async function listKnownResourceIds(
+  transaction: Transaction,
+  resourceIds: string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${resourceIds}::uuid[]) with ordinality as candidates (id)
+    left join lab_resource_versions using (id)
+    where status_rank is not null
+      or (select true from lab_report_observations where observation_id = id limit 1)
+    order by status_rank = ${RETRACTED_STATUS_RANK} nulls last,
+      issued_at desc nulls last, status_rank desc, ordinality
+  `.execute(transaction);
+  return rows.map(({ id }) => id);
 }

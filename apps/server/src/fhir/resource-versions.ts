@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { OutcomeCounts } from '@portal/contract/lab-results';
+import type { OutcomeCounts } from '@portal/contract/fhir-bundles';
 import { deriveUuid } from '../text/derive-uuid.ts';
 import type { BundleEntry } from './bundle-index.ts';
 
@@ -62,6 +62,16 @@ export function hasVersion1Hash({ contentHash }: ResourceVersion): boolean {
 
 function isRetracted(version: ResourceVersion | undefined): boolean {
   return version?.statusRank === RETRACTED_STATUS_RANK;
+}
+
+export function isPublishedVersion(version: ResourceVersion | undefined): boolean {
+  return version !== undefined && !isRetracted(version) && !version.withheldBy;
+}
+
+export function countOutcomes(resources: { outcome: ImportOutcome }[]): OutcomeCounts {
+  const counts = { imported: 0, retracted: 0, unchanged: 0, outdated: 0 };
+  for (const { outcome } of resources) counts[outcome] += 1;
+  return counts;
 }
 
 /** Returns 0 when either time is unknown. */

@@ -7,6 +7,7 @@ import {
 } from '@portal/contract/documents';
 import { DAY_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
+import type { FileStorage } from '../ports/file-storage.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { detectMimeType, FILE_HEADER_BYTES } from './detect-mime-type.ts';
 import { listReferencedFileKeys } from './file-reference-repository.ts';
@@ -23,6 +24,10 @@ export type FileDependencies = Pick<
   'fileStorage' | 'database' | 'clock' | 'logger'
 >;
 
+export interface FileWriteDependencies extends Pick<ServerDependencies, 'clock' | 'logger'> {
+  fileStorage: Pick<FileStorage, 'saveFile' | 'deleteFile'>;
+}
+
 export interface StoredFile {
   fileKey: string;
   mimeType: DocumentMimeType;
@@ -31,7 +36,7 @@ export interface StoredFile {
 
 /** Streams `content` to durable storage. Leaves no file when its size or type is not accepted. */
 export async function storeFile(
-  { fileStorage, clock, logger }: FileDependencies,
+  { fileStorage, clock, logger }: FileWriteDependencies,
   content: AsyncIterable<Buffer> | Iterable<Buffer>,
   acceptedTypes: DocumentMimeType[] = UPLOAD_MIME_TYPES,
 ): Promise<StoredFile> {
@@ -81,6 +86,8 @@ export async function deleteUnreferencedFiles(
   { database, fileStorage, logger }: FileDependencies,
   fileKeys: string[],
 ): Promise<void> {
+  if (fileKeys.length === 0) return;
+
   const referencedKeys = await listReferencedFileKeys(database, fileKeys);
 
   for (const fileKey of new Set(fileKeys).difference(new Set(referencedKeys))) {

@@ -1,5 +1,5 @@
 import type { WebSocket } from '@fastify/websocket';
-import type { Actor } from '@portal/contract/actor';
+import { importQuerySchema } from '@portal/contract/dry-run';
 import { errorResponseSchema } from '@portal/contract/errors';
 import {
   IMPORT_MEDIA_TYPES,
@@ -20,9 +20,15 @@ import type {
   FastifySchema,
   RouteOptions,
 } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { authorizeRequest, type AuthorizationByAccess } from '../access/authorize-request.ts';
 import { ReadLimiter } from '../database/read-limiter.ts';
+import {
+  importCollection,
+  previewCollection,
+  type CollectionHandlers,
+} from '../imports/import-collection.ts';
 import type { PartialRow } from '../imports/import-row.ts';
 import { readImportBody } from '../imports/read-import-body.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
@@ -68,6 +74,10 @@ function buildSchema(route: RouteDefinition): FastifySchema {
   };
 }
 
+/** Skips the body, because readImportBody validates every format and reports errors by row. */
+const compileImportValidator: typeof validatorCompiler = (definition) =>
+  definition.httpPart === 'body' ? () => true : validatorCompiler(definition);
+
 /** Binds the routes of one feature to handlers, with their access check and validation. */
 export class Router {
   readonly server: FastifyInstance;
@@ -108,33 +118,27 @@ export class Router {
     });
   }
 
-  /** The response also has the fields that `importRows` returns. */
   addImportRoute<Item extends z.ZodObject, KeyField extends keyof z.output<Item> & string>(
     route: ImportRouteDefinition<Item, KeyField>,
-    importRows: (
-      rows: PartialRow<z.output<Item>, NoInfer<KeyField>>[],
-      actor: Actor,
-    ) => Promise<object | void>,
+    handlers: CollectionHandlers<PartialRow<z.output<Item>, NoInfer<KeyField>>>,
   ): void {
-    const options = this.#buildRouteOptions(route);
+    const options = this.#buildRouteOptions({ ...route, query: importQuerySchema });
+    const collection = { ...handlers, keyFields: route.keyFields };
 
     this.server.route({
       ...options,
       config: { ...options.config, hasRawBody: true },
-      schema: { ...buildSchema(route), consumes: Object.values(IMPORT_MEDIA_TYPES) },
-      // readImportBody validates every format and reports errors by row.
-      validatorCompiler: () => () => true,
+      schema: { ...options.schema, consumes: Object.values(IMPORT_MEDIA_TYPES) },
+      validatorCompiler: compileImportValidator as RouteOptions['validatorCompiler'],
       handler: async (request): Promise<ImportResult> => {
-        const { rows, ignoredFields } = await readImportBody(
-          route,
-          request.headers['content-type'],
-          request.body,
-        );
+        const body = await readImportBody(route, request.headers['content-type'], request.body);
         const { actor } =
           request.getDecorator<AuthorizationByAccess['backOffice']>('authorization');
-        const report = rows.length > 0 ? await importRows(rows, actor) : undefined;
+        const { dryRun } = request.query as z.output<typeof importQuerySchema>;
 
-        return { rowCount: rows.length, ignoredFields, ...report };
+        return dryRun
+          ? previewCollection(this.#dependencies, actor, collection, body)
+          : importCollection(this.#dependencies, actor, collection, body);
       },
     });
   }

@@ -8,7 +8,9 @@ import {
   assertNoImportErrors,
   listSchemaErrors,
   MAX_IMPORT_ERROR_COUNT,
+  serializeKey,
   splitIntoBatches,
+  type Fields,
   type ImportRow,
   type PartialItem,
   type PartialRow,
@@ -21,13 +23,7 @@ interface Collection<Item, KeyField> {
   keyFields: readonly KeyField[];
 }
 
-type Fields = Record<string, unknown>;
-
 const NEW_RECORD_MESSAGE = 'The column or key is missing, and a new record requires it';
-
-function serializeKey(item: Fields, keyFields: readonly string[]): string {
-  return JSON.stringify(keyFields.map((field) => item[field]));
-}
 
 async function assertUniqueKeys(
   rows: ImportRow<Fields>[],

@@ -6,6 +6,8 @@ export const MAX_IMPORT_ERROR_COUNT = 100;
 // A batch takes a few milliseconds of the event loop, and fits PostgreSQL's 65,535 parameters.
 const BATCH_ROW_COUNT = 1000;
 
+export type Fields = Record<string, unknown>;
+
 export interface ImportRow<Item> {
   /** The row number that a spreadsheet shows, or the 1-based index in `items` for JSON. */
   rowNumber: number;
@@ -24,6 +26,10 @@ export interface PartialRow<Item, KeyField extends keyof Item> extends ImportRow
 
 /** A stored record as the item that would publish it. Null is an empty cell. */
 export type StoredItem<Item> = { [Field in keyof Item]-?: Item[Field] | null };
+
+export function serializeKey(item: Fields, keyFields: readonly string[]): string {
+  return JSON.stringify(keyFields.map((field) => item[field]));
+}
 
 export function splitIntoBatches<Row>(rows: Row[]): Row[][] {
   return Array.from({ length: Math.ceil(rows.length / BATCH_ROW_COUNT) }, (_batch, index) =>

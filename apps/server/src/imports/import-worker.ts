@@ -2,7 +2,7 @@
 import { MIMEType } from 'node:util';
 import { serialize } from 'node:v8';
 import { parentPort } from 'node:worker_threads';
-import { ApiError } from '@portal/contract/errors';
+import { ApiError, type InputError } from '@portal/contract/errors';
 import { IMPORT_MEDIA_TYPES, type ImportRouteDefinition } from '@portal/contract/import-route';
 import { routes } from '@portal/contract/route-table';
 import { listImportFields, type ImportField } from './import-fields.ts';
@@ -18,7 +18,12 @@ export interface ImportTask {
 }
 
 export type ImportTaskResult =
-  | { serializedBatches: Uint8Array[]; ignoredFields: string[] }
+  | {
+      rowCount: number;
+      serializedBatches: Uint8Array[];
+      errors: InputError[];
+      ignoredFields: string[];
+    }
   // Cloning an ApiError between threads would drop its class and these properties.
   | { refusal: Pick<ApiError, 'code' | 'message' | 'errors'> };
 
@@ -54,10 +59,12 @@ async function runTask(task: ImportTask): Promise<ImportTaskResult> {
 
   try {
     const table = await readTable(task, fields);
-    const rows = validateRows(table, fields, route.itemSchema);
+    const { rows, errors } = validateRows(table, fields, route.itemSchema);
 
     return {
+      rowCount: table.rows.length,
       serializedBatches: splitIntoBatches(rows).map(serialize),
+      errors,
       ignoredFields: table.ignoredFields,
     };
   } catch (error) {

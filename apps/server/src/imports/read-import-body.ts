@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { deserialize } from 'node:v8';
 import { MINUTE_MS } from '@portal/contract/durations';
-import { ApiError } from '@portal/contract/errors';
+import { ApiError, type InputError } from '@portal/contract/errors';
 import { IMPORT_MEDIA_TYPES, type ImportRouteDefinition } from '@portal/contract/import-route';
 import type { z } from 'zod';
 import type { PartialRow } from './import-row.ts';
@@ -15,6 +15,14 @@ const importThread = new WorkerThread<ImportTask, ImportTaskResult>(
   new URL('./import-worker.ts', import.meta.url),
   LIMITS,
 );
+
+export interface ImportBody<Row> {
+  rowCount: number;
+  /** Complete only when `errors` is empty. */
+  rows: Row[];
+  errors: InputError[];
+  ignoredFields: string[];
+}
 
 async function runImportTask(task: ImportTask): Promise<ImportTaskResult> {
   try {
@@ -37,7 +45,7 @@ export async function readImportBody<
   route: ImportRouteDefinition<Item, KeyField>,
   contentType: string | undefined,
   body: unknown,
-): Promise<{ rows: PartialRow<z.output<Item>, KeyField>[]; ignoredFields: string[] }> {
+): Promise<ImportBody<PartialRow<z.output<Item>, KeyField>>> {
   if (!contentType || !Buffer.isBuffer(body)) {
     const mediaTypes = Object.values(IMPORT_MEDIA_TYPES).join(', ');
     throw new ApiError(
@@ -52,10 +60,11 @@ export async function readImportBody<
     throw new ApiError(code, message, errors);
   }
 
+  const { serializedBatches, ...details } = result;
   const rows: PartialRow<z.output<Item>, KeyField>[] = [];
-  for (const batch of result.serializedBatches) {
+  for (const batch of serializedBatches) {
     rows.push(...(deserialize(batch) as typeof rows));
     await setImmediate();
   }
-  return { rows, ignoredFields: result.ignoredFields };
+  return { ...details, rows };
 }

@@ -2,12 +2,7 @@ import type { InputError } from '@portal/contract/errors';
 import { z } from 'zod';
 import { CellError } from './cell-error.ts';
 import type { ImportField } from './import-fields.ts';
-import {
-  assertNoImportErrors,
-  listSchemaErrors,
-  MAX_IMPORT_ERROR_COUNT,
-  type PartialRow,
-} from './import-row.ts';
+import { listSchemaErrors, MAX_IMPORT_ERROR_COUNT, type PartialRow } from './import-row.ts';
 import { parseCell, type CellOptions } from './parse-cell.ts';
 import { findDateOrder } from './parse-date-cell.ts';
 import { removeTimeSuffix } from './parse-date-time-cell.ts';
@@ -79,7 +74,7 @@ export function validateRows(
   table: RawTable,
   fields: ImportField[],
   itemSchema: z.ZodObject,
-): PartialRow<Item, never>[] {
+): { rows: PartialRow<Item, never>[]; errors: InputError[] } {
   const columns = fields.map((field) => buildColumn(field, table));
   const partialSchema = z.object(itemSchema.shape).partial();
   const rows: PartialRow<Item, never>[] = [];
@@ -111,7 +106,5 @@ export function validateRows(
       ...schemaErrors,
     );
   }
-  assertNoImportErrors(errors);
-
-  return rows;
+  return { rows, errors };
 }

@@ -2,8 +2,7 @@ import { routes } from '@portal/contract/route-table';
 import type * as fc from 'fast-check';
 import { expect } from 'vitest';
 import { postImport } from '../support/import-requests.ts';
-import { listStoredFiles } from '../support/stored-documents.ts';
-import { readAllRows } from '../support/stored-values.ts';
+import { readStoredData } from '../support/stored-values.ts';
 import { checkGeneratedInput } from './check-generated-input.ts';
 
 interface GeneratedImports {
@@ -11,10 +10,6 @@ interface GeneratedImports {
   contentType: string;
   body: fc.Arbitrary<string | Buffer>;
   inputCount: number;
-}
-
-async function readStoredData(server) {
-  return { rowsByTable: await readAllRows(server.database), files: await listStoredFiles(server) };
 }
 
 /** Expects each import to succeed, or to get a 4xx status and change no table and no file. */

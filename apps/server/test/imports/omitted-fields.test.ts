@@ -1,166 +1,20 @@
 import { routes } from '@portal/contract/route-table';
-import { createPdf } from '@portal/test-support/pdf';
 import { beforeEach, expect, test } from 'vitest';
 import { importCsv, importJson } from '../support/import-requests.ts';
 import { sendDuringRowLock } from '../support/row-locks.ts';
 import { readAllRows } from '../support/stored-values.ts';
 import { createTestServer } from '../support/test-server.ts';
+import {
+  ANSWERS,
+  DUTY_KEY,
+  KEY,
+  PATIENT_KEY,
+  QUESTION_KEY,
+  RECORDS,
+  SLOT_KEY,
+} from './collection-records.ts';
 
 const server = await createTestServer();
-
-const KEY = { code: 'A' };
-const PATIENT_KEY = { patientNumber: 'A' };
-const SLOT_KEY = { doctorCode: 'A', date: '2027-03-01', startTime: '09:00' };
-const DUTY_KEY = { code: 'A', dutyDate: '2027-03-01' };
-const QUESTION_KEY = { code: 'A', question: 'How long?', option1: '2 s' };
-const ANSWERS = { option2: '5 s', option3: '10 s', option4: '20 s', correctOption: 4 };
-const FACILITY = {
-  name: 'Moda',
-  city: 'İstanbul',
-  district: 'Kadıköy',
-  address: 'Sokak 3',
-  latitude: 40.98,
-  longitude: 29.02,
-  phone: '+902160000009',
-};
-const RESTRICTIONS = { releaseAt: '2027-02-01T09:00', selfOnly: true };
-const CONTENT = { title: 'Hands', language: 'tr', notice: 'Sample', withdrawn: true };
-const PRICED_ITEM = {
-  name: 'Iron',
-  price: '19.05',
-  currency: 'TRY',
-  description: 'Fasting',
-  turkishName: 'Demir',
-  turkishDescription: 'Aç karnına',
-  available: false,
-};
-const DOCTOR = {
-  name: 'Işıl',
-  title: 'Dr.',
-  biography: 'Sample',
-  turkishBiography: 'Örnek',
-  languages: ['tr'],
-  videoEnabled: true,
-  fee: '900.05',
-  currency: 'TRY',
-  active: false,
-};
-
-// Each entry has a collection, a key and the other fields. No optional field has its default.
-const RECORDS = [
-  ['hospitals', KEY, { ...FACILITY, active: false }],
-  [
-    'units',
-    KEY,
-    {
-      hospitalCode: 'A',
-      name: 'Neurology',
-      description: 'Headache',
-      confidential: true,
-      turkishName: 'Nöroloji',
-      turkishDescription: 'Baş ağrısı',
-      preparation: 'Fast',
-      turkishPreparation: 'Aç gelin',
-      location: 'Floor 2',
-      turkishLocation: '2. kat',
-      active: false,
-    },
-  ],
-  ['units', { code: 'B' }, { hospitalCode: 'A', name: 'Cardiology', description: '' }],
-  ['doctors', KEY, { ...DOCTOR, unitCode: 'A', photoUrl: 'https://hospital.example/a.jpg' }],
-  ['doctors', { code: 'B' }, { ...DOCTOR, unitCode: 'B' }],
-  ['slots', SLOT_KEY, { endTime: '09:20', kind: 'video' }],
-  [
-    'patients',
-    PATIENT_KEY,
-    {
-      name: 'Leyla',
-      birthDate: '1961-08-24',
-      identityNumber: '20000000001',
-      email: 'leyla@hospital.example',
-    },
-  ],
-  [
-    'appointments',
-    KEY,
-    {
-      ...PATIENT_KEY,
-      ...SLOT_KEY,
-      endTime: '09:40',
-      kind: 'video',
-      status: 'cancelled',
-      instructions: 'Fast',
-      selfOnly: true,
-      withheld: true,
-      appointmentId: crypto.randomUUID(),
-    },
-  ],
-  [
-    'doctor-absences',
-    KEY,
-    {
-      doctorCode: 'A',
-      startDate: '2027-04-01',
-      endDate: '2027-04-03',
-      reason: 'Leave',
-      withdrawn: true,
-    },
-  ],
-  [
-    'visits',
-    KEY,
-    {
-      ...PATIENT_KEY,
-      doctorCode: 'A',
-      unitCode: 'B',
-      date: '2026-11-16',
-      time: '00:30',
-      summary: 'Migraine',
-      ...RESTRICTIONS,
-    },
-  ],
-  [
-    'follow-ups',
-    KEY,
-    { visitCode: 'A', dueDate: '2027-02-15', description: 'Review', status: 'done' },
-  ],
-  [
-    'documents',
-    KEY,
-    {
-      ...PATIENT_KEY,
-      visitCode: 'A',
-      title: 'Refill',
-      category: 'prescription',
-      date: '2026-11-16',
-      facility: 'Moda',
-      note: 'Daily',
-      rxNames: ['Aspirin'],
-      ...RESTRICTIONS,
-      contentBase64: createPdf().toString('base64'),
-    },
-  ],
-  ['lab-tests', KEY, PRICED_ITEM],
-  ['lab-packages', KEY, { ...PRICED_ITEM, name: 'Anaemia', testCodes: ['A'] }],
-  ['home-care-services', KEY, { ...PRICED_ITEM, name: 'Injection', type: 'nurseVisit' }],
-  [
-    'pharmacies',
-    DUTY_KEY,
-    { ...FACILITY, startTime: '19:00', endTime: '00:00', note: 'Ring', withdrawn: true },
-  ],
-  [
-    'articles',
-    KEY,
-    { ...CONTENT, topic: 'Prevention', body: 'Use soap.', publishedDate: '2027-01-04' },
-  ],
-  ['quizzes', QUESTION_KEY, { ...CONTENT, ...ANSWERS, articleCode: 'A', explanation: 'Germs' }],
-  ['quizzes', { ...QUESTION_KEY, code: 'B' }, { ...CONTENT, ...ANSWERS, translationOf: 'A' }],
-  [
-    'badges',
-    KEY,
-    { name: 'Ten', turkishName: 'On', ruleType: 'quizzesPassed', threshold: 10, withdrawn: true },
-  ],
-];
 
 async function publishItem(collection, item) {
   const { body } = await importJson(server, collection, [item]);

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { listStoredFiles } from './stored-documents.ts';
 
 /** Returns the rows of every application table as JSON objects, by table name. */
 export async function readAllRows(database) {
@@ -17,6 +18,10 @@ export async function readAllRows(database) {
   return new Map<string, Record<string, unknown>[]>(
     result.rows.map(({ tableName, rows }) => [tableName, rows]),
   );
+}
+
+export async function readStoredData(server) {
+  return { rowsByTable: await readAllRows(server.database), files: await listStoredFiles(server) };
 }
 
 /** Finds the stored values for a request field: `unitCode` matches that column, or `code` of `units`. */

@@ -6,8 +6,10 @@ import { getAppointment, listAppointments } from './appointment-repository.ts';
 import { getBackOfficeAppointment, listBackOfficeAppointments } from './back-office-repository.ts';
 import { bookSlot } from './book-slot.ts';
 import { cancelAppointment, cancelAppointmentAsHospital } from './cancel-appointment.ts';
+import { listStoredAbsences } from './imports/absence-repository.ts';
 import { importDoctorAbsences } from './imports/import-absences.ts';
 import { importAppointments } from './imports/import-appointments.ts';
+import { listStoredAppointments } from './imports/import-repository.ts';
 import { rescheduleAppointment } from './reschedule-appointment.ts';
 
 export function registerAppointmentRoutes(router: Router, dependencies: ServerDependencies): void {
@@ -45,10 +47,12 @@ export function registerAppointmentRoutes(router: Router, dependencies: ServerDe
     cancelAppointmentAsHospital(dependencies, actor, params.appointmentId, body),
   );
 
-  router.addImportRoute(routes.importAppointments, (rows, actor) =>
-    importAppointments(dependencies, actor, rows),
-  );
-  router.addImportRoute(routes.importDoctorAbsences, (rows, actor) =>
-    importDoctorAbsences(dependencies, actor, rows),
-  );
+  router.addImportRoute(routes.importAppointments, {
+    importRows: importAppointments,
+    listStoredItems: listStoredAppointments,
+  });
+  router.addImportRoute(routes.importDoctorAbsences, {
+    importRows: importDoctorAbsences,
+    listStoredItems: listStoredAbsences,
+  });
 }

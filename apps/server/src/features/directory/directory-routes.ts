@@ -2,6 +2,11 @@ import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import {
+  listStoredDoctors,
+  listStoredHospitals,
+  listStoredUnits,
+} from './directory-import-repository.ts';
+import {
   getDoctor,
   getHospital,
   getUnit,
@@ -31,7 +36,16 @@ export function registerDirectoryRoutes(router: Router, dependencies: ServerDepe
     getDoctor(database, session.userId, params.doctorId),
   );
 
-  router.addImportRoute(routes.importHospitals, (rows) => importHospitals(dependencies, rows));
-  router.addImportRoute(routes.importUnits, (rows) => importUnits(dependencies, rows));
-  router.addImportRoute(routes.importDoctors, (rows) => importDoctors(database, rows));
+  router.addImportRoute(routes.importHospitals, {
+    importRows: importHospitals,
+    listStoredItems: listStoredHospitals,
+  });
+  router.addImportRoute(routes.importUnits, {
+    importRows: importUnits,
+    listStoredItems: listStoredUnits,
+  });
+  router.addImportRoute(routes.importDoctors, {
+    importRows: importDoctors,
+    listStoredItems: listStoredDoctors,
+  });
 }

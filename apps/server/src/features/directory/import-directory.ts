@@ -4,14 +4,13 @@ import { convertToMinorUnits } from '@portal/contract/money';
 import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { CountryCode } from 'libphonenumber-js';
-import type { Database } from '../../database/database.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type PartialRow } from '../../imports/import-row.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import { buildUnitScopes } from '../../profiles/record-reader-repository.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
 import { formatFacilityPhoneNumber, parseFacilityPhoneNumber } from '../../text/phone-numbers.ts';
 import {
   listConfidentialityChanges,
@@ -41,100 +40,95 @@ function normalizePhoneNumbers(rows: HospitalRow[], region: CountryCode): Hospit
 }
 
 export async function importHospitals(
-  { database, configuration }: Pick<ServerDependencies, 'database' | 'configuration'>,
+  { transaction, configuration }: ImportContext,
   sentRows: HospitalRow[],
 ): Promise<void> {
   const partialRows = normalizePhoneNumbers(sentRows, configuration.PHONE_NUMBER_REGION);
 
-  await database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(
-      transaction,
-      'hospitals',
-      routes.importHospitals,
-      partialRows,
-      listStoredHospitals,
-    );
+  const rows = await completeRows(
+    transaction,
+    'hospitals',
+    routes.importHospitals,
+    partialRows,
+    listStoredHospitals,
+  );
 
-    const hospitals = rows.map(({ item }) => ({
-      ...item,
-      active: item.active ?? true,
-      formattedPhone: formatFacilityPhoneNumber(item.phone),
-      searchText: normalizeSearchText(`${item.name} ${item.district} ${item.city}`),
-    }));
-    await upsertRows(transaction, 'hospitals', 'code', hospitals);
-  });
+  const hospitals = rows.map(({ item }) => ({
+    ...item,
+    active: item.active ?? true,
+    formattedPhone: formatFacilityPhoneNumber(item.phone),
+    searchText: normalizeSearchText(`${item.name} ${item.district} ${item.city}`),
+  }));
+  await upsertRows(transaction, 'hospitals', 'code', hospitals);
 }
 
 export async function importUnits(
-  dependencies: ServerDependencies,
+  context: ImportContext,
   partialRows: PartialRow<UnitImport, 'code'>[],
 ): Promise<void> {
-  await dependencies.database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(
-      transaction,
-      'units',
-      routes.importUnits,
-      partialRows,
-      listStoredUnits,
-    );
+  const { transaction } = context;
+  const rows = await completeRows(
+    transaction,
+    'units',
+    routes.importUnits,
+    partialRows,
+    listStoredUnits,
+  );
 
-    const resolvedRows = await resolveReferences(transaction, rows, {
-      field: 'hospitalCode',
-      table: 'hospitals',
-      column: 'code',
-      idField: 'hospitalId',
-    });
-
-    const units = resolvedRows.map(({ item }) => ({
-      ...item,
-      active: item.active ?? true,
-      preparation: item.preparation ?? '',
-      location: item.location ?? '',
-      turkishPreparation: item.turkishPreparation ?? '',
-      turkishLocation: item.turkishLocation ?? '',
-      searchText: normalizeSearchText(item.name),
-      turkishName: item.turkishName ?? null,
-      turkishDescription: item.turkishDescription || null,
-      turkishSearchText: item.turkishName ? normalizeSearchText(item.turkishName) : null,
-      confidential: item.confidential ?? false,
-    }));
-
-    const scopes = buildUnitScopes(await listConfidentialityChanges(transaction, units));
-    await applyRecordChanges(dependencies, transaction, scopes, () =>
-      upsertRows(transaction, 'units', 'code', units),
-    );
+  const resolvedRows = await resolveReferences(transaction, rows, {
+    field: 'hospitalCode',
+    table: 'hospitals',
+    column: 'code',
+    idField: 'hospitalId',
   });
+
+  const units = resolvedRows.map(({ item }) => ({
+    ...item,
+    active: item.active ?? true,
+    preparation: item.preparation ?? '',
+    location: item.location ?? '',
+    turkishPreparation: item.turkishPreparation ?? '',
+    turkishLocation: item.turkishLocation ?? '',
+    searchText: normalizeSearchText(item.name),
+    turkishName: item.turkishName ?? null,
+    turkishDescription: item.turkishDescription || null,
+    turkishSearchText: item.turkishName ? normalizeSearchText(item.turkishName) : null,
+    confidential: item.confidential ?? false,
+  }));
+
+  const scopes = buildUnitScopes(await listConfidentialityChanges(transaction, units));
+  await applyRecordChanges(context, transaction, scopes, () =>
+    upsertRows(transaction, 'units', 'code', units),
+  );
 }
 
 export async function importDoctors(
-  database: Database,
+  { transaction }: ImportContext,
   partialRows: PartialRow<DoctorImport, 'code'>[],
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(
-      transaction,
-      'doctors',
-      routes.importDoctors,
-      partialRows,
-      listStoredDoctors,
-    );
+  const rows = await completeRows(
+    transaction,
+    'doctors',
+    routes.importDoctors,
+    partialRows,
+    listStoredDoctors,
+  );
 
-    const resolvedRows = await resolveReferences(transaction, rows, {
-      field: 'unitCode',
-      table: 'units',
-      column: 'code',
-      idField: 'unitId',
-    });
-
-    const doctors = resolvedRows.map(({ item }) => ({
-      ...item,
-      active: item.active ?? true,
-      fee: item.fee === undefined ? null : convertToMinorUnits(item.fee),
-      currency: item.currency ?? null,
-      photoUrl: item.photoUrl ?? null,
-      turkishBiography: item.turkishBiography || null,
-      searchText: normalizeSearchText(`${item.name} ${item.title}`),
-    }));
-    await upsertRows(transaction, 'doctors', 'code', doctors);
+  const resolvedRows = await resolveReferences(transaction, rows, {
+    field: 'unitCode',
+    table: 'units',
+    column: 'code',
+    idField: 'unitId',
   });
+
+  const doctors = resolvedRows.map(({ item }) => ({
+    ...item,
+    active: item.active ?? true,
+    fee: item.fee === undefined ? null : convertToMinorUnits(item.fee),
+    currency: item.currency ?? null,
+    photoUrl: item.photoUrl ?? null,
+    turkishBiography: item.turkishBiography || null,
+    searchText: normalizeSearchText(`${item.name} ${item.title}`),
+  }));
+  await upsertRows(transaction, 'doctors', 'code', doctors);
 }

@@ -5,6 +5,7 @@ import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { deleteDocument, updateDocument } from './change-document.ts';
 import { createDocument } from './create-document.ts';
+import { listStoredDocuments } from './document-import-repository.ts';
 import { getDocument, listDocuments } from './document-repository.ts';
 import { getThumbnail } from './get-thumbnail.ts';
 import { publishFacilityDocuments } from './publish-facility-documents.ts';
@@ -57,11 +58,13 @@ export function registerDocumentRoutes(router: Router, dependencies: ServerDepen
     await sendDocumentFile(dependencies, reply, document);
   });
 
-  router.addImportRoute(routes.importDocuments, (rows) =>
-    publishFacilityDocuments(dependencies, rows),
-  );
+  router.addImportRoute(routes.importDocuments, {
+    importRows: publishFacilityDocuments,
+    listStoredItems: listStoredDocuments,
+  });
 
-  router.addImportRoute(routes.retractDocuments, (rows) =>
-    retractFacilityDocuments(dependencies, rows),
-  );
+  router.addImportRoute(routes.retractDocuments, {
+    importRows: retractFacilityDocuments,
+    listStoredItems: listStoredDocuments,
+  });
 }

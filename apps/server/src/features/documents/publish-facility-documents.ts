@@ -1,21 +1,16 @@
 import { hash, randomUUID } from 'node:crypto';
-import {
-  buildDocumentSearchText,
-  documentMimeTypeSchema,
-  type FacilityDocumentImport,
-} from '@portal/contract/documents';
-import { ApiError, isTransientError, type InputError } from '@portal/contract/errors';
+import { buildDocumentSearchText, type FacilityDocumentImport } from '@portal/contract/documents';
+import { ApiError, type InputError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import type { Transaction } from '../../database/database.ts';
-import { deleteUnreferencedFiles, storeFile } from '../../files/stored-files.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
+import { storeImportedFile, type ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { notifyOfResult } from '../../notifications/create-notification.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { listStoredDocuments } from './document-import-repository.ts';
 import {
@@ -44,22 +39,25 @@ interface Revision {
   previousDocument: PublishedDocument | undefined;
 }
 
-async function storeRowFile(
-  dependencies: ServerDependencies,
-  rowNumber: number,
-  contentBase64: string,
-): Promise<FileColumns | InputError> {
-  const content = Buffer.from(contentBase64, 'base64');
+async function storeRowFiles(
+  context: ImportContext,
+  rows: SentRow[],
+): Promise<Map<string, FileColumns>> {
+  const fileByCode = new Map<string, FileColumns>();
+  const errors: InputError[] = [];
 
-  try {
-    return {
-      ...(await storeFile(dependencies, [content], documentMimeTypeSchema.options)),
-      contentHash: hash('sha256', content),
-    };
-  } catch (error) {
-    if (!(error instanceof ApiError) || isTransientError(error)) throw error;
-    return { row: rowNumber, field: 'contentBase64', message: error.message };
+  for (const { rowNumber: row, item } of rows) {
+    if (item.contentBase64 === undefined) continue;
+
+    const content = Buffer.from(item.contentBase64, 'base64');
+    const result = await storeImportedFile(context, content);
+    if (result instanceof ApiError)
+      errors.push({ row, field: 'contentBase64', message: result.message });
+    else fileByCode.set(item.code, { ...result, contentHash: hash('sha256', content) });
   }
+  assertNoImportErrors(errors);
+
+  return fileByCode;
 }
 
 async function buildRevision(
@@ -111,8 +109,7 @@ async function buildRevision(
 }
 
 async function resolveRows(
-  { configuration }: ServerDependencies,
-  transaction: Transaction,
+  { transaction, configuration }: ImportContext,
   sentRows: SentRow[],
 ): Promise<ResolvedRow[]> {
   const completedRows = await completeRows(
@@ -136,19 +133,17 @@ async function resolveRows(
   return resolveReferences(transaction, rows, PATIENT_REFERENCE);
 }
 
-/** Returns the file keys that the documents had before. */
 async function saveRows(
-  dependencies: ServerDependencies,
-  transaction: Transaction,
+  context: ImportContext,
   rows: ResolvedRow[],
   newFileByCode: Map<string, FileColumns>,
-): Promise<string[]> {
-  const previousFileKeys: string[] = [];
+): Promise<void> {
+  const { transaction, clock } = context;
   const errors: InputError[] = [];
 
   for (const row of rows) {
     const newFile = newFileByCode.get(row.item.code);
-    const revision = await buildRevision(transaction, row, newFile, dependencies.clock.now());
+    const revision = await buildRevision(transaction, row, newFile, clock.now());
     if ('message' in revision) {
       errors.push(revision);
       continue;
@@ -158,67 +153,35 @@ async function saveRows(
     await upsertRows(transaction, 'documents', 'code', [document]);
     if (document.fileKey === previousDocument?.fileKey) continue;
 
-    await notifyOfResult(dependencies, transaction, {
+    await notifyOfResult(context, transaction, {
       table: 'documents',
       recordId: document.id,
       date: document.date,
       isCorrection: previousDocument !== undefined,
     });
-    if (previousDocument) previousFileKeys.push(previousDocument.fileKey);
+    if (previousDocument) context.fileKeys.push(previousDocument.fileKey);
   }
 
   assertNoImportErrors(errors);
-  return previousFileKeys;
 }
 
-function commitRows(
-  dependencies: ServerDependencies,
-  sentRows: SentRow[],
-  newFileByCode: Map<string, FileColumns>,
-): Promise<string[]> {
-  const scopes = buildDocumentScopes(sentRows.map(({ item }) => item.code));
-
-  return dependencies.database.transaction().execute(async (transaction) => {
-    await lockFacilityDocuments(transaction);
-    const rows = await resolveRows(dependencies, transaction, sentRows);
-
-    return applyRecordChanges(dependencies, transaction, scopes, () =>
-      saveRows(dependencies, transaction, rows, newFileByCode),
-    );
-  });
-}
-
-/** Stores the files, then commits all rows or none. Only a new or changed file is notified. */
+/** Only a new or changed file is notified. */
 export async function publishFacilityDocuments(
-  dependencies: ServerDependencies,
-  rows: SentRow[],
+  context: ImportContext,
+  sentRows: SentRow[],
 ): Promise<void> {
-  if (rows.length > MAX_ROW_COUNT) {
+  if (sentRows.length > MAX_ROW_COUNT) {
     throw new ApiError('payload_too_large', `The import exceeds ${MAX_ROW_COUNT} documents`);
   }
 
-  const newFileByCode = new Map<string, FileColumns>();
+  const { transaction } = context;
+  const newFileByCode = await storeRowFiles(context, sentRows);
 
-  function listNewFileKeys(): string[] {
-    return [...newFileByCode.values()].map((file) => file.fileKey);
-  }
+  await lockFacilityDocuments(transaction);
+  const rows = await resolveRows(context, sentRows);
 
-  try {
-    const errors: InputError[] = [];
-    for (const { rowNumber, item } of rows) {
-      if (item.contentBase64 === undefined) continue;
-
-      const result = await storeRowFile(dependencies, rowNumber, item.contentBase64);
-      if ('message' in result) errors.push(result);
-      else newFileByCode.set(item.code, result);
-    }
-    assertNoImportErrors(errors);
-
-    const previousFileKeys = await commitRows(dependencies, rows, newFileByCode);
-    await deleteUnreferencedFiles(dependencies, [...previousFileKeys, ...listNewFileKeys()]);
-  } catch (error) {
-    // Only an ApiError proves that nothing was committed.
-    if (error instanceof ApiError) await deleteUnreferencedFiles(dependencies, listNewFileKeys());
-    throw error;
-  }
+  const scopes = buildDocumentScopes(rows.map(({ item }) => item.code));
+  await applyRecordChanges(context, transaction, scopes, () =>
+    saveRows(context, rows, newFileByCode),
+  );
 }

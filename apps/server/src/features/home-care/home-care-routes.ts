@@ -5,6 +5,11 @@ import { getPatientContact } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { cancelRequest } from './cancel-request.ts';
+import {
+  listStoredLabPackages,
+  listStoredLabTests,
+  listStoredServices,
+} from './catalogue-import-repository.ts';
 import { listCatalogueItems } from './catalogue-repository.ts';
 import { createRequest } from './create-request.ts';
 import { importLabPackages, importLabTests, importServices } from './import-catalogue.ts';
@@ -59,9 +64,18 @@ function registerPatientRoutes(router: Router, dependencies: ServerDependencies)
 function registerBackOfficeRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
 
-  router.addImportRoute(routes.importLabTests, (rows) => importLabTests(database, rows));
-  router.addImportRoute(routes.importLabPackages, (rows) => importLabPackages(database, rows));
-  router.addImportRoute(routes.importHomeCareServices, (rows) => importServices(database, rows));
+  router.addImportRoute(routes.importLabTests, {
+    importRows: importLabTests,
+    listStoredItems: listStoredLabTests,
+  });
+  router.addImportRoute(routes.importLabPackages, {
+    importRows: importLabPackages,
+    listStoredItems: listStoredLabPackages,
+  });
+  router.addImportRoute(routes.importHomeCareServices, {
+    importRows: importServices,
+    listStoredItems: listStoredServices,
+  });
 
   router.addRoute(routes.listHomeCareRequestsAsBackOffice, ({ query }) =>
     listRequestsByStatus(database, query),

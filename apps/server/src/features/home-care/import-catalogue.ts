@@ -7,8 +7,9 @@ import type {
 import { convertToMinorUnits } from '@portal/contract/money';
 import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
-import type { Database, Transaction } from '../../database/database.ts';
+import type { Transaction } from '../../database/database.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import {
@@ -67,65 +68,59 @@ async function assertSingleTestCurrency(
 }
 
 export async function importLabTests(
-  database: Database,
+  { transaction }: ImportContext,
   partialRows: PartialRow<CatalogueImport, 'code'>[],
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(
-      transaction,
-      'catalogueItems',
-      routes.importLabTests,
-      partialRows,
-      listStoredLabTests,
-    );
-    const tests = rows.map(({ item }) => ({ ...item, type: 'labTest' as const }));
+  const rows = await completeRows(
+    transaction,
+    'catalogueItems',
+    routes.importLabTests,
+    partialRows,
+    listStoredLabTests,
+  );
+  const tests = rows.map(({ item }) => ({ ...item, type: 'labTest' as const }));
 
-    await upsertCatalogueItems(transaction, 'tests', tests);
-    await assertSingleTestCurrency(transaction, rows);
-  });
+  await upsertCatalogueItems(transaction, 'tests', tests);
+  await assertSingleTestCurrency(transaction, rows);
 }
 
 export async function importLabPackages(
-  database: Database,
+  { transaction }: ImportContext,
   partialRows: PartialRow<LabPackageImport, 'code'>[],
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(
-      transaction,
-      'catalogueItems',
-      routes.importLabPackages,
-      partialRows,
-      listStoredLabPackages,
-    );
+  const rows = await completeRows(
+    transaction,
+    'catalogueItems',
+    routes.importLabPackages,
+    partialRows,
+    listStoredLabPackages,
+  );
 
-    const knownTestCodes = new Set((await listAllLabTests(transaction)).map(({ code }) => code));
-    assertNoImportErrors(
-      rows.flatMap(({ rowNumber, item }) => {
-        const unknownCodes = item.testCodes.filter((code) => !knownTestCodes.has(code));
-        const message = `No lab test has code=${unknownCodes.join(', ')}`;
-        return unknownCodes.length > 0 ? [{ row: rowNumber, field: 'testCodes', message }] : [];
-      }),
-    );
+  const knownTestCodes = new Set((await listAllLabTests(transaction)).map(({ code }) => code));
+  assertNoImportErrors(
+    rows.flatMap(({ rowNumber, item }) => {
+      const unknownCodes = item.testCodes.filter((code) => !knownTestCodes.has(code));
+      const message = `No lab test has code=${unknownCodes.join(', ')}`;
+      return unknownCodes.length > 0 ? [{ row: rowNumber, field: 'testCodes', message }] : [];
+    }),
+  );
 
-    const packages = rows.map(({ item }) => ({ ...item, type: 'labPackage' as const }));
-    await upsertCatalogueItems(transaction, 'packages', packages);
-  });
+  const packages = rows.map(({ item }) => ({ ...item, type: 'labPackage' as const }));
+  await upsertCatalogueItems(transaction, 'packages', packages);
 }
 
 export async function importServices(
-  database: Database,
+  { transaction }: ImportContext,
   partialRows: PartialRow<ServiceImport, 'code'>[],
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(
-      transaction,
-      'catalogueItems',
-      routes.importHomeCareServices,
-      partialRows,
-      listStoredServices,
-    );
+  const rows = await completeRows(
+    transaction,
+    'catalogueItems',
+    routes.importHomeCareServices,
+    partialRows,
+    listStoredServices,
+  );
 
-    const services = rows.map(({ item }) => item);
-    await upsertCatalogueItems(transaction, 'services', services);
-  });
+  const services = rows.map(({ item }) => item);
+  await upsertCatalogueItems(transaction, 'services', services);
 }

@@ -22,14 +22,9 @@ export interface LabResource extends LabContent {
   id: string;
   patientId: string;
   resourceType: string;
+  /** Undefined for an Observation that the label of its report withholds. */
+  rowNumber?: number;
   version: ResourceVersion;
-}
-
-/** A report or a panel with its Observations, which all have the same restrictions. */
-export interface ResourceGroup {
-  rootId: string;
-  memberIds: string[];
-  hasSelfOnlyLabel: boolean;
 }
 
 export interface ComparedResource extends LabResource {

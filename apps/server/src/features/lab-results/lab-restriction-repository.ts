@@ -4,11 +4,6 @@ import type { RecordScope } from '../../profiles/record-reader-repository.ts';
 import { REPORT_ATTACHMENTS } from './lab-attachment-repository.ts';
 import { selectAffectedReportIds } from './lab-import-repository.ts';
 
-export interface Restrictions {
-  releaseAt: string | null;
-  selfOnly: boolean;
-}
-
 function selectAffectedAttachments(resourceIds: string[]): RawBuilder<unknown> {
   return sql`(
     select report_id, document_id from ${REPORT_ATTACHMENTS}
@@ -28,35 +23,6 @@ export function buildLabScopes(resourceIds: string[]): RecordScope[] {
       condition: sql`documents.id in (select document_id from ${selectAffectedAttachments(resourceIds)})`,
     },
   ];
-}
-
-export async function findStoredRestrictions(
-  transaction: Transaction,
-  resourceIds: string[],
-): Promise<Map<string, Restrictions>> {
-  const rows = await transaction
-    .selectFrom('labResourceVersions')
-    .select(['id', 'releaseAt', 'selfOnly'])
-    .where(sql<boolean>`id = any (${resourceIds})`)
-    .execute();
-  return new Map(rows.map(({ id, ...restrictions }) => [id, restrictions]));
-}
-
-export async function saveRestrictions(
-  transaction: Transaction,
-  restrictionsById: Map<string, Restrictions>,
-): Promise<void> {
-  const restrictions = [...restrictionsById.values()];
-
-  await sql`
-    update lab_resource_versions set release_at = sent.release_at, self_only = sent.self_only
-    from unnest(
-      ${[...restrictionsById.keys()]}::uuid[],
-      ${restrictions.map(({ releaseAt }) => releaseAt)}::timestamptz[],
-      ${restrictions.map(({ selfOnly }) => selfOnly)}::boolean[]
-    ) as sent (id, release_at, self_only)
-    where lab_resource_versions.id = sent.id
-  `.execute(transaction);
 }
 
 /** `sources` has `id`, `release_at` and `self_only`, and any number of rows for each `id` of `table`. */

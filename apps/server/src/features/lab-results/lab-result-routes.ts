@@ -1,15 +1,10 @@
 import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { importFhirBundle } from './import-fhir-bundle.ts';
 import { getLabReport, getLabTrend, listLabReports } from './lab-result-repository.ts';
 
 export function registerLabResultRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
-
-  router.addRoute(routes.importFhirBundle, ({ body, query }) =>
-    importFhirBundle(dependencies, body, query),
-  );
 
   router.addRoute(routes.listLabReports, ({ profile, query }) =>
     listLabReports(database, profile, query),

@@ -1,16 +1,11 @@
-import {
-  buildDocumentSearchText,
-  documentMimeTypeSchema,
-  type DocumentCategory,
-} from '@portal/contract/documents';
-import { ApiError, isTransientError } from '@portal/contract/errors';
+import { buildDocumentSearchText, type DocumentCategory } from '@portal/contract/documents';
+import { ApiError } from '@portal/contract/errors';
 import type { ReportCategory } from '@portal/contract/lab-results';
 import type { Insertable } from 'kysely';
-import type { Transaction } from '../../database/database.ts';
 import type { Documents } from '../../database/tables.generated.ts';
-import { storeFile, type FileDependencies, type StoredFile } from '../../files/stored-files.ts';
+import type { StoredFile } from '../../files/stored-files.ts';
+import { storeImportedFile, type ImportContext } from '../../imports/import-context.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
-
 import {
   deleteHiddenDocuments,
   findVisibleAttachments,
@@ -31,7 +26,7 @@ const DOCUMENT_CATEGORIES: Record<ReportCategory, DocumentCategory> = {
 
 /** A file that is not accepted gives a warning, so that it cannot hold back the report's values. */
 async function storeAttachedFile(
-  dependencies: FileDependencies,
+  context: ImportContext,
   index: LabIndex,
   { rowNumber, field, content }: AttachedFile,
 ): Promise<StoredFile | undefined> {
@@ -44,13 +39,11 @@ async function storeAttachedFile(
     return undefined;
   }
 
-  try {
-    return await storeFile(dependencies, [content], documentMimeTypeSchema.options);
-  } catch (error) {
-    if (!(error instanceof ApiError) || isTransientError(error)) throw error;
-    index.addWarning(rowNumber, field, error.message);
-    return undefined;
-  }
+  const result = await storeImportedFile(context, content);
+  if (!(result instanceof ApiError)) return result;
+
+  index.addWarning(rowNumber, field, result.message);
+  return undefined;
 }
 
 function buildDocumentRow(
@@ -81,14 +74,14 @@ function buildDocumentRow(
 
 /**
  * Gives an attachment a hospital document for as long as a report shows it. Call it after the
- * reports are saved. Returns the file keys to delete after the commit.
+ * reports are saved.
  */
 export async function publishAttachments(
-  dependencies: FileDependencies,
-  transaction: Transaction,
+  context: ImportContext,
   index: LabIndex,
   resources: LabResource[],
-): Promise<string[]> {
+): Promise<void> {
+  const { transaction, clock } = context;
   const previousDocumentIds = await replaceAttachments(transaction, resources);
 
   const attachedFiles = resources.flatMap(({ files }) => files);
@@ -102,13 +95,15 @@ export async function publishAttachments(
     const attachment = attachments.get(attachedFile.documentId);
     if (!attachment) continue;
 
-    const file = attachment.file ?? (await storeAttachedFile(dependencies, index, attachedFile));
+    const file = attachment.file ?? (await storeAttachedFile(context, index, attachedFile));
     if (!file) continue;
 
-    documentRows.push(buildDocumentRow(attachedFile, attachment, file, dependencies.clock.now()));
+    documentRows.push(buildDocumentRow(attachedFile, attachment, file, clock.now()));
   }
   if (documentRows.length > 0) await upsertRows(transaction, 'documents', 'id', documentRows);
 
   const patientIds = new Set(resources.map(({ patientId }) => patientId));
-  return deleteHiddenDocuments(transaction, [...patientIds], previousDocumentIds);
+  context.fileKeys.push(
+    ...(await deleteHiddenDocuments(transaction, [...patientIds], previousDocumentIds)),
+  );
 }

@@ -1,17 +1,19 @@
 import type { Transaction } from '../../database/database.ts';
+import { resolveResourceIds, type ResourceIdLookup } from '../../fhir/resolve-resource-ids.ts';
+import type { ResourceGroup } from '../../fhir/resource-restrictions.ts';
 import { isRetractedOrWithheld, type ResourceVersion } from '../../fhir/resource-versions.ts';
 import {
   convertObservation,
   convertObservationToReport,
   convertReport,
 } from './convert-resource.ts';
+import { deleteDuplicateResources } from './duplicate-resource-repository.ts';
 import type { AbsentObservation, EntryGroup } from './group-lab-entries.ts';
 import {
   createLabVersion,
   EMPTY_CONTENT,
   type LabContent,
   type LabResource,
-  type ResourceGroup,
 } from './lab-resource.ts';
 import {
   diagnosticReportSchema,
@@ -24,7 +26,6 @@ import {
 } from './lab-schemas.ts';
 import { readObservationAttachments, readReportAttachments } from './read-lab-attachments.ts';
 import { getReportCategory } from './report-categories.ts';
-import { resolveResourceIds, type ResourceIdLookup } from './resolve-resource-ids.ts';
 import { readResultTimes, selectResultTime, type ResultTimes } from './result-times.ts';
 import { findKnownResources, type KnownResource } from './stored-resource-repository.ts';
 
@@ -61,8 +62,18 @@ function createResource(
     index.addError(entry.rowNumber, 'id', 'Expected an id, an identifier or a fullUrl');
   }
 
-  const { resourceType } = entry.resource;
-  return { id: getResourceId(context, entry), patientId, resourceType, version, ...content };
+  const {
+    rowNumber,
+    resource: { resourceType },
+  } = entry;
+  return {
+    id: getResourceId(context, entry),
+    patientId,
+    resourceType,
+    rowNumber,
+    version,
+    ...content,
+  };
 }
 
 function readTimes(
@@ -213,7 +224,7 @@ export async function readLabResources(
   const keys = groups.flatMap(({ root, members, patientId }) =>
     [root, ...members].map(({ sourceKey = '' }) => ({ patientId, sourceKey })),
   );
-  const lookUpId = await resolveResourceIds(transaction, keys);
+  const lookUpId = await resolveResourceIds(transaction, keys, deleteDuplicateResources);
   const knownResources = await findKnownResources(transaction, [...new Set(keys.map(lookUpId))]);
 
   const resourceById = new Map<string, LabResource>();

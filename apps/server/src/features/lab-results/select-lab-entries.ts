@@ -1,9 +1,10 @@
 import type { Transaction } from '../../database/database.ts';
 import { createPatientResolver } from '../../fhir/resolve-patients.ts';
+import { resolveResourceIds } from '../../fhir/resolve-resource-ids.ts';
 import { isRetractedOrWithheld } from '../../fhir/resource-versions.ts';
+import { deleteDuplicateResources } from './duplicate-resource-repository.ts';
 import type { LabEntry, LabIndex } from './lab-schemas.ts';
 import { findCategory } from './report-categories.ts';
-import { resolveResourceIds } from './resolve-resource-ids.ts';
 import { findKnownResources } from './stored-resource-repository.ts';
 
 const LABORATORY_ELEMENTS = ['referenceRange', 'specimen', 'interpretation'];
@@ -43,7 +44,7 @@ async function listUnknownEntries(
     const patientId = findPatientId(entry);
     return patientId && entry.sourceKey ? { entry, patientId, sourceKey: entry.sourceKey } : [];
   });
-  const lookUpId = await resolveResourceIds(transaction, keys);
+  const lookUpId = await resolveResourceIds(transaction, keys, deleteDuplicateResources);
   const idByEntry = new Map(keys.map((key) => [key.entry, lookUpId(key)]));
 
   const knownResources = await findKnownResources(transaction, [...idByEntry.values()]);

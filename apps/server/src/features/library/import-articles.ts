@@ -2,8 +2,8 @@ import { parseArticleBody } from '@portal/contract/article-body';
 import type { ArticleImport } from '@portal/contract/library';
 import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
-import type { Database } from '../../database/database.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import type { PartialRow } from '../../imports/import-row.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { listStoredArticles } from './article-import-repository.ts';
@@ -19,27 +19,25 @@ function buildExcerpt(body: string): string {
 }
 
 export async function importArticles(
-  database: Database,
+  { transaction }: ImportContext,
   partialRows: PartialRow<ArticleImport, 'code'>[],
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(
-      transaction,
-      'articles',
-      routes.importArticles,
-      partialRows,
-      listStoredArticles,
-    );
+  const rows = await completeRows(
+    transaction,
+    'articles',
+    routes.importArticles,
+    partialRows,
+    listStoredArticles,
+  );
 
-    const articles = rows.map(({ item }) => ({
-      ...item,
-      language: item.language ?? null,
-      notice: item.notice || null,
-      excerpt: buildExcerpt(item.body),
-      topicSearchText: normalizeSearchText(item.topic),
-      titleSearchText: normalizeSearchText(item.title),
-      searchText: normalizeSearchText(`${item.title} ${item.topic} ${item.body}`),
-    }));
-    await upsertRows(transaction, 'articles', 'code', articles);
-  });
+  const articles = rows.map(({ item }) => ({
+    ...item,
+    language: item.language ?? null,
+    notice: item.notice || null,
+    excerpt: buildExcerpt(item.body),
+    topicSearchText: normalizeSearchText(item.topic),
+    titleSearchText: normalizeSearchText(item.title),
+    searchText: normalizeSearchText(`${item.title} ${item.topic} ${item.body}`),
+  }));
+  await upsertRows(transaction, 'articles', 'code', articles);
 }

@@ -3,6 +3,7 @@ import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { listArticleQuizzes } from '../quizzes/quiz-repository.ts';
+import { listStoredArticles } from './article-import-repository.ts';
 import { getArticle, listArticles, listArticleTopics } from './article-repository.ts';
 import { importArticles } from './import-articles.ts';
 
@@ -22,5 +23,8 @@ export function registerLibraryRoutes(router: Router, dependencies: ServerDepend
     return { ...article, quizzes };
   });
 
-  router.addImportRoute(routes.importArticles, (rows) => importArticles(database, rows));
+  router.addImportRoute(routes.importArticles, {
+    importRows: importArticles,
+    listStoredItems: listStoredArticles,
+  });
 }

@@ -1,8 +1,9 @@
 import type { PatientImport, PatientKey } from '@portal/contract/patients';
 import { routes } from '@portal/contract/route-table';
 import pg from 'pg';
-import type { Database, Transaction } from '../../database/database.ts';
+import type { Transaction } from '../../database/database.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import {
   assertNoImportErrors,
   splitIntoBatches,
@@ -20,7 +21,6 @@ import {
   publishLinkChanges,
 } from '../../profiles/link-confirmed-profiles.ts';
 import { clearMismatchedLinks, clearPatientLinks } from '../../profiles/patient-link-repository.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
 import { listStoredPatients } from './patient-import-repository.ts';
 import { deletePatient } from './patient-repository.ts';
 
@@ -54,25 +54,24 @@ async function omitMergedPatients<Row extends ImportRow<PatientKey>>(
 }
 
 export async function importPatients(
-  dependencies: Pick<ServerDependencies, 'database' | 'clock'>,
+  context: ImportContext,
   partialRows: PartialRow<PatientImport, 'patientNumber'>[],
 ): Promise<void> {
+  const { transaction } = context;
   const patientNumbers = partialRows.map(({ item }) => item.patientNumber);
 
-  await dependencies.database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(
-      transaction,
-      'patients',
-      routes.importPatients,
-      await omitMergedPatients(transaction, partialRows),
-      listStoredPatients,
-    );
-    const patients = rows.map(({ item }) => ({ ...item, email: item.email ?? null }));
-    await upsertRows(transaction, 'patients', 'patientNumber', patients);
+  const rows = await completeRows(
+    transaction,
+    'patients',
+    routes.importPatients,
+    await omitMergedPatients(transaction, partialRows),
+    listStoredPatients,
+  );
+  const patients = rows.map(({ item }) => ({ ...item, email: item.email ?? null }));
+  await upsertRows(transaction, 'patients', 'patientNumber', patients);
 
-    await publishLinkChanges(transaction, await clearMismatchedLinks(transaction, patientNumbers));
-    await linkConfirmedProfiles(dependencies, transaction, { patientNumbers });
-  });
+  await publishLinkChanges(transaction, await clearMismatchedLinks(transaction, patientNumbers));
+  await linkConfirmedProfiles(context, transaction, { patientNumbers });
 }
 
 async function retractPatient(
@@ -92,14 +91,12 @@ async function retractPatient(
 }
 
 export async function retractPatients(
-  database: Database,
+  { transaction }: ImportContext,
   rows: ImportRow<PatientKey>[],
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const currentRows = await omitMergedPatients(transaction, rows);
+  const currentRows = await omitMergedPatients(transaction, rows);
 
-    for (const row of await resolveReferences(transaction, currentRows, PATIENT_REFERENCE)) {
-      await retractPatient(transaction, row);
-    }
-  });
+  for (const row of await resolveReferences(transaction, currentRows, PATIENT_REFERENCE)) {
+    await retractPatient(transaction, row);
+  }
 }

@@ -2,6 +2,7 @@ import type { InputError } from '@portal/contract/errors';
 import type { PatientMerge } from '@portal/contract/patients';
 import { acquireImportLock } from '../../database/advisory-lock.ts';
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow } from '../../imports/import-row.ts';
 import {
   findPatientsByNumber,
@@ -13,7 +14,6 @@ import {
   publishLinkChanges,
 } from '../../profiles/link-confirmed-profiles.ts';
 import { restoreGrantableLinks } from '../../profiles/patient-link-repository.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
 import { applyMerges, clearMergedLinks, type ResolvedMerge } from './patient-merge-repository.ts';
 
 /** Applies the rows of one import in memory and in order, so that a row sees the earlier ones. */
@@ -95,34 +95,32 @@ class MergePlan {
 }
 
 export async function mergePatients(
-  dependencies: Pick<ServerDependencies, 'database' | 'clock'>,
+  context: ImportContext,
   rows: ImportRow<PatientMerge>[],
 ): Promise<void> {
-  const { database, clock } = dependencies;
+  const { transaction, clock } = context;
   const sentNumbers = rows.flatMap(({ item }) => [item.patientNumber, item.mergedPatientNumber]);
 
-  await database.transaction().execute(async (transaction) => {
-    await acquireImportLock(transaction, 'patientMerges', PATIENT_MERGE_LOCK);
+  await acquireImportLock(transaction, 'patientMerges', PATIENT_MERGE_LOCK);
 
-    const plan = new MergePlan(await findPatientsByNumber(transaction, sentNumbers));
-    const errors: InputError[] = [];
-    for (const { rowNumber, item } of rows) {
-      const error = plan.addMerge(item);
-      if (error) errors.push({ row: rowNumber, ...error });
-    }
-    assertNoImportErrors(errors);
+  const plan = new MergePlan(await findPatientsByNumber(transaction, sentNumbers));
+  const errors: InputError[] = [];
+  for (const { rowNumber, item } of rows) {
+    const error = plan.addMerge(item);
+    if (error) errors.push({ row: rowNumber, ...error });
+  }
+  assertNoImportErrors(errors);
 
-    const merges = plan.listMerges();
-    const links = await clearMergedLinks(transaction, merges);
-    await applyMerges(transaction, merges);
-    await restoreGrantableLinks(transaction, links, clock.now());
-    await publishLinkChanges(transaction, links);
+  const merges = plan.listMerges();
+  const links = await clearMergedLinks(transaction, merges);
+  await applyMerges(transaction, merges);
+  await restoreGrantableLinks(transaction, links, clock.now());
+  await publishLinkChanges(transaction, links);
 
-    // The duplicate may have been the only obstacle to a link.
-    const patientNumbers = merges.map((merge) => merge.patientNumber);
-    await linkConfirmedProfiles(dependencies, transaction, { patientNumbers });
+  // The duplicate may have been the only obstacle to a link.
+  const patientNumbers = merges.map((merge) => merge.patientNumber);
+  await linkConfirmedProfiles(context, transaction, { patientNumbers });
 
-    const patientIds = merges.map((merge) => merge.patientId);
-    await publishPatientEvent(transaction, patientIds, { topic: 'profiles' }, clock.now());
-  });
+  const patientIds = merges.map((merge) => merge.patientId);
+  await publishPatientEvent(transaction, patientIds, { topic: 'profiles' }, clock.now());
 }

@@ -5,6 +5,7 @@ import { searchProfiles } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { importPatients, retractPatients } from './import-patients.ts';
 import { mergePatients } from './merge-patients.ts';
+import { listStoredMerges, listStoredPatients } from './patient-import-repository.ts';
 import { confirmRecordsCode } from './records-codes.ts';
 import { requestRecordsCode } from './request-records-code.ts';
 import { linkPatientAsStaff, unlinkPatientAsStaff } from './staff-links.ts';
@@ -20,9 +21,18 @@ export function registerPatientRoutes(router: Router, dependencies: ServerDepend
     confirmRecordsCode(dependencies, profile, body.verificationCode),
   );
 
-  router.addImportRoute(routes.importPatients, (rows) => importPatients(dependencies, rows));
-  router.addImportRoute(routes.retractPatients, (rows) => retractPatients(database, rows));
-  router.addImportRoute(routes.mergePatients, (rows) => mergePatients(dependencies, rows));
+  router.addImportRoute(routes.importPatients, {
+    importRows: importPatients,
+    listStoredItems: listStoredPatients,
+  });
+  router.addImportRoute(routes.retractPatients, {
+    importRows: retractPatients,
+    listStoredItems: listStoredPatients,
+  });
+  router.addImportRoute(routes.mergePatients, {
+    importRows: mergePatients,
+    listStoredItems: listStoredMerges,
+  });
 
   router.addRoute(routes.searchProfiles, async ({ body }) =>
     createSinglePage(await searchProfiles(database, body.identityNumber, clock.now())),

@@ -3,9 +3,9 @@ import type { PharmacyImport } from '@portal/contract/pharmacies';
 import { routes } from '@portal/contract/route-table';
 import type { Configuration } from '../../configuration.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
 import { parseFacilityPhoneNumber } from '../../text/phone-numbers.ts';
 import { listStoredDuties, upsertDuties, type PharmacyDuty } from './pharmacy-repository.ts';
 
@@ -31,23 +31,16 @@ function convertToDuties(
 }
 
 export async function importPharmacies(
-  { database, clock, configuration }: ServerDependencies,
+  { transaction, clock, configuration }: ImportContext,
   partialRows: PartialRow<PharmacyImport, 'code' | 'dutyDate'>[],
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(
-      transaction,
-      'pharmacyDuties',
-      routes.importPharmacies,
-      partialRows,
-      listStoredDuties,
-    );
+  const rows = await completeRows(
+    transaction,
+    'pharmacyDuties',
+    routes.importPharmacies,
+    partialRows,
+    listStoredDuties,
+  );
 
-    await upsertDuties(
-      transaction,
-      'backOffice',
-      convertToDuties(configuration, rows),
-      clock.now(),
-    );
-  });
+  await upsertDuties(transaction, 'backOffice', convertToDuties(configuration, rows), clock.now());
 }

@@ -5,6 +5,7 @@ import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { formatFacilityPhoneNumber } from '../../text/phone-numbers.ts';
 import { importPharmacies } from './import-pharmacies.ts';
+import { listStoredDuties } from './pharmacy-repository.ts';
 import { listCurrentDuties, listPharmacyCities } from './pharmacy-repository.ts';
 
 export function registerPharmacyRoutes(router: Router, dependencies: ServerDependencies): void {
@@ -23,5 +24,8 @@ export function registerPharmacyRoutes(router: Router, dependencies: ServerDepen
     createSinglePage(await listPharmacyCities(database, clock.now())),
   );
 
-  router.addImportRoute(routes.importPharmacies, (rows) => importPharmacies(dependencies, rows));
+  router.addImportRoute(routes.importPharmacies, {
+    importRows: importPharmacies,
+    listStoredItems: listStoredDuties,
+  });
 }

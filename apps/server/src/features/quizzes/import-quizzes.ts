@@ -5,6 +5,7 @@ import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { Database } from '../../database/database.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
@@ -124,34 +125,32 @@ async function assertValidTranslations(database: Database, quizzes: ImportedQuiz
 }
 
 export async function importQuizzes(
-  database: Database,
+  { transaction }: ImportContext,
   partialRows: PartialRow<QuestionImport, QuestionKeyField>[],
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(
-      transaction,
-      'quizzes',
-      routes.importQuizzes,
-      partialRows,
-      listStoredQuestions,
-    );
+  const rows = await completeRows(
+    transaction,
+    'quizzes',
+    routes.importQuizzes,
+    partialRows,
+    listStoredQuestions,
+  );
 
-    const importedQuizzes = groupRowsByQuiz(rows);
-    const articleIdByQuizCode = await resolveArticleIds(transaction, importedQuizzes);
+  const importedQuizzes = groupRowsByQuiz(rows);
+  const articleIdByQuizCode = await resolveArticleIds(transaction, importedQuizzes);
 
-    const quizzes = importedQuizzes.map(({ firstRow: { item }, questions }) => ({
-      code: item.code,
-      articleId: articleIdByQuizCode.get(item.code) ?? null,
-      language: item.language ?? null,
-      translationOf: item.translationOf ?? null,
-      title: item.title,
-      titleSearchText: normalizeSearchText(item.title),
-      notice: item.notice || null,
-      questions: JSON.stringify(questions),
-      revision: computeRevision(questions),
-      withdrawn: item.withdrawn,
-    }));
-    await upsertRows(transaction, 'quizzes', 'code', quizzes);
-    await assertValidTranslations(transaction, importedQuizzes);
-  });
+  const quizzes = importedQuizzes.map(({ firstRow: { item }, questions }) => ({
+    code: item.code,
+    articleId: articleIdByQuizCode.get(item.code) ?? null,
+    language: item.language ?? null,
+    translationOf: item.translationOf ?? null,
+    title: item.title,
+    titleSearchText: normalizeSearchText(item.title),
+    notice: item.notice || null,
+    questions: JSON.stringify(questions),
+    revision: computeRevision(questions),
+    withdrawn: item.withdrawn,
+  }));
+  await upsertRows(transaction, 'quizzes', 'code', quizzes);
+  await assertValidTranslations(transaction, importedQuizzes);
 }

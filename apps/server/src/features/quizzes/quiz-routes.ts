@@ -5,6 +5,7 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 import { awardBadges, listBadges } from './badge-repository.ts';
 import { importBadges } from './import-badges.ts';
 import { importQuizzes } from './import-quizzes.ts';
+import { listStoredBadges, listStoredQuestions } from './quiz-import-repository.ts';
 import { getQuiz, listQuizzes } from './quiz-repository.ts';
 import { submitQuizAttempt } from './submit-quiz-attempt.ts';
 
@@ -26,6 +27,12 @@ export function registerQuizRoutes(router: Router, dependencies: ServerDependenc
     return createSinglePage(await listBadges(database, userId, query.language));
   });
 
-  router.addImportRoute(routes.importQuizzes, (rows) => importQuizzes(database, rows));
-  router.addImportRoute(routes.importBadges, (rows) => importBadges(database, rows));
+  router.addImportRoute(routes.importQuizzes, {
+    importRows: importQuizzes,
+    listStoredItems: listStoredQuestions,
+  });
+  router.addImportRoute(routes.importBadges, {
+    importRows: importBadges,
+    listStoredItems: listStoredBadges,
+  });
 }

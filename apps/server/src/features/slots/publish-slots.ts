@@ -4,10 +4,10 @@ import { routes } from '@portal/contract/route-table';
 import type { SlotImport, SlotKey } from '@portal/contract/slots';
 import type { Database } from '../../database/database.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
 import {
   listOverlaps,
   listStoredSlots,
@@ -16,8 +16,6 @@ import {
   upsertSlots,
   type SlotRow,
 } from './schedule-repository.ts';
-
-type Dependencies = Pick<ServerDependencies, 'database' | 'configuration'>;
 
 export const DOCTOR_REFERENCE = {
   field: 'doctorCode',
@@ -71,49 +69,44 @@ async function convertToSlotRows(
 }
 
 export async function importSlots(
-  { database, configuration }: Dependencies,
+  { transaction, configuration }: ImportContext,
   partialRows: PartialRow<SlotImport, keyof SlotKey>[],
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    // The lock that this takes also keeps a concurrent import out of the overlap check.
-    const rows = await completeRows(
-      transaction,
-      'slots',
-      routes.importSlots,
-      partialRows,
-      listStoredSlots,
-    );
-    const slots = await convertToSlotRows(transaction, rows, configuration.TIME_ZONE);
+  // The lock that this takes also keeps a concurrent import out of the overlap check.
+  const rows = await completeRows(
+    transaction,
+    'slots',
+    routes.importSlots,
+    partialRows,
+    listStoredSlots,
+  );
+  const slots = await convertToSlotRows(transaction, rows, configuration.TIME_ZONE);
 
-    const storedSlots = await lockStoredSlots(transaction, slots);
-    const changedBookedSlots = slots.filter(({ rowNumber, kind, endsAt }) => {
-      const stored = storedSlots.get(rowNumber);
-      return (
-        stored?.taken && (stored.kind !== kind || Date.parse(stored.endsAt) !== Date.parse(endsAt))
-      );
-    });
-    assertNoImportErrors(changedBookedSlots.map(createBookedSlotError));
-
-    await upsertSlots(transaction, slots);
-
-    const overlaps = await listOverlaps(transaction, slots);
-    assertNoImportErrors(
-      overlaps.map(({ rowNumber, otherStartsAt }) =>
-        createSlotError(
-          rowNumber,
-          `Overlaps the same doctor's slot that starts at ${otherStartsAt}`,
-        ),
-      ),
+  const storedSlots = await lockStoredSlots(transaction, slots);
+  const changedBookedSlots = slots.filter(({ rowNumber, kind, endsAt }) => {
+    const stored = storedSlots.get(rowNumber);
+    return (
+      stored?.taken && (stored.kind !== kind || Date.parse(stored.endsAt) !== Date.parse(endsAt))
     );
   });
+  assertNoImportErrors(changedBookedSlots.map(createBookedSlotError));
+
+  await upsertSlots(transaction, slots);
+
+  const overlaps = await listOverlaps(transaction, slots);
+  assertNoImportErrors(
+    overlaps.map(({ rowNumber, otherStartsAt }) =>
+      createSlotError(rowNumber, `Overlaps the same doctor's slot that starts at ${otherStartsAt}`),
+    ),
+  );
 }
 
 export async function withdrawSlots(
-  { database, configuration }: Dependencies,
+  { transaction, configuration }: ImportContext,
   rows: ImportRow<SlotKey>[],
 ): Promise<void> {
   const converter = new ImportTimeConverter(configuration.TIME_ZONE);
-  const resolvedRows = await resolveReferences(database, rows, DOCTOR_REFERENCE);
+  const resolvedRows = await resolveReferences(transaction, rows, DOCTOR_REFERENCE);
 
   const keys = resolvedRows.map(({ rowNumber, item }) => ({
     rowNumber,
@@ -125,21 +118,19 @@ export async function withdrawSlots(
   }));
   assertNoImportErrors(converter.errors);
 
-  await database.transaction().execute(async (transaction) => {
-    const slotByRowNumber = await lockStoredSlots(transaction, keys);
-    const slots = [...slotByRowNumber.values()];
+  const slotByRowNumber = await lockStoredSlots(transaction, keys);
+  const slots = [...slotByRowNumber.values()];
 
-    const unknownKeys = keys.filter(({ rowNumber }) => !slotByRowNumber.has(rowNumber));
-    assertNoImportErrors([
-      ...unknownKeys.map(({ rowNumber, startsAt }) =>
-        createSlotError(rowNumber, `The doctor has no slot that starts at ${startsAt}`),
-      ),
-      ...slots.filter((slot) => slot.taken).map(createBookedSlotError),
-    ]);
+  const unknownKeys = keys.filter(({ rowNumber }) => !slotByRowNumber.has(rowNumber));
+  assertNoImportErrors([
+    ...unknownKeys.map(({ rowNumber, startsAt }) =>
+      createSlotError(rowNumber, `The doctor has no slot that starts at ${startsAt}`),
+    ),
+    ...slots.filter((slot) => slot.taken).map(createBookedSlotError),
+  ]);
 
-    await markSlotsWithdrawn(
-      transaction,
-      slots.map((slot) => slot.id),
-    );
-  });
+  await markSlotsWithdrawn(
+    transaction,
+    slots.map((slot) => slot.id),
+  );
 }

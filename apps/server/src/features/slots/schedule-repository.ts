@@ -64,7 +64,8 @@ export async function listStoredSlots(
   keys: SlotKey[],
 ): Promise<StoredItem<SlotImport>[]> {
   const result = await sql<SlotImport>`
-    select doctor_code, date, start_time, to_char(slots.ends_at, 'HH24:MI') as end_time, slots.kind
+    select doctor_code, date, start_time, to_char(slots.ends_at, 'HH24:MI') as end_time, slots.kind,
+      slots.withdrawn
     from unnest(
       ${keys.map((key) => key.doctorCode)}::text[],
       ${keys.map((key) => key.date)}::text[],

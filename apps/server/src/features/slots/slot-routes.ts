@@ -10,8 +10,9 @@ import {
   listAvailableSlots,
   listDoctorAvailability,
 } from './availability-repository.ts';
-import { importSlots, withdrawSlots } from './publish-slots.ts';
 import { findLastVisit } from './last-visit-repository.ts';
+import { importSlots, withdrawSlots } from './publish-slots.ts';
+import { listStoredSlots } from './schedule-repository.ts';
 
 export function registerSlotRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database, clock } = dependencies;
@@ -42,6 +43,12 @@ export function registerSlotRoutes(router: Router, dependencies: ServerDependenc
     return { ...slot, doctor, unit, hospital: await getHospital(database, doctor.hospital.id) };
   });
 
-  router.addImportRoute(routes.importSlots, (rows) => importSlots(dependencies, rows));
-  router.addImportRoute(routes.withdrawSlots, (rows) => withdrawSlots(dependencies, rows));
+  router.addImportRoute(routes.importSlots, {
+    importRows: importSlots,
+    listStoredItems: listStoredSlots,
+  });
+  router.addImportRoute(routes.withdrawSlots, {
+    importRows: withdrawSlots,
+    listStoredItems: listStoredSlots,
+  });
 }

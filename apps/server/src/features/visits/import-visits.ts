@@ -1,4 +1,3 @@
-import type { Actor } from '@portal/contract/actor';
 import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { FollowUpImport, Retraction, VisitImport } from '@portal/contract/visits';
@@ -6,11 +5,11 @@ import type { Insertable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Visits } from '../../database/tables.generated.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { lockAnyAppointment } from '../appointments/appointment-repository.ts';
 import { recordAttendance } from '../appointments/attendance/record-attendance.ts';
@@ -42,7 +41,7 @@ async function fillUnitCodes(
 }
 
 async function convertToVisits(
-  dependencies: ServerDependencies,
+  context: ImportContext,
   database: Database,
   rows: ImportRow<VisitImport>[],
 ): Promise<Insertable<Visits>[]> {
@@ -60,9 +59,9 @@ async function convertToVisits(
     column: 'code',
     idField: 'unitId',
   });
-  const appointmentIds = await resolveAppointments(database, resolvedRows, getToday(dependencies));
+  const appointmentIds = await resolveAppointments(database, resolvedRows, getToday(context));
 
-  const converter = new ImportTimeConverter(dependencies.configuration.TIME_ZONE);
+  const converter = new ImportTimeConverter(context.configuration.TIME_ZONE);
   const visits = resolvedRows.map(
     ({ rowNumber, item: { date, time, appointmentId, ...visit } }) => ({
       ...visit,
@@ -79,11 +78,10 @@ async function convertToVisits(
 }
 
 export async function importVisits(
-  dependencies: ServerDependencies,
-  actor: Actor,
+  context: ImportContext,
   partialRows: PartialRow<VisitImport, 'code'>[],
 ): Promise<void> {
-  await applyVisitChanges(dependencies, 'visits', partialRows, async (transaction) => {
+  await applyVisitChanges(context, 'visits', partialRows, async (transaction) => {
     const rows = await completeRows(
       transaction,
       'visits',
@@ -91,14 +89,14 @@ export async function importVisits(
       partialRows,
       listStoredVisits,
     );
-    const visits = await convertToVisits(dependencies, transaction, rows);
+    const visits = await convertToVisits(context, transaction, rows);
 
     // This locks the appointments in id order, before the upsert would lock them in row order.
     for (const appointmentId of visits.flatMap((visit) => visit.appointmentId ?? []).toSorted()) {
       const appointment = await lockAnyAppointment(transaction, appointmentId);
-      await recordAttendance(dependencies, transaction, appointment, {
+      await recordAttendance(context, transaction, appointment, {
         report: 'reportedByHospital',
-        actor,
+        actor: context.actor,
       });
     }
     await upsertRows(transaction, 'visits', 'code', visits);
@@ -106,10 +104,10 @@ export async function importVisits(
 }
 
 export async function importFollowUps(
-  dependencies: ServerDependencies,
+  context: ImportContext,
   partialRows: PartialRow<FollowUpImport, 'code'>[],
 ): Promise<void> {
-  await applyVisitChanges(dependencies, 'followUps', partialRows, async (transaction) => {
+  await applyVisitChanges(context, 'followUps', partialRows, async (transaction) => {
     const rows = await completeRows(
       transaction,
       'followUps',
@@ -130,11 +128,11 @@ export async function importFollowUps(
 
 /** An unknown code rejects the request, because a mistyped one would leave the record visible. */
 export async function retractRecords(
-  dependencies: ServerDependencies,
+  context: ImportContext,
   table: VisitTable,
   rows: ImportRow<Retraction>[],
 ): Promise<void> {
-  await applyVisitChanges(dependencies, table, rows, async (transaction) => {
+  await applyVisitChanges(context, table, rows, async (transaction) => {
     const resolvedRows = await resolveReferences(transaction, rows, {
       field: 'code',
       table,

@@ -3,6 +3,7 @@ import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { importFollowUps, importVisits, retractRecords } from './import-visits.ts';
+import { listStoredFollowUps, listStoredVisits } from './visit-import-repository.ts';
 import { getVisit, listPlannedFollowUps, listVisits } from './visit-repository.ts';
 
 export function registerVisitRoutes(router: Router, dependencies: ServerDependencies): void {
@@ -20,14 +21,20 @@ export function registerVisitRoutes(router: Router, dependencies: ServerDependen
     listPlannedFollowUps(database, profile, query, getToday(dependencies)),
   );
 
-  router.addImportRoute(routes.importVisits, (rows, actor) =>
-    importVisits(dependencies, actor, rows),
-  );
-  router.addImportRoute(routes.importFollowUps, (rows) => importFollowUps(dependencies, rows));
-  router.addImportRoute(routes.retractVisits, (rows) =>
-    retractRecords(dependencies, 'visits', rows),
-  );
-  router.addImportRoute(routes.retractFollowUps, (rows) =>
-    retractRecords(dependencies, 'followUps', rows),
-  );
+  router.addImportRoute(routes.importVisits, {
+    importRows: importVisits,
+    listStoredItems: listStoredVisits,
+  });
+  router.addImportRoute(routes.importFollowUps, {
+    importRows: importFollowUps,
+    listStoredItems: listStoredFollowUps,
+  });
+  router.addImportRoute(routes.retractVisits, {
+    importRows: (context, rows) => retractRecords(context, 'visits', rows),
+    listStoredItems: listStoredVisits,
+  });
+  router.addImportRoute(routes.retractFollowUps, {
+    importRows: (context, rows) => retractRecords(context, 'followUps', rows),
+    listStoredItems: listStoredFollowUps,
+  });
 }

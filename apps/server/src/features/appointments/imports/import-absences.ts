@@ -1,14 +1,12 @@
-import type { Actor } from '@portal/contract/actor';
 import type { DoctorAbsenceImport } from '@portal/contract/appointment-imports';
 import { addDays } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
 import type { Transaction } from '../../../database/database.ts';
 import { completeRows } from '../../../imports/complete-rows.ts';
+import type { ImportContext } from '../../../imports/import-context.ts';
 import type { ImportRow, PartialRow } from '../../../imports/import-row.ts';
 import { resolveReferences } from '../../../imports/resolve-references.ts';
 import { upsertRows } from '../../../imports/upsert-rows.ts';
-import type { NotificationDependencies } from '../../../notifications/create-notification.ts';
-import type { ServerDependencies } from '../../../server-dependencies.ts';
 import { lockSlots } from '../../slots/availability-repository.ts';
 import { DOCTOR_REFERENCE } from '../../slots/publish-slots.ts';
 import { acquireScheduleLocks } from '../../slots/schedule-lock-repository.ts';
@@ -35,12 +33,11 @@ async function listCodesWithNewPeriod(
 }
 
 async function cancelAppointmentsInAbsences(
-  dependencies: NotificationDependencies,
-  transaction: Transaction,
-  actor: Actor,
+  context: ImportContext,
   absenceCodes: Set<string>,
 ): Promise<void> {
-  const now = dependencies.clock.now();
+  const { transaction, actor, clock } = context;
+  const now = clock.now();
   const appointments = await lockAppointmentsInAbsences(transaction, [...absenceCodes], now);
   const slotIds = appointments.map(({ slotId }) => slotId);
   await lockSlots(transaction, slotIds);
@@ -53,39 +50,37 @@ async function cancelAppointmentsInAbsences(
       { actor, cancelledBy: 'hospital', cancellationReason: reason },
       now,
     );
-    await notifyOfCancellation(dependencies, transaction, appointment, { offersNewTime: true });
+    await notifyOfCancellation(context, transaction, appointment, { offersNewTime: true });
   }
 }
 
 export async function importDoctorAbsences(
-  dependencies: NotificationDependencies & Pick<ServerDependencies, 'database'>,
-  actor: Actor,
+  context: ImportContext,
   partialRows: PartialRow<DoctorAbsenceImport, 'code'>[],
 ): Promise<void> {
-  await dependencies.database.transaction().execute(async (transaction) => {
-    const rows = await completeRows(
-      transaction,
-      'doctorAbsences',
-      routes.importDoctorAbsences,
-      partialRows,
-      listStoredAbsences,
-    );
-    const changedCodes = await listCodesWithNewPeriod(transaction, rows);
+  const { transaction } = context;
+  const rows = await completeRows(
+    transaction,
+    'doctorAbsences',
+    routes.importDoctorAbsences,
+    partialRows,
+    listStoredAbsences,
+  );
+  const changedCodes = await listCodesWithNewPeriod(transaction, rows);
 
-    // The database session reads a date as midnight in TIME_ZONE.
-    const resolvedRows = await resolveReferences(transaction, rows, DOCTOR_REFERENCE);
-    const absences = resolvedRows.map(({ item: { startDate, endDate, ...absence } }) => ({
-      ...absence,
-      startsAt: startDate,
-      endsAt: addDays(endDate, 1),
-    }));
-    await upsertRows(transaction, 'doctorAbsences', 'code', absences);
-    await cancelAppointmentsInAbsences(dependencies, transaction, actor, changedCodes);
+  // The database session reads a date as midnight in TIME_ZONE.
+  const resolvedRows = await resolveReferences(transaction, rows, DOCTOR_REFERENCE);
+  const absences = resolvedRows.map(({ item: { startDate, endDate, ...absence } }) => ({
+    ...absence,
+    startsAt: startDate,
+    endsAt: addDays(endDate, 1),
+  }));
+  await upsertRows(transaction, 'doctorAbsences', 'code', absences);
+  await cancelAppointmentsInAbsences(context, changedCodes);
 
-    // Booking is suspended only for this second pass, which finds the bookings made during the first.
-    const changedAbsences = absences.filter(({ code }) => changedCodes.has(code));
-    const doctorIds = changedAbsences.map(({ doctorId }) => doctorId);
-    await acquireScheduleLocks(transaction, doctorIds);
-    await cancelAppointmentsInAbsences(dependencies, transaction, actor, changedCodes);
-  });
+  // Booking is suspended only for this second pass, which finds the bookings made during the first.
+  const changedAbsences = absences.filter(({ code }) => changedCodes.has(code));
+  const doctorIds = changedAbsences.map(({ doctorId }) => doctorId);
+  await acquireScheduleLocks(transaction, doctorIds);
+  await cancelAppointmentsInAbsences(context, changedCodes);
 }

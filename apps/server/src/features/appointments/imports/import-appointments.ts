@@ -1,10 +1,9 @@
-import type { Actor } from '@portal/contract/actor';
 import type { AppointmentClash, AppointmentImport } from '@portal/contract/appointment-imports';
 import type { Transaction } from '../../../database/database.ts';
+import type { ImportContext } from '../../../imports/import-context.ts';
 import { assertNoImportErrors, type PartialRow } from '../../../imports/import-row.ts';
 import { upsertRows } from '../../../imports/upsert-rows.ts';
 import { applyRecordChanges } from '../../../notifications/record-changes.ts';
-import type { ServerDependencies } from '../../../server-dependencies.ts';
 import { lockSlots, releaseSlots } from '../../slots/availability-repository.ts';
 import {
   deleteAttendanceEvidence,
@@ -20,16 +19,14 @@ import { planChange } from './plan-change.ts';
 import { reportClashes } from './report-clashes.ts';
 import { resolveChangedRows } from './resolve-rows.ts';
 
-type Dependencies = Pick<ServerDependencies, 'clock' | 'configuration' | 'jobQueue'>;
-
-function assertNoEarlyAttendance(dependencies: Dependencies, rows: HospitalRow[]): void {
-  const now = dependencies.clock.now();
+function assertNoEarlyAttendance(context: ImportContext, rows: HospitalRow[]): void {
+  const now = context.clock.now();
   const futureRows = rows.filter(({ startsAt }) => new Date(startsAt) > now);
 
   assertNoImportErrors(
     futureRows.flatMap((row) => {
       const report = findAttendanceReport(row.status);
-      const reason = report && findRefusalReason(dependencies, row, report);
+      const reason = report && findRefusalReason(context, row, report);
       return reason
         ? { row: row.rowNumber, field: 'status', message: `The appointment ${reason}` }
         : [];
@@ -76,20 +73,18 @@ async function updateAttendanceEvidence(
 }
 
 /**
- * The `appointments` import, in the caller's transaction. It ends by suspending booking with the
- * affected doctors until the commit, so make it the transaction's last long step.
+ * It ends by suspending booking with the affected doctors until the commit, so make it the
+ * transaction's last long step.
  */
-export async function applyAppointmentRows(
-  dependencies: Dependencies,
-  transaction: Transaction,
-  actor: Actor,
+export async function importAppointments(
+  context: ImportContext,
   partialRows: PartialRow<AppointmentImport, 'code'>[],
-): Promise<AppointmentClash[]> {
-  const { clock, configuration } = dependencies;
+): Promise<{ clashes?: AppointmentClash[] }> {
+  const { transaction, actor, clock, configuration } = context;
 
   const rows = await resolveChangedRows(transaction, partialRows, configuration.TIME_ZONE);
-  if (rows.length === 0) return [];
-  assertNoEarlyAttendance(dependencies, rows);
+  if (rows.length === 0) return {};
+  assertNoEarlyAttendance(context, rows);
 
   const appointmentByCode = await lockMatchingAppointments(transaction, rows);
   const now = clock.now();
@@ -98,27 +93,14 @@ export async function applyAppointmentRows(
   );
 
   const appointments = changes.map(({ current }) => current);
-  await applyRecordChanges(
-    dependencies,
-    transaction,
-    [buildAppointmentScope(listIds(changes))],
-    () => upsertRows(transaction, 'appointments', 'id', appointments),
+  await applyRecordChanges(context, transaction, [buildAppointmentScope(listIds(changes))], () =>
+    upsertRows(transaction, 'appointments', 'id', appointments),
   );
   await releaseVacatedSlots(transaction, changes);
   await updateAttendanceEvidence(transaction, changes, now);
 
-  await announceChanges(dependencies, transaction, actor, changes);
-  return reportClashes(transaction, actor, changes, now);
-}
+  await announceChanges(context, transaction, actor, changes);
 
-export async function importAppointments(
-  dependencies: Dependencies & Pick<ServerDependencies, 'database'>,
-  actor: Actor,
-  partialRows: PartialRow<AppointmentImport, 'code'>[],
-): Promise<{ clashes?: AppointmentClash[] }> {
-  const clashes = await dependencies.database
-    .transaction()
-    .execute((transaction) => applyAppointmentRows(dependencies, transaction, actor, partialRows));
-
+  const clashes = await reportClashes(transaction, actor, changes, now);
   return clashes.length > 0 ? { clashes } : {};
 }

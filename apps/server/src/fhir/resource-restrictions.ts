@@ -1,11 +1,18 @@
 import { ApiError } from '@portal/contract/errors';
 import type { RequestedRestrictions } from '@portal/contract/record-restrictions';
-import type { Transaction } from '../../database/database.ts';
-import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
-import type { ComparedResource, ResourceGroup } from './lab-resource.ts';
-import { findStoredRestrictions, type Restrictions } from './lab-restriction-repository.ts';
+import type { Transaction } from '../database/database.ts';
+import { ImportTimeConverter } from '../imports/import-time-converter.ts';
+import { findStoredRestrictions, type Restrictions } from './resource-version-repository.ts';
+import type { ImportOutcome } from './resource-versions.ts';
 
 const UNRESTRICTED: Restrictions = { releaseAt: null, selfOnly: false };
+
+/** A resource and those that it lists, which all have the same restrictions. */
+export interface ResourceGroup {
+  rootId: string;
+  memberIds: string[];
+  hasSelfOnlyLabel: boolean;
+}
 
 /** The result has a property only for a parameter that was sent. */
 export function convertRequestedRestrictions(
@@ -47,7 +54,7 @@ function areSameRestrictions(first: Restrictions, second = UNRESTRICTED): boolea
 export async function findRestrictionChanges(
   transaction: Transaction,
   groups: ResourceGroup[],
-  resources: ComparedResource[],
+  resources: { id: string; outcome: ImportOutcome }[],
   requested: Partial<Restrictions>,
 ): Promise<Map<string, Restrictions>> {
   const allIds = groups.flatMap(({ rootId, memberIds }) => [rootId, ...memberIds]);

@@ -1,15 +1,17 @@
-import type { Transaction } from '../../database/database.ts';
-import { deriveResourceId } from '../../fhir/resource-versions.ts';
-import { listMergedPatientIds } from '../../imports/patient-number-repository.ts';
-import {
-  deleteDuplicateResources,
-  listKnownResourceIds,
-  type DuplicateResource,
-} from './resource-id-repository.ts';
+import type { Transaction } from '../database/database.ts';
+import { listMergedPatientIds } from '../imports/patient-number-repository.ts';
+import { listKnownResourceIds } from './resource-version-repository.ts';
+import { deriveResourceId } from './resource-versions.ts';
 
 interface ResourceKey {
   patientId: string;
   sourceKey: string;
+}
+
+/** A second copy of the resource with `keptId`. */
+export interface DuplicateResource {
+  id: string;
+  keptId: string;
 }
 
 export type ResourceIdLookup = (key: ResourceKey) => string;
@@ -42,6 +44,7 @@ async function findCandidateIds(
 export async function resolveResourceIds(
   transaction: Transaction,
   keys: ResourceKey[],
+  deleteDuplicates: (transaction: Transaction, duplicates: DuplicateResource[]) => Promise<void>,
 ): Promise<ResourceIdLookup> {
   const defaultIdByCandidateId = await findCandidateIds(transaction, keys);
   const candidateIds = [...defaultIdByCandidateId.keys()];
@@ -57,7 +60,7 @@ export async function resolveResourceIds(
     if (keptId) duplicates.push({ id, keptId });
     else keptIdByDefaultId.set(defaultId, id);
   }
-  if (duplicates.length > 0) await deleteDuplicateResources(transaction, duplicates);
+  if (duplicates.length > 0) await deleteDuplicates(transaction, duplicates);
 
   return ({ patientId, sourceKey }) => {
     const defaultId = deriveResourceId(patientId, sourceKey);

@@ -1,0 +1,34 @@
+import type { BundleImportResult } from '@portal/contract/fhir-bundles';
+import { acquireImportLock } from '../../database/advisory-lock.ts';
+import type { ReceivedBundle } from '../../fhir/received-bundle.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
+import { importLabResources } from '../lab-results/import-lab-resources.ts';
+
+function countSkippedEntries({ rows, outcomeByRowNumber }: ReceivedBundle): Record<string, number> {
+  const countByType: Record<string, number> = {};
+
+  for (const { rowNumber, item } of rows) {
+    const resourceType = item.resource?.resourceType ?? 'none';
+    if (resourceType === 'Patient' || outcomeByRowNumber.has(rowNumber)) continue;
+    countByType[resourceType] = (countByType[resourceType] ?? 0) + 1;
+  }
+  return countByType;
+}
+
+/** Passes `bundle` to the import of each feature, which reads its own resource types. */
+export async function importResources(
+  context: ImportContext,
+  bundle: ReceivedBundle,
+): Promise<BundleImportResult> {
+  // Without the lock, two concurrent copies of a bundle would both be new and both notify.
+  await acquireImportLock(context.transaction, 'labReports', 'import:fhirBundles');
+
+  const { reports, observations } = await importLabResources(context, bundle);
+
+  return {
+    reports,
+    observations,
+    skipped: countSkippedEntries(bundle),
+    warnings: bundle.warnings.length > 0 ? bundle.warnings : undefined,
+  };
+}

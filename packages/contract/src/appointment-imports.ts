@@ -36,6 +36,11 @@ const appointmentClashSchema = z.object({
 });
 export type AppointmentClash = z.infer<typeof appointmentClashSchema>;
 
+export const appointmentClashesSchema = z
+  .array(appointmentClashSchema)
+  .optional()
+  .describe('Omitted when there is none.');
+
 const doctorAbsenceSchema = z
   .object({
     code: codeSchema,
@@ -59,9 +64,7 @@ export const appointmentImportRoutes = {
       itemSchema: appointmentImportSchema,
       keyFields: ['code'],
     }),
-    response: importResultSchema.extend({
-      clashes: z.array(appointmentClashSchema).optional().describe('Omitted when there is none.'),
-    }),
+    response: importResultSchema.extend({ clashes: appointmentClashesSchema }),
   },
   importDoctorAbsences: defineImportRoute({
     collection: 'doctor-absences',

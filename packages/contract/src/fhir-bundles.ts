@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { appointmentClashesSchema } from './appointment-imports.ts';
 import { dryRunReportSchema, importQuerySchema } from './dry-run.ts';
 import { errorResponseSchema } from './errors.ts';
 import { createTextSchema } from './fields.ts';
@@ -43,6 +44,11 @@ export type OutcomeCounts = z.infer<typeof outcomeCountsSchema>;
 const bundleImportResultSchema = z.object({
   reports: outcomeCountsSchema,
   observations: outcomeCountsSchema,
+  appointments: z
+    .object({ created: z.int(), changed: z.int(), unchanged: z.int() })
+    .optional()
+    .describe('Omitted for a bundle without an Appointment.'),
+  clashes: appointmentClashesSchema,
   skipped: z.record(z.string(), z.int()).describe('Entry count by resource type.'),
   warnings: errorResponseSchema.shape.errors.describe(
     'Results and files that an imported report lacks.',

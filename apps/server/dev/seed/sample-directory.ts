@@ -81,14 +81,44 @@ const UNIT_STAFF: [hospitalCode: string, specialty: SpecialtyCode, doctorNames: 
 
 const TITLES = ['Prof. Dr.', 'Dr.', 'Doç. Dr.'];
 
-export const SAMPLE_UNITS: UnitImport[] = UNIT_STAFF.map(([hospitalCode, specialty]) => ({
-  code: `${hospitalCode}-${specialty}`,
-  hospitalCode,
-  name: SPECIALTIES[specialty].name,
-  description: `Assessment, treatment and follow-up for ${SPECIALTIES[specialty].focus}.`,
-  turkishName: TURKISH_SPECIALTIES[specialty].name,
-  turkishDescription: `${TURKISH_SPECIALTIES[specialty].focus} için muayene, tedavi ve takip.`,
-}));
+/** By the index of the title. */
+const FEES = ['2400', '1500', '1950'];
+
+const PREPARATIONS: Partial<
+  Record<SpecialtyCode, Pick<UnitImport, 'preparation' | 'turkishPreparation'>>
+> = {
+  CARD: {
+    preparation:
+      'Have your list of medicines ready. Avoid coffee and tobacco for an hour beforehand.',
+    turkishPreparation: 'İlaç listenizi hazır bulundurun. Son bir saatte kahve ve sigara içmeyin.',
+  },
+  DERM: {
+    preparation: 'Remove make-up and nail polish beforehand.',
+    turkishPreparation: 'Makyajınızı ve ojenizi önceden çıkarın.',
+  },
+  ENDO: {
+    preparation: 'Have your blood sugar readings of the last two weeks ready.',
+    turkishPreparation: 'Son iki haftanın kan şekeri ölçümlerini hazır bulundurun.',
+  },
+  PED: {
+    preparation: 'Have your child’s vaccination card ready.',
+    turkishPreparation: 'Çocuğunuzun aşı kartını hazır bulundurun.',
+  },
+};
+
+export const SAMPLE_UNITS: UnitImport[] = UNIT_STAFF.map(
+  ([hospitalCode, specialty], unitIndex) => ({
+    code: `${hospitalCode}-${specialty}`,
+    hospitalCode,
+    name: SPECIALTIES[specialty].name,
+    description: `Assessment, treatment and follow-up for ${SPECIALTIES[specialty].focus}.`,
+    turkishName: TURKISH_SPECIALTIES[specialty].name,
+    turkishDescription: `${TURKISH_SPECIALTIES[specialty].focus} için muayene, tedavi ve takip.`,
+    location: `Block A, floor ${1 + (unitIndex % 4)}`,
+    turkishLocation: `A Blok, ${1 + (unitIndex % 4)}. kat`,
+    ...PREPARATIONS[specialty],
+  }),
+);
 
 /** Codes are the unit code and a number, such as `IST-CARD-1`. Doctor 1 of each unit is video-enabled. */
 export const SAMPLE_DOCTORS: DoctorImport[] = UNIT_STAFF.flatMap(
@@ -102,5 +132,7 @@ export const SAMPLE_DOCTORS: DoctorImport[] = UNIT_STAFF.flatMap(
       turkishBiography: `${name}, ${22 - unitIndex - doctorIndex} yıldır ${TURKISH_SPECIALTIES[specialty].name} alanında çalışıyor. ${TURKISH_SPECIALTIES[specialty].focus} için hasta kabul ediyor. Bu profil örnek veridir.`,
       languages: unitIndex % 4 === doctorIndex ? ['tr', 'en', 'de'] : ['tr', 'en'],
       videoEnabled: doctorIndex === 0,
+      fee: FEES[(unitIndex + doctorIndex) % TITLES.length],
+      currency: 'TRY',
     })),
 );

@@ -20,8 +20,8 @@ import { seedVisits } from './seed-visits.ts';
 export function seedSampleData(server: RunningServer): Promise<void> {
   return runAsDemoUser(server, async (context) => {
     await seedDirectory(context);
-    await seedAppointments(context);
     await seedFamily(context);
+    await seedAppointments(context);
     await seedVisits(context);
     await seedDocuments(context);
     await seedIndicators(context);

@@ -17,7 +17,7 @@ function listSubjectIdentifiers(index: BundleIndex, entry: BundleEntry): Identif
   return entry.subject?.identifier ? [entry.subject.identifier] : [];
 }
 
-function listPatientNumbers(index: BundleIndex, entry: BundleEntry): string[] {
+export function listPatientNumbers(index: BundleIndex, entry: BundleEntry): string[] {
   return listSubjectIdentifiers(index, entry)
     .filter(({ type }) => listConceptCodes(type).includes('MR'))
     .flatMap(({ value }) => value ?? []);

@@ -27,6 +27,11 @@ export function convertToInstant(date: string, time: string, timeZone: string): 
   }
 }
 
+/** Returns `instant` with the offset of `timeZone`. */
+export function convertToTimeZone(instant: string, timeZone: string): string {
+  return Temporal.Instant.fromEpochMilliseconds(Date.parse(instant)).toString({ timeZone });
+}
+
 /** Formats a `YYYY-MM-DD` date for an email or a notification. */
 export function formatDate(date: string, language: Language): string {
   return new Date(date).toLocaleDateString(LOCALE_BY_LANGUAGE[language], {

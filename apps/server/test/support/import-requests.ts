@@ -43,6 +43,8 @@ export const EXAMPLE_COLLECTIONS = [
   'doctors',
   'slots',
   'patients',
+  'appointments',
+  'doctor-absences',
   'visits',
   'follow-ups',
   'pharmacies',

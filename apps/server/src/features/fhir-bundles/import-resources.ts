@@ -2,6 +2,7 @@ import type { BundleImportResult } from '@portal/contract/fhir-bundles';
 import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { ReceivedBundle } from '../../fhir/received-bundle.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
+import { importFhirAppointments } from '../appointments/fhir/import-fhir-appointments.ts';
 import { importLabResources } from '../lab-results/import-lab-resources.ts';
 
 function countSkippedEntries({ rows, outcomeByRowNumber }: ReceivedBundle): Record<string, number> {
@@ -25,9 +26,14 @@ export async function importResources(
 
   const { reports, observations } = await importLabResources(context, bundle);
 
+  // Last, because it suspends booking with its doctors until the commit.
+  const { appointments, clashes } = await importFhirAppointments(context, bundle);
+
   return {
     reports,
     observations,
+    appointments,
+    clashes,
     skipped: countSkippedEntries(bundle),
     warnings: bundle.warnings.length > 0 ? bundle.warnings : undefined,
   };

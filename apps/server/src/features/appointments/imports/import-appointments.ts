@@ -19,6 +19,11 @@ import { planChange } from './plan-change.ts';
 import { reportClashes } from './report-clashes.ts';
 import { resolveChangedRows } from './resolve-rows.ts';
 
+interface ImportOptions {
+  /** For a format in which `inPerson` means only that no video code was sent. */
+  keepsVideoBookings?: boolean;
+}
+
 function assertNoEarlyAttendance(context: ImportContext, rows: HospitalRow[]): void {
   const now = context.clock.now();
   const futureRows = rows.filter(({ startsAt }) => new Date(startsAt) > now);
@@ -79,6 +84,7 @@ async function updateAttendanceEvidence(
 export async function importAppointments(
   context: ImportContext,
   partialRows: PartialRow<AppointmentImport, 'code'>[],
+  { keepsVideoBookings }: ImportOptions = {},
 ): Promise<{ clashes?: AppointmentClash[] }> {
   const { transaction, actor, clock, configuration } = context;
 
@@ -88,9 +94,13 @@ export async function importAppointments(
 
   const appointmentByCode = await lockMatchingAppointments(transaction, rows);
   const now = clock.now();
-  const changes = rows.map((row) =>
-    planChange(row, appointmentByCode.get(row.code), { actor, now }),
-  );
+  const changes = rows.map((row) => {
+    const previous = appointmentByCode.get(row.code);
+    const isVideoBooking = previous?.kind === 'video' && !previous.isHospitalBooked;
+    const kind = keepsVideoBookings && isVideoBooking ? 'video' : row.kind;
+
+    return planChange({ ...row, kind }, previous, { actor, now });
+  });
 
   const appointments = changes.map(({ current }) => current);
   await applyRecordChanges(context, transaction, [buildAppointmentScope(listIds(changes))], () =>

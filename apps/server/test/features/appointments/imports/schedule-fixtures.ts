@@ -18,7 +18,7 @@ export async function createLinkedUser(server) {
 
 /** Returns the profile through which a new account, whose holder is `holderName`, follows `patient`. */
 export async function createCaregiver(server, patient, holderName = 'Deniz Test') {
-  const holder = await createSignedInUser(server, { name: holderName });
+  const holder = await createSignedInUser(server, { name: holderName, birthDate: '2005-06-01' });
   const { name, birthDate, identityNumber } = patient;
   const profile = await createRelative(server, holder, { name, birthDate, identityNumber });
   await linkPatient(server, profile, patient);

@@ -14,11 +14,12 @@ import { beforeEach, expect, test } from 'vitest';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
-const user = await createSignedInUser(server);
 const image = createPng();
 
+let user;
 let request;
 beforeEach(async () => {
+  user = await createSignedInUser(server);
   request = await createFormRequest(await uploadDocument(server, user, { content: image }));
 });
 

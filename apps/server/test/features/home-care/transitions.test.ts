@@ -10,12 +10,16 @@ import {
 } from '@portal/test-support/home-care';
 import { createPng } from '@portal/test-support/png';
 import { createSignedInUser } from '@portal/test-support/users';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
-const user = await createSignedInUser(server);
-const { id: formDocumentId } = await uploadDocument(server, user, { content: createPng() });
+
+// Each test has its own user, because an account has a limit of unpaid requests.
+let user;
+beforeEach(async () => {
+  user = await createSignedInUser(server);
+});
 
 const ACTIONS = {
   quote: (request) => quoteHomeCareRequest(server, request, [{ name: 'TSH', price: '310.00' }]),
@@ -95,9 +99,10 @@ describe.each(STATUS_CASES)('in $status', ({ setup, allowed, repeated }) => {
   );
 
   async function createRequestInStatus() {
+    const form = await uploadDocument(server, user, { content: createPng() });
     const request = await createHomeCareRequest(server, user, {
       type: 'formUpload',
-      formDocumentId,
+      formDocumentId: form.id,
     });
     for (const actionName of setup) await ACTIONS[actionName](request);
 

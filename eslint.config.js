@@ -81,7 +81,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['apps/{mobile,call-page}/**/*.{ts,tsx}'],
+    files: ['apps/{mobile,call-page,console}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
   },
   {

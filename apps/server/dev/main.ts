@@ -1,11 +1,12 @@
 import { networkInterfaces } from 'node:os';
 import cors from '@fastify/cors';
+import { CONSOLE_PATH } from '@portal/contract/staff-sessions';
 import { createDiskFileStorage } from '../src/adapters/disk-file-storage.ts';
 import { createOidcIdentityProvider } from '../src/adapters/oidc-identity-provider.ts';
 import { createSmtpMailSender } from '../src/adapters/smtp-mail-sender.ts';
 import { systemClock } from '../src/adapters/system-clock.ts';
 import { createTurnMediaRelay } from '../src/adapters/turn-media-relay.ts';
-import { loadConfiguration, type Configuration } from '../src/configuration.ts';
+import { getStaffUrl, loadConfiguration, type Configuration } from '../src/configuration.ts';
 import { createLogger } from '../src/logger.ts';
 import type { MailMessage } from '../src/ports/mail-sender.ts';
 import { runUntilSignal } from '../src/process-lifecycle.ts';
@@ -94,6 +95,7 @@ await runUntilSignal(async () => {
 
   console.log(`
 Browser preview   http://localhost:${process.env.RCT_METRO_PORT ?? 8081}
+Staff console     ${getStaffUrl(configuration)}${CONSOLE_PATH} (one sample user per role)
 API docs          http://localhost:${configuration.PORT}/docs
 Back office key   ${configuration.BACK_OFFICE_API_KEY}
 Decline payments  curl -X PUT http://localhost:${configuration.PORT}/dev/payment-mode/decline

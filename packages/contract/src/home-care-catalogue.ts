@@ -77,6 +77,15 @@ export const homeCareCatalogueRoutes = {
     query: catalogueQuerySchema,
     response: createPageSchema(catalogueItemSchema),
   }),
+  listCatalogueItemsAsBackOffice: defineRoute({
+    method: 'GET',
+    path: '/v1/back-office/home-care-catalogue',
+    summary: 'List the available catalogue items of one type, for a quote',
+    access: 'backOffice',
+    roles: ['homeCare'],
+    query: catalogueQuerySchema,
+    response: createPageSchema(catalogueItemSchema),
+  }),
   importLabTests: defineImportRoute({
     collection: 'lab-tests',
     summary: 'Create or update home care lab tests by code',

@@ -175,15 +175,6 @@ export const homeCareRoutes = {
     params: profileRequestParamsSchema,
     response: homeCareRequestSchema,
   }),
-  listHomeCareRequestsAsBackOffice: defineRoute({
-    method: 'GET',
-    path: '/v1/back-office/home-care-requests',
-    summary: 'List the home care requests that have a status, latest first',
-    access: 'backOffice',
-    roles: ['homeCare'],
-    query: pageQuerySchema.extend({ status: homeCareStatusSchema }),
-    response: createPageSchema(homeCareSummarySchema),
-  }),
   getHomeCareRequestAsBackOffice: defineRoute({
     method: 'GET',
     path: '/v1/back-office/home-care-requests/:requestId',

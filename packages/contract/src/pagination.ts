@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const DEFAULT_PAGE_SIZE = 50;
+export const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 200;
 
 export const pageQuerySchema = z.object({

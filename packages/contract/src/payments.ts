@@ -32,6 +32,11 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
+export const patientPaymentSchema = paymentSchema.extend({
+  patientName: z.string().nullable().describe('Null after the account has been deleted.'),
+});
+export type PatientPayment = z.infer<typeof patientPaymentSchema>;
+
 export const requestParamsSchema = z.object({ requestId: idSchema });
 export const profileRequestParamsSchema = profileParamsSchema.extend(requestParamsSchema.shape);
 
@@ -73,7 +78,7 @@ export const paymentRoutes = {
     access: 'backOffice',
     roles: ['homeCare'],
     query: pageQuerySchema,
-    response: createPageSchema(paymentSchema),
+    response: createPageSchema(patientPaymentSchema),
   }),
   recordSettlementRefund: defineRoute({
     method: 'POST',

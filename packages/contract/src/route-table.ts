@@ -10,6 +10,7 @@ import { documentRoutes } from './documents.ts';
 import { eventFeedRoutes } from './event-feed.ts';
 import { familyRoutes } from './family.ts';
 import { fhirBundleRoutes } from './fhir-bundles.ts';
+import { homeCareQueueRoutes } from './home-care-queue.ts';
 import { homeCareRoutes } from './home-care.ts';
 import { homeRoutes } from './home.ts';
 import { indicatorTargetRoutes } from './indicator-targets.ts';
@@ -19,6 +20,7 @@ import { libraryRoutes } from './library.ts';
 import { liveEventRoutes } from './live-events.ts';
 import { notificationRoutes } from './notifications.ts';
 import { patientRoutes } from './patients.ts';
+import { paymentLedgerRoutes } from './payment-ledger.ts';
 import { paymentRoutes } from './payments.ts';
 import { pharmacyRoutes } from './pharmacies.ts';
 import { quizRoutes } from './quizzes.ts';
@@ -61,7 +63,9 @@ export const routes = {
   ...timelineRoutes,
   ...recordExportRoutes,
   ...homeCareRoutes,
+  ...homeCareQueueRoutes,
   ...paymentRoutes,
+  ...paymentLedgerRoutes,
   ...notificationRoutes,
   ...pharmacyRoutes,
   ...libraryRoutes,

@@ -1,3 +1,5 @@
+export const MAX_SEARCH_LENGTH = 100;
+
 /**
  * Removes letter case, diacritics, curly apostrophes and repeated whitespace. All four Turkish
  * forms of the letter i become `i`, which neither `toLowerCase` nor SQL `ILIKE` does.

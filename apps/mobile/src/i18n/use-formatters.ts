@@ -1,5 +1,6 @@
 import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
 import { LOCALE_BY_LANGUAGE, type Language } from '@portal/contract/fields';
+import { MINOR_UNITS_PER_MAJOR_UNIT } from '@portal/contract/money';
 import { useLanguage } from './language-provider';
 
 const DATE_STYLES = {
@@ -15,8 +16,6 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;
-
-const MINOR_UNITS_PER_MAJOR_UNIT = 100;
 
 /** An instant is shown at the UTC offset that it is written with. */
 export interface Formatters {

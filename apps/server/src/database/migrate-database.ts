@@ -42,6 +42,7 @@ import { hospitalAppointmentsMigration } from './migrations/064-hospital-appoint
 import { sharingProfilesMigration } from './migrations/065-sharing-profiles.ts';
 import { doctorAbsencesMigration } from './migrations/066-doctor-absences.ts';
 import { directoryDetailsMigration } from './migrations/067-directory-details.ts';
+import { consoleSearchMigration } from './migrations/081-console-search.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -93,6 +94,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '065-sharing-profiles': createMigration(sharingProfilesMigration),
   '066-doctor-absences': createMigration(doctorAbsencesMigration),
   '067-directory-details': createMigration(directoryDetailsMigration),
+  '081-console-search': createMigration(consoleSearchMigration),
 };
 
 /**

@@ -1,3 +1,4 @@
+import { isAmbiguousAmount, parseAmount } from '@portal/contract/money';
 import { CellError } from './cell-error.ts';
 
 /** Matches `2E+10` and `2,5E10`, but not a code such as `2E10`. */
@@ -26,24 +27,19 @@ export function parseNumberCell(text: string): number {
   return Number(decimal);
 }
 
-/** Reads `1250`, `1250,5`, `1.250,50`, `1,250.50` and `1 250,50` as a decimal string with a point. */
 export function parseAmountCell(text: string): string {
   assertNoExponent(text);
 
-  const compactText = text.replace(/[\s'’](?=\d{3})/g, '');
-
-  if (/^\d{1,3}[.,]\d{3}$/.test(compactText)) {
+  if (isAmbiguousAmount(text)) {
     throw new CellError(
       text,
       'is ambiguous: the separator can mark thousands or decimals; write 1250 or 1.25',
     );
   }
-  if (/^\d+([.,]\d+)?$/.test(compactText)) return compactText.replace(',', '.');
-  if (/^\d{1,3}(\.\d{3})+(,\d+)?$/.test(compactText))
-    return compactText.replaceAll('.', '').replace(',', '.');
-  if (/^\d{1,3}(,\d{3})+(\.\d+)?$/.test(compactText)) return compactText.replaceAll(',', '');
 
-  throw new CellError(text, 'is not a number without a sign, currency or unit');
+  const amount = parseAmount(text);
+  if (!amount) throw new CellError(text, 'is not a number without a sign, currency or unit');
+  return amount;
 }
 
 /** Reads a code that is known to be text, so `250` and `250.0` differ. */

@@ -5,10 +5,13 @@ import { deleteStaffSession, updateLastActiveAt } from '../../access/staff-sessi
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
+import { serveConsole } from './serve-console.ts';
 import { completeStaffSignIn, startStaffSignIn } from './staff-sign-in.ts';
 
 export function registerConsoleRoutes(router: Router, dependencies: ServerDependencies): void {
-  const { configuration, database, clock } = dependencies;
+  const { configuration, database, clock, identityProvider } = dependencies;
+
+  if (identityProvider) serveConsole(router.server);
 
   router.addRoute(routes.startStaffSignIn, async ({ reply }) => {
     const seed = randomUUID();

@@ -8,7 +8,6 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import {
   BACK_OFFICE_LANGUAGE,
-  buildAccountLanguage,
   buildBilingualSearchText,
   buildLocalizedText,
   type LanguageExpression,
@@ -45,11 +44,9 @@ function selectAvailableItems(
 
 export function listCatalogueItems(
   database: Database,
-  userId: string,
+  language: LanguageExpression,
   { type, search, ...pageQuery }: CatalogueQuery,
 ): Promise<Page<CatalogueItem>> {
-  const language = buildAccountLanguage(userId);
-
   let query = selectAvailableItems(database, type, language);
   if (search)
     query = query.where(buildSearchCondition(buildBilingualSearchText('catalogueItems'), search));

@@ -1,4 +1,6 @@
 import { routes } from '@portal/contract/route-table';
+import { BACK_OFFICE_LANGUAGE, buildAccountLanguage } from '../../database/localized-text.ts';
+import { createSinglePage } from '../../database/pagination.ts';
 import { sendDocumentFile } from '../../files/send-document-file.ts';
 import type { Router } from '../../http/router.ts';
 import { getPatientContact } from '../../profiles/profile-repository.ts';
@@ -15,6 +17,7 @@ import { createRequest } from './create-request.ts';
 import { importLabPackages, importLabTests, importServices } from './import-catalogue.ts';
 import { addPaymentBlocker } from './payments/payment-preconditions.ts';
 import { getPreferredDateRange } from './preferred-dates.ts';
+import { countActiveRequests, listQueueItems } from './queue-repository.ts';
 import { quoteRequest } from './quote-request.ts';
 import { getFormDocument } from './request-form-document.ts';
 import {
@@ -22,7 +25,6 @@ import {
   getAnyHomeCareRequest,
   getHomeCareRequest,
   listRequests,
-  listRequestsByStatus,
 } from './request-repository.ts';
 import { rescheduleRequest } from './reschedule-request.ts';
 import { applyStaffTransition } from './status-transitions.ts';
@@ -31,7 +33,7 @@ function registerPatientRoutes(router: Router, dependencies: ServerDependencies)
   const { database } = dependencies;
 
   router.addRoute(routes.listCatalogueItems, ({ session, query }) =>
-    listCatalogueItems(database, session.userId, query),
+    listCatalogueItems(database, buildAccountLanguage(session.userId), query),
   );
 
   router.addRoute(routes.getHomeCareFormDefaults, async ({ profile }) => ({
@@ -78,7 +80,15 @@ function registerBackOfficeRoutes(router: Router, dependencies: ServerDependenci
   });
 
   router.addRoute(routes.listHomeCareRequestsAsBackOffice, ({ query }) =>
-    listRequestsByStatus(database, query),
+    listQueueItems(database, query),
+  );
+
+  router.addRoute(routes.countHomeCareRequests, async ({ query }) =>
+    createSinglePage(await countActiveRequests(database, query.search)),
+  );
+
+  router.addRoute(routes.listCatalogueItemsAsBackOffice, ({ query }) =>
+    listCatalogueItems(database, BACK_OFFICE_LANGUAGE, query),
   );
 
   router.addRoute(routes.getHomeCareRequestAsBackOffice, async ({ params }) => {

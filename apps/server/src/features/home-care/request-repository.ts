@@ -6,7 +6,7 @@ import type {
   HomeCareStatusChange,
   HomeCareSummary,
 } from '@portal/contract/home-care';
-import { FINAL_HOME_CARE_STATUSES, type HomeCareStatus } from '@portal/contract/home-care-status';
+import { FINAL_HOME_CARE_STATUSES } from '@portal/contract/home-care-status';
 import type { Page, PageQuery } from '@portal/contract/pagination';
 import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -45,7 +45,7 @@ const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 type RequestQuery<Row> = SelectQueryBuilder<DB, 'homeCareRequests', Row>;
 
-function selectSummaries(
+export function selectSummaries(
   database: Database,
   language: LanguageExpression,
 ): RequestQuery<HomeCareSummary> {
@@ -84,10 +84,10 @@ function selectRequest(
     .where('id', '=', requestId);
 }
 
-async function fetchSummaryPage(
-  baseQuery: RequestQuery<HomeCareSummary>,
+export async function fetchSummaryPage<Row extends HomeCareSummary>(
+  baseQuery: RequestQuery<Row>,
   { cursor, limit }: PageQuery,
-): Promise<Page<HomeCareSummary>> {
+): Promise<Page<Row>> {
   let query = baseQuery
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
@@ -110,17 +110,6 @@ export function listRequests(
       buildVisibilityCondition('homeCareRequests', profile),
     ),
     pageQuery,
-  );
-}
-
-/** For the back office, which reads every profile's requests. */
-export function listRequestsByStatus(
-  database: Database,
-  query: PageQuery & { status: HomeCareStatus },
-): Promise<Page<HomeCareSummary>> {
-  return fetchSummaryPage(
-    selectSummaries(database, BACK_OFFICE_LANGUAGE).where('status', '=', query.status),
-    query,
   );
 }
 

@@ -1,6 +1,6 @@
 import { idSchema } from '@portal/contract/fields';
 import type { Page, PageQuery } from '@portal/contract/pagination';
-import type { Payment } from '@portal/contract/payments';
+import type { PatientPayment, Payment } from '@portal/contract/payments';
 import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Database, Transaction } from '../../../database/database.ts';
 import { createPage, decodeCursor } from '../../../database/pagination.ts';
@@ -22,6 +22,13 @@ export const PAYMENT_COLUMNS = [
   'payments.refundedAt',
 ] as const;
 
+/** For a row that has the `request_id` of a payment. */
+export const PATIENT_NAME = sql<string | null>`(
+  select profiles.name from home_care_requests as requests
+  join profiles on profiles.id = requests.profile_id
+  where requests.id = request_id
+)`;
+
 function selectPayments(database: Database): SelectQueryBuilder<DB, 'payments', Payment> {
   return database.selectFrom('payments').select(PAYMENT_COLUMNS);
 }
@@ -42,8 +49,9 @@ export function lockPayment(transaction: Transaction, paymentId: string): Promis
 export async function listDueRefunds(
   database: Database,
   { cursor, limit }: PageQuery,
-): Promise<Page<Payment>> {
+): Promise<Page<PatientPayment>> {
   let query = selectPayments(database)
+    .select(PATIENT_NAME.as('patientName'))
     .where(sql<boolean>`is_refund_due`)
     .orderBy('id')
     .limit(limit + 1);

@@ -3,6 +3,8 @@ import { requireRecord } from '../../../http/require-record.ts';
 import type { Router } from '../../../http/router.ts';
 import type { ServerDependencies } from '../../../server-dependencies.ts';
 import { getHomeCareRequest } from '../request-repository.ts';
+import { buildLedgerCsv } from './build-ledger-csv.ts';
+import { listAllLedgerEntries, listLedgerEntries, listLedgerTotals } from './ledger-repository.ts';
 import { payRequest } from './pay-request.ts';
 import { listDueRefunds } from './payment-repository.ts';
 import { reconcilePayment } from './reconcile-payment.ts';
@@ -28,6 +30,20 @@ export function registerPaymentRoutes(router: Router, dependencies: ServerDepend
   router.addRoute(routes.settleHomeCareRequest, ({ actor, params, body }) =>
     settleRequest(dependencies, actor, params.requestId, body.reference),
   );
+
+  router.addRoute(routes.listLedgerEntries, async ({ query }) => ({
+    ...(await listLedgerEntries(database, query)),
+    totals: await listLedgerTotals(database, query.date),
+  }));
+
+  router.addRoute(routes.exportLedger, async ({ query: { date, language }, reply }) => {
+    const entries = await listAllLedgerEntries(database, date);
+
+    await reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', `attachment; filename="payments-${date}.csv"`)
+      .send(buildLedgerCsv(entries, language));
+  });
 
   router.addRoute(routes.listDueRefunds, ({ query }) => listDueRefunds(database, query));
 

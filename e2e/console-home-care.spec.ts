@@ -1,0 +1,101 @@
+import { text } from 'node:stream/consumers';
+import { expect } from '@playwright/test';
+import { uploadDocument } from '@portal/test-support/documents';
+import {
+  createHomeCareRequest,
+  createLabTest,
+  getHomeCareRequest,
+  payHomeCareRequest,
+  settleHomeCareRequest,
+} from '@portal/test-support/home-care';
+import { createPng } from '@portal/test-support/png';
+import { createSignedInUser } from '@portal/test-support/users';
+import {
+  clickButton,
+  expectNoAxeViolations,
+  performAction,
+  signIn,
+  submitDialog,
+  test,
+} from './support/console-fixtures.ts';
+
+test('a photographed form goes from quote to completion, and the patient sees each step', async ({
+  page,
+  server,
+}) => {
+  const user = await createSignedInUser(server, { name: 'Fatma Form' });
+  const form = await uploadDocument(server, user, { content: createPng({ width: 40 }) });
+  const request = await createHomeCareRequest(server, user, {
+    type: 'formUpload',
+    formDocumentId: form.id,
+  });
+  await createLabTest(server, { name: 'Ferritin', price: '480.00' });
+  const expectRequest = async (expected) =>
+    expect(await getHomeCareRequest(user, request)).toMatchObject(expected);
+
+  await signIn(page, 'homeCare');
+  await page.getByRole('link', { name: user.name }).click();
+  await expect(page.getByRole('img', { name: "doctor's form" })).toHaveJSProperty(
+    'naturalWidth',
+    40,
+  );
+  await page.getByRole('combobox', { name: 'Add a test' }).click();
+  await page.getByRole('option', { name: 'Ferritin' }).click();
+  await clickButton(page, 'Add another item');
+  await page.getByLabel('Name of item 2').fill('Home visit');
+  await page.getByLabel('Price of item 2').fill('1.020,50');
+  await expectNoAxeViolations(page);
+  await performAction(page, 'Send quote');
+  await expectRequest({ status: 'awaitingPayment', price: 150_050, currency: 'TRY' });
+
+  await performAction(page, 'Record payment', { 'Receipt number': 'R-17' });
+  await expectRequest({ status: 'submitted', payment: { reference: 'R-17' } });
+
+  for (const [buttonName, status] of [
+    ['Confirm visit', 'confirmed'],
+    ['Mark as on the way', 'onTheWay'],
+    ['Mark as completed', 'completed'],
+  ]) {
+    await performAction(page, buttonName);
+    await expectRequest({ status });
+  }
+});
+
+test('a cancelled settlement is refunded from the list of due refunds', async ({
+  page,
+  server,
+}) => {
+  const user = await createSignedInUser(server, { name: 'Rıza Refund' });
+  const request = await createHomeCareRequest(server, user);
+  await settleHomeCareRequest(server, request);
+
+  await signIn(page, 'homeCare', '/home-care?status=submitted');
+  await expect(page.getByRole('link', { name: user.name })).toBeVisible();
+  await expectNoAxeViolations(page);
+  await page.getByRole('link', { name: user.name }).click();
+  await performAction(page, 'Cancel request', { Reason: 'No nurse is available.' });
+  await page.getByRole('link', { name: 'Refunds due' }).click();
+  await clickButton(page.getByRole('row', { name: user.name }), 'Record refund');
+  await expectNoAxeViolations(page);
+  await submitDialog(page, 'Record refund', { 'Receipt number': 'R-18' });
+
+  expect((await getHomeCareRequest(user, request)).payment).toMatchObject({
+    status: 'refunded',
+    refundReference: 'R-18',
+  });
+});
+
+test("a patient's name stays text on the page and in the CSV file", async ({ page, server }) => {
+  const user = await createSignedInUser(server, { name: '=1+2 <b>Ayşe</b>' });
+  await payHomeCareRequest(user, await createHomeCareRequest(server, user));
+
+  await signIn(page, 'homeCare', '/payments');
+  await expect(page.getByRole('link', { name: user.name })).toBeVisible();
+  await expectNoAxeViolations(page);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Download CSV'),
+  ]);
+
+  expect(await text(await download.createReadStream())).toContain(`,'${user.name},Payment,`);
+});

@@ -12,6 +12,16 @@ beforeEach(async () => {
   user = await createSignedInUser(server);
 });
 
+test('marks a relative whose hospital records are not connected', async () => {
+  await createRelative(server, user);
+
+  await renderPortal({ user, initialUrl: '/family' });
+
+  expect(
+    await screen.findByRole('button', { name: /Mehmet Test.*Records not connected/ }),
+  ).toBeOnTheScreen();
+});
+
 describe('adding a parent', () => {
   async function enterParent(birthYear: number) {
     await renderPortal({ user, initialUrl: '/add-relative' });

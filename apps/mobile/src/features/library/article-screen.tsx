@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { AppText } from '../../ui/app-text';
+import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { ListGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
@@ -15,6 +16,7 @@ import { Section } from '../../ui/section';
 import { SPACING } from '../../ui/theme';
 import { QuizRow } from '../quizzes/quiz-row';
 import { useArticle } from './library-queries';
+import { getTopicAppearance } from './topic-appearance';
 
 function BodyBlock({ type, text }: ArticleBlock): ReactNode {
   switch (type) {
@@ -46,9 +48,12 @@ function ArticleContent({ article }: { article: Article }): ReactNode {
     <>
       <Column gap="sm">
         <AppText variant="title">{article.title}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {`${article.topic} · ${formatDate(article.publishedDate)}`}
-        </AppText>
+        <Row gap="sm">
+          <IconTile {...getTopicAppearance(article.topic)} size={32} />
+          <AppText variant="caption" color="textSecondary">
+            {`${article.topic} · ${formatDate(article.publishedDate)}`}
+          </AppText>
+        </Row>
       </Column>
       {article.notice ? <Notice message={article.notice} /> : null}
 

@@ -1,4 +1,3 @@
-import { getClockTime } from '@portal/contract/calendar-dates';
 import type { Pharmacy } from '@portal/contract/pharmacies';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -6,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
+import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
 import { ContactButtons } from '../../ui/contact-buttons';
@@ -37,17 +37,21 @@ function DutyNote({ note }: { note: string }): ReactNode {
 
 function DutyHours({ pharmacy, now }: PharmacyCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatRelativeDateTime } = useRelativeTime();
   const { startsAt, endsAt } = pharmacy;
   const isOpen = Date.parse(startsAt) <= now.getTime();
 
   return (
-    <AppText variant="captionStrong" color={isOpen ? 'success' : 'warning'}>
-      {t(isOpen ? 'pharmacies.openUntil' : 'pharmacies.startsLater', {
-        start: getClockTime(startsAt),
-        end: `${formatDate(endsAt, 'dayAndMonth')} ${getClockTime(endsAt)}`,
-      })}
-    </AppText>
+    <>
+      {!isOpen && (
+        <AppText variant="captionStrong" color="warning">
+          {t('pharmacies.dutyStart', { time: formatRelativeDateTime(startsAt) })}
+        </AppText>
+      )}
+      <AppText variant="captionStrong" color={isOpen ? 'success' : 'textSecondary'}>
+        {t('pharmacies.dutyEnd', { time: formatRelativeDateTime(endsAt) })}
+      </AppText>
+    </>
   );
 }
 

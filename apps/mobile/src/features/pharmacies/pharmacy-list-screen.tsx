@@ -2,8 +2,8 @@ import { getPharmacyGroup, sortPharmacies, type Pharmacy } from '@portal/contrac
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n/use-formatters';
 import { useNow } from '../../time/use-now';
+import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
 import { Column } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
@@ -19,7 +19,7 @@ interface PharmacyListScreenProps {
 
 export function PharmacyListScreen({ heading, query, footer }: PharmacyListScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatAge } = useRelativeTime();
   const now = useNow();
 
   // A duty can start or end while the screen is open, also when the list cannot be refetched.
@@ -39,7 +39,7 @@ export function PharmacyListScreen({ heading, query, footer }: PharmacyListScree
           </AppText>
           {updatedAt ? (
             <AppText variant="caption" color="textSecondary">
-              {t('pharmacies.updatedAt', { time: formatDateTime(updatedAt) })}
+              {t('pharmacies.updatedAt', { time: formatAge(updatedAt) })}
             </AppText>
           ) : null}
         </Column>

@@ -3,7 +3,7 @@ import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '../../i18n/use-formatters';
+import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
@@ -17,7 +17,7 @@ import { useBadges } from './quiz-queries';
 
 function BadgeStatus({ badge: { earnedAt, progress, threshold } }: { badge: Badge }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatRelativeDate } = useRelativeTime();
 
   if (earnedAt) {
     return (
@@ -26,7 +26,7 @@ function BadgeStatus({ badge: { earnedAt, progress, threshold } }: { badge: Badg
           {t('quizzes.earned')}
         </AppText>
         <AppText variant="caption" color="textSecondary" isCentered>
-          {formatDate(earnedAt)}
+          {formatRelativeDate(earnedAt)}
         </AppText>
       </Column>
     );

@@ -49,9 +49,12 @@ const bundleImportResultSchema = z.object({
     .optional()
     .describe('Omitted for a bundle without an Appointment.'),
   clashes: appointmentClashesSchema,
+  documents: outcomeCountsSchema
+    .optional()
+    .describe('Omitted for a bundle without a DocumentReference.'),
   skipped: z.record(z.string(), z.int()).describe('Entry count by resource type.'),
   warnings: errorResponseSchema.shape.errors.describe(
-    'Results and files that an imported report lacks.',
+    'Results and files that the import leaves out.',
   ),
   dryRun: dryRunReportSchema.optional(),
 });
@@ -61,7 +64,7 @@ export const fhirBundleRoutes = {
   importFhirBundle: defineRoute({
     method: 'POST',
     path: '/v1/back-office/fhir-bundles',
-    summary: 'Publish, amend or retract the reports and laboratory results in a FHIR R4 Bundle',
+    summary: 'Publish, amend or retract the records in a FHIR R4 Bundle',
     access: 'backOffice',
     query: importQuerySchema.extend(restrictionQueryFields),
     body: fhirBundleSchema,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { FhirResource } from '@portal/contract/fhir-bundles';
 import type { RouteInput } from '@portal/contract/route';
 import { routes } from '@portal/contract/route-table';
+import { createPdf } from './pdf.ts';
 import type { TestBackend } from './test-backend.ts';
 import type { TestProfile } from './users.ts';
 
@@ -60,7 +61,21 @@ export function buildReport(observations: { id: string }[], overrides: object = 
   };
 }
 
-/** The first entry is the Patient that `buildObservation` and `buildReport` refer to. */
+export function buildDocumentReference(overrides: object = {}) {
+  return {
+    resourceType: 'DocumentReference',
+    id: randomUUID(),
+    status: 'current',
+    subject: COMMON_ELEMENTS.subject,
+    type: buildLoincConcept('18842-5', 'Discharge summary'),
+    date: '2027-01-10T08:30:00+03:00',
+    custodian: { display: 'Moda Hospital' },
+    content: [{ attachment: buildAttachment(createPdf()) }],
+    ...overrides,
+  };
+}
+
+/** The first entry is the Patient that the resources of this module refer to. */
 export function buildBundle(patientNumber: string, resources: FhirResource[]) {
   return {
     resourceType: 'Bundle' as const,

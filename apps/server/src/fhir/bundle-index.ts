@@ -31,10 +31,12 @@ function buildSourceKey(
   return value ? `${resourceType}?identifier=${system}|${value}` : fullUrl;
 }
 
+function removeVersion(reference: string): string {
+  return reference.replace(/\/_history\/[^/]+$/, '');
+}
+
 function buildLookupKey({ rowNumber }: BundleEntry, reference = ''): string {
-  return reference.startsWith('#')
-    ? `${rowNumber}${reference}`
-    : reference.replace(/\/_history\/[^/]+$/, '');
+  return reference.startsWith('#') ? `${rowNumber}${reference}` : removeVersion(reference);
 }
 
 /** Resolves the references inside one bundle, and collects the errors and warnings of its import. */
@@ -75,8 +77,19 @@ export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
     resourceType: string,
     reference: string | undefined,
   ): BundleEntry<Header> | undefined {
-    const entry = this.#entryByReference.get(buildLookupKey(source, reference));
+    return this.findEntry(resourceType, buildLookupKey(source, reference));
+  }
+
+  /** Unlike `resolveReference`, it finds no contained resource. */
+  findEntry(resourceType: string, reference = ''): BundleEntry<Header> | undefined {
+    const entry = this.#entryByReference.get(removeVersion(reference));
     return entry?.resource.resourceType === resourceType ? entry : undefined;
+  }
+
+  /** Adds an error, and returns an empty string, when `entry` has no `sourceKey`. */
+  requireSourceKey({ rowNumber, sourceKey }: BundleEntry): string {
+    if (!sourceKey) this.addError(rowNumber, 'id', 'Expected an id, an identifier or a fullUrl');
+    return sourceKey ?? '';
   }
 
   /** Reads a resource that is not imported itself. Returns undefined unless it matches `schema`. */

@@ -68,6 +68,8 @@ export const referenceSchema = z.object({
   identifier: identifierSchema.optional(),
 });
 
+export const namedReferenceSchema = referenceSchema.extend({ display: shortTextSchema });
+
 export const quantitySchema = z.object({
   /** The digits as sent. */
   value: decimalSchema.optional(),

@@ -3,11 +3,7 @@ import type { InputError } from '@portal/contract/errors';
 import type { FhirBundle } from '@portal/contract/fhir-bundles';
 import type { ImportRow } from '../imports/import-row.ts';
 import type { Restrictions } from './resource-version-repository.ts';
-import {
-  isPublishedVersion,
-  type ImportOutcome,
-  type ResourceVersion,
-} from './resource-versions.ts';
+import type { ImportOutcome } from './resource-versions.ts';
 
 export type BundleRow = ImportRow<FhirBundle['entry'][number]>;
 
@@ -25,16 +21,16 @@ export interface ReceivedBundle extends Pick<FhirBundle, 'meta'> {
 
 interface ResourceChange {
   outcome: ImportOutcome;
-  storedVersion: ResourceVersion | undefined;
+  wasPublished: boolean;
   hasRestrictionChange: boolean;
 }
 
 export function getRowOutcome({
   outcome,
-  storedVersion,
+  wasPublished,
   hasRestrictionChange,
 }: ResourceChange): RowOutcome {
-  if (!isPublishedVersion(storedVersion)) return outcome === 'imported' ? 'created' : 'unchanged';
+  if (!wasPublished) return outcome === 'imported' ? 'created' : 'unchanged';
   if (outcome === 'retracted') return 'removed';
 
   return outcome === 'imported' || hasRestrictionChange ? 'changed' : 'unchanged';

@@ -8,6 +8,8 @@ export interface PatientResolver {
   findPatientId: (entry: BundleEntry) => string | undefined;
   /** Also adds an error to the index when it returns undefined. */
   requirePatientId: (entry: BundleEntry) => string | undefined;
+  /** Empty when no published patient has one of the subject's numbers. */
+  getPatientNumber: (entry: BundleEntry) => string;
 }
 
 function listSubjectIdentifiers(index: BundleIndex, entry: BundleEntry): Identifier[] {
@@ -55,5 +57,9 @@ export async function createPatientResolver(
     return undefined;
   }
 
-  return { findPatientId, requirePatientId };
+  function getPatientNumber(entry: BundleEntry): string {
+    return listPatientNumbers(index, entry).find((number) => idByPatientNumber.has(number)) ?? '';
+  }
+
+  return { findPatientId, requirePatientId, getPatientNumber };
 }

@@ -5,7 +5,7 @@ import { ImportTimeConverter } from '../imports/import-time-converter.ts';
 import { findStoredRestrictions, type Restrictions } from './resource-version-repository.ts';
 import type { ImportOutcome } from './resource-versions.ts';
 
-const UNRESTRICTED: Restrictions = { releaseAt: null, selfOnly: false };
+export const UNRESTRICTED: Restrictions = { releaseAt: null, selfOnly: false };
 
 /** A resource and those that it lists, which all have the same restrictions. */
 export interface ResourceGroup {

@@ -24,11 +24,8 @@ function hasAvifBrand(header: Buffer): boolean {
   return fileTypeBox.includes('avif') || fileTypeBox.includes('avis');
 }
 
-/** `header` is the first `FILE_HEADER_BYTES` of a file. Throws for a type outside `acceptedTypes`. */
-export async function detectMimeType(
-  header: Buffer,
-  acceptedTypes: DocumentMimeType[],
-): Promise<DocumentMimeType> {
+/** `header` is the first `FILE_HEADER_BYTES` of a file. */
+export async function findMimeType(header: Buffer): Promise<DocumentMimeType | undefined> {
   // file-type can throw for a container, such as ZIP or TIFF, that continues after `header`.
   const detectedType = await fileTypeFromBuffer(header).catch(() => undefined);
 
@@ -38,13 +35,20 @@ export async function detectMimeType(
   }
 
   const mimeType = detectedType && ACCEPTED_TYPE_BY_DETECTED_TYPE[detectedType.mime];
-  const isAvif = mimeType === 'image/heif' && hasAvifBrand(header);
-  if (!mimeType || isAvif || !acceptedTypes.includes(mimeType)) {
-    const documentTypes = acceptedTypes.includes('application/rtf') ? 'PDF, RTF' : 'PDF';
-    throw new ApiError(
-      'unsupported_file_type',
-      `The file content is not ${documentTypes}, JPEG, PNG or HEIC`,
-    );
-  }
-  return mimeType;
+  return mimeType === 'image/heif' && hasAvifBrand(header) ? undefined : mimeType;
+}
+
+/** Throws for a type outside `acceptedTypes`. */
+export async function detectMimeType(
+  header: Buffer,
+  acceptedTypes: DocumentMimeType[],
+): Promise<DocumentMimeType> {
+  const mimeType = await findMimeType(header);
+  if (mimeType && acceptedTypes.includes(mimeType)) return mimeType;
+
+  const documentTypes = acceptedTypes.includes('application/rtf') ? 'PDF, RTF' : 'PDF';
+  throw new ApiError(
+    'unsupported_file_type',
+    `The file content is not ${documentTypes}, JPEG, PNG or HEIC`,
+  );
 }

@@ -1,7 +1,16 @@
-import { buildBundle, buildObservation, buildReport } from '@portal/test-support/lab-results';
+import {
+  buildBundle,
+  buildDocumentReference,
+  buildObservation,
+  buildReport,
+} from '@portal/test-support/lab-results';
 import { createPdf } from '@portal/test-support/pdf';
 import * as fc from 'fast-check';
 import { z } from 'zod';
+import {
+  documentHeaderSchema,
+  documentReferenceSchema,
+} from '../../src/features/document-references/document-reference-schemas.ts';
 import {
   diagnosticReportSchema,
   labHeaderSchema,
@@ -15,7 +24,7 @@ import { buildArbitraryInput, mixInFaults } from './arbitrary-input.ts';
 const RESOURCE_IDS = [...'abcdefghijklmnopqrstuvwxyz'];
 
 // The import skips a resource whose stored status is later, so most resources share one status.
-const status = mixInFaults(
+const labStatus = mixInFaults(
   fc.constant('final'),
   fc.constantFrom(...resourceVersionSchema.shape.status.options),
 );
@@ -30,8 +39,12 @@ const KNOWN_VALUES = {
 };
 
 /** Generates an id, a status and up to two other elements of those that the import reads. */
-function buildOverrides(resourceSchema: z.ZodObject) {
-  const elements = Object.entries({ ...labHeaderSchema.shape, ...resourceSchema.shape }).map(
+function buildOverrides(
+  resourceSchema: z.ZodObject,
+  headerSchema: z.ZodObject = labHeaderSchema,
+  status = labStatus,
+) {
+  const elements = Object.entries({ ...headerSchema.shape, ...resourceSchema.shape }).map(
     ([name, schema]) =>
       buildArbitraryInput(z.object({ [name]: schema }), (field) => KNOWN_VALUES[field] ?? []),
   );
@@ -65,4 +78,12 @@ export function buildArbitraryBundle(patientNumber: string) {
       ),
     )
     .map((resources) => buildBundle(patientNumber, resources));
+}
+
+export function buildArbitraryDocumentBundle(patientNumber: string) {
+  const status = mixInFaults(fc.constant('current'), fc.constant('superseded'));
+
+  return buildOverrides(documentReferenceSchema, documentHeaderSchema, status).map((overrides) =>
+    buildBundle(patientNumber, [buildDocumentReference(overrides)]),
+  );
 }

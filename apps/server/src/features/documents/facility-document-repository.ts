@@ -55,6 +55,18 @@ export async function findPatientVisitId(
   return visit?.id;
 }
 
+export async function updateDocumentRestrictions(
+  transaction: Transaction,
+  codes: string[],
+  restrictions: Pick<DocumentRow, 'releaseAt' | 'selfOnly'>,
+): Promise<void> {
+  await transaction
+    .updateTable('documents')
+    .set(restrictions)
+    .where(matchCodes('code', codes))
+    .execute();
+}
+
 export function deleteDocumentsByCode(
   transaction: Transaction,
   codes: string[],

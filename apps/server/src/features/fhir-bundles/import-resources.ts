@@ -3,6 +3,7 @@ import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { ReceivedBundle } from '../../fhir/received-bundle.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { importFhirAppointments } from '../appointments/fhir/import-fhir-appointments.ts';
+import { importDocumentReferences } from '../document-references/import-document-references.ts';
 import { importLabResources } from '../lab-results/import-lab-resources.ts';
 
 function countSkippedEntries({ rows, outcomeByRowNumber }: ReceivedBundle): Record<string, number> {
@@ -25,6 +26,7 @@ export async function importResources(
   await acquireImportLock(context.transaction, 'labReports', 'import:fhirBundles');
 
   const { reports, observations } = await importLabResources(context, bundle);
+  const documents = await importDocumentReferences(context, bundle);
 
   // Last, because it suspends booking with its doctors until the commit.
   const { appointments, clashes } = await importFhirAppointments(context, bundle);
@@ -34,6 +36,7 @@ export async function importResources(
     observations,
     appointments,
     clashes,
+    documents,
     skipped: countSkippedEntries(bundle),
     warnings: bundle.warnings.length > 0 ? bundle.warnings : undefined,
   };

@@ -8,7 +8,7 @@ import {
   saveVersions,
   type Restrictions,
 } from '../../fhir/resource-version-repository.ts';
-import { countOutcomes } from '../../fhir/resource-versions.ts';
+import { countOutcomes, isPublishedVersion } from '../../fhir/resource-versions.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors } from '../../imports/import-row.ts';
 import { notifyOfResult } from '../../notifications/create-notification.ts';
@@ -84,7 +84,11 @@ function setRowOutcomes(
   }
 
   for (const { id, rowNumber, outcome, storedVersion } of resources) {
-    const change = { outcome, storedVersion, hasRestrictionChange: restrictionChanges.has(id) };
+    const change = {
+      outcome,
+      wasPublished: isPublishedVersion(storedVersion),
+      hasRestrictionChange: restrictionChanges.has(id),
+    };
     if (rowNumber) setRowOutcome(bundle, rowNumber, getRowOutcome(change));
   }
 }

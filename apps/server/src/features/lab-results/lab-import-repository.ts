@@ -33,6 +33,10 @@ async function insertReportObservations(
   `.execute(transaction);
 }
 
+export async function deleteReports(transaction: Transaction, reportIds: string[]): Promise<void> {
+  await sql`delete from lab_reports where id = any (${reportIds})`.execute(transaction);
+}
+
 export async function replaceLabResources(
   transaction: Transaction,
   resources: LabResource[],
@@ -42,7 +46,7 @@ export async function replaceLabResources(
   const reportIds = resources.flatMap(({ id, report, observationIds }) =>
     report ? id : [id, ...observationIds],
   );
-  await sql`delete from lab_reports where id = any (${reportIds})`.execute(transaction);
+  await deleteReports(transaction, reportIds);
   await sql`delete from lab_values where observation_id = any (${resourceIds})`.execute(
     transaction,
   );

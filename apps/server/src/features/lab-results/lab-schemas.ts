@@ -8,6 +8,7 @@ import {
   dateTimeSchema,
   longTextSchema,
   namedConceptSchema,
+  namedReferenceSchema,
   quantitySchema,
   rangeSchema,
   referenceSchema,
@@ -59,7 +60,7 @@ const publishedResourceSchema = resourceVersionSchema.extend({
       createListSchema(referenceSchema),
     ])
     .default([]),
-  performer: createListSchema(referenceSchema.extend({ display: shortTextSchema })),
+  performer: createListSchema(namedReferenceSchema),
 });
 export type PublishedResource = z.output<typeof publishedResourceSchema>;
 

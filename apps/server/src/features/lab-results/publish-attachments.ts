@@ -1,6 +1,5 @@
-import { buildDocumentSearchText, type DocumentCategory } from '@portal/contract/documents';
+import { buildDocumentSearchText } from '@portal/contract/documents';
 import { ApiError } from '@portal/contract/errors';
-import type { ReportCategory } from '@portal/contract/lab-results';
 import type { Insertable } from 'kysely';
 import type { Documents } from '../../database/tables.generated.ts';
 import type { StoredFile } from '../../files/stored-files.ts';
@@ -15,14 +14,7 @@ import {
 import type { LabResource } from './lab-resource.ts';
 import type { LabIndex } from './lab-schemas.ts';
 import type { AttachedFile } from './read-lab-attachments.ts';
-
-const DOCUMENT_CATEGORIES: Record<ReportCategory, DocumentCategory> = {
-  laboratory: 'lab',
-  pathology: 'lab',
-  genetics: 'lab',
-  imaging: 'radiology',
-  other: 'exam',
-};
+import { DOCUMENT_CATEGORIES } from './report-categories.ts';
 
 /** A file that is not accepted gives a warning, so that it cannot hold back the report's values. */
 async function storeAttachedFile(

@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { z } from 'zod';
 import { findAttachmentText } from '../../fhir/attachment-text.ts';
 import {
   readAttachment,
@@ -7,7 +6,8 @@ import {
   readRtfAttachment,
   type Attachment,
 } from '../../fhir/attachments.ts';
-import { getConceptText, shortTextSchema } from '../../fhir/element-schemas.ts';
+import { getConceptText } from '../../fhir/element-schemas.ts';
+import { findReferencedName } from '../../fhir/referenced-name.ts';
 import { deriveUuid } from '../../text/derive-uuid.ts';
 import type {
   Component,
@@ -17,11 +17,6 @@ import type {
   Observation,
   PublishedResource,
 } from './lab-schemas.ts';
-
-const organizationSchema = z.object({
-  resourceType: z.literal('Organization'),
-  name: shortTextSchema,
-});
 
 /** An attachment, with the details of the hospital document that it becomes. */
 export interface AttachedFile extends Pick<Attachment, 'field' | 'content'> {
@@ -63,19 +58,6 @@ export function listExtensionTexts(component: Component): string[] {
   );
 }
 
-function findPerformerName({
-  index,
-  entry,
-  resource,
-}: AttachmentSource<PublishedResource>): string | undefined {
-  return resource.performer
-    .map(
-      ({ reference, display }) =>
-        display ?? index.findOtherResource(entry, reference, organizationSchema)?.name,
-    )
-    .find(Boolean);
-}
-
 function convertFile(
   source: AttachmentSource<PublishedResource>,
   { field, title, content }: Attachment,
@@ -89,7 +71,7 @@ function convertFile(
     content,
     documentId: deriveUuid(`${source.resourceId}/${contentHash}`),
     contentHash,
-    facility: findPerformerName(source) ?? '',
+    facility: findReferencedName(source.index, source.entry, source.resource.performer) ?? '',
     note: [...names].join(': '),
   };
 }

@@ -58,9 +58,7 @@ function createResource(
   content: LabContent,
 ): LabResource {
   const { index, patientId } = context;
-  if (!entry.sourceKey) {
-    index.addError(entry.rowNumber, 'id', 'Expected an id, an identifier or a fullUrl');
-  }
+  index.requireSourceKey(entry);
 
   const {
     rowNumber,

@@ -1,3 +1,4 @@
+import type { DocumentCategory } from '@portal/contract/documents';
 import type { ReportCategory } from '@portal/contract/lab-results';
 import { listConceptCodes, type Concept } from '../../fhir/element-schemas.ts';
 import type { LabEntry } from './lab-schemas.ts';
@@ -63,6 +64,14 @@ const CATEGORY_LABELS: { category: ReportCategory; labels: string[] }[] = [
     ],
   },
 ];
+
+export const DOCUMENT_CATEGORIES: Record<ReportCategory, DocumentCategory> = {
+  laboratory: 'lab',
+  pathology: 'lab',
+  genetics: 'lab',
+  imaging: 'radiology',
+  other: 'exam',
+};
 
 export function findCategory(concepts: Concept[]): ReportCategory | undefined {
   const sentLabels = [

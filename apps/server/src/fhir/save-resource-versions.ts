@@ -1,0 +1,142 @@
+import type { Transaction } from '../database/database.ts';
+import { assertNoImportErrors } from '../imports/import-row.ts';
+import type { BundleEntry, BundleIndex } from './bundle-index.ts';
+import { getRowOutcome, setRowOutcome, type ReceivedBundle } from './received-bundle.ts';
+import { createPatientResolver } from './resolve-patients.ts';
+import { resolveResourceIds } from './resolve-resource-ids.ts';
+import { findRestrictionChanges, UNRESTRICTED } from './resource-restrictions.ts';
+import {
+  findStoredRestrictions,
+  findStoredVersions,
+  saveRestrictions,
+  saveVersions,
+  type Restrictions,
+} from './resource-version-repository.ts';
+import {
+  createVersion,
+  determineOutcome,
+  isPublishedVersion,
+  mergeVersions,
+  type ImportOutcome,
+  type ResourceVersion,
+  type VersionElements,
+} from './resource-versions.ts';
+
+export interface IncomingResource<Content> {
+  entry: BundleEntry;
+  versionElements: VersionElements;
+  /** What the patient sees, as JSON values. Null when the entry is retracted or withheld. */
+  content: Content | null;
+}
+
+interface IdentifiedResource<Content> extends IncomingResource<Content> {
+  /** The same in every bundle, also after a merge. */
+  id: string;
+  patientId: string;
+  patientNumber: string;
+}
+
+export interface VersionedResource<Content> extends IdentifiedResource<Content> {
+  outcome: ImportOutcome;
+  wasPublished: boolean;
+  restrictions: Restrictions;
+  /** Can be true with any `outcome`. */
+  hasRestrictionChange: boolean;
+}
+
+interface VersioningContext {
+  transaction: Transaction;
+  bundle: ReceivedBundle;
+  index: BundleIndex;
+  /** Receives the ids of the second copies that a patient merge has left. */
+  deleteRecords: (resourceIds: string[]) => Promise<void>;
+}
+
+async function identifyResources<Content>(
+  { transaction, index, deleteRecords }: VersioningContext,
+  resources: IncomingResource<Content>[],
+): Promise<IdentifiedResource<Content>[]> {
+  const entries = resources.map(({ entry }) => entry);
+  const { requirePatientId, getPatientNumber } = await createPatientResolver(
+    transaction,
+    index,
+    entries,
+  );
+
+  const keyedResources = resources.map((resource) => ({
+    ...resource,
+    patientId: requirePatientId(resource.entry) ?? '',
+    patientNumber: getPatientNumber(resource.entry),
+    sourceKey: index.requireSourceKey(resource.entry),
+  }));
+  assertNoImportErrors(index.errors);
+
+  const lookUpId = await resolveResourceIds(
+    transaction,
+    keyedResources,
+    (_transaction, duplicates) => deleteRecords(duplicates.map(({ id }) => id)),
+  );
+  return keyedResources.map((resource) => ({ ...resource, id: lookUpId(resource) }));
+}
+
+function compareVersion(
+  { id, entry, versionElements, content }: IdentifiedResource<unknown>,
+  storedVersion: ResourceVersion | undefined,
+): { version: ResourceVersion; outcome: ImportOutcome } {
+  const version = {
+    ...createVersion(versionElements, content),
+    withheldBy: entry.isWithheld ? id : null,
+  };
+
+  return {
+    version: mergeVersions(version, storedVersion),
+    outcome: determineOutcome(id, version, storedVersion),
+  };
+}
+
+/**
+ * For resources that list no others. Rejects the import if the index has errors, and otherwise saves
+ * the versions and restrictions. The caller then writes each `imported` record, deletes each
+ * `retracted` one, and applies each restriction change.
+ */
+export async function saveResourceVersions<Content>(
+  context: VersioningContext,
+  incomingResources: IncomingResource<Content>[],
+): Promise<VersionedResource<Content>[]> {
+  const { transaction, bundle, index } = context;
+  const identifiedResources = await identifyResources(context, incomingResources);
+  const ids = identifiedResources.map(({ id }) => id);
+
+  const storedVersions = await findStoredVersions(transaction, ids);
+  const resources = identifiedResources.map((resource) => ({
+    ...resource,
+    ...compareVersion(resource, storedVersions.get(resource.id)),
+  }));
+  const currentResources = resources.filter(({ outcome }) => outcome !== 'outdated');
+  await saveVersions(transaction, currentResources);
+
+  const groups = resources.map(({ id, entry }) => ({
+    rootId: id,
+    memberIds: [],
+    hasSelfOnlyLabel: index.isSelfOnly(entry),
+  }));
+  const restrictionChanges = await findRestrictionChanges(
+    transaction,
+    groups,
+    resources,
+    bundle.restrictions,
+  );
+  await saveRestrictions(transaction, restrictionChanges);
+  const restrictionsById = await findStoredRestrictions(transaction, ids);
+
+  const versionedResources = resources.map((resource) => ({
+    ...resource,
+    wasPublished: isPublishedVersion(storedVersions.get(resource.id)),
+    restrictions: restrictionsById.get(resource.id) ?? UNRESTRICTED,
+    hasRestrictionChange: restrictionChanges.has(resource.id),
+  }));
+  for (const resource of versionedResources) {
+    setRowOutcome(bundle, resource.entry.rowNumber, getRowOutcome(resource));
+  }
+  return versionedResources;
+}

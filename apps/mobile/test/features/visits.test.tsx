@@ -117,6 +117,19 @@ describe('with connected records', () => {
     );
   });
 
+  test('a visit that is held back while the app is closed leaves the persisted cache', async () => {
+    const device = await renderPortal({ user, initialUrl: '/visits' });
+    await waitUntilCached(device, visit.summary);
+    await screen.unmount();
+    await publishVisit(server, patient, { ...visit, releaseAt: '2099-01-01T09:00' });
+
+    await renderPortal({ device });
+
+    await waitFor(async () =>
+      expect(await readPersistedCache(device)).not.toContain(visit.summary),
+    );
+  });
+
   test('opens a listed visit offline', async () => {
     const device = await renderPortal({ user, initialUrl: '/visits' });
     await screen.findByText(visit.summary);

@@ -9,6 +9,7 @@ import { entryQueueHandler } from '../indicators/entry-queue-handler';
 import { UnitPreferencesProvider } from '../indicators/unit-preferences-provider';
 import { unitQueueHandler } from '../indicators/unit-queue-handler';
 import { usePushNotifications } from '../notifications/use-push-notifications';
+import { useLostRecordRemoval } from '../patients/use-lost-record-removal';
 import { useUnlinkedCacheReset } from '../patients/use-unlinked-cache-reset';
 import { ThemedStack } from './themed-stack';
 import { useProfileNavigation } from './use-profile-navigation';
@@ -24,6 +25,7 @@ const QUEUE_HANDLERS = [
 export function RootLayout(): ReactNode {
   useProfileNavigation();
   useUnlinkedCacheReset();
+  useLostRecordRemoval();
   useAccountLanguage();
   usePushNotifications();
 

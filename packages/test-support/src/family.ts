@@ -103,7 +103,12 @@ export async function findProfile({ api, profileId }: TestProfile): Promise<Prof
 export async function createCaregiver(server: TestBackend, patient: PatientImport) {
   const { name, birthDate, identityNumber } = patient;
   const user = await createSignedInUser(server);
-  const relative = await createRelative(server, user, { name, birthDate, identityNumber });
+  const relative = await createRelative(server, user, {
+    name,
+    birthDate,
+    identityNumber,
+    relation: 'other',
+  });
   await linkPatient(server, relative, patient);
 
   return { ...relative, user };

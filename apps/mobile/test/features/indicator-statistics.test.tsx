@@ -88,16 +88,14 @@ describe('a morning 140/90 and an evening 130/80, after 141/89 in the previous m
   });
 });
 
-test("the chart's summary states the target in the account's unit", async () => {
+test("a screen reader gets the target band in the account's unit", async () => {
   await user.api.callRoute(routes.updateUnitPreferences, { body: { glucose: 'mmol/L' } });
   await createIndicatorEntry(server, user, { type: 'glucose', value: 108 });
   await saveIndicatorTarget(user, 'glucose', { min: 72, max: 126 });
 
   await renderPortal({ user, initialUrl: '/indicators/glucose' });
 
-  expect(
-    await screen.findByText('Blood sugar: lowest 6, highest 6 mmol/L. Target 4 to 7.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Blood sugar target: 4 to 7 mmol/L.')).toBeOnTheScreen();
 });
 
 test('the axis of a height in feet and inches has both', async () => {

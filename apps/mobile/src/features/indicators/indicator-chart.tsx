@@ -67,32 +67,38 @@ function useSeries(type: IndicatorType, { points, target }: IndicatorChart): Ind
   ];
 }
 
-/** The text equivalent of the chart: one line per series, with its extremes and its target. */
-function useSummary(type: IndicatorType, series: IndicatorSeries[]): string {
+/** States the extremes and the target of each series. */
+function useTextEquivalent(
+  type: IndicatorType,
+  series: IndicatorSeries[],
+): { summary: string; bandDescription: string } {
   const { t } = useTranslation();
   const { formatUnit, formatConvertedValue } = useReadingFormat();
+  const unit = formatUnit(type);
   const formatValue = (value: number): string => formatConvertedValue(type, value);
 
-  function describeBand({ low, high }: ReferenceBand): string {
-    const min = low === null ? '' : formatValue(low);
-    const max = high === null ? '' : formatValue(high);
+  function describeBand({ label: name, band }: IndicatorSeries): string {
+    if (!band) return '';
 
-    if (low === null) return t('indicators.target.atMost', { max });
-    if (high === null) return t('indicators.target.atLeast', { min });
-    return t('indicators.target.between', { min, max });
+    const min = band.low === null ? null : formatValue(band.low);
+    const max = band.high === null ? null : formatValue(band.high);
+
+    if (min === null) return t('indicators.target.atMost', { name, max, unit });
+    if (max === null) return t('indicators.target.atLeast', { name, min, unit });
+    return t('indicators.target.between', { name, min, max, unit });
   }
 
-  function describeSeries({ label, points, band }: IndicatorSeries): string {
-    const extremes = t('indicators.chart.summary', {
-      name: label,
-      min: formatValue(Math.min(...points.map((point) => point.min))),
-      max: formatValue(Math.max(...points.map((point) => point.max))),
-      unit: formatUnit(type),
-    });
-    return band ? `${extremes} ${describeBand(band)}` : extremes;
+  function describeExtremes({ label: name, points }: IndicatorSeries): string {
+    const min = formatValue(Math.min(...points.map((point) => point.min)));
+    const max = formatValue(Math.max(...points.map((point) => point.max)));
+
+    return t('indicators.chart.summary', { name, min, max, unit });
   }
 
-  return series.map(describeSeries).join('\n');
+  return {
+    summary: series.map(describeExtremes).join('\n'),
+    bandDescription: series.map(describeBand).join(' ').trim(),
+  };
 }
 
 interface IndicatorLineChartProps {
@@ -105,7 +111,7 @@ function PopulatedChart({ type, range, chart }: IndicatorLineChartProps): ReactN
   const { t } = useTranslation();
   const { formatUnit, formatConvertedValue, formatAxisValue } = useReadingFormat();
   const series = useSeries(type, chart);
-  const summary = useSummary(type, series);
+  const { summary, bandDescription } = useTextEquivalent(type, series);
   const { startDate, endDate, statistics } = chart;
 
   const headline = statistics && statistics.mean !== null && (
@@ -124,6 +130,7 @@ function PopulatedChart({ type, range, chart }: IndicatorLineChartProps): ReactN
       summary={summary}
       series={series}
       bandLabel={t('indicators.target.legend')}
+      bandDescription={bandDescription}
       timeRange={[startDate, endDate]}
       formatValue={(value) => formatConvertedValue(type, value)}
       formatAxisValue={(value) => formatAxisValue(type, value)}

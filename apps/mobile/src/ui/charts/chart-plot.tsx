@@ -9,12 +9,10 @@ import {
   type ChartData,
   type ChartPoint,
   type ChartScales,
-  type ReferenceBand,
 } from './chart-scales';
 
 const MAX_MARKER_COUNT = 40;
 const BAND_OPACITY = 0.2;
-const REFERENCE_OPACITY = 0.14;
 const MIN_MONTH_MS = 28 * DAY_MS;
 
 export function getSeriesColor(seriesIndex: number): ColorName {
@@ -58,34 +56,45 @@ function Axes({ scales }: { scales: ChartScales }): ReactNode {
   );
 }
 
-/** Two bands can overlap, so each limit is a line in the `color` of its series. */
-function ReferenceArea({
-  band: { low, high },
-  color,
+/** Two bands can overlap, so each limit is also a line in the colour of its series. */
+function ReferenceBands({
+  series,
   scales: { yScale, bounds },
-}: {
-  band: ReferenceBand;
-  color: string;
-  scales: ChartScales;
-}): ReactNode {
+}: Pick<ChartData, 'series'> & { scales: ChartScales }): ReactNode {
   const colors = useColors();
-  const top = high === null ? bounds.top : yScale(high);
-  const bottom = low === null ? bounds.bottom : yScale(low);
-  const limitLines = [low, high]
-    .filter((limit) => limit !== null)
-    .map((limit) => `M${bounds.left},${yScale(limit)}H${bounds.right}`);
+  const bands = series.flatMap(({ band }, index) =>
+    band ? { ...band, color: colors[getSeriesColor(index)] } : [],
+  );
+
+  function buildLimitPath(limit: number | null): string {
+    return limit === null ? '' : `M${bounds.left},${yScale(limit)}H${bounds.right}`;
+  }
 
   return (
     <G>
-      <Rect
-        x={bounds.left}
-        y={top}
-        width={bounds.right - bounds.left}
-        height={bottom - top}
-        fill={colors.success}
-        opacity={REFERENCE_OPACITY}
-      />
-      <Path d={limitLines.join('')} stroke={color} strokeDasharray="2 4" />
+      {bands.map(({ low, high }, index) => {
+        const top = high === null ? bounds.top : yScale(high);
+        const bottom = low === null ? bounds.bottom : yScale(low);
+
+        return (
+          <Rect
+            key={index}
+            x={bounds.left}
+            y={top}
+            width={bounds.right - bounds.left}
+            height={bottom - top}
+            fill={colors.successSurface}
+          />
+        );
+      })}
+      {bands.map(({ low, high, color }, index) => (
+        <Path
+          key={index}
+          d={buildLimitPath(low) + buildLimitPath(high)}
+          stroke={color}
+          strokeDasharray="2 4"
+        />
+      ))}
     </G>
   );
 }
@@ -144,17 +153,7 @@ export const ChartPlot = memo(function ChartPlot({
 
   return (
     <G>
-      {series.map(
-        ({ label, band }, index) =>
-          band && (
-            <ReferenceArea
-              key={label}
-              band={band}
-              color={colors[getSeriesColor(index)]}
-              scales={scales}
-            />
-          ),
-      )}
+      <ReferenceBands series={series} scales={scales} />
       <Axes scales={scales} />
       {series.map(({ label, points }, index) => (
         <SeriesLine

@@ -30,19 +30,25 @@ interface LineChartProps extends ChartData {
   headline?: ReactNode;
   /** Names the bands of `series` in the legend. */
   bandLabel: string;
+  /** States the limits of the bands to a screen reader. */
+  bandDescription?: string;
   formatValue: (value: number) => string;
   formatAxisValue?: (value: number) => string;
 }
 
-function Legend({ series, bandLabel }: Pick<LineChartProps, 'series' | 'bandLabel'>): ReactNode {
+function Legend({
+  series,
+  bandLabel,
+  bandDescription,
+}: Pick<LineChartProps, 'series' | 'bandLabel' | 'bandDescription'>): ReactNode {
   const colors = useColors();
   const hasBand = series.some(({ band }) => band);
   if (series.length === 1 && !hasBand) return null;
 
   return (
-    <Row aria-hidden isWrapping style={styles.legend}>
+    <Row isWrapping style={styles.legend}>
       {series.map(({ label }, index) => (
-        <Row key={label} gap="xs">
+        <Row key={label} aria-hidden gap="xs">
           <View style={[styles.seriesSwatch, { backgroundColor: colors[getSeriesColor(index)] }]} />
           <AppText variant="caption" color="textSecondary">
             {label}
@@ -50,8 +56,8 @@ function Legend({ series, bandLabel }: Pick<LineChartProps, 'series' | 'bandLabe
         </Row>
       ))}
       {hasBand && (
-        <Row gap="xs">
-          <View style={[styles.bandSwatch, { backgroundColor: colors.success }]} />
+        <Row accessible aria-label={bandDescription} gap="xs">
+          <View style={[styles.bandSwatch, { backgroundColor: colors.successSurface }]} />
           <AppText variant="caption" color="textSecondary">
             {bandLabel}
           </AppText>
@@ -73,6 +79,7 @@ export function LineChart({
   timeRange,
   headline,
   bandLabel,
+  bandDescription,
   formatValue,
   formatAxisValue,
 }: LineChartProps): ReactNode {
@@ -104,6 +111,8 @@ export function LineChart({
     .join(' / ');
   const hasRanges = series.some((item) => item.points.some(({ min, max }) => min !== max));
   const rangeText = hasRanges ? t('indicators.chart.dailyRange', { range }) : '';
+  const caption = hasRanges ? t('indicators.chart.dailyMean', { date: timeText }) : timeText;
+  const isHeadlineVisible = Boolean(headline) && requestedIndex === null;
 
   function selectTouchedPoint({ nativeEvent }: GestureResponderEvent): void {
     setRequestedIndex(findNearestPointIndex(points, scales, nativeEvent.locationX));
@@ -111,7 +120,7 @@ export function LineChart({
 
   return (
     <Column gap="sm">
-      {headline && requestedIndex === null ? (
+      {isHeadlineVisible ? (
         <View onLayout={({ nativeEvent }) => setHeadlineHeight(nativeEvent.layout.height)}>
           {headline}
         </View>
@@ -119,7 +128,7 @@ export function LineChart({
         // `minHeight` keeps the plot from moving up under the finger.
         <Row style={[styles.readout, { minHeight: headlineHeight }]}>
           <Column aria-hidden isFlexible>
-            <ChartHeadline caption={timeText} value={valueText} unit={unit}>
+            <ChartHeadline caption={caption} value={valueText} unit={unit}>
               {hasRanges && (
                 <AppText variant="caption" color="textSecondary">
                   {rangeText}
@@ -141,7 +150,7 @@ export function LineChart({
         accessible
         accessibilityRole="adjustable"
         aria-label={label}
-        aria-valuetext={[`${valueText} ${unit}`, timeText, rangeText].filter(Boolean).join(', ')}
+        aria-valuetext={[`${valueText} ${unit}`, caption, rangeText].filter(Boolean).join(', ')}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
           setRequestedIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
@@ -154,11 +163,11 @@ export function LineChart({
       >
         <Svg width={width} height={CHART_HEIGHT}>
           <ChartPlot series={series} scales={scales} />
-          <SelectionMarker points={selectedPoints} scales={scales} />
+          {!isHeadlineVisible && <SelectionMarker points={selectedPoints} scales={scales} />}
         </Svg>
       </View>
 
-      <Legend series={series} bandLabel={bandLabel} />
+      <Legend series={series} bandLabel={bandLabel} bandDescription={bandDescription} />
       <AppText variant="caption" color="textSecondary">
         {summary}
       </AppText>
@@ -172,5 +181,5 @@ const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
   legend: { rowGap: 0 },
   seriesSwatch: { width: 10, height: 10, borderRadius: RADIUS.full },
-  bandSwatch: { width: 14, height: 14, borderRadius: 4, opacity: 0.25 },
+  bandSwatch: { width: 14, height: 14, borderRadius: 4 },
 });

@@ -46,7 +46,9 @@ function RowContent({
 
   const content = (
     <Row style={styles.row}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {/* Beside an icon, a long word in large text would break. */}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} />}
+      {leading}
       <Column isFlexible>
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle ? (

@@ -22,7 +22,7 @@ beforeEach(async () => {
   await pressButton('Book');
   await pressButton(/^Video call/);
   await pressButton(unit.name);
-  await pressButton(new RegExp(`^Dr. ${doctor.name}`));
+  await pressButton(new RegExp(`Dr. ${doctor.name}.*Turkish`));
   await chooseSlot(slot);
   await pressButton('Confirm booking');
   await screen.findByText('Appointment booked');

@@ -12,6 +12,7 @@ import { registerDirectoryRoutes } from './features/directory/directory-routes.t
 import { registerDocumentRoutes } from './features/documents/document-routes.ts';
 import { registerFamilyRoutes } from './features/family/family-routes.ts';
 import { registerFhirBundleRoutes } from './features/fhir-bundles/fhir-bundle-routes.ts';
+import { registerHl7Routes } from './features/hl7/hl7-routes.ts';
 import { registerHomeCareRoutes } from './features/home-care/home-care-routes.ts';
 import { registerPaymentRoutes } from './features/home-care/payments/payment-routes.ts';
 import { registerHomeRoutes } from './features/home/home-routes.ts';
@@ -55,6 +56,7 @@ const FEATURE_ROUTES = [
   registerDocumentRoutes,
   registerLabResultRoutes,
   registerFhirBundleRoutes,
+  registerHl7Routes,
   registerIndicatorRoutes,
   registerUnitPreferenceRoutes,
   registerTimelineRoutes,

@@ -26,7 +26,7 @@ export const MAX_PAGE_COUNT = 20;
 const MAX_NOTE_SUMMARY_LENGTH = 80;
 
 // Fits one file of MAX_FILE_BYTES in Base64.
-const MAX_DOCUMENT_IMPORT_BYTES = 30 * 1024 * 1024;
+export const MAX_DOCUMENT_IMPORT_BYTES = 30 * 1024 * 1024;
 
 export function assertAcceptedFileSize(sizeBytes: number): void {
   if (sizeBytes === 0) throw new ApiError('empty_file', 'The file has 0 bytes');

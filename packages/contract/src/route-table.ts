@@ -11,6 +11,7 @@ import { eventFeedRoutes } from './event-feed.ts';
 import { familyRoutes } from './family.ts';
 import { fhirBundleRoutes } from './fhir-bundles.ts';
 import { homeCareQueueRoutes } from './home-care-queue.ts';
+import { hl7Routes } from './hl7.ts';
 import { homeCareRoutes } from './home-care.ts';
 import { homeRoutes } from './home.ts';
 import { indicatorTargetRoutes } from './indicator-targets.ts';
@@ -57,6 +58,7 @@ export const routes = {
   ...documentRoutes,
   ...labResultRoutes,
   ...fhirBundleRoutes,
+  ...hl7Routes,
   ...indicatorRoutes,
   ...indicatorTargetRoutes,
   ...unitPreferenceRoutes,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database, Transaction } from './database.ts';
+import type { Transaction } from './database.ts';
 import { disableLockTimeout } from './lock-timeout.ts';
 import type { DB } from './tables.generated.ts';
 
@@ -9,16 +9,6 @@ export async function acquireAdvisoryLock(
   lockName: string,
 ): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
-}
-
-/** Blocks `acquireAdvisoryLock` on `lockName`, but not the other holders of the shared lock. */
-export async function acquireSharedAdvisoryLock(
-  transaction: Database,
-  lockName: string,
-): Promise<void> {
-  await sql`select pg_advisory_xact_lock_shared(hashtextextended(${lockName}, 0))`.execute(
-    transaction,
-  );
 }
 
 /**

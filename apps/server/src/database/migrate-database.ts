@@ -35,6 +35,8 @@ import { formattedPhoneMigration } from './migrations/053-formatted-phone.ts';
 import { documentTitlesMigration } from './migrations/054-document-titles.ts';
 import { documentPagesMigration } from './migrations/055-document-pages.ts';
 import { indicatorStatisticsMigration } from './migrations/057-indicator-statistics.ts';
+import { hl7RecordsMigration } from './migrations/069-hl7-records.ts';
+import { recordLocksMigration } from './migrations/068-record-locks.ts';
 import { patientMergesMigration } from './migrations/060-patient-merges.ts';
 import { staffMigration } from './migrations/080-staff.ts';
 import { recordRestrictionsMigration } from './migrations/061-record-restrictions.ts';
@@ -86,6 +88,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '047-refund-times': createMigration(refundTimesMigration),
   '048-shared-lab-reports': createMigration(sharedLabReportsMigration),
   '049-deletion-confirmations': createMigration(deletionConfirmationsMigration),
+  '068-record-locks': createMigration(recordLocksMigration),
+  '069-hl7-records': createMigration(hl7RecordsMigration),
   '060-patient-merges': createMigration(patientMergesMigration),
   '055-document-pages': createMigration(documentPagesMigration),
   '080-staff': createMigration(staffMigration),

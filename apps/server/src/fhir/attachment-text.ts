@@ -1,9 +1,8 @@
 import { isUtf8 } from 'node:buffer';
 import { createTextSchema } from '@portal/contract/fields';
 import { compile } from 'html-to-text';
-import { omitRtf, type Attachment } from './attachments.ts';
+import { MAX_TEXT_LENGTH, omitRtf, type Attachment } from './attachments.ts';
 
-const MAX_TEXT_LENGTH = 200_000;
 const MAX_HTML_DEPTH = 100;
 
 const textSchema = createTextSchema(MAX_TEXT_LENGTH);

@@ -9,6 +9,9 @@ import {
 } from './element-schemas.ts';
 import { hasWithholdingLabel } from './security-labels.ts';
 
+/** A longer attachment is not shown as text. */
+export const MAX_TEXT_LENGTH = 200_000;
+
 const BASE64_PATTERN = /^[A-Za-z0-9+/\s]*(=[=\s]*)?$/;
 const RTF_PATTERN = /^\s*\{\\rtf1/;
 
@@ -102,6 +105,11 @@ function escapeRtfCharacter(character: string): string {
   return `{\\uc1\\u${codeUnit < 0x8000 ? codeUnit : codeUnit - 0x10000}?}`;
 }
 
+/** A viewer reads bytes outside ASCII in the file's code page, not as UTF-8. */
+export function encodeRtf(text: string): Buffer {
+  return Buffer.from(text.trimStart().replace(/[\u0080-\uFFFF]/g, escapeRtfCharacter));
+}
+
 /** Returns `text` as a file when it is RTF. Converting it to plain text can turn µg into mg. */
 export function readRtfAttachment(
   index: BundleIndex,
@@ -110,9 +118,8 @@ export function readRtfAttachment(
 ): Attachment[] {
   if (!text || !isRtf(text)) return [];
 
-  // A viewer reads bytes outside ASCII in the file's code page, not as UTF-8.
-  const asciiText = text.trimStart().replace(/[\u0080-\uFFFF]/g, escapeRtfCharacter);
-  index.countAttachment(asciiText.length);
+  const content = encodeRtf(text);
+  index.countAttachment(content.length);
 
-  return [{ field, content: Buffer.from(asciiText) }];
+  return [{ field, content }];
 }

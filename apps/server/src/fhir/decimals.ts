@@ -18,6 +18,11 @@ export function reviveDecimal(key: string, value: unknown, context?: { source?: 
   return context.source === String(value) ? value : createRawJson(context.source);
 }
 
+/** Returns an input of `decimalSchema` that, unlike a result of `reviveDecimal`, can be serialized. */
+export function wrapDigits(digits: string): RawJson {
+  return { rawJSON: digits };
+}
+
 /** Takes a number or a result of `reviveDecimal`, and returns its digits. */
 export const decimalSchema = z
   .union(

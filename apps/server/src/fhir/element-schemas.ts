@@ -18,7 +18,9 @@ export function createListSchema<Item extends z.ZodType>(
   return z.array(itemSchema).max(MAX_LIST_LENGTH).default([]);
 }
 
-function createOptionalTextSchema(maxLength: number): z.ZodOptional<z.ZodType<string | undefined>> {
+function createOptionalTextSchema(
+  maxLength: number,
+): z.ZodOptional<z.ZodType<string | undefined, string>> {
   return createTextSchema(maxLength)
     .transform((text) => text.normalize().replaceAll('\u00A0', ' ') || undefined)
     .optional();

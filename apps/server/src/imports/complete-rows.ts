@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { InputError } from '@portal/contract/errors';
 import type { z } from 'zod';
-import { acquireImportLock } from '../database/advisory-lock.ts';
 import type { Transaction } from '../database/database.ts';
 import type { DB } from '../database/tables.generated.ts';
 import {
@@ -16,6 +15,7 @@ import {
   type PartialRow,
   type StoredItem,
 } from './import-row.ts';
+import { lockImportedRecords } from './lock-imported-records.ts';
 
 /** The part of an `ImportRouteDefinition` that describes its records. */
 interface Collection<Item, KeyField> {
@@ -75,7 +75,8 @@ export async function completeRows<Item extends Fields, KeyField extends keyof I
   await assertUniqueKeys(partialRows, keyFields);
 
   // Otherwise a value that is read here could overwrite the change of a concurrent import.
-  await acquireImportLock(transaction, table);
+  const sentItems = partialRows.map(({ item }) => item);
+  await lockImportedRecords(transaction, table, sentItems);
 
   const rows: ImportRow<Item>[] = [];
   const errors: InputError[] = [];

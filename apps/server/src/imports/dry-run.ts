@@ -31,7 +31,7 @@ interface DryRunInput<Row> {
   errors: InputError[];
 }
 
-async function runAndRollBack<Result>(
+export async function runAndRollBack<Result>(
   dependencies: ServerDependencies,
   actor: Actor,
   importRecords: (context: ImportContext) => Promise<Result>,

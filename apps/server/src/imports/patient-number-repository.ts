@@ -1,9 +1,6 @@
 import { sql } from 'kysely';
-import { acquireSharedAdvisoryLock } from '../database/advisory-lock.ts';
 import type { Database } from '../database/database.ts';
 import { matchCodes } from './reference-repository.ts';
-
-export const PATIENT_MERGE_LOCK = 'patient-merges';
 
 export interface CurrentPatient {
   id: string;
@@ -18,17 +15,23 @@ export async function findPatientsByNumber(
   database: Database,
   patientNumbers: string[],
 ): Promise<Map<string, CurrentPatient>> {
-  await acquireSharedAdvisoryLock(database, PATIENT_MERGE_LOCK);
-
   const { rows } = await sql<CurrentPatient & { requestedNumber: string }>`
-    select patient_number as requested_number, id, patient_number from patients
-    where ${matchCodes('patientNumber', patientNumbers)}
+    select requested_number, id, patient_number from (
+      select patient_number as requested_number, id as patient_id from patients
+      where ${matchCodes('patientNumber', patientNumbers)}
 
-    union all
-    select merged_patient_number, id, patient_number
-    from patient_merges join patients on patients.id = patient_id
-    where ${matchCodes('mergedPatientNumber', patientNumbers)}
+      union all
+      select merged_patient_number, patient_id from patient_merges
+      where ${matchCodes('mergedPatientNumber', patientNumbers)}
+    ) as numbers
+    left join lateral (
+      select id, patient_number from patients where id = patient_id for key share
+    ) as locked_patients on true
   `.execute(database);
+
+  // A merge or a retraction has deleted that patient during the wait for its lock.
+  if (rows.some(({ id }) => !id)) return findPatientsByNumber(database, patientNumbers);
+
   return new Map(rows.map(({ requestedNumber, ...patient }) => [requestedNumber, patient]));
 }
 

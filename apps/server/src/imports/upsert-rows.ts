@@ -1,12 +1,12 @@
 import { sql, type Insertable } from 'kysely';
-import { acquireImportLock } from '../database/advisory-lock.ts';
 import type { Transaction } from '../database/database.ts';
 import type { DB } from '../database/tables.generated.ts';
 import { splitIntoBatches } from './import-row.ts';
 
 /**
  * Inserts `rows`, replacing those whose `keyColumn` already exists. Every row must have the same
- * keys, so set an absent optional column to null.
+ * keys, so set an absent optional column to null. The caller must have locked these records, as
+ * `completeRows` does, because two imports that write them in different orders would deadlock.
  */
 export async function upsertRows<Table extends keyof DB>(
   transaction: Transaction,
@@ -19,9 +19,6 @@ export async function upsertRows<Table extends keyof DB>(
   const assignments = columns
     .filter((column: string) => column !== keyColumn)
     .map((column) => sql`${sql.id(column)} = ${sql.id('excluded', column)}`);
-
-  // Two imports that lock the same rows in different orders would deadlock.
-  await acquireImportLock(transaction, table);
 
   for (const batch of splitIntoBatches(rows)) {
     const tuples = batch.map((row) => sql`(${sql.join(columns.map((column) => row[column]))})`);

@@ -17,6 +17,7 @@ const TABLES_WITHOUT_PERSONAL_DATA = [
   'kysely_migration_lock',
   'pharmacy_duties',
   'quizzes',
+  'record_locks',
   'slots',
   'units',
 ];
@@ -30,6 +31,7 @@ const REASON_BY_UNEXPORTED_TABLE = {
   document_thumbnails: 'Derived from the exported files',
   feed_events: "The back office's log of changes to exported records",
   file_leases: 'The state of downloads in progress',
+  hl7_records: 'The state that orders HL7 messages; what it publishes is exported',
   hourly_quotas: 'Counters that limit abuse',
   indicator_days: 'Derived from indicator_entries',
   indicator_tombstones: 'Only the ids of deleted records',
@@ -52,6 +54,7 @@ const REASON_BY_TABLE_WITHOUT_CASCADE = {
   feed_events: 'Ids and statuses that the back office has still to read',
   file_leases: 'Only file keys; deleted when the download ends, or after a day',
   follow_ups: "The hospital's record",
+  hl7_records: "The hospital's record",
   hourly_quotas: 'Counters that a job deletes when they expire',
   lab_attachments: "The hospital's record",
   lab_report_observations: "The hospital's record",

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { countOutcomes } from './request-outcomes.ts';
 
-async function countBlockedConnections(database) {
+export async function countBlockedConnections(database) {
   const { rows } = await sql`
     select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
   `.execute(database);

@@ -1,5 +1,4 @@
 import { sql, type Selectable } from 'kysely';
-import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { Documents } from '../../database/tables.generated.ts';
 import { matchCodes } from '../../imports/reference-repository.ts';
@@ -18,11 +17,6 @@ const PUBLISHED_COLUMNS = [
 ] as const;
 
 export type PublishedDocument = Pick<DocumentRow, (typeof PUBLISHED_COLUMNS)[number]>;
-
-/** Serializes publications and retractions, which read a document before they change it. */
-export function lockFacilityDocuments(transaction: Transaction): Promise<void> {
-  return acquireImportLock(transaction, 'documents');
-}
 
 export function buildDocumentScopes(codes: string[]): RecordScope[] {
   return [{ table: 'documents', condition: matchCodes('documents.code', codes) }];

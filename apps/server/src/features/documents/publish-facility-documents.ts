@@ -17,7 +17,6 @@ import {
   buildDocumentScopes,
   findDocumentByCode,
   findPatientVisitId,
-  lockFacilityDocuments,
   type DocumentRow,
   type PublishedDocument,
 } from './facility-document-repository.ts';
@@ -177,7 +176,6 @@ export async function publishFacilityDocuments(
   const { transaction } = context;
   const newFileByCode = await storeRowFiles(context, sentRows);
 
-  await lockFacilityDocuments(transaction);
   const rows = await resolveRows(context, sentRows);
 
   const scopes = buildDocumentScopes(rows.map(({ item }) => item.code));

@@ -1,11 +1,8 @@
 import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow } from '../../imports/import-row.ts';
+import { lockImportedRecords } from '../../imports/lock-imported-records.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
-import {
-  buildDocumentScopes,
-  deleteDocumentsByCode,
-  lockFacilityDocuments,
-} from './facility-document-repository.ts';
+import { buildDocumentScopes, deleteDocumentsByCode } from './facility-document-repository.ts';
 
 /** An unknown code rejects the request, so that a mistyped code cannot pass for a retraction. */
 export async function retractFacilityDocuments(
@@ -13,8 +10,10 @@ export async function retractFacilityDocuments(
   rows: ImportRow<{ code: string }>[],
 ): Promise<void> {
   const { transaction } = context;
-  await lockFacilityDocuments(transaction);
-  const codes = rows.map(({ item }) => item.code);
+  const items = rows.map(({ item }) => item);
+  await lockImportedRecords(transaction, 'documents', items);
+
+  const codes = items.map((item) => item.code);
   const documents = await applyRecordChanges(context, transaction, buildDocumentScopes(codes), () =>
     deleteDocumentsByCode(transaction, codes),
   );

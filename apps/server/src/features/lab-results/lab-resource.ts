@@ -42,7 +42,7 @@ export const EMPTY_CONTENT: LabContent = {
   files: [],
 };
 
-const RANK_BY_STATUS: Record<FhirVersion['status'], number> = {
+export const RANK_BY_STATUS: Record<FhirVersion['status'], number> = {
   unknown: 0,
   registered: 0,
   partial: 1,

@@ -1,12 +1,11 @@
 import type { InputError } from '@portal/contract/errors';
 import type { PatientMerge } from '@portal/contract/patients';
-import { acquireImportLock } from '../../database/advisory-lock.ts';
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow } from '../../imports/import-row.ts';
+import { lockImportedRecords } from '../../imports/lock-imported-records.ts';
 import {
   findPatientsByNumber,
-  PATIENT_MERGE_LOCK,
   type CurrentPatient,
 } from '../../imports/patient-number-repository.ts';
 import {
@@ -99,9 +98,10 @@ export async function mergePatients(
   rows: ImportRow<PatientMerge>[],
 ): Promise<void> {
   const { transaction, clock } = context;
-  const sentNumbers = rows.flatMap(({ item }) => [item.patientNumber, item.mergedPatientNumber]);
+  const items = rows.map(({ item }) => item);
+  const sentNumbers = items.flatMap((item) => [item.patientNumber, item.mergedPatientNumber]);
 
-  await acquireImportLock(transaction, 'patientMerges', PATIENT_MERGE_LOCK);
+  await lockImportedRecords(transaction, 'patientMerges', items);
 
   const plan = new MergePlan(await findPatientsByNumber(transaction, sentNumbers));
   const errors: InputError[] = [];

@@ -7,6 +7,7 @@ import type { ProposedLink } from '../../profiles/patient-link-repository.ts';
 const PATIENT_RECORD_TABLES: (keyof DB)[] = [
   'appointments',
   'documents',
+  'hl7Records',
   'labAttachments',
   'labReports',
   'labValues',
@@ -34,9 +35,11 @@ export async function clearMergedLinks(
   transaction: Transaction,
   merges: ResolvedMerge[],
 ): Promise<ProposedLink[]> {
-  // Blocks a new link to a merged patient, which would prevent its deletion.
+  // Excludes the imports of both patients, and a new link, which would prevent the deletion.
   await sql`
-    select from patients join ${buildMergeTable(merges)} on id = merged_id for update of patients
+    select from patients
+    where id in (select unnest(array[merged_id, surviving_id]) from ${buildMergeTable(merges)})
+    order by id for update
   `.execute(transaction);
 
   const { rows } = await sql<ProposedLink>`

@@ -1,4 +1,6 @@
 import { listDocuments, publishFacilityDocument } from '@portal/test-support/documents';
+import { buildMessage, buildPid } from '@portal/test-support/hl7';
+import { publishAppointment } from '@portal/test-support/hospital-appointments';
 import {
   buildAttachment,
   buildQuantity,
@@ -21,6 +23,7 @@ import {
 import { listVisits, publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { applyMessages } from '../../support/hl7-requests.ts';
 import { importJson } from '../../support/import-requests.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
 import { sendDuringRowLock } from '../../support/row-locks.ts';
@@ -86,6 +89,8 @@ async function createPatientWithAllRecords() {
   await publishLabReport(server, patient.patientNumber, [{}], {
     presentedForm: [buildAttachment(createPdf())],
   });
+  await publishAppointment(server, patient);
+  await applyMessages(server, [buildMessage('ADT^A08', [buildPid(patient)])]);
   await mergePatients(server, patient, await publishPatient(server));
 
   return patient;

@@ -6,12 +6,9 @@ import { listConceptCodes } from '../../../fhir/element-schemas.ts';
 import type { ServerDependencies } from '../../../server-dependencies.ts';
 import { convertToTimeZone, getToday } from '../../../time/hospital-time.ts';
 import { addMilliseconds } from '../../../time/instants.ts';
+import { VIDEO_CODES } from '../imports/video-codes.ts';
 import type { AppointmentEntry, FhirAppointment } from './appointment-schema.ts';
 import type { Participants } from './resolve-participants.ts';
-
-// R4 has no element for it. These are HL7's "virtual", SNOMED CT's "telemedicine consultation with
-// patient", and common local codes.
-const VIDEO_CODES = ['VR', '448337001', 'VIDEO', 'VIRTUAL', 'TELEHEALTH', 'TELEMEDICINE'];
 
 const UUID_PREFIX = 'urn:uuid:';
 

@@ -1,0 +1,41 @@
+import { lockRecord, saveRecord } from './hl7-record-repository.ts';
+import type { MessageContext, MessageOutcome } from './message-context.ts';
+import { compareWithStoredTime } from './message-order.ts';
+import type { TranslatedRow } from './translated-row.ts';
+
+/** The MSH-7 of the latest message that had a value, by field. */
+type FieldTimes = Record<string, string>;
+
+/**
+ * Imports the cells that no later message has set, so that the order of arrival does not matter.
+ * `importCells` may return the id of a patient, with whom the record's history is then deleted.
+ */
+export async function applyCurrentCells(
+  { clock, transaction, sentAt, contentHash }: MessageContext,
+  recordKey: string,
+  cells: TranslatedRow,
+  importCells: (currentCells: TranslatedRow) => Promise<string | undefined>,
+): Promise<MessageOutcome> {
+  const record = await lockRecord<FieldTimes>(transaction, recordKey);
+  if (record.messageHashes.includes(contentHash)) return 'repeated';
+
+  const now = clock.now();
+  const fieldTimes = { ...record.states[0] };
+  const currentCells = { ...cells };
+  const sentCells = Object.entries(cells).filter(([, { value }]) => value !== undefined);
+  let outdatedCount = 0;
+
+  for (const [field, cell] of sentCells) {
+    if (compareWithStoredTime(sentAt, fieldTimes[field], now) >= 0) {
+      fieldTimes[field] = sentAt;
+    } else {
+      currentCells[field] = { ...cell, value: undefined };
+      outdatedCount += 1;
+    }
+  }
+  if (outdatedCount > 0 && outdatedCount === sentCells.length) return 'outdated';
+
+  const ownerPatientId = await importCells(currentCells);
+  await saveRecord(transaction, record, { state: fieldTimes, contentHash }, ownerPatientId);
+  return 'applied';
+}

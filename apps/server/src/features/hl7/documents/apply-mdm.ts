@@ -1,0 +1,134 @@
+import { getCalendarDate } from '@portal/contract/calendar-dates';
+import { routes } from '@portal/contract/route-table';
+import { convertToTimeZone } from '../../../time/hospital-time.ts';
+import { findDocumentByCode } from '../../documents/facility-document-repository.ts';
+import { publishFacilityDocuments } from '../../documents/publish-facility-documents.ts';
+import { retractFacilityDocuments } from '../../documents/retract-facility-documents.ts';
+import { HEADER_LOCATION, Hl7Error } from '../hl7-error.ts';
+import { combineOutcomes, type MessageContext, type MessageOutcome } from '../message-context.ts';
+import { hasClockTime } from '../parsing/times.ts';
+import { requirePatientId } from '../patients/apply-adt.ts';
+import { publishReports } from '../results/publish-reports.ts';
+import { isTextFile } from '../results/read-embedded-files.ts';
+import type { ReportState, ResultFile } from '../results/report-state.ts';
+import {
+  prepareReportUpdate,
+  saveReportUpdate,
+  type ReportUpdate,
+} from '../results/update-report-state.ts';
+import { importTranslatedRow, type TranslatedRow } from '../translated-row.ts';
+import { buildDocumentCode, type TranslatedDocument } from './translate-mdm.ts';
+
+type DocumentUpdate = TranslatedDocument & ReportUpdate;
+
+function isTextReport({ values }: ReportState): boolean {
+  return values.some(({ files }) => files.some(isTextFile));
+}
+
+/** Maps the code of each document to its file. The files of a text report are attachments instead. */
+function listDocumentFiles(code: string, state: ReportState): Map<string, ResultFile> {
+  const files = isTextReport(state) ? [] : state.values.flatMap((value) => value.files);
+
+  return new Map(
+    files.map((file, index) => [
+      index === 0 ? code : buildDocumentCode(`${code}#${index + 1}`),
+      file,
+    ]),
+  );
+}
+
+/** Staff can also publish and retract these codes, so the earlier messages alone do not show this. */
+async function listPublishedCodes(
+  { transaction }: MessageContext,
+  { code, patientId, record }: DocumentUpdate,
+): Promise<string[]> {
+  const earlierCodes = record.states.flatMap((state) => [...listDocumentFiles(code, state).keys()]);
+  const publishedCodes: string[] = [];
+
+  for (const candidateCode of new Set([code, ...earlierCodes])) {
+    const document = await findDocumentByCode(transaction, candidateCode);
+    if (document?.patientId === patientId) publishedCodes.push(candidateCode);
+  }
+  return publishedCodes;
+}
+
+function buildDetails(
+  { configuration }: MessageContext,
+  { patientNumber, category, state, location }: DocumentUpdate,
+  isNew: boolean,
+): TranslatedRow {
+  const time = state.collectedAt ?? (isNew ? state.sentAt : undefined);
+  const date =
+    time && hasClockTime(time)
+      ? getCalendarDate(convertToTimeZone(time, configuration.TIME_ZONE))
+      : time;
+
+  return {
+    patientNumber,
+    title: { value: state.code?.text, location: { ...location, fieldNumber: 2 } },
+    category: { value: category, location: { ...location, fieldNumber: 2 } },
+    date: { value: date, location: { ...location, fieldNumber: 4 } },
+    facility: { value: state.facility, location: { ...HEADER_LOCATION, fieldNumber: 4 } },
+    releaseAt: { value: state.releaseAt, location },
+    selfOnly: { value: state.selfOnly?.toString(), location },
+  };
+}
+
+async function updateDocuments(context: MessageContext, update: DocumentUpdate): Promise<void> {
+  const fileByCode = listDocumentFiles(update.code, update.state);
+  const publishedCodes = await listPublishedCodes(context, update);
+  const [contentLocation = update.location] = update.valueLocations.values();
+
+  for (const code of publishedCodes.filter((publishedCode) => !fileByCode.has(publishedCode))) {
+    await retractFacilityDocuments(context, [{ rowNumber: 1, item: { code } }]);
+  }
+
+  for (const [code, { data }] of fileByCode) {
+    // Without data, the file is that of a later message, and only the restrictions can change.
+    const isNew = !publishedCodes.includes(code);
+    if (isNew && !data) continue;
+
+    const row = {
+      ...buildDetails(context, update, isNew),
+      code: { value: code, location: { ...update.location, fieldNumber: 12 } },
+      contentBase64: { value: data, location: { ...contentLocation, fieldNumber: 5 } },
+    };
+    await importTranslatedRow(routes.importDocuments, row, (rows) =>
+      publishFacilityDocuments(context, rows),
+    );
+  }
+}
+
+async function updateTextReport(context: MessageContext, update: DocumentUpdate): Promise<void> {
+  const { state } = update;
+
+  if (isTextReport(state)) {
+    await publishReports(context, [update]);
+  } else if (state.issuedAt) {
+    const retraction: ReportState = { ...state, status: 'entered-in-error', values: [] };
+    await publishReports(context, [{ ...update, state: retraction }]);
+    state.issuedAt = retraction.issuedAt;
+  }
+
+  // Unlike a lab report, a document has no values that are worth showing without its files.
+  if (context.warnings.length > 0) throw new Hl7Error(context.warnings);
+}
+
+export async function applyDocuments(
+  context: MessageContext,
+  documents: TranslatedDocument[],
+): Promise<MessageOutcome> {
+  const outcomes: MessageOutcome[] = [];
+
+  for (const document of documents) {
+    const patientId = await requirePatientId(context, document.patientNumber);
+    const update = { ...document, ...(await prepareReportUpdate(context, patientId, document)) };
+    outcomes.push(update.outcome);
+    if (update.outcome !== 'applied') continue;
+
+    await updateDocuments(context, update);
+    await updateTextReport(context, update);
+    await saveReportUpdate(context, update);
+  }
+  return combineOutcomes(outcomes);
+}

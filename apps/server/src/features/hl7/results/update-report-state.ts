@@ -1,0 +1,54 @@
+import { isDeepStrictEqual } from 'node:util';
+import { lockRecord, saveRecord, type Hl7Record } from '../hl7-record-repository.ts';
+import type { MessageContext, MessageOutcome } from '../message-context.ts';
+import { mergeReports } from './merge-reports.ts';
+import { isTextFile } from './read-embedded-files.ts';
+import type { ReportState, TranslatedReport } from './report-state.ts';
+
+/** `state` is that of the whole report, after the message. */
+export interface ReportUpdate extends TranslatedReport {
+  patientId: string;
+  record: Hl7Record<ReportState>;
+  outcome: MessageOutcome;
+}
+
+/** Returns `state` as it is read back: without undefined properties, and without stored files. */
+function buildStoredState(state: ReportState): ReportState {
+  const values = state.values.map((value) => ({
+    ...value,
+    files: value.files.map((file) => (isTextFile(file) ? file : { ...file, data: undefined })),
+  }));
+  return JSON.parse(JSON.stringify({ ...state, values })) as ReportState;
+}
+
+export async function prepareReportUpdate(
+  { transaction, clock, restrictions, contentHash }: MessageContext,
+  patientId: string,
+  report: TranslatedReport,
+): Promise<ReportUpdate> {
+  const record = await lockRecord<ReportState>(transaction, report.key, patientId);
+  const incoming = {
+    ...report.state,
+    selfOnly: report.state.selfOnly ?? restrictions.selfOnly,
+    releaseAt: restrictions.releaseAt ?? report.state.releaseAt,
+  };
+  const state = mergeReports(record.states, incoming, clock.now());
+  const update = { ...report, state, patientId, record };
+
+  // The hospital changes a restriction by sending the same message with other parameters.
+  const hasRestrictions = (restrictions.selfOnly ?? restrictions.releaseAt) !== undefined;
+  const isRepeated = record.messageHashes.includes(contentHash);
+  if (isRepeated && !hasRestrictions) return { ...update, outcome: 'repeated' };
+
+  if (record.states.length === 1 && isDeepStrictEqual(record.states[0], buildStoredState(state)))
+    return { ...update, outcome: isRepeated ? 'repeated' : 'outdated' };
+
+  return { ...update, outcome: 'applied' };
+}
+
+export function saveReportUpdate(
+  { transaction, contentHash }: MessageContext,
+  { record, state }: ReportUpdate,
+): Promise<void> {
+  return saveRecord(transaction, record, { state: buildStoredState(state), contentHash });
+}

@@ -96,7 +96,10 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tone' | 'leading'
+> {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;

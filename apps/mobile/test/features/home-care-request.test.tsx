@@ -138,6 +138,16 @@ describe('the request screen', () => {
     expect(await findTimelineEntry('Cancelled')).toBeOnTheScreen();
   });
 
+  test('offers a call in place of Cancel once staff have confirmed', async () => {
+    await payHomeCareRequest(user, request);
+    await changeHomeCareStatus(server, request, 'confirmed');
+    await findTimelineEntry('Confirmed');
+
+    await pressButton('Call the hospital');
+
+    expect(device.externalApps.dialPhoneNumber).toHaveBeenCalledWith('+90 850 000 00 00');
+  });
+
   test('offers notifications once the request waits for the hospital', async () => {
     await payHomeCareRequest(user, request);
 

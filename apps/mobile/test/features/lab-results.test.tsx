@@ -104,6 +104,7 @@ test('advises a call when the laboratory marks a value as critical', async () =>
   await openReport([{ interpretation: [{ coding: [{ code: 'HH' }] }] }]);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/call your doctor/);
+  expect(await screen.findByRole('button', { name: 'Call the hospital' })).toBeOnTheScreen();
 });
 
 test('gives no advice for a critical value of a cancelled report', async () => {

@@ -1,4 +1,6 @@
+import { addDays } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
+import { changeHomeCareStatus, createPaidHomeCareRequest } from '@portal/test-support/home-care';
 import { createSignedInUser } from '@portal/test-support/users';
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillUploadForm, listUploadRequests } from '../support/documents';
@@ -20,6 +22,20 @@ beforeEach(async () => {
 
 function getAccount() {
   return user.api.callRoute(routes.getAccount, {});
+}
+
+async function createConfirmedRequest({ daysAhead }) {
+  const preferredDate = addDays(new Date().toISOString().slice(0, 10), daysAhead);
+  const request = await createPaidHomeCareRequest(server, user, { preferredDate });
+  await changeHomeCareStatus(server, request, 'confirmed');
+
+  return request;
+}
+
+function getRequestAsStaff({ id: requestId }) {
+  return server.backOffice.callRoute(routes.getHomeCareRequestAsBackOffice, {
+    params: { requestId },
+  });
 }
 
 test('shows the new name after the profile is saved', async () => {
@@ -101,6 +117,29 @@ describe('account deletion', () => {
     await screen.findByText('Your account has been deleted');
 
     expect(device.secureStorage.values.size).toBe(0);
+  });
+
+  test('is confirmed by email', async () => {
+    await pressButton('Delete my account');
+    await screen.findByText(/We are emailing you a confirmation/);
+
+    await waitFor(async () =>
+      expect(await server.listMail(user.email)).toContainEqual(
+        expect.objectContaining({ subject: 'Your account has been deleted' }),
+      ),
+    );
+  });
+
+  test('cancels only the confirmed visit that is beyond the stated 21 days', async () => {
+    const earlyRequest = await createConfirmedRequest({ daysAhead: 5 });
+    const lateRequest = await createConfirmedRequest({ daysAhead: 25 });
+    await screen.findByText(/in the next 21 days still go ahead; later ones are cancelled/);
+
+    await pressButton('Delete my account');
+    await screen.findByText('Your account has been deleted');
+
+    expect(await getRequestAsStaff(earlyRequest)).toMatchObject({ status: 'confirmed' });
+    expect(await getRequestAsStaff(lateRequest)).toMatchObject({ status: 'cancelled' });
   });
 
   test('leads from its confirmation to Sign-in', async () => {

@@ -112,11 +112,13 @@ test('tells documents of the same day and facility apart by their titles', async
   });
 });
 
-test('saves a selection whose document has been deleted meanwhile', async () => {
+test('saves a selection whose shared document has been deleted meanwhile', async () => {
   const { user, document } = await renderAppointment();
   await pressButton('Choose what to share');
-  await pressControl('switch', 'Pulse');
   await pressControl('switch', 'Thyroid tests');
+  await pressButton('Save');
+  await pressButton(/^Change/);
+  await pressControl('switch', 'Pulse');
   await user.api.callRoute(routes.deleteDocument, {
     params: { profileId: user.profileId, documentId: document.id },
   });

@@ -32,9 +32,9 @@ export async function enterVisitDetails() {
   await screen.findByText('Check your request');
 }
 
-/** Waits until the timeline shows `statusLabel` as reached, with its date. */
+/** Waits until the timeline shows `statusLabel` as reached, with its time. */
 export function findTimelineEntry(statusLabel: string) {
-  return screen.findByLabelText(new RegExp(`^${statusLabel}, \\d`));
+  return screen.findByLabelText(new RegExp(`^${statusLabel}, .*\\d\\d:\\d\\d`));
 }
 
 /** Loses the responses to a POST and its repetition. The returned function lets the check finish. */

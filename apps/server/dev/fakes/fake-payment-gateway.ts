@@ -73,7 +73,10 @@ export class FakePaymentGateway implements PaymentGateway {
     if (charge?.status === 'succeeded') charge.status = 'refunded';
 
     // The dev database outlives this process, so an unknown charge is one from an earlier run.
-    return { status: charge?.status ?? 'refunded', reference: `REFUND-${paymentId}` };
+    return {
+      status: charge?.status ?? 'refunded',
+      reference: `REFUND-${paymentId.slice(0, 8).toUpperCase()}`,
+    };
   }
 
   #findCharge(paymentId: string): FakeCharge | undefined {

@@ -2,12 +2,13 @@ import { appointmentKindSchema } from '@portal/contract/slots';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppConfiguration } from '../../api/app-configuration-provider';
+import { EmergencyCallButton } from '../../ui/contact-buttons';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { ICON_BY_KIND } from '../appointments/appointment-appearance';
-import { useBookingStep } from './use-booking-step';
 import { LastDoctorCard } from '../appointments/last-visit';
+import { useBookingStep } from './use-booking-step';
 
 export function KindStepScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +31,9 @@ export function KindStepScreen(): ReactNode {
         ))}
       </ListGroup>
       {!answers.doctorId && <LastDoctorCard />}
-<Notice tone="neutral" message={t('booking.emergency', { emergencyPhone })} />
+      <Notice tone="neutral" message={t('booking.emergency', { emergencyPhone })}>
+        <EmergencyCallButton variant="text" />
+      </Notice>
     </Screen>
   );
 }

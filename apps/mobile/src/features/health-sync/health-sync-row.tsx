@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useAsyncAction } from '../../react/use-async-action';
 import { useSession } from '../../session/session-context';
+import { AppText } from '../../ui/app-text';
 import { Column } from '../../ui/layout';
 import { SwitchRow } from '../../ui/list-row';
 import { ErrorNotice } from '../../ui/notice';
@@ -37,12 +38,14 @@ export function HealthSyncRow(): ReactNode {
         icon={Watch}
         tone="success"
         title={t('healthSync.title')}
-        subtitle={t(`healthSync.${healthStore.name}.purpose`)}
         value={isEnabled}
         isDisabled={toggle.isPending}
         onChange={toggle.start}
       />
       <Column gap="sm" style={styles.details}>
+        <AppText variant="caption" color="textSecondary">
+          {t(`healthSync.${healthStore.name}.purpose`)}
+        </AppText>
         <SyncSummary status={status} />
         {!toggle.isPending && (
           <SyncNotice
@@ -59,5 +62,5 @@ export function HealthSyncRow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  details: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  details: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
 });

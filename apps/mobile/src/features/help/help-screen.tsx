@@ -1,3 +1,4 @@
+import { formatHospitalPhone } from '@portal/contract/directory';
 import Headset from 'lucide-react-native/icons/headset';
 import Hospital from 'lucide-react-native/icons/hospital';
 import type { ReactNode } from 'react';
@@ -11,27 +12,23 @@ import { Column } from '../../ui/layout';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { Section } from '../../ui/section';
+import type { Tint } from '../../ui/theme';
 import { useHospitals } from '../directory/directory-queries';
 
-function PhoneRow({
-  icon,
-  name,
-  phone,
-}: {
+interface PhoneRowProps {
   icon: IconComponent;
-  name: string;
+  tone: Tint;
+  title: string;
+  subtitle: string;
   phone: string;
-}): ReactNode {
+}
+
+function PhoneRow({ phone, ...rowProps }: PhoneRowProps): ReactNode {
   const { t } = useTranslation();
   const dialPhone = useDialer();
 
   return (
-    <ListRow
-      icon={icon}
-      title={name}
-      subtitle={phone}
-      action={{ label: t('common.call'), onPress: () => dialPhone(phone) }}
-    />
+    <ListRow {...rowProps} action={{ label: t('common.call'), onPress: () => dialPhone(phone) }} />
   );
 }
 
@@ -54,7 +51,13 @@ function GroupNumbers(): ReactNode {
       {helpPhone ? (
         <Section title={t('help.questions')}>
           <ListGroup>
-            <PhoneRow icon={Headset} name={t('help.helpLine')} phone={helpPhone} />
+            <PhoneRow
+              icon={Headset}
+              tone="teal"
+              title={t('help.helpLine')}
+              subtitle={helpPhone}
+              phone={helpPhone}
+            />
           </ListGroup>
         </Section>
       ) : null}
@@ -72,7 +75,15 @@ export function HelpScreen(): ReactNode {
       query={useHospitals()}
       isGrouped
       getSectionTitle={() => t('help.hospitals')}
-      renderItem={({ name, phone }) => <PhoneRow icon={Hospital} name={name} phone={phone} />}
+      renderItem={(hospital) => (
+        <PhoneRow
+          icon={Hospital}
+          tone="info"
+          title={hospital.name}
+          subtitle={formatHospitalPhone(hospital)}
+          phone={hospital.phone}
+        />
+      )}
       emptyState={{ icon: Hospital, title: t('help.noHospitals') }}
     />
   );

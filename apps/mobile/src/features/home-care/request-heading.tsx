@@ -20,17 +20,17 @@ export function RequestHeading({ request }: { request: HomeCareRequest }): React
   const { type, status } = request;
 
   return (
-    <Row>
-      <IconTile icon={ICON_BY_TYPE[type]} tone={TINT_BY_TYPE[type]} size={56} />
-      <Column isFlexible gap="xs">
-        <AppText variant="subheading">{t(`homeCare.types.${type}`)}</AppText>
-        <Row isWrapping gap="sm">
-          <AppText variant="caption" color="textSecondary">
-            {scheduleText}
-          </AppText>
-          <RequestBadge status={status} />
-        </Row>
-      </Column>
-    </Row>
+    <Column gap="sm">
+      <Row>
+        <IconTile icon={ICON_BY_TYPE[type]} tone={TINT_BY_TYPE[type]} />
+        <AppText variant="heading">{t(`homeCare.types.${type}`)}</AppText>
+      </Row>
+      <Row isWrapping gap="sm">
+        <RequestBadge status={status} />
+        <AppText variant="caption" color="textSecondary">
+          {scheduleText}
+        </AppText>
+      </Row>
+    </Column>
   );
 }

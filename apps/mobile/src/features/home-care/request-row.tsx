@@ -1,4 +1,5 @@
 import type { HomeCareSummary } from '@portal/contract/home-care';
+import { isActiveRequest } from '@portal/contract/home-care-status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
@@ -14,14 +15,20 @@ export function RequestRow({ request }: { request: HomeCareSummary }): ReactNode
   const itemsText =
     itemNames.length > 1 ? t('homeCare.testCount', { count: itemNames.length }) : itemNames[0];
 
+  // The names of the active statuses are too long to stand beside the title.
+  const badge = <RequestBadge status={status} />;
+  const isActive = isActiveRequest(request);
+
   return (
     <ListRow
       icon={ICON_BY_TYPE[type]}
       tone={TINT_BY_TYPE[type]}
       title={itemsText ?? t(`homeCare.types.${type}`)}
       subtitle={scheduleText}
-      badge={<RequestBadge status={status} />}
+      badge={!isActive && badge}
       onPress={() => openScreen(`/home-care/${id}`)}
-    />
+    >
+      {isActive && badge}
+    </ListRow>
   );
 }

@@ -7,7 +7,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../i18n/use-formatters';
+import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -36,10 +36,10 @@ function TimelineMarker({ entry: { status, occurredAt }, isCurrent }: EntryProps
 
 function TimelineRow({ entry, isCurrent, isLast }: EntryProps & { isLast: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatRelativeDateTime } = useRelativeTime();
   const colors = useColors();
   const statusText = t(`homeCare.statuses.${entry.status}`);
-  const timeText = entry.occurredAt && formatDateTime(entry.occurredAt);
+  const timeText = entry.occurredAt && formatRelativeDateTime(entry.occurredAt);
   const labelParts = [statusText, timeText ?? t('homeCare.notReached'), entry.note];
 
   return (

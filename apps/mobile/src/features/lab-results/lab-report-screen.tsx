@@ -9,6 +9,7 @@ import { closeScreen, openScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { HospitalCallButton } from '../../ui/contact-buttons';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
@@ -47,11 +48,15 @@ function LabReportDetails({ report }: { report: LabReport }): ReactNode {
       <LabReportHeading report={report} />
       {hasStatusNotice && <Notice message={t(`labResults.statusNotices.${status}`)} />}
       {values.some(({ flag }) => isCriticalFlag(flag)) && (
-        <Notice tone="danger" message={t('labResults.criticalNotice')} />
+        <Notice tone="danger" message={t('labResults.criticalNotice')}>
+          <HospitalCallButton variant="emergency" />
+        </Notice>
       )}
 
       {isIncomplete && status !== 'cancelled' && (
-        <Notice tone="warning" message={t('labResults.incomplete')} />
+        <Notice tone="warning" message={t('labResults.incomplete')}>
+          <HospitalCallButton variant="text" />
+        </Notice>
       )}
       {isMissingResults && (
         <Notice message={t('labResults.noValues')}>
@@ -60,6 +65,7 @@ function LabReportDetails({ report }: { report: LabReport }): ReactNode {
             label={t('labResults.openRecords')}
             onPress={() => openScreen('/records')}
           />
+          <HospitalCallButton variant="text" />
         </Notice>
       )}
       {values.length > 0 && (

@@ -1,12 +1,15 @@
 import { languageSchema, type Language } from '@portal/contract/fields';
+import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { LANGUAGE_NAMES } from '../../i18n/language-names';
 import { useLanguage } from '../../i18n/language-provider';
-import { Card } from '../../ui/card';
 import { ChipGroup, type ChoiceOption } from '../../ui/choices';
-import { FieldFrame } from '../../ui/forms/field-frame';
+import { Column } from '../../ui/layout';
+import { ListGroup, ListRow } from '../../ui/list-row';
 import { ErrorNotice } from '../../ui/notice';
+import { SPACING } from '../../ui/theme';
 import { useSaveLanguage } from '../account/account-queries';
 
 const LANGUAGE_OPTIONS: ChoiceOption<Language>[] = languageSchema.options.map((value) => ({
@@ -20,11 +23,23 @@ export function LanguageSetting(): ReactNode {
   const saveLanguage = useSaveLanguage();
 
   return (
-    <Card>
-      <FieldFrame label={t('settings.language')} hint={t('settings.languageHint')}>
-        <ChipGroup options={LANGUAGE_OPTIONS} value={language} onChange={saveLanguage.start} />
-      </FieldFrame>
-      <ErrorNotice error={saveLanguage.error} />
-    </Card>
+    <ListGroup>
+      <Column>
+        <ListRow
+          icon={Languages}
+          tone="teal"
+          title={t('settings.language')}
+          subtitle={t('settings.languageHint')}
+        />
+        <Column gap="sm" style={styles.choices}>
+          <ChipGroup options={LANGUAGE_OPTIONS} value={language} onChange={saveLanguage.start} />
+          <ErrorNotice error={saveLanguage.error} />
+        </Column>
+      </Column>
+    </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+});

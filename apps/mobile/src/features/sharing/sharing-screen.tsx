@@ -44,8 +44,10 @@ function SharingForm({ appointmentId, savedSelection }: SharingFormProps): React
 
   const header = (
     <>
-      {isInCall ? <Notice tone="success" message={t('sharing.callContinues')} /> : null}
-      <Notice message={t('sharing.explanation', { minutes: APPOINTMENT_GRACE_MINUTES })} />
+      <Notice
+        title={isInCall && t('sharing.callContinues')}
+        message={t('sharing.explanation', { minutes: APPOINTMENT_GRACE_MINUTES })}
+      />
       <Section title={t('sharing.indicators')}>
         <AppText variant="caption" color="textSecondary">
           {t('sharing.indicatorsHint', { days: SHARED_PERIOD_DAYS })}

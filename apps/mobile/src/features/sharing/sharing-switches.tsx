@@ -13,6 +13,8 @@ import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
 import { ListGroup, SwitchRow } from '../../ui/list-row';
 import { RECORD_APPEARANCE } from '../../ui/record-appearance';
+import { useThumbnailUri } from '../documents/document-queries';
+import { DocumentThumbnail } from '../documents/document-thumbnail';
 import { INDICATOR_ICONS } from '../indicators/indicator-icons';
 import { useReadingFormat } from '../indicators/use-reading-format';
 
@@ -38,6 +40,7 @@ export function IndicatorSwitches({
 }: IndicatorSwitchesProps): ReactNode {
   const { t } = useTranslation();
   const { formatReading } = useReadingFormat();
+  const { formatAge } = useRelativeTime();
   const { indicatorTypes } = selection;
 
   // A saved type without entries needs its switch too, or the next entry would be shared unnoticed.
@@ -49,7 +52,9 @@ export function IndicatorSwitches({
 
   function describeLatestEntry(type: IndicatorType): string {
     const entry = entriesByType.get(type);
-    return entry ? formatReading(entry) : t('indicators.noEntries');
+    if (!entry) return t('indicators.noEntries');
+
+    return `${formatReading(entry)} · ${formatAge(entry.measuredAt)}`;
   }
 
   return (
@@ -98,12 +103,15 @@ export function DocumentSwitch({
 }: SelectionProps & { document: PatientDocument }): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDate } = useRelativeTime();
+  const imageUri = useThumbnailUri(document);
   const { documentIds } = selection;
   const isSelected = documentIds.includes(document.id);
 
   return (
     <SwitchRow
-      {...RECORD_APPEARANCE.document}
+      leading={
+        <DocumentThumbnail key={document.id} category={document.category} imageUri={imageUri} />
+      }
       title={getDocumentTitle(document, t(`documents.categories.${document.category}`))}
       subtitle={[formatRelativeDate(document.date), document.facility].filter(Boolean).join(' · ')}
       value={isSelected}

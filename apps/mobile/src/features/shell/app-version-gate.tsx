@@ -6,6 +6,7 @@ import { useAppConfiguration } from '../../api/app-configuration-provider';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useAsyncAction } from '../../react/use-async-action';
 import { Button } from '../../ui/button';
+import { EmergencyCallButton } from '../../ui/contact-buttons';
 import { Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
 import { EmptyState } from '../../ui/state-views';
@@ -31,7 +32,9 @@ function UpdateScreen(): ReactNode {
         title={t('shell.update.title')}
         message={t('shell.update.message')}
       />
-      <Notice tone="neutral" message={t('shell.update.emergency', { emergencyPhone })} />
+      <Notice tone="neutral" message={t('shell.update.emergency', { emergencyPhone })}>
+        <EmergencyCallButton variant="text" />
+      </Notice>
     </StandaloneScreen>
   );
 }

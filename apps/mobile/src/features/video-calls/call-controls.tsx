@@ -6,18 +6,18 @@ import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { closeScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
 import { IconTile, type IconComponent } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { MAX_FONT_SCALE, SPACING, type Tone } from '../../ui/theme';
+import { SPACING, type Tone } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { ActiveCall } from './use-video-call';
 
-// It grows with the text size, so that the controls wrap into two rows and no label is clipped.
-const CONTROL_WIDTH = 68;
+// As in a tab bar. Larger labels would need a second row, which leaves no space for the video.
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 interface CallControlProps {
   icon: IconComponent;
@@ -28,17 +28,22 @@ interface CallControlProps {
 }
 
 function CallControl({ icon, label, tone, isDisabled, onPress }: CallControlProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.control, { flexBasis: CONTROL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      style={styles.control}
     >
-      <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} size={52} />
-      <AppText variant="caption" color={isDisabled ? 'textSecondary' : 'text'} isCentered>
+      <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} size={48} />
+      <AppText
+        variant="caption"
+        color={isDisabled ? 'textSecondary' : 'text'}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        isCentered
+      >
         {label}
       </AppText>
     </Touchable>
@@ -52,7 +57,7 @@ export function CallControls({ call }: { call: ActiveCall }): ReactNode {
   return (
     <>
       {cameraSwitch.error ? <Notice tone="warning" message={t('videoCalls.switchFailed')} /> : null}
-      <Row gap="xs" isWrapping style={styles.controls}>
+      <Row gap="xs" style={styles.controls}>
         <CallControl
           icon={isMuted ? MicOff : Mic}
           tone={isMuted ? 'warning' : 'info'}
@@ -85,5 +90,5 @@ export function CallControls({ call }: { call: ActiveCall }): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { alignItems: 'flex-start' },
-  control: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
+  control: { flex: 1, alignItems: 'center', gap: SPACING.xs },
 });

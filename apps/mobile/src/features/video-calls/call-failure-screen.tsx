@@ -1,3 +1,4 @@
+import { formatHospitalPhone, type Hospital } from '@portal/contract/directory';
 import type { CallFailure } from '@portal/video-call/call-state';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
@@ -13,14 +14,14 @@ import { useAnnouncement } from '../../ui/use-announcement';
 interface CallFailureScreenProps {
   failure: CallFailure;
   hasBeenConnected: boolean;
-  hospitalPhone: string;
+  hospital: Hospital;
   onRetry: () => void;
 }
 
 export function CallFailureScreen({
   failure,
   hasBeenConnected,
-  hospitalPhone,
+  hospital,
   onRetry,
 }: CallFailureScreenProps): ReactNode {
   const { t } = useTranslation();
@@ -47,8 +48,11 @@ export function CallFailureScreen({
         title={title}
         message={t(`videoCalls.failures.${failure}`)}
       />
-      <Notice tone="neutral" message={t('videoCalls.help', { phone: hospitalPhone })}>
-        <HospitalCallButton hospital={{ phone: hospitalPhone }} variant="text" />
+      <Notice
+        tone="neutral"
+        message={t('videoCalls.help', { phone: formatHospitalPhone(hospital) })}
+      >
+        <HospitalCallButton hospital={hospital} variant="text" />
       </Notice>
     </Screen>
   );

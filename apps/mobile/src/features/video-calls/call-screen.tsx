@@ -1,5 +1,4 @@
 import type { Appointment } from '@portal/contract/appointments';
-import { formatHospitalPhone } from '@portal/contract/directory';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +31,7 @@ function Call({ appointment, callRoomId }: CallProps): ReactNode {
       <CallFailureScreen
         failure={call.failure}
         hasBeenConnected={call.hasBeenConnected}
-        hospitalPhone={formatHospitalPhone(appointment.hospital)}
+        hospital={appointment.hospital}
         onRetry={call.rejoinCall}
       />
     );

@@ -42,7 +42,7 @@ export function ConnectionBanner({ status }: { status: CallStatus }): ReactNode 
       ) : (
         <ActivityIndicator color={colors[foreground]} />
       )}
-      <AppText variant="bodyStrong" color={foreground}>
+      <AppText variant="captionStrong" color={foreground}>
         {label}
       </AppText>
     </Row>
@@ -50,5 +50,5 @@ export function ConnectionBanner({ status }: { status: CallStatus }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  banner: { justifyContent: 'center', padding: SPACING.md },
+  banner: { justifyContent: 'center', padding: SPACING.sm },
 });

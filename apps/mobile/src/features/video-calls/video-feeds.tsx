@@ -12,7 +12,7 @@ import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { DARK_COLORS, RADIUS, SPACING } from '../../ui/theme';
+import { DARK_COLORS, RADIUS, SPACING, useHasLargeText } from '../../ui/theme';
 import type { ActiveCall } from './use-video-call';
 
 interface VideoFeedsProps {
@@ -39,32 +39,43 @@ function DoctorFeed({ call, appointment: { doctor } }: VideoFeedsProps): ReactNo
   );
 }
 
-function DoctorCaption({ call, appointment: { id, doctor, unit } }: VideoFeedsProps): ReactNode {
+function DoctorCaption({ call, appointment: { doctor, unit } }: VideoFeedsProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { isMuted, isCameraOff } = call.remoteSettings;
 
-  const lines = [unit.name];
-  if (call.remoteStream && isMuted) lines.push(t('videoCalls.doctorMuted'));
-  if (call.remoteStream && isCameraOff) lines.push(t('videoCalls.doctorCameraOff'));
+  const details = hasLargeText ? [] : [unit.name];
+  if (call.remoteStream && isMuted) details.push(t('videoCalls.doctorMuted'));
+  if (call.remoteStream && isCameraOff) details.push(t('videoCalls.doctorCameraOff'));
 
   return (
-    <Column isFlexible>
+    <Column style={styles.caption}>
       <AppText variant="bodyStrong" color="onHeader">
         {formatDoctorName(doctor)}
       </AppText>
-      <AppText variant="caption" color="onHeader">
-        {lines.join('\n')}
-      </AppText>
-      <Button
-        isCompact
-        variant="secondary"
-        icon={Share}
-        label={t('videoCalls.share')}
-        accessibilityLabel={t('sharing.title')}
-        style={styles.shareButton}
-        onPress={() => openScreen({ pathname: `/sharing/${id}`, params: { isInCall: 'true' } })}
-      />
+      {details.length > 0 && (
+        <AppText variant="caption" color="onHeader">
+          {details.join(' · ')}
+        </AppText>
+      )}
     </Column>
+  );
+}
+
+function ShareButton({ appointmentId }: { appointmentId: string }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      isCompact
+      variant="secondary"
+      icon={Share}
+      label={t('videoCalls.share')}
+      accessibilityLabel={t('sharing.title')}
+      onPress={() =>
+        openScreen({ pathname: `/sharing/${appointmentId}`, params: { isInCall: 'true' } })
+      }
+    />
   );
 }
 
@@ -90,9 +101,10 @@ function PatientFeed({ call }: { call: ActiveCall }): ReactNode {
 export function VideoFeeds(props: VideoFeedsProps): ReactNode {
   return (
     <Column isFlexible style={styles.container}>
+      <DoctorCaption {...props} />
       <DoctorFeed {...props} />
-      <Row style={styles.bottomRow}>
-        <DoctorCaption {...props} />
+      <Row style={styles.overlay}>
+        <ShareButton appointmentId={props.appointment.id} />
         <PatientFeed call={props.call} />
       </Row>
     </Column>
@@ -102,11 +114,18 @@ export function VideoFeeds(props: VideoFeedsProps): ReactNode {
 const styles = StyleSheet.create({
   container: { backgroundColor: DARK_COLORS.background, overflow: 'hidden' },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  shareButton: { alignSelf: 'flex-start', marginTop: SPACING.sm },
-  bottomRow: { alignItems: 'flex-end', padding: SPACING.lg },
+  caption: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  overlay: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    bottom: SPACING.md,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
   patientFeed: {
-    width: 96,
-    height: 128,
+    width: 84,
+    height: 112,
     borderRadius: RADIUS.card,
     overflow: 'hidden',
     backgroundColor: DARK_COLORS.surfaceMuted,

@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const appLockMessages = defineMessages({
   en: {
     title: 'Biometric lock',
-    description: 'Ask for your face, fingerprint or passcode when you open the app',
+    description: 'Open the app with your face, fingerprint or passcode',
     prompt: 'Confirm that it is you',
     locked: 'The app is locked',
     unlockHint: "Unlock it with your face, your fingerprint or your phone's passcode.",
@@ -23,7 +23,7 @@ export const appLockMessages = defineMessages({
   },
   tr: {
     title: 'Biyometrik kilit',
-    description: 'Uygulama açılırken yüz, parmak izi veya telefon şifresi sorulsun',
+    description: 'Uygulamayı yüz, parmak izi veya şifreyle açın',
     prompt: 'Kimliğinizi doğrulayın',
     locked: 'Uygulama kilitli',
     unlockHint: 'Kilidi yüzünüzle, parmak izinizle veya telefon şifrenizle açın.',

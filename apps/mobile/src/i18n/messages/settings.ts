@@ -6,7 +6,7 @@ export const settingsMessages = defineMessages({
     identityWarning:
       'Changing your date of birth or identity document disconnects your hospital records. You can connect them again afterwards.',
     contactHint: 'You sign in with these. To change them, contact the hospital.',
-    notificationsHint: 'Reminders, results and home care',
+    notificationsHint: 'Reminders, results, home care',
     language: 'Language',
     languageHint: 'Also used for emails and notifications',
     privacyPolicy: 'Privacy policy',
@@ -55,7 +55,7 @@ export const settingsMessages = defineMessages({
     identityWarning:
       'Doğum tarihinizi veya kimlik belgenizi değiştirirseniz hastane kayıtlarınızla bağlantı kesilir. Daha sonra yeniden bağlayabilirsiniz.',
     contactHint: 'Bu bilgilerle giriş yaparsınız. Değiştirmek için hastaneyle iletişime geçin.',
-    notificationsHint: 'Hatırlatmalar, sonuçlar ve evde bakım',
+    notificationsHint: 'Hatırlatma, sonuç, evde bakım',
     language: 'Dil',
     languageHint: 'E-postalarda ve bildirimlerde de kullanılır',
     privacyPolicy: 'Gizlilik politikası',

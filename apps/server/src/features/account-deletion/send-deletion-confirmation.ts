@@ -2,6 +2,7 @@ import { MAX_REMAINING_VISIT_DAYS } from '@portal/contract/account-deletion';
 import type { Language } from '@portal/contract/fields';
 import type { MailContent } from '../../ports/mail-sender.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { appendHelpPhone } from '../../text/help-phone.ts';
 import {
   deleteDeletionConfirmation,
   findDeletionConfirmation,
@@ -27,12 +28,23 @@ const MAIL_BY_LANGUAGE: Record<Language, MailContent> = {
 };
 
 export async function sendDeletionConfirmation(
-  { database, mailSender }: Pick<ServerDependencies, 'database' | 'mailSender'>,
+  {
+    database,
+    configuration,
+    mailSender,
+  }: Pick<ServerDependencies, 'database' | 'configuration' | 'mailSender'>,
   userId: string,
 ): Promise<void> {
   const recipient = await findDeletionConfirmation(database, userId);
   if (!recipient) return;
 
-  await mailSender.sendMail({ to: recipient.email, ...MAIL_BY_LANGUAGE[recipient.language] });
+  const { email, language } = recipient;
+  const { subject, text } = MAIL_BY_LANGUAGE[language];
+
+  await mailSender.sendMail({
+    to: email,
+    subject,
+    text: appendHelpPhone(text, language, configuration.HELP_PHONE),
+  });
   await deleteDeletionConfirmation(database, userId);
 }

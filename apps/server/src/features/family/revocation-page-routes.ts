@@ -13,13 +13,15 @@ import {
 import { revokeConsent } from './revoke-consent.ts';
 
 async function handlePageError(
+  { configuration }: ServerDependencies,
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<void> {
   if (!hasErrorCode(error, 'not_found')) return handleError(error, request, reply);
 
-  await sendPage(reply.code(404), renderInvalidLinkPage(getBrowserLanguage(request)));
+  const page = renderInvalidLinkPage(getBrowserLanguage(request), configuration.HELP_PHONE);
+  await sendPage(reply.code(404), page);
 }
 
 function addPageRoutes(router: Router, dependencies: ServerDependencies): void {
@@ -49,7 +51,9 @@ export function registerRevocationPageRoutes(
       { parseAs: 'string' },
       (_request, _body, done) => done(null),
     );
-    scope.setErrorHandler(handlePageError);
+    scope.setErrorHandler<FastifyError>((error, request, reply) =>
+      handlePageError(dependencies, error, request, reply),
+    );
     addPageRoutes(new Router(scope, dependencies), dependencies);
     onRegistered();
   });

@@ -1,6 +1,7 @@
 import type { Language } from '@portal/contract/fields';
 import { renderPage, type PageText } from '../../http/message-page.ts';
 import type { ConsentParties } from '../../profiles/consent-repository.ts';
+import { appendHelpPhone } from '../../text/help-phone.ts';
 
 const CONFIRMATION_TEXT: Record<Language, (requesterName: string) => PageText> = {
   en: (requesterName) => ({
@@ -46,6 +47,7 @@ export function renderRevokedPage({ language, requesterName }: ConsentParties): 
   return renderPage(language, REVOKED_TEXT[language](requesterName));
 }
 
-export function renderInvalidLinkPage(language: Language): string {
-  return renderPage(language, INVALID_LINK_TEXT[language]);
+export function renderInvalidLinkPage(language: Language, helpPhone: string | undefined): string {
+  const { title, message } = INVALID_LINK_TEXT[language];
+  return renderPage(language, { title, message: appendHelpPhone(message, language, helpPhone) });
 }

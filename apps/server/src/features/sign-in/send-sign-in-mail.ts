@@ -9,7 +9,7 @@ export async function sendSignInMail(
   dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'mailSender'>,
   challengeId: string,
 ): Promise<void> {
-  const { database, clock, mailSender } = dependencies;
+  const { database, clock, configuration, mailSender } = dependencies;
 
   const challenge = await findUnexpiredChallenge(database, challengeId, clock.now());
   if (!challenge) return;
@@ -19,7 +19,8 @@ export async function sendSignInMail(
   if (accountEmail && accountEmail !== user?.email) return;
 
   if (user && registrationEmail && registrationEmail !== user.email) {
-    await mailSender.sendMail({ to: registrationEmail, ...composeNumberInUseMail(language) });
+    const content = composeNumberInUseMail(language, configuration.HELP_PHONE);
+    await mailSender.sendMail({ to: registrationEmail, ...content });
     return;
   }
 

@@ -1,6 +1,7 @@
 import type { Language } from '@portal/contract/fields';
 import { CODE_LIFETIME_MINUTES } from '../../access/verification-codes.ts';
 import type { MailContent } from '../../ports/mail-sender.ts';
+import { appendHelpPhone } from '../../text/help-phone.ts';
 
 const SIGN_IN_CODE_MAIL: Record<Language, (code: string) => MailContent> = {
   en: (code) => ({
@@ -28,6 +29,10 @@ const NUMBER_IN_USE_MAIL: Record<Language, MailContent> = {
   },
 };
 
-export function composeNumberInUseMail(language: Language): MailContent {
-  return NUMBER_IN_USE_MAIL[language];
+export function composeNumberInUseMail(
+  language: Language,
+  helpPhone: string | undefined,
+): MailContent {
+  const { subject, text } = NUMBER_IN_USE_MAIL[language];
+  return { subject, text: appendHelpPhone(text, language, helpPhone) };
 }

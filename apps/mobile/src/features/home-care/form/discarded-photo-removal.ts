@@ -2,6 +2,7 @@ import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import { useEffect, useRef } from 'react';
 import type { QueueHandler } from '../../../offline/queue-item';
+import type { WriteQueue } from '../../../offline/write-queue';
 import { useWriteQueue } from '../../../offline/write-queue-provider';
 import { useSelectedProfile } from '../../../session/profile-context';
 
@@ -21,6 +22,28 @@ export const photoRemovalQueueHandler: QueueHandler<null> = {
   },
 };
 
+interface UploadAttempt {
+  profileId: string;
+  upload: Promise<void>;
+}
+
+async function enqueueRemoval(
+  queue: WriteQueue,
+  documentId: string,
+  { profileId, upload }: UploadAttempt,
+): Promise<void> {
+  // The removal must follow the upload, and a failed upload may have been stored too.
+  await Promise.allSettled([upload]);
+
+  await queue.addItem({
+    id: documentId,
+    profileId,
+    kind: photoRemovalQueueHandler.kind,
+    payload: null,
+  });
+  await queue.sendItem(documentId);
+}
+
 export interface PhotoRemoval {
   /** Returns `upload`. From this call on, the photo is removed unless `keepPhoto` follows. */
   trackUpload: (upload: Promise<void>) => Promise<void>;
@@ -34,26 +57,17 @@ export interface PhotoRemoval {
 export function useDiscardedPhotoRemoval(documentId: string | undefined): PhotoRemoval {
   const queue = useWriteQueue();
   const selectedProfile = useSelectedProfile();
-  const attemptRef = useRef<{ profileId: string; upload: Promise<void> }>(null);
+  const attemptRef = useRef<UploadAttempt>(null);
 
   useEffect(() => {
     if (!documentId) return;
 
     return () => {
-      if (!attemptRef.current) return;
-      const { profileId, upload } = attemptRef.current;
+      const attempt = attemptRef.current;
       attemptRef.current = null;
 
-      // A failed upload may have been stored. addItem rejects once the profile is not accessible.
-      const item = {
-        id: documentId,
-        profileId,
-        kind: photoRemovalQueueHandler.kind,
-        payload: null,
-      };
-      upload
-        .finally(() => queue.addItem(item).then(() => queue.sendItem(documentId)))
-        .catch(() => undefined);
+      // The queue rejects an item after sign-out or revocation, when no request could remove it.
+      if (attempt) enqueueRemoval(queue, documentId, attempt).catch(() => undefined);
     };
   }, [documentId, queue]);
 

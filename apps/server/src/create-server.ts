@@ -23,10 +23,12 @@ import { registerPatientRoutes } from './features/patients/patient-routes.ts';
 import { registerPharmacyRoutes } from './features/pharmacies/pharmacy-routes.ts';
 import { registerQuizRoutes } from './features/quizzes/quiz-routes.ts';
 import { registerReadinessRoutes } from './features/readiness/readiness-routes.ts';
+import { registerReceptionRoutes } from './features/reception/reception-routes.ts';
 import { registerRecordExportRoutes } from './features/record-export/record-export-routes.ts';
 import { registerSharingRoutes } from './features/sharing/sharing-routes.ts';
 import { registerSignInRoutes } from './features/sign-in/sign-in-routes.ts';
 import { registerSlotRoutes } from './features/slots/slot-routes.ts';
+import { registerStaffScheduleRoutes } from './features/staff-schedule/staff-schedule-routes.ts';
 import { registerTimelineRoutes } from './features/timeline/timeline-routes.ts';
 import { registerUnitPreferenceRoutes } from './features/unit-preferences/unit-preference-routes.ts';
 import { registerVideoCallRoutes } from './features/video-calls/video-call-routes.ts';
@@ -44,10 +46,12 @@ const FEATURE_ROUTES = [
   registerAccountDeletionRoutes,
   registerFamilyRoutes,
   registerPatientRoutes,
+  registerReceptionRoutes,
   registerDirectoryRoutes,
   registerSlotRoutes,
   registerAppointmentRoutes,
   registerAttendanceRoutes,
+  registerStaffScheduleRoutes,
   registerVideoCallRoutes,
   registerSharingRoutes,
   registerHomeRoutes,

@@ -18,10 +18,24 @@ const cookieRouteNames = [
 
 const ROUTE_NAMES_BY_ROLE = {
   reception: [
+    'cancelAppointmentAsBackOffice',
     'changeAccountEmail',
+    'deleteAccountAsBackOffice',
+    'getAccountAsBackOffice',
+    'getPatientAsBackOffice',
+    'importDoctorAbsences',
     'linkPatient',
+    'listAppointmentsAsBackOffice',
+    'listDoctorAbsences',
+    'listDoctorsAsBackOffice',
+    'previewDoctorAbsence',
+    'recordConsent',
     'releasePhoneNumber',
-    'searchProfiles',
+    'reportAttendance',
+    'reportNoShow',
+    'revokeConsentAsBackOffice',
+    'searchAccounts',
+    'searchPatients',
     'unlinkPatient',
   ],
   homeCare: [
@@ -38,7 +52,7 @@ const ROUTE_NAMES_BY_ROLE = {
     'recordSettlementRefund',
     'settleHomeCareRequest',
   ],
-  clinician: [],
+  clinician: ['createCallLink', 'listClinicianAppointments'],
   administrator: routeNames.filter((name) => 'collection' in routes[name]),
 };
 

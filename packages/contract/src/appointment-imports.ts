@@ -71,5 +71,6 @@ export const appointmentImportRoutes = {
     summary: "Stop offering a doctor's days and cancel their appointments",
     itemSchema: doctorAbsenceSchema,
     keyFields: ['code'],
+    otherRoles: ['reception'],
   }),
 };

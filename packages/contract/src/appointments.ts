@@ -13,6 +13,7 @@ import {
 import { identitySchema } from './identity.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
+import { MAX_SEARCH_LENGTH } from './search-text.ts';
 import { appointmentKindSchema } from './slots.ts';
 
 export const CANCELLATION_CUTOFF_HOURS = 2;
@@ -81,21 +82,37 @@ export const patientContactSchema = identitySchema.extend({
 });
 export type PatientContact = z.infer<typeof patientContactSchema>;
 
-const backOfficeAppointmentSchema = appointmentDetailsSchema.extend({
+export const backOfficeAppointmentSchema = appointmentDetailsSchema.extend({
   isHospitalBooked: z.boolean(),
   profileId: idSchema.nullable().describe('The profile that booked in the app.'),
-  reason: z.string().describe("The patient's reason for the visit. Empty when none was given."),
+  reason: z
+    .string()
+    .describe("The patient's reason for the visit. Empty when none was given, and for reception."),
   patient: patientContactSchema.extend({
     identityType: patientContactSchema.shape.identityType.nullable(),
   }),
 });
 export type BackOfficeAppointment = z.infer<typeof backOfficeAppointmentSchema>;
 
+const dayAppointmentSchema = backOfficeAppointmentSchema.extend({
+  reportedStatus: appointmentStatusSchema
+    .extract(['completed', 'noShow'])
+    .nullable()
+    .describe("The hospital's report. A video appointment stays booked until its call closes."),
+  canReportAttendance: z.boolean(),
+  canReportNoShow: z.boolean(),
+});
+export type DayAppointment = z.infer<typeof dayAppointmentSchema>;
+
 const backOfficeAppointmentQuerySchema = pageQuerySchema.extend({
   date: calendarDateSchema.optional().describe('The default is today.'),
+  hospitalCode: codeSchema.optional(),
   unitCode: codeSchema.optional(),
   doctorCode: codeSchema.optional(),
   status: appointmentStatusSchema.optional(),
+  search: createTextSchema(MAX_SEARCH_LENGTH)
+    .optional()
+    .describe("Parts of the patient's name, or the patient number."),
 });
 export type BackOfficeAppointmentQuery = z.output<typeof backOfficeAppointmentQuerySchema>;
 
@@ -168,8 +185,9 @@ export const appointmentRoutes = {
     path: '/v1/back-office/appointments',
     summary: 'List the appointments of a day with their patients, earliest first',
     access: 'backOffice',
+    roles: ['reception'],
     query: backOfficeAppointmentQuerySchema,
-    response: createPageSchema(backOfficeAppointmentSchema),
+    response: createPageSchema(dayAppointmentSchema),
   }),
   getAppointmentAsBackOffice: defineRoute({
     method: 'GET',
@@ -184,6 +202,7 @@ export const appointmentRoutes = {
     path: '/v1/back-office/appointments/:appointmentId/cancellation',
     summary: 'Cancel a booked appointment at any time and tell the patient the reason',
     access: 'backOffice',
+    roles: ['reception'],
     params: z.object({ appointmentId: idSchema }),
     body: hospitalCancellationSchema,
   }),

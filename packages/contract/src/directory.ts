@@ -4,6 +4,7 @@ import {
   createRequiredTextSchema,
   createTextSchema,
   decimalAmountSchema,
+  emailSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -146,6 +147,9 @@ const doctorImportSchema = z
     photoUrl: createTextSchema(2000)
       .check(z.url({ protocol: /^https$/, error: 'Expected an https URL' }))
       .optional(),
+    email: emailSchema
+      .optional()
+      .describe("The doctor's sign-in address for the console. Patients never see it."),
     fee: decimalAmountSchema
       .optional()
       .describe('Shown to the patient. The app does not charge it.'),

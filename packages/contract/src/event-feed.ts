@@ -11,6 +11,7 @@ const feedEventSchema = z.object({
     'appointmentRescheduled',
     'appointmentCancelled',
     'appointmentClash',
+    'consentRecorded',
     'consentRevoked',
     'accountDeleted',
     'homeCareRequestCreated',

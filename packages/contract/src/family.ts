@@ -169,6 +169,7 @@ export const familyRoutes = {
     path: '/v1/back-office/profiles/:profileId/consent',
     summary: 'Revoke the link to a relative; only staff can then link that account to the patient',
     access: 'backOffice',
+    roles: ['reception'],
     params: profileParamsSchema,
   }),
 };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dryRunReportSchema } from './dry-run.ts';
 import type { RouteDefinition } from './route.ts';
+import type { StaffRole } from './staff-roles.ts';
 
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 100_000;
@@ -43,13 +44,15 @@ export function defineImportRoute<
   summary: string;
   itemSchema: Item;
   keyFields: KeyField[];
+  /** The roles that may call the route besides `administrator`. */
+  otherRoles?: StaffRole[];
 }): ImportRouteDefinition<Item, KeyField> {
   return {
     method: 'POST',
     path: `/v1/back-office/${options.collection}`,
     summary: options.summary,
     access: 'backOffice',
-    roles: ['administrator'],
+    roles: ['administrator', ...(options.otherRoles ?? [])],
     collection: options.collection,
     itemSchema: options.itemSchema,
     keyFields: options.keyFields,

@@ -78,7 +78,6 @@ export const patientRoutes = {
     path: '/v1/back-office/profiles/search',
     summary: 'List the profiles of all accounts that have an identity number',
     access: 'backOffice',
-    roles: ['reception'],
     body: z.object({ identityNumber: identityNumberSchema }),
     response: createPageSchema(profileMatchSchema),
   }),

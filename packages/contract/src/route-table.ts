@@ -26,10 +26,12 @@ import { paymentRoutes } from './payments.ts';
 import { pharmacyRoutes } from './pharmacies.ts';
 import { quizRoutes } from './quizzes.ts';
 import { readinessRoutes } from './readiness.ts';
+import { receptionRoutes } from './reception.ts';
 import { recordExportRoutes } from './record-export.ts';
 import { sharingRoutes } from './sharing.ts';
 import { signInRoutes } from './sign-in.ts';
 import { slotRoutes } from './slots.ts';
+import { staffScheduleRoutes } from './staff-schedule.ts';
 import { staffSessionRoutes } from './staff-sessions.ts';
 import { timelineRoutes } from './timeline.ts';
 import { unitPreferenceRoutes } from './unit-preferences.ts';
@@ -45,11 +47,13 @@ export const routes = {
   ...accountDeletionRoutes,
   ...familyRoutes,
   ...patientRoutes,
+  ...receptionRoutes,
   ...directoryRoutes,
   ...slotRoutes,
   ...appointmentRoutes,
   ...appointmentImportRoutes,
   ...attendanceRoutes,
+  ...staffScheduleRoutes,
   ...videoCallRoutes,
   ...sharingRoutes,
   ...homeRoutes,

@@ -121,6 +121,7 @@ export const videoCallRoutes = {
     path: '/v1/back-office/appointments/:appointmentId/call-link',
     summary: "Create the link to the clinician's call page for one video appointment",
     access: 'backOffice',
+    roles: ['clinician'],
     params: z.object({ appointmentId: idSchema }),
     response: z.object({ url: z.string(), expiresAt: instantSchema }),
   }),

@@ -7,6 +7,7 @@ import { getCallWindowState, JOIN_LEAD_MINUTES } from '@portal/contract/video-ca
 import { Temporal } from 'temporal-polyfill';
 import { requireRecord } from '../../src/http/require-record.ts';
 import type { RunningServer } from '../../src/start-server.ts';
+import { SAMPLE_CLINICIAN_EMAIL } from '../identity-provider/sample-staff.ts';
 import type { SeedContext } from '../seed/seed-context.ts';
 import { runAsDemoUser } from '../seed/seed-demo-account.ts';
 import { startSimulator, type Simulator } from './simulator.ts';
@@ -22,6 +23,7 @@ const ON_CALL_DOCTOR: DoctorImport = {
   biography: 'Leyla Erkmen sees patients by video at short notice. This profile is sample data.',
   languages: ['tr', 'en'],
   videoEnabled: true,
+  email: SAMPLE_CLINICIAN_EMAIL,
 };
 
 /** Slots lie on a grid of JOIN_LEAD_MINUTES, so the next one can always be joined. Returns its date. */

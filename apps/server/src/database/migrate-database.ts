@@ -45,6 +45,7 @@ import { sharingProfilesMigration } from './migrations/065-sharing-profiles.ts';
 import { doctorAbsencesMigration } from './migrations/066-doctor-absences.ts';
 import { directoryDetailsMigration } from './migrations/067-directory-details.ts';
 import { consoleSearchMigration } from './migrations/081-console-search.ts';
+import { doctorEmailMigration } from './migrations/082-doctor-email.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -99,6 +100,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '066-doctor-absences': createMigration(doctorAbsencesMigration),
   '067-directory-details': createMigration(directoryDetailsMigration),
   '081-console-search': createMigration(consoleSearchMigration),
+  '082-doctor-email': createMigration(doctorEmailMigration),
 };
 
 /**

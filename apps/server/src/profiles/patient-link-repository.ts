@@ -20,7 +20,7 @@ export interface LinkCandidate {
   language: Language;
 }
 
-const HAS_SAME_IDENTITY = sql`(
+export const HAS_SAME_IDENTITY = sql`(
   patients.identity_number = profiles.identity_number and patients.birth_date = profiles.birth_date
 )`;
 

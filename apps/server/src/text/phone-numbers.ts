@@ -6,15 +6,21 @@ import {
 } from 'libphonenumber-js';
 
 /** Converts a number as typed to E.164. A number without a country code belongs to `region`. */
-export function normalizePhoneNumber(phone: string, region: CountryCode): string {
+export function parsePhoneNumber(phone: string, region: CountryCode): string | null {
   const phoneNumber = parsePhoneNumberFromString(phone, region);
-  if (!phoneNumber?.isValid()) {
+  return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
+/** Like `parsePhoneNumber`, but throws `invalid_phone`. */
+export function normalizePhoneNumber(phone: string, region: CountryCode): string {
+  const phoneNumber = parsePhoneNumber(phone, region);
+  if (!phoneNumber) {
     throw new ApiError(
       'invalid_phone',
       `phone is neither an international number nor a number of region=${region}`,
     );
   }
-  return phoneNumber.number;
+  return phoneNumber;
 }
 
 /** Groups the digits of an E.164 number for display, as in `+90 532 123 45 67`. */

@@ -35,6 +35,7 @@ const FINAL_ROUTES = [
   routes.savePersonalDetails,
   routes.importPatients,
   routes.releasePhoneNumber,
+  routes.deleteAccountAsBackOffice,
   routes.deleteAccount,
 ];
 

@@ -7,7 +7,7 @@ export function registerAccountDeletionRoutes(
   router: Router,
   dependencies: ServerDependencies,
 ): void {
-  router.addRoute(routes.deleteAccount, ({ session }) =>
-    requestAccountDeletion(dependencies, session.userId),
+  router.addRoute(routes.deleteAccount, ({ actor, session }) =>
+    requestAccountDeletion(dependencies, actor, session.userId),
   );
 }

@@ -1,3 +1,4 @@
+import type { Actor } from '@portal/contract/actor';
 import { insertDeletedUser } from '../../access/deleted-user-repository.ts';
 import { deleteUserSessions } from '../../access/sessions.ts';
 import type { Transaction } from '../../database/database.ts';
@@ -17,6 +18,7 @@ import { getLastVisitDate } from './remaining-visits.ts';
 
 async function publishAccountDeletion(
   transaction: Transaction,
+  actor: Actor,
   userId: string,
   now: Date,
 ): Promise<void> {
@@ -27,7 +29,7 @@ async function publishAccountDeletion(
     transaction,
     {
       type: 'accountDeleted',
-      actor: { kind: 'account', userId },
+      actor,
       data: { userId, profileIds, requestIds },
     },
     now,
@@ -37,6 +39,7 @@ async function publishAccountDeletion(
 /** Closes the account in one transaction. `accountErasureJob` then removes its rows and files. */
 export async function requestAccountDeletion(
   dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'jobQueue'>,
+  actor: Actor,
   userId: string,
 ): Promise<void> {
   const { database, clock, jobQueue } = dependencies;
@@ -49,7 +52,7 @@ export async function requestAccountDeletion(
     await insertDeletedUser(transaction, userId);
     await cancelOpenBookings(dependencies, transaction, userId);
     await cancelLaterVisits(dependencies, transaction, userId, lastVisitDate);
-    await publishAccountDeletion(transaction, userId, clock.now());
+    await publishAccountDeletion(transaction, actor, userId, clock.now());
 
     await insertDeletionConfirmation(transaction, userId, clock.now());
     await jobQueue.enqueueJob(transaction, deletionConfirmationJob, { userId });

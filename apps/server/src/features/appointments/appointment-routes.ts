@@ -1,15 +1,15 @@
 import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { getToday } from '../../time/hospital-time.ts';
 import { getAppointment, listAppointments } from './appointment-repository.ts';
-import { getBackOfficeAppointment, listBackOfficeAppointments } from './back-office-repository.ts';
+import { getBackOfficeAppointment } from './back-office-repository.ts';
 import { bookSlot } from './book-slot.ts';
 import { cancelAppointment, cancelAppointmentAsHospital } from './cancel-appointment.ts';
 import { listStoredAbsences } from './imports/absence-repository.ts';
 import { importDoctorAbsences } from './imports/import-absences.ts';
 import { importAppointments } from './imports/import-appointments.ts';
 import { listStoredAppointments } from './imports/import-repository.ts';
+import { listDayAppointments } from './list-day-appointments.ts';
 import { rescheduleAppointment } from './reschedule-appointment.ts';
 
 export function registerAppointmentRoutes(router: Router, dependencies: ServerDependencies): void {
@@ -35,8 +35,8 @@ export function registerAppointmentRoutes(router: Router, dependencies: ServerDe
     rescheduleAppointment(dependencies, actor, profile, params.appointmentId, body.slotId),
   );
 
-  router.addRoute(routes.listAppointmentsAsBackOffice, ({ query }) =>
-    listBackOfficeAppointments(database, { ...query, date: query.date ?? getToday(dependencies) }),
+  router.addRoute(routes.listAppointmentsAsBackOffice, ({ actor, query }) =>
+    listDayAppointments(dependencies, actor, query),
   );
 
   router.addRoute(routes.getAppointmentAsBackOffice, ({ params }) =>

@@ -1,10 +1,12 @@
 import type {
   BackOfficeAppointment,
   BackOfficeAppointmentQuery,
+  DayAppointment,
 } from '@portal/contract/appointments';
 import type { Page } from '@portal/contract/pagination';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { buildSearchCondition } from '../../database/search-condition.ts';
 import { requireRecord } from '../../http/require-record.ts';
 import {
   fetchAppointmentPage,
@@ -30,6 +32,25 @@ export const APPOINTMENT_PATIENT = sql<BackOfficeAppointment['patient']>`(
   ))
 )`;
 
+const REPORTED_STATUS = sql<DayAppointment['reportedStatus']>`(
+  select case evidence when 'reportedByHospital' then 'completed' else 'noShow' end
+  from attendance_records
+  where appointment_id = appointments.id
+    and evidence in ('reportedByHospital', 'noShowReportedByHospital')
+  limit 1
+)`;
+
+export type ReportedAppointment = BackOfficeAppointment & Pick<DayAppointment, 'reportedStatus'>;
+
+function buildPatientSearchCondition(search: string): RawBuilder<boolean> {
+  const hasName = buildSearchCondition('searchName', search);
+
+  return sql`(
+    (select patient_number = ${search} or ${hasName} from patients where id = appointments.patient_id)
+    or (select ${hasName} from profiles where id = appointments.profile_id)
+  )`;
+}
+
 function selectBackOfficeAppointments(
   database: Database,
 ): AppointmentSelection<BackOfficeAppointment> {
@@ -53,15 +74,21 @@ export async function getBackOfficeAppointment(
 
 export function listBackOfficeAppointments(
   database: Database,
-  { date, unitCode, doctorCode, status, ...page }: BackOfficeAppointmentQuery & { date: string },
-): Promise<Page<BackOfficeAppointment>> {
+  filters: BackOfficeAppointmentQuery & { date: string; doctorIds?: string[] },
+): Promise<Page<ReportedAppointment>> {
+  const { date, hospitalCode, unitCode, doctorCode, doctorIds, status, search, ...page } = filters;
+
   let query = selectBackOfficeAppointments(database)
+    .select(REPORTED_STATUS.as('reportedStatus'))
     .where('appointments.startsAt', '>=', sql<string>`${date}::timestamptz`)
     .where('appointments.startsAt', '<', sql<string>`${date}::timestamptz + interval '1 day'`);
 
+  if (hospitalCode) query = query.where('hospitals.code', '=', hospitalCode);
   if (unitCode) query = query.where('units.code', '=', unitCode);
   if (doctorCode) query = query.where('doctors.code', '=', doctorCode);
+  if (doctorIds) query = query.where('appointments.doctorId', 'in', doctorIds);
   if (status) query = query.where('appointments.status', '=', status);
+  if (search) query = query.where(buildPatientSearchCondition(search));
 
   return fetchAppointmentPage(query, page, 'asc');
 }

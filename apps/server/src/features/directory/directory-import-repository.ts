@@ -59,7 +59,7 @@ export function listStoredDoctors(
     .innerJoin('units', 'units.id', 'doctors.unitId')
     .select(['doctors.code', 'units.code as unitCode', 'doctors.name', 'title', 'biography'])
     .select(['turkishBiography', 'languages', 'videoEnabled', 'photoUrl', 'doctors.active'])
-    .select(['currency', sql<string | null>`round(fee / 100.0, 2)::text`.as('fee')])
+    .select(['email', 'currency', sql<string | null>`round(fee / 100.0, 2)::text`.as('fee')])
     .where(matchCodes('doctors.code', codes))
     .execute();
 }

@@ -127,6 +127,7 @@ export async function importDoctors(
     fee: item.fee === undefined ? null : convertToMinorUnits(item.fee),
     currency: item.currency ?? null,
     photoUrl: item.photoUrl ?? null,
+    email: item.email ?? null,
     turkishBiography: item.turkishBiography || null,
     searchText: normalizeSearchText(`${item.name} ${item.title}`),
   }));

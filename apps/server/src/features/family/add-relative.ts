@@ -45,7 +45,10 @@ function assertSameEntry(row: ProfileRow, { name, birthDate, email }: NewRelativ
   );
 }
 
-function assertCanListRelative(listedProfiles: Profile[], listedRow: ProfileRow | undefined): void {
+export function assertCanListRelative(
+  listedProfiles: Profile[],
+  listedRow: ProfileRow | undefined,
+): void {
   const samePerson = listedProfiles.find(({ id }) => id === listedRow?.id);
   if (samePerson?.consentStatus === 'active') {
     throw new ApiError('duplicate_profile', 'identityNumber has an active profile in this account');

@@ -1,6 +1,7 @@
 import type { DoctorAbsenceImport } from '@portal/contract/appointment-imports';
-import { sql } from 'kysely';
-import type { Transaction } from '../../../database/database.ts';
+import type { AbsencePeriod } from '@portal/contract/staff-schedule';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database, Transaction } from '../../../database/database.ts';
 import { matchCodes } from '../../../imports/reference-repository.ts';
 
 export function listStoredAbsences(
@@ -19,6 +20,32 @@ export function listStoredAbsences(
     .execute();
 }
 
+/** True for a row of `appointments` that an absence of its doctor in this period cancels. */
+function buildCancellationCondition(
+  startsAt: RawBuilder<unknown>,
+  endsAt: RawBuilder<unknown>,
+  now: Date,
+): RawBuilder<boolean> {
+  return sql`(
+    appointments.status = 'booked' and appointments.starts_at > ${now}
+    and appointments.starts_at < ${endsAt} and appointments.ends_at > ${startsAt}
+  )`;
+}
+
+export function countAppointmentsInAbsence(
+  database: Database,
+  { doctorCode, startDate, endDate }: AbsencePeriod,
+  now: Date,
+): Promise<{ appointmentCount: number }> {
+  return database
+    .selectFrom('appointments')
+    .innerJoin('doctors', 'doctors.id', 'appointments.doctorId')
+    .select(sql<number>`count(*)::integer`.as('appointmentCount'))
+    .where('doctors.code', '=', doctorCode)
+    .where(buildCancellationCondition(sql`${startDate}::date`, sql`${endDate}::date + 1`, now))
+    .executeTakeFirstOrThrow();
+}
+
 /** Locks the booked appointments that start after `now` in one of the absences, with its `reason`. */
 export async function lockAppointmentsInAbsences(
   transaction: Transaction,
@@ -30,10 +57,13 @@ export async function lockAppointmentsInAbsences(
     .innerJoin('appointments', 'appointments.doctorId', 'doctorAbsences.doctorId')
     .select(['appointments.id', 'appointments.slotId', 'doctorAbsences.reason'])
     .where(matchCodes('doctorAbsences.code', absenceCodes))
-    .where('appointments.status', '=', 'booked')
-    .where('appointments.startsAt', '>', now.toISOString())
-    .whereRef('appointments.startsAt', '<', 'doctorAbsences.endsAt')
-    .whereRef('appointments.endsAt', '>', 'doctorAbsences.startsAt')
+    .where(
+      buildCancellationCondition(
+        sql.ref('doctorAbsences.startsAt'),
+        sql.ref('doctorAbsences.endsAt'),
+        now,
+      ),
+    )
     .orderBy('appointments.id')
     .forUpdate('appointments')
     .execute();

@@ -1,0 +1,17 @@
+import type { StaffMember } from '@portal/contract/staff-sessions';
+import type { Database } from '../../database/database.ts';
+
+/** The doctors whose appointments `clinician` may read and join. Empty without an email. */
+export async function listOwnDoctorIds(
+  database: Database,
+  clinician: StaffMember,
+): Promise<string[]> {
+  if (!clinician.email) return [];
+
+  const doctors = await database
+    .selectFrom('doctors')
+    .select('id')
+    .where('email', '=', clinician.email)
+    .execute();
+  return doctors.map(({ id }) => id);
+}

@@ -1,0 +1,61 @@
+import type { ManagedProfile } from '@portal/contract/reception';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import { buildJsonObject } from '../../database/json-object.ts';
+import type { DB } from '../../database/tables.generated.ts';
+import {
+  buildActiveConsentCondition,
+  buildCurrentConsentStatus,
+} from '../../profiles/consent-conditions.ts';
+import { HAS_SAME_IDENTITY } from '../../profiles/patient-link-repository.ts';
+import { buildHolderColumn } from './person-repository.ts';
+
+const PATIENT_REFERENCE = buildJsonObject('patients', ['id', 'patientNumber', 'name']);
+
+const ACCOUNT = sql<ManagedProfile['account']>`json_build_object(
+  'id', users.id, 'phone', users.phone, 'holderName', ${buildHolderColumn('name')}
+)`;
+
+const MATCHING_PATIENTS = sql<ManagedProfile['matchingPatients']>`to_json(array(
+  select ${PATIENT_REFERENCE} from patients where ${HAS_SAME_IDENTITY} order by patient_number
+))`;
+
+function selectListedProfiles(
+  database: Database,
+  now: Date,
+): SelectQueryBuilder<DB, 'profiles' | 'users', ManagedProfile> {
+  const linkedPatient = sql<ManagedProfile['linkedPatient']>`(
+    select ${PATIENT_REFERENCE} from patients
+    where patients.id = profiles.patient_id and ${buildActiveConsentCondition(now)}
+  )`;
+
+  return database
+    .selectFrom('profiles')
+    .innerJoin('users', 'users.id', 'profiles.ownerUserId')
+    .select(['profiles.id', 'relation', 'name', 'birthDate', 'identityType', 'identityNumber'])
+    .select([
+      buildCurrentConsentStatus(now).as('consentStatus'),
+      ACCOUNT.as('account'),
+      linkedPatient.as('linkedPatient'),
+      MATCHING_PATIENTS.as('matchingPatients'),
+    ])
+    .where('isRemoved', '=', false)
+    .where('deletionRequestedAt', 'is', null)
+    .orderBy(sql`relation, profiles.created_at, profiles.id`);
+}
+
+export function listAccountProfiles(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<ManagedProfile[]> {
+  return selectListedProfiles(database, now).where('ownerUserId', '=', userId).execute();
+}
+
+export function listProfilesByIdentity(
+  database: Database,
+  identityNumber: string,
+  now: Date,
+): Promise<ManagedProfile[]> {
+  return selectListedProfiles(database, now).where('identityNumber', '=', identityNumber).execute();
+}

@@ -30,6 +30,12 @@ export type LabFlag = z.infer<typeof labFlagSchema>;
 
 export const CRITICAL_FLAGS: LabFlag[] = ['criticalLow', 'criticalHigh', 'critical'];
 
+export function isCriticalFlag(
+  flag: LabFlag | null,
+): flag is Extract<LabFlag, `critical${string}`> {
+  return flag !== null && CRITICAL_FLAGS.includes(flag);
+}
+
 export const reportCategorySchema = z.enum([
   'laboratory',
   'pathology',
@@ -83,6 +89,19 @@ export const labValueSchema = z.object({
 });
 export type LabValue = z.infer<typeof labValueSchema>;
 
+const previousResultSchema = labValueSchema
+  .pick({ valueDigits: true, comparator: true, effectiveAt: true })
+  .extend({ value: z.number() });
+export type PreviousResult = z.infer<typeof previousResultSchema>;
+
+const reportValueSchema = labValueSchema.extend({
+  previous: previousResultSchema
+    .nullable()
+    .default(null)
+    .describe('The latest earlier number of the same test and unit, from another report.'),
+});
+export type ReportValue = z.infer<typeof reportValueSchema>;
+
 const labReportSummarySchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -96,9 +115,10 @@ const labReportSummarySchema = z.object({
 export type LabReportSummary = z.infer<typeof labReportSummarySchema>;
 
 export const labReportSchema = labReportSummarySchema.extend({
+  hasTime: labValueSchema.shape.hasTime.default(false),
   conclusion: z.string().nullable(),
   narrative: z.string().nullable().default(null).describe('The text of the report.'),
-  values: z.array(labValueSchema),
+  values: z.array(reportValueSchema),
   attachments: z.array(documentSchema).default([]),
   isIncomplete: z
     .boolean()

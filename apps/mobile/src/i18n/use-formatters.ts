@@ -6,6 +6,7 @@ import { useLanguage } from './language-provider';
 const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   long: { day: 'numeric', month: 'long', year: 'numeric' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
   dayAndMonth: { day: 'numeric', month: 'short' },
   monthAndYear: { month: 'long', year: 'numeric' },
   month: { month: 'short' },

@@ -5,7 +5,8 @@ import { Icon, type IconComponent } from './icon';
 import { RADIUS, SPACING, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'emergency' | 'text';
+type ButtonVariant =
+  'primary' | 'secondary' | 'destructive' | 'emergency' | 'emergencySecondary' | 'text';
 
 const VARIANT_COLORS: Record<
   ButtonVariant | 'disabled',
@@ -15,6 +16,7 @@ const VARIANT_COLORS: Record<
   secondary: { foreground: 'brand', background: 'brandSurface' },
   destructive: { foreground: 'danger', background: 'dangerSurface' },
   emergency: { foreground: 'surface', background: 'danger' },
+  emergencySecondary: { foreground: 'danger', background: 'surface' },
   text: { foreground: 'brand' },
   disabled: { foreground: 'textSecondary', background: 'surfaceMuted' },
 };

@@ -1,10 +1,17 @@
-import { CRITICAL_FLAGS, type LabFlag, type LabStatus } from '@portal/contract/lab-results';
-import type { ReactNode } from 'react';
+import {
+  isCriticalFlag,
+  type LabFlag,
+  type LabReportSummary,
+  type LabStatus,
+} from '@portal/contract/lab-results';
+import type { TFunction } from 'i18next';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../ui/status-badge';
 import type { Tone } from '../../ui/theme';
 
-const TONE_BY_FLAG: Record<LabFlag, Tone> = {
+/** A flag that is newer than this app has no entry. */
+const TONE_BY_FLAG: Record<LabFlag, Tone | undefined> = {
   normal: 'success',
   low: 'warning',
   high: 'warning',
@@ -14,13 +21,33 @@ const TONE_BY_FLAG: Record<LabFlag, Tone> = {
   critical: 'danger',
 };
 
-export function isCriticalFlag(flag: LabFlag | null): boolean {
-  return flag !== null && CRITICAL_FLAGS.includes(flag);
+export function getFlagTone(flag: LabFlag | null): Tone {
+  return (flag && TONE_BY_FLAG[flag]) ?? 'neutral';
+}
+
+/** The badge of a report in a list. Undefined when no value is flagged. */
+export function getReportBadge(
+  { flaggedCount, criticalCount }: Pick<LabReportSummary, 'flaggedCount' | 'criticalCount'>,
+  t: TFunction,
+): ComponentProps<typeof StatusBadge> | undefined {
+  if (criticalCount > 0)
+    return { label: t('labResults.flags.critical'), tone: 'danger', isSolid: true };
+  if (flaggedCount > 0)
+    return { label: t('labResults.flaggedCount', { flaggedCount }), tone: 'warning' };
+  return undefined;
 }
 
 export function LabFlagBadge({ flag }: { flag: LabFlag | null }): ReactNode {
   const { t } = useTranslation();
-  return flag && <StatusBadge label={t(`labResults.flags.${flag}`)} tone={TONE_BY_FLAG[flag]} />;
+  if (!flag) return null;
+
+  return (
+    <StatusBadge
+      label={t(`labResults.flags.${flag}`)}
+      tone={getFlagTone(flag)}
+      isSolid={isCriticalFlag(flag)}
+    />
+  );
 }
 
 /** Renders nothing for a final result, which is the usual case. */

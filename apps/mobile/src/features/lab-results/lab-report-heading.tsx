@@ -1,37 +1,28 @@
-import type { LabReportSummary } from '@portal/contract/lab-results';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import type { LabReport } from '@portal/contract/lab-results';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n/use-formatters';
 import { AppText } from '../../ui/app-text';
-import { IconLine } from '../../ui/icon-line';
 import { Column, Row } from '../../ui/layout';
-import { StatusBadge } from '../../ui/status-badge';
-import { LabFlagBadge, LabStatusBadge } from './lab-badges';
+import { LabStatusBadge } from './lab-badges';
+import { useLabFormat } from './use-lab-format';
 
-export function LabReportHeading({ report }: { report: LabReportSummary }): ReactNode {
+export function LabReportHeading({ report }: { report: LabReport }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { name, status, effectiveAt, category, valueCount, flaggedCount, criticalCount } = report;
+  const { formatEffectiveTime } = useLabFormat();
+  const { name, status, category } = report;
 
   return (
-    <Column gap="sm">
+    <Column>
       {category !== 'laboratory' && (
         <AppText variant="captionStrong" color="brand">
           {t(`labResults.categories.${category}`)}
         </AppText>
       )}
-      <AppText variant="subheading">{name}</AppText>
-      <IconLine icon={CalendarDays} text={formatDate(effectiveAt)} isStrong />
+      <AppText variant="heading">{name}</AppText>
       <Row isWrapping gap="sm">
-        {valueCount > 0 && (
-          <IconLine icon={FlaskConical} text={t('labResults.valueCount', { count: valueCount })} />
-        )}
-        {criticalCount > 0 && <LabFlagBadge flag="critical" />}
-        {flaggedCount > criticalCount && (
-          <StatusBadge tone="warning" label={t('labResults.flaggedCount', { flaggedCount })} />
-        )}
+        <AppText variant="caption" color="textSecondary">
+          {formatEffectiveTime(report)}
+        </AppText>
         <LabStatusBadge status={status} />
       </Row>
     </Column>

@@ -1,16 +1,17 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
 import { openScreen } from '../../navigation/open-screen';
 import { useSelectedProfile } from '../../session/profile-context';
-import { Card } from '../../ui/card';
 import { ListScreen } from '../../ui/list-screen';
 import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
-import { LabReportHeading } from './lab-report-heading';
+import { LabReportRow } from './lab-report-row';
 import { useLabReports } from './lab-result-queries';
 
 export function LabReportListScreen(): ReactNode {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const { isLinked } = useSelectedProfile();
 
   return (
@@ -19,11 +20,9 @@ export function LabReportListScreen(): ReactNode {
       hasPatientData
       header={!isLinked && <ConnectRecordsPrompt />}
       query={useLabReports()}
-      renderItem={(report) => (
-        <Card onPress={() => openScreen(`/lab-results/${report.id}`)}>
-          <LabReportHeading report={report} />
-        </Card>
-      )}
+      isGrouped
+      getSectionTitle={({ effectiveAt }) => formatDate(effectiveAt, 'monthAndYear')}
+      renderItem={(report) => <LabReportRow report={report} />}
       emptyState={{
         icon: FlaskConical,
         title: t('labResults.emptyTitle'),

@@ -10,17 +10,18 @@ import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { HospitalCallButton } from '../../ui/contact-buttons';
-import { ListGroup, ListRow } from '../../ui/list-row';
+import { ListGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { EmptyState } from '../../ui/state-views';
+import { CriticalNotice } from './critical-notice';
 import { LabAttachments } from './lab-attachments';
-import { isCriticalFlag } from './lab-badges';
 import { LabReportHeading } from './lab-report-heading';
 import { useLabReport } from './lab-result-queries';
-import { LabValueDetails } from './lab-value-details';
+import { ReportValueRow } from './lab-value-row';
+import { sortFlaggedFirst } from './sort-flagged-first';
 
 function TextSection({ title, text }: { title: string; text: string | null }): ReactNode {
   if (!text) return null;
@@ -46,12 +47,8 @@ function LabReportDetails({ report }: { report: LabReport }): ReactNode {
   return (
     <>
       <LabReportHeading report={report} />
+      <CriticalNotice values={values} />
       {hasStatusNotice && <Notice message={t(`labResults.statusNotices.${status}`)} />}
-      {values.some(({ flag }) => isCriticalFlag(flag)) && (
-        <Notice tone="danger" message={t('labResults.criticalNotice')}>
-          <HospitalCallButton variant="emergency" />
-        </Notice>
-      )}
 
       {isIncomplete && status !== 'cancelled' && (
         <Notice tone="warning" message={t('labResults.incomplete')}>
@@ -70,14 +67,12 @@ function LabReportDetails({ report }: { report: LabReport }): ReactNode {
       )}
       {values.length > 0 && (
         <ListGroup>
-          {values.map((labValue) => (
-            <ListRow
+          {sortFlaggedFirst(values).map((labValue) => (
+            <ReportValueRow
               key={labValue.id}
-              title={labValue.name}
-              onPress={() => openScreen(`/lab-results/trends/${labValue.id}`)}
-            >
-              <LabValueDetails labValue={labValue} />
-            </ListRow>
+              labValue={labValue}
+              isReportCancelled={status === 'cancelled'}
+            />
           ))}
         </ListGroup>
       )}

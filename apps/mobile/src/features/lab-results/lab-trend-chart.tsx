@@ -23,7 +23,7 @@ function hasSameLimits(first: LabValue, second: LabValue): boolean {
 export function LabTrendChart({ trend }: { trend: LabTrend }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { formatAmount, formatResult } = useLabFormat();
+  const { formatAmount, formatResult, formatReferenceRange } = useLabFormat();
 
   const plottedValues = trend.values.filter(isExactNumber).reverse();
   const [oldest] = plottedValues;
@@ -54,6 +54,7 @@ export function LabTrendChart({ trend }: { trend: LabTrend }): ReactNode {
           },
         ]}
         bandLabel={t('labResults.trend.bandLabel')}
+        bandDescription={t('labResults.range', { range: formatReferenceRange(latest) })}
         formatValue={formatAmount}
         summary={t('labResults.trend.summary', {
           oldestResult: formatResult(oldest),

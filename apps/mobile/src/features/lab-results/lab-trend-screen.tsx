@@ -1,19 +1,16 @@
-import type { LabTrend, LabValue } from '@portal/contract/lab-results';
+import type { LabTrend } from '@portal/contract/lab-results';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n/use-formatters';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
 import { Notice } from '../../ui/notice';
 import { getVisibleData } from '../../ui/query-view';
 import { useLabTrend } from './lab-result-queries';
 import { LabTrendChart } from './lab-trend-chart';
-import { LabValueDetails } from './lab-value-details';
+import { TrendValueRow } from './lab-value-row';
 
 function TrendHeader({ trend }: { trend: LabTrend }): ReactNode {
   const { t } = useTranslation();
@@ -42,22 +39,6 @@ function TrendHeader({ trend }: { trend: LabTrend }): ReactNode {
   );
 }
 
-function TrendValueCard({ labValue }: { labValue: LabValue }): ReactNode {
-  const { formatDate, formatDateTime } = useFormatters();
-  const { effectiveAt, hasTime } = labValue;
-
-  return (
-    <Card>
-      <Column accessible gap="xs">
-        <AppText variant="bodyStrong">
-          {hasTime ? formatDateTime(effectiveAt) : formatDate(effectiveAt)}
-        </AppText>
-        <LabValueDetails labValue={labValue} />
-      </Column>
-    </Card>
-  );
-}
-
 export function LabTrendScreen(): ReactNode {
   const { t } = useTranslation();
   const { valueId } = useLocalSearchParams<{ valueId: string }>();
@@ -70,7 +51,8 @@ export function LabTrendScreen(): ReactNode {
       hasPatientData
       header={trend && <TrendHeader trend={trend} />}
       query={{ data: trend?.values, error: trendQuery.error, refetch: trendQuery.refetch }}
-      renderItem={(labValue) => <TrendValueCard labValue={labValue} />}
+      isGrouped
+      renderItem={(labValue) => <TrendValueRow labValue={labValue} />}
       emptyState={{ icon: ChartLine, title: t('labResults.trend.emptyTitle') }}
     />
   );

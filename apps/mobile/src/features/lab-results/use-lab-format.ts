@@ -1,4 +1,4 @@
-import type { LabValue } from '@portal/contract/lab-results';
+import type { LabValue, PreviousResult } from '@portal/contract/lab-results';
 import { useTranslation } from 'react-i18next';
 import { labResultsMessages } from '../../i18n/messages/lab-results';
 import { useFormatters } from '../../i18n/use-formatters';
@@ -6,9 +6,17 @@ import { useFormatters } from '../../i18n/use-formatters';
 const MAX_DIGIT_COUNT = 4;
 const COMPARATOR_SYMBOLS = { '<': '<', '<=': '≤', '>=': '≥', '>': '>' };
 
+type NumericResult = Pick<PreviousResult, 'value' | 'valueDigits' | 'comparator'>;
+
 interface LabFormat {
   formatAmount: (amount: number) => string;
+  /** The number with its comparator, without the unit. */
+  formatNumericResult: (result: NumericResult) => string;
   formatResult: (labValue: LabValue) => string;
+  /** Includes the year when it is not that of `currentTime`, the time of the later result. */
+  formatPreviousResult: (previous: PreviousResult, currentTime: string) => string;
+  formatEffectiveTime: (result: Pick<LabValue, 'effectiveAt' | 'hasTime'>) => string;
+  formatLimits: (labValue: LabValue) => { low: string | null; high: string | null };
   /** Returns null when the laboratory gave no range. */
   formatReferenceRange: (labValue: LabValue) => string | null;
   /** Translates each line that is a standard term, such as "Resistant". */
@@ -24,13 +32,13 @@ function joinWords(...words: (string | null)[]): string {
 }
 
 /** False when `rangeText` only repeats the limits and the unit, as in "70-100 mg/dL". */
-function hasRangeCondition({ rangeText, unit }: LabValue): boolean {
+export function hasRangeCondition({ rangeText, unit }: LabValue): boolean {
   return rangeText !== null && /[a-z]/i.test(rangeText.replaceAll(unit ?? '', ''));
 }
 
 export function useLabFormat(): LabFormat {
   const { t } = useTranslation();
-  const { locale } = useFormatters();
+  const { locale, formatDate, formatDateTime } = useFormatters();
 
   function formatAmount(amount: number): string {
     // Significant digits keep a very small amount from showing as 0.
@@ -55,21 +63,42 @@ export function useLabFormat(): LabFormat {
       .join('\n');
   }
 
-  function formatResult(labValue: LabValue): string {
-    const { value, valueDigits, comparator, valueText, unit, hasAttachment } = labValue;
+  function formatNumericResult({ value, valueDigits, comparator }: NumericResult): string {
+    return joinWords(
+      comparator && COMPARATOR_SYMBOLS[comparator],
+      formatDigits(value, valueDigits),
+    );
+  }
 
-    if (value !== null) {
-      const symbol = comparator && COMPARATOR_SYMBOLS[comparator];
-      return joinWords(symbol, formatDigits(value, valueDigits), unit);
-    }
+  function formatResult(labValue: LabValue): string {
+    const { value, valueText, unit, hasAttachment } = labValue;
+
+    if (value !== null) return joinWords(formatNumericResult({ ...labValue, value }), unit);
     if (valueText !== null) return translateTerms(valueText);
     return t(hasAttachment ? 'labResults.seeAttachment' : 'labResults.noResult');
   }
 
-  function formatLimits(labValue: LabValue): string | null {
-    const { rangeLow, rangeHigh, isRangeLowExclusive, isRangeHighExclusive, unit } = labValue;
-    const low = rangeLow === null ? null : formatDigits(rangeLow, labValue.rangeLowDigits);
-    const high = rangeHigh === null ? null : formatDigits(rangeHigh, labValue.rangeHighDigits);
+  function formatPreviousResult(previous: PreviousResult, currentTime: string): string {
+    const isSameYear = previous.effectiveAt.slice(0, 4) === currentTime.slice(0, 4);
+
+    return t('labResults.previousResult', {
+      result: formatNumericResult(previous),
+      date: formatDate(previous.effectiveAt, isSameYear ? 'dayAndMonth' : 'medium'),
+    });
+  }
+
+  function formatLimits(labValue: LabValue): { low: string | null; high: string | null } {
+    const { rangeLow, rangeHigh, rangeLowDigits, rangeHighDigits } = labValue;
+
+    return {
+      low: rangeLow === null ? null : formatDigits(rangeLow, rangeLowDigits),
+      high: rangeHigh === null ? null : formatDigits(rangeHigh, rangeHighDigits),
+    };
+  }
+
+  function formatInterval(labValue: LabValue): string | null {
+    const { isRangeLowExclusive, isRangeHighExclusive, unit } = labValue;
+    const { low, high } = formatLimits(labValue);
 
     if (low && high) {
       return joinWords(
@@ -87,11 +116,21 @@ export function useLabFormat(): LabFormat {
   }
 
   function formatReferenceRange(labValue: LabValue): string | null {
-    const limits = formatLimits(labValue);
+    const limits = formatInterval(labValue);
     if (limits === null) return labValue.rangeText;
 
     return hasRangeCondition(labValue) ? `${limits} (${labValue.rangeText})` : limits;
   }
 
-  return { formatAmount, formatResult, formatReferenceRange, translateTerms };
+  return {
+    formatAmount,
+    formatNumericResult,
+    formatResult,
+    formatPreviousResult,
+    formatEffectiveTime: ({ effectiveAt, hasTime }) =>
+      hasTime ? formatDateTime(effectiveAt) : formatDate(effectiveAt),
+    formatLimits,
+    formatReferenceRange,
+    translateTerms,
+  };
 }

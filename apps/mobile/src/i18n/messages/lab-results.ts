@@ -22,6 +22,12 @@ export const labResultsMessages = defineMessages({
     valueCount_other: '{{count}} tests',
     flaggedCount: '{{flaggedCount}} out of range',
     range: 'Reference range: {{range}}',
+    rangeBar: {
+      low: 'Below the reference range, which is {{range}}',
+      normal: 'Within the reference range, which is {{range}}',
+      high: 'Above the reference range, which is {{range}}',
+    },
+    previousResult: 'Was {{result}} on {{date}}',
     noRange: 'No reference range given',
     atLeast: '{{limit}} or more',
     atMost: 'up to {{limit}}',
@@ -63,7 +69,13 @@ export const labResultsMessages = defineMessages({
     advice:
       'A result outside its range does not always mean that something is wrong. Ask your doctor what your results mean for you.',
     criticalNotice:
-      'The laboratory marked a result as critical. If nobody has spoken to you about it, call your doctor or the hospital now.',
+      'If nobody has spoken to you about this, call the hospital now. In an emergency, call {{emergencyPhone}}.',
+    criticalTitles: {
+      criticalLow: '{{name}} is critically low',
+      criticalHigh: '{{name}} is critically high',
+      critical: '{{name}}: critical result',
+    },
+    criticalCount: '{{criticalCount}} results are critical',
     flags: {
       normal: 'Normal',
       low: 'Low',
@@ -120,6 +132,12 @@ export const labResultsMessages = defineMessages({
     valueCount_other: '{{count}} test',
     flaggedCount: '{{flaggedCount}} sonuç aralık dışında',
     range: 'Referans aralığı: {{range}}',
+    rangeBar: {
+      low: 'Referans aralığının ({{range}}) altında',
+      normal: 'Referans aralığının ({{range}}) içinde',
+      high: 'Referans aralığının ({{range}}) üzerinde',
+    },
+    previousResult: 'Önceki {{result}} ({{date}})',
     noRange: 'Referans aralığı belirtilmemiş',
     atLeast: 'en az {{limit}}',
     atMost: 'en fazla {{limit}}',
@@ -160,7 +178,13 @@ export const labResultsMessages = defineMessages({
     advice:
       'Aralık dışındaki bir sonuç her zaman bir sorun olduğunu göstermez. Sonuçlarınızın ne anlama geldiğini doktorunuza danışın.',
     criticalNotice:
-      'Laboratuvar bir sonucu kritik olarak işaretledi. Bu konuda sizinle görüşülmediyse hemen doktorunuzu veya hastaneyi arayın.',
+      'Bu konuda sizinle görüşülmediyse hemen hastaneyi arayın. Acil durumda {{emergencyPhone}} numarasını arayın.',
+    criticalTitles: {
+      criticalLow: '{{name}} kritik düzeyde düşük',
+      criticalHigh: '{{name}} kritik düzeyde yüksek',
+      critical: '{{name}}: kritik sonuç',
+    },
+    criticalCount: '{{criticalCount}} sonuç kritik',
     flags: {
       normal: 'Normal',
       low: 'Düşük',

@@ -1,4 +1,5 @@
 import type { LabStatus, ReportCategory } from '@portal/contract/lab-results';
+import { computeRangeFlag } from '@portal/contract/range-flag';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { Selectable } from 'kysely';
 import type { LabReports, LabValues } from '../../database/tables.generated.ts';
@@ -13,7 +14,6 @@ import {
 } from '../../fhir/quantities.ts';
 import { describeInterpretation, findInterpretationFlag } from './interpretations.ts';
 import type { Component, DiagnosticReport, Observation, PublishedResource } from './lab-schemas.ts';
-import { computeRangeFlag } from './range-flag.ts';
 import { listExtensionTexts, type ResourceAttachments } from './read-lab-attachments.ts';
 import { convertReferenceRanges } from './reference-range.ts';
 

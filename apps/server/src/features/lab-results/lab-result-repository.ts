@@ -16,18 +16,20 @@ import { UNITY_UNIT } from '../../fhir/quantities.ts';
 import { requireRecord } from '../../http/require-record.ts';
 import { buildVisibilityCondition, type ReadingProfile } from '../../profiles/record-visibility.ts';
 import { listReportDocuments, REPORT_ATTACHMENTS } from './lab-attachment-repository.ts';
+import { findPreviousResults } from './previous-result-repository.ts';
 import { REPORT_COUNTS } from './value-count-repository.ts';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 const DISPLAYED_UNIT = sql<string | null>`nullif(unit, ${UNITY_UNIT})`.as('unit');
+const HAS_TIME = sql<boolean>`effective_text like '%T%'`.as('hasTime');
 
 const VALUE_COLUMNS = [
   'id',
   'name',
   'status',
   'effectiveAt',
-  sql<boolean>`effective_text like '%T%'`.as('hasTime'),
+  HAS_TIME,
   'value',
   'valueDigits',
   'comparator',
@@ -115,6 +117,7 @@ export async function getLabReport(
           'conclusion',
         ),
         'narrative',
+        HAS_TIME,
         IS_INCOMPLETE.as('isIncomplete'),
       ])
       .where('id', '=', reportId)
@@ -130,12 +133,16 @@ export async function getLabReport(
     .orderBy('labReportObservations.sortIndex')
     .orderBy('labValues.sortIndex')
     .execute();
+  const previousByValueId = await findPreviousResults(database, profile, reportId);
 
   return {
     ...report,
-    // A laboratory can cancel a report without changing the status of its Observations.
-    values:
-      report.status === 'cancelled' ? values.map((value) => ({ ...value, flag: null })) : values,
+    values: values.map((value) => ({
+      ...value,
+      // A laboratory can cancel a report without changing the status of its Observations.
+      flag: report.status === 'cancelled' ? null : value.flag,
+      previous: previousByValueId.get(value.id) ?? null,
+    })),
     attachments: await listReportDocuments(database, profile, reportId),
   };
 }

@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
+import { computeRangeFlag } from '@portal/contract/range-flag';
 import type { Transaction } from '../../database/database.ts';
 import { isRtf } from '../../fhir/attachments.ts';
 import { hasVersion1Hash } from '../../fhir/resource-versions.ts';
 import type { ValueContent } from './convert-resource.ts';
 import { findTextFlag } from './interpretations.ts';
 import type { ComparedResource } from './lab-resource.ts';
-import { computeRangeFlag } from './range-flag.ts';
 import {
   findStoredReports,
   findStoredValues,

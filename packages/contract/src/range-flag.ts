@@ -1,4 +1,4 @@
-import type { LabFlag, LabValue } from '@portal/contract/lab-results';
+import type { LabValue } from './lab-results.ts';
 
 type Measurement = Pick<
   LabValue,
@@ -17,7 +17,7 @@ export function computeRangeFlag({
   rangeHigh,
   isRangeLowExclusive,
   isRangeHighExclusive,
-}: Measurement): LabFlag | null {
+}: Measurement): 'low' | 'normal' | 'high' | null {
   if (value === null || (rangeLow === null && rangeHigh === null)) return null;
 
   const low = rangeLow ?? -Infinity;

@@ -47,7 +47,7 @@ function DialButton({
   );
 }
 
-export function CallButton({ facility }: { facility: FacilityContact }): ReactNode {
+function CallButton({ facility }: { facility: FacilityContact }): ReactNode {
   const { t } = useTranslation();
 
   return (

@@ -25,7 +25,7 @@ import { server } from '../support/server';
 // Every route file is a case, so a new screen joins the test automatically.
 const ROUTE_PATTERNS = routeContext
   .keys()
-  .filter((file) => !file.includes('_layout') && !file.includes('+native-intent'))
+  .filter((file) => !file.includes('_layout') && !file.startsWith('./+'))
   .map((file) => file.replace(/^\.|\/\([\w,-]+\)|(\/index)?\.tsx$/g, '') || '/');
 
 let user;

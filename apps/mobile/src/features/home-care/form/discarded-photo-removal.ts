@@ -1,26 +1,8 @@
-import { hasErrorCode } from '@portal/contract/errors';
-import { routes } from '@portal/contract/route-table';
 import { useEffect, useRef } from 'react';
-import type { QueueHandler } from '../../../offline/queue-item';
 import type { WriteQueue } from '../../../offline/write-queue';
 import { useWriteQueue } from '../../../offline/write-queue-provider';
 import { useSelectedProfile } from '../../../session/profile-context';
-
-export const photoRemovalQueueHandler: QueueHandler<null> = {
-  kind: 'form-photo-removal',
-  topic: 'documents',
-  isSentAutomatically: true,
-
-  async sendItem({ api }, { id: documentId, profileId }) {
-    try {
-      await api.callRoute(routes.deleteDocument, { params: { profileId, documentId } });
-    } catch (error) {
-      // Either the upload never arrived, or its request was stored after all and needs the photo.
-      if (!hasErrorCode(error, 'not_found') && !hasErrorCode(error, 'document_in_use')) throw error;
-    }
-    return [];
-  },
-};
+import { photoRemovalQueueHandler } from '../../documents/photo-removal-queue-handler';
 
 interface UploadAttempt {
   profileId: string;

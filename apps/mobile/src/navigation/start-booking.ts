@@ -9,8 +9,8 @@ export type BookingStep = 'kind' | 'hospital' | 'unit' | 'doctor' | 'date' | 'ti
 
 /** The answers so far. They are the route parameters of each step, so going back keeps them. */
 export type BookingAnswers = {
-  /** The step at which a booking for a given doctor started. */
-  firstStep?: 'kind' | 'date';
+  /** The step at which a booking for a given doctor or unit started. */
+  firstStep?: 'kind' | 'doctor' | 'date';
   /** The appointment to move, when rescheduling. */
   appointmentId?: string;
   kind?: AppointmentKind;
@@ -62,7 +62,26 @@ export function startDoctorBooking(doctor: NamedDoctor & Pick<Doctor, 'videoEnab
 }
 
 export function startSlotBooking(doctor: NamedDoctor, slot: Slot): void {
-  openScreen(buildStepHref('confirm', { ...buildDoctorAnswers(doctor, 'date'), ...buildSlotAnswers(slot) }));
+  openScreen(
+    buildStepHref('confirm', { ...buildDoctorAnswers(doctor, 'date'), ...buildSlotAnswers(slot) }),
+  );
+}
+
+/** Opens the doctors of the unit of an earlier appointment. */
+export function startDoctorSelection({ kind, unit, hospital }: Appointment): void {
+  const unitAnswers =
+    kind === 'video'
+      ? { videoUnitName: unit.name }
+      : { unitId: unit.id, hospitalName: hospital.name };
+
+  openScreen(
+    buildStepHref('doctor', { firstStep: 'doctor', kind, unitName: unit.name, ...unitAnswers }),
+  );
+}
+
+export function startRebooking(appointment: Appointment): void {
+  if (appointment.doctor.isActive) startDateSelection(appointment.doctor, appointment.kind);
+  else startDoctorSelection(appointment);
 }
 
 export function startRescheduling({ id, doctor, kind }: Appointment): void {

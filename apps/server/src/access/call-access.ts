@@ -1,6 +1,5 @@
 import { ApiError } from '@portal/contract/errors';
 import { getCallWindowState } from '@portal/contract/video-calls';
-import { requireRecord } from '../http/require-record.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { getCallRoom, type CallRoom } from './call-room-repository.ts';
 import type { Participant } from './call-tokens.ts';

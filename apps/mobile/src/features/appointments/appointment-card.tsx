@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/open-screen';
-import { startDateSelection } from '../../navigation/start-booking';
+import { startRebooking } from '../../navigation/start-booking';
 import { useNow } from '../../time/use-now';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
@@ -12,7 +12,7 @@ import { DateTile } from '../../ui/date-tile';
 import { Row } from '../../ui/layout';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { SPACING, useHasLargeText } from '../../ui/theme';
-import { AppointmentBadge } from './appointment-badge';
+import { AppointmentStatus } from './appointment-status';
 import { useAppointmentTime } from './use-appointment-time';
 
 export function AppointmentCard({ appointment }: { appointment: Appointment }): ReactNode {
@@ -27,7 +27,9 @@ export function AppointmentCard({ appointment }: { appointment: Appointment }): 
     <ListGroup>
       <View>
         <ListRow
-          leading={!hasLargeText && <DateTile date={startsAt} tone={isUpcoming ? 'info' : 'neutral'} />}
+          leading={
+            !hasLargeText && <DateTile date={startsAt} tone={isUpcoming ? 'info' : 'neutral'} />
+          }
           title={formatRelativeStart(appointment)}
           onPress={() => openScreen(`/appointments/${id}`)}
         >
@@ -36,7 +38,7 @@ export function AppointmentCard({ appointment }: { appointment: Appointment }): 
             <AppText variant="caption" color="textSecondary">
               {kind === 'inPerson' ? hospital.name : t(`appointments.kinds.${kind}`)}
             </AppText>
-            <AppointmentBadge appointment={appointment} />
+            <AppointmentStatus appointment={appointment} />
           </Row>
         </ListRow>
         {!isUpcoming && (
@@ -46,7 +48,7 @@ export function AppointmentCard({ appointment }: { appointment: Appointment }): 
             label={t('appointments.bookAgain')}
             accessibilityLabel={`${t('appointments.bookAgain')}: ${doctorName}`}
             style={styles.action}
-            onPress={() => startDateSelection(doctor, kind)}
+            onPress={() => startRebooking(appointment)}
           />
         )}
       </View>

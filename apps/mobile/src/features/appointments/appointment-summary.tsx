@@ -1,37 +1,52 @@
 import type { Appointment } from '@portal/contract/appointments';
 import { formatDoctorName } from '@portal/contract/directory';
-import { formatHospitalAddress } from '../../i18n/format-hospital-address';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatHospitalAddress } from '../../i18n/format-hospital-address';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useRelativeTime } from '../../time/use-relative-time';
+import { AppText } from '../../ui/app-text';
 import { Avatar } from '../../ui/avatar';
 import { DateTile } from '../../ui/date-tile';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ProfileAvatar } from '../../ui/profile-avatar';
 import { ICON_BY_KIND } from './appointment-appearance';
+import { FeeRow } from './fee-row';
 import { useAppointmentTime } from './use-appointment-time';
+import { useFeeText } from './use-fee-text';
 
 interface AppointmentSummaryProps {
   appointment: Pick<Appointment, 'kind' | 'startsAt' | 'unit' | 'hospital'> & {
     doctor: Omit<Appointment['doctor'], 'code'>;
   };
-  badge?: ReactNode;
+  /** Shown under the date. */
+  status?: ReactNode;
+  /** The directory has only the current fee and preparation, so a past appointment omits them. */
+  isPast?: boolean;
 }
 
-export function AppointmentSummary({ appointment, badge }: AppointmentSummaryProps): ReactNode {
+export function AppointmentSummary({
+  appointment,
+  status,
+  isPast,
+}: AppointmentSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { countDaysUntil } = useRelativeTime();
   const { formatStartTime, formatRelativeStart } = useAppointmentTime();
   const profile = useSelectedProfile();
   const { kind, startsAt, doctor, unit, hospital } = appointment;
+  const feeText = useFeeText(doctor);
 
   const startText =
     Math.abs(countDaysUntil(startsAt)) <= 1
       ? { title: formatRelativeStart(appointment), subtitle: formatDate(startsAt, 'full') }
-      : { title: `${formatDate(startsAt, 'longWeekday')}, ${formatStartTime(appointment)}`, subtitle: formatDate(startsAt) };
+      : {
+          title: `${formatDate(startsAt, 'longWeekday')}, ${formatStartTime(appointment)}`,
+          subtitle: formatDate(startsAt),
+        };
   const locationText =
     kind === 'video'
       ? { title: t('appointments.kinds.video') }
@@ -40,15 +55,29 @@ export function AppointmentSummary({ appointment, badge }: AppointmentSummaryPro
   return (
     <ListGroup>
       <ListRow leading={<DateTile date={startsAt} />} {...startText}>
-        {badge}
+        {status}
       </ListRow>
-      <ListRow leading={<ProfileAvatar profile={profile} />} title={profile.name} subtitle={t('common.patient')} />
+      <ListRow
+        leading={<ProfileAvatar profile={profile} />}
+        title={profile.name}
+        subtitle={t('common.patient')}
+      />
       <ListRow
         leading={<Avatar name={doctor.name} photoUrl={doctor.photoUrl} size={40} />}
         title={formatDoctorName(doctor)}
         subtitle={unit.name}
       />
-      <ListRow icon={ICON_BY_KIND[kind]} {...locationText} />
+      <ListRow icon={ICON_BY_KIND[kind]} {...locationText}>
+        {kind === 'inPerson' && unit.location !== '' && (
+          <AppText variant="caption">{unit.location}</AppText>
+        )}
+      </ListRow>
+      {!isPast && feeText ? <FeeRow feeText={feeText} /> : null}
+      {!isPast && unit.preparation !== '' && (
+        <ListRow icon={ClipboardList} title={t('appointments.preparation')}>
+          <AppText variant="caption">{unit.preparation}</AppText>
+        </ListRow>
+      )}
     </ListGroup>
   );
 }

@@ -3,9 +3,7 @@ import { routes } from '@portal/contract/route-table';
 import type { Slot, SlotDetails, SlotFilter } from '@portal/contract/slots';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRouteQuery } from '../../api/use-route-query';
-import { AVAILABILITY_OPTIONS } from '../directory/directory-queries';
-
-
+import { AVAILABILITY_OPTIONS } from '../appointments/availability-queries';
 
 export function useEarliestSlot(filter: SlotFilter): UseQueryResult<{ slot: Slot | null }> {
   return useRouteQuery(routes.findEarliestSlot, { query: filter }, AVAILABILITY_OPTIONS);

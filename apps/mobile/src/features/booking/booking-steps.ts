@@ -3,6 +3,7 @@ import type { BookingAnswers, BookingStep } from '../../navigation/start-booking
 
 export function listBookingSteps({ firstStep, kind }: BookingAnswers): BookingStep[] {
   if (firstStep === 'date') return ['date', 'time', 'confirm'];
+  if (firstStep === 'doctor') return ['doctor', 'date', 'time', 'confirm'];
   if (firstStep === 'kind') return ['kind', 'date', 'time', 'confirm'];
   if (kind === 'video') return ['kind', 'unit', 'doctor', 'date', 'time', 'confirm'];
 

@@ -5,16 +5,22 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { buildSlotAnswers, type BookingAnswers, type BookingStep } from '../../navigation/start-booking';
+import {
+  buildSlotAnswers,
+  type BookingAnswers,
+  type BookingStep,
+} from '../../navigation/start-booking';
 import { AppText } from '../../ui/app-text';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
+import { useDoctorAvailability } from '../appointments/availability-queries';
 import { LastVisitText } from '../appointments/last-visit';
+import { NextSlotButtons } from '../appointments/next-slot-buttons';
 import { useAppointmentTime } from '../appointments/use-appointment-time';
-import { useDoctorAvailability, useDoctors } from '../directory/directory-queries';
+import { useFeeText } from '../appointments/use-fee-text';
+import { useDoctors } from '../directory/directory-queries';
 import { DoctorRow } from '../directory/directory-rows';
 import { formatLanguages } from '../directory/format-languages';
-import { NextSlotButtons } from '../directory/next-slot-buttons';
 import { getSlotFilter } from './booking-steps';
 import { useBookingStep } from './use-booking-step';
 
@@ -26,15 +32,28 @@ interface DoctorChoiceProps {
   onAnswer: (answer: BookingAnswers, nextStep?: BookingStep) => void;
 }
 
-function DoctorChoice({ doctor, availability, isSelected, onAnswer }: DoctorChoiceProps): ReactNode {
+function DoctorChoice({
+  doctor,
+  availability,
+  isSelected,
+  onAnswer,
+}: DoctorChoiceProps): ReactNode {
   const { t } = useTranslation();
+  const feeText = useFeeText(doctor);
   const answer = { doctorId: doctor.id, doctorName: formatDoctorName(doctor) };
 
   return (
     <ListGroup>
       <View>
-        <DoctorRow doctor={doctor} subtitle={formatLanguages(doctor, t)} isSelected={isSelected} onPress={() => onAnswer(answer)}>
-          {availability?.lastVisitAt ? <LastVisitText visitedAt={availability.lastVisitAt} /> : null}
+        <DoctorRow
+          doctor={doctor}
+          subtitle={[formatLanguages(doctor, t), feeText].filter(Boolean).join(' · ')}
+          isSelected={isSelected}
+          onPress={() => onAnswer(answer)}
+        >
+          {availability?.lastVisitAt ? (
+            <LastVisitText visitedAt={availability.lastVisitAt} />
+          ) : null}
           {availability?.nextSlots.length === 0 && (
             <AppText variant="caption" color="textSecondary">
               {t('directory.noFreeTimes')}

@@ -1,13 +1,8 @@
 import type { Doctor, Hospital, Unit } from '@portal/contract/directory';
 import type { Page } from '@portal/contract/pagination';
 import { routes } from '@portal/contract/route-table';
-import type { DoctorAvailability, SlotFilter } from '@portal/contract/slots';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
-import { useSelectedProfile } from '../../session/profile-context';
-
-// Other patients' bookings send no live event, so availability is fetched on every visit.
-export const AVAILABILITY_OPTIONS = { staleTime: 0, gcTime: 0 };
 
 export function useHospitals(query: { search?: string } = {}): PagedQuery<Hospital> {
   // Help shows the hospitals' numbers offline.
@@ -40,15 +35,4 @@ export function useDoctors(query: {
 
 export function useDoctor(doctorId: string): UseQueryResult<Doctor> {
   return useRouteQuery(routes.getDoctor, { params: { doctorId } });
-}
-
-export function useDoctorAvailability(
-  filter: SlotFilter,
-): UseQueryResult<Page<DoctorAvailability>> {
-  const { id: profileId } = useSelectedProfile();
-  return useRouteQuery(
-    routes.listDoctorAvailability,
-    { params: { profileId }, query: filter },
-    AVAILABILITY_OPTIONS,
-  );
 }

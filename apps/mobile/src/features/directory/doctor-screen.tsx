@@ -1,4 +1,5 @@
 import { formatDoctorName, type Doctor } from '@portal/contract/directory';
+import type { AppointmentKind } from '@portal/contract/slots';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,17 +8,19 @@ import { AppText } from '../../ui/app-text';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
+import { ListGroup, ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
-import { useDoctor, useDoctorAvailability } from './directory-queries';
-import { NextSlotButtons } from './next-slot-buttons';
-import { ListGroup, ListRow } from '../../ui/list-row';
-import { formatLanguages } from './format-languages';
-import type { AppointmentKind } from '@portal/contract/slots';
-import { ICON_BY_KIND } from '../appointments/appointment-appearance';
 import { SkeletonRow } from '../../ui/skeleton-row';
+import { ICON_BY_KIND } from '../appointments/appointment-appearance';
+import { useDoctorAvailability } from '../appointments/availability-queries';
+import { FeeRow } from '../appointments/fee-row';
+import { NextSlotButtons } from '../appointments/next-slot-buttons';
+import { useFeeText } from '../appointments/use-fee-text';
+import { useDoctor } from './directory-queries';
 import { UnitRow } from './directory-rows';
+import { formatLanguages } from './format-languages';
 
 function NextSlots({ doctor, kind }: { doctor: Doctor; kind: AppointmentKind }): ReactNode {
   const { t } = useTranslation();
@@ -28,14 +31,23 @@ function NextSlots({ doctor, kind }: { doctor: Doctor; kind: AppointmentKind }):
   const emptyText = t(slots ? 'directory.noFreeTimes' : 'common.loadFailed');
   return (
     <>
-      <ListRow icon={ICON_BY_KIND[kind]} title={t(`appointments.kinds.${kind}`)} subtitle={slots?.length ? undefined : emptyText} />
-      <NextSlotButtons doctor={doctor} slots={slots} onSelect={(slot) => startSlotBooking(doctor, slot)} />
+      <ListRow
+        icon={ICON_BY_KIND[kind]}
+        title={t(`appointments.kinds.${kind}`)}
+        subtitle={slots?.length ? undefined : emptyText}
+      />
+      <NextSlotButtons
+        doctor={doctor}
+        slots={slots}
+        onSelect={(slot) => startSlotBooking(doctor, slot)}
+      />
     </>
   );
 }
 
 function DoctorDetails({ doctor }: { doctor: Doctor }): ReactNode {
   const { t } = useTranslation();
+  const feeText = useFeeText(doctor);
 
   return (
     <>
@@ -50,6 +62,7 @@ function DoctorDetails({ doctor }: { doctor: Doctor }): ReactNode {
       </Row>
       <ListGroup>
         <UnitRow unit={doctor.unit} subtitle={doctor.hospital.name} />
+        {feeText ? <FeeRow feeText={feeText} /> : null}
       </ListGroup>
       <Section title={t('directory.nextTimes')}>
         <ListGroup>

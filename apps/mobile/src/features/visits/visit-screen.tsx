@@ -68,11 +68,22 @@ export function VisitScreen(): ReactNode {
   const { t } = useTranslation();
   const { visitId } = useLocalSearchParams<{ visitId: string }>();
   const visitQuery = useVisit(visitId);
-const doctor = getVisibleData(visitQuery)?.doctor;
+  const doctor = getVisibleData(visitQuery)?.doctor;
 
   return (
-    <Screen title={t('visits.detailTitle')} hasPatientData onRefresh={visitQuery.refetch}
-footer={doctor && <Button label={t('appointments.bookAgain')} onPress={() => startDateSelection(doctor, 'inPerson')} />}>
+    <Screen
+      title={t('visits.detailTitle')}
+      hasPatientData
+      onRefresh={visitQuery.refetch}
+      footer={
+        doctor && (
+          <Button
+            label={t('appointments.bookAgain')}
+            onPress={() => startDateSelection(doctor, 'inPerson')}
+          />
+        )
+      }
+    >
       <QueryView query={visitQuery}>{(visit) => <VisitDetails visit={visit} />}</QueryView>
     </Screen>
   );

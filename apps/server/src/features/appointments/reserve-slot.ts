@@ -1,4 +1,3 @@
-import { ApiError } from '@portal/contract/errors';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Transaction } from '../../database/database.ts';

@@ -35,7 +35,7 @@ export async function listSharedIndicators(
   const latestEntry = sql`
     select json_build_object('value', entry.value, 'diastolic', entry.diastolic, 'measuredAt', local_instant)
     from unnest(shared.profile_ids) as sharing_profile_id, lateral (
-      select * from indicator_entries
+      select id, value, diastolic, measured_at, local_instant from indicator_entries
       where profile_id = sharing_profile_id and type = shared.type and not is_redundant
       order by measured_at desc, id desc
       limit 1

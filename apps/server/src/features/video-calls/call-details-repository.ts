@@ -2,7 +2,6 @@ import { formatDoctorName } from '@portal/contract/directory';
 import type { CallDetails } from '@portal/contract/video-calls';
 import { sql, type RawBuilder } from 'kysely';
 import { buildParticipantCondition, type CallRoom } from '../../access/call-room-repository.ts';
-import type { Database } from '../../database/database.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { selectAnyAppointments } from '../appointments/appointment-selection-repository.ts';
 import { APPOINTMENT_PATIENT } from '../appointments/back-office-repository.ts';

@@ -6,7 +6,7 @@ import type { Appointments } from '../../../database/tables.generated.ts';
 export const SCHEDULE_FIELDS = ['doctorCode', 'date', 'startTime', 'endTime', 'kind'] as const;
 
 /** The value of `appointments.imported_row`. The other fields are read from their own columns. */
-export type ImportedRow = Omit<AppointmentImport, 'code' | 'patientNumber' | 'instructions'>;
+type ImportedRow = Omit<AppointmentImport, 'code' | 'patientNumber' | 'instructions'>;
 
 /** The columns that an import reads and writes. */
 export type AppointmentState = Omit<

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
-import { useAppointmentTime } from '../appointments/use-appointment-time';
+import { useAppointmentTime } from './use-appointment-time';
 
 interface NextSlotButtonsProps {
-  doctor: Doctor;
+  doctor: Pick<Doctor, 'title' | 'name'>;
   slots: Slot[] | undefined;
   onSelect: (slot: Slot) => void;
 }

@@ -58,18 +58,32 @@ test.beforeAll(async () => {
 
 test.afterAll(() => stopDevCommand());
 
-test('npm run dev leads to a booked appointment', async ({ page }) => {
+test.use({ viewport: { width: 360, height: 640 } });
+
+test.beforeEach(async ({ page }) => {
   test.setTimeout(STARTUP_TIMEOUT_MS);
-  const clickButton = (name) => page.getByRole('button', { name }).click();
+  const outputOffset = output.length;
 
   await page.goto(previewUrl);
   await page.getByLabel('Phone number').fill(output.match(/Demo account +(\S+)/)[1]);
-  await clickButton('Email me a code');
+  await page.getByRole('button', { name: 'Email me a code' }).click();
   await page
     .getByLabel('6-digit code')
-    .fill(await waitUntil(() => output.match(/sign-in code: (\d{6})/)?.[1]));
+    .fill(await waitUntil(() => output.slice(outputOffset).match(/sign-in code: (\d{6})/)?.[1]));
+  await page.getByRole('button', { name: 'Sign in' }).click();
+});
 
-  for (const name of ['Sign in', /^Book$/, /^Video call/, /^Paediatrics$/, 'Any doctor'])
+test("Book and a relative's critical result need no scrolling at 360 x 640", async ({ page }) => {
+  await page.getByText('Latest indicators').waitFor();
+
+  for (const name of [/^Book$/, /Kemal.*Critical/])
+    await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
+});
+
+test('npm run dev leads to a booked appointment', async ({ page }) => {
+  const clickButton = (name) => page.getByRole('button', { name }).click();
+
+  for (const name of [/^Book$/, /^Video call/, /^Paediatrics$/, 'Any doctor'])
     await clickButton(name);
   // The last available day is free of the demo account's other appointments.
   await page

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { doctorReferenceSchema } from './directory.ts';
 import { documentCategorySchema } from './documents.ts';
-import { calendarDateSchema, idSchema, instantSchema } from './fields.ts';
+import { idSchema, instantSchema } from './fields.ts';
 import { homeCareSummarySchema } from './home-care.ts';
 import { createPageSchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
 import { appointmentKindSchema } from './slots.ts';
+import { followUpSchema } from './visits.ts';
 
 const commonItemSchema = z.object({
   id: idSchema.describe('The id of the record that `kind` names.'),
@@ -37,11 +37,7 @@ const agendaItemSchema = z.discriminatedUnion('kind', [
   unreadResultSchema.extend({ kind: z.literal('document'), type: documentCategorySchema }),
   commonItemSchema.extend({
     kind: z.literal('followUp'),
-    description: z.string(),
-    dueDate: calendarDateSchema,
-    isOverdue: z.boolean(),
-    doctor: doctorReferenceSchema.extend({ videoEnabled: z.boolean() }),
-    isBooked: z.boolean().describe('True when an appointment with `doctor` is upcoming.'),
+    ...followUpSchema.omit({ id: true, visitId: true, status: true }).shape,
   }),
   commonItemSchema.extend({
     kind: z.literal('homeCare'),

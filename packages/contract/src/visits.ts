@@ -17,13 +17,14 @@ import { defineRoute } from './route.ts';
 
 const followUpStatusSchema = z.enum(['planned', 'done', 'missed']);
 
-const followUpSchema = z.object({
+export const followUpSchema = z.object({
   id: idSchema,
   visitId: idSchema,
   dueDate: calendarDateSchema,
   description: z.string(),
   status: followUpStatusSchema,
   isOverdue: z.boolean().describe('True when it is planned and dueDate is before today.'),
+  isBooked: z.boolean().describe('True when an appointment with `doctor` is upcoming.'),
   doctor: doctorReferenceSchema.extend({ videoEnabled: z.boolean() }),
 });
 export type FollowUp = z.infer<typeof followUpSchema>;

@@ -20,6 +20,11 @@
         display: flex;
       }
 
+      /* A native text input has no intrinsic width. */
+      #root input {
+        min-width: 0;
+      }
+
       /* A phone has one system font. In a browser, headers and SVG text would each get another. */
       #root * {
         font-family:

@@ -26,6 +26,9 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
   appointments: [
     routes.getAppointment,
     routes.listAppointments,
+    routes.getVisit,
+    routes.listPlannedFollowUps,
+    routes.listVisits,
     routes.getSharingSelection,
     routes.findEarliestSlot,
     routes.listAvailableDates,

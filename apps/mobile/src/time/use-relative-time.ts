@@ -8,6 +8,9 @@ import { useNow } from './use-now';
 
 const DAYS_PER_WEEK = 7;
 
+/** A date this close to today is unambiguous without its year. */
+const NEARBY_DAY_COUNT = 90;
+
 interface RelativeTimeFormatters {
   /** Negative for a past date. Takes a calendar date or an instant. */
   countDaysUntil: (isoValue: string) => number;
@@ -42,7 +45,8 @@ export function useRelativeTime(): RelativeTimeFormatters {
 
     if (Math.abs(dayCount) >= DAYS_PER_WEEK || hasOtherDateOnPhone(isoValue)) {
       const isThisYear = isoValue.slice(0, 4) === today.slice(0, 4);
-      return formatDate(isoValue, isThisYear ? 'withoutYear' : 'long');
+      const isNearby = Math.abs(dayCount) <= NEARBY_DAY_COUNT;
+      return formatDate(isoValue, isThisYear || isNearby ? 'withoutYear' : 'long');
     }
     if (dayCount > 1) return formatDate(isoValue, 'longWeekday');
     if (dayCount === 1) return t('relativeTime.tomorrow');

@@ -1,8 +1,11 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, useHasLargeText } from './theme';
 
-/** Rows of `columnCount` equal tiles, or half as many per row when the text is large. */
+/** Below this window width, divided by the font scale, a tile's longest word would break. */
+const MIN_SCALED_WIDTH = 335;
+
+/** Rows of `columnCount` equal tiles, or half as many per row when the text needs more room. */
 export function TileGrid({
   columnCount = 2,
   children,
@@ -10,7 +13,10 @@ export function TileGrid({
   columnCount?: 2 | 4;
   children: ReactNode;
 }): ReactNode {
-  const visibleColumnCount = useHasLargeText() ? columnCount / 2 : columnCount;
+  const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const isNarrow = width / fontScale < MIN_SCALED_WIDTH;
+  const visibleColumnCount = hasLargeText || isNarrow ? columnCount / 2 : columnCount;
 
   return (
     <View style={styles.grid}>

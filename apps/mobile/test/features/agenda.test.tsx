@@ -68,6 +68,15 @@ test("warns when two relatives' appointments overlap", async () => {
   expect(await screen.findByText('Overlaps with the appointment of Kemal')).toBeOnTheScreen();
 });
 
+test("a relative's video call is joined with 1 tap", async () => {
+  await createAppointment(server, father, { kind: 'video', startsInMinutes: 5 });
+  await renderPortal({ user });
+
+  await pressButton(/^Join: Video call/);
+
+  expect(await screen.findByText('Connected')).toBeOnTheScreen();
+});
+
 test("Book on a relative's follow-up books for that relative with the visit's doctor", async () => {
   const doctor = await createDoctor(server, { videoEnabled: false });
   const visit = await publishVisit(server, patient, { doctorCode: doctor.code });

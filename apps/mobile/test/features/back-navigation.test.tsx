@@ -155,8 +155,8 @@ describe('Back returns to the inbox', () => {
 
 describe('Back returns to the timeline', () => {
   test.each([
-    [/Appointment · /, createAppointment, 'Cancel appointment'],
-    [/Home care · /, createHomeCareRequest, 'Cancel request'],
+    [/ · Appointment/, createAppointment, 'Cancel appointment'],
+    [/ · Home care/, createHomeCareRequest, 'Cancel request'],
   ])('from the item %s', async (itemName, createRecord, screenText) => {
     await createRecord(server, user);
     await renderPortal({ user, initialUrl: '/timeline' });

@@ -82,14 +82,14 @@ describe('inbox', () => {
     expect(await screen.findByText('1 unread')).toBeOnTheScreen();
   });
 
-  test('Mark all as read removes the New badge', async () => {
+  test('Mark all as read removes the unread marker', async () => {
     await createHospitalCancellation(server, user);
     await renderPortal({ user, device, initialUrl: '/notifications' });
-    await screen.findByText('New');
+    await screen.findByLabelText('New');
 
     await pressButton('Mark all as read');
 
-    await waitFor(() => expect(screen.queryByText('New')).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryByLabelText('New')).not.toBeOnTheScreen());
   });
 
   test("a relative's items disappear on revocation", async () => {

@@ -10,7 +10,7 @@ import { enterText, pressButton, pressControl } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
-// Matches a row's subtitle, as in "Visit · 5 October".
+// Matches a row's subtitle, as in "5 October · Visit".
 const SUBTITLE_PATTERN = / · /;
 
 let user;
@@ -23,7 +23,11 @@ beforeAll(async () => {
     description: 'Pressure review',
   });
   await publishLabReport(server, patient.patientNumber);
-  await uploadDocument(server, user, { category: 'prescription', rxNames: ['metformin'] });
+  await uploadDocument(server, user, {
+    category: 'prescription',
+    rxNames: ['metformin'],
+    date: '2024-12-05',
+  });
   await createAppointment(server, user);
   await createHomeCareRequest(server, user, { address: 'Çınar Sokak 12' });
 });
@@ -31,27 +35,33 @@ beforeAll(async () => {
 beforeEach(() => renderPortal({ user, initialUrl: '/timeline' }));
 
 test.each([
-  [/Visit · /, /Pressure review/],
-  [/Lab result · /, /90 mg\/dL/],
-  [/Prescription · /, /^Medicines/],
-  [/Appointment · /, /Cancel appointment/],
-  [/Home care · /, /Çınar Sokak 12/],
+  [/ · Visit/, /Pressure review/],
+  [/ · Lab result/, /90 mg\/dL/],
+  [/ · Prescription/, /^Medicines/],
+  [/ · Appointment/, /Cancel appointment/],
+  [/ · Home care/, /Çınar Sokak 12/],
 ])('the item %s opens its record', async (itemName, expectedText) => {
   await pressButton(itemName);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('finds a lab report by the name of a test in it', async () => {
-  await enterText('Search the timeline', 'glucose');
+test.each([
+  ['glucose', /Lab result$/],
+  ['Pressure review', /Visit$/],
+  ['December 2024', /Prescription$/],
+])('a search for %s finds only %s', async (search, expectedSubtitle) => {
+  await enterText('Search the timeline', search);
 
-  await waitFor(() => expect(screen.getByText(SUBTITLE_PATTERN)).toHaveTextContent(/^Lab result/));
+  await waitFor(() =>
+    expect(screen.getByText(SUBTITLE_PATTERN)).toHaveTextContent(expectedSubtitle),
+  );
 });
 
 test('shows only the chosen kind of record', async () => {
   await pressControl('radio', 'Documents');
 
   await waitFor(() =>
-    expect(screen.getByText(SUBTITLE_PATTERN)).toHaveTextContent(/^Prescription/),
+    expect(screen.getByText(SUBTITLE_PATTERN)).toHaveTextContent(/Prescription$/),
   );
 });

@@ -1,5 +1,5 @@
 import { routes } from '@portal/contract/route-table';
-import { createSlot } from '@portal/test-support/appointments';
+import { bookSlot, createSlot } from '@portal/test-support/appointments';
 import { createDoctor } from '@portal/test-support/directory';
 import { publishFacilityDocument } from '@portal/test-support/documents';
 import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
@@ -7,7 +7,12 @@ import { createEmailAddress, createSignedInUser, receiveCode } from '@portal/tes
 import { publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { enterText, pressButton, setConnected } from '../support/interactions';
+import {
+  enterText,
+  pressButton,
+  setConnected,
+  waitForLiveConnection,
+} from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
 import { readPersistedCache, waitUntilCached } from '../support/stored-values';
@@ -82,6 +87,17 @@ describe('with connected records', () => {
     expect(await screen.findByText(`Dr. ${doctor.name}`)).toBeOnTheScreen();
   });
 
+  test('a follow-up becomes Booked when an appointment is booked with its doctor', async () => {
+    const followUp = await publishFollowUp(server, visit);
+    const device = await renderPortal({ user, initialUrl: '/visits' });
+    await screen.findByText(followUp.description);
+    await waitForLiveConnection(device);
+
+    await bookSlot(user, await createSlot(server, user, { doctor }));
+
+    expect(await screen.findByText('Booked')).toBeOnTheScreen();
+  });
+
   test('a missed follow-up has no Book button', async () => {
     await publishFollowUp(server, visit, { status: 'missed' });
     await renderPortal({ user, initialUrl: '/visits' });
@@ -89,7 +105,7 @@ describe('with connected records', () => {
     await pressButton(new RegExp(visit.summary));
 
     await screen.findByText('Missed');
-    expect(screen.queryByRole('button', { name: /^Book/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Book:/ })).toBeNull();
   });
 
   test("opens a visit's document", async () => {

@@ -24,7 +24,7 @@ export const SAMPLE_PANELS: SamplePanel[] = [
     patientNumber: DEMO_PATIENT_NUMBER,
     loinc: '57698-3',
     name: 'Lipid panel',
-    dayOffsets: [-410, -280, -150, -22],
+    dayOffsets: [-410, -280, -150, -33],
     tests: [
       {
         loinc: '2093-3',
@@ -60,7 +60,7 @@ export const SAMPLE_PANELS: SamplePanel[] = [
     patientNumber: DEMO_PATIENT_NUMBER,
     loinc: '51990-0',
     name: 'Basic metabolic panel',
-    dayOffsets: [-280, -150, -23],
+    dayOffsets: [-280, -150, -38],
     tests: [
       {
         loinc: '2345-7',
@@ -100,7 +100,7 @@ export const SAMPLE_PANELS: SamplePanel[] = [
     patientNumber: DEMO_PATIENT_NUMBER,
     loinc: '58410-2',
     name: 'Complete blood count',
-    dayOffsets: [-410, -112, -23],
+    dayOffsets: [-410, -112, -38],
     tests: [
       {
         loinc: '718-7',

@@ -16,5 +16,4 @@ export interface SeedContext {
   today: string;
   /** The date of the first seed. History is dated relative to it, so that it stays fixed. */
   firstSeedDate: string;
-  isFirstSeed: boolean;
 }

@@ -54,7 +54,6 @@ export async function runAsDemoUser(
       demoUser: { api, token, userId: user.id, profileId: profile.id },
       today: getToday(server.dependencies),
       firstSeedDate: getCalendarDate(user.createdAt),
-      isFirstSeed: !user.sex,
     });
   } finally {
     await deleteSession(database, session);

@@ -32,7 +32,7 @@ const FACILITY_SAMPLES: FacilitySample[] = [
     patientNumber: DEMO_PATIENT_NUMBER,
     visitCode: 'V-1001',
     category: 'exam',
-    dayOffset: -21,
+    dayOffset: -32,
     facility: HOSPITAL_NAME,
     note: 'Resting ECG',
     lines: ['Normal sinus rhythm, 72 beats per minute.', 'No ST segment changes.'],

@@ -1,4 +1,5 @@
 import { addDays } from '@portal/contract/calendar-dates';
+import { buildRecordLink } from '@portal/contract/record-links';
 import { routes } from '@portal/contract/route-table';
 import { requireRecord } from '../../src/http/require-record.ts';
 import { deriveUuid } from '../../src/text/derive-uuid.ts';
@@ -31,6 +32,9 @@ async function seedRefundedRequest({ backOffice, demoUser, today }: SeedContext)
   await backOffice.callRoute(routes.recordSettlementRefund, {
     params: { paymentId: payment.id },
     body: { reference: 'SAMPLE-0002' },
+  });
+  await api.callRoute(routes.markNotificationsRead, {
+    body: { link: buildRecordLink('homeCareRequest', requestId, profileId) },
   });
 }
 

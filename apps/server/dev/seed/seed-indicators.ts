@@ -72,7 +72,7 @@ function listOwnEntries(getInstant: GetInstant): ManualEntry[] {
   const morningReadings = listDaysAgo(18).flatMap((daysAgo): ManualEntry[] => {
     const measuredAt = getInstant(daysAgo, '08:05');
     return [
-      { type: 'glucose', value: varyValue(98, 8, measuredAt), measuredAt, note: 'Fasting' },
+      { type: 'glucose', value: varyValue(98, 8, measuredAt), measuredAt, mealContext: 'fasting' },
       { type: 'pulse', value: varyValue(72, 6, measuredAt), measuredAt },
     ];
   });
@@ -91,7 +91,12 @@ function listParentEntries(getInstant: GetInstant): ManualEntry[] {
   return listDaysAgo(5, 30).flatMap((daysAgo): ManualEntry[] => {
     const measuredAt = getInstant(daysAgo, '08:30');
     return [
-      { type: 'glucose', value: varyValue(134, 18, measuredAt), measuredAt, note: 'Fasting' },
+      {
+        type: 'glucose',
+        value: varyValue(134, 18, measuredAt),
+        measuredAt,
+        mealContext: 'fasting',
+      },
       buildBloodPressure(daysAgo, measuredAt),
     ];
   });

@@ -9,13 +9,12 @@ import { seedIndicators } from './seed-indicators.ts';
 import { seedLabResults } from './seed-lab-results.ts';
 import { seedLibrary } from './seed-library.ts';
 import { seedPharmacies } from './seed-pharmacies.ts';
-import { seedReadReceipts } from './seed-read-receipts.ts';
 import { seedVisits } from './seed-visits.ts';
 
 /**
  * Deniz is treated for high blood pressure and cholesterol, and has a review booked. Her father Kemal
  * has diabetes, a due follow-up and an unread critical result. Her daughter Ada has a cut knee, and
- * the nurse visit to dress it awaits payment.
+ * the nurse visit to dress it awaits payment. The other results are too old to send a notification.
  */
 export function seedSampleData(server: RunningServer): Promise<void> {
   return runAsDemoUser(server, async (context) => {
@@ -27,7 +26,6 @@ export function seedSampleData(server: RunningServer): Promise<void> {
     await seedIndicators(context);
     await seedHomeCare(context);
     await seedLabResults(context);
-    await seedReadReceipts(context);
     await seedPharmacies(context);
     await seedLibrary(context);
   });

@@ -8,7 +8,7 @@ const SAMPLE_VISITS = [
     code: 'V-1001',
     patientNumber: DEMO_PATIENT_NUMBER,
     doctorCode: 'IST-CARD-1',
-    dayOffset: -21,
+    dayOffset: -32,
     time: '10:30',
     summary:
       'Essential hypertension (I10) and high cholesterol (E78.0), both improving. ECG shows normal sinus rhythm. Keep measuring blood pressure at home.',
@@ -61,7 +61,7 @@ const SAMPLE_FOLLOW_UPS = [
   {
     code: 'F-1002',
     visitCode: 'V-1002',
-    dayOffset: -23,
+    dayOffset: -38,
     description: 'Repeat blood count',
     status: 'done' as const,
   },

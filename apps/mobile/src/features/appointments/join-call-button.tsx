@@ -13,14 +13,11 @@ import { Column } from '../../ui/layout';
 interface JoinCallButtonProps {
   /** A booked video appointment. */
   appointment: Appointment;
-  isHiddenUntilOpen?: boolean;
 }
 
-export function JoinCallButton({ appointment, isHiddenUntilOpen }: JoinCallButtonProps): ReactNode {
+export function JoinCallButton({ appointment }: JoinCallButtonProps): ReactNode {
   const { t } = useTranslation();
   const windowState = getCallWindowState(appointment, useNow(SECOND_MS));
-
-  if (windowState !== 'open' && isHiddenUntilOpen) return null;
 
   return (
     <Column gap="sm">

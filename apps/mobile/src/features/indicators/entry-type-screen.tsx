@@ -2,6 +2,7 @@ import { indicatorTypeSchema } from '@portal/contract/indicator-rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../ui/app-text';
 import { LinkTile } from '../../ui/link-tile';
 import { Screen } from '../../ui/screen';
 import { TileGrid } from '../../ui/tile-grid';
@@ -15,6 +16,7 @@ export function EntryTypeScreen(): ReactNode {
 
   return (
     <Screen title={t('indicators.addEntry')} hasPatientData>
+      <AppText variant="heading">{t('home.entryTypeQuestion')}</AppText>
       <TileGrid>
         {MEASURED_TYPES.map((type) => (
           <LinkTile

@@ -27,8 +27,16 @@ export function InboxButton({ unreadCount }: { unreadCount: number }): ReactNode
     >
       <Icon icon={Bell} color="onHeader" />
       {hasUnreadItems && (
-        <View aria-hidden style={[styles.badge, { backgroundColor: colors.onHeader }]}>
-          <AppText variant="captionStrong" color="header" allowFontScaling={false}>
+        <View
+          aria-hidden
+          style={[styles.badge, { backgroundColor: colors.onHeader, borderColor: colors.header }]}
+        >
+          <AppText
+            variant="captionStrong"
+            color="header"
+            allowFontScaling={false}
+            style={styles.count}
+          >
             {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
           </AppText>
         </View>
@@ -41,11 +49,13 @@ const styles = StyleSheet.create({
   button: { alignItems: 'center' },
   badge: {
     position: 'absolute',
-    top: 2,
-    right: 2,
+    top: 4,
+    right: 4,
+    borderWidth: 2,
     minWidth: 20,
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.full,
   },
+  count: { fontSize: 12, lineHeight: 16 },
 });

@@ -1,12 +1,13 @@
 import type { InboxItem } from '@portal/contract/notifications';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
-import { Row } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
-import { StatusBadge } from '../../ui/status-badge';
+import { IconTile } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { RADIUS, SPACING, useColors, useHasLargeText } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { getNotificationAppearance } from './notification-appearance';
 
@@ -14,26 +15,57 @@ export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => vo
   const { t } = useTranslation();
   const { formatAge } = useRelativeTime();
   const { formatPhoneTime } = useAppointmentTime();
+  const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const phoneTime = item.videoCallStartsAt && formatPhoneTime(item.videoCallStartsAt);
+  const isUnread = item.readAt === null;
 
   return (
-    <ListRow {...getNotificationAppearance(item.type)} title={item.title} onPress={onPress}>
-      <AppText variant="caption">{item.body}</AppText>
-      {phoneTime && (
-        <AppText variant="caption">{t('appointments.phoneTime', { phoneTime })}</AppText>
-      )}
-      <Row gap="sm" isWrapping style={styles.footer}>
-        <AppText variant="caption" color="textSecondary">
-          {formatAge(item.createdAt)}
-        </AppText>
-        {item.readAt === null && (
-          <StatusBadge isSolid tone="info" label={t('notifications.unread')} />
-        )}
+    <Touchable onPress={onPress}>
+      <Row style={styles.row}>
+        {!hasLargeText && <IconTile {...getNotificationAppearance(item.type)} />}
+        <Column isFlexible>
+          <View style={[styles.heading, isUnread && styles.unreadHeading]}>
+            <AppText variant="bodyStrong">{item.title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {formatAge(item.createdAt)}
+            </AppText>
+          </View>
+          <AppText variant="caption" color={isUnread ? 'text' : 'textSecondary'}>
+            {item.body}
+          </AppText>
+          {phoneTime && (
+            <AppText variant="caption">{t('appointments.phoneTime', { phoneTime })}</AppText>
+          )}
+        </Column>
       </Row>
-    </ListRow>
+      {isUnread && (
+        <View
+          role="img"
+          aria-label={t('notifications.unread')}
+          style={[styles.unreadDot, { backgroundColor: colors.brand }]}
+        />
+      )}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { marginTop: 2 },
+  row: { alignItems: 'flex-start', padding: SPACING.md },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  unreadHeading: { paddingRight: SPACING.lg },
+  unreadDot: {
+    position: 'absolute',
+    top: 19,
+    right: SPACING.md,
+    width: 10,
+    height: 10,
+    borderRadius: RADIUS.full,
+  },
 });

@@ -4,10 +4,11 @@ import Hospital from 'lucide-react-native/icons/hospital';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Settings from 'lucide-react-native/icons/settings';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { FamilyMenuRow } from './family-menu-row';
 import { MenuGroup } from './menu-group';
 
 export function MoreMenuScreen(): ReactNode {
@@ -15,6 +16,9 @@ export function MoreMenuScreen(): ReactNode {
 
   return (
     <Screen title={t('shell.tabs.more')}>
+      <ListGroup>
+        <FamilyMenuRow />
+      </ListGroup>
       <MenuGroup
         items={[
           { name: 'directory', icon: Hospital, tone: 'info', href: '/directory' },
@@ -29,7 +33,6 @@ export function MoreMenuScreen(): ReactNode {
       />
       <MenuGroup
         items={[
-          { name: 'family', icon: UsersRound, tone: 'warning', href: '/family' },
           { name: 'settings', icon: Settings, tone: 'neutral', href: '/settings' },
           { name: 'help', icon: LifeBuoy, tone: 'danger', href: '/help' },
         ]}

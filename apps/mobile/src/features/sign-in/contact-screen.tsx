@@ -9,14 +9,15 @@ import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { TextField } from '../../ui/forms/text-field';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
+import { SPACING } from '../../ui/theme';
 import { PrivacyPolicyButton } from '../privacy-policy/privacy-policy-links';
 import { PhoneField } from './phone-field';
-import { ServiceOverview } from './service-overview';
 import { SignInError } from './sign-in-error';
 import { isEmailNeeded, useSendCode, type SignInContact, type SignInMode } from './sign-in-queries';
+import { WelcomeBanner } from './welcome-banner';
 
 const contactSchema = routes.requestSignInCode.body.pick({ phone: true, email: true });
 
@@ -72,6 +73,7 @@ export function ContactScreen({
         />
       }
     >
+      {mode === 'signIn' && <WelcomeBanner />}
       {hasSessionExpired && <Notice message={t('errors.unauthenticated')} />}
       <AppText variant="title">{t(`signIn.${mode}.title`)}</AppText>
       {mode === 'register' && (
@@ -98,9 +100,16 @@ export function ContactScreen({
       )}
       {!isPhoneRefused && <SignInError error={requestCode.error} />}
 
-      <Column gap="xs">
+      <Column>
         {mode === 'signIn' ? (
-          <ServiceOverview onRegister={() => onModeChange('register')} />
+          <Row isWrapping style={{ columnGap: SPACING.sm, rowGap: 0 }}>
+            <AppText color="textSecondary">{t('signIn.newUserPrompt')}</AppText>
+            <Button
+              variant="text"
+              label={t('signIn.createAccount')}
+              onPress={() => onModeChange('register')}
+            />
+          </Row>
         ) : (
           <Button
             variant="text"

@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n/use-formatters';
 import { openScreen } from '../../navigation/open-screen';
 import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
@@ -89,20 +88,22 @@ interface TimelineRowProps {
   hasDetails?: boolean;
 }
 
-export function TimelineRow({ item, hasDetails }: TimelineRowProps): ReactNode {
+export function TimelineRow({ item, hasDetails = false }: TimelineRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const { formatRelativeDate } = useRelativeTime();
   const { title, category, badge } = describeItem(item, t);
   const path = PATH_BY_KIND[item.kind];
   const details = hasDetails ? item.details.filter((detail) => detail !== title) : [];
+  const hasCategory = hasDetails || !badge;
   const followUpDate = item.kind === 'visit' && item.followUpDate;
 
   return (
     <ListRow
       {...(path ? RECORD_APPEARANCE[item.kind] : UNKNOWN_KIND_APPEARANCE)}
       title={title}
-      subtitle={[category, formatRelativeDate(item.date)].filter(Boolean).join(' · ')}
+      subtitle={[formatRelativeDate(item.date), hasCategory && category]
+        .filter(Boolean)
+        .join(' · ')}
       badge={badge && <StatusBadge {...badge} />}
       onPress={path ? () => openScreen(`${path}/${item.id}`) : undefined}
     >
@@ -113,7 +114,7 @@ export function TimelineRow({ item, hasDetails }: TimelineRowProps): ReactNode {
       ))}
       {followUpDate ? (
         <AppText variant="captionStrong" color="brand">
-          {t('timeline.followUpOn', { date: formatDate(followUpDate) })}
+          {t('timeline.followUpOn', { date: formatRelativeDate(followUpDate) })}
         </AppText>
       ) : null}
     </ListRow>

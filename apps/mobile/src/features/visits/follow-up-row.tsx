@@ -12,10 +12,13 @@ import { StatusBadge } from '../../ui/status-badge';
 export function FollowUpRow({ followUp }: { followUp: FollowUp }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { description, dueDate, doctor, status, isOverdue } = followUp;
+  const { description, dueDate, doctor, status, isOverdue, isBooked } = followUp;
   const isPlanned = status === 'planned';
   const bookingAction = { label: t('booking.book'), onPress: () => startDoctorBooking(doctor) };
-  const outcomeBadge = (
+  const needsBooking = isPlanned && !isBooked;
+  const statusBadge = isPlanned ? (
+    <StatusBadge label={t('visits.statuses.booked')} tone="success" />
+  ) : (
     <StatusBadge
       label={t(`visits.statuses.${status}`)}
       tone={status === 'done' ? 'success' : 'neutral'}
@@ -26,8 +29,8 @@ export function FollowUpRow({ followUp }: { followUp: FollowUp }): ReactNode {
     <ListRow
       title={description}
       subtitle={formatDoctorName(doctor)}
-      action={isPlanned ? bookingAction : undefined}
-      badge={isPlanned ? undefined : outcomeBadge}
+      action={needsBooking ? bookingAction : undefined}
+      badge={needsBooking ? undefined : statusBadge}
     >
       <Row isWrapping gap="xs">
         <AppText variant="caption" color="textSecondary">

@@ -3,6 +3,7 @@ import { defineMessages } from '../define-messages';
 export const homeMessages = defineMessages({
   en: {
     noAppointments: 'No appointments yet',
+    entryTypeQuestion: 'What did you measure?',
     trend:
       'Daily average went from {{first}} to {{last}} over the last {{dayCount}} days with readings.',
     systolicTrend:
@@ -18,6 +19,7 @@ export const homeMessages = defineMessages({
   },
   tr: {
     noAppointments: 'Henüz randevu yok',
+    entryTypeQuestion: 'Neyi ölçtünüz?',
     trend: 'Ölçüm yapılan son {{dayCount}} günde günlük ortalama {{first}} iken {{last}} oldu.',
     systolicTrend:
       'Ölçüm yapılan son {{dayCount}} günde büyük tansiyonun günlük ortalaması {{first}} iken {{last}} oldu.',

@@ -14,7 +14,13 @@ export const visitsMessages = defineMessages({
     documents: 'Documents',
     followUps: 'Follow-ups',
     dueOn: 'Due {{date}}',
-    statuses: { planned: 'Planned', overdue: 'Overdue', done: 'Done', missed: 'Missed' },
+    statuses: {
+      planned: 'Planned',
+      booked: 'Booked',
+      overdue: 'Overdue',
+      done: 'Done',
+      missed: 'Missed',
+    },
   },
   tr: {
     title: 'Muayene ve kontroller',
@@ -29,6 +35,12 @@ export const visitsMessages = defineMessages({
     documents: 'Belgeler',
     followUps: 'Kontroller',
     dueOn: 'Kontrol tarihi: {{date}}',
-    statuses: { planned: 'Planlandı', overdue: 'Gecikti', done: 'Yapıldı', missed: 'Kaçırıldı' },
+    statuses: {
+      planned: 'Planlandı',
+      booked: 'Randevu alındı',
+      overdue: 'Gecikti',
+      done: 'Yapıldı',
+      missed: 'Kaçırıldı',
+    },
   },
 });

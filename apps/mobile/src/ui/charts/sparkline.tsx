@@ -8,7 +8,7 @@ const HEIGHT = 28;
 const MARKER_RADIUS = 3.5;
 
 // The axis spans at least this fraction of the values, so that a tiny change does not look steep.
-const MIN_SPAN_FRACTION = 0.1;
+const MIN_SPAN_FRACTION = 0.05;
 
 interface SparklineProps {
   /** At least two, oldest first. */

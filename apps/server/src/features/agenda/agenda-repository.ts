@@ -10,6 +10,7 @@ import { buildJoinedProfile, buildVisibilityCondition } from '../../profiles/rec
 import { buildUpcomingCondition } from '../appointments/appointment-repository.ts';
 import { IS_ACTIVE_REQUEST } from '../home-care/request-repository.ts';
 import { REPORT_COUNTS } from '../lab-results/value-count-repository.ts';
+import { buildBookedCondition } from '../visits/visit-repository.ts';
 
 const APPOINTMENT_HORIZON_DAYS = 7;
 const FOLLOW_UP_HORIZON_DAYS = 14;
@@ -89,14 +90,10 @@ function selectDueFollowUps(): RawBuilder<AgendaRow> {
 
   return sql`
     select 'followUp' as kind, id, 'visit' as record_kind, visit_id as record_id,
-      description, due_date, due_date < ${today} as is_overdue, doctor,
-      exists (
-        select from appointments
-        where ${buildVisibilityCondition('appointments', JOINED_PROFILE)}
-          and ${buildUpcomingCondition(NOW)} and appointments.doctor_id = visit.doctor_id
-      ) as is_booked
+      description, due_date, due_date < ${today} as is_overdue, doctor, is_booked
     from follow_ups, lateral (
-      select doctor_id, ${buildJsonObject('doctors', ['id', 'name', 'title', 'photoUrl', 'videoEnabled'])} as doctor
+      select ${buildBookedCondition(JOINED_PROFILE)} as is_booked,
+        ${buildJsonObject('doctors', ['id', 'name', 'title', 'photoUrl', 'videoEnabled'])} as doctor
       from visits join doctors on doctors.id = doctor_id
       where visits.id = visit_id and ${buildVisibilityCondition('visits', JOINED_PROFILE)}
       limit 1

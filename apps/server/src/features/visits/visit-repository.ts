@@ -1,7 +1,7 @@
 import { calendarDateSchema, idSchema, instantSchema } from '@portal/contract/fields';
 import type { Page, PageQuery } from '@portal/contract/pagination';
 import type { FollowUp, Visit } from '@portal/contract/visits';
-import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
@@ -11,7 +11,8 @@ import { buildAccountLanguage, buildUnitReference } from '../../database/localiz
 import { createPage, decodeCursor } from '../../database/pagination.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { requireRecord } from '../../http/require-record.ts';
-import { buildVisibilityCondition } from '../../profiles/record-visibility.ts';
+import { buildVisibilityCondition, type ReadingProfile } from '../../profiles/record-visibility.ts';
+import { buildUpcomingCondition } from '../appointments/appointment-repository.ts';
 
 const visitSortKeySchema = z.tuple([instantSchema, idSchema]);
 const followUpSortKeySchema = z.tuple([calendarDateSchema, idSchema]);
@@ -29,6 +30,15 @@ function buildOverdueColumn(today: string): AliasedRawBuilder<boolean, 'isOverdu
   return sql<boolean>`follow_ups.status = 'planned' and follow_ups.due_date < ${today}`.as(
     'isOverdue',
   );
+}
+
+/** True when `profile` has an upcoming appointment with the doctor of the row of `visits`. */
+export function buildBookedCondition(profile: ReadingProfile): RawBuilder<boolean> {
+  return sql`exists (
+    select from appointments
+    where ${buildVisibilityCondition('appointments', profile)}
+      and ${buildUpcomingCondition(profile.authorizedAt)} and appointments.doctor_id = visits.doctor_id
+  )`;
 }
 
 function selectVisits(
@@ -62,7 +72,11 @@ function selectVisits(
       jsonArrayFrom(
         eb
           .selectFrom('followUps')
-          .select([...FOLLOW_UP_COLUMNS, buildOverdueColumn(today)])
+          .select([
+            ...FOLLOW_UP_COLUMNS,
+            buildOverdueColumn(today),
+            buildBookedCondition(profile).as('isBooked'),
+          ])
           .whereRef('followUps.visitId', '=', 'visits.id')
           .orderBy('followUps.dueDate')
           .orderBy('followUps.id'),
@@ -112,7 +126,11 @@ export async function listPlannedFollowUps(
     .selectFrom('followUps')
     .innerJoin('visits', 'visits.id', 'followUps.visitId')
     .innerJoin('doctors', 'doctors.id', 'visits.doctorId')
-    .select([...FOLLOW_UP_COLUMNS, buildOverdueColumn(today)])
+    .select([
+      ...FOLLOW_UP_COLUMNS,
+      buildOverdueColumn(today),
+      buildBookedCondition(profile).as('isBooked'),
+    ])
     .where(buildVisibilityCondition('visits', profile))
     .where('followUps.status', '=', 'planned')
     .orderBy('followUps.dueDate')

@@ -7,9 +7,11 @@ import { registerAgendaRoutes } from './features/agenda/agenda-routes.ts';
 import { registerAppConfigurationRoutes } from './features/app-configuration/app-configuration-routes.ts';
 import { registerAppointmentRoutes } from './features/appointments/appointment-routes.ts';
 import { registerAttendanceRoutes } from './features/appointments/attendance/attendance-routes.ts';
+import { registerClinicalListRoutes } from './features/clinical-lists/clinical-list-routes.ts';
 import { registerConsoleRoutes } from './features/console/console-routes.ts';
 import { registerDirectoryRoutes } from './features/directory/directory-routes.ts';
 import { registerDocumentRoutes } from './features/documents/document-routes.ts';
+import { registerEmergencyCardRoutes } from './features/emergency-card/emergency-card-routes.ts';
 import { registerFamilyRoutes } from './features/family/family-routes.ts';
 import { registerFhirBundleRoutes } from './features/fhir-bundles/fhir-bundle-routes.ts';
 import { registerHl7Routes } from './features/hl7/hl7-routes.ts';
@@ -59,6 +61,8 @@ const FEATURE_ROUTES = [
   registerVisitRoutes,
   registerDocumentRoutes,
   registerLabResultRoutes,
+  registerClinicalListRoutes,
+  registerEmergencyCardRoutes,
   registerFhirBundleRoutes,
   registerHl7Routes,
   registerIndicatorRoutes,

@@ -4,6 +4,7 @@ export const MAX_DRUG_NAME_LENGTH = 300;
 
 const MIN_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 5;
+const STRENGTH_SUFFIX_PATTERN = / [\d.]+ (mg|mcg|g|ml|iu)\b\D*$/;
 
 /** An RxNorm concept. `tty` is its term type, such as `IN` (ingredient) or `BN` (brand name). */
 export interface DrugName {
@@ -51,4 +52,15 @@ export function normalizeDrugName(index: DrugNameIndex, text: string): string {
   const [match, otherMatch] = index.filter(({ searchKey }) => searchKey === textKey);
 
   return match && !otherMatch ? match.drug.name : text.trim();
+}
+
+/** True when one of `listedNames` is `name`, or is `name` with a strength after it. */
+export function includesDrugName(listedNames: string[], name: string): boolean {
+  const nameKey = buildSearchKey(name);
+
+  return listedNames
+    .map(buildSearchKey)
+    .some((listedKey) =>
+      [listedKey, listedKey.replace(STRENGTH_SUFFIX_PATTERN, '')].includes(nameKey),
+    );
 }

@@ -51,6 +51,10 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   unsupported_file_type: 415,
   storage_unavailable: 503,
 
+  clinical_item_read_only: 409,
+  clinical_item_limit: 409,
+  medication_not_active: 409,
+
   invalid_preferred_date: 400,
   catalogue_item_unavailable: 409,
   invalid_status_transition: 409,

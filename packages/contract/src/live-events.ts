@@ -10,6 +10,7 @@ export const authenticationMessageSchema = z.object({ token: z.string() });
 export type LiveEventTopic =
   | 'account'
   | 'appointments'
+  | 'clinicalItems'
   | 'documents'
   | 'homeCare'
   | 'indicators'

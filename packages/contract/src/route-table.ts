@@ -5,8 +5,11 @@ import { appConfigurationRoutes } from './app-configuration.ts';
 import { appointmentImportRoutes } from './appointment-imports.ts';
 import { appointmentRoutes } from './appointments.ts';
 import { attendanceRoutes } from './attendance.ts';
+import { clinicalImportRoutes } from './clinical-imports.ts';
+import { clinicalListRoutes } from './clinical-lists.ts';
 import { directoryRoutes } from './directory.ts';
 import { documentRoutes } from './documents.ts';
+import { emergencyCardRoutes } from './emergency-card.ts';
 import { eventFeedRoutes } from './event-feed.ts';
 import { familyRoutes } from './family.ts';
 import { fhirBundleRoutes } from './fhir-bundles.ts';
@@ -61,6 +64,9 @@ export const routes = {
   ...visitRoutes,
   ...documentRoutes,
   ...labResultRoutes,
+  ...clinicalListRoutes,
+  ...clinicalImportRoutes,
+  ...emergencyCardRoutes,
   ...fhirBundleRoutes,
   ...hl7Routes,
   ...indicatorRoutes,

@@ -39,6 +39,16 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.listAgenda,
     routes.listTimeline,
   ],
+  clinicalItems: [
+    routes.getClinicalItem,
+    routes.listAllergies,
+    routes.listConditions,
+    routes.listImmunizations,
+    routes.listMedications,
+    routes.getEmergencyCard,
+    routes.getHealthSummary,
+    routes.listTimeline,
+  ],
   documents: [
     routes.getDocument,
     routes.listDocuments,
@@ -103,6 +113,7 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
 /** The route that reads the one record that a `recordId` names. */
 const RECORD_ROUTE_BY_TOPIC: Partial<Record<ChangeTopic, RouteDefinition>> = {
   appointments: routes.getAppointment,
+  clinicalItems: routes.getClinicalItem,
   documents: routes.getDocument,
   homeCare: routes.getHomeCareRequest,
 };

@@ -36,6 +36,8 @@ import { documentTitlesMigration } from './migrations/054-document-titles.ts';
 import { documentPagesMigration } from './migrations/055-document-pages.ts';
 import { indicatorStatisticsMigration } from './migrations/057-indicator-statistics.ts';
 import { hl7RecordsMigration } from './migrations/069-hl7-records.ts';
+import { clinicalItemsMigration } from './migrations/070-clinical-items.ts';
+import { emergencyDetailsMigration } from './migrations/071-emergency-details.ts';
 import { recordLocksMigration } from './migrations/068-record-locks.ts';
 import { patientMergesMigration } from './migrations/060-patient-merges.ts';
 import { staffMigration } from './migrations/080-staff.ts';
@@ -91,6 +93,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '049-deletion-confirmations': createMigration(deletionConfirmationsMigration),
   '068-record-locks': createMigration(recordLocksMigration),
   '069-hl7-records': createMigration(hl7RecordsMigration),
+  '070-clinical-items': createMigration(clinicalItemsMigration),
+  '071-emergency-details': createMigration(emergencyDetailsMigration),
   '060-patient-merges': createMigration(patientMergesMigration),
   '055-document-pages': createMigration(documentPagesMigration),
   '080-staff': createMigration(staffMigration),

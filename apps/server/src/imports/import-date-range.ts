@@ -9,3 +9,8 @@ export const DATE_RANGE_MESSAGE = `Expected a date from ${MIN_DATE} to ${MAX_DAT
 export function isInImportDateRange(isoText: string): boolean {
   return isoText >= MIN_DATE && isoText < MAX_DATE;
 }
+
+/** True for a date such as 1900-01-01 or 9999-12-31, which stands for an unknown start or no end. */
+export function isPlaceholderDate(date: string): boolean {
+  return date < '1901' || date >= '2099';
+}

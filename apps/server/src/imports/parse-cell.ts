@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '@portal/contract/search-text';
 import { CellError } from './cell-error.ts';
+import { isPlaceholderDate } from './import-date-range.ts';
 import { parseDateCell, type DateOptions } from './parse-date-cell.ts';
 import { parseDateTimeCell } from './parse-date-time-cell.ts';
 import {
@@ -57,6 +58,13 @@ function parseEnumCell(text: string, values: string[]): string {
   return values.find((value) => normalizeLabel(value) === normalizeLabel(text)) ?? text;
 }
 
+function parsePartialDateCell(text: string, options: DateOptions): string | undefined {
+  if (/^\d{4}(-\d\d)?$/.test(text)) return text;
+
+  const date = parseDateCell(text, options);
+  return isPlaceholderDate(date) ? undefined : date;
+}
+
 /** Converts the text of a cell to the JSON value of its field. Throws `CellError`. */
 export function parseCell(text: string, options: CellOptions): unknown {
   const { schema, hasUntypedCells } = options;
@@ -70,6 +78,7 @@ export function parseCell(text: string, options: CellOptions): unknown {
 
   if (schema.enum) return parseEnumCell(text, schema.enum);
   if (schema.format === 'date') return parseDateCell(text, options);
+  if (schema.format === 'partial-date') return parsePartialDateCell(text, options);
   if (schema.format === 'date-time') return parseDateTimeCell(text, options);
   if (schema.format === 'clock-time') return parseTimeCell(text);
   if (schema.format === 'decimal') return parseAmountCell(text);

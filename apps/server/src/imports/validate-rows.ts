@@ -19,7 +19,7 @@ function isParsableText(value: unknown): value is string {
 
 function buildColumn(importField: ImportField, { format, rows }: RawTable): Column {
   const { field, schema } = importField;
-  const hasDates = schema.format === 'date' || schema.format === 'date-time';
+  const hasDates = ['date', 'date-time', 'partial-date'].includes(schema.format ?? '');
   const dateCells = hasDates ? rows.map(({ values }) => values[field]) : [];
 
   return {

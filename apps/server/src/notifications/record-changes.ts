@@ -21,6 +21,7 @@ const RELEASE_BATCH_SIZE = 200;
 
 const TOPICS_BY_TABLE: Record<HospitalRecordTable, LiveEventTopic[]> = {
   appointments: ['notifications', 'appointments'],
+  clinicalItems: ['clinicalItems'],
   documents: ['notifications', 'documents'],
   labReports: ['notifications', 'labResults'],
   visits: ['visits'],
@@ -91,7 +92,7 @@ async function announceBatch(
   await publishToReaders(transaction, readers);
 
   for (const { table, recordId, isCorrection } of releases) {
-    if (table === 'appointments' || table === 'visits' || isCorrection === null) continue;
+    if ((table !== 'documents' && table !== 'labReports') || isCorrection === null) continue;
     await notifyResultReaders(dependencies, transaction, { table, recordId, isCorrection });
   }
   return true;

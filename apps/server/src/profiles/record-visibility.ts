@@ -1,3 +1,4 @@
+import { UNLISTED_STATUSES } from '@portal/contract/clinical-status';
 import { sql, type RawBuilder } from 'kysely';
 import type { AuthorizedProfile } from '../access/profile-access.ts';
 import type { QueryValue } from '../database/query-value.ts';
@@ -31,10 +32,11 @@ export function buildProfileLookup(profileId: string, now: Date): ReadingProfile
 }
 
 /** Tables whose rows a profile creates. */
-type ProfileRecordTable = 'appointments' | 'documents' | 'homeCareRequests';
+type ProfileRecordTable = 'appointments' | 'clinicalItems' | 'documents' | 'homeCareRequests';
 
 /** Tables whose rows the hospital publishes to a patient. */
-export type HospitalRecordTable = 'appointments' | 'documents' | 'labReports' | 'visits';
+export type HospitalRecordTable =
+  'appointments' | 'clinicalItems' | 'documents' | 'labReports' | 'visits';
 
 export type RecordTable = ProfileRecordTable | HospitalRecordTable | 'labValues';
 
@@ -75,8 +77,9 @@ export function buildSelfOnlyCondition(table: HospitalRecordTable): RawBuilder<b
       return sql`(
         documents.self_only or ${selectFromDocumentVisit(buildSelfOnlyCondition('visits'))} is true
       )`;
+    case 'clinicalItems':
     case 'labReports':
-      return sql`lab_reports.self_only`;
+      return sql`${sql.id(table, 'selfOnly')}`;
   }
 }
 
@@ -102,6 +105,11 @@ export function buildVisibilityCondition(
       return sql`(
         ${buildProfileRecordCondition(table, profile)}
         or (${buildHospitalRecordCondition(table, profile)} and not appointments.withheld)
+      )`;
+    case 'clinicalItems':
+      return sql`(
+        (${buildProfileRecordCondition(table, profile)} or ${buildHospitalRecordCondition(table, profile)})
+        and clinical_items.status <> all (${UNLISTED_STATUSES})
       )`;
     case 'homeCareRequests':
       return buildProfileRecordCondition(table, profile);

@@ -1,3 +1,5 @@
+import { clinicalKindSchema } from '@portal/contract/clinical-status';
+import { publishClinicalItem } from '@portal/test-support/clinical-lists';
 import { createUniqueCode } from '@portal/test-support/directory';
 import { publishFacilityDocument } from '@portal/test-support/documents';
 import { publishAppointment } from '@portal/test-support/hospital-appointments';
@@ -17,7 +19,8 @@ export const TODAY = '2027-01-11';
 async function readRecordIds({ database }, code: string) {
   const { rows } = await sql`
     select visits.id as visit_id, documents.id as document_id, lab_reports.id as report_id,
-      lab_values.id as value_id, appointments.id as appointment_id, call_room_id
+      lab_values.id as value_id, appointments.id as appointment_id, call_room_id,
+      (select id from clinical_items where code = ${code} and kind = 'medication') as clinical_item_id
     from visits, documents, appointments,
       lab_reports join lab_report_observations on report_id = lab_reports.id
       join lab_values using (observation_id)
@@ -87,6 +90,9 @@ export async function publishRecordSet(server, patient, options) {
     status: 'completed',
   });
   await publishResources(server, patient, code, restrictions);
+  for (const kind of clinicalKindSchema.options) {
+    await publishClinicalItem(server, patient, kind, { code, ...restrictions });
+  }
 
   return readRecordIds(server, code);
 }

@@ -42,6 +42,7 @@ export const WRITES_WITHOUT_RECORDS = [
   'checkHomeCarePayment',
   'confirmConsent',
   'confirmRecordsCode',
+  'createClinicalItem',
   'createIndicatorEntry',
   'deleteAccount',
   'deleteIndicatorEntry',

@@ -16,6 +16,7 @@ const FACILITY = {
   phone: '+902160000009',
 };
 const RESTRICTIONS = { releaseAt: '2027-02-01T09:00', selfOnly: true };
+const CLINICAL_ITEM = { ...PATIENT_KEY, startDate: '2019', note: 'Sample', ...RESTRICTIONS };
 const CONTENT = { title: 'Hands', language: 'tr', notice: 'Sample', withdrawn: true };
 const PRICED_ITEM = {
   name: 'Iron',
@@ -132,6 +133,24 @@ export const RECORDS = [
       contentBase64: createPdf().toString('base64'),
     },
   ],
+  [
+    'medications',
+    KEY,
+    {
+      ...CLINICAL_ITEM,
+      name: 'Ramipril',
+      status: 'onHold',
+      endDate: '2027-03-01',
+      dosage: 'Daily',
+    },
+  ],
+  [
+    'allergies',
+    KEY,
+    { ...CLINICAL_ITEM, name: 'Latex', status: 'refuted', reaction: 'Rash', isSevere: true },
+  ],
+  ['conditions', KEY, { ...CLINICAL_ITEM, name: 'Asthma', status: 'resolved', endDate: '2020-05' }],
+  ['immunizations', KEY, { ...CLINICAL_ITEM, name: 'Tetanus', status: 'completed' }],
   ['lab-tests', KEY, PRICED_ITEM],
   ['lab-packages', KEY, { ...PRICED_ITEM, name: 'Anaemia', testCodes: ['A'] }],
   ['home-care-services', KEY, { ...PRICED_ITEM, name: 'Injection', type: 'nurseVisit' }],

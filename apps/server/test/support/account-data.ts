@@ -1,5 +1,6 @@
 import { routes } from '@portal/contract/route-table';
 import { createAppointment } from '@portal/test-support/appointments';
+import { createClinicalItem, updateEmergencyDetails } from '@portal/test-support/clinical-lists';
 import { uploadDocument } from '@portal/test-support/documents';
 import {
   createChild,
@@ -28,6 +29,8 @@ async function createRecords(server, profile) {
   await createIndicatorEntry(server, profile, { type: 'pulse', value: 72, note: NOTE });
   await saveIndicatorTarget(profile, 'pulse', { max: 90 });
   await createAppointment(server, profile);
+  await createClinicalItem(profile, 'medication', { note: NOTE });
+  await updateEmergencyDetails(profile, { contact: { name: NOTE, phone: '0532 000 00 01' } });
 }
 
 async function createTombstones(server, user) {

@@ -6,6 +6,7 @@ import type { ProposedLink } from '../../profiles/patient-link-repository.ts';
 /** The links in `profiles` are checked again, and a trigger moves `follow_ups` with their visits. */
 const PATIENT_RECORD_TABLES: (keyof DB)[] = [
   'appointments',
+  'clinicalItems',
   'documents',
   'hl7Records',
   'labAttachments',

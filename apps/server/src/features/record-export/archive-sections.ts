@@ -12,6 +12,7 @@ import {
   listArchivedFollowUps,
   listArchivedHomeCareRequests,
 } from './archive-repository.ts';
+import { getArchivedEmergencyDetails, listExportedItems } from './clinical-export-repository.ts';
 import { readDocuments, readVisits, type DocumentRow } from './export-repository.ts';
 import { generateFhirBundle } from './generate-fhir-bundle.ts';
 import { generateIndicatorCsv } from './generate-indicator-csv.ts';
@@ -102,6 +103,8 @@ export const ARCHIVE_SECTIONS: ArchiveSection[] = [
   createJsonSection('appointments.json', listArchivedAppointments),
   createJsonSection('visits.json', listArchivedVisits),
   createJsonSection('follow-ups.json', listArchivedFollowUps),
+  createJsonSection('clinical-items.json', listExportedItems),
+  createJsonSection('emergency-details.json', getArchivedEmergencyDetails),
   createJsonSection('home-care.json', listArchivedHomeCareRequests),
   createJsonSection('notifications.json', listInboxItems),
   {

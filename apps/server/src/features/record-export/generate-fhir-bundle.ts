@@ -1,6 +1,9 @@
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
+import { findAllergyStatement } from '../clinical-lists/clinical-item-repository.ts';
 import { listTargets } from '../indicators/target-repository.ts';
+import { listExportedItems } from './clinical-export-repository.ts';
+import { buildAllergyStatement, buildClinicalResource } from './clinical-resources.ts';
 import {
   getPatientRow,
   readDocuments,
@@ -48,5 +51,13 @@ export async function* generateFhirBundle(
     subject,
   );
   yield* generateEntries([await listTargets(database, profile)], buildIndicatorGoal, subject);
+  yield* generateEntries(
+    [await listExportedItems(database, profile)],
+    buildClinicalResource,
+    subject,
+  );
+
+  const statement = await findAllergyStatement(database, profile);
+  if (statement) yield* generateEntries([[statement]], buildAllergyStatement, subject);
   yield '\n]}\n';
 }

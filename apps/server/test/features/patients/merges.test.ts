@@ -1,3 +1,4 @@
+import { publishClinicalItem } from '@portal/test-support/clinical-lists';
 import { listDocuments, publishFacilityDocument } from '@portal/test-support/documents';
 import { buildMessage, buildPid } from '@portal/test-support/hl7';
 import { publishAppointment } from '@portal/test-support/hospital-appointments';
@@ -84,6 +85,7 @@ async function countRowsByTable(patient) {
 
 async function createPatientWithAllRecords() {
   const patient = await createLinkedPatient(server, user);
+  await publishClinicalItem(server, patient, 'allergy');
   await publishFollowUp(server, await publishVisit(server, patient));
   await publishFacilityDocument(server, patient);
   await publishLabReport(server, patient.patientNumber, [{}], {

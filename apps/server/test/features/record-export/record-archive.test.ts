@@ -19,6 +19,7 @@ const RECORD_LISTS = [
   'appointments.json',
   'visits.json',
   'follow-ups.json',
+  'clinical-items.json',
   'home-care.json',
   'notifications.json',
   'documents.json',

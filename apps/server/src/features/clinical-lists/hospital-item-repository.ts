@@ -1,0 +1,108 @@
+import type { ClinicalImport } from '@portal/contract/clinical-imports';
+import type { ClinicalItem } from '@portal/contract/clinical-lists';
+import type { ClinicalKind } from '@portal/contract/clinical-status';
+import { sql, type Insertable } from 'kysely';
+import type { Database, Transaction } from '../../database/database.ts';
+import type { ClinicalItems, ClinicalStatus } from '../../database/tables.generated.ts';
+import type { Concept } from '../../fhir/element-schemas.ts';
+import type { Restrictions } from '../../fhir/resource-version-repository.ts';
+import type { StoredItem } from '../../imports/import-row.ts';
+import { matchCodes } from '../../imports/reference-repository.ts';
+import { upsertRows } from '../../imports/upsert-rows.ts';
+import type { RecordScope } from '../../profiles/record-reader-repository.ts';
+import { findStatementType } from './statement-types.ts';
+
+/** What a row of a collection or a FHIR resource says. An omitted field is empty. */
+export interface ItemContent extends Partial<Omit<ClinicalItem, 'id' | 'source' | 'status'>> {
+  kind: ClinicalKind;
+  name: string;
+  status: ClinicalStatus;
+  codings?: Concept['coding'];
+}
+
+export interface HospitalItem extends ItemContent, Restrictions {
+  id: string;
+  patientId: string;
+  code?: string;
+}
+
+export function buildItemScopes(itemIds: string[]): RecordScope[] {
+  return [{ table: 'clinicalItems', condition: sql`clinical_items.id = any (${itemIds})` }];
+}
+
+function buildRow(item: HospitalItem, createdAt: string): Insertable<ClinicalItems> {
+  const { id, kind, patientId, name, status, codings = [], releaseAt, selfOnly } = item;
+
+  return {
+    id,
+    kind,
+    profileId: null,
+    patientId,
+    code: item.code ?? null,
+    name,
+    codings: JSON.stringify(codings),
+    status,
+    statementType: findStatementType(kind, name, codings),
+    startDate: item.startDate ?? null,
+    endDate: item.endDate ?? null,
+    dateText: item.dateText ?? '',
+    dosage: item.dosage ?? '',
+    turkishDosage: item.turkishDosage ?? null,
+    reaction: item.reaction ?? '',
+    isSevere: item.isSevere ?? false,
+    isSubpotent: item.isSubpotent ?? false,
+    note: item.note ?? '',
+    releaseAt,
+    selfOnly,
+    createdAt,
+  };
+}
+
+/** A stored item keeps its `createdAt`, at which the timeline shows an item without a date. */
+export async function upsertHospitalItems(
+  transaction: Transaction,
+  items: HospitalItem[],
+  now: Date,
+): Promise<void> {
+  const storedRows = await transaction
+    .selectFrom('clinicalItems')
+    .select(['id', 'createdAt'])
+    .where(sql<boolean>`id = any (${items.map(({ id }) => id)})`)
+    .execute();
+  const createdAtById = new Map(storedRows.map(({ id, createdAt }) => [id, createdAt]));
+
+  const rows = items.map((item) => buildRow(item, createdAtById.get(item.id) ?? now.toISOString()));
+  await upsertRows(transaction, 'clinicalItems', 'id', rows);
+}
+
+export async function findItemIdsByCode(
+  database: Database,
+  kind: ClinicalKind,
+  codes: string[],
+): Promise<Map<string | null, string>> {
+  const rows = await database
+    .selectFrom('clinicalItems')
+    .select(['code', 'id'])
+    .where('kind', '=', kind)
+    .where(matchCodes('code', codes))
+    .execute();
+  return new Map(rows.map(({ code, id }) => [code, id]));
+}
+
+export function listStoredItems(
+  database: Database,
+  kind: ClinicalKind,
+  keys: { code: string }[],
+): Promise<StoredItem<ClinicalImport>[]> {
+  const codes = keys.map((key) => key.code);
+
+  return database
+    .selectFrom('clinicalItems')
+    .innerJoin('patients', 'patients.id', 'clinicalItems.patientId')
+    .select(['code', 'patientNumber', 'clinicalItems.name', 'status', 'startDate', 'endDate'])
+    .select(['dosage', 'reaction', 'isSevere', 'note', 'releaseAt', 'selfOnly'])
+    .where('kind', '=', kind)
+    .where(matchCodes('code', codes))
+    .$castTo<StoredItem<ClinicalImport>>()
+    .execute();
+}

@@ -36,6 +36,11 @@ export function clickButton(scope, name: string) {
   return scope.getByRole('button', { name, exact: true }).click();
 }
 
+export async function chooseOption(page, label: string, optionName: string) {
+  await page.getByRole('combobox', { name: label }).click();
+  await page.getByRole('option', { name: optionName }).first().click();
+}
+
 export function chooseAccount(providerPage, role: string) {
   return providerPage.getByRole('link', { name: role }).click();
 }

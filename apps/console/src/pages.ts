@@ -1,15 +1,83 @@
 import { routes } from '@portal/contract/route-table';
-import { HandHeart, Undo2, Wallet } from 'lucide-react';
+import {
+  CalendarDays,
+  CalendarOff,
+  FileUp,
+  HandHeart,
+  Smartphone,
+  Stethoscope,
+  Undo2,
+  UserRoundSearch,
+  Wallet,
+} from 'lucide-react';
+import { AbsencesPage } from './features/appointments/absences-page.tsx';
+import { CallRedirectPage } from './features/appointments/call-redirect-page.tsx';
+import { ClinicianDayPage } from './features/appointments/clinician-day-page.tsx';
+import { ReceptionDayPage } from './features/appointments/reception-day-page.tsx';
 import { QueuePage } from './features/home-care/queue-page.tsx';
 import { RequestPage } from './features/home-care/request-page.tsx';
+import { ImportPage } from './features/imports/import-page.tsx';
 import { LedgerPage } from './features/payments/ledger-page.tsx';
 import { RefundsPage } from './features/payments/refunds-page.tsx';
+import { AccountPage, AccountSearchPage } from './features/people/account-pages.tsx';
+import { PatientPage, PatientSearchPage } from './features/people/patient-pages.tsx';
+import { absenceMessages } from './i18n/messages/absences.ts';
+import { accountMessages } from './i18n/messages/accounts.ts';
+import { appointmentMessages } from './i18n/messages/appointments.ts';
+import { clinicianMessages } from './i18n/messages/clinician.ts';
 import { homeCareMessages } from './i18n/messages/home-care.ts';
+import { importMessages } from './i18n/messages/imports.ts';
+import { patientMessages } from './i18n/messages/patients.ts';
 import { paymentMessages, refundMessages } from './i18n/messages/payments.ts';
 import type { ConsolePage } from './shell/console-layout.tsx';
 
 /** In menu order. A staff member starts on the first page that their roles allow. */
 export const PAGES: ConsolePage[] = [
+  {
+    path: '/my-day',
+    Component: ClinicianDayPage,
+    requiredRoute: routes.listClinicianAppointments,
+    menuItem: { Icon: Stethoscope, messages: clinicianMessages },
+  },
+  {
+    path: '/my-day/:appointmentId/call',
+    Component: CallRedirectPage,
+    requiredRoute: routes.createCallLink,
+  },
+  {
+    path: '/appointments',
+    Component: ReceptionDayPage,
+    requiredRoute: routes.listAppointmentsAsBackOffice,
+    menuItem: { Icon: CalendarDays, messages: appointmentMessages },
+  },
+  {
+    path: '/absences',
+    Component: AbsencesPage,
+    requiredRoute: routes.listDoctorAbsences,
+    menuItem: { Icon: CalendarOff, messages: absenceMessages },
+  },
+  {
+    path: '/patients',
+    Component: PatientSearchPage,
+    requiredRoute: routes.searchPatients,
+    menuItem: { Icon: UserRoundSearch, messages: patientMessages },
+  },
+  {
+    path: '/patients/:patientId',
+    Component: PatientPage,
+    requiredRoute: routes.getPatientAsBackOffice,
+  },
+  {
+    path: '/accounts',
+    Component: AccountSearchPage,
+    requiredRoute: routes.searchAccounts,
+    menuItem: { Icon: Smartphone, messages: accountMessages },
+  },
+  {
+    path: '/accounts/:userId',
+    Component: AccountPage,
+    requiredRoute: routes.getAccountAsBackOffice,
+  },
   {
     path: '/home-care',
     Component: QueuePage,
@@ -32,5 +100,11 @@ export const PAGES: ConsolePage[] = [
     Component: RefundsPage,
     requiredRoute: routes.listDueRefunds,
     menuItem: { Icon: Undo2, messages: refundMessages },
+  },
+  {
+    path: '/import',
+    Component: ImportPage,
+    requiredRoute: routes.importPatients,
+    menuItem: { Icon: FileUp, messages: importMessages },
   },
 ];

@@ -16,10 +16,10 @@ export interface Pagination {
   showPreviousPage: () => void;
 }
 
-interface ListState<Filters> {
+export interface ListState<Filters> {
   filters: Filters;
-  /** An undefined value removes its filter. */
-  setFilters: (changes: Partial<Record<keyof Filters, string>>) => void;
+  /** An empty value removes its filter. */
+  setFilters: (changes: Partial<Record<keyof Filters, string | null>>) => void;
   search: string;
   setSearch: (search: string) => void;
   pagination: Pagination;
@@ -41,7 +41,7 @@ export function useListState<Filters>(filterSchema: z.ZodType<Filters>): ListSta
     filters: filterSchema.parse(Object.fromEntries(searchParams)),
     setFilters: (changes) => {
       const nextParams = new URLSearchParams(searchParams);
-      for (const [name, value] of Object.entries<string | undefined>(changes)) {
+      for (const [name, value] of Object.entries<string | null | undefined>(changes)) {
         if (value) nextParams.set(name, value);
         else nextParams.delete(name);
       }

@@ -10,6 +10,7 @@ import { useLanguage, useMessages } from '../i18n/language-context.tsx';
 import { sessionMessages } from '../i18n/messages/session.ts';
 import { useSession } from '../session/session-context.tsx';
 import { Header, HEADER_HEIGHT } from '../ui/header.tsx';
+import { MAIN_ELEMENT_ID } from '../ui/theme.ts';
 import { StaffMenu } from './staff-menu.tsx';
 
 const MENU_WIDTH = 196;
@@ -56,14 +57,14 @@ export function ConsoleLayout({ pages }: { pages: ConsolePage[] }): ReactNode {
         )}
       </AppShell.Navbar>
 
-      <AppShell.Main>
+      <AppShell.Main id={MAIN_ELEMENT_ID}>
         <Routes>
           {allowedPages.map(({ path, Component }) => (
             <Route key={path} path={path} element={<Component />} />
           ))}
           {firstPage && <Route path="*" element={<Navigate to={firstPage.path} replace />} />}
         </Routes>
-        <Notifications position="bottom-left" withinPortal={false} />
+        <Notifications position="bottom-left" />
       </AppShell.Main>
       <ScrollRestoration />
     </AppShell>

@@ -6,7 +6,7 @@ import { useMessages } from '../i18n/language-context.tsx';
 import { commonMessages } from '../i18n/messages/common.ts';
 
 /** Reads `3.4.2027`, `03/04/2027` and `2027-04-03` as 3 April. Mantine's parser puts the month first. */
-function parseTypedDate(text: string): string | null {
+export function parseTypedDate(text: string): string | null {
   const parts = text.trim().split(/[./\s-]+/);
   const yearFirstParts = parts[0]?.length === 4 ? parts : parts.toReversed();
   const isoDate = yearFirstParts.map((part) => part.padStart(2, '0')).join('-');
@@ -26,6 +26,8 @@ export function CalendarDateInput(
       placeholder={dates.placeholder}
       ariaLabels={dates.controls}
       maxLevel="month"
+      hideOutsideDates
+      popoverProps={{ shadow: 'md' }}
       leftSection={<Calendar size={16} />}
       {...props}
     />

@@ -18,7 +18,7 @@ export function EmptyState({ Icon, title, hint }: EmptyStateProps): ReactNode {
       <Text size="md" fw={600}>
         {title}
       </Text>
-      <Text c="dimmed" maw={480}>
+      <Text c="dimmed" maw={640}>
         {hint}
       </Text>
     </Stack>

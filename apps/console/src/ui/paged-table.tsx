@@ -5,6 +5,7 @@ import { ChevronLeft, ChevronRight } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useMessages } from '../i18n/language-context.tsx';
 import { commonMessages } from '../i18n/messages/common.ts';
+import type { ErrorMessages } from '../i18n/messages/errors.ts';
 import { useFormatters } from '../i18n/use-formatters.ts';
 import type { Pagination } from '../navigation/use-list-state.ts';
 import { DataTable, type DataTableProps } from './data-table.tsx';
@@ -62,17 +63,19 @@ interface PagedTableProps<Row> extends Omit<DataTableProps<Row>, 'rows'> {
   query: UseQueryResult<Page<Row>>;
   pagination: Pagination;
   emptyState: EmptyStateProps;
+  errorOverrides?: ErrorMessages;
 }
 
 export function PagedTable<Row>({
   query,
   pagination,
   emptyState,
+  errorOverrides,
   ...table
 }: PagedTableProps<Row>): ReactNode {
   return (
     <>
-      <QueryView query={query}>
+      <QueryView query={query} errorOverrides={errorOverrides}>
         {({ items }) =>
           items.length > 0 ? <DataTable {...table} rows={items} /> : <EmptyState {...emptyState} />
         }

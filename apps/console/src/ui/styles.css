@@ -1,5 +1,6 @@
 @import '@mantine/core/styles.layer.css';
 @import '@mantine/dates/styles.layer.css';
+@import '@mantine/dropzone/styles.layer.css';
 @import '@mantine/notifications/styles.layer.css';
 
 html {
@@ -10,6 +11,10 @@ html {
 body {
   background: var(--color-background);
   font-size: var(--mantine-font-size-sm);
+}
+
+b {
+  font-weight: 600;
 }
 
 .mantine-Input-wrapper:not([data-error]) {
@@ -104,6 +109,20 @@ header :focus-visible {
   & dd {
     margin: 0;
   }
+}
+
+.select-dropdown {
+  min-width: fit-content;
+}
+
+.select-options {
+  max-width: 36rem;
+  max-height: 18rem;
+  overflow-y: auto;
+}
+
+.dropzone {
+  border-color: var(--color-outline);
 }
 
 .sticky-column {

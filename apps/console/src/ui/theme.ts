@@ -21,6 +21,8 @@ export const TONE_COLORS = {
 
 export type Tone = keyof typeof TONE_COLORS;
 
+export const MAIN_ELEMENT_ID = 'main';
+
 export const THEME = createTheme({
   black: COLORS.text,
   primaryColor: 'brand',
@@ -37,6 +39,8 @@ export const THEME = createTheme({
   headings: { sizes: { h1: { fontSize: '1.375rem' }, h2: { fontSize: '1rem' } } },
   components: {
     Anchor: { defaultProps: { size: 'sm' } },
+    // Keeps the dropdowns inside a landmark.
+    Portal: { defaultProps: { target: `#${MAIN_ELEMENT_ID}` } },
     Text: { defaultProps: { size: 'sm' } },
     Paper: { defaultProps: { radius: 12 } },
   },
@@ -52,6 +56,7 @@ export const resolveCssVariables: CSSVariablesResolver = () => ({
     '--mantine-color-dimmed': COLORS.textSecondary,
     '--mantine-color-placeholder': COLORS.textSecondary,
     '--mantine-color-error': COLORS.danger,
+    '--mantine-color-gray-2': COLORS.divider,
     '--mantine-color-gray-3': COLORS.divider,
   },
   dark: {},

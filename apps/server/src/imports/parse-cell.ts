@@ -1,3 +1,4 @@
+import type { CellSchema } from '@portal/contract/import-fields';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import { CellError } from './cell-error.ts';
 import { isPlaceholderDate } from './import-date-range.ts';
@@ -11,14 +12,6 @@ import {
 } from './parse-number-cell.ts';
 import { parseTimeCell } from './parse-time-cell.ts';
 import { MAX_CELL_LENGTH } from './raw-table.ts';
-
-/** The part of a field's JSON Schema that decides how its cells are read. */
-export interface CellSchema {
-  type?: string;
-  format?: string;
-  contentEncoding?: string;
-  enum?: string[];
-}
 
 export interface CellOptions extends DateOptions {
   schema: CellSchema;

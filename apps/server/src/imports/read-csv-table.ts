@@ -1,7 +1,7 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { ApiError } from '@portal/contract/errors';
+import type { ImportField } from '@portal/contract/import-fields';
 import Papa from 'papaparse';
-import type { ImportField } from './import-fields.ts';
 import { assertRowCount, type RawRow, type RawTable } from './raw-table.ts';
 import {
   assertValidHeader,

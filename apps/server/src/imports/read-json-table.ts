@@ -1,7 +1,7 @@
 import { ApiError } from '@portal/contract/errors';
+import type { ImportField } from '@portal/contract/import-fields';
 import { z } from 'zod';
 import { parseJson } from '../http/parse-json.ts';
-import type { ImportField } from './import-fields.ts';
 import { assertRowCount, MAX_COLUMN_COUNT, type RawRow, type RawTable } from './raw-table.ts';
 
 const jsonBodySchema = z.object({ items: z.custom<unknown[]>(Array.isArray) });

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
+import type { ImportField } from '@portal/contract/import-fields';
 import readXlsxFile from 'read-excel-file/node';
-import type { ImportField } from './import-fields.ts';
 import { assertRowCount, type RawTable } from './raw-table.ts';
 import { repackWorkbook } from './repack-workbook.ts';
 import { assertValidHeader, findHeader, readDataRow, type TableHeader } from './table-header.ts';

@@ -1,5 +1,5 @@
 import { ApiError } from '@portal/contract/errors';
-import type { ImportField } from './import-fields.ts';
+import type { ImportField } from '@portal/contract/import-fields';
 import { normalizeLabel } from './parse-cell.ts';
 import { MAX_COLUMN_COUNT, type RawRow } from './raw-table.ts';
 

@@ -1,7 +1,7 @@
 import type { InputError } from '@portal/contract/errors';
+import type { ImportField } from '@portal/contract/import-fields';
 import { z } from 'zod';
 import { CellError } from './cell-error.ts';
-import type { ImportField } from './import-fields.ts';
 import { listSchemaErrors, MAX_IMPORT_ERROR_COUNT, type PartialRow } from './import-row.ts';
 import { parseCell, type CellOptions } from './parse-cell.ts';
 import { findDateOrder } from './parse-date-cell.ts';

@@ -119,7 +119,7 @@ export function QueuePage(): ReactNode {
       actions={<SearchInput label={messages.search} value={search} onChange={setSearch} />}
     >
       <Panel>
-        <Tabs value={status} onChange={(value) => setFilters({ status: value ?? undefined })}>
+        <Tabs value={status} onChange={(value) => setFilters({ status: value })}>
           <StatusTabs search={search} />
           <Tabs.Panel value={status}>
             <PagedTable

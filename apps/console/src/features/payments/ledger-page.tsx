@@ -1,4 +1,4 @@
-import { Button, Paper, SimpleGrid, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { buildRoutePath } from '@portal/contract/api-client';
 import { getClockTime } from '@portal/contract/calendar-dates';
 import type { LedgerEntry, LedgerTotal } from '@portal/contract/payment-ledger';
@@ -20,6 +20,7 @@ import { dayFilterSchema, DayPicker } from '../../ui/day-picker.tsx';
 import { Page } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { Panel } from '../../ui/panel.tsx';
+import { StatTile } from '../../ui/stat-tile.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { useToast } from '../../ui/use-toast.ts';
 import { PayerLink } from './payer-link.tsx';
@@ -64,22 +65,12 @@ function Totals({
   const messages = useMessages(paymentMessages);
   const { formatMoney } = useFormatters();
 
-  const figures = [
-    { label: messages.paid, amount: paidAmount },
-    { label: messages.refunded, amount: refundedAmount },
-    { label: messages.net, amount: paidAmount - refundedAmount },
-  ];
   return (
-    <SimpleGrid cols={3} spacing="sm">
-      {figures.map(({ label, amount }) => (
-        <Paper key={label} withBorder px="md" py="xs">
-          <Text c="dimmed">{label}</Text>
-          <Text size="xl" fw={700} lh={1.3}>
-            {formatMoney(amount, currency)}
-          </Text>
-        </Paper>
-      ))}
-    </SimpleGrid>
+    <Group gap="sm">
+      <StatTile label={messages.paid} value={formatMoney(paidAmount, currency)} />
+      <StatTile label={messages.refunded} value={formatMoney(refundedAmount, currency)} />
+      <StatTile label={messages.net} value={formatMoney(paidAmount - refundedAmount, currency)} />
+    </Group>
   );
 }
 

@@ -8,7 +8,7 @@ import { commonMessages } from '../../i18n/messages/common.ts';
 import { paymentMessages, refundMessages } from '../../i18n/messages/payments.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { NO_FILTERS, useListState } from '../../navigation/use-list-state.ts';
-import type { Column } from '../../ui/data-table.tsx';
+import { TwoLineCell, type Column } from '../../ui/data-table.tsx';
 import { Page } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { Panel } from '../../ui/panel.tsx';
@@ -24,8 +24,12 @@ function useColumns(): Column<PatientPayment>[] {
   return [
     { header: common.patient.label, renderCell: (payment) => <PayerLink payment={payment} /> },
     { header: paidAt, width: 160, renderCell: ({ attemptedAt }) => formatDateTime(attemptedAt) },
-    { header: messages.method, width: 160, renderCell: ({ method }) => messages.names[method] },
-    { header: messages.reference, renderCell: ({ reference }) => reference },
+    {
+      header: messages.method,
+      renderCell: ({ method, reference }) => (
+        <TwoLineCell title={messages.names[method]} detail={reference} />
+      ),
+    },
     {
       header: messages.amount,
       width: 140,

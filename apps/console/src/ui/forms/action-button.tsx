@@ -13,13 +13,13 @@ const BUTTON_PROPS = {
 interface ActionButtonProps<Values extends FieldValues> extends ActionProps<Values> {
   appearance: keyof typeof BUTTON_PROPS;
   /** Replaces `messages.label` on the button that opens the dialog. */
-  shortLabel?: string;
+  triggerLabel?: string;
 }
 
 /** A button that opens an `ActionDialog`. */
 export function ActionButton<Values extends FieldValues>({
   appearance,
-  shortLabel,
+  triggerLabel,
   ...action
 }: ActionButtonProps<Values>): ReactNode {
   const [isOpen, { open, close }] = useDisclosure();
@@ -31,7 +31,7 @@ export function ActionButton<Values extends FieldValues>({
         c={action.isDestructive ? 'red' : undefined}
         onClick={open}
       >
-        {shortLabel ?? action.messages.label}
+        {triggerLabel ?? action.messages.label}
       </Button>
       <ActionDialog {...action} isOpen={isOpen} onClose={close} />
     </>

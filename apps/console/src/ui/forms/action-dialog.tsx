@@ -87,6 +87,7 @@ export function ActionDialog<Values extends FieldValues>({
               type="submit"
               color={isDestructive ? 'red' : 'brand'}
               loading={action.isPending}
+              data-autofocus={children || isDestructive ? undefined : true}
             >
               {messages.label}
             </Button>

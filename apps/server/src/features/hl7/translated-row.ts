@@ -1,7 +1,7 @@
 import { ApiError, type InputError } from '@portal/contract/errors';
+import { listImportFields } from '@portal/contract/import-fields';
 import type { ImportRouteDefinition } from '@portal/contract/import-route';
 import type { z } from 'zod';
-import { listImportFields } from '../../imports/import-fields.ts';
 import { assertNoImportErrors, type PartialRow } from '../../imports/import-row.ts';
 import { validateRows } from '../../imports/validate-rows.ts';
 import { HEADER_LOCATION, Hl7Error, type ErrorDetail, type FieldLocation } from './hl7-error.ts';

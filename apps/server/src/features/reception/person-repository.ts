@@ -39,7 +39,7 @@ export async function searchPatients(
     sql<boolean>`(id = ${patientId} or email = ${search.toLowerCase()} or ${buildPersonCondition(search)})`,
   );
 
-  return fetchSortedPage(query, 'patients', pageQuery, sql.ref('searchName'));
+  return fetchSortedPage(query, 'patients', pageQuery, sql`search_name || ' ' || birth_date`);
 }
 
 export async function getPatientSummary(

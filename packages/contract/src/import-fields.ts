@@ -1,6 +1,13 @@
-import type { ImportRouteDefinition } from '@portal/contract/import-route';
 import { z } from 'zod';
-import type { CellSchema } from './parse-cell.ts';
+import type { ImportRouteDefinition } from './import-route.ts';
+
+/** The part of a field's JSON Schema that decides how its cells are read. */
+export interface CellSchema {
+  type?: string;
+  format?: string;
+  contentEncoding?: string;
+  enum?: string[];
+}
 
 export interface ImportField {
   field: string;

@@ -1,0 +1,106 @@
+import { defineMessages } from '../define-messages.ts';
+
+export const appointmentMessages = defineMessages({
+  en: {
+    title: 'Appointments',
+    search: 'Name or patient number',
+    hospital: 'Hospital',
+    unit: 'Unit',
+    doctor: 'Doctor',
+    allHospitals: 'All hospitals',
+    allUnits: 'All units',
+    allDoctors: 'All doctors',
+    allStatuses: 'All statuses',
+    kinds: { inPerson: 'In person', video: 'Video' },
+    statuses: {
+      booked: 'Booked',
+      cancelled: 'Cancelled',
+      completed: 'Attended',
+      noShow: 'No-show',
+    },
+    unconfirmed: 'Not reported',
+    empty: { title: 'No appointments on this day', hint: 'Choose another day above.' },
+    noMatch: { title: 'No matching appointments', hint: 'Clear a filter, or choose another day.' },
+    arrived: 'Arrived',
+    attendance: {
+      label: 'Record attendance',
+      title: 'Has the patient arrived?',
+      description: 'The appointment counts as attended.',
+      success: 'Attendance recorded',
+    },
+    noShow: {
+      label: 'Record no-show',
+      title: 'Did the patient miss this appointment?',
+      description: 'The patient sees it as missed. If they arrive later, record their attendance.',
+      success: 'No-show recorded',
+    },
+    cancel: 'Cancel',
+    reason: 'Reason',
+    reasonHint: 'The patient sees it.',
+    withdrawSlot: 'Do not offer this time to other patients',
+    cancellation: {
+      label: 'Cancel appointment',
+      title: 'Cancel this appointment?',
+      description: 'A patient who uses the app is notified. This cannot be undone.',
+      success: 'Appointment cancelled',
+      errors: {
+        cancellation_closed: 'This appointment is over and can no longer be cancelled.',
+        slot_unavailable:
+          'Another patient has booked this time, so it cannot be withdrawn. Untick that option.',
+      },
+    },
+  },
+  tr: {
+    title: 'Randevular',
+    search: 'Ad veya hasta numarası',
+    hospital: 'Hastane',
+    unit: 'Birim',
+    doctor: 'Doktor',
+    allHospitals: 'Tüm hastaneler',
+    allUnits: 'Tüm birimler',
+    allDoctors: 'Tüm doktorlar',
+    allStatuses: 'Tüm durumlar',
+    kinds: { inPerson: 'Yüz yüze', video: 'Görüntülü' },
+    statuses: {
+      booked: 'Planlandı',
+      cancelled: 'İptal edildi',
+      completed: 'Geldi',
+      noShow: 'Gelmedi',
+    },
+    unconfirmed: 'Bildirilmedi',
+    empty: { title: 'Bu tarihte randevu yok', hint: 'Yukarıdan başka bir gün seçin.' },
+    noMatch: {
+      title: 'Eşleşen randevu yok',
+      hint: 'Bir filtreyi kaldırın veya başka bir gün seçin.',
+    },
+    arrived: 'Geldi',
+    attendance: {
+      label: 'Geldi olarak kaydet',
+      title: 'Hasta geldi mi?',
+      description: 'Randevu gerçekleşmiş sayılır.',
+      success: 'Geldi olarak kaydedildi',
+    },
+    noShow: {
+      label: 'Gelmedi olarak kaydet',
+      title: 'Hasta randevuya gelmedi mi?',
+      description:
+        'Hasta randevuyu kaçırılmış olarak görür. Sonradan gelirse geldi olarak kaydedin.',
+      success: 'Gelmedi olarak kaydedildi',
+    },
+    cancel: 'İptal',
+    reason: 'Neden',
+    reasonHint: 'Hasta bunu görür.',
+    withdrawSlot: 'Bu saati başka hastalara sunma',
+    cancellation: {
+      label: 'Randevuyu iptal et',
+      title: 'Bu randevu iptal edilsin mi?',
+      description: 'Uygulamayı kullanan hastaya bildirim gider. Bu işlem geri alınamaz.',
+      success: 'Randevu iptal edildi',
+      errors: {
+        cancellation_closed: 'Bu randevu sona erdi, artık iptal edilemez.',
+        slot_unavailable:
+          'Bu saati başka bir hasta aldığı için saat kapatılamaz. O seçeneğin işaretini kaldırın.',
+      },
+    },
+  },
+});

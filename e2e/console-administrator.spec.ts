@@ -1,0 +1,41 @@
+import { text } from 'node:stream/consumers';
+import { expect } from '@playwright/test';
+import { routes } from '@portal/contract/route-table';
+import {
+  chooseOption,
+  clickButton,
+  expectNoAxeViolations,
+  performAction,
+  signIn,
+  test,
+} from './support/console-fixtures.ts';
+
+function chooseFile(page, content: string) {
+  // Windows gives a CSV file this type when Excel is installed.
+  const file = { name: 'patients.csv', mimeType: 'application/vnd.ms-excel' };
+  return page.getByLabel('File to import').setInputFiles({ ...file, buffer: Buffer.from(content) });
+}
+
+test('a filled template is checked, corrected and only then applied', async ({ page, server }) => {
+  const findPatients = async () =>
+    (await server.backOffice.callRoute(routes.searchPatients, { body: { search: 'IMP-1' } })).items;
+
+  await signIn(page, 'administrator', '/import');
+  await chooseOption(page, 'What the file contains', 'Patients');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Download template'),
+  ]);
+  const header = await text(await download.createReadStream());
+
+  await chooseFile(page, `${header}IMP-1,İpek Import,31.02.1980,12345678901,`);
+  await expect(page.getByRole('table', { name: 'Errors' })).toContainText('birthDate');
+  await expectNoAxeViolations(page);
+
+  await chooseFile(page, `${header}IMP-1,İpek Import,28.02.1980,12345678901,`);
+  await expect(page.getByRole('table', { name: 'Changes' })).toContainText('IMP-1');
+  expect(await findPatients()).toEqual([]);
+
+  await performAction(page, 'Apply changes');
+  expect(await findPatients()).toMatchObject([{ name: 'İpek Import', birthDate: '1980-02-28' }]);
+});

@@ -45,6 +45,7 @@ async function loadDevConfiguration(
     ...LOCAL_ENVIRONMENT,
     ...providerEnvironment,
     HOST: '0.0.0.0',
+    ORGANIZATION_NAME: 'Sample Hospital Group',
     HELP_PHONE: '+90 850 000 00 00',
     PUBLIC_URL: `http://${HOST ?? findLocalNetworkAddress() ?? 'localhost'}:${PORT}`,
     ...process.env,

@@ -55,6 +55,7 @@ const configurationSchema = z.object({
     // Fastify's name for the private IPv4 and IPv6 ranges is uniquelocal.
     .default('loopback,uniquelocal'),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  ORGANIZATION_NAME: z.string().max(200).optional(),
   EMERGENCY_PHONE: dialledNumberSchema.default(DEFAULT_EMERGENCY_PHONE),
   HELP_PHONE: dialledNumberSchema.optional(),
   MINIMUM_APP_VERSION: z

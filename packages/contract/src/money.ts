@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { LOCALE_BY_LANGUAGE, type Language } from './fields.ts';
 
 /** The largest amount that `decimalAmountSchema` accepts, in minor units. */
 export const MAX_MINOR_UNITS = 999_999_999;
 
-export const MINOR_UNITS_PER_MAJOR_UNIT = 100;
+const MINOR_UNITS_PER_MAJOR_UNIT = 100;
 
 const CURRENCIES_WITHOUT_TWO_DECIMALS =
   'BHD BIF CLP DJF GNF IQD ISK JOD JPY KMF KRW KWD LYD OMR PYG RWF TND UGX VND VUV XAF XOF XPF'.split(
@@ -30,6 +31,13 @@ export function convertToMinorUnits(decimalAmount: string): number {
 
 export function convertToDecimalAmount(minorUnits: number): string {
   return (minorUnits / MINOR_UNITS_PER_MAJOR_UNIT).toFixed(2);
+}
+
+export function formatMoney(minorUnits: number, currency: string, language: Language): string {
+  return (minorUnits / MINOR_UNITS_PER_MAJOR_UNIT).toLocaleString(LOCALE_BY_LANGUAGE[language], {
+    style: 'currency',
+    currency,
+  });
 }
 
 function removeGroupSpaces(text: string): string {

@@ -32,6 +32,11 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
+/** True when the money was taken, also if it has been refunded since. */
+export function isCollectedPayment({ status }: Payment): boolean {
+  return status === 'succeeded' || status === 'refunded';
+}
+
 export const patientPaymentSchema = paymentSchema.extend({
   patientName: z.string().nullable().describe('Null after the account has been deleted.'),
 });
@@ -60,6 +65,14 @@ export const paymentRoutes = {
     access: 'profile',
     params: profileRequestParamsSchema,
     response: paymentSchema,
+  }),
+  downloadPaymentConfirmation: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:profileId/home-care-requests/:requestId/payment-confirmation',
+    summary:
+      "Download a paid request's payments and refunds, in the account's language (application/pdf)",
+    access: 'profile',
+    params: profileRequestParamsSchema,
   }),
   settleHomeCareRequest: defineRoute({
     method: 'POST',

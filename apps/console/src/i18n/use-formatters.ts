@@ -1,6 +1,6 @@
 import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
 import { LOCALE_BY_LANGUAGE } from '@portal/contract/fields';
-import { MINOR_UNITS_PER_MAJOR_UNIT } from '@portal/contract/money';
+import { formatMoney } from '@portal/contract/money';
 import { useLanguage } from './language-context.tsx';
 
 /** An instant is shown at the offset that it is written with, which is the hospital's. */
@@ -14,7 +14,8 @@ interface Formatters {
 }
 
 export function useFormatters(): Formatters {
-  const locale = LOCALE_BY_LANGUAGE[useLanguage().language];
+  const { language } = useLanguage();
+  const locale = LOCALE_BY_LANGUAGE[language];
 
   const formatDate = (isoValue: string, weekday?: 'short'): string =>
     new Date(getCalendarDate(isoValue)).toLocaleDateString(locale, {
@@ -29,11 +30,7 @@ export function useFormatters(): Formatters {
     formatDate: (isoValue) => formatDate(isoValue),
     formatDay: (isoValue) => formatDate(isoValue, 'short'),
     formatDateTime: (instant) => `${formatDate(instant)}, ${getClockTime(instant)}`,
-    formatMoney: (minorUnits, currency) =>
-      (minorUnits / MINOR_UNITS_PER_MAJOR_UNIT).toLocaleString(locale, {
-        style: 'currency',
-        currency,
-      }),
+    formatMoney: (minorUnits, currency) => formatMoney(minorUnits, currency, language),
     formatNumber: (value) => value.toLocaleString(locale),
   };
 }

@@ -1,6 +1,6 @@
 import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
 import { LOCALE_BY_LANGUAGE, type Language } from '@portal/contract/fields';
-import { MINOR_UNITS_PER_MAJOR_UNIT } from '@portal/contract/money';
+import { formatMoney } from '@portal/contract/money';
 import { useLanguage } from './language-provider';
 
 const DATE_STYLES = {
@@ -29,7 +29,9 @@ export interface Formatters {
   formatMoney: (minorUnits: number, currency: string) => string;
 }
 
-function createFormatters(locale: string): Formatters {
+function createFormatters(language: Language): Formatters {
+  const locale = LOCALE_BY_LANGUAGE[language];
+
   function formatDate(isoValue: string, style: DateStyle = 'long'): string {
     return new Date(getCalendarDate(isoValue)).toLocaleDateString(locale, {
       ...DATE_STYLES[style],
@@ -46,17 +48,13 @@ function createFormatters(locale: string): Formatters {
         minimumFractionDigits: fractionDigits,
         maximumFractionDigits: fractionDigits,
       }),
-    formatMoney: (minorUnits, currency) =>
-      (minorUnits / MINOR_UNITS_PER_MAJOR_UNIT).toLocaleString(locale, {
-        style: 'currency',
-        currency,
-      }),
+    formatMoney: (minorUnits, currency) => formatMoney(minorUnits, currency, language),
   };
 }
 
 const FORMATTERS_BY_LANGUAGE: Record<Language, Formatters> = {
-  en: createFormatters(LOCALE_BY_LANGUAGE.en),
-  tr: createFormatters(LOCALE_BY_LANGUAGE.tr),
+  en: createFormatters('en'),
+  tr: createFormatters('tr'),
 };
 
 export function useFormatters(): Formatters {

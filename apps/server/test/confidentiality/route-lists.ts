@@ -2,6 +2,7 @@
 
 /** The walk requests these too. They return nothing that the hospital publishes to a patient. */
 export const READS_WITHOUT_RECORDS = [
+  'downloadPaymentConfirmation',
   'exportIndicatorCsv',
   'findEarliestSlot',
   'getAccount',

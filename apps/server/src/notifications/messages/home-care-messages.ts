@@ -2,6 +2,7 @@ import type { Language } from '@portal/contract/fields';
 import type { TimeWindow } from '@portal/contract/home-care';
 import type { HomeCareStatus } from '@portal/contract/home-care-status';
 import { HOME_CARE_TYPE_NAMES } from '@portal/contract/home-care-type-names';
+import { formatMoney } from '@portal/contract/money';
 import { formatDate } from '../../time/hospital-time.ts';
 import type {
   HomeCareParameters,
@@ -9,8 +10,6 @@ import type {
   Recipient,
   SubjectDetails,
 } from '../notification-types.ts';
-
-const MINOR_UNITS_PER_MAJOR_UNIT = 100;
 
 interface RequestMessages {
   title: string;
@@ -59,11 +58,7 @@ function describeTotal(
 ): string {
   if (price === null || currency === null) return '';
 
-  const amount = (price / MINOR_UNITS_PER_MAJOR_UNIT).toLocaleString(language, {
-    style: 'currency',
-    currency,
-  });
-  return `${MESSAGES[language].total}: ${amount}`;
+  return `${MESSAGES[language].total}: ${formatMoney(price, currency, language)}`;
 }
 
 export function composeHomeCareText(

@@ -1,9 +1,14 @@
 import { routes } from '@portal/contract/route-table';
 import { requireRecord } from '../../../http/require-record.ts';
 import type { Router } from '../../../http/router.ts';
+import { sendPdf } from '../../../pdf/send-pdf.ts';
+import { getAnyProfile } from '../../../profiles/profile-repository.ts';
+import { getAccount } from '../../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../../server-dependencies.ts';
+import { getToday } from '../../../time/hospital-time.ts';
 import { getHomeCareRequest } from '../request-repository.ts';
 import { buildLedgerCsv } from './build-ledger-csv.ts';
+import { buildPaymentConfirmation } from './build-payment-confirmation.ts';
 import { listAllLedgerEntries, listLedgerEntries, listLedgerTotals } from './ledger-repository.ts';
 import { payRequest } from './pay-request.ts';
 import { listDueRefunds } from './payment-repository.ts';
@@ -26,6 +31,19 @@ export function registerPaymentRoutes(router: Router, dependencies: ServerDepend
       return reconcilePayment(dependencies, actor, paymentId);
     },
   );
+
+  router.addRoute(routes.downloadPaymentConfirmation, async ({ profile, params, reply }) => {
+    const request = await getHomeCareRequest(database, profile, params.requestId);
+    const { language } = await getAccount(database, profile.ownerUserId);
+    const { name: patientName } = await getAnyProfile(database, profile.id);
+    const today = getToday(dependencies);
+
+    await sendPdf(dependencies, reply, {
+      requesterId: profile.ownerUserId,
+      fileName: 'payment-confirmation.pdf',
+      definition: buildPaymentConfirmation(request, { language, patientName, today }),
+    });
+  });
 
   router.addRoute(routes.settleHomeCareRequest, ({ actor, params, body }) =>
     settleRequest(dependencies, actor, params.requestId, body.reference),

@@ -4,6 +4,7 @@ import {
   conceptSchema,
   createListSchema,
   longTextSchema,
+  MAX_LONG_TEXT_LENGTH,
   resourceHeaderSchema,
   shortTextSchema,
 } from './element-schemas.ts';
@@ -33,7 +34,14 @@ export const attachmentElementSchema = z.object({
 type AttachmentElement = z.output<typeof attachmentElementSchema>;
 
 /** Text, or RTF of any length, which is not normalized. */
-export const richTextSchema = z.union([z.string().regex(RTF_PATTERN), longTextSchema]).optional();
+export const richTextSchema = z
+  .union([
+    z
+      .string()
+      .regex(RTF_PATTERN, `Expected RTF, or a text of at most ${MAX_LONG_TEXT_LENGTH} characters`),
+    longTextSchema,
+  ])
+  .optional();
 
 const labelledResourceSchema = resourceHeaderSchema.pick({ meta: true, status: true });
 

@@ -10,6 +10,7 @@ import { decimalSchema } from './decimals.ts';
 export const UCUM_SYSTEM = 'http://unitsofmeasure.org';
 export const LOINC_SYSTEM = 'http://loinc.org';
 
+export const MAX_LONG_TEXT_LENGTH = 20_000;
 const MAX_LIST_LENGTH = 1000;
 
 export function createListSchema<Item extends z.ZodType>(
@@ -27,7 +28,7 @@ function createOptionalTextSchema(
 }
 
 export const shortTextSchema = createOptionalTextSchema(500);
-export const longTextSchema = createOptionalTextSchema(20_000);
+export const longTextSchema = createOptionalTextSchema(MAX_LONG_TEXT_LENGTH);
 
 export const dateTimeSchema = z
   .union([instantSchema, calendarDateSchema], {

@@ -47,6 +47,7 @@ export async function saveRestrictions(
   restrictionsById: Map<string, Restrictions>,
 ): Promise<void> {
   const restrictions = [...restrictionsById.values()];
+  if (restrictions.length === 0) return;
 
   await sql`
     update lab_resource_versions set release_at = sent.release_at, self_only = sent.self_only

@@ -91,7 +91,7 @@ function translateChange(
   message: Message,
   triggerEvent: string,
   { timeZone }: ParseOptions,
-): Change | undefined {
+): Change {
   switch (kind) {
     case 'patient':
       return { kind, patient: translatePatient(message) };
@@ -101,10 +101,8 @@ function translateChange(
       return { kind, reports: translateReports(message) };
     case 'documents':
       return { kind, documents: translateDocuments(message, triggerEvent) };
-    case 'appointment': {
-      const appointment = translateAppointment(message, triggerEvent, timeZone);
-      return appointment && { kind, appointment };
-    }
+    case 'appointment':
+      return { kind, appointment: translateAppointment(message, triggerEvent, timeZone) };
   }
 }
 
@@ -127,7 +125,7 @@ export function translateBatch(body: Buffer, options: TranslationOptions): Trans
 
     const identity = { sentAt: message.sentAt, contentHash: message.contentHash };
     const change = translateChange(kind, message, getTriggerEvent(header), options);
-    return change ? { status: 'translated', identity, change } : { status: 'unused' };
+    return { status: 'translated', identity, change };
   }
 
   function readMessage(byteString: string): TranslatedMessage {

@@ -82,6 +82,8 @@ export async function findVisibleAttachments(
   transaction: Transaction,
   documentIds: string[],
 ): Promise<Map<string, VisibleAttachment>> {
+  if (documentIds.length === 0) return new Map();
+
   const { rows } = await sql<VisibleAttachment>`
     select document_id, patient_id, category, effective_at::date as date, (
       select ${buildJsonObject('documents', ['fileKey', 'mimeType', 'sizeBytes'])}

@@ -110,6 +110,7 @@ test.each([
   ['S17', 'Booked', 'cancelled'],
   ['S26', 'Booked', 'noShow'],
   ['S14', 'Cancelled', 'cancelled'],
+  ['S14', 'Waitlist', 'cancelled'],
   ['S14', 'Noshow', 'noShow'],
   ['S14', 'Complete', 'completed'],
 ])('%s with SCH-25=%s gives the status %s', async (event, statusCode, status) => {

@@ -73,6 +73,7 @@ test('a large batch is read in the worker thread with the same outcomes', async 
 
 test.each([
   ['5000 segments', () => Array(5000).fill('NTE|1')],
+  ['4000000 characters', () => [buildObx({ 2: 'TX', 5: 'x'.repeat(4_000_000) })]],
   ['1000000 delimiters', () => [buildObx({ 5: '^'.repeat(1_000_000) })]],
   [
     '100 reports',

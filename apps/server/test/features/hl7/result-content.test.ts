@@ -271,6 +271,7 @@ describe('several groups', () => {
     ['OBR(2)-4', [buildObr({ 4: '' })]],
     ['OBR(2)-7', [buildObr({ 3: 'ORDER-2', 7: '19000101' }), buildObx()]],
     ['OBX(2)-3', [buildObx({ 3: `K^${'x'.repeat(501)}` })]],
+    ['OBX(2)-5: Expected RTF, or a text of at most 20000', [buildTextObx('x'.repeat(20_001))]],
     ['OBX(2)-11', [buildObx({ 11: 'Q' })]],
     ['OBX(2)-5', [buildFileObx('not*base64')]],
   ])('an error in %s refuses the valid report too', async (field, segments) => {

@@ -290,3 +290,27 @@ test('a partial correction after a merge changes the report of the merged patien
 
   expect(await listValues()).toEqual(['Na 140 final', 'K 4.5 amended']);
 });
+
+test("a removal under the merged number does not remove the surviving patient's copy", async () => {
+  const duplicate = await publishPatient(server);
+  const removal = buildVersion('1030', 'C', [buildValue('Na', '', 'W'), buildValue('K', '', 'W')]);
+  const duplicateMessages = [buildFinalReport(), removal].map((message) =>
+    message.replace(patient.patientNumber, duplicate.patientNumber),
+  );
+  await applyMessages(server, [...duplicateMessages, buildFinalReport()]);
+  await mergePatients(server, patient, duplicate);
+
+  await applyMessages(server, [buildVersion('1100', 'C', [buildValue('K', '4.5', 'C')])]);
+
+  expect(await listValues()).toEqual(['Na 140 final', 'K 4.5 amended']);
+});
+
+test('OBX-11=U for a value that has not arrived gives a warning and an incomplete report', async () => {
+  const { message } = await sendMessage(
+    server,
+    buildVersion('1000', 'F', [buildValue('Na', '140'), buildValue('K', '', 'U')]),
+  );
+
+  expect(message).toBe('Applied. OBR: A value of this report is missing; send it again');
+  expect(await listLabReports(patient)).toMatchObject([{ valueCount: 1, isIncomplete: true }]);
+});

@@ -110,6 +110,7 @@ test('reads a message that was transcoded to UTF-8 with its MSH-18 unchanged', a
 test.each([
   ['MSH-18', TURKISH_TEXT_IN_8859_9, ''],
   ['MSH-18', TURKISH_TEXT_IN_8859_9, 'ASCII'],
+  ['MSH-18', TURKISH_TEXT_IN_8859_9, 'ISO-2022-KR'],
   ['MSH-18', 'a\0b', ''],
   ['NTE-3', '\\XFE\\', ''],
   ['NTE-3', '\\X00\\', ''],

@@ -30,12 +30,18 @@ async function selectDoctor(
 
 async function importAppointment(
   context: MessageContext,
-  code: Cell<string>,
+  { code, isUnconfirmed }: TranslatedAppointment,
   cells: TranslatedRow,
 ): Promise<undefined> {
   const [storedAppointment] = await listStoredAppointments(context.transaction, [
     { code: code.value },
   ]);
+  if (isUnconfirmed && !storedAppointment) {
+    const message = 'SCH-25 is not a confirmed booking, so the appointment is not shown';
+    context.warnings.push({ condition: 'accepted', location: code.location, message });
+    return;
+  }
+
   const row: TranslatedRow = { ...cells, code };
   if (!storedAppointment && !cells.kind?.value) row.kind = DEFAULT_KIND;
 
@@ -50,11 +56,12 @@ async function importAppointment(
 
 export async function applyAppointment(
   context: MessageContext,
-  { code, staffCodes, details }: TranslatedAppointment,
+  appointment: TranslatedAppointment,
 ): Promise<MessageOutcome> {
+  const { code, staffCodes, details } = appointment;
   const cells = { ...details, doctorCode: await selectDoctor(context, staffCodes) };
 
   return applyCurrentCells(context, `appointment/${code.value}`, cells, (currentCells) =>
-    importAppointment(context, code, currentCells),
+    importAppointment(context, appointment, currentCells),
   );
 }

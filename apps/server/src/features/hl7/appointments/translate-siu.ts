@@ -21,14 +21,13 @@ const STATUS_BY_EVENT: Record<string, Status> = {
 };
 
 // HL7 table 0278, for SCH-25, and its common variants.
-const STATUS_BY_CODE: Record<string, Status | 'notAppointment'> = {
+const STATUS_BY_CODE: Record<string, Status | 'unconfirmed'> = {
   BOOKED: 'booked',
   OVERBOOK: 'booked',
-  PENDING: 'booked',
   SCHEDULED: 'booked',
   CONFIRMED: 'booked',
-  ARRIVED: 'booked',
-  STARTED: 'booked',
+  ARRIVED: 'completed',
+  STARTED: 'completed',
   COMPLETE: 'completed',
   COMPLETED: 'completed',
   NOSHOW: 'noShow',
@@ -37,20 +36,23 @@ const STATUS_BY_CODE: Record<string, Status | 'notAppointment'> = {
   DELETED: 'cancelled',
   DC: 'cancelled',
   DISCONTINUED: 'cancelled',
-  WAITLIST: 'notAppointment',
-  BLOCKED: 'notAppointment',
+  PENDING: 'unconfirmed',
+  WAITLIST: 'unconfirmed',
+  BLOCKED: 'unconfirmed',
 };
 
 const IN_PERSON_TYPE_CODE = 'INPERSON';
 
 export interface TranslatedAppointment {
   code: Cell<string>;
+  /** True when the message describes no booking, and can only cancel one that is stored. */
+  isUnconfirmed: boolean;
   /** The staff in the AIP segments, of whom only some may be published doctors. */
   staffCodes: Cell<string>[];
   details: TranslatedRow;
 }
 
-function readStatus(sch: Segment, triggerEvent: string): Status | 'notAppointment' | undefined {
+function readStatus(sch: Segment, triggerEvent: string): Status | 'unconfirmed' | undefined {
   const field = sch.getField(25);
 
   return (
@@ -117,15 +119,15 @@ function readPatient({ segments }: Message): Cell {
   return { value: undefined, location, expected: 'the patient of a new appointment' };
 }
 
-/** Returns undefined for an entry of a waiting list, or a blocked time. */
 export function translateAppointment(
   message: Message,
   triggerEvent: string,
   timeZone: string,
-): TranslatedAppointment | undefined {
+): TranslatedAppointment {
   const sch = requireSegment(message.segments, 'SCH');
-  const status = readStatus(sch, triggerEvent);
-  if (status === 'notAppointment') return undefined;
+  const sentStatus = readStatus(sch, triggerEvent);
+  const isUnconfirmed = sentStatus === 'unconfirmed';
+  const status = isUnconfirmed ? 'cancelled' : sentStatus;
 
   const [placerId, fillerId] = [sch.getField(1), sch.getField(2)];
   const codeField = [fillerId, placerId].find((field) => field.getComponent(1));
@@ -145,6 +147,7 @@ export function translateAppointment(
 
   return {
     code: { value: codeField.getComponent(1), location: codeField.location },
+    isUnconfirmed,
     staffCodes,
     details: {
       ...readSchedule(message, sch, status, timeZone),

@@ -70,7 +70,10 @@ function assertDelimiterCount(text: string, delimiters: Delimiters): void {
 }
 
 function decodeMessage(byteString: string, { legacyEncoding }: Header): string {
-  const text = decodeBytes(Buffer.from(byteString, 'latin1'), legacyEncoding);
+  // Decoding makes two copies of a message, which can have a file of 20 MB.
+  const text = /[\x80-\xFF]/.test(byteString)
+    ? decodeBytes(Buffer.from(byteString, 'latin1'), legacyEncoding)
+    : byteString;
   if (text !== undefined && !text.includes('\0')) return text;
 
   throw createHl7Error(
@@ -128,6 +131,6 @@ export function parseMessage(
     segments,
     timeReader,
     sentAt: timeReader.readTime(sentAtField) ?? receivedAt,
-    contentHash: hash('sha256', lines.join('\r'), 'base64url'),
+    contentHash: hash('sha256', byteString, 'base64url'),
   };
 }

@@ -101,13 +101,22 @@ function mergeVersions(stored: ReportState, incoming: ReportState, now: Date): R
   };
 }
 
+function isRemoved({ status, values }: ReportState): boolean {
+  const statuses = values.length > 0 ? values.map((value) => value.status) : [status];
+  return statuses.every((itemStatus) => itemStatus === 'entered-in-error');
+}
+
 /** Combines the earlier messages of a report with `incoming`, in whatever order they were sent. */
 export function mergeReports(
   storedStates: ReportState[],
   incoming: ReportState,
   now: Date,
 ): ReportState {
-  const report = storedStates.reduceRight(
+  // A report may have been removed from a duplicate patient and sent again for the surviving one.
+  const currentStates = storedStates.every(isRemoved)
+    ? storedStates
+    : storedStates.filter((state) => !isRemoved(state));
+  const report = currentStates.reduceRight(
     (merged, stored) => mergeVersions(stored, merged, now),
     incoming,
   );

@@ -44,6 +44,17 @@ function convertError(
   };
 }
 
+function convertWarning(entries: SourcedEntry[], warning: InputError): ErrorDetail {
+  const detail = convertError(entries, warning);
+  if (warning.field !== 'result') return detail;
+
+  return {
+    ...detail,
+    condition: 'accepted',
+    message: 'A value of this report is missing; send it again',
+  };
+}
+
 /** The merged state supersedes the published one, also when an earlier message has completed it. */
 function getNextIssueTime({ reportedAt, sentAt, issuedAt }: ReportState): string {
   return issuedAt ? addMilliseconds(new Date(issuedAt), 1) : (reportedAt ?? sentAt);
@@ -73,7 +84,7 @@ async function importEntries(context: MessageContext, entries: SourcedEntry[]): 
 
   try {
     await importLabResources(context, bundle);
-    context.warnings.push(...bundle.warnings.map((warning) => convertError(entries, warning)));
+    context.warnings.push(...bundle.warnings.map((warning) => convertWarning(entries, warning)));
   } catch (error) {
     if (!(error instanceof ApiError) || !error.errors) throw error;
     throw new Hl7Error(error.errors.map((inputError) => convertError(entries, inputError)));

@@ -12,6 +12,7 @@ import type { ConceptElement, TranslatedReport } from './report-state.ts';
 
 const MAX_REPORT_COUNT = 100;
 const MAX_VALUE_COUNT = 1000;
+const MAX_STATE_LENGTH = 4_000_000;
 
 // HL7 table 0123, for OBR-25.
 const STATUS_BY_CODE: Record<string, SentStatus> = {
@@ -149,22 +150,21 @@ function translateReport(message: Message, firstOrder: Order, orders: Order[]): 
   const obxSegments = obxGroups.map(({ first }) => first);
   const orcSegments = orders.flatMap(({ orc }) => orc ?? []);
   const { valueLocations, ...content } = readValues(obxGroups, { timeReader, times, reportStatus });
+  const note = [...new Set(orders.map(readOrderNotes))].join('\n').trim() || undefined;
 
   const state = {
     ...times,
     ...content,
     ...readConfidentiality(orcSegments),
-    status: reportStatus === 'unverified' ? undefined : (reportStatus ?? 'unknown'),
+    ...(reportStatus !== 'unverified' && { status: reportStatus ?? 'unknown', note }),
     code,
     categoryCodes: readCategoryCodes(obr),
     collectedAt:
       timeReader.readTime(obr.getField(7)) ??
       timeReader.readTime(findSegment(details, 'SPM')?.getField(17)),
     facility: readFacility(message),
-    note: [...new Set(orders.map(readOrderNotes))].join('\n').trim() || undefined,
     releaseAt: findReleaseTime(obxSegments, times.reportedAt ?? sentAt),
   };
-  if (reportStatus === 'unverified') state.note = undefined;
 
   return { patientNumber, key, state, location: obr.location, valueLocations };
 }
@@ -184,6 +184,12 @@ export function translateReports(message: Message): TranslatedReport[] {
     .flatMap(({ state }) => state.values)
     .reduce((count, { observations, files }) => count + observations.length + files.length, 0);
   assertWithinLimit(valueCount, MAX_VALUE_COUNT, 'values');
+
+  // The FHIR import limits each text, but a report that is not yet published is stored without it.
+  const { length } = JSON.stringify(reports, (key, value: unknown) =>
+    key === 'data' ? undefined : value,
+  );
+  assertWithinLimit(length, MAX_STATE_LENGTH, 'characters outside its files');
 
   return reports;
 }

@@ -73,8 +73,13 @@ export function notifyAppointmentReaders(
   dependencies: NotificationDependencies,
   transaction: Transaction,
   notification: NewNotification,
+  excludedUserId?: string,
 ): Promise<void> {
-  const scope = { table: 'appointments', recordId: notification.subjectId } as const;
+  const scope = {
+    table: 'appointments',
+    recordId: notification.subjectId,
+    excludedUserId,
+  } as const;
   return createNotifications(dependencies, transaction, scope, notification);
 }
 

@@ -8,13 +8,15 @@ import {
   type RecordReference,
 } from '../profiles/record-reader-repository.ts';
 
-/** One profile, or every profile that can read a record. */
-export type RecipientScope = { profileId: string } | RecordReference;
+/** One profile, or every profile that can read a record, except those of `excludedUserId`. */
+export type RecipientScope =
+  { profileId: string } | (RecordReference & { excludedUserId?: string });
 
 function buildScopeCondition(scope: RecipientScope, now: Date): RawBuilder<boolean> {
   if ('profileId' in scope) return sql`profiles.id = ${scope.profileId}`;
 
-  return buildReaderCondition(scope, now);
+  return sql`${buildReaderCondition(scope, now)}
+    and profiles.owner_user_id is distinct from ${scope.excludedUserId ?? null}`;
 }
 
 export function listRecipients(

@@ -29,11 +29,13 @@ export interface ReminderParameters {
 
 export interface ChangeParameters {
   startsAt: string;
-  change: 'booked' | 'moved' | 'instructions';
+  /** The hospital made the change, except for `movedByAccount`. */
+  change: 'booked' | 'moved' | 'movedByAccount' | 'instructions';
 }
 
 export interface CancellationParameters {
   startsAt: string;
+  isByAccount?: boolean;
   wasClinicianAbsent?: boolean;
   offersNewTime?: boolean;
 }

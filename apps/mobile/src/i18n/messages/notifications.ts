@@ -23,8 +23,8 @@ export const notificationsMessages = defineMessages({
       'Choose what your phone alerts you about. Everything still appears under Notifications in the app.',
     types: {
       'appointment-reminder': 'Appointment reminders',
-      'appointment-changed': 'Bookings and changes by the hospital',
-      'appointment-cancelled': 'Cancellations by the hospital',
+      'appointment-changed': 'New and changed appointments',
+      'appointment-cancelled': 'Cancelled appointments',
       'result-ready': 'New results',
       'homecare-status': 'Home care updates',
       'guardian-expiry': 'A child turning 18',
@@ -54,8 +54,8 @@ export const notificationsMessages = defineMessages({
       'Telefonunuza hangi bildirimlerin geleceğini seçin. Tümü uygulamadaki Bildirimler sayfasında görünmeye devam eder.',
     types: {
       'appointment-reminder': 'Randevu hatırlatmaları',
-      'appointment-changed': 'Hastanenin oluşturduğu veya değiştirdiği randevular',
-      'appointment-cancelled': 'Hastanenin iptal ettiği randevular',
+      'appointment-changed': 'Yeni ve değişen randevular',
+      'appointment-cancelled': 'İptal edilen randevular',
       'result-ready': 'Yeni sonuçlar',
       'homecare-status': 'Evde bakım gelişmeleri',
       'guardian-expiry': 'Çocuğunuzun 18 yaşını doldurması',

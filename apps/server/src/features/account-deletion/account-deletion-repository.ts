@@ -84,15 +84,19 @@ export function listUserDocuments(
 }
 
 /**
- * Keeps the bookings that are a relative's record, and those that an import has named, which it would
- * otherwise create again.
+ * Keeps the bookings that are a relative's record, those that an import has named and would otherwise
+ * create again, and those whose cancellation is in another account's inbox, which needs its subject.
  */
 export async function detachAppointments(transaction: Transaction, userId: string): Promise<void> {
   await sql`
     update appointments set profile_id = null, reason = ''
     from profiles
     where profiles.id = profile_id and owner_user_id = ${userId}
-      and appointments.patient_id is not null and (code is not null or relation <> 'self')
+      and appointments.patient_id is not null
+      and (code is not null or relation <> 'self' or exists (
+        select from notifications
+        where subject_id = appointments.id and type = 'appointment-cancelled' and user_id <> ${userId}
+      ))
   `.execute(transaction);
 }
 

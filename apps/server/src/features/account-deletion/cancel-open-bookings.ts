@@ -2,7 +2,7 @@ import { SYSTEM_ACTOR } from '@portal/contract/actor';
 import type { Transaction } from '../../database/database.ts';
 import type { NotificationDependencies } from '../../notifications/create-notification.ts';
 import { getAnyAppointment } from '../appointments/appointment-repository.ts';
-import { applyCancellation } from '../appointments/cancel-appointment.ts';
+import { applyAccountCancellation } from '../appointments/cancel-appointment.ts';
 import { cancelUnconfirmedRequests } from '../home-care/cancel-request.ts';
 import {
   getAnyHomeCareRequest,
@@ -29,12 +29,7 @@ export async function cancelOpenBookings(
   // The cancellation cutoff does not apply: an erased appointment would leave its slot taken.
   for (const { id } of appointments) {
     const appointment = await getAnyAppointment(transaction, id);
-    await applyCancellation(
-      transaction,
-      appointment,
-      { actor: { kind: 'account', userId }, cancelledBy: 'patient', cancellationReason: null },
-      now,
-    );
+    await applyAccountCancellation(dependencies, transaction, appointment, userId);
   }
 
   await cancelUnconfirmedRequests(dependencies, transaction, userId);

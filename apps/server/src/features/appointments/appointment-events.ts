@@ -60,14 +60,20 @@ export function notifyOfCancellation(
   transaction: Transaction,
   { id, startsAt }: AppointmentTime,
   parameters: Omit<CancellationParameters, 'startsAt'> = {},
+  excludedUserId?: string,
 ): Promise<void> {
-  return notifyAppointmentReaders(dependencies, transaction, {
-    type: 'appointment-cancelled',
-    subjectKind: 'appointment',
-    subjectId: id,
-    parameters: { ...parameters, startsAt },
-    deduplicationKey: randomUUID(),
-  });
+  return notifyAppointmentReaders(
+    dependencies,
+    transaction,
+    {
+      type: 'appointment-cancelled',
+      subjectKind: 'appointment',
+      subjectId: id,
+      parameters: { ...parameters, startsAt },
+      deduplicationKey: randomUUID(),
+    },
+    excludedUserId,
+  );
 }
 
 export function notifyOfChange(
@@ -75,12 +81,18 @@ export function notifyOfChange(
   transaction: Transaction,
   { id, startsAt }: AppointmentTime,
   change: ChangeParameters['change'],
+  excludedUserId?: string,
 ): Promise<void> {
-  return notifyAppointmentReaders(dependencies, transaction, {
-    type: 'appointment-changed',
-    subjectKind: 'appointment',
-    subjectId: id,
-    parameters: { startsAt, change },
-    deduplicationKey: randomUUID(),
-  });
+  return notifyAppointmentReaders(
+    dependencies,
+    transaction,
+    {
+      type: 'appointment-changed',
+      subjectKind: 'appointment',
+      subjectId: id,
+      parameters: { startsAt, change },
+      deduplicationKey: randomUUID(),
+    },
+    excludedUserId,
+  );
 }

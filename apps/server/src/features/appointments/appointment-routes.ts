@@ -27,8 +27,8 @@ export function registerAppointmentRoutes(router: Router, dependencies: ServerDe
     getAppointment(database, profile, params.appointmentId),
   );
 
-  router.addRoute(routes.cancelAppointment, ({ actor, profile, params }) =>
-    cancelAppointment(dependencies, actor, profile, params.appointmentId),
+  router.addRoute(routes.cancelAppointment, ({ profile, params }) =>
+    cancelAppointment(dependencies, profile, params.appointmentId),
   );
 
   router.addRoute(routes.rescheduleAppointment, ({ actor, profile, params, body }) =>

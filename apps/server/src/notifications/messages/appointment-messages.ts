@@ -15,6 +15,7 @@ interface AppointmentMessages {
   reminderTitles: Record<LeadHours, string>;
   changeTitles: Record<ChangeParameters['change'], string>;
   cancellationTitle: string;
+  accountCancellationTitle: string;
   newTimeOffer: string;
   videoCall: string;
   hospitalTime: string;
@@ -28,9 +29,11 @@ const MESSAGES: Record<Language, AppointmentMessages> = {
     changeTitles: {
       booked: 'The hospital booked an appointment',
       moved: 'The hospital changed your appointment',
+      movedByAccount: 'A family member moved the appointment',
       instructions: 'New instructions for your appointment',
     },
     cancellationTitle: 'The hospital cancelled your appointment',
+    accountCancellationTitle: 'A family member cancelled the appointment',
     newTimeOffer: 'Open it to choose another time.',
     videoCall: 'Video call',
     hospitalTime: 'hospital time',
@@ -42,9 +45,11 @@ const MESSAGES: Record<Language, AppointmentMessages> = {
     changeTitles: {
       booked: 'Hastane randevunuzu oluşturdu',
       moved: 'Hastane randevunuzu değiştirdi',
+      movedByAccount: 'Bir aile üyesi randevuyu değiştirdi',
       instructions: 'Randevunuz için yeni bilgiler var',
     },
     cancellationTitle: 'Hastane randevunuzu iptal etti',
+    accountCancellationTitle: 'Bir aile üyesi randevuyu iptal etti',
     newTimeOffer: 'Başka bir saat seçmek için randevuyu açın.',
     videoCall: 'Görüntülü görüşme',
     hospitalTime: 'hastane saati',
@@ -109,7 +114,7 @@ export function composeReminderText(
 export function composeCancellationText(
   recipient: Recipient,
   appointment: SubjectDetails['appointment'],
-  { wasClinicianAbsent, offersNewTime }: CancellationParameters,
+  { isByAccount, wasClinicianAbsent, offersNewTime }: CancellationParameters,
 ): NotificationText {
   const { language } = recipient;
   const messages = MESSAGES[language];
@@ -121,6 +126,7 @@ export function composeCancellationText(
   const body = reason ? `${details}\n${messages.reason}: ${reason}` : details;
   const summary = messages.formatCancellation(formatStartTime(appointment.startsAt, language));
   const offer = offersNewTime ? `\n${messages.newTimeOffer}` : '';
+  const title = isByAccount ? messages.accountCancellationTitle : messages.cancellationTitle;
 
-  return { title: messages.cancellationTitle, body: body + offer, lockScreenBody: summary + offer };
+  return { title, body: body + offer, lockScreenBody: summary + offer };
 }

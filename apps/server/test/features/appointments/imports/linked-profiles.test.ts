@@ -99,6 +99,21 @@ describe("a caregiver's booking", () => {
     ]);
   });
 
+  test.each([
+    ['A family member cancelled the appointment', (booking) => cancelAppointment(user, booking)],
+    [
+      'A family member moved the appointment',
+      (booking) => rescheduleAppointment(user, booking, schedule.slots[1].id),
+    ],
+  ])('sends "%s" once, and only to the other account', async (title, changeAsPatient) => {
+    const booking = await bookSlot(caregiver, schedule.slots[0]);
+
+    await changeAsPatient(booking);
+    await changeAsPatient(booking);
+
+    expect([await listInboxTitles(user), await listInboxTitles(caregiver)]).toEqual([[], [title]]);
+  });
+
   test('can be cancelled by the patient', async () => {
     await cancelAppointment(user, await bookSlot(caregiver, schedule.slots[0]));
 
@@ -206,6 +221,12 @@ describe('an appointment of a confidential unit', () => {
     expect(await listInboxTitles(caregiver)).toEqual([]);
   });
 
+  test("is not revealed by the patient's cancellation", async () => {
+    await cancelAppointment(user, await bookSlot(user, confidentialSchedule.slots[0]));
+
+    expect(await listInboxTitles(caregiver)).toEqual([]);
+  });
+
   test('is not revealed by an overlap error', async () => {
     await bookSlot(user, confidentialSchedule.slots[0]);
 
@@ -245,6 +266,20 @@ describe('account deletion', () => {
     expect(await listAppointments(user)).toHaveLength(2);
     expect(await listAppointments(user, 'past')).toMatchObject([
       { id, status: 'cancelled', bookedBy: { kind: 'account', name: null } },
+    ]);
+  });
+
+  test.each([
+    ['caregiver', () => [caregiver, user]],
+    ['patient', () => [user, caregiver]],
+  ])('of the %s tells the other account of the cancellation', async (_label, getProfiles) => {
+    const [deletedProfile, otherProfile] = getProfiles();
+    await bookSlot(deletedProfile, schedule.slots[0]);
+
+    await eraseAccount(deletedProfile);
+
+    expect(await listInboxTitles(otherProfile)).toEqual([
+      'A family member cancelled the appointment',
     ]);
   });
 

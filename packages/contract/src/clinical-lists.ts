@@ -28,7 +28,7 @@ export const clinicalItemSchema = z.object({
   source: sourceSchema,
   startDate: z.string().nullable().describe('YYYY, YYYY-MM or YYYY-MM-DD.'),
   endDate: z.string().nullable().describe('The last day, in the format of `startDate`.'),
-  dateText: z.string().describe('A start that the hospital gave in words or as an age.'),
+  dateText: z.string().describe('A start that the hospital gave in words.'),
   dosage: z.string().describe('One line per step.'),
   turkishDosage: z.string().nullable().describe('Set when a step was sent as codes, not as text.'),
   reaction: z.string(),

@@ -35,7 +35,7 @@ export type FhirBundle = z.output<typeof fhirBundleSchema>;
 
 const outcomeCountsSchema = z.object({
   imported: z.int().describe('New or changed.'),
-  retracted: z.int().describe('Entered in error, or withheld by a security label.'),
+  retracted: z.int().describe('Entered in error, refuted, not given, only proposed, or withheld.'),
   unchanged: z.int(),
   outdated: z.int().describe('Ignored, because a later version is stored.'),
 });
@@ -52,6 +52,9 @@ const bundleImportResultSchema = z.object({
   documents: outcomeCountsSchema
     .optional()
     .describe('Omitted for a bundle without a DocumentReference.'),
+  clinicalItems: outcomeCountsSchema
+    .optional()
+    .describe('Medicines, allergies, conditions and vaccines. Omitted for a bundle without one.'),
   skipped: z.record(z.string(), z.int()).describe('Entry count by resource type.'),
   warnings: errorResponseSchema.shape.errors.describe(
     'Results and files that the import leaves out.',

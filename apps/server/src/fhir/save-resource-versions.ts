@@ -3,7 +3,7 @@ import { assertNoImportErrors } from '../imports/import-row.ts';
 import type { BundleEntry, BundleIndex } from './bundle-index.ts';
 import { getRowOutcome, setRowOutcome, type ReceivedBundle } from './received-bundle.ts';
 import { createPatientResolver } from './resolve-patients.ts';
-import { resolveResourceIds } from './resolve-resource-ids.ts';
+import { resolveResourceIds, type DuplicateResource } from './resolve-resource-ids.ts';
 import { findRestrictionChanges, UNRESTRICTED } from './resource-restrictions.ts';
 import {
   findStoredRestrictions,
@@ -25,7 +25,7 @@ import {
 export interface IncomingResource<Content> {
   entry: BundleEntry;
   versionElements: VersionElements;
-  /** What the patient sees, as JSON values. Null when the entry is retracted or withheld. */
+  /** What the patient sees, as JSON values. Null when this version shows nothing. */
   content: Content | null;
 }
 
@@ -48,12 +48,12 @@ interface VersioningContext {
   transaction: Transaction;
   bundle: ReceivedBundle;
   index: BundleIndex;
-  /** Receives the ids of the second copies that a patient merge has left. */
-  deleteRecords: (resourceIds: string[]) => Promise<void>;
+  /** Receives the second copies that a patient merge has left. */
+  deleteDuplicates: (duplicates: DuplicateResource[]) => Promise<void>;
 }
 
 async function identifyResources<Content>(
-  { transaction, index, deleteRecords }: VersioningContext,
+  { transaction, index, deleteDuplicates }: VersioningContext,
   resources: IncomingResource<Content>[],
 ): Promise<IdentifiedResource<Content>[]> {
   const entries = resources.map(({ entry }) => entry);
@@ -74,7 +74,7 @@ async function identifyResources<Content>(
   const lookUpId = await resolveResourceIds(
     transaction,
     keyedResources,
-    (_transaction, duplicates) => deleteRecords(duplicates.map(({ id }) => id)),
+    (_transaction, duplicates) => deleteDuplicates(duplicates),
   );
   return keyedResources.map((resource) => ({ ...resource, id: lookUpId(resource) }));
 }
@@ -87,10 +87,11 @@ function compareVersion(
     ...createVersion(versionElements, content),
     withheldBy: entry.isWithheld ? id : null,
   };
+  const outcome = determineOutcome(id, version, storedVersion);
 
   return {
     version: mergeVersions(version, storedVersion),
-    outcome: determineOutcome(id, version, storedVersion),
+    outcome: outcome === 'imported' && content === null ? 'retracted' : outcome,
   };
 }
 

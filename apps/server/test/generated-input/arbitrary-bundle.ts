@@ -8,6 +8,13 @@ import { createPdf } from '@portal/test-support/pdf';
 import * as fc from 'fast-check';
 import { z } from 'zod';
 import {
+  allergyIntoleranceSchema,
+  conditionSchema,
+  immunizationSchema,
+  medicationRequestSchema,
+  medicationStatementSchema,
+} from '../../src/features/clinical-lists/fhir/clinical-schemas.ts';
+import {
   documentHeaderSchema,
   documentReferenceSchema,
 } from '../../src/features/document-references/document-reference-schemas.ts';
@@ -17,7 +24,8 @@ import {
   observationSchema,
   resourceVersionSchema,
 } from '../../src/features/lab-results/lab-schemas.ts';
-import { LOINC_SYSTEM, UCUM_SYSTEM } from '../../src/fhir/element-schemas.ts';
+import { LOINC_SYSTEM, resourceHeaderSchema, UCUM_SYSTEM } from '../../src/fhir/element-schemas.ts';
+import { buildResource } from '../features/clinical-lists/clinical-resources.ts';
 import { buildArbitraryInput, mixInFaults } from './arbitrary-input.ts';
 
 // Repeated ids make a bundle amend, retract and refer to the resources of earlier bundles.
@@ -86,4 +94,21 @@ export function buildArbitraryDocumentBundle(patientNumber: string) {
   return buildOverrides(documentReferenceSchema, documentHeaderSchema, status).map((overrides) =>
     buildBundle(patientNumber, [buildDocumentReference(overrides)]),
   );
+}
+
+export function buildArbitraryClinicalBundle(patientNumber: string) {
+  const status = mixInFaults(fc.constant('completed'), fc.constant('active'));
+  const resources = Object.entries({
+    AllergyIntolerance: allergyIntoleranceSchema,
+    Condition: conditionSchema,
+    Immunization: immunizationSchema,
+    MedicationRequest: medicationRequestSchema,
+    MedicationStatement: medicationStatementSchema,
+  }).map(([resourceType, schema]) =>
+    buildOverrides(schema, resourceHeaderSchema, status).map((overrides) =>
+      buildResource(resourceType, overrides),
+    ),
+  );
+
+  return fc.oneof(...resources).map((resource) => buildBundle(patientNumber, [resource]));
 }

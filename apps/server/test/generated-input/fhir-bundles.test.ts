@@ -3,8 +3,13 @@ import { listLabReports } from '@portal/test-support/lab-results';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
+import { listAllItems } from '../features/clinical-lists/clinical-resources.ts';
 import { createTestServer } from '../support/test-server.ts';
-import { buildArbitraryBundle, buildArbitraryDocumentBundle } from './arbitrary-bundle.ts';
+import {
+  buildArbitraryBundle,
+  buildArbitraryClinicalBundle,
+  buildArbitraryDocumentBundle,
+} from './arbitrary-bundle.ts';
 import { checkGeneratedImports, expectReadablePatientViews } from './import-checks.ts';
 
 const server = await createTestServer();
@@ -12,6 +17,7 @@ const server = await createTestServer();
 test.each([
   ['results', buildArbitraryBundle, listLabReports],
   ['documents', buildArbitraryDocumentBundle, listDocuments],
+  ['clinical items', buildArbitraryClinicalBundle, listAllItems],
 ])(
   'a generated FHIR bundle of %s is imported, or refused without a change',
   async (_kind, buildArbitrary, listRecords) => {

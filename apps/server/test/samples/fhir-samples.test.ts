@@ -59,8 +59,9 @@ describe.each([
 
   test('counts every other entry but the Patient as skipped', () => {
     const skippedCount = Object.values(importResult.skipped).reduce((sum, count) => sum + count);
+    const importedCount = reportCount + observationCount + importResult.clinicalItems.imported;
 
-    expect(skippedCount).toBe(sourceBundle.entry.length - reportCount - observationCount - 1);
+    expect(skippedCount).toBe(sourceBundle.entry.length - importedCount - 1);
   });
 
   test('exports every lab value with the same code, value, unit and time', () => {

@@ -75,6 +75,17 @@ export async function upsertHospitalItems(
   await upsertRows(transaction, 'clinicalItems', 'id', rows);
 }
 
+export async function copyResourceRestrictions(
+  transaction: Transaction,
+  resourceIds: string[],
+): Promise<void> {
+  await sql`
+    update clinical_items set release_at = versions.release_at, self_only = versions.self_only
+    from lab_resource_versions as versions
+    where versions.id = clinical_items.id and clinical_items.id = any (${resourceIds})
+  `.execute(transaction);
+}
+
 export async function findItemIdsByCode(
   database: Database,
   kind: ClinicalKind,

@@ -13,10 +13,9 @@ import {
 } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
-import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
+import { applyItemChanges } from './apply-item-changes.ts';
 import {
-  buildItemScopes,
   findItemIdsByCode,
   listStoredItems,
   upsertHospitalItems,
@@ -75,8 +74,8 @@ async function importItems(
   );
 
   for (const items of splitIntoBatches(await convertToItems(context, kind, rows))) {
-    const scopes = buildItemScopes(items.map(({ id }) => id));
-    await applyRecordChanges(context, transaction, scopes, () =>
+    const itemIds = items.map(({ id }) => id);
+    await applyItemChanges(context, itemIds, () =>
       upsertHospitalItems(transaction, items, clock.now()),
     );
   }

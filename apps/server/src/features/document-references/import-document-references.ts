@@ -23,7 +23,9 @@ function listTextReports(documents: VersionedDocument[]): TextReport[] {
   });
 }
 
-async function deleteRecords(context: ImportContext, resourceIds: string[]): Promise<void> {
+async function deleteRecords(context: ImportContext, resources: { id: string }[]): Promise<void> {
+  const resourceIds = resources.map(({ id }) => id);
+
   await retractFiles(
     context,
     resourceIds.map((id) => ({ id, content: null })),
@@ -62,7 +64,12 @@ export async function importDocumentReferences(
   if (index.listEntries('DocumentReference').length === 0) return undefined;
 
   const documents = await saveResourceVersions(
-    { transaction, bundle, index, deleteRecords: (ids) => deleteRecords(context, ids) },
+    {
+      transaction,
+      bundle,
+      index,
+      deleteDuplicates: (duplicates) => deleteRecords(context, duplicates),
+    },
     await readDocumentReferences(bundle, index, configuration.TIME_ZONE),
   );
   await saveRecords(context, documents);

@@ -3,6 +3,7 @@ import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { ReceivedBundle } from '../../fhir/received-bundle.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { importFhirAppointments } from '../appointments/fhir/import-fhir-appointments.ts';
+import { importClinicalResources } from '../clinical-lists/fhir/import-clinical-resources.ts';
 import { importDocumentReferences } from '../document-references/import-document-references.ts';
 import { importLabResources } from '../lab-results/import-lab-resources.ts';
 
@@ -27,6 +28,7 @@ export async function importResources(
 
   const { reports, observations } = await importLabResources(context, bundle);
   const documents = await importDocumentReferences(context, bundle);
+  const clinicalItems = await importClinicalResources(context, bundle);
 
   // Last, because it suspends booking with its doctors until the commit.
   const { appointments, clashes } = await importFhirAppointments(context, bundle);
@@ -37,6 +39,7 @@ export async function importResources(
     appointments,
     clashes,
     documents,
+    clinicalItems,
     skipped: countSkippedEntries(bundle),
     warnings: bundle.warnings.length > 0 ? bundle.warnings : undefined,
   };

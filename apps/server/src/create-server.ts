@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { registerEventFeedRoutes } from './events/event-feed-routes.ts';
 import { registerLiveEventRoutes } from './events/live-event-routes.ts';
+import { registerAccessGrantRoutes } from './features/access-grants/access-grant-routes.ts';
+import { registerAccessLogRoutes } from './features/access-log/access-log-routes.ts';
 import { registerAccountDeletionRoutes } from './features/account-deletion/account-deletion-routes.ts';
 import { registerAccountRoutes } from './features/account/account-routes.ts';
 import { registerAgendaRoutes } from './features/agenda/agenda-routes.ts';
@@ -48,6 +50,8 @@ const FEATURE_ROUTES = [
   registerAccountDeletionRoutes,
   registerFamilyRoutes,
   registerPatientRoutes,
+  registerAccessGrantRoutes,
+  registerAccessLogRoutes,
   registerReceptionRoutes,
   registerDirectoryRoutes,
   registerSlotRoutes,

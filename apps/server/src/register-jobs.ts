@@ -1,3 +1,4 @@
+import { registerAccessLogJobs } from './features/access-log/access-log-jobs.ts';
 import { registerAccountDeletionJobs } from './features/account-deletion/account-deletion-jobs.ts';
 import { registerAttendanceJobs } from './features/appointments/attendance/attendance-jobs.ts';
 import { registerReminderJobs } from './features/appointments/reminders/reminder-jobs.ts';
@@ -15,6 +16,7 @@ export function registerJobs(dependencies: ServerDependencies): void {
   registerAccountDeletionJobs(dependencies);
   registerFamilyJobs(dependencies);
   registerPatientJobs(dependencies);
+  registerAccessLogJobs(dependencies);
   registerAttendanceJobs(dependencies);
   registerReminderJobs(dependencies);
   registerFileJobs(dependencies);

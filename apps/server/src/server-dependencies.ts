@@ -1,3 +1,4 @@
+import type { AccessLog } from './access/log/access-log.ts';
 import type { SessionLoader } from './access/session-loader.ts';
 import type { SessionTokens } from './access/session-tokens.ts';
 import type { Configuration } from './configuration.ts';
@@ -37,4 +38,5 @@ export interface ServerDependencies extends EntryPointDependencies {
   jobQueue: JobQueue;
   sessionLoader: SessionLoader;
   sessionTokens: SessionTokens;
+  accessLog: AccessLog;
 }

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Clock as JobClock } from 'pg-boss';
+import { AccessLog } from './access/log/access-log.ts';
 import { createSessionLoader } from './access/session-loader.ts';
 import { createSessionTokens } from './access/session-tokens.ts';
 import { createServer } from './create-server.ts';
@@ -52,6 +53,7 @@ export async function startServer(
     jobQueue,
     sessionLoader: createSessionLoader(database, clock),
     sessionTokens: createSessionTokens(configuration.SIGNING_SECRET),
+    accessLog: new AccessLog(clock),
   };
 
   registerJobs(dependencies);

@@ -53,7 +53,7 @@ const ROUTE_NAMES_BY_ROLE = {
     'settleHomeCareRequest',
   ],
   clinician: ['createCallLink', 'listClinicianAppointments'],
-  administrator: routeNames.filter((name) => 'collection' in routes[name]),
+  administrator: [...routeNames.filter((name) => 'collection' in routes[name]), 'listAuditEntries'],
 };
 
 const server = await createTestServer();

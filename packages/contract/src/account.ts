@@ -54,6 +54,7 @@ export const accountRoutes = {
     summary: "Change an account's email address and end its sessions",
     access: 'backOffice',
     roles: ['reception'],
+    recordKind: 'personalDetails',
     body: z.object({ phone: phoneSchema, email: emailSchema }),
   }),
   releasePhoneNumber: defineRoute({
@@ -62,6 +63,7 @@ export const accountRoutes = {
     summary: "Detach a phone number from its account and end that account's sessions",
     access: 'backOffice',
     roles: ['reception'],
+    recordKind: 'personalDetails',
     body: z.object({ phone: phoneSchema }),
   }),
 };

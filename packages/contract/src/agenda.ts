@@ -55,6 +55,7 @@ export const agendaRoutes = {
     path: '/v1/agenda',
     summary: "List what the account's active profiles need, most urgent first, in one page",
     access: 'session',
+    recordKind: 'overview',
     response: createPageSchema(agendaItemSchema),
   }),
 };

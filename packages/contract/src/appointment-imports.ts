@@ -60,6 +60,7 @@ export const appointmentImportRoutes = {
   importAppointments: {
     ...defineImportRoute({
       collection: 'appointments',
+      recordKind: 'hospitalRecords',
       summary: "Create or update the hospital's appointments by code",
       itemSchema: appointmentImportSchema,
       keyFields: ['code'],
@@ -68,6 +69,7 @@ export const appointmentImportRoutes = {
   },
   importDoctorAbsences: defineImportRoute({
     collection: 'doctor-absences',
+    recordKind: 'hospitalRecords',
     summary: "Stop offering a doctor's days and cancel their appointments",
     itemSchema: doctorAbsenceSchema,
     keyFields: ['code'],

@@ -72,24 +72,28 @@ export type ClinicalImport = z.output<
 export const clinicalImportRoutes = {
   importMedications: defineImportRoute({
     collection: 'medications',
+    recordKind: 'hospitalRecords',
     summary: 'Publish, correct or retract medicines by code',
     itemSchema: medicationImportSchema,
     keyFields: ['code'],
   }),
   importAllergies: defineImportRoute({
     collection: 'allergies',
+    recordKind: 'hospitalRecords',
     summary: 'Publish, correct or retract allergies by code',
     itemSchema: allergyImportSchema,
     keyFields: ['code'],
   }),
   importConditions: defineImportRoute({
     collection: 'conditions',
+    recordKind: 'hospitalRecords',
     summary: 'Publish, correct or retract conditions by code',
     itemSchema: conditionImportSchema,
     keyFields: ['code'],
   }),
   importImmunizations: defineImportRoute({
     collection: 'immunizations',
+    recordKind: 'hospitalRecords',
     summary: 'Publish, correct or retract vaccines by code',
     itemSchema: immunizationImportSchema,
     keyFields: ['code'],

@@ -196,6 +196,7 @@ export const documentRoutes = {
     summary:
       'Upload a document as multipart/form-data: id, category, date, facility, file, and optionally title, note and rxNames. Several JPEG or PNG files become the pages of one PDF',
     access: 'profile',
+    recordKind: 'documents',
     params: profileParamsSchema,
     response: documentSchema,
   }),
@@ -204,6 +205,7 @@ export const documentRoutes = {
     path: '/v1/profiles/:profileId/documents',
     summary: 'List uploaded and facility documents, latest date first',
     access: 'profile',
+    recordKind: 'documents',
     params: profileParamsSchema,
     query: documentQuerySchema,
     response: createPageSchema(documentSchema),
@@ -213,6 +215,7 @@ export const documentRoutes = {
     path: '/v1/profiles/:profileId/documents/:documentId',
     summary: "Read a document's metadata",
     access: 'profile',
+    recordKind: 'documents',
     params: documentParamsSchema,
     response: documentSchema,
   }),
@@ -221,6 +224,7 @@ export const documentRoutes = {
     path: '/v1/profiles/:profileId/documents/:documentId',
     summary: 'Change the metadata of an uploaded document',
     access: 'profile',
+    recordKind: 'documents',
     params: documentParamsSchema,
     body: documentDetailsSchema.partial(),
     response: documentSchema,
@@ -230,6 +234,7 @@ export const documentRoutes = {
     path: '/v1/profiles/:profileId/documents/:documentId',
     summary: 'Delete an uploaded document and its file',
     access: 'profile',
+    recordKind: 'documents',
     params: documentParamsSchema,
   }),
   getDocumentDownloadUrl: defineRoute({
@@ -237,6 +242,7 @@ export const documentRoutes = {
     path: '/v1/profiles/:profileId/documents/:documentId/download-url',
     summary: "Issue a short-lived signed URL for a document's file",
     access: 'profile',
+    recordKind: 'documents',
     params: documentParamsSchema,
     response: z.object({ url: z.string(), expiresAt: instantSchema }),
   }),
@@ -245,6 +251,7 @@ export const documentRoutes = {
     path: '/v1/profiles/:profileId/documents/:documentId/thumbnail',
     summary: 'Read a small JPEG of an image, or of the first page of joined images',
     access: 'profile',
+    recordKind: 'documents',
     params: documentParamsSchema,
     response: z.object({
       contentBase64: z.string().nullable().describe('Null when the file has no thumbnail.'),
@@ -255,11 +262,13 @@ export const documentRoutes = {
     path: '/v1/document-files',
     summary: 'Download the file of a signed URL, while its session and consent are still valid',
     access: 'downloadUrl',
+    recordKind: 'documents',
     query: downloadGrantSchema.extend({ signature: z.string().max(100) }),
   }),
   importDocuments: {
     ...defineImportRoute({
       collection: 'documents',
+      recordKind: 'hospitalRecords',
       summary: 'Publish or correct facility documents by code',
       itemSchema: facilityDocumentImportSchema,
       keyFields: ['code'],
@@ -268,6 +277,7 @@ export const documentRoutes = {
   },
   retractDocuments: defineImportRoute({
     collection: 'document-retractions',
+    recordKind: 'hospitalRecords',
     summary: 'Remove facility documents with their files and notifications',
     itemSchema: z.object({ code: codeSchema }),
     keyFields: ['code'],

@@ -35,6 +35,7 @@ export const eventFeedRoutes = {
     path: '/v1/back-office/events',
     summary: 'List the events after a cursor, oldest first',
     access: 'backOffice',
+    recordKind: 'activity',
     query: pageQuerySchema,
     response: z.object({
       items: z.array(feedEventSchema),

@@ -170,6 +170,7 @@ export const familyRoutes = {
     summary: 'Revoke the link to a relative; only staff can then link that account to the patient',
     access: 'backOffice',
     roles: ['reception'],
+    recordKind: 'personalDetails',
     params: profileParamsSchema,
   }),
 };

@@ -69,6 +69,7 @@ export const fhirBundleRoutes = {
     path: '/v1/back-office/fhir-bundles',
     summary: 'Publish, amend or retract the records in a FHIR R4 Bundle',
     access: 'backOffice',
+    recordKind: 'hospitalRecords',
     query: importQuerySchema.extend(restrictionQueryFields),
     body: fhirBundleSchema,
     maxBodyBytes: MAX_IMPORT_BYTES,

@@ -15,6 +15,7 @@ export const hl7Routes = {
     path: '/v1/back-office/hl7-messages',
     summary: `Apply one HL7 v2 message or a batch, sent as ${HL7_MEDIA_TYPE}, and return an ACK for each message`,
     access: 'backOffice',
+    recordKind: 'hospitalRecords',
     query: hl7QuerySchema,
     maxBodyBytes: MAX_DOCUMENT_IMPORT_BYTES,
   }),

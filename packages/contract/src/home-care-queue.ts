@@ -35,6 +35,7 @@ export const homeCareQueueRoutes = {
     summary: 'List the home care requests that have a status, by default latest first',
     access: 'backOffice',
     roles: ['homeCare'],
+    recordKind: 'homeCare',
     query: queueQuerySchema,
     response: createPageSchema(queueItemSchema),
   }),

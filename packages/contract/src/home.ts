@@ -28,6 +28,7 @@ export const homeRoutes = {
     path: '/v1/profiles/:profileId/home-summary',
     summary: 'Read what the Home screen shows about one profile',
     access: 'profile',
+    recordKind: 'overview',
     params: profileParamsSchema,
     response: homeSummarySchema,
   }),

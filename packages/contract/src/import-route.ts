@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dryRunReportSchema } from './dry-run.ts';
+import type { RecordKind } from './record-kinds.ts';
 import type { RouteDefinition } from './route.ts';
 import type { StaffRole } from './staff-roles.ts';
 
@@ -46,6 +47,7 @@ export function defineImportRoute<
   keyFields: KeyField[];
   /** The roles that may call the route besides `administrator`. */
   otherRoles?: StaffRole[];
+  recordKind?: RecordKind;
 }): ImportRouteDefinition<Item, KeyField> {
   return {
     method: 'POST',
@@ -53,6 +55,7 @@ export function defineImportRoute<
     summary: options.summary,
     access: 'backOffice',
     roles: ['administrator', ...(options.otherRoles ?? [])],
+    recordKind: options.recordKind,
     collection: options.collection,
     itemSchema: options.itemSchema,
     keyFields: options.keyFields,

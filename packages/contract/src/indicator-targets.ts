@@ -90,6 +90,7 @@ export const indicatorTargetRoutes = {
     path: '/v1/profiles/:profileId/indicators/:type/target',
     summary: 'Replace the target range of one indicator type; the chart response returns it',
     access: 'profile',
+    recordKind: 'indicators',
     params: targetParamsSchema,
     body: indicatorTargetSchema,
   }),
@@ -98,6 +99,7 @@ export const indicatorTargetRoutes = {
     path: '/v1/profiles/:profileId/indicators/:type/target',
     summary: 'Delete the target range of one indicator type, if it has one',
     access: 'profile',
+    recordKind: 'indicators',
     params: targetParamsSchema,
   }),
 };

@@ -64,6 +64,7 @@ export const notificationRoutes = {
     path: '/v1/notifications',
     summary: "List the inbox items of the account's active profiles, latest first",
     access: 'session',
+    recordKind: 'notifications',
     query: pageQuerySchema,
     response: createPageSchema(inboxItemSchema),
   }),

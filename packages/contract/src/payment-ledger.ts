@@ -52,6 +52,7 @@ export const paymentLedgerRoutes = {
     summary: "List a day's payments and refunds, latest first, with the day's totals",
     access: 'backOffice',
     roles: ['homeCare'],
+    recordKind: 'payments',
     query: pageQuerySchema.extend({ date: calendarDateSchema }),
     response: createPageSchema(ledgerEntrySchema).extend({ totals: z.array(ledgerTotalSchema) }),
   }),
@@ -61,6 +62,7 @@ export const paymentLedgerRoutes = {
     summary: "Download a day's payments and refunds as CSV",
     access: 'backOffice',
     roles: ['homeCare'],
+    recordKind: 'payments',
     query: z.object({ date: calendarDateSchema, language: languageSchema.default('en') }),
   }),
 };

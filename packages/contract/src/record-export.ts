@@ -14,6 +14,7 @@ export const recordExportRoutes = {
     path: '/v1/profiles/:profileId/record-archive',
     summary: "Download all of the profile's records and files (application/zip)",
     access: 'profile',
+    recordKind: 'export',
     params: profileParamsSchema,
     query: csvQuerySchema,
   }),
@@ -22,6 +23,7 @@ export const recordExportRoutes = {
     path: '/v1/profiles/:profileId/fhir-export',
     summary: "Download the profile's record as a FHIR R4 Bundle (application/fhir+json)",
     access: 'profile',
+    recordKind: 'export',
     params: profileParamsSchema,
   }),
   exportIndicatorCsv: defineRoute({
@@ -29,6 +31,7 @@ export const recordExportRoutes = {
     path: '/v1/profiles/:profileId/indicator-export',
     summary: "Download the profile's indicator entries (text/csv)",
     access: 'profile',
+    recordKind: 'export',
     params: profileParamsSchema,
     query: csvQuerySchema,
   }),

@@ -1,3 +1,5 @@
+import { accessGrantRoutes } from './access-grants.ts';
+import { accessLogRoutes } from './access-log.ts';
 import { accountDeletionRoutes } from './account-deletion.ts';
 import { accountRoutes } from './account.ts';
 import { agendaRoutes } from './agenda.ts';
@@ -50,6 +52,8 @@ export const routes = {
   ...accountDeletionRoutes,
   ...familyRoutes,
   ...patientRoutes,
+  ...accessGrantRoutes,
+  ...accessLogRoutes,
   ...receptionRoutes,
   ...directoryRoutes,
   ...slotRoutes,

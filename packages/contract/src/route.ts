@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { RecordKind } from './record-kinds.ts';
 import type { StaffRole } from './staff-roles.ts';
 
 /**
@@ -37,6 +38,12 @@ export interface RouteDefinition {
   access: RouteAccess;
   /** The staff who may call a `backOffice` route. Without it, only the API key may. */
   roles?: readonly StaffRole[];
+  /** A `profile` route that returns 404 for a relative's profile. */
+  isSelfOnly?: true;
+  /** The patient data that the route reads or changes, for the access log. */
+  recordKind?: RecordKind;
+  /** Makes the access log treat a route as a read although its `method` is not GET. */
+  isRead?: true;
   /** A WebSocket's first message carries the token, in place of the Authorization header. */
   isWebSocket?: true;
   params?: z.ZodObject;

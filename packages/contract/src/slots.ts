@@ -121,6 +121,7 @@ export const slotRoutes = {
     summary:
       "List each selected doctor's next available slots and the profile's last visit to them",
     access: 'profile',
+    recordKind: 'visits',
     params: profileParamsSchema,
     query: slotFilterSchema,
     response: createPageSchema(doctorAvailabilitySchema),
@@ -130,6 +131,7 @@ export const slotRoutes = {
     path: '/v1/profiles/:profileId/last-visit',
     summary: 'Find the doctor of the latest published visit or completed appointment',
     access: 'profile',
+    recordKind: 'visits',
     params: profileParamsSchema,
     response: z.object({ lastVisit: lastVisitSchema.nullable() }),
   }),

@@ -85,6 +85,7 @@ export const staffScheduleRoutes = {
     summary: "List a day's appointments of the doctor who has the signed-in clinician's email",
     access: 'backOffice',
     roles: ['clinician'],
+    recordKind: 'appointments',
     query: pageQuerySchema.extend({ date: calendarDateSchema }),
     response: createPageSchema(clinicianAppointmentSchema),
   }),

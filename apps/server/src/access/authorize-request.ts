@@ -96,6 +96,23 @@ async function authorizeAccount(
   }
 }
 
+async function authorizeProfile(
+  dependencies: ServerDependencies,
+  route: RouteDefinition,
+  credentials: Credentials,
+): Promise<AuthorizationByAccess['profile']> {
+  const authorization = (await authorizeAccount(
+    dependencies,
+    'profile',
+    credentials,
+  )) as AuthorizationByAccess['profile'];
+
+  if (route.isSelfOnly && !authorization.profile.isSelf)
+    throw new ApiError('not_found', `${route.path} requires a profileId with relation=self`);
+
+  return authorization;
+}
+
 /** Repeats the session and consent checks of the request that issued the URL. */
 async function authorizeDownloadUrl(
   dependencies: ServerDependencies,
@@ -156,9 +173,10 @@ export async function authorizeRequest(
     case 'public':
       return {};
     case 'session':
-    case 'profile':
     case 'profileLink':
       return authorizeAccount(dependencies, access, credentials);
+    case 'profile':
+      return authorizeProfile(dependencies, route, credentials);
     case 'downloadUrl':
       return authorizeDownloadUrl(dependencies, credentials);
     case 'revocationLink':

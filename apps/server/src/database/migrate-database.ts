@@ -48,6 +48,7 @@ import { doctorAbsencesMigration } from './migrations/066-doctor-absences.ts';
 import { directoryDetailsMigration } from './migrations/067-directory-details.ts';
 import { consoleSearchMigration } from './migrations/081-console-search.ts';
 import { doctorEmailMigration } from './migrations/082-doctor-email.ts';
+import { accessLogMigration } from './migrations/084-access-log.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -105,6 +106,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '067-directory-details': createMigration(directoryDetailsMigration),
   '081-console-search': createMigration(consoleSearchMigration),
   '082-doctor-email': createMigration(doctorEmailMigration),
+  '084-access-log': createMigration(accessLogMigration),
 };
 
 /**

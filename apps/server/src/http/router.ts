@@ -23,6 +23,11 @@ import type {
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { authorizeRequest, type AuthorizationByAccess } from '../access/authorize-request.ts';
+import {
+  runLoggedHandler,
+  type LogAccess,
+  type LoggedRequest,
+} from '../access/log/run-logged-handler.ts';
 import { ReadLimiter } from '../database/read-limiter.ts';
 import {
   importCollection,
@@ -47,6 +52,8 @@ type RouteContext<Route extends RouteDefinition> = ValidatedInput<Route> &
     /** For a route whose body or response is not JSON. */
     request: FastifyRequest;
     reply: FastifyReply;
+    /** A route with a `recordKind` must call it when its path names no patient. */
+    logAccess: LogAccess;
   };
 
 function readBearerToken(request: FastifyRequest): string {
@@ -99,21 +106,19 @@ export class Router {
       handler: async (request, reply) => {
         const { params, query, body } = request;
         const authorization = request.getDecorator<object>('authorization');
-        const context = {
-          ...authorization,
-          params,
-          query,
-          body,
-          request,
-          reply,
-        } as unknown as RouteContext<Route>;
+        const context = { ...authorization, params, query, body, request, reply };
+
+        const runHandler = (): Promise<RouteOutput<Route>> =>
+          runLoggedHandler(this.#dependencies, route, context as LoggedRequest, (logAccess) =>
+            handler({ ...context, logAccess } as unknown as RouteContext<Route>),
+          );
 
         if (!route.response) {
-          await handler(context);
+          await runHandler();
           return reply.raw.headersSent ? reply : reply.code(204).send();
         }
-        if (route.method === 'GET') return this.#readLimiter.runRead(() => handler(context));
-        return handler(context);
+        if (route.method === 'GET') return this.#readLimiter.runRead(runHandler);
+        return runHandler();
       },
     });
   }
@@ -138,7 +143,7 @@ export class Router {
 
         return dryRun
           ? previewCollection(this.#dependencies, actor, collection, body)
-          : importCollection(this.#dependencies, actor, collection, body);
+          : importCollection(this.#dependencies, { actor, route }, collection, body);
       },
     });
   }

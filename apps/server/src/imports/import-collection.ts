@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Actor } from '@portal/contract/actor';
 import type { RowChange } from '@portal/contract/dry-run';
 import type { ImportResult } from '@portal/contract/import-route';
+import type { Requester } from '../access/log/access-log.ts';
 import type { Transaction } from '../database/database.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { runDryRun, type ImportEffect } from './dry-run.ts';
@@ -82,14 +83,14 @@ async function importAndCompare<Row extends ImportRow<Fields>>(
 
 export async function importCollection<Row extends ImportRow<Fields>>(
   dependencies: ServerDependencies,
-  actor: Actor,
+  requester: Requester,
   { importRows }: Collection<Row>,
   { rowCount, rows, errors, ignoredFields }: ImportBody<Row>,
 ): Promise<ImportResult> {
   assertNoImportErrors(errors);
   if (rowCount === 0) return { rowCount, ignoredFields };
 
-  const result = await runImport(dependencies, actor, (context) => importRows(context, rows));
+  const result = await runImport(dependencies, requester, (context) => importRows(context, rows));
   return { rowCount, ignoredFields, ...result };
 }
 

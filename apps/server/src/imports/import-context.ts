@@ -1,6 +1,7 @@
 import type { Actor } from '@portal/contract/actor';
 import { documentMimeTypeSchema } from '@portal/contract/documents';
 import { ApiError, isTransientError } from '@portal/contract/errors';
+import type { Requester } from '../access/log/access-log.ts';
 import type { Transaction } from '../database/database.ts';
 import {
   deleteUnreferencedFiles,
@@ -17,6 +18,8 @@ export interface ImportContext
   actor: Actor;
   /** The files that the import has stored or replaced. Those without a row are deleted after it. */
   fileKeys: string[];
+  /** Whose records the import has written, for the access log. `applyRecordChanges` adds to it. */
+  subjectIds: Set<string>;
 }
 
 export function createImportContext(
@@ -24,23 +27,42 @@ export function createImportContext(
   transaction: Transaction,
   actor: Actor,
 ): ImportContext {
-  return { clock, configuration, fileStorage, jobQueue, logger, transaction, actor, fileKeys: [] };
+  return {
+    clock,
+    configuration,
+    fileStorage,
+    jobQueue,
+    logger,
+    transaction,
+    actor,
+    fileKeys: [],
+    subjectIds: new Set(),
+  };
+}
+
+export function addSubjects(
+  context: Pick<ImportContext, 'subjectIds'>,
+  ids: Iterable<string>,
+): void {
+  for (const id of ids) context.subjectIds.add(id);
 }
 
 /** Commits everything that `importRecords` does, or nothing. It can call several imports. */
 export async function runImport<Result>(
   dependencies: ServerDependencies,
-  actor: Actor,
+  requester: Requester,
   importRecords: (context: ImportContext) => Promise<Result>,
 ): Promise<Result> {
   const fileKeys: string[] = [];
 
   try {
-    const result = await dependencies.database
-      .transaction()
-      .execute((transaction) =>
-        importRecords({ ...createImportContext(dependencies, transaction, actor), fileKeys }),
-      );
+    const result = await dependencies.database.transaction().execute(async (transaction) => {
+      const context = createImportContext(dependencies, transaction, requester.actor);
+      const importResult = await importRecords({ ...context, fileKeys });
+
+      await dependencies.accessLog.addEntries(transaction, requester, context.subjectIds);
+      return importResult;
+    });
 
     await deleteUnreferencedFiles(dependencies, fileKeys);
     return result;

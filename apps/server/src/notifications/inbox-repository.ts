@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@portal/contract/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
+import { RELATIVE_SUBJECT_ID } from '../access/log/subject-repository.ts';
 import type { Database } from '../database/database.ts';
 import { createPage, decodeCursor } from '../database/pagination.ts';
 import type { QueryValue } from '../database/query-value.ts';
@@ -51,8 +52,9 @@ export async function listNotifications(
   userId: string,
   { cursor, limit }: PageQuery,
   now: Date,
-): Promise<Page<StoredNotification>> {
+): Promise<Page<StoredNotification & { relativeSubjectId: string | null }>> {
   let query = selectStoredNotifications(database, now)
+    .select(RELATIVE_SUBJECT_ID.as('relativeSubjectId'))
     .where('notifications.userId', '=', userId)
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1);

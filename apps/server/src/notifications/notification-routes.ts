@@ -16,8 +16,9 @@ export function registerNotificationRoutes(
   router: Router,
   { database, clock }: ServerDependencies,
 ): void {
-  router.addRoute(routes.listNotifications, async ({ session, query }) => {
+  router.addRoute(routes.listNotifications, async ({ session, query, logAccess }) => {
     const page = await listNotifications(database, session.userId, query, clock.now());
+    await logAccess({ subjectIds: page.items.flatMap((item) => item.relativeSubjectId ?? []) });
     return { ...page, items: page.items.map(renderInboxItem) };
   });
 

@@ -1,10 +1,12 @@
 import type { LiveEventTopic } from '@portal/contract/live-events';
 import type { Transaction } from '../database/database.ts';
 import { publishUserEvents } from '../events/publish-live-event.ts';
+import { addSubjects, type ImportContext } from '../imports/import-context.ts';
 import type { JobDefinition } from '../jobs/job-queue.ts';
 import {
   incrementAccessRevisions,
   listRecordReaders,
+  listScopePatientIds,
   type RecordReader,
   type RecordScope,
 } from '../profiles/record-reader-repository.ts';
@@ -60,13 +62,18 @@ function listProfilesWithLostRecords(
  * would reveal a restricted record to the others.
  */
 export async function applyRecordChanges<Result>(
-  { clock }: Pick<ServerDependencies, 'clock'>,
+  context: Pick<ImportContext, 'clock' | 'subjectIds'>,
   transaction: Transaction,
   scopes: RecordScope[],
   writeRows: () => Promise<Result>,
 ): Promise<Result> {
+  const { clock } = context;
   const previousReaders = await listRecordReaders(transaction, scopes, clock.now());
+
+  // A retraction has a patient only before the change, and a correction can have two.
+  addSubjects(context, await listScopePatientIds(transaction, scopes));
   const result = await writeRows();
+  addSubjects(context, await listScopePatientIds(transaction, scopes));
 
   const now = clock.now();
   const currentReaders = await listRecordReaders(transaction, scopes, now);

@@ -80,6 +80,21 @@ export async function listRecordReaders(
   return rows;
 }
 
+export async function listScopePatientIds(
+  transaction: Transaction,
+  scopes: RecordScope[],
+): Promise<string[]> {
+  const selections = scopes.map(
+    ({ table, condition }) => sql`select patient_id from ${sql.table(table)} where ${condition}`,
+  );
+
+  const { rows } = await sql<{ id: string }>`
+    select distinct id from (${sql.join(selections, sql` union all `)}) as patients (id)
+    where id is not null
+  `.execute(transaction);
+  return rows.map(({ id }) => id);
+}
+
 export async function incrementAccessRevisions(
   transaction: Transaction,
   profileIds: string[],

@@ -8,6 +8,14 @@ const USER_COLUMNS = ['id', 'email', 'language', 'sex', 'createdAt'] as const;
 
 export type User = Pick<Selectable<Users>, (typeof USER_COLUMNS)[number]>;
 
+export function getUser(database: Database, userId: string): Promise<User> {
+  return database
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
 export function findUserByPhone(database: Database, phone: string): Promise<User | undefined> {
   return database
     .selectFrom('users')

@@ -1,5 +1,5 @@
 // The SQL form of normalizeSearchText. Every writer of name then keeps search_name current.
-const SEARCH_NAME_COLUMN = `
+export const SEARCH_NAME_COLUMN = `
   search_name text not null generated always as (
     translate(
       lower(regexp_replace(normalize(name, nfd), '[\\u0300-\\u036f]', '', 'g')), 'ı‘’', $$i''$$

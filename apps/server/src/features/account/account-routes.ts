@@ -26,11 +26,13 @@ export function registerAccountRoutes(router: Router, dependencies: ServerDepend
     await publishUserEvent(database, session.userId, { topic: 'account' });
   });
 
-  router.addRoute(routes.changeAccountEmail, ({ body }) =>
-    changeSignInDetails(dependencies, body.phone, { email: body.email }),
-  );
+  router.addRoute(routes.changeAccountEmail, async ({ body, logAccess }) => {
+    const userId = await changeSignInDetails(dependencies, body.phone, { email: body.email });
+    await logAccess({ userId: [userId] });
+  });
 
-  router.addRoute(routes.releasePhoneNumber, ({ body }) =>
-    changeSignInDetails(dependencies, body.phone, { phone: null }),
-  );
+  router.addRoute(routes.releasePhoneNumber, async ({ body, logAccess }) => {
+    const userId = await changeSignInDetails(dependencies, body.phone, { phone: null });
+    await logAccess({ userId: [userId] });
+  });
 }

@@ -1,6 +1,7 @@
 import type { AgendaItem } from '@portal/contract/agenda';
 import { buildRecordLink, type RecordKind } from '@portal/contract/record-links';
 import { sql, type RawBuilder } from 'kysely';
+import { RELATIVE_SUBJECT_ID } from '../../access/log/subject-repository.ts';
 import { createPlaceholder, defineCompiledQuery } from '../../database/compiled-query.ts';
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
@@ -127,31 +128,36 @@ const ITEM_SOURCES = [
 ];
 
 // One statement, because every launch of the app requests it.
-const queryAgenda = defineCompiledQuery<AgendaInput, { profileId: string; item: AgendaRow }>(
-  (database) => {
-    const selections = ITEM_SOURCES.map(
-      (source) => sql`select to_json(source) as item from (${source}) as source`,
-    );
-    const items = sql<{ item: AgendaRow }>`(${sql.join(selections, sql` union all `)})`;
+const queryAgenda = defineCompiledQuery<
+  AgendaInput,
+  { profileId: string; relativeSubjectId: string | null; item: AgendaRow }
+>((database) => {
+  const selections = ITEM_SOURCES.map(
+    (source) => sql`select to_json(source) as item from (${source}) as source`,
+  );
+  const items = sql<{ item: AgendaRow }>`(${sql.join(selections, sql` union all `)})`;
 
-    return database
-      .selectFrom('profiles')
-      .crossJoinLateral(items.as('items'))
-      .select(['profiles.id as profileId', 'item'])
-      .where('profiles.ownerUserId', '=', USER_ID)
-      .where(buildActiveConsentCondition(NOW));
-  },
-);
+  return database
+    .selectFrom('profiles')
+    .crossJoinLateral(items.as('items'))
+    .select(['profiles.id as profileId', RELATIVE_SUBJECT_ID.as('relativeSubjectId'), 'item'])
+    .where('profiles.ownerUserId', '=', USER_ID)
+    .where(buildActiveConsentCondition(NOW));
+});
+
+export interface Agenda {
+  items: AgendaItem[];
+  /** The relatives that `items` are about, for the access log. */
+  subjectIds: string[];
+}
 
 /** The items are unordered, and `overlappingProfileIds` is empty. */
-export async function listAgendaItems(
-  database: Database,
-  input: AgendaInput,
-): Promise<AgendaItem[]> {
+export async function readAgenda(database: Database, input: AgendaInput): Promise<Agenda> {
   const rows = await queryAgenda(database, input);
 
-  return rows.map(({ profileId, item: { recordKind, recordId, ...item } }) => {
+  const items = rows.map(({ profileId, item: { recordKind, recordId, ...item } }) => {
     const link = buildRecordLink(recordKind, recordId, profileId);
     return { ...item, profileId, link } as AgendaItem;
   });
+  return { items, subjectIds: rows.flatMap((row) => row.relativeSubjectId ?? []) };
 }

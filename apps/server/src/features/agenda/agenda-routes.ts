@@ -4,8 +4,9 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 import { listAgenda } from './list-agenda.ts';
 
 export function registerAgendaRoutes(router: Router, dependencies: ServerDependencies): void {
-  router.addRoute(routes.listAgenda, async ({ session }) => ({
-    items: await listAgenda(dependencies, session.userId),
-    nextCursor: null,
-  }));
+  router.addRoute(routes.listAgenda, async ({ session, logAccess }) => {
+    const { items, subjectIds } = await listAgenda(dependencies, session.userId);
+    await logAccess({ subjectIds });
+    return { items, nextCursor: null };
+  });
 }

@@ -35,9 +35,11 @@ export function registerAppointmentRoutes(router: Router, dependencies: ServerDe
     rescheduleAppointment(dependencies, actor, profile, params.appointmentId, body.slotId),
   );
 
-  router.addRoute(routes.listAppointmentsAsBackOffice, ({ actor, query }) =>
-    listDayAppointments(dependencies, actor, query),
-  );
+  router.addRoute(routes.listAppointmentsAsBackOffice, async ({ actor, query, logAccess }) => {
+    const page = await listDayAppointments(dependencies, actor, query);
+    await logAccess({ appointmentId: page.items.map(({ id }) => id) });
+    return page;
+  });
 
   router.addRoute(routes.getAppointmentAsBackOffice, ({ params }) =>
     getBackOfficeAppointment(database, params.appointmentId),

@@ -69,7 +69,9 @@ function canReopenProfile(row: ProfileRow, relative: NewRelative): boolean {
   if (row.consentAt === null || row.birthDate !== relative.birthDate) return false;
   if (row.confirmedEmail) return row.confirmedEmail === relative.email;
 
-  return row.revocationCause !== 'hospital';
+  // Without a consentEmail there is no revocation link, so the patient ended the grant in the app.
+  const isEndedGrant = row.revocationCause === 'relative' && row.consentEmail === null;
+  return row.revocationCause !== 'hospital' && !isEndedGrant;
 }
 
 /** Stores `relative` as the account's only listed profile of that person, and returns its id. */

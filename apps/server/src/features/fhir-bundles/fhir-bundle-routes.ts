@@ -8,6 +8,8 @@ export function registerFhirBundleRoutes(router: Router, dependencies: ServerDep
   router.addRoute(routes.importFhirBundle, ({ actor, body, query }) =>
     query.dryRun
       ? previewFhirBundle(dependencies, actor, body, query)
-      : runImport(dependencies, actor, (context) => importFhirBundle(context, body, query)),
+      : runImport(dependencies, { actor, route: routes.importFhirBundle }, (context) =>
+          importFhirBundle(context, body, query),
+        ),
   );
 }

@@ -2,11 +2,12 @@ import { setImmediate } from 'node:timers/promises';
 import type { Actor } from '@portal/contract/actor';
 import { ApiError, isTransientError } from '@portal/contract/errors';
 import type { Hl7Query } from '@portal/contract/hl7';
+import { routes } from '@portal/contract/route-table';
 import { Semaphore } from 'async-mutex';
 import { convertRequestedRestrictions } from '../../fhir/resource-restrictions.ts';
 import { openStoredFile } from '../../files/stored-files.ts';
 import { runAndRollBack } from '../../imports/dry-run.ts';
-import { runImport } from '../../imports/import-context.ts';
+import { runImport, type ImportContext } from '../../imports/import-context.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { applyAppointment } from './appointments/apply-siu.ts';
 import {
@@ -83,13 +84,14 @@ async function processMessage(
   const { identity, change } = translation;
   const warnings: ErrorDetail[] = [];
   const openFile: MessageContext['openFile'] = (fileKey) => openStoredFile(dependencies, fileKey);
-  const runTransaction = dryRun ? runAndRollBack : runImport;
+  const applyMessage = (context: ImportContext): Promise<MessageOutcome> =>
+    applyChange({ ...context, ...identity, restrictions, openFile, warnings }, change);
 
   try {
     const outcome = await transactionSemaphore.runExclusive(() =>
-      runTransaction(dependencies, actor, (context) =>
-        applyChange({ ...context, ...identity, restrictions, openFile, warnings }, change),
-      ),
+      dryRun
+        ? runAndRollBack(dependencies, actor, applyMessage)
+        : runImport(dependencies, { actor, route: routes.receiveHl7Messages }, applyMessage),
     );
     const text = dryRun && outcome === 'applied' ? DRY_RUN_TEXT : TEXT_BY_OUTCOME[outcome];
     return { code: 'AA', text, details: warnings };

@@ -79,9 +79,11 @@ function registerBackOfficeRoutes(router: Router, dependencies: ServerDependenci
     listStoredItems: listStoredServices,
   });
 
-  router.addRoute(routes.listHomeCareRequestsAsBackOffice, ({ query }) =>
-    listQueueItems(database, query),
-  );
+  router.addRoute(routes.listHomeCareRequestsAsBackOffice, async ({ query, logAccess }) => {
+    const page = await listQueueItems(database, query);
+    await logAccess({ requestId: page.items.map(({ id }) => id) });
+    return page;
+  });
 
   router.addRoute(routes.countHomeCareRequests, async ({ query }) =>
     createSinglePage(await countActiveRequests(database, query.search)),

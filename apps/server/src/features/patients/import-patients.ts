@@ -3,7 +3,7 @@ import { routes } from '@portal/contract/route-table';
 import pg from 'pg';
 import type { Transaction } from '../../database/database.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
-import type { ImportContext } from '../../imports/import-context.ts';
+import { addSubjects, type ImportContext } from '../../imports/import-context.ts';
 import {
   assertNoImportErrors,
   splitIntoBatches,
@@ -14,6 +14,7 @@ import {
   findPatientIdsByNumber,
   findPatientsByNumber,
 } from '../../imports/patient-number-repository.ts';
+import { findIdsByCode } from '../../imports/reference-repository.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import {
@@ -70,6 +71,9 @@ export async function importPatients(
   const patients = rows.map(({ item }) => ({ ...item, email: item.email ?? null }));
   await upsertRows(transaction, 'patients', 'patientNumber', patients);
 
+  const idByNumber = await findIdsByCode(transaction, 'patients', 'patientNumber', patientNumbers);
+  addSubjects(context, idByNumber.values());
+
   await publishLinkChanges(transaction, await clearMismatchedLinks(transaction, patientNumbers));
   await linkConfirmedProfiles(context, transaction, { patientNumbers });
 }
@@ -91,12 +95,13 @@ async function retractPatient(
 }
 
 export async function retractPatients(
-  { transaction }: ImportContext,
+  { transaction, subjectIds }: ImportContext,
   rows: ImportRow<PatientKey>[],
 ): Promise<void> {
   const currentRows = await omitMergedPatients(transaction, rows);
 
   for (const row of await resolveReferences(transaction, currentRows, PATIENT_REFERENCE)) {
     await retractPatient(transaction, row);
+    subjectIds.add(row.item.patientId);
   }
 }

@@ -1,7 +1,7 @@
 import type { InputError } from '@portal/contract/errors';
 import type { PatientMerge } from '@portal/contract/patients';
 import { publishPatientEvent } from '../../events/publish-live-event.ts';
-import type { ImportContext } from '../../imports/import-context.ts';
+import { addSubjects, type ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow } from '../../imports/import-row.ts';
 import { lockImportedRecords } from '../../imports/lock-imported-records.ts';
 import {
@@ -123,4 +123,5 @@ export async function mergePatients(
 
   const patientIds = merges.map((merge) => merge.patientId);
   await publishPatientEvent(transaction, patientIds, { topic: 'profiles' }, clock.now());
+  addSubjects(context, patientIds);
 }

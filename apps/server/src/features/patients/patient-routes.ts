@@ -34,13 +34,17 @@ export function registerPatientRoutes(router: Router, dependencies: ServerDepend
     listStoredItems: listStoredMerges,
   });
 
-  router.addRoute(routes.searchProfiles, async ({ body }) =>
-    createSinglePage(await searchProfiles(database, body.identityNumber, clock.now())),
-  );
+  router.addRoute(routes.searchProfiles, async ({ body, logAccess }) => {
+    const profiles = await searchProfiles(database, body.identityNumber, clock.now());
+    await logAccess({ profileId: profiles.map(({ id }) => id) });
+    return createSinglePage(profiles);
+  });
 
-  router.addRoute(routes.linkPatient, ({ params, body }) =>
-    linkPatientAsStaff(dependencies, params.profileId, body.patientNumber),
-  );
+  router.addRoute(routes.linkPatient, async ({ params, body, logAccess }) => {
+    await linkPatientAsStaff(dependencies, params.profileId, body.patientNumber);
+    // The entry belongs to the patient that the profile has now.
+    await logAccess({ profileId: [params.profileId] });
+  });
 
   router.addRoute(routes.unlinkPatient, ({ params }) =>
     unlinkPatientAsStaff(database, params.profileId),

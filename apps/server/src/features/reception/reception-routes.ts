@@ -15,21 +15,25 @@ import {
 export function registerReceptionRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database, clock, configuration } = dependencies;
 
-  router.addRoute(routes.searchPatients, ({ body }) => searchPatients(database, body));
+  router.addRoute(routes.searchPatients, async ({ body, logAccess }) => {
+    const page = await searchPatients(database, body);
+    await logAccess({ patientId: page.items.map(({ id }) => id) });
+    return page;
+  });
 
+  // Only the patient is logged. An entry would tell an unlinked profile that its identity is a patient's.
   router.addRoute(routes.getPatientAsBackOffice, async ({ params }) => {
     const patient = await getPatientSummary(database, params.patientId);
     const profiles = await listProfilesByIdentity(database, patient.identityNumber, clock.now());
     return { ...patient, profiles };
   });
 
-  router.addRoute(routes.searchAccounts, ({ body }) =>
-    searchAccounts(
-      database,
-      body,
-      parsePhoneNumber(body.search, configuration.PHONE_NUMBER_REGION),
-    ),
-  );
+  router.addRoute(routes.searchAccounts, async ({ body, logAccess }) => {
+    const phone = parsePhoneNumber(body.search, configuration.PHONE_NUMBER_REGION);
+    const page = await searchAccounts(database, body, phone);
+    await logAccess({ userId: page.items.map(({ id }) => id) });
+    return page;
+  });
 
   router.addRoute(routes.getAccountAsBackOffice, async ({ params }) => {
     const account = await getAccountSummary(database, params.userId);
@@ -41,8 +45,10 @@ export function registerReceptionRoutes(router: Router, dependencies: ServerDepe
     await requestAccountDeletion(dependencies, actor, account.id);
   });
 
-  router.addRoute(routes.recordConsent, async ({ actor, params, body }) => {
+  router.addRoute(routes.recordConsent, async ({ actor, params, body, logAccess }) => {
     const account = await getAccountSummary(database, params.userId);
-    return recordConsent(dependencies, actor, account.id, body);
+    const profile = await recordConsent(dependencies, actor, account.id, body);
+    await logAccess({ profileId: [profile.id] });
+    return profile;
   });
 }

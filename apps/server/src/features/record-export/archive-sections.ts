@@ -1,10 +1,12 @@
 import { FILE_EXTENSION_BY_MIME_TYPE } from '@portal/contract/documents';
 import type { Language } from '@portal/contract/fields';
 import { INDICATOR_UNITS } from '@portal/contract/indicator-rules';
+import type { Page, PageQuery } from '@portal/contract/pagination';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
 import { listNotifications } from '../../notifications/inbox-repository.ts';
 import { renderInboxItem } from '../../notifications/render-notification.ts';
+import { listAccessLog } from '../access-log/list-access-log.ts';
 import { listTargets } from '../indicators/target-repository.ts';
 import {
   getArchivedProfile,
@@ -17,7 +19,7 @@ import { readDocuments, readVisits, type DocumentRow } from './export-repository
 import { generateFhirBundle } from './generate-fhir-bundle.ts';
 import { generateIndicatorCsv } from './generate-indicator-csv.ts';
 
-const INBOX_PAGE_SIZE = 500;
+const PAGE_SIZE = 500;
 
 export interface ArchivedFile {
   /** The path inside the archive. */
@@ -36,6 +38,8 @@ interface ArchiveSection {
   ) => AsyncIterable<string>;
   /** The stored files that belong to the section's records. */
   listFiles?: ProfileQuery<ArchivedFile[]>;
+  /** A relative's archive omits the section. */
+  isSelfOnly?: true;
 }
 
 function createJsonSection(fileName: string, readData: ProfileQuery<object>): ArchiveSection {
@@ -77,24 +81,30 @@ async function listArchivedTargets(
   return targets.map((target) => ({ ...target, unit: INDICATOR_UNITS[target.type] }));
 }
 
-async function listInboxItems(database: Database, profile: AuthorizedProfile): Promise<object[]> {
-  const items: object[] = [];
+async function listAllItems<Item>(
+  listPage: (query: PageQuery) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
   let cursor: string | undefined;
 
   do {
-    const query = { cursor, limit: INBOX_PAGE_SIZE };
-    const page = await listNotifications(
-      database,
-      profile.ownerUserId,
-      query,
-      profile.authorizedAt,
-    );
-
-    items.push(...page.items.filter((item) => item.profileId === profile.id).map(renderInboxItem));
+    const page = await listPage({ cursor, limit: PAGE_SIZE });
+    items.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
 
   return items;
+}
+
+async function listInboxItems(database: Database, profile: AuthorizedProfile): Promise<object[]> {
+  const notifications = await listAllItems((query) =>
+    listNotifications(database, profile.ownerUserId, query, profile.authorizedAt),
+  );
+  return notifications.filter((item) => item.profileId === profile.id).map(renderInboxItem);
+}
+
+function listAccessLogEntries(database: Database, profile: AuthorizedProfile): Promise<object[]> {
+  return listAllItems((query) => listAccessLog(database, profile, query));
 }
 
 /** The contents of the record archive. To add a kind of data, add its section here. */
@@ -107,6 +117,7 @@ export const ARCHIVE_SECTIONS: ArchiveSection[] = [
   createJsonSection('emergency-details.json', getArchivedEmergencyDetails),
   createJsonSection('home-care.json', listArchivedHomeCareRequests),
   createJsonSection('notifications.json', listInboxItems),
+  { ...createJsonSection('access-log.json', listAccessLogEntries), isSelfOnly: true },
   {
     ...createJsonSection('documents.json', listArchivedDocuments),
     listFiles: listArchivedDocuments,
@@ -115,3 +126,7 @@ export const ARCHIVE_SECTIONS: ArchiveSection[] = [
   createJsonSection('indicator-targets.json', listArchivedTargets),
   { fileName: 'health-record.json', generateText: generateFhirBundle },
 ];
+
+export function listArchiveSections(profile: AuthorizedProfile): ArchiveSection[] {
+  return ARCHIVE_SECTIONS.filter(({ isSelfOnly }) => profile.isSelf || !isSelfOnly);
+}

@@ -8,7 +8,7 @@ import type { Database } from '../../database/database.ts';
 import { deleteFileLease, insertFileLease } from '../../files/file-lease-repository.ts';
 import { deleteUnreferencedFiles } from '../../files/stored-files.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { ARCHIVE_SECTIONS, type ArchivedFile } from './archive-sections.ts';
+import { listArchiveSections, type ArchivedFile } from './archive-sections.ts';
 import type { Spool } from './spool.ts';
 import { streamSnapshot } from './stream-snapshot.ts';
 
@@ -30,7 +30,7 @@ async function listArchivedFiles(
 ): Promise<ArchivedFile[]> {
   const fileLists: ArchivedFile[][] = [];
 
-  for (const { listFiles } of ARCHIVE_SECTIONS) {
+  for (const { listFiles } of listArchiveSections(profile)) {
     if (listFiles) fileLists.push(await listFiles(snapshot, profile));
   }
   return fileLists.flat();
@@ -44,7 +44,7 @@ async function* generateZipEntries(
 ): AsyncGenerator<ZipEntry> {
   const files = (await json(spool.readPart())) as ArchivedFile[];
 
-  for (const { fileName } of ARCHIVE_SECTIONS) {
+  for (const { fileName } of listArchiveSections(profile)) {
     yield { name: fileName, input: spool.readPart(), compress: true };
   }
 
@@ -77,7 +77,7 @@ export async function* generateRecordArchive(
     await insertFileLease(database, leaseId, fileKeys, clock.now());
 
     await spool.writePart([JSON.stringify(files)]);
-    for (const { generateText } of ARCHIVE_SECTIONS) {
+    for (const { generateText } of listArchiveSections(profile)) {
       await spool.writePart(generateText(snapshot, profile, language));
     }
   }

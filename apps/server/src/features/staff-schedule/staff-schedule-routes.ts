@@ -24,7 +24,9 @@ export function registerStaffScheduleRoutes(
     countAppointmentsInAbsence(database, query, clock.now()),
   );
 
-  router.addRoute(routes.listClinicianAppointments, ({ staff, query }) =>
-    listClinicianAppointments(dependencies, staff, query),
-  );
+  router.addRoute(routes.listClinicianAppointments, async ({ staff, query, logAccess }) => {
+    const page = await listClinicianAppointments(dependencies, staff, query);
+    await logAccess({ appointmentId: page.items.map(({ id }) => id) });
+    return page;
+  });
 }

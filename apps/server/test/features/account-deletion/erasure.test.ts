@@ -61,10 +61,16 @@ describe('after the deletion of an account that has every kind of data', () => {
     expect(await listTablesContaining(server, account.personalValues)).toEqual([]);
   });
 
-  test('only its tombstone, feed events and finished jobs mention its user and profile ids', async () => {
+  test('only the access log, its tombstone, feed events and finished jobs mention its user and profile ids', async () => {
     const tableNames = await listTablesContaining(server, account.ids);
 
-    expect(tableNames.toSorted()).toEqual(['deleted_users', 'feed_events', 'job', 'job_common']);
+    expect(tableNames.toSorted()).toEqual([
+      'access_log_entries',
+      'deleted_users',
+      'feed_events',
+      'job',
+      'job_common',
+    ]);
   });
 
   test("only the hospital's patient record has the name and identity number", async () => {

@@ -1,9 +1,10 @@
 import type { DoctorAbsenceImport } from '@portal/contract/appointment-imports';
 import { addDays } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
+import { listSubjectIds } from '../../../access/log/subject-repository.ts';
 import type { Transaction } from '../../../database/database.ts';
 import { completeRows } from '../../../imports/complete-rows.ts';
-import type { ImportContext } from '../../../imports/import-context.ts';
+import { addSubjects, type ImportContext } from '../../../imports/import-context.ts';
 import type { ImportRow, PartialRow } from '../../../imports/import-row.ts';
 import { resolveReferences } from '../../../imports/resolve-references.ts';
 import { upsertRows } from '../../../imports/upsert-rows.ts';
@@ -52,6 +53,9 @@ async function cancelAppointmentsInAbsences(
     );
     await notifyOfCancellation(context, transaction, appointment, { offersNewTime: true });
   }
+
+  const appointmentIds = appointments.map(({ id }) => id);
+  addSubjects(context, await listSubjectIds(transaction, { appointmentId: appointmentIds }));
 }
 
 export async function importDoctorAbsences(

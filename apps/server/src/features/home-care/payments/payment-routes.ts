@@ -49,13 +49,15 @@ export function registerPaymentRoutes(router: Router, dependencies: ServerDepend
     settleRequest(dependencies, actor, params.requestId, body.reference),
   );
 
-  router.addRoute(routes.listLedgerEntries, async ({ query }) => ({
-    ...(await listLedgerEntries(database, query)),
-    totals: await listLedgerTotals(database, query.date),
-  }));
+  router.addRoute(routes.listLedgerEntries, async ({ query, logAccess }) => {
+    const page = await listLedgerEntries(database, query);
+    await logAccess({ paymentId: page.items.map(({ paymentId }) => paymentId) });
+    return { ...page, totals: await listLedgerTotals(database, query.date) };
+  });
 
-  router.addRoute(routes.exportLedger, async ({ query: { date, language }, reply }) => {
+  router.addRoute(routes.exportLedger, async ({ query: { date, language }, reply, logAccess }) => {
     const entries = await listAllLedgerEntries(database, date);
+    await logAccess({ paymentId: entries.map(({ paymentId }) => paymentId) });
 
     await reply
       .type('text/csv; charset=utf-8')
@@ -63,7 +65,11 @@ export function registerPaymentRoutes(router: Router, dependencies: ServerDepend
       .send(buildLedgerCsv(entries, language));
   });
 
-  router.addRoute(routes.listDueRefunds, ({ query }) => listDueRefunds(database, query));
+  router.addRoute(routes.listDueRefunds, async ({ query, logAccess }) => {
+    const page = await listDueRefunds(database, query);
+    await logAccess({ paymentId: page.items.map(({ id }) => id) });
+    return page;
+  });
 
   router.addRoute(routes.recordSettlementRefund, ({ actor, params, body }) =>
     recordSettlementRefund(dependencies, actor, params.paymentId, body.reference),

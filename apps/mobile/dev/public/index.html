@@ -25,6 +25,15 @@
         min-width: 0;
       }
 
+      /* The focus ring belongs around the whole search field. */
+      #root input[role='searchbox'] {
+        outline: none;
+      }
+
+      #root :has(> input[role='searchbox']:focus) {
+        outline: auto;
+      }
+
       /* A phone has one system font. In a browser, headers and SVG text would each get another. */
       #root * {
         font-family:

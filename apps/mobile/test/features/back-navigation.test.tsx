@@ -53,7 +53,7 @@ describe('Back returns to Home', () => {
   test('from the next appointment', async () => {
     await createAppointment(server, user);
     await renderPortal({ user });
-    await pressButton(/Booked/);
+    await pressButton(/Dr\. /);
 
     await goBackFrom('Cancel appointment');
 
@@ -95,7 +95,7 @@ describe('Back returns to Home', () => {
     await createAppointment(server, user);
     const link = await createNotificationLink(await createRelative(server, user));
     const device = await renderPortal({ user });
-    await pressButton(/Booked/);
+    await pressButton(/Dr\. /);
     await act(async () => device.pushNotifications.tapNotification(link));
 
     await goBackFrom('Cancelled');

@@ -79,7 +79,7 @@ test('hides cached data after a 404 response', async () => {
   await restartPortal(device);
   await screen.findByText('This item is no longer available.');
 
-  expect(screen.queryByText(new RegExp(appointment.unit.name))).toBeNull();
+  expect(screen.queryByText(new RegExp(appointment.doctor.name))).toBeNull();
 });
 
 test('stores no readable patient data', () => {

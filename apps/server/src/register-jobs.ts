@@ -6,6 +6,7 @@ import { registerFamilyJobs } from './features/family/family-jobs.ts';
 import { registerPaymentJobs } from './features/home-care/payments/payment-jobs.ts';
 import { registerPatientJobs } from './features/patients/patient-jobs.ts';
 import { registerPharmacyJobs } from './features/pharmacies/pharmacy-jobs.ts';
+import { registerRetentionJobs } from './features/retention/retention-jobs.ts';
 import { registerSignInJobs } from './features/sign-in/sign-in-jobs.ts';
 import { registerFileJobs } from './files/file-jobs.ts';
 import { registerNotificationJobs } from './notifications/notification-jobs.ts';
@@ -20,6 +21,7 @@ export function registerJobs(dependencies: ServerDependencies): void {
   registerAttendanceJobs(dependencies);
   registerReminderJobs(dependencies);
   registerFileJobs(dependencies);
+  registerRetentionJobs(dependencies);
   registerPaymentJobs(dependencies);
   registerNotificationJobs(dependencies);
   registerPharmacyJobs(dependencies);

@@ -10,6 +10,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   forbidden: 403,
   not_found: 404,
   id_conflict: 409,
+  cursor_expired: 410,
   payload_too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,

@@ -4,6 +4,8 @@ import { instantSchema } from './fields.ts';
 import { pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
 
+export const FEED_RETENTION_DAYS = 180;
+
 const feedEventSchema = z.object({
   id: z.string(),
   type: z.enum([

@@ -49,6 +49,7 @@ import { directoryDetailsMigration } from './migrations/067-directory-details.ts
 import { consoleSearchMigration } from './migrations/081-console-search.ts';
 import { doctorEmailMigration } from './migrations/082-doctor-email.ts';
 import { accessLogMigration } from './migrations/084-access-log.ts';
+import { retentionMigration } from './migrations/100-retention.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -107,6 +108,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '081-console-search': createMigration(consoleSearchMigration),
   '082-doctor-email': createMigration(doctorEmailMigration),
   '084-access-log': createMigration(accessLogMigration),
+  '100-retention': createMigration(retentionMigration),
 };
 
 /**

@@ -1,5 +1,6 @@
 import type { Actor } from '@portal/contract/actor';
-import type { FeedEvent } from '@portal/contract/event-feed';
+import { ApiError } from '@portal/contract/errors';
+import { FEED_RETENTION_DAYS, type FeedEvent } from '@portal/contract/event-feed';
 import type { PageQuery } from '@portal/contract/pagination';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -35,13 +36,13 @@ export function insertFeedEvent(
 
 /**
  * Numbers up to `limit` committed events after the highest number so far. A cursor over `id` would
- * skip an event whose transaction took its `id` early and committed late.
+ * skip an event whose transaction took its `id` early and committed late. Returns their count.
  */
-async function assignSequenceNumbers(database: Database, limit: number): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
+export function assignSequenceNumbers(database: Database, limit: number): Promise<number> {
+  return database.transaction().execute(async (transaction) => {
     await acquireAdvisoryLock(transaction, 'event-feed');
 
-    await sql`
+    const { numAffectedRows } = await sql`
       with unnumbered as (
         select id, row_number() over (order by id) as row_number
         from feed_events where sequence_number is null order by id limit ${limit}
@@ -50,6 +51,7 @@ async function assignSequenceNumbers(database: Database, limit: number): Promise
       set sequence_number = row_number + (select coalesce(max(sequence_number), 0) from feed_events)
       from unnumbered where unnumbered.id = feed_events.id
     `.execute(transaction);
+    return Number(numAffectedRows);
   });
 }
 
@@ -69,5 +71,12 @@ export async function listFeedEvents(
     .$castTo<FeedEvent>()
     .execute();
 
+  const [firstItem] = items;
+  if (cursor && firstItem && BigInt(firstItem.id) > BigInt(lastSequenceNumber) + 1n) {
+    throw new ApiError(
+      'cursor_expired',
+      `Events after cursor have been deleted, because the feed keeps ${FEED_RETENTION_DAYS} days; reconcile the records, then read again without a cursor`,
+    );
+  }
   return { items, nextCursor: encodeCursor(items.at(-1)?.id ?? lastSequenceNumber) };
 }

@@ -53,11 +53,26 @@ export class JobQueue {
       ...(clock && { clock }),
     });
     this.#boss.on('error', (err) => logger.warn({ err }, 'Job queue error'));
+    this.#boss.on('warning', ({ type, data }) => {
+      // pg-boss has failed the job, so another process may run it while this handler continues.
+      if (type === 'handler_overrun') logger.error({ jobName: data.queue }, 'Job expired');
+      else logger.warn({ warningType: type }, 'Job queue warning');
+    });
   }
 
   /** Must be called before `start`. */
   registerJob<Data extends object>(job: JobDefinition<Data>, handler: JobHandler<Data>): void {
     this.#workerStarters.push(() => this.#startWorker(job, handler));
+  }
+
+  /**
+   * For work without a size limit, which would exceed the expiry of a single job. Each job calls
+   * `runBatch` once, and enqueues the next job when it resolves with true.
+   */
+  registerBatchJob(job: JobDefinition, runBatch: () => Promise<boolean>): void {
+    this.registerJob(job, async () => {
+      if (await runBatch()) await this.#boss.send(job.name, {});
+    });
   }
 
   /** Pass the caller's transaction as `database`, so that the job commits with its cause. */

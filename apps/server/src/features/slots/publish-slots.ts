@@ -9,6 +9,7 @@ import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imp
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import {
+  listChangedSlots,
   listOverlaps,
   listStoredSlots,
   lockStoredSlots,
@@ -82,8 +83,12 @@ export async function importSlots(
   );
   const slots = await convertToSlotRows(transaction, rows, configuration.TIME_ZONE);
 
-  const storedSlots = await lockStoredSlots(transaction, slots);
-  const changedBookedSlots = slots.filter(({ rowNumber, kind, endsAt }) => {
+  // Locking an unchanged slot would block its booking until the commit.
+  const changedSlots = await listChangedSlots(transaction, slots);
+  if (changedSlots.length === 0) return;
+
+  const storedSlots = await lockStoredSlots(transaction, changedSlots);
+  const changedBookedSlots = changedSlots.filter(({ rowNumber, kind, endsAt }) => {
     const stored = storedSlots.get(rowNumber);
     return (
       stored?.taken && (stored.kind !== kind || Date.parse(stored.endsAt) !== Date.parse(endsAt))
@@ -91,7 +96,7 @@ export async function importSlots(
   });
   assertNoImportErrors(changedBookedSlots.map(createBookedSlotError));
 
-  await upsertSlots(transaction, slots);
+  await upsertSlots(transaction, changedSlots);
 
   const overlaps = await listOverlaps(transaction, slots);
   assertNoImportErrors(

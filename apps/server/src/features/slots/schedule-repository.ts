@@ -1,7 +1,7 @@
 import type { AppointmentKind, SlotImport, SlotKey } from '@portal/contract/slots';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
-import type { StoredItem } from '../../imports/import-row.ts';
+import { splitIntoBatches, type StoredItem } from '../../imports/import-row.ts';
 import { MAX_DURATION } from './availability-conditions.ts';
 
 export interface SlotKeyRow {
@@ -79,18 +79,43 @@ export async function listStoredSlots(
   return result.rows;
 }
 
+function buildSlotArrays(rows: SlotRow[]): RawBuilder<unknown> {
+  return sql`
+    ${rows.map((row) => row.doctorId)}::uuid[],
+    ${rows.map((row) => row.startsAt)}::timestamptz[],
+    ${rows.map((row) => row.endsAt)}::timestamptz[],
+    ${rows.map((row) => row.kind)}::appointment_kind[]
+  `;
+}
+
+/** Returns the rows that are new or differ from their stored slot. It locks no slot. */
+export async function listChangedSlots(
+  transaction: Transaction,
+  rows: SlotRow[],
+): Promise<SlotRow[]> {
+  const changedRowNumbers = new Set<number>();
+
+  for (const batch of splitIntoBatches(rows)) {
+    const result = await sql<{ rowNumber: number }>`
+      select row_number from unnest(
+        ${batch.map((row) => row.rowNumber)}::integer[], ${buildSlotArrays(batch)}
+      ) as imported (row_number, doctor_id, starts_at, ends_at, kind)
+      where (
+        select (ends_at, kind, withdrawn) = (imported.ends_at, imported.kind, false) from slots
+        where doctor_id = imported.doctor_id and starts_at = imported.starts_at
+      ) is not true
+    `.execute(transaction);
+    for (const { rowNumber } of result.rows) changedRowNumbers.add(rowNumber);
+  }
+  return rows.filter(({ rowNumber }) => changedRowNumbers.has(rowNumber));
+}
+
 export async function upsertSlots(transaction: Transaction, rows: SlotRow[]): Promise<void> {
   await sql`
     insert into slots (doctor_id, starts_at, ends_at, kind)
-    select * from unnest(
-      ${rows.map((row) => row.doctorId)}::uuid[],
-      ${rows.map((row) => row.startsAt)}::timestamptz[],
-      ${rows.map((row) => row.endsAt)}::timestamptz[],
-      ${rows.map((row) => row.kind)}::appointment_kind[]
-    )
+    select * from unnest(${buildSlotArrays(rows)})
     on conflict (doctor_id, starts_at) do update
     set ends_at = excluded.ends_at, kind = excluded.kind, withdrawn = false
-    where (slots.ends_at, slots.kind, slots.withdrawn) <> (excluded.ends_at, excluded.kind, false)
   `.execute(transaction);
 }
 

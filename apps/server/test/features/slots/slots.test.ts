@@ -1,9 +1,10 @@
 import { routes } from '@portal/contract/route-table';
-import { createAppointment } from '@portal/test-support/appointments';
+import { bookSlot, createAppointment, createSlot } from '@portal/test-support/appointments';
 import { createDoctor, getDirectoryEntry } from '@portal/test-support/directory';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { countOutcomes } from '../../support/request-outcomes.ts';
+import { countBlockedConnections } from '../../support/row-locks.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
 const server = await createTestServer();
@@ -169,4 +170,27 @@ test('refuses to withdraw a booked slot', async () => {
 
 test('refuses to withdraw an unknown slot', async () => {
   await expect(withdrawSlot('10:00')).rejects.toThrow('no slot that starts at');
+});
+
+test('an unchanged slot can be booked while its import is in progress', async () => {
+  const slot = await createSlot(server, user, { doctor, startsAt: `${DATE}T09:00:00+03:00` });
+  const changedSlot = await createSlot(server, user, {
+    doctor,
+    startsAt: `${DATE}T10:00:00+03:00`,
+  });
+  let importResponse;
+
+  await server.database.transaction().execute(async (transaction) => {
+    await transaction
+      .selectFrom('slots')
+      .select('id')
+      .where('id', '=', changedSlot.id)
+      .forUpdate()
+      .execute();
+    importResponse = importSlots(buildSlot('09:00', '09:30'), buildSlot('10:00', '10:15'));
+    await expect.poll(() => countBlockedConnections(server.database)).toBe(1);
+
+    expect(await bookSlot(user, slot)).toMatchObject({ status: 'booked' });
+  });
+  await importResponse;
 });

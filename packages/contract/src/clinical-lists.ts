@@ -8,6 +8,7 @@ import {
   createTextSchema,
   idSchema,
   profileParamsSchema,
+  type Language,
 } from './fields.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { partialDateSchema } from './partial-dates.ts';
@@ -37,6 +38,10 @@ export const clinicalItemSchema = z.object({
   note: z.string(),
 });
 export type ClinicalItem = z.infer<typeof clinicalItemSchema>;
+
+export function getDosageText({ dosage, turkishDosage }: ClinicalItem, language: Language): string {
+  return language === 'tr' ? (turkishDosage ?? dosage) : dosage;
+}
 
 export const allergyStatementSchema = z
   .object({ type: allergyStatementTypeSchema, source: sourceSchema })

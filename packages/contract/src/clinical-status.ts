@@ -26,7 +26,7 @@ export const UNLISTED_STATUSES = ['refuted', 'enteredInError', 'notDone'] as con
 
 /** The statuses that a user can set. The first is the default. */
 export const USER_STATUSES_BY_KIND: Record<ClinicalKind, [ClinicalStatus, ...ClinicalStatus[]]> = {
-  medication: ['active', 'onHold', 'stopped'],
+  medication: ['active', 'stopped'],
   allergy: ['active', 'unconfirmed', 'resolved'],
   condition: ['active', 'unconfirmed', 'resolved'],
   immunization: ['completed'],
@@ -49,6 +49,10 @@ interface DatedItem {
 
 export function isCurrentItem({ kind, status }: Pick<DatedItem, 'kind' | 'status'>): boolean {
   return CURRENT_STATUSES_BY_KIND[kind].includes(status);
+}
+
+export function sortCurrentFirst<Item extends DatedItem>(items: Item[]): Item[] {
+  return [...items.filter(isCurrentItem), ...items.filter((item) => !isCurrentItem(item))];
 }
 
 /** Applies the item's dates to its status. The phone repeats this for a cached response. */

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { appointmentSchema } from './appointments.ts';
+import { clinicalItemSchema } from './clinical-lists.ts';
+import { clinicalKindSchema } from './clinical-status.ts';
 import { documentCategorySchema } from './documents.ts';
 import { calendarDateSchema, createTextSchema, idSchema, profileParamsSchema } from './fields.ts';
 import { homeCareStatusSchema } from './home-care-status.ts';
@@ -14,6 +16,7 @@ export const timelineKindSchema = z.enum([
   'document',
   'appointment',
   'homeCare',
+  ...clinicalKindSchema.options,
 ]);
 export type TimelineKind = z.infer<typeof timelineKindSchema>;
 
@@ -47,6 +50,10 @@ const timelineItemSchema = z.discriminatedUnion('kind', [
     type: homeCareTypeSchema,
     status: homeCareStatusSchema,
   }),
+  // `date` is the first day of `startDate`, or else the day on which the item was recorded.
+  commonItemSchema.extend(
+    clinicalItemSchema.pick({ kind: true, status: true, startDate: true, dateText: true }).shape,
+  ),
 ]);
 export type TimelineItem = z.infer<typeof timelineItemSchema>;
 
@@ -64,6 +71,7 @@ const healthSummarySchema = z.object({
     documents: z.int(),
     visits: z.int(),
     plannedFollowUps: z.int(),
+    immunizations: z.int(),
   }),
 });
 export type HealthSummary = z.infer<typeof healthSummarySchema>;

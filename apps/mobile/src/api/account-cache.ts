@@ -15,7 +15,14 @@ import { saveCacheImmediately, type CacheStorage } from '../offline/cache-persis
 import { SerialExecutor } from '../offline/serial-executor';
 import type { CacheUpdate } from './cache-updates';
 import { isAffectedQuery, listQueryTopics, type DataChange } from './data-changes';
-import { buildQueryKey, getQueryProfileId, isDownloadQuery, isRouteQuery } from './query-keys';
+import { buildPrefetchedQuery, isPrefetchedQuery, PREFETCHED_ROUTES } from './prefetched-queries';
+import {
+  buildQueryKey,
+  getQueryProfileId,
+  isDownloadQuery,
+  isRouteQuery,
+  isStartupQuery,
+} from './query-keys';
 import { refetchCachedQuery } from './refetch-cached-query';
 
 const STALE_TIME_MS = 30 * SECOND_MS;
@@ -40,6 +47,7 @@ export class AccountCache {
   readonly #api: ApiClient;
   readonly #outdatedQueryHashes = new Set<string>();
   readonly #backgroundRefetches = new SerialExecutor();
+  readonly #prefetches = new SerialExecutor();
   #backgroundRefetchTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor({ api, storage, clock }: AccountCacheDependencies) {
@@ -156,6 +164,7 @@ export class AccountCache {
     }
 
     this.#scheduleBackgroundRefetch();
+    void this.#prefetches.runTask(() => this.#prefetchProfileQueries());
     return this.queryClient.invalidateQueries({ predicate: (query) => queries.includes(query) });
   }
 
@@ -172,9 +181,28 @@ export class AccountCache {
   async #refetchInBackground(queryHash: string): Promise<void> {
     const query = this.queryClient.getQueryCache().get(queryHash);
     if (!query?.meta?.isPersisted || query.isActive() || !this.isOutdated(queryHash)) return;
-    if (hasErrorCode(query.state.error, 'not_found')) return;
+    if (isPrefetchedQuery(query.queryKey) || hasErrorCode(query.state.error, 'not_found')) return;
 
     await refetchCachedQuery(this.queryClient, this.#api, query);
+  }
+
+  /** Fetches the missing and invalidated ones in turn, after the requests that Home waits for. */
+  async #prefetchProfileQueries(): Promise<void> {
+    const startupQueries = this.#findQueries(({ queryKey }) => isStartupQuery(queryKey));
+    await Promise.allSettled(startupQueries.flatMap(({ promise }) => promise ?? []));
+
+    for (const route of PREFETCHED_ROUTES) {
+      for (const profile of this.findResponse(routes.listProfiles, {})?.items ?? []) {
+        if (profile.consentStatus !== 'active' || this.cacheStorage.storage.isClosed) continue;
+
+        const options = buildPrefetchedQuery(this.#api, route, profile);
+        // A 404 starts this method again, so repeating its request would never end.
+        if (hasErrorCode(this.queryClient.getQueryState(options.queryKey)?.error, 'not_found'))
+          continue;
+
+        await this.queryClient.prefetchQuery({ ...options, staleTime: Infinity });
+      }
+    }
   }
 
   #findQueries(predicate: (query: Query) => boolean): Query[] {

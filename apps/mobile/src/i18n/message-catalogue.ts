@@ -4,9 +4,11 @@ import { agendaMessages } from './messages/agenda';
 import { appLockMessages } from './messages/app-lock';
 import { appointmentsMessages } from './messages/appointments';
 import { bookingMessages } from './messages/booking';
+import { clinicalListsMessages } from './messages/clinical-lists';
 import { commonMessages } from './messages/common';
 import { directoryMessages } from './messages/directory';
 import { documentsMessages } from './messages/documents';
+import { emergencyCardMessages } from './messages/emergency-card';
 import { errorsMessages } from './messages/errors';
 import { familyMessages } from './messages/family';
 import { healthMessages } from './messages/health';
@@ -37,9 +39,11 @@ const CATALOGUE = {
   appLock: appLockMessages,
   appointments: appointmentsMessages,
   booking: bookingMessages,
+  clinicalLists: clinicalListsMessages,
   common: commonMessages,
   directory: directoryMessages,
   documents: documentsMessages,
+  emergencyCard: emergencyCardMessages,
   errors: errorsMessages,
   family: familyMessages,
   health: healthMessages,

@@ -1,6 +1,7 @@
 import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
 import { LOCALE_BY_LANGUAGE, type Language } from '@portal/contract/fields';
 import { formatMoney } from '@portal/contract/money';
+import { getFirstDay } from '@portal/contract/partial-dates';
 import { useLanguage } from './language-provider';
 
 const DATE_STYLES = {
@@ -24,6 +25,8 @@ export interface Formatters {
   /** Takes a calendar date or an instant. */
   formatDate: (isoValue: string, style?: DateStyle) => string;
   formatDateTime: (instant: string, style?: DateStyle) => string;
+  /** Shows only the parts that a `YYYY`, `YYYY-MM` or `YYYY-MM-DD` date has. */
+  formatPartialDate: (partialDate: string) => string;
   /** Shows exactly `fractionDigits` decimals when it is given. */
   formatNumber: (value: number, fractionDigits?: number) => string;
   formatMoney: (minorUnits: number, currency: string) => string;
@@ -39,9 +42,17 @@ function createFormatters(language: Language): Formatters {
     });
   }
 
+  function formatPartialDate(partialDate: string): string {
+    const [, month, day] = partialDate.split('-');
+    return month
+      ? formatDate(getFirstDay(partialDate), day ? 'long' : 'monthAndYear')
+      : partialDate;
+  }
+
   return {
     locale,
     formatDate,
+    formatPartialDate,
     formatDateTime: (instant, style) => `${formatDate(instant, style)}, ${getClockTime(instant)}`,
     formatNumber: (value, fractionDigits) =>
       value.toLocaleString(locale, {

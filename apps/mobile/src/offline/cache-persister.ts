@@ -6,6 +6,7 @@ import {
   type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import { isPrefetchedQuery } from '../api/prefetched-queries';
 import { isStartupQuery } from '../api/query-keys';
 import type { Clock } from '../ports/clock';
 import type { AccountStorage } from './account-storage';
@@ -68,13 +69,17 @@ function compactQuery(query: PersistedQuery): PersistedQuery {
   };
 }
 
-function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {
-  const startupOrder =
-    Number(isStartupQuery(second.queryKey)) - Number(isStartupQuery(first.queryKey));
-  return startupOrder || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+function getPriority({ queryKey }: PersistedQuery): number {
+  if (isStartupQuery(queryKey)) return 2;
+  return isPrefetchedQuery(queryKey) ? 1 : 0;
 }
 
-/** Keeps the startup queries, then the most recent others that fit in `MAX_CACHE_BYTES`. */
+function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {
+  const priorityOrder = getPriority(second) - getPriority(first);
+  return priorityOrder || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+}
+
+/** Keeps every prefetched query, and by priority the others that fit in `MAX_CACHE_BYTES`. */
 function serializeCache(cache: PersistedClient, isOutdated: CacheStorage['isOutdated']): string {
   // Checked at this point, because a throttled save holds an earlier snapshot of the cache.
   const currentQueries = cache.clientState.queries.filter(
@@ -85,7 +90,7 @@ function serializeCache(cache: PersistedClient, isOutdated: CacheStorage['isOutd
 
   for (const query of currentQueries.map(compactQuery).sort(compareByPriority)) {
     const byteCount = new TextEncoder().encode(JSON.stringify(query)).length;
-    if (byteCount > remainingBytes) continue;
+    if (byteCount > remainingBytes && !isPrefetchedQuery(query.queryKey)) continue;
 
     queries.push(query);
     remainingBytes -= byteCount;

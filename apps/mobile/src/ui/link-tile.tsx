@@ -22,7 +22,7 @@ export function LinkTile({ icon, title, subtitle, onPress }: LinkTileProps): Rea
         <Column isFlexible>
           <AppText variant="bodyStrong">{title}</AppText>
           {subtitle ? (
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </AppText>
           ) : null}

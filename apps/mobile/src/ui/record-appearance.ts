@@ -2,7 +2,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Pill from 'lucide-react-native/icons/pill';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Syringe from 'lucide-react-native/icons/syringe';
 import type { IconComponent } from './icon';
 import type { Tint } from './theme';
 
@@ -13,4 +17,8 @@ export const RECORD_APPEARANCE = {
   labReport: { icon: FlaskConical, tone: 'purple' },
   document: { icon: FileText, tone: 'warning' },
   homeCare: { icon: HandHeart, tone: 'teal' },
+  medication: { icon: Pill, tone: 'info' },
+  allergy: { icon: ShieldAlert, tone: 'danger' },
+  condition: { icon: HeartPulse, tone: 'purple' },
+  immunization: { icon: Syringe, tone: 'teal' },
 } satisfies Record<string, { icon: IconComponent; tone: Tint }>;

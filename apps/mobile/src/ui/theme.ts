@@ -82,6 +82,8 @@ export const TEXT_STYLES = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   heading: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
   subheading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  large: { fontSize: 20, lineHeight: 28 },
+  largeStrong: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
   body: { fontSize: 17, lineHeight: 24 },
   bodyStrong: { fontSize: 17, lineHeight: 24, fontWeight: '600' },
   caption: { fontSize: 15, lineHeight: 20 },

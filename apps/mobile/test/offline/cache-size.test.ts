@@ -9,17 +9,19 @@ import { MemoryStorage } from '../support/fakes/memory-storage';
 import { nodeCryptography } from '../support/fakes/node-cryptography';
 
 const PROFILE_LIST_KEY = buildQueryKey(routes.listProfiles, {});
+const CARD_KEY = buildQueryKey(routes.getEmergencyCard, { params: { profileId: 'profile' } });
 const QUERY_COUNT = 500;
 
 const keyValueStorage = new MemoryStorage();
 let persistedKeys;
 
-// Saves a cache of 10 MB in which the profile list is the oldest query.
+// Saves a cache of 10 MB in which the profile list and an emergency card are the oldest queries.
 beforeAll(async () => {
   const queryClient = new QueryClient({
     defaultOptions: { queries: { gcTime: Infinity, meta: { isPersisted: true } } },
   });
   queryClient.setQueryData(PROFILE_LIST_KEY, 'ş'.repeat(10_000), { updatedAt: 1 });
+  queryClient.setQueryData(CARD_KEY, 'ş'.repeat(10_000), { updatedAt: 1 });
   for (let index = 1; index <= QUERY_COUNT; index++) {
     queryClient.setQueryData([null, 'query', index], 'ş'.repeat(10_000), { updatedAt: 1 + index });
   }
@@ -49,4 +51,8 @@ test('keeps the most recent query', () => {
 
 test('keeps the profile list although it is the oldest query', () => {
   expect(persistedKeys).toContainEqual(PROFILE_LIST_KEY);
+});
+
+test('keeps an emergency card although it is the oldest query', () => {
+  expect(persistedKeys).toContainEqual(CARD_KEY);
 });

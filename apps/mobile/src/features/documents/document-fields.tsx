@@ -12,7 +12,7 @@ import { DateTimeField } from '../../ui/forms/date-time-field';
 import { TextField } from '../../ui/forms/text-field';
 import { RxNamesField } from './rx-names-field';
 import type { DocumentForm } from './use-document-form';
-import { usePhoneDate } from './use-phone-date';
+import { usePhoneDate } from '../../time/use-phone-date';
 
 export function DocumentFields({ control }: Pick<DocumentForm, 'control'>): ReactNode {
   const { t } = useTranslation();

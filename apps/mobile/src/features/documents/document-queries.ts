@@ -130,3 +130,17 @@ export function useDeleteDocument(documentId: string, onDeleted: () => void): As
     onSuccess: onDeleted,
   });
 }
+
+export function useAddPrescriptionMedications(
+  documentId: string,
+  onAdded: (names: string[]) => void,
+): AsyncAction<void> {
+  const { id: profileId } = useSelectedProfile();
+
+  return useApiAction({
+    change: { topic: 'clinicalItems', profileId },
+    sendRequest: (api) =>
+      api.callRoute(routes.addPrescriptionMedications, { params: { profileId, documentId } }),
+    onSuccess: ({ items }) => onAdded(items.map(({ name }) => name)),
+  });
+}

@@ -16,6 +16,7 @@ import { ErrorNotice, Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { StatusBadge } from '../../ui/status-badge';
+import { AddMedicationsButton } from './add-medications-button';
 import { DocumentPreview } from './document-preview';
 import { useDeleteDocument, useDocument } from './document-queries';
 import { getFileExtension } from './file-extension';
@@ -85,7 +86,10 @@ function DocumentContent({ document }: { document: PatientDocument }): ReactNode
         <DetailRow label={t('documents.fields.date')} value={formatDate(date)} />
         {facility ? <DetailRow label={t('documents.fields.facility')} value={facility} /> : null}
         {rxNames.length > 0 && (
-          <DetailRow label={t('documents.medicines.label')} value={rxNames.join('\n')} />
+          <>
+            <DetailRow label={t('documents.medicines.label')} value={rxNames.join('\n')} />
+            <AddMedicationsButton document={document} />
+          </>
         )}
         {note && note !== title ? (
           <DetailRow label={t('documents.fields.note')} value={note} />

@@ -12,7 +12,7 @@ import { QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { DocumentFields } from './document-fields';
 import { useDocument, useUpdateDocument } from './document-queries';
-import { VISIBLE_SUGGESTIONS_HEIGHT } from './rx-names-field';
+import { VISIBLE_SUGGESTIONS_HEIGHT } from './drug-suggestions';
 import { useDocumentForm } from './use-document-form';
 
 function EditDocumentForm({ document }: { document: PatientDocument }): ReactNode {

@@ -19,11 +19,11 @@ import { Screen } from '../../ui/screen';
 import { DocumentFields } from './document-fields';
 import { useStartUpload } from './document-queries';
 import { FileField } from './file-field';
-import { VISIBLE_SUGGESTIONS_HEIGHT } from './rx-names-field';
+import { VISIBLE_SUGGESTIONS_HEIGHT } from './drug-suggestions';
 import { uploadQueueHandler } from './upload-queue-handler';
 import { useDocumentForm } from './use-document-form';
 import { useFileSelection } from './use-file-selection';
-import { usePhoneDate } from './use-phone-date';
+import { usePhoneDate } from '../../time/use-phone-date';
 
 export function UploadScreen(): ReactNode {
   const { t } = useTranslation();

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
 import { TimelineRow } from '../timeline/timeline-row';
+import { ClinicalSections } from './clinical-sections';
 import { useHealthSummary } from './health-queries';
 import { HealthSections } from './health-sections';
 import { SearchResults } from './search-results';
@@ -58,6 +59,7 @@ export function HealthScreen(): ReactNode {
   const summaryQuery = useHealthSummary();
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search.trim());
+  const counts = getVisibleData(summaryQuery)?.counts;
 
   return (
     <Screen title={t('shell.tabs.health')} hasPatientData onRefresh={summaryQuery.refetch}>
@@ -74,7 +76,8 @@ export function HealthScreen(): ReactNode {
           <QueryView query={summaryQuery}>
             {({ recentRecords }) => <RecentRecords records={recentRecords} />}
           </QueryView>
-          <HealthSections counts={getVisibleData(summaryQuery)?.counts} />
+          <HealthSections counts={counts} />
+          <ClinicalSections immunizationCount={counts?.immunizations} />
         </Section>
       )}
       <ConnectRecordsPrompt />

@@ -1,11 +1,12 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { getVisibleData, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { LoadingState } from '../../ui/state-views';
 import { useAgenda } from '../agenda/agenda-queries';
+import { EmergencyCardButton } from '../emergency-card/emergency-card-button';
 import { ProfileSwitcher } from '../family/profile-switcher';
 import { LatestIndicatorsSection } from '../indicators/latest-indicators-section';
 import { InboxButton } from '../notifications/inbox-button';
@@ -14,6 +15,15 @@ import { FirstStepsSection } from './first-steps-section';
 import { useHomeSummary } from './home-queries';
 import { MainActions } from './main-actions';
 import { NextAppointmentSection } from './next-appointment-section';
+
+function HeaderButtons({ unreadCount }: { unreadCount: number }): ReactNode {
+  return (
+    <Row gap="xs">
+      <EmergencyCardButton />
+      <InboxButton unreadCount={unreadCount} />
+    </Row>
+  );
+}
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +34,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Column isFlexible>
-      <Stack.Screen options={{ headerRight: () => <InboxButton unreadCount={unreadCount} /> }} />
+      <Stack.Screen options={{ headerRight: () => <HeaderButtons unreadCount={unreadCount} /> }} />
       <ProfileSwitcher />
       <Screen
         title={t('common.appName')}

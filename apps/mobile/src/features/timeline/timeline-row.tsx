@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
 import { openScreen } from '../../navigation/open-screen';
 import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
@@ -10,6 +11,7 @@ import { ListRow } from '../../ui/list-row';
 import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { StatusBadge } from '../../ui/status-badge';
 import { TONE_BY_STATUS as TONE_BY_APPOINTMENT_STATUS } from '../appointments/appointment-appearance';
+import { getStatusBadge } from '../clinical-lists/item-badges';
 import { TONE_BY_STATUS as TONE_BY_REQUEST_STATUS } from '../home-care/request-appearance';
 
 const MAX_DETAIL_LINE_COUNT = 2;
@@ -22,6 +24,10 @@ const PATH_BY_KIND: Record<TimelineKind, string | undefined> = {
   document: '/records',
   appointment: '/appointments',
   homeCare: '/home-care',
+  medication: '/clinical-items',
+  allergy: '/clinical-items',
+  condition: '/clinical-items',
+  immunization: '/clinical-items',
 };
 
 interface ItemDescription {
@@ -77,9 +83,22 @@ function describeItem(item: TimelineItem, t: TFunction): ItemDescription {
           tone: TONE_BY_REQUEST_STATUS[item.status],
         },
       };
+    case 'medication':
+    case 'allergy':
+    case 'condition':
+      return { title, category: kindName, badge: getStatusBadge(item, t) };
     default:
       return title ? { title, category: kindName } : { title: kindName };
   }
+}
+
+/** The `date` of a clinical item only orders it, and can be more precise than what is known. */
+function useDateText(item: TimelineItem): string {
+  const { formatPartialDate } = useFormatters();
+  const { formatRelativeDate } = useRelativeTime();
+
+  if (!('startDate' in item)) return formatRelativeDate(item.date);
+  return item.startDate ? formatPartialDate(item.startDate) : item.dateText;
 }
 
 interface TimelineRowProps {
@@ -92,6 +111,7 @@ export function TimelineRow({ item, hasDetails = false }: TimelineRowProps): Rea
   const { t } = useTranslation();
   const { formatRelativeDate } = useRelativeTime();
   const { title, category, badge } = describeItem(item, t);
+  const dateText = useDateText(item);
   const path = PATH_BY_KIND[item.kind];
   const details = hasDetails ? item.details.filter((detail) => detail !== title) : [];
   const hasCategory = hasDetails || !badge;
@@ -101,9 +121,7 @@ export function TimelineRow({ item, hasDetails = false }: TimelineRowProps): Rea
     <ListRow
       {...(path ? RECORD_APPEARANCE[item.kind] : UNKNOWN_KIND_APPEARANCE)}
       title={title}
-      subtitle={[formatRelativeDate(item.date), hasCategory && category]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={[dateText, hasCategory && category].filter(Boolean).join(' · ')}
       badge={badge && <StatusBadge {...badge} />}
       onPress={path ? () => openScreen(`${path}/${item.id}`) : undefined}
     >

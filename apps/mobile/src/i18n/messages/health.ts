@@ -13,6 +13,8 @@ export const healthMessages = defineMessages({
       visits: 'Visits',
     },
     noRecords: 'None yet',
+    currentCount: '{{itemCount}} current',
+    noneCurrent: 'None current',
     counts: {
       indicatorTypes_one: '{{count}} tracked',
       indicatorTypes_other: '{{count}} tracked',
@@ -24,6 +26,8 @@ export const healthMessages = defineMessages({
       visits_other: '{{count}} visits',
       plannedFollowUps_one: '{{count}} follow-up',
       plannedFollowUps_other: '{{count}} follow-ups',
+      immunizations_one: '{{count}} dose',
+      immunizations_other: '{{count}} doses',
     },
   },
   tr: {
@@ -38,6 +42,8 @@ export const healthMessages = defineMessages({
       visits: 'Muayeneler',
     },
     noRecords: 'Henüz yok',
+    currentCount: '{{itemCount}} güncel',
+    noneCurrent: 'Güncel kayıt yok',
     counts: {
       indicatorTypes_one: '{{count}} ölçüm türü',
       indicatorTypes_other: '{{count}} ölçüm türü',
@@ -49,6 +55,8 @@ export const healthMessages = defineMessages({
       visits_other: '{{count}} muayene',
       plannedFollowUps_one: '{{count}} kontrol',
       plannedFollowUps_other: '{{count}} kontrol',
+      immunizations_one: '{{count}} doz',
+      immunizations_other: '{{count}} doz',
     },
   },
 });

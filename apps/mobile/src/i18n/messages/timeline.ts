@@ -17,6 +17,10 @@ export const timelineMessages = defineMessages({
       document: 'Documents',
       appointment: 'Appointments',
       homeCare: 'Home care',
+      medication: 'Medicines',
+      allergy: 'Allergies',
+      condition: 'Conditions',
+      immunization: 'Vaccines',
     },
     kinds: {
       visit: 'Visit',
@@ -24,6 +28,10 @@ export const timelineMessages = defineMessages({
       document: 'Document',
       appointment: 'Appointment',
       homeCare: 'Home care',
+      medication: 'Medicine',
+      allergy: 'Allergy',
+      condition: 'Condition',
+      immunization: 'Vaccine',
     },
   },
   tr: {
@@ -43,6 +51,10 @@ export const timelineMessages = defineMessages({
       document: 'Belgeler',
       appointment: 'Randevular',
       homeCare: 'Evde bakım',
+      medication: 'İlaçlar',
+      allergy: 'Alerjiler',
+      condition: 'Hastalıklar',
+      immunization: 'Aşılar',
     },
     kinds: {
       visit: 'Muayene',
@@ -50,6 +62,10 @@ export const timelineMessages = defineMessages({
       document: 'Belge',
       appointment: 'Randevu',
       homeCare: 'Evde bakım',
+      medication: 'İlaç',
+      allergy: 'Alerji',
+      condition: 'Hastalık',
+      immunization: 'Aşı',
     },
   },
 });

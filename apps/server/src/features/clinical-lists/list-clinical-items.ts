@@ -1,7 +1,7 @@
 import type { ClinicalItem } from '@portal/contract/clinical-lists';
 import {
   getStatusOnDate,
-  isCurrentItem,
+  sortCurrentFirst,
   type ClinicalKind,
 } from '@portal/contract/clinical-status';
 import type { Page, PageQuery } from '@portal/contract/pagination';
@@ -25,9 +25,7 @@ export async function listClinicalItems(
   today: string,
 ): Promise<ClinicalItem[]> {
   const recordedItems = await listRecordedItems(database, profile, kinds);
-  const items = recordedItems.map((item) => applyItemDates(item, today));
-
-  return [...items.filter(isCurrentItem), ...items.filter((item) => !isCurrentItem(item))];
+  return sortCurrentFirst(recordedItems.map((item) => applyItemDates(item, today)));
 }
 
 /** The order depends on `getStatusOnDate`, so the page is selected in memory. */

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
 import { buildVisibilityCondition, type RecordTable } from '../../profiles/record-visibility.ts';
+import { buildListedItemCondition } from '../clinical-lists/clinical-item-repository.ts';
 import { selectLatestEntries } from '../indicators/indicator-repository.ts';
 import { listRecentRecords } from './timeline-repository.ts';
 
@@ -28,6 +29,10 @@ export async function getHealthSummary(
         select count(*)::int from follow_ups join visits on visits.id = visit_id
         where ${buildVisibilityCondition('visits', profile)} and follow_ups.status = 'planned'
       )`.as('plannedFollowUps'),
+      sql<number>`(
+        select count(*)::int from clinical_items
+        where ${buildListedItemCondition(profile)} and kind = 'immunization'
+      )`.as('immunizations'),
     ])
     .executeTakeFirstOrThrow();
 

@@ -17,6 +17,10 @@ const LABELS: Record<TimelineKind | TimelineType | 'followUp', string[]> = {
   document: ['Documents', 'Belgeler'],
   appointment: ['Appointments', 'Randevular'],
   homeCare: ['Home care', 'Evde bakım'],
+  medication: ['Medicines', 'Medications', 'İlaçlar'],
+  allergy: ['Allergy', 'Allergies', 'Alerjiler'],
+  condition: ['Conditions', 'Hastalıklar'],
+  immunization: ['Vaccines', 'Vaccinations', 'Aşılar'],
 
   lab: ['Laboratory', 'Laboratuvar', 'Tahlil'],
   radiology: ['Radiology', 'Radyoloji'],

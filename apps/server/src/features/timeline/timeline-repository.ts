@@ -1,3 +1,5 @@
+import type { ClinicalItem } from '@portal/contract/clinical-lists';
+import { getStatusOnDate } from '@portal/contract/clinical-status';
 import { getDocumentTitle, type PatientDocument } from '@portal/contract/documents';
 import { createTextSchema, idSchema } from '@portal/contract/fields';
 import type { Page } from '@portal/contract/pagination';
@@ -15,6 +17,7 @@ import {
 import { createPage, decodeCursor } from '../../database/pagination.ts';
 import { buildSearchCondition } from '../../database/search-condition.ts';
 import { buildVisibilityCondition } from '../../profiles/record-visibility.ts';
+import { buildListedItemCondition } from '../clinical-lists/clinical-item-repository.ts';
 import { buildLineItemNames } from '../home-care/line-item-repository.ts';
 import { REPORT_COUNTS } from '../lab-results/value-count-repository.ts';
 import { parseSearchWords } from './search-dates.ts';
@@ -24,7 +27,11 @@ const MAX_DETAIL_LENGTH = 200;
 const RECENT_RECORD_COUNT = 3;
 
 type TimelineRow = TimelineItem & { sortTime: string };
-type DocumentText = Pick<PatientDocument, 'title' | 'note' | 'rxNames'>;
+type SelectedRow = TimelineRow & {
+  today: string;
+  document: Pick<PatientDocument, 'title' | 'note' | 'rxNames'> | null;
+  clinicalItem: Pick<ClinicalItem, 'kind' | 'status' | 'startDate' | 'endDate' | 'dateText'> | null;
+};
 
 const sortKeySchema = z.tuple([createTextSchema(40), idSchema]);
 
@@ -101,6 +108,15 @@ function selectRecords(profile: AuthorizedProfile): RawBuilder<unknown> {
         array_to_string(${buildLineItemNames(sql.lit('en'))} || ${buildLineItemNames(sql.lit('tr'))}, ' ') as bilingual_names
     ) as line_items
     where ${buildVisibilityCondition('homeCareRequests', profile)}
+
+    union all
+    select
+      kind::text, id, coalesce(left(start_date || '-01-01', 10)::timestamp, created_at::timestamp),
+      null, null, name,
+      array[left(reaction, ${MAX_DETAIL_LENGTH})],
+      ${normalizeColumnText('item_text')}
+    from clinical_items, concat_ws(' ', name, dosage, reaction, note) as item_text
+    where ${buildListedItemCondition(profile)}
   `;
 }
 
@@ -114,6 +130,13 @@ function listSearchConditions(search: string): RawBuilder<unknown>[] {
   });
 }
 
+function convertRow({ document, clinicalItem, today, ...row }: SelectedRow): TimelineRow {
+  if (document) return { ...row, title: getDocumentTitle(document, '') };
+  if (!clinicalItem) return row;
+
+  return { ...row, ...clinicalItem, status: getStatusOnDate(clinicalItem, today) };
+}
+
 /** What only one kind has is read for the `rowCount` records that are returned. */
 async function listRecords(
   database: Database,
@@ -122,14 +145,18 @@ async function listRecords(
   rowCount: number,
 ): Promise<TimelineRow[]> {
   const labels = sql`${JSON.stringify(SEARCH_LABELS)}::jsonb`;
-  const { rows } = await sql<TimelineRow & { document: DocumentText | null }>`
+  const { rows } = await sql<SelectedRow>`
     select page.*, flagged_count, critical_count, (
       select min(due_date) from follow_ups
       where page.kind = 'visit' and visit_id = page.id and follow_ups.status = 'planned'
     ) as follow_up_date, (
       select ${buildJsonObject('documents', ['title', 'note', 'rxNames'])} from documents
       where page.kind = 'document' and documents.id = page.id
-    ) as document
+    ) as document, (
+      select ${buildJsonObject('clinicalItems', ['kind', 'status', 'startDate', 'endDate', 'dateText'])}
+      from clinical_items
+      where clinical_items.kind::text = page.kind and clinical_items.id = page.id
+    ) as clinical_item, ${profile.authorizedAt}::timestamptz::date as today
     from (
       select kind, id, occurred_at::date as date, sort_time, type, status, title,
         array_remove(details, '') as details,
@@ -152,9 +179,7 @@ async function listRecords(
     order by sort_time desc, id desc
   `.execute(database);
 
-  return rows.map(({ document, ...row }) =>
-    document ? { ...row, title: getDocumentTitle(document, '') } : row,
-  );
+  return rows.map(convertRow);
 }
 
 export async function listTimeline(

@@ -123,6 +123,7 @@ test('the health summary counts each kind of record', async () => {
   const { counts } = await user.api.callRoute(routes.getHealthSummary, { params: user });
 
   expect(counts).toEqual({
+    immunizations: 0,
     indicatorTypes: 1,
     labReports: 1,
     documents: 2,

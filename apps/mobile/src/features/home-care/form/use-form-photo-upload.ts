@@ -5,7 +5,7 @@ import { useSelectedProfile } from '../../../session/profile-context';
 import { useSession } from '../../../session/session-context';
 import { sendDocument } from '../../documents/send-document';
 import type { SelectedFile } from '../../documents/use-file-selection';
-import { usePhoneDate } from '../../documents/use-phone-date';
+import { usePhoneDate } from '../../../time/use-phone-date';
 
 interface FormPhotoUpload {
   /** Stores the photo in the selected profile's records. Does nothing when there is no photo. */

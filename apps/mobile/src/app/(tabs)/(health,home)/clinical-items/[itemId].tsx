@@ -1,0 +1,1 @@
+export { ClinicalItemScreen as default } from '../../../../features/clinical-lists/clinical-item-screen';

@@ -1,0 +1,1 @@
+export { ClinicalListScreen as default } from '../../../../features/clinical-lists/clinical-list-screen';

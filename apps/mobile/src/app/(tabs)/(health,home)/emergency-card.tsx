@@ -1,0 +1,1 @@
+export { EmergencyCardScreen as default } from '../../../features/emergency-card/emergency-card-screen';

@@ -1,0 +1,1 @@
+export { EditItemScreen as default } from '../../features/clinical-lists/form/item-form-screens';

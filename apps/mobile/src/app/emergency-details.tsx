@@ -1,0 +1,1 @@
+export { EmergencyDetailsScreen as default } from '../features/emergency-card/emergency-details-screen';

@@ -1,0 +1,72 @@
+import { getDosageText, type ClinicalItem } from '@portal/contract/clinical-lists';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/language-provider';
+import { useFormatters } from '../../i18n/use-formatters';
+import { AppText } from '../../ui/app-text';
+import { Card } from '../../ui/card';
+import { DetailRow } from '../../ui/detail-row';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { useClinicalItem } from './clinical-list-queries';
+import { ItemBadges } from './item-badges';
+import { UserItemActions } from './user-item-actions';
+
+function ItemDetails({ item }: { item: ClinicalItem }): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const { formatPartialDate } = useFormatters();
+  const { kind, startDate, endDate } = item;
+  const startField = kind === 'immunization' ? 'givenDate' : 'startDate';
+  const details = [
+    ['dosage', getDosageText(item, language)],
+    ['reaction', item.reaction],
+    [startField, startDate ? formatPartialDate(startDate) : item.dateText],
+    ['endDate', endDate && formatPartialDate(endDate)],
+    ['note', item.note],
+  ] as const;
+
+  return (
+    <Card>
+      <Column>
+        <AppText variant="heading">{item.name}</AppText>
+        <ItemBadges item={item} />
+        <AppText variant="captionStrong" color="brand">
+          {t(`clinicalLists.sources.${item.source}`)}
+        </AppText>
+      </Column>
+      {details.map(([field, value]) =>
+        value ? (
+          <DetailRow key={field} label={t(`clinicalLists.fields.${field}`)} value={value} />
+        ) : null,
+      )}
+    </Card>
+  );
+}
+
+export function ClinicalItemScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { itemId } = useLocalSearchParams<{ itemId: string }>();
+  const itemQuery = useClinicalItem(itemId);
+  const title = itemQuery.data ? t(`timeline.kinds.${itemQuery.data.kind}`) : '';
+
+  return (
+    <Screen title={title} hasPatientData onRefresh={itemQuery.refetch}>
+      <QueryView query={itemQuery}>
+        {(item) => (
+          <>
+            <ItemDetails item={item} />
+            {item.source === 'user' ? (
+              <UserItemActions item={item} />
+            ) : (
+              <Notice tone="neutral" message={t('clinicalLists.readOnly')} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { getCalendarDate } from '@portal/contract/calendar-dates';
+import { MINUTE_MS } from '@portal/contract/durations';
+import { useEffect, useState } from 'react';
+import type { Clock } from '../ports/clock';
+import { useDependencies } from '../ports/portal-dependencies';
+import { convertToPhoneTime } from './phone-time';
+
+function getPhoneDate(clock: Clock): string {
+  return getCalendarDate(convertToPhoneTime(clock.now(), clock));
+}
+
+/** Returns the phone's `YYYY-MM-DD` date, and renders again when it changes. */
+export function usePhoneDate(): string {
+  const { clock, appLifecycle } = useDependencies();
+  const [today, setToday] = useState(() => getPhoneDate(clock));
+
+  useEffect(() => {
+    const updateDate = (): void => setToday(getPhoneDate(clock));
+    const timer = setInterval(updateDate, MINUTE_MS);
+    // Timers stop in the background.
+    const unsubscribe = appLifecycle.subscribeToStatus(updateDate);
+
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [clock, appLifecycle]);
+
+  return today;
+}

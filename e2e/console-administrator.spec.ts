@@ -2,6 +2,11 @@ import { text } from 'node:stream/consumers';
 import { expect } from '@playwright/test';
 import { routes } from '@portal/contract/route-table';
 import {
+  buildSheet,
+  buildWorkbook,
+  XLSX_MEDIA_TYPE,
+} from '../apps/server/test/support/xlsx-files.ts';
+import {
   chooseOption,
   clickButton,
   expectNoAxeViolations,
@@ -10,10 +15,10 @@ import {
   test,
 } from './support/console-fixtures.ts';
 
-function chooseFile(page, content: string) {
-  // Windows gives a CSV file this type when Excel is installed.
-  const file = { name: 'patients.csv', mimeType: 'application/vnd.ms-excel' };
-  return page.getByLabel('File to import').setInputFiles({ ...file, buffer: Buffer.from(content) });
+function chooseFile(page, name: string, mimeType: string, content) {
+  return page
+    .getByLabel('File to import')
+    .setInputFiles({ name, mimeType, buffer: Buffer.from(content) });
 }
 
 test('a filled template is checked, corrected and only then applied', async ({ page, server }) => {
@@ -28,11 +33,18 @@ test('a filled template is checked, corrected and only then applied', async ({ p
   ]);
   const header = await text(await download.createReadStream());
 
-  await chooseFile(page, `${header}IMP-1,İpek Import,31.02.1980,12345678901,`);
+  // Windows gives a CSV file this type when Excel is installed.
+  await chooseFile(
+    page,
+    'patients.csv',
+    'application/vnd.ms-excel',
+    `${header}IMP-1,İpek Import,31.02.1980,12345678901,`,
+  );
   await expect(page.getByRole('table', { name: 'Errors' })).toContainText('birthDate');
   await expectNoAxeViolations(page);
 
-  await chooseFile(page, `${header}IMP-1,İpek Import,28.02.1980,12345678901,`);
+  const rows = [header.trim().split(','), ['IMP-1', 'İpek Import', '28.02.1980', '12345678901']];
+  await chooseFile(page, 'patients.xlsx', XLSX_MEDIA_TYPE, buildWorkbook([buildSheet(rows)]));
   await expect(page.getByRole('table', { name: 'Changes' })).toContainText('IMP-1');
   expect(await findPatients()).toEqual([]);
 

@@ -2,6 +2,7 @@ import { text } from 'node:stream/consumers';
 import { expect } from '@playwright/test';
 import { uploadDocument } from '@portal/test-support/documents';
 import {
+  cancelHomeCareRequest,
   createHomeCareRequest,
   createLabTest,
   getHomeCareRequest,
@@ -83,6 +84,21 @@ test('a cancelled settlement is refunded from the list of due refunds', async ({
     status: 'refunded',
     refundReference: 'R-18',
   });
+});
+
+test('a payment for a request that the patient has just cancelled is reported as not saved', async ({
+  page,
+  server,
+}) => {
+  const user = await createSignedInUser(server);
+  const request = await createHomeCareRequest(server, user);
+  await signIn(page, 'homeCare', `/home-care/${request.id}`);
+  await clickButton(page, 'Record payment');
+
+  await cancelHomeCareRequest(user, request);
+  await submitDialog(page, 'Record payment', { 'Receipt number': 'R-19' });
+
+  await expect(page.getByRole('alert')).toContainText('Your change was not saved');
 });
 
 test("a patient's name stays text on the page and in the CSV file", async ({ page, server }) => {

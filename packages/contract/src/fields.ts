@@ -41,7 +41,7 @@ export const nameSchema = createRequiredTextSchema(200);
 export const codeSchema = createRequiredTextSchema(64).meta({ format: 'code' });
 
 export const calendarDateSchema = z.iso
-  .date({ abort: true })
+  .date({ abort: true, error: 'Expected a date that exists, such as 2027-01-15' })
   .refine(hasSupportedYear, yearRangeMessage);
 
 export const calendarMonthSchema = z

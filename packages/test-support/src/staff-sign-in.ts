@@ -1,3 +1,4 @@
+import { createApiClient, type ApiClient } from '@portal/contract/api-client';
 import { routes } from '@portal/contract/route-table';
 
 /** Keeps cookies by name, as a browser does for one host, and follows no redirect. */
@@ -39,4 +40,13 @@ export async function requestCallbackUrl(
   const resumeUrl = await client.getRedirectUrl(`${accountPageUrl}?account=${accountId}`);
 
   return client.getRedirectUrl(resumeUrl);
+}
+
+/** Sends the headers that the console's browser does. */
+export function createConsoleClient(serverUrl: string, cookie: string): ApiClient {
+  return createApiClient({
+    baseUrl: serverUrl,
+    fetch: (url, init) =>
+      fetch(url, { ...init, headers: { ...init.headers, cookie, origin: serverUrl } }),
+  });
 }

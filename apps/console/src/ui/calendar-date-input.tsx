@@ -5,6 +5,8 @@ import type { ReactNode, Ref } from 'react';
 import { useMessages } from '../i18n/language-context.tsx';
 import { commonMessages } from '../i18n/messages/common.ts';
 
+const ERROR_TEXT_HEIGHT = 26;
+
 /** Reads `3.4.2027`, `03/04/2027` and `2027-04-03` as 3 April. Mantine's parser puts the month first. */
 export function parseTypedDate(text: string): string | null {
   const parts = text.trim().split(/[./\s-]+/);
@@ -27,7 +29,7 @@ export function CalendarDateInput(
       ariaLabels={dates.controls}
       maxLevel="month"
       hideOutsideDates
-      popoverProps={{ shadow: 'md' }}
+      popoverProps={{ shadow: 'md', offset: props.error ? ERROR_TEXT_HEIGHT : undefined }}
       leftSection={<Calendar size={16} />}
       {...props}
     />

@@ -58,10 +58,12 @@ export function RecordPage<Data>({
 }: RecordPageProps<Data>): ReactNode {
   const messages = useMessages(commonMessages);
   const navigate = useNavigate();
-  const state = useLocation().state as RecordLinkState | null;
+  const location = useLocation();
+  const state = location.state as RecordLinkState | null;
 
   return (
-    <Stack gap={4}>
+    // The key keeps text that was typed for one record from appearing in the next.
+    <Stack key={location.pathname} gap={4}>
       <title>{tabTitle}</title>
       <Anchor
         component="button"

@@ -23,7 +23,7 @@ function Pager({ query: { data: page, isPlaceholderData }, pagination }: PagerPr
 
   const { items = [], nextCursor } = page ?? {};
   const offset = pagination.pageIndex * DEFAULT_PAGE_SIZE;
-  if (offset + items.length === 0) return null;
+  if (offset === 0 && !nextCursor) return null;
 
   const showNextPage = (): void => {
     // Placeholder data has the cursor of the page that is already loading.

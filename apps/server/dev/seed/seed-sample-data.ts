@@ -9,6 +9,7 @@ import { seedIndicators } from './seed-indicators.ts';
 import { seedLabResults } from './seed-lab-results.ts';
 import { seedLibrary } from './seed-library.ts';
 import { seedPharmacies } from './seed-pharmacies.ts';
+import { seedStaffWork } from './seed-staff-work.ts';
 import { seedVisits } from './seed-visits.ts';
 
 /**
@@ -28,5 +29,6 @@ export function seedSampleData(server: RunningServer): Promise<void> {
     await seedLabResults(context);
     await seedPharmacies(context);
     await seedLibrary(context);
+    await seedStaffWork(context);
   });
 }

@@ -7,6 +7,7 @@ import { getExpiryCutoffs } from '../../src/access/staff-sessions.ts';
 import type { ServerDependencies } from '../../src/server-dependencies.ts';
 import type { RunningServer } from '../../src/start-server.ts';
 import { SAMPLE_CURRENCY, SAMPLE_LAB_TESTS } from '../seed/sample-home-care.ts';
+import { SAMPLE_FORM_REQUEST_ID } from '../seed/seed-staff-work.ts';
 import { startSimulator, type Simulator } from './simulator.ts';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
@@ -64,6 +65,8 @@ export function startHomeCareSimulator({ url, dependencies }: RunningServer): Si
       });
 
       for (const { id: requestId } of page.items) {
+        if (requestId === SAMPLE_FORM_REQUEST_ID) continue;
+
         const request = await backOffice.callRoute(routes.getHomeCareRequestAsBackOffice, {
           params: { requestId },
         });

@@ -50,6 +50,7 @@ import { consoleSearchMigration } from './migrations/081-console-search.ts';
 import { doctorEmailMigration } from './migrations/082-doctor-email.ts';
 import { accessLogMigration } from './migrations/084-access-log.ts';
 import { retentionMigration } from './migrations/100-retention.ts';
+import { accountEmailIndexMigration } from './migrations/083-account-email-index.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -109,6 +110,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '082-doctor-email': createMigration(doctorEmailMigration),
   '084-access-log': createMigration(accessLogMigration),
   '100-retention': createMigration(retentionMigration),
+  '083-account-email-index': createMigration(accountEmailIndexMigration),
 };
 
 /**

@@ -72,6 +72,7 @@ function requiresBearerToken({ access, isWebSocket }: RouteDefinition): boolean 
 function buildSchema(route: RouteDefinition): FastifySchema {
   return {
     summary: route.summary,
+    ...(route.roles && { description: `Staff roles: ${route.roles.join(', ')}.` }),
     tags: [getTag(route)],
     security: requiresBearerToken(route) ? [{ bearerToken: [] }] : [],
     ...(route.params && { params: route.params }),

@@ -10,7 +10,7 @@ export const errorMessages = defineMessages<ErrorMessages & { unknown: string }>
     forbidden: 'Your role does not allow this.',
     not_found: 'This record does not exist, or has been deleted.',
     invalid_status_transition:
-      'Someone else has just changed this record. Check its current state.',
+      'Your change was not saved, because someone else has just changed this record.',
     service_unavailable: 'The server is busy or unavailable. Try again shortly.',
     network_unavailable: 'The server did not answer. Check your connection and try again.',
   },
@@ -20,7 +20,7 @@ export const errorMessages = defineMessages<ErrorMessages & { unknown: string }>
     forbidden: 'Rolünüz bu işleme izin vermiyor.',
     not_found: 'Bu kayıt yok veya silinmiş.',
     invalid_status_transition:
-      'Bu kaydı az önce başka biri değiştirdi. Güncel durumunu kontrol edin.',
+      'Bu kaydı az önce başka biri değiştirdiği için işleminiz kaydedilmedi.',
     service_unavailable: 'Sunucu meşgul veya kullanılamıyor. Birazdan tekrar deneyin.',
     network_unavailable: 'Sunucu yanıt vermedi. Bağlantınızı kontrol edip tekrar deneyin.',
   },

@@ -18,10 +18,18 @@ export function buildHolderColumn(column: 'name' | 'searchName'): RawBuilder<str
 }
 
 /** For a row of `patients` or `profiles`. */
-function buildPersonCondition(search: string): RawBuilder<boolean> {
-  const identityNumber = identityNumberSchema.safeParse(search).data ?? null;
+function buildIdentityCondition(search: string): RawBuilder<boolean> {
+  return sql`identity_number = ${identityNumberSchema.safeParse(search).data ?? null}`;
+}
 
-  return sql`(identity_number = ${identityNumber} or ${buildSearchCondition('searchName', search)})`;
+/** Indexes serve `keyCondition`. Comparing names reads every row, so it runs only when no key matches. */
+async function searchByKeyOrName<Row>(
+  fetchPage: (condition: RawBuilder<boolean>) => Promise<Page<Row>>,
+  keyCondition: RawBuilder<boolean>,
+  nameCondition: RawBuilder<boolean>,
+): Promise<Page<Row>> {
+  const page = await fetchPage(keyCondition);
+  return page.items.length > 0 ? page : fetchPage(nameCondition);
 }
 
 function selectPatients(database: Database): SelectQueryBuilder<DB, 'patients', PatientSummary> {
@@ -35,11 +43,14 @@ export async function searchPatients(
   { search, ...pageQuery }: PersonSearch,
 ): Promise<Page<PatientSummary>> {
   const patientId = (await findPatientIdsByNumber(database, [search])).get(search) ?? null;
-  const query = selectPatients(database).where(
-    sql<boolean>`(id = ${patientId} or email = ${search.toLowerCase()} or ${buildPersonCondition(search)})`,
-  );
+  const sortText = sql`search_name || ' ' || birth_date`;
 
-  return fetchSortedPage(query, 'patients', pageQuery, sql`search_name || ' ' || birth_date`);
+  return searchByKeyOrName(
+    (condition) =>
+      fetchSortedPage(selectPatients(database).where(condition), 'patients', pageQuery, sortText),
+    sql`(id = ${patientId} or email = ${search.toLowerCase()} or ${buildIdentityCondition(search)})`,
+    buildSearchCondition('searchName', search),
+  );
 }
 
 export async function getPatientSummary(
@@ -70,17 +81,17 @@ export function searchAccounts(
   { search, ...pageQuery }: PersonSearch,
   phone: string | null,
 ): Promise<Page<AccountSummary>> {
-  const query = selectAccounts(database).where(sql<boolean>`id in (
-    select id from users where phone = ${phone} or email = ${search.toLowerCase()}
-    union
-    select owner_user_id from profiles where not is_removed and ${buildPersonCondition(search)}
-  )`);
+  const ownerIds = sql`select owner_user_id from profiles where not is_removed`;
+  const sortText = sql`coalesce(${buildHolderColumn('searchName')}, '')`;
 
-  return fetchSortedPage(
-    query,
-    'users',
-    pageQuery,
-    sql`coalesce(${buildHolderColumn('searchName')}, '')`,
+  return searchByKeyOrName(
+    (condition) =>
+      fetchSortedPage(selectAccounts(database).where(condition), 'users', pageQuery, sortText),
+    sql`id in (
+      select id from users where phone = ${phone} or email = ${search.toLowerCase()}
+      union ${ownerIds} and ${buildIdentityCondition(search)}
+    )`,
+    sql`id in (${ownerIds} and ${buildSearchCondition('searchName', search)})`,
   );
 }
 

@@ -1,0 +1,3 @@
+export const accountEmailIndexMigration = `
+  create index on users using hash (email);
+`;

@@ -22,6 +22,12 @@ const dialledNumberSchema = z
   .string()
   .regex(/^\+?[\d ()-]+\d$/, 'Expected one phone number such as 112 or +90 212 555 01 00');
 
+const hoursSchema = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d-([01]\d|2[0-3]):[0-5]\d$/, 'Expected hours such as 08:00-12:00')
+  .transform((text) => ({ startTime: text.slice(0, 5), endTime: text.slice(6) }))
+  .refine(({ startTime, endTime }) => startTime < endTime, 'Expected the start before the end');
+
 const configurationSchema = z.object({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/ })
@@ -62,6 +68,9 @@ const configurationSchema = z.object({
     .string()
     .regex(/^\d+\.\d+\.\d+$/, 'Expected a version such as 1.2.0')
     .optional(),
+  HOME_CARE_MORNING: hoursSchema.prefault('08:00-12:00'),
+  HOME_CARE_AFTERNOON: hoursSchema.prefault('12:00-17:00'),
+  HOME_CARE_EVENING: hoursSchema.prefault('17:00-21:00'),
   PAYMENT_URL: baseUrlSchema.optional(),
   PAYMENT_API_KEY: z.string().optional(),
   TURN_URL: z

@@ -4,6 +4,7 @@ import { registerAttendanceJobs } from './features/appointments/attendance/atten
 import { registerReminderJobs } from './features/appointments/reminders/reminder-jobs.ts';
 import { registerFamilyJobs } from './features/family/family-jobs.ts';
 import { registerPaymentJobs } from './features/home-care/payments/payment-jobs.ts';
+import { registerHomeVisitJobs } from './features/home-care/reminders/reminder-jobs.ts';
 import { registerPatientJobs } from './features/patients/patient-jobs.ts';
 import { registerPharmacyJobs } from './features/pharmacies/pharmacy-jobs.ts';
 import { registerRetentionJobs } from './features/retention/retention-jobs.ts';
@@ -23,6 +24,7 @@ export function registerJobs(dependencies: ServerDependencies): void {
   registerFileJobs(dependencies);
   registerRetentionJobs(dependencies);
   registerPaymentJobs(dependencies);
+  registerHomeVisitJobs(dependencies);
   registerNotificationJobs(dependencies);
   registerPharmacyJobs(dependencies);
 }

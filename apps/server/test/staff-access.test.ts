@@ -40,6 +40,7 @@ const ROUTE_NAMES_BY_ROLE = {
   ],
   homeCare: [
     'changeHomeCareStatus',
+    'correctHomeCareQuote',
     'countHomeCareRequests',
     'downloadHomeCareForm',
     'exportLedger',
@@ -48,6 +49,7 @@ const ROUTE_NAMES_BY_ROLE = {
     'listDueRefunds',
     'listHomeCareRequestsAsBackOffice',
     'listLedgerEntries',
+    'moveHomeVisit',
     'quoteHomeCareRequest',
     'recordSettlementRefund',
     'settleHomeCareRequest',

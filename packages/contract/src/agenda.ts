@@ -41,7 +41,8 @@ const agendaItemSchema = z.discriminatedUnion('kind', [
   }),
   commonItemSchema.extend({
     kind: z.literal('homeCare'),
-    ...homeCareSummarySchema.pick({ type: true, status: true, preferredDate: true }).shape,
+    ...homeCareSummarySchema.pick({ type: true, status: true, preferredDate: true, arrival: true })
+      .shape,
     price: z.int().nullable().describe('In minor units.'),
     currency: z.string().nullable(),
   }),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from './fields.ts';
+import { timeWindowHoursSchema } from './home-care-schedule.ts';
 import { defineRoute } from './route.ts';
 
 export const DEFAULT_EMERGENCY_PHONE = '112';
@@ -7,6 +8,7 @@ export const DEFAULT_EMERGENCY_PHONE = '112';
 export const appConfigurationSchema = z.object({
   emergencyPhone: z.string(),
   helpPhone: z.string().nullable(),
+  homeCareHours: timeWindowHoursSchema,
   minimumAppVersion: z.string().nullable().describe('MAJOR.MINOR.PATCH, such as 1.2.0.'),
   phoneCallingCode: z
     .string()

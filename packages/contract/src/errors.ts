@@ -57,7 +57,10 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   medication_not_active: 409,
 
   invalid_preferred_date: 400,
+  invalid_arrival: 400,
+  address_not_served: 409,
   catalogue_item_unavailable: 409,
+  price_changed: 409,
   invalid_status_transition: 409,
   payment_unavailable: 503,
 

@@ -20,11 +20,16 @@ export type CatalogueItemType = z.infer<typeof catalogueItemTypeSchema>;
 
 export const testCodesSchema = z.array(codeSchema).min(1).max(MAX_TEST_COUNT);
 
-const catalogueItemSchema = z.object({
+export const preparationSchema = createTextSchema(500).describe(
+  'What the patient must do before the visit, such as fasting.',
+);
+
+export const catalogueItemSchema = z.object({
   id: idSchema,
   code: z.string(),
   name: z.string(),
   description: z.string(),
+  preparation: z.string().describe("One instruction a line. A package includes its tests'."),
   price: minorUnitsSchema,
   currency: z.string(),
   tests: z
@@ -49,14 +54,14 @@ export const pricedItemSchema = z.object({
   code: codeSchema,
   name: nameSchema,
   price: decimalAmountSchema,
-  description: createTextSchema(500)
-    .optional()
-    .describe('Shown to the patient, such as how to prepare.'),
+  description: createTextSchema(500).optional().describe('Shown to the patient.'),
 });
 
 const catalogueImportSchema = pricedItemSchema.extend({
   turkishName: nameSchema.optional(),
   turkishDescription: createTextSchema(500).optional(),
+  preparation: preparationSchema.optional(),
+  turkishPreparation: preparationSchema.optional(),
   currency: currencySchema,
   available: z.boolean().optional().describe('False stops offering the item. The default is true.'),
 });

@@ -43,6 +43,15 @@ export function canPatientCancel(status: HomeCareStatus): boolean {
   return canChangeStatus(status, 'cancelled', 'patient');
 }
 
+/** Like cancelling, it is possible until staff confirm the request. */
+export function canPatientReschedule(status: HomeCareStatus): boolean {
+  return canPatientCancel(status);
+}
+
+export function canCorrectQuote(request: { type: string; status: HomeCareStatus }): boolean {
+  return request.type === 'formUpload' && request.status === 'awaitingPayment';
+}
+
 /** Returns the statuses that follow `status`, in order, unless the request is cancelled. */
 export function listRemainingStatuses(status: HomeCareStatus): HomeCareStatus[] {
   const nextStatus = homeCareStatusSchema.options.find(

@@ -7,16 +7,20 @@ import {
   createTextSchema,
   idSchema,
   instantSchema,
+  phoneSchema,
   profileParamsSchema,
 } from './fields.ts';
+import { homeCareAreaRoutes, homeCareAreaSchema } from './home-care-areas.ts';
 import {
   homeCareCatalogueRoutes,
   lineItemSchema,
   MAX_TEST_COUNT,
+  preparationSchema,
   pricedItemSchema,
   serviceTypeSchema,
   testCodesSchema,
 } from './home-care-catalogue.ts';
+import { arrivalSchema, plannedArrivalSchema } from './home-care-schedule.ts';
 import { homeCareStatusSchema } from './home-care-status.ts';
 import { currencySchema, minorUnitsSchema } from './money.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
@@ -42,6 +46,7 @@ export const homeVisitDetailsSchema = z.object({
   preferredDate: calendarDateSchema,
   timeWindow: timeWindowSchema,
   notes: createTextSchema(MAX_NOTES_LENGTH).optional(),
+  contactPhone: phoneSchema.optional().describe("Without it, staff call the account's number."),
 });
 export type HomeVisitDetails = z.infer<typeof homeVisitDetailsSchema>;
 
@@ -68,6 +73,7 @@ export const homeCareSummarySchema = z.object({
   itemNames: z.array(z.string()),
   preferredDate: calendarDateSchema,
   timeWindow: timeWindowSchema,
+  arrival: arrivalSchema.nullable().default(null).describe('Null until staff have set it.'),
   createdAt: instantSchema,
 });
 export type HomeCareSummary = z.infer<typeof homeCareSummarySchema>;
@@ -76,13 +82,19 @@ const homeCareRequestSchema = homeCareSummarySchema.omit({ itemNames: true }).ex
   profileId: idSchema,
   address: z.string(),
   notes: z.string(),
+  contactPhone: z.string().nullable().default(null),
   formDocumentId: idSchema.nullable(),
   items: z.array(lineItemSchema),
+  preparation: z
+    .string()
+    .describe('One instruction a line, from the current catalogue and from the quote.'),
+  quotedPreparation: z.string().default(''),
+  isTotalCorrected: z.boolean().default(false),
   price: minorUnitsSchema
     .nullable()
     .describe("In minor units. Null until a doctor's form is quoted."),
   currency: z.string().nullable(),
-  payment: paymentSchema.nullable().describe('The latest payment.'),
+  payment: paymentSchema.nullable().describe('The latest payment for the current total.'),
   payments: z.array(paymentSchema).default([]).describe('Every payment, oldest first.'),
   history: z.array(
     z.object({ status: homeCareStatusSchema, note: z.string(), occurredAt: instantSchema }),
@@ -98,8 +110,16 @@ const patientRequestSchema = homeCareRequestSchema.extend({
 });
 export type PatientHomeCareRequest = z.infer<typeof patientRequestSchema>;
 
+const savedAddressSchema = z.object({ id: idSchema, address: z.string() });
+export type SavedAddress = z.infer<typeof savedAddressSchema>;
+
 const formDefaultsSchema = z.object({
-  address: z.string().describe("The address of the profile's latest request, or empty."),
+  address: z.string().describe("The profile's latest saved address, or empty."),
+  contactPhone: z.string().describe('The number that was given with `address`, or empty.'),
+  savedAddresses: z
+    .array(savedAddressSchema)
+    .describe("The latest addresses of the account's active profiles."),
+  areas: z.array(homeCareAreaSchema).describe('Empty when every address is accepted.'),
   minDate: calendarDateSchema,
   maxDate: calendarDateSchema,
 });
@@ -111,27 +131,43 @@ const quoteSchema = z.object({
     .array(pricedItemSchema.partial({ code: true }))
     .min(1)
     .max(MAX_TEST_COUNT),
+  preparation: preparationSchema.optional(),
 });
 export type HomeCareQuote = z.output<typeof quoteSchema>;
 
+const staffNoteSchema = createTextSchema(500)
+  .optional()
+  .describe('Shown to the patient, such as the reason for a cancellation.');
+
 const statusChangeSchema = z.object({
   status: homeCareStatusSchema,
-  note: createTextSchema(500)
-    .optional()
-    .describe('Shown to the patient, such as the arrival time or the reason for a cancellation.'),
+  note: staffNoteSchema,
+  arrival: plannedArrivalSchema.optional().describe('Only with status=confirmed.'),
 });
 export type HomeCareStatusChange = z.output<typeof statusChangeSchema>;
 
+const arrivalChangeSchema = plannedArrivalSchema.extend({ note: staffNoteSchema });
+export type ArrivalChange = z.output<typeof arrivalChangeSchema>;
+
 export const homeCareRoutes = {
+  ...homeCareAreaRoutes,
   ...homeCareCatalogueRoutes,
   getHomeCareFormDefaults: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:profileId/home-care-form-defaults',
-    summary: 'Read the last address and the range of preferred dates for a new request',
+    summary: 'Read the saved addresses, the areas and the range of dates for a new request',
     access: 'profile',
     recordKind: 'homeCare',
     params: profileParamsSchema,
     response: formDefaultsSchema,
+  }),
+  deleteSavedAddress: defineRoute({
+    method: 'DELETE',
+    path: '/v1/profiles/:profileId/saved-addresses/:addressId',
+    summary: "Stop offering an address for any of the account's profiles",
+    access: 'profile',
+    recordKind: 'homeCare',
+    params: profileParamsSchema.extend({ addressId: idSchema }),
   }),
   createHomeCareRequest: defineRoute({
     method: 'POST',
@@ -165,7 +201,7 @@ export const homeCareRoutes = {
   rescheduleHomeCareRequest: defineRoute({
     method: 'PUT',
     path: '/v1/profiles/:profileId/home-care-requests/:requestId/schedule',
-    summary: 'Change the preferred date and time window of a request that awaits payment',
+    summary: 'Change the preferred date and time window of a request that is not confirmed yet',
     access: 'profile',
     recordKind: 'homeCare',
     params: profileRequestParamsSchema,
@@ -209,6 +245,28 @@ export const homeCareRoutes = {
     recordKind: 'homeCare',
     params: requestParamsSchema,
     body: quoteSchema,
+    response: homeCareRequestSchema,
+  }),
+  correctHomeCareQuote: defineRoute({
+    method: 'PUT',
+    path: '/v1/back-office/home-care-requests/:requestId/quote',
+    summary: 'Replace a quote that has not been paid',
+    access: 'backOffice',
+    roles: ['homeCare'],
+    recordKind: 'homeCare',
+    params: requestParamsSchema,
+    body: quoteSchema,
+    response: homeCareRequestSchema,
+  }),
+  moveHomeVisit: defineRoute({
+    method: 'PUT',
+    path: '/v1/back-office/home-care-requests/:requestId/arrival',
+    summary: 'Change the date and arrival interval of a confirmed request',
+    access: 'backOffice',
+    roles: ['homeCare'],
+    recordKind: 'homeCare',
+    params: requestParamsSchema,
+    body: arrivalChangeSchema,
     response: homeCareRequestSchema,
   }),
   changeHomeCareStatus: defineRoute({

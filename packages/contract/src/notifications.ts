@@ -12,6 +12,7 @@ export const notificationTypeSchema = z.enum([
   'appointment-cancelled',
   'result-ready',
   'homecare-status',
+  'homecare-reminder',
   'guardian-expiry',
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;

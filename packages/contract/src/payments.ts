@@ -5,7 +5,7 @@ import {
   instantSchema,
   profileParamsSchema,
 } from './fields.ts';
-import { minorUnitsSchema } from './money.ts';
+import { currencySchema, minorUnitsSchema } from './money.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
 
@@ -24,6 +24,10 @@ export const paymentSchema = z.object({
   isRefundDue: z.boolean(),
   attemptedAt: instantSchema.describe('When the user last tried to pay, or the settlement time.'),
   // The defaults complete a response that the app cached before these fields existed.
+  isSuperseded: z
+    .boolean()
+    .default(false)
+    .describe('True when the total has been corrected since. A success is then refunded.'),
   refundReference: z.string().nullable().default(null),
   refundedAt: instantSchema
     .nullable()
@@ -49,6 +53,16 @@ const referenceBodySchema = z.object({
   reference: createRequiredTextSchema(200).describe("The hospital's receipt number."),
 });
 
+const totalSchema = z.object({ price: minorUnitsSchema, currency: currencySchema });
+export type Total = z.output<typeof totalSchema>;
+
+const expectedTotalSchema = totalSchema
+  .optional()
+  .describe('The total that the payer was shown. Any other stored total gets price_changed.');
+
+const settlementSchema = referenceBodySchema.extend({ expectedTotal: expectedTotalSchema });
+export type Settlement = z.output<typeof settlementSchema>;
+
 export const paymentRoutes = {
   payHomeCareRequest: defineRoute({
     method: 'POST',
@@ -57,6 +71,7 @@ export const paymentRoutes = {
     access: 'profile',
     recordKind: 'payments',
     params: profileRequestParamsSchema,
+    body: z.object({ expectedTotal: expectedTotalSchema }).nullish(),
     response: paymentSchema,
   }),
   checkHomeCarePayment: defineRoute({
@@ -86,7 +101,7 @@ export const paymentRoutes = {
     roles: ['homeCare'],
     recordKind: 'payments',
     params: requestParamsSchema,
-    body: referenceBodySchema,
+    body: settlementSchema,
     response: paymentSchema,
   }),
   listDueRefunds: defineRoute({

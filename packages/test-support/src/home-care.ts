@@ -6,10 +6,13 @@ import type {
   LabPackageImport,
   ServiceImport,
 } from '@portal/contract/home-care-catalogue';
+import type { PlannedArrival } from '@portal/contract/home-care-schedule';
 import type { HomeCareStatus } from '@portal/contract/home-care-status';
 import { routes } from '@portal/contract/route-table';
 import { createUniqueCode } from './directory.ts';
+import { uploadDocument } from './documents.ts';
 import { getHospitalDateTime } from './hospital-time.ts';
+import { createPng } from './png.ts';
 import type { TestBackend } from './test-backend.ts';
 import type { TestProfile } from './users.ts';
 
@@ -77,8 +80,16 @@ export function getHomeCareRequest(user: TestProfile, request: RequestReference)
   return user.api.callRoute(routes.getHomeCareRequest, buildRequestInput(user, request));
 }
 
-export function payHomeCareRequest(user: TestProfile, request: RequestReference) {
-  return user.api.callRoute(routes.payHomeCareRequest, buildRequestInput(user, request));
+/** `expectedPrice` is in minor units of TRY. Without it, the call has no body. */
+export function payHomeCareRequest(
+  user: TestProfile,
+  request: RequestReference,
+  expectedPrice?: number,
+) {
+  return user.api.callRoute(routes.payHomeCareRequest, {
+    ...buildRequestInput(user, request),
+    body: expectedPrice ? { expectedTotal: { price: expectedPrice, currency: 'TRY' } } : undefined,
+  });
 }
 
 export function checkHomeCarePayment(user: TestProfile, request: RequestReference) {
@@ -120,6 +131,52 @@ export function quoteHomeCareRequest(
   return server.backOffice.callRoute(routes.quoteHomeCareRequest, {
     params: { requestId: request.id },
     body: { currency: 'TRY', items },
+  });
+}
+
+/** Returns a request for a doctor's form, with a quote of 480.00 TRY. */
+export async function createQuotedRequest(server: TestBackend, user: TestProfile) {
+  const { id: formDocumentId } = await uploadDocument(server, user, { content: createPng() });
+  const request = await createHomeCareRequest(server, user, { type: 'formUpload', formDocumentId });
+  return quoteHomeCareRequest(server, request);
+}
+
+export function correctHomeCareQuote(
+  server: TestBackend,
+  request: RequestReference,
+  price: string,
+) {
+  return server.backOffice.callRoute(routes.correctHomeCareQuote, {
+    params: { requestId: request.id },
+    body: { currency: 'TRY', items: [{ name: 'Ferritin', price }] },
+  });
+}
+
+/** The default is 09:00 to 10:30, four days ahead. */
+function buildArrival(server: TestBackend, overrides: Partial<PlannedArrival>): PlannedArrival {
+  const date = addDays(getHospitalDateTime(server.clock.now()).date, 4);
+  return { date, startTime: '09:00', endTime: '10:30', ...overrides };
+}
+
+export function confirmHomeVisit(
+  server: TestBackend,
+  request: RequestReference,
+  overrides: Partial<PlannedArrival> = {},
+) {
+  return server.backOffice.callRoute(routes.changeHomeCareStatus, {
+    params: { requestId: request.id },
+    body: { status: 'confirmed', arrival: buildArrival(server, overrides) },
+  });
+}
+
+export function moveHomeVisit(
+  server: TestBackend,
+  request: RequestReference,
+  overrides: Partial<PlannedArrival>,
+) {
+  return server.backOffice.callRoute(routes.moveHomeVisit, {
+    params: { requestId: request.id },
+    body: buildArrival(server, overrides),
   });
 }
 

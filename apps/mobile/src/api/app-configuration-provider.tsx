@@ -14,8 +14,9 @@ import { useIsInForeground } from '../react/use-is-in-foreground';
 const CONFIGURATION_KEY = 'app-configuration';
 
 const knownConfigurationSchema = appConfigurationSchema.omit({ serverTime: true }).extend({
-  /** Null until this installation has reached the server once. */
+  // These two are null until this installation has reached the server once.
   phoneCallingCode: z.string().nullable(),
+  homeCareHours: appConfigurationSchema.shape.homeCareHours.nullable(),
   /** How far the phone's clock is ahead of the server's, or 0. */
   clockLeadMs: z.number(),
 });
@@ -26,6 +27,7 @@ const DEFAULT_CONFIGURATION: KnownConfiguration = {
   helpPhone: null,
   minimumAppVersion: null,
   phoneCallingCode: null,
+  homeCareHours: null,
   clockLeadMs: 0,
 };
 

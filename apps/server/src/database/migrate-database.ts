@@ -51,6 +51,8 @@ import { doctorEmailMigration } from './migrations/082-doctor-email.ts';
 import { accessLogMigration } from './migrations/084-access-log.ts';
 import { retentionMigration } from './migrations/100-retention.ts';
 import { accountEmailIndexMigration } from './migrations/083-account-email-index.ts';
+import { homeVisitsMigration } from './migrations/090-home-visits.ts';
+import { quoteCorrectionsMigration } from './migrations/091-quote-corrections.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -111,6 +113,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '084-access-log': createMigration(accessLogMigration),
   '100-retention': createMigration(retentionMigration),
   '083-account-email-index': createMigration(accountEmailIndexMigration),
+  '090-home-visits': createMigration(homeVisitsMigration),
+  '091-quote-corrections': createMigration(quoteCorrectionsMigration),
 };
 
 /**

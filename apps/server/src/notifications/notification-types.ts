@@ -15,6 +15,7 @@ export type NotificationContent =
     }
   | { type: 'result-ready'; subjectKind: 'document' | 'labReport'; parameters: ResultParameters }
   | { type: 'homecare-status'; subjectKind: 'homeCareRequest'; parameters: HomeCareParameters }
+  | { type: 'homecare-reminder'; subjectKind: 'homeCareRequest'; parameters: { startsAt: string } }
   | { type: 'guardian-expiry'; subjectKind: 'profile'; parameters: Record<string, never> };
 
 export type SubjectKind = NotificationContent['subjectKind'];
@@ -48,6 +49,8 @@ export interface HomeCareParameters {
   status: HomeCareStatus;
   note: string;
   isRefundDue: boolean;
+  /** Omitted when `status` is what has changed. */
+  change?: 'quoteCorrected' | 'visitMoved';
 }
 
 /** The current details of each kind of subject. */
@@ -61,7 +64,7 @@ export interface SubjectDetails {
   labReport: Pick<LabReportSummary, 'name' | 'effectiveAt'>;
   homeCareRequest: Pick<
     HomeCareRequest,
-    'type' | 'preferredDate' | 'timeWindow' | 'price' | 'currency'
+    'type' | 'preferredDate' | 'timeWindow' | 'arrival' | 'preparation' | 'price' | 'currency'
   >;
   profile: { birthDate: string };
 }

@@ -6,7 +6,10 @@ import {
 } from './messages/appointment-messages.ts';
 import { composeDocumentText } from './messages/document-messages.ts';
 import { composeGuardianExpiryText } from './messages/guardian-messages.ts';
-import { composeHomeCareText } from './messages/home-care-messages.ts';
+import {
+  composeHomeCareText,
+  composeHomeVisitReminderText,
+} from './messages/home-care-messages.ts';
 import { composeLabReportText } from './messages/lab-result-messages.ts';
 import type { NotificationText, StoredNotification } from './notification-types.ts';
 
@@ -26,6 +29,8 @@ export function renderNotificationText(notification: StoredNotification): Notifi
         : composeLabReportText(notification, notification.subject, notification.parameters);
     case 'homecare-status':
       return composeHomeCareText(notification, notification.subject, notification.parameters);
+    case 'homecare-reminder':
+      return composeHomeVisitReminderText(notification, notification.subject);
     case 'guardian-expiry':
       return composeGuardianExpiryText(notification, notification.subject);
   }

@@ -39,7 +39,7 @@ function truncateBody(body: string): string {
 }
 
 function getPushExpiry(notification: StoredNotification): Date {
-  return notification.type === 'appointment-reminder'
+  return notification.type === 'appointment-reminder' || notification.type === 'homecare-reminder'
     ? new Date(notification.parameters.startsAt)
     : new Date(Date.parse(notification.createdAt) + DEFAULT_PUSH_LIFETIME_MS);
 }

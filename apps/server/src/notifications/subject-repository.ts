@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
+import { buildRequestPreparation, HOME_VISIT_ARRIVAL } from '../database/home-visit-columns.ts';
 import { buildJsonObject } from '../database/json-object.ts';
-import { buildJoinedUnitName } from '../database/localized-text.ts';
+import { buildAccountLanguage, buildJoinedUnitName } from '../database/localized-text.ts';
 import type { QueryValue } from '../database/query-value.ts';
 import {
   buildJoinedProfile,
@@ -62,13 +63,19 @@ const SUBJECT_SOURCES: SubjectSource[] = [
   {
     kind: 'homeCareRequest',
     table: 'homeCareRequests',
-    details: buildJsonObject('homeCareRequests', [
-      'type',
-      'preferredDate',
-      'timeWindow',
-      'price',
-      'currency',
-    ]),
+    details: sql`json_build_object(
+      'type', home_care_requests.type,
+      'preferredDate', preferred_date,
+      'timeWindow', time_window,
+      'arrival', ${HOME_VISIT_ARRIVAL},
+      'preparation', ${buildRequestPreparation(buildAccountLanguage(sql.ref('profiles.ownerUserId')))},
+      'price', price,
+      'currency', currency
+    )`,
+    isCurrent: sql`(notifications.type <> 'homecare-reminder' or (
+      status <> 'cancelled'
+      and arrival_starts_at = (notifications.parameters ->> 'startsAt')::timestamptz
+    ))`,
   },
 ];
 

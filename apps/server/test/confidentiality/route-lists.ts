@@ -49,6 +49,7 @@ export const WRITES_WITHOUT_RECORDS = [
   'deleteAccount',
   'deleteIndicatorEntry',
   'deleteIndicatorTarget',
+  'deleteSavedAddress',
   'deleteSession',
   'endAccessGrant',
   'importHealthSamples',

@@ -11,6 +11,7 @@ const TABLES_WITHOUT_PERSONAL_DATA = [
   'catalogue_items',
   'doctor_absences',
   'doctors',
+  'home_care_areas',
   'hospitals',
   'installation',
   'kysely_migration',

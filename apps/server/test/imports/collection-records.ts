@@ -25,6 +25,8 @@ const PRICED_ITEM = {
   description: 'Fasting',
   turkishName: 'Demir',
   turkishDescription: 'Aç karnına',
+  preparation: 'Drink water',
+  turkishPreparation: 'Su için',
   available: false,
 };
 const DOCTOR = {
@@ -154,6 +156,7 @@ export const RECORDS = [
   ['lab-tests', KEY, PRICED_ITEM],
   ['lab-packages', KEY, { ...PRICED_ITEM, name: 'Anaemia', testCodes: ['A'] }],
   ['home-care-services', KEY, { ...PRICED_ITEM, name: 'Injection', type: 'nurseVisit' }],
+  ['home-care-areas', { city: 'İzmir', district: 'Konak' }, { withdrawn: true }],
   [
     'pharmacies',
     DUTY_KEY,

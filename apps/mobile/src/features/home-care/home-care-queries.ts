@@ -54,9 +54,13 @@ export function usePaymentSender(): (request: HomeCareRequest) => Promise<void> 
   const { api, lockExemptions } = useSession();
   const cache = useAccountCache();
 
-  return async ({ id: requestId, profileId }) => {
+  return async ({ id: requestId, profileId, price, currency }) => {
     const input = { params: { profileId, requestId } };
-    const { checkoutUrl } = await api.callRoute(routes.payHomeCareRequest, input);
+    const expectedTotal = price && currency ? { price, currency } : undefined;
+    const { checkoutUrl } = await api.callRoute(routes.payHomeCareRequest, {
+      ...input,
+      body: { expectedTotal },
+    });
 
     if (checkoutUrl) {
       await lockExemptions.runExempt(() => checkoutBrowser.openCheckoutPage(checkoutUrl));

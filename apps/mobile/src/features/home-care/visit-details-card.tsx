@@ -9,7 +9,11 @@ import { DateTile } from '../../ui/date-tile';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ProfileAvatar } from '../../ui/profile-avatar';
 
-export function VisitDetailsCard({ details }: { details: HomeVisitDetails }): ReactNode {
+export function VisitDetailsCard({
+  details,
+}: {
+  details: Omit<HomeVisitDetails, 'contactPhone'>;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const profile = useSelectedProfile();

@@ -18,6 +18,7 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, Appearance | undefined> = {
   'appointment-cancelled': { icon: CalendarX, tone: 'danger' },
   'result-ready': RECORD_APPEARANCE.labReport,
   'homecare-status': RECORD_APPEARANCE.homeCare,
+  'homecare-reminder': RECORD_APPEARANCE.homeCare,
   'guardian-expiry': { icon: UsersRound, tone: 'warning' },
 };
 

@@ -57,6 +57,9 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     clinical_item_limit: 'These lists are full. Delete entries that you no longer need.',
     medication_not_active: 'This medicine is no longer current, so it cannot have a reminder.',
     invalid_preferred_date: 'Choose a date from 1 to 30 days ahead.',
+    invalid_arrival: 'That arrival time is not possible.',
+    address_not_served: 'We do not visit this address yet. Use another address, or call us.',
+    price_changed: 'The price has changed, and you have not been charged. Check the new total.',
     catalogue_item_unavailable: 'One of the items is no longer offered. Go back and choose again.',
     invalid_status_transition: 'The status of this request has changed. Check it and try again.',
     payment_unavailable:
@@ -117,6 +120,10 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     clinical_item_limit: 'Bu listeler doldu. Gerekmeyen kayıtları silin.',
     medication_not_active: 'Bu ilaç artık kullanılmadığı için hatırlatıcı kurulamaz.',
     invalid_preferred_date: '1 ile 30 gün sonrası için bir tarih seçin.',
+    invalid_arrival: 'Bu varış saati uygun değil.',
+    address_not_served:
+      'Bu adrese henüz hizmet vermiyoruz. Başka bir adres yazın veya bizi arayın.',
+    price_changed: 'Fiyat değişti; sizden ücret alınmadı. Yeni tutarı kontrol edin.',
     catalogue_item_unavailable: 'Seçtiklerinizden biri artık sunulmuyor. Geri dönüp yeniden seçin.',
     invalid_status_transition: 'Talebin durumu değişti. Kontrol edip tekrar deneyin.',
     payment_unavailable:

@@ -1,5 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
+import { HOME_VISIT_DATE } from '../../database/home-visit-columns.ts';
 import type { DB } from '../../database/tables.generated.ts';
 
 function selectProfileIds(
@@ -61,13 +62,13 @@ export async function listProfileIds(database: Database, userId: string): Promis
 export function listConfirmedRequests(
   database: Database,
   userId: string,
-): Promise<{ id: string; preferredDate: string }[]> {
+): Promise<{ id: string; visitDate: string }[]> {
   return database
     .selectFrom('homeCareRequests')
-    .select(['id', 'preferredDate'])
+    .select(['id', HOME_VISIT_DATE.as('visitDate')])
     .where('profileId', 'in', selectProfileIds(database, userId))
     .where('status', 'in', ['confirmed', 'onTheWay'])
-    .orderBy('preferredDate')
+    .orderBy('visitDate')
     .execute();
 }
 

@@ -1,4 +1,5 @@
 import { SYSTEM_ACTOR } from '@portal/contract/actor';
+import { getVisitDate } from '@portal/contract/home-care-schedule';
 import type { Transaction } from '../../database/database.ts';
 import type { NotificationDependencies } from '../../notifications/create-notification.ts';
 import { getAnyAppointment } from '../appointments/appointment-repository.ts';
@@ -45,7 +46,7 @@ export async function cancelLaterVisits(
   for (const { id } of await lockActiveRequestsOfUser(transaction, userId)) {
     const request = await getAnyHomeCareRequest(transaction, id);
 
-    if (request.status === 'confirmed' && request.preferredDate > lastVisitDate) {
+    if (request.status === 'confirmed' && getVisitDate(request) > lastVisitDate) {
       await applyStatusTransition(dependencies, transaction, request, STAFF_CANCELLATION);
     }
   }

@@ -20,5 +20,5 @@ export async function hasRemainingVisit(
   const requests = await listConfirmedRequests(database, userId);
   if (today < lastVisitDate) return requests.length > 0;
 
-  return requests.some(({ preferredDate }) => preferredDate === today);
+  return requests.some(({ visitDate }) => visitDate === today);
 }

@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { RELATIVE_SUBJECT_ID } from '../../access/log/subject-repository.ts';
 import { createPlaceholder, defineCompiledQuery } from '../../database/compiled-query.ts';
 import type { Database } from '../../database/database.ts';
+import { HOME_VISIT_ARRIVAL } from '../../database/home-visit-columns.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 import { buildJoinedUnitName } from '../../database/localized-text.ts';
 import { buildActiveConsentCondition } from '../../profiles/consent-conditions.ts';
@@ -109,7 +110,7 @@ function selectDueFollowUps(): RawBuilder<AgendaRow> {
 function selectActiveRequests(): RawBuilder<AgendaRow> {
   return sql`
     select 'homeCare' as kind, id, 'homeCareRequest' as record_kind, id as record_id,
-      type, status, preferred_date, price, currency
+      type, status, preferred_date, ${HOME_VISIT_ARRIVAL} as arrival, price, currency
     from home_care_requests
     where ${buildVisibilityCondition('homeCareRequests', JOINED_PROFILE)} and ${IS_ACTIVE_REQUEST}
   `;

@@ -21,7 +21,7 @@ function getSortKey(item: AgendaItem): SortKey {
     case 'followUp':
       return [item.isBooked ? RANKS.scheduled : RANKS.actionRequired, Date.parse(item.dueDate)];
     case 'homeCare': {
-      const time = Date.parse(item.preferredDate);
+      const time = Date.parse(item.arrival?.startsAt ?? item.preferredDate);
       if (item.status === 'onTheWay') return [RANKS.imminent, time];
       return [item.status === 'awaitingPayment' ? RANKS.actionRequired : RANKS.scheduled, time];
     }

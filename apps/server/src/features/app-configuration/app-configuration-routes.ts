@@ -11,6 +11,11 @@ export function registerAppConfigurationRoutes(
     Promise.resolve({
       emergencyPhone: configuration.EMERGENCY_PHONE,
       helpPhone: configuration.HELP_PHONE ?? null,
+      homeCareHours: {
+        morning: configuration.HOME_CARE_MORNING,
+        afternoon: configuration.HOME_CARE_AFTERNOON,
+        evening: configuration.HOME_CARE_EVENING,
+      },
       minimumAppVersion: configuration.MINIMUM_APP_VERSION ?? null,
       phoneCallingCode: getCountryCallingCode(configuration.PHONE_NUMBER_REGION),
       serverTime: clock.now().toISOString(),

@@ -25,7 +25,7 @@ function selectStoredItems(
   return database
     .selectFrom('catalogueItems')
     .select(['code', 'name', 'description', 'currency', 'available'])
-    .select(['turkishName', 'turkishDescription'])
+    .select(['turkishName', 'turkishDescription', 'preparation', 'turkishPreparation'])
     .select(sql<string>`round(price / 100.0, 2)::text`.as('price'))
     .where(matchCodes('importKey', importKeys));
 }

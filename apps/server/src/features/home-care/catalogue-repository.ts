@@ -6,6 +6,7 @@ import type {
 import type { Page } from '@portal/contract/pagination';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { buildCataloguePreparation } from '../../database/home-visit-columns.ts';
 import {
   BACK_OFFICE_LANGUAGE,
   buildBilingualSearchText,
@@ -32,11 +33,18 @@ function selectAvailableItems(
   type: CatalogueItemType,
   language: LanguageExpression,
 ): SelectQueryBuilder<DB, 'catalogueItems', CatalogueItem> {
+  const preparation = buildCataloguePreparation(
+    sql`catalogue_items.type`,
+    sql`array[catalogue_items.code]`,
+    language,
+  );
+
   return database
     .selectFrom('catalogueItems')
     .select(['id', 'code', 'price', 'currency'])
     .select(buildLocalizedText('catalogueItems', 'name', language).as('name'))
     .select(buildLocalizedText('catalogueItems', 'description', language).as('description'))
+    .select(preparation.as('preparation'))
     .select(buildPackageTests(language).as('tests'))
     .where('type', '=', type)
     .where('available', '=', true);

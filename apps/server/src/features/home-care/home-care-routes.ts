@@ -5,7 +5,9 @@ import { sendDocumentFile } from '../../files/send-document-file.ts';
 import type { Router } from '../../http/router.ts';
 import { getPatientContact } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { getToday } from '../../time/hospital-time.ts';
+import { listStoredAreas } from './addresses/area-repository.ts';
+import { importAreas } from './addresses/import-areas.ts';
+import { deleteSavedAddress } from './addresses/saved-address-repository.ts';
 import { cancelRequest } from './cancel-request.ts';
 import {
   listStoredLabPackages,
@@ -14,20 +16,15 @@ import {
 } from './catalogue-import-repository.ts';
 import { listCatalogueItems } from './catalogue-repository.ts';
 import { createRequest } from './create-request.ts';
+import { getFormDefaults } from './form-defaults.ts';
 import { importLabPackages, importLabTests, importServices } from './import-catalogue.ts';
 import { addPaymentBlocker } from './payments/payment-preconditions.ts';
-import { getPreferredDateRange } from './preferred-dates.ts';
 import { countActiveRequests, listQueueItems } from './queue-repository.ts';
-import { quoteRequest } from './quote-request.ts';
+import { correctQuote, quoteRequest } from './quote-request.ts';
 import { getFormDocument } from './request-form-document.ts';
-import {
-  findLastAddress,
-  getAnyHomeCareRequest,
-  getHomeCareRequest,
-  listRequests,
-} from './request-repository.ts';
+import { getAnyHomeCareRequest, getHomeCareRequest, listRequests } from './request-repository.ts';
 import { rescheduleRequest } from './reschedule-request.ts';
-import { applyStaffTransition } from './status-transitions.ts';
+import { applyStaffTransition, moveVisit } from './staff-changes.ts';
 
 function registerPatientRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
@@ -36,10 +33,13 @@ function registerPatientRoutes(router: Router, dependencies: ServerDependencies)
     listCatalogueItems(database, buildAccountLanguage(session.userId), query),
   );
 
-  router.addRoute(routes.getHomeCareFormDefaults, async ({ profile }) => ({
-    address: (await findLastAddress(database, profile)) ?? '',
-    ...getPreferredDateRange(getToday(dependencies)),
-  }));
+  router.addRoute(routes.getHomeCareFormDefaults, ({ profile }) =>
+    getFormDefaults(dependencies, profile),
+  );
+
+  router.addRoute(routes.deleteSavedAddress, ({ profile, params }) =>
+    deleteSavedAddress(database, profile, params.addressId),
+  );
 
   router.addRoute(routes.createHomeCareRequest, ({ actor, profile, body }) =>
     createRequest(dependencies, actor, profile, body),
@@ -78,6 +78,10 @@ function registerBackOfficeRoutes(router: Router, dependencies: ServerDependenci
     importRows: importServices,
     listStoredItems: listStoredServices,
   });
+  router.addImportRoute(routes.importHomeCareAreas, {
+    importRows: importAreas,
+    listStoredItems: listStoredAreas,
+  });
 
   router.addRoute(routes.listHomeCareRequestsAsBackOffice, async ({ query, logAccess }) => {
     const page = await listQueueItems(database, query);
@@ -104,6 +108,14 @@ function registerBackOfficeRoutes(router: Router, dependencies: ServerDependenci
 
   router.addRoute(routes.quoteHomeCareRequest, ({ actor, params, body }) =>
     quoteRequest(dependencies, actor, params.requestId, body),
+  );
+
+  router.addRoute(routes.correctHomeCareQuote, ({ actor, params, body }) =>
+    correctQuote(dependencies, actor, params.requestId, body),
+  );
+
+  router.addRoute(routes.moveHomeVisit, ({ actor, params, body }) =>
+    moveVisit(dependencies, actor, params.requestId, body),
   );
 
   router.addRoute(routes.changeHomeCareStatus, ({ actor, params, body }) =>

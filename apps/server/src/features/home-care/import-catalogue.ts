@@ -35,6 +35,8 @@ async function upsertCatalogueItems(
     searchText: normalizeSearchText(`${item.name} ${item.code}`),
     turkishName: item.turkishName ?? null,
     turkishDescription: item.turkishDescription || null,
+    preparation: item.preparation ?? '',
+    turkishPreparation: item.turkishPreparation || null,
     turkishSearchText: item.turkishName ? normalizeSearchText(item.turkishName) : null,
     testCodes: item.testCodes ?? [],
     price: convertToMinorUnits(item.price),

@@ -11,8 +11,15 @@ import { buildSearchCondition } from '../../database/search-condition.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { fetchSummaryPage, IS_ACTIVE_REQUEST, selectSummaries } from './request-repository.ts';
 
-const VISIT_ORDER = sql`preferred_date, time_window, created_at, id`;
-const visitSortKeySchema = z.tuple([calendarDateSchema, timeWindowSchema, instantSchema, idSchema]);
+const VISIT_ORDER = sql`
+  coalesce(arrival_starts_at, preferred_date::timestamptz), time_window, created_at, id
+`;
+const visitSortKeySchema = z.tuple([
+  instantSchema.or(calendarDateSchema),
+  timeWindowSchema,
+  instantSchema,
+  idSchema,
+]);
 
 type RequestQuery<Row> = SelectQueryBuilder<DB, 'homeCareRequests', Row>;
 
@@ -35,7 +42,7 @@ async function fetchVisitPage(
     query = query.where(sql<boolean>`(${VISIT_ORDER}) > (${sortKey})`);
   }
   return createPage(await query.execute(), limit, (row) => [
-    row.preferredDate,
+    row.arrival?.startsAt ?? row.preferredDate,
     row.timeWindow,
     row.createdAt,
     row.id,

@@ -1,30 +1,53 @@
+import { randomUUID } from 'node:crypto';
 import type { Actor } from '@portal/contract/actor';
+import type { FeedEvent } from '@portal/contract/event-feed';
 import type { HomeCareRequest } from '@portal/contract/home-care';
 import type { Transaction } from '../../database/database.ts';
 import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import { publishProfileEvent } from '../../events/publish-live-event.ts';
+import {
+  notifyProfile,
+  type NotificationDependencies,
+} from '../../notifications/create-notification.ts';
+import type { HomeCareParameters } from '../../notifications/notification-types.ts';
 
 /** Tells the back office and the patient's open apps about `request`, when `transaction` commits. */
 export async function publishRequestChange(
   transaction: Transaction,
-  event: {
-    type: 'homeCareRequestCreated' | 'homeCareRequestRescheduled' | 'homeCareRequestStatusChanged';
-    actor: Actor;
-  },
+  event: { type: Extract<FeedEvent['type'], `homeCare${string}`>; actor: Actor },
   request: HomeCareRequest,
   now: Date,
 ): Promise<void> {
   const { id: requestId, type, status, preferredDate, timeWindow, price, currency } = request;
-  const data = { requestId, type, status, preferredDate, timeWindow, price, currency };
-
+  const data = {
+    requestId,
+    type,
+    status,
+    preferredDate,
+    timeWindow,
+    arrivalStartsAt: request.arrival?.startsAt ?? null,
+    arrivalEndsAt: request.arrival?.endsAt ?? null,
+    price,
+    currency,
+  };
   await insertFeedEvent(transaction, { ...event, data }, now);
-  await publishProfileEvent(
-    transaction,
-    request.profileId,
-    {
-      topic: 'homeCare',
-      recordId: requestId,
-    },
-    now,
-  );
+
+  const liveEvent = { topic: 'homeCare', recordId: requestId } as const;
+  await publishProfileEvent(transaction, request.profileId, liveEvent, now);
+}
+
+/** For a change that keeps the status. It is made under the request's lock, so it happens once. */
+export function notifyOfStaffChange(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  { id, profileId, status }: HomeCareRequest,
+  parameters: Pick<HomeCareParameters, 'change' | 'note'>,
+): Promise<void> {
+  return notifyProfile(dependencies, transaction, profileId, {
+    type: 'homecare-status',
+    subjectKind: 'homeCareRequest',
+    subjectId: id,
+    parameters: { ...parameters, status, isRefundDue: false },
+    deduplicationKey: randomUUID(),
+  });
 }

@@ -1,6 +1,7 @@
 import type { Actor } from '@portal/contract/actor';
 import { ApiError } from '@portal/contract/errors';
 import type { HomeCareRequest, HomeVisitSchedule } from '@portal/contract/home-care';
+import { canPatientReschedule } from '@portal/contract/home-care-status';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
@@ -16,10 +17,10 @@ export function rescheduleRequest(
 ): Promise<HomeCareRequest> {
   return dependencies.database.transaction().execute(async (transaction) => {
     const request = await lockRequest(transaction, profile, requestId);
-    if (request.status !== 'awaitingPayment') {
+    if (!canPatientReschedule(request.status)) {
       throw new ApiError(
         'invalid_status_transition',
-        `requestId=${requestId} has status=${request.status}; expected awaitingPayment`,
+        `requestId=${requestId} has status=${request.status}; expected a status before confirmed`,
       );
     }
 

@@ -10,14 +10,12 @@ import {
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { requestRefund } from './payments/refund-payment.ts';
 import { publishRequestChange } from './request-events.ts';
-import {
-  getAnyHomeCareRequest,
-  insertStatusChange,
-  lockAnyRequest,
-  updateRequest,
-} from './request-repository.ts';
+import { getAnyHomeCareRequest, insertStatusChange, updateRequest } from './request-repository.ts';
 
-type StatusTransition = HomeCareStatusChange & { trigger: TransitionTrigger; actor: Actor };
+type StatusTransition = Omit<HomeCareStatusChange, 'arrival'> & {
+  trigger: TransitionTrigger;
+  actor: Actor;
+};
 
 export type RequestDependencies = NotificationDependencies & Pick<ServerDependencies, 'database'>;
 
@@ -75,25 +73,5 @@ export async function submitIfFree(
     status: 'submitted',
     trigger: 'payment',
     actor,
-  });
-}
-
-export function applyStaffTransition(
-  dependencies: RequestDependencies,
-  actor: Actor,
-  requestId: string,
-  change: HomeCareStatusChange,
-): Promise<HomeCareRequest> {
-  return dependencies.database.transaction().execute(async (transaction) => {
-    const request = await lockAnyRequest(transaction, requestId);
-
-    // The back office may deliver the same change twice.
-    if (request.status === change.status) return request;
-
-    return applyStatusTransition(dependencies, transaction, request, {
-      ...change,
-      trigger: 'staff',
-      actor,
-    });
   });
 }

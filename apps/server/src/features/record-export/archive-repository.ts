@@ -1,6 +1,7 @@
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
+import { HOME_VISIT_ARRIVAL } from '../../database/home-visit-columns.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 import { buildVisibilityCondition } from '../../profiles/record-visibility.ts';
 import {
@@ -131,6 +132,7 @@ export function listArchivedHomeCareRequests(
     .selectFrom('homeCareRequests')
     .select(['id', 'type', 'status', 'items', 'price', 'currency', 'formDocumentId'])
     .select(['address', 'preferredDate', 'timeWindow', 'notes', 'createdAt'])
+    .select(['contactPhone', 'quotedPreparation', HOME_VISIT_ARRIVAL.as('arrival')])
     .select((eb) => [
       jsonArrayFrom(
         eb

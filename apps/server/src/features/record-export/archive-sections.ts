@@ -7,6 +7,7 @@ import type { Database } from '../../database/database.ts';
 import { listNotifications } from '../../notifications/inbox-repository.ts';
 import { renderInboxItem } from '../../notifications/render-notification.ts';
 import { listAccessLog } from '../access-log/list-access-log.ts';
+import { listProfileAddresses } from '../home-care/addresses/saved-address-repository.ts';
 import { listTargets } from '../indicators/target-repository.ts';
 import {
   getArchivedProfile,
@@ -116,6 +117,7 @@ export const ARCHIVE_SECTIONS: ArchiveSection[] = [
   createJsonSection('clinical-items.json', listExportedItems),
   createJsonSection('emergency-details.json', getArchivedEmergencyDetails),
   createJsonSection('home-care.json', listArchivedHomeCareRequests),
+  createJsonSection('saved-addresses.json', listProfileAddresses),
   createJsonSection('notifications.json', listInboxItems),
   { ...createJsonSection('access-log.json', listAccessLogEntries), isSelfOnly: true },
   {

@@ -8,6 +8,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
+import { HOME_VISIT_DATE } from '../../database/home-visit-columns.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 import {
   buildAccountLanguage,
@@ -99,7 +100,7 @@ function selectRecords(profile: AuthorizedProfile): RawBuilder<unknown> {
 
     union all
     select
-      'homeCare', id, preferred_date::timestamp,
+      'homeCare', id, ${HOME_VISIT_DATE}::timestamp,
       type::text, status::text, '',
       array[left(item_names, ${MAX_DETAIL_LENGTH})],
       ${normalizeColumnText('bilingual_names')}

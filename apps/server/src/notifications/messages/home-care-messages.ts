@@ -1,5 +1,6 @@
 import type { Language } from '@portal/contract/fields';
 import type { TimeWindow } from '@portal/contract/home-care';
+import { formatArrivalHours, getVisitDate } from '@portal/contract/home-care-schedule';
 import type { HomeCareStatus } from '@portal/contract/home-care-status';
 import { HOME_CARE_TYPE_NAMES } from '@portal/contract/home-care-type-names';
 import { formatMoney } from '@portal/contract/money';
@@ -14,6 +15,10 @@ import type {
 interface RequestMessages {
   title: string;
   statuses: Record<HomeCareStatus, string>;
+  changes: Record<NonNullable<HomeCareParameters['change']>, string>;
+  reminderTitle: string;
+  preparation: string;
+  preparationHint: string;
   timeWindows: Record<TimeWindow, string>;
   total: string;
   refund: string;
@@ -31,6 +36,13 @@ const MESSAGES: Record<Language, RequestMessages> = {
       completed: 'Your request is completed.',
       cancelled: 'Your request is cancelled.',
     },
+    changes: {
+      quoteCorrected: 'We have corrected your quote. Check it before you pay.',
+      visitMoved: 'Your home visit has a new time.',
+    },
+    reminderTitle: 'Home visit reminder',
+    preparation: 'How to prepare',
+    preparationHint: 'Open the app to see how to prepare.',
     timeWindows: { morning: 'morning', afternoon: 'afternoon', evening: 'evening' },
     total: 'Total',
     refund: 'Your payment will be refunded.',
@@ -46,6 +58,13 @@ const MESSAGES: Record<Language, RequestMessages> = {
       completed: 'Talebiniz tamamlandı.',
       cancelled: 'Talebiniz iptal edildi.',
     },
+    changes: {
+      quoteCorrected: 'Fiyat teklifinizi düzelttik. Ödemeden önce kontrol edin.',
+      visitMoved: 'Ev ziyaretinizin zamanı değişti.',
+    },
+    reminderTitle: 'Ev ziyareti hatırlatması',
+    preparation: 'Hazırlık',
+    preparationHint: 'Nasıl hazırlanacağınızı uygulamada görebilirsiniz.',
     timeWindows: { morning: 'sabah', afternoon: 'öğleden sonra', evening: 'akşam' },
     total: 'Toplam',
     refund: 'Ödemeniz iade edilecek.',
@@ -61,24 +80,63 @@ function describeTotal(
   return `${MESSAGES[language].total}: ${formatMoney(price, currency, language)}`;
 }
 
+function describeTime(request: SubjectDetails['homeCareRequest'], language: Language): string {
+  const { arrival, timeWindow } = request;
+  const hours = arrival ? formatArrivalHours(arrival) : MESSAGES[language].timeWindows[timeWindow];
+
+  return `${formatDate(getVisitDate(request), language)}, ${hours}`;
+}
+
+function describePreparation(
+  { preparation }: SubjectDetails['homeCareRequest'],
+  language: Language,
+): string {
+  return preparation && `${MESSAGES[language].preparation}: ${preparation}`;
+}
+
+function joinLines(lines: (string | false)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
 export function composeHomeCareText(
   { language, patientName }: Recipient,
   request: SubjectDetails['homeCareRequest'],
-  { status, note, isRefundDue }: HomeCareParameters,
+  { status, change, note, isRefundDue }: HomeCareParameters,
 ): NotificationText {
-  const { title, statuses, timeWindows, refund } = MESSAGES[language];
-  const lines = [
-    statuses[status],
-    note,
-    `${patientName}, ${HOME_CARE_TYPE_NAMES[language][request.type]}`,
-    `${formatDate(request.preferredDate, language)}, ${timeWindows[request.timeWindow]}`,
-    status === 'awaitingPayment' && describeTotal(request, language),
-    isRefundDue && refund,
-  ];
+  const { title, statuses, changes, refund } = MESSAGES[language];
+  const headline = change ? changes[change] : statuses[status];
+  const announcesArrival = status === 'confirmed' && request.arrival !== null;
 
   return {
     title,
-    body: lines.filter(Boolean).join('\n'),
-    lockScreenBody: statuses[status],
+    body: joinLines([
+      headline,
+      note,
+      `${patientName}, ${HOME_CARE_TYPE_NAMES[language][request.type]}`,
+      describeTime(request, language),
+      status === 'awaitingPayment' && describeTotal(request, language),
+      status === 'confirmed' && describePreparation(request, language),
+      isRefundDue && refund,
+    ]),
+    lockScreenBody: joinLines([headline, announcesArrival && describeTime(request, language)]),
+  };
+}
+
+export function composeHomeVisitReminderText(
+  { language, patientName }: Recipient,
+  request: SubjectDetails['homeCareRequest'],
+): NotificationText {
+  const { reminderTitle, preparationHint } = MESSAGES[language];
+  const time = describeTime(request, language);
+
+  return {
+    title: reminderTitle,
+    body: joinLines([
+      `${patientName}, ${HOME_CARE_TYPE_NAMES[language][request.type]}`,
+      time,
+      describePreparation(request, language),
+    ]),
+    // An instruction can name a test.
+    lockScreenBody: joinLines([time, request.preparation && preparationHint]),
   };
 }

@@ -2,7 +2,11 @@ import { addDays } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
 import { bookSlot, createAppointment } from '@portal/test-support/appointments';
 import { createRelative } from '@portal/test-support/family';
-import { changeHomeCareStatus, createPaidHomeCareRequest } from '@portal/test-support/home-care';
+import {
+  changeHomeCareStatus,
+  confirmHomeVisit,
+  createPaidHomeCareRequest,
+} from '@portal/test-support/home-care';
 import { getHospitalDateTime } from '@portal/test-support/hospital-time';
 import { createSession, createSignedInUser, requestSignInCode } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -113,10 +117,9 @@ test('refunds a paid home care request that is not confirmed', async () => {
 });
 
 async function createConfirmedVisit(daysAhead) {
-  const preferredDate = addDays(getHospitalDateTime(server.clock.now()).date, daysAhead);
-  const request = await createPaidHomeCareRequest(server, user, { preferredDate });
+  const date = addDays(getHospitalDateTime(server.clock.now()).date, daysAhead);
 
-  return changeHomeCareStatus(server, request, 'confirmed');
+  return confirmHomeVisit(server, await createPaidHomeCareRequest(server, user), { date });
 }
 
 test.each([

@@ -1,4 +1,5 @@
 import {
+  confirmHomeVisit,
   createHomeCareRequest,
   getHomeCareRequest,
   payHomeCareRequest,
@@ -63,8 +64,18 @@ test.each([0, 31])('refuses a new date %i days ahead', async (daysAhead) => {
   );
 });
 
-test('refuses a new date for a paid request', async () => {
+test('accepts a new date for a paid request', async () => {
   await payHomeCareRequest(user, request);
+
+  expect(await rescheduleHomeCareRequest(server, user, request, 5)).toMatchObject({
+    status: 'submitted',
+    preferredDate: '2027-01-16',
+  });
+});
+
+test('refuses a new date for a confirmed request', async () => {
+  await payHomeCareRequest(user, request);
+  await confirmHomeVisit(server, request);
 
   await expect(rescheduleHomeCareRequest(server, user, request)).rejects.toMatchObject({
     code: 'invalid_status_transition',

@@ -1,6 +1,7 @@
 import { ApiError } from '@portal/contract/errors';
 import type { HomeCareRequest, PatientHomeCareRequest } from '@portal/contract/home-care';
 import { canChangeStatus } from '@portal/contract/home-care-status';
+import type { Total } from '@portal/contract/payments';
 import type { ChargeRequest, PaymentGateway } from '../../../ports/payment-gateway.ts';
 import type { ServerDependencies } from '../../../server-dependencies.ts';
 import { getToday } from '../../../time/hospital-time.ts';
@@ -57,4 +58,16 @@ export function requireAmountDue(request: HomeCareRequest): ChargeRequest {
     );
   }
   return { requestId, amount: price, currency };
+}
+
+export function assertExpectedTotal(
+  { id, price, currency }: HomeCareRequest,
+  expectedTotal: Total | undefined,
+): void {
+  if (expectedTotal?.price === price && expectedTotal.currency === currency) return;
+
+  throw new ApiError(
+    'price_changed',
+    `requestId=${id} has price=${price} and currency=${currency}; show that total and send it as expectedTotal`,
+  );
 }

@@ -17,6 +17,7 @@ export const PAYMENT_COLUMNS = [
   'payments.reference',
   'payments.checkoutUrl',
   'payments.isRefundDue',
+  'payments.isSuperseded',
   'payments.attemptedAt',
   'payments.refundReference',
   'payments.refundedAt',
@@ -82,4 +83,16 @@ export function updatePayment(
     .where('id', '=', paymentId)
     .returning(PAYMENT_COLUMNS)
     .executeTakeFirstOrThrow();
+}
+
+/** `requestId` must be locked in `transaction`. */
+export async function supersedePayments(
+  transaction: Transaction,
+  requestId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('payments')
+    .set({ isSuperseded: true, checkoutUrl: null })
+    .where('requestId', '=', requestId)
+    .execute();
 }

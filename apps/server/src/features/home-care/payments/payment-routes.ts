@@ -19,8 +19,8 @@ import { settleRequest } from './settle-request.ts';
 export function registerPaymentRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
 
-  router.addRoute(routes.payHomeCareRequest, ({ actor, profile, params }) =>
-    payRequest(dependencies, actor, profile, params.requestId),
+  router.addRoute(routes.payHomeCareRequest, ({ actor, profile, params, body }) =>
+    payRequest(dependencies, actor, profile, { ...body, requestId: params.requestId }),
   );
 
   router.addRoute(
@@ -46,7 +46,7 @@ export function registerPaymentRoutes(router: Router, dependencies: ServerDepend
   });
 
   router.addRoute(routes.settleHomeCareRequest, ({ actor, params, body }) =>
-    settleRequest(dependencies, actor, params.requestId, body.reference),
+    settleRequest(dependencies, actor, params.requestId, body),
   );
 
   router.addRoute(routes.listLedgerEntries, async ({ query, logAccess }) => {

@@ -26,16 +26,19 @@ export function applyChargeResult(
     const storedPayment = await lockPayment(transaction, paymentId);
     if (storedPayment.status !== 'pending') return storedPayment;
 
+    const canContinue = status === 'pending' && !storedPayment.isSuperseded;
     const payment = await updatePayment(transaction, paymentId, {
       status,
       reference,
-      checkoutUrl: status === 'pending' ? (checkoutUrl ?? storedPayment.checkoutUrl) : null,
+      checkoutUrl: canContinue ? (checkoutUrl ?? storedPayment.checkoutUrl) : null,
     });
     await publishPaymentOutcome(transaction, actor, payment, dependencies.clock.now());
     if (status !== 'succeeded') return payment;
 
-    // The request was cancelled, settled or deleted while the charge was pending.
-    if (!request || !isPayable(request)) return requestRefund(dependencies, transaction, payment);
+    // The request was cancelled, settled, corrected or deleted while the charge was pending.
+    if (!request || !isPayable(request) || payment.isSuperseded) {
+      return requestRefund(dependencies, transaction, payment);
+    }
 
     await applyStatusTransition(dependencies, transaction, request, {
       status: 'submitted',

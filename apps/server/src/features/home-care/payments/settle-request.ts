@@ -1,9 +1,9 @@
 import type { Actor } from '@portal/contract/actor';
-import type { Payment } from '@portal/contract/payments';
+import type { Payment, Settlement } from '@portal/contract/payments';
 import { lockAnyRequest } from '../request-repository.ts';
 import { applyStatusTransition, type RequestDependencies } from '../status-transitions.ts';
 import { publishPaymentOutcome } from './payment-events.ts';
-import { requireAmountDue } from './payment-preconditions.ts';
+import { assertExpectedTotal, requireAmountDue } from './payment-preconditions.ts';
 import { insertPayment } from './payment-repository.ts';
 
 /**
@@ -14,7 +14,7 @@ export function settleRequest(
   dependencies: RequestDependencies,
   actor: Actor,
   requestId: string,
-  reference: string,
+  { reference, expectedTotal }: Settlement,
 ): Promise<Payment> {
   const now = dependencies.clock.now();
 
@@ -26,8 +26,11 @@ export function settleRequest(
       return request.payment;
     }
 
+    const amountDue = requireAmountDue(request);
+    if (expectedTotal) assertExpectedTotal(request, expectedTotal);
+
     const payment = await insertPayment(transaction, {
-      ...requireAmountDue(request),
+      ...amountDue,
       method: 'settlement',
       status: 'succeeded',
       reference,

@@ -84,7 +84,7 @@ describe('without a payment gateway', () => {
 
     const { items } = await server.backOffice.callRoute(routes.listDueRefunds, { query: {} });
 
-    expect(items).toContainEqual({ ...payment, isRefundDue: true });
+    expect(items).toContainEqual({ ...payment, isRefundDue: true, patientName: user.name });
   });
 
   test('the back office records the refund of a settlement', async () => {

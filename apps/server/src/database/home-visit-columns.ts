@@ -1,0 +1,48 @@
+// Expressions over `home_care_requests` that several features and the notifications read.
+import type { Arrival } from '@portal/contract/home-care-schedule';
+import { sql, type RawBuilder } from 'kysely';
+import { buildLocalizedText, type LanguageExpression } from './localized-text.ts';
+
+export const HOME_VISIT_ARRIVAL = sql<Arrival | null>`case
+  when arrival_starts_at is not null
+  then json_build_object('startsAt', arrival_starts_at, 'endsAt', arrival_ends_at)
+end`;
+
+/** The SQL form of `getVisitDate`. */
+export const HOME_VISIT_DATE = sql<string>`coalesce(arrival_starts_at::date, preferred_date)`;
+
+/** The distinct instructions of the catalogue items of `type` with `codes`, and of their tests. */
+export function buildCataloguePreparation(
+  type: RawBuilder<unknown>,
+  codes: RawBuilder<unknown>,
+  language: LanguageExpression,
+): RawBuilder<string> {
+  return sql`array_to_string(array(
+    select distinct nullif(${buildLocalizedText('parts', 'preparation', language)}, '')
+    from catalogue_items as selected, lateral (
+      select selected.preparation, selected.turkish_preparation
+      union all
+      select tests.preparation, tests.turkish_preparation from catalogue_items as tests
+      where tests.type = 'labTest' and tests.code = any (selected.test_codes)
+    ) as parts
+    where selected.type = ${type} and selected.code = any (${codes})
+    order by 1
+  ), chr(10))`;
+}
+
+/** Unlike the prices, it is not copied, so a corrected instruction reaches an existing request. */
+export function buildRequestPreparation(language: LanguageExpression): RawBuilder<string> {
+  const itemType = sql`(case
+    when home_care_requests.type in ('customPackage', 'formUpload') then 'labTest'
+    else home_care_requests.type::text
+  end)::catalogue_item_type`;
+  const codes = sql`array(
+    select item ->> 'code' from jsonb_array_elements(home_care_requests.items) as item
+  )`;
+
+  return sql`concat_ws(
+    chr(10),
+    nullif(${buildCataloguePreparation(itemType, codes, language)}, ''),
+    nullif(home_care_requests.quoted_preparation, '')
+  )`;
+}

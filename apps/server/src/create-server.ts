@@ -37,6 +37,7 @@ import { registerTimelineRoutes } from './features/timeline/timeline-routes.ts';
 import { registerUnitPreferenceRoutes } from './features/unit-preferences/unit-preference-routes.ts';
 import { registerVideoCallRoutes } from './features/video-calls/video-call-routes.ts';
 import { registerVisitRoutes } from './features/visits/visit-routes.ts';
+import { registerWaitlistRoutes } from './features/waitlist/waitlist-routes.ts';
 import { createHttpServer } from './http/create-http-server.ts';
 import { Router } from './http/router.ts';
 import { registerNotificationRoutes } from './notifications/notification-routes.ts';
@@ -57,6 +58,7 @@ const FEATURE_ROUTES = [
   registerSlotRoutes,
   registerAppointmentRoutes,
   registerAttendanceRoutes,
+  registerWaitlistRoutes,
   registerStaffScheduleRoutes,
   registerVideoCallRoutes,
   registerSharingRoutes,

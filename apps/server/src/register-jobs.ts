@@ -9,6 +9,7 @@ import { registerPatientJobs } from './features/patients/patient-jobs.ts';
 import { registerPharmacyJobs } from './features/pharmacies/pharmacy-jobs.ts';
 import { registerRetentionJobs } from './features/retention/retention-jobs.ts';
 import { registerSignInJobs } from './features/sign-in/sign-in-jobs.ts';
+import { registerWaitlistJobs } from './features/waitlist/waitlist-jobs.ts';
 import { registerFileJobs } from './files/file-jobs.ts';
 import { registerNotificationJobs } from './notifications/notification-jobs.ts';
 import type { ServerDependencies } from './server-dependencies.ts';
@@ -21,6 +22,7 @@ export function registerJobs(dependencies: ServerDependencies): void {
   registerAccessLogJobs(dependencies);
   registerAttendanceJobs(dependencies);
   registerReminderJobs(dependencies);
+  registerWaitlistJobs(dependencies);
   registerFileJobs(dependencies);
   registerRetentionJobs(dependencies);
   registerPaymentJobs(dependencies);

@@ -28,6 +28,7 @@ const ROUTE_NAMES_BY_ROLE = {
     'listAppointmentsAsBackOffice',
     'listDoctorAbsences',
     'listDoctorsAsBackOffice',
+    'listWaitlistEntriesAsBackOffice',
     'previewDoctorAbsence',
     'recordConsent',
     'releasePhoneNumber',
@@ -37,6 +38,7 @@ const ROUTE_NAMES_BY_ROLE = {
     'searchAccounts',
     'searchPatients',
     'unlinkPatient',
+    'withdrawWaitlistEntryAsBackOffice',
   ],
   homeCare: [
     'changeHomeCareStatus',

@@ -29,6 +29,13 @@ const agendaItemSchema = z.discriminatedUnion('kind', [
       .array(idSchema)
       .describe("The account's other profiles that have an appointment at the same time."),
   }),
+  commonItemSchema.extend({
+    kind: z.literal('waitlistEntry'),
+    type: appointmentKindSchema,
+    unitName: z.string(),
+    hasAppointment: z.boolean(),
+    offeredStartsAt: instantSchema.nullable().describe('The earliest offer that is still free.'),
+  }),
   unreadResultSchema.extend({
     kind: z.literal('labReport'),
     name: z.string(),

@@ -30,9 +30,11 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   slot_unavailable: 409,
   appointment_overlap: 409,
   cancellation_closed: 409,
+  waitlist_closed: 409,
 
   appointment_limit: 409,
   doctor_appointment_limit: 409,
+  waitlist_limit: 409,
   unpaid_request_limit: 409,
   added_relative_limit: 409,
   listed_relative_limit: 409,

@@ -17,7 +17,8 @@ export type LiveEventTopic =
   | 'labResults'
   | 'notifications'
   | 'profiles'
-  | 'visits';
+  | 'visits'
+  | 'waitlist';
 
 /** Tells the app what to refetch. It carries identifiers only. */
 export interface LiveEvent {

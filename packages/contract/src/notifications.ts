@@ -10,6 +10,7 @@ export const notificationTypeSchema = z.enum([
   'appointment-reminder',
   'appointment-changed',
   'appointment-cancelled',
+  'slot-available',
   'result-ready',
   'homecare-status',
   'homecare-reminder',

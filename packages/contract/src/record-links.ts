@@ -5,6 +5,7 @@ const PATH_BY_RECORD_KIND = {
   homeCareRequest: '/home-care',
   profile: '/family',
   visit: '/visits',
+  waitlistEntry: '/waitlist',
 };
 
 export type RecordKind = keyof typeof PATH_BY_RECORD_KIND;

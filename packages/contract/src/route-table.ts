@@ -42,6 +42,7 @@ import { timelineRoutes } from './timeline.ts';
 import { unitPreferenceRoutes } from './unit-preferences.ts';
 import { videoCallRoutes } from './video-calls.ts';
 import { visitRoutes } from './visits.ts';
+import { waitlistRoutes } from './waitlist.ts';
 
 /** Every route of the HTTP API. The server, the client and the OpenAPI document derive from it. */
 export const routes = {
@@ -60,6 +61,7 @@ export const routes = {
   ...appointmentRoutes,
   ...appointmentImportRoutes,
   ...attendanceRoutes,
+  ...waitlistRoutes,
   ...staffScheduleRoutes,
   ...videoCallRoutes,
   ...sharingRoutes,

@@ -24,7 +24,7 @@ const MINUTES_PER_DAY = 24 * 60;
 export const appointmentKindSchema = z.enum(['inPerson', 'video']);
 export type AppointmentKind = z.infer<typeof appointmentKindSchema>;
 
-const slotSchema = z.object({
+export const slotSchema = z.object({
   id: idSchema,
   doctorId: idSchema,
   kind: appointmentKindSchema,

@@ -26,6 +26,8 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
   appointments: [
     routes.getAppointment,
     routes.listAppointments,
+    routes.getWaitlistEntry,
+    routes.listWaitlistEntries,
     routes.getVisit,
     routes.listPlannedFollowUps,
     routes.listVisits,
@@ -108,6 +110,14 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.listAgenda,
     routes.listTimeline,
   ],
+  waitlist: [
+    routes.getWaitlistEntry,
+    routes.listWaitlistEntries,
+    routes.countUnreadNotifications,
+    routes.listNotifications,
+    routes.getHomeSummary,
+    routes.listAgenda,
+  ],
 };
 
 /** The route that reads the one record that a `recordId` names. */
@@ -116,6 +126,7 @@ const RECORD_ROUTE_BY_TOPIC: Partial<Record<ChangeTopic, RouteDefinition>> = {
   clinicalItems: routes.getClinicalItem,
   documents: routes.getDocument,
   homeCare: routes.getHomeCareRequest,
+  waitlist: routes.getWaitlistEntry,
 };
 
 /** False for a topic that is newer than this app. */

@@ -32,6 +32,7 @@ import { signInMessages } from './messages/sign-in';
 import { timelineMessages } from './messages/timeline';
 import { videoCallsMessages } from './messages/video-calls';
 import { visitsMessages } from './messages/visits';
+import { waitlistMessages } from './messages/waitlist';
 
 const CATALOGUE = {
   account: accountMessages,
@@ -67,6 +68,7 @@ const CATALOGUE = {
   timeline: timelineMessages,
   videoCalls: videoCallsMessages,
   visits: visitsMessages,
+  waitlist: waitlistMessages,
 };
 
 export type Messages = { [Feature in keyof typeof CATALOGUE]: (typeof CATALOGUE)[Feature]['en'] };

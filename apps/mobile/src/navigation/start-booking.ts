@@ -1,6 +1,7 @@
 import type { Appointment } from '@portal/contract/appointments';
 import { formatDoctorName, type Doctor } from '@portal/contract/directory';
 import type { AppointmentKind, Slot } from '@portal/contract/slots';
+import type { WaitlistEntry } from '@portal/contract/waitlist';
 import type { Href } from 'expo-router';
 import { openScreen } from './open-screen';
 import { getCalendarDate } from '@portal/contract/calendar-dates';
@@ -13,6 +14,8 @@ export type BookingAnswers = {
   firstStep?: 'kind' | 'doctor' | 'date';
   /** The appointment to move, when rescheduling. */
   appointmentId?: string;
+  /** The waitlist entry that showed `slotId`. */
+  waitlistEntryId?: string;
   kind?: AppointmentKind;
   hospitalId?: string;
   unitId?: string;
@@ -67,8 +70,27 @@ export function startSlotBooking(doctor: NamedDoctor, slot: Slot): void {
   );
 }
 
-/** Opens the doctors of the unit of an earlier appointment. */
-export function startDoctorSelection({ kind, unit, hospital }: Appointment): void {
+/** Opens Confirm, which books `slot` or moves the entry's appointment to it. */
+export function startWaitlistBooking(
+  { id, doctor, appointmentId }: WaitlistEntry,
+  slot: Slot,
+): void {
+  openScreen(
+    buildStepHref('confirm', {
+      ...buildDoctorAnswers(doctor, 'date'),
+      ...buildSlotAnswers(slot),
+      ...(appointmentId && { appointmentId }),
+      waitlistEntryId: id,
+    }),
+  );
+}
+
+/** Opens the doctors of `unit`. */
+export function startDoctorSelection({
+  kind,
+  unit,
+  hospital,
+}: Pick<Doctor, 'unit' | 'hospital'> & { kind: AppointmentKind }): void {
   const unitAnswers =
     kind === 'video'
       ? { videoUnitName: unit.name }

@@ -5,6 +5,7 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Pill from 'lucide-react-native/icons/pill';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { IconComponent } from './icon';
@@ -13,6 +14,7 @@ import type { Tint } from './theme';
 /** Each kind of record has the same icon and colour on every screen. */
 export const RECORD_APPEARANCE = {
   appointment: { icon: CalendarDays, tone: 'info' },
+  waitlistEntry: { icon: Hourglass, tone: 'info' },
   visit: { icon: Stethoscope, tone: 'success' },
   labReport: { icon: FlaskConical, tone: 'purple' },
   document: { icon: FileText, tone: 'warning' },

@@ -8,6 +8,7 @@ import {
 } from '@portal/test-support/hospital-appointments';
 import { createLinkedPatient, linkPatient, unlinkPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
+import { listVisits, publishVisit } from '@portal/test-support/visits';
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
@@ -97,6 +98,20 @@ test("Book again offers the unit's other doctors when the doctor has left", asyn
   await renderPortal({ user, initialUrl: '/appointments?period=past' });
 
   await pressButton(/^Book again/);
+
+  expect(await screen.findByText(`Dr. ${colleague.name}`)).toBeOnTheScreen();
+});
+
+test("booking from a visit offers the unit's other doctors when the doctor has left", async () => {
+  await publishVisit(server, patient, { doctorCode: doctor.code });
+  await createDoctor(server, { ...doctor, active: false });
+  const colleague = await createDoctor(server, { unitCode: doctor.unitCode });
+  const [visit] = await listVisits(user);
+  await renderPortal({ user, initialUrl: `/visits/${visit.id}` });
+
+  await pressButton('Book again');
+  await screen.findByText(`Dr. ${doctor.name} is not taking appointments at the moment.`);
+  await pressButton('Choose another doctor');
 
   expect(await screen.findByText(`Dr. ${colleague.name}`)).toBeOnTheScreen();
 });

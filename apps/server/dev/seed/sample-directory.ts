@@ -120,6 +120,9 @@ export const SAMPLE_UNITS: UnitImport[] = UNIT_STAFF.map(
   }),
 );
 
+/** Has no slots, so the app offers the waitlist. */
+export const UNSCHEDULED_DOCTOR_NAME = 'Barış Erdemli';
+
 /** Codes are the unit code and a number, such as `IST-CARD-1`. Doctor 1 of each unit is video-enabled. */
 export const SAMPLE_DOCTORS: DoctorImport[] = UNIT_STAFF.flatMap(
   ([hospitalCode, specialty, doctorNames], unitIndex) =>

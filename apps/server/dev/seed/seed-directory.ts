@@ -2,7 +2,12 @@ import { addDays } from '@portal/contract/calendar-dates';
 import type { DoctorImport } from '@portal/contract/directory';
 import { routes } from '@portal/contract/route-table';
 import type { SlotImport } from '@portal/contract/slots';
-import { SAMPLE_DOCTORS, SAMPLE_HOSPITALS, SAMPLE_UNITS } from './sample-directory.ts';
+import {
+  SAMPLE_DOCTORS,
+  SAMPLE_HOSPITALS,
+  SAMPLE_UNITS,
+  UNSCHEDULED_DOCTOR_NAME,
+} from './sample-directory.ts';
 import type { SeedContext } from './seed-context.ts';
 
 const SCHEDULE_DAY_COUNT = 35;
@@ -36,7 +41,7 @@ export async function seedDirectory({ backOffice, today }: SeedContext): Promise
   );
   const slots = SAMPLE_DOCTORS.flatMap((doctor, doctorIndex) =>
     dates
-      .filter((date) => isWorkingDay(date, doctorIndex))
+      .filter((date) => doctor.name !== UNSCHEDULED_DOCTOR_NAME && isWorkingDay(date, doctorIndex))
       .flatMap((date) => buildDaySlots(doctor, date)),
   );
   await backOffice.callRoute(routes.importSlots, { body: { items: slots } });

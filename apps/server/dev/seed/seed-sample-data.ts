@@ -11,6 +11,7 @@ import { seedLibrary } from './seed-library.ts';
 import { seedPharmacies } from './seed-pharmacies.ts';
 import { seedStaffWork } from './seed-staff-work.ts';
 import { seedVisits } from './seed-visits.ts';
+import { seedWaitlist } from './seed-waitlist.ts';
 
 /**
  * Deniz is treated for high blood pressure and cholesterol, and has a review booked. Her father Kemal
@@ -22,6 +23,7 @@ export function seedSampleData(server: RunningServer): Promise<void> {
     await seedDirectory(context);
     await seedFamily(context);
     await seedAppointments(context);
+    await seedWaitlist(context);
     await seedVisits(context);
     await seedDocuments(context);
     await seedIndicators(context);

@@ -53,6 +53,7 @@ import { retentionMigration } from './migrations/100-retention.ts';
 import { accountEmailIndexMigration } from './migrations/083-account-email-index.ts';
 import { homeVisitsMigration } from './migrations/090-home-visits.ts';
 import { quoteCorrectionsMigration } from './migrations/091-quote-corrections.ts';
+import { waitlistMigration } from './migrations/094-waitlist.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -115,6 +116,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '083-account-email-index': createMigration(accountEmailIndexMigration),
   '090-home-visits': createMigration(homeVisitsMigration),
   '091-quote-corrections': createMigration(quoteCorrectionsMigration),
+  '094-waitlist': createMigration(waitlistMigration),
 };
 
 /**

@@ -1,6 +1,9 @@
 import { ApiError } from '@portal/contract/errors';
 import type { Page } from '@portal/contract/pagination';
-import type { z } from 'zod';
+import { z } from 'zod';
+
+/** The sort key of a `bigint` column. */
+export const sequenceNumberSchema = z.string().regex(/^\d{1,18}$/);
 
 export function encodeCursor(sortKey: unknown): string {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');

@@ -3,12 +3,9 @@ import { ApiError } from '@portal/contract/errors';
 import { FEED_RETENTION_DAYS, type FeedEvent } from '@portal/contract/event-feed';
 import type { PageQuery } from '@portal/contract/pagination';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
 import type { Database, Transaction } from '../database/database.ts';
-import { decodeCursor, encodeCursor } from '../database/pagination.ts';
-
-const sequenceNumberSchema = z.string().regex(/^\d{1,18}$/);
+import { decodeCursor, encodeCursor, sequenceNumberSchema } from '../database/pagination.ts';
 
 export type NewFeedEvent = Pick<FeedEvent, 'type' | 'data'> & { actor: Actor };
 

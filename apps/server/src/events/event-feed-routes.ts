@@ -15,6 +15,7 @@ export function registerEventFeedRoutes(router: Router, { database }: ServerDepe
 
     await logAccess({
       appointmentId: listIds(page.items, 'appointmentId'),
+      waitlistEntryId: listIds(page.items, 'waitlistEntryId'),
       requestId: listIds(page.items, 'requestId'),
       profileId: listIds(page.items, 'profileId'),
     });

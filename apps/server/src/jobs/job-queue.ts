@@ -20,7 +20,7 @@ const DEFAULT_QUEUE_OPTIONS: QueueOptions = {
 /** A job runs at least once, so its handler must be idempotent. `Data` holds identifiers only. */
 export interface JobDefinition<Data extends object = object> {
   name: string;
-  /** A cron expression in `TIME_ZONE`. One process runs each occurrence. */
+  /** A cron expression in `TIME_ZONE`, with an optional field for seconds. One process runs each occurrence. */
   cron?: string;
   /** Also enqueues the job whenever a process starts. */
   runsAtStartup?: boolean;
@@ -111,7 +111,13 @@ export class JobQueue {
     // createQueue leaves the options of an existing queue unchanged.
     await this.#boss.updateQueue(job.name, queueOptions);
 
-    if (job.cron) await this.#boss.schedule(job.name, job.cron, {}, { tz: this.#timeZone });
+    if (job.cron)
+      await this.#boss.schedule(
+        job.name,
+        job.cron,
+        {},
+        { tz: this.#timeZone, precision: 'second' },
+      );
     if (job.runsAtStartup) await this.#boss.send(job.name, {});
 
     const workOptions = {

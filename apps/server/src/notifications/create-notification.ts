@@ -83,6 +83,16 @@ export function notifyAppointmentReaders(
   return createNotifications(dependencies, transaction, scope, notification);
 }
 
+/** Notifies each active profile that can read the waitlist entry `notification.subjectId`. */
+export function notifyWaitlistEntryReaders(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  notification: NewNotification,
+): Promise<void> {
+  const scope = { table: 'waitlistEntries', recordId: notification.subjectId } as const;
+  return createNotifications(dependencies, transaction, scope, notification);
+}
+
 /** Notifies each active profile that can read the result now. */
 export function notifyResultReaders(
   dependencies: NotificationDependencies,

@@ -1,16 +1,13 @@
 import type { Page, PageQuery } from '@portal/contract/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
 import { RELATIVE_SUBJECT_ID } from '../access/log/subject-repository.ts';
 import type { Database } from '../database/database.ts';
-import { createPage, decodeCursor } from '../database/pagination.ts';
+import { createPage, decodeCursor, sequenceNumberSchema } from '../database/pagination.ts';
 import type { QueryValue } from '../database/query-value.ts';
 import type { DB } from '../database/tables.generated.ts';
 import { buildActiveConsentCondition } from '../profiles/consent-conditions.ts';
 import type { StoredNotification } from './notification-types.ts';
 import { buildSubjectCondition, buildSubjectDetails } from './subject-repository.ts';
-
-const sortKeySchema = z.string().regex(/^\d{1,18}$/);
 
 /** An item is visible while its profile has active consent and can see its subject. */
 function selectVisibleNotifications(
@@ -59,7 +56,8 @@ export async function listNotifications(
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1);
 
-  if (cursor) query = query.where('sequenceNumber', '<', decodeCursor(cursor, sortKeySchema));
+  if (cursor)
+    query = query.where('sequenceNumber', '<', decodeCursor(cursor, sequenceNumberSchema));
 
   return createPage(await query.execute(), limit, (item) => item.sequenceNumber);
 }

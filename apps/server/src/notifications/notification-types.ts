@@ -13,6 +13,7 @@ export type NotificationContent =
       subjectKind: 'appointment';
       parameters: CancellationParameters;
     }
+  | { type: 'slot-available'; subjectKind: 'waitlistEntry'; parameters: OfferParameters }
   | { type: 'result-ready'; subjectKind: 'document' | 'labReport'; parameters: ResultParameters }
   | { type: 'homecare-status'; subjectKind: 'homeCareRequest'; parameters: HomeCareParameters }
   | { type: 'homecare-reminder'; subjectKind: 'homeCareRequest'; parameters: { startsAt: string } }
@@ -41,6 +42,11 @@ export interface CancellationParameters {
   offersNewTime?: boolean;
 }
 
+export interface OfferParameters {
+  slotId: string;
+  startsAt: string;
+}
+
 export interface ResultParameters {
   isCorrection: boolean;
 }
@@ -53,13 +59,18 @@ export interface HomeCareParameters {
   change?: 'quoteCorrected' | 'visitMoved';
 }
 
+/** Who sees the patient, and where. */
+export interface ConsultationDetails extends Pick<Appointment, 'kind'> {
+  doctor: { title: string; name: string };
+  unitName: string;
+  hospitalName: string;
+}
+
 /** The current details of each kind of subject. */
 export interface SubjectDetails {
-  appointment: Pick<Appointment, 'kind' | 'startsAt' | 'cancellationReason' | 'instructions'> & {
-    doctor: { title: string; name: string };
-    unitName: string;
-    hospitalName: string;
-  };
+  appointment: ConsultationDetails &
+    Pick<Appointment, 'startsAt' | 'cancellationReason' | 'instructions'>;
+  waitlistEntry: ConsultationDetails & { hasAppointment: boolean };
   document: Pick<PatientDocument, 'category' | 'facility' | 'date'>;
   labReport: Pick<LabReportSummary, 'name' | 'effectiveAt'>;
   homeCareRequest: Pick<

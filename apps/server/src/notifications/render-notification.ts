@@ -11,6 +11,7 @@ import {
   composeHomeVisitReminderText,
 } from './messages/home-care-messages.ts';
 import { composeLabReportText } from './messages/lab-result-messages.ts';
+import { composeOfferText } from './messages/waitlist-messages.ts';
 import type { NotificationText, StoredNotification } from './notification-types.ts';
 
 export function renderNotificationText(notification: StoredNotification): NotificationText {
@@ -23,6 +24,8 @@ export function renderNotificationText(notification: StoredNotification): Notifi
       return composeChangeText(notification, notification.subject, notification.parameters);
     case 'appointment-cancelled':
       return composeCancellationText(notification, notification.subject, notification.parameters);
+    case 'slot-available':
+      return composeOfferText(notification, notification.subject, notification.parameters);
     case 'result-ready':
       return notification.subjectKind === 'document'
         ? composeDocumentText(notification, notification.subject, notification.parameters)
@@ -36,11 +39,20 @@ export function renderNotificationText(notification: StoredNotification): Notifi
   }
 }
 
+function getVideoCallStart(notification: StoredNotification): string | null {
+  switch (notification.subjectKind) {
+    case 'appointment':
+    case 'waitlistEntry':
+      return notification.subject.kind === 'video' ? notification.parameters.startsAt : null;
+    default:
+      return null;
+  }
+}
+
 export function renderInboxItem(notification: StoredNotification): InboxItem {
   const { id, profileId, type, link, createdAt, readAt } = notification;
   const { title, body } = renderNotificationText(notification);
-  const appointment = notification.subjectKind === 'appointment' ? notification.subject : null;
-  const videoCallStartsAt = appointment?.kind === 'video' ? appointment.startsAt : null;
+  const videoCallStartsAt = getVideoCallStart(notification);
 
   return { id, profileId, type, title, body, link, createdAt, readAt, videoCallStartsAt };
 }

@@ -9,6 +9,7 @@ import { findVisibleNotification } from './inbox-repository.ts';
 import type { StoredNotification } from './notification-types.ts';
 import { getPreferences } from './preference-repository.ts';
 import { getPushRetryTime } from './push-retry-time.ts';
+import { findQuietHoursEnd } from './quiet-hours.ts';
 import { renderNotificationText } from './render-notification.ts';
 
 // A character takes at most 6 bytes in JSON, and APNs and FCM limit a payload to 4,096 bytes.
@@ -18,7 +19,7 @@ const RESULT_PUSH_WINDOW_MS = 5 * MINUTE_MS;
 
 type PushDependencies = Pick<
   ServerDependencies,
-  'database' | 'clock' | 'jobQueue' | 'logger' | 'pushSender'
+  'database' | 'clock' | 'configuration' | 'jobQueue' | 'logger' | 'pushSender'
 >;
 
 interface PushDelivery {
@@ -39,9 +40,14 @@ function truncateBody(body: string): string {
 }
 
 function getPushExpiry(notification: StoredNotification): Date {
-  return notification.type === 'appointment-reminder' || notification.type === 'homecare-reminder'
-    ? new Date(notification.parameters.startsAt)
-    : new Date(Date.parse(notification.createdAt) + DEFAULT_PUSH_LIFETIME_MS);
+  switch (notification.type) {
+    case 'appointment-reminder':
+    case 'homecare-reminder':
+    case 'slot-available':
+      return new Date(notification.parameters.startsAt);
+    default:
+      return new Date(Date.parse(notification.createdAt) + DEFAULT_PUSH_LIFETIME_MS);
+  }
 }
 
 function buildPushMessage(notification: StoredNotification, showsDetails: boolean): PushMessage {
@@ -65,6 +71,18 @@ async function isCoveredByEarlierPush(
 
   const windowStart = addMilliseconds(new Date(notification.createdAt), -RESULT_PUSH_WINDOW_MS);
   return !(await claimResultPush(database, notification, { windowStart, now: clock.now() }));
+}
+
+/** Returns true when it has enqueued `delivery` again, for the end of the quiet hours. */
+async function deferDuringQuietHours(
+  { database, clock, configuration, jobQueue }: PushDependencies,
+  delivery: PushDelivery,
+): Promise<boolean> {
+  const startAfter = findQuietHoursEnd(clock.now(), configuration.TIME_ZONE);
+  if (!startAfter) return false;
+
+  await jobQueue.enqueueJob(database, pushJob, delivery, { startAfter });
+  return true;
 }
 
 /** Enqueues a new job, because the queue's own retries cannot take a delay from the response. */
@@ -101,6 +119,10 @@ export async function sendPush(
   const { mutedTypes, showsDetails } = await getPreferences(database, notification.userId);
   if (mutedTypes.some((type) => type === notification.type)) return;
   if (await isCoveredByEarlierPush(dependencies, notification)) return;
+
+  if (notification.type === 'slot-available') {
+    if (notification.readAt || (await deferDuringQuietHours(dependencies, delivery))) return;
+  }
 
   const message = buildPushMessage(notification, showsDetails);
   const outcome = await pushSender

@@ -19,27 +19,41 @@ interface SubjectSource {
   isCurrent?: RawBuilder<boolean>;
 }
 
+const CONSULTATION_FIELDS = sql`
+  'kind', kind,
+  'doctor', (select json_build_object('title', title, 'name', name) from doctors where id = doctor_id),
+  'unitName', ${buildJoinedUnitName()},
+  'hospitalName', (
+    select hospitals.name from units join hospitals on hospitals.id = hospital_id
+    where units.id = unit_id
+  )
+`;
+
 const SUBJECT_SOURCES: SubjectSource[] = [
   {
     kind: 'appointment',
     table: 'appointments',
     details: sql`json_build_object(
-      'kind', kind,
+      ${CONSULTATION_FIELDS},
       'startsAt', starts_at,
       'cancellationReason', cancellation_reason,
-      'instructions', instructions,
-      'doctor', (select json_build_object('title', title, 'name', name) from doctors where id = doctor_id),
-      'unitName', ${buildJoinedUnitName()},
-      'hospitalName', (
-        select hospitals.name from units join hospitals on hospitals.id = hospital_id
-        where units.id = unit_id
-      )
+      'instructions', instructions
     )`,
     isCurrent: sql`
       starts_at = (notifications.parameters ->> 'startsAt')::timestamptz
       and (status = 'cancelled') = (notifications.type = 'appointment-cancelled')
       and (notifications.type = 'appointment-reminder' or notifications.created_at >= booked_at)
     `,
+  },
+  {
+    kind: 'waitlistEntry',
+    table: 'waitlistEntries',
+    details: sql`json_build_object(${CONSULTATION_FIELDS}, 'hasAppointment', appointment_id is not null)`,
+    isCurrent: sql`status = 'waiting' and (
+      select not taken and slots.id = any (slot_ids)
+      from slots join free_slot_snapshots using (doctor_id, kind)
+      where slots.id = (notifications.parameters ->> 'slotId')::uuid
+    )`,
   },
   {
     kind: 'document',

@@ -27,6 +27,21 @@ export async function lockAppointmentUsage(
     .execute();
 }
 
+/** Returns the waiting waitlist entries. */
+export async function lockWaitlistUsage(
+  transaction: Transaction,
+  userId: string,
+): Promise<{ doctorId: string }[]> {
+  await acquireAdvisoryLock(transaction, `waitlist-usage:${userId}`);
+
+  return transaction
+    .selectFrom('waitlistEntries')
+    .select('doctorId')
+    .where(buildAccountCondition(userId))
+    .where('status', '=', 'waiting')
+    .execute();
+}
+
 /** Returns the ids of the unpaid home care requests. */
 export async function lockRequestUsage(
   transaction: Transaction,

@@ -32,7 +32,8 @@ export function buildProfileLookup(profileId: string, now: Date): ReadingProfile
 }
 
 /** Tables whose rows a profile creates. */
-type ProfileRecordTable = 'appointments' | 'clinicalItems' | 'documents' | 'homeCareRequests';
+type ProfileRecordTable =
+  'appointments' | 'clinicalItems' | 'documents' | 'homeCareRequests' | 'waitlistEntries';
 
 /** Tables whose rows the hospital publishes to a patient. */
 export type HospitalRecordTable =
@@ -95,6 +96,22 @@ export function buildHospitalRecordCondition(
   )`;
 }
 
+/** An entry is shared like a booking, and is hidden with the appointment that it would move. */
+function buildWaitlistEntryCondition(profile: ReadingProfile): RawBuilder<boolean> {
+  const isShared = sql`(
+    waitlist_entries.patient_id = ${profile.patientId}
+    and (${profile.isSelf} or not ${buildConfidentialUnitCondition('waitlistEntries.unitId')})
+  )`;
+
+  return sql`(
+    (${buildProfileRecordCondition('waitlistEntries', profile)} or ${isShared})
+    and (waitlist_entries.appointment_id is null or (
+      select ${buildVisibilityCondition('appointments', profile)}
+      from appointments where appointments.id = waitlist_entries.appointment_id
+    ))
+  )`;
+}
+
 /** True for a row of `table` that `profile` may read. Every read for a patient applies it. */
 export function buildVisibilityCondition(
   table: RecordTable,
@@ -118,6 +135,8 @@ export function buildVisibilityCondition(
         ${buildProfileRecordCondition(table, profile)}
         or ${buildHospitalRecordCondition(table, profile)}
       )`;
+    case 'waitlistEntries':
+      return buildWaitlistEntryCondition(profile);
     case 'labValues':
       return sql`(lab_values.patient_id = ${profile.patientId} and exists (
         select from lab_report_observations as listing

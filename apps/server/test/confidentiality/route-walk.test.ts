@@ -1,9 +1,10 @@
 import { buildRoutePath } from '@portal/contract/api-client';
 import { routes } from '@portal/contract/route-table';
-import { createSlot } from '@portal/test-support/appointments';
+import { createSlot, getAppointment } from '@portal/test-support/appointments';
 import { createDoctor, createUnit, getDirectoryEntry } from '@portal/test-support/directory';
 import { publishFacilityDocument } from '@portal/test-support/documents';
 import { createCaregiver } from '@portal/test-support/family';
+import { requestEarlierTime } from '@portal/test-support/waitlist';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
@@ -58,6 +59,10 @@ const INPUTS_BY_ROUTE_NAME = {
   listDoctorAvailability: () => slotQueries,
   listAppointments: () => ['upcoming', 'past'].map((period) => ({ query: { period } })),
   rescheduleAppointment: () => [{ body: { slotId: slot.id } }],
+  joinWaitlist: ({ appointmentId }) =>
+    doctorIds.map((doctorId) => ({
+      body: { id: crypto.randomUUID(), doctorId, kind: 'video', appointmentId },
+    })),
   listDocuments: ({ visitId }) => [...searchQueries, { query: { visitId } }],
   updateDocument: () => [{ body: { note: 'Note' } }],
   updateClinicalItem: () => [{ body: { note: 'Note' } }],
@@ -135,17 +140,27 @@ function readVisibleRecords(profile) {
   );
 }
 
+async function publishRecordSetWithEntry(options) {
+  const ids = await publishRecordSet(server, patient, options);
+  const entry = await requestEarlierTime(
+    patient,
+    await getAppointment(patient, { id: ids.appointmentId }),
+  );
+
+  return { ...ids, waitlistEntryId: entry.id };
+}
+
 async function publishHiddenRecords() {
   await publishFacilityDocument(server, patient, { visitCode: 'VISIBLE', ...SELF_ONLY });
 
   const options = { doctorCode: doctor.code, restrictions: SELF_ONLY };
   return {
-    selfOnly: await publishRecordSet(server, patient, options),
+    selfOnly: await publishRecordSetWithEntry(options),
     unreleased: await publishRecordSet(server, patient, {
       ...options,
       restrictions: { releaseAt: '2027-01-12T09:00' },
     }),
-    confidential: await publishRecordSet(server, patient, {
+    confidential: await publishRecordSetWithEntry({
       ...options,
       doctorCode: confidentialDoctor.code,
       inUnit: {},

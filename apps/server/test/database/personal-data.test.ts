@@ -12,6 +12,7 @@ const TABLES_WITHOUT_PERSONAL_DATA = [
   'doctor_absences',
   'doctors',
   'home_care_areas',
+  'free_slot_snapshots',
   'hospitals',
   'installation',
   'kysely_migration',

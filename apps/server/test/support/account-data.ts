@@ -1,6 +1,7 @@
 import { routes } from '@portal/contract/route-table';
-import { createAppointment } from '@portal/test-support/appointments';
+import { createAppointment, createSlot } from '@portal/test-support/appointments';
 import { createClinicalItem, updateEmergencyDetails } from '@portal/test-support/clinical-lists';
+import { createDoctor } from '@portal/test-support/directory';
 import { uploadDocument } from '@portal/test-support/documents';
 import {
   createChild,
@@ -19,6 +20,8 @@ import { createBadge, createQuiz, submitAttempt } from '@portal/test-support/lib
 import { registerDevice } from '@portal/test-support/notifications';
 import { createLinkedPatient, unlinkPatient } from '@portal/test-support/patients';
 import { createPng } from '@portal/test-support/png';
+import { joinWaitlist } from '@portal/test-support/waitlist';
+import { waitlistJob } from '../../src/features/waitlist/waitlist-jobs.ts';
 import { callDocumentRoute } from './stored-documents.ts';
 
 const NOTE = 'A private note';
@@ -55,6 +58,14 @@ async function createAttendedCall(server, user) {
   await server.backOffice.callRoute(routes.reportAttendance, { params: { appointmentId } });
 }
 
+async function createWaitlistOffer(server, user) {
+  const doctor = await createDoctor(server);
+  await joinWaitlist(user, doctor);
+
+  await createSlot(server, user, { doctor, startsInMinutes: 300 });
+  await server.runJob(waitlistJob);
+}
+
 async function createPatientLinkBlock(server, user) {
   const child = await createChild(server, user);
   await createLinkedPatient(server, child);
@@ -73,6 +84,7 @@ export async function createAccountData(server, user) {
   await createRecords(server, user);
   await createTombstones(server, user);
   await createAttendedCall(server, user);
+  await createWaitlistOffer(server, user);
   const request = await createPaidHomeCareRequest(server, user);
 
   await createBadge(server);

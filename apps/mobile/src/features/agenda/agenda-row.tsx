@@ -7,6 +7,7 @@ import { AppointmentRow } from './rows/appointment-row';
 import { DueFollowUpRow } from './rows/due-follow-up-row';
 import { HomeCareRow } from './rows/home-care-row';
 import { UnreadDocumentRow, UnreadLabReportRow } from './rows/unread-result-rows';
+import { WaitlistRow } from './rows/waitlist-row';
 
 export function AgendaRow({ item }: { item: AgendaItem }): ReactNode {
   const { t } = useTranslation();
@@ -14,6 +15,8 @@ export function AgendaRow({ item }: { item: AgendaItem }): ReactNode {
   switch (item.kind) {
     case 'appointment':
       return <AppointmentRow item={item} />;
+    case 'waitlistEntry':
+      return <WaitlistRow item={item} />;
     case 'labReport':
       return <UnreadLabReportRow item={item} />;
     case 'document':

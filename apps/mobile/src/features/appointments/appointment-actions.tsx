@@ -17,6 +17,7 @@ import { OutcomeNotice } from '../../ui/outcome-notice';
 import { AddToCalendarButton } from './add-to-calendar-button';
 import { useCancelAppointment } from './appointment-queries';
 import { useAppointmentTime } from './use-appointment-time';
+import { WaitlistButton } from './waitlist/waitlist-button';
 import { HospitalCallButton } from '../../ui/contact-buttons';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
@@ -50,6 +51,15 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
           icon={CalendarClock}
           label={t('booking.rescheduleTitle')}
           onPress={() => startRescheduling(appointment)}
+        />
+      )}
+      {canCancel && appointment.doctor.isActive && (
+        <WaitlistButton
+          target={{
+            doctorId: appointment.doctor.id,
+            kind: appointment.kind,
+            appointmentId: appointment.id,
+          }}
         />
       )}
       <OutcomeNotice

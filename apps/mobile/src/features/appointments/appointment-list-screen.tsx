@@ -6,11 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { startBooking } from '../../navigation/start-booking';
 import { Button } from '../../ui/button';
 import { SegmentedTabs } from '../../ui/choices';
+import { Column } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
 import { ConnectRecordsRow } from '../patients/connect-records-row';
 import { AppointmentCard } from './appointment-card';
 import { useAppointments } from './appointment-queries';
 import { LastDoctorCard } from './last-visit';
+import { WaitlistSection } from './waitlist/waitlist-section';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
@@ -35,7 +37,14 @@ export function AppointmentListScreen(): ReactNode {
       }
       query={appointmentsQuery}
       renderItem={(appointment) => <AppointmentCard appointment={appointment} />}
-      endContent={period === 'upcoming' ? <LastDoctorCard /> : undefined}
+      endContent={
+        period === 'upcoming' ? (
+          <Column gap="lg">
+            <WaitlistSection />
+            <LastDoctorCard />
+          </Column>
+        ) : undefined
+      }
       emptyState={{
         icon: CalendarDays,
         title: t(`appointments.${period}.emptyTitle`),

@@ -6,9 +6,10 @@ import {
 import { formatDoctorName } from '@portal/contract/directory';
 import type { SlotDetails } from '@portal/contract/slots';
 import { router, useLocalSearchParams } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { leaveFlow } from '../../navigation/open-screen';
+import { closeScreen, leaveFlow } from '../../navigation/open-screen';
 import { buildStepHref } from '../../navigation/start-booking';
 import { useNow } from '../../time/use-now';
 import { AppText } from '../../ui/app-text';
@@ -17,6 +18,8 @@ import { Notice } from '../../ui/notice';
 import { OutcomeNotice } from '../../ui/outcome-notice';
 import { QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/state-views';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { AppointmentSummary } from '../appointments/appointment-summary';
 import { useSlot } from './booking-queries';
 import { useBookingStep } from './use-booking-step';
@@ -25,10 +28,32 @@ import { useDiscardConfirmation } from '../../navigation/use-discard-confirmatio
 import { TextBox } from '../../ui/forms/text-box';
 import { FieldFrame } from '../../ui/forms/field-frame';
 
+/** Replaces the form when another patient was first to accept a waitlist offer. */
+function MissedOfferScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { answers, screenProps } = useBookingStep('confirm');
+  const title = t('errors.slot_unavailable');
+  const message = t(`waitlist.${answers.appointmentId ? 'earlierTime' : 'anyTime'}.slotTakenHint`);
+  useAnnouncement(`${title} ${message}`);
+
+  return (
+    <Screen {...screenProps}>
+      <EmptyState
+        icon={CalendarX}
+        tone="warning"
+        title={title}
+        message={message}
+        action={{ label: t('waitlist.return'), onPress: closeScreen }}
+      />
+    </Screen>
+  );
+}
+
 function ConfirmationForm({ chosenSlot }: { chosenSlot: SlotDetails }): ReactNode {
   const { t } = useTranslation();
   const { answers, screenProps, header } = useBookingStep('confirm');
   const [offeredSlot, setOfferedSlot] = useState<SlotDetails>();
+  const [isOfferMissed, setIsOfferMissed] = useState(false);
   const [reason, setReason] = useState(answers.reason ?? '');
   const { allowLeaving } = useDiscardConfirmation(reason !== (answers.reason ?? ''));
 
@@ -47,9 +72,11 @@ function ConfirmationForm({ chosenSlot }: { chosenSlot: SlotDetails }): ReactNod
       if (alternativeSlot) return setOfferedSlot(alternativeSlot);
 
       allowLeaving();
+      if (answers.waitlistEntryId) return setIsOfferMissed(true);
       router.dismissTo(buildStepHref('time', { ...currentAnswers, isSlotTaken: 'true' }));
     },
   });
+  if (isOfferMissed) return <MissedOfferScreen />;
 
   return (
     <Screen

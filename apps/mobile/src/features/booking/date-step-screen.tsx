@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/state-views';
 import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { useAvailableDates, useEarliestSlot } from './booking-queries';
 import { getSlotFilter } from './booking-steps';
+import { DoctorAlternatives } from './doctor-alternatives';
 import { useBookingStep } from './use-booking-step';
 import { buildSlotAnswers } from '../../navigation/start-booking';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -73,12 +74,7 @@ export function DateStepScreen(): ReactNode {
                   icon={Zap}
                   title={t('booking.earliest')}
                   subtitle={formatShortStart(slot)}
-                  onPress={() =>
-                    submitAnswer(
-                      buildSlotAnswers(slot),
-                      'confirm',
-                    )
-                  }
+                  onPress={() => submitAnswer(buildSlotAnswers(slot), 'confirm')}
                 />
               </ListGroup>
               <AvailabilityCalendar
@@ -88,6 +84,8 @@ export function DateStepScreen(): ReactNode {
                 onSelectDate={(date) => submitAnswer({ date })}
               />
             </>
+          ) : filter.doctorId ? (
+            <DoctorAlternatives doctorId={filter.doctorId} answers={answers} />
           ) : (
             <EmptyState
               icon={CalendarX}

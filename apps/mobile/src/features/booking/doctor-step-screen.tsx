@@ -1,5 +1,5 @@
 import { formatDoctorName, type Doctor } from '@portal/contract/directory';
-import type { DoctorAvailability, Slot } from '@portal/contract/slots';
+import type { AppointmentKind, DoctorAvailability, Slot } from '@portal/contract/slots';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   buildSlotAnswers,
+  startBooking,
   type BookingAnswers,
   type BookingStep,
 } from '../../navigation/start-booking';
@@ -18,6 +19,7 @@ import { LastVisitText } from '../appointments/last-visit';
 import { NextSlotButtons } from '../appointments/next-slot-buttons';
 import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { useFeeText } from '../appointments/use-fee-text';
+import { WaitlistButton } from '../appointments/waitlist/waitlist-button';
 import { useDoctors } from '../directory/directory-queries';
 import { DoctorRow } from '../directory/directory-rows';
 import { formatLanguages } from '../directory/format-languages';
@@ -26,6 +28,7 @@ import { useBookingStep } from './use-booking-step';
 
 interface DoctorChoiceProps {
   doctor: Doctor;
+  kind: AppointmentKind;
   /** Undefined when its request failed. The row still leads to the doctor's calendar. */
   availability: DoctorAvailability | undefined;
   isSelected: boolean;
@@ -34,6 +37,7 @@ interface DoctorChoiceProps {
 
 function DoctorChoice({
   doctor,
+  kind,
   availability,
   isSelected,
   onAnswer,
@@ -65,6 +69,13 @@ function DoctorChoice({
           slots={availability?.nextSlots}
           onSelect={(slot) => onAnswer({ ...answer, ...buildSlotAnswers(slot) }, 'confirm')}
         />
+        {availability?.nextSlots.length === 0 && (
+          <WaitlistButton
+            key={doctor.id}
+            target={{ doctorId: doctor.id, kind }}
+            rowTitle={answer.doctorName}
+          />
+        )}
       </View>
     </ListGroup>
   );
@@ -81,7 +92,8 @@ export function DoctorStepScreen(): ReactNode {
   const { formatShortStart } = useAppointmentTime();
   const { answers, screenProps, header, previousAnswer, submitAnswer } = useBookingStep('doctor');
   const doctorsQuery = useDoctors({ unitId: answers.unitId, videoUnitName: answers.videoUnitName });
-  const availabilityQuery = useDoctorAvailability(getSlotFilter(answers));
+  const filter = getSlotFilter(answers);
+  const availabilityQuery = useDoctorAvailability(filter);
   const availabilities = availabilityQuery.data?.items ?? [];
   const firstSlot = findFirstSlot(availabilities);
 
@@ -111,12 +123,17 @@ export function DoctorStepScreen(): ReactNode {
       renderItem={(doctor) => (
         <DoctorChoice
           doctor={doctor}
+          kind={filter.kind}
           availability={availabilities.find(({ doctorId }) => doctorId === doctor.id)}
           isSelected={previousAnswer?.doctorId === doctor.id}
           onAnswer={submitAnswer}
         />
       )}
-      emptyState={{ icon: UserRound, title: t('directory.noDoctors') }}
+      emptyState={{
+        icon: UserRound,
+        title: t('directory.noDoctors'),
+        action: { label: t('booking.chooseAnotherUnit'), onPress: startBooking },
+      }}
     />
   );
 }

@@ -18,6 +18,7 @@ import { useDoctorAvailability } from '../appointments/availability-queries';
 import { FeeRow } from '../appointments/fee-row';
 import { NextSlotButtons } from '../appointments/next-slot-buttons';
 import { useFeeText } from '../appointments/use-fee-text';
+import { WaitlistButton } from '../appointments/waitlist/waitlist-button';
 import { useDoctor } from './directory-queries';
 import { UnitRow } from './directory-rows';
 import { formatLanguages } from './format-languages';
@@ -41,6 +42,12 @@ function NextSlots({ doctor, kind }: { doctor: Doctor; kind: AppointmentKind }):
         slots={slots}
         onSelect={(slot) => startSlotBooking(doctor, slot)}
       />
+      {doctor.isActive && slots?.length === 0 && (
+        <WaitlistButton
+          target={{ doctorId: doctor.id, kind }}
+          rowTitle={t(`appointments.kinds.${kind}`)}
+        />
+      )}
     </>
   );
 }

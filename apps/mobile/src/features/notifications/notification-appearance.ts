@@ -16,6 +16,7 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, Appearance | undefined> = {
   'appointment-reminder': RECORD_APPEARANCE.appointment,
   'appointment-changed': RECORD_APPEARANCE.appointment,
   'appointment-cancelled': { icon: CalendarX, tone: 'danger' },
+  'slot-available': RECORD_APPEARANCE.waitlistEntry,
   'result-ready': RECORD_APPEARANCE.labReport,
   'homecare-status': RECORD_APPEARANCE.homeCare,
   'homecare-reminder': RECORD_APPEARANCE.homeCare,

@@ -6,7 +6,7 @@ import { ErrorNotice, Notice } from '../../ui/notice';
 import { usePushPermission, useRequestPushPermission } from './use-push-permission';
 
 /** Gives the reason before the system prompt. Renders nothing once the user has decided. */
-export function PushPermissionRequest(): ReactNode {
+export function PushPermissionRequest({ reason }: { reason?: string }): ReactNode {
   const { t } = useTranslation();
   const permission = usePushPermission();
   const requestPermission = useRequestPushPermission();
@@ -16,7 +16,7 @@ export function PushPermissionRequest(): ReactNode {
   return (
     <Notice
       title={t('notifications.permission.title')}
-      message={t('notifications.permission.reason')}
+      message={reason ?? t('notifications.permission.reason')}
     >
       <ErrorNotice error={requestPermission.error} />
       <Button

@@ -31,6 +31,8 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
       'Your account has reached its limit of upcoming appointments. Cancel one, or call the hospital.',
     doctor_appointment_limit:
       'You have reached the limit of upcoming appointments with this doctor. Cancel one, or call the hospital.',
+    waitlist_limit: 'Your account is on too many waitlists. Leave one, or call the hospital.',
+    waitlist_closed: 'This doctor is not taking such appointments. Choose another doctor.',
     unpaid_request_limit:
       'You have too many unpaid requests. Pay for one or cancel it, or call the hospital.',
     added_relative_limit:
@@ -95,6 +97,9 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
       'Hesabınız yaklaşan randevu sınırına ulaştı. Birini iptal edin veya hastaneyi arayın.',
     doctor_appointment_limit:
       'Bu doktor için yaklaşan randevu sınırına ulaştınız. Birini iptal edin veya hastaneyi arayın.',
+    waitlist_limit:
+      'Hesabınız bekleme listesi sınırına ulaştı. Birinden çıkın veya hastaneyi arayın.',
+    waitlist_closed: 'Bu doktor bu türde randevu vermiyor. Başka bir doktor seçin.',
     unpaid_request_limit:
       'Ödenmemiş çok fazla talebiniz var. Birini ödeyin, iptal edin veya hastaneyi arayın.',
     added_relative_limit:

@@ -8,6 +8,7 @@ export const REFERENCE_NAMES = [
   'userId',
   'appointmentId',
   'callRoomId',
+  'waitlistEntryId',
   'requestId',
   'paymentId',
 ] as const;
@@ -39,6 +40,8 @@ function selectSubjectIds(name: ReferenceName, ids: string[]): RawBuilder<unknow
       return sql`${fromAppointments} where id = any (${ids})`;
     case 'callRoomId':
       return sql`${fromAppointments} where call_room_id = any (${ids})`;
+    case 'waitlistEntryId':
+      return sql`select coalesce(patient_id, profile_id) from waitlist_entries where id = any (${ids})`;
     case 'requestId':
       return sql`${fromRequests} where requests.id = any (${ids})`;
     case 'paymentId':

@@ -11,11 +11,30 @@ import {
 } from '../home-care/request-repository.ts';
 import { applyStatusTransition } from '../home-care/status-transitions.ts';
 import { lockSlots } from '../slots/availability-repository.ts';
-import { lockFutureAppointments } from './account-deletion-repository.ts';
+import { endWaitlistEntries, settleWaitlistEntries } from '../waitlist/end-entries.ts';
+import { listProfileIds, lockFutureAppointments } from './account-deletion-repository.ts';
 
 const STAFF_CANCELLATION = { status: 'cancelled', trigger: 'staff', actor: SYSTEM_ACTOR } as const;
 
-/** Cancels the future appointments and unconfirmed home care requests of every profile of `userId`. */
+/** Includes other accounts' entries for `appointmentIds`, which the erasure can delete. */
+async function endAccountWaitlistEntries(
+  transaction: Transaction,
+  userId: string,
+  appointmentIds: string[],
+  now: Date,
+): Promise<void> {
+  const profileIds = await listProfileIds(transaction, userId);
+
+  await endWaitlistEntries(
+    transaction,
+    { kind: 'account', userId },
+    { status: 'consentEnded', profileIds },
+    now,
+  );
+  await settleWaitlistEntries(transaction, now, appointmentIds);
+}
+
+/** Cancels the future appointments, waitlist entries and unconfirmed home care requests of `userId`. */
 export async function cancelOpenBookings(
   dependencies: NotificationDependencies,
   transaction: Transaction,
@@ -33,6 +52,8 @@ export async function cancelOpenBookings(
     await applyAccountCancellation(dependencies, transaction, appointment, userId);
   }
 
+  const appointmentIds = appointments.map(({ id }) => id);
+  await endAccountWaitlistEntries(transaction, userId, appointmentIds, now);
   await cancelUnconfirmedRequests(dependencies, transaction, userId);
 }
 

@@ -13,6 +13,7 @@ import { buildUpcomingCondition } from '../appointments/appointment-repository.t
 import { IS_ACTIVE_REQUEST } from '../home-care/request-repository.ts';
 import { REPORT_COUNTS } from '../lab-results/value-count-repository.ts';
 import { buildBookedCondition } from '../visits/visit-repository.ts';
+import { buildWaitingCondition, selectOfferedSlots } from '../waitlist/waitlist-conditions.ts';
 
 const APPOINTMENT_HORIZON_DAYS = 7;
 const FOLLOW_UP_HORIZON_DAYS = 14;
@@ -44,6 +45,17 @@ function selectAppointments(): RawBuilder<AgendaRow> {
     where ${buildVisibilityCondition('appointments', JOINED_PROFILE)}
       and ${buildUpcomingCondition(NOW)}
       and starts_at <= ${NOW}::timestamptz + make_interval(days => ${sql.lit(APPOINTMENT_HORIZON_DAYS)})
+  `;
+}
+
+function selectWaitlistEntries(): RawBuilder<AgendaRow> {
+  return sql`
+    select 'waitlistEntry' as kind, id, 'waitlistEntry' as record_kind, id as record_id,
+      waitlist_entries.kind as type, appointment_id is not null as has_appointment,
+      ${buildJoinedUnitName()} as unit_name,
+      (select min(starts_at) from (${selectOfferedSlots(JOINED_PROFILE)}) as slots) as offered_starts_at
+    from waitlist_entries
+    where ${buildVisibilityCondition('waitlistEntries', JOINED_PROFILE)} and ${buildWaitingCondition(NOW)}
   `;
 }
 
@@ -122,6 +134,7 @@ function selectActiveRequests(): RawBuilder<AgendaRow> {
  */
 const ITEM_SOURCES = [
   selectAppointments(),
+  selectWaitlistEntries(),
   selectUnreadLabReports(),
   selectUnreadDocuments(),
   selectDueFollowUps(),

@@ -3,7 +3,7 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 import { readAgenda, type Agenda } from './agenda-repository.ts';
 
 /** A lower rank comes first. */
-const RANKS = { critical: 0, imminent: 1, unread: 2, actionRequired: 3, scheduled: 4 };
+const RANKS = { critical: 0, imminent: 1, unread: 2, actionRequired: 3, scheduled: 4, waiting: 5 };
 
 type SortKey = [rank: number, time: number];
 
@@ -18,6 +18,10 @@ function getSortKey(item: AgendaItem): SortKey {
       const hasOverlap = item.overlappingProfileIds.length > 0;
       return [hasOverlap ? RANKS.actionRequired : RANKS.scheduled, Date.parse(item.startsAt)];
     }
+    case 'waitlistEntry':
+      return item.offeredStartsAt
+        ? [RANKS.imminent, Date.parse(item.offeredStartsAt)]
+        : [RANKS.waiting, 0];
     case 'followUp':
       return [item.isBooked ? RANKS.scheduled : RANKS.actionRequired, Date.parse(item.dueDate)];
     case 'homeCare': {

@@ -24,7 +24,7 @@ export type AppointmentSelection<Row> = SelectQueryBuilder<
   Row
 >;
 
-const APPOINTMENT_DOCTOR = sql<AppointmentDetails['doctor']>`json_build_object(
+export const APPOINTMENT_DOCTOR = sql<AppointmentDetails['doctor']>`json_build_object(
   'id', doctors.id, 'code', doctors.code, 'name', doctors.name, 'title', doctors.title,
   'photoUrl', doctors.photo_url, 'fee', doctors.fee, 'currency', doctors.currency,
   'isActive', ${IS_ACTIVE_DOCTOR}

@@ -14,23 +14,31 @@ import {
   type AppointmentSelection,
 } from './appointment-selection-repository.ts';
 
-/** For a row of `appointments`: the hospital's record of its patient, or else the booking profile. */
-export const APPOINTMENT_PATIENT = sql<BackOfficeAppointment['patient']>`(
-  select json_build_object(
-    'name', coalesce(patients.name, contact.name),
-    'birthDate', coalesce(patients.birth_date, contact.birth_date),
-    'identityNumber', coalesce(patients.identity_number, contact.identity_number),
-    'identityType', contact.identity_type,
-    'patientNumber', patients.patient_number,
-    'accountPhone', (select phone from users where users.id = contact.owner_user_id)
-  )
-  from (select) as single_row
-  left join patients on patients.id = appointments.patient_id
-  left join profiles as contact on contact.id = coalesce(appointments.profile_id, (
-    select id from profiles where patient_id = appointments.patient_id and relation = 'self'
-    order by created_at desc limit 1
-  ))
-)`;
+/** For a row of `table`: the hospital's record of its patient, or else the profile that created it. */
+export function buildPatientContact(
+  table: 'appointments' | 'waitlistEntries',
+): RawBuilder<BackOfficeAppointment['patient']> {
+  const patientId = sql.id(table, 'patientId');
+
+  return sql`(
+    select json_build_object(
+      'name', coalesce(patients.name, contact.name),
+      'birthDate', coalesce(patients.birth_date, contact.birth_date),
+      'identityNumber', coalesce(patients.identity_number, contact.identity_number),
+      'identityType', contact.identity_type,
+      'patientNumber', patients.patient_number,
+      'accountPhone', (select phone from users where users.id = contact.owner_user_id)
+    )
+    from (select) as single_row
+    left join patients on patients.id = ${patientId}
+    left join profiles as contact on contact.id = coalesce(${sql.id(table, 'profileId')}, (
+      select id from profiles where patient_id = ${patientId} and relation = 'self'
+      order by created_at desc limit 1
+    ))
+  )`;
+}
+
+export const APPOINTMENT_PATIENT = buildPatientContact('appointments');
 
 const REPORTED_STATUS = sql<DayAppointment['reportedStatus']>`(
   select case evidence when 'reportedByHospital' then 'completed' else 'noShow' end
@@ -42,12 +50,15 @@ const REPORTED_STATUS = sql<DayAppointment['reportedStatus']>`(
 
 export type ReportedAppointment = BackOfficeAppointment & Pick<DayAppointment, 'reportedStatus'>;
 
-function buildPatientSearchCondition(search: string): RawBuilder<boolean> {
+export function buildPatientSearchCondition(
+  table: 'appointments' | 'waitlistEntries',
+  search: string,
+): RawBuilder<boolean> {
   const hasName = buildSearchCondition('searchName', search);
 
   return sql`(
-    (select patient_number = ${search} or ${hasName} from patients where id = appointments.patient_id)
-    or (select ${hasName} from profiles where id = appointments.profile_id)
+    (select patient_number = ${search} or ${hasName} from patients where id = ${sql.id(table, 'patientId')})
+    or (select ${hasName} from profiles where id = ${sql.id(table, 'profileId')})
   )`;
 }
 
@@ -88,7 +99,7 @@ export function listBackOfficeAppointments(
   if (doctorCode) query = query.where('doctors.code', '=', doctorCode);
   if (doctorIds) query = query.where('appointments.doctorId', 'in', doctorIds);
   if (status) query = query.where('appointments.status', '=', status);
-  if (search) query = query.where(buildPatientSearchCondition(search));
+  if (search) query = query.where(buildPatientSearchCondition('appointments', search));
 
   return fetchAppointmentPage(query, page, 'asc');
 }

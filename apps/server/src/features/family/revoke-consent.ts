@@ -14,6 +14,7 @@ import {
   type ProfileRow,
 } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { endWaitlistEntries } from '../waitlist/end-entries.ts';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
@@ -63,6 +64,13 @@ export async function applyRevocation(
   assertRelative(row);
   if (row.consentStatus === 'revoked') return;
   if (row.consentStatus === 'active') await reportRevocation(transaction, row.id, revocation, now);
+
+  await endWaitlistEntries(
+    transaction,
+    revocation.actor,
+    { status: 'consentEnded', profileIds: [row.id] },
+    now,
+  );
 
   // A renewal would otherwise send, and accept, a code that the relative has already shared.
   await deleteProfileCodes(transaction, row.id);

@@ -3,7 +3,7 @@ import type { Transaction } from '../../database/database.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { ProposedLink } from '../../profiles/patient-link-repository.ts';
 
-/** The links in `profiles` are checked again, and a trigger moves `follow_ups` with their visits. */
+/** The links in `profiles` are checked again. Triggers move `follow_ups` and `waitlist_entries`. */
 const PATIENT_RECORD_TABLES: (keyof DB)[] = [
   'appointments',
   'clinicalItems',

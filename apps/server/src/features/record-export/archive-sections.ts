@@ -14,6 +14,7 @@ import {
   listArchivedAppointments,
   listArchivedFollowUps,
   listArchivedHomeCareRequests,
+  listArchivedWaitlistEntries,
 } from './archive-repository.ts';
 import { getArchivedEmergencyDetails, listExportedItems } from './clinical-export-repository.ts';
 import { readDocuments, readVisits, type DocumentRow } from './export-repository.ts';
@@ -112,6 +113,7 @@ function listAccessLogEntries(database: Database, profile: AuthorizedProfile): P
 export const ARCHIVE_SECTIONS: ArchiveSection[] = [
   createJsonSection('profile.json', getArchivedProfile),
   createJsonSection('appointments.json', listArchivedAppointments),
+  createJsonSection('waitlist.json', listArchivedWaitlistEntries),
   createJsonSection('visits.json', listArchivedVisits),
   createJsonSection('follow-ups.json', listArchivedFollowUps),
   createJsonSection('clinical-items.json', listExportedItems),

@@ -1,5 +1,6 @@
 import { MAX_SLOT_MINUTES } from '@portal/contract/slots';
 import { sql, type RawBuilder } from 'kysely';
+import type { QueryValue } from '../../database/query-value.ts';
 import { IS_ACTIVE_DOCTOR } from '../directory/active-conditions.ts';
 
 /** No slot or appointment is longer, which bounds the index range of an overlap query. */
@@ -26,7 +27,7 @@ export function buildAbsenceCondition(table: 'slots' | 'appointments'): RawBuild
 }
 
 /** The one definition of "available", for a query that joins `slots` and `doctors`. */
-export function buildAvailabilityCondition(now: Date): RawBuilder<boolean> {
+export function buildAvailabilityCondition(now: QueryValue<Date>): RawBuilder<boolean> {
   return sql`(
     not slots.taken and not slots.withdrawn and slots.starts_at > ${now}
     and (slots.kind = 'inPerson' or doctors.video_enabled)

@@ -14,7 +14,7 @@ import { selectPastVisits } from './last-visit-repository.ts';
 
 export type TakenSlot = Slot & { unitId: string };
 
-const SLOT_COLUMNS = sql`slots.id, slots.doctor_id, slots.kind, slots.starts_at, slots.ends_at`;
+export const SLOT_COLUMNS = sql`slots.id, slots.doctor_id, slots.kind, slots.starts_at, slots.ends_at`;
 
 // Picks one of several doctors who are free at the same time, without favouring any.
 const TIE_BREAKER = sql`uuid_hash(slots.id)`;

@@ -4,6 +4,7 @@ import { formatDateTime } from '../../time/hospital-time.ts';
 import type {
   CancellationParameters,
   ChangeParameters,
+  ConsultationDetails,
   LeadHours,
   NotificationText,
   Recipient,
@@ -63,14 +64,14 @@ export const CLINICIAN_ABSENCE_REASONS: Record<Language, string> = {
   tr: 'Doktor görüşmeye katılamadı. Özür dileriz. Lütfen yeni bir randevu alın.',
 };
 
-function formatStartTime(startsAt: string, language: Language): string {
+export function formatStartTime(startsAt: string, language: Language): string {
   return `${formatDateTime(startsAt, language)} (${MESSAGES[language].hospitalTime})`;
 }
 
 /** Names the patient, doctor, unit, location and time, one per line. */
-function describeAppointment(
+export function describeAppointment(
   { language, patientName }: Recipient,
-  appointment: SubjectDetails['appointment'],
+  appointment: ConsultationDetails & { startsAt: string },
 ): string {
   return [
     patientName,

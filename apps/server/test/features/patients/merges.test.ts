@@ -1,4 +1,5 @@
 import { publishClinicalItem } from '@portal/test-support/clinical-lists';
+import { createDoctor } from '@portal/test-support/directory';
 import { listDocuments, publishFacilityDocument } from '@portal/test-support/documents';
 import { buildMessage, buildPid } from '@portal/test-support/hl7';
 import { publishAppointment } from '@portal/test-support/hospital-appointments';
@@ -22,6 +23,7 @@ import {
   createSignedInUser,
 } from '@portal/test-support/users';
 import { listVisits, publishFollowUp, publishVisit } from '@portal/test-support/visits';
+import { joinWaitlist } from '@portal/test-support/waitlist';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { applyMessages } from '../../support/hl7-requests.ts';
@@ -92,6 +94,7 @@ async function createPatientWithAllRecords() {
     presentedForm: [buildAttachment(createPdf())],
   });
   await publishAppointment(server, patient);
+  await joinWaitlist(user, await createDoctor(server));
   await applyMessages(server, [buildMessage('ADT^A08', [buildPid(patient)])]);
   await mergePatients(server, patient, await publishPatient(server));
 

@@ -1,0 +1,1 @@
+export { WaitlistEntryScreen as default } from '../../../../features/appointments/waitlist/waitlist-entry-screen';

@@ -4,6 +4,7 @@ import {
   CalendarOff,
   FileUp,
   HandHeart,
+  Hourglass,
   Smartphone,
   Stethoscope,
   Undo2,
@@ -14,6 +15,7 @@ import { AbsencesPage } from './features/appointments/absences-page.tsx';
 import { CallRedirectPage } from './features/appointments/call-redirect-page.tsx';
 import { ClinicianDayPage } from './features/appointments/clinician-day-page.tsx';
 import { ReceptionDayPage } from './features/appointments/reception-day-page.tsx';
+import { WaitlistPage } from './features/appointments/waitlist-page.tsx';
 import { QueuePage } from './features/home-care/queue-page.tsx';
 import { RequestPage } from './features/home-care/request-page.tsx';
 import { ImportPage } from './features/imports/import-page.tsx';
@@ -29,6 +31,7 @@ import { homeCareMessages } from './i18n/messages/home-care.ts';
 import { importMessages } from './i18n/messages/imports.ts';
 import { patientMessages } from './i18n/messages/patients.ts';
 import { paymentMessages, refundMessages } from './i18n/messages/payments.ts';
+import { waitlistMessages } from './i18n/messages/waitlist.ts';
 import type { ConsolePage } from './shell/console-layout.tsx';
 
 /** In menu order. A staff member starts on the first page that their roles allow. */
@@ -49,6 +52,12 @@ export const PAGES: ConsolePage[] = [
     Component: ReceptionDayPage,
     requiredRoute: routes.listAppointmentsAsBackOffice,
     menuItem: { Icon: CalendarDays, messages: appointmentMessages },
+  },
+  {
+    path: '/waitlist',
+    Component: WaitlistPage,
+    requiredRoute: routes.listWaitlistEntriesAsBackOffice,
+    menuItem: { Icon: Hourglass, messages: waitlistMessages },
   },
   {
     path: '/absences',

@@ -27,7 +27,7 @@ export function TimeCell({ appointment: { startsAt, kind } }: CellProps): ReactN
   return <TwoLineCell title={<b>{getClockTime(startsAt)}</b>} detail={messages.kinds[kind]} />;
 }
 
-export function PatientCell({ appointment: { patient } }: CellProps): ReactNode {
+export function PatientCell({ patient }: Pick<ClinicianAppointment, 'patient'>): ReactNode {
   const { notLinked } = useMessages(commonMessages).patient;
   const { formatDate } = useFormatters();
 

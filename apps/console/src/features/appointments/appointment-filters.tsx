@@ -1,29 +1,16 @@
-import { Group } from '@mantine/core';
 import { appointmentStatusSchema } from '@portal/contract/appointments';
-import { codeSchema } from '@portal/contract/fields';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useMessages } from '../../i18n/language-context.tsx';
 import { appointmentMessages } from '../../i18n/messages/appointments.ts';
 import { commonMessages } from '../../i18n/messages/common.ts';
 import type { ListState } from '../../navigation/use-list-state.ts';
 import { dayFilterSchema } from '../../ui/day-picker.tsx';
-import { ErrorNotice } from '../../ui/notice.tsx';
-import { SearchInput } from '../../ui/search-input.tsx';
 import { SearchableSelect } from '../../ui/searchable-select.tsx';
-import {
-  listDoctorOptions,
-  listHospitalOptions,
-  listUnitOptions,
-  useDoctors,
-} from './directory-options.ts';
-
-const codeFilterSchema = codeSchema.optional().catch(undefined);
+import { DirectoryFilters, directoryFilterSchema } from './directory-filters.tsx';
 
 export const appointmentFilterSchema = dayFilterSchema.extend({
-  hospitalCode: codeFilterSchema,
-  unitCode: codeFilterSchema,
-  doctorCode: codeFilterSchema,
+  ...directoryFilterSchema.shape,
   status: appointmentStatusSchema.optional().catch(undefined),
 });
 
@@ -34,47 +21,10 @@ interface AppointmentFiltersProps {
 export function AppointmentFilters({ listState }: AppointmentFiltersProps): ReactNode {
   const messages = useMessages(appointmentMessages);
   const common = useMessages(commonMessages);
-  const { doctors, error, refetch } = useDoctors();
-
-  const { filters, setFilters, search, setSearch } = listState;
-  const { hospitalCode = null, unitCode = null, doctorCode = null, status = null } = filters;
-  const hospitalDoctors = doctors.filter(
-    ({ hospital }) => !hospitalCode || hospital.code === hospitalCode,
-  );
-  const unitDoctors = hospitalDoctors.filter(({ unit }) => !unitCode || unit.code === unitCode);
-
-  if (error) return <ErrorNotice error={error} onRetry={refetch} />;
+  const { filters, setFilters } = listState;
 
   return (
-    <Group gap="xs" wrap="nowrap">
-      <SearchInput label={messages.search} value={search} onChange={setSearch} width={230} />
-      <SearchableSelect
-        clearable
-        flex={1}
-        aria-label={messages.hospital}
-        placeholder={messages.allHospitals}
-        data={listHospitalOptions(doctors)}
-        value={hospitalCode}
-        onChange={(value) => setFilters({ hospitalCode: value, unitCode: null, doctorCode: null })}
-      />
-      <SearchableSelect
-        clearable
-        flex={1}
-        aria-label={messages.unit}
-        placeholder={messages.allUnits}
-        data={listUnitOptions(hospitalDoctors)}
-        value={unitCode}
-        onChange={(value) => setFilters({ unitCode: value, doctorCode: null })}
-      />
-      <SearchableSelect
-        clearable
-        flex={1}
-        aria-label={messages.doctor}
-        placeholder={messages.allDoctors}
-        data={listDoctorOptions(unitDoctors)}
-        value={doctorCode}
-        onChange={(value) => setFilters({ doctorCode: value })}
-      />
+    <DirectoryFilters listState={listState}>
       <SearchableSelect
         clearable
         w={160}
@@ -84,9 +34,9 @@ export function AppointmentFilters({ listState }: AppointmentFiltersProps): Reac
           value,
           label: messages.statuses[value],
         }))}
-        value={status}
+        value={filters.status ?? null}
         onChange={(value) => setFilters({ status: value })}
       />
-    </Group>
+    </DirectoryFilters>
   );
 }

@@ -65,7 +65,7 @@ function useColumns(): Column<ClinicianAppointment>[] {
     {
       header: common.patient.label,
       width: 240,
-      renderCell: (row) => <PatientCell appointment={row} />,
+      renderCell: (row) => <PatientCell patient={row.patient} />,
     },
     {
       header: messages.reason,

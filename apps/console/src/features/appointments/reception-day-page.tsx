@@ -29,7 +29,7 @@ function useColumns(): Column<DayAppointment>[] {
     {
       header: common.patient.label,
       width: 236,
-      renderCell: (row) => <PatientCell appointment={row} />,
+      renderCell: (row) => <PatientCell patient={row.patient} />,
     },
     { header: common.patient.phone, width: 132, renderCell: ({ patient }) => patient.accountPhone },
     {

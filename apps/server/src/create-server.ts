@@ -11,6 +11,7 @@ import { registerAppointmentRoutes } from './features/appointments/appointment-r
 import { registerAttendanceRoutes } from './features/appointments/attendance/attendance-routes.ts';
 import { registerClinicalListRoutes } from './features/clinical-lists/clinical-list-routes.ts';
 import { registerConsoleRoutes } from './features/console/console-routes.ts';
+import { registerContactChangeRoutes } from './features/contact-changes/contact-change-routes.ts';
 import { registerDirectoryRoutes } from './features/directory/directory-routes.ts';
 import { registerDocumentRoutes } from './features/documents/document-routes.ts';
 import { registerEmergencyCardRoutes } from './features/emergency-card/emergency-card-routes.ts';
@@ -33,6 +34,7 @@ import { registerSharingRoutes } from './features/sharing/sharing-routes.ts';
 import { registerSignInRoutes } from './features/sign-in/sign-in-routes.ts';
 import { registerSlotRoutes } from './features/slots/slot-routes.ts';
 import { registerStaffScheduleRoutes } from './features/staff-schedule/staff-schedule-routes.ts';
+import { registerStoreReviewRoutes } from './features/store-review/store-review-routes.ts';
 import { registerTimelineRoutes } from './features/timeline/timeline-routes.ts';
 import { registerUnitPreferenceRoutes } from './features/unit-preferences/unit-preference-routes.ts';
 import { registerVideoCallRoutes } from './features/video-calls/video-call-routes.ts';
@@ -47,7 +49,9 @@ const FEATURE_ROUTES = [
   registerReadinessRoutes,
   registerAppConfigurationRoutes,
   registerSignInRoutes,
+  registerStoreReviewRoutes,
   registerAccountRoutes,
+  registerContactChangeRoutes,
   registerAccountDeletionRoutes,
   registerFamilyRoutes,
   registerPatientRoutes,

@@ -53,10 +53,14 @@ test('only the listed routes are public', () => {
 
   expect(publicRouteNames.toSorted()).toEqual([
     'completeStaffSignIn',
+    'confirmDeletionCode',
+    'createReviewerSession',
     'createSession',
     'getAppConfiguration',
+    'getDeletionPage',
     'getReadiness',
     'removeDeviceToken',
+    'requestDeletionCode',
     'requestSignInCode',
     'startStaffSignIn',
   ]);

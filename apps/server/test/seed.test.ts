@@ -19,12 +19,18 @@ test("the demo family's agenda has one unread result, which is critical", () =>
     ]);
   }));
 
-test('seeding twice changes nothing', async () => {
+async function readSeededRows() {
+  const rowsByTable = await readAllRows(server.database);
+  rowsByTable.delete('access_log_entries');
+  return rowsByTable;
+}
+
+test('seeding twice changes nothing but the access log', async () => {
   await server.runDueJobs();
-  const expectedRows = await readAllRows(server.database);
+  const expectedRows = await readSeededRows();
 
   await server.clock.advanceTime({ minutes: 1 });
   await seedSampleData(server);
 
-  expect(await readAllRows(server.database)).toEqual(expectedRows);
+  expect(await readSeededRows()).toEqual(expectedRows);
 });

@@ -57,7 +57,13 @@ const ROUTE_NAMES_BY_ROLE = {
     'settleHomeCareRequest',
   ],
   clinician: ['createCallLink', 'listClinicianAppointments'],
-  administrator: [...routeNames.filter((name) => 'collection' in routes[name]), 'listAuditEntries'],
+  administrator: [
+    ...routeNames.filter((name) => 'collection' in routes[name]),
+    'getReviewerCodeStatus',
+    'issueReviewerCode',
+    'listAuditEntries',
+    'withdrawReviewerCode',
+  ],
 };
 
 const server = await createTestServer();

@@ -28,7 +28,8 @@ const accessLogEntrySchema = z.object({
 });
 export type AccessLogEntry = z.infer<typeof accessLogEntrySchema>;
 
-export const actorGroupSchema = z.enum(['family', 'staff', 'system']);
+/** `people` is `family` and `staff` together. */
+export const actorGroupSchema = z.enum(['people', 'family', 'staff', 'system']);
 export type ActorGroup = z.infer<typeof actorGroupSchema>;
 
 const accessLogQuerySchema = pageQuerySchema.extend({ actorGroup: actorGroupSchema.optional() });

@@ -8,7 +8,7 @@ export const sexSchema = z.enum(['female', 'male', 'other']);
 export const personalDetailsSchema = identitySchema.extend({ sex: sexSchema });
 export type PersonalDetails = z.output<typeof personalDetailsSchema>;
 
-const accountSchema = z.object({
+export const accountSchema = z.object({
   id: idSchema,
   phone: z.string(),
   email: z.string(),

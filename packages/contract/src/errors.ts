@@ -26,6 +26,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   too_many_attempts: 429,
   too_many_codes: 429,
   invalid_birth_date: 400,
+  contact_unchanged: 400,
+  reviewer_account: 409,
 
   slot_unavailable: 409,
   appointment_overlap: 409,

@@ -9,6 +9,7 @@ import { appointmentRoutes } from './appointments.ts';
 import { attendanceRoutes } from './attendance.ts';
 import { clinicalImportRoutes } from './clinical-imports.ts';
 import { clinicalListRoutes } from './clinical-lists.ts';
+import { contactChangeRoutes } from './contact-changes.ts';
 import { directoryRoutes } from './directory.ts';
 import { documentRoutes } from './documents.ts';
 import { emergencyCardRoutes } from './emergency-card.ts';
@@ -38,6 +39,7 @@ import { signInRoutes } from './sign-in.ts';
 import { slotRoutes } from './slots.ts';
 import { staffScheduleRoutes } from './staff-schedule.ts';
 import { staffSessionRoutes } from './staff-sessions.ts';
+import { storeReviewRoutes } from './store-review.ts';
 import { timelineRoutes } from './timeline.ts';
 import { unitPreferenceRoutes } from './unit-preferences.ts';
 import { videoCallRoutes } from './video-calls.ts';
@@ -49,7 +51,9 @@ export const routes = {
   ...readinessRoutes,
   ...appConfigurationRoutes,
   ...signInRoutes,
+  ...storeReviewRoutes,
   ...accountRoutes,
+  ...contactChangeRoutes,
   ...accountDeletionRoutes,
   ...familyRoutes,
   ...patientRoutes,

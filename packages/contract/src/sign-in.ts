@@ -1,13 +1,18 @@
 import { z } from 'zod';
 import {
   codeLengthSchema,
+  createTextSchema,
   emailSchema,
   idSchema,
+  instantSchema,
   languageSchema,
   phoneSchema,
   verificationCodeSchema,
 } from './fields.ts';
+import { createPageSchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
+
+export const MAX_DEVICE_NAME_LENGTH = 200;
 
 const signInCodeRequestSchema = z.object({
   phone: phoneSchema,
@@ -26,14 +31,29 @@ const signInChallengeSchema = z.object({
 });
 export type SignInChallenge = z.infer<typeof signInChallengeSchema>;
 
-const sessionRequestSchema = z.object({
-  challengeId: idSchema,
-  verificationCode: verificationCodeSchema,
+export const sessionOptionsSchema = z.object({
+  deviceName: createTextSchema(MAX_DEVICE_NAME_LENGTH).optional(),
   language: languageSchema
     .optional()
     .describe("Replaces the account's language. Send it only when the user has chosen it."),
 });
+
+const sessionRequestSchema = sessionOptionsSchema.extend({
+  challengeId: idSchema,
+  verificationCode: verificationCodeSchema,
+});
 export type SessionRequest = z.output<typeof sessionRequestSchema>;
+
+export const newSessionSchema = z.object({ token: z.string(), userId: idSchema });
+
+const signedInPhoneSchema = z.object({
+  id: idSchema,
+  isCurrent: z.boolean(),
+  name: z.string().describe('The `deviceName` of the sign-in. Empty when it had none.'),
+  createdAt: instantSchema,
+  lastUsedAt: instantSchema.describe('Can be up to an hour before the last request.'),
+});
+export type SignedInPhone = z.infer<typeof signedInPhoneSchema>;
 
 export const signInRoutes = {
   requestSignInCode: defineRoute({
@@ -50,12 +70,26 @@ export const signInRoutes = {
     summary: 'Exchange a sign-in code for a session token',
     access: 'public',
     body: sessionRequestSchema,
-    response: z.object({ token: z.string(), userId: idSchema }),
+    response: newSessionSchema,
   }),
   deleteSession: defineRoute({
     method: 'DELETE',
     path: '/v1/sessions/current',
     summary: 'Sign out',
     access: 'session',
+  }),
+  listSessions: defineRoute({
+    method: 'GET',
+    path: '/v1/sessions',
+    summary: "List the account's signed-in phones, the current one first",
+    access: 'session',
+    response: createPageSchema(signedInPhoneSchema),
+  }),
+  deleteSessionById: defineRoute({
+    method: 'DELETE',
+    path: '/v1/sessions/:sessionId',
+    summary: "Sign one of the account's phones out, and stop its pushes",
+    access: 'session',
+    params: z.object({ sessionId: idSchema }),
   }),
 };

@@ -1,5 +1,6 @@
 import type { RunningServer } from '../../src/start-server.ts';
 import { runAsDemoUser } from './seed-demo-account.ts';
+import { seedAccess } from './seed-access.ts';
 import { seedAppointments } from './seed-appointments.ts';
 import { seedDirectory } from './seed-directory.ts';
 import { seedDocuments } from './seed-documents.ts';
@@ -17,6 +18,7 @@ import { seedWaitlist } from './seed-waitlist.ts';
  * Deniz is treated for high blood pressure and cholesterol, and has a review booked. Her father Kemal
  * has diabetes, a due follow-up and an unread critical result. Her daughter Ada has a cut knee, and
  * the nurse visit to dress it awaits payment. The other results are too old to send a notification.
+ * Her husband Emre follows her records from his own account.
  */
 export function seedSampleData(server: RunningServer): Promise<void> {
   return runAsDemoUser(server, async (context) => {
@@ -29,6 +31,7 @@ export function seedSampleData(server: RunningServer): Promise<void> {
     await seedIndicators(context);
     await seedHomeCare(context);
     await seedLabResults(context);
+    await seedAccess(context);
     await seedPharmacies(context);
     await seedLibrary(context);
     await seedStaffWork(context);

@@ -1,4 +1,4 @@
-import { sql, type Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Sessions } from '../database/tables.generated.ts';
 import { buildActiveConsentCondition } from '../profiles/consent-conditions.ts';
@@ -9,7 +9,9 @@ export interface SessionKey {
   profileId?: string;
 }
 
-export interface SessionRow extends Selectable<Sessions> {
+export type SessionOptions = Pick<Insertable<Sessions>, 'deviceName' | 'expiresAt'>;
+
+export interface SessionRow extends Omit<Selectable<Sessions>, 'deviceName'> {
   /** Null unless the session's user owns the `profileId` of the key. */
   profileId: string | null;
   patientId: string | null;
@@ -29,7 +31,7 @@ export async function listSessionsByKey(
     from jsonb_array_elements(${JSON.stringify(keys)}) with ordinality as keys (key)
     cross join lateral (
       select
-        sessions.id, sessions.user_id, sessions.created_at, sessions.last_used_at,
+        sessions.id, sessions.user_id, sessions.created_at, sessions.last_used_at, sessions.expires_at,
         profiles.id as profile_id, profiles.patient_id,
         (profiles.relation = 'self') is true as is_self,
         ${buildActiveConsentCondition(now)} is true as has_active_consent
@@ -44,14 +46,27 @@ export async function listSessionsByKey(
   return rows;
 }
 
-export function insertSession(
+/** Most recently used first. */
+export function listSessionRowsOfUser(
   database: Database,
   userId: string,
+): Promise<Selectable<Sessions>[]> {
+  return database
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'deviceName', 'createdAt', 'lastUsedAt', 'expiresAt'])
+    .where('userId', '=', userId)
+    .orderBy(sql`last_used_at desc, id`)
+    .execute();
+}
+
+export function insertSession(
+  database: Database,
+  session: SessionOptions & { userId: string },
   now: Date,
 ): Promise<{ id: string }> {
   return database
     .insertInto('sessions')
-    .values({ userId, createdAt: now.toISOString(), lastUsedAt: now.toISOString() })
+    .values({ ...session, createdAt: now.toISOString(), lastUsedAt: now.toISOString() })
     .returning('id')
     .executeTakeFirstOrThrow();
 }

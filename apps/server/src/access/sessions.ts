@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
+import type { SignedInPhone } from '@portal/contract/sign-in';
 import type { Database } from '../database/database.ts';
 import { publishSessionEnd } from '../events/publish-live-event.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
@@ -9,7 +10,9 @@ import {
   deleteSessionRowsBefore,
   deleteSessionRowsOfUser,
   insertSession,
+  listSessionRowsOfUser,
   updateLastUsedAt,
+  type SessionOptions,
   type SessionRow,
 } from './session-repository.ts';
 
@@ -33,14 +36,19 @@ type SessionDependencies = Pick<
 export async function createSession(
   { database, clock, sessionTokens }: Omit<SessionDependencies, 'sessionLoader'>,
   userId: string,
+  options: SessionOptions = {},
 ): Promise<string> {
-  const session = await insertSession(database, userId, clock.now());
+  const session = await insertSession(database, { ...options, userId }, clock.now());
 
   return sessionTokens.signToken({ sessionId: session.id, userId });
 }
 
-function isExpired({ createdAt, lastUsedAt }: SessionRow, now: Date): boolean {
+function isExpired(
+  { createdAt, lastUsedAt, expiresAt }: Pick<SessionRow, 'createdAt' | 'lastUsedAt' | 'expiresAt'>,
+  now: Date,
+): boolean {
   return (
+    (expiresAt !== null && now.getTime() >= Date.parse(expiresAt)) ||
     now.getTime() - Date.parse(lastUsedAt) >= SESSION_IDLE_TIMEOUT_MS ||
     now.getTime() - Date.parse(createdAt) >= SESSION_LIFETIME_MS
   );
@@ -70,6 +78,20 @@ export async function requireSessionById(
   return requireValidSession(dependencies, row);
 }
 
+/** Lists the unexpired sessions of the user of `session`, with `session` first. */
+export async function listSignedInPhones(
+  database: Database,
+  session: Session,
+  now: Date,
+): Promise<SignedInPhone[]> {
+  const rows = await listSessionRowsOfUser(database, session.userId);
+
+  return rows
+    .filter((row) => !isExpired(row, now))
+    .map((row) => ({ ...row, name: row.deviceName, isCurrent: row.id === session.id }))
+    .sort((first, second) => Number(second.isCurrent) - Number(first.isCurrent));
+}
+
 export async function deleteSession(database: Database, session: Session): Promise<void> {
   await deleteSessionRow(database, session.id);
   await publishSessionEnd(database, session);
@@ -78,6 +100,12 @@ export async function deleteSession(database: Database, session: Session): Promi
 export async function deleteUserSessions(database: Database, userId: string): Promise<void> {
   const sessions = await deleteSessionRowsOfUser(database, userId);
   for (const session of sessions) await publishSessionEnd(database, session);
+}
+
+export async function deleteOtherSessions(database: Database, session: Session): Promise<void> {
+  for (const { id, userId } of await listSessionRowsOfUser(database, session.userId)) {
+    if (id !== session.id) await deleteSession(database, { id, userId });
+  }
 }
 
 export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {

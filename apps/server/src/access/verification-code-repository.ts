@@ -9,7 +9,7 @@ export interface CodeKey {
 }
 
 /** The row whose deletion also deletes the code. */
-export type CodeOwner = { challengeId: string } | { profileId: string };
+export type CodeOwner = { challengeId: string } | { profileId: string } | { userId: string };
 
 /**
  * Sets `code.expiresAt`, and returns the stored seed: that of an unexpired code, or else
@@ -72,6 +72,10 @@ export async function deleteMatchingCode(
 
 export async function deleteProfileCodes(database: Database, profileId: string): Promise<void> {
   await database.deleteFrom('verificationCodes').where('profileId', '=', profileId).execute();
+}
+
+export async function deleteUserCodes(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('verificationCodes').where('userId', '=', userId).execute();
 }
 
 export async function deleteExpiredCodes(database: Database, now: Date): Promise<void> {

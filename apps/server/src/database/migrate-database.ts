@@ -49,6 +49,8 @@ import { directoryDetailsMigration } from './migrations/067-directory-details.ts
 import { consoleSearchMigration } from './migrations/081-console-search.ts';
 import { doctorEmailMigration } from './migrations/082-doctor-email.ts';
 import { accessLogMigration } from './migrations/084-access-log.ts';
+import { accountSecurityMigration } from './migrations/085-account-security.ts';
+import { storeReviewMigration } from './migrations/086-store-review.ts';
 import { retentionMigration } from './migrations/100-retention.ts';
 import { accountEmailIndexMigration } from './migrations/083-account-email-index.ts';
 import { homeVisitsMigration } from './migrations/090-home-visits.ts';
@@ -112,6 +114,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '081-console-search': createMigration(consoleSearchMigration),
   '082-doctor-email': createMigration(doctorEmailMigration),
   '084-access-log': createMigration(accessLogMigration),
+  '085-account-security': createMigration(accountSecurityMigration),
+  '086-store-review': createMigration(storeReviewMigration),
   '100-retention': createMigration(retentionMigration),
   '083-account-email-index': createMigration(accountEmailIndexMigration),
   '090-home-visits': createMigration(homeVisitsMigration),

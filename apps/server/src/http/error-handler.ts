@@ -61,14 +61,25 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
   return new ApiError('internal_error', `Unexpected error; requestId=${request.id}`);
 }
 
+/** Logs `error` when it is the server's fault, and returns what the response says about it. */
+export function reportError(
+  error: FastifyError,
+  request: FastifyRequest,
+): { status: number; apiError: ApiError } {
+  const apiError = convertToApiError(error, request);
+  const status = HTTP_STATUS_BY_ERROR_CODE[apiError.code];
+
+  if (status >= 500) request.log.error({ err: error }, 'Request failed');
+  return { status, apiError };
+}
+
 export function handleError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message, errors } = convertToApiError(error, request);
-  const status = HTTP_STATUS_BY_ERROR_CODE[code];
+  const { status, apiError } = reportError(error, request);
+  const { code, message, errors } = apiError;
 
-  if (status >= 500) request.log.error({ err: error }, 'Request failed');
   reply.code(status).type('application/json').send({ code, message, errors });
 }

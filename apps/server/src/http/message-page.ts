@@ -1,5 +1,5 @@
 import type { Language } from '@portal/contract/fields';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 export interface PageText {
   title: string;
@@ -13,13 +13,23 @@ const STYLE_SHEET = `
   h1 { font-size: 1.65rem; line-height: 1.2; }
   button { width: 100%; min-height: 52px; margin-top: 1rem; border: 0; border-radius: 8px;
     background: #b3261e; color: #fff; font: inherit; font-weight: 600; cursor: pointer; }
+  button.neutral { background: #1446a8; }
+  label { display: block; margin-top: 1.25rem; font-weight: 600; }
+  input { box-sizing: border-box; width: 100%; min-height: 52px; padding: 0 0.75rem; font: inherit;
+    border: 1px solid #767f8f; border-radius: 8px; }
+  li { margin-bottom: 0.5rem; }
+  a { display: inline-block; padding: 0.7rem 0; }
+  header { display: flex; justify-content: space-between; align-items: center; gap: 1rem; margin-top: -2rem; }
+  .hint { margin: 0 0 0.5rem; }
+  .error { margin: 0.5rem 0; color: light-dark(#b3261e, #ffb4ab); font-weight: 600; }
 `;
 
-function escapeHtml(text: string): string {
+export function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-export function renderPage(language: Language, { title, message, buttonLabel }: PageText): string {
+/** The caller must have escaped the text in `contentHtml`. */
+export function renderDocument(language: Language, title: string, contentHtml: string): string {
   return `<!doctype html>
 <html lang="${language}">
   <head>
@@ -31,12 +41,31 @@ export function renderPage(language: Language, { title, message, buttonLabel }: 
   </head>
   <body>
     <main>
-      <h1>${escapeHtml(title)}</h1>
-      <p>${escapeHtml(message)}</p>
-      ${buttonLabel ? `<form method="post"><button>${escapeHtml(buttonLabel)}</button></form>` : ''}
+      ${contentHtml}
     </main>
   </body>
 </html>`;
+}
+
+export function renderPage(language: Language, { title, message, buttonLabel }: PageText): string {
+  const form = buttonLabel
+    ? `<form method="post"><button>${escapeHtml(buttonLabel)}</button></form>`
+    : '';
+
+  return renderDocument(
+    language,
+    title,
+    `<h1>${escapeHtml(title)}</h1><p>${escapeHtml(message)}</p>${form}`,
+  );
+}
+
+/** Only the scope of a page's routes accepts a form body. */
+export function addFormParser(scope: FastifyInstance): void {
+  scope.addContentTypeParser<string>(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (_request, body, done) => done(null, Object.fromEntries(new URLSearchParams(body))),
+  );
 }
 
 export function getBrowserLanguage(request: FastifyRequest): Language {

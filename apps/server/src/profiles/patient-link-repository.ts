@@ -55,6 +55,7 @@ function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
 
   return sql`(
     profiles.patient_id is null
+    and not users.is_reviewer
     and ${buildActiveConsentCondition(now)}
     and ${HAS_SAME_IDENTITY}
     and patients.email is not null
@@ -156,6 +157,23 @@ export function clearMismatchedLinks(
     .where(sql<boolean>`patients.patient_number = any (${patientNumbers})`)
     .where(sql<boolean>`(not ${HAS_SAME_IDENTITY} or ${hasOutdatedLinkEmail})`)
     .returning(['profiles.id', 'profiles.ownerUserId'])
+    .execute();
+}
+
+/** Ends the links that a code to `email` made for adult relatives, as only staff may make them now. */
+export function clearAdultLinksAtAddress(
+  transaction: Transaction,
+  userId: string,
+  email: string,
+): Promise<ChangedProfile[]> {
+  return transaction
+    .updateTable('profiles')
+    .set({ patientId: null })
+    .where('ownerUserId', '=', userId)
+    .where('relation', '<>', 'self')
+    .where('consentExpiresAt', 'is', null)
+    .where('linkEmail', '=', email)
+    .returning(['id', 'ownerUserId'])
     .execute();
 }
 

@@ -4,7 +4,15 @@ import type { Database, Transaction } from '../database/database.ts';
 import type { Users } from '../database/tables.generated.ts';
 import { findSelfProfile } from './profile-repository.ts';
 
-const USER_COLUMNS = ['id', 'email', 'language', 'sex', 'createdAt'] as const;
+const USER_COLUMNS = [
+  'id',
+  'phone',
+  'email',
+  'language',
+  'sex',
+  'isReviewer',
+  'createdAt',
+] as const;
 
 export type User = Pick<Selectable<Users>, (typeof USER_COLUMNS)[number]>;
 

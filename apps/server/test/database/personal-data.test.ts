@@ -20,12 +20,14 @@ const TABLES_WITHOUT_PERSONAL_DATA = [
   'pharmacy_duties',
   'quizzes',
   'record_locks',
+  'reviewer_codes',
   'slots',
   'units',
 ];
 
 const REASON_BY_UNEXPORTED_TABLE = {
   code_attempts: 'Counters that limit abuse',
+  contact_changes: 'Exists only while the codes of a change are valid',
   deleted_documents: 'Only the ids of deleted records',
   deleted_users: 'Only the ids of deleted accounts',
   deletion_confirmations: 'Exists only after the account is deleted',

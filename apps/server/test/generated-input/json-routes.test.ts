@@ -100,7 +100,9 @@ async function checkRequest(route, token: string, { path, contentType, body }) {
 
   expect(response.status).toBeLessThan(500);
   if (!canReturn401(route)) expect(response.status).not.toBe(401);
-  return response.status === 400 ? JSON.parse(responseText).code : response.status;
+
+  const isJson = response.headers.get('content-type')?.includes('json');
+  return response.status === 400 && isJson ? JSON.parse(responseText).code : response.status;
 }
 
 test.each(orderedRoutes)('%s returns no 500 for generated input', async (_routeName, route) => {

@@ -2,6 +2,7 @@ import { routes } from '@portal/contract/route-table';
 import { createAppointment, createSlot } from '@portal/test-support/appointments';
 import { createClinicalItem, updateEmergencyDetails } from '@portal/test-support/clinical-lists';
 import { createDoctor } from '@portal/test-support/directory';
+import { requestEmailCodes } from '@portal/test-support/contact-changes';
 import { uploadDocument } from '@portal/test-support/documents';
 import {
   createChild,
@@ -92,6 +93,8 @@ export async function createAccountData(server, user) {
 
   await user.api.callRoute(routes.updateUnitPreferences, { body: { weight: 'lb' } });
 
+  const emailChange = await requestEmailCodes(server, user);
+
   const device = await registerDevice(user);
   await user.api.callRoute(routes.saveNotificationPreferences, {
     body: { mutedTypes: [], showsDetails: true },
@@ -102,6 +105,7 @@ export async function createAccountData(server, user) {
     personalValues: [
       user.phone,
       user.email,
+      emailChange.email,
       relative.name,
       relative.email,
       relative.identityNumber,

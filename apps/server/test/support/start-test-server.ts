@@ -10,6 +10,8 @@ import { createDiskFileStorage } from '../../src/adapters/disk-file-storage.ts';
 import { createOidcIdentityProvider } from '../../src/adapters/oidc-identity-provider.ts';
 import { createTurnMediaRelay } from '../../src/adapters/turn-media-relay.ts';
 import { loadConfiguration } from '../../src/configuration.ts';
+import { deletionCodeMailJob } from '../../src/features/account-deletion/account-deletion-jobs.ts';
+import { contactChangeMailJob } from '../../src/features/contact-changes/contact-change-jobs.ts';
 import { consentMailJob } from '../../src/features/family/family-jobs.ts';
 import { recordsCodeMailJob } from '../../src/features/patients/patient-jobs.ts';
 import { signInMailJob } from '../../src/features/sign-in/sign-in-jobs.ts';
@@ -21,7 +23,13 @@ import { FakeClock } from './fake-clock.ts';
 import { FakeMailSender } from './fake-mail-sender.ts';
 import { FakePushSender } from './fake-push-sender.ts';
 
-const MAIL_JOBS = [signInMailJob, consentMailJob, recordsCodeMailJob];
+const MAIL_JOBS = [
+  signInMailJob,
+  consentMailJob,
+  recordsCodeMailJob,
+  contactChangeMailJob,
+  deletionCodeMailJob,
+];
 
 export interface TestServerOptions {
   databaseUrl: string;

@@ -23,6 +23,8 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     too_many_attempts: 'Too many incorrect codes. Try again in an hour.',
     too_many_codes: 'Too many codes were requested. Try again in an hour.',
     invalid_birth_date: 'Enter a date of birth that is not in the future.',
+    contact_unchanged: 'Your account already has these details.',
+    reviewer_account: 'The review account has no email address or phone number to change.',
     slot_unavailable: 'Slot no longer available',
     appointment_overlap:
       'This patient already has an appointment at that time. Choose another time.',
@@ -90,6 +92,9 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     too_many_attempts: 'Çok fazla hatalı kod girildi. Bir saat sonra tekrar deneyin.',
     too_many_codes: 'Çok fazla kod istendi. Bir saat sonra tekrar deneyin.',
     invalid_birth_date: 'Doğum tarihi ileri bir tarih olamaz.',
+    contact_unchanged: 'Hesabınızda zaten bu bilgiler kayıtlı.',
+    reviewer_account:
+      'İnceleme hesabının değiştirilecek bir e-posta adresi veya telefon numarası yok.',
     slot_unavailable: 'Bu saat artık müsait değil',
     appointment_overlap: 'Bu hastanın o saatte başka bir randevusu var. Başka bir saat seçin.',
     cancellation_closed: 'Bu işlem artık uygulamadan yapılamıyor. Lütfen hastaneyi arayın.',

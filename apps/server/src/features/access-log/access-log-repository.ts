@@ -19,6 +19,7 @@ import type { DB } from '../../database/tables.generated.ts';
 const sortKeySchema = z.tuple([instantSchema, z.string().regex(/^\d{1,18}$/)]);
 
 const ACTOR_KINDS_BY_GROUP: Record<ActorGroup, LoggedActorKind[]> = {
+  people: ['caregiver', 'staff', 'clinician'],
   family: ['caregiver'],
   staff: ['staff', 'clinician'],
   system: ['integration'],

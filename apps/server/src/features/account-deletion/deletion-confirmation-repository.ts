@@ -10,7 +10,10 @@ export async function insertDeletionConfirmation(
     .selectFrom('users')
     .select(['email', 'language'])
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+    .where('isReviewer', '=', false)
+    .executeTakeFirst();
+  // The reviewer account has no mailbox.
+  if (!recipient) return;
 
   await transaction
     .insertInto('deletionConfirmations')

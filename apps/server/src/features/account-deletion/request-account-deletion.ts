@@ -16,6 +16,8 @@ import { cancelLaterVisits, cancelOpenBookings } from './cancel-open-bookings.ts
 import { insertDeletionConfirmation } from './deletion-confirmation-repository.ts';
 import { getLastVisitDate } from './remaining-visits.ts';
 
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'jobQueue'>;
+
 async function publishAccountDeletion(
   transaction: Transaction,
   actor: Actor,
@@ -36,30 +38,39 @@ async function publishAccountDeletion(
   );
 }
 
-/** Closes the account in one transaction. `accountErasureJob` then removes its rows and files. */
-export async function requestAccountDeletion(
-  dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'jobQueue'>,
+/** `accountErasureJob` then removes the account's rows and files. */
+export async function closeAccount(
+  dependencies: Dependencies,
+  transaction: Transaction,
   actor: Actor,
   userId: string,
 ): Promise<void> {
-  const { database, clock, jobQueue } = dependencies;
+  const { clock, jobQueue } = dependencies;
   const lastVisitDate = getLastVisitDate(getToday(dependencies));
 
-  await database.transaction().execute(async (transaction) => {
-    await deleteUserChallenges(transaction, userId);
-    await updateUser(transaction, userId, { deletionRequestedAt: clock.now().toISOString() });
-    await deleteUserSessions(transaction, userId);
-    await insertDeletedUser(transaction, userId);
-    await cancelOpenBookings(dependencies, transaction, userId);
-    await cancelLaterVisits(dependencies, transaction, userId, lastVisitDate);
-    await publishAccountDeletion(transaction, actor, userId, clock.now());
+  await deleteUserChallenges(transaction, userId);
+  await updateUser(transaction, userId, { deletionRequestedAt: clock.now().toISOString() });
+  await deleteUserSessions(transaction, userId);
+  await insertDeletedUser(transaction, userId);
+  await cancelOpenBookings(dependencies, transaction, userId);
+  await cancelLaterVisits(dependencies, transaction, userId, lastVisitDate);
+  await publishAccountDeletion(transaction, actor, userId, clock.now());
 
-    await insertDeletionConfirmation(transaction, userId, clock.now());
-    await jobQueue.enqueueJob(transaction, deletionConfirmationJob, { userId });
+  await insertDeletionConfirmation(transaction, userId, clock.now());
+  await jobQueue.enqueueJob(transaction, deletionConfirmationJob, { userId });
 
-    // This prevents sign-in and frees the number. It follows the cancellations, because changing a
-    // unique column blocks notification inserts, whose transactions hold the locks of the bookings.
-    await updateUser(transaction, userId, { phone: null });
-    await jobQueue.enqueueJob(transaction, accountErasureJob, { userId });
-  });
+  // This prevents sign-in and frees the number. It follows the cancellations, because changing a
+  // unique column blocks notification inserts, whose transactions hold the locks of the bookings.
+  await updateUser(transaction, userId, { phone: null });
+  await jobQueue.enqueueJob(transaction, accountErasureJob, { userId });
+}
+
+export function requestAccountDeletion(
+  dependencies: Dependencies,
+  actor: Actor,
+  userId: string,
+): Promise<void> {
+  return dependencies.database
+    .transaction()
+    .execute((transaction) => closeAccount(dependencies, transaction, actor, userId));
 }

@@ -2,7 +2,7 @@ import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { handleError } from '../../http/error-handler.ts';
-import { getBrowserLanguage, sendPage } from '../../http/message-page.ts';
+import { addFormParser, getBrowserLanguage, sendPage } from '../../http/message-page.ts';
 import { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import {
@@ -44,13 +44,8 @@ export function registerRevocationPageRoutes(
   router: Router,
   dependencies: ServerDependencies,
 ): void {
-  // Only this scope accepts a form body. The form has no fields, so its body is discarded.
   router.server.register((scope, _options, onRegistered) => {
-    scope.addContentTypeParser(
-      'application/x-www-form-urlencoded',
-      { parseAs: 'string' },
-      (_request, _body, done) => done(null),
-    );
+    addFormParser(scope);
     scope.setErrorHandler<FastifyError>((error, request, reply) =>
       handlePageError(dependencies, error, request, reply),
     );

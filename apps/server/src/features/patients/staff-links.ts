@@ -4,6 +4,7 @@ import { requireRecord } from '../../http/require-record.ts';
 import { publishLinkChanges } from '../../profiles/link-confirmed-profiles.ts';
 import { deleteLinkBlock, insertLinkBlock } from '../../profiles/patient-link-repository.ts';
 import { getProfile, lockAnyProfile, updateProfile } from '../../profiles/profile-repository.ts';
+import { getUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { lockPatientIdentity } from './patient-repository.ts';
 
@@ -19,6 +20,9 @@ export async function linkPatientAsStaff(
       `patientNumber=${patientNumber}`,
     );
     const row = await lockAnyProfile(transaction, profileId);
+
+    if ((await getUser(transaction, row.ownerUserId)).isReviewer)
+      throw new ApiError('reviewer_account', `profileId=${profileId} is in the reviewer account`);
 
     const { consentStatus } = await getProfile(transaction, profileId, clock.now());
     if (consentStatus !== 'active') {

@@ -17,7 +17,8 @@ const ACCOUNT = sql<ManagedProfile['account']>`json_build_object(
 )`;
 
 const MATCHING_PATIENTS = sql<ManagedProfile['matchingPatients']>`to_json(array(
-  select ${PATIENT_REFERENCE} from patients where ${HAS_SAME_IDENTITY} order by patient_number
+  select ${PATIENT_REFERENCE} from patients
+  where ${HAS_SAME_IDENTITY} and not users.is_reviewer order by patient_number
 ))`;
 
 function selectListedProfiles(

@@ -4,6 +4,7 @@ import type { SignInChallenges } from '../../database/tables.generated.ts';
 
 const CHALLENGE_COLUMNS = [
   'id',
+  'purpose',
   'phone',
   'registrationEmail',
   'accountEmail',

@@ -7,7 +7,8 @@ import type { JobDefinition } from '../../jobs/job-queue.ts';
 import { MAIL_JOB_OPTIONS } from '../../jobs/mail-job-options.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { deleteExpiredChallenges } from './challenge-repository.ts';
-import { sendSignInMail } from './send-sign-in-mail.ts';
+import { sendChallengeMail } from './send-challenge-mail.ts';
+import { composeSignInCodeMail } from './sign-in-messages.ts';
 
 export const signInMailJob: JobDefinition<{ challengeId: string }> = {
   name: 'send-sign-in-mail',
@@ -23,7 +24,7 @@ export function registerSignInJobs(dependencies: ServerDependencies): void {
   const { jobQueue, database, clock } = dependencies;
 
   jobQueue.registerJob(signInMailJob, ({ challengeId }) =>
-    sendSignInMail(dependencies, challengeId),
+    sendChallengeMail(dependencies, challengeId, composeSignInCodeMail),
   );
 
   jobQueue.registerJob(credentialCleanupJob, async () => {

@@ -80,7 +80,8 @@ export async function listMatchCandidates(
   // anyone could book and cancel a doctor's slots to capture another person's later rows.
   const hasSamePatient = sql`coalesce(appointments.patient_id = sent.patient_id, status <> 'cancelled' and exists (
     select from profiles join patients using (identity_number, birth_date)
-    where profiles.id = appointments.profile_id and patients.id = sent.patient_id
+    join users on users.id = profiles.owner_user_id
+    where profiles.id = appointments.profile_id and patients.id = sent.patient_id and not is_reviewer
   ))`;
 
   const result = await sql<MatchCandidate>`

@@ -1,13 +1,16 @@
+import type { Language } from '@portal/contract/fields';
 import { getCodeExpiry, sendVerificationCode } from '../../access/verification-codes.ts';
+import type { MailContent } from '../../ports/mail-sender.ts';
 import { findUserByPhone } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { buildChallengeCodeScope } from './challenge-code-scope.ts';
 import { findUnexpiredChallenge, updateChallenge } from './challenge-repository.ts';
-import { buildSignInCodeScope } from './sign-in-code-scope.ts';
-import { composeNumberInUseMail, composeSignInCodeMail } from './sign-in-messages.ts';
+import { composeNumberInUseMail } from './sign-in-messages.ts';
 
-export async function sendSignInMail(
+export async function sendChallengeMail(
   dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'mailSender'>,
   challengeId: string,
+  composeCodeMail: (language: Language, code: string) => MailContent,
 ): Promise<void> {
   const { database, clock, configuration, mailSender } = dependencies;
 
@@ -30,9 +33,9 @@ export async function sendSignInMail(
   if (challenge.recipientEmail && challenge.recipientEmail !== recipientEmail) return;
 
   await updateChallenge(database, challengeId, { recipientEmail });
-  await sendVerificationCode(dependencies, buildSignInCodeScope(challenge), (code) => ({
+  await sendVerificationCode(dependencies, buildChallengeCodeScope(challenge), (code) => ({
     to: recipientEmail,
-    ...composeSignInCodeMail(language, code),
+    ...composeCodeMail(language, code),
   }));
 
   // The challenge must last as long as its code, whose lifetime starts when the relay accepts it.

@@ -9,6 +9,7 @@ import { registerAgendaRoutes } from './features/agenda/agenda-routes.ts';
 import { registerAppConfigurationRoutes } from './features/app-configuration/app-configuration-routes.ts';
 import { registerAppointmentRoutes } from './features/appointments/appointment-routes.ts';
 import { registerAttendanceRoutes } from './features/appointments/attendance/attendance-routes.ts';
+import { registerImportRoutes } from './features/back-office-imports/import-routes.ts';
 import { registerClinicalListRoutes } from './features/clinical-lists/clinical-list-routes.ts';
 import { registerConsoleRoutes } from './features/console/console-routes.ts';
 import { registerContactChangeRoutes } from './features/contact-changes/contact-change-routes.ts';
@@ -16,7 +17,6 @@ import { registerDirectoryRoutes } from './features/directory/directory-routes.t
 import { registerDocumentRoutes } from './features/documents/document-routes.ts';
 import { registerEmergencyCardRoutes } from './features/emergency-card/emergency-card-routes.ts';
 import { registerFamilyRoutes } from './features/family/family-routes.ts';
-import { registerFhirBundleRoutes } from './features/fhir-bundles/fhir-bundle-routes.ts';
 import { registerHl7Routes } from './features/hl7/hl7-routes.ts';
 import { registerHomeCareRoutes } from './features/home-care/home-care-routes.ts';
 import { registerPaymentRoutes } from './features/home-care/payments/payment-routes.ts';
@@ -73,7 +73,7 @@ const FEATURE_ROUTES = [
   registerLabResultRoutes,
   registerClinicalListRoutes,
   registerEmergencyCardRoutes,
-  registerFhirBundleRoutes,
+  registerImportRoutes,
   registerHl7Routes,
   registerIndicatorRoutes,
   registerUnitPreferenceRoutes,

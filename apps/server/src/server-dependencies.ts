@@ -34,6 +34,8 @@ export interface ServerDependencies extends EntryPointDependencies {
   database: Database;
   /** A separate pool for the long transactions of exports. */
   exportDatabase: Database;
+  /** A separate pool for HL7 messages and small imports. */
+  importDatabase: Database;
   databaseListener: DatabaseListener;
   jobQueue: JobQueue;
   sessionLoader: SessionLoader;

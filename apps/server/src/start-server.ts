@@ -4,13 +4,16 @@ import { AccessLog } from './access/log/access-log.ts';
 import { createSessionLoader } from './access/session-loader.ts';
 import { createSessionTokens } from './access/session-tokens.ts';
 import { createServer } from './create-server.ts';
-import { createDatabase, EXPORT_POOL_SIZE } from './database/database.ts';
+import { createDatabase, EXPORT_POOL_SIZE, IMPORT_POOL_SIZE } from './database/database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { DatabaseListener } from './events/database-listener.ts';
 import { pairStorage } from './files/storage-identity.ts';
 import { JobQueue } from './jobs/job-queue.ts';
 import { registerJobs } from './register-jobs.ts';
 import type { EntryPointDependencies, ServerDependencies } from './server-dependencies.ts';
+
+// Every open app reconnects after a restart. Beyond Node's default of 511, the kernel drops SYN packets.
+const LISTEN_BACKLOG = 4096;
 
 export interface RunningServer {
   url: string;
@@ -43,12 +46,14 @@ export async function startServer(
   }
 
   const exportDatabase = createDatabase(configuration, logger, EXPORT_POOL_SIZE);
+  const importDatabase = createDatabase(configuration, logger, IMPORT_POOL_SIZE);
   const databaseListener = new DatabaseListener(configuration.DATABASE_URL, logger);
-  const jobQueue = new JobQueue(configuration, logger, jobClock);
+  const jobQueue = new JobQueue(configuration, logger, jobClock && { clock: jobClock });
   const dependencies = {
     ...entryPointDependencies,
     database,
     exportDatabase,
+    importDatabase,
     databaseListener,
     jobQueue,
     sessionLoader: createSessionLoader(database, clock),
@@ -61,7 +66,11 @@ export async function startServer(
   await extendServer?.(server);
 
   await Promise.all([databaseListener.start(), jobQueue.start()]);
-  const url = await server.listen({ host: configuration.HOST, port: configuration.PORT });
+  const url = await server.listen({
+    host: configuration.HOST,
+    port: configuration.PORT,
+    backlog: LISTEN_BACKLOG,
+  });
 
   return {
     url,
@@ -69,8 +78,7 @@ export async function startServer(
     stop: async () => {
       await server.close();
       await Promise.all([databaseListener.stop(), jobQueue.stop()]);
-      await exportDatabase.destroy();
-      await database.destroy();
+      await Promise.all([exportDatabase.destroy(), importDatabase.destroy(), database.destroy()]);
     },
   };
 }

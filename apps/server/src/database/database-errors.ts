@@ -10,6 +10,11 @@ const UNAVAILABLE_MESSAGE_PATTERN =
 const DEADLOCK_CODE = '40P01';
 const LOCK_TIMEOUT_CODE = '55P03';
 
+/** An error that comes from the import thread is not an instance of `pg.DatabaseError`. */
+function hasSqlState(error: unknown, code: string): boolean {
+  return error instanceof Error && 'code' in error && error.code === code;
+}
+
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraintName;
 }
@@ -23,9 +28,9 @@ export function isConnectionError(error: Error & { code?: string }): boolean {
 
 /** PostgreSQL has rolled the transaction back, so the request can be repeated. */
 export function isDeadlockError(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === DEADLOCK_CODE;
+  return hasSqlState(error, DEADLOCK_CODE);
 }
 
 export function isLockTimeoutError(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === LOCK_TIMEOUT_CODE;
+  return hasSqlState(error, LOCK_TIMEOUT_CODE);
 }

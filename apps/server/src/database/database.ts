@@ -14,6 +14,7 @@ import type { DB } from './tables.generated.ts';
 
 const DEFAULT_POOL_SIZE = 10;
 export const EXPORT_POOL_SIZE = 3;
+export const IMPORT_POOL_SIZE = 6;
 export const KEEP_ALIVE_DELAY_MS = 30 * SECOND_MS;
 export const CONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
 

@@ -52,6 +52,7 @@ import { accessLogMigration } from './migrations/084-access-log.ts';
 import { accountSecurityMigration } from './migrations/085-account-security.ts';
 import { storeReviewMigration } from './migrations/086-store-review.ts';
 import { retentionMigration } from './migrations/100-retention.ts';
+import { slotOfferRetentionMigration } from './migrations/101-slot-offer-retention.ts';
 import { accountEmailIndexMigration } from './migrations/083-account-email-index.ts';
 import { homeVisitsMigration } from './migrations/090-home-visits.ts';
 import { quoteCorrectionsMigration } from './migrations/091-quote-corrections.ts';
@@ -117,6 +118,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '085-account-security': createMigration(accountSecurityMigration),
   '086-store-review': createMigration(storeReviewMigration),
   '100-retention': createMigration(retentionMigration),
+  '101-slot-offer-retention': createMigration(slotOfferRetentionMigration),
   '083-account-email-index': createMigration(accountEmailIndexMigration),
   '090-home-visits': createMigration(homeVisitsMigration),
   '091-quote-corrections': createMigration(quoteCorrectionsMigration),

@@ -83,7 +83,7 @@ export function openStoredFile(
 
 /** Deletes each of `fileKeys` that no row references. A failure is left to `deleteOrphanedFiles`. */
 export async function deleteUnreferencedFiles(
-  { database, fileStorage, logger }: FileDependencies,
+  { database, fileStorage, logger }: FileWriteDependencies & Pick<FileDependencies, 'database'>,
   fileKeys: string[],
 ): Promise<void> {
   if (fileKeys.length === 0) return;

@@ -1,7 +1,5 @@
 import { IMPORT_MEDIA_TYPES } from '@portal/contract/import-route';
-import { routes } from '@portal/contract/route-table';
 import type { FastifyInstance } from 'fastify';
-import { reviveDecimal } from '../fhir/decimals.ts';
 import { parseJson } from './parse-json.ts';
 
 declare module 'fastify' {
@@ -16,12 +14,9 @@ export function addBodyParsers(server: FastifyInstance): void {
     ['application/json', 'application/fhir+json'],
     { parseAs: 'buffer' },
     (request, body, done) => {
-      const isFhirBundle = request.routeOptions.url === routes.importFhirBundle.path;
-      const reviver = isFhirBundle ? reviveDecimal : undefined;
-
       let value: unknown;
       try {
-        value = request.routeOptions.config.hasRawBody ? body : parseJson(body, reviver);
+        value = request.routeOptions.config.hasRawBody ? body : parseJson(body);
       } catch (error) {
         return done(error as Error);
       }

@@ -7,23 +7,19 @@ import {
   isLockTimeoutError,
 } from '../database/database-errors.ts';
 import { LOCK_TIMEOUT_MS } from '../database/lock-timeout.ts';
+import { createValidationError } from './validation-error.ts';
 
-const MAX_REPORTED_ERROR_COUNT = 20;
+const RETRY_AFTER_SECONDS = 5;
 
 function convertToApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
 
   if (error.validation) {
-    const errors = error.validation
-      .slice(0, MAX_REPORTED_ERROR_COUNT)
-      .map(({ instancePath, message = 'Invalid value' }) => ({
+    return createValidationError(
+      error.validation.map(({ instancePath, message = 'Invalid value' }) => ({
         field: instancePath.slice(1).replaceAll('/', '.') || String(error.validationContext),
         message,
-      }));
-    return new ApiError(
-      'invalid_request',
-      errors.map(({ field, message }) => `${field}: ${message}`).join('; '),
-      errors,
+      })),
     );
   }
 
@@ -80,6 +76,10 @@ export function handleError(
 ): void {
   const { status, apiError } = reportError(error, request);
   const { code, message, errors } = apiError;
+
+  const isOverload = code === 'service_unavailable' || code === 'rate_limited';
+  if (isOverload && !reply.hasHeader('retry-after'))
+    reply.header('retry-after', RETRY_AFTER_SECONDS);
 
   reply.code(status).type('application/json').send({ code, message, errors });
 }

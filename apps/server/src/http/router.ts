@@ -1,11 +1,5 @@
 import type { WebSocket } from '@fastify/websocket';
-import { importQuerySchema } from '@portal/contract/dry-run';
-import { errorResponseSchema } from '@portal/contract/errors';
-import {
-  IMPORT_MEDIA_TYPES,
-  type ImportResult,
-  type ImportRouteDefinition,
-} from '@portal/contract/import-route';
+import { ApiError, errorResponseSchema } from '@portal/contract/errors';
 import type {
   RouteAccess,
   RouteDefinition,
@@ -21,7 +15,6 @@ import type {
   RouteOptions,
 } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
 import { authorizeRequest, type AuthorizationByAccess } from '../access/authorize-request.ts';
 import {
   runLoggedHandler,
@@ -29,14 +22,9 @@ import {
   type LoggedRequest,
 } from '../access/log/run-logged-handler.ts';
 import { ReadLimiter } from '../database/read-limiter.ts';
-import {
-  importCollection,
-  previewCollection,
-  type CollectionHandlers,
-} from '../imports/import-collection.ts';
-import type { PartialRow } from '../imports/import-row.ts';
-import { readImportBody } from '../imports/read-import-body.ts';
+import type { ImportRequest } from '../imports/importer.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
+import type { BodyLimiter } from './body-limiter.ts';
 import { closeWithError, readTokenMessage, startHeartbeat } from './web-sockets.ts';
 
 const BEARER_TOKEN_ACCESS: RouteAccess[] = [
@@ -82,9 +70,22 @@ function buildSchema(route: RouteDefinition): FastifySchema {
   };
 }
 
-/** Skips the body, because readImportBody validates every format and reports errors by row. */
+/** Skips the body, because the handler of an import validates it. */
 const compileImportValidator: typeof validatorCompiler = (definition) =>
   definition.httpPart === 'body' ? () => true : validatorCompiler(definition);
+
+function readImportRequest(request: FastifyRequest, mediaTypes: string[]): ImportRequest {
+  const { body, query, headers } = request;
+  const contentType = headers['content-type'];
+  if (!contentType || !Buffer.isBuffer(body))
+    throw new ApiError(
+      'invalid_import',
+      `Expected a body with one of the content types ${mediaTypes.join(', ')}`,
+    );
+
+  const { actor } = request.getDecorator<AuthorizationByAccess['backOffice']>('authorization');
+  return { actor, query: query as ImportRequest['query'], contentType, body };
+}
 
 /** Binds the routes of one feature to handlers, with their access check and validation. */
 export class Router {
@@ -124,27 +125,28 @@ export class Router {
     });
   }
 
-  addImportRoute<Item extends z.ZodObject, KeyField extends keyof z.output<Item> & string>(
-    route: ImportRouteDefinition<Item, KeyField>,
-    handlers: CollectionHandlers<PartialRow<z.output<Item>, NoInfer<KeyField>>>,
+  /** `handler` parses the body itself. `bodyLimiter` refuses a request before its body is read. */
+  addImportRoute(
+    route: RouteDefinition,
+    { mediaTypes, bodyLimiter }: { mediaTypes: string[]; bodyLimiter: BodyLimiter },
+    handler: (request: ImportRequest, reply: FastifyReply) => Promise<unknown>,
   ): void {
-    const options = this.#buildRouteOptions({ ...route, query: importQuerySchema });
-    const collection = { ...handlers, keyFields: route.keyFields };
+    const options = this.#buildRouteOptions(route);
 
     this.server.route({
       ...options,
       config: { ...options.config, hasRawBody: true },
-      schema: { ...options.schema, consumes: Object.values(IMPORT_MEDIA_TYPES) },
+      schema: { ...options.schema, consumes: mediaTypes },
       validatorCompiler: compileImportValidator as RouteOptions['validatorCompiler'],
-      handler: async (request): Promise<ImportResult> => {
-        const body = await readImportBody(route, request.headers['content-type'], request.body);
-        const { actor } =
-          request.getDecorator<AuthorizationByAccess['backOffice']>('authorization');
-        const { dryRun } = request.query as z.output<typeof importQuerySchema>;
-
-        return dryRun
-          ? previewCollection(this.#dependencies, actor, collection, body)
-          : importCollection(this.#dependencies, { actor, route }, collection, body);
+      preParsing: (request, reply, _payload, done) => {
+        bodyLimiter.admitRequest(request, reply);
+        done();
+      },
+      handler: (request, reply) => {
+        const importRequest = readImportRequest(request, mediaTypes);
+        return bodyLimiter.holdBody(request, importRequest.body, () =>
+          handler(importRequest, reply),
+        );
       },
     });
   }

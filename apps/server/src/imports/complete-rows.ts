@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { InputError } from '@portal/contract/errors';
 import type { z } from 'zod';
 import type { Transaction } from '../database/database.ts';
@@ -25,27 +24,21 @@ interface Collection<Item, KeyField> {
 
 const NEW_RECORD_MESSAGE = 'The column or key is missing, and a new record requires it';
 
-async function assertUniqueKeys(
-  rows: ImportRow<Fields>[],
-  keyFields: readonly string[],
-): Promise<void> {
+function assertUniqueKeys(rows: ImportRow<Fields>[], keyFields: readonly string[]): void {
   const rowNumberByKey = new Map<string, number>();
   const errors: InputError[] = [];
 
-  for (const batch of splitIntoBatches(rows)) {
-    for (const { rowNumber: row, item } of batch) {
-      const key = serializeKey(item, keyFields);
-      const firstRowNumber = rowNumberByKey.get(key);
+  for (const { rowNumber: row, item } of rows) {
+    const key = serializeKey(item, keyFields);
+    const firstRowNumber = rowNumberByKey.get(key);
 
-      if (firstRowNumber === undefined) rowNumberByKey.set(key, row);
-      else
-        errors.push({
-          row,
-          field: keyFields.join(', '),
-          message: `Duplicate of row ${firstRowNumber}`,
-        });
-    }
-    await setImmediate();
+    if (firstRowNumber === undefined) rowNumberByKey.set(key, row);
+    else
+      errors.push({
+        row,
+        field: keyFields.join(', '),
+        message: `Duplicate of row ${firstRowNumber}`,
+      });
   }
   assertNoImportErrors(errors);
 }
@@ -72,7 +65,7 @@ export async function completeRows<Item extends Fields, KeyField extends keyof I
     items: PartialItem<NoInfer<Item>, NoInfer<KeyField>>[],
   ) => Promise<StoredItem<NoInfer<Item>>[]>,
 ): Promise<ImportRow<Item>[]> {
-  await assertUniqueKeys(partialRows, keyFields);
+  assertUniqueKeys(partialRows, keyFields);
 
   // Otherwise a value that is read here could overwrite the change of a concurrent import.
   const sentItems = partialRows.map(({ item }) => item);

@@ -5,8 +5,11 @@ import {
   type RowChange,
 } from '@portal/contract/dry-run';
 import { ApiError, type InputError } from '@portal/contract/errors';
-import type { ServerDependencies } from '../server-dependencies.ts';
-import { createImportContext, type ImportContext } from './import-context.ts';
+import {
+  createImportContext,
+  type ImportContext,
+  type ImportDependencies,
+} from './import-context.ts';
 import { MAX_IMPORT_ERROR_COUNT, type ImportRow } from './import-row.ts';
 
 const MAX_ATTEMPT_COUNT = 10;
@@ -32,7 +35,7 @@ interface DryRunInput<Row> {
 }
 
 export async function runAndRollBack<Result>(
-  dependencies: ServerDependencies,
+  dependencies: ImportDependencies,
   actor: Actor,
   importRecords: (context: ImportContext) => Promise<Result>,
 ): Promise<Result> {
@@ -93,7 +96,7 @@ function buildReport(
  * fails, so it is repeated without the refused rows, to find the later errors and the changes.
  */
 export async function runDryRun<Row extends ImportRow<unknown>, Result>(
-  dependencies: ServerDependencies,
+  dependencies: ImportDependencies,
   actor: Actor,
   { rowCount, rows, errors: readErrors }: DryRunInput<Row>,
   importRows: (context: ImportContext, rows: Row[]) => Promise<ImportEffect<Result>>,

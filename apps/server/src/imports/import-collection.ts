@@ -1,20 +1,26 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Actor } from '@portal/contract/actor';
-import type { RowChange } from '@portal/contract/dry-run';
-import type { ImportResult } from '@portal/contract/import-route';
+import { importQuerySchema, type RowChange } from '@portal/contract/dry-run';
+import {
+  IMPORT_MEDIA_TYPES,
+  type ImportResult,
+  type ImportRouteDefinition,
+} from '@portal/contract/import-route';
+import type { z } from 'zod';
 import type { Requester } from '../access/log/access-log.ts';
 import type { Transaction } from '../database/database.ts';
-import type { ServerDependencies } from '../server-dependencies.ts';
 import { runDryRun, type ImportEffect } from './dry-run.ts';
-import { runImport, type ImportContext } from './import-context.ts';
+import { runImport, type ImportContext, type ImportDependencies } from './import-context.ts';
 import {
   assertNoImportErrors,
   serializeKey,
   splitIntoBatches,
   type Fields,
   type ImportRow,
+  type PartialRow,
 } from './import-row.ts';
-import type { ImportBody } from './read-import-body.ts';
+import type { Importer } from './importer.ts';
+import { readImportBody, type ImportBody } from './read-import-body.ts';
 
 export interface CollectionHandlers<Row extends ImportRow<Fields>> {
   /** The response also has the fields that it returns. */
@@ -81,8 +87,8 @@ async function importAndCompare<Row extends ImportRow<Fields>>(
   return { result, changes };
 }
 
-export async function importCollection<Row extends ImportRow<Fields>>(
-  dependencies: ServerDependencies,
+async function importCollection<Row extends ImportRow<Fields>>(
+  dependencies: ImportDependencies,
   requester: Requester,
   { importRows }: Collection<Row>,
   { rowCount, rows, errors, ignoredFields }: ImportBody<Row>,
@@ -94,8 +100,8 @@ export async function importCollection<Row extends ImportRow<Fields>>(
   return { rowCount, ignoredFields, ...result };
 }
 
-export async function previewCollection<Row extends ImportRow<Fields>>(
-  dependencies: ServerDependencies,
+async function previewCollection<Row extends ImportRow<Fields>>(
+  dependencies: ImportDependencies,
   actor: Actor,
   collection: Collection<Row>,
   body: ImportBody<Row>,
@@ -104,4 +110,26 @@ export async function previewCollection<Row extends ImportRow<Fields>>(
     importAndCompare(context, collection, rows),
   );
   return { rowCount: body.rowCount, ignoredFields: body.ignoredFields, ...result, dryRun };
+}
+
+export function defineCollection<
+  Item extends z.ZodObject,
+  KeyField extends keyof z.output<Item> & string,
+>(
+  route: ImportRouteDefinition<Item, KeyField>,
+  handlers: CollectionHandlers<PartialRow<z.output<Item>, NoInfer<KeyField>>>,
+): Importer {
+  const collection = { ...handlers, keyFields: route.keyFields };
+
+  return {
+    route: { ...route, query: importQuerySchema },
+    mediaTypes: Object.values(IMPORT_MEDIA_TYPES),
+    importBody: async (dependencies, { actor, query, contentType, body }) => {
+      const importBody = await readImportBody(route, contentType, body);
+
+      return query.dryRun
+        ? previewCollection(dependencies, actor, collection, importBody)
+        : importCollection(dependencies, { actor, route }, collection, importBody);
+    },
+  };
 }

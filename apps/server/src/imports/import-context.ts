@@ -11,6 +11,10 @@ import {
 } from '../files/stored-files.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 
+/** `database` is never the patients' pool. The import thread has dependencies of its own. */
+export type ImportDependencies = FileWriteDependencies &
+  Pick<ServerDependencies, 'accessLog' | 'configuration' | 'database' | 'jobQueue'>;
+
 /** It has no connection pool and no sender, so that a dry run can undo everything that an import does. */
 export interface ImportContext
   extends FileWriteDependencies, Pick<ServerDependencies, 'configuration' | 'jobQueue'> {
@@ -23,7 +27,7 @@ export interface ImportContext
 }
 
 export function createImportContext(
-  { clock, configuration, fileStorage, jobQueue, logger }: ServerDependencies,
+  { clock, configuration, fileStorage, jobQueue, logger }: ImportDependencies,
   transaction: Transaction,
   actor: Actor,
 ): ImportContext {
@@ -49,7 +53,7 @@ export function addSubjects(
 
 /** Commits everything that `importRecords` does, or nothing. It can call several imports. */
 export async function runImport<Result>(
-  dependencies: ServerDependencies,
+  dependencies: ImportDependencies,
   requester: Requester,
   importRecords: (context: ImportContext) => Promise<Result>,
 ): Promise<Result> {

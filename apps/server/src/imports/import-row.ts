@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 export const MAX_IMPORT_ERROR_COUNT = 100;
 
-// A batch takes a few milliseconds of the event loop, and fits PostgreSQL's 65,535 parameters.
+// A batch fits PostgreSQL's 65,535 parameters.
 const BATCH_ROW_COUNT = 1000;
 
 export type Fields = Record<string, unknown>;

@@ -1,20 +1,12 @@
-import { setImmediate } from 'node:timers/promises';
-import { deserialize } from 'node:v8';
-import { MINUTE_MS } from '@portal/contract/durations';
-import { ApiError, type InputError } from '@portal/contract/errors';
+import { MIMEType } from 'node:util';
+import type { InputError } from '@portal/contract/errors';
+import { listImportFields, type ImportField } from '@portal/contract/import-fields';
 import { IMPORT_MEDIA_TYPES, type ImportRouteDefinition } from '@portal/contract/import-route';
 import type { z } from 'zod';
 import type { PartialRow } from './import-row.ts';
-import type { ImportTask, ImportTaskResult } from './import-worker.ts';
-import { isTaskLimitError, WorkerThread } from './worker-thread.ts';
-
-const LIMITS = { heapMegabytes: 256, timeoutMs: MINUTE_MS };
-
-// One per process, so that its heap limit also bounds concurrent imports. It keeps no state.
-const importThread = new WorkerThread<ImportTask, ImportTaskResult>(
-  new URL('./import-worker.ts', import.meta.url),
-  LIMITS,
-);
+import type { RawTable } from './raw-table.ts';
+import { readJsonTable } from './read-json-table.ts';
+import { validateRows } from './validate-rows.ts';
 
 export interface ImportBody<Row> {
   rowCount: number;
@@ -24,47 +16,41 @@ export interface ImportBody<Row> {
   ignoredFields: string[];
 }
 
-async function runImportTask(task: ImportTask): Promise<ImportTaskResult> {
-  try {
-    return await importThread.runTask(task);
-  } catch (error) {
-    if (!isTaskLimitError(error)) throw error;
+async function readTable(
+  contentType: string,
+  body: Buffer,
+  fields: ImportField[],
+): Promise<RawTable> {
+  const { essence, params } = new MIMEType(contentType);
 
-    throw new ApiError(
-      'payload_too_large',
-      `Reading the file needs more than ${LIMITS.heapMegabytes} MB of memory or ${LIMITS.timeoutMs} ms; split it, and delete any cells far outside the table`,
-    );
+  // The libraries of these formats load on first use.
+  if (essence === IMPORT_MEDIA_TYPES.csv) {
+    const { readCsvTable } = await import('./read-csv-table.ts');
+    return readCsvTable(body, params.get('charset') ?? 'UTF-8', fields);
   }
+  if (essence === IMPORT_MEDIA_TYPES.xlsx) {
+    const { readXlsxTable } = await import('./read-xlsx-table.ts');
+    return readXlsxTable(body, fields);
+  }
+  return readJsonTable(body, fields);
 }
 
-/** Reads and validates the bytes of `body` outside the event loop. */
 export async function readImportBody<
   Item extends z.ZodObject,
   KeyField extends keyof z.output<Item> & string,
 >(
   route: ImportRouteDefinition<Item, KeyField>,
-  contentType: string | undefined,
-  body: unknown,
+  contentType: string,
+  body: Buffer,
 ): Promise<ImportBody<PartialRow<z.output<Item>, KeyField>>> {
-  if (!contentType || !Buffer.isBuffer(body)) {
-    const mediaTypes = Object.values(IMPORT_MEDIA_TYPES).join(', ');
-    throw new ApiError(
-      'invalid_import',
-      `Expected a body with one of the content types ${mediaTypes}`,
-    );
-  }
+  const fields = listImportFields(route);
+  const table = await readTable(contentType, body, fields);
+  const { rows, errors } = validateRows(table, fields, route.itemSchema);
 
-  const result = await runImportTask({ collection: route.collection, contentType, bytes: body });
-  if ('refusal' in result) {
-    const { code, message, errors } = result.refusal;
-    throw new ApiError(code, message, errors);
-  }
-
-  const { serializedBatches, ...details } = result;
-  const rows: PartialRow<z.output<Item>, KeyField>[] = [];
-  for (const batch of serializedBatches) {
-    rows.push(...(deserialize(batch) as typeof rows));
-    await setImmediate();
-  }
-  return { ...details, rows };
+  return {
+    rowCount: table.rows.length,
+    rows: rows as PartialRow<z.output<Item>, KeyField>[],
+    errors,
+    ignoredFields: table.ignoredFields,
+  };
 }

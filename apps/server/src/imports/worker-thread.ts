@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { Worker, type Transferable } from 'node:worker_threads';
 import { MINUTE_MS } from '@portal/contract/durations';
 
 const IDLE_TIMEOUT_MS = MINUTE_MS;
@@ -28,41 +28,51 @@ export function isTaskLimitError(error: unknown): boolean {
 export class WorkerThread<Task, Result> {
   readonly #moduleUrl: URL;
   readonly #limits: TaskLimits;
+  readonly #workerData: unknown;
   #worker: Worker | undefined;
   #idleTimer: NodeJS.Timeout | undefined;
   #previousTask: Promise<void> = Promise.resolve();
 
-  constructor(moduleUrl: URL, limits: TaskLimits) {
+  constructor(moduleUrl: URL, limits: TaskLimits, workerData?: unknown) {
     this.#moduleUrl = moduleUrl;
     this.#limits = limits;
+    this.#workerData = workerData;
   }
 
-  runTask(task: Task): Promise<Result> {
-    const result = this.#previousTask.then(() => this.#sendTask(task));
+  runTask(task: Task, transferList: Transferable[] = []): Promise<Result> {
+    const result = this.#previousTask.then(() => this.#sendTask(task, transferList));
     // Discarding the outcome lets the result be garbage collected.
     this.#previousTask = Promise.allSettled([result]).then(() => undefined);
     return result;
   }
 
-  async #sendTask(task: Task): Promise<Result> {
+  /** A later task starts the thread again. */
+  async stop(): Promise<void> {
+    const worker = this.#worker;
+    this.#worker = undefined;
+    await worker?.terminate();
+  }
+
+  async #sendTask(task: Task, transferList: Transferable[]): Promise<Result> {
     clearTimeout(this.#idleTimer);
     this.#worker ??= this.#startWorker();
 
     try {
-      this.#worker.postMessage(task);
+      this.#worker.postMessage(task, transferList);
       const signal = AbortSignal.timeout(this.#limits.timeoutMs);
       const [result] = (await once(this.#worker, 'message', { signal })) as [Result];
 
-      this.#idleTimer = setTimeout(() => this.#stopWorker(), IDLE_TIMEOUT_MS).unref();
+      this.#idleTimer = setTimeout(() => void this.stop(), IDLE_TIMEOUT_MS).unref();
       return result;
     } catch (error) {
-      this.#stopWorker();
+      void this.stop();
       throw error;
     }
   }
 
   #startWorker(): Worker {
     const worker = new Worker(this.#moduleUrl, {
+      workerData: this.#workerData,
       resourceLimits: {
         maxOldGenerationSizeMb: this.#limits.heapMegabytes,
         maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES,
@@ -74,10 +84,5 @@ export class WorkerThread<Task, Result> {
       if (this.#worker === worker) this.#worker = undefined;
     });
     return worker;
-  }
-
-  #stopWorker(): void {
-    void this.#worker?.terminate();
-    this.#worker = undefined;
   }
 }

@@ -1,4 +1,4 @@
-import { fromKysely, PgBoss, type Clock as JobClock, type QueueOptions } from 'pg-boss';
+import { fromKysely, PgBoss, type ConstructorOptions, type QueueOptions } from 'pg-boss';
 import type { Configuration } from '../configuration.ts';
 import type { Database } from '../database/database.ts';
 import type { Logger } from '../logger.ts';
@@ -15,6 +15,16 @@ const DEFAULT_QUEUE_OPTIONS: QueueOptions = {
   retryDelayMax: 60,
   // A job that is still active after this time, as after a crash, is retried.
   expireInSeconds: 120,
+};
+
+/** For a `JobQueue` that only enqueues jobs, beside the one that maintains the queues. */
+export const ENQUEUE_ONLY_OPTIONS: ConstructorOptions = {
+  max: 1,
+  migrate: false,
+  registerInstance: false,
+  schedule: false,
+  supervise: false,
+  useListenNotify: false,
 };
 
 /** A job runs at least once, so its handler must be idempotent. `Data` holds identifiers only. */
@@ -42,7 +52,7 @@ export class JobQueue {
   constructor(
     configuration: Pick<Configuration, 'DATABASE_URL' | 'TIME_ZONE'>,
     logger: Logger,
-    clock?: JobClock,
+    options: ConstructorOptions = {},
   ) {
     this.#timeZone = configuration.TIME_ZONE;
     this.#logger = logger;
@@ -50,7 +60,7 @@ export class JobQueue {
       connectionString: configuration.DATABASE_URL,
       max: MAX_POOL_SIZE,
       useListenNotify: true,
-      ...(clock && { clock }),
+      ...options,
     });
     this.#boss.on('error', (err) => logger.warn({ err }, 'Job queue error'));
     this.#boss.on('warning', ({ type, data }) => {

@@ -11,7 +11,7 @@ test('logs an error when a handler is still running at its expiry', async () => 
   const { jobClock } = new FakeClock();
   const logEntries = [];
   const logger = createLogger('error', { write: (line) => logEntries.push(JSON.parse(line)) });
-  const jobQueue = new JobQueue({ DATABASE_URL, TIME_ZONE: 'UTC' }, logger, jobClock);
+  const jobQueue = new JobQueue({ DATABASE_URL, TIME_ZONE: 'UTC' }, logger, { clock: jobClock });
   const handlerStart = Promise.withResolvers();
   const handlerEnd = Promise.withResolvers();
   const job = { name: 'slow-job', runsAtStartup: true, queueOptions: { expireInSeconds: 1 } };

@@ -5,7 +5,7 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
   en: {
     invalid_request: 'Some details were not accepted. Check them and try again.',
     invalid_import: 'The file could not be read.',
-    cursor_expired: 'The file could not be read.',
+    cursor_expired: 'This list has changed. Open it again.',
     unauthenticated: 'Your session has ended. Sign in again.',
     account_deleted: 'Your account has been deleted.',
     forbidden: 'You do not have access to this.',
@@ -74,7 +74,7 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
   tr: {
     invalid_request: 'Bazı bilgiler kabul edilmedi. Kontrol edip tekrar deneyin.',
     invalid_import: 'Dosya okunamadı.',
-    cursor_expired: 'Dosya okunamadı.',
+    cursor_expired: 'Bu liste değişti. Listeyi yeniden açın.',
     unauthenticated: 'Oturumunuz sona erdi. Tekrar giriş yapın.',
     account_deleted: 'Hesabınız silindi.',
     forbidden: 'Buna erişim yetkiniz yok.',

@@ -5,10 +5,6 @@ import { getAppointment, listAppointments } from './appointment-repository.ts';
 import { getBackOfficeAppointment } from './back-office-repository.ts';
 import { bookSlot } from './book-slot.ts';
 import { cancelAppointment, cancelAppointmentAsHospital } from './cancel-appointment.ts';
-import { listStoredAbsences } from './imports/absence-repository.ts';
-import { importDoctorAbsences } from './imports/import-absences.ts';
-import { importAppointments } from './imports/import-appointments.ts';
-import { listStoredAppointments } from './imports/import-repository.ts';
 import { listDayAppointments } from './list-day-appointments.ts';
 import { rescheduleAppointment } from './reschedule-appointment.ts';
 
@@ -48,13 +44,4 @@ export function registerAppointmentRoutes(router: Router, dependencies: ServerDe
   router.addRoute(routes.cancelAppointmentAsBackOffice, ({ actor, params, body }) =>
     cancelAppointmentAsHospital(dependencies, actor, params.appointmentId, body),
   );
-
-  router.addImportRoute(routes.importAppointments, {
-    importRows: importAppointments,
-    listStoredItems: listStoredAppointments,
-  });
-  router.addImportRoute(routes.importDoctorAbsences, {
-    importRows: importDoctorAbsences,
-    listStoredItems: listStoredAbsences,
-  });
 }

@@ -14,7 +14,6 @@ import {
   updateClinicalItem,
 } from './change-user-items.ts';
 import { findAllergyStatement, getRecordedItem } from './clinical-item-repository.ts';
-import { createCollectionHandlers } from './import-clinical-items.ts';
 import { applyItemDates, listClinicalItems, selectItemPage } from './list-clinical-items.ts';
 
 export function registerClinicalListRoutes(router: Router, dependencies: ServerDependencies): void {
@@ -53,9 +52,4 @@ export function registerClinicalListRoutes(router: Router, dependencies: ServerD
   router.addRoute(routes.addPrescriptionMedications, async ({ profile, params }) =>
     createSinglePage(await addPrescriptionMedications(dependencies, profile, params.documentId)),
   );
-
-  router.addImportRoute(routes.importMedications, createCollectionHandlers('medication'));
-  router.addImportRoute(routes.importAllergies, createCollectionHandlers('allergy'));
-  router.addImportRoute(routes.importConditions, createCollectionHandlers('condition'));
-  router.addImportRoute(routes.importImmunizations, createCollectionHandlers('immunization'));
 }

@@ -2,11 +2,6 @@ import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import {
-  listStoredDoctors,
-  listStoredHospitals,
-  listStoredUnits,
-} from './directory-import-repository.ts';
-import {
   getDoctor,
   getHospital,
   getUnit,
@@ -15,7 +10,6 @@ import {
   listUnits,
   listVideoUnits,
 } from './directory-repository.ts';
-import { importDoctors, importHospitals, importUnits } from './import-directory.ts';
 
 export function registerDirectoryRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
@@ -35,17 +29,4 @@ export function registerDirectoryRoutes(router: Router, dependencies: ServerDepe
   router.addRoute(routes.getDoctor, ({ session, params }) =>
     getDoctor(database, session.userId, params.doctorId),
   );
-
-  router.addImportRoute(routes.importHospitals, {
-    importRows: importHospitals,
-    listStoredItems: listStoredHospitals,
-  });
-  router.addImportRoute(routes.importUnits, {
-    importRows: importUnits,
-    listStoredItems: listStoredUnits,
-  });
-  router.addImportRoute(routes.importDoctors, {
-    importRows: importDoctors,
-    listStoredItems: listStoredDoctors,
-  });
 }

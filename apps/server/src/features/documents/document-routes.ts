@@ -5,12 +5,9 @@ import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { deleteDocument, updateDocument } from './change-document.ts';
 import { createDocument } from './create-document.ts';
-import { listStoredDocuments } from './document-import-repository.ts';
 import { getDocument, listDocuments } from './document-repository.ts';
 import { getThumbnail } from './get-thumbnail.ts';
-import { publishFacilityDocuments } from './publish-facility-documents.ts';
 import { receiveUpload } from './receive-upload.ts';
-import { retractFacilityDocuments } from './retract-facility-documents.ts';
 
 export function registerDocumentRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
@@ -56,15 +53,5 @@ export function registerDocumentRoutes(router: Router, dependencies: ServerDepen
   router.addRoute(routes.downloadDocumentFile, async ({ profile, query, reply }) => {
     const document = await getDocument(database, profile, query.documentId);
     await sendDocumentFile(dependencies, reply, document);
-  });
-
-  router.addImportRoute(routes.importDocuments, {
-    importRows: publishFacilityDocuments,
-    listStoredItems: listStoredDocuments,
-  });
-
-  router.addImportRoute(routes.retractDocuments, {
-    importRows: retractFacilityDocuments,
-    listStoredItems: listStoredDocuments,
   });
 }

@@ -2,11 +2,19 @@ import type { Actor } from '@portal/contract/actor';
 import type { RowChange } from '@portal/contract/dry-run';
 import type { BundleImportResult, FhirBundle } from '@portal/contract/fhir-bundles';
 import type { RequestedRestrictions } from '@portal/contract/record-restrictions';
+import { routes } from '@portal/contract/route-table';
+import { reviveDecimal } from '../../fhir/decimals.ts';
 import type { BundleRow, ReceivedBundle } from '../../fhir/received-bundle.ts';
 import { convertRequestedRestrictions } from '../../fhir/resource-restrictions.ts';
+import { parseJson } from '../../http/parse-json.ts';
+import { createValidationError } from '../../http/validation-error.ts';
 import { runDryRun } from '../../imports/dry-run.ts';
-import type { ImportContext } from '../../imports/import-context.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
+import {
+  runImport,
+  type ImportContext,
+  type ImportDependencies,
+} from '../../imports/import-context.ts';
+import type { Importer } from '../../imports/importer.ts';
 import { importResources } from './import-resources.ts';
 
 function listRows({ entry }: FhirBundle): BundleRow[] {
@@ -39,7 +47,7 @@ function listChanges({ rows, outcomeByRowNumber }: ReceivedBundle): RowChange[] 
   });
 }
 
-export function importFhirBundle(
+function importFhirBundle(
   context: ImportContext,
   bundle: FhirBundle,
   restrictions: RequestedRestrictions = {},
@@ -47,8 +55,8 @@ export function importFhirBundle(
   return importResources(context, receiveBundle(context, bundle, listRows(bundle), restrictions));
 }
 
-export async function previewFhirBundle(
-  dependencies: ServerDependencies,
+async function previewFhirBundle(
+  dependencies: ImportDependencies,
   actor: Actor,
   bundle: FhirBundle,
   restrictions: RequestedRestrictions,
@@ -62,3 +70,25 @@ export async function previewFhirBundle(
   });
   return { ...result, dryRun };
 }
+
+function parseBundle(body: Buffer): FhirBundle {
+  const { data, error } = routes.importFhirBundle.body.safeParse(parseJson(body, reviveDecimal));
+  if (data) return data;
+
+  throw createValidationError(
+    error.issues.map(({ path, message }) => ({ field: path.join('.') || 'body', message })),
+  );
+}
+
+export const fhirBundleImporter: Importer = {
+  route: routes.importFhirBundle,
+  mediaTypes: ['application/fhir+json', 'application/json'],
+  importBody: async (dependencies, { actor, query, body }) => {
+    const bundle = parseBundle(body);
+    if (query.dryRun) return previewFhirBundle(dependencies, actor, bundle, query);
+
+    return runImport(dependencies, { actor, route: routes.importFhirBundle }, (context) =>
+      importFhirBundle(context, bundle, query),
+    );
+  },
+};

@@ -1,6 +1,7 @@
 import { deserialize } from 'node:v8';
 import { SECOND_MS } from '@portal/contract/durations';
 import { ApiError } from '@portal/contract/errors';
+import { MAX_INLINE_BYTES } from '../../imports/importer.ts';
 import { isTaskLimitError, WorkerThread } from '../../imports/worker-thread.ts';
 import type { TranslationTask, TranslationTaskResult } from './hl7-worker.ts';
 import {
@@ -10,8 +11,6 @@ import {
   type TranslationOptions,
 } from './translate-batch.ts';
 
-// A body of this size takes a few milliseconds of the event loop, and waits for no other request.
-const MAX_INLINE_BYTES = 32 * 1024;
 const LIMITS = { heapMegabytes: 256, timeoutMs: 30 * SECOND_MS };
 
 // Separate from the thread of the other imports, where one workbook can take a minute.

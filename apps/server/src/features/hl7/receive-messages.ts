@@ -1,13 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Actor } from '@portal/contract/actor';
+import { MIMEType } from 'node:util';
 import { ApiError, isTransientError } from '@portal/contract/errors';
-import type { Hl7Query } from '@portal/contract/hl7';
 import { routes } from '@portal/contract/route-table';
-import { Semaphore } from 'async-mutex';
 import { convertRequestedRestrictions } from '../../fhir/resource-restrictions.ts';
 import { openStoredFile } from '../../files/stored-files.ts';
 import { runAndRollBack } from '../../imports/dry-run.ts';
 import { runImport, type ImportContext } from '../../imports/import-context.ts';
+import type { ImportRequest } from '../../imports/importer.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { applyAppointment } from './appointments/apply-siu.ts';
 import {
@@ -23,9 +22,6 @@ import { readRequestBody } from './read-request-body.ts';
 import { applyReports } from './results/apply-oru.ts';
 import type { Change, Translation } from './translate-batch.ts';
 
-// Half of the pool, so that any number of senders leaves connections for the patients.
-const MAX_CONCURRENT_TRANSACTION_COUNT = 5;
-
 const TEXT_BY_OUTCOME: Record<MessageOutcome, string> = {
   applied: 'Applied',
   repeated: 'Already applied',
@@ -33,16 +29,6 @@ const TEXT_BY_OUTCOME: Record<MessageOutcome, string> = {
   unused: 'No change: the portal does not use this event',
 };
 const DRY_RUN_TEXT = 'Dry run: would be applied';
-
-// A batch queues again for each message, so other senders' messages pass between them.
-const transactionSemaphore = new Semaphore(MAX_CONCURRENT_TRANSACTION_COUNT);
-
-interface Hl7Request {
-  actor: Actor;
-  query: Hl7Query;
-  body: Buffer;
-  charset: string;
-}
 
 function applyChange(context: MessageContext, change: Change): Promise<MessageOutcome> {
   switch (change.kind) {
@@ -74,7 +60,7 @@ function listErrorDetails(error: unknown): ErrorDetail[] {
 
 async function processMessage(
   dependencies: ServerDependencies,
-  { actor, query: { dryRun, ...restrictions } }: Hl7Request,
+  { actor, query: { dryRun, ...restrictions } }: ImportRequest,
   translation: Translation,
 ): Promise<Acknowledgement> {
   if (translation.status === 'refused') return buildRefusal(translation.details);
@@ -88,11 +74,10 @@ async function processMessage(
     applyChange({ ...context, ...identity, restrictions, openFile, warnings }, change);
 
   try {
-    const outcome = await transactionSemaphore.runExclusive(() =>
-      dryRun
-        ? runAndRollBack(dependencies, actor, applyMessage)
-        : runImport(dependencies, { actor, route: routes.receiveHl7Messages }, applyMessage),
-    );
+    // A batch queues for a connection for each message, so other senders' messages pass between them.
+    const outcome = dryRun
+      ? await runAndRollBack(dependencies, actor, applyMessage)
+      : await runImport(dependencies, { actor, route: routes.receiveHl7Messages }, applyMessage);
     const text = dryRun && outcome === 'applied' ? DRY_RUN_TEXT : TEXT_BY_OUTCOME[outcome];
     return { code: 'AA', text, details: warnings };
   } catch (error) {
@@ -103,14 +88,14 @@ async function processMessage(
 /** Commits or refuses each message by itself and in order, and returns the response body. */
 export async function receiveMessages(
   dependencies: ServerDependencies,
-  request: Hl7Request,
+  request: ImportRequest,
 ): Promise<string> {
   const { clock, configuration } = dependencies;
   // An invalid parameter must refuse the request, not each message.
   convertRequestedRestrictions(request.query, configuration.TIME_ZONE);
 
   const { envelopes, messages } = await readRequestBody(request.body, {
-    charset: request.charset,
+    charset: new MIMEType(request.contentType).params.get('charset') ?? '',
     timeZone: configuration.TIME_ZONE,
     receivedAt: clock.now().toISOString(),
   });

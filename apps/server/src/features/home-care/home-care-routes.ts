@@ -5,19 +5,11 @@ import { sendDocumentFile } from '../../files/send-document-file.ts';
 import type { Router } from '../../http/router.ts';
 import { getPatientContact } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { listStoredAreas } from './addresses/area-repository.ts';
-import { importAreas } from './addresses/import-areas.ts';
 import { deleteSavedAddress } from './addresses/saved-address-repository.ts';
 import { cancelRequest } from './cancel-request.ts';
-import {
-  listStoredLabPackages,
-  listStoredLabTests,
-  listStoredServices,
-} from './catalogue-import-repository.ts';
 import { listCatalogueItems } from './catalogue-repository.ts';
 import { createRequest } from './create-request.ts';
 import { getFormDefaults } from './form-defaults.ts';
-import { importLabPackages, importLabTests, importServices } from './import-catalogue.ts';
 import { addPaymentBlocker } from './payments/payment-preconditions.ts';
 import { countActiveRequests, listQueueItems } from './queue-repository.ts';
 import { correctQuote, quoteRequest } from './quote-request.ts';
@@ -65,23 +57,6 @@ function registerPatientRoutes(router: Router, dependencies: ServerDependencies)
 
 function registerBackOfficeRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
-
-  router.addImportRoute(routes.importLabTests, {
-    importRows: importLabTests,
-    listStoredItems: listStoredLabTests,
-  });
-  router.addImportRoute(routes.importLabPackages, {
-    importRows: importLabPackages,
-    listStoredItems: listStoredLabPackages,
-  });
-  router.addImportRoute(routes.importHomeCareServices, {
-    importRows: importServices,
-    listStoredItems: listStoredServices,
-  });
-  router.addImportRoute(routes.importHomeCareAreas, {
-    importRows: importAreas,
-    listStoredItems: listStoredAreas,
-  });
 
   router.addRoute(routes.listHomeCareRequestsAsBackOffice, async ({ query, logAccess }) => {
     const page = await listQueueItems(database, query);

@@ -3,9 +3,7 @@ import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { listArticleQuizzes } from '../quizzes/quiz-repository.ts';
-import { listStoredArticles } from './article-import-repository.ts';
 import { getArticle, listArticles, listArticleTopics } from './article-repository.ts';
-import { importArticles } from './import-articles.ts';
 
 export function registerLibraryRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
@@ -21,10 +19,5 @@ export function registerLibraryRoutes(router: Router, dependencies: ServerDepend
     const quizzes = await listArticleQuizzes(database, session.userId, articleId);
 
     return { ...article, quizzes };
-  });
-
-  router.addImportRoute(routes.importArticles, {
-    importRows: importArticles,
-    listStoredItems: listStoredArticles,
   });
 }

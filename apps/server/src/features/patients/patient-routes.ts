@@ -3,9 +3,6 @@ import { createSinglePage } from '../../database/pagination.ts';
 import type { Router } from '../../http/router.ts';
 import { searchProfiles } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { importPatients, retractPatients } from './import-patients.ts';
-import { mergePatients } from './merge-patients.ts';
-import { listStoredMerges, listStoredPatients } from './patient-import-repository.ts';
 import { confirmRecordsCode } from './records-codes.ts';
 import { requestRecordsCode } from './request-records-code.ts';
 import { linkPatientAsStaff, unlinkPatientAsStaff } from './staff-links.ts';
@@ -20,19 +17,6 @@ export function registerPatientRoutes(router: Router, dependencies: ServerDepend
   router.addRoute(routes.confirmRecordsCode, ({ profile, body }) =>
     confirmRecordsCode(dependencies, profile, body.verificationCode),
   );
-
-  router.addImportRoute(routes.importPatients, {
-    importRows: importPatients,
-    listStoredItems: listStoredPatients,
-  });
-  router.addImportRoute(routes.retractPatients, {
-    importRows: retractPatients,
-    listStoredItems: listStoredPatients,
-  });
-  router.addImportRoute(routes.mergePatients, {
-    importRows: mergePatients,
-    listStoredItems: listStoredMerges,
-  });
 
   router.addRoute(routes.searchProfiles, async ({ body, logAccess }) => {
     const profiles = await searchProfiles(database, body.identityNumber, clock.now());

@@ -4,8 +4,6 @@ import { createSinglePage } from '../../database/pagination.ts';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { formatFacilityPhoneNumber } from '../../text/phone-numbers.ts';
-import { importPharmacies } from './import-pharmacies.ts';
-import { listStoredDuties } from './pharmacy-repository.ts';
 import { listCurrentDuties, listPharmacyCities } from './pharmacy-repository.ts';
 
 export function registerPharmacyRoutes(router: Router, dependencies: ServerDependencies): void {
@@ -23,9 +21,4 @@ export function registerPharmacyRoutes(router: Router, dependencies: ServerDepen
   router.addRoute(routes.listPharmacyCities, async () =>
     createSinglePage(await listPharmacyCities(database, clock.now())),
   );
-
-  router.addImportRoute(routes.importPharmacies, {
-    importRows: importPharmacies,
-    listStoredItems: listStoredDuties,
-  });
 }

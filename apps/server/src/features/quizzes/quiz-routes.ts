@@ -3,9 +3,6 @@ import { createSinglePage } from '../../database/pagination.ts';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { awardBadges, listBadges } from './badge-repository.ts';
-import { importBadges } from './import-badges.ts';
-import { importQuizzes } from './import-quizzes.ts';
-import { listStoredBadges, listStoredQuestions } from './quiz-import-repository.ts';
 import { getQuiz, listQuizzes } from './quiz-repository.ts';
 import { submitQuizAttempt } from './submit-quiz-attempt.ts';
 
@@ -25,14 +22,5 @@ export function registerQuizRoutes(router: Router, dependencies: ServerDependenc
     await awardBadges(database, { userId, attemptId: null, earnedAt: clock.now().toISOString() });
 
     return createSinglePage(await listBadges(database, userId, query.language));
-  });
-
-  router.addImportRoute(routes.importQuizzes, {
-    importRows: importQuizzes,
-    listStoredItems: listStoredQuestions,
-  });
-  router.addImportRoute(routes.importBadges, {
-    importRows: importBadges,
-    listStoredItems: listStoredBadges,
   });
 }

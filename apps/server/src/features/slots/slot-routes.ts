@@ -11,8 +11,6 @@ import {
   listDoctorAvailability,
 } from './availability-repository.ts';
 import { findLastVisit } from './last-visit-repository.ts';
-import { importSlots, withdrawSlots } from './publish-slots.ts';
-import { listStoredSlots } from './schedule-repository.ts';
 
 export function registerSlotRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database, clock } = dependencies;
@@ -41,14 +39,5 @@ export function registerSlotRoutes(router: Router, dependencies: ServerDependenc
     const doctor = await getDoctor(database, session.userId, slot.doctorId);
     const unit = await getAppointmentUnit(database, session.userId, doctor.unit.id);
     return { ...slot, doctor, unit, hospital: await getHospital(database, doctor.hospital.id) };
-  });
-
-  router.addImportRoute(routes.importSlots, {
-    importRows: importSlots,
-    listStoredItems: listStoredSlots,
-  });
-  router.addImportRoute(routes.withdrawSlots, {
-    importRows: withdrawSlots,
-    listStoredItems: listStoredSlots,
   });
 }

@@ -2,8 +2,6 @@ import { routes } from '@portal/contract/route-table';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
-import { importFollowUps, importVisits, retractRecords } from './import-visits.ts';
-import { listStoredFollowUps, listStoredVisits } from './visit-import-repository.ts';
 import { getVisit, listPlannedFollowUps, listVisits } from './visit-repository.ts';
 
 export function registerVisitRoutes(router: Router, dependencies: ServerDependencies): void {
@@ -20,21 +18,4 @@ export function registerVisitRoutes(router: Router, dependencies: ServerDependen
   router.addRoute(routes.listPlannedFollowUps, ({ profile, query }) =>
     listPlannedFollowUps(database, profile, query, getToday(dependencies)),
   );
-
-  router.addImportRoute(routes.importVisits, {
-    importRows: importVisits,
-    listStoredItems: listStoredVisits,
-  });
-  router.addImportRoute(routes.importFollowUps, {
-    importRows: importFollowUps,
-    listStoredItems: listStoredFollowUps,
-  });
-  router.addImportRoute(routes.retractVisits, {
-    importRows: (context, rows) => retractRecords(context, 'visits', rows),
-    listStoredItems: listStoredVisits,
-  });
-  router.addImportRoute(routes.retractFollowUps, {
-    importRows: (context, rows) => retractRecords(context, 'followUps', rows),
-    listStoredItems: listStoredFollowUps,
-  });
 }

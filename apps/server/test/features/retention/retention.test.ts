@@ -70,6 +70,15 @@ describe('slots', () => {
     expect(await listRows('slots', { id })).toHaveLength(expectedCount);
   });
 
+  test('no other table prevents their deletion', async () => {
+    const { rows } = await sql`
+      select conrelid::regclass::text as table_name from pg_constraint
+      where confrelid = 'slots'::regclass and confdeltype in ('a', 'r')
+    `.execute(server.database);
+
+    expect(rows).toEqual([{ tableName: 'appointments' }]);
+  });
+
   test('only those of booked and cancelled appointments stay', async () => {
     const cancelled = await cancelAppointment(user, await createAppointment(server, user));
     const booked = await createAppointment(server, user);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SECOND_MS } from './durations.ts';
 import { defineRoute } from './route.ts';
 
 /** WebSocket close code for a missing, invalid or ended session. */
@@ -39,3 +40,12 @@ export const liveEventRoutes = {
     isWebSocket: true,
   }),
 };
+
+const MIN_RECONNECT_DELAY_MS = SECOND_MS;
+const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
+
+/** The random factor spreads the reconnections of all phones after a server restart. */
+export function getReconnectDelayMs(failureCount: number): number {
+  const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  return delayMs * (0.5 + Math.random());
+}

@@ -10,6 +10,7 @@ import { deviceHealthStore } from './src/adapters/device-health-store';
 import { deviceImageCompressor } from './src/adapters/device-image-compressor';
 import { deviceLocalFiles } from './src/adapters/device-local-files';
 import { devicePushNotifications } from './src/adapters/device-push-notifications';
+import { deviceReminderNotifications } from './src/adapters/device-reminder-notifications';
 import { deviceScreenPrivacy } from './src/adapters/device-screen-privacy';
 import { deviceSecureStorage } from './src/adapters/device-secure-storage';
 import { deviceShareSheet } from './src/adapters/device-share-sheet';
@@ -41,6 +42,7 @@ export function createDeviceDependencies({
     imageCompressor: deviceImageCompressor,
     localFiles: deviceLocalFiles,
     pushNotifications: devicePushNotifications,
+    reminderNotifications: deviceReminderNotifications,
     screenPrivacy: deviceScreenPrivacy,
     secureStorage: deviceSecureStorage,
     shareSheet: deviceShareSheet,

@@ -13,6 +13,7 @@ import { previewHealthStore } from './fakes/preview-health-store';
 import { previewImageCompressor } from './fakes/preview-image-compressor';
 import { previewLocalFiles } from './fakes/preview-local-files';
 import { previewPushNotifications } from './fakes/preview-push-notifications';
+import { previewReminderNotifications } from './fakes/preview-reminder-notifications';
 import { previewScreenPrivacy } from './fakes/preview-screen-privacy';
 import { previewSecureStorage } from './fakes/preview-secure-storage';
 import { previewShareSheet } from './fakes/preview-share-sheet';
@@ -34,6 +35,7 @@ export function createBrowserDependencies(urls: PortalUrls): PortalDependencies 
     imageCompressor: previewImageCompressor,
     localFiles: previewLocalFiles,
     pushNotifications: previewPushNotifications,
+    reminderNotifications: previewReminderNotifications,
     screenPrivacy: previewScreenPrivacy,
     secureStorage: previewSecureStorage,
     shareSheet: previewShareSheet,

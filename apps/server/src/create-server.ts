@@ -11,6 +11,7 @@ import { registerAppointmentRoutes } from './features/appointments/appointment-r
 import { registerAttendanceRoutes } from './features/appointments/attendance/attendance-routes.ts';
 import { registerImportRoutes } from './features/back-office-imports/import-routes.ts';
 import { registerClinicalListRoutes } from './features/clinical-lists/clinical-list-routes.ts';
+import { registerMedicationReminderRoutes } from './features/clinical-lists/reminders/reminder-routes.ts';
 import { registerConsoleRoutes } from './features/console/console-routes.ts';
 import { registerContactChangeRoutes } from './features/contact-changes/contact-change-routes.ts';
 import { registerDirectoryRoutes } from './features/directory/directory-routes.ts';
@@ -74,6 +75,7 @@ const FEATURE_ROUTES = [
   registerClinicalListRoutes,
   registerEmergencyCardRoutes,
   registerImportRoutes,
+  registerMedicationReminderRoutes,
   registerHl7Routes,
   registerIndicatorRoutes,
   registerUnitPreferenceRoutes,

@@ -51,6 +51,10 @@ export function isCurrentItem({ kind, status }: Pick<DatedItem, 'kind' | 'status
   return CURRENT_STATUSES_BY_KIND[kind].includes(status);
 }
 
+export function canHaveReminder({ kind, status }: Pick<DatedItem, 'kind' | 'status'>): boolean {
+  return kind === 'medication' && (status === 'active' || status === 'scheduled');
+}
+
 export function sortCurrentFirst<Item extends DatedItem>(items: Item[]): Item[] {
   return [...items.filter(isCurrentItem), ...items.filter((item) => !isCurrentItem(item))];
 }

@@ -13,6 +13,7 @@ export type LiveEventTopic =
   | 'appointments'
   | 'clinicalItems'
   | 'documents'
+  | 'doses'
   | 'homeCare'
   | 'indicators'
   | 'labResults'

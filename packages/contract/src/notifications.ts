@@ -11,6 +11,7 @@ export const notificationTypeSchema = z.enum([
   'appointment-changed',
   'appointment-cancelled',
   'slot-available',
+  'medication-ended',
   'result-ready',
   'homecare-status',
   'homecare-reminder',

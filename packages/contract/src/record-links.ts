@@ -1,5 +1,6 @@
 const PATH_BY_RECORD_KIND = {
   appointment: '/appointments',
+  clinicalItem: '/clinical-items',
   document: '/records',
   labReport: '/lab-results',
   homeCareRequest: '/home-care',

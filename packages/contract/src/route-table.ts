@@ -25,6 +25,7 @@ import { indicatorRoutes } from './indicators.ts';
 import { labResultRoutes } from './lab-results.ts';
 import { libraryRoutes } from './library.ts';
 import { liveEventRoutes } from './live-events.ts';
+import { medicationReminderRoutes } from './medication-reminders.ts';
 import { notificationRoutes } from './notifications.ts';
 import { patientRoutes } from './patients.ts';
 import { paymentLedgerRoutes } from './payment-ledger.ts';
@@ -77,6 +78,7 @@ export const routes = {
   ...clinicalListRoutes,
   ...clinicalImportRoutes,
   ...emergencyCardRoutes,
+  ...medicationReminderRoutes,
   ...fhirBundleRoutes,
   ...hl7Routes,
   ...indicatorRoutes,

@@ -57,10 +57,12 @@ export const devicePushNotifications: PushNotifications = {
 
   subscribeToTaps: (listener) => {
     function reportTap({ notification }: Notifications.NotificationResponse): void {
-      Notifications.clearLastNotificationResponse();
-
+      // A response without a link is left for the adapter of the medicine reminders.
       const link = notification.request.content.data?.link;
-      if (typeof link === 'string') listener(link);
+      if (typeof link !== 'string') return;
+
+      Notifications.clearLastNotificationResponse();
+      listener(link);
     }
 
     const earlierResponse = Notifications.getLastNotificationResponse();

@@ -21,6 +21,7 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.getAccount,
     routes.getUnitPreferences,
     routes.getNotificationPreferences,
+    routes.getMedicationSchedule,
     routes.listNotifications,
   ],
   appointments: [
@@ -48,6 +49,8 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.listImmunizations,
     routes.listMedications,
     routes.getEmergencyCard,
+    routes.getMedicationSchedule,
+    routes.getDoseHistory,
     routes.getHealthSummary,
     routes.listTimeline,
   ],
@@ -62,6 +65,7 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.listAgenda,
     routes.listTimeline,
   ],
+  doses: [routes.getMedicationSchedule, routes.getDoseHistory],
   homeCare: [
     routes.getHomeCareRequest,
     routes.listHomeCareRequests,

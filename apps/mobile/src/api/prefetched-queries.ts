@@ -6,7 +6,7 @@ import type { QueryKey, QueryMeta } from '@tanstack/react-query';
 import { buildQueryKey, isRouteQuery } from './query-keys';
 
 /** `AccountCache` keeps these current for every active profile, so they work offline unopened. */
-export const PREFETCHED_ROUTES = [routes.getEmergencyCard];
+export const PREFETCHED_ROUTES = [routes.getMedicationSchedule, routes.getEmergencyCard];
 
 type PrefetchedRoute = (typeof PREFETCHED_ROUTES)[number];
 

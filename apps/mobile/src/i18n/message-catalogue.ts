@@ -25,6 +25,7 @@ import { pharmaciesMessages } from './messages/pharmacies';
 import { quizzesMessages } from './messages/quizzes';
 import { recordExportMessages } from './messages/record-export';
 import { relativeTimeMessages } from './messages/relative-time';
+import { remindersMessages } from './messages/reminders';
 import { settingsMessages } from './messages/settings';
 import { sharingMessages } from './messages/sharing';
 import { shellMessages } from './messages/shell';
@@ -61,6 +62,7 @@ const CATALOGUE = {
   quizzes: quizzesMessages,
   recordExport: recordExportMessages,
   relativeTime: relativeTimeMessages,
+  reminders: remindersMessages,
   settings: settingsMessages,
   sharing: sharingMessages,
   shell: shellMessages,

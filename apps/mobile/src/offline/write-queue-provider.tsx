@@ -1,5 +1,12 @@
 import { SECOND_MS } from '@portal/contract/durations';
-import { createContext, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { useAccountCache } from '../api/account-cache-provider';
 import { useDependencies } from '../ports/portal-dependencies';
 import { useIsInForeground } from '../react/use-is-in-foreground';
@@ -53,7 +60,10 @@ export function useQueueItems<Payload>(handler: QueueHandler<Payload>): QueueIte
   const { subscribe, getSnapshot } = useWriteQueue().items;
   const items = useSyncExternalStore(subscribe, getSnapshot);
 
-  return items.filter((item) => item.kind === handler.kind) as QueueItem<Payload>[];
+  return useMemo(
+    () => items.filter((item) => item.kind === handler.kind) as QueueItem<Payload>[],
+    [items, handler],
+  );
 }
 
 export function useSendAttempt(itemId: string): SendAttempt | undefined {

@@ -78,6 +78,11 @@ export class WriteQueue {
     });
   }
 
+  /** Unlike `items`, it waits for the stored items to load. */
+  readItem(itemId: string): Promise<QueueItem | undefined> {
+    return this.#updates.runTask(() => Promise.resolve(this.#findItem(itemId)));
+  }
+
   /** Resolves when the item is stored. It does not send the item. */
   addItem(item: Omit<QueueItem, 'revision' | 'status'>): Promise<void> {
     return this.#updates.runTask(async () => {

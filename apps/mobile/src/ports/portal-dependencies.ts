@@ -19,6 +19,7 @@ import type { KeyboardViews } from './keyboard';
 import type { LocalFiles } from './local-files';
 import type { Network } from './network';
 import type { PushNotifications } from './push-notifications';
+import type { ReminderNotifications } from './reminder-notifications';
 import type { ScreenPrivacy } from './screen-privacy';
 import type { ShareSheet } from './share-sheet';
 import type { KeyValueStorage, SecureStorage } from './storage';
@@ -53,6 +54,7 @@ export interface PortalDependencies extends PortalUrls {
   healthStore: HealthStore;
   checkoutBrowser: CheckoutBrowser;
   pushNotifications: PushNotifications;
+  reminderNotifications: ReminderNotifications;
   videoCalls: VideoCalls;
   geolocation: Geolocation;
   biometrics: Biometrics;

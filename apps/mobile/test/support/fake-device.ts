@@ -11,6 +11,7 @@ import { createFakeImageCompressor } from './fakes/fake-image-compressor';
 import { createFakeLocalFiles } from './fakes/fake-local-files';
 import { FakeNetwork } from './fakes/fake-network';
 import { createFakePushNotifications } from './fakes/fake-push-notifications';
+import { FakeReminderNotifications } from './fakes/fake-reminder-notifications';
 import { createFakeScreenPrivacy } from './fakes/fake-screen-privacy';
 import { createFakeShareSheet } from './fakes/fake-share-sheet';
 import { createFakeVideoCalls } from './fakes/fake-video-calls';
@@ -60,6 +61,7 @@ export function createFakeDevice() {
     imageCompressor: createFakeImageCompressor(baseDevice),
     localFiles: createFakeLocalFiles(baseDevice),
     pushNotifications: createFakePushNotifications(baseDevice),
+    reminderNotifications: new FakeReminderNotifications(),
     screenPrivacy: createFakeScreenPrivacy(baseDevice),
     shareSheet: createFakeShareSheet(baseDevice),
     videoCalls: createFakeVideoCalls(baseDevice),

@@ -2,6 +2,8 @@ import type { RunningServer } from '../../src/start-server.ts';
 import { runAsDemoUser } from './seed-demo-account.ts';
 import { seedAccess } from './seed-access.ts';
 import { seedAppointments } from './seed-appointments.ts';
+import { seedCardsAndReminders } from './seed-cards-and-reminders.ts';
+import { seedClinicalLists } from './seed-clinical-lists.ts';
 import { seedDirectory } from './seed-directory.ts';
 import { seedDocuments } from './seed-documents.ts';
 import { seedFamily } from './seed-family.ts';
@@ -32,6 +34,8 @@ export function seedSampleData(server: RunningServer): Promise<void> {
     await seedHomeCare(context);
     await seedLabResults(context);
     await seedAccess(context);
+    await seedClinicalLists(context);
+    await seedCardsAndReminders(context);
     await seedPharmacies(context);
     await seedLibrary(context);
     await seedStaffWork(context);

@@ -38,6 +38,7 @@ import { indicatorStatisticsMigration } from './migrations/057-indicator-statist
 import { hl7RecordsMigration } from './migrations/069-hl7-records.ts';
 import { clinicalItemsMigration } from './migrations/070-clinical-items.ts';
 import { emergencyDetailsMigration } from './migrations/071-emergency-details.ts';
+import { medicationRemindersMigration } from './migrations/072-medication-reminders.ts';
 import { recordLocksMigration } from './migrations/068-record-locks.ts';
 import { patientMergesMigration } from './migrations/060-patient-merges.ts';
 import { staffMigration } from './migrations/080-staff.ts';
@@ -104,6 +105,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '069-hl7-records': createMigration(hl7RecordsMigration),
   '070-clinical-items': createMigration(clinicalItemsMigration),
   '071-emergency-details': createMigration(emergencyDetailsMigration),
+  '072-medication-reminders': createMigration(medicationRemindersMigration),
   '060-patient-merges': createMigration(patientMergesMigration),
   '055-document-pages': createMigration(documentPagesMigration),
   '080-staff': createMigration(staffMigration),

@@ -14,6 +14,7 @@ export type NotificationContent =
       parameters: CancellationParameters;
     }
   | { type: 'slot-available'; subjectKind: 'waitlistEntry'; parameters: OfferParameters }
+  | { type: 'medication-ended'; subjectKind: 'clinicalItem'; parameters: Record<string, never> }
   | { type: 'result-ready'; subjectKind: 'document' | 'labReport'; parameters: ResultParameters }
   | { type: 'homecare-status'; subjectKind: 'homeCareRequest'; parameters: HomeCareParameters }
   | { type: 'homecare-reminder'; subjectKind: 'homeCareRequest'; parameters: { startsAt: string } }
@@ -71,6 +72,7 @@ export interface SubjectDetails {
   appointment: ConsultationDetails &
     Pick<Appointment, 'startsAt' | 'cancellationReason' | 'instructions'>;
   waitlistEntry: ConsultationDetails & { hasAppointment: boolean };
+  clinicalItem: { name: string };
   document: Pick<PatientDocument, 'category' | 'facility' | 'date'>;
   labReport: Pick<LabReportSummary, 'name' | 'effectiveAt'>;
   homeCareRequest: Pick<

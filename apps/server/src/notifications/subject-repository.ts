@@ -56,6 +56,11 @@ const SUBJECT_SOURCES: SubjectSource[] = [
     )`,
   },
   {
+    kind: 'clinicalItem',
+    table: 'clinicalItems',
+    details: buildJsonObject('clinicalItems', ['name']),
+  },
+  {
     kind: 'document',
     table: 'documents',
     details: buildJsonObject('documents', ['category', 'facility', 'date']),

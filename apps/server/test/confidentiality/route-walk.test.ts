@@ -66,6 +66,10 @@ const INPUTS_BY_ROUTE_NAME = {
   listDocuments: ({ visitId }) => [...searchQueries, { query: { visitId } }],
   updateDocument: () => [{ body: { note: 'Note' } }],
   updateClinicalItem: () => [{ body: { note: 'Note' } }],
+  saveMedicationReminder: () => [{ body: { times: ['08:00'], weekdays: [1], endDate: null } }],
+  saveDose: () => [
+    { body: { date: TODAY, time: '08:00', status: 'taken', recordedAt: server.clock.now() } },
+  ],
   updateEmergencyDetails: () => [{ body: {} }],
   listTimeline: () => searchQueries,
   listCatalogueItems: () => [{ query: { type: 'labTest' } }],

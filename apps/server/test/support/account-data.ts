@@ -18,6 +18,7 @@ import {
 } from '@portal/test-support/indicators';
 import { listLabReports } from '@portal/test-support/lab-results';
 import { createBadge, createQuiz, submitAttempt } from '@portal/test-support/library';
+import { saveDose, saveReminder } from '@portal/test-support/medication-reminders';
 import { registerDevice } from '@portal/test-support/notifications';
 import { createLinkedPatient, unlinkPatient } from '@portal/test-support/patients';
 import { createPng } from '@portal/test-support/png';
@@ -33,7 +34,10 @@ async function createRecords(server, profile) {
   await createIndicatorEntry(server, profile, { type: 'pulse', value: 72, note: NOTE });
   await saveIndicatorTarget(profile, 'pulse', { max: 90 });
   await createAppointment(server, profile);
-  await createClinicalItem(profile, 'medication', { note: NOTE });
+
+  const medication = await createClinicalItem(profile, 'medication', { note: NOTE });
+  await saveReminder(profile, medication);
+  await saveDose(server, profile, medication);
   await updateEmergencyDetails(profile, { contact: { name: NOTE, phone: '0532 000 00 01' } });
 }
 

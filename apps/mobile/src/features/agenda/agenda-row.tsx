@@ -1,15 +1,16 @@
-import type { AgendaItem } from '@portal/contract/agenda';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { AgendaEntry } from './dose-items';
 import { AgendaRowLayout } from './rows/agenda-row-layout';
 import { AppointmentRow } from './rows/appointment-row';
+import { DoseGroupRow } from './rows/dose-group-row';
 import { DueFollowUpRow } from './rows/due-follow-up-row';
 import { HomeCareRow } from './rows/home-care-row';
 import { UnreadDocumentRow, UnreadLabReportRow } from './rows/unread-result-rows';
 import { WaitlistRow } from './rows/waitlist-row';
 
-export function AgendaRow({ item }: { item: AgendaItem }): ReactNode {
+export function AgendaRow({ item }: { item: AgendaEntry }): ReactNode {
   const { t } = useTranslation();
 
   switch (item.kind) {
@@ -21,6 +22,8 @@ export function AgendaRow({ item }: { item: AgendaItem }): ReactNode {
       return <UnreadLabReportRow item={item} />;
     case 'document':
       return <UnreadDocumentRow item={item} />;
+    case 'doses':
+      return <DoseGroupRow item={item} />;
     case 'followUp':
       return <DueFollowUpRow item={item} />;
     case 'homeCare':

@@ -1,4 +1,5 @@
 import { getDosageText, type ClinicalItem } from '@portal/contract/clinical-lists';
+import { canHaveReminder } from '@portal/contract/clinical-status';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { ReminderSection } from '../medication-reminders/reminder-section';
 import { useClinicalItem } from './clinical-list-queries';
 import { ItemBadges } from './item-badges';
 import { UserItemActions } from './user-item-actions';
@@ -59,6 +61,7 @@ export function ClinicalItemScreen(): ReactNode {
         {(item) => (
           <>
             <ItemDetails item={item} />
+            {canHaveReminder(item) && <ReminderSection medicationId={item.id} />}
             {item.source === 'user' ? (
               <UserItemActions item={item} />
             ) : (

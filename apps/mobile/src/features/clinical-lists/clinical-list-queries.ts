@@ -13,6 +13,7 @@ import type { AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
 import { usePhoneDate } from '../../time/use-phone-date';
 import type { ViewableQuery } from '../../ui/query-view';
+import { removeCachedReminder } from '../medication-reminders/reminder-queries';
 import { applyPhoneDate } from './cached-items';
 
 const LIST_ROUTE_BY_KIND = {
@@ -85,7 +86,10 @@ export function useUpdateClinicalItem(
     change: { topic: 'clinicalItems', profileId, recordId: clinicalItemId },
     sendRequest: (api, body: Partial<ClinicalDetails>) =>
       api.callRoute(routes.updateClinicalItem, { params, body }),
-    buildCacheUpdates: (item) => [replaceResponse(routes.getClinicalItem, { params }, item)],
+    buildCacheUpdates: (item) => [
+      replaceResponse(routes.getClinicalItem, { params }, item),
+      ...(item.status === 'stopped' ? [removeCachedReminder(profileId, item.id)] : []),
+    ],
     onSuccess: onUpdated,
   });
 }
@@ -100,6 +104,7 @@ export function useDeleteClinicalItem(
     change: { topic: 'clinicalItems', profileId, recordId: clinicalItemId },
     sendRequest: (api) =>
       api.callRoute(routes.deleteClinicalItem, { params: { profileId, clinicalItemId } }),
+    buildCacheUpdates: () => [removeCachedReminder(profileId, clinicalItemId)],
     onSuccess: onDeleted,
   });
 }

@@ -12,6 +12,8 @@ import { ListGroup, ListRow } from '../../ui/list-row';
 import { getVisibleData, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { useTodayDoses } from '../medication-reminders/reminder-queries';
+import { TodayDosesSection } from '../medication-reminders/today-doses-section';
 import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
 import { TimelineRow } from '../timeline/timeline-row';
 import { ClinicalSections } from './clinical-sections';
@@ -57,15 +59,21 @@ function RecentRecords({ records }: { records: TimelineItem[] }): ReactNode {
 export function HealthScreen(): ReactNode {
   const { t } = useTranslation();
   const summaryQuery = useHealthSummary();
+  const doseQuery = useTodayDoses();
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search.trim());
   const counts = getVisibleData(summaryQuery)?.counts;
 
   return (
-    <Screen title={t('shell.tabs.health')} hasPatientData onRefresh={summaryQuery.refetch}>
+    <Screen
+      title={t('shell.tabs.health')}
+      hasPatientData
+      onRefresh={() => Promise.all([summaryQuery.refetch(), doseQuery.refetch()])}
+    >
       <Stack.Screen options={{ headerRight: () => <ExportButton /> }} />
       <SearchField label={t('health.search')} value={search} onChange={setSearch} />
 
+      {!debouncedSearch && <TodayDosesSection doses={doseQuery.data ?? []} />}
       {debouncedSearch ? (
         <SearchResults search={debouncedSearch} />
       ) : (

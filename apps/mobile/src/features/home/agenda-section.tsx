@@ -13,7 +13,9 @@ import { Notice } from '../../ui/notice';
 import type { ViewableQuery } from '../../ui/query-view';
 import { Section } from '../../ui/section';
 import { LoadingState } from '../../ui/state-views';
+import { useDoseItems } from '../agenda/agenda-queries';
 import { AgendaRow } from '../agenda/agenda-row';
+import { insertDoseItems } from '../agenda/dose-items';
 import { useAgendaTitle } from '../agenda/use-agenda-title';
 import { selectHomeItems } from './select-home-items';
 
@@ -33,9 +35,11 @@ export function AgendaSection({ query, summary }: AgendaSectionProps): ReactNode
   const title = useAgendaTitle();
   const { isOnline } = useConnection();
   const { id: profileId } = useSelectedProfile();
-  const items = query.data
+  const doseItems = useDoseItems().filter(({ isNearest }) => isNearest);
+  const agendaItems = query.data
     ? selectHomeItems(query.data, profileId, summary?.nextAppointment?.id)
     : (summary?.activeRequests ?? []).map((request) => convertToAgendaItem(request, profileId));
+  const items = insertDoseItems(agendaItems, doseItems);
 
   // Without `summary`, Home already shows a loading or an error state.
   const isLoading = summary && !query.data && !query.error;

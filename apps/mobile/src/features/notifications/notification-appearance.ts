@@ -17,6 +17,7 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, Appearance | undefined> = {
   'appointment-changed': RECORD_APPEARANCE.appointment,
   'appointment-cancelled': { icon: CalendarX, tone: 'danger' },
   'slot-available': RECORD_APPEARANCE.waitlistEntry,
+  'medication-ended': RECORD_APPEARANCE.medication,
   'result-ready': RECORD_APPEARANCE.labReport,
   'homecare-status': RECORD_APPEARANCE.homeCare,
   'homecare-reminder': RECORD_APPEARANCE.homeCare,

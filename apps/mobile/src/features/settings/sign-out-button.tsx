@@ -6,10 +6,11 @@ import { Button } from '../../ui/button';
 import { ErrorNotice } from '../../ui/notice';
 import { usePendingUploadCount } from '../documents/document-queries';
 import { useUnsentEntryCount } from '../indicators/indicator-queries';
+import { useUnsentDoseCount } from '../medication-reminders/reminder-queries';
 
 function useSignOutMessage(): string {
   const { t } = useTranslation();
-  const unsentEntryCount = useUnsentEntryCount();
+  const unsentEntryCount = useUnsentEntryCount() + useUnsentDoseCount();
   const pendingUploadCount = usePendingUploadCount();
 
   if (unsentEntryCount === 0 && pendingUploadCount === 0) return t('settings.signOutMessage');

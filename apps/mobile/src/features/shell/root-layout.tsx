@@ -8,6 +8,8 @@ import { HealthSyncProvider } from '../health-sync/health-sync-provider';
 import { entryQueueHandler } from '../indicators/entry-queue-handler';
 import { UnitPreferencesProvider } from '../indicators/unit-preferences-provider';
 import { unitQueueHandler } from '../indicators/unit-queue-handler';
+import { doseQueueHandler } from '../medication-reminders/dose-queue-handler';
+import { ScheduleProvider } from '../medication-reminders/schedule-provider';
 import { usePushNotifications } from '../notifications/use-push-notifications';
 import { useLostRecordRemoval } from '../patients/use-lost-record-removal';
 import { useUnlinkedCacheReset } from '../patients/use-unlinked-cache-reset';
@@ -15,6 +17,7 @@ import { ThemedStack } from './themed-stack';
 import { useProfileNavigation } from './use-profile-navigation';
 
 const QUEUE_HANDLERS = [
+  doseQueueHandler,
   entryQueueHandler,
   photoRemovalQueueHandler,
   unitQueueHandler,
@@ -33,9 +36,11 @@ export function RootLayout(): ReactNode {
     <WriteQueueProvider handlers={QUEUE_HANDLERS}>
       <HealthSyncProvider>
         <UnitPreferencesProvider>
-          <ThemedStack>
-            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-          </ThemedStack>
+          <ScheduleProvider>
+            <ThemedStack>
+              <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+            </ThemedStack>
+          </ScheduleProvider>
         </UnitPreferencesProvider>
       </HealthSyncProvider>
     </WriteQueueProvider>

@@ -5,6 +5,7 @@ import { useDependencies, type PortalDependencies } from '../../ports/portal-dep
 import { SessionProvider } from '../../session/session-context';
 import { loadCredentials, type Credentials } from '../../session/stored-credentials';
 import { AppLock } from '../app-lock/app-lock';
+import { useReminderRemoval } from '../medication-reminders/use-notification-sync';
 import { useDeviceUnregistration } from '../notifications/device-registration';
 import { AccountDeletedScreen } from '../settings/account-deleted-screen';
 import { SignInFlow } from '../sign-in/sign-in-flow';
@@ -29,7 +30,9 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
       .finally(dependencies.appLifecycle.hideSplashScreen);
   }, [dependencies]);
 
-  useDeviceUnregistration(credentials !== undefined && !credentials?.token);
+  const isSignedOut = credentials !== undefined && !credentials?.token;
+  useDeviceUnregistration(isSignedOut);
+  useReminderRemoval(isSignedOut);
 
   if (credentials === undefined) return null;
   if (!credentials && isAccountDeleted)

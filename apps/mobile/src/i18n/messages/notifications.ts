@@ -26,6 +26,7 @@ export const notificationsMessages = defineMessages({
       'appointment-changed': 'New and changed appointments',
       'appointment-cancelled': 'Cancelled appointments',
       'slot-available': 'Free times on a waitlist',
+      'medication-ended': 'A medicine with a reminder is stopped',
       'result-ready': 'New results',
       'homecare-status': 'Home care updates',
       'homecare-reminder': 'Home visit reminders',
@@ -33,7 +34,7 @@ export const notificationsMessages = defineMessages({
     },
     showDetails: 'Show details on the lock screen',
     showDetailsHint:
-      'Alerts will name the patient, doctor, unit or test. Anyone who sees your phone can read them.',
+      'Alerts will name the patient, doctor, unit, test or medicine. Anyone who sees your phone can read them.',
   },
   tr: {
     title: 'Bildirimler',
@@ -59,6 +60,7 @@ export const notificationsMessages = defineMessages({
       'appointment-changed': 'Yeni ve değişen randevular',
       'appointment-cancelled': 'İptal edilen randevular',
       'slot-available': 'Bekleme listesinde açılan saatler',
+      'medication-ended': 'Hatırlatıcısı olan ilacın kesilmesi',
       'result-ready': 'Yeni sonuçlar',
       'homecare-status': 'Evde bakım gelişmeleri',
       'homecare-reminder': 'Ev ziyareti hatırlatmaları',
@@ -66,6 +68,6 @@ export const notificationsMessages = defineMessages({
     },
     showDetails: 'Ayrıntıları kilit ekranında göster',
     showDetailsHint:
-      'Bildirimlerde hasta, doktor, birim veya tahlil adı yer alır. Telefonunuzu gören herkes okuyabilir.',
+      'Bildirimlerde hasta, doktor, birim, tahlil veya ilaç adı yer alır. Telefonunuzu gören herkes okuyabilir.',
   },
 });

@@ -25,6 +25,7 @@ import {
   updateUserItem,
 } from './clinical-item-repository.ts';
 import { applyItemDates, listClinicalItems } from './list-clinical-items.ts';
+import { deleteRemindersOfStoppedItems } from './reminders/reminder-repository.ts';
 
 const MAX_USER_ITEM_COUNT = 500;
 
@@ -117,6 +118,7 @@ export function updateClinicalItem(
     assertValidItem(item);
 
     await updateUserItem(transaction, profile, item);
+    await deleteRemindersOfStoppedItems(transaction, [itemId]);
     return applyItemDates(item, getToday(dependencies));
   });
 }

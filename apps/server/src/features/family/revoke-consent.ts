@@ -15,6 +15,7 @@ import {
 } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { endWaitlistEntries } from '../waitlist/end-entries.ts';
+import { deleteReminders } from '../clinical-lists/reminders/reminder-repository.ts';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
@@ -74,6 +75,8 @@ export async function applyRevocation(
 
   // A renewal would otherwise send, and accept, a code that the relative has already shared.
   await deleteProfileCodes(transaction, row.id);
+
+  await deleteReminders(transaction, { profileId: row.id });
 
   // Clearing patientId makes a renewed link prove its access to hospital records again.
   await updateProfile(transaction, row.id, {

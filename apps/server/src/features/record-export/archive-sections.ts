@@ -8,6 +8,8 @@ import { listNotifications } from '../../notifications/inbox-repository.ts';
 import { renderInboxItem } from '../../notifications/render-notification.ts';
 import { listAccessLog } from '../access-log/list-access-log.ts';
 import { listProfileAddresses } from '../home-care/addresses/saved-address-repository.ts';
+import { selectDoses } from '../clinical-lists/reminders/dose-repository.ts';
+import { listReminders } from '../clinical-lists/reminders/reminder-repository.ts';
 import { listTargets } from '../indicators/target-repository.ts';
 import {
   getArchivedProfile,
@@ -117,6 +119,8 @@ export const ARCHIVE_SECTIONS: ArchiveSection[] = [
   createJsonSection('visits.json', listArchivedVisits),
   createJsonSection('follow-ups.json', listArchivedFollowUps),
   createJsonSection('clinical-items.json', listExportedItems),
+  createJsonSection('medication-reminders.json', listReminders),
+  createJsonSection('doses.json', (database, profile) => selectDoses(database, profile).execute()),
   createJsonSection('emergency-details.json', getArchivedEmergencyDetails),
   createJsonSection('home-care.json', listArchivedHomeCareRequests),
   createJsonSection('saved-addresses.json', listProfileAddresses),

@@ -10,7 +10,7 @@ import { ProfileAvatar } from '../../../ui/profile-avatar';
 import { useHasLargeText, type Tint } from '../../../ui/theme';
 
 interface AgendaRowLayoutProps {
-  item: AgendaItem;
+  item: Pick<AgendaItem, 'profileId' | 'link'>;
   icon: IconComponent;
   tone: Tint;
   title: string;
@@ -19,6 +19,8 @@ interface AgendaRowLayoutProps {
   badge?: ReactNode;
   /** Pressing it also selects the item's profile. */
   action?: { label: string; onPress: () => void };
+  /** For an action that opens no screen, and so keeps the selected profile. */
+  inPlaceAction?: { label: string; onPress: () => void };
 }
 
 /** Among several people's items, a row shows whose it is. Otherwise it shows its kind. */
@@ -31,6 +33,7 @@ export function AgendaRowLayout({
   warning,
   badge,
   action,
+  inPlaceAction,
 }: AgendaRowLayoutProps): ReactNode {
   const { activeProfiles, selectedProfile, selectProfile } = useProfiles();
   const getShortName = useShortName();
@@ -55,7 +58,7 @@ export function AgendaRowLayout({
       title={title}
       subtitle={[profile && getShortName(profile.id), detail].filter(Boolean).join(' · ')}
       badge={badge}
-      action={action && { ...action, onPress: () => runForProfile(action.onPress) }}
+      action={action ? { ...action, onPress: () => runForProfile(action.onPress) } : inPlaceAction}
       onPress={() => runForProfile(() => openScreen(item.link))}
     >
       {warning ? (

@@ -15,6 +15,7 @@ import {
   upsertHospitalItems,
   type ItemContent,
 } from '../hospital-item-repository.ts';
+import { copyRemindersAndDoses } from '../reminders/reminder-repository.ts';
 import { clinicalHeaderSchema } from './clinical-schemas.ts';
 import { CLINICAL_RESOURCE_TYPES, readClinicalResources } from './read-clinical-resources.ts';
 
@@ -24,6 +25,7 @@ function listIds(records: { id: string }[]): string[] {
 
 function deleteDuplicates(context: ImportContext, duplicates: DuplicateResource[]): Promise<void> {
   return applyItemChanges(context, listIds(duplicates), async () => {
+    for (const duplicate of duplicates) await copyRemindersAndDoses(context.transaction, duplicate);
     await deleteItems(context.transaction, listIds(duplicates));
   });
 }

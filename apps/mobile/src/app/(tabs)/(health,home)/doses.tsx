@@ -1,0 +1,1 @@
+export { DoseHistoryScreen as default } from '../../../features/medication-reminders/dose-history-screen';

@@ -31,9 +31,9 @@ export function serializeKey(item: Fields, keyFields: readonly string[]): string
   return JSON.stringify(keyFields.map((field) => item[field]));
 }
 
-export function splitIntoBatches<Row>(rows: Row[]): Row[][] {
-  return Array.from({ length: Math.ceil(rows.length / BATCH_ROW_COUNT) }, (_batch, index) =>
-    rows.slice(index * BATCH_ROW_COUNT, (index + 1) * BATCH_ROW_COUNT),
+export function splitIntoBatches<Row>(rows: Row[], batchSize = BATCH_ROW_COUNT): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / batchSize) }, (_batch, index) =>
+    rows.slice(index * batchSize, (index + 1) * batchSize),
   );
 }
 

@@ -98,6 +98,16 @@ export class JobQueue {
     });
   }
 
+  /** Like `enqueueJob`, with one statement for all of `dataItems`. */
+  async enqueueJobs<Data extends object>(
+    database: Database,
+    job: JobDefinition<Data>,
+    dataItems: NoInfer<Data>[],
+  ): Promise<void> {
+    const jobs = dataItems.map((data) => ({ data }));
+    await this.#boss.insert(job.name, jobs, { db: fromKysely(database.withoutPlugins()) });
+  }
+
   /** Runs all jobs, or those of one definition, until none is due. */
   async runDueJobs(job?: { name: string }): Promise<void> {
     await (job ? this.#boss.drain(job.name) : this.#boss.drain());

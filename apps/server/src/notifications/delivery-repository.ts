@@ -1,52 +1,93 @@
-import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
 import type { Database, Transaction } from '../database/database.ts';
 import type { Notifications } from '../database/tables.generated.ts';
 import { buildActiveConsentCondition } from '../profiles/consent-conditions.ts';
-import {
-  buildReaderCondition,
-  type RecordReference,
-} from '../profiles/record-reader-repository.ts';
+import { REPORT_COUNTS } from '../profiles/lab-count-repository.ts';
+import { buildReaderCondition } from '../profiles/record-reader-repository.ts';
+import type { RecordTable } from '../profiles/record-visibility.ts';
 
-/** One profile, or every profile that can read a record, except those of `excludedUserId`. */
+/** One profile, or every profile that can read the subject in `table`, except those of `excludedUserId`. */
 export type RecipientScope =
-  { profileId: string } | (RecordReference & { excludedUserId?: string });
+  { profileId: string } | { table: RecordTable; excludedUserId?: string };
+
+interface Recipient {
+  /** The index in `subjectIds`. */
+  subjectIndex: number;
+  userId: string;
+  profileId: string;
+  /** The user's sessions that have a device token. */
+  sessionIds: string[];
+}
+
+type NotificationRow = Pick<
+  Selectable<Notifications>,
+  'id' | 'userId' | 'profileId' | 'type' | 'subjectKind' | 'subjectId' | 'deduplicationKey' | 'link'
+> & { parameters: object };
 
 function buildScopeCondition(scope: RecipientScope, now: Date): RawBuilder<boolean> {
   if ('profileId' in scope) return sql`profiles.id = ${scope.profileId}`;
 
-  return sql`${buildReaderCondition(scope, now)}
+  return sql`${buildReaderCondition({ table: scope.table, recordId: sql`subjects.id` }, now)}
     and profiles.owner_user_id is distinct from ${scope.excludedUserId ?? null}`;
 }
 
-export function listRecipients(
+export async function listRecipients(
   transaction: Transaction,
   scope: RecipientScope,
+  subjectIds: string[],
   now: Date,
-): Promise<{ userId: string; profileId: string }[]> {
-  return transaction
-    .selectFrom('profiles')
-    .innerJoin('users', 'users.id', 'profiles.ownerUserId')
-    .select(['users.id as userId', 'profiles.id as profileId'])
-    .where(buildScopeCondition(scope, now))
-    .where('users.deletionRequestedAt', 'is', null)
-    .where(buildActiveConsentCondition(now))
-    .execute();
+): Promise<Recipient[]> {
+  // `offset 0` keeps the subquery from being flattened, so each subject takes a few index probes.
+  const { rows } = await sql<Recipient>`
+    select subjects.number::integer - 1 as subject_index, recipients.*, array(
+      select session_id from device_tokens join sessions on sessions.id = session_id
+      where sessions.user_id = recipients.user_id
+    ) as session_ids
+    from unnest(${subjectIds}::uuid[]) with ordinality as subjects (id, number)
+    cross join lateral (
+      select users.id as user_id, profiles.id as profile_id
+      from profiles join users on users.id = profiles.owner_user_id
+      where ${buildScopeCondition(scope, now)}
+        and users.deletion_requested_at is null and ${buildActiveConsentCondition(now)}
+      offset 0
+    ) as recipients
+    order by subjects.number, profile_id
+  `.execute(transaction);
+  return rows;
 }
 
-/** Returns the id of the new row, or undefined when the profile has its `deduplicationKey` already. */
-export async function insertNotificationIfAbsent(
+/** Skips a row whose profile has its `deduplicationKey` already. Returns the ids of the others. */
+export async function insertNotificationsIfAbsent(
   transaction: Transaction,
-  notification: Insertable<Notifications>,
-): Promise<string | undefined> {
-  const row = await transaction
-    .insertInto('notifications')
-    .values(notification)
-    .onConflict((conflict) => conflict.columns(['profileId', 'deduplicationKey']).doNothing())
-    .returning('id')
-    .executeTakeFirst();
+  notifications: NotificationRow[],
+  now: Date,
+): Promise<Set<string>> {
+  const { rows } = await sql<{ id: string }>`
+    insert into notifications (
+      id, user_id, profile_id, type, subject_kind, subject_id, deduplication_key, link, parameters, created_at
+    )
+    select *, ${now} from json_to_recordset(${JSON.stringify(notifications)}) as (
+      id uuid, "userId" uuid, "profileId" uuid, type text, "subjectKind" text, "subjectId" uuid,
+      "deduplicationKey" text, link text, parameters jsonb
+    )
+    on conflict (profile_id, deduplication_key) do nothing
+    returning id
+  `.execute(transaction);
 
-  return row?.id;
+  return new Set(rows.map(({ id }) => id));
+}
+
+export async function listCriticalReportIds(
+  transaction: Transaction,
+  reportIds: string[],
+): Promise<string[]> {
+  if (reportIds.length === 0) return [];
+
+  const { rows } = await sql<{ id: string }>`
+    select id from lab_reports where id = any (${reportIds}) and ${REPORT_COUNTS.criticalCount} > 0
+  `.execute(transaction);
+  return rows.map(({ id }) => id);
 }
 
 /**

@@ -43,15 +43,3 @@ export function findDeviceToken(
     .where('sessionId', '=', sessionId)
     .executeTakeFirst();
 }
-
-export function listSessionsWithDevice(
-  database: Database,
-  userId: string,
-): Promise<{ sessionId: string }[]> {
-  return database
-    .selectFrom('deviceTokens')
-    .innerJoin('sessions', 'sessions.id', 'deviceTokens.sessionId')
-    .select('sessionId')
-    .where('sessions.userId', '=', userId)
-    .execute();
-}

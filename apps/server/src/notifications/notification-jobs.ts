@@ -1,8 +1,11 @@
 import type { ServerDependencies } from '../server-dependencies.ts';
+import { bulkPushJob, standardPushJob, urgentPushJob } from './push-jobs.ts';
 import { announceReleasedRecords, releaseJob } from './record-changes.ts';
-import { pushJob, sendPush } from './send-push.ts';
+import { sendPush } from './send-push.ts';
 
 export function registerNotificationJobs(dependencies: ServerDependencies): void {
-  dependencies.jobQueue.registerJob(pushJob, (delivery) => sendPush(dependencies, delivery));
-  dependencies.jobQueue.registerJob(releaseJob, () => announceReleasedRecords(dependencies));
+  for (const job of [urgentPushJob, standardPushJob, bulkPushJob])
+    dependencies.jobQueue.registerJob(job, (delivery) => sendPush(dependencies, job, delivery));
+
+  dependencies.jobQueue.registerBatchJob(releaseJob, () => announceReleasedRecords(dependencies));
 }

@@ -12,7 +12,11 @@ import {
 } from '../profiles/record-reader-repository.ts';
 import type { HospitalRecordTable } from '../profiles/record-visibility.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
-import { notifyResultReaders, type NotificationDependencies } from './create-notification.ts';
+import {
+  notifyResultReaders,
+  RESULT_TABLES,
+  type NotificationDependencies,
+} from './create-notification.ts';
 import {
   buildReleaseScopes,
   deleteDueReleases,
@@ -86,7 +90,7 @@ export async function applyRecordChanges<Result>(
   return result;
 }
 
-/** Returns false when no release is due. */
+/** Returns true when more releases may be due. */
 async function announceBatch(
   dependencies: NotificationDependencies,
   transaction: Transaction,
@@ -98,21 +102,20 @@ async function announceBatch(
   const readers = await listRecordReaders(transaction, buildReleaseScopes(releases), now);
   await publishToReaders(transaction, readers);
 
-  for (const { table, recordId, isCorrection } of releases) {
-    if ((table !== 'documents' && table !== 'labReports') || isCorrection === null) continue;
-    await notifyResultReaders(dependencies, transaction, { table, recordId, isCorrection });
+  for (const resultTable of RESULT_TABLES) {
+    const results = releases.flatMap(({ table, recordId, isCorrection }) =>
+      table === resultTable && isCorrection !== null ? { recordId, isCorrection } : [],
+    );
+    await notifyResultReaders(dependencies, transaction, resultTable, results);
   }
-  return true;
+  return releases.length === RELEASE_BATCH_SIZE;
 }
 
 /** Sends the live events and deferred notifications. Visibility itself depends on the clock alone. */
-export async function announceReleasedRecords(
+export function announceReleasedRecords(
   dependencies: NotificationDependencies & Pick<ServerDependencies, 'database'>,
-): Promise<void> {
-  let hasDueReleases = true;
-  while (hasDueReleases) {
-    hasDueReleases = await dependencies.database
-      .transaction()
-      .execute((transaction) => announceBatch(dependencies, transaction));
-  }
+): Promise<boolean> {
+  return dependencies.database
+    .transaction()
+    .execute((transaction) => announceBatch(dependencies, transaction));
 }

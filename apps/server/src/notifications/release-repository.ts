@@ -38,19 +38,19 @@ export async function updatePendingReleases(
   `.execute(transaction);
 }
 
-/** Returns false for a released record. One that is corrected before its release stays new. */
-export async function deferUnreleasedNotification(
+/** Returns the ids of the unreleased records. One that is corrected before its release stays new. */
+export async function deferUnreleasedNotifications(
   transaction: Transaction,
-  { table, recordId, isCorrection }: PendingRelease,
+  { table, recordIds, isCorrection }: Omit<PendingRelease, 'recordId'> & { recordIds: string[] },
   now: Date,
-): Promise<boolean> {
-  const { rows } = await sql`
-    ${buildPendingInsert({ table, condition: sql`id = ${recordId}` }, isCorrection, now)}
+): Promise<Set<string>> {
+  const { rows } = await sql<{ recordId: string }>`
+    ${buildPendingInsert({ table, condition: sql`id = any (${recordIds})` }, isCorrection, now)}
     on conflict (record_id) do update
     set is_correction = coalesce(pending_releases.is_correction, excluded.is_correction)
     returning record_id
   `.execute(transaction);
-  return rows.length > 0;
+  return new Set(rows.map(({ recordId }) => recordId));
 }
 
 /** Skips the rows that an import or another process has locked. */

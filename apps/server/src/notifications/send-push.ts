@@ -1,5 +1,4 @@
 import { DAY_MS, MINUTE_MS } from '@portal/contract/durations';
-import type { JobDefinition } from '../jobs/job-queue.ts';
 import type { PushMessage } from '../ports/push-sender.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { addMilliseconds } from '../time/instants.ts';
@@ -8,6 +7,7 @@ import { deleteDeviceToken, findDeviceToken } from './device-token-repository.ts
 import { findVisibleNotification } from './inbox-repository.ts';
 import type { StoredNotification } from './notification-types.ts';
 import { getPreferences } from './preference-repository.ts';
+import type { PushDelivery, PushJob } from './push-jobs.ts';
 import { getPushRetryTime } from './push-retry-time.ts';
 import { findQuietHoursEnd } from './quiet-hours.ts';
 import { renderNotificationText } from './render-notification.ts';
@@ -21,16 +21,6 @@ type PushDependencies = Pick<
   ServerDependencies,
   'database' | 'clock' | 'configuration' | 'jobQueue' | 'logger' | 'pushSender'
 >;
-
-interface PushDelivery {
-  notificationId: string;
-  sessionId: string;
-  /** Omitted on the first attempt. */
-  retryCount?: number;
-}
-
-/** One job per device, so that a retry does not repeat the push on the other devices. */
-export const pushJob: JobDefinition<PushDelivery> = { name: 'send-push', concurrency: 4 };
 
 function truncateBody(body: string): string {
   const characters = [...body];
@@ -76,6 +66,7 @@ async function isCoveredByEarlierPush(
 /** Returns true when it has enqueued `delivery` again, for the end of the quiet hours. */
 async function deferDuringQuietHours(
   { database, clock, configuration, jobQueue }: PushDependencies,
+  pushJob: PushJob,
   delivery: PushDelivery,
 ): Promise<boolean> {
   const startAfter = findQuietHoursEnd(clock.now(), configuration.TIME_ZONE);
@@ -88,6 +79,7 @@ async function deferDuringQuietHours(
 /** Enqueues a new job, because the queue's own retries cannot take a delay from the response. */
 async function retryOrDiscardPush(
   { database, clock, jobQueue, logger }: PushDependencies,
+  pushJob: PushJob,
   delivery: PushDelivery,
   expiresAt: Date,
   err: unknown,
@@ -107,6 +99,7 @@ async function retryOrDiscardPush(
 
 export async function sendPush(
   dependencies: PushDependencies,
+  pushJob: PushJob,
   delivery: PushDelivery,
 ): Promise<void> {
   const { database, clock, logger, pushSender } = dependencies;
@@ -121,14 +114,20 @@ export async function sendPush(
   if (await isCoveredByEarlierPush(dependencies, notification)) return;
 
   if (notification.type === 'slot-available') {
-    if (notification.readAt || (await deferDuringQuietHours(dependencies, delivery))) return;
+    if (notification.readAt || (await deferDuringQuietHours(dependencies, pushJob, delivery)))
+      return;
   }
 
   const message = buildPushMessage(notification, showsDetails);
+  if (message.expiresAt <= clock.now()) {
+    logger.error({ notificationId, expiresAt: message.expiresAt }, 'Push discarded');
+    return;
+  }
+
   const outcome = await pushSender
     .sendPush(device, message)
     .catch((error: unknown) =>
-      retryOrDiscardPush(dependencies, delivery, message.expiresAt, error),
+      retryOrDiscardPush(dependencies, pushJob, delivery, message.expiresAt, error),
     );
   if (outcome !== 'invalidToken') return;
 

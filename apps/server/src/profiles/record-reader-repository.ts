@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../database/database.ts';
+import type { QueryValue } from '../database/query-value.ts';
 import { buildActiveConsentCondition } from './consent-conditions.ts';
 import {
   buildJoinedProfile,
@@ -43,7 +44,7 @@ export function buildUnitScopes(unitIds: string[]): RecordScope[] {
 
 export interface RecordReference {
   table: RecordTable;
-  recordId: string;
+  recordId: QueryValue<string>;
 }
 
 /** True for a row of `profiles` that can read the record. The query must check consent. */

@@ -11,7 +11,7 @@ import { buildActiveConsentCondition } from '../../profiles/consent-conditions.t
 import { buildJoinedProfile, buildVisibilityCondition } from '../../profiles/record-visibility.ts';
 import { buildUpcomingCondition } from '../appointments/appointment-repository.ts';
 import { IS_ACTIVE_REQUEST } from '../home-care/request-repository.ts';
-import { REPORT_COUNTS } from '../lab-results/value-count-repository.ts';
+import { REPORT_COUNTS } from '../../profiles/lab-count-repository.ts';
 import { buildBookedCondition } from '../visits/visit-repository.ts';
 import { buildWaitingCondition, selectOfferedSlots } from '../waitlist/waitlist-conditions.ts';
 

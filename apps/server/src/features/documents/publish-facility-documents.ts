@@ -9,7 +9,7 @@ import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imp
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
-import { notifyOfResult } from '../../notifications/create-notification.ts';
+import { notifyOfResults } from '../../notifications/create-notification.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { listStoredDocuments } from './document-import-repository.ts';
@@ -152,12 +152,13 @@ async function saveRows(
     await upsertRows(transaction, 'documents', 'code', [document]);
     if (document.fileKey === previousDocument?.fileKey) continue;
 
-    await notifyOfResult(context, transaction, {
-      table: 'documents',
-      recordId: document.id,
-      date: document.date,
-      isCorrection: previousDocument !== undefined,
-    });
+    await notifyOfResults(context, transaction, 'documents', [
+      {
+        recordId: document.id,
+        date: document.date,
+        isCorrection: previousDocument !== undefined,
+      },
+    ]);
     if (previousDocument) context.fileKeys.push(previousDocument.fileKey);
   }
 

@@ -11,7 +11,7 @@ import {
 import { countOutcomes, isPublishedVersion } from '../../fhir/resource-versions.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors } from '../../imports/import-row.ts';
-import { notifyOfResult } from '../../notifications/create-notification.ts';
+import { notifyOfResults } from '../../notifications/create-notification.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import { compareWithStoredVersions } from './compare-resources.ts';
 import { groupLabEntries, type EntryGroup } from './group-lab-entries.ts';
@@ -37,14 +37,13 @@ async function notifyOfChangedReports(
   );
   const newIds = new Set(newResources.map(({ id }) => id));
 
-  for (const { id, effectiveAt } of await listChangedReports(context.transaction, changedIds)) {
-    await notifyOfResult(context, context.transaction, {
-      table: 'labReports',
-      recordId: id,
-      date: getCalendarDate(effectiveAt),
-      isCorrection: !newIds.has(id),
-    });
-  }
+  const reports = await listChangedReports(context.transaction, changedIds);
+  const results = reports.map(({ id, effectiveAt }) => ({
+    recordId: id,
+    date: getCalendarDate(effectiveAt),
+    isCorrection: !newIds.has(id),
+  }));
+  await notifyOfResults(context, context.transaction, 'labReports', results);
 }
 
 function saveResources(

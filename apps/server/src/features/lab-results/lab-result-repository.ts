@@ -17,7 +17,7 @@ import { requireRecord } from '../../http/require-record.ts';
 import { buildVisibilityCondition, type ReadingProfile } from '../../profiles/record-visibility.ts';
 import { listReportDocuments, REPORT_ATTACHMENTS } from './lab-attachment-repository.ts';
 import { findPreviousResults } from './previous-result-repository.ts';
-import { REPORT_COUNTS } from './value-count-repository.ts';
+import { REPORT_COUNTS } from '../../profiles/lab-count-repository.ts';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 

@@ -4,7 +4,7 @@ import type { Insertable } from 'kysely';
 import type { LabReports } from '../../database/tables.generated.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
-import { notifyOfResult } from '../../notifications/create-notification.ts';
+import { notifyOfResults } from '../../notifications/create-notification.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import type { ReportContent } from './convert-resource.ts';
 import { deleteReports } from './lab-import-repository.ts';
@@ -63,13 +63,11 @@ export async function saveTextReports(
     await upsertRows(transaction, 'labReports', 'id', reports.map(buildReportRow));
     await propagateRestrictions(transaction, ids);
 
-    for (const { id: recordId, date, isCorrection } of reports) {
-      await notifyOfResult(context, transaction, {
-        table: 'labReports',
-        recordId,
-        date,
-        isCorrection,
-      });
-    }
+    const results = reports.map(({ id, date, isCorrection }) => ({
+      recordId: id,
+      date,
+      isCorrection,
+    }));
+    await notifyOfResults(context, transaction, 'labReports', results);
   });
 }

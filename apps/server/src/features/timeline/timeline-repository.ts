@@ -20,7 +20,7 @@ import { buildSearchCondition } from '../../database/search-condition.ts';
 import { buildVisibilityCondition } from '../../profiles/record-visibility.ts';
 import { buildListedItemCondition } from '../clinical-lists/clinical-item-repository.ts';
 import { buildLineItemNames } from '../home-care/line-item-repository.ts';
-import { REPORT_COUNTS } from '../lab-results/value-count-repository.ts';
+import { REPORT_COUNTS } from '../../profiles/lab-count-repository.ts';
 import { parseSearchWords } from './search-dates.ts';
 import { SEARCH_LABELS } from './search-labels.ts';
 

@@ -9,6 +9,7 @@ import { createDoctor } from '@portal/test-support/directory';
 import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { listInboxItems, registerDevice } from '@portal/test-support/notifications';
 import { createSignedInUser } from '@portal/test-support/users';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { reminderJob } from '../../../src/features/appointments/reminders/reminder-jobs.ts';
 import { createTestServer } from '../../support/test-server.ts';
@@ -181,4 +182,37 @@ test('cancelling removes the reminder', async () => {
   await cancelAppointment(user, appointment);
 
   expect(await listReminderTitles()).toEqual([]);
+});
+
+test('a locked appointment does not delay the reminder of a later one', async () => {
+  const { id } = await createAppointment(server, await createSignedInUser(server), {
+    startsAt: '2027-01-13T14:30:00+03:00',
+  });
+  await createAppointment(server, user, { startsAt: STARTS_AT });
+
+  await server.database.transaction().execute(async (transaction) => {
+    await sql`select from appointments where id = ${id} for update`.execute(transaction);
+    await runReminderJobAt(ONE_HOUR_BEFORE);
+  });
+
+  expect(await listReminderTitles()).toEqual(['Your appointment starts soon']);
+});
+
+test('one run reminds of more appointments than a job takes, earliest first', async () => {
+  const { id } = await createAppointment(server, user, { startsAt: '2027-02-02T12:00:00+03:00' });
+  await sql`
+    insert into appointments (id, profile_id, doctor_id, unit_id, kind, starts_at, ends_at, booked_at)
+    select gen_random_uuid(), profile_id, doctor_id, unit_id, kind, starts_at - make_interval(secs => number), ends_at, booked_at
+    from appointments, generate_series(1, 5000) as number where id = ${id}
+  `.execute(server.database);
+
+  await runReminderJobAt('2027-02-01T12:00:00+03:00');
+
+  const { rows } = await sql`
+    select parameters ->> 'startsAt' as starts_at from notifications
+    where profile_id = ${user.profileId} order by sequence_number
+  `.execute(server.database);
+  const startTimes = rows.map(({ startsAt }) => startsAt);
+  expect(startTimes).toHaveLength(5001);
+  expect(startTimes).toEqual(startTimes.toSorted());
 });

@@ -9,6 +9,22 @@ export const reminderJob: JobDefinition = {
   queueOptions: { retryLimit: 0 },
 };
 
+/** It has its own worker, so that its backlog delays no 1-hour reminder. */
+const dayReminderJob: JobDefinition = {
+  name: 'create-24-hour-reminders',
+  queueOptions: reminderJob.queueOptions,
+};
+
 export function registerReminderJobs(dependencies: ServerDependencies): void {
-  dependencies.jobQueue.registerJob(reminderJob, () => createDueReminders(dependencies));
+  const { jobQueue, database } = dependencies;
+
+  jobQueue.registerBatchJob(reminderJob, async () => {
+    const hasMore = await createDueReminders(dependencies, { leadHours: 1, cutoffHours: 0 });
+    if (!hasMore) await jobQueue.enqueueJob(database, dayReminderJob, {});
+    return hasMore;
+  });
+
+  jobQueue.registerBatchJob(dayReminderJob, () =>
+    createDueReminders(dependencies, { leadHours: 24, cutoffHours: 1 }),
+  );
 }

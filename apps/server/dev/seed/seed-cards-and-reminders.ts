@@ -15,7 +15,7 @@ interface ProfileSample {
 
 const SAMPLE_BY_PROFILE_NAME: Record<string, ProfileSample> = {
   'Deniz Örnek': {
-    details: { bloodGroup: 'A+', contact: { name: 'Kemal Örnek, father', phone: '+905550000002' } },
+    details: { bloodGroup: 'A+', contact: { name: 'Emre Örnek, husband', phone: '+905550000002' } },
     timesByMedicationName: { 'Ramipril 5 mg': ['08:00'], 'Atorvastatin 20 mg': ['21:00'] },
   },
   'Kemal Örnek': {

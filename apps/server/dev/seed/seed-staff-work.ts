@@ -16,7 +16,7 @@ import type { SeedContext } from './seed-context.ts';
 /** The simulator leaves this request to the console. */
 export const SAMPLE_FORM_REQUEST_ID = deriveUuid('home-care:form');
 
-const FORM_SENDER_PHONE = '+905550000002';
+const FORM_SENDER_PHONE = '+905550000003';
 const FORM_SENDER = {
   name: 'Nermin Aksoy',
   birthDate: '1951-08-23',

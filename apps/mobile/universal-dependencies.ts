@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nativeApplicationVersion } from 'expo-application';
+import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import {
   KeyboardAwareScrollView,
@@ -17,6 +18,7 @@ import type { PortalDependencies } from './src/ports/portal-dependencies';
 export const universalDependencies = {
   appVersion: nativeApplicationVersion,
   deviceLanguageCode: getLocales()[0].languageCode,
+  deviceName: Constants.deviceName,
   appLifecycle: createDeviceAppLifecycle(),
   clock: deviceClock,
   cryptography: deviceCryptography,

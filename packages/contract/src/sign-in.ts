@@ -12,8 +12,6 @@ import {
 import { createPageSchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
 
-export const MAX_DEVICE_NAME_LENGTH = 200;
-
 const signInCodeRequestSchema = z.object({
   phone: phoneSchema,
   email: emailSchema.optional().describe('Registers an unknown number with this address.'),
@@ -32,7 +30,7 @@ const signInChallengeSchema = z.object({
 export type SignInChallenge = z.infer<typeof signInChallengeSchema>;
 
 export const sessionOptionsSchema = z.object({
-  deviceName: createTextSchema(MAX_DEVICE_NAME_LENGTH).optional(),
+  deviceName: createTextSchema(200).optional(),
   language: languageSchema
     .optional()
     .describe("Replaces the account's language. Send it only when the user has chosen it."),

@@ -22,6 +22,7 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.getUnitPreferences,
     routes.getNotificationPreferences,
     routes.getMedicationSchedule,
+    routes.listSessions,
     routes.listNotifications,
   ],
   appointments: [
@@ -98,6 +99,7 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.getAccount,
     routes.listProfiles,
     routes.getRelativeDetails,
+    routes.listAccessGrants,
     routes.listAgenda,
     routes.countUnreadNotifications,
     routes.listNotifications,

@@ -1,5 +1,7 @@
 import type { Language } from '@portal/contract/fields';
+import { accessMessages } from './messages/access';
 import { accountMessages } from './messages/account';
+import { accountSecurityMessages } from './messages/account-security';
 import { agendaMessages } from './messages/agenda';
 import { appLockMessages } from './messages/app-lock';
 import { appointmentsMessages } from './messages/appointments';
@@ -36,7 +38,9 @@ import { visitsMessages } from './messages/visits';
 import { waitlistMessages } from './messages/waitlist';
 
 const CATALOGUE = {
+  access: accessMessages,
   account: accountMessages,
+  accountSecurity: accountSecurityMessages,
   agenda: agendaMessages,
   appLock: appLockMessages,
   appointments: appointmentsMessages,

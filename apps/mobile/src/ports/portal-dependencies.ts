@@ -35,6 +35,8 @@ export interface PortalDependencies extends PortalUrls {
   /** The installed version, or null when the platform reports none. */
   appVersion: string | null;
   deviceLanguageCode: string | null;
+  /** The model on Android, and "iPhone" or "iPad" on iOS. It names the phone's session. */
+  deviceName: string | undefined;
 
   appLifecycle: AppLifecycle;
   calendar: Calendar;

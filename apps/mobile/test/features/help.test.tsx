@@ -38,7 +38,7 @@ test('lists the hospitals after an offline launch', async () => {
 });
 
 test.each([
-  ['/edit-profile', 'Call the hospital', HELP_PHONE],
+  ['/change-email', 'Call the hospital', HELP_PHONE],
   ['/home-care/services', 'Call 112', '112'],
 ])('the advice to call on %s has the button "%s"', async (initialUrl, label, expectedPhone) => {
   const device = await renderPortal({ user, initialUrl });
@@ -53,7 +53,7 @@ test("without HELP_PHONE, the advice to call leads to the hospitals' numbers", a
   device.network.interceptGets(/app-configuration$/, async (sendRequest) =>
     Response.json({ ...(await (await sendRequest()).json()), helpPhone: null }),
   );
-  await renderPortal({ user, device, initialUrl: '/edit-profile' });
+  await renderPortal({ user, device, initialUrl: '/change-email' });
 
   await pressButton('Hospital phone numbers');
 

@@ -7,6 +7,7 @@ const UNCACHED_ROUTE_NAMES = [
   'getDocumentDownloadUrl',
   'getDocumentThumbnail',
   'getHomeCareFormDefaults',
+  'listAccessLog',
 ];
 
 test("every cached route of a profile's data belongs to a topic", () => {

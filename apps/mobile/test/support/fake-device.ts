@@ -27,6 +27,7 @@ export function createFakeDevice() {
     privacyPolicyUrl: 'https://hospital.example/privacy',
     appVersion: '1.0.0',
     deviceLanguageCode: 'en',
+    deviceName: 'Test phone',
     appLifecycle: new FakeAppLifecycle(),
     calendar: { openEventDialog: jest.fn(async () => {}) },
     clock: new FakeClock(),

@@ -10,11 +10,7 @@ import { pickChangedFields } from '../../api/changed-fields';
 import { closeScreen } from '../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { useFirstDefinedValue } from '../../react/use-first-defined-value';
-import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { HospitalCallButton } from '../../ui/contact-buttons';
-import { DetailRow } from '../../ui/detail-row';
 import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { QueryFallback } from '../../ui/query-view';
@@ -57,14 +53,6 @@ function ProfileForm({ account }: { account: Account }): ReactNode {
     >
       <PersonalDetailsFields form={form} />
       {isIdentityChanged && <Notice tone="warning" message={t('settings.identityWarning')} />}
-      <Card>
-        <DetailRow label={t('signIn.phone')} value={account.phone} />
-        <DetailRow label={t('signIn.email')} value={account.email} />
-        <AppText variant="caption" color="textSecondary">
-          {t('settings.contactHint')}
-        </AppText>
-        <HospitalCallButton />
-      </Card>
     </Screen>
   );
 }

@@ -7,10 +7,9 @@ import { Button } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ProfileAvatar } from '../../ui/profile-avatar';
 import { Screen } from '../../ui/screen';
-import { AppLockSetting } from '../app-lock/app-lock-setting';
 import { HealthSyncRow } from '../health-sync/health-sync-row';
-import { PrivacyPolicyRow } from '../privacy-policy/privacy-policy-links';
 import { LanguageSetting } from './language-setting';
+import { PrivacySection, SignInSection } from './security-sections';
 import { SignOutButton } from './sign-out-button';
 
 export function SettingsScreen(): ReactNode {
@@ -33,13 +32,13 @@ export function SettingsScreen(): ReactNode {
           subtitle={t('settings.notificationsHint')}
           onPress={() => openScreen('/settings/notifications')}
         />
-        <PrivacyPolicyRow />
       </ListGroup>
-      <AppLockSetting />
       <ListGroup>
         <HealthSyncRow />
       </ListGroup>
       <LanguageSetting />
+      <PrivacySection />
+      <SignInSection />
       <SignOutButton />
       <Button
         variant="text"

@@ -1,8 +1,7 @@
 import type { Language } from '@portal/contract/fields';
 import type { SignInChallenge } from '@portal/contract/sign-in';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 import { useAsyncAction } from '../../react/use-async-action';
 import type { Credentials } from '../../session/stored-credentials';
 import { AppText } from '../../ui/app-text';
@@ -23,6 +22,7 @@ import {
   type SignInContact,
   type SignInMode,
 } from './sign-in-queries';
+import { useAndroidBackButton } from './use-android-back-button';
 
 interface CodeScreenProps {
   mode: SignInMode;
@@ -35,19 +35,6 @@ interface CodeScreenProps {
   onSignedIn: (credentials: Credentials) => void;
   /** Returns to the contact form in `mode`. */
   onBack: (mode: SignInMode) => void;
-}
-
-/** Sign-in is outside the router, which handles this button on every other screen. */
-function useAndroidBackButton(onBack: () => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
 }
 
 export function CodeScreen({

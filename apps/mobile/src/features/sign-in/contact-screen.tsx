@@ -7,14 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../react/use-async-action';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
+import { EmailField } from '../../ui/forms/email-field';
+import { PhoneField } from '../../ui/forms/phone-field';
 import { createSchemaResolver } from '../../ui/forms/schema-resolver';
-import { TextField } from '../../ui/forms/text-field';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
 import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 import { PrivacyPolicyButton } from '../privacy-policy/privacy-policy-links';
-import { PhoneField } from './phone-field';
 import { SignInError } from './sign-in-error';
 import { isEmailNeeded, useSendCode, type SignInContact, type SignInMode } from './sign-in-queries';
 import { WelcomeBanner } from './welcome-banner';
@@ -28,6 +29,7 @@ interface ContactScreenProps {
   hasSessionExpired: boolean;
   onModeChange: (mode: SignInMode) => void;
   onCodeSent: (contact: SignInContact, challenge: SignInChallenge) => void;
+  onReviewerSignIn: () => void;
 }
 
 export function ContactScreen({
@@ -37,6 +39,7 @@ export function ContactScreen({
   hasSessionExpired,
   onModeChange,
   onCodeSent,
+  onReviewerSignIn,
 }: ContactScreenProps): ReactNode {
   const { t } = useTranslation();
   const sendCode = useSendCode(mode);
@@ -81,20 +84,19 @@ export function ContactScreen({
       )}
       {mode === 'confirmEmail' && <Notice tone="warning" message={t('signIn.emailNeeded')} />}
 
-      <PhoneField control={control} onSubmitEditing={submitForm} />
+      <PhoneField
+        control={control}
+        name="phone"
+        label={t('signIn.phone')}
+        onSubmitEditing={submitForm}
+      />
       {mode !== 'signIn' && (
-        <TextField
+        <EmailField
           control={control}
           name="email"
           label={t('signIn.email')}
           hint={t(`signIn.${mode}.emailHint`)}
           autoFocus={mode === 'confirmEmail'}
-          errorMessage={t('signIn.emailError')}
-          keyboardType="email-address"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="go"
           onSubmitEditing={submitForm}
         />
       )}
@@ -119,6 +121,13 @@ export function ContactScreen({
           />
         )}
         <PrivacyPolicyButton />
+        {mode === 'signIn' && (
+          <Touchable style={{ alignSelf: 'flex-start' }} onPress={onReviewerSignIn}>
+            <AppText variant="caption" color="textSecondary">
+              {t('signIn.reviewer.title')}
+            </AppText>
+          </Touchable>
+        )}
       </Column>
     </StandaloneScreen>
   );

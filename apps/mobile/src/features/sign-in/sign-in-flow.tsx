@@ -4,6 +4,7 @@ import type { Credentials } from '../../session/stored-credentials';
 import { CodeScreen } from './code-screen';
 import { ContactScreen } from './contact-screen';
 import { LanguageButton } from './language-button';
+import { ReviewerScreen } from './reviewer-screen';
 import type { Challenges, SignInContact, SignInMode } from './sign-in-queries';
 
 interface SignInFlowProps {
@@ -16,6 +17,7 @@ export function SignInFlow({ hasSessionExpired, onSignedIn }: SignInFlowProps): 
   const [mode, setMode] = useState<SignInMode>('signIn');
   const [challenges, setChallenges] = useState<Challenges>();
   const [chosenLanguage, setChosenLanguage] = useState<Language>();
+  const [isReviewer, setIsReviewer] = useState(false);
   const languageButton = <LanguageButton onChosen={setChosenLanguage} />;
 
   function openContactScreen(nextMode: SignInMode): void {
@@ -23,6 +25,15 @@ export function SignInFlow({ hasSessionExpired, onSignedIn }: SignInFlowProps): 
     setChallenges(undefined);
   }
 
+  if (isReviewer) {
+    return (
+      <ReviewerScreen
+        headerAction={languageButton}
+        onSignedIn={onSignedIn}
+        onBack={() => setIsReviewer(false)}
+      />
+    );
+  }
   if (!challenges) {
     return (
       <ContactScreen
@@ -31,6 +42,7 @@ export function SignInFlow({ hasSessionExpired, onSignedIn }: SignInFlowProps): 
         initialContact={contact}
         hasSessionExpired={hasSessionExpired}
         onModeChange={setMode}
+        onReviewerSignIn={() => setIsReviewer(true)}
         onCodeSent={(sentContact, challenge) => {
           setContact(sentContact);
           setChallenges([challenge]);

@@ -2,6 +2,7 @@ import type { ApiClient } from '@portal/contract/api-client';
 import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import type { SessionRequest, SignInChallenge } from '@portal/contract/sign-in';
+import type { ReviewerSessionRequest } from '@portal/contract/store-review';
 import { useLanguage } from '../../i18n/language-provider';
 import { useConnection } from '../../offline/connection-provider';
 import { useDependencies } from '../../ports/portal-dependencies';
@@ -65,7 +66,22 @@ export function useVerifyCode(
   const { createClient } = useConnection();
 
   return useAsyncAction(async (submission: CodeSubmission) => {
-    const session = await createSession(createClient(), challenges, submission);
+    const { deviceName } = dependencies;
+    const session = await createSession(createClient(), challenges, { ...submission, deviceName });
+    onSignedIn(await storeNewSession(dependencies, session));
+  });
+}
+
+export function useReviewerSignIn(
+  onSignedIn: (credentials: Credentials) => void,
+): AsyncAction<Pick<ReviewerSessionRequest, 'reviewerCode'>> {
+  const dependencies = useDependencies();
+  const { createClient } = useConnection();
+  const { language } = useLanguage();
+
+  return useAsyncAction(async ({ reviewerCode }) => {
+    const body = { reviewerCode, language, deviceName: dependencies.deviceName };
+    const session = await createClient().callRoute(routes.createReviewerSession, { body });
     onSignedIn(await storeNewSession(dependencies, session));
   });
 }

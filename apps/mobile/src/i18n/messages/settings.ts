@@ -5,7 +5,6 @@ export const settingsMessages = defineMessages({
     profile: 'Your profile',
     identityWarning:
       'Changing your date of birth or identity document disconnects your hospital records. You can connect them again afterwards.',
-    contactHint: 'You sign in with these. To change them, contact the hospital.',
     notificationsHint: 'Reminders, results, home care',
     language: 'Language',
     languageHint: 'Also used for emails and notifications',
@@ -54,7 +53,6 @@ export const settingsMessages = defineMessages({
     profile: 'Profiliniz',
     identityWarning:
       'Doğum tarihinizi veya kimlik belgenizi değiştirirseniz hastane kayıtlarınızla bağlantı kesilir. Daha sonra yeniden bağlayabilirsiniz.',
-    contactHint: 'Bu bilgilerle giriş yaparsınız. Değiştirmek için hastaneyle iletişime geçin.',
     notificationsHint: 'Hatırlatma, sonuç, evde bakım',
     language: 'Dil',
     languageHint: 'E-postalarda ve bildirimlerde de kullanılır',

@@ -20,6 +20,15 @@ export const signInMessages = defineMessages({
       emailHint: 'Your sign-in codes will go to this address.',
       switchMode: 'I already have an account',
     },
+    reviewer: {
+      title: 'App store review',
+      introduction:
+        'For reviewers at Apple and Google. The code opens an empty account with no hospital records.',
+      code: 'Review code',
+      codeError: 'Enter the code from the review notes.',
+      invalidCode: 'This review code is incorrect or has expired.',
+      back: 'I am a patient',
+    },
     welcome: "Your family's care in one place",
     services: {
       appointment: 'Visits and video calls',
@@ -72,6 +81,15 @@ export const signInMessages = defineMessages({
       introduction: 'Telefon numaranız ve bir kodla giriş yapacaksınız. Şifre gerekmez.',
       emailHint: 'Giriş kodlarınız bu adrese gönderilir.',
       switchMode: 'Zaten hesabım var',
+    },
+    reviewer: {
+      title: 'Mağaza incelemesi',
+      introduction:
+        'Apple ve Google inceleme ekipleri içindir. Kod, hastane kaydı olmayan boş bir hesap açar.',
+      code: 'İnceleme kodu',
+      codeError: 'İnceleme notlarındaki kodu girin.',
+      invalidCode: 'İnceleme kodu hatalı veya süresi dolmuş.',
+      back: 'Hasta girişine dön',
     },
     welcome: 'Ailenizin sağlığı tek yerde',
     services: {

@@ -10,12 +10,12 @@ const MAX_CODE_FONT_SCALE = 1.4;
 
 /** Has no `maxLength`, which would cut a pasted code that contains spaces. */
 export function CodeField<Values extends FieldValues, Output>(
-  props: FormFieldProps<Values, Output> & { onSubmitEditing: () => void },
+  props: FormFieldProps<Values, Output> & { autoFocus?: boolean; onSubmitEditing: () => void },
 ): ReactNode {
   return (
     <TextField
-      {...props}
       autoFocus
+      {...props}
       maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
       keyboardType="number-pad"
       autoComplete="one-time-code"

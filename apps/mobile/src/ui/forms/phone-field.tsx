@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppConfiguration } from '../../api/app-configuration-provider';
-import { AppText } from '../../ui/app-text';
-import { FieldFrame } from '../../ui/forms/field-frame';
-import { TextBox } from '../../ui/forms/text-box';
-import { useFormField } from '../../ui/forms/use-form-field';
-import { Row } from '../../ui/layout';
-import { RADIUS, SPACING, useColors } from '../../ui/theme';
-import type { SignInContact } from './sign-in-queries';
+import { AppText } from '../app-text';
+import { FieldFrame } from './field-frame';
+import { TextBox } from './text-box';
+import { useFormField, type FormFieldProps } from './use-form-field';
+import { Row } from '../layout';
+import { RADIUS, SPACING, useColors } from '../theme';
 
 const INTERNATIONAL_PREFIX_PATTERN = /^[\s(]*(\+|00)/;
 
 /** Shows the country code that the server assumes, unless the typed number has its own. */
-export function PhoneField({
+export function PhoneField<Values extends FieldValues, Output>({
   control,
+  name,
+  label,
   onSubmitEditing,
-}: {
-  control: Control<SignInContact>;
+}: Pick<FormFieldProps<Values, Output>, 'control' | 'name' | 'label'> & {
   onSubmitEditing: () => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -26,13 +26,13 @@ export function PhoneField({
   const { phoneCallingCode } = useAppConfiguration();
   const { value, error, setValue, registerInput } = useFormField({
     control,
-    name: 'phone',
+    name,
     errorMessage: t('errors.invalid_phone'),
   });
   const showsCallingCode = phoneCallingCode !== null && !INTERNATIONAL_PREFIX_PATTERN.test(value);
 
   return (
-    <FieldFrame label={t('signIn.phone')} hint={t('signIn.phoneHint')} error={error}>
+    <FieldFrame label={label} hint={t('signIn.phoneHint')} error={error}>
       <Row gap="sm">
         {showsCallingCode && (
           <View
@@ -45,7 +45,7 @@ export function PhoneField({
         )}
         <TextBox
           ref={registerInput}
-          aria-label={t('signIn.phone')}
+          aria-label={label}
           accessibilityHint={error ?? t('signIn.phoneHint')}
           value={value}
           onChangeText={setValue}

@@ -1,0 +1,1 @@
+export { AccessGrantsScreen as default } from '../../../../features/access-grants/access-grants-screen';

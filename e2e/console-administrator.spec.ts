@@ -1,6 +1,9 @@
 import { text } from 'node:stream/consumers';
 import { expect } from '@playwright/test';
 import { routes } from '@portal/contract/route-table';
+import { createLinkedUser } from '@portal/test-support/access-log';
+import { createCaregiver } from '@portal/test-support/family';
+import { listVisits } from '@portal/test-support/visits';
 import {
   buildSheet,
   buildWorkbook,
@@ -50,4 +53,33 @@ test('a filled template is checked, corrected and only then applied', async ({ p
 
   await performAction(page, 'Apply changes');
   expect(await findPatients()).toMatchObject([{ name: 'İpek Import', birthDate: '1980-02-28' }]);
+});
+
+test("the audit log finds who read a patient's records, with names as text", async ({
+  page,
+  server,
+}) => {
+  const patient = await createLinkedUser(server);
+  const caregiver = await createCaregiver(server, patient);
+  await caregiver.api.callRoute(routes.updatePersonalDetails, { body: { name: '<i>Emre</i>' } });
+  await listVisits(caregiver);
+  await signIn(page, 'administrator', '/audit-log');
+
+  await page.getByLabel('Patient number').fill(patient.patientNumber);
+  await chooseOption(page, 'Who', 'Relatives');
+
+  await expect(page.getByRole('row')).toHaveText([/Time/, /<i>Emre<\/i>.*Read.*Visits/]);
+  await expectNoAxeViolations(page);
+});
+
+test('the issued review code signs in', async ({ page, server }) => {
+  await signIn(page, 'administrator', '/store-review');
+
+  await performAction(page, 'Issue a code');
+
+  const body = { reviewerCode: await page.getByRole('code').first().textContent() };
+  expect(await server.publicApi.callRoute(routes.createReviewerSession, { body })).toHaveProperty(
+    'token',
+  );
+  await expectNoAxeViolations(page);
 });

@@ -5,8 +5,10 @@ import {
   FileUp,
   HandHeart,
   Hourglass,
+  ScrollText,
   Smartphone,
   Stethoscope,
+  Store,
   Undo2,
   UserRoundSearch,
   Wallet,
@@ -16,6 +18,7 @@ import { CallRedirectPage } from './features/appointments/call-redirect-page.tsx
 import { ClinicianDayPage } from './features/appointments/clinician-day-page.tsx';
 import { ReceptionDayPage } from './features/appointments/reception-day-page.tsx';
 import { WaitlistPage } from './features/appointments/waitlist-page.tsx';
+import { AuditLogPage } from './features/audit-log/audit-log-page.tsx';
 import { QueuePage } from './features/home-care/queue-page.tsx';
 import { RequestPage } from './features/home-care/request-page.tsx';
 import { ImportPage } from './features/imports/import-page.tsx';
@@ -23,14 +26,17 @@ import { LedgerPage } from './features/payments/ledger-page.tsx';
 import { RefundsPage } from './features/payments/refunds-page.tsx';
 import { AccountPage, AccountSearchPage } from './features/people/account-pages.tsx';
 import { PatientPage, PatientSearchPage } from './features/people/patient-pages.tsx';
+import { StoreReviewPage } from './features/store-review/store-review-page.tsx';
 import { absenceMessages } from './i18n/messages/absences.ts';
 import { accountMessages } from './i18n/messages/accounts.ts';
 import { appointmentMessages } from './i18n/messages/appointments.ts';
+import { auditLogMessages } from './i18n/messages/audit-log.ts';
 import { clinicianMessages } from './i18n/messages/clinician.ts';
 import { homeCareMessages } from './i18n/messages/home-care.ts';
 import { importMessages } from './i18n/messages/imports.ts';
 import { patientMessages } from './i18n/messages/patients.ts';
 import { paymentMessages, refundMessages } from './i18n/messages/payments.ts';
+import { storeReviewMessages } from './i18n/messages/store-review.ts';
 import { waitlistMessages } from './i18n/messages/waitlist.ts';
 import type { ConsolePage } from './shell/console-layout.tsx';
 
@@ -115,5 +121,17 @@ export const PAGES: ConsolePage[] = [
     Component: ImportPage,
     requiredRoute: routes.importPatients,
     menuItem: { Icon: FileUp, messages: importMessages },
+  },
+  {
+    path: '/audit-log',
+    Component: AuditLogPage,
+    requiredRoute: routes.listAuditEntries,
+    menuItem: { Icon: ScrollText, messages: auditLogMessages },
+  },
+  {
+    path: '/store-review',
+    Component: StoreReviewPage,
+    requiredRoute: routes.issueReviewerCode,
+    menuItem: { Icon: Store, messages: storeReviewMessages },
   },
 ];

@@ -4,7 +4,7 @@ import { defineRoute } from './route.ts';
 import { newSessionSchema, sessionOptionsSchema } from './sign-in.ts';
 
 export const DEFAULT_REVIEWER_CODE_DAYS = 30;
-export const MAX_REVIEWER_CODE_DAYS = 90;
+const MAX_REVIEWER_CODE_DAYS = 90;
 
 const reviewerSessionRequestSchema = sessionOptionsSchema.extend({
   reviewerCode: createRequiredTextSchema(100).describe('Case, spaces and hyphens do not matter.'),

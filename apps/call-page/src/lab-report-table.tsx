@@ -1,27 +1,10 @@
+import { formatLabLimits, formatLabResult } from '@portal/contract/clinician-lab-text';
 import type { LabStatus } from '@portal/contract/lab-results';
 import type { SharedLabReport, SharedLabValue } from '@portal/contract/sharing';
 import type { ReactNode } from 'react';
 import { DocumentLink } from './document-link.tsx';
 import { formatDate } from './formatters.ts';
 import { sharingMessages } from './sharing-messages.ts';
-
-/** A clinician reads each number as the laboratory wrote it, in either language. */
-function formatResult({ value, valueDigits, comparator, valueText, unit }: SharedLabValue): string {
-  if (value === null) return valueText ?? sharingMessages.noResult;
-
-  return [comparator, valueDigits ?? String(value), unit].filter(Boolean).join(' ');
-}
-
-function formatLimits(labValue: SharedLabValue): string | null {
-  const { isRangeLowExclusive, isRangeHighExclusive } = labValue;
-  const low = labValue.rangeLowDigits ?? labValue.rangeLow;
-  const high = labValue.rangeHighDigits ?? labValue.rangeHigh;
-
-  if (low === null && high === null) return null;
-  if (high === null) return `${isRangeLowExclusive ? '>' : '≥'} ${low}`;
-  if (low === null) return `${isRangeHighExclusive ? '<' : '≤'} ${high}`;
-  return `${isRangeLowExclusive ? '> ' : ''}${low} – ${isRangeHighExclusive ? '< ' : ''}${high}`;
-}
 
 function ValueRow({
   labValue,
@@ -37,7 +20,7 @@ function ValueRow({
       <tr>
         <th scope="row">{name}</th>
         <td>
-          {formatResult(labValue)}
+          {formatLabResult(labValue) ?? sharingMessages.noResult}
           {flag && flag !== 'normal' && (
             <p className="flag" data-flag={flag}>
               {sharingMessages.labFlags[flag]}
@@ -48,7 +31,7 @@ function ValueRow({
           )}
         </td>
         <td className="secondary">
-          {formatLimits(labValue)}
+          {formatLabLimits(labValue)}
           {rangeText && <p>{rangeText}</p>}
         </td>
       </tr>
@@ -75,7 +58,7 @@ export function LabReportTable({ report }: { report: SharedLabReport }): ReactNo
         <table aria-label={name}>
           <thead>
             <tr>
-              {sharingMessages.labColumns.map((column) => (
+              {Object.values(sharingMessages.labColumns).map((column) => (
                 <th key={column} scope="col">
                   {column}
                 </th>

@@ -1,3 +1,4 @@
+import { CLINICIAN_LAB_TEXT } from '@portal/contract/clinician-lab-text';
 import { INDICATOR_UNITS } from '@portal/contract/indicator-rules';
 import { language } from './messages.ts';
 
@@ -33,25 +34,7 @@ const ENGLISH_MESSAGES = {
     other: 'Document',
   },
   sources: { user: 'Uploaded by the patient', facility: 'Hospital record' },
-  labColumns: ['Test', 'Result', 'Range'],
-  labStatuses: {
-    registered: 'Pending',
-    preliminary: 'Preliminary',
-    final: 'Final',
-    amended: 'Corrected',
-    cancelled: 'Cancelled',
-    unknown: 'Status unknown',
-  },
-  labFlags: {
-    low: 'Low',
-    high: 'High',
-    abnormal: 'Abnormal',
-    criticalLow: 'Critically low',
-    criticalHigh: 'Critically high',
-    critical: 'Critical',
-  },
-  noResult: 'No result',
-  incompleteReport: 'Part of this report has not reached the app.',
+  ...CLINICIAN_LAB_TEXT.en,
 };
 
 const TURKISH_MESSAGES: typeof ENGLISH_MESSAGES = {
@@ -86,25 +69,7 @@ const TURKISH_MESSAGES: typeof ENGLISH_MESSAGES = {
     other: 'Belge',
   },
   sources: { user: 'Hasta yükledi', facility: 'Hastane kaydı' },
-  labColumns: ['Test', 'Sonuç', 'Aralık'],
-  labStatuses: {
-    registered: 'Bekleniyor',
-    preliminary: 'Ön sonuç',
-    final: 'Kesin sonuç',
-    amended: 'Düzeltildi',
-    cancelled: 'İptal edildi',
-    unknown: 'Durumu bilinmiyor',
-  },
-  labFlags: {
-    low: 'Düşük',
-    high: 'Yüksek',
-    abnormal: 'Anormal',
-    criticalLow: 'Kritik düşük',
-    criticalHigh: 'Kritik yüksek',
-    critical: 'Kritik',
-  },
-  noResult: 'Sonuç yok',
-  incompleteReport: 'Bu raporun bir bölümü uygulamaya ulaşmadı.',
+  ...CLINICIAN_LAB_TEXT.tr,
 };
 
 export const sharingMessages = { en: ENGLISH_MESSAGES, tr: TURKISH_MESSAGES }[language];

@@ -5,6 +5,7 @@ import {
   FileUp,
   HandHeart,
   Hourglass,
+  MessagesSquare,
   ScrollText,
   Smartphone,
   Stethoscope,
@@ -19,6 +20,8 @@ import { ClinicianDayPage } from './features/appointments/clinician-day-page.tsx
 import { ReceptionDayPage } from './features/appointments/reception-day-page.tsx';
 import { WaitlistPage } from './features/appointments/waitlist-page.tsx';
 import { AuditLogPage } from './features/audit-log/audit-log-page.tsx';
+import { ConversationPage } from './features/conversations/conversation-page.tsx';
+import { ConversationQueuePage } from './features/conversations/conversation-queue-page.tsx';
 import { QueuePage } from './features/home-care/queue-page.tsx';
 import { RequestPage } from './features/home-care/request-page.tsx';
 import { ImportPage } from './features/imports/import-page.tsx';
@@ -32,6 +35,7 @@ import { accountMessages } from './i18n/messages/accounts.ts';
 import { appointmentMessages } from './i18n/messages/appointments.ts';
 import { auditLogMessages } from './i18n/messages/audit-log.ts';
 import { clinicianMessages } from './i18n/messages/clinician.ts';
+import { conversationMessages } from './i18n/messages/conversations.ts';
 import { homeCareMessages } from './i18n/messages/home-care.ts';
 import { importMessages } from './i18n/messages/imports.ts';
 import { patientMessages } from './i18n/messages/patients.ts';
@@ -52,6 +56,17 @@ export const PAGES: ConsolePage[] = [
     path: '/my-day/:appointmentId/call',
     Component: CallRedirectPage,
     requiredRoute: routes.createCallLink,
+  },
+  {
+    path: '/questions',
+    Component: ConversationQueuePage,
+    requiredRoute: routes.listConversationsAsBackOffice,
+    menuItem: { Icon: MessagesSquare, messages: conversationMessages },
+  },
+  {
+    path: '/questions/:conversationId',
+    Component: ConversationPage,
+    requiredRoute: routes.getConversationAsBackOffice,
   },
   {
     path: '/appointments',

@@ -14,6 +14,7 @@ import { registerClinicalListRoutes } from './features/clinical-lists/clinical-l
 import { registerMedicationReminderRoutes } from './features/clinical-lists/reminders/reminder-routes.ts';
 import { registerConsoleRoutes } from './features/console/console-routes.ts';
 import { registerContactChangeRoutes } from './features/contact-changes/contact-change-routes.ts';
+import { registerConversationRoutes } from './features/conversations/conversation-routes.ts';
 import { registerDirectoryRoutes } from './features/directory/directory-routes.ts';
 import { registerDocumentRoutes } from './features/documents/document-routes.ts';
 import { registerEmergencyCardRoutes } from './features/emergency-card/emergency-card-routes.ts';
@@ -76,6 +77,7 @@ const FEATURE_ROUTES = [
   registerEmergencyCardRoutes,
   registerImportRoutes,
   registerMedicationReminderRoutes,
+  registerConversationRoutes,
   registerHl7Routes,
   registerIndicatorRoutes,
   registerUnitPreferenceRoutes,

@@ -15,6 +15,7 @@ test("the demo family's agenda has one unread result, which is critical", () =>
       { kind: 'labReport', isCritical: true },
       { kind: 'homeCare', status: 'awaitingPayment' },
       { kind: 'followUp', description: 'HbA1c check' },
+      { kind: 'conversation', type: 'medication', status: 'awaitingReply' },
       { kind: 'waitlistEntry', offeredStartsAt: null },
     ]);
   }));

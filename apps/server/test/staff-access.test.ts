@@ -56,7 +56,15 @@ const ROUTE_NAMES_BY_ROLE = {
     'recordSettlementRefund',
     'settleHomeCareRequest',
   ],
-  clinician: ['createCallLink', 'listClinicianAppointments'],
+  clinician: [
+    'closeConversation',
+    'downloadConversationDocument',
+    'getConversationAsBackOffice',
+    'listConversationsAsBackOffice',
+    'replyToConversation',
+    'createCallLink',
+    'listClinicianAppointments',
+  ],
   administrator: [
     ...routeNames.filter((name) => 'collection' in routes[name]),
     'getReviewerCodeStatus',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { conversationStatusSchema, conversationSubjectKindSchema } from './conversations.ts';
 import { documentCategorySchema } from './documents.ts';
 import { idSchema, instantSchema } from './fields.ts';
 import { homeCareSummarySchema } from './home-care.ts';
@@ -42,6 +43,14 @@ const agendaItemSchema = z.discriminatedUnion('kind', [
     isCritical: z.boolean(),
   }),
   unreadResultSchema.extend({ kind: z.literal('document'), type: documentCategorySchema }),
+  commonItemSchema.extend({
+    kind: z.literal('conversation'),
+    type: conversationSubjectKindSchema,
+    status: conversationStatusSchema,
+    isUnread: z.boolean(),
+    unitName: z.string(),
+    updatedAt: instantSchema,
+  }),
   commonItemSchema.extend({
     kind: z.literal('followUp'),
     ...followUpSchema.omit({ id: true, visitId: true, status: true }).shape,

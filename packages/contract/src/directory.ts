@@ -109,6 +109,8 @@ const hospitalImportSchema = z.object({
 });
 export type HospitalImport = z.output<typeof hospitalImportSchema>;
 
+export const DEFAULT_REPLY_DAYS = 2;
+
 const unitImportSchema = z.object({
   code: codeSchema,
   hospitalCode: codeSchema,
@@ -125,6 +127,16 @@ const unitImportSchema = z.object({
     .boolean()
     .optional()
     .describe("Limits the unit's visits and appointments to the patient's own account."),
+  acceptsQuestions: z
+    .boolean()
+    .optional()
+    .describe('Lets patients who were seen in the last year send questions and renewal requests.'),
+  replyDays: z
+    .int()
+    .min(1)
+    .max(30)
+    .optional()
+    .describe(`The usual reply time in working days. The default is ${DEFAULT_REPLY_DAYS}.`),
 });
 export type UnitImport = z.output<typeof unitImportSchema>;
 

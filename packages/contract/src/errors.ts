@@ -68,6 +68,13 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_status_transition: 409,
   payment_unavailable: 503,
 
+  questions_not_accepted: 409,
+  conversation_limit: 409,
+  conversation_closed: 409,
+  conversation_unreachable: 409,
+  message_limit: 409,
+  attachment_not_found: 404,
+
   call_not_open: 409,
   call_unavailable: 503,
 } as const;

@@ -12,6 +12,7 @@ export type LiveEventTopic =
   | 'account'
   | 'appointments'
   | 'clinicalItems'
+  | 'conversations'
   | 'documents'
   | 'doses'
   | 'homeCare'

@@ -13,6 +13,7 @@ export const notificationTypeSchema = z.enum([
   'slot-available',
   'medication-ended',
   'result-ready',
+  'conversation-reply',
   'homecare-status',
   'homecare-reminder',
   'guardian-expiry',

@@ -1,6 +1,7 @@
 const PATH_BY_RECORD_KIND = {
   appointment: '/appointments',
   clinicalItem: '/clinical-items',
+  conversation: '/conversations',
   document: '/records',
   labReport: '/lab-results',
   homeCareRequest: '/home-care',

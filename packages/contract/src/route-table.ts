@@ -10,6 +10,7 @@ import { attendanceRoutes } from './attendance.ts';
 import { clinicalImportRoutes } from './clinical-imports.ts';
 import { clinicalListRoutes } from './clinical-lists.ts';
 import { contactChangeRoutes } from './contact-changes.ts';
+import { conversationRoutes } from './conversations.ts';
 import { directoryRoutes } from './directory.ts';
 import { documentRoutes } from './documents.ts';
 import { emergencyCardRoutes } from './emergency-card.ts';
@@ -38,6 +39,7 @@ import { recordExportRoutes } from './record-export.ts';
 import { sharingRoutes } from './sharing.ts';
 import { signInRoutes } from './sign-in.ts';
 import { slotRoutes } from './slots.ts';
+import { staffConversationRoutes } from './staff-conversations.ts';
 import { staffScheduleRoutes } from './staff-schedule.ts';
 import { staffSessionRoutes } from './staff-sessions.ts';
 import { storeReviewRoutes } from './store-review.ts';
@@ -79,6 +81,8 @@ export const routes = {
   ...clinicalImportRoutes,
   ...emergencyCardRoutes,
   ...medicationReminderRoutes,
+  ...conversationRoutes,
+  ...staffConversationRoutes,
   ...fhirBundleRoutes,
   ...hl7Routes,
   ...indicatorRoutes,

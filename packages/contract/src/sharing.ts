@@ -64,7 +64,7 @@ const sharedLabValueSchema = labValueSchema.pick({
 });
 export type SharedLabValue = z.infer<typeof sharedLabValueSchema>;
 
-const sharedLabReportSchema = labReportSchema
+export const sharedLabReportSchema = labReportSchema
   .pick({
     id: true,
     name: true,

@@ -15,6 +15,13 @@ export interface DataChange {
   recordId?: string;
 }
 
+/** They also depend on a conversation's subject, whose restrictions can hide it. */
+const CONVERSATION_ROUTES = [
+  routes.getConversation,
+  routes.getConversationOptions,
+  routes.listConversations,
+];
+
 /** The routes whose responses a change can alter. */
 const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
   account: [
@@ -44,6 +51,7 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.listTimeline,
   ],
   clinicalItems: [
+    ...CONVERSATION_ROUTES,
     routes.getClinicalItem,
     routes.listAllergies,
     routes.listConditions,
@@ -54,10 +62,13 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.getDoseHistory,
     routes.getHealthSummary,
     routes.listTimeline,
+    routes.listAgenda,
   ],
+  conversations: [...CONVERSATION_ROUTES, routes.listAgenda],
   documents: [
     routes.getDocument,
     routes.listDocuments,
+    routes.getConversation,
     routes.getVisit,
     routes.listVisits,
     routes.getSharingSelection,
@@ -85,11 +96,13 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.getLabReport,
     routes.getLabTrend,
     routes.listLabReports,
+    ...CONVERSATION_ROUTES,
     routes.getHealthSummary,
     routes.listAgenda,
     routes.listTimeline,
   ],
   notifications: [
+    routes.listConversations,
     routes.countUnreadNotifications,
     routes.listNotifications,
     routes.getHomeSummary,
@@ -107,6 +120,7 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
   quizzes: [routes.getArticle, routes.listBadges, routes.listQuizzes],
   sharing: [routes.getSharingSelection],
   visits: [
+    ...CONVERSATION_ROUTES,
     routes.getVisit,
     routes.listPlannedFollowUps,
     routes.listDoctorAvailability,
@@ -130,6 +144,7 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
 const RECORD_ROUTE_BY_TOPIC: Partial<Record<ChangeTopic, RouteDefinition>> = {
   appointments: routes.getAppointment,
   clinicalItems: routes.getClinicalItem,
+  conversations: routes.getConversation,
   documents: routes.getDocument,
   homeCare: routes.getHomeCareRequest,
   waitlist: routes.getWaitlistEntry,

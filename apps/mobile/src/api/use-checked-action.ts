@@ -14,7 +14,7 @@ interface CheckedWrite<Input, Output> extends ApiWrite<Input, Output> {
   /** Reads the record that `sendRequest` writes. A 404 means that the change was not applied. */
   readRecord: (api: ApiClient, input: Input) => Promise<Output>;
   /** Omit it when `sendRequest` creates the record. */
-  hasChange?: (record: Output) => boolean;
+  hasChange?: (record: Output, input: Input) => boolean;
 }
 
 export interface CheckedAction<Input> extends AsyncAction<Input> {
@@ -64,7 +64,7 @@ export function useCheckedAction<Input = void, Output = void>({
     }
 
     const record = await pollRecord(api, input);
-    if (record !== undefined && hasChange(record)) return record;
+    if (record !== undefined && hasChange(record, input)) return record;
     throw new ApiError(
       'change_not_applied',
       `The change with topic=${write.change.topic} was not applied`,

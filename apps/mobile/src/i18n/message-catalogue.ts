@@ -8,6 +8,7 @@ import { appointmentsMessages } from './messages/appointments';
 import { bookingMessages } from './messages/booking';
 import { clinicalListsMessages } from './messages/clinical-lists';
 import { commonMessages } from './messages/common';
+import { conversationsMessages } from './messages/conversations';
 import { directoryMessages } from './messages/directory';
 import { documentsMessages } from './messages/documents';
 import { emergencyCardMessages } from './messages/emergency-card';
@@ -47,6 +48,7 @@ const CATALOGUE = {
   booking: bookingMessages,
   clinicalLists: clinicalListsMessages,
   common: commonMessages,
+  conversations: conversationsMessages,
   directory: directoryMessages,
   documents: documentsMessages,
   emergencyCard: emergencyCardMessages,

@@ -77,6 +77,10 @@ const CALL_ERROR_CODES: ErrorCode[] = [
   'added_relative_limit',
   'listed_relative_limit',
   'storage_limit',
+  'questions_not_accepted',
+  'conversation_limit',
+  'conversation_closed',
+  'message_limit',
 ];
 
 interface ErrorNoticeProps extends Pick<NoticeProps, 'tone' | 'title'>, HospitalCallButtonProps {

@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Pill from 'lucide-react-native/icons/pill';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -18,6 +19,7 @@ export const RECORD_APPEARANCE = {
   visit: { icon: Stethoscope, tone: 'success' },
   labReport: { icon: FlaskConical, tone: 'purple' },
   document: { icon: FileText, tone: 'warning' },
+  conversation: { icon: MessagesSquare, tone: 'info' },
   homeCare: { icon: HandHeart, tone: 'teal' },
   medication: { icon: Pill, tone: 'info' },
   allergy: { icon: ShieldAlert, tone: 'danger' },

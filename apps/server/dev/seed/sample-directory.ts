@@ -116,6 +116,7 @@ export const SAMPLE_UNITS: UnitImport[] = UNIT_STAFF.map(
     turkishDescription: `${TURKISH_SPECIALTIES[specialty].focus} için muayene, tedavi ve takip.`,
     location: `Block A, floor ${1 + (unitIndex % 4)}`,
     turkishLocation: `A Blok, ${1 + (unitIndex % 4)}. kat`,
+    acceptsQuestions: ['CARD', 'ENDO', 'INT', 'PED'].includes(specialty),
     ...PREPARATIONS[specialty],
   }),
 );

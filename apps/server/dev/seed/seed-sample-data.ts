@@ -4,6 +4,7 @@ import { seedAccess } from './seed-access.ts';
 import { seedAppointments } from './seed-appointments.ts';
 import { seedCardsAndReminders } from './seed-cards-and-reminders.ts';
 import { seedClinicalLists } from './seed-clinical-lists.ts';
+import { seedConversations } from './seed-conversations.ts';
 import { seedDirectory } from './seed-directory.ts';
 import { seedDocuments } from './seed-documents.ts';
 import { seedFamily } from './seed-family.ts';
@@ -20,7 +21,8 @@ import { seedWaitlist } from './seed-waitlist.ts';
  * Deniz is treated for high blood pressure and cholesterol, and has a review booked. Her father Kemal
  * has diabetes, a due follow-up and an unread critical result. Her daughter Ada has a cut knee, and
  * the nurse visit to dress it awaits payment. The other results are too old to send a notification.
- * Her husband Emre follows her records from his own account.
+ * Her husband Emre follows her records from his own account. Cardiology has answered her question,
+ * and has her renewal request to answer.
  */
 export function seedSampleData(server: RunningServer): Promise<void> {
   return runAsDemoUser(server, async (context) => {
@@ -36,6 +38,7 @@ export function seedSampleData(server: RunningServer): Promise<void> {
     await seedAccess(context);
     await seedClinicalLists(context);
     await seedCardsAndReminders(context);
+    await seedConversations(context);
     await seedPharmacies(context);
     await seedLibrary(context);
     await seedStaffWork(context);

@@ -52,6 +52,7 @@ import { doctorEmailMigration } from './migrations/082-doctor-email.ts';
 import { accessLogMigration } from './migrations/084-access-log.ts';
 import { accountSecurityMigration } from './migrations/085-account-security.ts';
 import { storeReviewMigration } from './migrations/086-store-review.ts';
+import { conversationsMigration } from './migrations/096-conversations.ts';
 import { retentionMigration } from './migrations/100-retention.ts';
 import { slotOfferRetentionMigration } from './migrations/101-slot-offer-retention.ts';
 import { accountEmailIndexMigration } from './migrations/083-account-email-index.ts';
@@ -119,6 +120,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '084-access-log': createMigration(accessLogMigration),
   '085-account-security': createMigration(accountSecurityMigration),
   '086-store-review': createMigration(storeReviewMigration),
+  '096-conversations': createMigration(conversationsMigration),
   '100-retention': createMigration(retentionMigration),
   '101-slot-offer-retention': createMigration(slotOfferRetentionMigration),
   '083-account-email-index': createMigration(accountEmailIndexMigration),

@@ -16,6 +16,7 @@ export function registerEventFeedRoutes(router: Router, { database }: ServerDepe
     await logAccess({
       appointmentId: listIds(page.items, 'appointmentId'),
       waitlistEntryId: listIds(page.items, 'waitlistEntryId'),
+      conversationId: listIds(page.items, 'conversationId'),
       requestId: listIds(page.items, 'requestId'),
       profileId: listIds(page.items, 'profileId'),
     });

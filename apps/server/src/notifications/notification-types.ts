@@ -16,6 +16,7 @@ export type NotificationContent =
   | { type: 'slot-available'; subjectKind: 'waitlistEntry'; parameters: OfferParameters }
   | { type: 'medication-ended'; subjectKind: 'clinicalItem'; parameters: Record<string, never> }
   | { type: 'result-ready'; subjectKind: 'document' | 'labReport'; parameters: ResultParameters }
+  | { type: 'conversation-reply'; subjectKind: 'conversation'; parameters: ConversationParameters }
   | { type: 'homecare-status'; subjectKind: 'homeCareRequest'; parameters: HomeCareParameters }
   | { type: 'homecare-reminder'; subjectKind: 'homeCareRequest'; parameters: { startsAt: string } }
   | { type: 'guardian-expiry'; subjectKind: 'profile'; parameters: Record<string, never> };
@@ -52,6 +53,11 @@ export interface ResultParameters {
   isCorrection: boolean;
 }
 
+export interface ConversationParameters {
+  /** True when staff closed the conversation in place of a reply. */
+  isClosure: boolean;
+}
+
 export interface HomeCareParameters {
   status: HomeCareStatus;
   note: string;
@@ -73,6 +79,7 @@ export interface SubjectDetails {
     Pick<Appointment, 'startsAt' | 'cancellationReason' | 'instructions'>;
   waitlistEntry: ConsultationDetails & { hasAppointment: boolean };
   clinicalItem: { name: string };
+  conversation: { unitName: string };
   document: Pick<PatientDocument, 'category' | 'facility' | 'date'>;
   labReport: Pick<LabReportSummary, 'name' | 'effectiveAt'>;
   homeCareRequest: Pick<

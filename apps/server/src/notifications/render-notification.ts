@@ -4,6 +4,7 @@ import {
   composeChangeText,
   composeReminderText,
 } from './messages/appointment-messages.ts';
+import { composeConversationText } from './messages/conversation-messages.ts';
 import { composeDocumentText } from './messages/document-messages.ts';
 import { composeGuardianExpiryText } from './messages/guardian-messages.ts';
 import {
@@ -33,6 +34,8 @@ export function renderNotificationText(notification: StoredNotification): Notifi
       return notification.subjectKind === 'document'
         ? composeDocumentText(notification, notification.subject, notification.parameters)
         : composeLabReportText(notification, notification.subject, notification.parameters);
+    case 'conversation-reply':
+      return composeConversationText(notification, notification.subject, notification.parameters);
     case 'homecare-status':
       return composeHomeCareText(notification, notification.subject, notification.parameters);
     case 'homecare-reminder':

@@ -61,6 +61,11 @@ const SUBJECT_SOURCES: SubjectSource[] = [
     details: buildJsonObject('clinicalItems', ['name']),
   },
   {
+    kind: 'conversation',
+    table: 'conversations',
+    details: sql`json_build_object('unitName', ${buildJoinedUnitName()})`,
+  },
+  {
     kind: 'document',
     table: 'documents',
     details: buildJsonObject('documents', ['category', 'facility', 'date']),

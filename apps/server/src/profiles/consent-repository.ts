@@ -89,3 +89,16 @@ export async function listOpenRequestIds(database: Database, profileId: string):
     .execute();
   return requests.map(({ id }) => id);
 }
+
+export async function listOpenConversationIds(
+  transaction: Transaction,
+  profileId: string,
+): Promise<string[]> {
+  const conversations = await transaction
+    .selectFrom('conversations')
+    .select('id')
+    .where('profileId', '=', profileId)
+    .where('status', '<>', 'closed')
+    .execute();
+  return conversations.map(({ id }) => id);
+}

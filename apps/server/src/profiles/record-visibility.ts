@@ -39,7 +39,7 @@ type ProfileRecordTable =
 export type HospitalRecordTable =
   'appointments' | 'clinicalItems' | 'documents' | 'labReports' | 'visits';
 
-export type RecordTable = ProfileRecordTable | HospitalRecordTable | 'labValues';
+export type RecordTable = ProfileRecordTable | HospitalRecordTable | 'conversations' | 'labValues';
 
 export function buildProfileRecordCondition(
   table: ProfileRecordTable,
@@ -112,6 +112,30 @@ function buildWaitlistEntryCondition(profile: ReadingProfile): RawBuilder<boolea
   )`;
 }
 
+function selectSubjectSelfOnly(table: HospitalRecordTable): RawBuilder<boolean | null> {
+  return sql`(
+    select ${buildSelfOnlyCondition(table)} from ${sql.table(table)}
+    where ${sql.id(table, 'id')} = conversations.subject_id
+  )`;
+}
+
+/** Replies discuss the patient's records, so a conversation needs the link and has their restrictions. */
+function buildConversationCondition(profile: ReadingProfile): RawBuilder<boolean> {
+  const isSelfOnly = sql`(
+    ${buildConfidentialUnitCondition('conversations.unitId')} or case conversations.subject_kind
+      when 'visit' then ${selectSubjectSelfOnly('visits')}
+      when 'labReport' then ${selectSubjectSelfOnly('labReports')}
+      when 'medication' then ${selectSubjectSelfOnly('clinicalItems')}
+    end
+  )`;
+
+  return sql`(
+    conversations.profile_id = ${profile.id}
+    and conversations.patient_id = ${profile.patientId}
+    and (${profile.isSelf} or ${isSelfOnly} is not true)
+  )`;
+}
+
 /** True for a row of `table` that `profile` may read. Every read for a patient applies it. */
 export function buildVisibilityCondition(
   table: RecordTable,
@@ -137,6 +161,8 @@ export function buildVisibilityCondition(
       )`;
     case 'waitlistEntries':
       return buildWaitlistEntryCondition(profile);
+    case 'conversations':
+      return buildConversationCondition(profile);
     case 'labValues':
       return sql`(lab_values.patient_id = ${profile.patientId} and exists (
         select from lab_report_observations as listing

@@ -1,6 +1,7 @@
 import { buildRoutePath } from '@portal/contract/api-client';
 import { routes } from '@portal/contract/route-table';
 import { createSlot, getAppointment } from '@portal/test-support/appointments';
+import { replyToConversation, startConversation } from '@portal/test-support/conversations';
 import { createDoctor, createUnit, getDirectoryEntry } from '@portal/test-support/directory';
 import { publishFacilityDocument } from '@portal/test-support/documents';
 import { createCaregiver } from '@portal/test-support/family';
@@ -37,9 +38,11 @@ const server = await createTestServer();
 const patient = await createLabUser(server);
 const caregiver = await createCaregiver(server, patient);
 
-const doctor = await createDoctor(server);
+const doctor = await createDoctor(server, {
+  unitCode: (await createUnit(server, { acceptsQuestions: true })).code,
+});
 const confidentialDoctor = await createDoctor(server, {
-  unitCode: (await createUnit(server, { confidential: true })).code,
+  unitCode: (await createUnit(server, { confidential: true, acceptsQuestions: true })).code,
 });
 const doctorIds = await Promise.all(
   [doctor, confidentialDoctor].map(async (item) => (await getDirectoryEntry(patient, item)).id),
@@ -83,6 +86,15 @@ const INPUTS_BY_ROUTE_NAME = {
       { params, body: { ...body, labReportIds: [reportId] } },
     ];
   },
+  startConversation: (ids) =>
+    Object.entries({
+      visit: ids.visitId,
+      labReport: ids.reportId,
+      medication: ids.clinicalItemId,
+    }).map(([subjectKind, subjectId]) => ({
+      body: { id: UNKNOWN_ID, unitId: UNKNOWN_ID, text: 'Question', subjectKind, subjectId },
+    })),
+  sendConversationMessage: () => [{ body: { id: UNKNOWN_ID, text: 'Question' } }],
   createHomeCareRequest: ({ documentId: formDocumentId }) => {
     const details = { address: 'Sokak 5', preferredDate: '2027-01-14', timeWindow: 'morning' };
     return [{ body: { ...details, id: crypto.randomUUID(), type: 'formUpload', formDocumentId } }];
@@ -154,12 +166,25 @@ async function publishRecordSetWithEntry(options) {
   return { ...ids, waitlistEntryId: entry.id };
 }
 
+/** Adds the patient's own answered conversation about the visit of `ids`. */
+async function addConversation(ids) {
+  const { unit } = await getDirectoryEntry(patient, doctor);
+  const conversation = await startConversation(patient, {
+    unitId: unit.id,
+    subjectKind: 'visit',
+    subjectId: ids.visitId,
+  });
+  await replyToConversation(server, conversation);
+
+  return { ...ids, conversationId: conversation.id };
+}
+
 async function publishHiddenRecords() {
   await publishFacilityDocument(server, patient, { visitCode: 'VISIBLE', ...SELF_ONLY });
 
   const options = { doctorCode: doctor.code, restrictions: SELF_ONLY };
   return {
-    selfOnly: await publishRecordSetWithEntry(options),
+    selfOnly: await addConversation(await publishRecordSetWithEntry(options)),
     unreleased: await publishRecordSet(server, patient, {
       ...options,
       restrictions: { releaseAt: '2027-01-12T09:00' },

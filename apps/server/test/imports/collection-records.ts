@@ -52,6 +52,8 @@ export const RECORDS = [
       name: 'Neurology',
       description: 'Headache',
       confidential: true,
+      acceptsQuestions: true,
+      replyDays: 3,
       turkishName: 'Nöroloji',
       turkishDescription: 'Baş ağrısı',
       preparation: 'Fast',

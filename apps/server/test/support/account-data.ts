@@ -3,6 +3,7 @@ import { createAppointment, createSlot } from '@portal/test-support/appointments
 import { createClinicalItem, updateEmergencyDetails } from '@portal/test-support/clinical-lists';
 import { createDoctor } from '@portal/test-support/directory';
 import { requestEmailCodes } from '@portal/test-support/contact-changes';
+import { createAcceptingUnit, startConversation } from '@portal/test-support/conversations';
 import { uploadDocument } from '@portal/test-support/documents';
 import {
   createChild,
@@ -78,6 +79,14 @@ async function createPatientLinkBlock(server, user) {
   await unlinkPatient(server, child);
 }
 
+async function createConversation(server, user) {
+  const child = await createChild(server, user);
+  const { patientNumber } = await createLinkedPatient(server, child);
+  const unit = await createAcceptingUnit(server, { ...child, patientNumber });
+
+  await startConversation(child, { ...unit.subject, text: NOTE });
+}
+
 /** Fills every table of an account. Returns the identifiers and texts that only the account has. */
 export async function createAccountData(server, user) {
   const relative = await createRelative(server, user);
@@ -85,6 +94,7 @@ export async function createAccountData(server, user) {
   await createRecords(server, relative);
   await revokeRelative(relative);
   await createPatientLinkBlock(server, user);
+  await createConversation(server, user);
 
   await createRecords(server, user);
   await createTombstones(server, user);

@@ -5,6 +5,7 @@ import type { AgendaEntry } from './dose-items';
 import { AgendaRowLayout } from './rows/agenda-row-layout';
 import { AppointmentRow } from './rows/appointment-row';
 import { DoseGroupRow } from './rows/dose-group-row';
+import { ConversationRow } from './rows/conversation-row';
 import { DueFollowUpRow } from './rows/due-follow-up-row';
 import { HomeCareRow } from './rows/home-care-row';
 import { UnreadDocumentRow, UnreadLabReportRow } from './rows/unread-result-rows';
@@ -24,6 +25,8 @@ export function AgendaRow({ item }: { item: AgendaEntry }): ReactNode {
       return <UnreadDocumentRow item={item} />;
     case 'doses':
       return <DoseGroupRow item={item} />;
+    case 'conversation':
+      return <ConversationRow item={item} />;
     case 'followUp':
       return <DueFollowUpRow item={item} />;
     case 'homeCare':

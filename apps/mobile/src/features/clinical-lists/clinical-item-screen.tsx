@@ -12,6 +12,7 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { StartConversationButton } from '../conversations/start-conversation-button';
 import { ReminderSection } from '../medication-reminders/reminder-section';
 import { useClinicalItem } from './clinical-list-queries';
 import { ItemBadges } from './item-badges';
@@ -61,6 +62,11 @@ export function ClinicalItemScreen(): ReactNode {
         {(item) => (
           <>
             <ItemDetails item={item} />
+            {item.kind === 'medication' && (
+              <StartConversationButton
+                subject={{ subjectKind: 'medication', subjectId: item.id, name: item.name }}
+              />
+            )}
             {canHaveReminder(item) && <ReminderSection medicationId={item.id} />}
             {item.source === 'user' ? (
               <UserItemActions item={item} />

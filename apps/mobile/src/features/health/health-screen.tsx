@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useTodayDoses } from '../medication-reminders/reminder-queries';
 import { TodayDosesSection } from '../medication-reminders/today-doses-section';
+import { ConversationsTile } from '../conversations/conversations-tile';
 import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
 import { TimelineRow } from '../timeline/timeline-row';
 import { ClinicalSections } from './clinical-sections';
@@ -86,6 +87,7 @@ export function HealthScreen(): ReactNode {
           </QueryView>
           <HealthSections counts={counts} />
           <ClinicalSections immunizationCount={counts?.immunizations} />
+          <ConversationsTile />
         </Section>
       )}
       <ConnectRecordsPrompt />

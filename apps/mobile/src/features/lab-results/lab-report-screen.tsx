@@ -16,6 +16,7 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { EmptyState } from '../../ui/state-views';
+import { StartConversationButton } from '../conversations/start-conversation-button';
 import { CriticalNotice } from './critical-notice';
 import { LabAttachments } from './lab-attachments';
 import { LabReportHeading } from './lab-report-heading';
@@ -88,6 +89,9 @@ function LabReportDetails({ report }: { report: LabReport }): ReactNode {
       <Notice
         tone="neutral"
         message={t(values.length > 0 ? 'labResults.advice' : 'labResults.reportAdvice')}
+      />
+      <StartConversationButton
+        subject={{ subjectKind: 'labReport', subjectId: report.id, name: report.name }}
       />
     </>
   );

@@ -19,6 +19,7 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, Appearance | undefined> = {
   'slot-available': RECORD_APPEARANCE.waitlistEntry,
   'medication-ended': RECORD_APPEARANCE.medication,
   'result-ready': RECORD_APPEARANCE.labReport,
+  'conversation-reply': RECORD_APPEARANCE.conversation,
   'homecare-status': RECORD_APPEARANCE.homeCare,
   'homecare-reminder': RECORD_APPEARANCE.homeCare,
   'guardian-expiry': { icon: UsersRound, tone: 'warning' },

@@ -1,4 +1,4 @@
-import { getDocumentTitle, type PatientDocument } from '@portal/contract/documents';
+import type { PatientDocument } from '@portal/contract/documents';
 import { indicatorTypeSchema, type IndicatorType } from '@portal/contract/indicator-rules';
 import type { IndicatorEntry } from '@portal/contract/indicators';
 import type { LabReportSummary } from '@portal/contract/lab-results';
@@ -13,8 +13,7 @@ import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
 import { ListGroup, SwitchRow } from '../../ui/list-row';
 import { RECORD_APPEARANCE } from '../../ui/record-appearance';
-import { useThumbnailUri } from '../documents/document-queries';
-import { DocumentThumbnail } from '../documents/document-thumbnail';
+import { DocumentSwitchRow } from '../documents/document-switch-row';
 import { INDICATOR_ICONS } from '../indicators/indicator-icons';
 import { useReadingFormat } from '../indicators/use-reading-format';
 
@@ -101,19 +100,12 @@ export function DocumentSwitch({
   selection,
   onChange,
 }: SelectionProps & { document: PatientDocument }): ReactNode {
-  const { t } = useTranslation();
-  const { formatRelativeDate } = useRelativeTime();
-  const imageUri = useThumbnailUri(document);
   const { documentIds } = selection;
   const isSelected = documentIds.includes(document.id);
 
   return (
-    <SwitchRow
-      leading={
-        <DocumentThumbnail key={document.id} category={document.category} imageUri={imageUri} />
-      }
-      title={getDocumentTitle(document, t(`documents.categories.${document.category}`))}
-      subtitle={[formatRelativeDate(document.date), document.facility].filter(Boolean).join(' · ')}
+    <DocumentSwitchRow
+      document={document}
       value={isSelected}
       isDisabled={!isSelected && documentIds.length >= MAX_SHARED_DOCUMENT_COUNT}
       onChange={() => onChange({ ...selection, documentIds: toggleItem(documentIds, document.id) })}

@@ -12,6 +12,7 @@ import { getVisibleData, QueryView } from '../../ui/query-view';
 import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { StartConversationButton } from '../conversations/start-conversation-button';
 import { FollowUpRow } from './follow-up-row';
 import { VisitHeading } from './visit-heading';
 import { useVisit } from './visit-queries';
@@ -60,6 +61,15 @@ function VisitDetails({ visit }: { visit: Visit }): ReactNode {
           </ListGroup>
         </Section>
       )}
+
+      <StartConversationButton
+        subject={{
+          subjectKind: 'visit',
+          subjectId: visit.id,
+          name: `${visit.unit.name}, ${formatDate(visit.visitedAt)}`,
+          unitId: visit.unit.id,
+        }}
+      />
     </>
   );
 }

@@ -68,6 +68,14 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     invalid_status_transition: 'The status of this request has changed. Check it and try again.',
     payment_unavailable:
       'Payment in the app is unavailable. Your request is saved, and the hospital will arrange payment with you.',
+    questions_not_accepted: 'This unit cannot take your question in the app. Call the hospital.',
+    conversation_limit:
+      'Three conversations are already open. Wait until the hospital closes one, or call the hospital.',
+    conversation_closed:
+      'The hospital has closed this conversation, so your message was not sent. Ask a new question, or call the hospital.',
+    conversation_unreachable: 'This conversation is no longer available.',
+    message_limit: 'This conversation cannot take more messages. Call the hospital.',
+    attachment_not_found: 'An attached document is no longer available. Remove it and send again.',
     call_not_open: 'This call is not open.',
     call_unavailable: 'Call could not start',
   },
@@ -138,6 +146,15 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     invalid_status_transition: 'Talebin durumu değişti. Kontrol edip tekrar deneyin.',
     payment_unavailable:
       'Uygulamadan ödeme yapılamıyor. Talebiniz kaydedildi; hastane ödeme için sizinle iletişime geçecek.',
+    questions_not_accepted: 'Bu birim sorunuzu uygulamadan alamıyor. Hastaneyi arayın.',
+    conversation_limit:
+      'Zaten üç açık yazışma var. Hastanenin birini kapatmasını bekleyin veya hastaneyi arayın.',
+    conversation_closed:
+      'Hastane bu yazışmayı kapattığı için mesajınız gönderilmedi. Yeni bir soru sorun veya hastaneyi arayın.',
+    conversation_unreachable: 'Bu yazışmaya artık ulaşılamıyor.',
+    message_limit: 'Bu yazışmaya daha fazla mesaj eklenemiyor. Hastaneyi arayın.',
+    attachment_not_found:
+      'Eklediğiniz bir belgeye artık ulaşılamıyor. Onu çıkarıp yeniden gönderin.',
     call_not_open: 'Bu görüşme açık değil.',
     call_unavailable: 'Görüşme başlatılamadı',
   },

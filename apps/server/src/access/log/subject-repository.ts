@@ -8,6 +8,7 @@ export const REFERENCE_NAMES = [
   'userId',
   'appointmentId',
   'callRoomId',
+  'conversationId',
   'waitlistEntryId',
   'requestId',
   'paymentId',
@@ -42,6 +43,8 @@ function selectSubjectIds(name: ReferenceName, ids: string[]): RawBuilder<unknow
       return sql`${fromAppointments} where call_room_id = any (${ids})`;
     case 'waitlistEntryId':
       return sql`select coalesce(patient_id, profile_id) from waitlist_entries where id = any (${ids})`;
+    case 'conversationId':
+      return sql`select patient_id from conversations where id = any (${ids})`;
     case 'requestId':
       return sql`${fromRequests} where requests.id = any (${ids})`;
     case 'paymentId':

@@ -6,6 +6,7 @@ import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import { updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
+import { closeAccountConversations } from '../conversations/apply-closure.ts';
 import { accountErasureJob, deletionConfirmationJob } from './account-deletion-jobs.ts';
 import {
   deleteUserChallenges,
@@ -54,6 +55,7 @@ export async function closeAccount(
   await insertDeletedUser(transaction, userId);
   await cancelOpenBookings(dependencies, transaction, userId);
   await cancelLaterVisits(dependencies, transaction, userId, lastVisitDate);
+  await closeAccountConversations(transaction, actor, userId, clock.now());
   await publishAccountDeletion(transaction, actor, userId, clock.now());
 
   await insertDeletionConfirmation(transaction, userId, clock.now());

@@ -10,6 +10,7 @@ import { buildJoinedUnitName } from '../../database/localized-text.ts';
 import { buildActiveConsentCondition } from '../../profiles/consent-conditions.ts';
 import { buildJoinedProfile, buildVisibilityCondition } from '../../profiles/record-visibility.ts';
 import { buildUpcomingCondition } from '../appointments/appointment-repository.ts';
+import { IS_UNREAD_CONVERSATION } from '../conversations/conversation-conditions.ts';
 import { IS_ACTIVE_REQUEST } from '../home-care/request-repository.ts';
 import { REPORT_COUNTS } from '../../profiles/lab-count-repository.ts';
 import { buildBookedCondition } from '../visits/visit-repository.ts';
@@ -99,6 +100,17 @@ function selectUnreadDocuments(): RawBuilder<AgendaRow> {
   `;
 }
 
+function selectConversations(): RawBuilder<AgendaRow> {
+  return sql`
+    select 'conversation' as kind, id, 'conversation' as record_kind, id as record_id,
+      subject_kind as type, status, updated_at, ${IS_UNREAD_CONVERSATION} as is_unread,
+      ${buildJoinedUnitName()} as unit_name
+    from conversations
+    where ${buildVisibilityCondition('conversations', JOINED_PROFILE)}
+      and (status = 'awaitingReply' or ${IS_UNREAD_CONVERSATION})
+  `;
+}
+
 function selectDueFollowUps(): RawBuilder<AgendaRow> {
   const today = sql`${NOW}::timestamptz::date`;
 
@@ -137,6 +149,7 @@ const ITEM_SOURCES = [
   selectWaitlistEntries(),
   selectUnreadLabReports(),
   selectUnreadDocuments(),
+  selectConversations(),
   selectDueFollowUps(),
   selectActiveRequests(),
 ];

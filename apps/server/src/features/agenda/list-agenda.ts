@@ -14,6 +14,8 @@ function getSortKey(item: AgendaItem): SortKey {
       return [item.isCritical ? RANKS.critical : RANKS.unread, -Date.parse(item.publishedAt)];
     case 'document':
       return [RANKS.unread, -Date.parse(item.publishedAt)];
+    case 'conversation':
+      return [item.isUnread ? RANKS.unread : RANKS.waiting, -Date.parse(item.updatedAt)];
     case 'appointment': {
       const hasOverlap = item.overlappingProfileIds.length > 0;
       return [hasOverlap ? RANKS.actionRequired : RANKS.scheduled, Date.parse(item.startsAt)];

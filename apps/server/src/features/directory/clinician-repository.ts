@@ -15,3 +15,19 @@ export async function listOwnDoctorIds(
     .execute();
   return doctors.map(({ id }) => id);
 }
+
+/** The units whose conversations `clinician` may handle. A doctor who has left a unit is inactive. */
+export async function listOwnUnitIds(
+  database: Database,
+  clinician: StaffMember,
+): Promise<string[]> {
+  if (!clinician.email) return [];
+
+  const doctors = await database
+    .selectFrom('doctors')
+    .select('unitId')
+    .where('email', '=', clinician.email)
+    .where('active', '=', true)
+    .execute();
+  return doctors.map(({ unitId }) => unitId);
+}

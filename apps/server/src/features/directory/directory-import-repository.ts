@@ -29,7 +29,7 @@ export function listStoredUnits(
     .innerJoin('hospitals', 'hospitals.id', 'units.hospitalId')
     .select(['preparation', 'location', 'turkishPreparation', 'turkishLocation', 'units.active'])
     .select(['units.code', 'hospitals.code as hospitalCode', 'units.name', 'units.description'])
-    .select(['turkishName', 'turkishDescription', 'confidential'])
+    .select(['turkishName', 'turkishDescription', 'confidential', 'acceptsQuestions', 'replyDays'])
     .where(matchCodes('units.code', codes))
     .execute();
 }

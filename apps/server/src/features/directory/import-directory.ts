@@ -94,6 +94,8 @@ export async function importUnits(
     turkishDescription: item.turkishDescription || null,
     turkishSearchText: item.turkishName ? normalizeSearchText(item.turkishName) : null,
     confidential: item.confidential ?? false,
+    acceptsQuestions: item.acceptsQuestions ?? false,
+    replyDays: item.replyDays ?? null,
   }));
 
   const scopes = buildUnitScopes(await listConfidentialityChanges(transaction, units));

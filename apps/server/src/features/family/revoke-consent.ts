@@ -5,7 +5,11 @@ import { deleteProfileCodes } from '../../access/verification-code-repository.ts
 import type { Transaction } from '../../database/database.ts';
 import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import { publishUserEvent } from '../../events/publish-live-event.ts';
-import { listBookedAppointmentIds, listOpenRequestIds } from '../../profiles/consent-repository.ts';
+import {
+  listBookedAppointmentIds,
+  listOpenConversationIds,
+  listOpenRequestIds,
+} from '../../profiles/consent-repository.ts';
 import { insertLinkBlock } from '../../profiles/patient-link-repository.ts';
 import {
   getPatientContact,
@@ -43,13 +47,14 @@ async function reportRevocation(
   const { patientNumber } = await getPatientContact(transaction, profileId);
   const appointmentIds = await listBookedAppointmentIds(transaction, profileId);
   const requestIds = await listOpenRequestIds(transaction, profileId);
+  const conversationIds = await listOpenConversationIds(transaction, profileId);
 
   await insertFeedEvent(
     transaction,
     {
       type: 'consentRevoked',
       actor,
-      data: { profileId, patientNumber, cause, appointmentIds, requestIds },
+      data: { profileId, patientNumber, cause, appointmentIds, requestIds, conversationIds },
     },
     now,
   );

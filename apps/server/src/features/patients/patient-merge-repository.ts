@@ -7,6 +7,7 @@ import type { ProposedLink } from '../../profiles/patient-link-repository.ts';
 const PATIENT_RECORD_TABLES: (keyof DB)[] = [
   'appointments',
   'clinicalItems',
+  'conversations',
   'documents',
   'hl7Records',
   'labAttachments',

@@ -16,6 +16,7 @@ const ROUTES_WITHOUT_PATIENT_DATA = [
   'importArticles',
   'importBadges',
   'importDoctors',
+  'importHomeCareAreas',
   'importHomeCareServices',
   'importHospitals',
   'importLabPackages',

@@ -50,7 +50,7 @@ describe('after the deletion of an account that has every kind of data', () => {
     expect(rowCountsAfterDeletion.filter(({ rowCount }) => rowCount > 0)).toEqual([
       { tableName: 'documents', rowCount: 1 },
       { tableName: 'payments', rowCount: 1 },
-      { tableName: 'visits', rowCount: 1 },
+      { tableName: 'visits', rowCount: 2 },
     ]);
   });
 

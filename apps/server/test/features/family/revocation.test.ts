@@ -169,6 +169,7 @@ describe('after revocation', () => {
           cause: 'relative',
           appointmentIds: [appointment.id],
           requestIds: [request.id],
+          conversationIds: [],
         },
       },
     ]);

@@ -1,4 +1,5 @@
 import { publishClinicalItem } from '@portal/test-support/clinical-lists';
+import { createAcceptingUnit, startConversation } from '@portal/test-support/conversations';
 import { createDoctor } from '@portal/test-support/directory';
 import { listDocuments, publishFacilityDocument } from '@portal/test-support/documents';
 import { buildMessage, buildPid } from '@portal/test-support/hl7';
@@ -96,6 +97,8 @@ async function createPatientWithAllRecords() {
   await publishAppointment(server, patient);
   await joinWaitlist(user, await createDoctor(server));
   await applyMessages(server, [buildMessage('ADT^A08', [buildPid(patient)])]);
+  const unit = await createAcceptingUnit(server, { ...patient, ...user });
+  await startConversation(user, unit.subject);
   await mergePatients(server, patient, await publishPatient(server));
 
   return patient;

@@ -1,0 +1,34 @@
+import { Anchor, Group } from '@mantine/core';
+import { buildRoutePath } from '@portal/contract/api-client';
+import type { Attachment } from '@portal/contract/conversations';
+import { routes } from '@portal/contract/route-table';
+import { Paperclip } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { BASE_URL } from '../../api/api.ts';
+import { useMessages } from '../../i18n/language-context.tsx';
+import { conversationMessages } from '../../i18n/messages/conversations.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+
+interface AttachmentLinksProps {
+  conversationId: string;
+  attachments: Attachment[];
+}
+
+export function AttachmentLinks({ conversationId, attachments }: AttachmentLinksProps): ReactNode {
+  const { categories } = useMessages(conversationMessages);
+  const { formatDate } = useFormatters();
+
+  return attachments.map(({ id: documentId, title, category, date }) => {
+    const params = { conversationId, documentId };
+    const url = BASE_URL + buildRoutePath(routes.downloadConversationDocument, { params });
+
+    return (
+      <Anchor key={documentId} href={url} target="_blank" w="fit-content" className="user-text">
+        <Group component="span" gap={6} wrap="nowrap">
+          <Paperclip size={16} />
+          {`${title || categories[category]} · ${formatDate(date)}`}
+        </Group>
+      </Anchor>
+    );
+  });
+}

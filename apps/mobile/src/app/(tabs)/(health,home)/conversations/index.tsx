@@ -1,0 +1,1 @@
+export { ConversationListScreen as default } from '../../../../features/conversations/conversation-list-screen';

@@ -1,0 +1,1 @@
+export { NewConversationScreen as default } from '../features/conversations/new-conversation-screen';

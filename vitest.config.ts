@@ -28,7 +28,7 @@ export default defineConfig({
           isolate: false,
           unstubEnvs: true,
           include: ['apps/server/test/**/*.test.ts'],
-          exclude: ['apps/server/test/samples/**', 'apps/server/test/faults/**'],
+          exclude: ['apps/server/test/{samples,storage,faults}/**'],
           globalSetup,
           ...TIMEOUTS,
         },
@@ -43,11 +43,17 @@ export default defineConfig({
       },
       {
         test: {
+          name: 'storage',
+          include: ['apps/server/test/storage/**/*.test.ts'],
+          ...TIMEOUTS,
+        },
+      },
+      {
+        test: {
           name: 'faults',
           include: ['apps/server/test/faults/**/*.test.ts'],
           globalSetup,
           ...TIMEOUTS,
-          testTimeout: 300_000,
         },
       },
     ],

@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import cors from '@fastify/cors';
 import { CONSOLE_PATH } from '@portal/contract/staff-sessions';
-import { createDiskFileStorage } from '../src/adapters/disk-file-storage.ts';
+import { createConfiguredFileStorage } from '../src/adapters/configured-file-storage.ts';
 import { createOidcIdentityProvider } from '../src/adapters/oidc-identity-provider.ts';
 import { createSmtpMailSender } from '../src/adapters/smtp-mail-sender.ts';
 import { systemClock } from '../src/adapters/system-clock.ts';
@@ -72,7 +72,7 @@ await runUntilSignal(async () => {
       logger: createLogger('warn'),
       clock: systemClock,
       mailSender: createSmtpMailSender(configuration),
-      fileStorage: await createDiskFileStorage(configuration.STORAGE_DIRECTORY),
+      fileStorage: await createConfiguredFileStorage(configuration),
       paymentGateway,
       pushSender: loggingPushSender,
       mediaRelay: createTurnMediaRelay(configuration) ?? directMediaRelay,

@@ -40,7 +40,6 @@ const configurationSchema = z.object({
   PUBLIC_URL: baseUrlSchema,
   SIGNING_SECRET: z.string().min(MIN_SECRET_LENGTH),
   BACK_OFFICE_API_KEY: z.string().min(MIN_SECRET_LENGTH),
-  STORAGE_DIRECTORY: z.string(),
   TIME_ZONE: z
     .string()
     .refine(isIanaTimeZone, 'Expected an IANA time zone such as Europe/Istanbul'),
@@ -49,8 +48,17 @@ const configurationSchema = z.object({
     'Expected an ISO 3166-1 alpha-2 code such as TR',
   ),
 
+  STORAGE_DIRECTORY: z.string().optional(),
+  S3_ENDPOINT: baseUrlSchema.optional(),
+  S3_REGION: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
   TRUST_PROXY: z
     .union([
       z.stringbool({ truthy: ['true'], falsy: ['false'] }),
@@ -103,6 +111,7 @@ export function getStaffUrl({ STAFF_URL, PUBLIC_URL }: Configuration): string {
 
 /** Each optional service needs all of its variables or none. */
 const VARIABLE_GROUPS: (keyof Configuration)[][] = [
+  ['S3_BUCKET', 'S3_ENDPOINT', 'S3_REGION', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
   ['PAYMENT_URL', 'PAYMENT_API_KEY'],
   ['TURN_URL', 'TURN_SECRET'],
   ['OIDC_ISSUER', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'],
@@ -120,6 +129,14 @@ function listGroupErrors(variables: NodeJS.ProcessEnv): string[] {
   });
 }
 
+function listStorageErrors({ STORAGE_DIRECTORY, S3_BUCKET }: NodeJS.ProcessEnv): string[] {
+  if (!STORAGE_DIRECTORY && !S3_BUCKET)
+    return ['STORAGE_DIRECTORY: Required unless S3_BUCKET is set'];
+  if (STORAGE_DIRECTORY && S3_BUCKET)
+    return ['STORAGE_DIRECTORY: Not allowed when S3_BUCKET is set'];
+  return [];
+}
+
 /** Throws an error that lists every missing or invalid variable, without its value. */
 export function loadConfiguration(environment: NodeJS.ProcessEnv): Configuration {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
@@ -129,7 +146,11 @@ export function loadConfiguration(environment: NodeJS.ProcessEnv): Configuration
     const name = String(issue.path[0]);
     return `${name}: ${name in variables ? issue.message : 'Required'}`;
   });
-  const errors = [...variableErrors, ...listGroupErrors(variables)];
+  const errors = [
+    ...variableErrors,
+    ...listStorageErrors(variables),
+    ...listGroupErrors(variables),
+  ];
 
   if (!result.success || errors.length > 0) {
     throw new Error(['Invalid configuration:', ...errors].join('\n  '));

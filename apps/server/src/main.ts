@@ -1,4 +1,4 @@
-import { createDiskFileStorage } from './adapters/disk-file-storage.ts';
+import { createConfiguredFileStorage } from './adapters/configured-file-storage.ts';
 import { createHttpPaymentGateway } from './adapters/http-payment-gateway.ts';
 import { createOidcIdentityProvider } from './adapters/oidc-identity-provider.ts';
 import { createPlatformPushSender } from './adapters/platform-push-sender.ts';
@@ -18,7 +18,7 @@ await runUntilSignal(async () => {
     logger: createLogger('info'),
     clock: systemClock,
     mailSender: createSmtpMailSender(configuration),
-    fileStorage: await createDiskFileStorage(configuration.STORAGE_DIRECTORY),
+    fileStorage: await createConfiguredFileStorage(configuration),
     paymentGateway: createHttpPaymentGateway(configuration),
     pushSender: await createPlatformPushSender(configuration),
     mediaRelay: createTurnMediaRelay(configuration),

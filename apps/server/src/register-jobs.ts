@@ -8,6 +8,7 @@ import { registerPaymentJobs } from './features/home-care/payments/payment-jobs.
 import { registerHomeVisitJobs } from './features/home-care/reminders/reminder-jobs.ts';
 import { registerPatientJobs } from './features/patients/patient-jobs.ts';
 import { registerPharmacyJobs } from './features/pharmacies/pharmacy-jobs.ts';
+import { registerJournalJobs } from './features/restore/journal-jobs.ts';
 import { registerRetentionJobs } from './features/retention/retention-jobs.ts';
 import { registerSignInJobs } from './features/sign-in/sign-in-jobs.ts';
 import { registerWaitlistJobs } from './features/waitlist/waitlist-jobs.ts';
@@ -29,6 +30,7 @@ export function registerJobs(dependencies: ServerDependencies): void {
   registerWaitlistJobs(dependencies);
   registerFileJobs(dependencies);
   registerRetentionJobs(dependencies);
+  registerJournalJobs(dependencies);
   registerPaymentJobs(dependencies);
   registerHomeVisitJobs(dependencies);
   registerNotificationJobs(dependencies);

@@ -6,6 +6,7 @@ import type { Database } from './database/database.ts';
 import type { DatabaseListener } from './events/database-listener.ts';
 import type { JobQueue } from './jobs/job-queue.ts';
 import type { Logger } from './logger.ts';
+import type { ServerMetrics } from './metrics/server-metrics.ts';
 import type { Clock } from './ports/clock.ts';
 import type { FileStorage } from './ports/file-storage.ts';
 import type { IdentityProvider } from './ports/identity-provider.ts';
@@ -41,4 +42,5 @@ export interface ServerDependencies extends EntryPointDependencies {
   sessionLoader: SessionLoader;
   sessionTokens: SessionTokens;
   accessLog: AccessLog;
+  metrics: ServerMetrics;
 }

@@ -9,6 +9,9 @@ import { migrateDatabase } from './database/migrate-database.ts';
 import { DatabaseListener } from './events/database-listener.ts';
 import { pairStorage } from './files/storage-identity.ts';
 import { JobQueue } from './jobs/job-queue.ts';
+import { startMetricsServer } from './metrics/metrics-server.ts';
+import { addRequestMetrics } from './metrics/request-metrics.ts';
+import { ServerMetrics } from './metrics/server-metrics.ts';
 import { registerJobs } from './register-jobs.ts';
 import type { EntryPointDependencies, ServerDependencies } from './server-dependencies.ts';
 
@@ -35,6 +38,7 @@ export async function startServer(
   { jobClock, extendServer }: StartOptions = {},
 ): Promise<RunningServer> {
   const { configuration, logger, clock, fileStorage } = entryPointDependencies;
+  const metrics = new ServerMetrics(clock);
 
   const database = createDatabase(configuration, logger);
   try {
@@ -59,10 +63,22 @@ export async function startServer(
     sessionLoader: createSessionLoader(database, clock),
     sessionTokens: createSessionTokens(configuration.SIGNING_SECRET),
     accessLog: new AccessLog(clock),
+    metrics,
+    mailSender: metrics.instrumentMailSender(entryPointDependencies.mailSender),
+    pushSender: metrics.instrumentPushSender(entryPointDependencies.pushSender),
   };
 
   registerJobs(dependencies);
   const server = await createServer(dependencies);
+  if (configuration.METRICS_PORT) {
+    addRequestMetrics(server, metrics);
+    const metricsServer = await startMetricsServer(dependencies, {
+      main: database,
+      export: exportDatabase,
+      import: importDatabase,
+    });
+    server.addHook('onClose', metricsServer.stop);
+  }
   await extendServer?.(server);
 
   await Promise.all([databaseListener.start(), jobQueue.start()]);

@@ -34,6 +34,20 @@ test('requires TURN_SECRET when TURN_URL is set', () => {
   );
 });
 
+test('requires credentials when S3_BUCKET is set', () => {
+  const environment = { ...VALID_ENVIRONMENT, STORAGE_DIRECTORY: '', S3_BUCKET: 'files' };
+
+  expect(() => loadConfiguration(environment)).toThrow(
+    'S3_ACCESS_KEY_ID: Required when S3_BUCKET is set',
+  );
+});
+
+test('rejects STORAGE_DIRECTORY together with S3_BUCKET', () => {
+  expect(() => loadConfiguration({ ...VALID_ENVIRONMENT, S3_BUCKET: 'files' })).toThrow(
+    'STORAGE_DIRECTORY: Not allowed',
+  );
+});
+
 test('treats an empty optional variable as unset', () => {
   expect(loadConfiguration({ ...VALID_ENVIRONMENT, PAYMENT_URL: '' }).PAYMENT_URL).toBeUndefined();
 });

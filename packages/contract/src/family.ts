@@ -31,7 +31,7 @@ export function isMinor(birthDate: string, today: string): boolean {
 const relationSchema = z.enum(['self', 'spouse', 'child', 'parent', 'sibling', 'other']);
 export const relativeRelationSchema = relationSchema.exclude(['self']);
 
-const revocationCauseSchema = z.enum(['accountHolder', 'relative', 'hospital', 'adulthood']);
+export const revocationCauseSchema = z.enum(['accountHolder', 'relative', 'hospital', 'adulthood']);
 export type RevocationCause = z.infer<typeof revocationCauseSchema>;
 
 export const profileSchema = z.object({

@@ -62,9 +62,9 @@ export async function createDiskFileStorage(storageDirectory: string): Promise<F
       return file.createReadStream();
     },
 
-    async *listFileKeys() {
+    async *listFileKeys(prefix = '') {
       for await (const entry of await opendir(storageDirectory)) {
-        if (entry.isFile()) yield entry.name;
+        if (entry.isFile() && entry.name.startsWith(prefix)) yield entry.name;
       }
     },
   };

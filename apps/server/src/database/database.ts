@@ -21,6 +21,7 @@ export const CONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
 /** The connection pool or a transaction. */
 export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
+export type PooledDatabase = Database & { pool: pg.Pool };
 
 /** Converts PostgreSQL's `2027-01-15 10:00:00+03` to `2027-01-15T10:00:00+03:00`. */
 function parseInstant(text: string): string {
@@ -37,7 +38,7 @@ export function createDatabase(
   configuration: Pick<Configuration, 'DATABASE_URL' | 'TIME_ZONE'>,
   logger: Logger,
   poolSize = DEFAULT_POOL_SIZE,
-): Database {
+): PooledDatabase {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.DATE, (text) => text);
   types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseInstant);
@@ -61,8 +62,9 @@ export function createDatabase(
     client.on('error', (err) => logger.warn({ err }, 'Database connection lost'));
   });
 
-  return new Kysely<DB>({
+  const database = new Kysely<DB>({
     dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   });
+  return Object.assign(database, { pool });
 }

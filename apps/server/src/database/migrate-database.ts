@@ -55,6 +55,7 @@ import { storeReviewMigration } from './migrations/086-store-review.ts';
 import { conversationsMigration } from './migrations/096-conversations.ts';
 import { retentionMigration } from './migrations/100-retention.ts';
 import { slotOfferRetentionMigration } from './migrations/101-slot-offer-retention.ts';
+import { revocationsMigration } from './migrations/104-revocations.ts';
 import { accountEmailIndexMigration } from './migrations/083-account-email-index.ts';
 import { homeVisitsMigration } from './migrations/090-home-visits.ts';
 import { quoteCorrectionsMigration } from './migrations/091-quote-corrections.ts';
@@ -123,6 +124,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '096-conversations': createMigration(conversationsMigration),
   '100-retention': createMigration(retentionMigration),
   '101-slot-offer-retention': createMigration(slotOfferRetentionMigration),
+  '104-revocations': createMigration(revocationsMigration),
   '083-account-email-index': createMigration(accountEmailIndexMigration),
   '090-home-visits': createMigration(homeVisitsMigration),
   '091-quote-corrections': createMigration(quoteCorrectionsMigration),

@@ -24,7 +24,7 @@ type IdentityDependencies = Pick<ServerDependencies, 'database' | 'fileStorage'>
 export class StorageMismatchError extends Error {
   constructor(cause: string, installationId: string) {
     super(
-      `${cause}. Check DATABASE_URL and STORAGE_DIRECTORY. The database has installationId=${installationId}; see "Database and storage" in docs/deployment.md.`,
+      `${cause}. Check DATABASE_URL, and STORAGE_DIRECTORY or S3_BUCKET. The database has installationId=${installationId}; see docs/file-storage.md.`,
     );
   }
 }

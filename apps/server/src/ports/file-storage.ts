@@ -13,5 +13,6 @@ export interface FileStorage {
   openFile: (fileKey: string) => Promise<Readable>;
   /** Does nothing when the file is missing. */
   deleteFile: (fileKey: string) => Promise<void>;
-  listFileKeys: () => AsyncIterable<string>;
+  /** Lists the keys that start with `prefix`, or all keys, in any order. */
+  listFileKeys: (prefix?: string) => AsyncIterable<string>;
 }

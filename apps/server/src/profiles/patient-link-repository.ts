@@ -191,7 +191,7 @@ export function clearPatientLinks(
 
 export async function insertLinkBlock(
   transaction: Transaction,
-  profile: ProfileRow,
+  profile: Pick<ProfileRow, 'ownerUserId' | 'identityNumber'>,
 ): Promise<void> {
   await transaction
     .insertInto('patientLinkBlocks')

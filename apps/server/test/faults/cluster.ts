@@ -12,13 +12,10 @@ async function terminateConnections(databaseUrl: string) {
 
 /**
  * Starts two production processes at the same time on one new database, with loopback SMTP and
- * payment listeners. `prepareStorage` runs first and receives their environment.
+ * payment listeners.
  */
-export async function startCluster(
-  prepareStorage?: (environment: NodeJS.ProcessEnv) => Promise<void>,
-) {
+export async function startCluster() {
   const services = await startProductionServices();
-  await prepareStorage?.(services.environment);
 
   const logChunks: string[] = [];
   const appendLog = (text: string) => logChunks.push(text);

@@ -4,7 +4,9 @@ import { IDENTITY_FILE_KEY } from '../../src/files/storage-identity.ts';
 
 export async function listStoredFiles(server) {
   const fileNames = await readdir(server.configuration.STORAGE_DIRECTORY);
-  return fileNames.filter((fileName) => fileName !== IDENTITY_FILE_KEY).toSorted();
+  return fileNames
+    .filter((fileName) => fileName !== IDENTITY_FILE_KEY && !fileName.startsWith('revocations-'))
+    .toSorted();
 }
 
 /** Calls a route under `/v1/profiles/:profileId/documents/:documentId`. */

@@ -58,21 +58,23 @@ export async function closeAccount(
   await closeAccountConversations(transaction, actor, userId, clock.now());
   await publishAccountDeletion(transaction, actor, userId, clock.now());
 
-  await insertDeletionConfirmation(transaction, userId, clock.now());
-  await jobQueue.enqueueJob(transaction, deletionConfirmationJob, { userId });
-
   // This prevents sign-in and frees the number. It follows the cancellations, because changing a
   // unique column blocks notification inserts, whose transactions hold the locks of the bookings.
   await updateUser(transaction, userId, { phone: null });
   await jobQueue.enqueueJob(transaction, accountErasureJob, { userId });
 }
 
-export function requestAccountDeletion(
+/** Closes the account, and confirms that by email. */
+export async function requestAccountDeletion(
   dependencies: Dependencies,
   actor: Actor,
   userId: string,
 ): Promise<void> {
-  return dependencies.database
-    .transaction()
-    .execute((transaction) => closeAccount(dependencies, transaction, actor, userId));
+  const { database, clock, jobQueue } = dependencies;
+
+  await database.transaction().execute(async (transaction) => {
+    await closeAccount(dependencies, transaction, actor, userId);
+    await insertDeletionConfirmation(transaction, userId, clock.now());
+    await jobQueue.enqueueJob(transaction, deletionConfirmationJob, { userId });
+  });
 }

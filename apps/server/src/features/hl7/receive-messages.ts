@@ -104,6 +104,8 @@ export async function receiveMessages(
   for (const { header, translation } of messages) {
     const acknowledgement = await processMessage(dependencies, request, translation);
     acknowledgements.push(buildAcknowledgement(header, acknowledgement, clock.now()));
+    if (acknowledgement.code === 'AA' && !request.query.dryRun)
+      dependencies.metrics.recordImport(routes.receiveHl7Messages.path);
     await setImmediate();
   }
   return buildResponseBody(envelopes, acknowledgements, clock.now());

@@ -9,6 +9,7 @@ import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishVisit } from '@portal/test-support/visits';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { journalWriteJob } from '../../../src/features/restore/journal-jobs.ts';
 import { createAccountData } from '../../support/account-data.ts';
 import { listStoredFiles } from '../../support/stored-documents.ts';
 import { countAccountTableRows, listTablesContaining } from '../../support/table-inspection.ts';
@@ -38,6 +39,7 @@ describe('after the deletion of an account that has every kind of data', () => {
 
     await user.api.callRoute(routes.deleteAccount, {});
     await server.runDueJobs();
+    await server.runJob(journalWriteJob);
     rowCountsAfterDeletion = await countAccountTableRows(server);
   });
 

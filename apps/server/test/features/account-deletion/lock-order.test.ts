@@ -42,19 +42,20 @@ async function createTwoAppointments() {
 describe('an account deletion does not deadlock with', () => {
   test('an import of its booked slots', async () => {
     const appointments = await createTwoAppointments();
-    const items = appointments.map(({ doctor, kind, startsAt, endsAt }) => ({
+    // An import locks only the slots that it would change. It refuses to change a booked one.
+    const items = appointments.map(({ doctor, kind, startsAt }) => ({
       doctorCode: doctor.code,
       kind,
       date: getCalendarDate(startsAt),
       startTime: getClockTime(startsAt),
-      endTime: getClockTime(endsAt),
+      endTime: '17:00',
     }));
     const importSlots = () => server.backOffice.callRoute(routes.importSlots, { body: { items } });
 
     const row = { table: 'slots', id: appointments[0].slotId };
     const outcomes = await sendDuringRowLock(server, row, [importSlots, deleteAccount]);
 
-    expect(outcomes).toEqual({ success: 2 });
+    expect(outcomes).toEqual({ invalid_import: 1, success: 1 });
   });
 
   test('an import of the visits of its appointments', async () => {

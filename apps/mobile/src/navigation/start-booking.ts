@@ -106,7 +106,11 @@ export function startRebooking(appointment: Appointment): void {
   else startDoctorSelection(appointment);
 }
 
-export function startRescheduling({ id, doctor, kind }: Appointment): void {
+export function startRescheduling({
+  id,
+  doctor,
+  kind,
+}: Pick<Appointment, 'id' | 'doctor' | 'kind'>): void {
   openScreen(
     buildStepHref('date', { ...buildDoctorAnswers(doctor, 'date'), appointmentId: id, kind }),
   );

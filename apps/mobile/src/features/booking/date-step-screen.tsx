@@ -14,7 +14,7 @@ import { useAvailableDates, useEarliestSlot } from './booking-queries';
 import { getSlotFilter } from './booking-steps';
 import { DoctorAlternatives } from './doctor-alternatives';
 import { useBookingStep } from './use-booking-step';
-import { buildSlotAnswers } from '../../navigation/start-booking';
+import { buildSlotAnswers, type BookingAnswers } from '../../navigation/start-booking';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Zap from 'lucide-react-native/icons/zap';
 
@@ -55,6 +55,20 @@ function AvailabilityCalendar({
   );
 }
 
+function NoSlotsState({ answers }: { answers: BookingAnswers }): ReactNode {
+  const { t } = useTranslation();
+  if (answers.doctorId) return <DoctorAlternatives doctorId={answers.doctorId} answers={answers} />;
+
+  return (
+    <EmptyState
+      icon={CalendarX}
+      title={t('booking.noSlots')}
+      message={t('booking.noSlotsHint')}
+      action={{ label: t('common.back'), onPress: closeScreen }}
+    />
+  );
+}
+
 export function DateStepScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatShortStart } = useAppointmentTime();
@@ -84,15 +98,8 @@ export function DateStepScreen(): ReactNode {
                 onSelectDate={(date) => submitAnswer({ date })}
               />
             </>
-          ) : filter.doctorId ? (
-            <DoctorAlternatives doctorId={filter.doctorId} answers={answers} />
           ) : (
-            <EmptyState
-              icon={CalendarX}
-              title={t('booking.noSlots')}
-              message={t('booking.noSlotsHint')}
-              action={{ label: t('common.back'), onPress: closeScreen }}
-            />
+            <NoSlotsState answers={answers} />
           )
         }
       </QueryView>

@@ -7,7 +7,7 @@ export const waitlistMessages = defineMessages({
       join: 'Tell me about earlier times',
       waiting: 'Waiting for an earlier time',
       waitingHint:
-        'No earlier time is free right now. When one opens, we tell the first in line. The appointment stays as it is.',
+        'No earlier time is free right now. When one opens, we tell those who have waited longest. The appointment stays as it is.',
       offer: 'An earlier time is free',
       offerHint:
         'A time goes to whoever books it first. The appointment stays as it is until you confirm a new time.',
@@ -17,7 +17,8 @@ export const waitlistMessages = defineMessages({
     anyTime: {
       join: 'Tell me when a time opens',
       waiting: 'Waiting for a free time',
-      waitingHint: 'No time is free right now. When one opens, we tell the first in line.',
+      waitingHint:
+        'No time is free right now. When one opens, we tell those who have waited longest.',
       offer: 'A time is free',
       offerHint: 'A time goes to whoever books it first.',
       slotTakenHint: 'You keep your place on the waitlist.',

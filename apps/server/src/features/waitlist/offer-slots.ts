@@ -1,6 +1,7 @@
 import { SYSTEM_ACTOR } from '@portal/contract/actor';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Transaction } from '../../database/database.ts';
+import { disableLockTimeout } from '../../database/lock-timeout.ts';
 import { insertFeedEvents, type NewFeedEvent } from '../../events/event-feed-repository.ts';
 import type { JobDefinition } from '../../jobs/job-queue.ts';
 import {
@@ -15,7 +16,7 @@ import { publishEntryEvents } from './waitlist-events.ts';
 
 const OFFER_BATCH_SIZE = 100;
 
-/** Separate from `offerFreedSlots`, whose locks delay patients who join a waitlist. */
+/** Separate from `offerFreedSlots`, so that its lock is not held while thousands of notifications are written. */
 export const offerAnnouncementJob: JobDefinition<{ offers: Offer[] }> = {
   name: 'announce-waitlist-offers',
 };
@@ -33,6 +34,8 @@ export async function offerFreedSlots(
   { clock, jobQueue }: NotificationDependencies,
   transaction: Transaction,
 ): Promise<void> {
+  // After a large import, another process can hold this lock for longer than LOCK_TIMEOUT_MS.
+  await disableLockTimeout(transaction);
   await acquireAdvisoryLock(transaction, 'waitlist-offers');
   const now = clock.now();
 

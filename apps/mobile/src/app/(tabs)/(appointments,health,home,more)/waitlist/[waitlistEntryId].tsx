@@ -1,1 +1,1 @@
-export { WaitlistEntryScreen as default } from '../../../../features/appointments/waitlist/waitlist-entry-screen';
+export { WaitlistEntryScreen as default } from '../../../../features/waitlist/waitlist-entry-screen';

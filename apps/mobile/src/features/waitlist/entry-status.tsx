@@ -2,15 +2,25 @@ import { formatDoctorName } from '@portal/contract/directory';
 import type { WaitlistEntry } from '@portal/contract/waitlist';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { startDoctorSelection, startWaitlistBooking } from '../../../navigation/start-booking';
-import { AppText } from '../../../ui/app-text';
-import { Button } from '../../../ui/button';
-import { DateTile } from '../../../ui/date-tile';
-import { ListGroup, ListRow } from '../../../ui/list-row';
-import { Notice } from '../../../ui/notice';
-import { Section } from '../../../ui/section';
-import { useHasLargeText } from '../../../ui/theme';
-import { useAppointmentTime } from '../use-appointment-time';
+import {
+  startDateSelection,
+  startDoctorSelection,
+  startRescheduling,
+  startWaitlistBooking,
+} from '../../navigation/start-booking';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { DateTile } from '../../ui/date-tile';
+import { ListGroup, ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { Section } from '../../ui/section';
+import { useHasLargeText } from '../../ui/theme';
+import { useAppointmentTime } from '../appointments/use-appointment-time';
+
+function openCalendar({ appointmentId, doctor, kind }: WaitlistEntry): void {
+  if (appointmentId) startRescheduling({ id: appointmentId, doctor, kind });
+  else startDateSelection(doctor, kind);
+}
 
 function FreeSlotList({ entry }: { entry: WaitlistEntry }): ReactNode {
   const { t } = useTranslation();
@@ -67,7 +77,10 @@ export function EntryStatus({ entry }: { entry: WaitlistEntry }): ReactNode {
   }
 
   return (
-    <Section title={t(`${messageKey}.offer`)}>
+    <Section
+      title={t(`${messageKey}.offer`)}
+      action={{ label: t('common.seeAll'), onPress: () => openCalendar(entry) }}
+    >
       <FreeSlotList entry={entry} />
       <AppText variant="caption" color="textSecondary">
         {t(`${messageKey}.offerHint`)}

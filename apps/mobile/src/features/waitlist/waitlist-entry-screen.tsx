@@ -4,25 +4,25 @@ import { WAITLIST_ENTRY_DAYS, type WaitlistEntry } from '@portal/contract/waitli
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReadReceipt } from '../../../api/use-read-receipt';
-import { useFormatters } from '../../../i18n/use-formatters';
-import { openScreen } from '../../../navigation/open-screen';
-import { useDependencies } from '../../../ports/portal-dependencies';
-import { useSelectedProfile } from '../../../session/profile-context';
-import { Avatar } from '../../../ui/avatar';
-import { Button } from '../../../ui/button';
-import { ListGroup, ListRow } from '../../../ui/list-row';
-import { OutcomeNotice } from '../../../ui/outcome-notice';
-import { getVisibleData, QueryView } from '../../../ui/query-view';
-import { RECORD_APPEARANCE } from '../../../ui/record-appearance';
-import { Screen } from '../../../ui/screen';
-import {
-  PushBlockedNotice,
-  PushPermissionRequest,
-} from '../../notifications/push-permission-notice';
-import { useAppointmentTime } from '../use-appointment-time';
+import { useReadReceipt } from '../../api/use-read-receipt';
+import { useFormatters } from '../../i18n/use-formatters';
+import { openScreen } from '../../navigation/open-screen';
+import { useDependencies } from '../../ports/portal-dependencies';
+import { useSelectedProfile } from '../../session/profile-context';
+import { Avatar } from '../../ui/avatar';
+import { Button } from '../../ui/button';
+import { ListGroup, ListRow } from '../../ui/list-row';
+import { OutcomeNotice } from '../../ui/outcome-notice';
+import { getVisibleData, QueryView } from '../../ui/query-view';
+import { RECORD_APPEARANCE } from '../../ui/record-appearance';
+import { Screen } from '../../ui/screen';
+import { PushBlockedNotice, PushPermissionRequest } from '../notifications/push-permission-notice';
+import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { EntryStatus } from './entry-status';
-import { useWaitlistEntry, useWithdrawWaitlistEntry } from './waitlist-queries';
+import {
+  useWaitlistEntry,
+  useWithdrawWaitlistEntry,
+} from '../appointments/waitlist/waitlist-queries';
 
 function EntrySummary({ entry }: { entry: WaitlistEntry }): ReactNode {
   const { t } = useTranslation();

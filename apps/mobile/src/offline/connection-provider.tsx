@@ -2,7 +2,15 @@ import { createApiClient, type ApiClient } from '@portal/contract/api-client';
 import { SECOND_MS } from '@portal/contract/durations';
 import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
-import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useDependencies } from '../ports/portal-dependencies';
 import { useRequiredContext } from '../react/use-required-context';
 
@@ -26,6 +34,7 @@ const ConnectionContext = createContext<Connection | null>(null);
 export function ConnectionProvider({ children }: { children: ReactNode }): ReactNode {
   const { apiBaseUrl, network } = useDependencies();
   const [isOnline, setIsOnline] = useState(true);
+  const disconnectionCountRef = useRef(0);
 
   const createClient = useCallback<Connection['createClient']>(
     (session) => {
@@ -37,9 +46,12 @@ export function ConnectionProvider({ children }: { children: ReactNode }): React
 
       return {
         callRoute: async (route, input) => {
+          const disconnectionCount = disconnectionCountRef.current;
+
           try {
             const output = await client.callRoute(route, input);
-            setIsOnline(true);
+            // A request that started before a disconnection says nothing about the time after it.
+            if (disconnectionCount === disconnectionCountRef.current) setIsOnline(true);
             return output;
           } catch (error) {
             setIsOnline(
@@ -56,7 +68,14 @@ export function ConnectionProvider({ children }: { children: ReactNode }): React
     [apiBaseUrl, network],
   );
 
-  useEffect(() => network.subscribeToConnectivity(setIsOnline), [network]);
+  useEffect(
+    () =>
+      network.subscribeToConnectivity((isConnected) => {
+        if (!isConnected) disconnectionCountRef.current += 1;
+        setIsOnline(isConnected);
+      }),
+    [network],
+  );
 
   useEffect(() => {
     if (isOnline) return;

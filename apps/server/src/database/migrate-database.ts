@@ -34,6 +34,7 @@ import { quizTranslationsMigration } from './migrations/052-quiz-translations.ts
 import { formattedPhoneMigration } from './migrations/053-formatted-phone.ts';
 import { documentTitlesMigration } from './migrations/054-document-titles.ts';
 import { documentPagesMigration } from './migrations/055-document-pages.ts';
+import { labTestIndexMigration } from './migrations/056-lab-test-index.ts';
 import { indicatorStatisticsMigration } from './migrations/057-indicator-statistics.ts';
 import { hl7RecordsMigration } from './migrations/069-hl7-records.ts';
 import { clinicalItemsMigration } from './migrations/070-clinical-items.ts';
@@ -90,6 +91,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '025-unit-preferences': createMigration(unitPreferencesMigration),
   '037-installation': createMigration(installationMigration),
   '028-redundant-indicator-entries': createMigration(redundantIndicatorEntriesMigration),
+  '056-lab-test-index': createMigration(labTestIndexMigration),
   '057-indicator-statistics': createMigration(indicatorStatisticsMigration),
   '038-file-leases': createMigration(fileLeasesMigration),
   '040-attendance': createMigration(attendanceMigration),

@@ -27,26 +27,37 @@ const IS_SAME_TEST = sql<boolean>`(
   end
 )`;
 
+// Repeats the expression of the index that migration 056 creates.
+const INDEX_CONDITION = sql<boolean>`
+  earlier.patient_id = current.patient_id and right(earlier.test_key, 16) = right(current.test_key, 16)
+`;
+
 /** Maps the id of each number in `reportId` to the latest earlier number that `profile` may read. */
 export async function findPreviousResults(
   database: Database,
   profile: ReadingProfile,
   reportId: string,
 ): Promise<Map<string, PreviousResult>> {
+  // A scalar subquery lets the index scan stop at its first match. A join read the whole history.
+  const isComparable = sql<boolean>`(
+    select bool_or(${IS_SAME_TEST})
+    from lab_report_observations as listing join lab_reports on lab_reports.id = listing.report_id
+    where listing.observation_id = earlier.observation_id
+      and lab_reports.id <> current_report.id and lab_reports.status <> 'cancelled'
+      and ${buildVisibilityCondition('labReports', profile)}
+  )`;
+
   const { rows } = await sql<PreviousResult & { valueId: string }>`
-    select current.id as value_id, previous.*
+    select current.id as value_id,
+      previous.value, previous.value_digits, previous.comparator, previous.effective_at
     from lab_reports as current_report
     join lab_report_observations as current_listing on current_listing.report_id = current_report.id
     join lab_values as current using (observation_id)
     cross join lateral (
       select earlier.value, earlier.value_digits, earlier.comparator, earlier.effective_at
       from lab_values as earlier
-      join lab_report_observations as listing using (observation_id)
-      join lab_reports on lab_reports.id = listing.report_id
-      where earlier.patient_id = current.patient_id and earlier.effective_at < current.effective_at
-        and earlier.value is not null and earlier.status <> 'cancelled'
-        and lab_reports.id <> current_report.id and lab_reports.status <> 'cancelled'
-        and ${buildVisibilityCondition('labReports', profile)} and ${IS_SAME_TEST}
+      where ${INDEX_CONDITION} and earlier.effective_at < current.effective_at
+        and earlier.value is not null and earlier.status <> 'cancelled' and ${isComparable}
       order by earlier.effective_at desc, earlier.id desc
       limit 1
     ) as previous

@@ -30,22 +30,22 @@ export function StepHeader({
   stepNumber,
   stepCount,
   question,
-choices = [],
+  choices = [],
 }: {
   stepNumber: number;
   stepCount: number;
   question: string;
-/** Earlier answers, shown after the step number. */
-choices?: string[];
+  /** Earlier answers, shown after the step number. */
+  choices?: string[];
 }): ReactNode {
   const { t } = useTranslation();
   const label = t('common.step', { stepNumber, stepCount });
 
   return (
     <Column gap="sm">
-      <AppText aria-hidden variant="caption" color="textSecondary">
+      <AppText aria-hidden={choices.length === 0} variant="caption" color="textSecondary">
         {[label, ...choices].join(' · ')}
-</AppText>
+      </AppText>
       <ProgressBar fraction={stepNumber / stepCount} label={label} />
       <AppText variant="heading" style={styles.question}>
         {question}

@@ -13,7 +13,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <Column gap="sm">
-      <Row style={{ justifyContent: 'space-between' }}>
+      <Row isWrapping style={{ justifyContent: 'space-between' }}>
         <AppText variant="subheading">{title}</AppText>
         {action && (
           <Button

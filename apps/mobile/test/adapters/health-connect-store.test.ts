@@ -82,6 +82,18 @@ test.each([
   ]);
 });
 
+test.each([
+  [1, undefined],
+  [2, 'fasting'],
+  [3, 'beforeMeal'],
+  [4, 'afterMeal'],
+])('reads relationToMeal=%i as mealContext=%s', async (relationToMeal, expected) => {
+  const record = { ...RECORD, level: { inMilligramsPerDeciliter: 126 }, relationToMeal };
+  healthConnect.readRecords.mockResolvedValue({ records: [record] });
+
+  expect((await readPage('glucose')).samples[0].mealContext).toBe(expected);
+});
+
 test('gives each sample of a heart rate record its own id', async () => {
   healthConnect.readRecords.mockResolvedValue({ records: [HEART_RATE_RECORD] });
 

@@ -49,6 +49,17 @@ test.each([
 });
 
 test.each([
+  [undefined, undefined],
+  [1, 'beforeMeal'],
+  [2, 'afterMeal'],
+])('reads HKBloodGlucoseMealTime=%s as mealContext=%s', async (mealTime, expected) => {
+  const sample = buildSample({ quantity: 126, metadata: { HKBloodGlucoseMealTime: mealTime } });
+  healthKit.queryQuantitySamplesWithAnchor.mockResolvedValue(buildResponse({ samples: [sample] }));
+
+  expect((await readChanges('glucose')).samples[0].mealContext).toBe(expected);
+});
+
+test.each([
   ['mmHg', 120, 75],
   ['kPa', 16, 10],
 ])('reads a blood pressure correlation in %s as one sample', async (unit, systolic, diastolic) => {

@@ -25,7 +25,7 @@ beforeEach(async () => {
 describe('the doctor step', () => {
   let device;
   beforeEach(async () => {
-    await createDoctor(server, { unitCode: doctor.unitCode });
+    await createDoctor(server, { unitCode: doctor.unitCode, name: 'Ada Acar' });
     const { unit } = await getDirectoryEntry(user, doctor);
     device = await renderPortal({
       user,
@@ -37,6 +37,12 @@ describe('the doctor step', () => {
     expect(
       await screen.findByRole('button', { name: new RegExp(`${doctor.name}.*Turkish`) }),
     ).toHaveTextContent(/Turkish, English.*Your last visit: 17 December 2025/);
+  });
+
+  test('lists a doctor without free times last', async () => {
+    const rows = await screen.findAllByRole('button', { name: /Turkish/ });
+
+    expect(rows.at(-1)).toHaveTextContent(/Ada Acar/);
   });
 
   test('opens Confirm from a free time', async () => {

@@ -134,7 +134,7 @@ describe('a critical value', () => {
 
   test('is named in an alert that advises a call', async () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(
-      /Glucose is critically high.*call the hospital now/,
+      /Glucose: critically high.*call the hospital now/,
     );
   });
 

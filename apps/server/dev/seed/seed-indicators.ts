@@ -130,6 +130,10 @@ export async function seedIndicators(context: SeedContext): Promise<void> {
   }));
   await api.callRoute(routes.importHealthSamples, { params: { profileId }, body: { samples } });
   await createEntries(context, profileId, listOwnEntries(getInstant));
+  await api.callRoute(routes.saveIndicatorTarget, {
+    params: { profileId, type: 'bloodPressure' },
+    body: { min: 110, max: 130, diastolicMin: 65, diastolicMax: 85 },
+  });
 
   const profiles = await api.callRoute(routes.listProfiles, {});
   const parent = profiles.items.find(

@@ -33,10 +33,13 @@ export function AppointmentCard({ appointment }: { appointment: Appointment }): 
           title={formatRelativeStart(appointment)}
           onPress={() => openScreen(`/appointments/${id}`)}
         >
-          <AppText variant="caption">{`${unit.name} · ${doctorName}`}</AppText>
-          <Row isWrapping style={styles.location}>
+          <AppText variant="caption">{doctorName}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {kind === 'inPerson' ? hospital.name : t(`appointments.kinds.${kind}`)}
+          </AppText>
+          <Row isWrapping style={styles.status}>
             <AppText variant="caption" color="textSecondary">
-              {kind === 'inPerson' ? hospital.name : t(`appointments.kinds.${kind}`)}
+              {unit.name}
             </AppText>
             <AppointmentStatus appointment={appointment} />
           </Row>
@@ -57,6 +60,6 @@ export function AppointmentCard({ appointment }: { appointment: Appointment }): 
 }
 
 const styles = StyleSheet.create({
-  location: { columnGap: SPACING.sm, rowGap: SPACING.xs },
+  status: { columnGap: SPACING.sm, rowGap: SPACING.xs },
   action: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },
 });

@@ -24,6 +24,7 @@ import { useDoctors } from '../directory/directory-queries';
 import { DoctorRow } from '../directory/directory-rows';
 import { formatLanguages } from '../directory/format-languages';
 import { getSlotFilter } from './booking-steps';
+import { sortDoctors } from './sort-doctors';
 import { useBookingStep } from './use-booking-step';
 
 interface DoctorChoiceProps {
@@ -117,7 +118,9 @@ export function DoctorStepScreen(): ReactNode {
       query={{
         ...doctorsQuery,
         // Rows that grew when their times arrived would move under the user's finger.
-        data: availabilityQuery.isPending ? undefined : doctorsQuery.data,
+        data: availabilityQuery.isPending
+          ? undefined
+          : doctorsQuery.data && sortDoctors(doctorsQuery.data, availabilities),
         refetch: () => Promise.all([doctorsQuery.refetch(), availabilityQuery.refetch()]),
       }}
       renderItem={(doctor) => (

@@ -12,7 +12,7 @@ import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/state-views';
-import { SPACING } from '../../ui/theme';
+import { SPACING, useHasLargeText } from '../../ui/theme';
 import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { useAvailableSlots } from './booking-queries';
 import { getSlotFilter } from './booking-steps';
@@ -40,6 +40,7 @@ interface SlotGroupProps {
 function SlotGroup({ period, slots, selectedSlotId, onSelect }: SlotGroupProps): ReactNode {
   const { t } = useTranslation();
   const { formatStartTime } = useAppointmentTime();
+  const minWidth = useHasLargeText() ? '50%' : '33.3%';
   if (slots.length === 0) return null;
 
   return (
@@ -49,7 +50,7 @@ function SlotGroup({ period, slots, selectedSlotId, onSelect }: SlotGroupProps):
       </AppText>
       <View style={styles.grid}>
         {slots.map((slot) => (
-          <View key={slot.id} style={styles.cell}>
+          <View key={slot.id} style={[styles.cell, { minWidth }]}>
             <Button
               variant={slot.id === selectedSlotId ? 'primary' : 'secondary'}
               label={slot.kind === 'video' ? formatStartTime(slot) : getClockTime(slot.startsAt)}
@@ -76,7 +77,8 @@ export function TimeStepScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { date } = useLocalSearchParams<{ date: string }>();
-  const { answers, isSlotTaken, screenProps, header, previousAnswer, submitAnswer } = useBookingStep('time');
+  const { answers, isSlotTaken, screenProps, header, previousAnswer, submitAnswer } =
+    useBookingStep('time');
   const slotsQuery = useAvailableSlots(getSlotFilter(answers), date);
   const firstSlot = slotsQuery.data?.items[0];
 
@@ -99,7 +101,10 @@ export function TimeStepScreen(): ReactNode {
             <EmptyState
               icon={CalendarX}
               title={t('booking.noTimes')}
-              action={{ label: t('booking.chooseAnotherDate'), onPress: () => router.dismissTo(buildStepHref('date', answers)) }}
+              action={{
+                label: t('booking.chooseAnotherDate'),
+                onPress: () => router.dismissTo(buildStepHref('date', answers)),
+              }}
             />
           ) : (
             DAY_PERIODS.map((period) => (
@@ -121,5 +126,5 @@ export function TimeStepScreen(): ReactNode {
 // Cell padding replaces a gap, which percentage widths cannot account for.
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  cell: { minWidth: '33.3%', maxWidth: '100%', padding: SPACING.xs },
+  cell: { maxWidth: '100%', padding: SPACING.xs },
 });

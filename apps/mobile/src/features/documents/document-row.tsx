@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
 import { ListRow } from '../../ui/list-row';
+import { useHasLargeText } from '../../ui/theme';
 import { useThumbnailUri } from './document-queries';
 import { DocumentThumbnail } from './document-thumbnail';
 import { useDocumentText } from './use-document-text';
@@ -12,6 +13,7 @@ export function DocumentRow({ document }: { document: PatientDocument }): ReactN
   const { t } = useTranslation();
   const { title, subtitle } = useDocumentText(document);
   const imageUri = useThumbnailUri(document);
+  const hasThumbnail = !useHasLargeText() || imageUri !== undefined;
   const { id, category, facility, pageCount, source } = document;
   const details = [facility, pageCount && t('documents.pages.count', { count: pageCount })]
     .filter(Boolean)
@@ -23,7 +25,14 @@ export function DocumentRow({ document }: { document: PatientDocument }): ReactN
       subtitle={subtitle}
       // Without the key, a recycled row would show the previous image until its own has loaded.
       leading={
-        <DocumentThumbnail key={id} category={category} imageUri={imageUri} pageCount={pageCount} />
+        hasThumbnail && (
+          <DocumentThumbnail
+            key={id}
+            category={category}
+            imageUri={imageUri}
+            pageCount={pageCount}
+          />
+        )
       }
       onPress={() => openScreen(`/records/${id}`)}
     >

@@ -1,7 +1,6 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n/use-formatters';
 import { openScreen } from '../../navigation/open-screen';
 import { useSelectedProfile } from '../../session/profile-context';
 import { ListScreen } from '../../ui/list-screen';
@@ -11,7 +10,6 @@ import { useLabReports } from './lab-result-queries';
 
 export function LabReportListScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const { isLinked } = useSelectedProfile();
 
   return (
@@ -21,7 +19,6 @@ export function LabReportListScreen(): ReactNode {
       header={!isLinked && <ConnectRecordsPrompt />}
       query={useLabReports()}
       isGrouped
-      getSectionTitle={({ effectiveAt }) => formatDate(effectiveAt, 'monthAndYear')}
       renderItem={(report) => <LabReportRow report={report} />}
       emptyState={{
         icon: FlaskConical,

@@ -22,6 +22,7 @@ import { LabAttachments } from './lab-attachments';
 import { LabReportHeading } from './lab-report-heading';
 import { useLabReport } from './lab-result-queries';
 import { ReportValueRow } from './lab-value-row';
+import { computeRangeBarLayout } from './range-bar-layout';
 import { sortFlaggedFirst } from './sort-flagged-first';
 
 function TextSection({ title, text }: { title: string; text: string | null }): ReactNode {
@@ -44,6 +45,9 @@ function LabReportDetails({ report }: { report: LabReport }): ReactNode {
   const hasContent =
     values.length > 0 || attachments.length > 0 || Boolean(conclusion ?? narrative);
   const isMissingResults = !hasContent && !isIncomplete && status !== 'cancelled';
+
+  const hasRangeBar = status !== 'cancelled' && values.some(computeRangeBarLayout);
+  const advice = t(values.length > 0 ? 'labResults.advice' : 'labResults.reportAdvice');
 
   return (
     <>
@@ -88,7 +92,7 @@ function LabReportDetails({ report }: { report: LabReport }): ReactNode {
       <LabAttachments attachments={attachments} />
       <Notice
         tone="neutral"
-        message={t(values.length > 0 ? 'labResults.advice' : 'labResults.reportAdvice')}
+        message={hasRangeBar ? `${t('labResults.rangeBarLegend')} ${advice}` : advice}
       />
       <StartConversationButton
         subject={{ subjectKind: 'labReport', subjectId: report.id, name: report.name }}

@@ -7,7 +7,7 @@ import { openScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { SPACING, TEXT_STYLES } from '../../ui/theme';
+import { SPACING, TEXT_STYLES, useHasLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { LabFlagBadge, LabStatusBadge } from './lab-badges';
 import { RangeBar } from './range-bar';
@@ -15,13 +15,15 @@ import { computeRangeBarLayout } from './range-bar-layout';
 import { hasRangeCondition, useLabFormat } from './use-lab-format';
 
 function TitleLine({ title, labValue }: { title: string; labValue: LabValue }): ReactNode {
+  const hasLargeText = useHasLargeText();
+
   return (
-    <Row isWrapping style={styles.line}>
+    <Row isWrapping={hasLargeText} style={styles.line}>
       <AppText variant="bodyStrong">{title}</AppText>
-      <Row isWrapping gap="xs" style={styles.badges}>
+      <Column gap="xs" style={styles.badges}>
         <LabFlagBadge flag={labValue.flag} />
         <LabStatusBadge status={labValue.status} />
-      </Row>
+      </Column>
     </Row>
   );
 }
@@ -129,6 +131,6 @@ export function TrendValueRow({ labValue }: { labValue: LabValue }): ReactNode {
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingVertical: 10 },
   line: { justifyContent: 'space-between', columnGap: SPACING.sm, rowGap: SPACING.xs },
-  badges: { flexShrink: 1 },
+  badges: { maxWidth: '100%' },
   result: { lineHeight: TEXT_STYLES.heading.lineHeight },
 });

@@ -1,19 +1,19 @@
 import { isCriticalFlag, type LabValue } from '@portal/contract/lab-results';
 
-type SortableValue = Pick<LabValue, 'name' | 'flag'>;
+type SortableValue = Pick<LabValue, 'name' | 'unit' | 'flag' | 'rangeLow' | 'rangeHigh'>;
 
-function getSeverity({ flag }: SortableValue): number {
-  if (isCriticalFlag(flag)) return 2;
-  return flag === null || flag === 'normal' ? 0 : 1;
-}
-
-/**
- * Orders critical values first, then the other flagged ones, and otherwise as the laboratory did.
- * When a name repeats, nothing moves: in a culture, only the order ties an antibiotic to its organism.
- */
+/** Orders critical values first, then the other flagged ones, and otherwise as the laboratory did. */
 export function sortFlaggedFirst<Value extends SortableValue>(values: Value[]): Value[] {
-  const hasRepeatedName = new Set(values.map(({ name }) => name)).size < values.length;
-  if (hasRepeatedName) return values;
+  const distinctTests = new Set(values.map(({ name, unit }) => `${name} ${unit ?? ''}`));
+  const hasRepeatedTest = distinctTests.size < values.length;
 
-  return [...values].sort((first, second) => getSeverity(second) - getSeverity(first));
+  function getPriority({ flag, rangeLow, rangeHigh }: Value): number {
+    // In a culture with two organisms, only the order ties each antibiotic to its organism.
+    const dependsOnOrder = hasRepeatedTest && rangeLow === null && rangeHigh === null;
+    if (dependsOnOrder || flag === null || flag === 'normal') return 0;
+
+    return isCriticalFlag(flag) ? 2 : 1;
+  }
+
+  return [...values].sort((first, second) => getPriority(second) - getPriority(first));
 }

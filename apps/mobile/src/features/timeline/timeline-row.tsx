@@ -13,6 +13,7 @@ import { StatusBadge } from '../../ui/status-badge';
 import { TONE_BY_STATUS as TONE_BY_APPOINTMENT_STATUS } from '../appointments/appointment-appearance';
 import { getStatusBadge } from '../clinical-lists/item-badges';
 import { TONE_BY_STATUS as TONE_BY_REQUEST_STATUS } from '../home-care/request-appearance';
+import { getReportBadge } from '../lab-results/lab-badges';
 
 const MAX_DETAIL_LINE_COUNT = 2;
 const UNKNOWN_KIND_APPEARANCE = { icon: FileText, tone: 'neutral' } as const;
@@ -37,17 +38,6 @@ interface ItemDescription {
   badge?: ComponentProps<typeof StatusBadge>;
 }
 
-function getFlagBadge(
-  { flaggedCount, criticalCount }: Extract<TimelineItem, { kind: 'labReport' }>,
-  t: TFunction,
-): ItemDescription['badge'] {
-  if (criticalCount > 0)
-    return { label: t('labResults.flags.critical'), tone: 'danger', isSolid: true };
-  if (flaggedCount > 0)
-    return { label: t('labResults.flaggedCount', { flaggedCount }), tone: 'warning' };
-  return undefined;
-}
-
 function describeItem(item: TimelineItem, t: TFunction): ItemDescription {
   const { title } = item;
   const kindName = t(`timeline.kinds.${item.kind}`);
@@ -57,7 +47,7 @@ function describeItem(item: TimelineItem, t: TFunction): ItemDescription {
       return {
         title,
         category: item.type === 'laboratory' ? kindName : t(`labResults.categories.${item.type}`),
-        badge: getFlagBadge(item, t),
+        badge: getReportBadge(item, t),
       };
     case 'document': {
       const category = t(`documents.categories.${item.type}`);

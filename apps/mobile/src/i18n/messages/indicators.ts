@@ -188,7 +188,7 @@ export const indicatorsMessages = defineMessages({
       dailyMean: '{{date}} ortalaması',
       dailyRange: 'Aralık: {{range}}',
       clearSelection: 'Dönemin ortalamasını göster',
-      summary: '{{name}}: en düşük {{min}}, en yüksek {{max}} {{unit}}.',
+      summary: '{{name}}: {{min}}–{{max}} {{unit}} arası.',
     },
     statistics: {
       meanOfReadings_one: '{{countText}} ölçüm',

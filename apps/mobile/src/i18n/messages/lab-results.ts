@@ -66,13 +66,14 @@ export const labResultsMessages = defineMessages({
     narrative: 'Full text',
     reportAdvice: 'Ask your doctor what this report means for you.',
     laboratoryComment: "Laboratory's comment",
+    rangeBarLegend: 'The green part of a bar is the laboratory’s reference range.',
     advice:
       'A result outside its range does not always mean that something is wrong. Ask your doctor what your results mean for you.',
     criticalNotice:
       'If nobody has spoken to you about this, call the hospital now. In an emergency, call {{emergencyPhone}}.',
     criticalTitles: {
-      criticalLow: '{{name}} is critically low',
-      criticalHigh: '{{name}} is critically high',
+      criticalLow: '{{name}}: critically low',
+      criticalHigh: '{{name}}: critically high',
       critical: '{{name}}: critical result',
     },
     criticalCount: '{{criticalCount}} results are critical',
@@ -130,7 +131,7 @@ export const labResultsMessages = defineMessages({
       'Laboratuvar raporu geri çekmiş veya yenilemiş olabilir. Eski kopyasını dikkate almayın.',
     valueCount_one: '{{count}} test',
     valueCount_other: '{{count}} test',
-    flaggedCount: '{{flaggedCount}} sonuç aralık dışında',
+    flaggedCount: '{{flaggedCount}} aralık dışı',
     range: 'Referans aralığı: {{range}}',
     rangeBar: {
       low: 'Referans aralığının ({{range}}) altında',
@@ -175,6 +176,7 @@ export const labResultsMessages = defineMessages({
     narrative: 'Rapor metni',
     reportAdvice: 'Bu raporun ne anlama geldiğini doktorunuza danışın.',
     laboratoryComment: 'Laboratuvarın yorumu',
+    rangeBarLegend: 'Çubuğun yeşil bölümü laboratuvarın referans aralığıdır.',
     advice:
       'Aralık dışındaki bir sonuç her zaman bir sorun olduğunu göstermez. Sonuçlarınızın ne anlama geldiğini doktorunuza danışın.',
     criticalNotice:

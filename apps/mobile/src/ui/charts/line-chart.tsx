@@ -57,7 +57,12 @@ function Legend({
       ))}
       {hasBand && (
         <Row accessible aria-label={bandDescription} gap="xs">
-          <View style={[styles.bandSwatch, { backgroundColor: colors.successSurface }]} />
+          <View
+            style={[
+              styles.bandSwatch,
+              { backgroundColor: colors.successSurface, borderColor: colors.rangeBand },
+            ]}
+          />
           <AppText variant="caption" color="textSecondary">
             {bandLabel}
           </AppText>
@@ -181,5 +186,5 @@ const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
   legend: { rowGap: 0 },
   seriesSwatch: { width: 10, height: 10, borderRadius: RADIUS.full },
-  bandSwatch: { width: 14, height: 14, borderRadius: 4 },
+  bandSwatch: { width: 14, height: 14, borderWidth: 1, borderRadius: 4 },
 });

@@ -35,10 +35,13 @@ export function TextField<Values extends FieldValues, Output>({
             {...inputProps}
           />
         </Column>
-        {accessory}
+        {accessory ? <Column style={styles.accessory}>{accessory}</Column> : null}
       </Row>
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({ input: { flexGrow: 1, flexBasis: 96 } });
+const styles = StyleSheet.create({
+  input: { flexGrow: 1, flexBasis: 96 },
+  accessory: { maxWidth: '100%' },
+});

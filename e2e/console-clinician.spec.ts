@@ -36,7 +36,7 @@ test('a clinician reads the reason, and joins the call with the shared items', a
   await expectNoAxeViolations(page);
   const [callPage] = await Promise.all([
     context.waitForEvent('page'),
-    page.getByRole('link', { name: 'Join' }).click(),
+    page.getByRole('row', { name: REASON }).getByRole('link', { name: 'Join' }).click(),
   ]);
   await clickButton(callPage, 'Join call');
 

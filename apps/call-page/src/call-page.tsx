@@ -3,6 +3,7 @@ import { videoCallRoutes, type CallDetails } from '@portal/contract/video-calls'
 import type { ReactNode } from 'react';
 import type { CallLink } from './call-link.ts';
 import { CallPanel } from './call-panel.tsx';
+import { FollowUpsCard } from './follow-ups/follow-ups-card.tsx';
 import { messages } from './messages.ts';
 import { PatientCard } from './patient-card.tsx';
 import { SharedItemsCard } from './shared-items-card.tsx';
@@ -53,6 +54,7 @@ function Consultation({ link, details, hasAccessEnded }: ConsultationProps): Rea
         ) : (
           <>
             <PatientCard details={details} />
+            <FollowUpsCard link={link} details={details} />
             <SharedItemsCard link={link} />
           </>
         )}

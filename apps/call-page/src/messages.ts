@@ -42,6 +42,9 @@ const ENGLISH_MESSAGES = {
   turnCameraOn: 'Turn on camera',
   end: 'End call',
   retry: 'Retry',
+  cancel: 'Cancel',
+  searchTests: 'Search tests (optional)',
+  noTests: 'No test that is offered at home matches.',
   couldNotStart: 'Call could not start',
   disconnected: 'The call was disconnected',
   failures: {
@@ -97,6 +100,9 @@ const TURKISH_MESSAGES: typeof ENGLISH_MESSAGES = {
   turnCameraOn: 'Kamerayı aç',
   end: 'Görüşmeyi bitir',
   retry: 'Tekrar dene',
+  cancel: 'Vazgeç',
+  searchTests: 'Tahlil ara (isteğe bağlı)',
+  noTests: 'Evde yapılan tahliller arasında eşleşen yok.',
   couldNotStart: 'Görüşme başlatılamadı',
   disconnected: 'Görüşmenin bağlantısı kesildi',
   failures: {

@@ -274,6 +274,45 @@ table {
   }
 }
 
+.follow-ups {
+  form {
+    display: grid;
+    gap: 12px;
+  }
+  label {
+    display: grid;
+    gap: 4px;
+    font-weight: 600;
+  }
+  input:not([type='checkbox']) {
+    min-height: 44px;
+    padding: 0 12px;
+    border: 1px solid var(--text-secondary);
+    border-radius: 8px;
+    font: inherit;
+    font-weight: normal;
+  }
+  [role='alert'] {
+    color: var(--danger);
+  }
+
+  .option,
+  .follow-up,
+  .button-row {
+    display: flex;
+    align-items: center;
+    gap: 8px;
+  }
+  .option {
+    min-height: 32px;
+    font-weight: normal;
+  }
+  .follow-up > div,
+  .button-row > button {
+    flex: 1;
+  }
+}
+
 @media (width >= 900px) {
   #root {
     height: 100dvh;

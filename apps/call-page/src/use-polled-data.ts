@@ -19,7 +19,10 @@ export function isRetryableError(error: unknown): boolean {
  * Stops at an error that is not retryable. A hospital's clinicians share the rate limit of one
  * address, which the open tabs of past calls would otherwise consume.
  */
-export function usePolledData<Data>(fetchData: () => Promise<Data>): PolledData<Data> {
+export function usePolledData<Data>(
+  fetchData: () => Promise<Data>,
+  intervalMs = POLL_INTERVAL_MS,
+): PolledData<Data> & { setData: (data: Data) => void } {
   const [result, setResult] = useState<PolledData<Data>>({});
   const sendRequest = useEffectEvent(fetchData);
 
@@ -34,7 +37,7 @@ export function usePolledData<Data>(fetchData: () => Promise<Data>): PolledData<
           setResult(({ data }) => ({ data, error }));
           if (!isRetryableError(error)) return;
         }
-        await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+        await new Promise((resolve) => setTimeout(resolve, intervalMs));
       }
     }
 
@@ -42,7 +45,7 @@ export function usePolledData<Data>(fetchData: () => Promise<Data>): PolledData<
     return () => {
       isMounted = false;
     };
-  }, []);
+  }, [intervalMs]);
 
-  return result;
+  return { ...result, setData: (data) => setResult({ data }) };
 }

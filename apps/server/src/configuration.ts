@@ -1,4 +1,5 @@
 import { DEFAULT_EMERGENCY_PHONE } from '@portal/contract/app-configuration';
+import type { TimeWindowHours } from '@portal/contract/home-care-schedule';
 import { isSupportedCountry, type CountryCode } from 'libphonenumber-js';
 import { z } from 'zod';
 
@@ -107,6 +108,14 @@ export type Configuration = z.output<typeof configurationSchema>;
 /** The address at which staff's browsers reach this server. */
 export function getStaffUrl({ STAFF_URL, PUBLIC_URL }: Configuration): string {
   return STAFF_URL ?? PUBLIC_URL;
+}
+
+export function getHomeCareHours(configuration: Configuration): TimeWindowHours {
+  return {
+    morning: configuration.HOME_CARE_MORNING,
+    afternoon: configuration.HOME_CARE_AFTERNOON,
+    evening: configuration.HOME_CARE_EVENING,
+  };
 }
 
 /** Each optional service needs all of its variables or none. */

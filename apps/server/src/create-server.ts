@@ -40,6 +40,7 @@ import { registerStoreReviewRoutes } from './features/store-review/store-review-
 import { registerTimelineRoutes } from './features/timeline/timeline-routes.ts';
 import { registerUnitPreferenceRoutes } from './features/unit-preferences/unit-preference-routes.ts';
 import { registerVideoCallRoutes } from './features/video-calls/video-call-routes.ts';
+import { registerCallFollowUpRoutes } from './features/visits/follow-ups/call-follow-up-routes.ts';
 import { registerVisitRoutes } from './features/visits/visit-routes.ts';
 import { registerWaitlistRoutes } from './features/waitlist/waitlist-routes.ts';
 import { createHttpServer } from './http/create-http-server.ts';
@@ -71,6 +72,7 @@ const FEATURE_ROUTES = [
   registerHomeRoutes,
   registerAgendaRoutes,
   registerVisitRoutes,
+  registerCallFollowUpRoutes,
   registerDocumentRoutes,
   registerLabResultRoutes,
   registerClinicalListRoutes,

@@ -13,6 +13,7 @@ import { registerRetentionJobs } from './features/retention/retention-jobs.ts';
 import { registerSignInJobs } from './features/sign-in/sign-in-jobs.ts';
 import { registerWaitlistJobs } from './features/waitlist/waitlist-jobs.ts';
 import { registerStoreReviewJobs } from './features/store-review/store-review-jobs.ts';
+import { registerFollowUpJobs } from './features/visits/follow-ups/reminder-jobs.ts';
 import { registerFileJobs } from './files/file-jobs.ts';
 import { registerNotificationJobs } from './notifications/notification-jobs.ts';
 import type { ServerDependencies } from './server-dependencies.ts';
@@ -33,6 +34,7 @@ export function registerJobs(dependencies: ServerDependencies): void {
   registerJournalJobs(dependencies);
   registerPaymentJobs(dependencies);
   registerHomeVisitJobs(dependencies);
+  registerFollowUpJobs(dependencies);
   registerNotificationJobs(dependencies);
   registerPharmacyJobs(dependencies);
 }

@@ -64,6 +64,9 @@ const ROUTE_NAMES_BY_ROLE = {
     'replyToConversation',
     'createCallLink',
     'listClinicianAppointments',
+    'addCallFollowUpAsBackOffice',
+    'listCatalogueItemsAsBackOffice',
+    'removeCallFollowUpAsBackOffice',
   ],
   administrator: [
     ...routeNames.filter((name) => 'collection' in routes[name]),

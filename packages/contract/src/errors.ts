@@ -65,6 +65,9 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   address_not_served: 409,
   catalogue_item_unavailable: 409,
   price_changed: 409,
+  follow_up_changed: 409,
+  follow_up_ordered: 409,
+  patient_not_linked: 409,
   invalid_status_transition: 409,
   payment_unavailable: 503,
 

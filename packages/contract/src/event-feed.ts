@@ -23,6 +23,8 @@ const feedEventSchema = z.object({
     'conversationMessageReceived',
     'conversationAnswered',
     'conversationClosed',
+    'followUpAdded',
+    'followUpRemoved',
     'homeCareQuoteCorrected',
     'homeCareRequestCreated',
     'homeCareRequestRescheduled',

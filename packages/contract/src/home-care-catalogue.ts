@@ -24,6 +24,9 @@ export const preparationSchema = createTextSchema(500).describe(
   'What the patient must do before the visit, such as fasting.',
 );
 
+export const namedTestSchema = z.object({ code: z.string(), name: z.string() });
+export type NamedTest = z.infer<typeof namedTestSchema>;
+
 export const catalogueItemSchema = z.object({
   id: idSchema,
   code: z.string(),
@@ -32,9 +35,7 @@ export const catalogueItemSchema = z.object({
   preparation: z.string().describe("One instruction a line. A package includes its tests'."),
   price: minorUnitsSchema,
   currency: z.string(),
-  tests: z
-    .array(z.object({ code: z.string(), name: z.string() }))
-    .describe('The tests of a lab package. Empty for any other item.'),
+  tests: z.array(namedTestSchema).describe('The tests of a lab package. Empty for any other item.'),
 });
 export type CatalogueItem = z.infer<typeof catalogueItemSchema>;
 
@@ -85,9 +86,9 @@ export const homeCareCatalogueRoutes = {
   listCatalogueItemsAsBackOffice: defineRoute({
     method: 'GET',
     path: '/v1/back-office/home-care-catalogue',
-    summary: 'List the available catalogue items of one type, for a quote',
+    summary: 'List the available catalogue items of one type, for a quote or a follow-up',
     access: 'backOffice',
-    roles: ['homeCare'],
+    roles: ['homeCare', 'clinician'],
     query: catalogueQuerySchema,
     response: createPageSchema(catalogueItemSchema),
   }),

@@ -4,7 +4,10 @@ import { calendarDateSchema, clockTimeSchema, instantSchema } from './fields.ts'
 
 export const MAX_ARRIVAL_DAYS_AHEAD = 90;
 
-const clockIntervalSchema = z.object({ startTime: clockTimeSchema, endTime: clockTimeSchema });
+export const clockIntervalSchema = z.object({
+  startTime: clockTimeSchema,
+  endTime: clockTimeSchema,
+});
 type ClockInterval = z.infer<typeof clockIntervalSchema>;
 
 export const timeWindowHoursSchema = z.object({
@@ -12,6 +15,7 @@ export const timeWindowHoursSchema = z.object({
   afternoon: clockIntervalSchema,
   evening: clockIntervalSchema,
 });
+export type TimeWindowHours = z.infer<typeof timeWindowHoursSchema>;
 
 /** When the team will arrive, in hospital time, as staff enter it. */
 export const plannedArrivalSchema = clockIntervalSchema.extend({ date: calendarDateSchema });

@@ -20,7 +20,7 @@ import {
   serviceTypeSchema,
   testCodesSchema,
 } from './home-care-catalogue.ts';
-import { arrivalSchema, plannedArrivalSchema } from './home-care-schedule.ts';
+import { arrivalSchema, clockIntervalSchema, plannedArrivalSchema } from './home-care-schedule.ts';
 import { homeCareStatusSchema } from './home-care-status.ts';
 import { currencySchema, minorUnitsSchema } from './money.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
@@ -60,7 +60,11 @@ const requestFieldsSchema = homeVisitDetailsSchema.extend({ id: idSchema });
 
 const newRequestSchema = z.discriminatedUnion('type', [
   requestFieldsSchema.extend({ type: z.literal('labPackage'), packageCode: codeSchema }),
-  requestFieldsSchema.extend({ type: z.literal('customPackage'), testCodes: testCodesSchema }),
+  requestFieldsSchema.extend({
+    type: z.literal('customPackage'),
+    testCodes: testCodesSchema,
+    followUpId: idSchema.optional().describe('A planned follow-up that has exactly these tests.'),
+  }),
   requestFieldsSchema.extend({ type: z.literal('formUpload'), formDocumentId: idSchema }),
   requestFieldsSchema.extend({ type: serviceTypeSchema, serviceCode: codeSchema }),
 ]);
@@ -84,6 +88,7 @@ const homeCareRequestSchema = homeCareSummarySchema.omit({ itemNames: true }).ex
   notes: z.string(),
   contactPhone: z.string().nullable().default(null),
   formDocumentId: idSchema.nullable(),
+  followUpId: idSchema.nullable().default(null),
   items: z.array(lineItemSchema),
   preparation: z
     .string()
@@ -225,7 +230,10 @@ export const homeCareRoutes = {
     roles: ['homeCare'],
     recordKind: 'homeCare',
     params: requestParamsSchema,
-    response: homeCareRequestSchema.extend({ patient: patientContactSchema }),
+    response: homeCareRequestSchema.extend({
+      patient: patientContactSchema,
+      preferredHours: clockIntervalSchema,
+    }),
   }),
   downloadHomeCareForm: defineRoute({
     method: 'GET',

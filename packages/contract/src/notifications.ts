@@ -14,6 +14,7 @@ export const notificationTypeSchema = z.enum([
   'medication-ended',
   'result-ready',
   'conversation-reply',
+  'follow-up-reminder',
   'homecare-status',
   'homecare-reminder',
   'guardian-expiry',

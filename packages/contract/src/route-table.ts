@@ -17,6 +17,8 @@ import { emergencyCardRoutes } from './emergency-card.ts';
 import { eventFeedRoutes } from './event-feed.ts';
 import { familyRoutes } from './family.ts';
 import { fhirBundleRoutes } from './fhir-bundles.ts';
+import { callFollowUpRoutes } from './call-follow-ups.ts';
+import { homeCareOfferRoutes } from './home-care-offers.ts';
 import { homeCareQueueRoutes } from './home-care-queue.ts';
 import { hl7Routes } from './hl7.ts';
 import { homeCareRoutes } from './home-care.ts';
@@ -75,6 +77,7 @@ export const routes = {
   ...homeRoutes,
   ...agendaRoutes,
   ...visitRoutes,
+  ...callFollowUpRoutes,
   ...documentRoutes,
   ...labResultRoutes,
   ...clinicalListRoutes,
@@ -91,6 +94,7 @@ export const routes = {
   ...timelineRoutes,
   ...recordExportRoutes,
   ...homeCareRoutes,
+  ...homeCareOfferRoutes,
   ...homeCareQueueRoutes,
   ...paymentRoutes,
   ...paymentLedgerRoutes,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { backOfficeAppointmentSchema } from './appointments.ts';
+import { callFollowUpSchema } from './call-follow-ups.ts';
 import { calendarDateSchema, codeSchema, idSchema } from './fields.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
@@ -42,6 +43,10 @@ const clinicianAppointmentSchema = backOfficeAppointmentSchema
       birthDate: true,
       patientNumber: true,
     }),
+    canAddFollowUp: z.boolean(),
+    followUps: z
+      .array(callFollowUpSchema)
+      .describe('Those that a clinician has added to the call.'),
     call: z
       .object({
         isOpen: z.boolean(),

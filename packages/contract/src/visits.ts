@@ -10,12 +10,21 @@ import {
   instantSchema,
   profileParamsSchema,
 } from './fields.ts';
+import { MAX_TEST_COUNT, namedTestSchema } from './home-care-catalogue.ts';
+import { homeCareStatusSchema } from './home-care-status.ts';
 import { defineImportRoute } from './import-route.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { restrictionFields } from './record-restrictions.ts';
 import { defineRoute } from './route.ts';
 
 const followUpStatusSchema = z.enum(['planned', 'done', 'missed']);
+
+const followUpRequestSchema = z.object({
+  id: idSchema.nullable().describe('Null when another account ordered it.'),
+  status: homeCareStatusSchema,
+  visitDate: calendarDateSchema,
+  orderedByName: z.string(),
+});
 
 export const followUpSchema = z.object({
   id: idSchema,
@@ -24,10 +33,33 @@ export const followUpSchema = z.object({
   description: z.string(),
   status: followUpStatusSchema,
   isOverdue: z.boolean().describe('True when it is planned and dueDate is before today.'),
-  isBooked: z.boolean().describe('True when an appointment with `doctor` is upcoming.'),
+  // The defaults complete a response that the app cached before these fields existed.
+  tests: z.array(namedTestSchema).default([]),
+  canOrderTests: z
+    .boolean()
+    .default(false)
+    .describe('True when it is planned, has no `request`, and all its tests are offered at home.'),
+  appointment: z
+    .object({ id: idSchema, startsAt: instantSchema })
+    .nullable()
+    .default(null)
+    .describe("The patient's next appointment with `doctor`."),
+  request: followUpRequestSchema
+    .nullable()
+    .default(null)
+    .describe('The home care request for it, of any account, unless that was cancelled.'),
   doctor: doctorReferenceSchema.extend({ videoEnabled: z.boolean() }),
 });
 export type FollowUp = z.infer<typeof followUpSchema>;
+
+/** An appointment does not take the place of tests that can still be ordered. */
+export function isFollowUpArranged({
+  request,
+  appointment,
+  canOrderTests,
+}: Pick<FollowUp, 'request' | 'appointment' | 'canOrderTests'>): boolean {
+  return request !== null || (appointment !== null && !canOrderTests);
+}
 
 const visitDocumentSchema = documentSchema.pick({
   id: true,
@@ -41,7 +73,9 @@ const visitDocumentSchema = documentSchema.pick({
 const visitSchema = z.object({
   id: idSchema,
   visitedAt: instantSchema,
-  summary: z.string().describe('The diagnoses, as the hospital wrote them.'),
+  summary: z
+    .string()
+    .describe('The diagnoses, as the hospital wrote them. Empty until it has published them.'),
   doctor: doctorReferenceSchema,
   unit: namedReferenceSchema,
   hospital: namedReferenceSchema,
@@ -66,12 +100,17 @@ const visitImportSchema = z.object({
 });
 export type VisitImport = z.output<typeof visitImportSchema>;
 
-const followUpImportSchema = z.object({
+export const followUpImportSchema = z.object({
   code: codeSchema,
   visitCode: codeSchema,
   dueDate: calendarDateSchema,
   description: createRequiredTextSchema(1000),
   status: followUpStatusSchema.default('planned'),
+  testCodes: z
+    .array(codeSchema)
+    .max(MAX_TEST_COUNT)
+    .optional()
+    .describe('Codes of lab-tests, which the patient can then order at home.'),
 });
 export type FollowUpImport = z.output<typeof followUpImportSchema>;
 

@@ -9,6 +9,7 @@ import type {
 import type { PlannedArrival } from '@portal/contract/home-care-schedule';
 import type { HomeCareStatus } from '@portal/contract/home-care-status';
 import { routes } from '@portal/contract/route-table';
+import type { FollowUp } from '@portal/contract/visits';
 import { createUniqueCode } from './directory.ts';
 import { uploadDocument } from './documents.ts';
 import { getHospitalDateTime } from './hospital-time.ts';
@@ -70,6 +71,15 @@ export async function createHomeCareRequest(
     params: { profileId: user.profileId },
     body,
   });
+}
+
+export function orderFollowUpTests(
+  server: TestBackend,
+  user: TestProfile,
+  { id, tests }: FollowUp,
+) {
+  const testCodes = tests.map(({ code }) => code);
+  return createHomeCareRequest(server, user, { type: 'customPackage', testCodes, followUpId: id });
 }
 
 function buildRequestInput(user: TestProfile, request: RequestReference) {

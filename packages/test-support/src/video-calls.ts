@@ -23,6 +23,7 @@ export async function createClinician(server: TestBackend, appointment: Appointm
   return {
     link,
     linkToken,
+    api,
     params,
     listSharedItems: () => api.callRoute(routes.listSharedItems, { params }),
     requestCredentials: () => api.callRoute(routes.createClinicianRoomToken, { params }),

@@ -1,7 +1,7 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import type { PatientKey } from '@portal/contract/patients';
 import { routes } from '@portal/contract/route-table';
-import type { FollowUpImport, Visit, VisitImport } from '@portal/contract/visits';
+import type { FollowUp, FollowUpImport, Visit, VisitImport } from '@portal/contract/visits';
 import { createDoctor, createUniqueCode } from './directory.ts';
 import { getHospitalDateTime } from './hospital-time.ts';
 import type { TestBackend } from './test-backend.ts';
@@ -49,4 +49,9 @@ export async function publishFollowUp(
 export async function listVisits({ api, profileId }: TestProfile): Promise<Visit[]> {
   const { items } = await api.callRoute(routes.listVisits, { params: { profileId }, query: {} });
   return items;
+}
+
+export async function listPlannedFollowUps({ api, profileId }: TestProfile): Promise<FollowUp[]> {
+  const input = { params: { profileId }, query: {} };
+  return (await api.callRoute(routes.listPlannedFollowUps, input)).items;
 }

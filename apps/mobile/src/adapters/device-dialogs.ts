@@ -2,14 +2,14 @@ import { Alert } from 'react-native';
 import type { Dialogs } from '../ports/dialogs';
 
 export const deviceDialogs: Dialogs = {
-  confirmAction: ({ title, message, confirmLabel, cancelLabel }) =>
+  confirmAction: ({ title, message, confirmLabel, cancelLabel, confirmStyle = 'destructive' }) =>
     new Promise((resolve) => {
       Alert.alert(
         title,
         message,
         [
           { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
-          { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+          { text: confirmLabel, style: confirmStyle, onPress: () => resolve(true) },
         ],
         { cancelable: true, onDismiss: () => resolve(false) },
       );

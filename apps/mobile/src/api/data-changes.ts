@@ -81,6 +81,9 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
   homeCare: [
     routes.getHomeCareRequest,
     routes.listHomeCareRequests,
+    routes.getVisit,
+    routes.listPlannedFollowUps,
+    routes.listVisits,
     routes.getHomeSummary,
     routes.listAgenda,
     routes.listTimeline,

@@ -40,6 +40,7 @@ export class WriteQueue {
   readonly #cache: Pick<AccountCache, 'applyChange'>;
   readonly #handlers: QueueHandler[];
   readonly #abortControllerByItemId = new Map<string, AbortController>();
+  readonly #heldItemIds = new Set<string>();
   readonly #updates = new SerialExecutor();
   readonly #flushes = new SerialExecutor();
   #profileIds: string[] = [];
@@ -105,6 +106,15 @@ export class WriteQueue {
     });
   }
 
+  /** Prevents sending `itemId` until `releaseItem` or a restart of the app. */
+  holdItem(itemId: string): void {
+    this.#heldItemIds.add(itemId);
+  }
+
+  releaseItem(itemId: string): void {
+    this.#heldItemIds.delete(itemId);
+  }
+
   /** Aborts the item's request, and deletes the item with its files. */
   discardItem(key: QueueItemKey): Promise<void> {
     return this.#updates.runTask(() => this.#removeItem(key));
@@ -122,6 +132,8 @@ export class WriteQueue {
 
   /** Does nothing while the item is being sent. A failure is reported in `attemptByItemId`. */
   async sendItem(itemId: string): Promise<void> {
+    if (this.#heldItemIds.has(itemId)) return;
+
     const item = this.#findItem(itemId);
     const handler = item && this.#findHandler(item);
     if (!item || !handler || this.#abortControllerByItemId.has(itemId)) return;

@@ -1,4 +1,4 @@
-interface CalendarEvent {
+export interface CalendarEvent {
   title: string;
   location: string;
   startsAt: string;

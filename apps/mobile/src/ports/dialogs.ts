@@ -3,10 +3,12 @@ export interface Confirmation {
   message: string;
   confirmLabel: string;
   cancelLabel: string;
+  /** The default is `destructive`. */
+  confirmStyle?: 'default' | 'destructive';
 }
 
 export interface Dialogs {
-  /** Asks before a destructive action. Resolves to false when the user cancels or dismisses. */
+  /** Resolves to false when the user cancels or dismisses. */
   confirmAction: (confirmation: Confirmation) => Promise<boolean>;
   showMessage: (message: string) => void;
 }

@@ -4,7 +4,7 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { screen, waitFor } from '@testing-library/react-native';
 import { enterVisitDetails, findTimelineEntry } from '../support/home-care';
 import { pressButton, setConnected } from '../support/interactions';
-import { renderPortal } from '../support/render-portal';
+import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
 let user;
@@ -55,6 +55,22 @@ test('removes the uploaded photo of a request that was discarded offline', async
 
   await pressButton('Close');
   await screen.findByText('Start a request');
+  await setConnected(device, true);
+
+  await waitFor(async () => expect(await listDocuments(user)).toEqual([]));
+});
+
+test('removes the uploaded photo at the next launch when the app is killed with the form open', async () => {
+  const device = await sendRequestWithFault({
+    pathPattern: /home-care-requests$/,
+    stage: 'requestLost',
+    isPending: true,
+  });
+  await waitFor(async () => expect(await listDocuments(user)).toHaveLength(1));
+  // A killed app sends nothing, but an unmounted one could.
+  await setConnected(device, false);
+
+  await restartPortal(device);
   await setConnected(device, true);
 
   await waitFor(async () => expect(await listDocuments(user)).toEqual([]));

@@ -9,8 +9,9 @@ import {
 } from '@portal/test-support/home-care';
 import { createPng } from '@portal/test-support/png';
 import { createSignedInUser } from '@portal/test-support/users';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { createFakeDevice } from '../support/fake-device';
 import {
   chooseLabTest,
   enterVisitDetails,
@@ -202,4 +203,41 @@ test('checks a request whose responses are lost, and then orders it once', async
 
   expect(await findTimelineEntry('Submitted')).toBeOnTheScreen();
   expect(await listRequests(user)).toHaveLength(1);
+});
+
+describe('with two saved addresses', () => {
+  beforeEach(async () => {
+    await createHomeCareRequest(server, user, { address: 'Bahar Sokak 9' });
+    await createHomeCareRequest(server, user, { address: 'Yeni Sokak 1' });
+    await openAddressStep();
+  });
+
+  test('one tap chooses the earlier one', async () => {
+    await pressButton(/^Bahar Sokak 9/);
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('Bahar Sokak 9');
+  });
+
+  test('one can be removed', async () => {
+    await pressButton('Remove: Bahar Sokak 9');
+
+    await waitFor(() => expect(screen.queryByText('Bahar Sokak 9')).toBeNull());
+  });
+});
+
+test('asks for the district when the hospital has areas, and adds it to the address', async () => {
+  // Areas on the shared server would refuse the addresses of other tests.
+  const device = createFakeDevice();
+  device.network.rewriteResponses(/home-care-form-defaults$/, {
+    areas: [{ city: 'İzmir', district: 'Konak' }],
+  });
+  await renderPortal({ user, device, initialUrl: '/request-home-care/nurseVisit/address' });
+  await enterText('Address', 'Bahar Sokak 9');
+  await screen.findByRole('radio', { name: 'Konak' });
+  await pressButton('Continue');
+  await screen.findByRole('alert', { name: /^Choose the city and district/ });
+
+  await pressControl('radio', 'Konak');
+
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('Bahar Sokak 9, Konak, İzmir');
 });

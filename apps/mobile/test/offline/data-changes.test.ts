@@ -6,7 +6,9 @@ import { buildQueryKey } from '../../src/api/query-keys';
 const UNCACHED_ROUTE_NAMES = [
   'getDocumentDownloadUrl',
   'getDocumentThumbnail',
+  'getFollowUpOffer',
   'getHomeCareFormDefaults',
+  'getRepeatOffer',
   'listAccessLog',
 ];
 

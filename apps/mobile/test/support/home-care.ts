@@ -15,7 +15,7 @@ export async function chooseLabTest({ name }: { name: string }) {
 }
 
 export async function chooseSchedule() {
-  await pressControl('radio', 'Afternoon');
+  await pressControl('radio', 'Afternoon, 12:00–17:00');
   // The last date of the month, unlike tomorrow, stays valid when a test runs across midnight.
   const dates = await screen.findAllByRole('button', { name: /^\w+day,? \d/, disabled: false });
   await fireEvent.press(dates.at(-1));

@@ -7,9 +7,9 @@ import type {
 
 export const SAMPLE_CURRENCY = 'TRY';
 
-const FASTING_NOTE = {
-  en: 'Fasting may be needed. Our team will tell you how to prepare.',
-  tr: 'Aç olmanız gerekebilir. Ekibimiz nasıl hazırlanacağınızı anlatır.',
+const FASTING = {
+  preparation: 'Do not eat for 10 hours before the visit. You can drink water.',
+  turkishPreparation: 'Ziyaretten önceki 10 saat yemek yemeyin. Su içebilirsiniz.',
 };
 
 function buildItem(
@@ -40,10 +40,10 @@ export const SAMPLE_LAB_TESTS: CatalogueImport[] = [
   buildItem('FER', { en: 'Ferritin', tr: 'Ferritin' }, '380.00'),
   buildItem('FOL', { en: 'Folate', tr: 'Folat' }, '390.00'),
   buildItem('FT4', { en: 'Free T4', tr: 'Serbest T4' }, '310.00'),
-  buildItem('GLU', { en: 'Fasting glucose', tr: 'Açlık kan şekeri' }, '120.00', FASTING_NOTE),
+  { ...buildItem('GLU', { en: 'Fasting glucose', tr: 'Açlık kan şekeri' }, '120.00'), ...FASTING },
   buildItem('HBA1C', { en: 'HbA1c', tr: 'HbA1c' }, '360.00'),
   buildItem('INR', { en: 'Prothrombin time (INR)', tr: 'Protrombin zamanı (INR)' }, '240.00'),
-  buildItem('LIPID', { en: 'Lipid panel', tr: 'Lipit paneli' }, '540.00', FASTING_NOTE),
+  { ...buildItem('LIPID', { en: 'Lipid panel', tr: 'Lipit paneli' }, '540.00'), ...FASTING },
   buildItem('TSH', { en: 'TSH (thyroid)', tr: 'TSH (tiroit)' }, '310.00'),
   buildItem('UA', { en: 'Urinalysis', tr: 'İdrar tahlili' }, '190.00'),
   buildItem('VITD', { en: 'Vitamin D', tr: 'D vitamini' }, '690.00'),
@@ -55,21 +55,11 @@ export const SAMPLE_LAB_PACKAGES: LabPackageImport[] = [
     testCodes: ['CBC', 'FE', 'FER', 'B12', 'FOL'],
   },
   {
-    ...buildItem(
-      'DIABETES',
-      { en: 'Diabetes follow-up', tr: 'Diyabet takibi' },
-      '1250.00',
-      FASTING_NOTE,
-    ),
+    ...buildItem('DIABETES', { en: 'Diabetes follow-up', tr: 'Diyabet takibi' }, '1250.00'),
     testCodes: ['GLU', 'HBA1C', 'CREA', 'LIPID', 'UA'],
   },
   {
-    ...buildItem(
-      'GENERAL',
-      { en: 'General check-up', tr: 'Genel sağlık taraması' },
-      '1590.00',
-      FASTING_NOTE,
-    ),
+    ...buildItem('GENERAL', { en: 'General check-up', tr: 'Genel sağlık taraması' }, '1590.00'),
     testCodes: ['CBC', 'GLU', 'LIPID', 'ALT', 'AST', 'CREA', 'TSH'],
   },
   {
@@ -132,11 +122,7 @@ export const SAMPLE_SERVICES: ServiceImport[] = [
   },
   {
     type: 'imaging',
-    ...buildItem(
-      'ULTRASOUND',
-      { en: 'Abdominal ultrasound', tr: 'Karın ultrasonu' },
-      '3600.00',
-      FASTING_NOTE,
-    ),
+    ...buildItem('ULTRASOUND', { en: 'Abdominal ultrasound', tr: 'Karın ultrasonu' }, '3600.00'),
+    ...FASTING,
   },
 ];

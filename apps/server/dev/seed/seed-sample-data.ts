@@ -8,7 +8,7 @@ import { seedConversations } from './seed-conversations.ts';
 import { seedDirectory } from './seed-directory.ts';
 import { seedDocuments } from './seed-documents.ts';
 import { seedFamily } from './seed-family.ts';
-import { seedHomeCare } from './seed-home-care.ts';
+import { seedHomeCare, seedHomeCareCatalogue } from './seed-home-care.ts';
 import { seedIndicators } from './seed-indicators.ts';
 import { seedLabResults } from './seed-lab-results.ts';
 import { seedLibrary } from './seed-library.ts';
@@ -30,6 +30,7 @@ export function seedSampleData(server: RunningServer): Promise<void> {
     await seedFamily(context);
     await seedAppointments(context);
     await seedWaitlist(context);
+    await seedHomeCareCatalogue(context);
     await seedVisits(context);
     await seedDocuments(context);
     await seedIndicators(context);

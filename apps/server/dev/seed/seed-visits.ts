@@ -72,7 +72,13 @@ const SAMPLE_FOLLOW_UPS = [
     description: 'Ankle check',
     status: 'done' as const,
   },
-  { code: 'F-1004', visitCode: 'V-1004', dayOffset: 5, description: 'HbA1c check' },
+  {
+    code: 'F-1004',
+    visitCode: 'V-1004',
+    dayOffset: 5,
+    description: 'HbA1c check',
+    testCodes: ['HBA1C', 'GLU'],
+  },
   { code: 'F-1005', visitCode: 'V-1005', dayOffset: 305, description: 'Yearly check-up' },
 ];
 

@@ -4,8 +4,10 @@ import type { HomeCareRequest } from '@portal/contract/home-care';
 import { listRemainingStatuses } from '@portal/contract/home-care-status';
 import { routes } from '@portal/contract/route-table';
 import { getExpiryCutoffs } from '../../src/access/staff-sessions.ts';
+import { clampPreferredDate } from '../../src/features/home-care/preferred-dates.ts';
 import type { ServerDependencies } from '../../src/server-dependencies.ts';
 import type { RunningServer } from '../../src/start-server.ts';
+import { getToday } from '../../src/time/hospital-time.ts';
 import { SAMPLE_CURRENCY, SAMPLE_LAB_TESTS } from '../seed/sample-home-care.ts';
 import { SAMPLE_FORM_REQUEST_ID } from '../seed/seed-staff-work.ts';
 import { startSimulator, type Simulator } from './simulator.ts';
@@ -21,7 +23,17 @@ const STAFF_DELAYS = [
   { status: 'onTheWay', delayMs: 30 * SECOND_MS },
 ] as const;
 
-async function advanceRequest(backOffice: ApiClient, request: HomeCareRequest): Promise<void> {
+const ARRIVAL_HOURS = {
+  morning: { startTime: '09:00', endTime: '10:00' },
+  afternoon: { startTime: '14:00', endTime: '15:00' },
+  evening: { startTime: '18:00', endTime: '19:00' },
+};
+
+async function advanceRequest(
+  backOffice: ApiClient,
+  request: HomeCareRequest,
+  today: string,
+): Promise<void> {
   const params = { requestId: request.id };
   const [nextStatus] = listRemainingStatuses(request.status);
 
@@ -32,9 +44,12 @@ async function advanceRequest(backOffice: ApiClient, request: HomeCareRequest): 
       body: { currency: SAMPLE_CURRENCY, items },
     });
   } else if (nextStatus) {
+    const date = clampPreferredDate(request.preferredDate, today);
+    const arrival = { date, ...ARRIVAL_HOURS[request.timeWindow] };
+
     await backOffice.callRoute(routes.changeHomeCareStatus, {
       params,
-      body: { status: nextStatus },
+      body: { status: nextStatus, arrival: nextStatus === 'confirmed' ? arrival : undefined },
     });
   }
 }
@@ -73,7 +88,7 @@ export function startHomeCareSimulator({ url, dependencies }: RunningServer): Si
         const changedAt = request.history.at(-1)?.occurredAt ?? request.createdAt;
 
         if (clock.now().getTime() - Date.parse(changedAt) >= delayMs) {
-          await advanceRequest(backOffice, request);
+          await advanceRequest(backOffice, request, getToday(dependencies));
         }
       }
     }

@@ -1,4 +1,5 @@
-// Expressions over `home_care_requests` that several features and the notifications read.
+// Expressions over the home care tables that several features and the notifications read.
+import type { NamedTest } from '@portal/contract/home-care-catalogue';
 import type { Arrival } from '@portal/contract/home-care-schedule';
 import { sql, type RawBuilder } from 'kysely';
 import { buildLocalizedText, type LanguageExpression } from './localized-text.ts';
@@ -10,6 +11,21 @@ end`;
 
 /** The SQL form of `getVisitDate`. */
 export const HOME_VISIT_DATE = sql<string>`coalesce(arrival_starts_at::date, preferred_date)`;
+
+/** The lab tests whose codes are in the array column `codesColumn`, by name. */
+export function buildNamedTests(
+  codesColumn: string,
+  language: LanguageExpression,
+): RawBuilder<NamedTest[]> {
+  return sql`(
+    select coalesce(json_agg(
+      json_build_object('code', tests.code, 'name', ${buildLocalizedText('tests', 'name', language)})
+      order by ${buildLocalizedText('tests', 'searchText', language)}
+    ), '[]')
+    from catalogue_items as tests
+    where tests.type = 'labTest' and tests.code = any (${sql.ref(codesColumn)})
+  )`;
+}
 
 /** The distinct instructions of the catalogue items of `type` with `codes`, and of their tests. */
 export function buildCataloguePreparation(

@@ -61,6 +61,7 @@ import { accountEmailIndexMigration } from './migrations/083-account-email-index
 import { homeVisitsMigration } from './migrations/090-home-visits.ts';
 import { quoteCorrectionsMigration } from './migrations/091-quote-corrections.ts';
 import { waitlistMigration } from './migrations/094-waitlist.ts';
+import { followUpTestsMigration } from './migrations/092-follow-up-tests.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -131,6 +132,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '090-home-visits': createMigration(homeVisitsMigration),
   '091-quote-corrections': createMigration(quoteCorrectionsMigration),
   '094-waitlist': createMigration(waitlistMigration),
+  '092-follow-up-tests': createMigration(followUpTestsMigration),
 };
 
 /**

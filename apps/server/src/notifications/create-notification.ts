@@ -129,6 +129,15 @@ export async function notifyWaitlistEntryReaders(
   ]);
 }
 
+/** Notifies each active profile that can read the visit `notification.subjectId`. */
+export async function notifyVisitReaders(
+  dependencies: NotificationDependencies,
+  transaction: Transaction,
+  notification: NewNotification,
+): Promise<void> {
+  await createNotifications(dependencies, transaction, { table: 'visits' }, [notification]);
+}
+
 /** Notifies each active profile that can read one of `results` now. */
 export async function notifyResultReaders(
   dependencies: NotificationDependencies,

@@ -17,6 +17,7 @@ export type NotificationContent =
   | { type: 'medication-ended'; subjectKind: 'clinicalItem'; parameters: Record<string, never> }
   | { type: 'result-ready'; subjectKind: 'document' | 'labReport'; parameters: ResultParameters }
   | { type: 'conversation-reply'; subjectKind: 'conversation'; parameters: ConversationParameters }
+  | { type: 'follow-up-reminder'; subjectKind: 'visit'; parameters: FollowUpParameters }
   | { type: 'homecare-status'; subjectKind: 'homeCareRequest'; parameters: HomeCareParameters }
   | { type: 'homecare-reminder'; subjectKind: 'homeCareRequest'; parameters: { startsAt: string } }
   | { type: 'guardian-expiry'; subjectKind: 'profile'; parameters: Record<string, never> };
@@ -58,6 +59,11 @@ export interface ConversationParameters {
   isClosure: boolean;
 }
 
+export interface FollowUpParameters {
+  followUpId: string;
+  dueDate: string;
+}
+
 export interface HomeCareParameters {
   status: HomeCareStatus;
   note: string;
@@ -86,6 +92,7 @@ export interface SubjectDetails {
     HomeCareRequest,
     'type' | 'preferredDate' | 'timeWindow' | 'arrival' | 'preparation' | 'price' | 'currency'
   >;
+  visit: { followUpDescription: string };
   profile: { birthDate: string };
 }
 

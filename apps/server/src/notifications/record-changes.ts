@@ -30,7 +30,7 @@ const TOPICS_BY_TABLE: Record<HospitalRecordTable, LiveEventTopic[]> = {
   clinicalItems: ['clinicalItems'],
   documents: ['notifications', 'documents'],
   labReports: ['notifications', 'labResults'],
-  visits: ['visits'],
+  visits: ['notifications', 'visits'],
 };
 
 export const releaseJob: JobDefinition = {

@@ -6,6 +6,7 @@ import {
 } from './messages/appointment-messages.ts';
 import { composeConversationText } from './messages/conversation-messages.ts';
 import { composeDocumentText } from './messages/document-messages.ts';
+import { composeFollowUpText } from './messages/follow-up-messages.ts';
 import { composeGuardianExpiryText } from './messages/guardian-messages.ts';
 import {
   composeHomeCareText,
@@ -36,6 +37,8 @@ export function renderNotificationText(notification: StoredNotification): Notifi
         : composeLabReportText(notification, notification.subject, notification.parameters);
     case 'conversation-reply':
       return composeConversationText(notification, notification.subject, notification.parameters);
+    case 'follow-up-reminder':
+      return composeFollowUpText(notification, notification.subject, notification.parameters);
     case 'homecare-status':
       return composeHomeCareText(notification, notification.subject, notification.parameters);
     case 'homecare-reminder':

@@ -29,6 +29,13 @@ const CONSULTATION_FIELDS = sql`
   )
 `;
 
+const FROM_PLANNED_FOLLOW_UP = sql`
+  from follow_ups
+  where visit_id = visits.id and follow_ups.status = 'planned'
+    and follow_ups.id = (notifications.parameters ->> 'followUpId')::uuid
+    and due_date = (notifications.parameters ->> 'dueDate')::date
+`;
+
 const SUBJECT_SOURCES: SubjectSource[] = [
   {
     kind: 'appointment',
@@ -83,6 +90,12 @@ const SUBJECT_SOURCES: SubjectSource[] = [
           and (named.id = lab_reports.id or (named.release_at is null and not named.self_only))
       )
     )`,
+  },
+  {
+    kind: 'visit',
+    table: 'visits',
+    details: sql`(select json_build_object('followUpDescription', description) ${FROM_PLANNED_FOLLOW_UP})`,
+    isCurrent: sql`exists (select ${FROM_PLANNED_FOLLOW_UP})`,
   },
   {
     kind: 'homeCareRequest',

@@ -2,6 +2,7 @@ import { clinicalKindSchema } from '@portal/contract/clinical-status';
 import { publishClinicalItem } from '@portal/test-support/clinical-lists';
 import { createUniqueCode } from '@portal/test-support/directory';
 import { publishFacilityDocument } from '@portal/test-support/documents';
+import { createLabTest } from '@portal/test-support/home-care';
 import { publishAppointment } from '@portal/test-support/hospital-appointments';
 import {
   buildAttachment,
@@ -20,6 +21,7 @@ async function readRecordIds({ database }, code: string) {
   const { rows } = await sql`
     select visits.id as visit_id, documents.id as document_id, lab_reports.id as report_id,
       lab_values.id as value_id, appointments.id as appointment_id, call_room_id,
+      (select id from follow_ups where code = ${code}) as follow_up_id,
       (select id from clinical_items where code = ${code} and kind = 'medication') as clinical_item_id
     from visits, documents, appointments,
       lab_reports join lab_report_observations on report_id = lab_reports.id
@@ -75,7 +77,8 @@ export async function publishRecordSet(server, patient, options) {
     time: '08:00',
     ...inUnit,
   });
-  await publishFollowUp(server, { code }, { code, dueDate: '2027-01-13' });
+  await createLabTest(server, { code: 'TSH', name: 'TSH' });
+  await publishFollowUp(server, { code }, { code, dueDate: '2027-01-13', testCodes: ['TSH'] });
   await publishFacilityDocument(server, patient, { code, date: TODAY, ...restrictions });
   await publishFacilityDocument(server, patient, {
     code: `${code}-visit`,

@@ -15,6 +15,7 @@ export const READS_WITHOUT_RECORDS = [
   'getNotificationPreferences',
   'getQuiz',
   'getRelativeDetails',
+  'getRepeatOffer',
   'getSlot',
   'getUnit',
   'getUnitPreferences',
@@ -84,9 +85,13 @@ export const WRITES_WITHOUT_RECORDS = [
 
 /** A session cannot call these: they need the token of a call that the account can join, or an emailed link. */
 export const ROUTES_WITH_OTHER_CREDENTIALS = [
+  'addCallFollowUp',
   'createClinicianRoomToken',
   'getCallDetails',
   'getRevocationPage',
+  'listCallFollowUps',
+  'listCallLabTests',
+  'removeCallFollowUp',
   'streamCallSignals',
 ];
 

@@ -95,9 +95,13 @@ const INPUTS_BY_ROUTE_NAME = {
       body: { id: UNKNOWN_ID, unitId: UNKNOWN_ID, text: 'Question', subjectKind, subjectId },
     })),
   sendConversationMessage: () => [{ body: { id: UNKNOWN_ID, text: 'Question' } }],
-  createHomeCareRequest: ({ documentId: formDocumentId }) => {
+  createHomeCareRequest: ({ documentId: formDocumentId, followUpId }) => {
     const details = { address: 'Sokak 5', preferredDate: '2027-01-14', timeWindow: 'morning' };
-    return [{ body: { ...details, id: crypto.randomUUID(), type: 'formUpload', formDocumentId } }];
+    return [
+      { type: 'formUpload', formDocumentId },
+      // A reader of the follow-up gets follow_up_changed, so the walk stores no request.
+      { type: 'customPackage', testCodes: ['OTHER'], followUpId },
+    ].map((selection) => ({ body: { ...details, ...selection, id: crypto.randomUUID() } }));
   },
 };
 

@@ -116,10 +116,17 @@ export const RECORDS = [
       ...RESTRICTIONS,
     },
   ],
+  ['lab-tests', KEY, PRICED_ITEM],
   [
     'follow-ups',
     KEY,
-    { visitCode: 'A', dueDate: '2027-02-15', description: 'Review', status: 'done' },
+    {
+      visitCode: 'A',
+      dueDate: '2027-02-15',
+      description: 'Review',
+      status: 'done',
+      testCodes: ['A'],
+    },
   ],
   [
     'documents',
@@ -155,7 +162,6 @@ export const RECORDS = [
   ],
   ['conditions', KEY, { ...CLINICAL_ITEM, name: 'Asthma', status: 'resolved', endDate: '2020-05' }],
   ['immunizations', KEY, { ...CLINICAL_ITEM, name: 'Tetanus', status: 'completed' }],
-  ['lab-tests', KEY, PRICED_ITEM],
   ['lab-packages', KEY, { ...PRICED_ITEM, name: 'Anaemia', testCodes: ['A'] }],
   ['home-care-services', KEY, { ...PRICED_ITEM, name: 'Injection', type: 'nurseVisit' }],
   ['home-care-areas', { city: 'İzmir', district: 'Konak' }, { withdrawn: true }],

@@ -18,7 +18,8 @@ const STATUS_TONES: Record<DayAppointment['status'], Tone> = {
 };
 
 interface CellProps {
-  appointment: Omit<ClinicianAppointment, 'call'> & Partial<Pick<DayAppointment, 'reportedStatus'>>;
+  appointment: Omit<ClinicianAppointment, 'call' | 'canAddFollowUp' | 'followUps'> &
+    Partial<Pick<DayAppointment, 'reportedStatus'>>;
 }
 
 export function TimeCell({ appointment: { startsAt, kind } }: CellProps): ReactNode {

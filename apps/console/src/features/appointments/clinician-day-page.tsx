@@ -1,4 +1,5 @@
 import { Button, Text } from '@mantine/core';
+import { CALL_FOLLOW_UP_MESSAGES } from '@portal/contract/call-follow-up-messages';
 import { routes } from '@portal/contract/route-table';
 import type { ClinicianAppointment } from '@portal/contract/staff-schedule';
 import { Stethoscope, Video } from 'lucide-react';
@@ -18,6 +19,7 @@ import { Page } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { PatientCell, StatusCell, TimeCell } from './appointment-cells.tsx';
+import { FollowUpsCell } from './follow-ups-cell.tsx';
 
 const SHARED_KINDS = ['indicators', 'labReports', 'documents'] as const;
 
@@ -59,12 +61,13 @@ function CallButton({ appointmentId, call }: { appointmentId: string; call: Call
 function useColumns(): Column<ClinicianAppointment>[] {
   const messages = useMessages(clinicianMessages);
   const common = useMessages(commonMessages);
+  const followUpMessages = useMessages(CALL_FOLLOW_UP_MESSAGES);
 
   return [
     { header: common.time, width: 92, renderCell: (row) => <TimeCell appointment={row} /> },
     {
       header: common.patient.label,
-      width: 240,
+      width: 190,
       renderCell: (row) => <PatientCell patient={row.patient} />,
     },
     {
@@ -77,8 +80,13 @@ function useColumns(): Column<ClinicianAppointment>[] {
     },
     {
       header: messages.shared,
-      width: 150,
+      width: 140,
       renderCell: ({ call }) => call && <SharedItemsCell call={call} />,
+    },
+    {
+      header: followUpMessages.title,
+      width: 240,
+      renderCell: (row) => <FollowUpsCell appointment={row} />,
     },
     { header: common.status, width: 112, renderCell: (row) => <StatusCell appointment={row} /> },
     {

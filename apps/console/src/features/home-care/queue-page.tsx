@@ -19,13 +19,15 @@ import { RecordLink } from '../../ui/record-link.tsx';
 import { SearchInput } from '../../ui/search-input.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { STATUS_TONES } from './request-status-badge.tsx';
+import { useVisitTime } from './use-visit-time.ts';
 
 const filterSchema = z.object({ status: homeCareStatusSchema.catch('awaitingQuote') });
 
 function useColumns(): Column<QueueItem>[] {
   const messages = useMessages(homeCareMessages);
   const { patient } = useMessages(commonMessages);
-  const { formatDay, formatDateTime, formatMoney } = useFormatters();
+  const { formatDateTime, formatMoney } = useFormatters();
+  const formatVisitTime = useVisitTime();
 
   return [
     {
@@ -49,10 +51,9 @@ function useColumns(): Column<QueueItem>[] {
       ),
     },
     {
-      header: messages.preferredTime,
+      header: messages.visitTime,
       width: 240,
-      renderCell: ({ preferredDate, timeWindow }) =>
-        `${formatDay(preferredDate)}, ${messages.timeWindows[timeWindow]}`,
+      renderCell: formatVisitTime,
     },
     {
       header: messages.received,

@@ -1,7 +1,12 @@
 import { ActionIcon, Box, Button, Group, Stack, Text } from '@mantine/core';
 import { decimalAmountSchema } from '@portal/contract/fields';
-import type { HomeCareQuote } from '@portal/contract/home-care';
-import { pricedItemSchema, type CatalogueItem } from '@portal/contract/home-care-catalogue';
+import type { HomeCareQuote, HomeCareRequest } from '@portal/contract/home-care';
+import {
+  preparationSchema,
+  pricedItemSchema,
+  type CatalogueItem,
+} from '@portal/contract/home-care-catalogue';
+import { canCorrectQuote } from '@portal/contract/home-care-status';
 import {
   convertToDecimalAmount,
   convertToMinorUnits,
@@ -39,11 +44,28 @@ function computeTotal(items: HomeCareQuote['items']): number {
   );
 }
 
-function sendQuote(requestId: string, { currency, items }: HomeCareQuote): Promise<unknown> {
-  return api.callRoute(routes.quoteHomeCareRequest, {
-    params: { requestId },
+function convertToQuote({ items, currency, quotedPreparation }: HomeCareRequest): HomeCareQuote {
+  return {
+    currency: currency ?? '',
+    preparation: quotedPreparation,
+    items: items.map(({ code, name, description, price }) => ({
+      code: code ?? undefined,
+      name,
+      description,
+      price: convertToDecimalAmount(price),
+    })),
+  };
+}
+
+function sendQuote(request: HomeCareRequest, { items, ...quote }: HomeCareQuote): Promise<unknown> {
+  const route = canCorrectQuote(request)
+    ? routes.correctHomeCareQuote
+    : routes.quoteHomeCareRequest;
+
+  return api.callRoute(route, {
+    params: { requestId: request.id },
     body: {
-      currency,
+      ...quote,
       items: items.map((item) => ({ ...item, price: typedPriceSchema.parse(item.price) })),
     },
   });
@@ -88,17 +110,19 @@ function QuoteRow({ index, onRemove }: { index: number; onRemove: () => void }):
   );
 }
 
-export function QuoteForm({ request }: RequestProps): ReactNode {
+export function QuoteForm({ request, onClose }: RequestProps & { onClose: () => void }): ReactNode {
   const messages = useMessages(quoteMessages);
   const totalLabel = useMessages(homeCareMessages).total;
   const { formatMoney } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const form = useForm<HomeCareQuote>({ defaultValues: { currency: '', items: [] } });
+  const form = useForm<HomeCareQuote>({ defaultValues: convertToQuote(request) });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'items' });
   const [items, typedCurrency] = useWatch({ control: form.control, name: ['items', 'currency'] });
   const submitForm = form.handleSubmit(() => setIsConfirming(true));
 
+  const isCorrection = canCorrectQuote(request);
+  const actionMessages = isCorrection ? messages.correction : messages.sending;
   const hasItems = items.length > 0;
   const currency = currencySchema.safeParse(typedCurrency).data;
   const totalText = currency && `${totalLabel}: ${formatMoney(computeTotal(items), currency)}`;
@@ -136,8 +160,15 @@ export function QuoteForm({ request }: RequestProps): ReactNode {
               {messages.addItem}
             </Button>
 
-            <Group justify="space-between" align="flex-end">
-              <Box w={PRICE_WIDTH}>
+            <TextField
+              name="preparation"
+              label={messages.preparation}
+              description={messages.preparationHint}
+              schema={preparationSchema}
+            />
+
+            <Group gap="xs" align="flex-end">
+              <Box w={PRICE_WIDTH} mr="auto">
                 <TextField
                   name="currency"
                   label={messages.currency}
@@ -145,8 +176,13 @@ export function QuoteForm({ request }: RequestProps): ReactNode {
                   invalidText={messages.invalidCurrency}
                 />
               </Box>
+              {isCorrection && (
+                <Button variant="default" onClick={onClose}>
+                  {messages.keep}
+                </Button>
+              )}
               <Button type="submit" disabled={!hasItems}>
-                {messages.sending.label}
+                {actionMessages.label}
               </Button>
             </Group>
           </Stack>
@@ -154,11 +190,11 @@ export function QuoteForm({ request }: RequestProps): ReactNode {
       </FormProvider>
 
       <ActionDialog
-        messages={messages.sending}
+        messages={actionMessages}
         subject={`${request.patient.name} · ${totalText}`}
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        onConfirm={() => sendQuote(request.id, form.getValues())}
+        onConfirm={() => sendQuote(request, form.getValues()).then(onClose)}
       />
       {hasItems && <LeaveConfirmation />}
     </Panel>

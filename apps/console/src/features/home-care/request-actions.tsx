@@ -8,11 +8,12 @@ import { paymentMessages } from '../../i18n/messages/payments.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ActionButton } from '../../ui/forms/action-button.tsx';
 import { TextField } from '../../ui/forms/text-field.tsx';
+import { ArrivalButton } from './arrival-button.tsx';
+import { NoteField, noteSchema } from './note-field.tsx';
 import type { RequestProps } from './request-props.ts';
+import { useVisitTime } from './use-visit-time.ts';
 
-const PROGRESS_STATUSES = ['confirmed', 'onTheWay', 'completed'] as const;
-
-const noteSchema = routes.changeHomeCareStatus.body.shape.note;
+const PROGRESS_STATUSES = ['onTheWay', 'completed'] as const;
 
 function SettlementButton({ request }: RequestProps): ReactNode {
   const messages = useMessages(paymentMessages);
@@ -21,14 +22,19 @@ function SettlementButton({ request }: RequestProps): ReactNode {
   const { id: requestId, status, patient, price, currency } = request;
   if (!canChangeStatus(status, 'submitted', 'payment') || !price || !currency) return null;
 
+  // The key closes the dialog when a colleague corrects the total.
   return (
     <ActionButton
+      key={`${price} ${currency}`}
       appearance="primary"
       messages={messages.settlement}
       subject={`${patient.name} · ${formatMoney(price, currency)}`}
       defaultValues={{ reference: '' }}
-      onConfirm={(body) =>
-        api.callRoute(routes.settleHomeCareRequest, { params: { requestId }, body })
+      onConfirm={({ reference }) =>
+        api.callRoute(routes.settleHomeCareRequest, {
+          params: { requestId },
+          body: { reference, expectedTotal: { price, currency } },
+        })
       }
     >
       <TextField
@@ -42,9 +48,9 @@ function SettlementButton({ request }: RequestProps): ReactNode {
 
 export function RequestActions({ request }: RequestProps): ReactNode {
   const messages = useMessages(homeCareMessages);
-  const { formatDay } = useFormatters();
+  const formatVisitTime = useVisitTime();
 
-  const subject = `${request.patient.name} · ${formatDay(request.preferredDate)}`;
+  const subject = `${request.patient.name} · ${formatVisitTime(request)}`;
   const nextStatus = PROGRESS_STATUSES.find((status) =>
     canChangeStatus(request.status, status, 'staff'),
   );
@@ -76,6 +82,7 @@ export function RequestActions({ request }: RequestProps): ReactNode {
       )}
 
       <SettlementButton request={request} />
+      <ArrivalButton request={request} subject={subject} />
 
       {nextStatus && (
         // The key closes the dialog when a colleague takes this step, so that it cannot take the next.
@@ -87,13 +94,7 @@ export function RequestActions({ request }: RequestProps): ReactNode {
           defaultValues={{ note: '' }}
           onConfirm={({ note }) => changeStatus(nextStatus, note)}
         >
-          <TextField
-            name="note"
-            label={messages.note}
-            description={messages.noteHint}
-            schema={noteSchema}
-            isMultiline
-          />
+          <NoteField />
         </ActionButton>
       )}
     </>

@@ -1,11 +1,12 @@
-import { SimpleGrid, Stack } from '@mantine/core';
-import { canChangeStatus } from '@portal/contract/home-care-status';
+import { Button, SimpleGrid, Stack } from '@mantine/core';
+import { canChangeStatus, canCorrectQuote } from '@portal/contract/home-care-status';
 import { routes } from '@portal/contract/route-table';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useRouteQuery } from '../../api/use-route-query.ts';
 import { useMessages } from '../../i18n/language-context.tsx';
 import { homeCareMessages } from '../../i18n/messages/home-care.ts';
+import { quoteMessages } from '../../i18n/messages/quote.ts';
 import { PageHeading, RecordPage } from '../../ui/page.tsx';
 import { FormViewer } from './form-viewer.tsx';
 import { QuoteForm } from './quote-form.tsx';
@@ -14,9 +15,25 @@ import { HistoryPanel, ItemsPanel, PaymentsPanel, VisitPanel } from './request-p
 import type { RequestProps } from './request-props.ts';
 import { RequestStatusBadge } from './request-status-badge.tsx';
 
+function PricePanel({ request }: RequestProps): ReactNode {
+  const messages = useMessages(quoteMessages);
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const canCorrect = canCorrectQuote(request);
+
+  if (canChangeStatus(request.status, 'awaitingPayment', 'quote') || (canCorrect && isCorrecting)) {
+    return <QuoteForm request={request} onClose={() => setIsCorrecting(false)} />;
+  }
+
+  const correctionButton = (
+    <Button variant="default" size="compact-sm" onClick={() => setIsCorrecting(true)}>
+      {messages.correct}
+    </Button>
+  );
+  return <ItemsPanel request={request} action={canCorrect && correctionButton} />;
+}
+
 function RequestDetails({ request }: RequestProps): ReactNode {
   const hasForm = request.formDocumentId !== null;
-  const canQuote = canChangeStatus(request.status, 'awaitingPayment', 'quote');
 
   return (
     <>
@@ -30,7 +47,7 @@ function RequestDetails({ request }: RequestProps): ReactNode {
           {hasForm ? <FormViewer requestId={request.id} /> : <VisitPanel request={request} />}
         </div>
         <Stack gap="sm">
-          {canQuote ? <QuoteForm request={request} /> : <ItemsPanel request={request} />}
+          <PricePanel request={request} />
           <PaymentsPanel request={request} />
           {hasForm && <VisitPanel request={request} />}
           <HistoryPanel request={request} />

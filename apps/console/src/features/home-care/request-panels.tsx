@@ -1,4 +1,5 @@
 import { Group, Stack, Text } from '@mantine/core';
+import { formatClockInterval } from '@portal/contract/home-care-schedule';
 import type { ReactNode } from 'react';
 import { useMessages } from '../../i18n/language-context.tsx';
 import { commonMessages } from '../../i18n/messages/common.ts';
@@ -12,23 +13,34 @@ import { PaymentStatusBadge } from '../payments/payment-status-badge.tsx';
 import { RefundButton } from '../payments/refund-button.tsx';
 import type { RequestProps } from './request-props.ts';
 import { RequestStatusBadge } from './request-status-badge.tsx';
+import { useVisitTime } from './use-visit-time.ts';
 
 export function VisitPanel({ request }: RequestProps): ReactNode {
   const messages = useMessages(homeCareMessages);
   const labels = useMessages(commonMessages).patient;
-  const { formatDate, formatDay } = useFormatters();
-  const { patient, preferredDate, timeWindow } = request;
+  const { formatDate } = useFormatters();
+  const formatVisitTime = useVisitTime();
+
+  const { patient, preferredHours, followUpId } = request;
+  const typeName = messages.types[request.type];
+  const preferredTime = formatVisitTime({ ...request, arrival: null });
 
   return (
     <Panel title={messages.visit}>
       <DetailList
         items={[
-          { label: messages.request, value: messages.types[request.type] },
+          {
+            label: messages.request,
+            value: followUpId ? `${typeName}, ${messages.fromFollowUp}` : typeName,
+          },
+          { label: messages.arrival, value: request.arrival && formatVisitTime(request) },
           {
             label: messages.preferredTime,
-            value: `${formatDay(preferredDate)}, ${messages.timeWindows[timeWindow]}`,
+            value: `${preferredTime} (${formatClockInterval(preferredHours)})`,
           },
           { label: messages.address, value: request.address },
+          { label: messages.contactPhone, value: request.contactPhone },
+          { label: messages.preparation, value: request.preparation },
           { label: messages.notes, value: request.notes },
           { label: labels.phone, value: patient.accountPhone },
           { label: labels.birthDate, value: formatDate(patient.birthDate) },
@@ -40,7 +52,10 @@ export function VisitPanel({ request }: RequestProps): ReactNode {
   );
 }
 
-export function ItemsPanel({ request: { items, price, currency } }: RequestProps): ReactNode {
+export function ItemsPanel({
+  request: { items, price, currency },
+  action,
+}: RequestProps & { action: ReactNode }): ReactNode {
   const messages = useMessages(homeCareMessages);
   const { formatMoney } = useFormatters();
   if (price === null || !currency) return null;
@@ -48,7 +63,12 @@ export function ItemsPanel({ request: { items, price, currency } }: RequestProps
   return (
     <Panel
       title={messages.items}
-      actions={<Text fw={700}>{`${messages.total}: ${formatMoney(price, currency)}`}</Text>}
+      actions={
+        <Group gap="sm">
+          {action}
+          <Text fw={700}>{`${messages.total}: ${formatMoney(price, currency)}`}</Text>
+        </Group>
+      }
     >
       <DataTable
         label={messages.items}

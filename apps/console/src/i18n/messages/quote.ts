@@ -5,7 +5,7 @@ export const quoteMessages = defineMessages({
     title: 'Quote',
     addTest: 'Add a test from the catalogue',
     testPlaceholder: 'Name of the test',
-    noTests: 'No matching test. Add it as another item.',
+    noTests: 'No test in the catalogue matches.',
     addItem: 'Add another item',
     itemName: (position: number) => `Name of item ${position}`,
     itemPrice: (position: number) => `Price of item ${position}`,
@@ -16,9 +16,20 @@ export const quoteMessages = defineMessages({
     sending: {
       label: 'Send quote',
       title: 'Send this quote?',
-      description:
-        'The patient is asked to pay this total. A quote cannot be changed once it is sent.',
+      description: 'The patient is asked to pay this total. You can correct it until it is paid.',
       success: 'Quote sent',
+    },
+    preparation: 'Further preparation',
+    preparationHint: 'Optional. The patient also sees the preparation of each catalogue test.',
+    correct: 'Correct quote',
+    keep: 'Keep quote',
+    correction: {
+      label: 'Send correction',
+      title: 'Send this correction?',
+      description:
+        'The patient is notified. If they are paying a different total at this moment, that payment is refunded.',
+      success: 'Quote corrected',
+      errors: { invalid_status_transition: 'This request has just been paid or cancelled.' },
     },
     form: {
       title: "Doctor's form",
@@ -35,7 +46,7 @@ export const quoteMessages = defineMessages({
     title: 'Fiyat teklifi',
     addTest: 'Katalogdan tahlil ekle',
     testPlaceholder: 'Tahlilin adı',
-    noTests: 'Eşleşen tahlil yok. Başka bir kalem olarak ekleyin.',
+    noTests: 'Katalogda eşleşen tahlil yok.',
     addItem: 'Başka kalem ekle',
     itemName: (position) => `${position}. kalemin adı`,
     itemPrice: (position) => `${position}. kalemin fiyatı`,
@@ -46,8 +57,20 @@ export const quoteMessages = defineMessages({
     sending: {
       label: 'Teklifi gönder',
       title: 'Bu teklif gönderilsin mi?',
-      description: 'Hastadan bu tutarı ödemesi istenir. Gönderilen teklif değiştirilemez.',
+      description: 'Hastadan bu tutarı ödemesi istenir. Ödenene kadar teklifi düzeltebilirsiniz.',
       success: 'Teklif gönderildi',
+    },
+    preparation: 'Ek hazırlık',
+    preparationHint: 'İsteğe bağlı. Hasta, katalogdaki tahlillerin hazırlığını da görür.',
+    correct: 'Teklifi düzelt',
+    keep: 'Vazgeç',
+    correction: {
+      label: 'Düzeltmeyi gönder',
+      title: 'Bu düzeltme gönderilsin mi?',
+      description:
+        'Hastaya bildirim gider. Hasta şu anda farklı bir tutarı ödüyorsa o ödeme iade edilir.',
+      success: 'Teklif düzeltildi',
+      errors: { invalid_status_transition: 'Bu talep az önce ödendi veya iptal edildi.' },
     },
     form: {
       title: 'Doktor formu',

@@ -1,4 +1,4 @@
-import { Checkbox, type ComboboxItem } from '@mantine/core';
+import { Checkbox, TextInput, type ComboboxItem } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useMessages } from '../../i18n/language-context.tsx';
@@ -35,13 +35,13 @@ export function SelectField({
   );
 }
 
-interface DateFieldProps extends FieldProps {
-  /** Returns the error text for a complete date, if it has one. */
-  validate?: (date: string, values: Record<string, string>) => string | undefined;
+interface ValidatedFieldProps extends FieldProps {
+  /** Returns the error text for a complete value, if it has one. */
+  validate?: (value: string, values: Record<string, string>) => string | undefined;
 }
 
 /** A date is required. */
-export function DateField({ name, label, validate }: DateFieldProps): ReactNode {
+export function DateField({ name, label, validate }: ValidatedFieldProps): ReactNode {
   const { dates } = useMessages(commonMessages);
   const { field, fieldState } = useController<Record<string, string>>({
     name,
@@ -59,6 +59,17 @@ export function DateField({ name, label, validate }: DateFieldProps): ReactNode 
       onInput={({ currentTarget }) => field.onChange(parseTypedDate(currentTarget.value) ?? '')}
     />
   );
+}
+
+/** A time is required. Its value is `HH:MM`. */
+export function TimeField({ name, label, validate }: ValidatedFieldProps): ReactNode {
+  const { required } = useMessages(commonMessages);
+  const { field, fieldState } = useController<Record<string, string>>({
+    name,
+    rules: { required, validate },
+  });
+
+  return <TextInput {...field} type="time" label={label} error={fieldState.error?.message} />;
 }
 
 export function CheckboxField({ name, label }: FieldProps): ReactNode {

@@ -6,15 +6,18 @@ import type {
   PatientHomeCareRequest,
 } from '@portal/contract/home-care';
 import type { CatalogueItem, CatalogueItemType } from '@portal/contract/home-care-catalogue';
+import type { HomeCareOffer } from '@portal/contract/home-care-offers';
 import { routes } from '@portal/contract/route-table';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useAccountCache } from '../../api/account-cache-provider';
 import { replaceResponse } from '../../api/cache-updates';
 import { useApiAction } from '../../api/use-api-action';
 import { useCheckedAction, type CheckedAction } from '../../api/use-checked-action';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
+import { useSharedDownload } from '../../api/use-shared-download';
 import { useDependencies } from '../../ports/portal-dependencies';
-import type { AsyncAction } from '../../react/use-async-action';
+import { useAsyncAction, type AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useSession } from '../../session/session-context';
 
@@ -32,6 +35,27 @@ export function useCatalogue(type: CatalogueItemType, search?: string): PagedQue
 export function useFormDefaults(): UseQueryResult<HomeCareFormDefaults> {
   const params = { profileId: useSelectedProfile().id };
   return useRouteQuery(routes.getHomeCareFormDefaults, { params }, UNCACHED_OPTIONS);
+}
+
+export function useDeleteSavedAddress(): AsyncAction<string> {
+  const { api } = useSession();
+  const { id: profileId } = useSelectedProfile();
+  const defaultsQuery = useFormDefaults();
+
+  return useAsyncAction(async (addressId: string) => {
+    await api.callRoute(routes.deleteSavedAddress, { params: { profileId, addressId } });
+    await defaultsQuery.refetch();
+  });
+}
+
+export function useFollowUpOffer(followUpId: string): UseQueryResult<HomeCareOffer> {
+  const params = { profileId: useSelectedProfile().id, followUpId };
+  return useRouteQuery(routes.getFollowUpOffer, { params }, UNCACHED_OPTIONS);
+}
+
+export function useRepeatOffer(requestId: string): UseQueryResult<HomeCareOffer> {
+  const params = { profileId: useSelectedProfile().id, requestId };
+  return useRouteQuery(routes.getRepeatOffer, { params }, UNCACHED_OPTIONS);
 }
 
 export function useRequests(): PagedQuery<HomeCareSummary> {
@@ -78,6 +102,22 @@ export function usePayRequest(request: HomeCareRequest): AsyncAction<void> {
     change: { topic: 'homeCare', profileId: request.profileId, recordId: request.id },
     sendRequest: () => sendPayment(request),
   });
+}
+
+export function usePaymentConfirmation({
+  id: requestId,
+  profileId,
+}: HomeCareRequest): AsyncAction<void> {
+  const { t } = useTranslation();
+  const { api } = useSession();
+  const input = { params: { profileId, requestId } };
+
+  return useSharedDownload(() => ({
+    baseName: t('homeCare.confirmation.fileName'),
+    mimeType: 'application/pdf',
+    downloadFile: (transfer) =>
+      api.downloadFile(routes.downloadPaymentConfirmation, input, transfer),
+  }));
 }
 
 export function useRescheduleRequest(

@@ -1,5 +1,7 @@
-import type { Payment } from '@portal/contract/payments';
+import type { HomeCareRequest } from '@portal/contract/home-care';
+import { isCollectedPayment, type Payment } from '@portal/contract/payments';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -7,10 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
 import type { IconComponent } from '../../ui/icon';
 import { ListGroup, ListRow } from '../../ui/list-row';
+import { ErrorNotice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import type { Tone } from '../../ui/theme';
+import { usePaymentConfirmation } from './home-care-queries';
 
 const APPEARANCE_BY_KIND = {
   gateway: { icon: CreditCard, tone: 'success' },
@@ -64,9 +69,11 @@ function PaymentRow({ kind, payment, occurredAt, reference }: PaymentEntry): Rea
   );
 }
 
-/** Renders nothing when `payments` is empty. */
-export function PaymentList({ payments }: { payments: Payment[] }): ReactNode {
+/** Renders nothing when `request` has no payments. */
+export function PaymentList({ request }: { request: HomeCareRequest }): ReactNode {
   const { t } = useTranslation();
+  const confirmation = usePaymentConfirmation(request);
+  const { payments } = request;
   if (payments.length === 0) return null;
 
   return (
@@ -76,6 +83,16 @@ export function PaymentList({ payments }: { payments: Payment[] }): ReactNode {
           <PaymentRow key={`${entry.payment.id}:${entry.kind}`} {...entry} />
         ))}
       </ListGroup>
+      {payments.some(isCollectedPayment) && (
+        <Button
+          variant="secondary"
+          icon={FileDown}
+          label={t('homeCare.confirmation.label')}
+          isLoading={confirmation.isPending}
+          onPress={confirmation.start}
+        />
+      )}
+      <ErrorNotice error={confirmation.error} />
     </Section>
   );
 }

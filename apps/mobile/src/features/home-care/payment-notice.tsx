@@ -12,6 +12,7 @@ const TONE_BY_STATE: Record<PaymentState, Tone> = {
   awaitingQuote: 'info',
   unpaid: 'info',
   priceChanged: 'warning',
+  superseded: 'warning',
   alreadyStored: 'warning',
   unavailable: 'warning',
   datePassed: 'warning',

@@ -8,6 +8,7 @@ export type PaymentState =
   | PaymentInterruption
   | 'awaitingQuote'
   | 'unpaid'
+  | 'superseded'
   | 'unavailable'
   | 'datePassed'
   | 'checkoutOpen'
@@ -18,11 +19,22 @@ export type PaymentState =
   | 'refundDue'
   | 'refunded';
 
+function getCorrectionState({
+  isTotalCorrected,
+  payments,
+}: PatientHomeCareRequest): PaymentState | null {
+  if (!isTotalCorrected) return null;
+
+  return payments.every(({ status }) => status === 'failed') ? 'priceChanged' : 'superseded';
+}
+
 /** Returns null when the request is free, or was cancelled without a charge. */
 export function getPaymentState(
-  { status, payment, paymentBlocker }: PatientHomeCareRequest,
+  request: PatientHomeCareRequest,
   interruption?: PaymentInterruption,
 ): PaymentState | null {
+  const { status, payment, paymentBlocker } = request;
+
   if (status === 'awaitingQuote') return 'awaitingQuote';
   if (payment?.status === 'refunded') return 'refunded';
   if (payment?.status === 'succeeded') return payment.isRefundDue ? 'refundDue' : 'paid';
@@ -30,7 +42,7 @@ export function getPaymentState(
   if (status !== 'awaitingPayment') return null;
 
   if (paymentBlocker) return paymentBlocker;
-  if (!payment) return interruption ?? 'unpaid';
+  if (!payment) return getCorrectionState(request) ?? interruption ?? 'unpaid';
   if (payment.status === 'failed') return 'failed';
   return payment.checkoutUrl ? 'checkoutOpen' : 'unknown';
 }

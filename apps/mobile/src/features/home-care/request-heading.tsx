@@ -6,7 +6,7 @@ import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { StatusBadge } from '../../ui/status-badge';
 import { ICON_BY_TYPE, TINT_BY_TYPE, TONE_BY_STATUS } from './request-appearance';
-import { useRelativeSchedule } from './use-schedule-text';
+import { useScheduleText } from './use-schedule-text';
 
 export function RequestBadge({ status }: Pick<HomeCareRequest, 'status'>): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function RequestBadge({ status }: Pick<HomeCareRequest, 'status'>): React
 
 export function RequestHeading({ request }: { request: HomeCareRequest }): ReactNode {
   const { t } = useTranslation();
-  const scheduleText = useRelativeSchedule(request);
+  const scheduleText = useScheduleText().formatRelativeSchedule(request);
   const { type, status } = request;
 
   return (

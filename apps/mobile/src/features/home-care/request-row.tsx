@@ -6,11 +6,11 @@ import { openScreen } from '../../navigation/open-screen';
 import { ListRow } from '../../ui/list-row';
 import { ICON_BY_TYPE, TINT_BY_TYPE } from './request-appearance';
 import { RequestBadge } from './request-heading';
-import { useRelativeSchedule } from './use-schedule-text';
+import { useScheduleText } from './use-schedule-text';
 
 export function RequestRow({ request }: { request: HomeCareSummary }): ReactNode {
   const { t } = useTranslation();
-  const scheduleText = useRelativeSchedule(request);
+  const scheduleText = useScheduleText().formatRelativeSchedule(request);
   const { id, type, status, itemNames } = request;
   const itemsText =
     itemNames.length > 1 ? t('homeCare.testCount', { count: itemNames.length }) : itemNames[0];

@@ -1,5 +1,9 @@
 import type { PatientHomeCareRequest } from '@portal/contract/home-care';
-import { canPatientCancel, isActiveRequest } from '@portal/contract/home-care-status';
+import {
+  canPatientCancel,
+  canPatientReschedule,
+  isActiveRequest,
+} from '@portal/contract/home-care-status';
 import { useLocalSearchParams } from 'expo-router';
 import FileImage from 'lucide-react-native/icons/file-image';
 import type { ReactNode } from 'react';
@@ -12,11 +16,14 @@ import { getVisibleData, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { PushPermissionRequest } from '../notifications/push-permission-notice';
+import { ArrivalCard } from './arrival-card';
 import { useRequest } from './home-care-queries';
+import { PayButton } from './pay-button';
 import { PaymentList } from './payment-list';
 import { PaymentNotice } from './payment-notice';
+import { PreparationNotice } from './preparation-notice';
 import { PriceCard } from './price-card';
-import { CancelButton, NewDateButton, PayButton } from './request-actions';
+import { CancelButton, NewDateButton, openScheduleForm, OrderAgainButton } from './request-actions';
 import { TINT_BY_TYPE } from './request-appearance';
 import { RequestHeading } from './request-heading';
 import { StatusTimeline } from './status-timeline';
@@ -31,7 +38,9 @@ function RequestDetails({ request }: { request: PatientHomeCareRequest }): React
   return (
     <>
       <RequestHeading request={request} />
+      {isActive && <ArrivalCard request={request} />}
       <PaymentNotice request={request} />
+      {isActive && <PreparationNotice items={[request]} />}
       <StatusTimeline request={request} />
       {isActive && status !== 'awaitingPayment' && <PushPermissionRequest />}
 
@@ -47,9 +56,14 @@ function RequestDetails({ request }: { request: PatientHomeCareRequest }): React
             />
           </ListGroup>
         ) : null}
-        <VisitDetailsCard details={request} />
+        <VisitDetailsCard
+          details={request}
+          onChangeSchedule={
+            canPatientReschedule(status) ? () => openScheduleForm(request) : undefined
+          }
+        />
       </Section>
-      <PaymentList payments={request.payments} />
+      <PaymentList request={request} />
 
       {canCancel && <CancelButton request={request} />}
       {isActive && !canCancel && (
@@ -61,8 +75,14 @@ function RequestDetails({ request }: { request: PatientHomeCareRequest }): React
   );
 }
 
+function canRepeat({ items }: PatientHomeCareRequest): boolean {
+  return items.length > 0 && items.every(({ code }) => code !== null);
+}
+
 /** Returns null rather than an empty component, for which the screen would still draw a footer. */
 function renderMainAction(request: PatientHomeCareRequest): ReactNode {
+  if (!isActiveRequest(request) && canRepeat(request))
+    return <OrderAgainButton request={request} />;
   if (request.paymentBlocker === 'datePassed') return <NewDateButton request={request} />;
   if (request.status !== 'awaitingPayment' || request.paymentBlocker) return null;
 

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { closeScreen } from '../../navigation/open-screen';
+import { useRelativeTime } from '../../time/use-relative-time';
 import { Button } from '../../ui/button';
 import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { ErrorNotice } from '../../ui/notice';
@@ -18,9 +19,11 @@ import { ScheduleFields } from './schedule-fields';
 
 function ScheduleForm({ request }: { request: HomeCareRequest }): ReactNode {
   const { t } = useTranslation();
+  const { countDaysUntil } = useRelativeTime();
+  const preferredDate = countDaysUntil(request.preferredDate) > 0 ? request.preferredDate : '';
   const form = useForm<HomeVisitSchedule>({
     resolver: createSchemaResolver(homeVisitScheduleSchema),
-    defaultValues: { preferredDate: '', timeWindow: request.timeWindow },
+    defaultValues: { preferredDate, timeWindow: request.timeWindow },
   });
   const rescheduling = useRescheduleRequest(request, closeScreen);
   const submitForm = form.handleSubmit((schedule) => rescheduling.start(schedule));

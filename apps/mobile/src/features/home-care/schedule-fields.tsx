@@ -14,6 +14,7 @@ import { Column } from '../../ui/layout';
 import { MonthCalendar } from '../../ui/month-calendar';
 import { QueryView } from '../../ui/query-view';
 import { useFormDefaults } from './home-care-queries';
+import { useScheduleText } from './use-schedule-text';
 
 function listDates({ minDate, maxDate }: HomeCareFormDefaults): string[] {
   const dates: string[] = [];
@@ -54,6 +55,7 @@ export function ScheduleFields(): ReactNode {
   const { t } = useTranslation();
   const form = useFormContext<HomeVisitSchedule>();
   const defaultsQuery = useFormDefaults();
+  const { formatTimeWindow } = useScheduleText();
 
   return (
     <>
@@ -64,7 +66,7 @@ export function ScheduleFields(): ReactNode {
         errorMessage={t('homeCare.form.timeWindowError')}
         options={timeWindowSchema.options.map((value) => ({
           value,
-          label: t(`homeCare.timeWindows.${value}`),
+          label: formatTimeWindow(value),
         }))}
       />
       <QueryView query={defaultsQuery}>

@@ -20,6 +20,7 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, Appearance | undefined> = {
   'medication-ended': RECORD_APPEARANCE.medication,
   'result-ready': RECORD_APPEARANCE.labReport,
   'conversation-reply': RECORD_APPEARANCE.conversation,
+  'follow-up-reminder': RECORD_APPEARANCE.visit,
   'homecare-status': RECORD_APPEARANCE.homeCare,
   'homecare-reminder': RECORD_APPEARANCE.homeCare,
   'guardian-expiry': { icon: UsersRound, tone: 'warning' },

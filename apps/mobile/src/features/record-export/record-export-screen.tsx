@@ -27,7 +27,7 @@ const FORMAT_OPTIONS: { format: ExportFormat; icon: IconComponent }[] = [
 function ExportActions({ format }: { format: ExportFormat }): ReactNode {
   const { t } = useTranslation();
   const { isOnline } = useConnection();
-  const { start: startExport, cancelExport, isPending, error } = useRecordExport();
+  const { start: startExport, cancelDownload, isPending, error } = useRecordExport();
 
   return (
     <>
@@ -39,7 +39,7 @@ function ExportActions({ format }: { format: ExportFormat }): ReactNode {
         isDisabled={!isOnline}
         onPress={() => startExport(format)}
       />
-      {isPending && <Button variant="text" label={t('common.cancel')} onPress={cancelExport} />}
+      {isPending && <Button variant="text" label={t('common.cancel')} onPress={cancelDownload} />}
     </>
   );
 }

@@ -30,9 +30,11 @@ function VisitRow({ visit }: { visit: Visit }): ReactNode {
       subtitle={`${formatRelativeDate(visit.visitedAt)}\n${formatDoctorName(visit.doctor)}`}
       onPress={() => openScreen(`/visits/${visit.id}`)}
     >
-      <AppText variant="caption" numberOfLines={2}>
-        {visit.summary}
-      </AppText>
+      {visit.summary ? (
+        <AppText variant="caption" numberOfLines={2}>
+          {visit.summary}
+        </AppText>
+      ) : null}
     </ListRow>
   );
 }

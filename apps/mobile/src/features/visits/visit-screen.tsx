@@ -32,7 +32,7 @@ function VisitDetails({ visit }: { visit: Visit }): ReactNode {
 
       <Section title={t('visits.diagnoses')}>
         <Card>
-          <AppText selectable>{summary}</AppText>
+          <AppText selectable>{summary || t('visits.noSummary')}</AppText>
         </Card>
       </Section>
 

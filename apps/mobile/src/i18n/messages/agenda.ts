@@ -18,6 +18,7 @@ export const agendaMessages = defineMessages({
     overdue: 'Overdue since {{date}}',
     overlap: 'Overlaps with the appointment of {{names}}',
     amountDue: '{{amount}} to pay',
+    order: 'Order',
     pay: 'Pay',
   },
   tr: {
@@ -37,6 +38,7 @@ export const agendaMessages = defineMessages({
     overdue: 'Gecikti ({{date}})',
     overlap: 'Aynı saatte randevusu olan: {{names}}',
     amountDue: '{{amount}} ödenecek',
+    order: 'Talep et',
     pay: 'Öde',
   },
 });

@@ -63,6 +63,10 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     invalid_preferred_date: 'Choose a date from 1 to 30 days ahead.',
     invalid_arrival: 'That arrival time is not possible.',
     address_not_served: 'We do not visit this address yet. Use another address, or call us.',
+    follow_up_changed: 'The tests of this follow-up have changed. Go back and open it again.',
+    follow_up_ordered:
+      'These tests have already been ordered. The follow-up shows who ordered them.',
+    patient_not_linked: 'Connect the hospital records first.',
     price_changed: 'The price has changed, and you have not been charged. Check the new total.',
     catalogue_item_unavailable: 'One of the items is no longer offered. Go back and choose again.',
     invalid_status_transition: 'The status of this request has changed. Check it and try again.',
@@ -141,6 +145,10 @@ export const errorsMessages = defineMessages<Record<ErrorCode, string>>({
     invalid_arrival: 'Bu varış saati uygun değil.',
     address_not_served:
       'Bu adrese henüz hizmet vermiyoruz. Başka bir adres yazın veya bizi arayın.',
+    follow_up_changed: 'Bu kontrolün tahlilleri değişti. Geri dönüp yeniden açın.',
+    follow_up_ordered:
+      'Bu tahliller zaten talep edilmiş. Kimin talep ettiği kontrolün altında yazıyor.',
+    patient_not_linked: 'Önce hastane kayıtlarını bağlayın.',
     price_changed: 'Fiyat değişti; sizden ücret alınmadı. Yeni tutarı kontrol edin.',
     catalogue_item_unavailable: 'Seçtiklerinizden biri artık sunulmuyor. Geri dönüp yeniden seçin.',
     invalid_status_transition: 'Talebin durumu değişti. Kontrol edip tekrar deneyin.',

@@ -15,6 +15,11 @@ export const homeCarePaymentMessages = defineMessages({
       title: 'The price has changed',
       message: 'You have not been charged. Check the new total before you pay.',
     },
+    superseded: {
+      title: 'The price changed while you were paying',
+      message:
+        'Anything charged for the earlier total is refunded in full. Check the new total before you pay.',
+    },
     alreadyStored: {
       title: 'This request was already saved',
       message:
@@ -70,6 +75,11 @@ export const homeCarePaymentMessages = defineMessages({
     priceChanged: {
       title: 'Fiyat değişti',
       message: 'Sizden ücret alınmadı. Ödemeden önce yeni tutarı kontrol edin.',
+    },
+    superseded: {
+      title: 'Siz öderken fiyat değişti',
+      message:
+        'Önceki tutar tahsil edildiyse tamamı iade edilir. Ödemeden önce yeni tutarı kontrol edin.',
     },
     alreadyStored: {
       title: 'Bu talep daha önce kaydedilmiş',

@@ -5,7 +5,6 @@ import { RELATIVE_SUBJECT_ID } from '../../access/log/subject-repository.ts';
 import { createPlaceholder, defineCompiledQuery } from '../../database/compiled-query.ts';
 import type { Database } from '../../database/database.ts';
 import { HOME_VISIT_ARRIVAL } from '../../database/home-visit-columns.ts';
-import { buildJsonObject } from '../../database/json-object.ts';
 import { buildJoinedUnitName } from '../../database/localized-text.ts';
 import { buildActiveConsentCondition } from '../../profiles/consent-conditions.ts';
 import { buildJoinedProfile, buildVisibilityCondition } from '../../profiles/record-visibility.ts';
@@ -13,7 +12,7 @@ import { buildUpcomingCondition } from '../appointments/appointment-repository.t
 import { IS_UNREAD_CONVERSATION } from '../conversations/conversation-conditions.ts';
 import { IS_ACTIVE_REQUEST } from '../home-care/request-repository.ts';
 import { REPORT_COUNTS } from '../../profiles/lab-count-repository.ts';
-import { buildBookedCondition } from '../visits/visit-repository.ts';
+import { buildFollowUp } from '../visits/follow-ups/follow-up-repository.ts';
 import { buildWaitingCondition, selectOfferedSlots } from '../waitlist/waitlist-conditions.ts';
 
 const APPOINTMENT_HORIZON_DAYS = 7;
@@ -116,16 +115,17 @@ function selectDueFollowUps(): RawBuilder<AgendaRow> {
 
   return sql`
     select 'followUp' as kind, id, 'visit' as record_kind, visit_id as record_id,
-      description, due_date, due_date < ${today} as is_overdue, doctor, is_booked
+      description, due_date, details -> 'isOverdue' as is_overdue, details -> 'doctor' as doctor,
+      details -> 'tests' as tests, details -> 'canOrderTests' as can_order_tests,
+      details -> 'appointment' as appointment, details -> 'request' as request
     from follow_ups, lateral (
-      select ${buildBookedCondition(JOINED_PROFILE)} as is_booked,
-        ${buildJsonObject('doctors', ['id', 'name', 'title', 'photoUrl', 'videoEnabled'])} as doctor
-      from visits join doctors on doctors.id = doctor_id
+      select ${buildFollowUp(JOINED_PROFILE)} as details from visits
       where visits.id = visit_id and ${buildVisibilityCondition('visits', JOINED_PROFILE)}
       limit 1
     ) as visit
     where follow_ups.patient_id = profiles.patient_id and status = 'planned'
       and due_date <= ${today} + ${sql.lit(FOLLOW_UP_HORIZON_DAYS)}
+      and details -> 'request' ->> 'status' is distinct from 'completed'
     order by due_date desc, id
     limit ${sql.lit(MAX_RECORD_COUNT)}
   `;

@@ -1,4 +1,5 @@
 import type { AgendaItem, AgendaItemOf } from '@portal/contract/agenda';
+import { isFollowUpArranged } from '@portal/contract/visits';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { readAgenda, type Agenda } from './agenda-repository.ts';
 
@@ -25,7 +26,10 @@ function getSortKey(item: AgendaItem): SortKey {
         ? [RANKS.imminent, Date.parse(item.offeredStartsAt)]
         : [RANKS.waiting, 0];
     case 'followUp':
-      return [item.isBooked ? RANKS.scheduled : RANKS.actionRequired, Date.parse(item.dueDate)];
+      return [
+        isFollowUpArranged(item) ? RANKS.scheduled : RANKS.actionRequired,
+        Date.parse(item.dueDate),
+      ];
     case 'homeCare': {
       const time = Date.parse(item.arrival?.startsAt ?? item.preferredDate);
       if (item.status === 'onTheWay') return [RANKS.imminent, time];

@@ -43,7 +43,7 @@ async function findSentRecord(
 
   switch (row.subjectKind) {
     case 'visit': {
-      const visit = await getVisit(database, sender, row.subjectId, getToday(dependencies));
+      const visit = await getVisit(database, sender, row.subjectId);
       return { record: { ...visit, kind: 'visit' } };
     }
     case 'labReport': {

@@ -4,9 +4,9 @@ import type {
   CatalogueQuery,
 } from '@portal/contract/home-care-catalogue';
 import type { Page } from '@portal/contract/pagination';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import { buildCataloguePreparation } from '../../database/home-visit-columns.ts';
+import { buildCataloguePreparation, buildNamedTests } from '../../database/home-visit-columns.ts';
 import {
   BACK_OFFICE_LANGUAGE,
   buildBilingualSearchText,
@@ -16,17 +16,6 @@ import {
 import { buildSearchCondition } from '../../database/search-condition.ts';
 import { fetchSortedPage } from '../../database/sorted-page.ts';
 import type { DB } from '../../database/tables.generated.ts';
-
-function buildPackageTests(language: LanguageExpression): RawBuilder<CatalogueItem['tests']> {
-  return sql`(
-    select coalesce(json_agg(
-      json_build_object('code', tests.code, 'name', ${buildLocalizedText('tests', 'name', language)})
-      order by ${buildLocalizedText('tests', 'searchText', language)}
-    ), '[]')
-    from catalogue_items as tests
-    where tests.type = 'labTest' and tests.code = any (catalogue_items.test_codes)
-  )`;
-}
 
 function selectAvailableItems(
   database: Database,
@@ -45,7 +34,7 @@ function selectAvailableItems(
     .select(buildLocalizedText('catalogueItems', 'name', language).as('name'))
     .select(buildLocalizedText('catalogueItems', 'description', language).as('description'))
     .select(preparation.as('preparation'))
-    .select(buildPackageTests(language).as('tests'))
+    .select(buildNamedTests('catalogueItems.testCodes', language).as('tests'))
     .where('type', '=', type)
     .where('available', '=', true);
 }
@@ -67,19 +56,10 @@ export function findAvailableItems(
   database: Database,
   type: CatalogueItemType,
   codes: string[],
+  language: LanguageExpression = BACK_OFFICE_LANGUAGE,
 ): Promise<CatalogueItem[]> {
-  return selectAvailableItems(database, type, BACK_OFFICE_LANGUAGE)
+  return selectAvailableItems(database, type, language)
     .where(sql<boolean>`code = any (${codes})`)
     .orderBy('searchText')
-    .execute();
-}
-
-export function listAllLabTests(
-  database: Database,
-): Promise<{ code: string; currency: string; available: boolean }[]> {
-  return database
-    .selectFrom('catalogueItems')
-    .select(['code', 'currency', 'available'])
-    .where('type', '=', 'labTest')
     .execute();
 }

@@ -12,6 +12,7 @@ import { normalizePhoneNumber } from '../../text/phone-numbers.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { listAreas } from './addresses/area-repository.ts';
 import { saveAddress } from './addresses/saved-address-repository.ts';
+import { reserveFollowUp } from './follow-up-orders.ts';
 import { assertPreferredDate } from './preferred-dates.ts';
 import { publishRequestChange } from './request-events.ts';
 import { lockFormImage } from './request-form-document.ts';
@@ -65,7 +66,8 @@ async function storeRequest(
   const status = type === 'formUpload' ? 'awaitingQuote' : 'awaitingPayment';
   const createdAt = now.toISOString();
   const details = { address, preferredDate, timeWindow, notes, contactPhone };
-  const row = { id, type, status, createdAt, ...details } as const;
+  const followUpId = input.type === 'customPackage' ? input.followUpId : undefined;
+  const row = { id, type, status, followUpId, createdAt, ...details } as const;
 
   if (input.type === 'formUpload') {
     const { formDocumentId } = input;
@@ -102,6 +104,9 @@ export function createRequest(
 
     assertPreferredDate(input.preferredDate, getToday(dependencies));
     await assertServedAddress(transaction, input.address);
+    if (input.type === 'customPackage' && input.followUpId) {
+      await reserveFollowUp(transaction, profile, input.followUpId, input.testCodes);
+    }
     await storeRequest(transaction, actor, profile, input, now);
 
     const request = await getHomeCareRequest(transaction, profile, input.id);

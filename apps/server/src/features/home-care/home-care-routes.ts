@@ -1,4 +1,5 @@
 import { routes } from '@portal/contract/route-table';
+import { getHomeCareHours } from '../../configuration.ts';
 import { BACK_OFFICE_LANGUAGE, buildAccountLanguage } from '../../database/localized-text.ts';
 import { createSinglePage } from '../../database/pagination.ts';
 import { sendDocumentFile } from '../../files/send-document-file.ts';
@@ -10,6 +11,7 @@ import { cancelRequest } from './cancel-request.ts';
 import { listCatalogueItems } from './catalogue-repository.ts';
 import { createRequest } from './create-request.ts';
 import { getFormDefaults } from './form-defaults.ts';
+import { getFollowUpOffer, getRepeatOffer } from './offers.ts';
 import { addPaymentBlocker } from './payments/payment-preconditions.ts';
 import { countActiveRequests, listQueueItems } from './queue-repository.ts';
 import { correctQuote, quoteRequest } from './quote-request.ts';
@@ -31,6 +33,14 @@ function registerPatientRoutes(router: Router, dependencies: ServerDependencies)
 
   router.addRoute(routes.deleteSavedAddress, ({ profile, params }) =>
     deleteSavedAddress(database, profile, params.addressId),
+  );
+
+  router.addRoute(routes.getFollowUpOffer, ({ profile, params }) =>
+    getFollowUpOffer(dependencies, profile, params.followUpId),
+  );
+
+  router.addRoute(routes.getRepeatOffer, ({ profile, params }) =>
+    getRepeatOffer(dependencies, profile, params.requestId),
   );
 
   router.addRoute(routes.createHomeCareRequest, ({ actor, profile, body }) =>
@@ -55,7 +65,7 @@ function registerPatientRoutes(router: Router, dependencies: ServerDependencies)
   );
 }
 
-function registerBackOfficeRoutes(router: Router, dependencies: ServerDependencies): void {
+function registerStaffRoutes(router: Router, dependencies: ServerDependencies): void {
   const { database } = dependencies;
 
   router.addRoute(routes.listHomeCareRequestsAsBackOffice, async ({ query, logAccess }) => {
@@ -72,9 +82,17 @@ function registerBackOfficeRoutes(router: Router, dependencies: ServerDependenci
     listCatalogueItems(database, BACK_OFFICE_LANGUAGE, query),
   );
 
+  router.addRoute(routes.listCallLabTests, ({ query }) =>
+    listCatalogueItems(database, BACK_OFFICE_LANGUAGE, { ...query, type: 'labTest' }),
+  );
+
   router.addRoute(routes.getHomeCareRequestAsBackOffice, async ({ params }) => {
     const request = await getAnyHomeCareRequest(database, params.requestId);
-    return { ...request, patient: await getPatientContact(database, request.profileId) };
+    return {
+      ...request,
+      patient: await getPatientContact(database, request.profileId),
+      preferredHours: getHomeCareHours(dependencies.configuration)[request.timeWindow],
+    };
   });
 
   router.addRoute(routes.downloadHomeCareForm, async ({ params, reply }) =>
@@ -100,5 +118,5 @@ function registerBackOfficeRoutes(router: Router, dependencies: ServerDependenci
 
 export function registerHomeCareRoutes(router: Router, dependencies: ServerDependencies): void {
   registerPatientRoutes(router, dependencies);
-  registerBackOfficeRoutes(router, dependencies);
+  registerStaffRoutes(router, dependencies);
 }

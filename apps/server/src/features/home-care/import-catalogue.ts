@@ -8,9 +8,11 @@ import { convertToMinorUnits } from '@portal/contract/money';
 import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { Transaction } from '../../database/database.ts';
+import { assertKnownTests } from '../../imports/assert-known-tests.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
+import { listAllLabTests } from '../../imports/lab-test-repository.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import {
   buildCatalogueKey,
@@ -19,7 +21,6 @@ import {
   listStoredServices,
   type CatalogueCollection,
 } from './catalogue-import-repository.ts';
-import { listAllLabTests } from './catalogue-repository.ts';
 
 async function upsertCatalogueItems(
   transaction: Transaction,
@@ -98,14 +99,7 @@ export async function importLabPackages(
     listStoredLabPackages,
   );
 
-  const knownTestCodes = new Set((await listAllLabTests(transaction)).map(({ code }) => code));
-  assertNoImportErrors(
-    rows.flatMap(({ rowNumber, item }) => {
-      const unknownCodes = item.testCodes.filter((code) => !knownTestCodes.has(code));
-      const message = `No lab test has code=${unknownCodes.join(', ')}`;
-      return unknownCodes.length > 0 ? [{ row: rowNumber, field: 'testCodes', message }] : [];
-    }),
-  );
+  await assertKnownTests(transaction, rows);
 
   const packages = rows.map(({ item }) => ({ ...item, type: 'labPackage' as const }));
   await upsertCatalogueItems(transaction, 'packages', packages);

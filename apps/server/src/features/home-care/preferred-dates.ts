@@ -8,6 +8,14 @@ export function getPreferredDateRange(today: string): { minDate: string; maxDate
   return { minDate: addDays(today, MIN_DAYS_AHEAD), maxDate: addDays(today, MAX_DAYS_AHEAD) };
 }
 
+/** Returns the valid preferred date that is nearest to `date`. */
+export function clampPreferredDate(date: string, today: string): string {
+  const { minDate, maxDate } = getPreferredDateRange(today);
+  if (date < minDate) return minDate;
+
+  return date > maxDate ? maxDate : date;
+}
+
 export function assertPreferredDate(preferredDate: string, today: string): void {
   const { minDate, maxDate } = getPreferredDateRange(today);
   if (preferredDate >= minDate && preferredDate <= maxDate) return;

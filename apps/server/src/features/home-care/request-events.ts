@@ -4,12 +4,13 @@ import type { FeedEvent } from '@portal/contract/event-feed';
 import type { HomeCareRequest } from '@portal/contract/home-care';
 import type { Transaction } from '../../database/database.ts';
 import { insertFeedEvent } from '../../events/event-feed-repository.ts';
-import { publishProfileEvent } from '../../events/publish-live-event.ts';
+import { publishProfileEvent, publishRecordEvent } from '../../events/publish-live-event.ts';
 import {
   notifyProfile,
   type NotificationDependencies,
 } from '../../notifications/create-notification.ts';
 import type { HomeCareParameters } from '../../notifications/notification-types.ts';
+import { findFollowUpReference } from '../visits/follow-ups/follow-up-repository.ts';
 
 /** Tells the back office and the patient's open apps about `request`, when `transaction` commits. */
 export async function publishRequestChange(
@@ -19,6 +20,10 @@ export async function publishRequestChange(
   now: Date,
 ): Promise<void> {
   const { id: requestId, type, status, preferredDate, timeWindow, price, currency } = request;
+  const followUp = request.followUpId
+    ? await findFollowUpReference(transaction, request.followUpId)
+    : undefined;
+
   const data = {
     requestId,
     type,
@@ -29,11 +34,18 @@ export async function publishRequestChange(
     arrivalEndsAt: request.arrival?.endsAt ?? null,
     price,
     currency,
+    followUpCode: followUp?.code ?? null,
   };
   await insertFeedEvent(transaction, { ...event, data }, now);
 
   const liveEvent = { topic: 'homeCare', recordId: requestId } as const;
   await publishProfileEvent(transaction, request.profileId, liveEvent, now);
+
+  // Every reader of the follow-up sees the status and the date of its request.
+  if (followUp) {
+    const visitEvent = { topic: 'visits', recordId: followUp.visitId } as const;
+    await publishRecordEvent(transaction, 'visits', visitEvent, now);
+  }
 }
 
 /** For a change that keeps the status. It is made under the request's lock, so it happens once. */

@@ -1,8 +1,13 @@
 import { ApiError } from '@portal/contract/errors';
 import type { HomeCareQuote, NewHomeCareRequest } from '@portal/contract/home-care';
-import type { CatalogueItemType, LineItem } from '@portal/contract/home-care-catalogue';
+import type {
+  CatalogueItem,
+  CatalogueItemType,
+  LineItem,
+} from '@portal/contract/home-care-catalogue';
 import { convertToMinorUnits, MAX_MINOR_UNITS, sumPrices } from '@portal/contract/money';
 import type { Database } from '../../database/database.ts';
+import type { LanguageExpression } from '../../database/localized-text.ts';
 import { findAvailableItems } from './catalogue-repository.ts';
 
 type CatalogueRequest = Exclude<NewHomeCareRequest, { type: 'formUpload' }>;
@@ -35,21 +40,32 @@ export function getCatalogueSelection(request: CatalogueRequest): {
   }
 }
 
-export async function computeCataloguePricing(
+/** Throws unless `codes` has at least one code, and each is an available item of `itemType`. */
+export async function requireAvailableItems(
   database: Database,
-  request: CatalogueRequest,
-): Promise<Pricing> {
-  const { itemType, codes } = getCatalogueSelection(request);
-  const catalogueItems = await findAvailableItems(database, itemType, codes);
+  itemType: CatalogueItemType,
+  codes: string[],
+  language?: LanguageExpression,
+): Promise<[CatalogueItem, ...CatalogueItem[]]> {
+  const items = await findAvailableItems(database, itemType, codes, language);
 
-  const [firstItem] = catalogueItems;
-  const missingCodes = codes.filter((code) => !catalogueItems.some((item) => item.code === code));
+  const [firstItem, ...otherItems] = items;
+  const missingCodes = codes.filter((code) => !items.some((item) => item.code === code));
   if (!firstItem || missingCodes.length > 0) {
     throw new ApiError(
       'catalogue_item_unavailable',
       `No available item of type=${itemType} has code=${missingCodes.join(', ')}`,
     );
   }
+  return [firstItem, ...otherItems];
+}
+
+export async function computeCataloguePricing(
+  database: Database,
+  request: CatalogueRequest,
+): Promise<Pricing> {
+  const { itemType, codes } = getCatalogueSelection(request);
+  const catalogueItems = await requireAvailableItems(database, itemType, codes);
 
   const items = catalogueItems.map(({ code, name, description, price, tests }) => ({
     code,
@@ -58,7 +74,7 @@ export async function computeCataloguePricing(
     price,
     tests,
   }));
-  return buildPricing(items, firstItem.currency);
+  return buildPricing(items, catalogueItems[0].currency);
 }
 
 export function computeQuotePricing(quote: HomeCareQuote): Pricing {

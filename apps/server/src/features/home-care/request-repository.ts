@@ -75,7 +75,7 @@ function selectRequest(
   return database
     .selectFrom('homeCareRequests')
     .select(SHARED_COLUMNS)
-    .select(['profileId', 'address', 'notes', 'contactPhone', 'formDocumentId'])
+    .select(['profileId', 'address', 'notes', 'contactPhone', 'formDocumentId', 'followUpId'])
     .select(['price', 'currency', 'isTotalCorrected', 'quotedPreparation'])
     .select((eb) => [
       buildLineItems(language).as('items'),

@@ -144,7 +144,7 @@ export function listArchivedFollowUps(
   return database
     .selectFrom('followUps')
     .innerJoin('visits', 'visits.id', 'visitId')
-    .select(['followUps.id', 'visitId', 'dueDate', 'description', 'status'])
+    .select(['followUps.id', 'visitId', 'dueDate', 'description', 'status', 'testCodes'])
     .where(buildVisibilityCondition('visits', profile))
     .orderBy('dueDate')
     .execute();
@@ -156,7 +156,7 @@ export function listArchivedHomeCareRequests(
 ): Promise<object[]> {
   return database
     .selectFrom('homeCareRequests')
-    .select(['id', 'type', 'status', 'items', 'price', 'currency', 'formDocumentId'])
+    .select(['id', 'type', 'status', 'items', 'price', 'currency', 'formDocumentId', 'followUpId'])
     .select(['address', 'preferredDate', 'timeWindow', 'notes', 'createdAt'])
     .select(['contactPhone', 'quotedPreparation', HOME_VISIT_ARRIVAL.as('arrival')])
     .select((eb) => [

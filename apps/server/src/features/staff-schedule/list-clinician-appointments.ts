@@ -10,6 +10,8 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 import { listBackOfficeAppointments } from '../appointments/back-office-repository.ts';
 import { listOwnDoctorIds } from '../directory/clinician-repository.ts';
 import { getSharingSelection, listSharingProfileIds } from '../sharing/sharing-repository.ts';
+import { listCallFollowUps } from '../visits/follow-ups/call-follow-up-repository.ts';
+import { canAddFollowUp } from '../visits/follow-ups/change-call-follow-ups.ts';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
@@ -51,7 +53,7 @@ export async function listClinicianAppointments(
   clinician: StaffMember | null,
   query: PageQuery & { date: string },
 ): Promise<Page<ClinicianAppointment>> {
-  const { database } = dependencies;
+  const { database, clock } = dependencies;
 
   const doctorIds = clinician ? await listOwnDoctorIds(database, clinician) : [];
   if (doctorIds.length === 0)
@@ -59,8 +61,15 @@ export async function listClinicianAppointments(
 
   const page = await listBackOfficeAppointments(database, { ...query, doctorIds });
   const items = [];
-  for (const appointment of page.items)
-    items.push({ ...appointment, call: await describeCall(dependencies, appointment) });
+  for (const appointment of page.items) {
+    items.push({
+      ...appointment,
+      canAddFollowUp: canAddFollowUp(appointment, clock.now()),
+      followUps:
+        appointment.kind === 'video' ? await listCallFollowUps(database, appointment.id) : [],
+      call: await describeCall(dependencies, appointment),
+    });
+  }
 
   return { ...page, items };
 }

@@ -5,8 +5,7 @@ import { requireActiveRoom } from '../../access/call-access.ts';
 import { signLinkToken } from '../../access/call-tokens.ts';
 import { getStaffUrl } from '../../configuration.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { getAnyAppointment } from '../appointments/appointment-repository.ts';
-import { listOwnDoctorIds } from '../directory/clinician-repository.ts';
+import { getClinicianAppointment } from '../appointments/get-clinician-appointment.ts';
 import { CALL_PAGE_PATH } from './serve-call-page.ts';
 
 /** `clinician` is null for the API key, which may create any doctor's link. */
@@ -17,10 +16,7 @@ export async function createCallLink(
 ): Promise<{ url: string; expiresAt: string }> {
   const { database, clock, configuration } = dependencies;
 
-  const { callRoomId, kind, doctor } = await getAnyAppointment(database, appointmentId);
-  if (clinician && !(await listOwnDoctorIds(database, clinician)).includes(doctor.id)) {
-    throw new ApiError('not_found', `appointmentId=${appointmentId} was not found`);
-  }
+  const { callRoomId, kind } = await getClinicianAppointment(database, clinician, appointmentId);
   if (!callRoomId) {
     throw new ApiError('call_not_open', `appointmentId=${appointmentId} has kind=${kind}`);
   }

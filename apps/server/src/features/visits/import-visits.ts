@@ -2,8 +2,10 @@ import { routes } from '@portal/contract/route-table';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import type { FollowUpImport, Retraction, VisitImport } from '@portal/contract/visits';
 import type { Insertable } from 'kysely';
+import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { Database } from '../../database/database.ts';
 import type { Visits } from '../../database/tables.generated.ts';
+import { assertKnownTests } from '../../imports/assert-known-tests.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
@@ -14,8 +16,9 @@ import { getToday } from '../../time/hospital-time.ts';
 import { lockAnyAppointment } from '../appointments/appointment-repository.ts';
 import { recordAttendance } from '../appointments/attendance/record-attendance.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
+import { adoptCallVisits } from './follow-ups/call-visit-repository.ts';
 import { resolveAppointments } from './resolve-appointments.ts';
-import { applyVisitChanges } from './visit-changes.ts';
+import { applyVisitChanges, VISIT_LOCK_NAME } from './visit-changes.ts';
 import {
   copyRestrictionsToDocuments,
   deleteRecords,
@@ -81,6 +84,12 @@ export async function importVisits(
   context: ImportContext,
   partialRows: PartialRow<VisitImport, 'code'>[],
 ): Promise<void> {
+  await acquireImportLock(context.transaction, 'visits', VISIT_LOCK_NAME);
+  await adoptCallVisits(
+    context.transaction,
+    partialRows.map(({ item }) => item),
+  );
+
   await applyVisitChanges(context, 'visits', partialRows, async (transaction) => {
     const rows = await completeRows(
       transaction,
@@ -121,7 +130,12 @@ export async function importFollowUps(
       column: 'code',
       idField: 'visitId',
     });
-    const followUps = resolvedRows.map(({ item }) => item);
+    await assertKnownTests(transaction, rows);
+
+    const followUps = resolvedRows.map(({ item }) => ({
+      ...item,
+      testCodes: item.testCodes ?? [],
+    }));
     await upsertRows(transaction, 'followUps', 'code', followUps);
   });
 }

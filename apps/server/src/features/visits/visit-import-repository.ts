@@ -99,6 +99,36 @@ export function listStoredFollowUps(
     .selectFrom('followUps')
     .innerJoin('visits', 'visits.id', 'followUps.visitId')
     .select(['followUps.code', 'visits.code as visitCode', 'dueDate', 'description', 'status'])
+    .select('testCodes')
     .where(matchCodes('followUps.code', codes))
     .execute();
+}
+
+/** Returns the home care requests for the follow-ups of the visits that meet `visitCondition`. */
+export function listFollowUpRequests(
+  transaction: Transaction,
+  visitCondition: RawBuilder<boolean>,
+): Promise<{ id: string; patientId: string }[]> {
+  return transaction
+    .selectFrom('homeCareRequests')
+    .innerJoin('followUps', 'followUps.id', 'followUpId')
+    .innerJoin('visits', 'visits.id', 'visitId')
+    .select(['homeCareRequests.id', 'visits.patientId'])
+    .where(visitCondition)
+    .execute();
+}
+
+/** Detaches each of `requests` whose follow-up no longer belongs to its `patientId`. */
+export async function detachMovedRequests(
+  transaction: Transaction,
+  requests: { id: string; patientId: string }[],
+): Promise<void> {
+  await sql`
+    update home_care_requests set follow_up_id = null
+    from follow_ups, unnest(
+      ${requests.map(({ id }) => id)}::uuid[], ${requests.map(({ patientId }) => patientId)}::uuid[]
+    ) as previous (request_id, patient_id)
+    where home_care_requests.id = request_id and follow_ups.id = follow_up_id
+      and follow_ups.patient_id <> previous.patient_id
+  `.execute(transaction);
 }

@@ -187,7 +187,7 @@ describe('follow-ups', () => {
 
   test.each([
     ['planned', -1, [{ isOverdue: true }]],
-    ['planned', 0, [{ isOverdue: false, isBooked: false }]],
+    ['planned', 0, [{ isOverdue: false, appointment: null }]],
     ['planned', 14, [{ isOverdue: false }]],
     ['planned', 15, []],
     ['done', 0, []],
@@ -206,9 +206,9 @@ describe('follow-ups', () => {
 
   test("one is booked when an appointment with the visit's doctor is upcoming", async () => {
     await publishFollowUp(server, visit, { dueDate: today });
-    await createAppointment(server, user, { doctor, startsInMinutes: 10 * 24 * 60 });
+    const { id } = await createAppointment(server, user, { doctor, startsInMinutes: 10 * 24 * 60 });
 
-    expect(await listAgenda()).toMatchObject([{ isBooked: true }]);
+    expect(await listAgenda()).toMatchObject([{ appointment: { id } }]);
   });
 
   test('one moves with its visit to another patient', async () => {

@@ -7,13 +7,15 @@ import { useRelativeTime } from '../../../time/use-relative-time';
 import { RECORD_APPEARANCE } from '../../../ui/record-appearance';
 import { StatusBadge } from '../../../ui/status-badge';
 import { TONE_BY_STATUS } from '../../home-care/request-appearance';
+import { useScheduleText } from '../../home-care/use-schedule-text';
 import { AgendaRowLayout } from './agenda-row-layout';
 
 export function HomeCareRow({ item }: { item: AgendaItemOf<'homeCare'> }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { formatRelativeDate } = useRelativeTime();
-  const { type, status, preferredDate, price, currency, link } = item;
+  const { formatArrival } = useScheduleText();
+  const { type, status, preferredDate, arrival, price, currency, link } = item;
   const commonProps = { ...RECORD_APPEARANCE.homeCare, item, title: t(`homeCare.types.${type}`) };
 
   if (status === 'awaitingPayment' && price !== null && currency !== null) {
@@ -29,7 +31,11 @@ export function HomeCareRow({ item }: { item: AgendaItemOf<'homeCare'> }): React
   return (
     <AgendaRowLayout
       {...commonProps}
-      detail={formatRelativeDate(preferredDate)}
+      detail={
+        arrival
+          ? `${formatRelativeDate(arrival.startsAt)}, ${formatArrival(arrival)}`
+          : formatRelativeDate(preferredDate)
+      }
       badge={<StatusBadge tone={TONE_BY_STATUS[status]} label={t(`homeCare.statuses.${status}`)} />}
     />
   );

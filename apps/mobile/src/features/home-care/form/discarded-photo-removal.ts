@@ -1,65 +1,40 @@
 import { useEffect, useRef } from 'react';
-import type { WriteQueue } from '../../../offline/write-queue';
 import { useWriteQueue } from '../../../offline/write-queue-provider';
 import { useSelectedProfile } from '../../../session/profile-context';
 import { photoRemovalQueueHandler } from '../../documents/photo-removal-queue-handler';
 
-interface UploadAttempt {
-  profileId: string;
-  upload: Promise<void>;
-}
-
-async function enqueueRemoval(
-  queue: WriteQueue,
-  documentId: string,
-  { profileId, upload }: UploadAttempt,
-): Promise<void> {
-  // The removal must follow the upload, and a failed upload may have been stored too.
-  await Promise.allSettled([upload]);
-
-  await queue.addItem({
-    id: documentId,
-    profileId,
-    kind: photoRemovalQueueHandler.kind,
-    payload: null,
-  });
-  await queue.sendItem(documentId);
-}
-
-export interface PhotoRemoval {
-  /** Returns `upload`. From this call on, the photo is removed unless `keepPhoto` follows. */
-  trackUpload: (upload: Promise<void>) => Promise<void>;
-  keepPhoto: () => void;
-}
+/** Runs `uploadPhoto`. The photo is later removed, unless the request `requestId` has it by then. */
+export type TrackUpload = (requestId: string, uploadPhoto: () => Promise<void>) => Promise<void>;
 
 /**
- * Removes the uploaded photo `documentId` from the records when it is replaced or the form closes.
- * The removal is queued, because a form is often discarded after the connection has failed.
+ * Queues the removal of the photo `documentId` before its upload, and holds it until the photo is
+ * replaced or the form closes. If the app is killed meanwhile, its next launch sends the removal.
  */
-export function useDiscardedPhotoRemoval(documentId: string | undefined): PhotoRemoval {
+export function useDiscardedPhotoRemoval(documentId: string | undefined): TrackUpload {
   const queue = useWriteQueue();
-  const selectedProfile = useSelectedProfile();
-  const attemptRef = useRef<UploadAttempt>(null);
+  const { id: profileId } = useSelectedProfile();
+  const uploadRef = useRef<Promise<void>>(null);
 
   useEffect(() => {
     if (!documentId) return;
 
     return () => {
-      const attempt = attemptRef.current;
-      attemptRef.current = null;
-
-      // The queue rejects an item after sign-out or revocation, when no request could remove it.
-      if (attempt) enqueueRemoval(queue, documentId, attempt).catch(() => undefined);
+      // The removal must follow the upload, and a failed upload may have been stored too.
+      void Promise.allSettled([uploadRef.current]).then(() => {
+        queue.releaseItem(documentId);
+        return queue.sendItem(documentId);
+      });
     };
   }, [documentId, queue]);
 
-  return {
-    trackUpload: (upload) => {
-      attemptRef.current = { profileId: selectedProfile.id, upload };
-      return upload;
-    },
-    keepPhoto: () => {
-      attemptRef.current = null;
-    },
+  return async (requestId, uploadPhoto) => {
+    if (!documentId) return;
+
+    const { kind } = photoRemovalQueueHandler;
+    queue.holdItem(documentId);
+    uploadRef.current = queue
+      .addItem({ id: documentId, profileId, kind, payload: { requestId } })
+      .then(uploadPhoto);
+    await uploadRef.current;
   };
 }

@@ -9,12 +9,17 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useRequiredContext } from '../../../react/use-required-context';
 import type { FileSelection } from '../../documents/use-file-selection';
-import type { PhotoRemoval } from './discarded-photo-removal';
+import type { TrackUpload } from './discarded-photo-removal';
+
+// Empty, or 7 to 15 digits. The server checks the number against its region's numbering plan.
+const CONTACT_PHONE_PATTERN = /^$|^(\D*\d){7,15}\D*$/;
 
 export const requestDraftSchema = homeVisitDetailsSchema.extend({
   // Every attempt sends the same id, so a retry after a lost response stores no second request.
   id: z.string(),
   items: z.array(z.custom<CatalogueItem>()),
+  contactPhone: z.string().trim().regex(CONTACT_PHONE_PATTERN),
+  followUpId: z.string().optional(),
 });
 export type RequestDraft = z.infer<typeof requestDraftSchema>;
 
@@ -23,21 +28,22 @@ interface RequestForm {
   form: UseFormReturn<RequestDraft>;
   /** The doctor's form. It is uploaded when the request is sent. */
   photoSelection: FileSelection;
-  photoRemoval: PhotoRemoval;
+  trackUpload: TrackUpload;
   allowLeaving: () => void;
 }
 
 export const RequestFormContext = createContext<RequestForm | null>(null);
 
 export function useRequestForm(): RequestForm {
-  return useRequiredContext(RequestFormContext, 'RequestFormLayout');
+  return useRequiredContext(RequestFormContext, 'RequestFormProvider');
 }
 
 export function buildRequestBody(
   type: HomeCareType,
-  { items, ...details }: RequestDraft,
+  { items, contactPhone, followUpId, ...fields }: RequestDraft,
   formDocumentId = '',
 ): NewHomeCareRequest {
+  const details = { ...fields, contactPhone: contactPhone || undefined };
   const codes = items.map((item) => item.code);
   const [firstCode = ''] = codes;
 
@@ -45,7 +51,7 @@ export function buildRequestBody(
     case 'labPackage':
       return { ...details, type, packageCode: firstCode };
     case 'customPackage':
-      return { ...details, type, testCodes: codes };
+      return { ...details, type, testCodes: codes, followUpId };
     case 'formUpload':
       return { ...details, type, formDocumentId };
     default:

@@ -26,8 +26,8 @@ export function registerPaymentRoutes(router: Router, dependencies: ServerDepend
   router.addRoute(
     routes.checkHomeCarePayment,
     async ({ actor, profile, params: { requestId } }) => {
-      const { payment } = await getHomeCareRequest(database, profile, requestId);
-      const paymentId = requireRecord(payment?.id, `A payment of requestId=${requestId}`);
+      const { payments } = await getHomeCareRequest(database, profile, requestId);
+      const paymentId = requireRecord(payments.at(-1)?.id, `A payment of requestId=${requestId}`);
       return reconcilePayment(dependencies, actor, paymentId);
     },
   );

@@ -1,0 +1,1 @@
+export { RepeatOfferScreen as default } from '../../features/home-care/offers/offer-screens';

@@ -1,0 +1,1 @@
+export { FollowUpOfferScreen as default } from '../../features/home-care/offers/offer-screens';

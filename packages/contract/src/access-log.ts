@@ -38,7 +38,7 @@ export type AccessLogQuery = z.output<typeof accessLogQuerySchema>;
 const auditEntrySchema = accessLogEntrySchema.extend({
   actorName: z.string().nullable().describe('Null for the API key and for a deleted account.'),
   route: z.string().describe('The method and path pattern of the request.'),
-  isConfidential: z.boolean().describe('True when the actor works in a confidential unit.'),
+  isConfidential: z.boolean().describe('True when the entry could reveal a confidential unit.'),
   patient: z
     .object({
       name: z.string(),

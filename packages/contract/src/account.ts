@@ -10,7 +10,8 @@ export type PersonalDetails = z.output<typeof personalDetailsSchema>;
 
 export const accountSchema = z.object({
   id: idSchema,
-  phone: z.string(),
+  phone: z.string().describe('Empty for the reviewer account.'),
+  formattedPhone: z.string(),
   email: z.string(),
   language: languageSchema,
   personalDetails: personalDetailsSchema.nullable().describe('Null until the user has saved them.'),

@@ -23,7 +23,7 @@ async function createSpouse({ server, backOffice }: SeedContext): Promise<string
 
   await insertUserIfAbsent(database, {
     phone: SPOUSE_PHONE,
-    email: 'demo-spouse@hospital.example',
+    email: 'emre.ornek@hospital.example',
     language: 'en',
     sex: 'male',
     createdAt,

@@ -2,6 +2,7 @@ import type { Account } from '@portal/contract/account';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database, Transaction } from '../database/database.ts';
 import type { Users } from '../database/tables.generated.ts';
+import { formatPhoneNumber } from '../text/phone-numbers.ts';
 import { findSelfProfile } from './profile-repository.ts';
 
 const USER_COLUMNS = [
@@ -78,7 +79,11 @@ export async function getAccount(database: Database, userId: string): Promise<Ac
     .select(['id', 'phone', 'email', 'language', 'sex'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  const account = { ...user, phone: phone ?? '' };
+  const account = {
+    ...user,
+    phone: phone ?? '',
+    formattedPhone: phone ? formatPhoneNumber(phone) : '',
+  };
 
   const profile = await findSelfProfile(database, userId);
   if (!profile || !sex) return { ...account, personalDetails: null };

@@ -27,7 +27,7 @@ export const storeReviewMessages = defineMessages({
     },
   },
   tr: {
-    title: 'Mağaza incelemesi',
+    title: 'Mağaza onayı',
     codeTitle: 'İnceleme kodu',
     introduction:
       'Apple ve Google inceleme ekipleri giriş e-postası alamaz. Uygulamanın giriş ekranında "Mağaza incelemesi" seçeneğini seçip bu kodu girerler. Kod, hiçbir hastaya bağlanamayan boş bir hesap açar. Aldıkları randevular gerçektir ve kod sona erdiğinde iptal edilir.',

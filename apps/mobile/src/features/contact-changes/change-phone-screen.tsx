@@ -58,7 +58,10 @@ function NumberStep({
       <ErrorNotice error={requestChange.error} />
       {account && (
         <Card>
-          <DetailRow label={t('accountSecurity.phone.currentValue')} value={account.phone} />
+          <DetailRow
+            label={t('accountSecurity.phone.currentValue')}
+            value={account.formattedPhone}
+          />
         </Card>
       )}
     </Screen>

@@ -57,7 +57,7 @@ export function SignInSection(): ReactNode {
           <ListRow
             icon={Phone}
             title={t('signIn.phone')}
-            subtitle={account?.phone}
+            subtitle={account?.formattedPhone}
             onPress={() => openScreen('/change-phone')}
           />
         )}

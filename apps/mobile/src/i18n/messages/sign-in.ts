@@ -23,7 +23,7 @@ export const signInMessages = defineMessages({
     reviewer: {
       title: 'App store review',
       introduction:
-        'For reviewers at Apple and Google. The code opens an empty account with no hospital records.',
+        "For the store's reviewers. The code opens an empty account with no hospital records.",
       code: 'Review code',
       codeError: 'Enter the code from the review notes.',
       invalidCode: 'This review code is incorrect or has expired.',
@@ -85,7 +85,7 @@ export const signInMessages = defineMessages({
     reviewer: {
       title: 'Mağaza incelemesi',
       introduction:
-        'Apple ve Google inceleme ekipleri içindir. Kod, hastane kaydı olmayan boş bir hesap açar.',
+        'Mağazanın inceleme ekibi içindir. Kod, hastane kaydı olmayan boş bir hesap açar.',
       code: 'İnceleme kodu',
       codeError: 'İnceleme notlarındaki kodu girin.',
       invalidCode: 'İnceleme kodu hatalı veya süresi dolmuş.',

@@ -32,17 +32,27 @@ const ACTOR_NAME = sql<string | null>`case actor_kind
   when 'clinician' then (select title || ' ' || name from doctors where doctors.id = actor_id)
 end`;
 
+const CURRENT_SUBJECT_ID = sql`coalesce(
+  (select patient_id from patient_merges where merged_patient_id = subject_id), subject_id
+)`;
+
+// The time of a call's other entries would connect their patient with the doctor's entry.
+const IS_CONFIDENTIAL_CALL = sql`(record_kind = 'videoCall' and exists (
+  select from appointments join units on units.id = unit_id
+  where (patient_id = ${CURRENT_SUBJECT_ID} or profile_id = subject_id)
+    and kind = 'video' and units.confidential
+))`;
+
 // The unit may have become confidential, or the doctor may have left it, since the entry.
 const IS_CONFIDENTIAL = sql<boolean>`(
   is_confidential or ${buildConfidentialActorCondition(sql.ref('actorId'))}
+  or ${IS_CONFIDENTIAL_CALL}
 )`;
 
 const AUDITED_PATIENT = sql<AuditEntry['patient']>`case when not ${IS_CONFIDENTIAL} then coalesce(
   (
     select json_build_object('name', name, 'patientNumber', patient_number) from patients
-    where patients.id = coalesce(
-      (select patient_id from patient_merges where merged_patient_id = subject_id), subject_id
-    )
+    where patients.id = ${CURRENT_SUBJECT_ID}
   ),
   (select json_build_object('name', name, 'patientNumber', null) from profiles where profiles.id = subject_id)
 ) end`;

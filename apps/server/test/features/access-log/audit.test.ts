@@ -134,6 +134,14 @@ describe('the entries of a doctor of a confidential unit', () => {
     },
   );
 
+  test('cannot be matched by time with the creation of the call link', async () => {
+    const { patient } = await createDoctorReads({ confidential: true });
+
+    const entries = await listAuditEntries({ patientNumber: patient.patientNumber });
+
+    expect(entries.map(({ recordKind }) => recordKind)).toEqual(['hospitalRecords']);
+  });
+
   test('include those from before the unit became confidential', async () => {
     const { patient, unit } = await createDoctorReads({ confidential: false });
 

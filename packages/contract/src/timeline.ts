@@ -63,7 +63,7 @@ const timelineQuerySchema = pageQuerySchema.extend({
 });
 export type TimelineQuery = z.output<typeof timelineQuerySchema>;
 
-const healthSummarySchema = z.object({
+const healthOverviewSchema = z.object({
   recentRecords: z.array(timelineItemSchema).describe('The latest visits, reports and documents.'),
   counts: z.object({
     indicatorTypes: z.int(),
@@ -74,17 +74,17 @@ const healthSummarySchema = z.object({
     immunizations: z.int(),
   }),
 });
-export type HealthSummary = z.infer<typeof healthSummarySchema>;
+export type HealthOverview = z.infer<typeof healthOverviewSchema>;
 
 export const timelineRoutes = {
-  getHealthSummary: defineRoute({
+  getHealthOverview: defineRoute({
     method: 'GET',
-    path: '/v1/profiles/:profileId/health-summary',
+    path: '/v1/profiles/:profileId/health-overview',
     summary: 'Read the latest records and the number of records of each kind',
     access: 'profile',
     recordKind: 'overview',
     params: profileParamsSchema,
-    response: healthSummarySchema,
+    response: healthOverviewSchema,
   }),
   listTimeline: defineRoute({
     method: 'GET',

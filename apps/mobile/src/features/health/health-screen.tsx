@@ -18,7 +18,7 @@ import { ConversationsTile } from '../conversations/conversations-tile';
 import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
 import { TimelineRow } from '../timeline/timeline-row';
 import { ClinicalSections } from './clinical-sections';
-import { useHealthSummary } from './health-queries';
+import { useHealthOverview } from './health-queries';
 import { HealthSections } from './health-sections';
 import { SearchResults } from './search-results';
 
@@ -59,17 +59,17 @@ function RecentRecords({ records }: { records: TimelineItem[] }): ReactNode {
 
 export function HealthScreen(): ReactNode {
   const { t } = useTranslation();
-  const summaryQuery = useHealthSummary();
+  const overviewQuery = useHealthOverview();
   const doseQuery = useTodayDoses();
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search.trim());
-  const counts = getVisibleData(summaryQuery)?.counts;
+  const counts = getVisibleData(overviewQuery)?.counts;
 
   return (
     <Screen
       title={t('shell.tabs.health')}
       hasPatientData
-      onRefresh={() => Promise.all([summaryQuery.refetch(), doseQuery.refetch()])}
+      onRefresh={() => Promise.all([overviewQuery.refetch(), doseQuery.refetch()])}
     >
       <Stack.Screen options={{ headerRight: () => <ExportButton /> }} />
       <SearchField label={t('health.search')} value={search} onChange={setSearch} />
@@ -82,7 +82,7 @@ export function HealthScreen(): ReactNode {
           title={t('health.recent')}
           action={{ label: t('timeline.title'), onPress: () => openScreen('/timeline') }}
         >
-          <QueryView query={summaryQuery}>
+          <QueryView query={overviewQuery}>
             {({ recentRecords }) => <RecentRecords records={recentRecords} />}
           </QueryView>
           <HealthSections counts={counts} />

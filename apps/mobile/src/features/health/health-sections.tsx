@@ -1,4 +1,4 @@
-import type { HealthSummary } from '@portal/contract/timeline';
+import type { HealthOverview } from '@portal/contract/timeline';
 import Activity from 'lucide-react-native/icons/activity';
 import Folder from 'lucide-react-native/icons/folder';
 import type { ReactNode } from 'react';
@@ -10,7 +10,7 @@ import { LinkTile } from '../../ui/link-tile';
 import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { TileGrid } from '../../ui/tile-grid';
 
-type Counts = HealthSummary['counts'];
+type Counts = HealthOverview['counts'];
 
 interface HealthSection {
   name: keyof Messages['health']['sections'];

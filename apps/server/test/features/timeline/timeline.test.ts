@@ -111,7 +111,7 @@ test('rejects a malformed cursor', async () => {
 });
 
 test('the health summary has the three latest visits, reports and documents', async () => {
-  const { recentRecords } = await user.api.callRoute(routes.getHealthSummary, { params: user });
+  const { recentRecords } = await user.api.callRoute(routes.getHealthOverview, { params: user });
 
   expect(recentRecords.map(({ kind }) => kind)).toEqual(['document', 'document', 'labReport']);
 });
@@ -120,7 +120,7 @@ test('the health summary counts each kind of record', async () => {
   await createIndicatorEntry(server, user, { type: 'pulse', value: 72 });
   await createIndicatorEntry(server, user, { type: 'pulse', value: 75 });
 
-  const { counts } = await user.api.callRoute(routes.getHealthSummary, { params: user });
+  const { counts } = await user.api.callRoute(routes.getHealthOverview, { params: user });
 
   expect(counts).toEqual({
     immunizations: 0,

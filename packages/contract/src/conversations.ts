@@ -38,10 +38,11 @@ export type ConversationOptions = z.infer<typeof conversationOptionsSchema>;
 export const attachmentSchema = documentSchema.pick({
   id: true,
   title: true,
+  note: true,
+  rxNames: true,
   category: true,
   date: true,
 });
-export type Attachment = z.infer<typeof attachmentSchema>;
 
 export const messageSchema = z.object({
   id: idSchema,

@@ -22,6 +22,9 @@ const queuedConversationSchema = z.object({
 });
 export type QueuedConversation = z.infer<typeof queuedConversationSchema>;
 
+const staffAttachmentSchema = attachmentSchema.omit({ note: true, rxNames: true });
+export type StaffAttachment = z.infer<typeof staffAttachmentSchema>;
+
 // The fields are listed, so that staff get neither a note nor a record that was not sent.
 const sentRecordSchema = z.discriminatedUnion('kind', [
   z.object({
@@ -32,7 +35,7 @@ const sentRecordSchema = z.discriminatedUnion('kind', [
   }),
   sharedLabReportSchema.extend({
     kind: z.literal('labReport'),
-    attachments: z.array(attachmentSchema),
+    attachments: z.array(staffAttachmentSchema),
   }),
   z.object({
     kind: z.literal('medication'),
@@ -45,6 +48,7 @@ const sentRecordSchema = z.discriminatedUnion('kind', [
 export type SentRecord = z.infer<typeof sentRecordSchema>;
 
 const staffMessageSchema = messageSchema.extend({
+  attachments: z.array(staffAttachmentSchema),
   staffName: z.string().nullable().describe('Who replied from the console.'),
 });
 export type StaffMessage = z.infer<typeof staffMessageSchema>;

@@ -107,7 +107,7 @@ test('opens a new reply from the agenda', async () => {
   await waitForLiveConnection(await renderPortal({ user }));
   await replyToConversation(server, conversation, { text: 'Yes, start slowly.' });
 
-  await pressButton(new RegExp(`Message from ${unit.name}`));
+  await pressButton(new RegExp(`Update from ${unit.name}`));
 
   expect(await screen.findByText('Yes, start slowly.')).toBeVisible();
 });

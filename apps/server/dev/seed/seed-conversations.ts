@@ -61,10 +61,12 @@ export async function seedConversations(context: SeedContext): Promise<void> {
   const { totalCount, units } = await api.callRoute(routes.getConversationOptions, { params });
   const { items: visits } = await api.callRoute(routes.listVisits, { params, query: {} });
 
-  // This is the cardiology visit, unless the first seed is about a year old.
-  const visit = visits.find(({ unit }) => units.some(({ id }) => id === unit.id));
-  if (totalCount > 0 || !visit) return;
+  // The sample clinician works in internal medicine. A visit is too old a year after the first seed.
+  const [cardiologyVisit, internalMedicineVisit] = visits.filter(({ unit }) =>
+    units.some(({ id }) => id === unit.id),
+  );
+  if (totalCount > 0 || !cardiologyVisit || !internalMedicineVisit) return;
 
-  await seedAnsweredQuestion(context, visit);
-  await seedRenewalRequest(context, visit.unit.id);
+  await seedAnsweredQuestion(context, cardiologyVisit);
+  await seedRenewalRequest(context, internalMedicineVisit.unit.id);
 }

@@ -22,7 +22,7 @@ import { seedWaitlist } from './seed-waitlist.ts';
  * has diabetes, a due follow-up and an unread critical result. Her daughter Ada has a cut knee, and
  * the nurse visit to dress it awaits payment. The other results are too old to send a notification.
  * Her husband Emre follows her records from his own account. Cardiology has answered her question,
- * and has her renewal request to answer.
+ * and her renewal request awaits a reply from Internal Medicine.
  */
 export function seedSampleData(server: RunningServer): Promise<void> {
   return runAsDemoUser(server, async (context) => {

@@ -1,7 +1,7 @@
 import { Anchor, Group } from '@mantine/core';
 import { buildRoutePath } from '@portal/contract/api-client';
-import type { Attachment } from '@portal/contract/conversations';
 import { routes } from '@portal/contract/route-table';
+import type { StaffAttachment } from '@portal/contract/staff-conversations';
 import { Paperclip } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { BASE_URL } from '../../api/api.ts';
@@ -11,7 +11,7 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 
 interface AttachmentLinksProps {
   conversationId: string;
-  attachments: Attachment[];
+  attachments: StaffAttachment[];
 }
 
 export function AttachmentLinks({ conversationId, attachments }: AttachmentLinksProps): ReactNode {

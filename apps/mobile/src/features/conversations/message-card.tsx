@@ -1,4 +1,5 @@
 import type { Message } from '@portal/contract/conversations';
+import { getDocumentTitle } from '@portal/contract/documents';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,11 +43,11 @@ export function MessageCard({ message, unitName, isLast }: MessageCardProps): Re
 
         {attachments.length > 0 && (
           <ListGroup>
-            {attachments.map(({ id, title, category, date }) => (
+            {attachments.map(({ id, category, date, ...details }) => (
               <ListRow
                 key={id}
                 icon={Paperclip}
-                title={title || t(`documents.categories.${category}`)}
+                title={getDocumentTitle(details, t(`documents.categories.${category}`))}
                 subtitle={formatDate(date)}
                 onPress={() => openScreen(`/records/${id}`)}
               />

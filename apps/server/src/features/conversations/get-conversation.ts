@@ -16,6 +16,8 @@ export function convertToMessage(
     .map((document) => ({
       id: document.id,
       title: document.title,
+      note: document.note,
+      rxNames: document.rxNames,
       category: document.category,
       date: document.date,
     }));

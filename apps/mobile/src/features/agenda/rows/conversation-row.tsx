@@ -14,9 +14,7 @@ export function ConversationRow({ item }: { item: AgendaItemOf<'conversation'> }
     <AgendaRowLayout
       {...RECORD_APPEARANCE.conversation}
       item={item}
-      title={
-        isUnread ? t('conversations.newMessage', { unitName }) : t(`conversations.kinds.${type}`)
-      }
+      title={isUnread ? t('conversations.update', { unitName }) : t(`conversations.kinds.${type}`)}
       detail={isUnread ? formatAge(updatedAt) : t(`conversations.statuses.${status}`)}
     />
   );

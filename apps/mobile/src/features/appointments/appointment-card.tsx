@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/open-screen';
 import { startRebooking } from '../../navigation/start-booking';
+import { useAppointmentTime } from '../../time/use-appointment-time';
 import { useNow } from '../../time/use-now';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
@@ -13,7 +14,6 @@ import { Row } from '../../ui/layout';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { SPACING, useHasLargeText } from '../../ui/theme';
 import { AppointmentStatus } from './appointment-status';
-import { useAppointmentTime } from './use-appointment-time';
 
 export function AppointmentCard({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();

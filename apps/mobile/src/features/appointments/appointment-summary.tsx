@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { formatHospitalAddress } from '../../i18n/format-hospital-address';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useSelectedProfile } from '../../session/profile-context';
+import { useAppointmentTime } from '../../time/use-appointment-time';
 import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
 import { Avatar } from '../../ui/avatar';
@@ -14,7 +15,6 @@ import { ListGroup, ListRow } from '../../ui/list-row';
 import { ProfileAvatar } from '../../ui/profile-avatar';
 import { ICON_BY_KIND } from './appointment-appearance';
 import { FeeRow } from './fee-row';
-import { useAppointmentTime } from './use-appointment-time';
 import { useFeeText } from './use-fee-text';
 
 interface AppointmentSummaryProps {

@@ -2,10 +2,10 @@ import { formatDoctorName, type Doctor } from '@portal/contract/directory';
 import type { Slot } from '@portal/contract/slots';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAppointmentTime } from '../../time/use-appointment-time';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
-import { useAppointmentTime } from './use-appointment-time';
 
 interface NextSlotButtonsProps {
   doctor: Pick<Doctor, 'title' | 'name'>;

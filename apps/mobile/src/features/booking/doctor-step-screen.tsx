@@ -11,13 +11,13 @@ import {
   type BookingAnswers,
   type BookingStep,
 } from '../../navigation/start-booking';
+import { useAppointmentTime } from '../../time/use-appointment-time';
 import { AppText } from '../../ui/app-text';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { useDoctorAvailability } from '../appointments/availability-queries';
 import { LastVisitText } from '../appointments/last-visit';
 import { NextSlotButtons } from '../appointments/next-slot-buttons';
-import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { useFeeText } from '../appointments/use-fee-text';
 import { WaitlistButton } from '../appointments/waitlist/waitlist-button';
 import { useDoctors } from '../directory/directory-queries';

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/open-screen';
 import { startBooking } from '../../navigation/start-booking';
+import { useAppointmentTime } from '../../time/use-appointment-time';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -17,7 +18,6 @@ import { ListGroup, ListRow } from '../../ui/list-row';
 import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { SPACING, useHasLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { useJoinAction } from '../appointments/use-join-action';
 
 function NextAppointmentCard({ appointment }: { appointment: Appointment }): ReactNode {

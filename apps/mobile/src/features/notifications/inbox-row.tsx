@@ -2,13 +2,13 @@ import type { InboxItem } from '@portal/contract/notifications';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAppointmentTime } from '../../time/use-appointment-time';
 import { useRelativeTime } from '../../time/use-relative-time';
 import { AppText } from '../../ui/app-text';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { RADIUS, SPACING, useColors, useHasLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { getNotificationAppearance } from './notification-appearance';
 
 export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => void }): ReactNode {

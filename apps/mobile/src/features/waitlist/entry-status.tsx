@@ -8,6 +8,7 @@ import {
   startRescheduling,
   startWaitlistBooking,
 } from '../../navigation/start-booking';
+import { useAppointmentTime } from '../../time/use-appointment-time';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { DateTile } from '../../ui/date-tile';
@@ -15,7 +16,6 @@ import { ListGroup, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { useHasLargeText } from '../../ui/theme';
-import { useAppointmentTime } from '../appointments/use-appointment-time';
 
 function openCalendar({ appointmentId, doctor, kind }: WaitlistEntry): void {
   if (appointmentId) startRescheduling({ id: appointmentId, doctor, kind });

@@ -9,6 +9,7 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { openScreen } from '../../navigation/open-screen';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
+import { useAppointmentTime } from '../../time/use-appointment-time';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list-row';
@@ -17,7 +18,6 @@ import { getVisibleData, QueryView } from '../../ui/query-view';
 import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { Screen } from '../../ui/screen';
 import { PushBlockedNotice, PushPermissionRequest } from '../notifications/push-permission-notice';
-import { useAppointmentTime } from '../appointments/use-appointment-time';
 import { EntryStatus } from './entry-status';
 import {
   useWaitlistEntry,

@@ -2,8 +2,8 @@ import type { AgendaItemOf } from '@portal/contract/agenda';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShortName } from '../../../session/use-short-name';
+import { useAppointmentTime } from '../../../time/use-appointment-time';
 import { RECORD_APPEARANCE } from '../../../ui/record-appearance';
-import { useAppointmentTime } from '../../appointments/use-appointment-time';
 import { useJoinAction } from '../../appointments/use-join-action';
 import { AgendaRowLayout } from './agenda-row-layout';
 

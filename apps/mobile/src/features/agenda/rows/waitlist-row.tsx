@@ -2,8 +2,8 @@ import type { AgendaItemOf } from '@portal/contract/agenda';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../../navigation/open-screen';
+import { useAppointmentTime } from '../../../time/use-appointment-time';
 import { RECORD_APPEARANCE } from '../../../ui/record-appearance';
-import { useAppointmentTime } from '../../appointments/use-appointment-time';
 import { AgendaRowLayout } from './agenda-row-layout';
 
 export function WaitlistRow({ item }: { item: AgendaItemOf<'waitlistEntry'> }): ReactNode {

@@ -3,11 +3,11 @@ import type { WaitlistEntry } from '@portal/contract/waitlist';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../../navigation/open-screen';
+import { useAppointmentTime } from '../../../time/use-appointment-time';
 import { AppText } from '../../../ui/app-text';
 import { ListGroup, ListRow } from '../../../ui/list-row';
 import { RECORD_APPEARANCE } from '../../../ui/record-appearance';
 import { Section } from '../../../ui/section';
-import { useAppointmentTime } from '../use-appointment-time';
 import { useWaitlistEntries } from './waitlist-queries';
 
 function EntryRow({ entry }: { entry: WaitlistEntry }): ReactNode {

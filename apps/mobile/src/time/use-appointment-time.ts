@@ -1,10 +1,10 @@
 import { getCalendarDate, getClockTime } from '@portal/contract/calendar-dates';
 import type { Slot } from '@portal/contract/slots';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n/use-formatters';
-import { useDependencies } from '../../ports/portal-dependencies';
-import { convertToPhoneTime } from '../../time/phone-time';
-import { useRelativeTime } from '../../time/use-relative-time';
+import { useFormatters } from '../i18n/use-formatters';
+import { useDependencies } from '../ports/portal-dependencies';
+import { convertToPhoneTime } from './phone-time';
+import { useRelativeTime } from './use-relative-time';
 
 type ScheduledTime = Pick<Slot, 'kind' | 'startsAt'>;
 
@@ -25,7 +25,7 @@ export function useAppointmentTime(): AppointmentTimeFormatters {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const { formatDate, formatDateTime } = useFormatters();
-const { countDaysUntil, formatRelativeDate } = useRelativeTime();
+  const { countDaysUntil, formatRelativeDate } = useRelativeTime();
 
   function formatPhoneTime(startsAt: string): string | null {
     const phoneStartsAt = convertToPhoneTime(new Date(startsAt), clock);
@@ -55,8 +55,10 @@ const { countDaysUntil, formatRelativeDate } = useRelativeTime();
   return {
     formatPhoneTime,
     formatStartTime,
-    formatRelativeStart: (scheduledTime) => `${formatRelativeDate(scheduledTime.startsAt)}, ${formatStartTime(scheduledTime)}`,
-    formatShortStart: (scheduledTime) => `${formatShortDate(scheduledTime.startsAt)}, ${formatStartTime(scheduledTime)}`,
+    formatRelativeStart: (scheduledTime) =>
+      `${formatRelativeDate(scheduledTime.startsAt)}, ${formatStartTime(scheduledTime)}`,
+    formatShortStart: (scheduledTime) =>
+      `${formatShortDate(scheduledTime.startsAt)}, ${formatStartTime(scheduledTime)}`,
     formatStart: (scheduledTime) =>
       `${formatDate(scheduledTime.startsAt, 'full')}\n${formatStartTime(scheduledTime)}`,
   };

@@ -26,7 +26,7 @@ export interface Formatters {
   formatDate: (isoValue: string, style?: DateStyle) => string;
   formatDateTime: (instant: string, style?: DateStyle) => string;
   /** Shows only the parts that a `YYYY`, `YYYY-MM` or `YYYY-MM-DD` date has. */
-  formatPartialDate: (partialDate: string) => string;
+  formatPartialDate: (partialDate: string, style?: DateStyle) => string;
   /** Shows exactly `fractionDigits` decimals when it is given. */
   formatNumber: (value: number, fractionDigits?: number) => string;
   formatMoney: (minorUnits: number, currency: string) => string;
@@ -42,11 +42,9 @@ function createFormatters(language: Language): Formatters {
     });
   }
 
-  function formatPartialDate(partialDate: string): string {
+  function formatPartialDate(partialDate: string, style: DateStyle = 'long'): string {
     const [, month, day] = partialDate.split('-');
-    return month
-      ? formatDate(getFirstDay(partialDate), day ? 'long' : 'monthAndYear')
-      : partialDate;
+    return month ? formatDate(getFirstDay(partialDate), day ? style : 'monthAndYear') : partialDate;
   }
 
   return {

@@ -30,7 +30,7 @@ test("lists the hospital's medicine on hold apart, with every step of its dosage
 
   expect(
     await screen.findByRole('button', {
-      name: /^Prednisolone.*On hold.*4 tablets.2 tablets.*From the hospital$/s,
+      name: /^Prednisolone.*On hold.*• 4 tablets.• 2 tablets.*From the hospital$/s,
     }),
   ).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Not current' })).toBeOnTheScreen();

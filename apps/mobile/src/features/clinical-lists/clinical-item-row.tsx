@@ -1,8 +1,8 @@
-import { getDosageText, type ClinicalItem } from '@portal/contract/clinical-lists';
+import type { ClinicalItem } from '@portal/contract/clinical-lists';
 import { isCurrentItem } from '@portal/contract/clinical-status';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../i18n/language-provider';
+import { useDosageFormat } from '../../i18n/use-dosage-format';
 import { openScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
 import { ListRow } from '../../ui/list-row';
@@ -14,10 +14,10 @@ const MAX_NOTE_LINE_COUNT = 3;
 
 export function ClinicalItemRow({ item }: { item: ClinicalItem }): ReactNode {
   const { t } = useTranslation();
-  const { language } = useLanguage();
+  const formatDosage = useDosageFormat();
   const periodText = usePeriodText(item);
   const { icon, tone } = RECORD_APPEARANCE[item.kind];
-  const detail = getDosageText(item, language) || item.reaction;
+  const detail = formatDosage(item) || item.reaction;
 
   return (
     <ListRow
@@ -29,7 +29,7 @@ export function ClinicalItemRow({ item }: { item: ClinicalItem }): ReactNode {
       <ItemBadges item={item} />
       {detail ? <AppText variant="caption">{detail}</AppText> : null}
       {item.note ? (
-        <AppText variant="caption" numberOfLines={MAX_NOTE_LINE_COUNT}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={MAX_NOTE_LINE_COUNT}>
           {item.note}
         </AppText>
       ) : null}

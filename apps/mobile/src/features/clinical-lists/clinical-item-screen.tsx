@@ -1,9 +1,9 @@
-import { getDosageText, type ClinicalItem } from '@portal/contract/clinical-lists';
+import type { ClinicalItem } from '@portal/contract/clinical-lists';
 import { canHaveReminder } from '@portal/contract/clinical-status';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../i18n/language-provider';
+import { useDosageFormat } from '../../i18n/use-dosage-format';
 import { useFormatters } from '../../i18n/use-formatters';
 import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
@@ -20,12 +20,12 @@ import { UserItemActions } from './user-item-actions';
 
 function ItemDetails({ item }: { item: ClinicalItem }): ReactNode {
   const { t } = useTranslation();
-  const { language } = useLanguage();
+  const formatDosage = useDosageFormat();
   const { formatPartialDate } = useFormatters();
   const { kind, startDate, endDate } = item;
   const startField = kind === 'immunization' ? 'givenDate' : 'startDate';
   const details = [
-    ['dosage', getDosageText(item, language)],
+    ['dosage', formatDosage(item)],
     ['reaction', item.reaction],
     [startField, startDate ? formatPartialDate(startDate) : item.dateText],
     ['endDate', endDate && formatPartialDate(endDate)],

@@ -7,10 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
+import { ListGroup } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { ErrorNotice } from '../../ui/notice';
 import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import type { EmptyStateProps } from '../../ui/state-views';
+import { DoseHistoryRow } from '../medication-reminders/dose-history-row';
 import { ClinicalItemRow } from './clinical-item-row';
 import {
   useClinicalList,
@@ -30,6 +32,7 @@ interface ClinicalListProps {
 function ClinicalList({ kind, emptyState, emptyAction }: ClinicalListProps): ReactNode {
   const { t } = useTranslation();
   const listQuery = useClinicalList(kind);
+  const hasMedications = kind === 'medication' && Boolean(listQuery.data?.length);
 
   function getSectionTitle(item: ClinicalItem): string {
     return isCurrentItem(item) ? t('clinicalLists.current') : t('clinicalLists.notCurrent');
@@ -41,6 +44,13 @@ function ClinicalList({ kind, emptyState, emptyAction }: ClinicalListProps): Rea
       hasPatientData
       isGrouped
       query={listQuery}
+      header={
+        hasMedications && (
+          <ListGroup>
+            <DoseHistoryRow />
+          </ListGroup>
+        )
+      }
       getSectionTitle={kind === 'immunization' ? undefined : getSectionTitle}
       renderItem={(item) => <ClinicalItemRow item={item} />}
       emptyState={

@@ -6,8 +6,8 @@ import { useFormatters } from '../../i18n/use-formatters';
 export function usePeriodText({ kind, startDate, endDate, dateText }: ClinicalItem): string {
   const { t } = useTranslation();
   const { formatPartialDate } = useFormatters();
-  const start = startDate ? formatPartialDate(startDate) : dateText;
-  const end = endDate && formatPartialDate(endDate);
+  const start = startDate ? formatPartialDate(startDate, 'medium') : dateText;
+  const end = endDate && formatPartialDate(endDate, 'medium');
 
   if (end) return start ? `${start} – ${end}` : t('clinicalLists.endDate', { date: end });
   return start && kind !== 'immunization' ? t('clinicalLists.startDate', { date: start }) : start;

@@ -1,10 +1,10 @@
-import { getDosageText, type ClinicalItem } from '@portal/contract/clinical-lists';
+import type { ClinicalItem } from '@portal/contract/clinical-lists';
 import type { EmergencyCard } from '@portal/contract/emergency-card';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../i18n/language-provider';
+import { useDosageFormat } from '../../i18n/use-dosage-format';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { convertToPhoneTime } from '../../time/phone-time';
@@ -73,17 +73,17 @@ function MissingEntry({ text }: { text: string }): ReactNode {
 
 function ItemEntries({ items }: { items: ClinicalItem[] }): ReactNode {
   const { t } = useTranslation();
-  const { language } = useLanguage();
+  const formatDosage = useDosageFormat();
   if (items.length === 0) return <MissingEntry text={t('clinicalLists.noneRecorded')} />;
 
   return items.map((item) => {
-    const detail = getDosageText(item, language) || item.reaction;
+    const detail = formatDosage(item) || item.reaction;
 
     return (
       <CardEntry key={item.id} title={item.name} source={item.source}>
         <ItemBadges item={item} />
         {detail ? <AppText variant="large">{detail}</AppText> : null}
-        {item.note ? <AppText>{item.note}</AppText> : null}
+        {item.note ? <AppText variant="caption">{item.note}</AppText> : null}
       </CardEntry>
     );
   });

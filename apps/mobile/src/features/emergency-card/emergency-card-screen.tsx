@@ -27,7 +27,11 @@ export function EmergencyCardScreen(): ReactNode {
 
   return (
     <I18nextProvider i18n={cardI18n}>
-      <Screen title={cardI18n.t('emergencyCard.title')} onRefresh={cardQuery.refetch}>
+      <Screen
+        title={cardI18n.t('emergencyCard.title')}
+        hasPatientData
+        onRefresh={cardQuery.refetch}
+      >
         <SegmentedTabs options={LANGUAGE_OPTIONS} value={cardLanguage} onChange={setCardLanguage} />
         <QueryView query={cardQuery}>
           {(card) => (

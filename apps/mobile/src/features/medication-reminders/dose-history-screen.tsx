@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { openScreen } from '../../navigation/open-screen';
-import { UnreadableItemsNotice } from '../../offline/unreadable-items-notice';
 import { usePhoneDate } from '../../time/use-phone-date';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
@@ -13,7 +12,6 @@ import { ListScreen } from '../../ui/list-screen';
 import { Notice } from '../../ui/notice';
 import { SPACING } from '../../ui/theme';
 import type { DayDose } from './day-doses';
-import { doseQueueHandler } from './dose-queue-handler';
 import { DoseRow } from './dose-row';
 import { useDoseHistory } from './reminder-queries';
 import { useRecordDoses } from './use-record-doses';
@@ -92,15 +90,9 @@ export function DoseHistoryScreen(): ReactNode {
       }
       renderItem={renderDose}
       header={
-        <>
-          <UnreadableItemsNotice
-            kind={doseQueueHandler.kind}
-            formatMessage={(count) => t('reminders.unreadable', { count })}
-          />
-          {historyQuery.lacksEarlierDays && (
-            <Notice tone="neutral" message={t('reminders.partialHistory')} />
-          )}
-        </>
+        historyQuery.lacksEarlierDays && (
+          <Notice tone="neutral" message={t('reminders.partialHistory')} />
+        )
       }
       emptyState={{
         icon: AlarmClock,

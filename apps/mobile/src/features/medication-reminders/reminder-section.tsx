@@ -1,6 +1,5 @@
 import { ALL_WEEKDAYS, type MedicationReminder } from '@portal/contract/medication-reminders';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
@@ -9,6 +8,7 @@ import { Button } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Section } from '../../ui/section';
+import { DoseHistoryRow } from './dose-history-row';
 import { ReminderPermissionNotice } from './reminder-permission-notice';
 import { useReminder } from './reminder-queries';
 import { useWeekdayName } from './use-weekday-name';
@@ -38,12 +38,7 @@ function ReminderSummary({ reminder }: { reminder: MedicationReminder }): ReactN
           subtitle={details.filter(Boolean).join(' · ')}
           onPress={() => openReminderForm(medication.id)}
         />
-        <ListRow
-          icon={ListChecks}
-          title={t('reminders.history')}
-          subtitle={t('reminders.historyHint')}
-          onPress={() => openScreen('/doses')}
-        />
+        <DoseHistoryRow />
       </ListGroup>
       <ReminderPermissionNotice />
     </Section>

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
+import { UnreadableItemsNotice } from '../../offline/unreadable-items-notice';
 import { ListGroup } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import type { DayDose } from './day-doses';
+import { doseQueueHandler } from './dose-queue-handler';
 import { DoseRow } from './dose-row';
 import { ReminderPermissionNotice } from './reminder-permission-notice';
 import { useRecordDoses } from './use-record-doses';
@@ -38,6 +40,10 @@ export function TodayDosesSection({ doses }: { doses: DayDose[] }): ReactNode {
           );
         })}
       </ListGroup>
+      <UnreadableItemsNotice
+        kind={doseQueueHandler.kind}
+        formatMessage={(count) => t('reminders.unreadable', { count })}
+      />
       <ReminderPermissionNotice />
     </Section>
   );

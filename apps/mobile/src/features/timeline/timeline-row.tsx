@@ -88,7 +88,7 @@ function useDateText(item: TimelineItem): string {
   const { formatRelativeDate } = useRelativeTime();
 
   if (!('startDate' in item)) return formatRelativeDate(item.date);
-  return item.startDate ? formatPartialDate(item.startDate) : item.dateText;
+  return item.startDate ? formatPartialDate(item.startDate, 'medium') : item.dateText;
 }
 
 interface TimelineRowProps {

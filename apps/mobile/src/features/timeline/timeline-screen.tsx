@@ -1,4 +1,5 @@
-import { timelineKindSchema } from '@portal/contract/timeline';
+import { getCalendarMonth } from '@portal/contract/calendar-dates';
+import { timelineKindSchema, type TimelineItem } from '@portal/contract/timeline';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
@@ -16,9 +17,13 @@ import { TimelineRow } from './timeline-row';
 
 const FILTERS = ['all', ...timelineKindSchema.options] as const;
 
+function getMonthOrYear(item: TimelineItem): string {
+  return getCalendarMonth('startDate' in item && item.startDate ? item.startDate : item.date);
+}
+
 export function TimelineScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatPartialDate } = useFormatters();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search.trim());
@@ -61,7 +66,7 @@ export function TimelineScreen(): ReactNode {
       }
       query={timelineQuery}
       isGrouped
-      getSectionTitle={(item) => formatDate(item.date, 'monthAndYear')}
+      getSectionTitle={(item) => formatPartialDate(getMonthOrYear(item))}
       renderItem={(item) => <TimelineRow item={item} hasDetails />}
       emptyState={emptyState}
     />

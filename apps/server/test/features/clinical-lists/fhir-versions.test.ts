@@ -2,6 +2,7 @@ import { createCaregiver } from '@portal/test-support/family';
 import { publishLabResources } from '@portal/test-support/lab-results';
 import { mergePatients, publishPatient } from '@portal/test-support/patients';
 import { beforeEach, expect, test } from 'vitest';
+import { postImport, readExampleFile } from '../../support/import-requests.ts';
 import { createTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 import {
@@ -29,6 +30,15 @@ function publishEveryType(elements = {}, query = {}) {
   const resources = RESOURCE_TYPES.map((type) => buildResource(type, elements));
   return publishLabResources(server, user.patientNumber, resources, query);
 }
+
+test('imports the example of the documentation', async () => {
+  await publishPatient(server, { patientNumber: 'P-2001' });
+  const bundle = await readExampleFile('medication-bundle.json');
+
+  const { body } = await postImport(server, 'fhir-bundles', 'application/fhir+json', bundle);
+
+  expect(body.clinicalItems).toMatchObject({ imported: 2 });
+});
 
 test('a repeated bundle changes nothing', async () => {
   await publishEveryType();

@@ -11,6 +11,7 @@ import { DateTimeField } from '../../../ui/forms/date-time-field';
 import { FieldFrame } from '../../../ui/forms/field-frame';
 import { Column, Row } from '../../../ui/layout';
 import { ListGroup, SwitchRow } from '../../../ui/list-row';
+import { Notice } from '../../../ui/notice';
 import { useWeekdayName } from '../use-weekday-name';
 import type { ReminderFormValues } from './reminder-form-values';
 
@@ -73,7 +74,8 @@ export function WeekdayFields({ control }: ReminderFieldsProps): ReactNode {
   }
 
   return (
-    <FieldFrame label={t('reminders.days')} error={fieldState.error && t('reminders.daysError')}>
+    <FieldFrame label={t('reminders.days')}>
+      {fieldState.error && <Notice isResult tone="danger" message={t('reminders.daysError')} />}
       <ListGroup>
         <SwitchRow
           title={t('reminders.everyDay')}

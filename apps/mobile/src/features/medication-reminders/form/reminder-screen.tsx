@@ -1,10 +1,10 @@
-import { getDosageText, type ClinicalItem } from '@portal/contract/clinical-lists';
+import type { ClinicalItem } from '@portal/contract/clinical-lists';
 import type { MedicationReminder } from '@portal/contract/medication-reminders';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../../i18n/language-provider';
+import { useDosageFormat } from '../../../i18n/use-dosage-format';
 import { closeScreen } from '../../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../../navigation/use-discard-confirmation';
 import { useDependencies } from '../../../ports/portal-dependencies';
@@ -73,7 +73,8 @@ interface ReminderFormProps {
 function ReminderForm({ medication, reminder }: ReminderFormProps): ReactNode {
   const { t } = useTranslation();
   const today = usePhoneDate();
-  const dosage = getDosageText(medication, useLanguage().language);
+  const formatDosage = useDosageFormat();
+  const dosage = formatDosage(medication);
   const permission = usePushPermission();
   const permissionRequest = useRequestPushPermission();
   const { control, formState, handleSubmit } = useForm({

@@ -27,7 +27,7 @@ module.exports = {
       severity: 'error',
       from: {
         path: '^apps/[^/]+/src/',
-        pathNot: ['/src/adapters/', '^apps/server/src/main\\.ts$'],
+        pathNot: ['/src/adapters/', '^apps/server/src/(main|after-restore)\\.ts$'],
       },
       to: { path: '^apps/[^/]+/src/adapters/' },
     },

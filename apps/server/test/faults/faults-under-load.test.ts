@@ -66,16 +66,33 @@ describe.each([
     expect(await Promise.all(statuses)).toEqual(expectedReadiness);
   });
 
-  test.each(['listAppointments', 'listIndicatorEntries', 'listDocuments', 'listHomeCareRequests'])(
-    '%s returns each acknowledged record once',
+  test.each([
+    'listAppointments',
+    'listIndicatorEntries',
+    'listDocuments',
+    'listHomeCareRequests',
+    'listAllergies',
+  ])('%s returns each acknowledged record once', async (routeName) => {
+    for (const { api, profileId, acknowledgedIds } of load.users) {
+      const { items } = await api.callRoute(routes[routeName], {
+        params: { profileId, type: 'pulse' },
+        query: { limit: 200, period: 'past' },
+      });
+
+      expect(items.map((item) => item.id).toSorted()).toEqual(acknowledgedIds.toSorted());
+    }
+  });
+
+  test.each(['listLabReports', 'listMedications'])(
+    '%s returns each acknowledged import once',
     async (routeName) => {
       for (const { api, profileId, acknowledgedIds } of load.users) {
         const { items } = await api.callRoute(routes[routeName], {
-          params: { profileId, type: 'pulse' },
-          query: { limit: 200, period: 'past' },
+          params: { profileId },
+          query: { limit: 200 },
         });
 
-        expect(items.map((item) => item.id).toSorted()).toEqual(acknowledgedIds.toSorted());
+        expect(items.map((item) => item.name).toSorted()).toEqual(acknowledgedIds.toSorted());
       }
     },
   );

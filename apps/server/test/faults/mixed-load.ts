@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
+import { createLinkedUser } from '@portal/test-support/access-log';
 import { bookSlot, cancelAppointment, createSlot } from '@portal/test-support/appointments';
+import { createClinicalItem } from '@portal/test-support/clinical-lists';
 import { uploadDocument } from '@portal/test-support/documents';
+import { buildMessage, buildObr, buildObx, buildPid } from '@portal/test-support/hl7';
 import {
   createHomeCareRequest,
   createLabTest,
@@ -11,8 +14,10 @@ import {
 import { createIndicatorEntry } from '@portal/test-support/indicators';
 import { createPdf } from '@portal/test-support/pdf';
 import { createTestClient } from '@portal/test-support/test-backend';
-import { createSignedInUser } from '@portal/test-support/users';
 import { waitUntil } from '@portal/test-support/wait-until';
+import { postHl7 } from '../support/hl7-requests.ts';
+import { postImport } from '../support/import-requests.ts';
+import { buildSheet, buildWorkbook, XLSX_MEDIA_TYPE } from '../support/xlsx-files.ts';
 
 const RETRYABLE_ERROR_CODES = ['network_unavailable', 'service_unavailable'];
 const USER_COUNT = 8;
@@ -22,16 +27,41 @@ export const UPLOADED_PDF = createPdf({ sizeBytes: 300_000 });
 
 /** Creates a user with a slot of their own. */
 async function createLoadUser(server) {
-  const user = await createSignedInUser(server);
+  const user = await createLinkedUser(server);
   const { doctorId } = await createSlot(server, user);
   const { code: testCode } = await createLabTest(server);
   return { ...user, doctorId, testCode, acknowledgedIds: [] as string[] };
 }
 
+/** Throws the `ApiError` of a failed request, as the API client does. */
+async function sendHl7Message(server, message: string) {
+  const { status, text } = await postHl7(server, message);
+  if (status !== 200) throw new ApiError(JSON.parse(text).code, text);
+
+  return text;
+}
+
+async function importMedicationWorkbook(server, { patientNumber }, id: string) {
+  const sheet = buildSheet([
+    ['code', 'patientNumber', 'name', 'status'],
+    [id, patientNumber, id, 'active'],
+  ]);
+  const { status, body } = await postImport(
+    server,
+    routes.importMedications.collection,
+    XLSX_MEDIA_TYPE,
+    buildWorkbook([sheet]),
+  );
+  if (status !== 200) throw new ApiError(body.code, body.message);
+
+  return body;
+}
+
 /**
- * Each user repeatedly books, records an entry, uploads, orders home care and pays. The four
- * records of an iteration share one id. A request that fails transiently is repeated on the other
- * process, as a load balancer and the app's Retry would do.
+ * Each user repeatedly books, records an entry and an allergy, uploads, orders home care and pays,
+ * and the hospital sends a result by HL7 and a medicine in a workbook. The records of an iteration
+ * share one id, which is the name of the hospital's two. A request that fails transiently is repeated
+ * on the other process, as a load balancer, the app's Retry and an integration engine would do.
  */
 export async function startMixedLoad({ servers }) {
   const users = await Promise.all(
@@ -83,6 +113,15 @@ export async function startMixedLoad({ servers }) {
     await sendAsUser(
       async (_server, client) => (await payHomeCareRequest(client, { id })).status === 'succeeded',
     );
+    await sendAsUser((_server, client) => createClinicalItem(client, 'allergy', { id, name: id }));
+
+    const message = buildMessage('ORU^R01', [
+      buildPid(user),
+      buildObr({ 3: id, 4: `PANEL^${id}` }),
+      buildObx(),
+    ]);
+    await sendAsUser((server) => sendHl7Message(server, message));
+    await sendAsUser((server) => importMedicationWorkbook(server, user, id));
 
     user.acknowledgedIds.push(id);
     counts.iterationCount += 1;

@@ -7,6 +7,7 @@ import {
 import { createPdf } from '@portal/test-support/pdf';
 import * as fc from 'fast-check';
 import { z } from 'zod';
+import { fhirAppointmentSchema } from '../../src/features/appointments/fhir/appointment-schema.ts';
 import {
   allergyIntoleranceSchema,
   conditionSchema,
@@ -111,4 +112,24 @@ export function buildArbitraryClinicalBundle(patientNumber: string) {
   );
 
   return fc.oneof(...resources).map((resource) => buildBundle(patientNumber, [resource]));
+}
+
+export function buildArbitraryAppointmentBundle(patientNumber: string, doctorCode: string) {
+  const status = mixInFaults(
+    fc.constant('booked'),
+    fc.constantFrom(...fhirAppointmentSchema.shape.status.options),
+  );
+  const participant = ['Patient/patient', `Practitioner/${doctorCode}`].map((reference) => ({
+    actor: { reference },
+  }));
+  const appointment = {
+    resourceType: 'Appointment',
+    start: '2027-01-20T07:00:00Z',
+    end: '2027-01-20T07:30:00Z',
+    participant,
+  };
+
+  return buildOverrides(fhirAppointmentSchema, resourceHeaderSchema, status).map((overrides) =>
+    buildBundle(patientNumber, [{ ...appointment, ...overrides }]),
+  );
 }

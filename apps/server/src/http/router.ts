@@ -143,6 +143,9 @@ export class Router {
         done();
       },
       handler: (request, reply) => {
+        // The connection is idle until the import ends. Node restores the timeout for the next request.
+        request.socket.setTimeout(0);
+
         const importRequest = readImportRequest(request, mediaTypes);
         return bodyLimiter.holdBody(request, importRequest.body, () =>
           handler(importRequest, reply),

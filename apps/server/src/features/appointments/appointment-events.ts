@@ -6,6 +6,7 @@ import { insertFeedEvent, type NewFeedEvent } from '../../events/event-feed-repo
 import { publishRecordEvent } from '../../events/publish-live-event.ts';
 import {
   notifyAppointmentReaders,
+  type NewNotification,
   type NotificationDependencies,
 } from '../../notifications/create-notification.ts';
 import type {
@@ -55,23 +56,43 @@ export async function publishAppointmentEvent(
 
 // Each change is made once, under the appointment's lock, so these need no deduplication.
 
+export function buildCancellationNotification(
+  { id, startsAt }: AppointmentTime,
+  parameters: Omit<CancellationParameters, 'startsAt'> = {},
+): NewNotification {
+  return {
+    type: 'appointment-cancelled',
+    subjectKind: 'appointment',
+    subjectId: id,
+    parameters: { ...parameters, startsAt },
+    deduplicationKey: randomUUID(),
+  };
+}
+
+export function buildChangeNotification(
+  { id, startsAt }: AppointmentTime,
+  change: ChangeParameters['change'],
+): NewNotification {
+  return {
+    type: 'appointment-changed',
+    subjectKind: 'appointment',
+    subjectId: id,
+    parameters: { startsAt, change },
+    deduplicationKey: randomUUID(),
+  };
+}
+
 export function notifyOfCancellation(
   dependencies: NotificationDependencies,
   transaction: Transaction,
-  { id, startsAt }: AppointmentTime,
+  appointment: AppointmentTime,
   parameters: Omit<CancellationParameters, 'startsAt'> = {},
   excludedUserId?: string,
 ): Promise<void> {
   return notifyAppointmentReaders(
     dependencies,
     transaction,
-    {
-      type: 'appointment-cancelled',
-      subjectKind: 'appointment',
-      subjectId: id,
-      parameters: { ...parameters, startsAt },
-      deduplicationKey: randomUUID(),
-    },
+    buildCancellationNotification(appointment, parameters),
     excludedUserId,
   );
 }
@@ -79,20 +100,14 @@ export function notifyOfCancellation(
 export function notifyOfChange(
   dependencies: NotificationDependencies,
   transaction: Transaction,
-  { id, startsAt }: AppointmentTime,
+  appointment: AppointmentTime,
   change: ChangeParameters['change'],
   excludedUserId?: string,
 ): Promise<void> {
   return notifyAppointmentReaders(
     dependencies,
     transaction,
-    {
-      type: 'appointment-changed',
-      subjectKind: 'appointment',
-      subjectId: id,
-      parameters: { startsAt, change },
-      deduplicationKey: randomUUID(),
-    },
+    buildChangeNotification(appointment, change),
     excludedUserId,
   );
 }

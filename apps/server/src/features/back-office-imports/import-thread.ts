@@ -9,7 +9,7 @@ import { shareClock } from './shared-clock.ts';
 import { serveStorageCalls } from './storage-channel.ts';
 import { unwrapOutcome, type ThreadOutcome } from './thread-outcome.ts';
 
-const LIMITS = { heapMegabytes: 256, timeoutMs: 15 * MINUTE_MS };
+const LIMITS = { heapMegabytes: 384, timeoutMs: 15 * MINUTE_MS };
 
 /** Runs whole imports, from the parsing to the commit, outside the event loop. */
 export class ImportThread {

@@ -29,4 +29,12 @@ function runTask({ bytes, options }: TranslationTask): TranslationTaskResult {
   }
 }
 
-parentPort?.on('message', (task: TranslationTask) => parentPort?.postMessage(runTask(task)));
+parentPort?.on('message', (task: TranslationTask) => {
+  const result = runTask(task);
+  const messages = 'messages' in result ? result.messages : [];
+
+  parentPort?.postMessage(
+    result,
+    Array.from(messages, ({ buffer }) => buffer as ArrayBuffer),
+  );
+});

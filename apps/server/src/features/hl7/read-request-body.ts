@@ -21,7 +21,8 @@ const hl7Thread = new WorkerThread<TranslationTask, TranslationTaskResult>(
 
 async function runTranslationTask(task: TranslationTask): Promise<TranslationTaskResult> {
   try {
-    return await hl7Thread.runTask(task);
+    // A transfer saves two copies. A body of this size has its ArrayBuffer to itself.
+    return await hl7Thread.runTask(task, [task.bytes.buffer as ArrayBuffer]);
   } catch (error) {
     if (!isTaskLimitError(error)) throw error;
 

@@ -2,14 +2,15 @@ import type { Actor } from '@portal/contract/actor';
 import type { Transaction } from '../../../database/database.ts';
 import { insertFeedEvents } from '../../../events/event-feed-repository.ts';
 import { splitIntoBatches } from '../../../imports/import-row.ts';
-import type { NotificationDependencies } from '../../../notifications/create-notification.ts';
-import { listRecordReaders } from '../../../profiles/record-reader-repository.ts';
+import {
+  createNotifications,
+  type NotificationDependencies,
+} from '../../../notifications/create-notification.ts';
 import {
   buildAppointmentFeedEvent,
-  notifyOfCancellation,
-  notifyOfChange,
+  buildCancellationNotification,
+  buildChangeNotification,
 } from '../appointment-events.ts';
-import { buildAppointmentScope } from './import-repository.ts';
 import type { AppointmentChange } from './import-types.ts';
 
 const FEED_EVENT_TYPES = {
@@ -63,19 +64,13 @@ async function notifyPatients(
   const now = dependencies.clock.now();
   const futureChanges = changes.filter(({ current }) => new Date(current.endsAt) > now);
 
-  // One query excludes the patients without the app, who are most of a large import.
-  const scope = buildAppointmentScope(futureChanges.map(({ current }) => current.id));
-  const readers = await listRecordReaders(transaction, [scope], now);
-  const readableIds = new Set(readers.flatMap(({ recordIds }) => recordIds));
-
-  for (const change of futureChanges.filter(({ current }) => readableIds.has(current.id))) {
+  const notifications = futureChanges.flatMap((change) => {
     const changeKind = classifyChange(change);
 
-    if (changeKind === 'cancelled')
-      await notifyOfCancellation(dependencies, transaction, change.current);
-    else if (changeKind)
-      await notifyOfChange(dependencies, transaction, change.current, changeKind);
-  }
+    if (changeKind === 'cancelled') return buildCancellationNotification(change.current);
+    return changeKind ? buildChangeNotification(change.current, changeKind) : [];
+  });
+  await createNotifications(dependencies, transaction, { table: 'appointments' }, notifications);
 }
 
 /** Adds the stored `changes` to the feed, and notifies the patients of those that are still ahead. */

@@ -8,7 +8,6 @@ import { createClinician } from '@portal/test-support/video-calls';
 import { listPlannedFollowUps } from '@portal/test-support/visits';
 import { SAMPLE_CLINICIAN_EMAIL } from '../apps/server/dev/identity-provider/sample-staff.ts';
 import {
-  chooseOption,
   clickButton,
   expectNoAxeViolations,
   performAction,
@@ -58,7 +57,9 @@ test('a clinician adds and removes a follow-up in the console', async ({ page, s
   await signIn(page, 'clinician');
 
   await clickButton(row, 'Add follow-up');
-  await chooseOption(page, 'Add a test', 'Thyrotropin');
+  await page.getByRole('combobox', { name: 'Add a test' }).fill('thyro');
+  await expect(page.getByRole('option', { name: 'Thyrotropin', selected: true })).toBeVisible();
+  await page.keyboard.press('Enter');
   await expectNoAxeViolations(page);
   await submitDialog(page, 'Add follow-up', {
     'Due date': '25.01.2027',

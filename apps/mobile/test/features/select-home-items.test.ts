@@ -26,3 +26,9 @@ test('omits the next appointment, which has its own card', () => {
 
   expect(selectHomeItems([item], 'self', 'next')).toEqual([]);
 });
+
+test("omits a follow-up whose request is the account's own", () => {
+  const item = { id: 'due', kind: 'followUp', profileId: 'self', request: { id: 'request' } };
+
+  expect(selectHomeItems([item], 'self', undefined)).toEqual([]);
+});

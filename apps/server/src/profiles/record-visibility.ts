@@ -68,12 +68,24 @@ export function buildReleaseTime(table: HospitalRecordTable): RawBuilder<string 
   return sql`greatest(documents.release_at, ${selectFromDocumentVisit(buildReleaseTime('visits'))})`;
 }
 
+/** True for a visit that only holds a call's follow-ups. A published visit always has a summary. */
+export const IS_UNPUBLISHED_VISIT = sql<boolean>`visits.summary = ''`;
+
+/** Until the hospital publishes a visit, it can restrict that visit only through its appointment. */
+export const HAS_SELF_ONLY_CALL = sql<boolean>`(
+  ${IS_UNPUBLISHED_VISIT} and (
+    select self_only or withheld from appointments where appointments.id = visits.appointment_id
+  ) is true
+)`;
+
 export function buildSelfOnlyCondition(table: HospitalRecordTable): RawBuilder<boolean> {
   switch (table) {
     case 'appointments':
       return sql`(appointments.self_only or ${buildConfidentialUnitCondition('appointments.unitId')})`;
     case 'visits':
-      return sql`(visits.self_only or ${buildConfidentialUnitCondition('visits.unitId')})`;
+      return sql`(
+        visits.self_only or ${buildConfidentialUnitCondition('visits.unitId')} or ${HAS_SELF_ONLY_CALL}
+      )`;
     case 'documents':
       return sql`(
         documents.self_only or ${selectFromDocumentVisit(buildSelfOnlyCondition('visits'))} is true

@@ -30,11 +30,12 @@ function ArrivalFields(): ReactNode {
     { startTime = '' }: Record<string, string>,
   ): string | undefined => (endTime > startTime ? undefined : messages.endBeforeStart);
 
+  // With the initial focus on the date, its calendar would cover the times.
   return (
     <>
       <DateField name="date" label={messages.date} validate={validateDate} />
       <SimpleGrid cols={2} spacing="sm">
-        <TimeField name="startTime" label={messages.startTime} />
+        <TimeField name="startTime" label={messages.startTime} hasInitialFocus />
         <TimeField name="endTime" label={messages.endTime} validate={validateEndTime} />
       </SimpleGrid>
       <NoteField />

@@ -61,6 +61,8 @@ export function TestPicker({ canPick, onPick }: TestPickerProps): ReactNode {
             setSearch(target.value);
             combobox.openDropdown();
           }}
+          // Without a match, Enter would submit an enclosing form.
+          onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
           onClick={() => combobox.openDropdown()}
           onBlur={() => combobox.closeDropdown()}
         />

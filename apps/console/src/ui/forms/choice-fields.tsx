@@ -62,14 +62,27 @@ export function DateField({ name, label, validate }: ValidatedFieldProps): React
 }
 
 /** A time is required. Its value is `HH:MM`. */
-export function TimeField({ name, label, validate }: ValidatedFieldProps): ReactNode {
+export function TimeField({
+  name,
+  label,
+  validate,
+  hasInitialFocus,
+}: ValidatedFieldProps & { hasInitialFocus?: true }): ReactNode {
   const { required } = useMessages(commonMessages);
   const { field, fieldState } = useController<Record<string, string>>({
     name,
     rules: { required, validate },
   });
 
-  return <TextInput {...field} type="time" label={label} error={fieldState.error?.message} />;
+  return (
+    <TextInput
+      {...field}
+      type="time"
+      data-autofocus={hasInitialFocus}
+      label={label}
+      error={fieldState.error?.message}
+    />
+  );
 }
 
 export function CheckboxField({ name, label }: FieldProps): ReactNode {

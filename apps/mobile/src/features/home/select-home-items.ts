@@ -6,6 +6,11 @@ function hasOverlap(item: AgendaItem): boolean {
   return item.kind === 'appointment' && item.overlappingProfileIds.length > 0;
 }
 
+/** The request has a row of its own. */
+function isFollowUpWithOwnRequest(item: AgendaItem): boolean {
+  return item.kind === 'followUp' && Boolean(item.request?.id);
+}
+
 /**
  * Returns the part of the agenda that Home shows: its first items, each profile's first item, and
  * whatever must never be hidden. The next appointment has a card of its own.
@@ -15,7 +20,9 @@ export function selectHomeItems(
   selectedProfileId: string,
   nextAppointmentId: string | undefined,
 ): AgendaItem[] {
-  const items = agenda.filter((item) => item.id !== nextAppointmentId || hasOverlap(item));
+  const items = agenda
+    .filter((item) => !isFollowUpWithOwnRequest(item))
+    .filter((item) => item.id !== nextAppointmentId || hasOverlap(item));
 
   return items.filter(
     (item, index) =>

@@ -1,5 +1,5 @@
 import { getDocumentTitle } from '@portal/contract/documents';
-import type { Visit } from '@portal/contract/visits';
+import type { FollowUp, Visit } from '@portal/contract/visits';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +19,26 @@ import { useVisit } from './visit-queries';
 import { Button } from '../../ui/button';
 import { startDateSelection } from '../../navigation/start-booking';
 
+function FollowUpSection({
+  title,
+  followUps,
+}: {
+  title: string;
+  followUps: FollowUp[];
+}): ReactNode {
+  if (followUps.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <ListGroup>
+        {followUps.map((followUp) => (
+          <FollowUpRow key={followUp.id} followUp={followUp} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
 function VisitDetails({ visit }: { visit: Visit }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -29,6 +49,11 @@ function VisitDetails({ visit }: { visit: Visit }): ReactNode {
       <Card>
         <VisitHeading visit={visit} />
       </Card>
+
+      <FollowUpSection
+        title={t('visits.plannedFollowUps')}
+        followUps={followUps.filter(({ status }) => status === 'planned')}
+      />
 
       <Section title={t('visits.diagnoses')}>
         <Card>
@@ -52,15 +77,10 @@ function VisitDetails({ visit }: { visit: Visit }): ReactNode {
         </Section>
       )}
 
-      {followUps.length > 0 && (
-        <Section title={t('visits.followUps')}>
-          <ListGroup>
-            {followUps.map((followUp) => (
-              <FollowUpRow key={followUp.id} followUp={followUp} />
-            ))}
-          </ListGroup>
-        </Section>
-      )}
+      <FollowUpSection
+        title={t('visits.followUps')}
+        followUps={followUps.filter(({ status }) => status !== 'planned')}
+      />
 
       <StartConversationButton
         subject={{

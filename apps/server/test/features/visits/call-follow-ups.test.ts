@@ -59,6 +59,10 @@ describe('an added follow-up', () => {
     ]);
   });
 
+  test('does not count the call itself as its appointment', async () => {
+    expect(await listPlannedFollowUps(user)).toMatchObject([{ appointment: null }]);
+  });
+
   test('notifies the patient once when it is due within a week', async () => {
     await server.runJob(followUpReminderJob);
 
@@ -118,23 +122,32 @@ test('joins a visit that the hospital has already published', async () => {
   ]);
 });
 
-test('the follow-up of a selfOnly call is hidden from a caregiver', async () => {
-  const caregiver = await createCaregiver(server, patient);
-  await publishAppointment(server, patient, {
-    kind: 'video',
-    date: '2027-01-11',
-    startTime: '09:30',
-    endTime: '09:50',
-    selfOnly: true,
-  });
-  const { items } = await user.api.callRoute(routes.listAppointments, {
-    params: { profileId: user.profileId },
-    query: { period: 'upcoming' },
+describe('after the hospital makes the call selfOnly', () => {
+  let caregiver;
+
+  beforeEach(async () => {
+    caregiver = await createCaregiver(server, patient);
+    await addFollowUp();
+    await publishAppointment(server, patient, {
+      appointmentId: call.appointment.id,
+      doctorCode: call.appointment.doctor.code,
+      kind: 'video',
+      date: '2027-01-11',
+      startTime: '10:00',
+      endTime: '10:20',
+      selfOnly: true,
+    });
   });
 
-  await addFromBackOffice(server.backOffice, items[0].id);
+  test('a caregiver no longer sees its follow-up', async () => {
+    expect(await listPlannedFollowUps(caregiver)).toEqual([]);
+  });
 
-  expect(await listPlannedFollowUps(caregiver)).toEqual([]);
+  test('publishing the visit without selfOnly keeps it hidden', async () => {
+    await publishCallVisit();
+
+    expect(await listPlannedFollowUps(caregiver)).toEqual([]);
+  });
 });
 
 test('is refused before the call opens', async () => {

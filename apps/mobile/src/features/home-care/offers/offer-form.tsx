@@ -34,6 +34,9 @@ export function OfferForm({ title, offer }: { title: string; offer: HomeCareOffe
     <Screen title={title} hasPatientData footer={<SubmitButtons validateForm={validateAddress} />}>
       <Column>
         <AppText variant="heading">{followUp?.description ?? t(`homeCare.types.${type}`)}</AppText>
+        <AppText variant="caption" numberOfLines={2}>
+          {items.map(({ name }) => name).join(', ')}
+        </AppText>
         {followUp && (
           <AppText variant="caption" color="textSecondary">
             {t('visits.dueOn', { date: formatDate(followUp.dueDate) })}

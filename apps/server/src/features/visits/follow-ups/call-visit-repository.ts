@@ -1,9 +1,7 @@
 // A follow-up needs a visit, but a clinician adds one before the hospital has published the visit.
 import { sql } from 'kysely';
 import type { Transaction } from '../../../database/database.ts';
-
-// A published visit always has a summary.
-const IS_UNPUBLISHED = sql<boolean>`visits.summary = ''`;
+import { HAS_SELF_ONLY_CALL, IS_UNPUBLISHED_VISIT } from '../../../profiles/record-visibility.ts';
 
 /** Creates the visit when the appointment has none. Returns undefined for an unlinked patient. */
 export async function findOrCreateCallVisit(
@@ -38,14 +36,14 @@ export async function adoptCallVisits(
   items: { code: string; appointmentId?: string }[],
 ): Promise<void> {
   await sql`
-    update visits set code = items.code
+    update visits set code = items.code, self_only = visits.self_only or ${HAS_SELF_ONLY_CALL}
     from (
       select distinct on (code) code, appointment_id from unnest(
         ${items.map(({ code }) => code)}::text[],
         ${items.map(({ appointmentId }) => appointmentId ?? null)}::uuid[]
       ) as sent (code, appointment_id)
     ) as items
-    where visits.appointment_id = items.appointment_id and ${IS_UNPUBLISHED}
+    where visits.appointment_id = items.appointment_id and ${IS_UNPUBLISHED_VISIT}
       and not exists (select from visits as others where others.code = items.code)
   `.execute(transaction);
 }
@@ -56,7 +54,7 @@ export async function deleteEmptyCallVisit(
 ): Promise<void> {
   await sql`
     delete from visits
-    where appointment_id = ${appointmentId} and ${IS_UNPUBLISHED}
+    where appointment_id = ${appointmentId} and ${IS_UNPUBLISHED_VISIT}
       and not exists (select from follow_ups where visit_id = visits.id)
       and not exists (select from documents where visit_id = visits.id)
   `.execute(transaction);

@@ -38,6 +38,7 @@ export function buildFollowUp(profile: ReadingProfile): RawBuilder<FollowUp> {
     select ${buildJsonObject('appointments', ['id', 'startsAt'])} from appointments
     where ${buildVisibilityCondition('appointments', profile)}
       and ${buildUpcomingCondition(profile.authorizedAt)} and appointments.doctor_id = visits.doctor_id
+      and appointments.id is distinct from visits.appointment_id
     order by starts_at limit 1
   )`;
 

@@ -1,8 +1,12 @@
 import type { SavedAddress } from '@portal/contract/home-care';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../../../ports/portal-dependencies';
+import { IconButton } from '../../../../ui/button';
 import { FieldFrame } from '../../../../ui/forms/field-frame';
+import { Column, Row } from '../../../../ui/layout';
 import { ListGroup, ListRow } from '../../../../ui/list-row';
 import { ErrorNotice } from '../../../../ui/notice';
 import { useDeleteSavedAddress } from '../../home-care-queries';
@@ -34,16 +38,23 @@ export function SavedAddressList({ addresses, value, onChange }: SavedAddressLis
     <FieldFrame label={t('homeCare.form.savedAddresses')}>
       <ListGroup>
         {addresses.map(({ id, address }) => (
-          <ListRow
-            key={id}
-            title={address}
-            isSelected={address === value}
-            onPress={() => onChange(address)}
-            action={{
-              label: t('homeCare.form.removeAddress'),
-              onPress: () => void confirmDeletion({ id, address }),
-            }}
-          />
+          <Row key={id} gap="xs">
+            <Column isFlexible>
+              <ListRow
+                icon={MapPin}
+                tone="teal"
+                title={address}
+                isSelected={address === value}
+                onPress={() => onChange(address)}
+              />
+            </Column>
+            <IconButton
+              icon={Trash}
+              color="textSecondary"
+              label={`${t('homeCare.form.removeAddress')}: ${address}`}
+              onPress={() => void confirmDeletion({ id, address })}
+            />
+          </Row>
         ))}
       </ListGroup>
       <ErrorNotice error={deletion.error} />

@@ -15,7 +15,7 @@ import { MAX_SEARCH_LENGTH } from './search-text.ts';
 export const ACCESS_LOG_RETENTION_YEARS = 2;
 
 /** `clinician` is the holder of a doctor's call link. A doctor in the console is `staff`. */
-export const loggedActorKindSchema = z.enum(['caregiver', 'staff', 'clinician', 'integration']);
+const loggedActorKindSchema = z.enum(['caregiver', 'staff', 'clinician', 'integration']);
 export type LoggedActorKind = z.infer<typeof loggedActorKindSchema>;
 
 const accessLogEntrySchema = z.object({

@@ -7,7 +7,6 @@ import { defineRoute } from './route.ts';
 export const HL7_MEDIA_TYPE = 'x-application/hl7-v2+er7';
 
 const hl7QuerySchema = importQuerySchema.extend(restrictionQueryFields);
-export type Hl7Query = z.output<typeof hl7QuerySchema>;
 
 export const hl7Routes = {
   receiveHl7Messages: defineRoute({

@@ -24,7 +24,7 @@ function separateWords(text: string): string {
  * Returns the area whose district and city are adjacent in `address`, in either order. Either name
  * alone proves nothing, because streets are named after cities and districts.
  */
-export function findAddressArea(address: string, areas: HomeCareArea[]): HomeCareArea | undefined {
+function findAddressArea(address: string, areas: HomeCareArea[]): HomeCareArea | undefined {
   const words = separateWords(address);
 
   return areas.find(({ city, district }) =>

@@ -48,7 +48,6 @@ export const homeVisitDetailsSchema = z.object({
   notes: createTextSchema(MAX_NOTES_LENGTH).optional(),
   contactPhone: phoneSchema.optional().describe("Without it, staff call the account's number."),
 });
-export type HomeVisitDetails = z.infer<typeof homeVisitDetailsSchema>;
 
 export const homeVisitScheduleSchema = homeVisitDetailsSchema.pick({
   preferredDate: true,

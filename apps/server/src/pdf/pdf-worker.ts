@@ -6,16 +6,14 @@ import { DIVIDED_TABLE_LAYOUT, PDF_COLORS, PDF_STYLES, type PdfTask } from './pd
 
 const PAGE_MARGIN_POINTS = 48;
 
-function resolveFontPath(fileName: string): string {
-  return fileURLToPath(import.meta.resolve(`dejavu-fonts-ttf/ttf/${fileName}`));
-}
-
 // The standard PDF fonts lack Turkish letters.
 const FONT_PATHS = {
-  normal: resolveFontPath('DejaVuSans.ttf'),
-  bold: resolveFontPath('DejaVuSans-Bold.ttf'),
-  italics: resolveFontPath('DejaVuSans-Oblique.ttf'),
-  bolditalics: resolveFontPath('DejaVuSans-BoldOblique.ttf'),
+  normal: fileURLToPath(import.meta.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf')),
+  bold: fileURLToPath(import.meta.resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf')),
+  italics: fileURLToPath(import.meta.resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Oblique.ttf')),
+  bolditalics: fileURLToPath(
+    import.meta.resolve('dejavu-fonts-ttf/ttf/DejaVuSans-BoldOblique.ttf'),
+  ),
 };
 
 pdfmake.setFonts({ DejaVuSans: FONT_PATHS });

@@ -38,6 +38,14 @@ test('links to the file of a shared document', async ({ page }) => {
   expect((await fetch(url)).headers.get('content-type')).toBe('application/pdf');
 });
 
+test('links to a shared health summary', async ({ page, user, appointment }) => {
+  await saveSharingSelection({ user, appointment }, { summaryPeriod: 'month' });
+
+  const url = await page.getByRole('link', { name: 'Health summary (PDF)' }).getAttribute('href');
+
+  expect((await fetch(url)).headers.get('content-type')).toBe('application/pdf');
+});
+
 test("shows the patient's text as text", async ({ page }) => {
   await expect(page.getByText('<b>City</b> Lab')).toBeVisible();
 });

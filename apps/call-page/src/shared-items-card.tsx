@@ -6,6 +6,7 @@ import { IndicatorTable } from './indicator-table.tsx';
 import { LabReportTable } from './lab-report-table.tsx';
 import { messages } from './messages.ts';
 import { sharingMessages } from './sharing-messages.ts';
+import { SummaryLink } from './summary-link.tsx';
 import { isRetryableError, usePolledData } from './use-polled-data.ts';
 
 function SharedItems({ link: { api, callRoomId } }: { link: CallLink }): ReactNode {
@@ -18,12 +19,15 @@ function SharedItems({ link: { api, callRoomId } }: { link: CallLink }): ReactNo
     return <p>{isRetryableError(error) ? messages.serverUnreachable : sharingMessages.ended}</p>;
   if (!data) return <p>{messages.loading}</p>;
 
-  const { indicators, labReports, documents } = data;
-  if (indicators.length + labReports.length + documents.length === 0)
+  const { summaries, indicators, labReports, documents } = data;
+  if (summaries.length + indicators.length + labReports.length + documents.length === 0)
     return <p className="secondary">{sharingMessages.empty}</p>;
 
   return (
     <>
+      {summaries.map((summary) => (
+        <SummaryLink key={summary.id} summary={summary} />
+      ))}
       {indicators.length > 0 && (
         <p className="secondary">{sharingMessages.describePeriod(SHARED_PERIOD_DAYS)}</p>
       )}

@@ -6,6 +6,9 @@ const ENGLISH_MESSAGES = {
   title: 'Shared by the patient',
   empty: 'The patient has not shared anything.',
   ended: 'Access to the shared items has ended.',
+  summary: 'Health summary (PDF)',
+  describeSummary: (name: string): string =>
+    `Allergies, medicines, conditions and recent results. Shared by ${name}.`,
   describePeriod: (days: number): string =>
     `The patient or their devices recorded these readings. The tables cover the last ${days} days.`,
   columns: ['Count', 'Mean', 'Min', 'Max'],
@@ -41,6 +44,8 @@ const TURKISH_MESSAGES: typeof ENGLISH_MESSAGES = {
   title: 'Hastanın paylaştıkları',
   empty: 'Hasta herhangi bir şey paylaşmadı.',
   ended: 'Paylaşılanlara erişim sona erdi.',
+  summary: 'Sağlık özeti (PDF)',
+  describeSummary: (name) => `Alerjiler, ilaçlar, hastalıklar ve son sonuçlar. Paylaşan: ${name}.`,
   describePeriod: (days) =>
     `Bu ölçümleri hasta veya cihazları kaydetti. Tablolar son ${days} günü kapsar.`,
   columns: ['Sayı', 'Ort.', 'Min.', 'Maks.'],

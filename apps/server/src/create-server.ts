@@ -18,6 +18,7 @@ import { registerConversationRoutes } from './features/conversations/conversatio
 import { registerDirectoryRoutes } from './features/directory/directory-routes.ts';
 import { registerDocumentRoutes } from './features/documents/document-routes.ts';
 import { registerEmergencyCardRoutes } from './features/emergency-card/emergency-card-routes.ts';
+import { registerHealthSummaryRoutes } from './features/health-summary/health-summary-routes.ts';
 import { registerFamilyRoutes } from './features/family/family-routes.ts';
 import { registerHl7Routes } from './features/hl7/hl7-routes.ts';
 import { registerHomeCareRoutes } from './features/home-care/home-care-routes.ts';
@@ -77,6 +78,7 @@ const FEATURE_ROUTES = [
   registerLabResultRoutes,
   registerClinicalListRoutes,
   registerEmergencyCardRoutes,
+  registerHealthSummaryRoutes,
   registerImportRoutes,
   registerMedicationReminderRoutes,
   registerConversationRoutes,

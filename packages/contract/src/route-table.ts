@@ -20,6 +20,7 @@ import { fhirBundleRoutes } from './fhir-bundles.ts';
 import { callFollowUpRoutes } from './call-follow-ups.ts';
 import { homeCareOfferRoutes } from './home-care-offers.ts';
 import { homeCareQueueRoutes } from './home-care-queue.ts';
+import { healthSummaryRoutes } from './health-summary.ts';
 import { hl7Routes } from './hl7.ts';
 import { homeCareRoutes } from './home-care.ts';
 import { homeRoutes } from './home.ts';
@@ -83,6 +84,7 @@ export const routes = {
   ...clinicalListRoutes,
   ...clinicalImportRoutes,
   ...emergencyCardRoutes,
+  ...healthSummaryRoutes,
   ...medicationReminderRoutes,
   ...conversationRoutes,
   ...staffConversationRoutes,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { appointmentParamsSchema } from './appointments.ts';
 import { documentSchema } from './documents.ts';
 import { createTextSchema, idSchema, instantSchema } from './fields.ts';
+import { summaryOptionsSchema, summaryPeriodSchema } from './health-summary.ts';
 import { indicatorTypeSchema } from './indicator-rules.ts';
 import { labReportSchema, labValueSchema } from './lab-results.ts';
 import { defineRoute } from './route.ts';
@@ -17,6 +18,10 @@ const sharingSelectionSchema = z.object({
   indicatorTypes: z.array(indicatorTypeSchema).max(indicatorTypeSchema.options.length),
   documentIds: z.array(idSchema).max(MAX_SHARED_DOCUMENT_COUNT),
   labReportIds: z.array(idSchema).max(MAX_SHARED_LAB_REPORT_COUNT).default([]),
+  summaryPeriod: summaryPeriodSchema
+    .nullable()
+    .default(null)
+    .describe('Null when the health summary is not shared.'),
 });
 export type SharingSelection = z.infer<typeof sharingSelectionSchema>;
 
@@ -77,12 +82,22 @@ export const sharedLabReportSchema = labReportSchema
   .extend({ values: z.array(sharedLabValueSchema), attachments: z.array(sharedDocumentSchema) });
 export type SharedLabReport = z.infer<typeof sharedLabReportSchema>;
 
+const sharedSummarySchema = z.object({
+  id: idSchema,
+  sharedByName: z.string().describe('The account holder whose entries and access it reflects.'),
+  url: z.string().describe('Valid for a minute, and only while the summary is shared.'),
+});
+export type SharedSummary = z.infer<typeof sharedSummarySchema>;
+
 const sharedItemsSchema = z.object({
+  summaries: z.array(sharedSummarySchema),
   indicators: z.array(sharedIndicatorSchema),
   documents: z.array(sharedDocumentSchema),
   labReports: z.array(sharedLabReportSchema),
 });
 export type SharedItems = z.infer<typeof sharedItemsSchema>;
+
+const downloadQuerySchema = z.object({ token: createTextSchema(500) });
 
 export const sharingRoutes = {
   getSharingSelection: defineRoute({
@@ -121,6 +136,15 @@ export const sharingRoutes = {
     access: 'callDownloadUrl',
     recordKind: 'sharedItems',
     params: callRoomParamsSchema.extend({ documentId: idSchema }),
-    query: z.object({ token: createTextSchema(500) }),
+    query: downloadQuerySchema,
+  }),
+  downloadSharedSummary: defineRoute({
+    method: 'GET',
+    path: '/v1/call-rooms/:callRoomId/shared-summaries/:summaryId',
+    summary: 'Download a shared health summary through the URL that listSharedItems returned',
+    access: 'callDownloadUrl',
+    recordKind: 'healthSummary',
+    params: callRoomParamsSchema.extend({ summaryId: idSchema }),
+    query: downloadQuerySchema.extend({ language: summaryOptionsSchema.shape.language }),
   }),
 };

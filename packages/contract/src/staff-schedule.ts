@@ -50,7 +50,12 @@ const clinicianAppointmentSchema = backOfficeAppointmentSchema
     call: z
       .object({
         isOpen: z.boolean(),
-        sharedCounts: z.object({ indicators: z.int(), labReports: z.int(), documents: z.int() }),
+        sharedCounts: z.object({
+          summaries: z.int(),
+          indicators: z.int(),
+          labReports: z.int(),
+          documents: z.int(),
+        }),
       })
       .nullable()
       .describe('Null unless the appointment is a booked video call that has not closed.'),

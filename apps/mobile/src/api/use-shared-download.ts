@@ -19,7 +19,7 @@ export interface SharedDownload<Input> extends AsyncAction<Input> {
 }
 
 /** Starts with `patientName`, so that the saved files of a family do not replace each other. */
-function buildFileName(patientName: string, baseName: string): string {
+export function buildFileName(patientName: string, baseName: string): string {
   const words = normalizeSearchText(patientName)
     .slice(0, MAX_NAME_PREFIX_LENGTH)
     .match(/[a-z\d]+/g);

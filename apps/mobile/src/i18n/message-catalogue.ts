@@ -15,6 +15,7 @@ import { emergencyCardMessages } from './messages/emergency-card';
 import { errorsMessages } from './messages/errors';
 import { familyMessages } from './messages/family';
 import { healthMessages } from './messages/health';
+import { healthSummaryMessages } from './messages/health-summary';
 import { healthSyncMessages } from './messages/health-sync';
 import { helpMessages } from './messages/help';
 import { homeMessages } from './messages/home';
@@ -55,6 +56,7 @@ const CATALOGUE = {
   errors: errorsMessages,
   family: familyMessages,
   health: healthMessages,
+  healthSummary: healthSummaryMessages,
   healthSync: healthSyncMessages,
   help: helpMessages,
   home: homeMessages,

@@ -74,12 +74,16 @@ test('withdraws a shared indicator that has no entries', async () => {
 });
 
 test('withdraws everything on "Stop sharing"', async () => {
-  const { clinician } = await renderAppointment({ indicatorTypes: ['pulse'] });
+  const { clinician } = await renderAppointment({
+    indicatorTypes: ['pulse'],
+    summaryPeriod: 'month',
+  });
 
   await pressButton('Stop sharing');
 
   await screen.findByText(/^Nothing is shared/);
   expect(await clinician.listSharedItems()).toEqual({
+    summaries: [],
     indicators: [],
     documents: [],
     labReports: [],

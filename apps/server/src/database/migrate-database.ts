@@ -42,6 +42,7 @@ import { emergencyDetailsMigration } from './migrations/071-emergency-details.ts
 import { medicationRemindersMigration } from './migrations/072-medication-reminders.ts';
 import { recordLocksMigration } from './migrations/068-record-locks.ts';
 import { patientMergesMigration } from './migrations/060-patient-merges.ts';
+import { sharedSummariesMigration } from './migrations/074-shared-summaries.ts';
 import { staffMigration } from './migrations/080-staff.ts';
 import { recordRestrictionsMigration } from './migrations/061-record-restrictions.ts';
 import { hospitalAppointmentsMigration } from './migrations/064-hospital-appointments.ts';
@@ -113,6 +114,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '072-medication-reminders': createMigration(medicationRemindersMigration),
   '060-patient-merges': createMigration(patientMergesMigration),
   '055-document-pages': createMigration(documentPagesMigration),
+  '074-shared-summaries': createMigration(sharedSummariesMigration),
   '080-staff': createMigration(staffMigration),
   '061-record-restrictions': createMigration(recordRestrictionsMigration),
   '064-hospital-appointments': createMigration(hospitalAppointmentsMigration),

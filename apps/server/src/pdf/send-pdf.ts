@@ -20,6 +20,6 @@ export async function sendPdf(
 
   await reply
     .type('application/pdf')
-    .header('content-disposition', `attachment; filename="${fileName}"`)
+    .header('content-disposition', `inline; filename="${fileName}"`)
     .send(content);
 }

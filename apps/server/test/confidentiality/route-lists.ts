@@ -95,11 +95,12 @@ export const ROUTES_WITH_OTHER_CREDENTIALS = [
   'streamCallSignals',
 ];
 
-/** See other-channels.test.ts, and linked-profiles.test.ts for booking. */
+/** See other-channels.test.ts, shared-summary.test.ts, and linked-profiles.test.ts for booking. */
 export const ROUTES_WITH_OWN_TEST = [
   'bookSlot',
   'downloadDocumentFile',
   'downloadSharedDocument',
+  'downloadSharedSummary',
   'listSharedItems',
   'streamLiveEvents',
 ];

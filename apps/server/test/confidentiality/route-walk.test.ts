@@ -8,6 +8,7 @@ import { createCaregiver } from '@portal/test-support/family';
 import { requestEarlierTime } from '@portal/test-support/waitlist';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
+import { readSummary } from '../features/health-summary/summary-fixtures.ts';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { readZipFiles } from '../support/record-export.ts';
 import { createTestServer } from '../support/test-server.ts';
@@ -129,7 +130,11 @@ async function sendRequest({ token, profileId }, route, ids, { params, query, bo
     },
     body: JSON.stringify(body),
   });
-  const text = await readBodyText(response);
+  // The bytes of a generated PDF differ between requests.
+  const text =
+    route === routes.downloadHealthSummary
+      ? (await readSummary(response)).text
+      : await readBodyText(response);
 
   // An error message repeats the id that was sent.
   const sentIdPattern = new RegExp(Object.values(ids).join('|'), 'g');

@@ -21,7 +21,7 @@ import { Panel } from '../../ui/panel.tsx';
 import { PatientCell, StatusCell, TimeCell } from './appointment-cells.tsx';
 import { FollowUpsCell } from './follow-ups-cell.tsx';
 
-const SHARED_KINDS = ['indicators', 'labReports', 'documents'] as const;
+const SHARED_KINDS = ['summaries', 'indicators', 'labReports', 'documents'] as const;
 
 type Call = NonNullable<ClinicianAppointment['call']>;
 

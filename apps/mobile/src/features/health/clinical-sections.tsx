@@ -1,6 +1,7 @@
 import type { ClinicalItem } from '@portal/contract/clinical-lists';
 import { clinicalKindSchema, type ClinicalKind } from '@portal/contract/clinical-status';
 import type { EmergencyCard } from '@portal/contract/emergency-card';
+import FileHeart from 'lucide-react-native/icons/file-heart';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,6 +57,12 @@ export function ClinicalSections({ immunizationCount }: { immunizationCount?: nu
         title={t('emergencyCard.title')}
         subtitle={card && t('emergencyCard.worksOffline')}
         onPress={() => openScreen('/emergency-card')}
+      />
+      <LinkTile
+        icon={FileHeart}
+        title={t('healthSummary.title')}
+        subtitle={t('healthSummary.subtitle')}
+        onPress={() => openScreen('/health-summary')}
       />
     </>
   );

@@ -1,4 +1,5 @@
 import { APPOINTMENT_GRACE_MINUTES } from '@portal/contract/appointments';
+import { summaryPeriodSchema } from '@portal/contract/health-summary';
 import {
   MAX_SHARED_DOCUMENT_COUNT,
   SHARED_PERIOD_DAYS,
@@ -19,6 +20,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useDocuments } from '../documents/document-queries';
 import { useLatestIndicators } from '../indicators/indicator-queries';
+import { HealthSummarySection } from './health-summary-section';
 import { LabReportSection } from './lab-report-section';
 import { useSaveSharingSelection, useSharingSelection } from './sharing-queries';
 import { DocumentSwitch, IndicatorSwitches } from './sharing-switches';
@@ -30,13 +32,22 @@ interface SharingFormProps {
 
 function SharingForm({ appointmentId, savedSelection }: SharingFormProps): ReactNode {
   const { t } = useTranslation();
-  const { isInCall } = useLocalSearchParams<{ isInCall?: 'true' }>();
+  const { isInCall, summaryPeriod } = useLocalSearchParams<{
+    isInCall?: 'true';
+    summaryPeriod?: string;
+  }>();
+  const proposedPeriod = summaryPeriodSchema.safeParse(summaryPeriod).data;
   const indicatorsQuery = useLatestIndicators();
   const documentsQuery = useDocuments(undefined);
   const [draftSelection, setDraftSelection] = useState<SharingSelection>();
-  const selection = draftSelection ?? savedSelection;
+  const selection = draftSelection ?? {
+    ...savedSelection,
+    summaryPeriod: proposedPeriod ?? savedSelection.summaryPeriod,
+  };
 
-  const { allowLeaving } = useDiscardConfirmation(draftSelection !== undefined);
+  const { allowLeaving } = useDiscardConfirmation(
+    draftSelection !== undefined || selection.summaryPeriod !== savedSelection.summaryPeriod,
+  );
   const saving = useSaveSharingSelection(appointmentId, () => {
     allowLeaving();
     closeScreen();
@@ -48,6 +59,7 @@ function SharingForm({ appointmentId, savedSelection }: SharingFormProps): React
         title={isInCall && t('sharing.callContinues')}
         message={t('sharing.explanation', { minutes: APPOINTMENT_GRACE_MINUTES })}
       />
+      <HealthSummarySection selection={selection} onChange={setDraftSelection} />
       <Section title={t('sharing.indicators')}>
         <AppText variant="caption" color="textSecondary">
           {t('sharing.indicatorsHint', { days: SHARED_PERIOD_DAYS })}

@@ -1,6 +1,7 @@
 import type { Appointment } from '@portal/contract/appointments';
 import type { SharingSelection } from '@portal/contract/sharing';
 import Activity from 'lucide-react-native/icons/activity';
+import FileHeart from 'lucide-react-native/icons/file-heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
@@ -21,17 +22,19 @@ interface SharingSummaryProps {
 
 function SharingSummary({
   appointmentId,
-  selection: { indicatorTypes, documentIds, labReportIds },
+  selection: { indicatorTypes, documentIds, labReportIds, summaryPeriod },
 }: SharingSummaryProps): ReactNode {
   const { t } = useTranslation();
   const withdrawal = useSaveSharingSelection(appointmentId);
 
-  const isSharing = indicatorTypes.length + labReportIds.length + documentIds.length > 0;
+  const isSharing =
+    summaryPeriod !== null || indicatorTypes.length + labReportIds.length + documentIds.length > 0;
   const indicatorNames = indicatorTypes.map((type) => t(`indicators.types.${type}`));
 
   return (
     <>
       <AppText>{t(isSharing ? 'sharing.visibleToDoctor' : 'sharing.nothingShared')}</AppText>
+      {summaryPeriod && <IconLine isStrong icon={FileHeart} text={t('healthSummary.title')} />}
       {indicatorNames.length > 0 && (
         <IconLine isStrong icon={Activity} text={indicatorNames.join(', ')} />
       )}
@@ -61,7 +64,12 @@ function SharingSummary({
           label={t('sharing.stop')}
           isLoading={withdrawal.isPending}
           onPress={() =>
-            withdrawal.start({ indicatorTypes: [], documentIds: [], labReportIds: [] })
+            withdrawal.start({
+              indicatorTypes: [],
+              documentIds: [],
+              labReportIds: [],
+              summaryPeriod: null,
+            })
           }
         />
       )}

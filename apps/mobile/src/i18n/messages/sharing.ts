@@ -4,7 +4,7 @@ export const sharingMessages = defineMessages({
   en: {
     title: 'Share with the doctor',
     nothingShared:
-      'Nothing is shared. You can show the doctor readings, lab results and documents for this call.',
+      'Nothing is shared. You can show the doctor a summary, readings, lab results and documents for this call.',
     visibleToDoctor: 'For this call, the doctor can see:',
     documentCount_one: '{{count}} document',
     documentCount_other: '{{count}} documents',
@@ -29,7 +29,7 @@ export const sharingMessages = defineMessages({
   tr: {
     title: 'Doktorla paylaş',
     nothingShared:
-      'Hiçbir şey paylaşılmıyor. Bu görüşme için doktora ölçüm, tahlil sonucu ve belge gösterebilirsiniz.',
+      'Hiçbir şey paylaşılmıyor. Bu görüşme için doktora özet, ölçüm, tahlil sonucu ve belge gösterebilirsiniz.',
     visibleToDoctor: 'Doktorun bu görüşme için görebildikleri:',
     documentCount_one: '{{count}} belge',
     documentCount_other: '{{count}} belge',

@@ -106,6 +106,13 @@ export function listArchivedAppointments(
           .whereRef('appointmentId', '=', 'appointments.id')
           .where('sharedLabReports.profileId', '=', profile.id),
       ).as('sharedLabReports'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('sharedSummaries')
+          .select('period')
+          .whereRef('appointmentId', '=', 'appointments.id')
+          .where('sharedSummaries.profileId', '=', profile.id),
+      ).as('sharedSummaries'),
     ])
     .where(buildVisibilityCondition('appointments', profile))
     .orderBy('startsAt')

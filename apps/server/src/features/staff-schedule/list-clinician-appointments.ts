@@ -40,6 +40,7 @@ async function describeCall(
   return {
     isOpen: windowState === 'open',
     sharedCounts: {
+      summaries: selections.filter(({ summaryPeriod }) => summaryPeriod !== null).length,
       indicators: countDistinct(selections, 'indicatorTypes'),
       labReports: countDistinct(selections, 'labReportIds'),
       documents: countDistinct(selections, 'documentIds'),

@@ -18,7 +18,7 @@ import { createOpenCall, setClockTime } from '../video-calls/call-fixtures.ts';
 
 const server = await createTestServer();
 
-const NO_ITEMS = { indicators: [], documents: [], labReports: [] };
+const NO_ITEMS = { summaries: [], indicators: [], documents: [], labReports: [] };
 const PRIVATE_NOTE = 'For my eyes only';
 
 /** A call for a relative who has a pulse, a weight and two documents. */
@@ -258,5 +258,10 @@ test('stores a repeated item once', async () => {
     documentIds: [id, id],
   });
 
-  expect(selection).toEqual({ indicatorTypes: ['pulse'], documentIds: [id], labReportIds: [] });
+  expect(selection).toEqual({
+    indicatorTypes: ['pulse'],
+    documentIds: [id],
+    labReportIds: [],
+    summaryPeriod: null,
+  });
 });

@@ -49,11 +49,15 @@ test('counts only the items that the patient has shared', async () => {
 
   await user.api.callRoute(routes.saveSharingSelection, {
     params: { profileId: user.profileId, appointmentId: appointment.id },
-    body: { indicatorTypes: ['weight', 'pulse'], documentIds: [sharedDocument.id] },
+    body: {
+      summaryPeriod: 'month',
+      indicatorTypes: ['weight', 'pulse'],
+      documentIds: [sharedDocument.id],
+    },
   });
 
   const [{ call }] = await listDay(clinician);
-  expect(call.sharedCounts).toEqual({ indicators: 2, labReports: 0, documents: 1 });
+  expect(call.sharedCounts).toEqual({ summaries: 1, indicators: 2, labReports: 0, documents: 1 });
 });
 
 test.each(['nobody@hospital.example', null])(

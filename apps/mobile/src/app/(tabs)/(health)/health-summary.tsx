@@ -1,0 +1,1 @@
+export { HealthSummaryScreen as default } from '../../../features/health-summary/health-summary-screen';

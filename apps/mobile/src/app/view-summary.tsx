@@ -1,0 +1,1 @@
+export { SummaryViewerScreen as default } from '../features/health-summary/summary-viewer-screen';

@@ -90,6 +90,7 @@ export const backOfficeAppointmentSchema = appointmentDetailsSchema.extend({
     .describe("The patient's reason for the visit. Empty when none was given, and for reception."),
   patient: patientContactSchema.extend({
     identityType: patientContactSchema.shape.identityType.nullable(),
+    identityNumber: patientContactSchema.shape.identityNumber.nullable(),
   }),
 });
 export type BackOfficeAppointment = z.infer<typeof backOfficeAppointmentSchema>;

@@ -57,7 +57,7 @@ const bundleImportResultSchema = z.object({
     .describe('Medicines, allergies, conditions and vaccines. Omitted for a bundle without one.'),
   skipped: z.record(z.string(), z.int()).describe('Entry count by resource type.'),
   warnings: errorResponseSchema.shape.errors.describe(
-    'Results and files that the import leaves out.',
+    'Results, files and outdated Appointments that the import leaves out.',
   ),
   dryRun: dryRunReportSchema.optional(),
 });

@@ -21,7 +21,9 @@ export type PatientKey = z.output<typeof patientKeySchema>;
 const patientImportSchema = patientKeySchema.extend({
   name: nameSchema,
   birthDate: calendarDateSchema,
-  identityNumber: identityNumberSchema,
+  identityNumber: identityNumberSchema
+    .optional()
+    .describe('Without it, only staff can link a profile to the patient.'),
   email: emailSchema.optional(),
 });
 export type PatientImport = z.output<typeof patientImportSchema>;
@@ -89,7 +91,8 @@ export const patientRoutes = {
   linkPatient: defineRoute({
     method: 'PUT',
     path: '/v1/back-office/profiles/:profileId/patient-link',
-    summary: 'Link an active profile to the patient with the same identity number and birth date',
+    summary:
+      'Link an active profile to a patient with the same birth date and no other identity number',
     access: 'backOffice',
     roles: ['reception'],
     recordKind: 'personalDetails',

@@ -19,7 +19,7 @@ const patientSummarySchema = z.object({
   patientNumber: z.string(),
   name: z.string(),
   birthDate: calendarDateSchema,
-  identityNumber: z.string(),
+  identityNumber: z.string().nullable(),
   email: z.string().nullable(),
 });
 export type PatientSummary = z.infer<typeof patientSummarySchema>;
@@ -38,6 +38,7 @@ const patientReferenceSchema = patientSummarySchema.pick({
   id: true,
   patientNumber: true,
   name: true,
+  identityNumber: true,
 });
 
 const managedProfileSchema = profileSchema
@@ -49,7 +50,9 @@ const managedProfileSchema = profileSchema
     linkedPatient: patientReferenceSchema.nullable(),
     matchingPatients: z
       .array(patientReferenceSchema)
-      .describe("The patients that have the profile's identity number and birth date."),
+      .describe(
+        "The patients that have the profile's birth date, and its identity number or none.",
+      ),
   });
 export type ManagedProfile = z.infer<typeof managedProfileSchema>;
 

@@ -4,11 +4,13 @@ import { createUniqueCode } from './directory.ts';
 import type { TestBackend } from './test-backend.ts';
 import { createIdentityNumber, type TestProfile } from './users.ts';
 
+export type TestPatient = PatientImport & { identityNumber: string };
+
 /** Publishes a patient. Pass a user or a relative as `person` to publish its identity and address. */
 export async function publishPatient(
   server: TestBackend,
   person: Partial<PatientImport> = {},
-): Promise<PatientImport> {
+): Promise<TestPatient> {
   const {
     patientNumber = createUniqueCode(),
     name = 'Zehra Test',
@@ -41,7 +43,7 @@ export function unlinkPatient(server: TestBackend, { profileId }: TestProfile): 
 export async function createLinkedPatient(
   server: TestBackend,
   profile: TestProfile & Pick<PatientImport, 'name' | 'birthDate' | 'identityNumber'>,
-): Promise<PatientImport> {
+): Promise<TestPatient> {
   const patient = await publishPatient(server, { ...profile, email: undefined });
   await linkPatient(server, profile, patient);
 

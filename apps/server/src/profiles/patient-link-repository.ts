@@ -20,8 +20,14 @@ export interface LinkCandidate {
   language: Language;
 }
 
-export const HAS_SAME_IDENTITY = sql`(
+const HAS_SAME_IDENTITY = sql`(
   patients.identity_number = profiles.identity_number and patients.birth_date = profiles.birth_date
+)`;
+
+/** A patient without an identity number is matched by its birth date alone. */
+export const CAN_STAFF_LINK = sql<boolean>`(
+  ${HAS_SAME_IDENTITY}
+  or (patients.identity_number is null and patients.birth_date = profiles.birth_date)
 )`;
 
 function buildAdultCondition(birthDateColumn: string, now: Date): RawBuilder<boolean> {
@@ -43,6 +49,8 @@ function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
       and ${buildAdultCondition('others.birth_date', now)}
   )`;
   const isRelativeAtOwnAddress = sql`(profiles.relation <> 'self' and patients.email = users.email)`;
+  // It may be a parent's, who could register as the patient and read the `selfOnly` records.
+  const isChildhoodAddress = sql`(patients.email = any (patients.childhood_emails))`;
   const hasDuplicateRecord = sql`exists (
     select from patients as others
     where others.identity_number = patients.identity_number
@@ -59,10 +67,26 @@ function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
     and ${buildActiveConsentCondition(now)}
     and ${HAS_SAME_IDENTITY}
     and patients.email is not null
-    and (${isGuardianLink} or not (${isAddressOfAnotherAdult} or ${isRelativeAtOwnAddress}))
+    and (
+      ${isGuardianLink}
+      or not (${isChildhoodAddress} or ${isAddressOfAnotherAdult} or ${isRelativeAtOwnAddress})
+    )
     and not ${hasDuplicateRecord}
     and not ${isBlockedByStaff}
   )`;
+}
+
+/** Adds the current `email` of each minor in `patientNumbers` to its `childhoodEmails`. */
+export async function recordChildhoodEmails(
+  transaction: Transaction,
+  patientNumbers: string[],
+  now: Date,
+): Promise<void> {
+  await sql`
+    update patients set childhood_emails = childhood_emails || email
+    where patient_number = any (${patientNumbers}) and not ${buildAdultCondition('birth_date', now)}
+      and email is not null and email <> all (childhood_emails)
+  `.execute(transaction);
 }
 
 export function findLinkCandidate(
@@ -131,7 +155,7 @@ export async function restoreGrantableLinks(
     where profiles.id = links.profile_id and patients.id = links.patient_id
       and users.id = profiles.owner_user_id
       and case
-        when profiles.link_email is null then ${HAS_SAME_IDENTITY}
+        when profiles.link_email is null then ${CAN_STAFF_LINK}
         else profiles.link_email = patients.email and ${buildCodeLinkCondition(now)}
       end
   `.execute(transaction);
@@ -145,9 +169,10 @@ export function clearMismatchedLinks(
   transaction: Transaction,
   patientNumbers: string[],
 ): Promise<ChangedProfile[]> {
-  const hasOutdatedLinkEmail = sql`(
-    profiles.link_email is not null and profiles.link_email is distinct from patients.email
-  )`;
+  const isLinkValid = sql`case
+    when profiles.link_email is null then ${CAN_STAFF_LINK}
+    else profiles.link_email = patients.email and ${HAS_SAME_IDENTITY}
+  end`;
 
   return transaction
     .updateTable('profiles')
@@ -155,7 +180,7 @@ export function clearMismatchedLinks(
     .set({ patientId: null })
     .whereRef('patients.id', '=', 'profiles.patientId')
     .where(sql<boolean>`patients.patient_number = any (${patientNumbers})`)
-    .where(sql<boolean>`(not ${HAS_SAME_IDENTITY} or ${hasOutdatedLinkEmail})`)
+    .where(sql<boolean>`${isLinkValid} is not true`)
     .returning(['profiles.id', 'profiles.ownerUserId'])
     .execute();
 }

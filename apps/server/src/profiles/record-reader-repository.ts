@@ -5,6 +5,7 @@ import { buildActiveConsentCondition } from './consent-conditions.ts';
 import {
   buildJoinedProfile,
   buildVisibilityCondition,
+  IS_VISIT_OF_APPOINTMENT,
   type HospitalRecordTable,
   type RecordTable,
 } from './record-visibility.ts';
@@ -39,6 +40,14 @@ export function buildUnitScopes(unitIds: string[]): RecordScope[] {
   return [
     ...buildVisitScopes(sql`visits.unit_id = any (${unitIds})`),
     { table: 'appointments', condition: sql`appointments.unit_id = any (${unitIds})` },
+    {
+      table: 'appointments',
+      condition: sql`appointments.unit_id <> all (${unitIds}) and exists (
+        select from visits
+        where visits.patient_id = appointments.patient_id and visits.unit_id = any (${unitIds})
+          and ${IS_VISIT_OF_APPOINTMENT}
+      )`,
+    },
   ];
 }
 

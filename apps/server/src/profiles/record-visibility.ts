@@ -48,7 +48,7 @@ export function buildProfileRecordCondition(
   return sql`${sql.id(table, 'profileId')} = ${profile.id}`;
 }
 
-// The subqueries below are scalar, so that each is one primary key probe in every plan.
+// The subqueries below are scalar, so that each is an index probe in every plan.
 
 /** True when the unit that `unitIdColumn` references is confidential. */
 function buildConfidentialUnitCondition(unitIdColumn: string): RawBuilder<boolean> {
@@ -59,6 +59,19 @@ function buildConfidentialUnitCondition(unitIdColumn: string): RawBuilder<boolea
 function selectFromDocumentVisit(expression: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(select ${expression} from visits where visits.id = documents.visit_id)`;
 }
+
+/**
+ * Joins `visits` to `appointments`. The hospital has no `appointmentId` for its own bookings, so a
+ * visit without one belongs to its patient's appointments with the same doctor on the same day.
+ */
+export const IS_VISIT_OF_APPOINTMENT = sql<boolean>`(
+  visits.appointment_id = appointments.id or (
+    visits.appointment_id is null
+    and visits.patient_id = appointments.patient_id and visits.doctor_id = appointments.doctor_id
+    and visits.visited_at >= date_trunc('day', appointments.starts_at)
+    and visits.visited_at < date_trunc('day', appointments.starts_at) + interval '1 day'
+  )
+)`;
 
 /** Null for a row of `table` that was released when it was published. */
 export function buildReleaseTime(table: HospitalRecordTable): RawBuilder<string | null> {
@@ -81,7 +94,12 @@ export const HAS_SELF_ONLY_CALL = sql<boolean>`(
 export function buildSelfOnlyCondition(table: HospitalRecordTable): RawBuilder<boolean> {
   switch (table) {
     case 'appointments':
-      return sql`(appointments.self_only or ${buildConfidentialUnitCondition('appointments.unitId')})`;
+      return sql`(
+        appointments.self_only or ${buildConfidentialUnitCondition('appointments.unitId')} or (
+          select bool_or(${buildSelfOnlyCondition('visits')}) from visits
+          where ${IS_VISIT_OF_APPOINTMENT}
+        ) is true
+      )`;
     case 'visits':
       return sql`(
         visits.self_only or ${buildConfidentialUnitCondition('visits.unitId')} or ${HAS_SELF_ONLY_CALL}

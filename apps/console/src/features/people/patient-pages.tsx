@@ -77,7 +77,10 @@ export function PatientPage(): ReactNode {
             {profiles.length > 0 ? (
               <ProfileTable label={messages.profiles} profiles={profiles} showsAccount />
             ) : (
-              <EmptyState Icon={Smartphone} {...messages.noProfiles} />
+              <EmptyState
+                Icon={Smartphone}
+                {...(identityNumber ? messages.noProfiles : messages.noIdentityNumber)}
+              />
             )}
           </Panel>
         </>

@@ -31,15 +31,21 @@ function LinkButtons({ profile, subject }: ButtonProps): ReactNode {
     );
   }
 
-  // There are several when the hospital has duplicate records of the person.
-  return matchingPatients.map(({ patientNumber, name }) => (
+  // There are several when the hospital has duplicate records, or records without an identity number.
+  return matchingPatients.map(({ patientNumber, name, identityNumber }) => (
     <ActionButton
       key={patientNumber}
       appearance="row"
       triggerLabel={
-        matchingPatients.length > 1 ? `${messages.link}: ${patientNumber}` : messages.link
+        matchingPatients.length > 1 || !identityNumber
+          ? `${messages.link}: ${patientNumber}`
+          : messages.link
       }
-      messages={messages.linking}
+      messages={
+        identityNumber
+          ? messages.linking
+          : { ...messages.linking, description: messages.birthDateMatchWarning }
+      }
       subject={`${subject}\n${messages.hospitalRecord}: ${name} · ${patientNumber}`}
       onConfirm={() => api.callRoute(routes.linkPatient, { params, body: { patientNumber } })}
     />

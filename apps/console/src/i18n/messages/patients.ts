@@ -18,6 +18,10 @@ export const patientMessages = defineMessages({
       title: 'Nobody has added this patient in the app',
       hint: 'The patient or a relative registers first. You can then link their profile here.',
     },
+    noIdentityNumber: {
+      title: 'No account is linked to this patient',
+      hint: 'The record has no identity number. Find the account under Accounts and link it there.',
+    },
   },
   tr: {
     title: 'Hastalar',
@@ -35,6 +39,10 @@ export const patientMessages = defineMessages({
     noProfiles: {
       title: 'Bu hastayı uygulamaya ekleyen yok',
       hint: 'Önce hasta veya yakını kaydolur. Ardından profilini buradan bağlayabilirsiniz.',
+    },
+    noIdentityNumber: {
+      title: 'Bu hastaya bağlı hesap yok',
+      hint: 'Kayıtta kimlik numarası yok. Hesabı Hesaplar sayfasında bulup oradan bağlayın.',
     },
   },
 });

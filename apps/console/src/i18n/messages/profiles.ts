@@ -27,6 +27,8 @@ export const profileMessages = defineMessages({
         "Check the identity documents first. The account can then read the patient's visits, results and documents.",
       success: 'Records linked',
     },
+    birthDateMatchWarning:
+      "This record has no identity number, and only the date of birth matches. Check the name and the patient number first. The account can then read the patient's visits, results and documents.",
     unlink: 'Unlink',
     unlinking: {
       label: 'Unlink records',
@@ -86,6 +88,8 @@ export const profileMessages = defineMessages({
         'Önce kimlik belgelerini kontrol edin. Hesap, hastanın muayenelerini, sonuçlarını ve belgelerini görebilir.',
       success: 'Kayıtlar bağlandı',
     },
+    birthDateMatchWarning:
+      'Bu kayıtta kimlik numarası yok; yalnızca doğum tarihi eşleşiyor. Önce adı ve hasta numarasını kontrol edin. Hesap bundan sonra hastanın muayenelerini, sonuçlarını ve belgelerini görebilir.',
     unlink: 'Bağı kaldır',
     unlinking: {
       label: 'Kayıtların bağını kaldır',

@@ -21,7 +21,11 @@ import {
   linkConfirmedProfiles,
   publishLinkChanges,
 } from '../../profiles/link-confirmed-profiles.ts';
-import { clearMismatchedLinks, clearPatientLinks } from '../../profiles/patient-link-repository.ts';
+import {
+  clearMismatchedLinks,
+  clearPatientLinks,
+  recordChildhoodEmails,
+} from '../../profiles/patient-link-repository.ts';
 import { listStoredPatients } from './patient-import-repository.ts';
 import { deletePatient } from './patient-repository.ts';
 
@@ -68,8 +72,13 @@ export async function importPatients(
     await omitMergedPatients(transaction, partialRows),
     listStoredPatients,
   );
-  const patients = rows.map(({ item }) => ({ ...item, email: item.email ?? null }));
+  const patients = rows.map(({ item }) => ({
+    ...item,
+    identityNumber: item.identityNumber ?? null,
+    email: item.email ?? null,
+  }));
   await upsertRows(transaction, 'patients', 'patientNumber', patients);
+  await recordChildhoodEmails(transaction, patientNumbers, context.clock.now());
 
   const idByNumber = await findIdsByCode(transaction, 'patients', 'patientNumber', patientNumbers);
   addSubjects(context, idByNumber.values());

@@ -5,7 +5,7 @@ import { findPatientIdsByNumber } from '../../imports/patient-number-repository.
 export async function lockPatientIdentity(
   transaction: Transaction,
   patientNumber: string,
-): Promise<{ id: string; identityNumber: string; birthDate: string } | undefined> {
+): Promise<{ id: string; identityNumber: string | null; birthDate: string } | undefined> {
   const patientId = (await findPatientIdsByNumber(transaction, [patientNumber])).get(patientNumber);
   if (!patientId) return undefined;
 

@@ -31,7 +31,10 @@ export async function linkPatientAsStaff(
         `profileId=${profileId} has consentStatus=${consentStatus}`,
       );
     }
-    if (row.identityNumber !== patient.identityNumber || row.birthDate !== patient.birthDate) {
+
+    const hasOtherIdentityNumber =
+      patient.identityNumber !== null && patient.identityNumber !== row.identityNumber;
+    if (hasOtherIdentityNumber || row.birthDate !== patient.birthDate) {
       throw new ApiError(
         'invalid_request',
         `profileId=${profileId} and patientNumber=${patientNumber} differ in identityNumber or birthDate`,

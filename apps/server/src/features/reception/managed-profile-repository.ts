@@ -1,4 +1,4 @@
-import type { ManagedProfile } from '@portal/contract/reception';
+import type { ManagedProfile, PatientSummary } from '@portal/contract/reception';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
@@ -7,10 +7,15 @@ import {
   buildActiveConsentCondition,
   buildCurrentConsentStatus,
 } from '../../profiles/consent-conditions.ts';
-import { HAS_SAME_IDENTITY } from '../../profiles/patient-link-repository.ts';
+import { CAN_STAFF_LINK } from '../../profiles/patient-link-repository.ts';
 import { buildHolderColumn } from './person-repository.ts';
 
-const PATIENT_REFERENCE = buildJsonObject('patients', ['id', 'patientNumber', 'name']);
+const PATIENT_REFERENCE = buildJsonObject('patients', [
+  'id',
+  'patientNumber',
+  'name',
+  'identityNumber',
+]);
 
 const ACCOUNT = sql<ManagedProfile['account']>`json_build_object(
   'id', users.id, 'phone', users.phone, 'holderName', ${buildHolderColumn('name')}
@@ -18,7 +23,8 @@ const ACCOUNT = sql<ManagedProfile['account']>`json_build_object(
 
 const MATCHING_PATIENTS = sql<ManagedProfile['matchingPatients']>`to_json(array(
   select ${PATIENT_REFERENCE} from patients
-  where ${HAS_SAME_IDENTITY} and not users.is_reviewer order by patient_number
+  where ${CAN_STAFF_LINK} and not users.is_reviewer
+  order by patients.identity_number nulls last, patient_number
 ))`;
 
 function selectListedProfiles(
@@ -53,10 +59,13 @@ export function listAccountProfiles(
   return selectListedProfiles(database, now).where('ownerUserId', '=', userId).execute();
 }
 
-export function listProfilesByIdentity(
+/** The profiles that are linked to the patient, or have its identity number. */
+export function listPatientProfiles(
   database: Database,
-  identityNumber: string,
+  { id, identityNumber }: PatientSummary,
   now: Date,
 ): Promise<ManagedProfile[]> {
-  return selectListedProfiles(database, now).where('identityNumber', '=', identityNumber).execute();
+  return selectListedProfiles(database, now)
+    .where(sql<boolean>`(patient_id = ${id} or identity_number = ${identityNumber})`)
+    .execute();
 }

@@ -4,7 +4,7 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 import { parsePhoneNumber } from '../../text/phone-numbers.ts';
 import { requestAccountDeletion } from '../account-deletion/request-account-deletion.ts';
 import { recordConsent } from '../family/record-consent.ts';
-import { listAccountProfiles, listProfilesByIdentity } from './managed-profile-repository.ts';
+import { listAccountProfiles, listPatientProfiles } from './managed-profile-repository.ts';
 import {
   getAccountSummary,
   getPatientSummary,
@@ -24,7 +24,7 @@ export function registerReceptionRoutes(router: Router, dependencies: ServerDepe
   // Only the patient is logged. An entry would tell an unlinked profile that its identity is a patient's.
   router.addRoute(routes.getPatientAsBackOffice, async ({ params }) => {
     const patient = await getPatientSummary(database, params.patientId);
-    const profiles = await listProfilesByIdentity(database, patient.identityNumber, clock.now());
+    const profiles = await listPatientProfiles(database, patient, clock.now());
     return { ...patient, profiles };
   });
 

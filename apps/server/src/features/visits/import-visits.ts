@@ -12,9 +12,11 @@ import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imp
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
+import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { lockAnyAppointment } from '../appointments/appointment-repository.ts';
 import { recordAttendance } from '../appointments/attendance/record-attendance.ts';
+import { buildAppointmentScope } from '../appointments/imports/import-repository.ts';
 import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { adoptCallVisits } from './follow-ups/call-visit-repository.ts';
 import { resolveAppointments } from './resolve-appointments.ts';
@@ -23,6 +25,7 @@ import {
   copyRestrictionsToDocuments,
   deleteRecords,
   listDoctorUnitCodes,
+  listRestrictedAppointmentIds,
   listStoredFollowUps,
   listStoredVisits,
   type VisitTable,
@@ -108,7 +111,11 @@ export async function importVisits(
         actor: context.actor,
       });
     }
-    await upsertRows(transaction, 'visits', 'code', visits);
+
+    const scope = buildAppointmentScope(await listRestrictedAppointmentIds(transaction, visits));
+    await applyRecordChanges(context, transaction, [scope], () =>
+      upsertRows(transaction, 'visits', 'code', visits),
+    );
   });
 }
 

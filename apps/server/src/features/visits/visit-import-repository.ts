@@ -1,9 +1,14 @@
 import type { FollowUpImport, VisitImport } from '@portal/contract/visits';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
+import type { Visits } from '../../database/tables.generated.ts';
 import type { PartialItem, StoredItem } from '../../imports/import-row.ts';
 import { matchCodes } from '../../imports/reference-repository.ts';
-import { buildReleaseTime, buildSelfOnlyCondition } from '../../profiles/record-visibility.ts';
+import {
+  buildReleaseTime,
+  buildSelfOnlyCondition,
+  IS_VISIT_OF_APPOINTMENT,
+} from '../../profiles/record-visibility.ts';
 
 export type VisitTable = 'visits' | 'followUps';
 
@@ -51,6 +56,27 @@ export function listAppointmentPatients(
     .select(['id', 'startsAt', 'patientId'])
     .where(sql<boolean>`appointments.id = any (${appointmentIds})`)
     .execute();
+}
+
+/** Returns the ids of the appointments that `visits` will hide from caregivers once they are stored. */
+export async function listRestrictedAppointmentIds(
+  database: Database,
+  visits: Insertable<Visits>[],
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select appointments.id
+    from unnest(
+      ${visits.map((visit) => visit.appointmentId)}::uuid[],
+      ${visits.map((visit) => visit.patientId)}::uuid[],
+      ${visits.map((visit) => visit.doctorId)}::uuid[],
+      ${visits.map((visit) => visit.unitId)}::uuid[],
+      ${visits.map((visit) => visit.visitedAt)}::timestamptz[],
+      ${visits.map((visit) => visit.selfOnly)}::boolean[]
+    ) as visits (appointment_id, patient_id, doctor_id, unit_id, visited_at, self_only)
+    join appointments on appointments.patient_id = visits.patient_id and ${IS_VISIT_OF_APPOINTMENT}
+    where ${buildSelfOnlyCondition('visits')}
+  `.execute(database);
+  return rows.map(({ id }) => id);
 }
 
 export async function deleteRecords(

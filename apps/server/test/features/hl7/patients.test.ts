@@ -44,6 +44,12 @@ test.each(['A01', 'A04', 'A08', 'A28', 'A31'])('%s creates a patient', async (ev
   });
 });
 
+test('creates a patient without an identity number', async () => {
+  await applyMessages(server, [buildAdt({ ...DEMOGRAPHICS, 19: '' })]);
+
+  expect(await findPatient()).toMatchObject({ name: 'Leyla Nur Örnek', identityNumber: null });
+});
+
 test('a new patient is linked to the account with the same identity and address', async () => {
   const user = await createSignedInUser(server);
   const identity = {
@@ -93,7 +99,6 @@ test.each([
   ['PID-3: Expected a patient number', { 3: '' }],
   ['PID-3: Expected 1 identifier of type MR or MRN, found 0', { 3: 'A^^^^PI~B^^^^AN' }],
   ['PID-3: Expected 1 identifier of type MR or MRN, found 2', { 3: 'A^^^X^MR~B^^^Y^MR' }],
-  ['PID-3: Expected an identifier of type NI', { 19: '' }],
   ['PID-5', { 5: '' }],
   ['PID-7', { 7: '19610231' }],
   ['PID-7', { 7: '1961' }],

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@portal/contract/durations';
+import { securityMetaSchema } from '@portal/contract/fhir-bundles';
 import { instantSchema } from '@portal/contract/fields';
 import { MAX_SLOT_MINUTES } from '@portal/contract/slots';
 import { z } from 'zod';
@@ -6,6 +7,7 @@ import type { BundleEntry } from '../../../fhir/bundle-index.ts';
 import {
   conceptSchema,
   createListSchema,
+  dateTimeSchema,
   longTextSchema,
   referenceSchema,
   shortTextSchema,
@@ -32,6 +34,7 @@ function hasValidDuration({ start, end }: { start?: string; end?: string }): boo
 /** The elements of a FHIR R4 Appointment that the import reads. `comment` is for staff only. */
 export const fhirAppointmentSchema = z
   .object({
+    meta: securityMetaSchema.extend({ lastUpdated: dateTimeSchema }).optional(),
     status: z.enum([
       'proposed',
       'pending',

@@ -14,6 +14,7 @@ import { findIdsByCode } from '../../../imports/reference-repository.ts';
 import { fhirAppointmentSchema, type AppointmentEntry } from './appointment-schema.ts';
 import { convertAppointment, convertCancellation, isUnbooked } from './convert-appointment.ts';
 import { createParticipantResolver } from './resolve-participants.ts';
+import { saveLatestUpdateTimes } from './version-repository.ts';
 
 export type AppointmentRow = PartialRow<AppointmentImport, 'code'>;
 
@@ -27,6 +28,12 @@ function parseEntries(index: BundleIndex): AppointmentEntry[] {
 
     return appointment ? { ...entry, ...appointment, code } : [];
   });
+}
+
+/** An entry without `meta.lastUpdated` applies in the order of arrival. */
+function isOutdated({ meta }: AppointmentEntry, latestUpdateTime: string | undefined): boolean {
+  if (!meta?.lastUpdated || !latestUpdateTime) return false;
+  return Date.parse(meta.lastUpdated) < Date.parse(latestUpdateTime);
 }
 
 /** An undefined value in `fields` keeps the stored one. */
@@ -51,13 +58,20 @@ export async function readAppointmentRows(
   const index = new BundleIndex(bundle, ['Appointment'], resourceHeaderSchema);
   const entries = parseEntries(index);
 
-  const unbookedCodes = entries.filter(isUnbooked).map(({ code }) => code);
-  const storedIdByCode = await findIdsByCode(transaction, 'appointments', 'code', unbookedCodes);
+  const codes = entries.map(({ code }) => code);
+  const storedIdByCode = await findIdsByCode(transaction, 'appointments', 'code', codes);
+  const updateTimeByCode = await saveLatestUpdateTimes(transaction, entries);
   const resolveParticipants = await createParticipantResolver(transaction, index, entries);
 
   function convertEntry(entry: AppointmentEntry): Partial<AppointmentImport> | undefined {
-    if (isUnbooked(entry))
-      return storedIdByCode.has(entry.code) ? convertCancellation(entry) : undefined;
+    const isStored = storedIdByCode.has(entry.code);
+
+    if (isOutdated(entry, updateTimeByCode.get(entry.code))) {
+      index.addWarning(entry.rowNumber, 'meta.lastUpdated', 'A later version has been imported');
+      // A row without fields changes only selfOnly, which no later version lifts.
+      return isStored ? {} : undefined;
+    }
+    if (isUnbooked(entry)) return isStored ? convertCancellation(entry) : undefined;
 
     const participants = resolveParticipants(entry);
     return participants && convertAppointment(context, entry, participants);

@@ -49,7 +49,6 @@ function readIdentityNumber(pid: Segment): Cell {
   return {
     value: field?.getComponent(1),
     location: (field ?? pid.getField(3)).location,
-    expected: 'an identifier of type NI, NNxxx or PPN, or PID-19, for a new patient',
   };
 }
 

@@ -8,7 +8,7 @@ import {
   listLabReports,
   publishLabResources,
 } from '@portal/test-support/lab-results';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { importExampleCsv, readExampleFile } from '../../../support/import-requests.ts';
 import { createTestServer } from '../../../support/test-server.ts';
 import {
@@ -92,6 +92,49 @@ test('a repeated Appointment notifies once', async () => {
   await importResource();
 
   expect(await listInboxTitles(user)).toEqual(['The hospital booked an appointment']);
+});
+
+describe('versions', () => {
+  const EARLIER = { lastUpdated: '2027-01-10T11:00:00+03:00' };
+  const LATER = { lastUpdated: '2027-01-10T09:00:00Z' };
+  const NEW_TIME = { start: buildInstant('14:00'), end: buildInstant('14:30') };
+
+  test('a later version replaces an earlier one', async () => {
+    await importResource({ meta: EARLIER });
+
+    await importResource({ meta: LATER, ...NEW_TIME });
+
+    expect(await listAppointments(user)).toMatchObject([{ startsAt: NEW_TIME.start }]);
+  });
+
+  test.each([
+    [NEW_TIME, [{ startsAt: NEW_TIME.start }]],
+    [{ status: 'cancelled' }, [{ status: 'cancelled' }]],
+    [{ status: 'entered-in-error' }, []],
+  ])('an earlier version does not undo %j', async (changes, expected) => {
+    await importResource({ meta: LATER, ...changes });
+
+    await importResource({ meta: EARLIER });
+
+    expect(await listAllAppointments()).toMatchObject(expected);
+  });
+
+  test('the response warns of an earlier version', async () => {
+    await importResource({ meta: LATER });
+
+    const { warnings } = await importResource({ meta: EARLIER });
+
+    expect(warnings).toMatchObject([{ row: 2, field: 'meta.lastUpdated' }]);
+  });
+
+  test('the label R of an earlier version still applies', async () => {
+    const caregiver = await createCaregiver(server, user.patient);
+    await importResource({ meta: LATER });
+
+    await importResource({ meta: { ...EARLIER, security: [{ code: 'R' }] } });
+
+    expect(await listAppointments(caregiver)).toEqual([]);
+  });
 });
 
 test('the response counts a proposal as skipped', async () => {

@@ -54,6 +54,7 @@ import { doctorEmailMigration } from './migrations/082-doctor-email.ts';
 import { accessLogMigration } from './migrations/084-access-log.ts';
 import { accountSecurityMigration } from './migrations/085-account-security.ts';
 import { storeReviewMigration } from './migrations/086-store-review.ts';
+import { pendingChangesMigration } from './migrations/117-pending-changes.ts';
 import { conversationsMigration } from './migrations/096-conversations.ts';
 import { retentionMigration } from './migrations/100-retention.ts';
 import { slotOfferRetentionMigration } from './migrations/101-slot-offer-retention.ts';
@@ -141,6 +142,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '110-childhood-emails': createMigration(childhoodEmailsMigration),
   '111-optional-identity-numbers': createMigration(optionalIdentityNumbersMigration),
   '112-appointment-versions': createMigration(appointmentVersionsMigration),
+  '117-pending-changes': createMigration(pendingChangesMigration),
 };
 
 /**

@@ -26,6 +26,7 @@ const TABLES_WITHOUT_PERSONAL_DATA = [
 ];
 
 const REASON_BY_UNEXPORTED_TABLE = {
+  access_log_pending_changes: 'Moved to access_log_entries within minutes',
   code_attempts: 'Counters that limit abuse',
   contact_changes: 'Exists only while the codes of a change are valid',
   deleted_documents: 'Only the ids of deleted records',
@@ -53,6 +54,7 @@ const REASON_BY_UNEXPORTED_TABLE = {
 
 const REASON_BY_TABLE_WITHOUT_CASCADE = {
   access_log_entries: 'Append-only, with ids in place of names; a job deletes expired entries',
+  access_log_pending_changes: 'Only ids; moved to access_log_entries within minutes',
   code_attempts: 'Counters that a job deletes when they expire',
   deleted_users: 'Only the id, which tells a phone that its account was deleted',
   deletion_confirmations: 'Deleted when the email is sent',

@@ -33,11 +33,27 @@ function identifyActor(actor: Actor): Pick<NewEntry, 'actorKind' | 'actorId'> {
   }
 }
 
+export function getAction({ method, isRead }: RouteDefinition): NewEntry['action'] {
+  return method === 'GET' || isRead ? 'read' : 'change';
+}
+
+export function buildEntry({ actor, route }: Requester, now: Date): NewEntry {
+  const { method, path, recordKind } = route;
+  if (!recordKind) throw new Error(`${method} ${path} has no recordKind to log`);
+
+  return {
+    ...identifyActor(actor),
+    occurredAt: now.toISOString(),
+    action: getAction(route),
+    recordKind,
+    route: `${method} ${path}`,
+  };
+}
+
 function buildCacheKey({ actorId, recordKind }: NewEntry, subjectId: string): string {
   return [actorId, recordKind, subjectId].join();
 }
 
-/** The only writer of `access_log_entries`. */
 export class AccessLog {
   readonly #clock: Clock;
   /** The time of the stored entry of recent reads. A repeated read therefore needs no query. */
@@ -56,13 +72,7 @@ export class AccessLog {
     const distinctIds = [...new Set(subjectIds)];
     if (!route.recordKind || distinctIds.length === 0) return;
 
-    const entry: NewEntry = {
-      ...identifyActor(actor),
-      occurredAt: this.#clock.now().toISOString(),
-      action: route.method === 'GET' || route.isRead ? 'read' : 'change',
-      recordKind: route.recordKind,
-      route: `${route.method} ${route.path}`,
-    };
+    const entry = buildEntry({ actor, route }, this.#clock.now());
 
     for (const batch of splitIntoBatches(distinctIds)) {
       if (entry.action === 'read') await this.#addReads(database, entry, batch);

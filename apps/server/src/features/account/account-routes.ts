@@ -26,13 +26,11 @@ export function registerAccountRoutes(router: Router, dependencies: ServerDepend
     await publishUserEvent(database, session.userId, { topic: 'account' });
   });
 
-  router.addRoute(routes.changeAccountEmail, async ({ body, logAccess }) => {
-    const userId = await changeSignInDetails(dependencies, body.phone, { email: body.email });
-    await logAccess({ userId: [userId] });
-  });
+  router.addRoute(routes.changeAccountEmail, ({ body, logAccess }) =>
+    changeSignInDetails(dependencies, body.phone, { email: body.email }, logAccess),
+  );
 
-  router.addRoute(routes.releasePhoneNumber, async ({ body, logAccess }) => {
-    const userId = await changeSignInDetails(dependencies, body.phone, { phone: null });
-    await logAccess({ userId: [userId] });
-  });
+  router.addRoute(routes.releasePhoneNumber, ({ body, logAccess }) =>
+    changeSignInDetails(dependencies, body.phone, { phone: null }, logAccess),
+  );
 }

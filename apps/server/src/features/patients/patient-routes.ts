@@ -1,6 +1,7 @@
 import { routes } from '@portal/contract/route-table';
 import { createSinglePage } from '../../database/pagination.ts';
 import type { Router } from '../../http/router.ts';
+import { findPatientIdsByNumber } from '../../imports/patient-number-repository.ts';
 import { searchProfiles } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { confirmRecordsCode } from './records-codes.ts';
@@ -25,9 +26,11 @@ export function registerPatientRoutes(router: Router, dependencies: ServerDepend
   });
 
   router.addRoute(routes.linkPatient, async ({ params, body, logAccess }) => {
+    // The entry belongs to the patient that the profile will have.
+    const patientIdByNumber = await findPatientIdsByNumber(database, [body.patientNumber]);
+    await logAccess({ subjectIds: [...patientIdByNumber.values()] });
+
     await linkPatientAsStaff(dependencies, params.profileId, body.patientNumber);
-    // The entry belongs to the patient that the profile has now.
-    await logAccess({ profileId: [params.profileId] });
   });
 
   router.addRoute(routes.unlinkPatient, ({ params }) =>

@@ -16,7 +16,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { useAppointments } from '../appointments/appointment-queries';
 import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
-import { PeriodChips } from './period-chips';
+import { SummaryPeriodChips } from '../sharing/summary-period-chips';
 
 const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
   value,
@@ -66,7 +66,7 @@ export function HealthSummaryScreen(): ReactNode {
     >
       <AppText>{t('healthSummary.introduction')}</AppText>
       <Section title={t('healthSummary.period')}>
-        <PeriodChips value={period} onChange={setPeriod} />
+        <SummaryPeriodChips value={period} onChange={setPeriod} />
       </Section>
       <Section title={t('healthSummary.language')}>
         <ChipGroup options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />

@@ -6,7 +6,7 @@ import { openScreen } from '../../navigation/open-screen';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { ListGroup, SwitchRow } from '../../ui/list-row';
-import { PeriodChips } from '../health-summary/period-chips';
+import { SummaryPeriodChips } from './summary-period-chips';
 import type { SelectionProps } from './sharing-switches';
 
 export function HealthSummarySection({ selection, onChange }: SelectionProps): ReactNode {
@@ -30,7 +30,7 @@ export function HealthSummarySection({ selection, onChange }: SelectionProps): R
       </ListGroup>
       {summaryPeriod && (
         <>
-          <PeriodChips value={summaryPeriod} onChange={setPeriod} />
+          <SummaryPeriodChips value={summaryPeriod} onChange={setPeriod} />
           <Button
             variant="text"
             label={t('healthSummary.view')}

@@ -62,12 +62,13 @@ export async function getFlaggedResults(
     .executeTakeFirstOrThrow();
 
   const rankedValues = periodValues
-    .select(VALUE_COLUMNS)
+    .select('id as valueId')
     .select(LATER_RESULT.as('laterResult'))
     .select(sql`row_number() over (${SAME_TEST}, flag ${LATEST_FIRST})`.as('repeatNumber'));
   const values = await database
     .selectFrom(rankedValues.as('rankedValues'))
-    .selectAll()
+    .innerJoin('labValues', 'labValues.id', 'valueId')
+    .select([...VALUE_COLUMNS, 'laterResult'])
     .where('flag', '<>', 'normal')
     .orderBy(sql`repeat_number, ${IS_CRITICAL} desc, effective_at desc, name, id`)
     .limit(limit)

@@ -6,7 +6,7 @@ const PLOT = { left: 26, right: 158, top: 3, bottom: 31 };
 const SERIES_COLORS = [PDF_COLORS.brand, PDF_COLORS.muted];
 const MAX_MARKER_COUNT = 31;
 
-export interface ChartDay {
+interface ChartDay {
   date: string;
   mean: number;
   min: number;

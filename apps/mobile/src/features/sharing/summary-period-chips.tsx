@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../ui/choices';
 
-interface PeriodChipsProps {
+interface SummaryPeriodChipsProps {
   value: SummaryPeriod;
   onChange: (period: SummaryPeriod) => void;
 }
 
-export function PeriodChips(props: PeriodChipsProps): ReactNode {
+export function SummaryPeriodChips(props: SummaryPeriodChipsProps): ReactNode {
   const { t } = useTranslation();
   const options = summaryPeriodSchema.options.map((value) => ({
     value,

@@ -71,8 +71,9 @@ export async function listRestrictedAppointmentIds(
       ${visits.map((visit) => visit.doctorId)}::uuid[],
       ${visits.map((visit) => visit.unitId)}::uuid[],
       ${visits.map((visit) => visit.visitedAt)}::timestamptz[],
-      ${visits.map((visit) => visit.selfOnly)}::boolean[]
-    ) as visits (appointment_id, patient_id, doctor_id, unit_id, visited_at, self_only)
+      ${visits.map((visit) => visit.selfOnly)}::boolean[],
+      ${visits.map((visit) => visit.summary)}::text[]
+    ) as visits (appointment_id, patient_id, doctor_id, unit_id, visited_at, self_only, summary)
     join appointments on appointments.patient_id = visits.patient_id and ${IS_VISIT_OF_APPOINTMENT}
     where ${buildSelfOnlyCondition('visits')}
   `.execute(database);

@@ -26,6 +26,13 @@ const FALSE_LABELS = ['false', 'f', 'no', 'n', '0', 'hayir', 'yanlis'];
 const FORMULA_ERROR_PATTERN =
   /^#(N\/A|YOK|(NAME|AD)\?|(REF|BAŞV|NUM|SAYI|NULL|BOŞ|SPILL|TAŞMA|CALC|HESAPLA|VALUE|DEĞER|DIV\/0|SAYI\/0)!)$/;
 
+const YEAR_OR_MONTH_PATTERNS = [
+  // A program that holds the year as a number can write `1998.0`.
+  /^(?<year>\d{4})([.,]0+)?$/,
+  /^(?<year>\d{4})[-/](?<month>\d{1,2})$/,
+  /^(?<month>\d{1,2})[-/.](?<year>\d{4})$/,
+];
+
 /** Makes `Doctor code`, `DOCTOR_CODE` and `doctorCode` equal. */
 export function normalizeLabel(label: string): string {
   return normalizeSearchText(label).replace(/[\s_-]/g, '');
@@ -52,7 +59,10 @@ function parseEnumCell(text: string, values: string[]): string {
 }
 
 function parsePartialDateCell(text: string, options: DateOptions): string | undefined {
-  if (/^\d{4}(-\d\d)?$/.test(text)) return text;
+  for (const pattern of YEAR_OR_MONTH_PATTERNS) {
+    const { year, month } = pattern.exec(text)?.groups ?? {};
+    if (year) return month ? `${year}-${month.padStart(2, '0')}` : year;
+  }
 
   const date = parseDateCell(text, options);
   return isPlaceholderDate(date) ? undefined : date;

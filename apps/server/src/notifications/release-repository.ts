@@ -32,6 +32,9 @@ export async function updatePendingReleases(
   scope: RecordScope,
   now: Date,
 ): Promise<void> {
+  // An appointment has no releaseAt.
+  if (scope.table === 'appointments') return;
+
   await sql`
     ${buildPendingInsert(scope, null, now)}
     on conflict (record_id) do update set release_at = excluded.release_at

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { parseCell } from '../../src/imports/parse-cell.ts';
 import { parseDateCell } from '../../src/imports/parse-date-cell.ts';
 import {
   parseAmountCell,
@@ -83,4 +84,18 @@ test('rejects a coordinate in exponent notation', () => {
 
 test.each(['2E10', '901.000', '12.345.670', '0042'])('keeps the identifier %s', (text) => {
   expect(parseIdentifierCell(text)).toBe(text);
+});
+
+test.each([
+  ['1998', '1998'],
+  ['1998.0', '1998'],
+  ['2019-04', '2019-04'],
+  ['2019/4', '2019-04'],
+  ['04.2019', '2019-04'],
+  ['4/2019', '2019-04'],
+  ['15.04.2019', '2019-04-15'],
+])('reads the partial date %s as %s', (text, expectedDate) => {
+  const options = { schema: { format: 'partial-date' }, hasUntypedCells: true };
+
+  expect(parseCell(text, options)).toBe(expectedDate);
 });

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { beforeAll, describe, expect, test } from 'vitest';
 import {
@@ -78,6 +79,20 @@ describe('the example files', () => {
       const { body } = await importSheets(collection, [sheet]);
 
       expect(body).toEqual({ rowCount: data.length - 1, ignoredFields: [] });
+      expect(await readRecordRows()).toEqual(expectedRows);
+    },
+  );
+
+  // LibreOffice Calc 7.4 saved these from the example files, with Turkish regional settings.
+  test.each(['doctors', 'pharmacies', 'slots'])(
+    '%s stores the same values from a LibreOffice workbook as from CSV',
+    async (collection) => {
+      const expectedRows = await readRecordRows();
+      const workbook = await readFile(new URL(`libreoffice/${collection}.xlsx`, import.meta.url));
+
+      const { status } = await postImport(server, collection, XLSX_MEDIA_TYPE, workbook);
+
+      expect(status).toBe(200);
       expect(await readRecordRows()).toEqual(expectedRows);
     },
   );

@@ -9,3 +9,19 @@ export function pickChangedFields<Fields extends object>(
   );
   return Object.fromEntries(changedEntries) as Partial<Fields>;
 }
+
+/** True when `record` has the value of each of `fields`. */
+export function hasFieldValues<Fields extends object>(
+  record: NoInfer<Partial<Fields>>,
+  fields: Fields,
+): boolean {
+  return Object.keys(pickChangedFields(record, fields)).length === 0;
+}
+
+/** Ignores order and duplicates. */
+export function hasSameElements<Element>(first: Element[], second: Element[]): boolean {
+  return (
+    first.every((element) => second.includes(element)) &&
+    second.every((element) => first.includes(element))
+  );
+}

@@ -11,8 +11,8 @@ import { useApiAction, type ApiWrite } from './use-api-action';
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 
 interface CheckedWrite<Input, Output> extends ApiWrite<Input, Output> {
-  /** Reads the record that `sendRequest` writes. A 404 means that the change was not applied. */
-  readRecord: (api: ApiClient, input: Input) => Promise<Output>;
+  /** Reads the record that `sendRequest` writes. Undefined or a 404 means that it was not written. */
+  readRecord: (api: ApiClient, input: Input) => Promise<Output | undefined>;
   /** Omit it when `sendRequest` creates the record. */
   hasChange?: (record: Output, input: Input) => boolean;
 }

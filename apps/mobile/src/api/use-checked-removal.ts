@@ -1,9 +1,9 @@
 import type { ApiClient } from '@portal/contract/api-client';
-import { hasErrorCode } from '@portal/contract/errors';
 import type { Page } from '@portal/contract/pagination';
 import type { CacheUpdate } from './cache-updates';
 import type { DataChange } from './data-changes';
-import { useCheckedAction, type CheckedAction } from './use-checked-action';
+import type { CheckedAction } from './use-checked-action';
+import { useCheckedDeletion } from './use-checked-deletion';
 
 interface Removal<Item> {
   change: DataChange;
@@ -14,7 +14,7 @@ interface Removal<Item> {
   onRemoved: (item: Item) => void;
 }
 
-/** `useCheckedAction` for deleting an item of a one-page list. An item that is gone already is a success. */
+/** `useCheckedDeletion` for an item of a one-page list. */
 export function useCheckedRemoval<Item extends { id: string }>({
   change,
   deleteItem,
@@ -22,18 +22,10 @@ export function useCheckedRemoval<Item extends { id: string }>({
   updateList,
   onRemoved,
 }: Removal<Item>): CheckedAction<Item> {
-  return useCheckedAction<Item, { isRemoved: boolean }>({
+  return useCheckedDeletion<Item>({
     change,
-    sendRequest: async (api, { id }) => {
-      await deleteItem(api, id).catch((error: unknown) => {
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      });
-      return { isRemoved: true };
-    },
-    readRecord: async (api, { id }) => ({
-      isRemoved: (await listItems(api)).items.every((item) => item.id !== id),
-    }),
-    hasChange: ({ isRemoved }) => isRemoved,
+    sendRequest: (api, { id }) => deleteItem(api, id),
+    readRecord: async (api, { id }) => (await listItems(api)).items.find((item) => item.id === id),
     buildCacheUpdates: (_output, { id }) => [
       updateList((page) => ({ ...page, items: page.items.filter((item) => item.id !== id) })),
     ],

@@ -6,8 +6,8 @@ import { ErrorNotice, Notice } from './notice';
 
 interface OutcomeNoticeProps extends HospitalCallButtonProps {
   action: Pick<CheckedAction<unknown>, 'isChecking' | 'error'>;
-  /** Such as "Checking your booking". */
-  checkingTitle: string;
+  /** Such as "Checking your booking". The default is "Checking your change". */
+  checkingTitle?: string;
 }
 
 /** Shows that the outcome of `action` is being checked, or else its error. */
@@ -15,7 +15,11 @@ export function OutcomeNotice({ action, checkingTitle, hospital }: OutcomeNotice
   const { t } = useTranslation();
 
   return action.isChecking ? (
-    <Notice isResult title={checkingTitle} message={t('common.checkingOutcome')} />
+    <Notice
+      isResult
+      title={checkingTitle ?? t('common.checkingChange')}
+      message={t('common.checkingOutcome')}
+    />
   ) : (
     <ErrorNotice error={action.error} hospital={hospital} />
   );

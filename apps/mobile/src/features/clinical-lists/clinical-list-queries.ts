@@ -1,11 +1,17 @@
 import type { ClinicalDetails, ClinicalItem } from '@portal/contract/clinical-lists';
-import { isCurrentItem, type ClinicalKind } from '@portal/contract/clinical-status';
+import {
+  getStatusOnDate,
+  isCurrentItem,
+  type ClinicalKind,
+} from '@portal/contract/clinical-status';
 import type { EmergencyCard, EmergencyDetails } from '@portal/contract/emergency-card';
 import { routes } from '@portal/contract/route-table';
 import { useState } from 'react';
 import { useAccountCache } from '../../api/account-cache-provider';
 import { replaceResponse } from '../../api/cache-updates';
+import { hasFieldValues } from '../../api/changed-fields';
 import { useApiAction } from '../../api/use-api-action';
+import { useCheckedDeletion } from '../../api/use-checked-deletion';
 import { useCheckedAction, type CheckedAction } from '../../api/use-checked-action';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
 import { useDependencies } from '../../ports/portal-dependencies';
@@ -78,14 +84,19 @@ export function useCreateClinicalItem(
 export function useUpdateClinicalItem(
   clinicalItemId: string,
   onUpdated?: () => void,
-): AsyncAction<Partial<ClinicalDetails>> {
+): CheckedAction<Partial<ClinicalDetails>> {
   const { id: profileId } = useSelectedProfile();
+  const today = usePhoneDate();
   const params = { profileId, clinicalItemId };
 
-  return useApiAction({
+  return useCheckedAction({
     change: { topic: 'clinicalItems', profileId, recordId: clinicalItemId },
     sendRequest: (api, body: Partial<ClinicalDetails>) =>
       api.callRoute(routes.updateClinicalItem, { params, body }),
+    readRecord: (api) => api.callRoute(routes.getClinicalItem, { params }),
+    // The response has the status that follows from the dates, which can differ from body.status.
+    hasChange: (item, body) =>
+      hasFieldValues(item, { ...body, status: getStatusOnDate({ ...item, ...body }, today) }),
     buildCacheUpdates: (item) => [
       replaceResponse(routes.getClinicalItem, { params }, item),
       ...(item.status === 'stopped' ? [removeCachedReminder(profileId, item.id)] : []),
@@ -97,13 +108,14 @@ export function useUpdateClinicalItem(
 export function useDeleteClinicalItem(
   clinicalItemId: string,
   onDeleted: () => void,
-): AsyncAction<void> {
+): CheckedAction<void> {
   const { id: profileId } = useSelectedProfile();
+  const params = { profileId, clinicalItemId };
 
-  return useApiAction({
+  return useCheckedDeletion({
     change: { topic: 'clinicalItems', profileId, recordId: clinicalItemId },
-    sendRequest: (api) =>
-      api.callRoute(routes.deleteClinicalItem, { params: { profileId, clinicalItemId } }),
+    sendRequest: (api) => api.callRoute(routes.deleteClinicalItem, { params }),
+    readRecord: (api) => api.callRoute(routes.getClinicalItem, { params }),
     buildCacheUpdates: () => [removeCachedReminder(profileId, clinicalItemId)],
     onSuccess: onDeleted,
   });

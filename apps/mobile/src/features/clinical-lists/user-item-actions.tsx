@@ -9,7 +9,7 @@ import { useSelectedProfile } from '../../session/profile-context';
 import { usePhoneDate } from '../../time/use-phone-date';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
-import { ErrorNotice } from '../../ui/notice';
+import { OutcomeNotice } from '../../ui/outcome-notice';
 import { useDeleteClinicalItem, useUpdateClinicalItem } from './clinical-list-queries';
 
 function StopOrRestartButton({ item }: { item: ClinicalItem }): ReactNode {
@@ -37,7 +37,7 @@ function StopOrRestartButton({ item }: { item: ClinicalItem }): ReactNode {
 
   return (
     <>
-      <ErrorNotice error={update.error} />
+      <OutcomeNotice action={update} />
       <Button
         variant="secondary"
         label={canStop ? t('clinicalLists.stop') : t('clinicalLists.restart')}
@@ -73,7 +73,7 @@ export function UserItemActions({ item }: { item: ClinicalItem }): ReactNode {
         onPress={() => openScreen(`/edit-clinical-item/${item.id}`)}
       />
       {item.kind === 'medication' && <StopOrRestartButton item={item} />}
-      <ErrorNotice error={deletion.error} />
+      <OutcomeNotice action={deletion} />
       <Button
         variant="destructive"
         label={t('common.delete')}

@@ -105,7 +105,7 @@ function CodeStep({ challenge, onResent, onCorrect, onChanged }: CodeStepProps):
         <DetailRow label={t('accountSecurity.phone.newValue')} value={formattedPhone} />
       </Card>
       {codeField}
-      <OutcomeNotice action={confirmChange} checkingTitle={t('accountSecurity.checking')} />
+      <OutcomeNotice action={confirmChange} />
       <CodeHelp
         field="phone"
         newValue={formattedPhone}

@@ -91,9 +91,7 @@ export function EmailCodesStep({
           onSubmitEditing={submitForm}
         />
       ))}
-      {!refusedField && (
-        <OutcomeNotice action={confirmChange} checkingTitle={t('accountSecurity.checking')} />
-      )}
+      {!refusedField && <OutcomeNotice action={confirmChange} />}
       <CodeHelp
         field="email"
         newValue={challenge.email}

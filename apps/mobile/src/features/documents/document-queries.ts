@@ -10,7 +10,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useAccountCache } from '../../api/account-cache-provider';
 import { replaceResponse, updatePageItems } from '../../api/cache-updates';
 import { buildQueryKey } from '../../api/query-keys';
+import { hasFieldValues } from '../../api/changed-fields';
 import { useApiAction } from '../../api/use-api-action';
+import { useCheckedAction, type CheckedAction } from '../../api/use-checked-action';
+import { useCheckedDeletion } from '../../api/use-checked-deletion';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
 import { useQueueItems, useWriteQueue } from '../../offline/write-queue-provider';
 import { useDependencies } from '../../ports/portal-dependencies';
@@ -102,26 +105,29 @@ export function usePendingUploadCount(): number {
 export function useUpdateDocument(
   documentId: string,
   onUpdated: () => void,
-): AsyncAction<Partial<DocumentDetails>> {
+): CheckedAction<Partial<DocumentDetails>> {
   const { id: profileId } = useSelectedProfile();
   const params = { profileId, documentId };
 
-  return useApiAction({
+  return useCheckedAction({
     change: { topic: 'documents', profileId, recordId: documentId },
     sendRequest: (api, body: Partial<DocumentDetails>) =>
       api.callRoute(routes.updateDocument, { params, body }),
+    readRecord: (api) => api.callRoute(routes.getDocument, { params }),
+    hasChange: (document, body) => hasFieldValues(document, body),
     buildCacheUpdates: (document) => [replaceResponse(routes.getDocument, { params }, document)],
     onSuccess: onUpdated,
   });
 }
 
-export function useDeleteDocument(documentId: string, onDeleted: () => void): AsyncAction<void> {
+export function useDeleteDocument(documentId: string, onDeleted: () => void): CheckedAction<void> {
   const { id: profileId } = useSelectedProfile();
+  const params = { profileId, documentId };
 
-  return useApiAction({
+  return useCheckedDeletion({
     change: { topic: 'documents', profileId, recordId: documentId },
-    sendRequest: (api) =>
-      api.callRoute(routes.deleteDocument, { params: { profileId, documentId } }),
+    sendRequest: (api) => api.callRoute(routes.deleteDocument, { params }),
+    readRecord: (api) => api.callRoute(routes.getDocument, { params }),
     buildCacheUpdates: () => [
       updatePageItems(routes.listDocuments, { params: { profileId }, query: {} }, (documents) =>
         documents.filter(({ id }) => id !== documentId),

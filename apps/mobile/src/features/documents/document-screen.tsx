@@ -12,7 +12,8 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { DetailRow } from '../../ui/detail-row';
 import { Column, Row } from '../../ui/layout';
-import { ErrorNotice, Notice } from '../../ui/notice';
+import { Notice } from '../../ui/notice';
+import { OutcomeNotice } from '../../ui/outcome-notice';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { StatusBadge } from '../../ui/status-badge';
@@ -47,7 +48,7 @@ function UploadedDocumentActions({ document }: { document: PatientDocument }): R
         label={t('documents.editTitle')}
         onPress={() => openScreen(`/documents/${document.id}/edit`)}
       />
-      <ErrorNotice error={deletion.error} />
+      <OutcomeNotice action={deletion} />
       <Button
         variant="destructive"
         label={t('documents.delete')}

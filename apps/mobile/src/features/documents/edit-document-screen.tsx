@@ -7,7 +7,7 @@ import { closeScreen } from '../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { useFirstDefinedValue } from '../../react/use-first-defined-value';
 import { Button } from '../../ui/button';
-import { ErrorNotice } from '../../ui/notice';
+import { OutcomeNotice } from '../../ui/outcome-notice';
 import { QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { DocumentFields } from './document-fields';
@@ -34,7 +34,7 @@ function EditDocumentForm({ document }: { document: PatientDocument }): ReactNod
       spaceBelowInput={VISIBLE_SUGGESTIONS_HEIGHT}
       footer={
         <>
-          <ErrorNotice error={update.error} />
+          <OutcomeNotice action={update} />
           <Button
             label={t('common.save')}
             isLoading={update.isPending}

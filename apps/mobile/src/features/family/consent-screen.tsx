@@ -92,7 +92,7 @@ function CodeStep({
       </AppText>
       {codeField}
       {isResent ? (
-        <Notice tone="success" message={t('signIn.codeResent')} />
+        <Notice isResult tone="success" message={t('signIn.codeResent')} />
       ) : (
         <ErrorNotice error={confirmConsent.error} />
       )}

@@ -1,3 +1,5 @@
+import type { ApiClient } from '@portal/contract/api-client';
+import { hasErrorCode } from '@portal/contract/errors';
 import type {
   ConsentRequest,
   NewRelative,
@@ -7,7 +9,9 @@ import type {
 import { routes } from '@portal/contract/route-table';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { CacheUpdate } from '../../api/cache-updates';
+import { hasFieldValues } from '../../api/changed-fields';
 import { useApiAction } from '../../api/use-api-action';
+import { useCheckedAction, type CheckedAction } from '../../api/use-checked-action';
 import { useRouteQuery } from '../../api/use-route-query';
 import type { AsyncAction } from '../../react/use-async-action';
 import { updateProfileList } from '../account/account-queries';
@@ -20,10 +24,44 @@ function upsertProfile(profile: Profile): CacheUpdate {
   );
 }
 
-export function useAddRelative(onAdded: (relative: Profile) => void): AsyncAction<NewRelative> {
-  return useApiAction({
+/** Finds the pending or active profile that has all the details of `relative`. */
+async function findListedRelative(
+  api: ApiClient,
+  relative: NewRelative,
+): Promise<Profile | undefined> {
+  const { items } = await api.callRoute(routes.listProfiles, {});
+  const candidates = items.filter(
+    ({ relation, name, consentStatus, consentEmail }) =>
+      consentStatus !== 'revoked' &&
+      hasFieldValues(relative, { relation, name, email: consentEmail ?? undefined }),
+  );
+
+  for (const profile of candidates) {
+    const params = { profileId: profile.id };
+    const details = await api.callRoute(routes.getRelativeDetails, { params });
+    if (hasFieldValues(relative, details)) return profile;
+  }
+  return undefined;
+}
+
+/** Is idempotent, unlike the route, which refuses a repeated request once the link is active. */
+async function addRelative(api: ApiClient, body: NewRelative): Promise<Profile> {
+  try {
+    return await api.callRoute(routes.addRelative, { body });
+  } catch (error) {
+    if (!hasErrorCode(error, 'duplicate_profile')) throw error;
+
+    const listedRelative = await findListedRelative(api, body);
+    if (!listedRelative) throw error;
+    return listedRelative;
+  }
+}
+
+export function useAddRelative(onAdded: (relative: Profile) => void): CheckedAction<NewRelative> {
+  return useCheckedAction({
     change: { topic: 'profiles' },
-    sendRequest: (api, body: NewRelative) => api.callRoute(routes.addRelative, { body }),
+    sendRequest: addRelative,
+    readRecord: findListedRelative,
     buildCacheUpdates: (relative) => [upsertProfile(relative)],
     onSuccess: onAdded,
   });

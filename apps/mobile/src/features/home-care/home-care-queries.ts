@@ -12,6 +12,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAccountCache } from '../../api/account-cache-provider';
 import { replaceResponse } from '../../api/cache-updates';
+import { hasFieldValues } from '../../api/changed-fields';
 import { useApiAction } from '../../api/use-api-action';
 import { useCheckedAction, type CheckedAction } from '../../api/use-checked-action';
 import { usePagedRouteQuery, useRouteQuery, type PagedQuery } from '../../api/use-route-query';
@@ -123,13 +124,15 @@ export function usePaymentConfirmation({
 export function useRescheduleRequest(
   { id: requestId, profileId }: HomeCareRequest,
   onSaved: () => void,
-): AsyncAction<HomeVisitSchedule> {
+): CheckedAction<HomeVisitSchedule> {
   const params = { profileId, requestId };
 
-  return useApiAction({
+  return useCheckedAction({
     change: { topic: 'homeCare', profileId, recordId: requestId },
     sendRequest: (api, body: HomeVisitSchedule) =>
       api.callRoute(routes.rescheduleHomeCareRequest, { params, body }),
+    readRecord: (api) => api.callRoute(routes.getHomeCareRequest, { params }),
+    hasChange: (request, body) => hasFieldValues(request, body),
     buildCacheUpdates: (request) => [
       replaceResponse(routes.getHomeCareRequest, { params }, request),
     ],

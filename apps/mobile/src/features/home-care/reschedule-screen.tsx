@@ -11,7 +11,7 @@ import { closeScreen } from '../../navigation/open-screen';
 import { useRelativeTime } from '../../time/use-relative-time';
 import { Button } from '../../ui/button';
 import { createSchemaResolver } from '../../ui/forms/schema-resolver';
-import { ErrorNotice } from '../../ui/notice';
+import { OutcomeNotice } from '../../ui/outcome-notice';
 import { getVisibleData, QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { useRequest, useRescheduleRequest } from './home-care-queries';
@@ -34,7 +34,7 @@ function ScheduleForm({ request }: { request: HomeCareRequest }): ReactNode {
       hasPatientData
       footer={
         <>
-          <ErrorNotice error={rescheduling.error} />
+          <OutcomeNotice action={rescheduling} />
           <Button
             label={t('common.save')}
             isLoading={rescheduling.isPending}

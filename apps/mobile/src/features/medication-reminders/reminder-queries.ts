@@ -8,11 +8,11 @@ import {
 } from '@portal/contract/medication-reminders';
 import { routes } from '@portal/contract/route-table';
 import { replaceResponse, updateResponse, type CacheUpdate } from '../../api/cache-updates';
-import { useApiAction } from '../../api/use-api-action';
+import { hasSameElements } from '../../api/changed-fields';
+import { useCheckedAction, type CheckedAction } from '../../api/use-checked-action';
 import { useRouteQuery } from '../../api/use-route-query';
 import { useQueueItems } from '../../offline/write-queue-provider';
 import { useDependencies } from '../../ports/portal-dependencies';
-import type { AsyncAction } from '../../react/use-async-action';
 import { useSelectedProfile } from '../../session/profile-context';
 import { usePhoneDate } from '../../time/use-phone-date';
 import type { ViewableQuery } from '../../ui/query-view';
@@ -81,20 +81,35 @@ export function useMedication(clinicalItemId: string): ViewableQuery<ClinicalIte
   );
 }
 
+function hasSameSettings(first: ReminderSettings, second: ReminderSettings): boolean {
+  return (
+    hasSameElements(first.times, second.times) &&
+    hasSameElements(first.weekdays, second.weekdays) &&
+    first.endDate === second.endDate
+  );
+}
+
 /** Null turns the reminder off. */
 export function useSaveReminder(
   clinicalItemId: string,
   onSaved: () => void,
-): AsyncAction<ReminderSettings | null> {
+): CheckedAction<ReminderSettings | null> {
   const { id: profileId } = useSelectedProfile();
   const params = { profileId, clinicalItemId };
 
-  return useApiAction({
+  return useCheckedAction({
     change: { topic: 'doses', profileId },
     sendRequest: (api, body: ReminderSettings | null) =>
       body
         ? api.callRoute(routes.saveMedicationReminder, { params, body })
         : api.callRoute(routes.deleteMedicationReminder, { params }),
+    readRecord: (api) => api.callRoute(routes.getMedicationSchedule, { params: { profileId } }),
+    hasChange: ({ reminders }, settings) => {
+      const reminder = reminders.find(({ medication }) => medication.id === clinicalItemId);
+      if (!settings) return reminder === undefined;
+
+      return reminder !== undefined && hasSameSettings(reminder, settings);
+    },
     buildCacheUpdates: (schedule) => [
       replaceResponse(routes.getMedicationSchedule, { params: { profileId } }, schedule),
     ],

@@ -85,7 +85,7 @@ function CodeStep({
       <AppText color="textSecondary">{t('patients.codeSent', { name })}</AppText>
       {codeField}
       {isResent ? (
-        <Notice tone="success" message={t('patients.codeResent')} />
+        <Notice isResult tone="success" message={t('patients.codeResent')} />
       ) : (
         <ErrorNotice error={confirmCode.error} />
       )}

@@ -14,7 +14,8 @@ import { useDiscardConfirmation } from '../../navigation/use-discard-confirmatio
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { ListScreen } from '../../ui/list-screen';
-import { ErrorNotice, Notice } from '../../ui/notice';
+import { Notice } from '../../ui/notice';
+import { OutcomeNotice } from '../../ui/outcome-notice';
 import { getVisibleData, QueryFallback, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -105,7 +106,7 @@ function SharingForm({ appointmentId, savedSelection }: SharingFormProps): React
       }}
       footer={
         <>
-          <ErrorNotice error={saving.error} />
+          <OutcomeNotice action={saving} />
           <Button
             label={t('common.save')}
             isLoading={saving.isPending}

@@ -9,7 +9,7 @@ import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconLine } from '../../ui/icon-line';
-import { ErrorNotice } from '../../ui/notice';
+import { OutcomeNotice } from '../../ui/outcome-notice';
 import { QueryView } from '../../ui/query-view';
 import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { Section } from '../../ui/section';
@@ -57,7 +57,7 @@ function SharingSummary({
         label={t(isSharing ? 'sharing.change' : 'sharing.choose')}
         onPress={() => openScreen(`/sharing/${appointmentId}`)}
       />
-      <ErrorNotice error={withdrawal.error} />
+      <OutcomeNotice action={withdrawal} />
       {isSharing && (
         <Button
           variant="text"

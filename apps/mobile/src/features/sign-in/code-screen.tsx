@@ -91,7 +91,9 @@ export function CodeScreen({
 
       {codeField}
       {!isResent && <SignInError error={verifyCode.error} />}
-      {isResent && !resendCode.error && <Notice tone="success" message={t('signIn.codeResent')} />}
+      {isResent && !resendCode.error && (
+        <Notice isResult tone="success" message={t('signIn.codeResent')} />
+      )}
       {isEmailNeeded(mode, resendCode.error) ? (
         <Notice tone="warning" message={t('signIn.emailNeeded')}>
           <Button label={t('signIn.enterEmail')} onPress={() => onBack('confirmEmail')} />

@@ -64,7 +64,7 @@ function PhoneCard({
           </AppText>
         </Column>
       </Row>
-      <OutcomeNotice action={signOut} checkingTitle={t('accountSecurity.checking')} />
+      <OutcomeNotice action={signOut} />
       {!isCurrent && (
         <Button
           variant="secondary"

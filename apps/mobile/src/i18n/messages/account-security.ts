@@ -3,7 +3,6 @@ import { defineMessages } from '../define-messages';
 export const accountSecurityMessages = defineMessages({
   en: {
     section: 'Sign-in and security',
-    checking: 'Checking your change',
     codeHelp: 'Check your spam folder. A code is valid for 10 minutes.',
     resend: 'Send again',
     resent: 'Sent again. It can take a minute to arrive.',
@@ -53,7 +52,6 @@ export const accountSecurityMessages = defineMessages({
   },
   tr: {
     section: 'Giriş ve güvenlik',
-    checking: 'Değişikliğiniz kontrol ediliyor',
     codeHelp: 'Gereksiz e-posta klasörünü kontrol edin. Kodlar 10 dakika geçerlidir.',
     resend: 'Yeniden gönder',
     resent: 'Yeniden gönderildi. Ulaşması bir dakika sürebilir.',

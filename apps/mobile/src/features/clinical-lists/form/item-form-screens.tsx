@@ -10,7 +10,6 @@ import { useDiscardConfirmation } from '../../../navigation/use-discard-confirma
 import { useFirstDefinedValue } from '../../../react/use-first-defined-value';
 import { Button } from '../../../ui/button';
 import { createSchemaResolver } from '../../../ui/forms/schema-resolver';
-import { ErrorNotice } from '../../../ui/notice';
 import { OutcomeNotice } from '../../../ui/outcome-notice';
 import { QueryFallback } from '../../../ui/query-view';
 import { Screen } from '../../../ui/screen';
@@ -85,7 +84,7 @@ function EditItemForm({ item }: { item: ClinicalItem }): ReactNode {
       spaceBelowInput={VISIBLE_SUGGESTIONS_HEIGHT}
       footer={
         <>
-          <ErrorNotice error={update.error} />
+          <OutcomeNotice action={update} />
           <Button
             label={t('common.save')}
             isLoading={update.isPending}

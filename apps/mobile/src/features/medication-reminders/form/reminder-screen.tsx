@@ -15,7 +15,8 @@ import { AppText } from '../../../ui/app-text';
 import { Button } from '../../../ui/button';
 import { createSchemaResolver } from '../../../ui/forms/schema-resolver';
 import { Column } from '../../../ui/layout';
-import { ErrorNotice, Notice } from '../../../ui/notice';
+import { Notice } from '../../../ui/notice';
+import { OutcomeNotice } from '../../../ui/outcome-notice';
 import { QueryFallback } from '../../../ui/query-view';
 import { Screen } from '../../../ui/screen';
 import {
@@ -54,7 +55,7 @@ function RemoveButton({
 
   return (
     <>
-      <ErrorNotice error={removal.error} />
+      <OutcomeNotice action={removal} />
       <Button
         variant="destructive"
         label={t('reminders.remove')}
@@ -100,7 +101,7 @@ function ReminderForm({ medication, reminder }: ReminderFormProps): ReactNode {
       hasPatientData
       footer={
         <>
-          <ErrorNotice error={save.error} />
+          <OutcomeNotice action={save} />
           <Button
             label={t('common.save')}
             isLoading={save.isPending}

@@ -1,4 +1,4 @@
-import type { LabFlag } from '@portal/contract/lab-results';
+import { isCriticalFlag, type LabFlag } from '@portal/contract/lab-results';
 import { normalizeSearchText } from '@portal/contract/search-text';
 import { getConceptText, type Concept } from '../../fhir/element-schemas.ts';
 
@@ -16,13 +16,25 @@ const INTERPRETATIONS: Interpretation[] = [
     code: 'HH',
     display: 'Critically high',
     flag: 'criticalHigh',
-    synonyms: ['critical high', 'above upper panic limits', 'panic high', 'kritik yuksek'],
+    synonyms: [
+      'critical high',
+      'above upper panic limits',
+      'panic high',
+      'high panic',
+      'kritik yuksek',
+    ],
   },
   {
     code: 'LL',
     display: 'Critically low',
     flag: 'criticalLow',
-    synonyms: ['critical low', 'below lower panic limits', 'panic low', 'kritik dusuk'],
+    synonyms: [
+      'critical low',
+      'below lower panic limits',
+      'panic low',
+      'low panic',
+      'kritik dusuk',
+    ],
   },
   {
     code: 'AA',
@@ -79,11 +91,13 @@ export function findTextFlag(texts: string[]): LabFlag | undefined {
   )?.flag;
 }
 
+/** A code takes precedence over a text, unless only the text is critical. */
 export function findInterpretationFlag(...concepts: Concept[]): LabFlag | undefined {
-  return (
-    findByCode(concepts)?.flag ??
-    findTextFlag(concepts.flatMap((concept) => findSentText(concept) ?? []))
-  );
+  const codeFlag = findByCode(concepts)?.flag;
+  const textFlag = findTextFlag(concepts.flatMap((concept) => findSentText(concept) ?? []));
+
+  const flags = [codeFlag, textFlag].filter((flag) => flag !== undefined);
+  return flags.find(isCriticalFlag) ?? flags[0];
 }
 
 function findSentText({ text, coding }: Concept): string | undefined {

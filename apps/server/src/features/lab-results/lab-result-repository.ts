@@ -60,6 +60,15 @@ const IS_INCOMPLETE = sql<boolean>`(
   )
 )`;
 
+/** For a row of `lab_values`. A laboratory can cancel a report and leave its Observations final. */
+export const IS_CANCELLED_VALUE = sql<boolean>`(
+  lab_values.status = 'cancelled' or not exists (
+    select from lab_report_observations as listing
+    join lab_reports on lab_reports.id = listing.report_id
+    where listing.observation_id = lab_values.observation_id and lab_reports.status <> 'cancelled'
+  )
+)`;
+
 function selectReports(
   database: Database,
   profile: ReadingProfile,
@@ -92,15 +101,7 @@ export function selectValidLabValues(
   database: Database,
   profile: ReadingProfile,
 ): SelectQueryBuilder<DB, 'labValues', object> {
-  const validObservationIds = database
-    .selectFrom('labReports')
-    .innerJoin('labReportObservations', 'reportId', 'labReports.id')
-    .select('observationId')
-    .where('labReports.status', '<>', 'cancelled');
-
-  return selectVisibleLabValues(database, profile)
-    .where('status', '<>', 'cancelled')
-    .where('observationId', 'in', validObservationIds);
+  return selectVisibleLabValues(database, profile).where(sql<boolean>`not ${IS_CANCELLED_VALUE}`);
 }
 
 export async function listLabReports(

@@ -11,6 +11,7 @@ import { parseRangeText } from './parse-range-text.ts';
 
 // 4.000 and 4,000 can each be four or four thousand.
 const AMBIGUOUS_DIGITS_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
+const THREE_DECIMALS_PATTERN = /\.\d{3}$/;
 
 type RangeColumns = Pick<
   LabValue,
@@ -45,23 +46,31 @@ function describeRange(range: ReferenceRange): string {
   return [label, formatRange(range)].filter(Boolean).join(': ');
 }
 
+/** True when a limit may have a thousands separator, and nothing shows that it is a decimal one. */
+function hasAmbiguousSeparator({ low, high }: Range, valueDigits: string): boolean {
+  const limitDigits = [low, high].flatMap((limit) => limit?.value ?? []);
+  const unambiguousDigits = limitDigits.filter((digits) => !AMBIGUOUS_DIGITS_PATTERN.test(digits));
+  if (unambiguousDigits.length === limitDigits.length) return false;
+
+  // A value of 1.035, or a limit of 0.350, shows that the test is reported with three decimals.
+  if ([valueDigits, ...unambiguousDigits].some((digits) => THREE_DECIMALS_PATTERN.test(digits)))
+    return false;
+
+  // A sender can drop the last zero, as in 1.02 with the range 1.005 - 1.030.
+  const value = Number(valueDigits);
+  const isNearLimits = limitDigits.every((digits) => Math.abs(Number(digits) - value) < 1);
+  return Number.isInteger(value) || !isNearLimits;
+}
+
 /** Returns the limits in `text` when it has nothing else but the unit of `quantity`. */
 function findTextLimits(text: string | undefined, quantity: Quantity): Range | undefined {
   const limits = parseRangeText(text);
   if (!limits || quantity.value === undefined) return undefined;
 
-  const { low, high, suffix } = limits;
   const units = ['', quantity.unit?.toLowerCase(), quantity.code?.toLowerCase()];
-  if (!units.includes(suffix.toLowerCase())) return undefined;
+  if (!units.includes(limits.suffix.toLowerCase())) return undefined;
 
-  // A value such as 1.020 shows that the separator in 1.005 - 1.030 is a decimal one.
-  const value = Number(quantity.value);
-  const isDecimalValue =
-    AMBIGUOUS_DIGITS_PATTERN.test(quantity.value) || (value < 1000 && !Number.isInteger(value));
-  const isAmbiguous = [low, high].some((limit) =>
-    AMBIGUOUS_DIGITS_PATTERN.test(limit?.value ?? ''),
-  );
-  return isAmbiguous && !isDecimalValue ? undefined : limits;
+  return hasAmbiguousSeparator(limits, quantity.value) ? undefined : limits;
 }
 
 /** `low` and `high` are inclusive in FHIR, so a laboratory sends `>59` as 59 with that text. */

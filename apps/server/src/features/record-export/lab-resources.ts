@@ -1,3 +1,5 @@
+import type { ReportCategory } from '@portal/contract/lab-results';
+import { buildJsonDecimal } from '../../fhir/decimals.ts';
 import { UCUM_SYSTEM } from '../../fhir/element-schemas.ts';
 import { findInterpretationCode } from '../lab-results/interpretations.ts';
 import type { LabReportRow, LabValueRow } from './export-repository.ts';
@@ -8,9 +10,6 @@ import {
   type ExportedResource,
   type Reference,
 } from './fhir-elements.ts';
-
-import type { ReportCategory } from '@portal/contract/lab-results';
-import { buildJsonDecimal } from '../../fhir/decimals.ts';
 
 // Sections of HL7 table 0074.
 const SECTION_BY_CATEGORY: Record<ReportCategory, string> = {
@@ -67,12 +66,12 @@ function buildReferenceRanges(row: LabValueRow): object[] | undefined {
 }
 
 export function buildLabObservation(row: LabValueRow, subject: Reference): ExportedResource {
-  const interpretationCode = findInterpretationCode(row.flag);
+  const interpretationCode = row.isCancelled ? undefined : findInterpretationCode(row.flag);
 
   return {
     resourceType: 'Observation',
     id: row.id,
-    status: row.status,
+    status: row.isCancelled ? 'cancelled' : row.status,
     category: [buildHl7Concept('observation-category', 'laboratory')],
     code: buildConcept(row.codeSystem, row.code, row.name),
     subject,

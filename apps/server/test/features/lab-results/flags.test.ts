@@ -159,11 +159,19 @@ test.each([
   [{ text: 'Above high normal' }, 'high'],
   [{ text: 'BELOW LOW NORMAL' }, 'low'],
   [{ text: 'HH' }, 'criticalHigh'],
+  [{ text: 'Low Panic' }, 'criticalLow'],
   [{ text: 'Kritik yüksek' }, 'criticalHigh'],
   [{ coding: [{ system: 'https://lab.example/codes', code: '7', display: 'High' }] }, 'high'],
   [{ text: 'High risk' }, null],
 ])('flags the interpretation %j as %s', async (concept, flag) => {
   expect(await user.publishValues({ interpretation: [concept] })).toMatchObject({ flag });
+});
+
+test.each([
+  ['the same concept', [{ ...buildCodedConcept('H'), text: 'Critical high' }]],
+  ['a second concept', [buildCodedConcept('H'), { text: 'Critical high' }]],
+])('prefers a critical text in %s to the code H', async (_description, interpretation) => {
+  expect(await user.publishValues({ interpretation })).toMatchObject({ flag: 'criticalHigh' });
 });
 
 test.each([
@@ -179,6 +187,12 @@ test.each([
   [1.035, '1.005-1.030', 'high'],
   [7500, '4.000 - 10.000', null],
   [7500, '4,000 - 10,000', null],
+  [950.5, '1,000 - 4,800', null],
+  [450.5, '<1,000', null],
+  [1.02, '1.005 - 1.030', 'normal'],
+  [0.512, '<1.000', 'normal'],
+  [6, '0.350 - 4.940', 'high'],
+  [450, '0.5 - 1,000', null],
   [90, '3.9 - 5.6 mmol/L', null],
   [90, '<1:40', null],
   [90, '18-60 years: 70-100', null],

@@ -3,6 +3,7 @@ import { publishFacilityDocument, uploadDocument } from '@portal/test-support/do
 import { createRelative } from '@portal/test-support/family';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
 import {
+  buildCodedConcept,
   buildObservation,
   buildQuantity,
   publishLabReport,
@@ -169,6 +170,21 @@ test('omits the values of a retracted report', async () => {
   await publishLabResources(server, patientNumber, [{ ...report, status: 'entered-in-error' }]);
 
   expect(listResources(await exportFhirBundle(server, user), 'Observation')).toEqual([]);
+});
+
+test('exports a critical value of a cancelled report as cancelled, without a flag', async () => {
+  const user = await createSignedInUser(server);
+  const { patientNumber } = await createLinkedPatient(server, user);
+  await publishLabReport(server, patientNumber, [{ interpretation: [buildCodedConcept('HH')] }], {
+    status: 'cancelled',
+  });
+
+  const [{ status, interpretation }] = listResources(
+    await exportFhirBundle(server, user),
+    'Observation',
+  );
+
+  expect({ status, interpretation }).toEqual({ status: 'cancelled', interpretation: undefined });
 });
 
 test('exports all 600 lab values that have the same time', async () => {

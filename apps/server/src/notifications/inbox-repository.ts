@@ -1,3 +1,4 @@
+import { notificationTypeSchema } from '@portal/contract/notifications';
 import type { Page, PageQuery } from '@portal/contract/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { RELATIVE_SUBJECT_ID } from '../access/log/subject-repository.ts';
@@ -9,6 +10,9 @@ import { buildActiveConsentCondition } from '../profiles/consent-conditions.ts';
 import type { StoredNotification } from './notification-types.ts';
 import { buildSubjectCondition, buildSubjectDetails } from './subject-repository.ts';
 
+// After a rollback or during a rolling upgrade, the table can have types of a later release.
+const KNOWN_TYPES = notificationTypeSchema.options.map((type) => sql.lit(type));
+
 /** An item is visible while its profile has active consent and can see its subject. */
 function selectVisibleNotifications(
   database: Database,
@@ -17,6 +21,7 @@ function selectVisibleNotifications(
   return database
     .selectFrom('notifications')
     .innerJoin('profiles', 'profiles.id', 'notifications.profileId')
+    .where('notifications.type', 'in', KNOWN_TYPES)
     .where(buildActiveConsentCondition(now))
     .where(buildSubjectCondition(now));
 }

@@ -1,3 +1,5 @@
+import { createPaidHomeCareRequest } from '@portal/test-support/home-care';
+import { listInboxItems } from '@portal/test-support/notifications';
 import { createSignedInUser } from '@portal/test-support/users';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
@@ -52,6 +54,17 @@ test('starts on a schema that a later release has migrated', async () => {
   onTestFinished(secondServer.stop);
 
   expect(await fetch(`${secondServer.url}/health`)).toMatchObject({ status: 200 });
+});
+
+test('the inbox omits a notification whose type a later release has added', async () => {
+  const user = await createSignedInUser(server);
+  await createPaidHomeCareRequest(server, user);
+
+  await sql`update notifications set type = 'added-later' where user_id = ${user.userId}`.execute(
+    server.database,
+  );
+
+  expect(await listInboxItems(user)).toEqual([]);
 });
 
 test('refuses an unknown migration that sorts before the last known one', async () => {

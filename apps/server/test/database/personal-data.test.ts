@@ -1,4 +1,6 @@
 // Each table of the database's catalogue must be exported and erased, or be listed here with a reason.
+import { createAcceptingUnit, startConversation } from '@portal/test-support/conversations';
+import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -107,16 +109,24 @@ function listDependentTables(rootTable: string, condition = sql`true`) {
   `);
 }
 
+/** The archive queries the messages once per conversation. */
+async function createProfileWithConversation() {
+  const user = await createSignedInUser(server);
+  const { patientNumber } = await createLinkedPatient(server, user);
+  const unit = await createAcceptingUnit(server, { ...user, patientNumber });
+  await startConversation(user, unit.subject);
+
+  const profile = await server.database
+    .selectFrom('profiles')
+    .select(['id', 'ownerUserId', 'patientId'])
+    .where('id', '=', user.profileId)
+    .executeTakeFirstOrThrow();
+  return { ...profile, isSelf: true, authorizedAt: server.clock.now() };
+}
+
 /** A transaction keeps a lock on each table that it has read, with or without rows. */
 async function listTablesReadByArchive() {
-  const { profileId, userId } = await createSignedInUser(server);
-  const profile = {
-    id: profileId,
-    ownerUserId: userId,
-    patientId: crypto.randomUUID(),
-    isSelf: true,
-    authorizedAt: server.clock.now(),
-  };
+  const profile = await createProfileWithConversation();
 
   return server.database.transaction().execute(async (transaction) => {
     for (const { generateText } of ARCHIVE_SECTIONS) {

@@ -64,7 +64,16 @@ export const RECORDS = [
     },
   ],
   ['units', { code: 'B' }, { hospitalCode: 'A', name: 'Cardiology', description: '' }],
-  ['doctors', KEY, { ...DOCTOR, unitCode: 'A', photoUrl: 'https://hospital.example/a.jpg' }],
+  [
+    'doctors',
+    KEY,
+    {
+      ...DOCTOR,
+      unitCode: 'A',
+      email: 'isil@hospital.example',
+      photoUrl: 'https://hospital.example/a.jpg',
+    },
+  ],
   ['doctors', { code: 'B' }, { ...DOCTOR, unitCode: 'B' }],
   ['slots', SLOT_KEY, { endTime: '09:20', kind: 'video' }],
   [

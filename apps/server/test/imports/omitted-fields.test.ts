@@ -1,8 +1,10 @@
 import { routes } from '@portal/contract/route-table';
+import { createAppointment } from '@portal/test-support/appointments';
+import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { importCsv, importJson } from '../support/import-requests.ts';
 import { sendDuringRowLock } from '../support/row-locks.ts';
-import { readAllRows } from '../support/stored-values.ts';
+import { readRecordRows } from '../support/stored-values.ts';
 import { createTestServer } from '../support/test-server.ts';
 import {
   ANSWERS,
@@ -13,6 +15,11 @@ import {
   RECORDS,
   SLOT_KEY,
 } from './collection-records.ts';
+
+const COLLECTION_ROUTES = Object.values(routes).filter(
+  ({ itemSchema, keyFields }) =>
+    itemSchema && Object.keys(itemSchema.shape).length > keyFields.length,
+);
 
 const server = await createTestServer();
 
@@ -36,24 +43,33 @@ beforeEach(async () => {
 });
 
 test('RECORDS has every collection whose rows have more than a key', () => {
-  const collections = Object.values(routes)
-    .filter(
-      ({ itemSchema, keyFields }) =>
-        itemSchema && Object.keys(itemSchema.shape).length > keyFields.length,
-    )
-    .map(({ collection }) => collection);
+  const collections = COLLECTION_ROUTES.map(({ collection }) => collection);
 
   expect(new Set(RECORDS.map(([collection]) => collection))).toEqual(new Set(collections));
+});
+
+// That field needs a booking, so it has a test of its own.
+test('RECORDS has a value for every field except visits.appointmentId', () => {
+  const testedFields = RECORDS.flatMap(([collection, key, fields]) =>
+    Object.keys({ ...key, ...fields }).map((field) => `${collection}.${field}`),
+  );
+  const allFields = COLLECTION_ROUTES.flatMap(({ collection, itemSchema }) =>
+    Object.keys(itemSchema.shape).map((field) => `${collection}.${field}`),
+  );
+
+  expect(allFields.filter((field) => !testedFields.includes(field))).toEqual([
+    'visits.appointmentId',
+  ]);
 });
 
 test.each(RECORDS)(
   'a row of %s that has only the key %o changes nothing',
   async (collection, key) => {
-    const expectedRows = await readAllRows(server.database);
+    const expectedRows = await readRecordRows(server.database);
 
     await publishItem(collection, key);
 
-    expect(await readAllRows(server.database)).toEqual(expectedRows);
+    expect(await readRecordRows(server.database)).toEqual(expectedRows);
   },
 );
 
@@ -119,6 +135,16 @@ test("a visit in its doctor's unit moves to the unit of a corrected doctor", asy
   await publishItem('visits', { ...KEY, doctorCode: 'B' });
 
   expect(await readColumn('visits', 'unitId')).toBe(await readColumn('units', 'id', { code: 'B' }));
+});
+
+test('a visit keeps its appointment when its summary changes', async () => {
+  const user = await createSignedInUser(server);
+  const appointment = await createAppointment(server, user, { startsInMinutes: 60 });
+  await publishItem('visits', { ...KEY, appointmentId: appointment.id });
+
+  await publishItem('visits', { ...KEY, summary: 'Tension headache' });
+
+  expect(await readColumn('visits', 'appointmentId', KEY)).toBe(appointment.id);
 });
 
 test('an omitted field keeps the value of a concurrent import', async () => {

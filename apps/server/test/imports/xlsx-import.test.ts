@@ -7,7 +7,7 @@ import {
   postImport,
   readExampleFile,
 } from '../support/import-requests.ts';
-import { readAllRows } from '../support/stored-values.ts';
+import { readRecordRows } from '../support/stored-values.ts';
 import { createTestServer } from '../support/test-server.ts';
 import {
   buildSheet,
@@ -58,12 +58,6 @@ function importWithDeclaredSize(sizeBytes) {
   return postImport(server, 'patients', XLSX_MEDIA_TYPE, workbook);
 }
 
-async function readRecordRows() {
-  const rowsByTable = await readAllRows(server.database);
-  rowsByTable.delete('access_log_entries');
-  return rowsByTable;
-}
-
 describe('the example files', () => {
   beforeAll(async () => {
     for (const collection of EXAMPLE_COLLECTIONS) await importExampleCsv(server, collection);
@@ -72,14 +66,14 @@ describe('the example files', () => {
   test.each(EXAMPLE_COLLECTIONS)(
     '%s stores the same values from .xlsx as from CSV',
     async (collection) => {
-      const expectedRows = await readRecordRows();
+      const expectedRows = await readRecordRows(server.database);
       const { data } = Papa.parse((await readExampleFile(`${collection}.csv`)).trim());
       const sheet = buildSheet(data.map((cells) => cells.map(createTypedCell)));
 
       const { body } = await importSheets(collection, [sheet]);
 
       expect(body).toEqual({ rowCount: data.length - 1, ignoredFields: [] });
-      expect(await readRecordRows()).toEqual(expectedRows);
+      expect(await readRecordRows(server.database)).toEqual(expectedRows);
     },
   );
 

@@ -20,6 +20,13 @@ export async function readAllRows(database) {
   );
 }
 
+/** Omits the access log, which gains entries even from an import that changes nothing. */
+export async function readRecordRows(database) {
+  const rowsByTable = await readAllRows(database);
+  rowsByTable.delete('access_log_entries');
+  return rowsByTable;
+}
+
 export async function readStoredData(server) {
   return { rowsByTable: await readAllRows(server.database), files: await listStoredFiles(server) };
 }

@@ -6,7 +6,7 @@ export const storeReviewMessages = defineMessages({
     title: 'Store review',
     codeTitle: 'Review code',
     introduction:
-      "Apple's and Google's reviewers cannot receive a sign-in email. They choose \"App store review\" on the app's Sign-in screen and enter this code. It opens an empty account that can never be linked to a patient. What they book is real, and is cancelled when the code ends.",
+      "Apple's and Google's reviewers cannot receive a sign-in email. They choose \"App store review\" on the app's Sign-in screen and enter this code. It opens an empty account that can never be linked to a patient. What they book is real, and is cancelled within about two hours after they stop using the app.",
     noCode: 'No valid code',
     validUntil: (time: string) => `Valid until ${time}`,
     shownOnce: 'Copy the code into the review notes now. It cannot be shown again.',
@@ -30,7 +30,7 @@ export const storeReviewMessages = defineMessages({
     title: 'Mağaza onayı',
     codeTitle: 'İnceleme kodu',
     introduction:
-      'Apple ve Google inceleme ekipleri giriş e-postası alamaz. Uygulamanın giriş ekranında "Mağaza incelemesi" seçeneğini seçip bu kodu girerler. Kod, hiçbir hastaya bağlanamayan boş bir hesap açar. Aldıkları randevular gerçektir ve kod sona erdiğinde iptal edilir.',
+      'Apple ve Google inceleme ekipleri giriş e-postası alamaz. Uygulamanın giriş ekranında "Mağaza incelemesi" seçeneğini seçip bu kodu girerler. Kod, hiçbir hastaya bağlanamayan boş bir hesap açar. Aldıkları randevular gerçektir ve uygulamayı son kullanmalarından sonra yaklaşık iki saat içinde iptal edilir.',
     noCode: 'Geçerli kod yok',
     validUntil: (time: string) => `Son geçerlilik: ${time}`,
     shownOnce: 'Kodu şimdi inceleme notlarına kopyalayın. Kod bir daha gösterilemez.',

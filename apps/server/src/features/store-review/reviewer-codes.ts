@@ -9,6 +9,7 @@ import type { Transaction } from '../../database/database.ts';
 import { updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { addMilliseconds } from '../../time/instants.ts';
+import { cancelRemainingRequests } from '../account-deletion/cancel-open-bookings.ts';
 import { closeAccount } from '../account-deletion/request-account-deletion.ts';
 import {
   deleteReviewerCode,
@@ -38,7 +39,10 @@ async function closeReviewerAccount(
   actor: Actor,
 ): Promise<void> {
   const reviewer = await findReviewer(transaction);
-  if (reviewer) await closeAccount(dependencies, transaction, actor, reviewer.id);
+  if (!reviewer) return;
+
+  await closeAccount(dependencies, transaction, actor, reviewer.id);
+  await cancelRemainingRequests(dependencies, transaction, reviewer.id);
 }
 
 export function issueReviewerCode(

@@ -43,6 +43,20 @@ export function findReviewer(database: Database): Promise<{ id: string } | undef
     .executeTakeFirst();
 }
 
+export async function hasSessionUsedAfter(
+  database: Database,
+  userId: string,
+  cutoff: string,
+): Promise<boolean> {
+  const session = await database
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('lastUsedAt', '>', cutoff)
+    .executeTakeFirst();
+  return session !== undefined;
+}
+
 export function insertReviewer(transaction: Transaction, now: Date): Promise<{ id: string }> {
   return transaction
     .insertInto('users')

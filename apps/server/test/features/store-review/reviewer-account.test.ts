@@ -2,13 +2,17 @@ import { routes } from '@portal/contract/route-table';
 import { createAppointment, getAppointment } from '@portal/test-support/appointments';
 import { createDoctor } from '@portal/test-support/directory';
 import { createChild, createRelative, findProfile } from '@portal/test-support/family';
+import { confirmHomeVisit, createPaidHomeCareRequest } from '@portal/test-support/home-care';
 import { publishAppointment } from '@portal/test-support/hospital-appointments';
 import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
 import { createTestClient } from '@portal/test-support/test-backend';
 import { createEmailAddress, createIdentityNumber } from '@portal/test-support/users';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { reviewerExpiryJob } from '../../../src/features/store-review/store-review-jobs.ts';
+import {
+  reviewerBookingsJob,
+  reviewerExpiryJob,
+} from '../../../src/features/store-review/store-review-jobs.ts';
 import { listFeedEvents } from '../../support/feed-events.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
@@ -104,6 +108,37 @@ test.each([
 
   const events = await listFeedEvents(server, 'appointmentId', appointmentId);
   expect(events.at(-1).type).toBe(eventType);
+});
+
+async function runBookingsJobAfter(minutes) {
+  await server.clock.advanceTime({ minutes });
+  await server.runJob(reviewerBookingsJob);
+}
+
+test.each([
+  { minutes: 119, status: 'booked' },
+  { minutes: 120, status: 'cancelled' },
+])('a booking is $status after $minutes idle minutes', async ({ minutes, status }) => {
+  const appointment = await createAppointment(server, reviewer);
+
+  await runBookingsJobAfter(minutes);
+
+  expect(await getAppointment(reviewer, appointment)).toMatchObject({ status });
+});
+
+test.each([
+  ['the reviewers are idle', () => runBookingsJobAfter(120)],
+  ['the code is withdrawn', () => server.backOffice.callRoute(routes.withdrawReviewerCode, {})],
+])('a confirmed home visit is cancelled when %s', async (_label, endReview) => {
+  const request = await createPaidHomeCareRequest(server, reviewer);
+  const params = { requestId: request.id };
+  await confirmHomeVisit(server, request);
+
+  await endReview();
+
+  expect(
+    await server.backOffice.callRoute(routes.getHomeCareRequestAsBackOffice, { params }),
+  ).toMatchObject({ status: 'cancelled' });
 });
 
 test.each([

@@ -64,7 +64,6 @@ import { homeVisitsMigration } from './migrations/090-home-visits.ts';
 import { quoteCorrectionsMigration } from './migrations/091-quote-corrections.ts';
 import { waitlistMigration } from './migrations/094-waitlist.ts';
 import { followUpTestsMigration } from './migrations/092-follow-up-tests.ts';
-import { childhoodEmailsMigration } from './migrations/110-childhood-emails.ts';
 import { optionalIdentityNumbersMigration } from './migrations/111-optional-identity-numbers.ts';
 import { appointmentVersionsMigration } from './migrations/112-appointment-versions.ts';
 
@@ -139,7 +138,6 @@ const MIGRATIONS: Record<string, Migration> = {
   '091-quote-corrections': createMigration(quoteCorrectionsMigration),
   '094-waitlist': createMigration(waitlistMigration),
   '092-follow-up-tests': createMigration(followUpTestsMigration),
-  '110-childhood-emails': createMigration(childhoodEmailsMigration),
   '111-optional-identity-numbers': createMigration(optionalIdentityNumbersMigration),
   '112-appointment-versions': createMigration(appointmentVersionsMigration),
   '117-pending-changes': createMigration(pendingChangesMigration),

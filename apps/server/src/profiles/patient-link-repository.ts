@@ -49,8 +49,12 @@ function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
       and ${buildAdultCondition('others.birth_date', now)}
   )`;
   const isRelativeAtOwnAddress = sql`(profiles.relation <> 'self' and patients.email = users.email)`;
-  // It may be a parent's, who could register as the patient and read the `selfOnly` records.
-  const isChildhoodAddress = sql`(patients.email = any (patients.childhood_emails))`;
+  // A current or former guardian could otherwise register as the patient and read `selfOnly` records.
+  const isAddressOfGuardian = sql`exists (
+    select from profiles as minors join users as guardians on guardians.id = minors.owner_user_id
+    where minors.identity_number = patients.identity_number
+      and minors.consent_expires_at is not null and guardians.email = patients.email
+  )`;
   const hasDuplicateRecord = sql`exists (
     select from patients as others
     where others.identity_number = patients.identity_number
@@ -69,24 +73,11 @@ function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
     and patients.email is not null
     and (
       ${isGuardianLink}
-      or not (${isChildhoodAddress} or ${isAddressOfAnotherAdult} or ${isRelativeAtOwnAddress})
+      or not (${isAddressOfGuardian} or ${isAddressOfAnotherAdult} or ${isRelativeAtOwnAddress})
     )
     and not ${hasDuplicateRecord}
     and not ${isBlockedByStaff}
   )`;
-}
-
-/** Adds the current `email` of each minor in `patientNumbers` to its `childhoodEmails`. */
-export async function recordChildhoodEmails(
-  transaction: Transaction,
-  patientNumbers: string[],
-  now: Date,
-): Promise<void> {
-  await sql`
-    update patients set childhood_emails = childhood_emails || email
-    where patient_number = any (${patientNumbers}) and not ${buildAdultCondition('birth_date', now)}
-      and email is not null and email <> all (childhood_emails)
-  `.execute(transaction);
 }
 
 export function findLinkCandidate(

@@ -21,11 +21,7 @@ import {
   linkConfirmedProfiles,
   publishLinkChanges,
 } from '../../profiles/link-confirmed-profiles.ts';
-import {
-  clearMismatchedLinks,
-  clearPatientLinks,
-  recordChildhoodEmails,
-} from '../../profiles/patient-link-repository.ts';
+import { clearMismatchedLinks, clearPatientLinks } from '../../profiles/patient-link-repository.ts';
 import { listStoredPatients } from './patient-import-repository.ts';
 import { deletePatient } from './patient-repository.ts';
 
@@ -78,7 +74,6 @@ export async function importPatients(
     email: item.email ?? null,
   }));
   await upsertRows(transaction, 'patients', 'patientNumber', patients);
-  await recordChildhoodEmails(transaction, patientNumbers, context.clock.now());
 
   const idByNumber = await findIdsByCode(transaction, 'patients', 'patientNumber', patientNumbers);
   addSubjects(context, idByNumber.values());

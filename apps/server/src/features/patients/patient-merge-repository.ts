@@ -67,16 +67,6 @@ export async function applyMerges(
   }
 
   await sql`
-    update patients set childhood_emails = childhood_emails || inherited.emails
-    from (
-      select surviving_id, array_agg(childhood_email) as emails
-      from ${mergeTable} join patients on id = merged_id, unnest(childhood_emails) as childhood_email
-      group by surviving_id
-    ) as inherited
-    where id = surviving_id
-  `.execute(transaction);
-
-  await sql`
     insert into patient_merges (merged_patient_number, merged_patient_id, patient_id)
     select merged_number, merged_id, surviving_id from ${mergeTable}
   `.execute(transaction);

@@ -1,7 +1,7 @@
-import { sql, type Insertable } from 'kysely';
+import { sql, type Insertable, type Kysely } from 'kysely';
 import type { Transaction } from '../database/database.ts';
 import type { DB } from '../database/tables.generated.ts';
-import { splitIntoBatches } from './import-row.ts';
+import { splitIntoBatches, type Fields } from './import-row.ts';
 
 /**
  * Inserts `rows`, replacing those whose `keyColumn` already exists. Every row must have the same
@@ -14,19 +14,21 @@ export async function upsertRows<Table extends keyof DB>(
   keyColumn: keyof DB[Table] & string,
   rows: Insertable<DB[Table]>[],
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {}) as (keyof Insertable<DB[Table]> & string)[];
   // Assigning a unique column would take a lock that blocks every insert that references the row.
-  const assignments = columns
-    .filter((column: string) => column !== keyColumn)
-    .map((column) => sql`${sql.id(column)} = ${sql.id('excluded', column)}`);
+  const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== keyColumn);
+  const assignments = Object.fromEntries(
+    columns.map((column) => [column, sql.id('excluded', column)]),
+  );
 
+  // Kysely cannot resolve the column types of a generic table.
+  const untypedTransaction = transaction as unknown as Kysely<Record<string, Fields>>;
+
+  // `values` makes one query node per row. A `sql` template would make one per cell, which is slow.
   for (const batch of splitIntoBatches(rows)) {
-    const tuples = batch.map((row) => sql`(${sql.join(columns.map((column) => row[column]))})`);
-
-    await sql`
-      insert into ${sql.table(table)} (${sql.join(columns.map((column) => sql.id(column)))})
-      values ${sql.join(tuples)}
-      on conflict (${sql.id(keyColumn)}) do update set ${sql.join(assignments)}
-    `.execute(transaction);
+    await untypedTransaction
+      .insertInto<string>(table)
+      .values(batch)
+      .onConflict((conflict) => conflict.column(keyColumn).doUpdateSet(assignments))
+      .execute();
   }
 }

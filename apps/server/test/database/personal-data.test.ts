@@ -48,7 +48,6 @@ const REASON_BY_UNEXPORTED_TABLE = {
   patient_link_blocks: "Staff's access decisions, which protect another person",
   pending_releases: 'Only the ids of records that are not released yet',
   revocations: 'Copies of changes to exported records, cleared within a minute',
-  sessions: 'Credentials',
   sign_in_challenges: 'Credentials',
   staff_sessions: 'About staff, not patients',
   verification_codes: 'Credentials',

@@ -31,6 +31,11 @@ function getArchivedAccount(database: Database, userId: string): Promise<object>
     .select(['badges.name', 'earnedAt'])
     .where('userId', '=', userId)
     .orderBy('earnedAt');
+  const signedInPhones = database
+    .selectFrom('sessions')
+    .select(['deviceName', 'createdAt', 'lastUsedAt'])
+    .where('userId', '=', userId)
+    .orderBy('createdAt');
 
   return database
     .selectFrom('users')
@@ -40,6 +45,7 @@ function getArchivedAccount(database: Database, userId: string): Promise<object>
       jsonObjectFrom(unitPreferences).as('unitPreferences'),
       jsonArrayFrom(quizAttempts).as('quizAttempts'),
       jsonArrayFrom(badges).as('badges'),
+      jsonArrayFrom(signedInPhones).as('signedInPhones'),
     ])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
@@ -178,7 +184,7 @@ export function listArchivedHomeCareRequests(
         eb
           .selectFrom('payments')
           .select(['method', 'payments.status', 'amount', 'payments.currency', 'attemptedAt'])
-          .select(['reference', 'isRefundDue', 'refundReference'])
+          .select(['reference', 'isRefundDue', 'refundReference', 'refundedAt'])
           .whereRef('payments.requestId', '=', 'homeCareRequests.id')
           .orderBy('sequenceNumber'),
       ).as('payments'),

@@ -62,6 +62,10 @@ describe('the archive of a profile with every kind of record', () => {
     expect(contents).toEqual([UPLOADED_PDF, HOSPITAL_PDF]);
   });
 
+  test('has no storage key', () => {
+    expect(String(files['documents.json'])).not.toContain('fileKey');
+  });
+
   test('has the appointment', () => {
     const { id, startsAt, doctor } = appointment;
 
@@ -83,7 +87,7 @@ describe('the archive of a profile with every kind of record', () => {
       {
         address: request.address,
         history: [{ status: 'awaitingPayment' }, { status: 'submitted' }],
-        payments: [{ status: 'succeeded', amount: 125_000 }],
+        payments: [{ status: 'succeeded', amount: 125_000, refundedAt: null }],
       },
     ]);
   });
@@ -99,6 +103,10 @@ describe('the archive of a profile with every kind of record', () => {
       name: user.name,
       account: { phone: user.phone, email: user.email, quizAttempts: [{ score: 100 }] },
     });
+  });
+
+  test('has the signed-in phones', () => {
+    expect(JSON.parse(files['profile.json']).account.signedInPhones).toHaveLength(1);
   });
 
   test('has the indicators as CSV', () => {

@@ -5,6 +5,7 @@ import {
   createRelative,
   revokeRelative,
 } from '@portal/test-support/family';
+import { routes } from '@portal/contract/route-table';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import {
   createEmailAddress,
@@ -177,7 +178,8 @@ describe("a relative's data", () => {
     device = await renderPortal({ user });
     await openRelativeVisits();
     await screen.findByText(DIAGNOSIS);
-    await waitUntilCached(device, DIAGNOSIS);
+    // The Health tab caches DIAGNOSIS too, before the visit list is saved.
+    await waitUntilCached(device, JSON.stringify(routes.listVisits.path));
   });
 
   test('leaves every screen when the relative revokes', async () => {

@@ -1,11 +1,11 @@
 import { HOUR_MS } from '@portal/contract/durations';
+import { routes } from '@portal/contract/route-table';
 import {
   createChild,
   createPendingRelative,
   createRelative,
   revokeRelative,
 } from '@portal/test-support/family';
-import { routes } from '@portal/contract/route-table';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import {
   createEmailAddress,

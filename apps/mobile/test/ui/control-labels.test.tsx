@@ -1,5 +1,8 @@
 import { routes } from '@portal/contract/route-table';
 import { createAppointment, createSlot } from '@portal/test-support/appointments';
+import { createClinicalItem } from '@portal/test-support/clinical-lists';
+import { createAcceptingUnit, startConversation } from '@portal/test-support/conversations';
+import { createDoctor } from '@portal/test-support/directory';
 import { uploadDocument } from '@portal/test-support/documents';
 import { createPendingRelative } from '@portal/test-support/family';
 import {
@@ -13,7 +16,13 @@ import { createArticle, createQuiz, getArticleId } from '@portal/test-support/li
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createPharmacy } from '@portal/test-support/pharmacies';
 import { createContact, createSession, createSignedInUser } from '@portal/test-support/users';
-import { listVisits, publishFollowUp, publishVisit } from '@portal/test-support/visits';
+import {
+  listPlannedFollowUps,
+  listVisits,
+  publishFollowUp,
+  publishVisit,
+} from '@portal/test-support/visits';
+import { joinWaitlist } from '@portal/test-support/waitlist';
 import { isHiddenFromAccessibility, render, screen, waitFor } from '@testing-library/react-native';
 import { Pressable, Text, TextInput } from 'react-native';
 import { chooseLabTest, enterVisitDetails } from '../support/home-care';
@@ -33,20 +42,33 @@ let parameters;
 
 async function createHospitalRecordIds() {
   const patient = await createLinkedPatient(server, user);
-  await publishFollowUp(server, await publishVisit(server, patient));
+  const testCodes = [(await createLabTest(server)).code];
+  await publishFollowUp(server, await publishVisit(server, patient), { testCodes });
   await publishLabReport(server, patient.patientNumber);
 
   const [{ id: reportId }] = await listLabReports(user);
   const { values } = await user.api.callRoute(routes.getLabReport, {
     params: { profileId: user.profileId, reportId },
   });
-  return { reportId, valueId: values[0].id, visitId: (await listVisits(user))[0].id };
+  const { subject } = await createAcceptingUnit(server, {
+    ...user,
+    patientNumber: patient.patientNumber,
+  });
+  const { id: conversationId } = await startConversation(user, subject);
+
+  return {
+    conversationId,
+    reportId,
+    valueId: values[0].id,
+    visitId: (await listVisits(user))[0].id,
+  };
 }
 
 beforeAll(async () => {
   user = await createSignedInUser(server);
   const appointment = await createAppointment(server, user, { kind: 'video', startsInMinutes: 5 });
   const slot = await createSlot(server, user);
+  const medication = await createClinicalItem(user, 'medication');
   await createHomeCareService(server);
 
   parameters = {
@@ -63,6 +85,10 @@ beforeAll(async () => {
     documentId: (await uploadDocument(server, user)).id,
     entryId: (await createIndicatorEntry(server, user, { type: 'pulse', value: 72 })).id,
     relativeId: (await createPendingRelative(server, user)).profileId,
+    followUpId: (await listPlannedFollowUps(user))[0].id,
+    itemId: medication.id,
+    medicationId: medication.id,
+    waitlistEntryId: (await joinWaitlist(user, await createDoctor(server))).id,
     requestId: (await createHomeCareRequest(server, user)).id,
   };
 });

@@ -32,10 +32,11 @@ export function TestPicker({ canPick, onPick }: TestPickerProps): ReactNode {
   );
   const tests = (data?.items ?? []).filter(canPick).slice(0, OPTION_COUNT);
 
+  const hasMatches = data !== undefined && !isPlaceholderData;
   const { selectFirstOption } = combobox;
   useEffect(() => {
-    if (search && !isPlaceholderData) selectFirstOption();
-  }, [search, isPlaceholderData, selectFirstOption]);
+    if (search && hasMatches) selectFirstOption();
+  }, [search, hasMatches, selectFirstOption]);
 
   const pickTest = (testId: string): void => {
     const test = tests.find(({ id }) => id === testId);

@@ -39,6 +39,7 @@ export const storeReviewRoutes = {
     summary: 'Read when the reviewer code expires',
     response: z.object({
       expiresAt: instantSchema.nullable().describe('Null without a valid code.'),
+      deletionPageUrl: z.string().describe('For the listing on Google Play.'),
     }),
   }),
   withdrawReviewerCode: defineRoute({

@@ -75,13 +75,19 @@ export function StoreReviewPage(): ReactNode {
 
   return (
     <Page title={messages.title}>
-      <QueryView query={status}>{({ expiresAt }) => <CodePanel expiresAt={expiresAt} />}</QueryView>
-      <Panel title={messages.deletionTitle}>
-        <Stack p="md" gap="sm" maw={MAX_TEXT_WIDTH}>
-          <Text>{messages.deletionIntroduction}</Text>
-          <CopyableText>{routes.getDeletionPage.path}</CopyableText>
-        </Stack>
-      </Panel>
+      <QueryView query={status}>
+        {({ expiresAt, deletionPageUrl }) => (
+          <Stack gap="sm">
+            <CodePanel expiresAt={expiresAt} />
+            <Panel title={messages.deletionTitle}>
+              <Stack p="md" gap="sm" maw={MAX_TEXT_WIDTH}>
+                <Text>{messages.deletionIntroduction}</Text>
+                <CopyableText>{deletionPageUrl}</CopyableText>
+              </Stack>
+            </Panel>
+          </Stack>
+        )}
+      </QueryView>
     </Page>
   );
 }

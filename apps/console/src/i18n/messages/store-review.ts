@@ -11,8 +11,7 @@ export const storeReviewMessages = defineMessages({
     validUntil: (time: string) => `Valid until ${time}`,
     shownOnce: 'Copy the code into the review notes now. It cannot be shown again.',
     deletionTitle: 'Account deletion page',
-    deletionIntroduction:
-      "Google Play asks for this page. Its address is the server's public address, followed by:",
+    deletionIntroduction: 'Google Play asks for this address:',
     issuance: {
       label: 'Issue a code',
       title: 'Issue a review code?',
@@ -35,8 +34,7 @@ export const storeReviewMessages = defineMessages({
     validUntil: (time: string) => `Son geçerlilik: ${time}`,
     shownOnce: 'Kodu şimdi inceleme notlarına kopyalayın. Kod bir daha gösterilemez.',
     deletionTitle: 'Hesap silme sayfası',
-    deletionIntroduction:
-      'Google Play bu sayfayı ister. Sayfanın adresi, sunucunun genel adresine şu yol eklenerek oluşur:',
+    deletionIntroduction: 'Google Play bu adresi ister:',
     issuance: {
       label: 'Kod oluştur',
       title: 'İnceleme kodu oluşturulsun mu?',

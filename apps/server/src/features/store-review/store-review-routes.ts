@@ -9,7 +9,7 @@ import {
 import { lockUnexpiredCode } from './reviewer-repository.ts';
 
 export function registerStoreReviewRoutes(router: Router, dependencies: ServerDependencies): void {
-  const { database, clock } = dependencies;
+  const { configuration, database, clock } = dependencies;
 
   router.addRoute(routes.issueReviewerCode, ({ actor, body }) =>
     issueReviewerCode(dependencies, actor, body.validDays),
@@ -17,6 +17,7 @@ export function registerStoreReviewRoutes(router: Router, dependencies: ServerDe
 
   router.addRoute(routes.getReviewerCodeStatus, async () => ({
     expiresAt: (await lockUnexpiredCode(database, clock.now()))?.expiresAt ?? null,
+    deletionPageUrl: configuration.PUBLIC_URL + routes.getDeletionPage.path,
   }));
 
   router.addRoute(routes.withdrawReviewerCode, ({ actor }) =>

@@ -53,6 +53,12 @@ test('the code opens the same account again, however it is typed', async () => {
   expect(await signIn(typedCode)).toMatchObject({ userId: reviewer.userId });
 });
 
+test('the status has the full URL of the deletion page', async () => {
+  const { deletionPageUrl } = await server.backOffice.callRoute(routes.getReviewerCodeStatus, {});
+
+  expect(deletionPageUrl).toMatch(/^https?:\/\/[^/]+\/delete-account$/);
+});
+
 test('concurrent first sign-ins create one account', async () => {
   const code = await issueCode();
 

@@ -3,14 +3,12 @@ import { SECOND_MS } from '@portal/contract/durations';
 import type { HomeCareRequest } from '@portal/contract/home-care';
 import { listRemainingStatuses } from '@portal/contract/home-care-status';
 import { routes } from '@portal/contract/route-table';
-import { getExpiryCutoffs } from '../../src/access/staff-sessions.ts';
 import { clampPreferredDate } from '../../src/features/home-care/preferred-dates.ts';
-import type { ServerDependencies } from '../../src/server-dependencies.ts';
 import type { RunningServer } from '../../src/start-server.ts';
 import { getToday } from '../../src/time/hospital-time.ts';
 import { SAMPLE_CURRENCY, SAMPLE_LAB_TESTS } from '../seed/sample-home-care.ts';
 import { SAMPLE_FORM_REQUEST_ID } from '../seed/seed-staff-work.ts';
-import { startSimulator, type Simulator } from './simulator.ts';
+import { isConsoleInUse, startSimulator, type Simulator } from './simulator.ts';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
 const QUOTED_TEST_CODES = ['CBC', 'FER', 'TSH'];
@@ -52,15 +50,6 @@ async function advanceRequest(
       body: { status: nextStatus, arrival: nextStatus === 'confirmed' ? arrival : undefined },
     });
   }
-}
-
-async function isConsoleInUse({ database, clock }: ServerDependencies): Promise<boolean> {
-  const session = await database
-    .selectFrom('staffSessions')
-    .select('staffId')
-    .where('lastActiveAt', '>', getExpiryCutoffs(clock.now()).lastActiveAt)
-    .executeTakeFirst();
-  return session !== undefined;
 }
 
 /**

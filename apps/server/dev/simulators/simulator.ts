@@ -1,7 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { getExpiryCutoffs } from '../../src/access/staff-sessions.ts';
+import type { ServerDependencies } from '../../src/server-dependencies.ts';
 
 export interface Simulator {
   stop: () => Promise<void>;
+}
+
+export async function isConsoleInUse({ database, clock }: ServerDependencies): Promise<boolean> {
+  const session = await database
+    .selectFrom('staffSessions')
+    .select('staffId')
+    .where('lastActiveAt', '>', getExpiryCutoffs(clock.now()).lastActiveAt)
+    .executeTakeFirst();
+  return session !== undefined;
 }
 
 /** Calls `runStep` now, and again `intervalMs` after each call ends. */

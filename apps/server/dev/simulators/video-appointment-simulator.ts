@@ -10,7 +10,7 @@ import type { RunningServer } from '../../src/start-server.ts';
 import { SAMPLE_CLINICIAN_EMAIL } from '../identity-provider/sample-staff.ts';
 import type { SeedContext } from '../seed/seed-context.ts';
 import { runAsDemoUser } from '../seed/seed-demo-account.ts';
-import { startSimulator, type Simulator } from './simulator.ts';
+import { isConsoleInUse, startSimulator, type Simulator } from './simulator.ts';
 
 const STEP_INTERVAL_MS = MINUTE_MS;
 
@@ -62,6 +62,7 @@ async function bookNextSlot(context: SeedContext): Promise<Appointment> {
     params: { profileId },
     body: { id: randomUUID(), slotId: slot.id },
   });
+  if (await isConsoleInUse(context.server.dependencies)) return appointment;
 
   // Without attendance, every unused call would end as a cancellation in the demo account's inbox.
   await context.backOffice.callRoute(routes.reportAttendance, {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { inputErrorSchema } from './errors.ts';
+import { inputErrorKindSchema, inputErrorSchema } from './errors.ts';
 
 export const MAX_LISTED_CHANGE_COUNT = 500;
 
@@ -30,6 +30,8 @@ export const dryRunReportSchema = z.object({
   changes: z
     .array(rowChangeSchema)
     .describe(`The first ${MAX_LISTED_CHANGE_COUNT} rows of each outcome.`),
-  errors: z.array(inputErrorSchema).describe('The causes of the refused rows.'),
+  errors: z
+    .array(inputErrorSchema.extend({ kind: inputErrorKindSchema }))
+    .describe('The causes of the refused rows.'),
 });
 export type DryRunReport = z.infer<typeof dryRunReportSchema>;

@@ -86,12 +86,33 @@ export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
 const errorCodes = Object.keys(HTTP_STATUS_BY_ERROR_CODE) as ErrorCode[];
 
+export const inputErrorKindSchema = z.enum([
+  'missingValue',
+  'invalidValue',
+  'outOfRange',
+  'invalidBoolean',
+  'invalidNumber',
+  'exponentNotation',
+  'invalidDate',
+  'invalidTime',
+  'clockChange',
+  'formulaError',
+  'duplicate',
+  'unknownRecord',
+  'otherPatient',
+  'recordInUse',
+  'slotOverlap',
+  'conflict',
+]);
+export type InputErrorKind = z.infer<typeof inputErrorKindSchema>;
+
 export const inputErrorSchema = z.object({
   row: z.int().optional().describe('Spreadsheet row number, or 1-based index in `items`.'),
   field: z.string(),
   message: z.string(),
 });
-export type InputError = z.infer<typeof inputErrorSchema>;
+/** Only a dry run's report returns `kind`. */
+export type InputError = z.infer<typeof inputErrorSchema> & { kind?: InputErrorKind };
 
 export const errorResponseSchema = z.object({
   code: z.enum(errorCodes),

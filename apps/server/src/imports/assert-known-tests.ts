@@ -12,7 +12,9 @@ export async function assertKnownTests(
     rows.flatMap(({ rowNumber, item: { testCodes = [] } }) => {
       const unknownCodes = testCodes.filter((code) => !knownCodes.has(code));
       const message = `No lab test has code=${unknownCodes.join(', ')}`;
-      return unknownCodes.length > 0 ? [{ row: rowNumber, field: 'testCodes', message }] : [];
+      return unknownCodes.length > 0
+        ? [{ row: rowNumber, field: 'testCodes', kind: 'unknownRecord', message }]
+        : [];
     }),
   );
 }

@@ -37,6 +37,7 @@ function assertUniqueKeys(rows: ImportRow<Fields>[], keyFields: readonly string[
       errors.push({
         row,
         field: keyFields.join(', '),
+        kind: 'duplicate',
         message: `Duplicate of row ${firstRowNumber}`,
       });
   }

@@ -87,7 +87,9 @@ function buildReport(
     changes: [created, changed, removed]
       .flatMap((group) => group.slice(0, MAX_LISTED_CHANGE_COUNT))
       .toSorted((first, second) => first.row - second.row),
-    errors: errors.toSorted((first, second) => (first.row ?? 0) - (second.row ?? 0)),
+    errors: errors
+      .map((error) => ({ ...error, kind: error.kind ?? 'conflict' }))
+      .toSorted((first, second) => (first.row ?? 0) - (second.row ?? 0)),
   };
 }
 

@@ -43,11 +43,16 @@ export function listSchemaErrors(
   error: z.ZodError | undefined,
   missingValueMessage = 'The value is missing',
 ): InputError[] {
-  return (error?.issues ?? []).slice(0, MAX_IMPORT_ERROR_COUNT).map(({ path, input, message }) => ({
-    row,
-    field: path.join('.'),
-    message: input === undefined || input === '' ? missingValueMessage : message,
-  }));
+  return (error?.issues ?? [])
+    .slice(0, MAX_IMPORT_ERROR_COUNT)
+    .map(({ code, path, input, message }) => {
+      const cell = { row, field: path.join('.') };
+      if (input === undefined || input === '')
+        return { ...cell, kind: 'missingValue', message: missingValueMessage };
+
+      const isOutOfRange = code === 'too_small' || code === 'too_big';
+      return { ...cell, kind: isOutOfRange ? 'outOfRange' : 'invalidValue', message };
+    });
 }
 
 /** Rejects the whole import when `errors` is not empty. */

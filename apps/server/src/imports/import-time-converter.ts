@@ -38,6 +38,7 @@ export class ImportTimeConverter {
     if (!instant) {
       this.errors.push({
         ...cell,
+        kind: 'clockChange',
         message: `${localTime} is skipped or repeated by a clock change in ${this.#timeZone}`,
       });
     }
@@ -47,7 +48,11 @@ export class ImportTimeConverter {
   #checkDateRange(date: string, cell: Cell): boolean {
     if (isInImportDateRange(date)) return true;
 
-    this.errors.push({ ...cell, message: `${DATE_RANGE_MESSAGE}, found ${date}` });
+    this.errors.push({
+      ...cell,
+      kind: 'outOfRange',
+      message: `${DATE_RANGE_MESSAGE}, found ${date}`,
+    });
     return false;
   }
 }

@@ -43,7 +43,7 @@ function parseBooleanCell(text: string): boolean {
   if (TRUE_LABELS.includes(label)) return true;
   if (FALSE_LABELS.includes(label)) return false;
 
-  throw new CellError(text, 'is not a boolean; expected true or false');
+  throw new CellError('invalidBoolean', text, 'is not a boolean; expected true or false');
 }
 
 function parseListCell(text: string): string[] {
@@ -74,10 +74,11 @@ export function parseCell(text: string, options: CellOptions): unknown {
 
   // The field's schema decides whether it may be empty.
   if (text === '') return text;
-  if (FORMULA_ERROR_PATTERN.test(text)) throw new CellError(text, 'is a spreadsheet formula error');
+  if (FORMULA_ERROR_PATTERN.test(text))
+    throw new CellError('formulaError', text, 'is a spreadsheet formula error');
   if (schema.contentEncoding === 'base64') return text;
   if (text.length > MAX_CELL_LENGTH)
-    throw new CellError(text, `exceeds ${MAX_CELL_LENGTH} characters`);
+    throw new CellError('outOfRange', text, `exceeds ${MAX_CELL_LENGTH} characters`);
 
   if (schema.enum) return parseEnumCell(text, schema.enum);
   if (schema.format === 'date') return parseDateCell(text, options);

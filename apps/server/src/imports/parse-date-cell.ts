@@ -102,7 +102,11 @@ function readDateParts(
 
   const parts = LOCALE_DEPENDENT_DATE_PATTERN.exec(dateText)?.groups;
   if (!parts) {
-    throw new CellError(text, `is not a date; format the column as a date, or ${FORMAT_ADVICE}`);
+    throw new CellError(
+      'invalidDate',
+      text,
+      `is not a date; format the column as a date, or ${FORMAT_ADVICE}`,
+    );
   }
 
   const { first, second, year } = parts;
@@ -110,10 +114,18 @@ function readDateParts(
   if (order === 'monthFirst') return { year, month: first, day: second };
 
   if (SHORT_HYPHENATED_DATE_PATTERN.test(dateText)) {
-    throw new CellError(text, `is ambiguous: the year can be first or last; ${FORMAT_ADVICE}`);
+    throw new CellError(
+      'invalidDate',
+      text,
+      `is ambiguous: the year can be first or last; ${FORMAT_ADVICE}`,
+    );
   }
   if (!order && Number(first) !== Number(second)) {
-    throw new CellError(text, `is ambiguous: it can be day/month or month/day; ${FORMAT_ADVICE}`);
+    throw new CellError(
+      'invalidDate',
+      text,
+      `is ambiguous: it can be day/month or month/day; ${FORMAT_ADVICE}`,
+    );
   }
   return { year, month: second, day: first };
 }
@@ -139,14 +151,18 @@ export function parseDateCell(
   const { dateText, weekday } = splitDateText(text);
   const { year = '', month = '', day = '' } = readDateParts(text, dateText, dateOrder);
   if (requiresFullYear && year.length < 4) {
-    throw new CellError(text, `is not a date with a four-digit year; ${FORMAT_ADVICE}`);
+    throw new CellError(
+      'invalidDate',
+      text,
+      `is not a date with a four-digit year; ${FORMAT_ADVICE}`,
+    );
   }
 
   const date = [parseYear(year), parseMonth(month), day]
     .map((part) => String(part).padStart(2, '0'))
     .join('-');
   if (weekday && !WEEKDAY_NAMES[new Date(date).getUTCDay()]?.includes(weekday)) {
-    throw new CellError(text, `has a weekday that ${date} does not fall on`);
+    throw new CellError('invalidDate', text, `has a weekday that ${date} does not fall on`);
   }
   return date;
 }

@@ -11,6 +11,7 @@ const ZERO_FRACTION_PATTERN = /^(\d+)[.,]00?$/;
 function assertNoExponent(text: string): void {
   if (EXPONENT_NOTATION_PATTERN.test(text)) {
     throw new CellError(
+      'exponentNotation',
       text,
       'is in exponent notation and may have lost digits; format the column as text',
     );
@@ -22,7 +23,8 @@ export function parseNumberCell(text: string): number {
   assertNoExponent(text);
 
   const decimal = text.replace(',', '.').replace('−', '-');
-  if (!/^[+-]?(\d+\.?\d*|\.\d+)$/.test(decimal)) throw new CellError(text, 'is not a number');
+  if (!/^[+-]?(\d+\.?\d*|\.\d+)$/.test(decimal))
+    throw new CellError('invalidNumber', text, 'is not a number');
 
   return Number(decimal);
 }
@@ -32,13 +34,15 @@ export function parseAmountCell(text: string): string {
 
   if (isAmbiguousAmount(text)) {
     throw new CellError(
+      'invalidNumber',
       text,
       'is ambiguous: the separator can mark thousands or decimals; write 1250 or 1.25',
     );
   }
 
   const amount = parseAmount(text);
-  if (!amount) throw new CellError(text, 'is not a number without a sign, currency or unit');
+  if (!amount)
+    throw new CellError('invalidNumber', text, 'is not a number without a sign, currency or unit');
   return amount;
 }
 

@@ -16,7 +16,7 @@ export function parseTimeCell(text: string): string {
 
   let hour = Number(parts?.hour);
   if (!parts || (period && hour > PERIOD_HOUR_COUNT)) {
-    throw new CellError(text, 'is not a time; write HH:MM');
+    throw new CellError('invalidTime', text, 'is not a time; write HH:MM');
   }
 
   if (period) hour = (hour % PERIOD_HOUR_COUNT) + (period.afternoon ? PERIOD_HOUR_COUNT : 0);

@@ -42,7 +42,7 @@ export async function resolveReferences<
       const id = idByCode.get(code);
       if (!id) {
         const message = `No record in ${table} has ${column}=${code}`;
-        errors.push({ row: rowNumber, field, message });
+        errors.push({ row: rowNumber, field, kind: 'unknownRecord', message });
       }
 
       const resolvedItem = { ...otherFields, [idField]: id } as ResolvedItem<Item, Field, IdField>;

@@ -48,7 +48,12 @@ function parseCells(
       input[column.field] = typeof value === 'string' ? parseCell(value, column) : value;
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
-      cellErrors.push({ row: rowNumber, field: column.field, message: error.message });
+      cellErrors.push({
+        row: rowNumber,
+        field: column.field,
+        kind: error.kind,
+        message: error.message,
+      });
     }
   }
   return { input, cellErrors };
@@ -61,11 +66,11 @@ function listOmissionErrors(
   ignoredFields: string[],
 ): InputError[] {
   return omittedColumns.flatMap(({ field, isKey, isRequired }) => {
-    if (isKey) return { row, field, message: 'The value is missing' };
+    if (isKey) return { row, field, kind: 'missingValue', message: 'The value is missing' };
     if (!isRequired || ignoredFields.length === 0) return [];
 
     const message = `The column or key is missing; rename or remove the unknown ones: ${ignoredFields.join(', ')}`;
-    return { row, field, message: message.slice(0, MAX_MESSAGE_LENGTH) };
+    return { row, field, kind: 'missingValue', message: message.slice(0, MAX_MESSAGE_LENGTH) };
   });
 }
 
@@ -85,7 +90,7 @@ export function validateRows(
 
     const { rowNumber, values, shapeError } = rawRow;
     if (shapeError) {
-      errors.push({ row: rowNumber, field: 'row', message: shapeError });
+      errors.push({ row: rowNumber, field: 'row', kind: 'invalidValue', message: shapeError });
       continue;
     }
 

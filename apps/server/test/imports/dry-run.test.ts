@@ -59,11 +59,27 @@ test('reports the changes together with the errors of every check', async () => 
       { row: 4, key: 'NEW', outcome: 'created', fields: [] },
     ],
     errors: [
-      { row: 5, field: 'hospitalCode', message: 'No record in hospitals has code=X' },
-      { row: 6, field: 'name', message: 'The value is missing' },
-      { row: 7, field: 'code', message: 'Duplicate of row 4' },
+      {
+        row: 5,
+        field: 'hospitalCode',
+        kind: 'unknownRecord',
+        message: 'No record in hospitals has code=X',
+      },
+      { row: 6, field: 'name', kind: 'missingValue', message: 'The value is missing' },
+      { row: 7, field: 'code', kind: 'duplicate', message: 'Duplicate of row 4' },
     ],
   });
+});
+
+test.each([
+  [{ birthDate: 'yesterday' }, 'invalidDate'],
+  [{ name: '#REF!' }, 'formulaError'],
+  [{ name: 'a'.repeat(1000) }, 'outOfRange'],
+  [{ email: 'nobody' }, 'invalidValue'],
+])('an invalid cell is reported with its kind (case %#)', async (fields, kind) => {
+  const { errors } = await previewItems('patients', [{ patientNumber: 'P', ...fields }]);
+
+  expect(errors).toMatchObject([{ kind }]);
 });
 
 test('another spelling of the stored value is no change', async () => {

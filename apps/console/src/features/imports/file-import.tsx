@@ -127,7 +127,12 @@ export function FileImport({
       {isRejected && (
         <Notice tone="danger">{messages.rejected(maxBodyBytes / BYTES_PER_MEGABYTE)}</Notice>
       )}
-      {check.error && <ErrorNotice error={check.error} />}
+      {check.error && (
+        <ErrorNotice
+          error={check.error}
+          overrides={{ invalid_import: `${messages.unreadable}\n${check.error.message}` }}
+        />
+      )}
       {check.data ? <CheckedFile {...collection} {...check.data} /> : <ColumnPanel route={route} />}
     </>
   );

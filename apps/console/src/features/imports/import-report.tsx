@@ -4,8 +4,9 @@ import type { DryRunReport, RowChange } from '@portal/contract/dry-run';
 import type { ReactNode } from 'react';
 import { useMessages } from '../../i18n/language-context.tsx';
 import { importMessages } from '../../i18n/messages/imports.ts';
+import { rowErrorMessages } from '../../i18n/messages/row-errors.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { DataTable } from '../../ui/data-table.tsx';
+import { DataTable, TwoLineCell } from '../../ui/data-table.tsx';
 import { Panel } from '../../ui/panel.tsx';
 import { StatTile } from '../../ui/stat-tile.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
@@ -25,6 +26,7 @@ interface ReportProps {
 
 function ErrorPanel({ report }: ReportProps): ReactNode {
   const messages = useMessages(importMessages);
+  const textByKind = useMessages(rowErrorMessages);
 
   return (
     <Panel title={messages.errors}>
@@ -35,7 +37,12 @@ function ErrorPanel({ report }: ReportProps): ReactNode {
         columns={[
           { header: messages.row, width: ROW_NUMBER_WIDTH, renderCell: ({ row }) => row },
           { header: messages.column, width: 200, renderCell: ({ field }) => <b>{field}</b> },
-          { header: messages.cause, renderCell: ({ message }) => <span lang="en">{message}</span> },
+          {
+            header: messages.cause,
+            renderCell: ({ kind, message }) => (
+              <TwoLineCell title={textByKind[kind]} detail={<span lang="en">{message}</span>} />
+            ),
+          },
         ]}
       />
     </Panel>

@@ -23,6 +23,8 @@ export const importMessages = defineMessages({
     dropAgainHint: 'Drop another file here, or click to choose one.',
     rejected: (maxMegabytes: number) =>
       `Choose one .csv or .xlsx file of at most ${maxMegabytes} MB.`,
+    unreadable:
+      'The file could not be read. Check that it has one table with the column names of the template. For a CSV file, also check the chosen encoding.',
     checking: 'Checking the file',
     columns: 'Columns',
     column: 'Column',
@@ -89,6 +91,8 @@ export const importMessages = defineMessages({
     dropAgainHint: 'Başka bir dosyayı buraya bırakın ya da tıklayıp seçin.',
     rejected: (maxMegabytes) =>
       `En fazla ${maxMegabytes} MB boyutunda tek bir .csv veya .xlsx dosyası seçin.`,
+    unreadable:
+      'Dosya okunamadı. Şablondaki sütun adlarını taşıyan tek bir tablo içerdiğinden emin olun. CSV dosyasında seçili kodlamayı da kontrol edin.',
     checking: 'Dosya kontrol ediliyor',
     columns: 'Sütunlar',
     column: 'Sütun',

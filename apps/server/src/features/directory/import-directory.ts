@@ -30,7 +30,7 @@ function normalizePhoneNumbers(rows: HospitalRow[], region: CountryCode): Hospit
     const phone = parseFacilityPhoneNumber(row.item.phone, region);
     if (!phone) {
       const message = `Expected one international number or number of region=${region}, without an extension; found "${row.item.phone}"`;
-      errors.push({ row: row.rowNumber, field: 'phone', message });
+      errors.push({ row: row.rowNumber, field: 'phone', kind: 'invalidValue', message });
     }
     return { ...row, item: { ...row.item, phone } };
   });

@@ -51,7 +51,7 @@ async function storeRowFiles(
     const content = Buffer.from(item.contentBase64, 'base64');
     const result = await storeImportedFile(context, content);
     if (result instanceof ApiError)
-      errors.push({ row, field: 'contentBase64', message: result.message });
+      errors.push({ row, field: 'contentBase64', kind: 'invalidValue', message: result.message });
     else fileByCode.set(item.code, { ...result, contentHash: hash('sha256', content) });
   }
   assertNoImportErrors(errors);
@@ -70,17 +70,28 @@ async function buildRevision(
   const previousDocument = await findDocumentByCode(transaction, code);
   if (previousDocument && previousDocument.patientId !== patientId) {
     const message = `code=${code} is published to another patient; retract it first`;
-    return { row, field: 'patientNumber', message };
+    return { row, field: 'patientNumber', kind: 'otherPatient', message };
   }
 
   const visitId = visitCode ? await findPatientVisitId(transaction, patientId, visitCode) : null;
   if (visitId === undefined) {
-    return { row, field: 'visitCode', message: `This patient has no visit with code=${visitCode}` };
+    return {
+      row,
+      field: 'visitCode',
+      kind: 'unknownRecord',
+      message: `This patient has no visit with code=${visitCode}`,
+    };
   }
 
   const hasNewContent = newFile && newFile.contentHash !== previousDocument?.contentHash;
   const file = hasNewContent ? newFile : previousDocument;
-  if (!file) return { row, field: 'contentBase64', message: `Required, as code=${code} is new` };
+  if (!file)
+    return {
+      row,
+      field: 'contentBase64',
+      kind: 'missingValue',
+      message: `Required, as code=${code} is new`,
+    };
 
   const document: DocumentRow = {
     id: previousDocument?.id ?? randomUUID(),

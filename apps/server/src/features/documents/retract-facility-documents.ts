@@ -25,6 +25,7 @@ export async function retractFacilityDocuments(
       .map(({ rowNumber, item }) => ({
         row: rowNumber,
         field: 'code',
+        kind: 'unknownRecord',
         message: `No published document has code=${item.code}`,
       })),
   );

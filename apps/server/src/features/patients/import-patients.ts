@@ -94,7 +94,9 @@ async function retractPatient(
     if (!(error instanceof pg.DatabaseError) || error.code !== FOREIGN_KEY_VIOLATION) throw error;
 
     const message = `The patient has records in ${error.table}; retract them first`;
-    assertNoImportErrors([{ row: rowNumber, field: 'patientNumber', message }]);
+    assertNoImportErrors([
+      { row: rowNumber, field: 'patientNumber', kind: 'recordInUse', message },
+    ]);
   }
 }
 

@@ -32,11 +32,19 @@ class MergePlan {
     const duplicate = this.#findPatient(mergedPatientNumber);
 
     if (!survivor) {
-      return { field: 'patientNumber', message: `No patient has patientNumber=${patientNumber}` };
+      return {
+        field: 'patientNumber',
+        kind: 'unknownRecord',
+        message: `No patient has patientNumber=${patientNumber}`,
+      };
     }
     // A mistyped number would otherwise redirect the records of the patient who gets it later.
     if (!duplicate)
-      return { field, message: `No patient has patientNumber=${mergedPatientNumber}` };
+      return {
+        field,
+        kind: 'unknownRecord',
+        message: `No patient has patientNumber=${mergedPatientNumber}`,
+      };
 
     if (survivor.patientNumber === mergedPatientNumber) {
       return {

@@ -55,13 +55,19 @@ function listRowErrors({ rowNumber: row, item }: QuestionRow, quiz: ImportedQuiz
   const { options } = buildQuestion(item);
   for (const [index, option] of options.entries()) {
     if (options.indexOf(option) === index) continue;
-    errors.push({ row, field: `option${index + 1}`, message: 'Repeats an earlier option' });
+    errors.push({
+      row,
+      field: `option${index + 1}`,
+      kind: 'duplicate',
+      message: 'Repeats an earlier option',
+    });
   }
 
   if (questions.length === MAX_QUESTION_COUNT) {
     errors.push({
       row,
       field: 'code',
+      kind: 'outOfRange',
       message: `The quiz exceeds ${MAX_QUESTION_COUNT} questions`,
     });
   }

@@ -1,5 +1,5 @@
 import { addDays } from '@portal/contract/calendar-dates';
-import type { InputError } from '@portal/contract/errors';
+import type { InputError, InputErrorKind } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import type { SlotImport, SlotKey } from '@portal/contract/slots';
 import type { Database } from '../../database/database.ts';
@@ -25,13 +25,14 @@ export const DOCTOR_REFERENCE = {
   idField: 'doctorId',
 } as const;
 
-function createSlotError(rowNumber: number, message: string): InputError {
-  return { row: rowNumber, field: 'startTime', message };
+function createSlotError(rowNumber: number, kind: InputErrorKind, message: string): InputError {
+  return { row: rowNumber, field: 'startTime', kind, message };
 }
 
 function createBookedSlotError({ rowNumber }: { rowNumber: number }): InputError {
   return createSlotError(
     rowNumber,
+    'recordInUse',
     'The slot is booked and cannot be changed; cancel its appointment first',
   );
 }
@@ -101,7 +102,11 @@ export async function importSlots(
   const overlaps = await listOverlaps(transaction, slots);
   assertNoImportErrors(
     overlaps.map(({ rowNumber, otherStartsAt }) =>
-      createSlotError(rowNumber, `Overlaps the same doctor's slot that starts at ${otherStartsAt}`),
+      createSlotError(
+        rowNumber,
+        'slotOverlap',
+        `Overlaps the same doctor's slot that starts at ${otherStartsAt}`,
+      ),
     ),
   );
 }
@@ -129,7 +134,11 @@ export async function withdrawSlots(
   const unknownKeys = keys.filter(({ rowNumber }) => !slotByRowNumber.has(rowNumber));
   assertNoImportErrors([
     ...unknownKeys.map(({ rowNumber, startsAt }) =>
-      createSlotError(rowNumber, `The doctor has no slot that starts at ${startsAt}`),
+      createSlotError(
+        rowNumber,
+        'unknownRecord',
+        `The doctor has no slot that starts at ${startsAt}`,
+      ),
     ),
     ...slots.filter((slot) => slot.taken).map(createBookedSlotError),
   ]);

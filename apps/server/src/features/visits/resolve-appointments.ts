@@ -25,7 +25,11 @@ export async function resolveAppointments(
     const cell = { row: rowNumber, field: 'appointmentId' };
     const date = getCalendarDate(appointment.startsAt);
     if (appointment.patientId && appointment.patientId !== item.patientId) {
-      errors.push({ ...cell, message: 'The appointment belongs to another patientNumber' });
+      errors.push({
+        ...cell,
+        kind: 'otherPatient',
+        message: 'The appointment belongs to another patientNumber',
+      });
     } else if (date > today) {
       errors.push({ ...cell, message: `The appointment is on a later day, ${date}` });
     }

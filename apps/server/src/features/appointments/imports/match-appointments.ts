@@ -59,7 +59,7 @@ function listMatchErrors(
 
   if (match?.bookedPatientId && ![match.patientId, match.bookedPatientId].includes(row.patientId)) {
     const message = `appointmentId=${match.id} was booked in the app for another patient`;
-    return [{ row: row.rowNumber, field: 'patientNumber', message }];
+    return [{ row: row.rowNumber, field: 'patientNumber', kind: 'otherPatient', message }];
   }
   return [];
 }

@@ -21,7 +21,13 @@ function assertDistinctAreas(rows: ImportRow<AreaImport>[]): void {
     const firstRow = rowNumberByKey.get(key);
 
     if (firstRow === undefined) rowNumberByKey.set(key, row);
-    else errors.push({ row, field: 'city, district', message: `Duplicate of row ${firstRow}` });
+    else
+      errors.push({
+        row,
+        field: 'city, district',
+        kind: 'duplicate',
+        message: `Duplicate of row ${firstRow}`,
+      });
   }
   assertNoImportErrors(errors);
 }

@@ -11,7 +11,7 @@ export const notificationTypeSchema = z.enum([
   'appointment-changed',
   'appointment-cancelled',
   'slot-available',
-  'medication-ended',
+  'medication-changed',
   'result-ready',
   'conversation-reply',
   'follow-up-reminder',

@@ -16,3 +16,8 @@ export type RecordKind = keyof typeof PATH_BY_RECORD_KIND;
 export function buildRecordLink(kind: RecordKind, recordId: string, profileId: string): string {
   return `${PATH_BY_RECORD_KIND[kind]}/${recordId}?profileId=${profileId}`;
 }
+
+/** Returns the app route that selects `profileId` and opens its medicines. */
+export function buildMedicationListLink(profileId: string): string {
+  return `/clinical-lists/medication?profileId=${profileId}`;
+}

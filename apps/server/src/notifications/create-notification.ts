@@ -24,6 +24,8 @@ export type NewNotification = NotificationContent & {
   subjectId: string;
   /** A profile gets at most one notification per key. */
   deduplicationKey: string;
+  /** The default is the link to the subject. */
+  link?: string;
 };
 
 export const RESULT_TABLES = ['documents', 'labReports'] as const;
@@ -83,7 +85,9 @@ export async function createNotifications(
       ...notification,
       ...recipient,
       id: randomUUID(),
-      link: buildRecordLink(notification.subjectKind, notification.subjectId, recipient.profileId),
+      link:
+        notification.link ??
+        buildRecordLink(notification.subjectKind, notification.subjectId, recipient.profileId),
     })),
   );
   const newIds = await insertNotificationsIfAbsent(transaction, items, now);

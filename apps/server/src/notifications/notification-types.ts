@@ -14,7 +14,8 @@ export type NotificationContent =
       parameters: CancellationParameters;
     }
   | { type: 'slot-available'; subjectKind: 'waitlistEntry'; parameters: OfferParameters }
-  | { type: 'medication-ended'; subjectKind: 'clinicalItem'; parameters: Record<string, never> }
+  | { type: 'medication-changed'; subjectKind: 'clinicalItem'; parameters: MedicationParameters }
+  | { type: 'medication-changed'; subjectKind: 'profile'; parameters: Record<string, never> }
   | { type: 'result-ready'; subjectKind: 'document' | 'labReport'; parameters: ResultParameters }
   | { type: 'conversation-reply'; subjectKind: 'conversation'; parameters: ConversationParameters }
   | { type: 'follow-up-reminder'; subjectKind: 'visit'; parameters: FollowUpParameters }
@@ -48,6 +49,10 @@ export interface CancellationParameters {
 export interface OfferParameters {
   slotId: string;
   startsAt: string;
+}
+
+export interface MedicationParameters {
+  change: 'status' | 'dosageOrDates';
 }
 
 export interface ResultParameters {

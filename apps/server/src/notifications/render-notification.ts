@@ -13,7 +13,10 @@ import {
   composeHomeVisitReminderText,
 } from './messages/home-care-messages.ts';
 import { composeLabReportText } from './messages/lab-result-messages.ts';
-import { composeMedicationEndText } from './messages/medication-messages.ts';
+import {
+  composeMedicationChangeText,
+  composeReminderRemovalText,
+} from './messages/medication-messages.ts';
 import { composeOfferText } from './messages/waitlist-messages.ts';
 import type { NotificationText, StoredNotification } from './notification-types.ts';
 
@@ -29,8 +32,10 @@ export function renderNotificationText(notification: StoredNotification): Notifi
       return composeCancellationText(notification, notification.subject, notification.parameters);
     case 'slot-available':
       return composeOfferText(notification, notification.subject, notification.parameters);
-    case 'medication-ended':
-      return composeMedicationEndText(notification, notification.subject);
+    case 'medication-changed':
+      return notification.subjectKind === 'clinicalItem'
+        ? composeMedicationChangeText(notification, notification.subject, notification.parameters)
+        : composeReminderRemovalText(notification);
     case 'result-ready':
       return notification.subjectKind === 'document'
         ? composeDocumentText(notification, notification.subject, notification.parameters)

@@ -18,7 +18,7 @@ const EXPECTED_ITEM_BY_SAMPLE = {
     name: 'Cashew nuts',
     status: 'active',
     startDate: '2004',
-    reaction: 'Anaphylactic reaction, Urticaria',
+    reaction: 'cashew nut allergenic extract Injectable Product: Anaphylactic reaction; Urticaria',
     isSevere: true,
   },
   'AllergyIntolerance-fishallergy': {

@@ -17,7 +17,7 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, Appearance | undefined> = {
   'appointment-changed': RECORD_APPEARANCE.appointment,
   'appointment-cancelled': { icon: CalendarX, tone: 'danger' },
   'slot-available': RECORD_APPEARANCE.waitlistEntry,
-  'medication-ended': RECORD_APPEARANCE.medication,
+  'medication-changed': RECORD_APPEARANCE.medication,
   'result-ready': RECORD_APPEARANCE.labReport,
   'conversation-reply': RECORD_APPEARANCE.conversation,
   'follow-up-reminder': RECORD_APPEARANCE.visit,

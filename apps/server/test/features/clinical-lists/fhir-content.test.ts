@@ -109,6 +109,17 @@ test('an allergy without a code is named by the substance of its reaction', asyn
   });
 });
 
+test('an allergy with a general code names the substance of each reaction', async () => {
+  const reaction = [
+    { substance: { text: 'Amoxicillin' }, manifestation: [{ text: 'Hives' }, { text: 'Wheeze' }] },
+    { substance: { text: 'Codeine' }, manifestation: [{ text: 'Vomiting' }] },
+  ];
+
+  const item = await importItem('AllergyIntolerance', { code: { text: 'Drug allergy' }, reaction });
+
+  expect(item.reaction).toBe('Amoxicillin: Hives, Wheeze; Codeine: Vomiting');
+});
+
 describe('a medicine that is given by reference', () => {
   const elements = {
     medicationCodeableConcept: undefined,

@@ -142,6 +142,23 @@ describe('a reminder', () => {
       doses: [{ medicationId: id }],
     });
   });
+
+  test('ends when the copy that a merge keeps is stopped', async () => {
+    const duplicate = await publishPatient(server);
+    const stoppedVersion = buildResource('MedicationRequest', {
+      authoredOn: '2027-01-05',
+      status: 'stopped',
+    });
+    await user.publishResources(buildResource('MedicationRequest', { authoredOn: '2027-01-04' }));
+    const [activeCopy] = await listClinicalItems(user, 'medication');
+    await saveReminder(user, activeCopy);
+    await publishLabResources(server, duplicate.patientNumber, [stoppedVersion]);
+    await mergePatients(server, user, duplicate);
+
+    await user.publishResources(stoppedVersion);
+
+    expect(await listReminders()).toEqual([]);
+  });
 });
 
 describe('a dose', () => {
@@ -204,7 +221,7 @@ describe('a caregiver with another account', () => {
       [caregiver, user].map(({ api }) => api.callRoute(routes.listNotifications, { query: {} })),
     );
     expect(inboxes).toMatchObject([
-      { items: [{ type: 'medication-ended', body: expect.stringContaining(medication.name) }] },
+      { items: [{ type: 'medication-changed', body: expect.stringContaining(medication.name) }] },
       { items: [] },
     ]);
   });

@@ -43,6 +43,18 @@ function readOnset(
   };
 }
 
+/** Under a general `allergen` such as "Drug allergy", only a reaction names the substance. */
+function formatReactions({ reaction }: AllergyIntolerance, allergen: Concept | undefined): string {
+  const texts = reaction.map(({ substance, manifestation }) => {
+    const substanceName = getConceptText(substance);
+    const symptoms = joinTexts(manifestation.map(getConceptText), ', ');
+
+    if (substanceName === getConceptText(allergen)) return symptoms;
+    return joinTexts([substanceName, symptoms], ': ');
+  });
+  return joinTexts(texts, '; ');
+}
+
 export function convertAllergyIntolerance(
   context: ConversionContext,
   allergy: AllergyIntolerance,
@@ -53,7 +65,6 @@ export function convertAllergyIntolerance(
   const { code, clinicalStatus, criticality, reaction: reactions } = allergy;
   const pastStatus = PAST_ALLERGY_STATUSES.find((status) => hasCode(clinicalStatus, status));
   const allergen = [code, ...reactions.map(({ substance }) => substance)].find(getConceptText);
-  const manifestations = reactions.flatMap(({ manifestation }) => manifestation);
   const descriptions = reactions.map(({ description }) => description);
 
   const content: ItemContent = {
@@ -61,7 +72,7 @@ export function convertAllergyIntolerance(
     ...readName(context, 'code', allergen),
     ...readOnset(context, allergy),
     status: pastStatus ?? (isUnconfirmed(allergy) ? 'unconfirmed' : 'active'),
-    reaction: joinTexts(manifestations.map(getConceptText), ', '),
+    reaction: formatReactions(allergy, allergen),
     isSevere: criticality === 'high' || reactions.some(({ severity }) => severity === 'severe'),
     note: buildNote(descriptions, allergy.note),
   };

@@ -15,7 +15,7 @@ import {
   upsertHospitalItems,
   type ItemContent,
 } from '../hospital-item-repository.ts';
-import { copyRemindersAndDoses } from '../reminders/reminder-repository.ts';
+import { transferRemindersAndDoses } from '../reminders/reminder-repository.ts';
 import { clinicalHeaderSchema } from './clinical-schemas.ts';
 import { CLINICAL_RESOURCE_TYPES, readClinicalResources } from './read-clinical-resources.ts';
 
@@ -23,11 +23,16 @@ function listIds(records: { id: string }[]): string[] {
   return records.map(({ id }) => id);
 }
 
-function deleteDuplicates(context: ImportContext, duplicates: DuplicateResource[]): Promise<void> {
-  return applyItemChanges(context, listIds(duplicates), async () => {
-    for (const duplicate of duplicates) await copyRemindersAndDoses(context.transaction, duplicate);
-    await deleteItems(context.transaction, listIds(duplicates));
-  });
+async function deleteDuplicates(
+  context: ImportContext,
+  duplicates: DuplicateResource[],
+): Promise<void> {
+  const { transaction } = context;
+  for (const duplicate of duplicates) await transferRemindersAndDoses(transaction, duplicate);
+
+  // The copy at keptId can be stopped, which ends a transferred reminder.
+  const itemIds = duplicates.flatMap(({ id, keptId }) => [id, keptId]);
+  await applyItemChanges(context, itemIds, () => deleteItems(transaction, listIds(duplicates)));
 }
 
 function saveItems(

@@ -1,10 +1,21 @@
+import type { ClinicalItem } from '@portal/contract/clinical-lists';
 import type { MedicationReminder, ReminderSettings } from '@portal/contract/medication-reminders';
 import { sql } from 'kysely';
 import type { AuthorizedProfile } from '../../../access/profile-access.ts';
 import type { Database, Transaction } from '../../../database/database.ts';
 import { buildJsonObject } from '../../../database/json-object.ts';
 import type { DuplicateResource } from '../../../fhir/resolve-resource-ids.ts';
+import { buildJoinedProfile } from '../../../profiles/record-visibility.ts';
 import { buildListedItemCondition } from '../clinical-item-repository.ts';
+
+/** A medicine for which `profileId` has a reminder. */
+export interface RemindedMedication extends Pick<
+  ClinicalItem,
+  'status' | 'dosage' | 'startDate' | 'endDate'
+> {
+  profileId: string;
+  medicationId: string;
+}
 
 export function listReminders(
   database: Database,
@@ -21,6 +32,24 @@ export function listReminders(
     .where(buildListedItemCondition(profile))
     .orderBy('name')
     .orderBy('medicationId')
+    .execute();
+}
+
+/** Returns one row per reminder whose profile can read its medicine at `now`. */
+export function listRemindedMedications(
+  transaction: Transaction,
+  itemIds: string[],
+  now: Date,
+): Promise<RemindedMedication[]> {
+  return transaction
+    .selectFrom('medicationReminders')
+    .innerJoin('clinicalItems', 'clinicalItems.id', 'medicationId')
+    .innerJoin('profiles', 'profiles.id', 'medicationReminders.profileId')
+    .select(['medicationReminders.profileId', 'medicationId'])
+    .select(['clinicalItems.status', 'dosage', 'startDate', 'clinicalItems.endDate'])
+    .where(sql<boolean>`medication_id = any (${itemIds})`)
+    .where(buildListedItemCondition(buildJoinedProfile(now)))
+    .$castTo<RemindedMedication>()
     .execute();
 }
 
@@ -51,31 +80,30 @@ export async function deleteReminders(
 }
 
 /** A medicine that is resumed can have another dosage, so its old times must not return. */
-export function deleteRemindersOfStoppedItems(
+export async function deleteRemindersOfStoppedItems(
   transaction: Transaction,
   itemIds: string[],
-): Promise<{ profileId: string; medicationId: string }[]> {
-  return transaction
+): Promise<void> {
+  await transaction
     .deleteFrom('medicationReminders')
     .using('clinicalItems')
     .whereRef('clinicalItems.id', '=', 'medicationId')
     .where(sql<boolean>`medication_id = any (${itemIds})`)
     .where('status', '!=', 'active')
-    .returning(['medicationReminders.profileId', 'medicationId'])
     .execute();
 }
 
 /** Call it before a merge's second copy of a medicine is deleted. */
-export async function copyRemindersAndDoses(
+export async function transferRemindersAndDoses(
   transaction: Transaction,
   { id, keptId }: DuplicateResource,
 ): Promise<void> {
   const condition = sql`medication_id = ${id} and exists (select from clinical_items where id = ${keptId})`;
 
   await sql`
+    with moved as (delete from medication_reminders where ${condition} returning *)
     insert into medication_reminders (medication_id, profile_id, times, weekdays, end_date, changed_at)
-    select ${keptId}, profile_id, times, weekdays, end_date, changed_at
-    from medication_reminders where ${condition}
+    select ${keptId}, profile_id, times, weekdays, end_date, changed_at from moved
     on conflict do nothing
   `.execute(transaction);
   await sql`

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { buildMedicationListLink } from '@portal/contract/record-links';
+import type { ImportContext } from '../../../imports/import-context.ts';
+import { notifyProfile } from '../../../notifications/create-notification.ts';
+import type { MedicationParameters } from '../../../notifications/notification-types.ts';
+import {
+  deleteReminders,
+  listRemindedMedications,
+  type RemindedMedication,
+} from './reminder-repository.ts';
+
+const COURSE_FIELDS = ['dosage', 'startDate', 'endDate'] as const;
+
+function buildReminderKey({ profileId, medicationId }: RemindedMedication): string {
+  return `${profileId}/${medicationId}`;
+}
+
+function notifyOfChange(
+  context: ImportContext,
+  { profileId, medicationId }: RemindedMedication,
+  change: MedicationParameters['change'],
+): Promise<void> {
+  return notifyProfile(context, context.transaction, profileId, {
+    type: 'medication-changed',
+    subjectKind: 'clinicalItem',
+    subjectId: medicationId,
+    parameters: { change },
+    deduplicationKey: randomUUID(),
+  });
+}
+
+/** The subject is the profile, because a notification about an unreadable medicine is not sent. */
+async function removeReminder(
+  context: ImportContext,
+  { profileId, medicationId }: RemindedMedication,
+): Promise<void> {
+  await deleteReminders(context.transaction, { profileId, medicationId });
+  await notifyProfile(context, context.transaction, profileId, {
+    type: 'medication-changed',
+    subjectKind: 'profile',
+    subjectId: profileId,
+    parameters: {},
+    link: buildMedicationListLink(profileId),
+    deduplicationKey: randomUUID(),
+  });
+}
+
+/**
+ * Compares `previousMedications` with their rows after an import. A closed app keeps its scheduled
+ * notifications, so the owner of each affected reminder is asked to open it.
+ */
+export async function reconcileReminders(
+  context: ImportContext,
+  previousMedications: RemindedMedication[],
+): Promise<void> {
+  if (previousMedications.length === 0) return;
+
+  const { transaction, clock } = context;
+  const itemIds = previousMedications.map(({ medicationId }) => medicationId);
+  const medications = await listRemindedMedications(transaction, itemIds, clock.now());
+  const medicationByKey = new Map(medications.map((item) => [buildReminderKey(item), item]));
+
+  for (const previous of previousMedications) {
+    const current = medicationByKey.get(buildReminderKey(previous));
+
+    if (!current) {
+      await removeReminder(context, previous);
+    } else if (current.status !== 'active') {
+      await notifyOfChange(context, current, 'status');
+    } else if (COURSE_FIELDS.some((field) => current[field] !== previous[field])) {
+      await notifyOfChange(context, current, 'dosageOrDates');
+    }
+  }
+}

@@ -1,0 +1,79 @@
+import { routes } from '@portal/contract/route-table';
+import { listClinicalItems, publishClinicalItem } from '@portal/test-support/clinical-lists';
+import { createCaregiver } from '@portal/test-support/family';
+import { saveReminder } from '@portal/test-support/medication-reminders';
+import { beforeEach, expect, test } from 'vitest';
+import { createTestServer } from '../../support/test-server.ts';
+import { createLabUser } from '../lab-results/lab-fixtures.ts';
+import { buildResource } from './clinical-resources.ts';
+
+// Today is 2027-01-11.
+const server = await createTestServer();
+
+let user, code, medication;
+beforeEach(async () => {
+  user = await createLabUser(server);
+  ({ code } = await publishClinicalItem(server, user, 'medication', { name: 'Warfarin' }));
+  [medication] = await listClinicalItems(user, 'medication');
+  await saveReminder(user, medication);
+});
+
+function correctMedication(fields) {
+  return publishClinicalItem(server, user, 'medication', { code, name: 'Warfarin', ...fields });
+}
+
+async function listInboxItems({ api } = user) {
+  return (await api.callRoute(routes.listNotifications, { query: {} })).items;
+}
+
+function buildRemovalItem({ profileId }) {
+  return {
+    title: 'A medicine reminder has ended',
+    body: expect.not.stringMatching(/Warfarin|Ramipril/),
+    link: `/clinical-lists/medication?profileId=${profileId}`,
+  };
+}
+
+test.each([
+  [{ status: 'onHold' }, 'Its reminder has ended.'],
+  [{ endDate: '2027-01-10' }, 'Its dosage or dates have changed.'],
+  [{ startDate: '2027-02-01' }, 'Its dosage or dates have changed.'],
+  [{ dosage: 'Once a week' }, 'Its dosage or dates have changed.'],
+])('the change %o notifies with "%s"', async (fields, expected) => {
+  await correctMedication(fields);
+
+  expect(await listInboxItems()).toMatchObject([
+    { body: expect.stringContaining(`Warfarin\n${expected}`) },
+  ]);
+});
+
+test('a change of the note creates no notification', async () => {
+  await correctMedication({ note: 'Reviewed' });
+
+  expect(await listInboxItems()).toEqual([]);
+});
+
+test('a retraction in a collection notifies without naming the medicine', async () => {
+  await correctMedication({ status: 'enteredInError' });
+
+  expect(await listInboxItems()).toMatchObject([buildRemovalItem(user)]);
+});
+
+test('a retraction in a bundle notifies without naming the medicine', async () => {
+  await user.publishResources(buildResource('MedicationRequest'));
+  const [ramipril] = await listClinicalItems(user, 'medication');
+  await saveReminder(user, ramipril);
+
+  await user.publishResources(buildResource('MedicationRequest', { status: 'entered-in-error' }));
+
+  expect(await listInboxItems()).toMatchObject([buildRemovalItem(user)]);
+});
+
+test('selfOnly gives a caregiver the same notification as a retraction', async () => {
+  const caregiver = await createCaregiver(server, user);
+  await saveReminder(caregiver, medication);
+
+  await correctMedication({ selfOnly: true });
+
+  expect(await listInboxItems(caregiver)).toMatchObject([buildRemovalItem(caregiver)]);
+});

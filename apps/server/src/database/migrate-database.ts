@@ -36,36 +36,36 @@ import { documentTitlesMigration } from './migrations/054-document-titles.ts';
 import { documentPagesMigration } from './migrations/055-document-pages.ts';
 import { labTestIndexMigration } from './migrations/056-lab-test-index.ts';
 import { indicatorStatisticsMigration } from './migrations/057-indicator-statistics.ts';
-import { hl7RecordsMigration } from './migrations/069-hl7-records.ts';
-import { clinicalItemsMigration } from './migrations/070-clinical-items.ts';
-import { emergencyDetailsMigration } from './migrations/071-emergency-details.ts';
-import { medicationRemindersMigration } from './migrations/072-medication-reminders.ts';
-import { recordLocksMigration } from './migrations/068-record-locks.ts';
 import { patientMergesMigration } from './migrations/060-patient-merges.ts';
-import { sharedSummariesMigration } from './migrations/074-shared-summaries.ts';
-import { staffMigration } from './migrations/080-staff.ts';
 import { recordRestrictionsMigration } from './migrations/061-record-restrictions.ts';
 import { hospitalAppointmentsMigration } from './migrations/064-hospital-appointments.ts';
 import { sharingProfilesMigration } from './migrations/065-sharing-profiles.ts';
 import { doctorAbsencesMigration } from './migrations/066-doctor-absences.ts';
 import { directoryDetailsMigration } from './migrations/067-directory-details.ts';
+import { recordLocksMigration } from './migrations/068-record-locks.ts';
+import { hl7RecordsMigration } from './migrations/069-hl7-records.ts';
+import { clinicalItemsMigration } from './migrations/070-clinical-items.ts';
+import { emergencyDetailsMigration } from './migrations/071-emergency-details.ts';
+import { medicationRemindersMigration } from './migrations/072-medication-reminders.ts';
+import { sharedSummariesMigration } from './migrations/074-shared-summaries.ts';
+import { staffMigration } from './migrations/080-staff.ts';
 import { consoleSearchMigration } from './migrations/081-console-search.ts';
 import { doctorEmailMigration } from './migrations/082-doctor-email.ts';
+import { accountEmailIndexMigration } from './migrations/083-account-email-index.ts';
 import { accessLogMigration } from './migrations/084-access-log.ts';
 import { accountSecurityMigration } from './migrations/085-account-security.ts';
 import { storeReviewMigration } from './migrations/086-store-review.ts';
-import { pendingChangesMigration } from './migrations/117-pending-changes.ts';
+import { homeVisitsMigration } from './migrations/090-home-visits.ts';
+import { quoteCorrectionsMigration } from './migrations/091-quote-corrections.ts';
+import { followUpTestsMigration } from './migrations/092-follow-up-tests.ts';
+import { waitlistMigration } from './migrations/094-waitlist.ts';
 import { conversationsMigration } from './migrations/096-conversations.ts';
 import { retentionMigration } from './migrations/100-retention.ts';
 import { slotOfferRetentionMigration } from './migrations/101-slot-offer-retention.ts';
 import { revocationsMigration } from './migrations/104-revocations.ts';
-import { accountEmailIndexMigration } from './migrations/083-account-email-index.ts';
-import { homeVisitsMigration } from './migrations/090-home-visits.ts';
-import { quoteCorrectionsMigration } from './migrations/091-quote-corrections.ts';
-import { waitlistMigration } from './migrations/094-waitlist.ts';
-import { followUpTestsMigration } from './migrations/092-follow-up-tests.ts';
 import { optionalIdentityNumbersMigration } from './migrations/111-optional-identity-numbers.ts';
 import { appointmentVersionsMigration } from './migrations/112-appointment-versions.ts';
+import { pendingChangesMigration } from './migrations/117-pending-changes.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -92,52 +92,52 @@ const MIGRATIONS: Record<string, Migration> = {
   '013-notification-subjects': createMigration(notificationSubjectsMigration),
   '014-actors': createMigration(actorsMigration),
   '020-lab-result-details': createMigration(labResultDetailsMigration),
-  '031-verification-codes': createMigration(verificationCodesMigration),
   '025-unit-preferences': createMigration(unitPreferencesMigration),
-  '037-installation': createMigration(installationMigration),
   '028-redundant-indicator-entries': createMigration(redundantIndicatorEntriesMigration),
-  '056-lab-test-index': createMigration(labTestIndexMigration),
-  '057-indicator-statistics': createMigration(indicatorStatisticsMigration),
+  '031-verification-codes': createMigration(verificationCodesMigration),
+  '037-installation': createMigration(installationMigration),
   '038-file-leases': createMigration(fileLeasesMigration),
   '040-attendance': createMigration(attendanceMigration),
+  '041-appointment-reason': createMigration(appointmentReasonMigration),
+  '045-agenda': createMigration(agendaMigration),
+  '047-refund-times': createMigration(refundTimesMigration),
+  '048-shared-lab-reports': createMigration(sharedLabReportsMigration),
+  '049-deletion-confirmations': createMigration(deletionConfirmationsMigration),
   '050-turkish-names': createMigration(turkishNamesMigration),
   '051-article-search': createMigration(articleSearchMigration),
   '052-quiz-translations': createMigration(quizTranslationsMigration),
   '053-formatted-phone': createMigration(formattedPhoneMigration),
-  '041-appointment-reason': createMigration(appointmentReasonMigration),
-  '045-agenda': createMigration(agendaMigration),
   '054-document-titles': createMigration(documentTitlesMigration),
-  '047-refund-times': createMigration(refundTimesMigration),
-  '048-shared-lab-reports': createMigration(sharedLabReportsMigration),
-  '049-deletion-confirmations': createMigration(deletionConfirmationsMigration),
-  '068-record-locks': createMigration(recordLocksMigration),
-  '069-hl7-records': createMigration(hl7RecordsMigration),
-  '070-clinical-items': createMigration(clinicalItemsMigration),
-  '071-emergency-details': createMigration(emergencyDetailsMigration),
-  '072-medication-reminders': createMigration(medicationRemindersMigration),
-  '060-patient-merges': createMigration(patientMergesMigration),
   '055-document-pages': createMigration(documentPagesMigration),
-  '074-shared-summaries': createMigration(sharedSummariesMigration),
-  '080-staff': createMigration(staffMigration),
+  '056-lab-test-index': createMigration(labTestIndexMigration),
+  '057-indicator-statistics': createMigration(indicatorStatisticsMigration),
+  '060-patient-merges': createMigration(patientMergesMigration),
   '061-record-restrictions': createMigration(recordRestrictionsMigration),
   '064-hospital-appointments': createMigration(hospitalAppointmentsMigration),
   '065-sharing-profiles': createMigration(sharingProfilesMigration),
   '066-doctor-absences': createMigration(doctorAbsencesMigration),
   '067-directory-details': createMigration(directoryDetailsMigration),
+  '068-record-locks': createMigration(recordLocksMigration),
+  '069-hl7-records': createMigration(hl7RecordsMigration),
+  '070-clinical-items': createMigration(clinicalItemsMigration),
+  '071-emergency-details': createMigration(emergencyDetailsMigration),
+  '072-medication-reminders': createMigration(medicationRemindersMigration),
+  '074-shared-summaries': createMigration(sharedSummariesMigration),
+  '080-staff': createMigration(staffMigration),
   '081-console-search': createMigration(consoleSearchMigration),
   '082-doctor-email': createMigration(doctorEmailMigration),
+  '083-account-email-index': createMigration(accountEmailIndexMigration),
   '084-access-log': createMigration(accessLogMigration),
   '085-account-security': createMigration(accountSecurityMigration),
   '086-store-review': createMigration(storeReviewMigration),
+  '090-home-visits': createMigration(homeVisitsMigration),
+  '091-quote-corrections': createMigration(quoteCorrectionsMigration),
+  '092-follow-up-tests': createMigration(followUpTestsMigration),
+  '094-waitlist': createMigration(waitlistMigration),
   '096-conversations': createMigration(conversationsMigration),
   '100-retention': createMigration(retentionMigration),
   '101-slot-offer-retention': createMigration(slotOfferRetentionMigration),
   '104-revocations': createMigration(revocationsMigration),
-  '083-account-email-index': createMigration(accountEmailIndexMigration),
-  '090-home-visits': createMigration(homeVisitsMigration),
-  '091-quote-corrections': createMigration(quoteCorrectionsMigration),
-  '094-waitlist': createMigration(waitlistMigration),
-  '092-follow-up-tests': createMigration(followUpTestsMigration),
   '111-optional-identity-numbers': createMigration(optionalIdentityNumbersMigration),
   '112-appointment-versions': createMigration(appointmentVersionsMigration),
   '117-pending-changes': createMigration(pendingChangesMigration),

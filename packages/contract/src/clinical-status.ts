@@ -48,6 +48,10 @@ interface DatedItem {
 }
 
 export function isCurrentItem({ kind, status }: Pick<DatedItem, 'kind' | 'status'>): boolean {
+  // A `kind` or `status` that is newer than an installed app is a case of doubt, as defined above.
+  const isKnown = kind in CURRENT_STATUSES_BY_KIND && clinicalStatusSchema.options.includes(status);
+  if (!isKnown) return kind !== 'medication';
+
   return CURRENT_STATUSES_BY_KIND[kind].includes(status);
 }
 

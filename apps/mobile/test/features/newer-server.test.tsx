@@ -1,13 +1,22 @@
 import { createAppointment } from '@portal/test-support/appointments';
+import { listClinicalItems, publishClinicalItem } from '@portal/test-support/clinical-lists';
+import { createAcceptingUnit, startConversation } from '@portal/test-support/conversations';
+import { createDoctor } from '@portal/test-support/directory';
 import { uploadDocument } from '@portal/test-support/documents';
 import { createHomeCareRequest } from '@portal/test-support/home-care';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
-import { listLabReports, publishLabReport } from '@portal/test-support/lab-results';
+import {
+  buildAttachment,
+  listLabReports,
+  publishLabReport,
+} from '@portal/test-support/lab-results';
 import { createBadge } from '@portal/test-support/library';
 import { createHospitalCancellation } from '@portal/test-support/notifications';
 import { createLinkedPatient } from '@portal/test-support/patients';
+import { createPdf } from '@portal/test-support/pdf';
 import { createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishFollowUp, publishVisit } from '@portal/test-support/visits';
+import { joinWaitlist } from '@portal/test-support/waitlist';
 import { screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../support/fake-device';
 import { submitEntry, waitForIndicatorValues } from '../support/indicators';
@@ -34,6 +43,7 @@ describe('unknown values', () => {
     'ruleType',
     'source',
     'status',
+    'subjectKind',
     'timeWindow',
     'type',
   ];
@@ -42,18 +52,30 @@ describe('unknown values', () => {
   beforeAll(async () => {
     user = await createSignedInUser(server);
     const patient = await createLinkedPatient(server, user);
-    await publishLabReport(server, patient.patientNumber);
+    await publishLabReport(server, patient.patientNumber, [{}], {
+      presentedForm: [buildAttachment(createPdf())],
+    });
+    await publishClinicalItem(server, patient, 'medication');
+    await publishClinicalItem(server, patient, 'condition', { name: 'Epilepsy' });
     await publishFollowUp(server, await publishVisit(server, patient));
     await createHospitalCancellation(server, user);
     await createIndicatorEntry(server, user, { type: 'pulse', value: 72 });
     await createBadge(server, { threshold: 50 });
+    const [visit] = await listVisits(user);
+    const { subject } = await createAcceptingUnit(server, {
+      ...user,
+      patientNumber: patient.patientNumber,
+    });
 
     ids = {
       appointments: (await createAppointment(server, user)).id,
+      'clinical-items': (await listClinicalItems(user, 'medication'))[0].id,
+      conversations: (await startConversation(user, subject)).id,
       'home-care': (await createHomeCareRequest(server, user)).id,
       'lab-results': (await listLabReports(user))[0].id,
       records: (await uploadDocument(server, user)).id,
-      visits: (await listVisits(user))[0].id,
+      visits: visit.id,
+      waitlist: (await joinWaitlist(user, await createDoctor(server))).id,
     };
   });
 
@@ -76,6 +98,8 @@ describe('unknown values', () => {
     '/agenda',
     '/health',
     '/appointments',
+    '/clinical-lists/medication',
+    '/conversations',
     '/home-care',
     '/lab-results',
     '/quizzes/badges',
@@ -86,14 +110,31 @@ describe('unknown values', () => {
     await expectNeutralLabels();
   });
 
-  test.each(['appointments', 'home-care', 'lab-results', 'records', 'visits'])(
-    'get neutral labels at /%s/{id}',
-    async (collection) => {
-      await openUrl(`/${collection}/${ids[collection]}`);
+  test.each([
+    'appointments',
+    'clinical-items',
+    'home-care',
+    'lab-results',
+    'records',
+    'visits',
+    'waitlist',
+  ])('get neutral labels at /%s/{id}', async (collection) => {
+    await openUrl(`/${collection}/${ids[collection]}`);
 
-      await expectNeutralLabels();
-    },
-  );
+    await expectNeutralLabels();
+  });
+
+  test('leave a conversation readable', async () => {
+    await openUrl(`/conversations/${ids.conversations}`);
+
+    expect(await screen.findByText('Can I exercise again?')).toBeOnTheScreen();
+  });
+
+  test('keep a condition on the emergency card', async () => {
+    await openUrl('/emergency-card');
+
+    expect(await screen.findByText(/Epilepsy/)).toBeOnTheScreen();
+  });
 
   test('leave an inbox item readable, and its link says that it opens no page', async () => {
     await openUrl('/notifications');

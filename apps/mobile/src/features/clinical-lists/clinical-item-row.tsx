@@ -12,11 +12,17 @@ import { usePeriodText } from './use-period-text';
 
 const MAX_NOTE_LINE_COUNT = 3;
 
-export function ClinicalItemRow({ item }: { item: ClinicalItem }): ReactNode {
+export function ClinicalItemRow({
+  item,
+  listKind,
+}: {
+  item: ClinicalItem;
+  listKind: ClinicalItem['kind'];
+}): ReactNode {
   const { t } = useTranslation();
   const formatDosage = useDosageFormat();
   const periodText = usePeriodText(item);
-  const { icon, tone } = RECORD_APPEARANCE[item.kind];
+  const { icon, tone } = RECORD_APPEARANCE[listKind];
   const detail = formatDosage(item) || item.reaction;
 
   return (

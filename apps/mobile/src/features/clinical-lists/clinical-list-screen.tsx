@@ -52,7 +52,7 @@ function ClinicalList({ kind, emptyState, emptyAction }: ClinicalListProps): Rea
         )
       }
       getSectionTitle={kind === 'immunization' ? undefined : getSectionTitle}
-      renderItem={(item) => <ClinicalItemRow item={item} />}
+      renderItem={(item) => <ClinicalItemRow item={item} listKind={kind} />}
       emptyState={
         emptyState ?? {
           icon: RECORD_APPEARANCE[kind].icon,

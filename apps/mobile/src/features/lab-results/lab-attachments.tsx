@@ -1,10 +1,11 @@
-import { FILE_EXTENSION_BY_MIME_TYPE, type PatientDocument } from '@portal/contract/documents';
+import type { PatientDocument } from '@portal/contract/documents';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { getFileExtension } from '../documents/file-extension';
 import { useFileSizeText } from '../documents/use-file-size-text';
 
 function AttachmentRow({ document }: { document: PatientDocument }): ReactNode {
@@ -14,7 +15,7 @@ function AttachmentRow({ document }: { document: PatientDocument }): ReactNode {
     <ListRow
       icon={FileText}
       title={document.note}
-      subtitle={`${FILE_EXTENSION_BY_MIME_TYPE[document.mimeType].toUpperCase()}, ${sizeText}`}
+      subtitle={`${getFileExtension(document.mimeType).toUpperCase()}, ${sizeText}`}
       onPress={() => openScreen(`/records/${document.id}`)}
     />
   );

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@portal/contract/errors';
+import { hasErrorCode, isRetryableError } from '@portal/contract/errors';
 import { videoCallRoutes, type CallDetails } from '@portal/contract/video-calls';
 import type { ReactNode } from 'react';
 import type { CallLink } from './call-link.ts';
@@ -8,7 +8,7 @@ import { messages } from './messages.ts';
 import { PatientCard } from './patient-card.tsx';
 import { SharedItemsCard } from './shared-items-card.tsx';
 import { useClinicianCall } from './use-clinician-call.ts';
-import { isRetryableError, usePolledData } from './use-polled-data.ts';
+import { usePolledData } from './use-polled-data.ts';
 
 function describeLoadingState(error: unknown): string {
   if (!error) return messages.loading;

@@ -1,3 +1,4 @@
+import { isRetryableError } from '@portal/contract/errors';
 import { SHARED_PERIOD_DAYS, sharingRoutes } from '@portal/contract/sharing';
 import type { ReactNode } from 'react';
 import type { CallLink } from './call-link.ts';
@@ -7,7 +8,7 @@ import { LabReportTable } from './lab-report-table.tsx';
 import { messages } from './messages.ts';
 import { sharingMessages } from './sharing-messages.ts';
 import { SummaryLink } from './summary-link.tsx';
-import { isRetryableError, usePolledData } from './use-polled-data.ts';
+import { usePolledData } from './use-polled-data.ts';
 
 function SharedItems({ link: { api, callRoomId } }: { link: CallLink }): ReactNode {
   const { data, error } = usePolledData(() =>

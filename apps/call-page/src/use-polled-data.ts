@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@portal/contract/durations';
-import { hasErrorCode, isTransientError } from '@portal/contract/errors';
+import { isRetryableError } from '@portal/contract/errors';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
@@ -9,10 +9,6 @@ interface PolledData<Data> {
   data?: Data;
   /** Set while the latest request has failed. */
   error?: unknown;
-}
-
-export function isRetryableError(error: unknown): boolean {
-  return isTransientError(error) || hasErrorCode(error, 'rate_limited');
 }
 
 /**

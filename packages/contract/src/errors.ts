@@ -141,3 +141,8 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
 export function isTransientError(error: unknown): boolean {
   return error instanceof ApiError && HTTP_STATUS_BY_ERROR_CODE[error.code] >= 500;
 }
+
+/** Also true for a rate limit, which refuses a request before the server reads any record. */
+export function isRetryableError(error: unknown): boolean {
+  return isTransientError(error) || hasErrorCode(error, 'rate_limited');
+}

@@ -1,6 +1,6 @@
 import { buildRoutePath, REQUEST_TIMEOUT_MS } from '@portal/contract/api-client';
 import { SECOND_MS } from '@portal/contract/durations';
-import { hasErrorCode, isTransientError } from '@portal/contract/errors';
+import { hasErrorCode, isRetryableError } from '@portal/contract/errors';
 import { UNAUTHENTICATED_CLOSE_CODE } from '@portal/contract/live-events';
 import {
   REPLACED_CLOSE_CODE,
@@ -32,7 +32,7 @@ interface SignallingListener {
 
 function classifyRequestError(error: unknown): CallFailure {
   if (hasErrorCode(error, 'network_unavailable')) return 'offline';
-  if (isTransientError(error) || hasErrorCode(error, 'rate_limited')) return 'serviceUnavailable';
+  if (isRetryableError(error)) return 'serviceUnavailable';
   return hasErrorCode(error, 'call_not_open') ? 'notOpen' : 'refused';
 }
 

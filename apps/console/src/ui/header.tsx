@@ -1,4 +1,5 @@
 import { AppShell, Button, Group, Text } from '@mantine/core';
+import { getOtherLanguage, LANGUAGE_NAMES } from '@portal/contract/language-names';
 import { Languages } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useLanguage, useMessages } from '../i18n/language-context.tsx';
@@ -6,12 +7,10 @@ import { commonMessages } from '../i18n/messages/common.ts';
 
 export const HEADER_HEIGHT = 52;
 
-const LANGUAGE_NAMES = { en: 'English', tr: 'Türkçe' };
-
 export function Header({ children }: { children?: ReactNode }): ReactNode {
   const messages = useMessages(commonMessages);
   const { language, setLanguage } = useLanguage();
-  const otherLanguage = language === 'en' ? 'tr' : 'en';
+  const otherLanguage = getOtherLanguage(language);
 
   return (
     <AppShell.Header bg="brand" c="white" withBorder={false}>

@@ -1,6 +1,11 @@
 import type { ApiClient } from '@portal/contract/api-client';
 import { SECOND_MS } from '@portal/contract/durations';
-import { ApiError, hasErrorCode, isTransientError } from '@portal/contract/errors';
+import {
+  ApiError,
+  hasErrorCode,
+  isRetryableError,
+  isTransientError,
+} from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import { useState } from 'react';
 import { useConnection } from '../offline/connection-provider';
@@ -20,11 +25,6 @@ interface CheckedWrite<Input, Output> extends ApiWrite<Input, Output> {
 export interface CheckedAction<Input> extends AsyncAction<Input> {
   /** True from a request that failed without a clear result until its outcome is known. */
   isChecking: boolean;
-}
-
-/** A rate limit refuses a request before the server looks at the record. */
-function isInconclusiveError(error: unknown): boolean {
-  return isTransientError(error) || hasErrorCode(error, 'rate_limited');
 }
 
 /**
@@ -50,7 +50,7 @@ export function useCheckedAction<Input = void, Output = void>({
         return await readRecord(api, input);
       } catch (error) {
         if (hasErrorCode(error, 'not_found')) return undefined;
-        if (!isInconclusiveError(error) || !isMountedRef.current) throw error;
+        if (!isRetryableError(error) || !isMountedRef.current) throw error;
       }
       await new Promise<void>((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
     }
@@ -60,7 +60,7 @@ export function useCheckedAction<Input = void, Output = void>({
     try {
       return await sendRequest(api, input);
     } catch (error) {
-      if (!isInconclusiveError(error)) throw error;
+      if (!isRetryableError(error)) throw error;
     }
 
     const record = await pollRecord(api, input);

@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode, isTransientError } from '@portal/contract/errors';
+import { ApiError, hasErrorCode, isRetryableError } from '@portal/contract/errors';
 import type { AccountCache } from '../api/account-cache';
 import { SnapshotStore } from '../react/snapshot-store';
 import type { QueueHandler, QueueItem, QueueItemKey, QueueServices } from './queue-item';
@@ -17,12 +17,8 @@ export type SendAttempt =
 
 type ItemChange = { status: 'pending'; payload: unknown } | { status: 'deleted' };
 
-function isRetryableError(error: unknown): boolean {
-  return (
-    isTransientError(error) ||
-    hasErrorCode(error, 'rate_limited') ||
-    hasErrorCode(error, 'unauthenticated')
-  );
+function isPermanentRefusal(error: unknown): boolean {
+  return !isRetryableError(error) && !hasErrorCode(error, 'unauthenticated');
 }
 
 /**
@@ -160,7 +156,7 @@ export class WriteQueue {
   }
 
   async #recordFailure(item: QueueItem, error: unknown): Promise<void> {
-    if (item.status === 'pending' && !isRetryableError(error)) {
+    if (item.status === 'pending' && isPermanentRefusal(error)) {
       const errorCode = error instanceof ApiError ? error.code : undefined;
       const rejectedItem: QueueItem = { ...item, status: 'rejected', errorCode };
       // After a failed write the item stays pending, and the next flush rejects it again.

@@ -54,7 +54,7 @@ export function RequestActions({ request }: RequestProps): ReactNode {
   const nextStatus = PROGRESS_STATUSES.find((status) =>
     canChangeStatus(request.status, status, 'staff'),
   );
-  const changeStatus = (status: HomeCareStatus, note: string): Promise<unknown> =>
+  const updateRequestStatus = (status: HomeCareStatus, note: string): Promise<unknown> =>
     api.callRoute(routes.changeHomeCareStatus, {
       params: { requestId: request.id },
       body: { status, note },
@@ -69,7 +69,7 @@ export function RequestActions({ request }: RequestProps): ReactNode {
           messages={messages.cancellation}
           subject={subject}
           defaultValues={{ note: '' }}
-          onConfirm={({ note }) => changeStatus('cancelled', note)}
+          onConfirm={({ note }) => updateRequestStatus('cancelled', note)}
         >
           <TextField
             name="note"
@@ -92,7 +92,7 @@ export function RequestActions({ request }: RequestProps): ReactNode {
           messages={messages.transitions[nextStatus]}
           subject={subject}
           defaultValues={{ note: '' }}
-          onConfirm={({ note }) => changeStatus(nextStatus, note)}
+          onConfirm={({ note }) => updateRequestStatus(nextStatus, note)}
         >
           <NoteField />
         </ActionButton>

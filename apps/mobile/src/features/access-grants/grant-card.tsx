@@ -2,10 +2,9 @@ import type { AccessGrant } from '@portal/contract/access-grants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
-import { useDependencies } from '../../ports/portal-dependencies';
 import { AppText } from '../../ui/app-text';
 import { Avatar } from '../../ui/avatar';
-import { Button } from '../../ui/button';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { OutcomeNotice } from '../../ui/outcome-notice';
@@ -19,20 +18,9 @@ export function GrantCard({
   onEnded: (grant: AccessGrant) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useDependencies();
   const { formatDate } = useFormatters();
   const endGrant = useEndAccessGrant(onEnded);
   const { name, maskedEmail, relation, grantedAt } = grant;
-
-  async function confirmEnd(): Promise<void> {
-    const isConfirmed = await dialogs.confirmAction({
-      title: t('access.endQuestion', { name }),
-      message: t('access.endMessage'),
-      confirmLabel: t('access.end'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) endGrant.start(grant);
-  }
 
   return (
     <Card>
@@ -52,12 +40,15 @@ export function GrantCard({
         </AppText>
       </Column>
       <OutcomeNotice action={endGrant} checkingTitle={t('access.checkingEnd')} />
-      <Button
-        variant="destructive"
+      <DestructiveButton
         label={t('access.end')}
+        confirmation={{
+          title: t('access.endQuestion', { name }),
+          message: t('access.endMessage'),
+        }}
         accessibilityLabel={`${t('access.end')}: ${name}`}
         isLoading={endGrant.isPending}
-        onPress={() => void confirmEnd()}
+        onConfirm={() => endGrant.start(grant)}
       />
     </Card>
   );

@@ -7,11 +7,11 @@ import { formatDoctorName, formatHospitalPhone } from '@portal/contract/director
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startRescheduling } from '../../navigation/start-booking';
-import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useAppointmentTime } from '../../time/use-appointment-time';
 import { useNow } from '../../time/use-now';
 import { Button } from '../../ui/button';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { OutcomeNotice } from '../../ui/outcome-notice';
@@ -24,23 +24,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 /** The actions of a booked appointment. */
 export function AppointmentActions({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useDependencies();
   const { formatStart } = useAppointmentTime();
   const profile = useSelectedProfile();
   const cancellation = useCancelAppointment(appointment);
   const canCancel = canCancelAppointment(appointment, useNow());
-
-  async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await dialogs.confirmAction({
-      title: t('appointments.cancelQuestion'),
-      message: [profile.name, formatDoctorName(appointment.doctor), formatStart(appointment)].join(
-        '\n',
-      ),
-      confirmLabel: t('appointments.cancel'),
-      cancelLabel: t('appointments.keep'),
-    });
-    if (isConfirmed) cancellation.start();
-  }
 
   return (
     <Column gap="sm">
@@ -68,11 +55,19 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
         hospital={appointment.hospital}
       />
       {canCancel ? (
-        <Button
-          variant="destructive"
+        <DestructiveButton
           label={t('appointments.cancel')}
+          confirmation={{
+            title: t('appointments.cancelQuestion'),
+            message: [
+              profile.name,
+              formatDoctorName(appointment.doctor),
+              formatStart(appointment),
+            ].join('\n'),
+            cancelLabel: t('appointments.keep'),
+          }}
           isLoading={cancellation.isPending}
-          onPress={() => void confirmCancellation()}
+          onConfirm={() => cancellation.start()}
         />
       ) : (
         <Notice

@@ -8,6 +8,7 @@ import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { usePhoneDate } from '../../time/use-phone-date';
 import { Button } from '../../ui/button';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { Column } from '../../ui/layout';
 import { OutcomeNotice } from '../../ui/outcome-notice';
 import { useDeleteClinicalItem, useUpdateClinicalItem } from './clinical-list-queries';
@@ -50,19 +51,8 @@ function StopOrRestartButton({ item }: { item: ClinicalItem }): ReactNode {
 
 export function UserItemActions({ item }: { item: ClinicalItem }): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useDependencies();
   const { name: patientName } = useSelectedProfile();
   const deletion = useDeleteClinicalItem(item.id, closeScreen);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.confirmAction({
-      title: t('clinicalLists.deleteQuestion', { name: item.name }),
-      message: t('clinicalLists.deleteMessage', { patientName }),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) deletion.start();
-  }
 
   return (
     <Column gap="sm">
@@ -74,11 +64,14 @@ export function UserItemActions({ item }: { item: ClinicalItem }): ReactNode {
       />
       {item.kind === 'medication' && <StopOrRestartButton item={item} />}
       <OutcomeNotice action={deletion} />
-      <Button
-        variant="destructive"
+      <DestructiveButton
         label={t('common.delete')}
+        confirmation={{
+          title: t('clinicalLists.deleteQuestion', { name: item.name }),
+          message: t('clinicalLists.deleteMessage', { patientName }),
+        }}
         isLoading={deletion.isPending}
-        onPress={() => void confirmDeletion()}
+        onConfirm={() => deletion.start()}
       />
     </Column>
   );

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useReadReceipt } from '../../api/use-read-receipt';
 import { useFormatters } from '../../i18n/use-formatters';
 import { closeScreen, openScreen } from '../../navigation/open-screen';
-import { useDependencies } from '../../ports/portal-dependencies';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { Card } from '../../ui/card';
 import { DetailRow } from '../../ui/detail-row';
 import { Column, Row } from '../../ui/layout';
@@ -26,19 +26,8 @@ import { useFileSizeText } from './use-file-size-text';
 
 function UploadedDocumentActions({ document }: { document: PatientDocument }): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useDependencies();
   const { description } = useDocumentText(document);
   const deletion = useDeleteDocument(document.id, closeScreen);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.confirmAction({
-      title: t('documents.deleteQuestion'),
-      message: description,
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) deletion.start();
-  }
 
   return (
     <Column gap="sm">
@@ -49,11 +38,15 @@ function UploadedDocumentActions({ document }: { document: PatientDocument }): R
         onPress={() => openScreen(`/documents/${document.id}/edit`)}
       />
       <OutcomeNotice action={deletion} />
-      <Button
-        variant="destructive"
+      <DestructiveButton
         label={t('documents.delete')}
+        confirmation={{
+          title: t('documents.deleteQuestion'),
+          message: description,
+          confirmLabel: t('common.delete'),
+        }}
         isLoading={deletion.isPending}
-        onPress={() => void confirmDeletion()}
+        onConfirm={() => deletion.start()}
       />
     </Column>
   );

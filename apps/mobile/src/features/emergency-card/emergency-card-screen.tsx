@@ -1,8 +1,8 @@
 import { languageSchema } from '@portal/contract/fields';
+import { LANGUAGE_NAMES } from '@portal/contract/language-names';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState, type ReactNode } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
-import { LANGUAGE_NAMES } from '../../i18n/language-names';
 import { useLanguage } from '../../i18n/language-provider';
 import { openScreen } from '../../navigation/open-screen';
 import { Button } from '../../ui/button';

@@ -1,10 +1,10 @@
 import { formatDoctorName } from '@portal/contract/directory';
 import { languageSchema } from '@portal/contract/fields';
 import { DEFAULT_SUMMARY_PERIOD, type SummaryPeriod } from '@portal/contract/health-summary';
+import { LANGUAGE_NAMES } from '@portal/contract/language-names';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LANGUAGE_NAMES } from '../../i18n/language-names';
 import { useLanguage } from '../../i18n/language-provider';
 import { openScreen } from '../../navigation/open-screen';
 import { useRelativeTime } from '../../time/use-relative-time';

@@ -3,10 +3,9 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
-import { useDependencies } from '../../ports/portal-dependencies';
 import { useFirstDefinedValue } from '../../react/use-first-defined-value';
 import { useSelectedProfile } from '../../session/profile-context';
-import { Button } from '../../ui/button';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
@@ -20,21 +19,10 @@ function EditEntryForm({ type, entry }: { type: MeasuredType; entry: VisibleEntr
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { formatReading } = useReadingFormat();
-  const { dialogs } = useDependencies();
   const profile = useSelectedProfile();
   const { form, closeForm } = useEntryForm(type, entry);
   const update = useUpdateEntry(entry, closeForm);
   const deletion = useDeleteEntry(entry, closeForm);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.confirmAction({
-      title: t('indicators.form.deleteQuestion'),
-      message: [profile.name, formatReading(entry), formatDateTime(entry.measuredAt)].join('\n'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) deletion.start();
-  }
 
   return (
     <EntryFormScreen
@@ -48,11 +36,17 @@ function EditEntryForm({ type, entry }: { type: MeasuredType; entry: VisibleEntr
       }
     >
       <ErrorNotice error={deletion.error} />
-      <Button
-        variant="destructive"
+      <DestructiveButton
         label={t('indicators.form.delete')}
+        confirmation={{
+          title: t('indicators.form.deleteQuestion'),
+          message: [profile.name, formatReading(entry), formatDateTime(entry.measuredAt)].join(
+            '\n',
+          ),
+          confirmLabel: t('common.delete'),
+        }}
         isLoading={deletion.isPending}
-        onPress={() => void confirmDeletion()}
+        onConfirm={() => deletion.start()}
       />
     </EntryFormScreen>
   );

@@ -12,11 +12,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { closeScreen } from '../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
-import { useDependencies } from '../../ports/portal-dependencies';
 import { useFirstDefinedValue } from '../../react/use-first-defined-value';
 import { useSelectedProfile } from '../../session/profile-context';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { Card } from '../../ui/card';
 import { TextField } from '../../ui/forms/text-field';
 import { ErrorNotice } from '../../ui/notice';
@@ -71,28 +71,20 @@ function RemoveTargetButton({
   onRemoved: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useDependencies();
   const profile = useSelectedProfile();
   const removal = useReplaceTarget(type, onRemoved);
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await dialogs.confirmAction({
-      title: t('indicators.target.removeQuestion'),
-      message: [profile.name, t(`indicators.types.${type}`)].join('\n'),
-      confirmLabel: t('indicators.target.remove'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) removal.start(null);
-  }
 
   return (
     <>
       <ErrorNotice error={removal.error} />
-      <Button
-        variant="destructive"
+      <DestructiveButton
         label={t('indicators.target.remove')}
+        confirmation={{
+          title: t('indicators.target.removeQuestion'),
+          message: [profile.name, t(`indicators.types.${type}`)].join('\n'),
+        }}
         isLoading={removal.isPending}
-        onPress={() => void confirmRemoval()}
+        onConfirm={() => removal.start(null)}
       />
     </>
   );

@@ -1,9 +1,9 @@
 import { languageSchema, type Language } from '@portal/contract/fields';
+import { LANGUAGE_NAMES } from '@portal/contract/language-names';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LANGUAGE_NAMES } from '../../i18n/language-names';
 import { useLanguage } from '../../i18n/language-provider';
 import { ChipGroup, type ChoiceOption } from '../../ui/choices';
 import { Column } from '../../ui/layout';

@@ -1,8 +1,8 @@
 import type { Language } from '@portal/contract/fields';
+import { getOtherLanguage, LANGUAGE_NAMES } from '@portal/contract/language-names';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LANGUAGE_NAMES } from '../../i18n/language-names';
 import { useLanguage } from '../../i18n/language-provider';
 import { useAsyncAction } from '../../react/use-async-action';
 import { AppText } from '../../ui/app-text';
@@ -18,7 +18,7 @@ export function LanguageButton({
 }): ReactNode {
   const { t } = useTranslation();
   const { language, changeLanguage } = useLanguage();
-  const otherLanguage = language === 'en' ? 'tr' : 'en';
+  const otherLanguage = getOtherLanguage(language);
 
   const switchLanguage = useAsyncAction(async () => {
     await changeLanguage(otherLanguage);

@@ -7,11 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { useReadReceipt } from '../../api/use-read-receipt';
 import { useFormatters } from '../../i18n/use-formatters';
 import { openScreen } from '../../navigation/open-screen';
-import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useAppointmentTime } from '../../time/use-appointment-time';
 import { Avatar } from '../../ui/avatar';
-import { Button } from '../../ui/button';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { OutcomeNotice } from '../../ui/outcome-notice';
 import { getVisibleData, QueryView } from '../../ui/query-view';
@@ -66,30 +65,22 @@ function EntrySummary({ entry }: { entry: WaitlistEntry }): ReactNode {
 
 function WithdrawalButton({ entry }: { entry: WaitlistEntry }): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useDependencies();
   const profile = useSelectedProfile();
   const withdrawal = useWithdrawWaitlistEntry(entry);
-
-  async function confirmWithdrawal(): Promise<void> {
-    const hint = t(`waitlist.${entry.appointmentId ? 'earlierTime' : 'anyTime'}.withdrawalHint`);
-
-    const isConfirmed = await dialogs.confirmAction({
-      title: t('waitlist.withdrawalQuestion'),
-      message: [profile.name, formatDoctorName(entry.doctor), hint].join('\n'),
-      confirmLabel: t('waitlist.withdraw'),
-      cancelLabel: t('waitlist.keepWaiting'),
-    });
-    if (isConfirmed) withdrawal.start();
-  }
+  const hint = t(`waitlist.${entry.appointmentId ? 'earlierTime' : 'anyTime'}.withdrawalHint`);
 
   return (
     <>
       <OutcomeNotice action={withdrawal} checkingTitle={t('waitlist.checking')} />
-      <Button
-        variant="destructive"
+      <DestructiveButton
         label={t('waitlist.withdraw')}
+        confirmation={{
+          title: t('waitlist.withdrawalQuestion'),
+          message: [profile.name, formatDoctorName(entry.doctor), hint].join('\n'),
+          cancelLabel: t('waitlist.keepWaiting'),
+        }}
         isLoading={withdrawal.isPending}
-        onPress={() => void confirmWithdrawal()}
+        onConfirm={() => withdrawal.start()}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@portal/contract/search-text';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -7,8 +8,6 @@ import { IconButton } from '../button';
 import { Icon } from '../icon';
 import { SPACING, useColors } from '../theme';
 import { getInputBoxStyle, TextBox } from './text-box';
-
-const MAX_SEARCH_LENGTH = 100;
 
 export function SearchField({
   label,

@@ -4,7 +4,6 @@ import { CODE_LIFETIME_MINUTES } from '../../access/verification-codes.ts';
 import type { MailContent } from '../../ports/mail-sender.ts';
 
 const ENGLISH_TEXT = {
-  otherLanguage: 'Türkçe',
   title: 'Delete your patient app account',
   introduction:
     'You do not need the app for this. We will email you a code, to check that the account is yours.',
@@ -45,7 +44,6 @@ export type FormError = keyof typeof ENGLISH_TEXT.errors;
 export const DELETION_PAGE_TEXT: Record<Language, typeof ENGLISH_TEXT> = {
   en: ENGLISH_TEXT,
   tr: {
-    otherLanguage: 'English',
     title: 'Hasta uygulaması hesabınızı silin',
     introduction:
       'Bunun için uygulamaya ihtiyacınız yok. Hesabın size ait olduğunu doğrulamak için e-postayla bir kod göndereceğiz.',

@@ -3,6 +3,7 @@ import { buildRoutePath } from '@portal/contract/api-client';
 import type { Language } from '@portal/contract/fields';
 import type { RouteDefinition } from '@portal/contract/route';
 import { routes } from '@portal/contract/route-table';
+import { getOtherLanguage, LANGUAGE_NAMES } from '@portal/contract/language-names';
 import type { Configuration } from '../../configuration.ts';
 import { escapeHtml, renderDocument, renderPage } from '../../http/message-page.ts';
 import { appendHelpPhone } from '../../text/help-phone.ts';
@@ -52,7 +53,7 @@ export function renderContactPage(
   formError?: FormError,
 ): string {
   const text = DELETION_PAGE_TEXT[language];
-  const otherLanguage = language === 'en' ? 'tr' : 'en';
+  const otherLanguage = getOtherLanguage(language);
   const error = formError && text.errors[formError];
   const isPhoneError = formError === 'invalidPhone';
 
@@ -76,7 +77,7 @@ export function renderContactPage(
     text.title,
     `<header>
       <strong>${escapeHtml(ORGANIZATION_NAME ?? '')}</strong>
-      <a lang="${otherLanguage}" href="${buildPath(routes.getDeletionPage, otherLanguage)}">${text.otherLanguage}</a>
+      <a lang="${otherLanguage}" href="${buildPath(routes.getDeletionPage, otherLanguage)}">${LANGUAGE_NAMES[otherLanguage]}</a>
     </header>
     <h1>${escapeHtml(text.title)}</h1>
     <p>${escapeHtml(text.introduction)}</p>

@@ -2,6 +2,7 @@ import type { Language } from '@portal/contract/fields';
 import { PASSING_SCORE, PERFECT_SCORE, type Badge } from '@portal/contract/quizzes';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { buildLocalizedText } from '../../database/localized-text.ts';
 import { buildOriginalCode } from './quiz-repository.ts';
 
 /** Counts the distinct quizzes in which `userId` has met the rule of the current `badges` row. */
@@ -43,7 +44,7 @@ export function listBadges(
       join.onRef('userBadges.badgeId', '=', 'badges.id').on('userBadges.userId', '=', userId),
     )
     .select(['id', 'ruleType', 'threshold', 'earnedAt', 'attemptId'])
-    .select(sql.ref<string>(language === 'tr' ? 'turkishName' : 'name').as('name'))
+    .select(buildLocalizedText('badges', 'name', sql.lit(language)).as('name'))
     .select(sql<number>`least(threshold, ${buildQuizCount(userId)})`.as('progress'))
     .where(sql<boolean>`(not withdrawn or earned_at is not null)`)
     .orderBy('threshold')

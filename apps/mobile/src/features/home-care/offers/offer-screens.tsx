@@ -1,4 +1,4 @@
-import { isTransientError } from '@portal/contract/errors';
+import { isRetryableError } from '@portal/contract/errors';
 import type { HomeCareOffer } from '@portal/contract/home-care-offers';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -21,7 +21,7 @@ function OfferScreen({
   const offer = useFirstDefinedValue(query.data);
 
   if (!offer) {
-    const isRefused = Boolean(query.error) && !isTransientError(query.error);
+    const isRefused = Boolean(query.error) && !isRetryableError(query.error);
 
     return (
       <Screen title={title} hasPatientData>

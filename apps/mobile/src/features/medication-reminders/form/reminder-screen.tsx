@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { useDosageFormat } from '../../../i18n/use-dosage-format';
 import { closeScreen } from '../../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../../navigation/use-discard-confirmation';
-import { useDependencies } from '../../../ports/portal-dependencies';
 import { useFirstDefinedValue } from '../../../react/use-first-defined-value';
 import { useSelectedProfile } from '../../../session/profile-context';
 import { usePhoneDate } from '../../../time/use-phone-date';
 import { AppText } from '../../../ui/app-text';
 import { Button } from '../../../ui/button';
+import { DestructiveButton } from '../../../ui/destructive-button';
 import { createSchemaResolver } from '../../../ui/forms/schema-resolver';
 import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
@@ -39,28 +39,20 @@ function RemoveButton({
   onRemoved: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useDependencies();
   const { name: patientName } = useSelectedProfile();
   const removal = useSaveReminder(medication.id, onRemoved);
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await dialogs.confirmAction({
-      title: t('reminders.removeQuestion'),
-      message: t('reminders.removeMessage', { name: medication.name, patientName }),
-      confirmLabel: t('reminders.remove'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) removal.start(null);
-  }
 
   return (
     <>
       <OutcomeNotice action={removal} />
-      <Button
-        variant="destructive"
+      <DestructiveButton
         label={t('reminders.remove')}
+        confirmation={{
+          title: t('reminders.removeQuestion'),
+          message: t('reminders.removeMessage', { name: medication.name, patientName }),
+        }}
         isLoading={removal.isPending}
-        onPress={() => void confirmRemoval()}
+        onConfirm={() => removal.start(null)}
       />
     </>
   );

@@ -24,7 +24,7 @@ export async function movePendingChangeToLog(database: Database, id: string): Pr
     const change = await transaction
       .deleteFrom('accessLogPendingChanges')
       .where('id', '=', id)
-      .returningAll()
+      .returning(['occurredAt', 'actorKind', 'actorId', 'recordKind', 'route', 'subjectIds'])
       .$narrowType<Pick<NewEntry, 'recordKind'>>()
       .executeTakeFirst();
     if (!change) return;

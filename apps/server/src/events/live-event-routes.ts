@@ -1,5 +1,6 @@
 import type { LiveMessage } from '@portal/contract/live-events';
 import { routes } from '@portal/contract/route-table';
+import { Semaphore } from 'async-mutex';
 import { requireSessionById, type Session } from '../access/sessions.ts';
 import type { Router } from '../http/router.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
@@ -10,8 +11,13 @@ import {
   type LiveEventPayload,
 } from './publish-live-event.ts';
 
+// An app refetches at `ready`. After a restart, this limit spreads those requests at a rate that falls
+// with the load of the event loop and the database.
+const MAX_CONCURRENT_READY_COUNT = 2;
+
 export function registerLiveEventRoutes(router: Router, dependencies: ServerDependencies): void {
   const connections = new LiveConnections();
+  const readySemaphore = new Semaphore(MAX_CONCURRENT_READY_COUNT);
 
   dependencies.databaseListener.addSubscription({
     channel: LIVE_EVENT_CHANNEL,
@@ -28,12 +34,14 @@ export function registerLiveEventRoutes(router: Router, dependencies: ServerDepe
     onReconnect: () => connections.closeAllSockets(),
   });
 
-  router.addWebSocketRoute(routes.streamLiveEvents, async (socket, { session }) => {
-    if (socket.readyState !== socket.OPEN) return;
-    connections.addSocket(session, socket);
+  router.addWebSocketRoute(routes.streamLiveEvents, (socket, { session }) =>
+    readySemaphore.runExclusive(async () => {
+      if (socket.readyState !== socket.OPEN) return;
+      connections.addSocket(session, socket);
 
-    // A session that ended between the access check and addSocket had no socket to close.
-    await requireSessionById(dependencies, session.id);
-    socket.send(JSON.stringify({ type: 'ready' } satisfies LiveMessage));
-  });
+      // A session that ended between the access check and addSocket had no socket to close.
+      await requireSessionById(dependencies, session.id);
+      socket.send(JSON.stringify({ type: 'ready' } satisfies LiveMessage));
+    }),
+  );
 }

@@ -141,6 +141,7 @@ export class JobQueue {
     if (job.runsAtStartup) await this.#boss.send(job.name, {});
 
     const workOptions = {
+      burstWhenBatchFull: true,
       localConcurrency: job.concurrency ?? 1,
       notifyPollingIntervalSeconds: POLLING_INTERVAL_SECONDS,
     };

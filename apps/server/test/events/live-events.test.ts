@@ -61,3 +61,13 @@ test('delivers events to a reconnected client after the LISTEN connection was lo
 
   await expect.poll(() => messages).toEqual(buildExpectedMessages(appointment));
 });
+
+test('each of 50 sockets that connect at once becomes ready', async () => {
+  const { token } = await createSignedInUser(server);
+
+  const sockets = await Promise.all(
+    Array.from({ length: 50 }, () => openLiveEventSocket(server, token)),
+  );
+
+  expect(sockets.flatMap(({ messages }) => messages)).toEqual(Array(50).fill({ type: 'ready' }));
+});

@@ -22,7 +22,8 @@ export interface ImportTask {
 }
 
 const configuration = workerData as Configuration;
-const logger = createLogger('info');
+// The main thread logs the failure of each request, so warnings would only repeat it.
+const logger = createLogger('error');
 const database = createDatabase(configuration, logger, POOL_SIZE);
 const jobQueue = new JobQueue(configuration, logger, ENQUEUE_ONLY_OPTIONS);
 await jobQueue.start();

@@ -11,7 +11,8 @@ import {
   selectVisibleLabValues,
 } from '../lab-results/lab-result-repository.ts';
 
-const BATCH_ROW_COUNT = 500;
+// A batch takes about a millisecond of the event loop.
+const BATCH_ROW_COUNT = 100;
 
 const LAB_RESOURCE_COLUMNS = [
   'id',

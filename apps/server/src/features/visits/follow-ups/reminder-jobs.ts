@@ -2,13 +2,15 @@ import { isFollowUpArranged, type FollowUp } from '@portal/contract/visits';
 import type { Transaction } from '../../../database/database.ts';
 import type { JobDefinition } from '../../../jobs/job-queue.ts';
 import {
-  notifyProfile,
+  createNotifications,
   notifyVisitReaders,
   type NewNotification,
   type NotificationDependencies,
 } from '../../../notifications/create-notification.ts';
 import type { ServerDependencies } from '../../../server-dependencies.ts';
 import { listUnremindedFollowUps } from './reminder-repository.ts';
+
+const MAX_REMINDER_COUNT_PER_JOB = 2000;
 
 type FollowUpKey = Pick<FollowUp, 'id' | 'visitId' | 'dueDate'>;
 
@@ -42,19 +44,27 @@ export function notifyOfNewFollowUp(
   return notifyVisitReaders(dependencies, transaction, buildNotification(followUp, 'added'));
 }
 
-async function createDueReminders(dependencies: ServerDependencies): Promise<void> {
+/** Returns true when another job should continue. */
+async function createDueReminders(dependencies: ServerDependencies): Promise<boolean> {
   const { database, clock } = dependencies;
+  const dueItems = (await listUnremindedFollowUps(database, clock.now()))
+    .filter(({ followUp }) => !isFollowUpArranged(followUp))
+    .toSorted((first, second) => first.followUp.dueDate.localeCompare(second.followUp.dueDate));
+  let createdCount = 0;
 
-  for (const { profileId, followUp } of await listUnremindedFollowUps(database, clock.now())) {
-    if (isFollowUpArranged(followUp)) continue;
-
-    const notification = buildNotification(followUp, 'due');
-    await database
+  for (const { profileId, followUp } of dueItems.slice(0, MAX_REMINDER_COUNT_PER_JOB)) {
+    const notifications = [buildNotification(followUp, 'due')];
+    createdCount += await database
       .transaction()
-      .execute((transaction) => notifyProfile(dependencies, transaction, profileId, notification));
+      .execute((transaction) =>
+        createNotifications(dependencies, transaction, { profileId }, notifications),
+      );
   }
+  return dueItems.length > MAX_REMINDER_COUNT_PER_JOB && createdCount > 0;
 }
 
 export function registerFollowUpJobs(dependencies: ServerDependencies): void {
-  dependencies.jobQueue.registerJob(followUpReminderJob, () => createDueReminders(dependencies));
+  dependencies.jobQueue.registerBatchJob(followUpReminderJob, () =>
+    createDueReminders(dependencies),
+  );
 }

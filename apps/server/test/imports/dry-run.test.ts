@@ -187,6 +187,8 @@ describe('a FHIR bundle', () => {
     await previewResources(report, observation);
     await publishVisit(server, user);
 
-    await expect.poll(() => messages).toMatchObject([{ type: 'ready' }, { topic: 'visits' }]);
+    await expect
+      .poll(() => messages)
+      .toMatchObject([{ type: 'ready' }, { topic: 'notifications' }, { topic: 'visits' }]);
   });
 });

@@ -10,6 +10,8 @@ const PATH_BY_RECORD_KIND = {
   waitlistEntry: '/waitlist',
 };
 
+export const FAMILY_LINK = PATH_BY_RECORD_KIND.profile;
+
 export type RecordKind = keyof typeof PATH_BY_RECORD_KIND;
 
 /** Returns the app route that selects `profileId` and opens the record. */

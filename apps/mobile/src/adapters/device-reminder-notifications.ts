@@ -74,10 +74,10 @@ export const deviceReminderNotifications: ReminderNotifications = {
 
   cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
-  retainDeliveredNotifications: async (profileIds) => {
+  retainDeliveredNotifications: async (isCurrent) => {
     for (const notification of await Notifications.getPresentedNotificationsAsync()) {
       const subject = findSubject(notification);
-      if (subject && !profileIds.includes(subject.profileId))
+      if (subject && !isCurrent(subject))
         await Notifications.dismissNotificationAsync(notification.request.identifier);
     }
   },

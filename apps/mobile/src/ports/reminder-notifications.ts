@@ -36,8 +36,8 @@ export interface ReminderNotifications {
   scheduleNotification: (notification: ReminderNotification) => Promise<void>;
   listScheduledIds: () => Promise<string[]>;
   cancelNotification: (id: string) => Promise<void>;
-  /** Removes the delivered reminders of every profile that is not in `profileIds`. */
-  retainDeliveredNotifications: (profileIds: string[]) => Promise<void>;
+  /** Removes each delivered reminder for which `isCurrent` returns false. */
+  retainDeliveredNotifications: (isCurrent: (subject: ReminderSubject) => boolean) => Promise<void>;
   /**
    * Reports each response once. One before the subscription, such as the one that launched the app,
    * is reported first. Returns the function that unsubscribes.

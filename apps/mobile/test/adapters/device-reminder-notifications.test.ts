@@ -50,7 +50,7 @@ test('reports the button that launched the app once, also after the push adapter
   ]);
 });
 
-test('dismisses only the delivered reminders of other profiles', async () => {
+test('dismisses only the delivered reminders that are not current', async () => {
   jest
     .mocked(Notifications.getPresentedNotificationsAsync)
     .mockResolvedValue([
@@ -59,7 +59,9 @@ test('dismisses only the delivered reminders of other profiles', async () => {
       buildNotification('revoked', SUBJECT),
     ]);
 
-  await deviceReminderNotifications.retainDeliveredNotifications(['self']);
+  await deviceReminderNotifications.retainDeliveredNotifications(
+    ({ profileId }) => profileId === 'self',
+  );
 
   expect(jest.mocked(Notifications.dismissNotificationAsync).mock.calls).toEqual([['revoked']]);
 });

@@ -5,6 +5,7 @@ import {
   createClinicalItem,
   listClinicalItems,
   publishClinicalItem,
+  updateClinicalItem,
 } from '@portal/test-support/clinical-lists';
 import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { getHospitalDateTime } from '@portal/test-support/hospital-time';
@@ -101,6 +102,16 @@ describe('a reminder', () => {
     await reopenApp();
 
     await waitForNotifications([{ trigger: { instant: new Date(`${date}T08:00:00+09:00`) } }]);
+  });
+
+  test('is dismissed after delivery when its medicine is stopped', async () => {
+    const medication = await createReminder(user);
+    const { subject } = await openPortal();
+    device.reminderNotifications.deliveredSubjects = [subject];
+
+    await updateClinicalItem(user, medication, { status: 'stopped' });
+
+    await waitFor(() => expect(device.reminderNotifications.deliveredSubjects).toEqual([]));
   });
 
   test('warns until Android allows exact alarms', async () => {

@@ -15,7 +15,7 @@ export type NotificationContent =
     }
   | { type: 'slot-available'; subjectKind: 'waitlistEntry'; parameters: OfferParameters }
   | { type: 'medication-changed'; subjectKind: 'clinicalItem'; parameters: MedicationParameters }
-  | { type: 'medication-changed'; subjectKind: 'profile'; parameters: Record<string, never> }
+  | { type: 'medication-changed'; subjectKind: 'profile'; parameters: ReminderRemovalParameters }
   | { type: 'result-ready'; subjectKind: 'document' | 'labReport'; parameters: ResultParameters }
   | { type: 'conversation-reply'; subjectKind: 'conversation'; parameters: ConversationParameters }
   | { type: 'follow-up-reminder'; subjectKind: 'visit'; parameters: FollowUpParameters }
@@ -53,6 +53,10 @@ export interface OfferParameters {
 
 export interface MedicationParameters {
   change: 'status' | 'dosageOrDates';
+}
+
+export interface ReminderRemovalParameters {
+  cause: 'medicationUnlisted' | 'consentRevoked';
 }
 
 export interface ResultParameters {

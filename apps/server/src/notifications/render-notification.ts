@@ -35,7 +35,7 @@ export function renderNotificationText(notification: StoredNotification): Notifi
     case 'medication-changed':
       return notification.subjectKind === 'clinicalItem'
         ? composeMedicationChangeText(notification, notification.subject, notification.parameters)
-        : composeReminderRemovalText(notification);
+        : composeReminderRemovalText(notification, notification.parameters);
     case 'result-ready':
       return notification.subjectKind === 'document'
         ? composeDocumentText(notification, notification.subject, notification.parameters)

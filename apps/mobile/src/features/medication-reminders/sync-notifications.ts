@@ -3,6 +3,7 @@ import type { PortalDependencies } from '../../ports/portal-dependencies';
 import type {
   ReminderNotification,
   ReminderNotifications,
+  ReminderSubject,
 } from '../../ports/reminder-notifications';
 import type { ProfileSchedule } from './day-doses';
 import {
@@ -30,6 +31,13 @@ export function syncNotifications(
   const unknownProfileIds = activeProfileIds.filter(
     (id) => !schedules.some(({ profileId }) => profileId === id),
   );
+
+  function isCurrentSubject({ profileId, medicationIds }: ReminderSubject): boolean {
+    const schedule = schedules.find((candidate) => candidate.profileId === profileId);
+    if (!schedule) return unknownProfileIds.includes(profileId);
+
+    return schedule.reminders.some(({ medication }) => medicationIds.includes(medication.id));
+  }
 
   function scheduleNotification(notification: PlannedNotification): Promise<void> {
     const { id, profileId, time, medications, trigger } = notification;
@@ -68,7 +76,7 @@ export function syncNotifications(
 
     // iOS refuses an instant that has just passed, which must not affect the others.
     await Promise.allSettled(notifications.map(scheduleNotification));
-    await reminderNotifications.retainDeliveredNotifications(activeProfileIds);
+    await reminderNotifications.retainDeliveredNotifications(isCurrentSubject);
   });
 }
 
@@ -79,6 +87,6 @@ export function removeAllNotifications(
     const scheduledIds = await reminderNotifications.listScheduledIds();
 
     await Promise.all(scheduledIds.map(reminderNotifications.cancelNotification));
-    await reminderNotifications.retainDeliveredNotifications([]);
+    await reminderNotifications.retainDeliveredNotifications(() => false);
   });
 }

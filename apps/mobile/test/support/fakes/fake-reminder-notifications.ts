@@ -1,10 +1,12 @@
 import type {
   ReminderNotification,
   ReminderResponse,
+  ReminderSubject,
 } from '../../../src/ports/reminder-notifications';
 
 export class FakeReminderNotifications {
   isExactAlarmGranted = true;
+  deliveredSubjects: ReminderSubject[] = [];
   readonly #notificationById = new Map<string, ReminderNotification>();
   #listener?: (response: ReminderResponse) => void;
   #unreportedResponse?: ReminderResponse;
@@ -21,8 +23,11 @@ export class FakeReminderNotifications {
   configureLabels = async () => {};
   listScheduledIds = async () => [...this.#notificationById.keys()];
   cancelNotification = async (id: string) => void this.#notificationById.delete(id);
-  retainDeliveredNotifications = async () => {};
   hasExactAlarmPermission = async () => this.isExactAlarmGranted;
+
+  retainDeliveredNotifications = async (isCurrent: (subject: ReminderSubject) => boolean) => {
+    this.deliveredSubjects = this.deliveredSubjects.filter(isCurrent);
+  };
 
   requestExactAlarmPermission = async () => {
     this.isExactAlarmGranted = true;

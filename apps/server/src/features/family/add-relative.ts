@@ -76,11 +76,11 @@ function canReopenProfile(row: ProfileRow, relative: NewRelative): boolean {
 
 /** Stores `relative` as the account's only listed profile of that person, and returns its id. */
 async function saveRelative(
+  dependencies: Dependencies,
   transaction: Transaction,
   accountProfiles: ProfileRow[],
   relative: NewRelative & { ownerUserId: string },
   consent: InitialConsent,
-  now: Date,
 ): Promise<string> {
   // An edit can give the listed profile the identity of a removed one, so the listed one goes first.
   const previousRows = filterSamePerson(accountProfiles, relative).toSorted(
@@ -89,7 +89,7 @@ async function saveRelative(
   for (const row of previousRows) {
     // The only active row that reaches this point is a guardian link that has just expired.
     if (row.consentStatus === 'active')
-      await applyRevocation(transaction, row, GUARDIAN_EXPIRY, now);
+      await applyRevocation(dependencies, transaction, row, GUARDIAN_EXPIRY);
     // Only a resend to the same address keeps its code.
     if (row.consentEmail !== consent.consentEmail) await deleteProfileCodes(transaction, row.id);
     await updateProfile(transaction, row.id, { consentStatus: 'revoked', isRemoved: true });
@@ -101,6 +101,7 @@ async function saveRelative(
     previousRows.find((row) => canReopenProfile(row, relative)) ??
     previousRows.find((row) => row.consentAt === null);
   if (!reusedRow) {
+    const now = dependencies.clock.now();
     enforceAddedRelativeLimit(accountProfiles, now);
     return insertProfile(transaction, { ...values, ownerUserId, createdAt: now.toISOString() });
   }
@@ -138,11 +139,11 @@ async function requestLink(
     }
 
     const profileId = await saveRelative(
+      dependencies,
       transaction,
       accountProfiles,
       { ...relative, ownerUserId: userId },
       consent,
-      clock.now(),
     );
     await startConsent(dependencies, transaction, { userId, profileId }, consent);
 

@@ -7,13 +7,10 @@ import { applyRevocation, GUARDIAN_EXPIRY } from './revoke-consent.ts';
 
 const EXPIRY_NOTICE_DAYS = 30;
 
-export async function revokeExpiredGuardianLinks({
-  database,
-  clock,
-}: ServerDependencies): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    for (const row of await lockExpiredGuardianLinks(transaction, clock.now())) {
-      await applyRevocation(transaction, row, GUARDIAN_EXPIRY, clock.now());
+export async function revokeExpiredGuardianLinks(dependencies: ServerDependencies): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
+    for (const row of await lockExpiredGuardianLinks(transaction, dependencies.clock.now())) {
+      await applyRevocation(dependencies, transaction, row, GUARDIAN_EXPIRY);
     }
   });
 }

@@ -19,9 +19,9 @@ import {
 } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { endWaitlistEntries } from '../waitlist/end-entries.ts';
-import { deleteReminders } from '../clinical-lists/reminders/reminder-repository.ts';
+import { endRelativeReminders } from '../clinical-lists/reminders/end-relative-reminders.ts';
 
-type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'jobQueue'>;
 
 interface Revocation {
   cause: RevocationCause;
@@ -62,11 +62,13 @@ async function reportRevocation(
 
 /** `row` must be locked in `transaction`. */
 export async function applyRevocation(
+  dependencies: Dependencies,
   transaction: Transaction,
   row: ProfileRow,
   revocation: Revocation,
-  now: Date,
 ): Promise<void> {
+  const now = dependencies.clock.now();
+
   assertRelative(row);
   if (row.consentStatus === 'revoked') return;
   if (row.consentStatus === 'active') await reportRevocation(transaction, row.id, revocation, now);
@@ -81,7 +83,7 @@ export async function applyRevocation(
   // A renewal would otherwise send, and accept, a code that the relative has already shared.
   await deleteProfileCodes(transaction, row.id);
 
-  await deleteReminders(transaction, { profileId: row.id });
+  await endRelativeReminders(dependencies, transaction, row.id);
 
   // Clearing patientId makes a renewed link prove its access to hospital records again.
   await updateProfile(transaction, row.id, {
@@ -93,14 +95,14 @@ export async function applyRevocation(
 }
 
 export async function revokeConsent(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   profileId: string,
   revocation: Revocation,
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
+  await dependencies.database.transaction().execute(async (transaction) => {
     const row = await lockAnyProfile(transaction, profileId);
 
-    await applyRevocation(transaction, row, revocation, clock.now());
+    await applyRevocation(dependencies, transaction, row, revocation);
     if (revocation.cause !== 'hospital') return;
 
     // This cause replaces an earlier one, because it stops a guardian from reopening the profile.
@@ -110,14 +112,14 @@ export async function revokeConsent(
 }
 
 export async function removeRelative(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   actor: Actor,
   profileId: string,
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
+  await dependencies.database.transaction().execute(async (transaction) => {
     const row = await lockAnyProfile(transaction, profileId);
 
-    await applyRevocation(transaction, row, { cause: 'accountHolder', actor }, clock.now());
+    await applyRevocation(dependencies, transaction, row, { cause: 'accountHolder', actor });
     await updateProfile(transaction, profileId, { isRemoved: true });
     await publishUserEvent(transaction, row.ownerUserId, { topic: 'profiles', profileId });
   });

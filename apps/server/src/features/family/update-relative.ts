@@ -97,12 +97,7 @@ async function replaceIdentity(
 
   // Access ends until the code is entered, which the back office must know.
   if (consent.consentStatus === 'pending')
-    await applyRevocation(
-      transaction,
-      row,
-      { cause: 'accountHolder', actor },
-      dependencies.clock.now(),
-    );
+    await applyRevocation(dependencies, transaction, row, { cause: 'accountHolder', actor });
 
   // These codes were sent for the previous identity.
   await deleteProfileCodes(transaction, profileId);

@@ -17,7 +17,7 @@ import type { AccountChange, ProfileChange, Revocation } from './revocation.ts';
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'jobQueue'>;
 
 async function applyProfileChange(
-  { clock }: Dependencies,
+  dependencies: Dependencies,
   transaction: Transaction,
   change: ProfileChange,
 ): Promise<void> {
@@ -26,12 +26,10 @@ async function applyProfileChange(
 
   switch (change.type) {
     case 'consentRevoked':
-      await applyRevocation(
-        transaction,
-        row,
-        { cause: change.cause, actor: SYSTEM_ACTOR },
-        clock.now(),
-      );
+      await applyRevocation(dependencies, transaction, row, {
+        cause: change.cause,
+        actor: SYSTEM_ACTOR,
+      });
       // The hospital can replace the cause of a profile that was already revoked.
       return updateProfile(transaction, row.id, { revocationCause: change.cause });
     case 'patientUnlinked':

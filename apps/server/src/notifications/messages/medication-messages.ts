@@ -3,6 +3,7 @@ import type {
   MedicationParameters,
   NotificationText,
   Recipient,
+  ReminderRemovalParameters,
   SubjectDetails,
 } from '../notification-types.ts';
 
@@ -10,7 +11,8 @@ interface MedicationMessages {
   changeTitle: string;
   changes: Record<MedicationParameters['change'], string>;
   removalTitle: string;
-  removal: string;
+  medicationUnlisted: string;
+  consentRevoked: string;
   lockScreenBody: string;
 }
 
@@ -22,7 +24,8 @@ const MESSAGES: Record<Language, MedicationMessages> = {
       dosageOrDates: 'Its dosage or dates have changed. Check your reminder.',
     },
     removalTitle: 'A medicine reminder has ended',
-    removal: 'Its medicine is no longer listed. Check the current medicines.',
+    consentRevoked: 'Your access to a relative has ended, so their reminders have ended too.',
+    medicationUnlisted: 'Its medicine is no longer listed. Check the current medicines.',
     lockScreenBody: 'Open the app to update your reminders.',
   },
   tr: {
@@ -32,7 +35,8 @@ const MESSAGES: Record<Language, MedicationMessages> = {
       dosageOrDates: 'Dozu veya tarihleri değişti. Hatırlatıcınızı kontrol edin.',
     },
     removalTitle: 'Bir ilaç hatırlatıcısı sona erdi',
-    removal: 'İlaç artık listede yer almıyor. Güncel ilaçları kontrol edin.',
+    consentRevoked: 'Bir yakınınıza erişiminiz bittiği için onun hatırlatıcıları da sona erdi.',
+    medicationUnlisted: 'İlaç artık listede yer almıyor. Güncel ilaçları kontrol edin.',
     lockScreenBody: 'Hatırlatmalarınızı güncellemek için uygulamayı açın.',
   },
 };
@@ -50,8 +54,14 @@ export function composeMedicationChangeText(
   };
 }
 
-/** It names no medicine and no cause, because the recipient may no longer read that medicine. */
-export function composeReminderRemovalText({ language, patientName }: Recipient): NotificationText {
-  const { removalTitle, removal, lockScreenBody } = MESSAGES[language];
-  return { title: removalTitle, body: [patientName, removal].join('\n'), lockScreenBody };
+/** It names no medicine, because the recipient may no longer read it. */
+export function composeReminderRemovalText(
+  { language, patientName }: Recipient,
+  { cause }: ReminderRemovalParameters,
+): NotificationText {
+  const { removalTitle, medicationUnlisted, consentRevoked, lockScreenBody } = MESSAGES[language];
+  const body =
+    cause === 'consentRevoked' ? consentRevoked : `${patientName}\n${medicationUnlisted}`;
+
+  return { title: removalTitle, body, lockScreenBody };
 }

@@ -1,6 +1,6 @@
 import { routes } from '@portal/contract/route-table';
 import { listClinicalItems, publishClinicalItem } from '@portal/test-support/clinical-lists';
-import { createCaregiver } from '@portal/test-support/family';
+import { createCaregiver, revokeRelative } from '@portal/test-support/family';
 import { saveReminder } from '@portal/test-support/medication-reminders';
 import { beforeEach, expect, test } from 'vitest';
 import { createTestServer } from '../../support/test-server.ts';
@@ -76,4 +76,23 @@ test('selfOnly gives a caregiver the same notification as a retraction', async (
   await correctMedication({ selfOnly: true });
 
   expect(await listInboxItems(caregiver)).toMatchObject([buildRemovalItem(caregiver)]);
+});
+
+test('a revocation notifies a caregiver who has a reminder', async () => {
+  const caregiver = await createCaregiver(server, user);
+  await saveReminder(caregiver, medication);
+
+  await revokeRelative(caregiver);
+
+  expect(await listInboxItems(caregiver)).toMatchObject([
+    { body: expect.stringContaining('Your access to a relative has ended'), link: '/family' },
+  ]);
+});
+
+test('a revocation does not notify a caregiver who has no reminder', async () => {
+  const caregiver = await createCaregiver(server, user);
+
+  await revokeRelative(caregiver);
+
+  expect(await listInboxItems(caregiver)).toEqual([]);
 });

@@ -39,7 +39,7 @@ async function removeReminder(
     type: 'medication-changed',
     subjectKind: 'profile',
     subjectId: profileId,
-    parameters: {},
+    parameters: { cause: 'medicationUnlisted' },
     link: buildMedicationListLink(profileId),
     deduplicationKey: randomUUID(),
   });

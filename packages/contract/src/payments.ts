@@ -58,7 +58,9 @@ export type Total = z.output<typeof totalSchema>;
 
 const expectedTotalSchema = totalSchema
   .optional()
-  .describe('The total that the payer was shown. Any other stored total gets price_changed.');
+  .describe(
+    'The total that the payer was shown. Any other stored total gets price_changed. Required once the total has been corrected.',
+  );
 
 const settlementSchema = referenceBodySchema.extend({ expectedTotal: expectedTotalSchema });
 export type Settlement = z.output<typeof settlementSchema>;

@@ -194,10 +194,13 @@ export function settleHomeCareRequest(
   server: TestBackend,
   request: RequestReference,
   reference = 'RECEIPT-1',
+  expectedPrice?: number,
 ) {
+  const expectedTotal = expectedPrice ? { price: expectedPrice, currency: 'TRY' } : undefined;
+
   return server.backOffice.callRoute(routes.settleHomeCareRequest, {
     params: { requestId: request.id },
-    body: { reference },
+    body: { reference, expectedTotal },
   });
 }
 

@@ -192,6 +192,20 @@ test('does not charge a price that changed after the review', async () => {
   expect(screen.getByRole('button', { name: /^Pay TRY\s1,400\.00$/ })).toBeOnTheScreen();
 });
 
+test('does not charge in a currency that changed after the review', async () => {
+  const labPackage = await createLabPackage(server);
+  await openHomeCare();
+  await pressButton(/^Lab package/);
+  await pressControl('radio', new RegExp(`^${labPackage.name}`));
+  await pressButton('Continue');
+  await enterVisitDetails();
+  await createLabPackage(server, { ...labPackage, currency: 'EUR' });
+
+  await pressButton(/^Pay TRY\s1,250\.00$/);
+
+  expect(await screen.findByText('The price has changed')).toBeOnTheScreen();
+});
+
 test('checks a request whose responses are lost, and then orders it once', async () => {
   const { device } = await openAddressStep();
   await enterVisitDetails();

@@ -1,4 +1,5 @@
 import { sumPrices } from '@portal/contract/money';
+import type { Total } from '@portal/contract/payments';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,12 +35,12 @@ export function SubmitButtons({
     onStored: showRequest,
   });
 
-  async function submitForm(agreedPrice?: number): Promise<void> {
+  async function submitForm(agreedTotal?: Total): Promise<void> {
     if (!(await validateForm())) return;
 
     const draft = requestDraftSchema.parse(form.getValues());
     const body = buildRequestBody(type, draft, photoSelection.file?.documentId);
-    submission.start({ body, agreedPrice });
+    submission.start({ body, agreedTotal });
   }
 
   const total = sumPrices(items);
@@ -62,7 +63,7 @@ export function SubmitButtons({
             icon={CreditCard}
             label={t('homeCare.pay', { amount: formatMoney(total, currency) })}
             isLoading={submission.isPending}
-            onPress={() => void submitForm(total)}
+            onPress={() => void submitForm({ price: total, currency })}
           />
           <Button
             variant="text"

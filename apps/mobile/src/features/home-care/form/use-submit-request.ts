@@ -1,6 +1,7 @@
 import type { ApiClient } from '@portal/contract/api-client';
 import { hasErrorCode } from '@portal/contract/errors';
 import type { HomeCareRequest, NewHomeCareRequest } from '@portal/contract/home-care';
+import type { Total } from '@portal/contract/payments';
 import { routes } from '@portal/contract/route-table';
 import { useCheckedAction, type CheckedAction } from '../../../api/use-checked-action';
 import { useAsyncAction } from '../../../react/use-async-action';
@@ -12,7 +13,7 @@ import type { PaymentInterruption } from '../payment-state';
 interface Submission {
   body: NewHomeCareRequest;
   /** The total that the user agreed to pay now. Without it, the request is only stored. */
-  agreedPrice?: number;
+  agreedTotal?: Total;
 }
 
 interface SubmissionOptions {
@@ -43,10 +44,11 @@ export function useSubmitRequest({
 
   async function payIfAgreed(
     request: HomeCareRequest,
-    agreedPrice: number | undefined,
+    agreedTotal: Total | undefined,
   ): Promise<PaymentInterruption | undefined> {
-    if (agreedPrice === undefined || request.status !== 'awaitingPayment') return undefined;
-    if (request.price !== agreedPrice) return 'priceChanged';
+    if (!agreedTotal || request.status !== 'awaitingPayment') return undefined;
+    if (request.price !== agreedTotal.price || request.currency !== agreedTotal.currency)
+      return 'priceChanged';
 
     try {
       await sendPayment(request);
@@ -62,9 +64,9 @@ export function useSubmitRequest({
     sendRequest: createRequest,
     readRecord: (api, { body }) =>
       api.callRoute(routes.getHomeCareRequest, { params: { profileId, requestId: body.id } }),
-    onSuccess: async (result, { agreedPrice }) => {
+    onSuccess: async (result, { agreedTotal }) => {
       if (!isMountedRef.current) return;
-      onStored(result === 'alreadyStored' ? result : await payIfAgreed(result, agreedPrice));
+      onStored(result === 'alreadyStored' ? result : await payIfAgreed(result, agreedTotal));
     },
   });
 

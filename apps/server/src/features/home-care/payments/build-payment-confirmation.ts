@@ -23,6 +23,8 @@ interface AmountLine {
   name: string;
   details: string[];
   price: number;
+  /** The default is the table's. A payment from before a corrected quote can have another. */
+  currency?: string;
 }
 
 function buildDetailTable(
@@ -57,6 +59,7 @@ function listPaymentLines(payment: Payment, language: Language): AmountLine[] {
     name: messages[payment.method],
     details: listDetails(payment.attemptedAt, payment.reference),
     price: payment.amount,
+    currency: payment.currency,
   };
   if (payment.status !== 'refunded' && !payment.isRefundDue) return [charge];
 
@@ -64,6 +67,7 @@ function listPaymentLines(payment: Payment, language: Language): AmountLine[] {
     name: payment.isRefundDue ? messages.refundDue : messages.refund,
     details: listDetails(payment.refundedAt, payment.refundReference),
     price: -payment.amount,
+    currency: payment.currency,
   };
   return [charge, refund];
 }
@@ -71,15 +75,20 @@ function listPaymentLines(payment: Payment, language: Language): AmountLine[] {
 function buildAmountTable(
   lines: AmountLine[],
   totalLabel: string,
-  formatPrice: (price: number) => string,
+  tableCurrency: string,
+  language: Language,
 ): Content {
-  const rows = lines.map(({ name, details, price }): TableCell[] => [
+  const rows = lines.map(({ name, details, price, currency = tableCurrency }): TableCell[] => [
     { stack: [name, { stack: details, style: 'caption' }] },
-    { text: formatPrice(price), alignment: 'right' },
+    { text: formatMoney(price, currency, language), alignment: 'right' },
   ]);
   const totalRow: TableCell[] = [
     { text: totalLabel, bold: true },
-    { text: formatPrice(sumPrices(lines)), bold: true, alignment: 'right' },
+    {
+      text: formatMoney(sumPrices(lines), tableCurrency, language),
+      bold: true,
+      alignment: 'right',
+    },
   ];
 
   return {
@@ -97,8 +106,8 @@ export function buildPaymentConfirmation(
   const messages = CONFIRMATION_MESSAGES[language];
 
   const payments = request.payments.filter(isCollectedPayment);
-  const { currency } = requireRecord(payments[0], `A collected payment of requestId=${request.id}`);
-  const formatPrice = (price: number): string => formatMoney(price, currency, language);
+  const firstPayment = requireRecord(payments[0], `A collected payment of requestId=${request.id}`);
+  const currency = request.currency ?? firstPayment.currency;
 
   const itemLines = request.items.map(({ name, tests, price }) => ({
     name,
@@ -114,9 +123,9 @@ export function buildPaymentConfirmation(
     content: [
       buildDetailTable(request, context),
       { text: messages.items, style: 'heading' },
-      buildAmountTable(itemLines, messages.total, formatPrice),
+      buildAmountTable(itemLines, messages.total, currency, language),
       { text: messages.payments, style: 'heading' },
-      buildAmountTable(paymentLines, messages.netAmount, formatPrice),
+      buildAmountTable(paymentLines, messages.netAmount, currency, language),
     ],
   };
 }

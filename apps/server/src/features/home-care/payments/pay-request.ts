@@ -32,8 +32,7 @@ function findOrCreatePayment(
     }
 
     const amountDue = requireAmountDue(request);
-    // A total that was never corrected is the only one that a client can have shown.
-    if (expectedTotal || request.isTotalCorrected) assertExpectedTotal(request, expectedTotal);
+    assertExpectedTotal(request, expectedTotal);
     requireGateway(dependencies);
     assertDateNotPassed(dependencies, request);
     const attemptedAt = dependencies.clock.now().toISOString();

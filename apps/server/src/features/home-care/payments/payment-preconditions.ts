@@ -61,9 +61,11 @@ export function requireAmountDue(request: HomeCareRequest): ChargeRequest {
 }
 
 export function assertExpectedTotal(
-  { id, price, currency }: HomeCareRequest,
+  { id, price, currency, isTotalCorrected }: HomeCareRequest,
   expectedTotal: Total | undefined,
 ): void {
+  // A total that was never corrected is the only one that a client can have shown.
+  if (!expectedTotal && !isTotalCorrected) return;
   if (expectedTotal?.price === price && expectedTotal.currency === currency) return;
 
   throw new ApiError(

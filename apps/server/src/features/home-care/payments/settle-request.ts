@@ -27,7 +27,7 @@ export function settleRequest(
     }
 
     const amountDue = requireAmountDue(request);
-    if (expectedTotal) assertExpectedTotal(request, expectedTotal);
+    assertExpectedTotal(request, expectedTotal);
 
     const payment = await insertPayment(transaction, {
       ...amountDue,

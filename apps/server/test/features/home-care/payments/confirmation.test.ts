@@ -3,9 +3,11 @@ import { routes } from '@portal/contract/route-table';
 import { createRelative, revokeRelative } from '@portal/test-support/family';
 import {
   cancelHomeCareRequest,
+  checkHomeCarePayment,
   createHomeCareRequest,
   createLabTest,
   createPaidHomeCareRequest,
+  createQuotedRequest,
   payHomeCareRequest,
 } from '@portal/test-support/home-care';
 import { createSignedInUser } from '@portal/test-support/users';
@@ -62,6 +64,21 @@ test('subtracts a refund as soon as it is due', async () => {
   await cancelHomeCareRequest(user, request);
 
   expect(await readConfirmation(request)).toContain('Net amount paid TRY 0.00');
+});
+
+test("keeps each amount in its own currency after a quote's currency is corrected", async () => {
+  const request = await createQuotedRequest(server, user);
+  server.paymentGateway.setRequestMode(request.id, 'checkout');
+  const payment = await payHomeCareRequest(user, request);
+  await server.backOffice.callRoute(routes.correctHomeCareQuote, {
+    params: { requestId: request.id },
+    body: { currency: 'EUR', items: [{ name: 'Ferritin', price: '12.00' }] },
+  });
+
+  server.paymentGateway.completeCheckout(payment.id, 'succeeded');
+  await checkHomeCarePayment(user, request);
+
+  expect(await readConfirmation(request)).toMatch(/Ferritin €12\.00.*TRY 480\.00/);
 });
 
 test.each(['decline', 'checkout'])('does not exist after a charge with mode=%s', async (mode) => {

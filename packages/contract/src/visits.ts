@@ -43,11 +43,13 @@ export const followUpSchema = z.object({
     .object({ id: idSchema, startsAt: instantSchema })
     .nullable()
     .default(null)
-    .describe("The patient's next appointment with `doctor`."),
+    .describe("The patient's upcoming appointment with `doctor` around `dueDate`."),
   request: followUpRequestSchema
     .nullable()
     .default(null)
-    .describe('The home care request for it, of any account, unless that was cancelled.'),
+    .describe(
+      'The home care request for it, of any account, unless it was cancelled or another account abandoned it unpaid.',
+    ),
   doctor: doctorReferenceSchema.extend({ videoEnabled: z.boolean() }),
 });
 export type FollowUp = z.infer<typeof followUpSchema>;

@@ -105,7 +105,8 @@ export function createRequest(
     assertPreferredDate(input.preferredDate, getToday(dependencies));
     await assertServedAddress(transaction, input.address);
     if (input.type === 'customPackage' && input.followUpId) {
-      await reserveFollowUp(transaction, profile, input.followUpId, input.testCodes);
+      const { followUpId, testCodes } = input;
+      await reserveFollowUp(dependencies, transaction, profile, { followUpId, testCodes });
     }
     await storeRequest(transaction, actor, profile, input, now);
 

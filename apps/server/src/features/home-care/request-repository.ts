@@ -186,6 +186,18 @@ export async function lockAnyRequest(
   return getAnyHomeCareRequest(transaction, requestId);
 }
 
+/** Returns the request of any profile for `followUpId`, unless it is cancelled. */
+export async function lockFollowUpRequest(
+  transaction: Transaction,
+  followUpId: string,
+): Promise<HomeCareRequest | undefined> {
+  const row = await selectForUpdate(transaction)
+    .where('followUpId', '=', followUpId)
+    .where('status', '<>', 'cancelled')
+    .executeTakeFirst();
+  return row && getAnyHomeCareRequest(transaction, row.id);
+}
+
 /** Covers every profile of `userId`, in any consent status. */
 export function lockActiveRequestsOfUser(
   transaction: Transaction,

@@ -155,7 +155,9 @@ describe("after a caregiver's order", () => {
   test.each([
     ['the follow-up is imported again', () => changeFollowUp({})],
     ["the caregiver's consent is revoked", () => revokeRelative(caregiver)],
-  ])('it still prevents a second order when %s', async (_change, applyChange) => {
+  ])('once paid, it still prevents a second order when %s', async (_change, applyChange) => {
+    await payHomeCareRequest(caregiver, request);
+
     await applyChange();
 
     await expect(orderTests(user)).rejects.toMatchObject({ code: 'follow_up_ordered' });

@@ -1,12 +1,16 @@
 import { createAppointment } from '@portal/test-support/appointments';
 import { createDoctor } from '@portal/test-support/directory';
 import { createCaregiver } from '@portal/test-support/family';
-import { createLabTest, orderFollowUpTests } from '@portal/test-support/home-care';
+import {
+  createLabTest,
+  orderFollowUpTests,
+  payHomeCareRequest,
+} from '@portal/test-support/home-care';
 import { listInboxItems, registerDevice } from '@portal/test-support/notifications';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { listPlannedFollowUps, publishFollowUp, publishVisit } from '@portal/test-support/visits';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { followUpReminderJob } from '../../../src/features/visits/follow-ups/reminder-jobs.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
@@ -95,11 +99,23 @@ test('is sent despite an appointment while tests can be ordered', async () => {
   expect(await runAndListReminders()).toHaveLength(1);
 });
 
-test('is not sent when a caregiver has ordered the tests', async () => {
-  const caregiver = await createCaregiver(server, patient);
-  await changeFollowUp({ testCodes });
+describe("after a caregiver's order of the tests", () => {
+  let caregiver, request;
 
-  await orderFollowUpTests(server, caregiver, (await listPlannedFollowUps(caregiver))[0]);
+  beforeEach(async () => {
+    caregiver = await createCaregiver(server, patient);
+    await changeFollowUp({ testCodes });
+    const [plannedFollowUp] = await listPlannedFollowUps(caregiver);
+    request = await orderFollowUpTests(server, caregiver, plannedFollowUp);
+  });
 
-  expect(await runAndListReminders()).toEqual([]);
+  test('is sent while the order is unpaid', async () => {
+    expect(await runAndListReminders()).toHaveLength(1);
+  });
+
+  test('is not sent once the order is paid', async () => {
+    await payHomeCareRequest(caregiver, request);
+
+    expect(await runAndListReminders()).toEqual([]);
+  });
 });

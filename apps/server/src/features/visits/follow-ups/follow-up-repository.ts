@@ -10,12 +10,16 @@ import { buildNamedTests, HOME_VISIT_DATE } from '../../../database/home-visit-c
 import { buildJsonObject } from '../../../database/json-object.ts';
 import { buildAccountLanguage } from '../../../database/localized-text.ts';
 import { createPage, decodeCursor } from '../../../database/pagination.ts';
+import type { QueryValue } from '../../../database/query-value.ts';
 import type { DB } from '../../../database/tables.generated.ts';
+import { buildActiveConsentCondition } from '../../../profiles/consent-conditions.ts';
 import {
   buildVisibilityCondition,
   type ReadingProfile,
 } from '../../../profiles/record-visibility.ts';
 import { buildUpcomingCondition } from '../../appointments/appointment-repository.ts';
+
+const APPOINTMENT_TOLERANCE_DAYS = sql.lit(30);
 
 const sortKeySchema = z.tuple([calendarDateSchema, idSchema]);
 
@@ -27,34 +31,67 @@ const FROM_REQUEST = sql`
 /** For a row of `follow_ups`. */
 export const IS_ORDERED = sql<boolean>`exists (select ${FROM_REQUEST})`;
 
-const CAN_ORDER_TESTS = sql<boolean>`follow_ups.status = 'planned' and not ${IS_ORDERED} and (
+const HAS_AVAILABLE_TESTS = sql<boolean>`(
   select bool_and(available) from catalogue_items as tests
   where tests.type = 'labTest' and tests.code = any (follow_ups.test_codes)
 ) is true`;
 
-/** The `FollowUp` of a row of `follow_ups`. The query must join its visit and check its visibility. */
-export function buildFollowUp(profile: ReadingProfile): RawBuilder<FollowUp> {
-  const appointment = sql`(
+/** True for an unpaid row of `home_care_requests` whose date has passed or whose consent has ended. */
+function buildAbandonedCondition(now: QueryValue<Date>): RawBuilder<boolean> {
+  return sql`(home_care_requests.status = 'awaitingPayment' and (
+    preferred_date < ${now}::timestamptz::date or not (
+      select ${buildActiveConsentCondition(now)} from profiles
+      where profiles.id = home_care_requests.profile_id
+    )
+  ))`;
+}
+
+/** Selects from the follow-up's request. An abandoned one counts only for the profile that made it. */
+function selectFromRequest(
+  expression: RawBuilder<unknown>,
+  profile: ReadingProfile,
+): RawBuilder<unknown> {
+  return sql`(
+    select ${expression} ${FROM_REQUEST} and (
+      ${buildVisibilityCondition('homeCareRequests', profile)}
+      or not ${buildAbandonedCondition(profile.authorizedAt)}
+    )
+  )`;
+}
+
+/** Another account's request shows neither its address nor its price. */
+function buildRequest(profile: ReadingProfile): RawBuilder<unknown> {
+  const request = sql`json_build_object(
+    'id', case when ${buildVisibilityCondition('homeCareRequests', profile)} then id end,
+    'status', status,
+    'visitDate', ${HOME_VISIT_DATE},
+    'orderedByName', (
+      select holder.name from profiles as ordering
+      join profiles as holder on holder.owner_user_id = ordering.owner_user_id and holder.relation = 'self'
+      where ordering.id = home_care_requests.profile_id
+    )
+  )`;
+  return selectFromRequest(request, profile);
+}
+
+/** A booking does not name a follow-up, so the two are matched by doctor and date. */
+function buildAppointment(profile: ReadingProfile): RawBuilder<unknown> {
+  const today = sql`${profile.authorizedAt}::timestamptz::date`;
+
+  return sql`(
     select ${buildJsonObject('appointments', ['id', 'startsAt'])} from appointments
     where ${buildVisibilityCondition('appointments', profile)}
       and ${buildUpcomingCondition(profile.authorizedAt)} and appointments.doctor_id = visits.doctor_id
       and appointments.id is distinct from visits.appointment_id
-    order by starts_at limit 1
+      and starts_at::date >= follow_ups.due_date - ${APPOINTMENT_TOLERANCE_DAYS}
+      and starts_at::date <= greatest(follow_ups.due_date, ${today}) + ${APPOINTMENT_TOLERANCE_DAYS}
+    order by abs(starts_at::date - follow_ups.due_date), starts_at limit 1
   )`;
+}
 
-  // Another account's request shows neither its address nor its price.
-  const request = sql`(
-    select json_build_object(
-      'id', case when ${buildVisibilityCondition('homeCareRequests', profile)} then id end,
-      'status', status,
-      'visitDate', ${HOME_VISIT_DATE},
-      'orderedByName', (
-        select holder.name from profiles as ordering
-        join profiles as holder on holder.owner_user_id = ordering.owner_user_id and holder.relation = 'self'
-        where ordering.id = home_care_requests.profile_id
-      )
-    ) ${FROM_REQUEST}
-  )`;
+/** The `FollowUp` of a row of `follow_ups`. The query must join its visit and check its visibility. */
+export function buildFollowUp(profile: ReadingProfile): RawBuilder<FollowUp> {
+  const hasRequest = sql`exists ${selectFromRequest(sql`id`, profile)}`;
 
   return sql`json_build_object(
     'id', follow_ups.id,
@@ -68,9 +105,9 @@ export function buildFollowUp(profile: ReadingProfile): RawBuilder<FollowUp> {
       from doctors where doctors.id = visits.doctor_id
     ),
     'tests', ${buildNamedTests('followUps.testCodes', buildAccountLanguage(profile.ownerUserId))},
-    'canOrderTests', ${CAN_ORDER_TESTS},
-    'appointment', ${appointment},
-    'request', ${request}
+    'canOrderTests', follow_ups.status = 'planned' and not ${hasRequest} and ${HAS_AVAILABLE_TESTS},
+    'appointment', ${buildAppointment(profile)},
+    'request', ${buildRequest(profile)}
   )`;
 }
 

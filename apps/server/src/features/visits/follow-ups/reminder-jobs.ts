@@ -44,11 +44,16 @@ export function notifyOfNewFollowUp(
   return notifyVisitReaders(dependencies, transaction, buildNotification(followUp, 'added'));
 }
 
+/** Staff do not visit for an unpaid request. */
+function needsReminder(followUp: FollowUp): boolean {
+  return !isFollowUpArranged(followUp) || followUp.request?.status === 'awaitingPayment';
+}
+
 /** Returns true when another job should continue. */
 async function createDueReminders(dependencies: ServerDependencies): Promise<boolean> {
   const { database, clock } = dependencies;
   const dueItems = (await listUnremindedFollowUps(database, clock.now()))
-    .filter(({ followUp }) => !isFollowUpArranged(followUp))
+    .filter(({ followUp }) => needsReminder(followUp))
     .toSorted((first, second) => first.followUp.dueDate.localeCompare(second.followUp.dueDate));
   let createdCount = 0;
 

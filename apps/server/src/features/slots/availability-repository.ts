@@ -7,6 +7,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database, Transaction } from '../../database/database.ts';
+import type { QueryValue } from '../../database/query-value.ts';
 import { requireRecord } from '../../http/require-record.ts';
 import { buildVideoUnitCondition } from '../directory/doctor-search-repository.ts';
 import { buildAvailabilityCondition } from './availability-conditions.ts';
@@ -40,17 +41,17 @@ function selectDoctorSlots({ kind }: SlotFilter, now: Date): RawBuilder<Slot> {
 }
 
 /** FROM and WHERE clauses. Without `order by`, the planner reads the doctor row once per slot. */
-function buildPeriodClauses(
+function buildDayClauses(
   filter: SlotFilter,
-  { firstDate, duration }: { firstDate: string; duration: '1 day' | '1 month' },
+  date: QueryValue<string>,
   now: Date,
 ): RawBuilder<unknown> {
   return sql`
     from doctors
     cross join lateral (
       ${selectDoctorSlots(filter, now)}
-        and starts_at >= ${firstDate}::timestamptz
-        and starts_at < ${firstDate}::timestamptz + interval ${sql.lit(duration)}
+        and starts_at >= ${date}::timestamptz
+        and starts_at < ${date}::timestamptz + interval '1 day'
       order by starts_at
     ) as slots
     where ${buildDoctorCondition(filter)}
@@ -62,9 +63,13 @@ export async function listAvailableDates(
   filter: SlotFilter & { month: string },
   now: Date,
 ): Promise<string[]> {
+  const firstDate = sql`${`${filter.month}-01`}::timestamp`;
+
+  // The subquery stops at the first available slot of each day.
   const { rows } = await sql<{ date: string }>`
-    select distinct starts_at::date as date
-    ${buildPeriodClauses(filter, { firstDate: `${filter.month}-01`, duration: '1 month' }, now)}
+    select day::date as date
+    from generate_series(${firstDate}, ${firstDate} + interval '1 month - 1 day', '1 day') as days (day)
+    where (select true ${buildDayClauses(filter, sql`days.day`, now)} limit 1)
     order by date
   `.execute(database);
 
@@ -78,7 +83,7 @@ export async function listAvailableSlots(
 ): Promise<Slot[]> {
   const { rows } = await sql<Slot>`
     select distinct on (starts_at) ${SLOT_COLUMNS}
-    ${buildPeriodClauses(filter, { firstDate: filter.date, duration: '1 day' }, now)}
+    ${buildDayClauses(filter, filter.date, now)}
     order by starts_at, ${TIE_BREAKER}
   `.execute(database);
 

@@ -194,3 +194,14 @@ test('an unchanged slot can be booked while its import is in progress', async ()
   });
   await importResponse;
 });
+
+test('a month lists its first and last day, and no day beside them', async () => {
+  const dates = ['2027-01-31', '2027-02-01', '2027-02-28', '2027-03-01'];
+  await importSlots(...dates.map((date) => buildSlot('00:00', '00:30', { date })));
+
+  const { items } = await user.api.callRoute(routes.listAvailableDates, {
+    query: { doctorId: entry.id, kind: 'inPerson', month: '2027-02' },
+  });
+
+  expect(items).toEqual(['2027-02-01', '2027-02-28']);
+});

@@ -34,10 +34,11 @@ export function convertToDecimalAmount(minorUnits: number): string {
 }
 
 export function formatMoney(minorUnits: number, currency: string, language: Language): string {
-  return (minorUnits / MINOR_UNITS_PER_MAJOR_UNIT).toLocaleString(LOCALE_BY_LANGUAGE[language], {
-    style: 'currency',
-    currency,
-  });
+  const amount = minorUnits / MINOR_UNITS_PER_MAJOR_UNIT;
+  const text = amount.toLocaleString(LOCALE_BY_LANGUAGE[language], { style: 'currency', currency });
+
+  // en-GB has no symbol for TRY, and Hermes on Android ignores `currencyDisplay: 'narrowSymbol'`.
+  return text.replace(/TRY\s?/, '₺');
 }
 
 function removeGroupSpaces(text: string): string {

@@ -32,7 +32,7 @@ beforeEach(async () => {
   const params = { profileId: user.profileId };
   [request] = (await user.api.callRoute(routes.listHomeCareRequests, { params, query: {} })).items;
   await setPaymentMode(request, 'decline');
-  await pressButton(/^Pay TRY\s500\.50$/);
+  await pressButton(/^Pay ₺500\.50$/);
   await screen.findByText('The payment did not go through');
 });
 

@@ -15,7 +15,7 @@ import { enterText, pressButton, waitForLiveConnection } from '../support/intera
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
-const PAY_LABEL = /^Pay TRY\s360\.00$/;
+const PAY_LABEL = /^Pay ₺360\.00$/;
 
 let user, caregiver, followUp;
 

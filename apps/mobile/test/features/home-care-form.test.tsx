@@ -54,7 +54,7 @@ async function orderItem({ name }) {
   await pressControl('radio', new RegExp(`^${name}`));
   await pressButton('Continue');
   await enterVisitDetails();
-  await pressButton(/^Pay TRY\s1,250\.00$/);
+  await pressButton(/^Pay ₺1,250\.00$/);
 }
 
 test('orders a lab package from the form to its timeline', async () => {
@@ -96,7 +96,7 @@ test("orders with a doctor's form from the photo through the quote to its timeli
 
   const [request] = await listRequests(user);
   await quoteHomeCareRequest(server, request, [{ name: 'Ferritin', price: '480.00' }]);
-  await pressButton(/^Pay TRY\s480\.00$/);
+  await pressButton(/^Pay ₺480\.00$/);
 
   expect(await findTimelineEntry('Submitted')).toBeOnTheScreen();
 });
@@ -134,7 +134,7 @@ test('the running total covers tests from several searches', async () => {
   await chooseLabTest(firstTest);
   await chooseLabTest(secondTest);
 
-  expect(await screen.findByRole('summary', { name: /2 tests/ })).toHaveTextContent(/TRY\s20\.09/);
+  expect(await screen.findByRole('summary', { name: /2 tests/ })).toHaveTextContent(/₺20\.09/);
 });
 
 test('prefills the address from the last request', async () => {
@@ -186,10 +186,10 @@ test('does not charge a price that changed after the review', async () => {
   await enterVisitDetails();
   await createLabTest(server, { ...labTest, price: '1400.00' });
 
-  await pressButton(/^Pay TRY\s1,250\.00$/);
+  await pressButton(/^Pay ₺1,250\.00$/);
 
   expect(await screen.findByText('The price has changed')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Pay TRY\s1,400\.00$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Pay ₺1,400\.00$/ })).toBeOnTheScreen();
 });
 
 test('does not charge in a currency that changed after the review', async () => {

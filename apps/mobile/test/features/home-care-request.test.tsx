@@ -85,7 +85,7 @@ describe('the request screen', () => {
 
     await pressButton('Cancel request');
 
-    expect(await screen.findByText(/^We returned TRY\s1,250\.00/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^We returned ₺1,250\.00/)).toBeOnTheScreen();
   });
 
   test('scrolls to a decline and announces it', async () => {

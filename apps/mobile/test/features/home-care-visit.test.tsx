@@ -72,9 +72,9 @@ describe('a paid request', () => {
     await cancelHomeCareRequest(user, request);
 
     await pressButton('Order again');
-    await pressButton(/^Pay TRY\s1,250\.00$/);
+    await pressButton(/^Pay ₺1,250\.00$/);
 
-    expect(await screen.findByText(/^We received TRY\s1,250\.00/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^We received ₺1,250\.00/)).toBeOnTheScreen();
   });
 });
 
@@ -87,7 +87,7 @@ describe('a quote that staff correct', () => {
     device.network.delayGets(new RegExp(`${request.id}$`));
     await correctQuote();
 
-    await pressButton(/^Pay TRY\s480\.00$/);
+    await pressButton(/^Pay ₺480\.00$/);
     await screen.findByRole('alert', { name: /^The price has changed/ });
 
     expect(await getHomeCareRequest(user, request)).toMatchObject({ payments: [] });
@@ -96,11 +96,11 @@ describe('a quote that staff correct', () => {
   test('needs a confirmation when the total has changed on the open screen', async () => {
     await correctQuote();
 
-    await pressButton(/^Pay TRY\s520\.00$/);
-    await screen.findByText(/^We received TRY\s520\.00/);
+    await pressButton(/^Pay ₺520\.00$/);
+    await screen.findByText(/^We received ₺520\.00/);
 
     expect(device.dialogs.confirmAction).toHaveBeenCalledWith(
-      expect.objectContaining({ message: expect.stringMatching(/now TRY\s520.*was TRY\s480/) }),
+      expect.objectContaining({ message: expect.stringMatching(/now ₺520.*was ₺480/) }),
     );
   });
 
@@ -111,10 +111,10 @@ describe('a quote that staff correct', () => {
       await fetch(`${url}?status=succeeded`);
     });
 
-    await pressButton(/^Pay TRY\s480\.00$/);
+    await pressButton(/^Pay ₺480\.00$/);
     await screen.findByText('Refund');
 
     expect(screen.getByText('The price changed while you were paying')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Pay TRY\s520\.00$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Pay ₺520\.00$/ })).toBeOnTheScreen();
   });
 });

@@ -38,7 +38,7 @@ async function readConfirmation(request) {
 test('states the amount that was paid', async () => {
   const request = await createPaidHomeCareRequest(server, user);
 
-  expect(await readConfirmation(request)).toContain('Net amount paid TRY 1,250.00');
+  expect(await readConfirmation(request)).toContain('Net amount paid ₺1,250.00');
 });
 
 test('names the patient, who need not be the payer', async () => {
@@ -63,7 +63,7 @@ test('subtracts a refund as soon as it is due', async () => {
 
   await cancelHomeCareRequest(user, request);
 
-  expect(await readConfirmation(request)).toContain('Net amount paid TRY 0.00');
+  expect(await readConfirmation(request)).toContain('Net amount paid ₺0.00');
 });
 
 test("keeps each amount in its own currency after a quote's currency is corrected", async () => {

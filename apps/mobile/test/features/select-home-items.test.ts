@@ -21,6 +21,18 @@ test.each([
   );
 });
 
+test.each([
+  [{ kind: 'conversation', isUnread: false }, false],
+  [{ kind: 'conversation', isUnread: true }, true],
+  [{ kind: 'waitlistEntry', offeredStartsAt: null }, false],
+  [{ kind: 'waitlistEntry', offeredStartsAt: '2027-01-11T06:00:00Z' }, true],
+])('whether Home shows a fourth item %j is %s', (attributes, expected) => {
+  const item = { id: 'fourth', profileId: 'self', ...attributes };
+  const agenda = [...LEADING_ITEMS.slice(0, 3), item];
+
+  expect(selectHomeItems(agenda, 'self', undefined).includes(item)).toBe(expected);
+});
+
 test('omits the next appointment, which has its own card', () => {
   const item = { id: 'next', kind: 'appointment', profileId: 'self', overlappingProfileIds: [] };
 

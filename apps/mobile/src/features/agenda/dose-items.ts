@@ -20,6 +20,7 @@ export interface DoseItem extends DoseGroup {
   /** True for the item of each profile that is nearest to the current time. */
   isNearest: boolean;
   isDue: boolean;
+  isUpcoming: boolean;
 }
 
 export type AgendaEntry = AgendaItem | DoseItem;
@@ -39,12 +40,19 @@ export function listDoseItems(schedules: ProfileSchedule[], now: Date, clock: Cl
       (other) => other.profileId === group.profileId && getDistanceMs(other) < getDistanceMs(group),
     ),
     isDue: getDistanceMs(group) <= DUE_WINDOW_MS,
+    isUpcoming: group.time > getClockTime(phoneTime),
   }));
 }
 
-/** Only a critical result comes before the doses. */
+/** Only a critical result comes before a due or missed dose. Later doses come last. */
 export function insertDoseItems(items: AgendaItem[], doseItems: DoseItem[]): AgendaEntry[] {
   const isCritical = (item: AgendaItem): boolean => item.kind === 'labReport' && item.isCritical;
+  const isLater = ({ isUpcoming, isDue }: DoseItem): boolean => isUpcoming && !isDue;
 
-  return [...items.filter(isCritical), ...doseItems, ...items.filter((item) => !isCritical(item))];
+  return [
+    ...items.filter(isCritical),
+    ...doseItems.filter((item) => !isLater(item)),
+    ...items.filter((item) => !isCritical(item)),
+    ...doseItems.filter(isLater),
+  ];
 }

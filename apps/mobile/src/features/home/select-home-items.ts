@@ -1,9 +1,16 @@
 import type { AgendaItem } from '@portal/contract/agenda';
 
 const LEADING_ITEM_COUNT = 5;
+/** An item that needs nothing from the user only fills a list that is shorter than this. */
+const MIN_ITEM_COUNT = 3;
 
 function hasOverlap(item: AgendaItem): boolean {
   return item.kind === 'appointment' && item.overlappingProfileIds.length > 0;
+}
+
+function isWaitingForHospital(item: AgendaItem): boolean {
+  if (item.kind === 'conversation') return !item.isUnread;
+  return item.kind === 'waitlistEntry' && !item.offeredStartsAt;
 }
 
 /** The request has a row of its own. */
@@ -24,12 +31,15 @@ export function selectHomeItems(
     .filter((item) => !isFollowUpWithOwnRequest(item))
     .filter((item) => item.id !== nextAppointmentId || hasOverlap(item));
 
-  return items.filter(
-    (item, index) =>
+  return items.filter((item, index) => {
+    if (isWaitingForHospital(item)) return index < MIN_ITEM_COUNT;
+
+    return (
       index < LEADING_ITEM_COUNT ||
       item === items.find(({ profileId }) => profileId === item.profileId) ||
       hasOverlap(item) ||
       (item.kind === 'labReport' && item.isCritical) ||
-      (item.kind === 'homeCare' && item.profileId === selectedProfileId),
-  );
+      (item.kind === 'homeCare' && item.profileId === selectedProfileId)
+    );
+  });
 }

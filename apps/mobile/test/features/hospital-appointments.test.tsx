@@ -14,7 +14,7 @@ import { pressButton } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
-const FEE_PATTERN = /1,500\.00/;
+const FEE_PATTERN = /₺1,500(?!\.)/;
 
 let user, patient, doctor, slot;
 beforeEach(async () => {

@@ -14,7 +14,6 @@ import { DateTile } from '../../ui/date-tile';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ProfileAvatar } from '../../ui/profile-avatar';
 import { ICON_BY_KIND } from './appointment-appearance';
-import { FeeRow } from './fee-row';
 import { useFeeText } from './use-fee-text';
 
 interface AppointmentSummaryProps {
@@ -25,12 +24,15 @@ interface AppointmentSummaryProps {
   status?: ReactNode;
   /** The directory has only the current fee and preparation, so a past appointment omits them. */
   isPast?: boolean;
+  /** Shown above the location and the preparation, which can fill a small screen. */
+  children?: ReactNode;
 }
 
 export function AppointmentSummary({
   appointment,
   status,
   isPast,
+  children,
 }: AppointmentSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -53,31 +55,39 @@ export function AppointmentSummary({
       : { title: hospital.name, subtitle: formatHospitalAddress(hospital) };
 
   return (
-    <ListGroup>
-      <ListRow leading={<DateTile date={startsAt} />} {...startText}>
-        {status}
-      </ListRow>
-      <ListRow
-        leading={<ProfileAvatar profile={profile} />}
-        title={profile.name}
-        subtitle={t('common.patient')}
-      />
-      <ListRow
-        leading={<Avatar name={doctor.name} photoUrl={doctor.photoUrl} size={40} />}
-        title={formatDoctorName(doctor)}
-        subtitle={unit.name}
-      />
-      <ListRow icon={ICON_BY_KIND[kind]} {...locationText}>
-        {kind === 'inPerson' && unit.location !== '' && (
-          <AppText variant="caption">{unit.location}</AppText>
-        )}
-      </ListRow>
-      {!isPast && feeText ? <FeeRow feeText={feeText} /> : null}
-      {!isPast && unit.preparation !== '' && (
-        <ListRow icon={ClipboardList} title={t('appointments.preparation')}>
-          <AppText variant="caption">{unit.preparation}</AppText>
+    <>
+      <ListGroup>
+        <ListRow leading={<DateTile date={startsAt} />} {...startText}>
+          {status}
         </ListRow>
-      )}
-    </ListGroup>
+        <ListRow
+          leading={<ProfileAvatar profile={profile} />}
+          title={profile.name}
+          subtitle={t('common.patient')}
+        />
+        <ListRow
+          leading={<Avatar name={doctor.name} photoUrl={doctor.photoUrl} size={40} />}
+          title={formatDoctorName(doctor)}
+          subtitle={unit.name}
+        >
+          {!isPast && feeText ? (
+            <AppText variant="caption">{`${t('directory.fee')}: ${feeText}`}</AppText>
+          ) : null}
+        </ListRow>
+      </ListGroup>
+      {children}
+      <ListGroup>
+        <ListRow icon={ICON_BY_KIND[kind]} {...locationText}>
+          {kind === 'inPerson' && unit.location !== '' && (
+            <AppText variant="caption">{unit.location}</AppText>
+          )}
+        </ListRow>
+        {!isPast && unit.preparation !== '' && (
+          <ListRow icon={ClipboardList} title={t('appointments.preparation')}>
+            <AppText variant="caption">{unit.preparation}</AppText>
+          </ListRow>
+        )}
+      </ListGroup>
+    </>
   );
 }

@@ -60,6 +60,7 @@ function ConfirmationForm({ chosenSlot }: { chosenSlot: SlotDetails }): ReactNod
   const slot = offeredSlot ?? chosenSlot;
   const currentAnswers = { ...answers, reason };
   const doctorName = formatDoctorName(slot.doctor);
+  const locationName = slot.kind === 'video' ? t('appointments.kinds.video') : slot.hospital.name;
   const canCancel = canCancelAppointment({ ...slot, status: 'booked' }, useNow());
   const confirmLabel = t(answers.appointmentId ? 'booking.confirmReschedule' : 'booking.confirm');
 
@@ -106,20 +107,24 @@ function ConfirmationForm({ chosenSlot }: { chosenSlot: SlotDetails }): ReactNod
           message={t('booking.cannotCancel', { hours: CANCELLATION_CUTOFF_HOURS })}
         />
       )}
-      <AppointmentSummary appointment={slot} />
-      {!answers.appointmentId && (
-        <FieldFrame label={t('appointments.reason')} hint={t('booking.reasonHint')}>
-          <TextBox
-            multiline
-            aria-label={t('appointments.reason')}
-            accessibilityHint={t('booking.reasonHint')}
-            maxLength={MAX_REASON_LENGTH}
-            readOnly={booking.isPending}
-            value={reason}
-            onChangeText={setReason}
-          />
-        </FieldFrame>
-      )}
+      <AppointmentSummary
+        appointment={slot}
+        status={<AppText variant="caption">{locationName}</AppText>}
+      >
+        {!answers.appointmentId && (
+          <FieldFrame label={t('appointments.reason')} hint={t('booking.reasonHint')}>
+            <TextBox
+              multiline
+              aria-label={t('appointments.reason')}
+              accessibilityHint={t('booking.reasonHint')}
+              maxLength={MAX_REASON_LENGTH}
+              readOnly={booking.isPending}
+              value={reason}
+              onChangeText={setReason}
+            />
+          </FieldFrame>
+        )}
+      </AppointmentSummary>
       {canCancel && (
         <AppText variant="caption" color="textSecondary">
           {t('booking.cancellationPolicy', { hours: CANCELLATION_CUTOFF_HOURS })}

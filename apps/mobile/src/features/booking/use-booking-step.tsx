@@ -14,9 +14,9 @@ import { listBookingSteps } from './booking-steps';
 
 interface BookingStepState {
   answers: BookingAnswers;
-/** True when Confirm returned to this step because its slot was taken. */
-isSlotTaken: boolean;
-/** What the user chose on this step before coming back to it. */
+  /** True when Confirm returned to this step because its slot was taken. */
+  isSlotTaken: boolean;
+  /** What the user chose on this step before coming back to it. */
   previousAnswer: BookingAnswers | undefined;
   screenProps: ScreenFrameProps;
   header: ReactNode;
@@ -26,11 +26,13 @@ isSlotTaken: boolean;
 
 export function useBookingStep(step: BookingStep): BookingStepState {
   const { t } = useTranslation();
-  const { isSlotTaken, ...answers } = useLocalSearchParams<BookingAnswers & { isSlotTaken?: 'true' }>();
+  const { isSlotTaken, ...answers } = useLocalSearchParams<
+    BookingAnswers & { isSlotTaken?: 'true' }
+  >();
   const [previousAnswer, setPreviousAnswer] = useState<BookingAnswers>();
   const steps = listBookingSteps(answers);
-const { hospitalName, unitName, doctorName } = answers;
-const choices = doctorName ? [doctorName] : [hospitalName, unitName];
+  const { hospitalName, unitName, doctorName } = answers;
+  const choices = doctorName ? [doctorName] : [hospitalName, unitName];
 
   function submitAnswer(answer: BookingAnswers, nextStep?: BookingStep): void {
     const nextAnswers = { ...answers, ...answer };
@@ -43,8 +45,8 @@ const choices = doctorName ? [doctorName] : [hospitalName, unitName];
   }
 
   return {
-answers,
-isSlotTaken: isSlotTaken === 'true',
+    answers,
+    isSlotTaken: isSlotTaken === 'true',
     previousAnswer,
     screenProps: {
       title: t(answers.appointmentId ? 'booking.rescheduleTitle' : 'booking.title'),
@@ -56,7 +58,7 @@ isSlotTaken: isSlotTaken === 'true',
         <StepHeader
           stepNumber={steps.indexOf(step) + 1}
           stepCount={steps.length}
-choices={step === 'confirm' ? [] : choices.filter((name) => name !== undefined)}
+          choices={step === 'confirm' ? [] : choices.filter((name) => name !== undefined)}
           question={t(`booking.questions.${step}`)}
         />
       </>

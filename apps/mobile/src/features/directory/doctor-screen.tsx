@@ -15,7 +15,7 @@ import { Section } from '../../ui/section';
 import { SkeletonRow } from '../../ui/skeleton-row';
 import { ICON_BY_KIND } from '../appointments/appointment-appearance';
 import { useDoctorAvailability } from '../appointments/availability-queries';
-import { FeeRow } from '../appointments/fee-row';
+import { FeeRow } from './fee-row';
 import { NextSlotButtons } from '../appointments/next-slot-buttons';
 import { useFeeText } from '../appointments/use-fee-text';
 import { WaitlistButton } from '../appointments/waitlist/waitlist-button';

@@ -3,6 +3,7 @@ import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import { uploadDocument } from '@portal/test-support/documents';
 import { createPdf } from '@portal/test-support/pdf';
+import sharp from 'sharp';
 import { deriveUuid } from '../../src/text/derive-uuid.ts';
 import { getClinicDate } from './clinic-date.ts';
 import type { SeedContext } from './seed-context.ts';
@@ -12,9 +13,9 @@ interface SampleDocument {
   category: DocumentCategory;
   dayOffset: number;
   facility: string;
-  note: string;
+  title: string;
   rxNames?: string[];
-  /** The text of the PDF, in Latin-1. */
+  /** The text of the file, in Latin-1. */
   lines: string[];
 }
 
@@ -25,6 +26,7 @@ interface FacilitySample extends SampleDocument {
 }
 
 const HOSPITAL_NAME = 'Kadıköy Sample Hospital';
+const DISCLAIMER = 'Sample data. This is not a medical record.';
 
 const FACILITY_SAMPLES: FacilitySample[] = [
   {
@@ -34,7 +36,7 @@ const FACILITY_SAMPLES: FacilitySample[] = [
     category: 'exam',
     dayOffset: -32,
     facility: HOSPITAL_NAME,
-    note: 'Resting ECG',
+    title: 'Resting ECG',
     lines: ['Normal sinus rhythm, 72 beats per minute.', 'No ST segment changes.'],
   },
   {
@@ -44,7 +46,7 @@ const FACILITY_SAMPLES: FacilitySample[] = [
     category: 'prescription',
     dayOffset: -110,
     facility: HOSPITAL_NAME,
-    note: 'Iron and vitamin D',
+    title: 'Iron and vitamin D',
     rxNames: ['ferrous sulfate', 'cholecalciferol'],
     lines: ['Ferrous sulfate, for three months.', 'Cholecalciferol, for three months.'],
   },
@@ -55,7 +57,7 @@ const FACILITY_SAMPLES: FacilitySample[] = [
     category: 'radiology',
     dayOffset: -260,
     facility: HOSPITAL_NAME,
-    note: 'X-ray of the right ankle',
+    title: 'X-ray of the right ankle',
     lines: ['No fracture or dislocation.', 'Mild soft tissue swelling on the outer side.'],
   },
   {
@@ -65,7 +67,7 @@ const FACILITY_SAMPLES: FacilitySample[] = [
     category: 'exam',
     dayOffset: -85,
     facility: HOSPITAL_NAME,
-    note: 'Diabetes review',
+    title: 'Diabetes review',
     lines: ['Foot examination is normal.', 'Treatment continues unchanged.'],
   },
 ];
@@ -75,33 +77,42 @@ const UPLOADED_SAMPLES: SampleDocument[] = [
     category: 'lab',
     dayOffset: -45,
     facility: 'Moda Sample Laboratory',
-    note: 'Thyroid function tests',
+    title: 'Thyroid function tests',
     lines: ['TSH: 2.1 mIU/L (0.4 - 4.0)', 'Free T4: 1.2 ng/dL (0.8 - 1.8)'],
   },
   {
     category: 'prescription',
     dayOffset: -75,
     facility: 'Bahariye Sample Dental Clinic',
-    note: 'Pain relief after dental treatment',
+    title: 'Pain relief after dental treatment',
     rxNames: ['ibuprofen 400 MG Oral Tablet'],
     lines: ['Ibuprofen 400 mg, after meals, for three days.'],
   },
 ];
 
 function buildDetails(sample: SampleDocument, firstSeedDate: string): DocumentDetails {
-  const { category, dayOffset, facility, note, rxNames = [] } = sample;
+  const { category, dayOffset, facility, title, rxNames = [] } = sample;
   return {
-    title: '',
+    title,
     category,
     date: getClinicDate(firstSeedDate, dayOffset),
     facility,
-    note,
+    note: '',
     rxNames,
   };
 }
 
-function createSamplePdf({ note, lines }: SampleDocument): Buffer {
-  return createPdf({ lines: [note, ...lines, '', 'Sample data. This is not a medical record.'] });
+function createSamplePdf({ title, lines }: SampleDocument): Buffer {
+  return createPdf({ lines: [title, ...lines, '', DISCLAIMER] });
+}
+
+function createSamplePhoto({ title, lines }: SampleDocument): Promise<Buffer> {
+  const textElements = [title, ...lines, DISCLAIMER].map(
+    (line, index) => `<text x="50" y="${140 + 90 * index}">${line}</text>`,
+  );
+  const svg = `<svg width="840" height="1188" font-family="sans-serif" font-size="30">${textElements.join('')}</svg>`;
+
+  return sharp(Buffer.from(svg)).flatten({ background: '#F6F1E4' }).jpeg().toBuffer();
 }
 
 export async function seedDocuments({
@@ -122,9 +133,9 @@ export async function seedDocuments({
   for (const sample of UPLOADED_SAMPLES) {
     try {
       await uploadDocument(server, demoUser, {
-        id: deriveUuid(`document:${demoUser.profileId}:${sample.note}`),
+        id: deriveUuid(`document:${demoUser.profileId}:${sample.title}`),
         ...buildDetails(sample, firstSeedDate),
-        content: createSamplePdf(sample),
+        content: await createSamplePhoto(sample),
       });
     } catch (error) {
       // A sample that was deleted in the app stays deleted.

@@ -1,6 +1,5 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import type { Profile } from '@portal/contract/family';
-import { buildRecordLink } from '@portal/contract/record-links';
 import { routes } from '@portal/contract/route-table';
 import { sql } from 'kysely';
 import type { Database } from '../../src/database/database.ts';
@@ -12,7 +11,12 @@ import type { SeedContext } from './seed-context.ts';
 const DEMO_ADDRESS = 'Örnek Sokak 12, Daire 4, Kadıköy, İstanbul';
 const PARENT_ADDRESS = 'Çınar Sokak 3, Üsküdar, İstanbul';
 
-async function seedRefundedRequest({ backOffice, demoUser, today }: SeedContext): Promise<void> {
+async function seedRefundedRequest({
+  server,
+  backOffice,
+  demoUser,
+  today,
+}: SeedContext): Promise<void> {
   const { api, profileId } = demoUser;
   const requestId = deriveUuid('home-care:refunded');
 
@@ -37,9 +41,9 @@ async function seedRefundedRequest({ backOffice, demoUser, today }: SeedContext)
     params: { paymentId: payment.id },
     body: { reference: 'SAMPLE-0002' },
   });
-  await api.callRoute(routes.markNotificationsRead, {
-    body: { link: buildRecordLink('homeCareRequest', requestId, profileId) },
-  });
+
+  // The demo user had the blood count at the hospital instead.
+  await backdateRequest(server.dependencies.database, requestId, 42);
 }
 
 async function getRelative(
@@ -65,7 +69,9 @@ async function backdateRequest(
       update home_care_status_changes set occurred_at = occurred_at - ${interval}
       where request_id = ${requestId}
     ), payment as (
-      update payments set attempted_at = attempted_at - ${interval} where request_id = ${requestId}
+      update payments
+      set attempted_at = attempted_at - ${interval}, refunded_at = refunded_at - ${interval}
+      where request_id = ${requestId}
     ), inbox_items as (
       delete from notifications where subject_id = ${requestId}
     )

@@ -21,8 +21,15 @@
       }
 
       /* A native text input has no intrinsic width. */
-      #root input {
+      #root input,
+      #root textarea {
         min-width: 0;
+        max-width: 100%;
+      }
+
+      /* react-native-web applies thumbColor only to a switch that is off. */
+      #root div:has(+ input[role='switch']) {
+        background-color: white !important;
       }
 
       /* The focus ring belongs around the whole search field. */

@@ -84,9 +84,7 @@ export function DoseHistoryScreen(): ReactNode {
       isGrouped
       query={historyQuery}
       getSectionTitle={({ date }) =>
-        date === today
-          ? t('relativeTime.today')
-          : `${formatDate(date, 'withoutYear')}, ${formatDate(date, 'longWeekday')}`
+        date === today ? t('relativeTime.today') : formatDate(date, 'full')
       }
       renderItem={renderDose}
       header={

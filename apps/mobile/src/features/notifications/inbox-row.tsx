@@ -25,18 +25,18 @@ export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => vo
       <Row style={styles.row}>
         {!hasLargeText && <IconTile {...getNotificationAppearance(item.type)} />}
         <Column isFlexible>
-          <View style={[styles.heading, isUnread && styles.unreadHeading]}>
-            <AppText variant="bodyStrong">{item.title}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {formatAge(item.createdAt)}
-            </AppText>
-          </View>
+          <AppText variant="bodyStrong" style={isUnread && styles.unreadTitle}>
+            {item.title}
+          </AppText>
           <AppText variant="caption" color={isUnread ? 'text' : 'textSecondary'}>
             {item.body}
           </AppText>
           {phoneTime && (
             <AppText variant="caption">{t('appointments.phoneTime', { phoneTime })}</AppText>
           )}
+          <AppText variant="caption" color="textSecondary" style={styles.age}>
+            {formatAge(item.createdAt)}
+          </AppText>
         </Column>
       </Row>
       {isUnread && (
@@ -52,14 +52,8 @@ export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => vo
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', padding: SPACING.md },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  unreadHeading: { paddingRight: SPACING.lg },
+  age: { marginTop: SPACING.xs },
+  unreadTitle: { paddingRight: SPACING.lg },
   unreadDot: {
     position: 'absolute',
     top: 19,

@@ -131,7 +131,7 @@ export const labResultsMessages = defineMessages({
       'Laboratuvar raporu geri çekmiş veya yenilemiş olabilir. Eski kopyasını dikkate almayın.',
     valueCount_one: '{{count}} test',
     valueCount_other: '{{count}} test',
-    flaggedCount: '{{flaggedCount}} aralık dışı',
+    flaggedCount: '{{flaggedCount}} referans dışı',
     range: 'Referans aralığı: {{range}}',
     rangeBar: {
       low: 'Referans aralığının ({{range}}) altında',

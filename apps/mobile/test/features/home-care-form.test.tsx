@@ -201,7 +201,7 @@ test('does not charge in a currency that changed after the review', async () => 
   await enterVisitDetails();
   await createLabPackage(server, { ...labPackage, currency: 'EUR' });
 
-  await pressButton(/^Pay TRY\s1,250\.00$/);
+  await pressButton(/^Pay ₺1,250\.00$/);
 
   expect(await screen.findByText('The price has changed')).toBeOnTheScreen();
 });

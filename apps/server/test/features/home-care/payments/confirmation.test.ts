@@ -78,7 +78,7 @@ test("keeps each amount in its own currency after a quote's currency is correcte
   server.paymentGateway.completeCheckout(payment.id, 'succeeded');
   await checkHomeCarePayment(user, request);
 
-  expect(await readConfirmation(request)).toMatch(/Ferritin €12\.00.*TRY 480\.00/);
+  expect(await readConfirmation(request)).toMatch(/Ferritin €12\.00.*₺480\.00/);
 });
 
 test.each(['decline', 'checkout'])('does not exist after a charge with mode=%s', async (mode) => {

@@ -15,9 +15,15 @@ const areaImportSchema = z.object({
 });
 export type AreaImport = z.output<typeof areaImportSchema>;
 
-/** Leaves one space around each word, in place of punctuation and postal codes. */
+// The Turkish words for province and district, as in "İstanbul ili, Kadıköy ilçesi".
+const AREA_LABEL_PATTERN = /\b(?:il|ili|ilce|ilcesi)\b/g;
+const SEPARATOR_PATTERN = /(?:[\s\p{P}]|\d{4,})+/gu;
+
+/** Leaves one space around each word, in place of area labels, punctuation and postal codes. */
 function separateWords(text: string): string {
-  return ` ${normalizeSearchText(text)} `.replace(/(?:[\s,./;:()–-]|\d{4,})+/g, ' ');
+  return ` ${normalizeSearchText(text)} `
+    .replace(AREA_LABEL_PATTERN, ' ')
+    .replace(SEPARATOR_PATTERN, ' ');
 }
 
 /**

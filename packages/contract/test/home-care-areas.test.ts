@@ -9,6 +9,10 @@ test.each([
   'moda cad 5 kadikoy - istanbul, Türkiye',
   'Moda Cad. 5\nKadıköy 34710 İstanbul',
   'İstanbul, Kadıköy, Moda Cad. 5',
+  'Moda Cad. 5 Kadıköy\\İstanbul',
+  'Moda Cad. 5, Kadıköy — İstanbul',
+  'İstanbul ili, Kadıköy ilçesi, Moda Cad. 5',
+  'Moda Cad. 5 İlçe: Kadıköy İl: İstanbul',
 ])('%j is in the area', (address) => {
   expect(isServedAddress(address, [AREA])).toBe(true);
 });

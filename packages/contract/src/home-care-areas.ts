@@ -17,7 +17,7 @@ export type AreaImport = z.output<typeof areaImportSchema>;
 
 // The Turkish words for province and district, as in "İstanbul ili, Kadıköy ilçesi".
 const AREA_LABEL_PATTERN = /\b(?:il|ili|ilce|ilcesi)\b/g;
-const SEPARATOR_PATTERN = /(?:[\s\p{P}]|\d{4,})+/gu;
+const SEPARATOR_PATTERN = /(?:[\s,./\\|;:()'"_–—-]|\d{4,})+/g;
 
 /** Leaves one space around each word, in place of area labels, punctuation and postal codes. */
 function separateWords(text: string): string {

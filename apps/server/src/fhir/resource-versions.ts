@@ -79,6 +79,18 @@ function compareTimes(first: string | null, second: string | null): number {
   return first && second ? Date.parse(first) - Date.parse(second) : 0;
 }
 
+/**
+ * For a resource whose `issued` is its creation time when it has no `lastUpdated`. Every update is
+ * later than the creation, so such a time cannot show that this version precedes `stored`.
+ */
+export function omitEarlierCreationTime(
+  elements: VersionElements,
+  stored: ResourceVersion | undefined,
+): VersionElements {
+  const isBeforeUpdate = compareTimes(elements.issued ?? null, stored?.updatedAt ?? null) < 0;
+  return isBeforeUpdate && !elements.lastUpdated ? { statusRank: elements.statusRank } : elements;
+}
+
 function compareVersions(first: ResourceVersion, second: ResourceVersion): number {
   return compareTimes(first.issuedAt, second.issuedAt) || first.statusRank - second.statusRank;
 }

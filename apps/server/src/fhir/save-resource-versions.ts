@@ -17,6 +17,7 @@ import {
   determineOutcome,
   isPublishedVersion,
   mergeVersions,
+  omitEarlierCreationTime,
   type ImportOutcome,
   type ResourceVersion,
   type VersionElements,
@@ -84,7 +85,7 @@ function compareVersion(
   storedVersion: ResourceVersion | undefined,
 ): { version: ResourceVersion; outcome: ImportOutcome } {
   const version = {
-    ...createVersion(versionElements, content),
+    ...createVersion(omitEarlierCreationTime(versionElements, storedVersion), content),
     withheldBy: entry.isWithheld ? id : null,
   };
   const outcome = determineOutcome(id, version, storedVersion);

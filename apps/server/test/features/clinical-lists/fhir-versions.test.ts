@@ -54,6 +54,13 @@ test.each([
   ['a resend from before the stop', 'MedicationRequest', STOPPED, {}, ['stopped']],
   ['a restart', 'MedicationRequest', { ...STOPPED, ...EARLIER }, LATER, ['active']],
   ['a delayed stop', 'MedicationRequest', LATER, { ...STOPPED, ...EARLIER }, ['active']],
+  [
+    'a stop with only its order date',
+    'MedicationRequest',
+    LATER,
+    { ...STOPPED, authoredOn: '2026-12-01' },
+    ['stopped'],
+  ],
   ['the end of a hold', 'MedicationRequest', { status: 'on-hold' }, {}, ['active']],
   ['the signing of a draft', 'MedicationRequest', { status: 'draft' }, {}, ['active']],
   ['a delayed draft', 'MedicationRequest', {}, { status: 'draft' }, ['active']],

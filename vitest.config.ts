@@ -8,7 +8,12 @@ const TIMEOUTS = {
   hookTimeout: 120_000,
   expect: { poll: { timeout: 20_000 } },
 };
-const globalSetup = 'apps/server/test/support/global-setup.ts';
+const SERVER_OPTIONS = {
+  ...TIMEOUTS,
+  globalSetup: 'apps/server/test/support/global-setup.ts',
+  // Node loads the TypeScript as in production, in half the time of Vite's transform.
+  experimental: { viteModuleRunner: false, nodeLoader: false },
+};
 
 export default defineConfig({
   test: {
@@ -29,16 +34,14 @@ export default defineConfig({
           unstubEnvs: true,
           include: ['apps/server/test/**/*.test.ts'],
           exclude: ['apps/server/test/{samples,storage,faults}/**'],
-          globalSetup,
-          ...TIMEOUTS,
+          ...SERVER_OPTIONS,
         },
       },
       {
         test: {
           name: 'samples',
           include: ['apps/server/test/samples/**/*.test.ts'],
-          globalSetup,
-          ...TIMEOUTS,
+          ...SERVER_OPTIONS,
         },
       },
       {
@@ -52,8 +55,7 @@ export default defineConfig({
         test: {
           name: 'faults',
           include: ['apps/server/test/faults/**/*.test.ts'],
-          globalSetup,
-          ...TIMEOUTS,
+          ...SERVER_OPTIONS,
         },
       },
     ],

@@ -5,8 +5,8 @@ import type { Logger } from '../logger.ts';
 
 const MAX_POOL_SIZE = 3;
 
-// NOTIFY announces a new job at once. Polling finds delayed jobs and retries.
-const POLLING_INTERVAL_SECONDS = 2;
+// NOTIFY announces a new job at once, and a timer a delayed one. Polling finds any that both miss.
+const POLLING_INTERVAL_SECONDS = 10;
 
 const DEFAULT_QUEUE_OPTIONS: QueueOptions = {
   retryLimit: 20,
@@ -108,9 +108,9 @@ export class JobQueue {
     await this.#boss.insert(job.name, jobs, { db: fromKysely(database.withoutPlugins()) });
   }
 
-  /** Runs all jobs, or those of one definition, until none is due. */
-  async runDueJobs(job?: { name: string }): Promise<void> {
-    await (job ? this.#boss.drain(job.name) : this.#boss.drain());
+  /** Runs the jobs of one queue until none is due. */
+  async runDueJobs({ name }: { name: string }): Promise<void> {
+    await this.#boss.drain(name);
   }
 
   async start(): Promise<void> {

@@ -81,13 +81,13 @@ describe('the example files', () => {
   test.each(['doctors', 'pharmacies', 'slots'])(
     '%s stores the same values from a LibreOffice workbook as from CSV',
     async (collection) => {
-      const expectedRows = await readRecordRows();
+      const expectedRows = await readRecordRows(server.database);
       const workbook = await readFile(new URL(`libreoffice/${collection}.xlsx`, import.meta.url));
 
       const { status } = await postImport(server, collection, XLSX_MEDIA_TYPE, workbook);
 
       expect(status).toBe(200);
-      expect(await readRecordRows()).toEqual(expectedRows);
+      expect(await readRecordRows(server.database)).toEqual(expectedRows);
     },
   );
 

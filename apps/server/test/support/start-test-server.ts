@@ -22,6 +22,7 @@ import { startServer } from '../../src/start-server.ts';
 import { FakeClock } from './fake-clock.ts';
 import { FakeMailSender } from './fake-mail-sender.ts';
 import { FakePushSender } from './fake-push-sender.ts';
+import { runDueJobs } from './run-due-jobs.ts';
 
 const MAIL_JOBS = [
   signInMailJob,
@@ -92,16 +93,16 @@ export async function startTestServer({
     publicApi: createTestClient(url),
     backOffice: createTestClient(url, configuration.BACK_OFFICE_API_KEY),
 
-    runDueJobs: () => jobQueue.runDueJobs(),
+    runDueJobs: () => runDueJobs(dependencies),
 
     /** Runs a scheduled job now, then the jobs that it enqueues. */
     runJob: async (job: JobDefinition) => {
       await jobQueue.enqueueJob(database, job, {});
-      await jobQueue.runDueJobs();
+      await runDueJobs(dependencies);
     },
 
     listMail: async (address: string) => {
-      await Promise.all(MAIL_JOBS.map((job) => jobQueue.runDueJobs(job)));
+      await runDueJobs(dependencies, MAIL_JOBS);
       return fakes.mailSender.messages.filter((message) => message.to === address);
     },
 

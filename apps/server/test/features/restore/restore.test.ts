@@ -112,6 +112,8 @@ beforeAll(async () => {
   const dumpUrl = await createTemporaryDatabase(databaseUrl);
 
   server = await startTestServer({ databaseUrl, environment });
+  // The startup job must not write a second journal file with the same creation time.
+  await server.runDueJobs();
   await makeLaterChanges();
   await server.runJob(journalWriteJob);
   await server.stop();

@@ -15,7 +15,7 @@ import { createFakeDevice } from '../support/fake-device';
 import { pressButton, pressControl, setConnected } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { readPersistedCache, waitUntilCached } from '../support/stored-values';
+import { readPersistedCache, waitUntilRouteCached } from '../support/stored-values';
 
 const RESULT_TITLE = 'New result: Kidney panel';
 const today = getHospitalDateTime(Date.now()).date;
@@ -117,7 +117,7 @@ test("the selected profile's request stays on Home when the agenda fails", async
   await renderPortal({ user, device });
   await screen.findByText(/could not be checked/);
 
-  expect(screen.getByText('Awaiting payment')).toBeOnTheScreen();
+  expect(await screen.findByText('Awaiting payment')).toBeOnTheScreen();
 });
 
 describe('a cached agenda', () => {
@@ -125,7 +125,7 @@ describe('a cached agenda', () => {
 
   beforeEach(async () => {
     device = await renderPortal({ user });
-    await waitUntilCached(device, 'Kidney panel');
+    await waitUntilRouteCached(device, routes.listAgenda, 'Kidney panel');
   });
 
   test('is drawn before any response', async () => {

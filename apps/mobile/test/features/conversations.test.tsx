@@ -53,7 +53,9 @@ test('shows the emergency call and the reply time before sending', async () => {
 
   expect(await screen.findByText('Not for emergencies')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Call 112' })).toBeVisible();
-  expect(screen.getByText(`${unit.name} usually replies within 3 working days.`)).toBeVisible();
+  expect(
+    await screen.findByText(`${unit.name} usually replies within 3 working days.`),
+  ).toBeVisible();
 });
 
 test('sends a question about a result to the chosen unit, with a document', async () => {

@@ -1,3 +1,4 @@
+import { routes } from '@portal/contract/route-table';
 import { publishFacilityDocument, uploadDocument } from '@portal/test-support/documents';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createPng } from '@portal/test-support/png';
@@ -7,7 +8,7 @@ import { createFakeDevice } from '../support/fake-device';
 import { enterText, pressButton, pressControl, setConnected } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { waitUntilCached } from '../support/stored-values';
+import { waitUntilRouteCached } from '../support/stored-values';
 
 let user;
 let device;
@@ -42,7 +43,7 @@ test('shows a document that the hospital publishes while the list is open', asyn
 test("a listed document's metadata is readable offline after a restart", async () => {
   await uploadDocument(server, user, { category: 'lab', facility: 'City Clinic' });
   await openApp('/records');
-  await waitUntilCached(device, 'City Clinic');
+  await waitUntilRouteCached(device, routes.listDocuments, 'City Clinic');
   await setConnected(device, false);
   await restartPortal(device, '/records');
 
@@ -72,7 +73,7 @@ describe('documents of two months', () => {
     await enterText('Search documents', 'gogus');
     await waitFor(() => expect(screen.queryByText('Discharge report')).toBeNull());
 
-    expect(screen.getByText('Göğüs filmi')).toBeOnTheScreen();
+    expect(await screen.findByText('Göğüs filmi')).toBeOnTheScreen();
   });
 
   test('are replaced by a message when the search matches neither', async () => {

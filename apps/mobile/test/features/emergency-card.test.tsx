@@ -8,7 +8,7 @@ import { screen } from '@testing-library/react-native';
 import { enterText, pressButton, pressControl, setConnected } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { waitUntilCached } from '../support/stored-values';
+import { waitUntilRouteCached } from '../support/stored-values';
 
 let user;
 beforeEach(async () => {
@@ -23,7 +23,7 @@ describe("a relative's card that was never opened", () => {
     await createClinicalItem(father, 'allergy', { name: 'Penicillin' });
 
     device = await renderPortal({ user });
-    await waitUntilCached(device, 'Penicillin');
+    await waitUntilRouteCached(device, routes.getEmergencyCard, 'Penicillin');
   });
 
   async function openCardOffline(elapsedMs = 0) {
@@ -44,7 +44,7 @@ describe("a relative's card that was never opened", () => {
 
   test('has a change that another phone made', async () => {
     await createClinicalItem(father, 'medication', { name: 'Warfarin' });
-    await waitUntilCached(device, 'Warfarin');
+    await waitUntilRouteCached(device, routes.getEmergencyCard, 'Warfarin');
 
     await openCardOffline();
 
@@ -54,7 +54,7 @@ describe("a relative's card that was never opened", () => {
   test('loses a medicine whose course ends while the phone is offline', async () => {
     const endDate = getHospitalDateTime(new Date()).date;
     await createClinicalItem(father, 'medication', { name: 'Cefuroxime', endDate });
-    await waitUntilCached(device, 'Cefuroxime');
+    await waitUntilRouteCached(device, routes.getEmergencyCard, 'Cefuroxime');
 
     await openCardOffline(DAY_MS);
 

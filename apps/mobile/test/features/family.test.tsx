@@ -25,7 +25,7 @@ import {
 } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { readPersistedCache, waitUntilCached } from '../support/stored-values';
+import { readPersistedCache, waitUntilRouteCached } from '../support/stored-values';
 
 let user;
 beforeEach(async () => {
@@ -178,8 +178,7 @@ describe("a relative's data", () => {
     device = await renderPortal({ user });
     await openRelativeVisits();
     await screen.findByText(DIAGNOSIS);
-    // The Health tab caches DIAGNOSIS too, before the visit list is saved.
-    await waitUntilCached(device, JSON.stringify(routes.listVisits.path));
+    await waitUntilRouteCached(device, routes.listVisits, DIAGNOSIS);
   });
 
   test('leaves every screen when the relative revokes', async () => {

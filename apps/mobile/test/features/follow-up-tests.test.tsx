@@ -58,7 +58,7 @@ test('shows the preparation and the last address before payment', async () => {
   await pressButton('Order: HbA1c check');
 
   expect(await screen.findByText('Do not eat.')).toBeOnTheScreen();
-  expect(screen.getByText('Bahar Sokak 9')).toBeOnTheScreen();
+  expect(await screen.findByText('Bahar Sokak 9')).toBeOnTheScreen();
 });
 
 test('a first order takes an address and a contact number', async () => {

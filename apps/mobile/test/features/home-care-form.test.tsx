@@ -189,7 +189,7 @@ test('does not charge a price that changed after the review', async () => {
   await pressButton(/^Pay ₺1,250\.00$/);
 
   expect(await screen.findByText('The price has changed')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Pay ₺1,400\.00$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Pay ₺1,400\.00$/ })).toBeOnTheScreen();
 });
 
 test('does not charge in a currency that changed after the review', async () => {

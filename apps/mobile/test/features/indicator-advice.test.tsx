@@ -8,7 +8,7 @@ import { submitEntry } from '../support/indicators';
 import { pressButton, setConnected } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { waitUntilCached } from '../support/stored-values';
+import { waitUntilConfigurationStored, waitUntilRouteCached } from '../support/stored-values';
 
 const ADVICE_TITLE = 'Urgent: get medical help';
 
@@ -86,8 +86,8 @@ test("the advice calls the server's emergency number after an offline launch", a
   setEmergencyPhone('999');
   const entry = await createIndicatorEntry(server, user, { type: 'glucose', value: 48 });
   await openIndicator('glucose');
-  await screen.findByText(ADVICE_TITLE);
-  await waitUntilCached(device, entry.id);
+  await waitUntilConfigurationStored(device);
+  await waitUntilRouteCached(device, routes.listIndicatorEntries, entry.id);
   await setConnected(device, false);
   await restartPortal(device, '/indicators/glucose');
 

@@ -7,7 +7,7 @@ import { submitEntry, waitForIndicatorValues, waitUntilSynced } from '../support
 import { enterText, pressButton, setConnected } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { waitUntilCached } from '../support/stored-values';
+import { waitUntilCached, waitUntilConfigurationStored } from '../support/stored-values';
 
 let user, device;
 
@@ -19,6 +19,7 @@ beforeEach(async () => {
 test('saves an entry from a phone whose clock is 10 minutes fast', async () => {
   device.clock.advanceTime(10 * MINUTE_MS);
   await renderPortal({ user, device, initialUrl: '/indicators/pulse' });
+  await waitUntilConfigurationStored(device);
 
   await submitEntry({ 'Pulse (bpm)': '72' });
 
@@ -28,6 +29,7 @@ test('saves an entry from a phone whose clock is 10 minutes fast', async () => {
 test('corrects a fast clock after an offline launch', async () => {
   device.clock.advanceTime(10 * MINUTE_MS);
   await renderPortal({ user, device, initialUrl: '/indicators/pulse' });
+  await waitUntilConfigurationStored(device);
   await waitUntilCached(device, user.profileId);
   await setConnected(device, false);
   await restartPortal(device, '/indicators/pulse');

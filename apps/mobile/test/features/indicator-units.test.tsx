@@ -6,7 +6,7 @@ import { submitEntry, waitForIndicatorValues } from '../support/indicators';
 import { enterText, pressButton, pressControl, setConnected } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { waitUntilCached } from '../support/stored-values';
+import { waitUntilRouteCached } from '../support/stored-values';
 
 let user;
 
@@ -56,7 +56,7 @@ test('the chart adopts a unit that another phone chooses', async () => {
 
 test('a unit chosen offline reaches the account after a restart', async () => {
   const { device, entry } = await openWeightEntry();
-  await waitUntilCached(device, entry.id);
+  await waitUntilRouteCached(device, routes.listIndicatorEntries, entry.id);
   await setConnected(device, false);
   await pressControl('radio', 'lb');
 

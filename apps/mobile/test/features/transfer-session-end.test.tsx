@@ -24,6 +24,9 @@ async function openUrlAndEndSession(initialUrl: string) {
   await renderPortal({ user, device, initialUrl });
   await waitUntilCached(device, user.profileId);
   await screen.findAllByRole('button');
+
+  // A prefetch that starts later would reveal the end before the transfer does.
+  device.network.delayGets(/^(?!.*record-archive)/);
   await Promise.allSettled(fetchSpy.mock.results.map(({ value }) => value));
   await user.api.callRoute(routes.deleteSession, {});
 }
@@ -31,7 +34,6 @@ async function openUrlAndEndSession(initialUrl: string) {
 test('an upload with an ended session opens Sign-in', async () => {
   await openUrlAndEndSession('/documents/upload');
   await fillUploadForm(device);
-  device.network.delayGets(/profiles/);
 
   await pressButton('Upload');
 

@@ -1,3 +1,4 @@
+import { routes } from '@portal/contract/route-table';
 import { cancelAppointment, createAppointment } from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
 import { screen } from '@testing-library/react-native';
@@ -5,7 +6,7 @@ import { storeNewSession } from '../../src/session/stored-credentials';
 import { pressTab, setConnected } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { waitUntilCached } from '../support/stored-values';
+import { waitUntilCached, waitUntilRouteCached } from '../support/stored-values';
 
 let user;
 let appointment;
@@ -15,7 +16,7 @@ beforeEach(async () => {
   user = await createSignedInUser(server);
   appointment = await createAppointment(server, user);
   device = await renderPortal({ user });
-  await waitUntilCached(device, appointment.id);
+  await waitUntilRouteCached(device, routes.getHomeSummary, appointment.id);
 });
 
 function respondToHomeSummary(response: Response) {

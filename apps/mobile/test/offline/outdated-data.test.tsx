@@ -1,3 +1,4 @@
+import { routes } from '@portal/contract/route-table';
 import { createAppointment } from '@portal/test-support/appointments';
 import { uploadDocument } from '@portal/test-support/documents';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
@@ -18,7 +19,11 @@ import {
 } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { readPersistedCache, waitUntilCached } from '../support/stored-values';
+import {
+  readPersistedCache,
+  waitUntilCached,
+  waitUntilRouteCached,
+} from '../support/stored-values';
 
 const NEEDS_CONNECTION_TEXT = /Check your connection/;
 
@@ -49,7 +54,7 @@ describe('a viewed lab result of 90 mg/dL', () => {
     } = await publishLabReport(server, patientNumber));
     reportUrl = `/lab-results/${(await listLabReports(user))[0].id}`;
     device = await renderPortal({ user, initialUrl: reportUrl });
-    await waitUntilCached(device, 'Glucose');
+    await waitUntilRouteCached(device, routes.getLabReport, 'Glucose');
     await waitForLiveConnection(device);
   });
 
@@ -64,7 +69,7 @@ describe('a viewed lab result of 90 mg/dL', () => {
     await restartPortal(device, '/lab-results');
     await waitForLiveConnection(device);
     await correctResult(137.5);
-    await waitUntilCached(device, '137.5');
+    await waitUntilRouteCached(device, routes.getLabReport, '137.5');
 
     await restartOffline(reportUrl);
 
@@ -113,7 +118,7 @@ describe('a listed document', () => {
   beforeEach(async () => {
     document = await uploadDocument(server, user);
     device = await renderPortal({ user, initialUrl: '/records' });
-    await waitUntilCached(device, document.id);
+    await waitUntilRouteCached(device, routes.listDocuments, document.id);
   });
 
   test('does not open offline after the user has deleted it', async () => {
@@ -163,7 +168,7 @@ describe('the open form of a pulse of 72 bpm', () => {
   beforeEach(async () => {
     await createIndicatorEntry(server, user, { type: 'pulse', value: 72 });
     device = await renderPortal({ user });
-    await waitUntilCached(device, '"value":72');
+    await waitUntilRouteCached(device, routes.getHomeSummary, '"value":72');
     await restartPortal(device, '/(health)/indicators/pulse');
     await waitUntilCached(device, '"max":72');
     await pressButton(/^72 bpm/);
@@ -212,7 +217,7 @@ describe('the open form of a pulse of 72 bpm', () => {
   test('the chart needs a connection when it could not be fetched after the edit', async () => {
     failGets(/chart$/);
     await savePulse('75');
-    await waitUntilCached(device, '"value":75');
+    await waitUntilRouteCached(device, routes.listIndicatorEntries, '"value":75');
 
     await restartOffline('/indicators/pulse');
     await screen.findByRole('button', { name: /^75 bpm/ });

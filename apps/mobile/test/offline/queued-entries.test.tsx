@@ -10,7 +10,7 @@ import { submitEntry, waitForIndicatorValues, waitUntilSynced } from '../support
 import { pressButton, pressControl, setConnected } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { waitUntilCached } from '../support/stored-values';
+import { waitUntilCached, waitUntilRouteCached } from '../support/stored-values';
 
 let user, device;
 
@@ -25,7 +25,7 @@ function openUrl(initialUrl: string) {
 
 async function queuePulse({ profileId }) {
   await openUrl(`/indicators/pulse?profileId=${profileId}`);
-  await waitUntilCached(device, profileId);
+  await waitUntilRouteCached(device, routes.listIndicatorEntries, profileId);
   await setConnected(device, false);
   await submitEntry({ 'Pulse (bpm)': '72', 'Note (optional)': 'Felt dizzy' });
   await screen.findByText('Pending sync');

@@ -60,7 +60,9 @@ export function useLanguage(): {
     language: parseLanguage(i18n.language),
     changeLanguage: async (language) => {
       await keyValueStorage.setItem(LANGUAGE_KEY, language);
-      await i18n.changeLanguage(language);
+
+      // i18next renders every translated component again, even for the same language.
+      if (language !== i18n.language) await i18n.changeLanguage(language);
     },
   };
 }

@@ -1,9 +1,9 @@
-import { Stack } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDependencies } from '../ports/portal-dependencies';
+import { HeaderOptions } from './header-options';
 import { OfflineBanner, RelativeBanner } from './screen-banners';
 import { SPACING, useColors } from './theme';
 
@@ -43,7 +43,7 @@ export function ScreenFrame({
         !footer && { paddingBottom: bottomInset },
       ]}
     >
-      {title !== undefined && <Stack.Screen options={{ title }} />}
+      {title !== undefined && <HeaderOptions title={title} />}
       {hasPatientData && <RelativeBanner />}
       <OfflineBanner />
 

@@ -24,6 +24,10 @@ interface BookingStepState {
   submitAnswer: (answer: BookingAnswers, nextStep?: BookingStep) => void;
 }
 
+function closeBooking(): void {
+  router.dismissAll();
+}
+
 export function useBookingStep(step: BookingStep): BookingStepState {
   const { t } = useTranslation();
   const { isSlotTaken, ...answers } = useLocalSearchParams<
@@ -54,7 +58,7 @@ export function useBookingStep(step: BookingStep): BookingStepState {
     },
     header: (
       <>
-        <FlowCloseButton onPress={() => router.dismissAll()} />
+        <FlowCloseButton onPress={closeBooking} />
         <StepHeader
           stepNumber={steps.indexOf(step) + 1}
           stepCount={steps.length}

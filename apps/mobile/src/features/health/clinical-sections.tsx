@@ -3,7 +3,7 @@ import { clinicalKindSchema, type ClinicalKind } from '@portal/contract/clinical
 import type { EmergencyCard } from '@portal/contract/emergency-card';
 import FileHeart from 'lucide-react-native/icons/file-heart';
 import IdCard from 'lucide-react-native/icons/id-card';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
 import { LinkTile } from '../../ui/link-tile';
@@ -12,7 +12,11 @@ import { RECORD_APPEARANCE } from '../../ui/record-appearance';
 import { TileGrid } from '../../ui/tile-grid';
 import { useEmergencyCard } from '../clinical-lists/clinical-list-queries';
 
-export function ClinicalSections({ immunizationCount }: { immunizationCount?: number }): ReactNode {
+export const ClinicalSections = memo(function ClinicalSections({
+  immunizationCount,
+}: {
+  immunizationCount?: number;
+}): ReactNode {
   const { t } = useTranslation();
   const card = getVisibleData(useEmergencyCard());
 
@@ -66,4 +70,4 @@ export function ClinicalSections({ immunizationCount }: { immunizationCount?: nu
       />
     </>
   );
-}
+});

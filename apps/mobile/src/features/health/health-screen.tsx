@@ -1,5 +1,4 @@
 import type { TimelineItem } from '@portal/contract/timeline';
-import { Stack } from 'expo-router';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { openScreen } from '../../navigation/open-screen';
 import { useDebouncedValue } from '../../react/use-debounced-value';
 import { IconButton } from '../../ui/button';
 import { SearchField } from '../../ui/forms/search-field';
+import { HeaderOptions } from '../../ui/header-options';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { getVisibleData, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
@@ -33,6 +33,10 @@ function ExportButton(): ReactNode {
       onPress={() => openScreen('/export')}
     />
   );
+}
+
+function renderExportButton(): ReactNode {
+  return <ExportButton />;
 }
 
 function RecentRecords({ records }: { records: TimelineItem[] }): ReactNode {
@@ -71,7 +75,7 @@ export function HealthScreen(): ReactNode {
       hasPatientData
       onRefresh={() => Promise.all([overviewQuery.refetch(), doseQuery.refetch()])}
     >
-      <Stack.Screen options={{ headerRight: () => <ExportButton /> }} />
+      <HeaderOptions headerRight={renderExportButton} />
       <SearchField label={t('health.search')} value={search} onChange={setSearch} />
 
       {!debouncedSearch && <TodayDosesSection doses={doseQuery.data ?? []} />}

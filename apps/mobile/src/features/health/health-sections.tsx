@@ -1,7 +1,7 @@
 import type { HealthOverview } from '@portal/contract/timeline';
 import Activity from 'lucide-react-native/icons/activity';
 import Folder from 'lucide-react-native/icons/folder';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Messages } from '../../i18n/message-catalogue';
 import { openScreen } from '../../navigation/open-screen';
@@ -38,7 +38,11 @@ const SECTIONS: HealthSection[] = [
 ];
 
 /** Shown also without `counts`, because each section has a cache of its own. */
-export function HealthSections({ counts }: { counts: Counts | undefined }): ReactNode {
+export const HealthSections = memo(function HealthSections({
+  counts,
+}: {
+  counts: Counts | undefined;
+}): ReactNode {
   const { t } = useTranslation();
 
   function formatCount({ countNames }: HealthSection): string | undefined {
@@ -63,4 +67,4 @@ export function HealthSections({ counts }: { counts: Counts | undefined }): Reac
       ))}
     </TileGrid>
   );
-}
+});

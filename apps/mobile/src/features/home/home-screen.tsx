@@ -1,6 +1,6 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HeaderOptions } from '../../ui/header-options';
 import { Column, Row } from '../../ui/layout';
 import { getVisibleData, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
@@ -17,12 +17,17 @@ import { MainActions } from './main-actions';
 import { NextAppointmentSection } from './next-appointment-section';
 
 function HeaderButtons({ unreadCount }: { unreadCount: number }): ReactNode {
-  return (
-    <Row gap="xs">
-      <EmergencyCardButton />
-      <InboxButton unreadCount={unreadCount} />
-    </Row>
+  const renderButtons = useCallback(
+    () => (
+      <Row gap="xs">
+        <EmergencyCardButton />
+        <InboxButton unreadCount={unreadCount} />
+      </Row>
+    ),
+    [unreadCount],
   );
+
+  return <HeaderOptions headerRight={renderButtons} />;
 }
 
 export function HomeScreen(): ReactNode {
@@ -34,7 +39,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Column isFlexible>
-      <Stack.Screen options={{ headerRight: () => <HeaderButtons unreadCount={unreadCount} /> }} />
+      <HeaderButtons unreadCount={unreadCount} />
       <ProfileSwitcher />
       <Screen
         title={t('common.appName')}

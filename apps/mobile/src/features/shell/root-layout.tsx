@@ -24,8 +24,8 @@ const QUEUE_HANDLERS = [
   uploadQueueHandler,
 ];
 
-/** The tabs, and above them the flows and forms that take the whole screen. */
-export function RootLayout(): ReactNode {
+/** Its hooks update on every navigation. The navigator is `children`, so they do not render it. */
+function AccountServices({ children }: { children: ReactNode }): ReactNode {
   useProfileNavigation();
   useUnlinkedCacheReset();
   useLostRecordRemoval();
@@ -36,13 +36,20 @@ export function RootLayout(): ReactNode {
     <WriteQueueProvider handlers={QUEUE_HANDLERS}>
       <HealthSyncProvider>
         <UnitPreferencesProvider>
-          <ScheduleProvider>
-            <ThemedStack>
-              <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-            </ThemedStack>
-          </ScheduleProvider>
+          <ScheduleProvider>{children}</ScheduleProvider>
         </UnitPreferencesProvider>
       </HealthSyncProvider>
     </WriteQueueProvider>
+  );
+}
+
+/** The tabs, and above them the flows and forms that take the whole screen. */
+export function RootLayout(): ReactNode {
+  return (
+    <AccountServices>
+      <ThemedStack>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      </ThemedStack>
+    </AccountServices>
   );
 }

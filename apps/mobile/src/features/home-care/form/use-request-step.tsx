@@ -15,6 +15,10 @@ interface RequestStepState {
   submitStep: (fieldNames?: (keyof RequestDraft)[]) => void;
 }
 
+function closeForm(): void {
+  leaveFlow('/home-care');
+}
+
 export function useRequestStep(step: RequestStep): RequestStepState {
   const { t } = useTranslation();
   const { type, form } = useRequestForm();
@@ -32,7 +36,7 @@ export function useRequestStep(step: RequestStep): RequestStepState {
     screenProps: { title: t(`homeCare.types.${type}`), hasPatientData: true },
     header: (
       <>
-        <FlowCloseButton onPress={() => leaveFlow('/home-care')} />
+        <FlowCloseButton onPress={closeForm} />
         <StepHeader
           stepNumber={stepIndex + 1}
           stepCount={steps.length}

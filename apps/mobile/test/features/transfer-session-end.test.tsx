@@ -26,7 +26,7 @@ async function openUrlAndEndSession(initialUrl: string) {
   await screen.findAllByRole('button');
 
   // A prefetch that starts later would reveal the end before the transfer does.
-  device.network.delayGets(/^(?!.*record-archive)/);
+  device.network.delayGets(/medication-schedule$|emergency-card$/);
   await Promise.allSettled(fetchSpy.mock.results.map(({ value }) => value));
   await user.api.callRoute(routes.deleteSession, {});
 }
@@ -34,6 +34,7 @@ async function openUrlAndEndSession(initialUrl: string) {
 test('an upload with an ended session opens Sign-in', async () => {
   await openUrlAndEndSession('/documents/upload');
   await fillUploadForm(device);
+  device.network.delayGets(/profiles/);
 
   await pressButton('Upload');
 

@@ -11,7 +11,7 @@ import {
 } from '../home-care/request-repository.ts';
 import { applyStatusTransition } from '../home-care/status-transitions.ts';
 import { lockSlots } from '../slots/availability-repository.ts';
-import { endWaitlistEntries, settleWaitlistEntries } from '../waitlist/end-entries.ts';
+import { releaseWaitlistEntries, settleWaitlistEntries } from '../waitlist/end-entries.ts';
 import { listProfileIds, lockFutureAppointments } from './account-deletion-repository.ts';
 
 const STAFF_CANCELLATION = { status: 'cancelled', trigger: 'staff', actor: SYSTEM_ACTOR } as const;
@@ -25,12 +25,7 @@ async function endAccountWaitlistEntries(
 ): Promise<void> {
   const profileIds = await listProfileIds(transaction, userId);
 
-  await endWaitlistEntries(
-    transaction,
-    { kind: 'account', userId },
-    { status: 'consentEnded', profileIds },
-    now,
-  );
+  await releaseWaitlistEntries(transaction, { kind: 'account', userId }, profileIds, now);
   await settleWaitlistEntries(transaction, now, appointmentIds);
 }
 

@@ -18,7 +18,7 @@ import {
   type ProfileRow,
 } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { endWaitlistEntries } from '../waitlist/end-entries.ts';
+import { releaseWaitlistEntries } from '../waitlist/end-entries.ts';
 import { endRelativeReminders } from '../clinical-lists/reminders/end-relative-reminders.ts';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'jobQueue'>;
@@ -73,12 +73,7 @@ export async function applyRevocation(
   if (row.consentStatus === 'revoked') return;
   if (row.consentStatus === 'active') await reportRevocation(transaction, row.id, revocation, now);
 
-  await endWaitlistEntries(
-    transaction,
-    revocation.actor,
-    { status: 'consentEnded', profileIds: [row.id] },
-    now,
-  );
+  await releaseWaitlistEntries(transaction, revocation.actor, [row.id], now);
 
   // A renewal would otherwise send, and accept, a code that the relative has already shared.
   await deleteProfileCodes(transaction, row.id);

@@ -4,6 +4,7 @@ import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
 import { insertFeedEvent } from '../../events/event-feed-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
+import { listExpiredOwnerIds, transferSharedEntries } from './entry-owner-repository.ts';
 import { getEntry } from './entry-repository.ts';
 import {
   assertEntryExists,
@@ -32,7 +33,7 @@ async function announceEndedEntries(
   }
 }
 
-export async function endWaitlistEntries(
+async function endWaitlistEntries(
   transaction: Transaction,
   actor: Actor,
   ending: EntryEnding,
@@ -42,12 +43,25 @@ export async function endWaitlistEntries(
   await announceEndedEntries(transaction, actor, entries, now);
 }
 
+/** Transfers the entries of `profileIds` that another account shares, and ends the rest. */
+export async function releaseWaitlistEntries(
+  transaction: Transaction,
+  actor: Actor,
+  profileIds: string[],
+  now: Date,
+): Promise<void> {
+  await transferSharedEntries(transaction, profileIds, now);
+  await endWaitlistEntries(transaction, actor, { status: 'consentEnded', profileIds }, now);
+}
+
 /** Ends the entries that are fulfilled or out of date: all of them, or those of `appointmentIds`. */
 export async function settleWaitlistEntries(
   transaction: Transaction,
   now: Date,
   appointmentIds?: string[],
 ): Promise<void> {
+  await transferSharedEntries(transaction, await listExpiredOwnerIds(transaction, now), now);
+
   const entries = await saveDerivedStatuses(transaction, now, appointmentIds);
   await announceEndedEntries(transaction, SYSTEM_ACTOR, entries, now);
 }

@@ -1,6 +1,7 @@
 import type { Actor } from '@portal/contract/actor';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { endUnlinkedReminders } from '../../notifications/reminder-removal.ts';
 import { publishLinkChanges } from '../../profiles/link-confirmed-profiles.ts';
 import { insertLinkBlock } from '../../profiles/patient-link-repository.ts';
 import { lockAnyProfile, updateProfile } from '../../profiles/profile-repository.ts';
@@ -22,6 +23,7 @@ export async function endAccessGrant(
     if (relation === 'self') {
       // A second account of the patient has no consent to revoke.
       await updateProfile(transaction, grantId, { patientId: null });
+      await endUnlinkedReminders(dependencies, transaction, [row]);
     } else {
       await applyRevocation(dependencies, transaction, row, { cause: 'relative', actor });
     }

@@ -17,6 +17,7 @@ import {
 import { findIdsByCode } from '../../imports/reference-repository.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
+import { endUnlinkedReminders } from '../../notifications/reminder-removal.ts';
 import {
   linkConfirmedProfiles,
   publishLinkChanges,
@@ -78,8 +79,10 @@ export async function importPatients(
   const idByNumber = await findIdsByCode(transaction, 'patients', 'patientNumber', patientNumbers);
   addSubjects(context, idByNumber.values());
 
-  await publishLinkChanges(transaction, await clearMismatchedLinks(transaction, patientNumbers));
+  const unlinkedProfiles = await clearMismatchedLinks(transaction, patientNumbers);
+  await publishLinkChanges(transaction, unlinkedProfiles);
   await linkConfirmedProfiles(context, transaction, { patientNumbers });
+  await endUnlinkedReminders(context, transaction, unlinkedProfiles);
 }
 
 async function retractPatient(

@@ -8,6 +8,7 @@ import {
   findPatientsByNumber,
   type CurrentPatient,
 } from '../../imports/patient-number-repository.ts';
+import { endUnlinkedReminders } from '../../notifications/reminder-removal.ts';
 import {
   linkConfirmedProfiles,
   publishLinkChanges,
@@ -128,6 +129,7 @@ export async function mergePatients(
   // The duplicate may have been the only obstacle to a link.
   const patientNumbers = merges.map((merge) => merge.patientNumber);
   await linkConfirmedProfiles(context, transaction, { patientNumbers });
+  await endUnlinkedReminders(context, transaction, links);
 
   const patientIds = merges.map((merge) => merge.patientId);
   await publishPatientEvent(transaction, patientIds, { topic: 'profiles' }, clock.now());

@@ -34,6 +34,6 @@ export function registerPatientRoutes(router: Router, dependencies: ServerDepend
   });
 
   router.addRoute(routes.unlinkPatient, ({ params }) =>
-    unlinkPatientAsStaff(database, params.profileId),
+    unlinkPatientAsStaff(dependencies, params.profileId),
   );
 }

@@ -1,6 +1,6 @@
 import { ApiError } from '@portal/contract/errors';
-import type { Database } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { endUnlinkedReminders } from '../../notifications/reminder-removal.ts';
 import { publishLinkChanges } from '../../profiles/link-confirmed-profiles.ts';
 import { deleteLinkBlock, insertLinkBlock } from '../../profiles/patient-link-repository.ts';
 import { getProfile, lockAnyProfile, updateProfile } from '../../profiles/profile-repository.ts';
@@ -47,11 +47,15 @@ export async function linkPatientAsStaff(
   });
 }
 
-export async function unlinkPatientAsStaff(database: Database, profileId: string): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
+export async function unlinkPatientAsStaff(
+  dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'jobQueue'>,
+  profileId: string,
+): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
     const row = await lockAnyProfile(transaction, profileId);
 
     await updateProfile(transaction, profileId, { patientId: null });
+    await endUnlinkedReminders(dependencies, transaction, [row]);
     // Without the block, the next sign-in or patient import would link the profile again.
     await insertLinkBlock(transaction, row);
     await publishLinkChanges(transaction, [row]);

@@ -1,8 +1,14 @@
 import { routes } from '@portal/contract/route-table';
-import { listClinicalItems, publishClinicalItem } from '@portal/test-support/clinical-lists';
+import {
+  createClinicalItem,
+  listClinicalItems,
+  publishClinicalItem,
+} from '@portal/test-support/clinical-lists';
 import { createCaregiver, revokeRelative } from '@portal/test-support/family';
 import { saveReminder } from '@portal/test-support/medication-reminders';
+import { unlinkPatient } from '@portal/test-support/patients';
 import { beforeEach, expect, test } from 'vitest';
+import { importJson } from '../../support/import-requests.ts';
 import { createTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 import { buildResource } from './clinical-resources.ts';
@@ -95,4 +101,35 @@ test('a revocation does not notify a caregiver who has no reminder', async () =>
   await revokeRelative(caregiver);
 
   expect(await listInboxItems(caregiver)).toEqual([]);
+});
+
+test.each([
+  ['staff', () => unlinkPatient(server, user)],
+  [
+    'an import with another birthDate',
+    () =>
+      importJson(server, 'patients', [
+        { patientNumber: user.patientNumber, birthDate: '1950-02-03' },
+      ]),
+  ],
+])('an unlink by %s notifies without naming the medicine', async (_label, unlinkProfile) => {
+  await unlinkProfile();
+
+  expect(await listInboxItems()).toMatchObject([buildRemovalItem(user)]);
+});
+
+test('a repeated unlink notifies once', async () => {
+  await unlinkPatient(server, user);
+  await unlinkPatient(server, user);
+
+  expect(await listInboxItems()).toHaveLength(1);
+});
+
+test('an unlink does not notify of a medicine that the user added', async () => {
+  const otherUser = await createLabUser(server);
+  await saveReminder(otherUser, await createClinicalItem(otherUser, 'medication'));
+
+  await unlinkPatient(server, otherUser);
+
+  expect(await listInboxItems(otherUser)).toEqual([]);
 });

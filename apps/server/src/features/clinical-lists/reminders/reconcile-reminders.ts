@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { buildMedicationListLink } from '@portal/contract/record-links';
 import type { ImportContext } from '../../../imports/import-context.ts';
 import { notifyProfile } from '../../../notifications/create-notification.ts';
 import type { MedicationParameters } from '../../../notifications/notification-types.ts';
+import { notifyOfReminderRemoval } from '../../../notifications/reminder-removal.ts';
 import {
   deleteReminders,
   listRemindedMedications,
@@ -29,20 +29,12 @@ function notifyOfChange(
   });
 }
 
-/** The subject is the profile, because a notification about an unreadable medicine is not sent. */
 async function removeReminder(
   context: ImportContext,
   { profileId, medicationId }: RemindedMedication,
 ): Promise<void> {
   await deleteReminders(context.transaction, { profileId, medicationId });
-  await notifyProfile(context, context.transaction, profileId, {
-    type: 'medication-changed',
-    subjectKind: 'profile',
-    subjectId: profileId,
-    parameters: { cause: 'medicationUnlisted' },
-    link: buildMedicationListLink(profileId),
-    deduplicationKey: randomUUID(),
-  });
+  await notifyOfReminderRemoval(context, context.transaction, profileId);
 }
 
 /**

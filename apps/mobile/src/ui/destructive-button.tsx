@@ -8,6 +8,7 @@ interface DestructiveButtonProps {
   accessibilityLabel?: string;
   /** `confirmLabel` defaults to `label`, and `cancelLabel` to "Cancel". */
   confirmation: { title: string; message: string; confirmLabel?: string; cancelLabel?: string };
+  isCompact?: boolean;
   isLoading: boolean;
   onConfirm: () => void;
 }

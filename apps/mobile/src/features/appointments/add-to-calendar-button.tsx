@@ -6,7 +6,13 @@ import { formatHospitalAddress } from '../../i18n/format-hospital-address';
 import { useSelectedProfile } from '../../session/profile-context';
 import { CalendarEventButton } from '../../ui/calendar-event-button';
 
-export function AddToCalendarButton({ appointment }: { appointment: Appointment }): ReactNode {
+export function AddToCalendarButton({
+  appointment,
+  adjacentButton,
+}: {
+  appointment: Appointment;
+  adjacentButton?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const profile = useSelectedProfile();
   const { kind, doctor, hospital, startsAt, endsAt } = appointment;
@@ -20,5 +26,10 @@ export function AddToCalendarButton({ appointment }: { appointment: Appointment 
       ? t('appointments.kinds.video')
       : `${hospital.name}, ${formatHospitalAddress(hospital)}`;
 
-  return <CalendarEventButton event={{ title, location, startsAt, endsAt }} />;
+  return (
+    <CalendarEventButton
+      event={{ title, location, startsAt, endsAt }}
+      adjacentButton={adjacentButton}
+    />
+  );
 }

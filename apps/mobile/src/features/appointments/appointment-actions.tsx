@@ -6,6 +6,7 @@ import {
 import { formatDoctorName, formatHospitalPhone } from '@portal/contract/directory';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { startRescheduling } from '../../navigation/start-booking';
 import { useSelectedProfile } from '../../session/profile-context';
 import { useAppointmentTime } from '../../time/use-appointment-time';
@@ -29,19 +30,23 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
   const cancellation = useCancelAppointment(appointment);
   const canCancel = canCancelAppointment(appointment, useNow());
 
+  const rescheduleButton = canCancel && (
+    <Button
+      isCompact
+      variant="secondary"
+      icon={CalendarClock}
+      label={t('booking.rescheduleTitle')}
+      style={styles.button}
+      onPress={() => startRescheduling(appointment)}
+    />
+  );
+
   return (
     <Column gap="sm">
-      <AddToCalendarButton appointment={appointment} />
-      {canCancel && (
-        <Button
-          variant="secondary"
-          icon={CalendarClock}
-          label={t('booking.rescheduleTitle')}
-          onPress={() => startRescheduling(appointment)}
-        />
-      )}
+      <AddToCalendarButton appointment={appointment} adjacentButton={rescheduleButton} />
       {canCancel && appointment.doctor.isActive && (
         <WaitlistButton
+          isCompact
           target={{
             doctorId: appointment.doctor.id,
             kind: appointment.kind,
@@ -56,6 +61,7 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
       />
       {canCancel ? (
         <DestructiveButton
+          isCompact
           label={t('appointments.cancel')}
           confirmation={{
             title: t('appointments.cancelQuestion'),
@@ -83,3 +89,5 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

@@ -1,20 +1,15 @@
 import { addDays, getCalendarMonth } from '@portal/contract/calendar-dates';
-import {
-  timeWindowSchema,
-  type HomeCareFormDefaults,
-  type HomeVisitSchedule,
-} from '@portal/contract/home-care';
+import type { HomeCareFormDefaults, HomeVisitSchedule } from '@portal/contract/home-care';
 import { useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '../../ui/forms/choice-field';
 import { FieldFrame } from '../../ui/forms/field-frame';
 import { useFormField } from '../../ui/forms/use-form-field';
 import { Column } from '../../ui/layout';
 import { MonthCalendar } from '../../ui/month-calendar';
 import { QueryView } from '../../ui/query-view';
 import { useFormDefaults } from './home-care-queries';
-import { useScheduleText } from './use-schedule-text';
+import { TimeWindowField } from './time-window-field';
 
 function listDates({ minDate, maxDate }: HomeCareFormDefaults): string[] {
   const dates: string[] = [];
@@ -53,22 +48,11 @@ function PreferredDateField({ defaults }: { defaults: HomeCareFormDefaults }): R
 /** Edits `timeWindow` and `preferredDate` of the enclosing `FormProvider`. */
 export function ScheduleFields(): ReactNode {
   const { t } = useTranslation();
-  const form = useFormContext<HomeVisitSchedule>();
   const defaultsQuery = useFormDefaults();
-  const { formatTimeWindow } = useScheduleText();
 
   return (
     <>
-      <ChoiceField
-        control={form.control}
-        name="timeWindow"
-        label={t('homeCare.form.timeWindow')}
-        errorMessage={t('homeCare.form.timeWindowError')}
-        options={timeWindowSchema.options.map((value) => ({
-          value,
-          label: formatTimeWindow(value),
-        }))}
-      />
+      <TimeWindowField />
       <QueryView query={defaultsQuery}>
         {(defaults) => <PreferredDateField defaults={defaults} />}
       </QueryView>

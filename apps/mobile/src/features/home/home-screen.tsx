@@ -5,6 +5,7 @@ import { Column, Row } from '../../ui/layout';
 import { getVisibleData, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { LoadingState } from '../../ui/state-views';
+import { useHasLargeText } from '../../ui/theme';
 import { useAgenda } from '../agenda/agenda-queries';
 import { EmergencyCardButton } from '../emergency-card/emergency-card-button';
 import { ProfileSwitcher } from '../family/profile-switcher';
@@ -32,6 +33,7 @@ function HeaderButtons({ unreadCount }: { unreadCount: number }): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const summaryQuery = useHomeSummary();
   const agendaQuery = useAgenda();
   const summary = getVisibleData(summaryQuery);
@@ -42,7 +44,8 @@ export function HomeScreen(): ReactNode {
       <HeaderButtons unreadCount={unreadCount} />
       <ProfileSwitcher />
       <Screen
-        title={t('common.appName')}
+        // With large text, the app's name does not fit beside two header buttons.
+        title={t(hasLargeText ? 'shell.tabs.home' : 'common.appName')}
         hasPatientData
         onRefresh={() => Promise.all([summaryQuery.refetch(), agendaQuery.refetch()])}
       >

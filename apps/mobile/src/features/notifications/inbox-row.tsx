@@ -21,45 +21,36 @@ export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => vo
   const isUnread = item.readAt === null;
 
   return (
-    <Touchable onPress={onPress}>
-      <Row style={styles.row}>
-        {!hasLargeText && <IconTile {...getNotificationAppearance(item.type)} />}
+    <Touchable onPress={onPress} style={styles.row}>
+      <Row gap="sm">
+        {!hasLargeText && <IconTile {...getNotificationAppearance(item.type)} size={32} />}
         <Column isFlexible>
-          <AppText variant="bodyStrong" style={isUnread && styles.unreadTitle}>
-            {item.title}
-          </AppText>
-          <AppText variant="caption" color={isUnread ? 'text' : 'textSecondary'}>
-            {item.body}
-          </AppText>
-          {phoneTime && (
-            <AppText variant="caption">{t('appointments.phoneTime', { phoneTime })}</AppText>
-          )}
-          <AppText variant="caption" color="textSecondary" style={styles.age}>
-            {formatAge(item.createdAt)}
-          </AppText>
+          <AppText variant="captionStrong">{item.title}</AppText>
+          <Row gap="xs">
+            {isUnread && (
+              <View
+                role="img"
+                aria-label={t('notifications.unread')}
+                style={[styles.unreadDot, { backgroundColor: colors.brand }]}
+              />
+            )}
+            <AppText variant="caption" color={isUnread ? 'brand' : 'textSecondary'}>
+              {formatAge(item.createdAt)}
+            </AppText>
+          </Row>
         </Column>
       </Row>
-      {isUnread && (
-        <View
-          role="img"
-          aria-label={t('notifications.unread')}
-          style={[styles.unreadDot, { backgroundColor: colors.brand }]}
-        />
+      <AppText variant="caption" color={isUnread ? 'text' : 'textSecondary'}>
+        {item.body}
+      </AppText>
+      {phoneTime && (
+        <AppText variant="caption">{t('appointments.phoneTime', { phoneTime })}</AppText>
       )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', padding: SPACING.md },
-  age: { marginTop: SPACING.xs },
-  unreadTitle: { paddingRight: SPACING.lg },
-  unreadDot: {
-    position: 'absolute',
-    top: 19,
-    right: SPACING.md,
-    width: 10,
-    height: 10,
-    borderRadius: RADIUS.full,
-  },
+  row: { gap: SPACING.xs, padding: SPACING.md },
+  unreadDot: { width: 10, height: 10, borderRadius: RADIUS.full },
 });

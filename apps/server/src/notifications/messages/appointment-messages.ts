@@ -68,16 +68,17 @@ export function formatStartTime(startsAt: string, language: Language): string {
   return `${formatDateTime(startsAt, language)} (${MESSAGES[language].hospitalTime})`;
 }
 
-/** Names the patient, doctor, unit, location and time, one per line. */
+/** Names the patient, doctor, unit, location and time. */
 export function describeAppointment(
   { language, patientName }: Recipient,
   appointment: ConsultationDetails & { startsAt: string },
 ): string {
+  const { doctor, unitName, kind, hospitalName, startsAt } = appointment;
+  const location = kind === 'video' ? MESSAGES[language].videoCall : hospitalName;
+
   return [
-    patientName,
-    `${formatDoctorName(appointment.doctor)}, ${appointment.unitName}`,
-    appointment.kind === 'video' ? MESSAGES[language].videoCall : appointment.hospitalName,
-    formatStartTime(appointment.startsAt, language),
+    `${patientName} · ${formatStartTime(startsAt, language)}`,
+    `${formatDoctorName(doctor)}, ${unitName} · ${location}`,
   ].join('\n');
 }
 

@@ -23,6 +23,7 @@ interface WaitlistButtonProps {
   /** The title of the `ListRow` that the button follows inside a card. */
   rowTitle?: string;
   variant?: 'primary' | 'secondary';
+  isCompact?: boolean;
 }
 
 /** Joins the waitlist for `target` unless the patient is on it, and opens the entry. */
@@ -30,6 +31,7 @@ export function WaitlistButton({
   target,
   rowTitle,
   variant = 'secondary',
+  isCompact = rowTitle !== undefined,
 }: WaitlistButtonProps): ReactNode {
   const { t } = useTranslation();
   const { cryptography } = useDependencies();
@@ -53,7 +55,7 @@ export function WaitlistButton({
     <Column gap="sm" style={rowTitle ? styles.inCard : undefined}>
       <OutcomeNotice action={joining} checkingTitle={t('waitlist.checking')} />
       <Button
-        isCompact={rowTitle !== undefined}
+        isCompact={isCompact}
         variant={variant}
         icon={entry ? RECORD_APPEARANCE.waitlistEntry.icon : Bell}
         label={label}

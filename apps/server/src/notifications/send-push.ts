@@ -7,7 +7,7 @@ import { deleteDeviceToken, findDeviceToken } from './device-token-repository.ts
 import { findVisibleNotification } from './inbox-repository.ts';
 import type { StoredNotification } from './notification-types.ts';
 import { getPreferences } from './preference-repository.ts';
-import type { PushDelivery, PushJob } from './push-jobs.ts';
+import { urgentPushJob, type PushDelivery, type PushJob } from './push-jobs.ts';
 import { getPushRetryTime } from './push-retry-time.ts';
 import { findQuietHoursEnd } from './quiet-hours.ts';
 import { renderNotificationText } from './render-notification.ts';
@@ -111,7 +111,10 @@ export async function sendPush(
 
   const { mutedTypes, showsDetails } = await getPreferences(database, notification.userId);
   if (mutedTypes.some((type) => type === notification.type)) return;
-  if (await isCoveredByEarlierPush(dependencies, notification)) return;
+
+  // A critical result has its own push, which also covers the results after it.
+  const isCovered = await isCoveredByEarlierPush(dependencies, notification);
+  if (isCovered && pushJob !== urgentPushJob) return;
 
   if (notification.type === 'slot-available') {
     if (notification.readAt || (await deferDuringQuietHours(dependencies, pushJob, delivery)))

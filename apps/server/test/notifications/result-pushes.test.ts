@@ -23,8 +23,8 @@ async function publishDocument(date: string) {
   await server.runDueJobs();
 }
 
-async function publishLabResult(date: string) {
-  await user.publishResources(buildObservation({ effectiveDateTime: date }));
+async function publishLabResult(date: string, elements = {}) {
+  await user.publishResources(buildObservation({ effectiveDateTime: date, ...elements }));
   await server.runDueJobs();
 }
 
@@ -63,6 +63,14 @@ test('a result that arrives 6 minutes later has its own push', async () => {
   await server.clock.advanceTime({ minutes: 6 });
 
   await publishLabResult(TODAY);
+
+  expect(server.pushSender.listMessages(device)).toHaveLength(2);
+});
+
+test('a critical result has its own push directly after another result', async () => {
+  await publishDocument(TODAY);
+
+  await publishLabResult(TODAY, { interpretation: [{ coding: [{ code: 'HH' }] }] });
 
   expect(server.pushSender.listMessages(device)).toHaveLength(2);
 });

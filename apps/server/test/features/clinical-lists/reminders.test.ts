@@ -232,6 +232,14 @@ describe('a caregiver with another account', () => {
     expect(await listDoses(caregiver)).toMatchObject([{ status: 'taken', recordedBy: user.name }]);
   });
 
+  test('leaves a recorded dose taken after a revocation', async () => {
+    await saveDose(server, caregiver, medication);
+
+    await revokeRelative(caregiver);
+
+    expect(await listDoses(user)).toMatchObject([{ status: 'taken' }]);
+  });
+
   test('gets a live event for that dose', async () => {
     const { messages } = await openLiveEventSocket(server, caregiver.token);
 

@@ -16,6 +16,11 @@ export function selectDoses(
     where holder.owner_user_id = profiles.owner_user_id and holder.relation = 'self'
       and profiles.id <> ${profile.id}
   )`;
+  // A dose outlasts its recorder's consent. Only unlinking says that it was another person's.
+  const isAboutPatient = sql<boolean>`(
+    profiles.id = ${profile.id} or profiles.patient_id = clinical_items.patient_id
+    or not ${buildActiveConsentCondition(profile.authorizedAt)}
+  )`;
 
   return database
     .selectFrom('doses')
@@ -24,10 +29,7 @@ export function selectDoses(
     .select(['medicationId', 'clinicalItems.name', 'date', 'time', 'doses.status', 'recordedAt'])
     .select(recordedBy.as('recordedBy'))
     .where(buildListedItemCondition(profile))
-    .where(
-      sql<boolean>`(profiles.id = ${profile.id} or profiles.patient_id = clinical_items.patient_id)`,
-    )
-    .where(buildActiveConsentCondition(profile.authorizedAt))
+    .where(isAboutPatient)
     .where('doses.status', '!=', 'cleared')
     .orderBy(sql`date, time, medication_id, recorded_at`)
     .$narrowType<Pick<Dose, 'status'>>();

@@ -23,8 +23,13 @@ export function PatientCard({ details }: { details: CallDetails }): ReactNode {
         <dd>{patient.patientNumber ?? messages.notLinked}</dd>
         <dt>{messages.appointmentTime}</dt>
         <dd>{`${formatDateTime(startsAt)}–${getClockTime(endsAt)}`}</dd>
-      {reason && (<><dt>{messages.reason}</dt><dd className="reason">{reason}</dd></>)}
-</dl>
+        {reason && (
+          <>
+            <dt>{messages.reason}</dt>
+            <dd className="reason">{reason}</dd>
+          </>
+        )}
+      </dl>
     </section>
   );
 }

@@ -21,8 +21,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Scrolls with the list and stays mounted in every state, so a search field keeps its focus. */
   header?: ReactNode;
   /** Follows the last item, or the empty state. */
-endContent?: ReactElement;
-emptyState: EmptyStateProps;
+  endContent?: ReactElement;
+  emptyState: EmptyStateProps;
   /** Joins the items of a section into one card. Each item is then a `ListRow`. */
   isGrouped?: boolean;
   /** Adjacent items with the same title form a section. */
@@ -34,8 +34,8 @@ export function ListScreen<Item extends { id: string }>({
   query,
   renderItem,
   header,
-endContent,
-emptyState,
+  endContent,
+  emptyState,
   isGrouped,
   getSectionTitle,
   ...frameProps

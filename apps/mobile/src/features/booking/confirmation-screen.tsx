@@ -12,7 +12,6 @@ import { AppointmentSummary } from '../appointments/appointment-summary';
 import { PushPermissionRequest } from '../notifications/push-permission-notice';
 import { Notice } from '../../ui/notice';
 
-
 export function ConfirmationScreen(): ReactNode {
   const { t } = useTranslation();
   const { appointmentId } = useLocalSearchParams<{ appointmentId: string }>();

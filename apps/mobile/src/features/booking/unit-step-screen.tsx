@@ -24,7 +24,7 @@ function HospitalUnitStep(): ReactNode {
       renderItem={(unit) => (
         <UnitRow
           unit={unit}
-         
+
           isSelected={previousAnswer?.unitId === unit.id}
           onPress={() => submitAnswer({ unitId: unit.id, unitName: unit.name })}
         />
@@ -51,14 +51,12 @@ function VideoUnitStep(): ReactNode {
       query={{ data: units, error, refetch }}
       isGrouped
       renderItem={({ name }) => (
-        
-          <ListRow
-            {...UNIT_APPEARANCE}
-            title={name}
-            isSelected={previousAnswer?.videoUnitName === name}
-            onPress={() => submitAnswer({ videoUnitName: name, unitName: name })}
-          />
-        
+        <ListRow
+          {...UNIT_APPEARANCE}
+          title={name}
+          isSelected={previousAnswer?.videoUnitName === name}
+          onPress={() => submitAnswer({ videoUnitName: name, unitName: name })}
+        />
       )}
       emptyState={{
         icon: Stethoscope,

@@ -52,7 +52,10 @@ export function useConfirmBooking(
     try {
       return answers.appointmentId
         ? await api.callRoute(routes.rescheduleAppointment, { params, body: { slotId } })
-        : await api.callRoute(routes.bookSlot, { params, body: { id, slotId, reason: answers.reason } });
+        : await api.callRoute(routes.bookSlot, {
+            params,
+            body: { id, slotId, reason: answers.reason },
+          });
     } catch (error) {
       if (hasErrorCode(error, 'slot_unavailable')) return null;
       throw error;

@@ -1,4 +1,9 @@
-import { formatDoctorName, type Doctor, type Hospital, type Unit } from '@portal/contract/directory';
+import {
+  formatDoctorName,
+  type Doctor,
+  type Hospital,
+  type Unit,
+} from '@portal/contract/directory';
 import HospitalIcon from 'lucide-react-native/icons/hospital';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ComponentProps, ReactNode } from 'react';
@@ -9,9 +14,15 @@ import { ListRow } from '../../ui/list-row';
 export const UNIT_APPEARANCE = { icon: Stethoscope, tone: 'success' } as const;
 
 /** By default a row opens its directory page. */
-type RowOverrides = Pick<ComponentProps<typeof ListRow>, 'subtitle' | 'isSelected' | 'onPress' | 'children'>;
+type RowOverrides = Pick<
+  ComponentProps<typeof ListRow>,
+  'subtitle' | 'isSelected' | 'onPress' | 'children'
+>;
 
-export function HospitalRow({ hospital, ...overrides }: { hospital: Hospital } & RowOverrides): ReactNode {
+export function HospitalRow({
+  hospital,
+  ...overrides
+}: { hospital: Hospital } & RowOverrides): ReactNode {
   return (
     <ListRow
       icon={HospitalIcon}
@@ -23,9 +34,17 @@ export function HospitalRow({ hospital, ...overrides }: { hospital: Hospital } &
   );
 }
 
-export function UnitRow({ unit, ...overrides }: { unit: Pick<Unit, 'id' | 'name'> } & RowOverrides): ReactNode {
+export function UnitRow({
+  unit,
+  ...overrides
+}: { unit: Pick<Unit, 'id' | 'name'> } & RowOverrides): ReactNode {
   return (
-    <ListRow {...UNIT_APPEARANCE} title={unit.name} onPress={() => openScreen(`/directory/units/${unit.id}`)} {...overrides} />
+    <ListRow
+      {...UNIT_APPEARANCE}
+      title={unit.name}
+      onPress={() => openScreen(`/directory/units/${unit.id}`)}
+      {...overrides}
+    />
   );
 }
 

@@ -24,7 +24,11 @@ export function usePlannedFollowUps(): PagedQuery<FollowUp> {
 
 export function useVisit(visitId: string): ViewableQuery<Visit> {
   const params = { profileId: useSelectedProfile().id, visitId };
-  const listItem = useAccountCache().findListItem<Visit>(routes.listVisits, params.profileId, visitId);
+  const listItem = useAccountCache().findListItem<Visit>(
+    routes.listVisits,
+    params.profileId,
+    visitId,
+  );
   const { data, error, refetch } = useRouteQuery(
     routes.getVisit,
     { params },

@@ -54,14 +54,12 @@ export class FakeHealthKit extends FakeHealthLibrary {
     const samples = identifier === GLUCOSE_IDENTIFIER ? this.glucoseSamples : [];
 
     return {
-      samples: samples
-        .slice(Number(anchor))
-        .map(({ id, time, value, libraryFields }) => ({
-          uuid: id,
-          startDate: time,
-          quantity: value,
-          ...libraryFields,
-        })),
+      samples: samples.slice(Number(anchor)).map(({ id, time, value, libraryFields }) => ({
+        uuid: id,
+        startDate: time,
+        quantity: value,
+        ...libraryFields,
+      })),
       deletedSamples: [],
       newAnchor: String(samples.length),
     };

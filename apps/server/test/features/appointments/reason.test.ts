@@ -26,7 +26,9 @@ beforeAll(async () => {
 test("the doctor's page gets the reason", async () => {
   const { linkToken, params } = await createClinician(server, appointment);
 
-  const details = await createTestClient(server.url, linkToken).callRoute(routes.getCallDetails, { params });
+  const details = await createTestClient(server.url, linkToken).callRoute(routes.getCallDetails, {
+    params,
+  });
 
   expect(details.reason).toBe(REASON);
 });

@@ -1,5 +1,12 @@
 import { routes } from '@portal/contract/route-table';
-import { bookSlot, cancelAppointment, createAppointment, createSlot, createSlots, reportAttendance } from '@portal/test-support/appointments';
+import {
+  bookSlot,
+  cancelAppointment,
+  createAppointment,
+  createSlot,
+  createSlots,
+  reportAttendance,
+} from '@portal/test-support/appointments';
 import { createDoctor, getDirectoryEntry } from '@portal/test-support/directory';
 import { createChild } from '@portal/test-support/family';
 import { createLinkedPatient } from '@portal/test-support/patients';
@@ -53,15 +60,20 @@ test('a cancelled appointment is no visit', async () => {
 describe('after two published visits to a doctor', () => {
   beforeEach(async () => {
     const patient = await createLinkedPatient(server, user);
-    for (const date of ['2026-12-17', '2026-06-01']) await publishVisit(server, patient, { doctorCode: doctor.code, date });
+    for (const date of ['2026-12-17', '2026-06-01'])
+      await publishVisit(server, patient, { doctorCode: doctor.code, date });
   });
 
   test('lastVisitAt is the later one', async () => {
-    expect(await listUnitAvailability(user)).toMatchObject([{ lastVisitAt: '2026-12-17T10:00:00+03:00' }]);
+    expect(await listUnitAvailability(user)).toMatchObject([
+      { lastVisitAt: '2026-12-17T10:00:00+03:00' },
+    ]);
   });
 
   test('a relative has no lastVisitAt', async () => {
-    expect(await listUnitAvailability(await createChild(server, user))).toMatchObject([{ lastVisitAt: null }]);
+    expect(await listUnitAvailability(await createChild(server, user))).toMatchObject([
+      { lastVisitAt: null },
+    ]);
   });
 
   test('a later completed video call is the last visit', async () => {
@@ -69,6 +81,9 @@ describe('after two published visits to a doctor', () => {
     await server.clock.advanceTime({ days: 4 });
     await reportAttendance(server, appointment);
 
-    expect(await findLastVisit(user)).toMatchObject({ doctor: { id: appointment.doctor.id }, kind: 'video' });
+    expect(await findLastVisit(user)).toMatchObject({
+      doctor: { id: appointment.doctor.id },
+      kind: 'video',
+    });
   });
 });

@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import { MAX_DOCUMENT_IMPORT_BYTES } from './documents.ts';
 import { importQuerySchema } from './dry-run.ts';
 import { restrictionQueryFields } from './record-restrictions.ts';

@@ -81,14 +81,16 @@ function compareTimes(first: string | null, second: string | null): number {
 
 /**
  * For a resource whose `issued` is its creation time when it has no `lastUpdated`. Every update is
- * later than the creation, so such a time cannot show that this version precedes `stored`.
+ * later than the creation, so such a time must not outdate a status that follows that of `stored`.
  */
 export function omitEarlierCreationTime(
   elements: VersionElements,
   stored: ResourceVersion | undefined,
 ): VersionElements {
-  const isBeforeUpdate = compareTimes(elements.issued ?? null, stored?.updatedAt ?? null) < 0;
-  return isBeforeUpdate && !elements.lastUpdated ? { statusRank: elements.statusRank } : elements;
+  const { statusRank, issued = null, lastUpdated } = elements;
+  if (!stored || lastUpdated || statusRank <= stored.statusRank) return elements;
+
+  return compareTimes(issued, stored.updatedAt) < 0 ? { statusRank } : elements;
 }
 
 function compareVersions(first: ResourceVersion, second: ResourceVersion): number {

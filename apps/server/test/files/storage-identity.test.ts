@@ -6,6 +6,7 @@ import { uploadDocument } from '@portal/test-support/documents';
 import { createSignedInUser } from '@portal/test-support/users';
 import { describe, expect, inject, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/database-server.ts';
+import { systemClock } from '../../src/adapters/system-clock.ts';
 import { orphanedFileCleanupJob } from '../../src/files/file-jobs.ts';
 import { startTestServer } from '../support/start-test-server.ts';
 
@@ -22,10 +23,11 @@ async function createEmptyDirectory() {
 }
 
 /** Starts a server, calls `useServer`, stops the server and returns the status of `/health`. */
-async function runServer({ databaseUrl, directory }, useServer?) {
+async function runServer({ databaseUrl, directory, overrides = {} }, useServer?) {
   const server = await startTestServer({
     databaseUrl,
     environment: { STORAGE_DIRECTORY: directory },
+    overrides,
   });
   try {
     await useServer?.(server);
@@ -138,6 +140,8 @@ test('two processes of a new installation start at the same time', async () => {
   const installation = {
     databaseUrl: await createEmptyDatabase(),
     directory: await createEmptyDirectory(),
+    // Two fake clocks would replace the same database function at the same time.
+    overrides: { clock: systemClock },
   };
 
   expect(await Promise.all([runServer(installation), runServer(installation)])).toEqual([200, 200]);

@@ -59,7 +59,12 @@ async function createAttendedCall(server, user) {
 
   await user.api.callRoute(routes.saveSharingSelection, {
     params: { profileId: user.profileId, appointmentId },
-    body: { indicatorTypes: ['pulse'], documentIds: [document.id], labReportIds },
+    body: {
+      indicatorTypes: ['pulse'],
+      documentIds: [document.id],
+      labReportIds,
+      summaryPeriod: 'month',
+    },
   });
   await server.backOffice.callRoute(routes.reportAttendance, { params: { appointmentId } });
 }

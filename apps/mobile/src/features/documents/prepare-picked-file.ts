@@ -55,9 +55,9 @@ export async function preparePickedFiles(
   pickedFiles: PickedFile[],
   selectedFiles: PickedFile[],
   maxFileCount: number,
-): Promise<{ preparedFiles: PickedFile[]; skipError: unknown }> {
+): Promise<{ preparedFiles: PickedFile[]; skipError: Error | undefined }> {
   const preparedFiles: PickedFile[] = [];
-  const errors: unknown[] = [];
+  const errors: Error[] = [];
 
   // One at a time, because a decoded photo takes about 20 MB of memory.
   for (const pickedFile of pickedFiles) {
@@ -72,7 +72,7 @@ export async function preparePickedFiles(
         errors.push(new PageLimitError(`The pages exceed maxFileCount=${maxFileCount} or 20 MB`));
       }
     } catch (error) {
-      errors.push(error);
+      errors.push(error as Error);
     }
   }
 

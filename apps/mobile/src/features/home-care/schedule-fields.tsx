@@ -47,7 +47,6 @@ function PreferredDateField({ defaults }: { defaults: HomeCareFormDefaults }): R
 
 /** Edits `timeWindow` and `preferredDate` of the enclosing `FormProvider`. */
 export function ScheduleFields(): ReactNode {
-  const { t } = useTranslation();
   const defaultsQuery = useFormDefaults();
 
   return (

@@ -7,7 +7,7 @@ import {
 import { listLabReports, publishLabReport } from '@portal/test-support/lab-results';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
-import { listVisits, publishVisit } from '@portal/test-support/visits';
+import { listVisits, publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { journalWriteJob } from '../../../src/features/restore/journal-jobs.ts';
 import { createAccountData } from '../../support/account-data.ts';
@@ -19,7 +19,7 @@ const server = await createTestServer();
 
 async function publishHospitalRecords(user) {
   const patient = await createLinkedPatient(server, user);
-  await publishVisit(server, patient);
+  await publishFollowUp(server, await publishVisit(server, patient));
   await publishFacilityDocument(server, patient);
   await publishLabReport(server, patient.patientNumber);
   return patient;
@@ -51,6 +51,7 @@ describe('after the deletion of an account that has every kind of data', () => {
   test("those tables keep only the hospital's records and the payment", () => {
     expect(rowCountsAfterDeletion.filter(({ rowCount }) => rowCount > 0)).toEqual([
       { tableName: 'documents', rowCount: 1 },
+      { tableName: 'follow_ups', rowCount: 1 },
       { tableName: 'payments', rowCount: 1 },
       { tableName: 'visits', rowCount: 2 },
     ]);

@@ -5,7 +5,7 @@ import type { Page } from '@portal/contract/pagination';
 import { routes } from '@portal/contract/route-table';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { buildQueryKey, getQueryProfileId } from '../api/query-keys';
+import { buildQueryKey, getQueryProfileId, isRouteQuery } from '../api/query-keys';
 import { isExpiredRelativeData } from '../offline/cache-persister';
 import { useDependencies } from '../ports/portal-dependencies';
 import { useIsInForeground } from '../react/use-is-in-foreground';
@@ -23,6 +23,9 @@ export function useProfileDataRemoval(activeProfiles: Profile[]): void {
 
     queryClient.removeQueries({
       predicate: ({ queryKey }) => {
+        // A pending relative can be edited, and the form's query is removed when it closes.
+        if (isRouteQuery(queryKey, routes.getRelativeDetails)) return false;
+
         const profileId = getQueryProfileId(queryKey);
         return profileId !== null && !activeProfileIds.includes(profileId);
       },

@@ -145,7 +145,7 @@ describe('Back returns to the inbox', () => {
   ])('from %s', async (_recordName, createRecord, screenText) => {
     await createRecord(await createLinkedPatient(server, user));
     await renderPortal({ user, initialUrl: '/notifications' });
-    await pressButton(/New$/);
+    await pressButton(/ New /);
 
     await goBackFrom(screenText);
 

@@ -13,7 +13,10 @@ import { buildSubjectCondition, buildSubjectDetails } from './subject-repository
 // After a rollback or during a rolling upgrade, the table can have types of a later release.
 const KNOWN_TYPES = notificationTypeSchema.options.map((type) => sql.lit(type));
 
-/** An item is visible while its profile has active consent and can see its subject. */
+/**
+ * An item is visible while its profile has active consent and can see its subject. The join on the
+ * owner keeps PostgreSQL from hashing every profile, which it prefers for so costly a condition.
+ */
 function selectVisibleNotifications(
   database: Database,
   now: QueryValue<Date>,
@@ -21,6 +24,7 @@ function selectVisibleNotifications(
   return database
     .selectFrom('notifications')
     .innerJoin('profiles', 'profiles.id', 'notifications.profileId')
+    .whereRef('profiles.ownerUserId', '=', 'notifications.userId')
     .where('notifications.type', 'in', KNOWN_TYPES)
     .where(buildActiveConsentCondition(now))
     .where(buildSubjectCondition(now));

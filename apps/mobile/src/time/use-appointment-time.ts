@@ -25,7 +25,7 @@ export function useAppointmentTime(): AppointmentTimeFormatters {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const { formatDate, formatDateTime } = useFormatters();
-  const { countDaysUntil, formatRelativeDate } = useRelativeTime();
+  const { countDaysUntil, needsYear, formatRelativeDate } = useRelativeTime();
 
   function formatPhoneTime(startsAt: string): string | null {
     const phoneStartsAt = convertToPhoneTime(new Date(startsAt), clock);
@@ -49,7 +49,9 @@ export function useAppointmentTime(): AppointmentTimeFormatters {
 
   function formatShortDate(startsAt: string): string {
     if (countDaysUntil(startsAt) <= 1) return formatRelativeDate(startsAt);
-    return `${formatDate(startsAt, 'weekday')} ${formatDate(startsAt, 'dayAndMonth')}`;
+
+    const date = formatDate(startsAt, needsYear(startsAt) ? 'medium' : 'dayAndMonth');
+    return `${formatDate(startsAt, 'weekday')} ${date}`;
   }
 
   return {

@@ -14,6 +14,8 @@ const NEARBY_DAY_COUNT = 90;
 interface RelativeTimeFormatters {
   /** Negative for a past date. Takes a calendar date or an instant. */
   countDaysUntil: (isoValue: string) => number;
+  /** True for a date that would be ambiguous without its year. */
+  needsYear: (isoValue: string) => boolean;
   /** "Tomorrow", "Friday" or "3 days ago" within a week, and otherwise the date. */
   formatRelativeDate: (isoValue: string) => string;
   /** "Tomorrow, 10:30" */
@@ -34,6 +36,11 @@ export function useRelativeTime(): RelativeTimeFormatters {
     return (Date.parse(getCalendarDate(isoValue)) - Date.parse(today)) / DAY_MS;
   }
 
+  function needsYear(isoValue: string): boolean {
+    const isThisYear = isoValue.slice(0, 4) === today.slice(0, 4);
+    return !isThisYear && Math.abs(countDaysUntil(isoValue)) > NEARBY_DAY_COUNT;
+  }
+
   /** "Today" would be ambiguous for an instant whose own date differs from its date on the phone. */
   function hasOtherDateOnPhone(isoValue: string): boolean {
     const date = getCalendarDate(isoValue);
@@ -43,11 +50,8 @@ export function useRelativeTime(): RelativeTimeFormatters {
   function formatRelativeDate(isoValue: string): string {
     const dayCount = countDaysUntil(isoValue);
 
-    if (Math.abs(dayCount) >= DAYS_PER_WEEK || hasOtherDateOnPhone(isoValue)) {
-      const isThisYear = isoValue.slice(0, 4) === today.slice(0, 4);
-      const isNearby = Math.abs(dayCount) <= NEARBY_DAY_COUNT;
-      return formatDate(isoValue, isThisYear || isNearby ? 'withoutYear' : 'long');
-    }
+    if (Math.abs(dayCount) >= DAYS_PER_WEEK || hasOtherDateOnPhone(isoValue))
+      return formatDate(isoValue, needsYear(isoValue) ? 'long' : 'withoutYear');
     if (dayCount > 1) return formatDate(isoValue, 'longWeekday');
     if (dayCount === 1) return t('relativeTime.tomorrow');
     if (dayCount === 0) return t('relativeTime.today');
@@ -68,6 +72,7 @@ export function useRelativeTime(): RelativeTimeFormatters {
 
   return {
     countDaysUntil,
+    needsYear,
     formatRelativeDate,
     formatRelativeDateTime: (instant) => `${formatRelativeDate(instant)}, ${getClockTime(instant)}`,
     formatAge,

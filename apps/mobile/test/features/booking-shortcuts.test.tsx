@@ -46,7 +46,7 @@ describe('the doctor step', () => {
   });
 
   test('opens Confirm from a free time', async () => {
-    await pressButton(`Mon 15 Mar, 11:00: Dr. ${doctor.name}`);
+    await pressButton(`Mon 15 Mar 2038, 11:00: Dr. ${doctor.name}`);
 
     await screen.findByRole('button', { name: 'Confirm booking' });
     expect(screen.getByText('Monday, 11:00')).toBeOnTheScreen();

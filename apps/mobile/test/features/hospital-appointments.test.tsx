@@ -84,7 +84,7 @@ test("after an absence, the doctor's next free time can be booked from the appoi
   await publishAbsence(server, { doctorCode: doctor.code, startDate: '2038-03-15' });
   await renderPortal({ user, initialUrl: `/appointments/${id}` });
 
-  await pressButton(/^Tue 16 Mar, 11:00/);
+  await pressButton(/^Tue 16 Mar 2038, 11:00/);
   await pressButton('Confirm booking');
 
   await screen.findByText('Appointment booked');

@@ -16,56 +16,56 @@ import { libraryMigration } from './migrations/011-library.ts';
 import { labResultsMigration } from './migrations/012-lab-results.ts';
 import { notificationSubjectsMigration } from './migrations/013-notification-subjects.ts';
 import { actorsMigration } from './migrations/014-actors.ts';
-import { labResultDetailsMigration } from './migrations/020-lab-result-details.ts';
-import { unitPreferencesMigration } from './migrations/025-unit-preferences.ts';
-import { redundantIndicatorEntriesMigration } from './migrations/028-redundant-indicator-entries.ts';
-import { verificationCodesMigration } from './migrations/031-verification-codes.ts';
-import { installationMigration } from './migrations/037-installation.ts';
-import { fileLeasesMigration } from './migrations/038-file-leases.ts';
-import { attendanceMigration } from './migrations/040-attendance.ts';
-import { appointmentReasonMigration } from './migrations/041-appointment-reason.ts';
-import { agendaMigration } from './migrations/045-agenda.ts';
-import { refundTimesMigration } from './migrations/047-refund-times.ts';
-import { sharedLabReportsMigration } from './migrations/048-shared-lab-reports.ts';
-import { deletionConfirmationsMigration } from './migrations/049-deletion-confirmations.ts';
-import { turkishNamesMigration } from './migrations/050-turkish-names.ts';
-import { articleSearchMigration } from './migrations/051-article-search.ts';
-import { quizTranslationsMigration } from './migrations/052-quiz-translations.ts';
-import { formattedPhoneMigration } from './migrations/053-formatted-phone.ts';
-import { documentTitlesMigration } from './migrations/054-document-titles.ts';
-import { documentPagesMigration } from './migrations/055-document-pages.ts';
-import { labTestIndexMigration } from './migrations/056-lab-test-index.ts';
-import { indicatorStatisticsMigration } from './migrations/057-indicator-statistics.ts';
-import { patientMergesMigration } from './migrations/060-patient-merges.ts';
-import { recordRestrictionsMigration } from './migrations/061-record-restrictions.ts';
-import { hospitalAppointmentsMigration } from './migrations/064-hospital-appointments.ts';
-import { sharingProfilesMigration } from './migrations/065-sharing-profiles.ts';
-import { doctorAbsencesMigration } from './migrations/066-doctor-absences.ts';
-import { directoryDetailsMigration } from './migrations/067-directory-details.ts';
-import { recordLocksMigration } from './migrations/068-record-locks.ts';
-import { hl7RecordsMigration } from './migrations/069-hl7-records.ts';
-import { clinicalItemsMigration } from './migrations/070-clinical-items.ts';
-import { emergencyDetailsMigration } from './migrations/071-emergency-details.ts';
-import { medicationRemindersMigration } from './migrations/072-medication-reminders.ts';
-import { sharedSummariesMigration } from './migrations/074-shared-summaries.ts';
-import { staffMigration } from './migrations/080-staff.ts';
-import { consoleSearchMigration } from './migrations/081-console-search.ts';
-import { doctorEmailMigration } from './migrations/082-doctor-email.ts';
-import { accountEmailIndexMigration } from './migrations/083-account-email-index.ts';
-import { accessLogMigration } from './migrations/084-access-log.ts';
-import { accountSecurityMigration } from './migrations/085-account-security.ts';
-import { storeReviewMigration } from './migrations/086-store-review.ts';
-import { homeVisitsMigration } from './migrations/090-home-visits.ts';
-import { quoteCorrectionsMigration } from './migrations/091-quote-corrections.ts';
-import { followUpTestsMigration } from './migrations/092-follow-up-tests.ts';
-import { waitlistMigration } from './migrations/094-waitlist.ts';
-import { conversationsMigration } from './migrations/096-conversations.ts';
-import { retentionMigration } from './migrations/100-retention.ts';
-import { slotOfferRetentionMigration } from './migrations/101-slot-offer-retention.ts';
-import { revocationsMigration } from './migrations/104-revocations.ts';
-import { optionalIdentityNumbersMigration } from './migrations/111-optional-identity-numbers.ts';
-import { appointmentVersionsMigration } from './migrations/112-appointment-versions.ts';
-import { pendingChangesMigration } from './migrations/117-pending-changes.ts';
+import { labResultDetailsMigration } from './migrations/015-lab-result-details.ts';
+import { unitPreferencesMigration } from './migrations/016-unit-preferences.ts';
+import { redundantIndicatorEntriesMigration } from './migrations/017-redundant-indicator-entries.ts';
+import { verificationCodesMigration } from './migrations/018-verification-codes.ts';
+import { installationMigration } from './migrations/019-installation.ts';
+import { fileLeasesMigration } from './migrations/020-file-leases.ts';
+import { attendanceMigration } from './migrations/021-attendance.ts';
+import { appointmentReasonMigration } from './migrations/022-appointment-reason.ts';
+import { agendaMigration } from './migrations/023-agenda.ts';
+import { refundTimesMigration } from './migrations/024-refund-times.ts';
+import { sharedLabReportsMigration } from './migrations/025-shared-lab-reports.ts';
+import { deletionConfirmationsMigration } from './migrations/026-deletion-confirmations.ts';
+import { turkishNamesMigration } from './migrations/027-turkish-names.ts';
+import { articleSearchMigration } from './migrations/028-article-search.ts';
+import { quizTranslationsMigration } from './migrations/029-quiz-translations.ts';
+import { formattedPhoneMigration } from './migrations/030-formatted-phone.ts';
+import { documentTitlesMigration } from './migrations/031-document-titles.ts';
+import { documentPagesMigration } from './migrations/032-document-pages.ts';
+import { labTestIndexMigration } from './migrations/033-lab-test-index.ts';
+import { indicatorStatisticsMigration } from './migrations/034-indicator-statistics.ts';
+import { patientMergesMigration } from './migrations/035-patient-merges.ts';
+import { recordRestrictionsMigration } from './migrations/036-record-restrictions.ts';
+import { hospitalAppointmentsMigration } from './migrations/037-hospital-appointments.ts';
+import { sharingProfilesMigration } from './migrations/038-sharing-profiles.ts';
+import { doctorAbsencesMigration } from './migrations/039-doctor-absences.ts';
+import { directoryDetailsMigration } from './migrations/040-directory-details.ts';
+import { recordLocksMigration } from './migrations/041-record-locks.ts';
+import { hl7RecordsMigration } from './migrations/042-hl7-records.ts';
+import { clinicalItemsMigration } from './migrations/043-clinical-items.ts';
+import { emergencyDetailsMigration } from './migrations/044-emergency-details.ts';
+import { medicationRemindersMigration } from './migrations/045-medication-reminders.ts';
+import { sharedSummariesMigration } from './migrations/046-shared-summaries.ts';
+import { staffMigration } from './migrations/047-staff.ts';
+import { consoleSearchMigration } from './migrations/048-console-search.ts';
+import { doctorEmailMigration } from './migrations/049-doctor-email.ts';
+import { accountEmailIndexMigration } from './migrations/050-account-email-index.ts';
+import { accessLogMigration } from './migrations/051-access-log.ts';
+import { accountSecurityMigration } from './migrations/052-account-security.ts';
+import { storeReviewMigration } from './migrations/053-store-review.ts';
+import { homeVisitsMigration } from './migrations/054-home-visits.ts';
+import { quoteCorrectionsMigration } from './migrations/055-quote-corrections.ts';
+import { followUpTestsMigration } from './migrations/056-follow-up-tests.ts';
+import { waitlistMigration } from './migrations/057-waitlist.ts';
+import { conversationsMigration } from './migrations/058-conversations.ts';
+import { retentionMigration } from './migrations/059-retention.ts';
+import { slotOfferRetentionMigration } from './migrations/060-slot-offer-retention.ts';
+import { revocationsMigration } from './migrations/061-revocations.ts';
+import { optionalIdentityNumbersMigration } from './migrations/062-optional-identity-numbers.ts';
+import { appointmentVersionsMigration } from './migrations/063-appointment-versions.ts';
+import { pendingChangesMigration } from './migrations/064-pending-changes.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -91,56 +91,56 @@ const MIGRATIONS: Record<string, Migration> = {
   '012-lab-results': createMigration(labResultsMigration),
   '013-notification-subjects': createMigration(notificationSubjectsMigration),
   '014-actors': createMigration(actorsMigration),
-  '020-lab-result-details': createMigration(labResultDetailsMigration),
-  '025-unit-preferences': createMigration(unitPreferencesMigration),
-  '028-redundant-indicator-entries': createMigration(redundantIndicatorEntriesMigration),
-  '031-verification-codes': createMigration(verificationCodesMigration),
-  '037-installation': createMigration(installationMigration),
-  '038-file-leases': createMigration(fileLeasesMigration),
-  '040-attendance': createMigration(attendanceMigration),
-  '041-appointment-reason': createMigration(appointmentReasonMigration),
-  '045-agenda': createMigration(agendaMigration),
-  '047-refund-times': createMigration(refundTimesMigration),
-  '048-shared-lab-reports': createMigration(sharedLabReportsMigration),
-  '049-deletion-confirmations': createMigration(deletionConfirmationsMigration),
-  '050-turkish-names': createMigration(turkishNamesMigration),
-  '051-article-search': createMigration(articleSearchMigration),
-  '052-quiz-translations': createMigration(quizTranslationsMigration),
-  '053-formatted-phone': createMigration(formattedPhoneMigration),
-  '054-document-titles': createMigration(documentTitlesMigration),
-  '055-document-pages': createMigration(documentPagesMigration),
-  '056-lab-test-index': createMigration(labTestIndexMigration),
-  '057-indicator-statistics': createMigration(indicatorStatisticsMigration),
-  '060-patient-merges': createMigration(patientMergesMigration),
-  '061-record-restrictions': createMigration(recordRestrictionsMigration),
-  '064-hospital-appointments': createMigration(hospitalAppointmentsMigration),
-  '065-sharing-profiles': createMigration(sharingProfilesMigration),
-  '066-doctor-absences': createMigration(doctorAbsencesMigration),
-  '067-directory-details': createMigration(directoryDetailsMigration),
-  '068-record-locks': createMigration(recordLocksMigration),
-  '069-hl7-records': createMigration(hl7RecordsMigration),
-  '070-clinical-items': createMigration(clinicalItemsMigration),
-  '071-emergency-details': createMigration(emergencyDetailsMigration),
-  '072-medication-reminders': createMigration(medicationRemindersMigration),
-  '074-shared-summaries': createMigration(sharedSummariesMigration),
-  '080-staff': createMigration(staffMigration),
-  '081-console-search': createMigration(consoleSearchMigration),
-  '082-doctor-email': createMigration(doctorEmailMigration),
-  '083-account-email-index': createMigration(accountEmailIndexMigration),
-  '084-access-log': createMigration(accessLogMigration),
-  '085-account-security': createMigration(accountSecurityMigration),
-  '086-store-review': createMigration(storeReviewMigration),
-  '090-home-visits': createMigration(homeVisitsMigration),
-  '091-quote-corrections': createMigration(quoteCorrectionsMigration),
-  '092-follow-up-tests': createMigration(followUpTestsMigration),
-  '094-waitlist': createMigration(waitlistMigration),
-  '096-conversations': createMigration(conversationsMigration),
-  '100-retention': createMigration(retentionMigration),
-  '101-slot-offer-retention': createMigration(slotOfferRetentionMigration),
-  '104-revocations': createMigration(revocationsMigration),
-  '111-optional-identity-numbers': createMigration(optionalIdentityNumbersMigration),
-  '112-appointment-versions': createMigration(appointmentVersionsMigration),
-  '117-pending-changes': createMigration(pendingChangesMigration),
+  '015-lab-result-details': createMigration(labResultDetailsMigration),
+  '016-unit-preferences': createMigration(unitPreferencesMigration),
+  '017-redundant-indicator-entries': createMigration(redundantIndicatorEntriesMigration),
+  '018-verification-codes': createMigration(verificationCodesMigration),
+  '019-installation': createMigration(installationMigration),
+  '020-file-leases': createMigration(fileLeasesMigration),
+  '021-attendance': createMigration(attendanceMigration),
+  '022-appointment-reason': createMigration(appointmentReasonMigration),
+  '023-agenda': createMigration(agendaMigration),
+  '024-refund-times': createMigration(refundTimesMigration),
+  '025-shared-lab-reports': createMigration(sharedLabReportsMigration),
+  '026-deletion-confirmations': createMigration(deletionConfirmationsMigration),
+  '027-turkish-names': createMigration(turkishNamesMigration),
+  '028-article-search': createMigration(articleSearchMigration),
+  '029-quiz-translations': createMigration(quizTranslationsMigration),
+  '030-formatted-phone': createMigration(formattedPhoneMigration),
+  '031-document-titles': createMigration(documentTitlesMigration),
+  '032-document-pages': createMigration(documentPagesMigration),
+  '033-lab-test-index': createMigration(labTestIndexMigration),
+  '034-indicator-statistics': createMigration(indicatorStatisticsMigration),
+  '035-patient-merges': createMigration(patientMergesMigration),
+  '036-record-restrictions': createMigration(recordRestrictionsMigration),
+  '037-hospital-appointments': createMigration(hospitalAppointmentsMigration),
+  '038-sharing-profiles': createMigration(sharingProfilesMigration),
+  '039-doctor-absences': createMigration(doctorAbsencesMigration),
+  '040-directory-details': createMigration(directoryDetailsMigration),
+  '041-record-locks': createMigration(recordLocksMigration),
+  '042-hl7-records': createMigration(hl7RecordsMigration),
+  '043-clinical-items': createMigration(clinicalItemsMigration),
+  '044-emergency-details': createMigration(emergencyDetailsMigration),
+  '045-medication-reminders': createMigration(medicationRemindersMigration),
+  '046-shared-summaries': createMigration(sharedSummariesMigration),
+  '047-staff': createMigration(staffMigration),
+  '048-console-search': createMigration(consoleSearchMigration),
+  '049-doctor-email': createMigration(doctorEmailMigration),
+  '050-account-email-index': createMigration(accountEmailIndexMigration),
+  '051-access-log': createMigration(accessLogMigration),
+  '052-account-security': createMigration(accountSecurityMigration),
+  '053-store-review': createMigration(storeReviewMigration),
+  '054-home-visits': createMigration(homeVisitsMigration),
+  '055-quote-corrections': createMigration(quoteCorrectionsMigration),
+  '056-follow-up-tests': createMigration(followUpTestsMigration),
+  '057-waitlist': createMigration(waitlistMigration),
+  '058-conversations': createMigration(conversationsMigration),
+  '059-retention': createMigration(retentionMigration),
+  '060-slot-offer-retention': createMigration(slotOfferRetentionMigration),
+  '061-revocations': createMigration(revocationsMigration),
+  '062-optional-identity-numbers': createMigration(optionalIdentityNumbersMigration),
+  '063-appointment-versions': createMigration(appointmentVersionsMigration),
+  '064-pending-changes': createMigration(pendingChangesMigration),
 };
 
 /**

@@ -1,4 +1,4 @@
-import { SEARCH_NAME_COLUMN } from './081-console-search.ts';
+import { SEARCH_NAME_COLUMN } from './048-console-search.ts';
 
 export const accessLogMigration = `
   create type access_action as enum ('read', 'change');

@@ -40,6 +40,14 @@ const RETRACTION_FILE = 'cdc-oru-entered-in-error.hl7';
 const EMPTY_DOCUMENT_FILE = 'microsoft-MDM-T02-01.hl7';
 const TEXT_DOCUMENT_FILE = 'microsoft-MDM-T02-03.hl7';
 
+// Their MSH-11 is T. They are also among the files above, whose tests send them with P.
+const TRAINING_FILES = [
+  'cosyte-oru-v26-escapes.hl7',
+  'microsoft-LAB-ORU-1.hl7',
+  'microsoft-LAB-ORU-2.hl7',
+  TEXT_DOCUMENT_FILE,
+];
+
 const STATUS_BY_CODE = { I: 'registered', P: 'preliminary', F: 'final', C: 'amended' };
 const FLAG_BY_CODE = { N: 'normal', A: 'abnormal', H: 'high' };
 // The samples' times have passed, and a booking without an attendance report then counts as completed.
@@ -99,9 +107,16 @@ function readSample(fileName: string) {
   return readFile(getSamplePath(`hl7v2/${fileName}`));
 }
 
+async function readProductionSample(fileName: string) {
+  const body = await readSample(fileName);
+  if (!TRAINING_FILES.includes(fileName)) return body;
+
+  return Buffer.from(body.toString('latin1').replace('|T|2.', '|P|2.'), 'latin1');
+}
+
 /** Expects `expectedAcknowledgement` for each message both times, and no change by the second. */
 async function sendTwice(fileName: string, expectedAcknowledgement = { code: 'AA' }) {
-  const body = await readSample(fileName);
+  const body = await readProductionSample(fileName);
   const expected = listFacts(fileName, 'control_id').map((controlId) => ({
     ...expectedAcknowledgement,
     controlId,
@@ -271,4 +286,12 @@ test(`${TEXT_DOCUMENT_FILE} gives a text report with a line for each OBX`, async
   expect(lines.slice(0, 3)).toEqual(
     listFacts(TEXT_DOCUMENT_FILE, 'first_obx').map((fact) => fact.split('|')[1]),
   );
+});
+
+test.each(TRAINING_FILES)('%s is rejected as a training message', async (fileName) => {
+  const { acknowledgements } = await postHl7(server, await readSample(fileName));
+
+  expect(acknowledgements).toMatchObject([
+    { code: 'AR', message: expect.stringContaining('MSH-11') },
+  ]);
 });

@@ -8,6 +8,7 @@ export const ERROR_CONDITIONS = {
   invalidValue: { code: '102', text: 'Data type error' },
   unknownCode: { code: '103', text: 'Table value not found' },
   valueTooLong: { code: '104', text: 'Value too long' },
+  unsupportedProcessingId: { code: '202', text: 'Unsupported processing id' },
   unsupportedVersion: { code: '203', text: 'Unsupported version id' },
   unknownKey: { code: '204', text: 'Unknown key identifier' },
 };

@@ -15,7 +15,7 @@ import {
   type Acknowledgement,
 } from './build-acknowledgement.ts';
 import { applyDocuments } from './documents/apply-mdm.ts';
-import { HEADER_LOCATION, Hl7Error, type ErrorDetail } from './hl7-error.ts';
+import { HEADER_LOCATION, Hl7Error, type ErrorCondition, type ErrorDetail } from './hl7-error.ts';
 import type { MessageContext, MessageOutcome } from './message-context.ts';
 import { applyMerges, applyPatient } from './patients/apply-adt.ts';
 import { readRequestBody } from './read-request-body.ts';
@@ -28,6 +28,7 @@ const TEXT_BY_OUTCOME: Record<MessageOutcome, string> = {
   outdated: 'No change: the stored version is the same or later',
   unused: 'No change: the portal does not use this event',
 };
+const REJECTING_CONDITIONS: ErrorCondition[] = ['unsupportedProcessingId', 'unsupportedVersion'];
 const DRY_RUN_TEXT = 'Dry run: would be applied';
 
 function applyChange(context: MessageContext, change: Change): Promise<MessageOutcome> {
@@ -46,7 +47,7 @@ function applyChange(context: MessageContext, change: Change): Promise<MessageOu
 }
 
 function buildRefusal(details: ErrorDetail[]): Acknowledgement {
-  const isRejected = details.some(({ condition }) => condition === 'unsupportedVersion');
+  const isRejected = details.some(({ condition }) => REJECTING_CONDITIONS.includes(condition));
   return { code: isRejected ? 'AR' : 'AE', details };
 }
 

@@ -22,6 +22,8 @@ import { translateReports } from './results/translate-oru.ts';
 
 const MAX_BATCH_SEGMENT_COUNT = 50_000;
 const SUPPORTED_VERSION_PATTERN = /^2\.[3-8](\.\d)?$/;
+// Debugging and training, in HL7 table 0103.
+const TEST_PROCESSING_IDS = ['D', 'T'];
 
 export type Change =
   | { kind: 'patient'; patient: TranslatedPatient }
@@ -70,6 +72,13 @@ function findChangeKind(byteString: string, header: Header): Change['kind'] | un
   if (!SUPPORTED_VERSION_PATTERN.test(version)) {
     const message = `Expected a version from 2.3 to 2.8, found "${version}"`;
     throw createHl7Error('unsupportedVersion', { ...HEADER_LOCATION, fieldNumber: 12 }, message);
+  }
+
+  const processingId = getHeaderComponent(header, 11, 1).trim().toUpperCase();
+  if (TEST_PROCESSING_IDS.includes(processingId)) {
+    const message = `Expected the processing id P (production), found "${processingId}"`;
+    const location = { ...HEADER_LOCATION, fieldNumber: 11 };
+    throw createHl7Error('unsupportedProcessingId', location, message);
   }
 
   const messageType = getHeaderComponent(header, 9, 1).trim().toUpperCase();

@@ -23,13 +23,13 @@ function buildResult({ header = {}, order = {}, value = {} } = {}) {
 test('the ACK is addressed to the sender, with its control id, processing id and version', async () => {
   const { segments, headers } = await postHl7(
     server,
-    buildResult({ header: { 10: 'ID-1', 11: 'T', 12: '2.4' } }),
+    buildResult({ header: { 10: 'ID-1', 11: 'P^T', 12: '2.4' } }),
   );
 
   expect(headers.get('content-type')).toBe('x-application/hl7-v2+er7; charset=utf-8');
   expect(segments.map((fields) => fields.join('|'))).toEqual([
     expect.stringMatching(
-      /^MSH\|\^~\\&\|PORTAL\|GROUP\|HIS\|Test Hospital\|20270111060000\+0000\|\|ACK\^R01\^ACK\|\w{20}\|T\|2\.4\|/,
+      /^MSH\|\^~\\&\|PORTAL\|GROUP\|HIS\|Test Hospital\|20270111060000\+0000\|\|ACK\^R01\^ACK\|\w{20}\|P\^T\|2\.4\|/,
     ),
     'MSA|AA|ID-1|Applied',
   ]);
@@ -52,6 +52,19 @@ test.each(['2.2', '2.9', ''])('rejects version "%s"', async (version) => {
   expect(await sendMessage(server, buildResult({ header: { 12: version } }))).toMatchObject({
     code: 'AR',
     message: expect.stringContaining('MSH-12'),
+  });
+});
+
+test.each(['P', 'P^T', ''])('accepts processing id "%s"', async (processingId) => {
+  expect(await sendMessage(server, buildResult({ header: { 11: processingId } }))).toMatchObject({
+    code: 'AA',
+  });
+});
+
+test.each(['T', 'D', 't', 'T^A'])('rejects processing id "%s"', async (processingId) => {
+  expect(await sendMessage(server, buildResult({ header: { 11: processingId } }))).toMatchObject({
+    code: 'AR',
+    message: expect.stringContaining('MSH-11'),
   });
 });
 

@@ -43,13 +43,15 @@ function buildAdultCondition(birthDateColumn: string, now: Date): RawBuilder<boo
 function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
   // Together with active consent, this implies that the patient is a minor.
   const isGuardianLink = sql`(profiles.consent_expires_at is not null)`;
+  // A minor's address is often a parent's, who could register as the minor and read `selfOnly` records.
+  const isMinor = sql`not ${buildAdultCondition('patients.birth_date', now)}`;
   const isAddressOfAnotherAdult = sql`exists (
     select from patients as others
     where others.email = patients.email and others.id <> patients.id
       and ${buildAdultCondition('others.birth_date', now)}
   )`;
   const isRelativeAtOwnAddress = sql`(profiles.relation <> 'self' and patients.email = users.email)`;
-  // A current or former guardian could otherwise register as the patient and read `selfOnly` records.
+  // A former guardian could do the same after the 18th birthday.
   const isAddressOfGuardian = sql`exists (
     select from profiles as minors join users as guardians on guardians.id = minors.owner_user_id
     where minors.identity_number = patients.identity_number
@@ -73,7 +75,9 @@ function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
     and patients.email is not null
     and (
       ${isGuardianLink}
-      or not (${isAddressOfGuardian} or ${isAddressOfAnotherAdult} or ${isRelativeAtOwnAddress})
+      or not (
+        ${isMinor} or ${isAddressOfGuardian} or ${isAddressOfAnotherAdult} or ${isRelativeAtOwnAddress}
+      )
     )
     and not ${hasDuplicateRecord}
     and not ${isBlockedByStaff}

@@ -42,8 +42,15 @@ test("the guardian's address opens nothing after the 18th birthday", async () =>
   expect(await listVisits(await registerAsPatient(guardian.email))).toEqual([]);
 });
 
-test('a minor whose own address the hospital holds reads the selfOnly visit', async () => {
+test('a parent without an account who registers as the minor reads no selfOnly visit', async () => {
   const { email } = await publishPatient(server, { ...patient, email: createEmailAddress() });
+
+  expect(await listVisits(await registerAsPatient(email))).toEqual([]);
+});
+
+test("the patient's own address opens the selfOnly visit after the 18th birthday", async () => {
+  const { email } = await publishPatient(server, { ...patient, email: createEmailAddress() });
+  await server.clock.setTime(AFTER_18TH_BIRTHDAY);
 
   expect(await listVisits(await registerAsPatient(email))).toHaveLength(1);
 });

@@ -1,5 +1,6 @@
 import path from 'node:path';
-import { generate, PostgresDialect } from 'kysely-codegen';
+import { Kysely, PostgresDialect } from 'kysely';
+import { generate, PostgresDialect as GeneratorDialect } from 'kysely-codegen';
 import { createDatabase } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate-database.ts';
 import { createLogger } from '../src/logger.ts';
@@ -14,8 +15,9 @@ const database = createDatabase(
 try {
   await migrateDatabase(database);
   await generate({
-    db: database.withoutPlugins(),
-    dialect: new PostgresDialect(),
+    // The generator's own queries have camelCase aliases, which `database` would rename.
+    db: new Kysely({ dialect: new PostgresDialect({ pool: database.pool }) }),
+    dialect: new GeneratorDialect(),
     outFile: path.join(import.meta.dirname, '../src/database/tables.generated.ts'),
     camelCase: true,
     // Matches the type parsers in createDatabase.

@@ -16,7 +16,7 @@ export function createPlaceholder<Value>(name: string): RawBuilder<Value> {
 
 /**
  * Compiles a query once, and returns a function that runs it with `input` in its placeholders. It is
- * for the routes of Home, where building the SQL takes as long as the rest of the request.
+ * for the long queries of the busiest routes, where building the SQL takes much of a request's time.
  */
 export function defineCompiledQuery<Input, Row>(
   buildQuery: (database: Database) => Compilable<Row>,

@@ -1,15 +1,11 @@
 import { SECOND_MS } from '@portal/contract/durations';
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  type Transaction as KyselyTransaction,
-} from 'kysely';
+import { Kysely, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Configuration } from '../configuration.ts';
 import type { Logger } from '../logger.ts';
 import { LOCK_TIMEOUT_MS } from './lock-timeout.ts';
 import { enablePreparedStatements } from './prepared-statements.ts';
+import { camelCaseRowPlugin, SnakeCaseDialect } from './snake-case-dialect.ts';
 import type { DB } from './tables.generated.ts';
 
 const DEFAULT_POOL_SIZE = 10;
@@ -63,8 +59,8 @@ export function createDatabase(
   });
 
   const database = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin()],
+    dialect: new SnakeCaseDialect({ pool: enablePreparedStatements(pool) }),
+    plugins: [camelCaseRowPlugin],
   });
   return Object.assign(database, { pool });
 }

@@ -16,9 +16,9 @@ const PROFILE_PARAMETERS: ProfileParameters = {
   authorizedAt: createPlaceholder('authorizedAt'),
 };
 
-/** `defineCompiledQuery` for a query whose only input is the profile. */
-export function defineProfileQuery<Row>(
+/** `defineCompiledQuery` for a query of one profile. `Input` has its other placeholders. */
+export function defineProfileQuery<Row, Input = unknown>(
   buildQuery: (database: Database, profile: ProfileParameters) => Compilable<Row>,
-): (database: Database, profile: AuthorizedProfile) => Promise<Row[]> {
+): (database: Database, input: AuthorizedProfile & Input) => Promise<Row[]> {
   return defineCompiledQuery((database) => buildQuery(database, PROFILE_PARAMETERS));
 }

@@ -114,16 +114,23 @@ export function buildSelfOnlyCondition(table: HospitalRecordTable): RawBuilder<b
   }
 }
 
-/** The `patientId` of an unlinked profile is null, which equals no row. */
+/**
+ * The `patientId` of an unlinked profile is null, which equals no row. Known values of `profile` are
+ * resolved here, because PostgreSQL plans a statement on every call when a parameter removes a branch.
+ */
 export function buildHospitalRecordCondition(
   table: HospitalRecordTable,
   profile: ReadingProfile,
 ): RawBuilder<boolean> {
-  return sql`(
+  if (profile.patientId === null) return sql`false`;
+
+  const isReleasedRecord = sql<boolean>`(
     ${sql.id(table, 'patientId')} = ${profile.patientId}
     and (${buildReleaseTime(table)} > ${profile.authorizedAt}) is not true
-    and (${profile.isSelf} or not ${buildSelfOnlyCondition(table)})
   )`;
+  if (profile.isSelf === true) return isReleasedRecord;
+
+  return sql`(${isReleasedRecord} and (${profile.isSelf} or not ${buildSelfOnlyCondition(table)}))`;
 }
 
 /** An entry is shared like a booking, and is hidden with the appointment that it would move. */

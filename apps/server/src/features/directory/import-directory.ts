@@ -98,10 +98,11 @@ export async function importUnits(
     replyDays: item.replyDays ?? null,
   }));
 
-  const scopes = buildUnitScopes(await listConfidentialityChanges(transaction, units));
-  await applyRecordChanges(context, transaction, scopes, () =>
-    upsertRows(transaction, 'units', 'code', units),
-  );
+  const saveUnits = (): Promise<void> => upsertRows(transaction, 'units', 'code', units);
+  const changedUnitIds = await listConfidentialityChanges(transaction, units);
+  if (changedUnitIds.length === 0) return saveUnits();
+
+  await applyRecordChanges(context, transaction, buildUnitScopes(changedUnitIds), saveUnits);
 }
 
 export async function importDoctors(

@@ -1,3 +1,4 @@
+import { forceGenericPlans } from '../../../database/plan-cache.ts';
 import { combineOutcomes, type MessageContext, type MessageOutcome } from '../message-context.ts';
 import { requirePatientId } from '../patients/apply-adt.ts';
 import { hasResult } from './build-resources.ts';
@@ -9,6 +10,8 @@ export async function applyReports(
   context: MessageContext,
   reports: TranslatedReport[],
 ): Promise<MessageOutcome> {
+  await forceGenericPlans(context.transaction);
+
   const idByPatientNumber = new Map<string, string>();
   const updates: ReportUpdate[] = [];
 

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { LiveMessage } from '@portal/contract/live-events';
 import { routes } from '@portal/contract/route-table';
 import { Semaphore } from 'async-mutex';
@@ -11,9 +12,10 @@ import {
   type LiveEventPayload,
 } from './publish-live-event.ts';
 
-// An app refetches at `ready`. After a restart, this limit spreads those requests at a rate that falls
-// with the load of the event loop and the database.
+// An app refetches at `ready`. After a restart, these limits spread those requests to about 500 a
+// second, or fewer when the event loop or the database is busy.
 const MAX_CONCURRENT_READY_COUNT = 2;
+const MIN_READY_DURATION_MS = 3;
 
 export function registerLiveEventRoutes(router: Router, dependencies: ServerDependencies): void {
   const connections = new LiveConnections();
@@ -40,7 +42,10 @@ export function registerLiveEventRoutes(router: Router, dependencies: ServerDepe
       connections.addSocket(session, socket);
 
       // A session that ended between the access check and addSocket had no socket to close.
-      await requireSessionById(dependencies, session.id);
+      await Promise.all([
+        requireSessionById(dependencies, session.id),
+        setTimeout(MIN_READY_DURATION_MS),
+      ]);
       socket.send(JSON.stringify({ type: 'ready' } satisfies LiveMessage));
     }),
   );

@@ -48,7 +48,7 @@ export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
   readonly #headerSchema: z.ZodType<Header>;
   readonly #isBundleWithheld: boolean;
   readonly #isBundleSelfOnly: boolean;
-  readonly #entriesWithSelfOnlyFile = new Set<BundleEntry>();
+  readonly #selfOnlyEntries = new Set<BundleEntry>();
   readonly #entryByReference = new Map<string, BundleEntry<Header>>();
   readonly #otherResourceByReference = new Map<string, FhirResource>();
   #attachmentCount = 0;
@@ -102,9 +102,13 @@ export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
     return resource && schema.safeParse(resource).data;
   }
 
+  markSelfOnly(entry: BundleEntry): void {
+    this.#selfOnlyEntries.add(entry);
+  }
+
   /** Applies the security labels of a resource that holds a file of `entry`. */
   addFileLabels(entry: BundleEntry, labels: { code?: string }[] | undefined): void {
-    if (hasSelfOnlyLabel(labels)) this.#entriesWithSelfOnlyFile.add(entry);
+    if (hasSelfOnlyLabel(labels)) this.markSelfOnly(entry);
   }
 
   /** Call it after the files of `entry` are read, because their labels count too. */
@@ -112,7 +116,7 @@ export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
     return (
       this.#isBundleSelfOnly ||
       hasSelfOnlyLabel(entry.meta?.security) ||
-      this.#entriesWithSelfOnlyFile.has(entry)
+      this.#selfOnlyEntries.has(entry)
     );
   }
 

@@ -1,12 +1,8 @@
 import type { Transaction } from '../database/database.ts';
 import { listMergedPatientIds } from '../imports/patient-number-repository.ts';
+import type { ResourceKey } from './resource-key-repository.ts';
 import { listKnownResourceIds } from './resource-version-repository.ts';
 import { deriveResourceId } from './resource-versions.ts';
-
-interface ResourceKey {
-  patientId: string;
-  sourceKey: string;
-}
 
 /** A second copy of the resource with `keptId`. */
 export interface DuplicateResource {

@@ -22,6 +22,7 @@ import {
   type ResourceVersion,
   type VersionElements,
 } from './resource-versions.ts';
+import { restrictByOrigin } from './restrict-by-origin.ts';
 
 export interface IncomingResource<Content> {
   entry: BundleEntry;
@@ -54,7 +55,7 @@ interface VersioningContext {
 }
 
 async function identifyResources<Content>(
-  { transaction, index, deleteDuplicates }: VersioningContext,
+  { transaction, bundle, index, deleteDuplicates }: VersioningContext,
   resources: IncomingResource<Content>[],
 ): Promise<IdentifiedResource<Content>[]> {
   const entries = resources.map(({ entry }) => entry);
@@ -71,6 +72,7 @@ async function identifyResources<Content>(
     sourceKey: index.requireSourceKey(resource.entry),
   }));
   assertNoImportErrors(index.errors);
+  for (const key of keyedResources) bundle.resourceKeys.push(key);
 
   const lookUpId = await resolveResourceIds(
     transaction,
@@ -117,6 +119,7 @@ export async function saveResourceVersions<Content>(
   const currentResources = resources.filter(({ outcome }) => outcome !== 'outdated');
   await saveVersions(transaction, currentResources);
 
+  await restrictByOrigin(transaction, index);
   const groups = resources.map(({ id, entry }) => ({
     rootId: id,
     memberIds: [],

@@ -23,7 +23,10 @@ function listTextReports(documents: VersionedDocument[]): TextReport[] {
   });
 }
 
-async function deleteRecords(context: ImportContext, resources: { id: string }[]): Promise<void> {
+export async function deleteDocumentRecords(
+  context: ImportContext,
+  resources: { id: string }[],
+): Promise<void> {
   const resourceIds = resources.map(({ id }) => id);
 
   await retractFiles(
@@ -68,7 +71,7 @@ export async function importDocumentReferences(
       transaction,
       bundle,
       index,
-      deleteDuplicates: (duplicates) => deleteRecords(context, duplicates),
+      deleteDuplicates: (duplicates) => deleteDocumentRecords(context, duplicates),
     },
     await readDocumentReferences(bundle, index, configuration.TIME_ZONE),
   );

@@ -4,6 +4,7 @@ import type { ReportCategory } from '@portal/contract/lab-results';
 import { findAttachmentText } from '../../fhir/attachment-text.ts';
 import type { Attachment } from '../../fhir/attachments.ts';
 import { getConceptText, listConceptCodes } from '../../fhir/element-schemas.ts';
+import { listEncounterCodes } from '../../fhir/referenced-codes.ts';
 import { findReferencedName } from '../../fhir/referenced-name.ts';
 import { FILE_HEADER_BYTES, findMimeType } from '../../files/detect-mime-type.ts';
 import { convertToTimeZone } from '../../time/hospital-time.ts';
@@ -15,7 +16,6 @@ import type {
 } from './document-reference-schemas.ts';
 
 const PRESCRIPTION_LOINC_CODES = ['57833-6', '57828-6'];
-const ENCOUNTER_REFERENCE_PATTERN = /(?:^|\/)Encounter\/([^/]+)/;
 
 // Leaves room for a page number.
 const MAX_TITLE_LENGTH = MAX_DOCUMENT_TITLE_LENGTH - 10;
@@ -87,12 +87,7 @@ function findTime({ content, context, date }: DocumentReference): string | undef
 }
 
 function listVisitCodes({ context }: DocumentReference): string[] {
-  return (context?.encounter ?? [])
-    .flatMap(({ identifier, reference = '' }) => [
-      identifier?.value,
-      ENCOUNTER_REFERENCE_PATTERN.exec(reference)?.[1],
-    ])
-    .flatMap((code) => code ?? []);
+  return (context?.encounter ?? []).flatMap(listEncounterCodes);
 }
 
 function readCategories({

@@ -32,6 +32,7 @@ function receiveBundle(
     rows,
     restrictions: convertRequestedRestrictions(restrictions, configuration.TIME_ZONE),
     warnings: [],
+    resourceKeys: [],
     outcomeByRowNumber: new Map(),
   };
 }

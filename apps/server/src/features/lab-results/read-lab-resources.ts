@@ -1,5 +1,6 @@
 import type { Transaction } from '../../database/database.ts';
 import { resolveResourceIds, type ResourceIdLookup } from '../../fhir/resolve-resource-ids.ts';
+import type { ResourceKey } from '../../fhir/resource-key-repository.ts';
 import type { ResourceGroup } from '../../fhir/resource-restrictions.ts';
 import { isRetractedOrWithheld, type ResourceVersion } from '../../fhir/resource-versions.ts';
 import {
@@ -218,7 +219,7 @@ export async function readLabResources(
   transaction: Transaction,
   index: LabIndex,
   groups: EntryGroup[],
-): Promise<{ resources: LabResource[]; resourceGroups: ResourceGroup[] }> {
+): Promise<{ resources: LabResource[]; resourceGroups: ResourceGroup[]; keys: ResourceKey[] }> {
   const keys = groups.flatMap(({ root, members, patientId }) =>
     [root, ...members].map(({ sourceKey = '' }) => ({ patientId, sourceKey })),
   );
@@ -238,5 +239,5 @@ export async function readLabResources(
       hasSelfOnlyLabel: [root, ...observations].some((entry) => index.isSelfOnly(entry)),
     });
   }
-  return { resources: [...resourceById.values()], resourceGroups };
+  return { resources: [...resourceById.values()], resourceGroups, keys };
 }

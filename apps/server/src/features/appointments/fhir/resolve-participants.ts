@@ -1,11 +1,7 @@
-import { z } from 'zod';
 import type { Transaction } from '../../../database/database.ts';
 import type { BundleIndex } from '../../../fhir/bundle-index.ts';
-import {
-  listConceptCodes,
-  referenceSchema,
-  resourceHeaderSchema,
-} from '../../../fhir/element-schemas.ts';
+import { listConceptCodes } from '../../../fhir/element-schemas.ts';
+import { listPractitionerCodes } from '../../../fhir/referenced-codes.ts';
 import { listPatientNumbers } from '../../../fhir/resolve-patients.ts';
 import { findPatientIdsByNumber } from '../../../imports/patient-number-repository.ts';
 import { findIdsByCode } from '../../../imports/reference-repository.ts';
@@ -13,15 +9,6 @@ import type { AppointmentEntry, Participant } from './appointment-schema.ts';
 
 /** HL7's codes for the primary performer and the attender. */
 const MAIN_PARTICIPANT_CODES = ['PPRF', 'ATND'];
-
-const practitionerSchema = resourceHeaderSchema
-  .pick({ id: true, identifier: true })
-  .extend({ resourceType: z.literal('Practitioner') });
-
-const practitionerRoleSchema = z.object({
-  resourceType: z.literal('PractitionerRole'),
-  practitioner: referenceSchema,
-});
 
 export interface Participants {
   patientNumber: string;
@@ -38,25 +25,6 @@ interface Candidate {
 
 function isMainParticipant({ type }: Participant): boolean {
   return listConceptCodes(...type).some((code) => MAIN_PARTICIPANT_CODES.includes(code));
-}
-
-/** A Practitioner's identifiers, or else its id. Empty for another kind of actor. */
-function listPractitionerCodes(
-  index: BundleIndex,
-  entry: AppointmentEntry,
-  actor: Participant['actor'],
-): string[] {
-  const role = index.findOtherResource(entry, actor.reference, practitionerRoleSchema);
-  const { reference, identifier } = role?.practitioner ?? actor;
-
-  const practitioner = index.findOtherResource(entry, reference, practitionerSchema);
-  const id = practitioner?.id ?? reference?.match(/(?:^|\/)Practitioner\/([^/]+)/)?.[1];
-  if (!role && !practitioner && !id && actor.type !== 'Practitioner') return [];
-
-  const codes = [identifier, ...(practitioner?.identifier ?? [])].flatMap(
-    (item) => item?.value ?? [],
-  );
-  return codes.length === 0 && id ? [id] : codes;
 }
 
 /** The main participant first. */

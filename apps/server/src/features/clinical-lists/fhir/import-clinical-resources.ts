@@ -23,7 +23,7 @@ function listIds(records: { id: string }[]): string[] {
   return records.map(({ id }) => id);
 }
 
-async function deleteDuplicates(
+export async function deleteDuplicateItems(
   context: ImportContext,
   duplicates: DuplicateResource[],
 ): Promise<void> {
@@ -72,7 +72,7 @@ export async function importClinicalResources(
       transaction,
       bundle,
       index,
-      deleteDuplicates: (duplicates) => deleteDuplicates(context, duplicates),
+      deleteDuplicates: (duplicates) => deleteDuplicateItems(context, duplicates),
     },
     readClinicalResources(index, configuration.TIME_ZONE),
   );

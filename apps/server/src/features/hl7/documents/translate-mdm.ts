@@ -8,6 +8,7 @@ import type { Field, Segment } from '../parsing/segment.ts';
 import { readPatientNumber } from '../patients/patient-number.ts';
 import { createResultFile, readEmbeddedFiles } from '../results/read-embedded-files.ts';
 import { readLines, TEXT_VALUE_TYPES } from '../results/read-observation-value.ts';
+import { readOrigins } from '../results/read-origins.ts';
 import { readValueStatus } from '../results/read-result.ts';
 import { findReleaseTime, isValueWithheld, readConfidentiality } from '../results/release-rules.ts';
 import type { ReportState, ResultFile, TranslatedReport } from '../results/report-state.ts';
@@ -147,6 +148,7 @@ export function translateDocuments(message: Message, triggerEvent: string): Tran
       code,
       category: readCategory(txa),
       state,
+      origins: readOrigins(message.segments),
       location: txa.location,
       valueLocations: new Map([[CONTENT_KEY, location]]),
     };

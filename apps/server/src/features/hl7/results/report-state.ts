@@ -1,6 +1,7 @@
 import type { RequestedRestrictions } from '@portal/contract/record-restrictions';
 import type { z } from 'zod';
 import type { conceptSchema } from '../../../fhir/element-schemas.ts';
+import type { RecordOrigin } from '../../../profiles/record-origin-repository.ts';
 import type { FhirVersion, observationSchema } from '../../lab-results/lab-schemas.ts';
 import type { FieldLocation } from '../hl7-error.ts';
 import type { Cell } from '../translated-row.ts';
@@ -66,6 +67,7 @@ export interface TranslatedReport {
   patientNumber: Cell<string>;
   key: string;
   state: ReportState;
+  origins: RecordOrigin[];
   location: FieldLocation;
   /** The first OBX of each value, by its key. */
   valueLocations: Map<string, FieldLocation>;

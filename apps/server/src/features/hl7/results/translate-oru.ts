@@ -5,6 +5,7 @@ import type { Segment } from '../parsing/segment.ts';
 import { readPatientNumber } from '../patients/patient-number.ts';
 import type { Cell } from '../translated-row.ts';
 import { getConceptKey, readConcept } from './coded-elements.ts';
+import { readOrigins } from './read-origins.ts';
 import { readNotes, type SentStatus } from './read-result.ts';
 import { readValues } from './read-values.ts';
 import { findReleaseTime, readConfidentiality } from './release-rules.ts';
@@ -52,6 +53,7 @@ interface Order {
   patientNumber: Cell<string>;
   key: string;
   code: ConceptElement;
+  pv1: Segment | undefined;
   orc: Segment | undefined;
   obr: Segment;
   details: Segment[];
@@ -62,7 +64,10 @@ export function readFacility({ segments }: Message): string {
   return msh.getField(4).getComponent(1) || msh.getField(3).getComponent(1);
 }
 
-function createOrder(pid: Segment | undefined, orc: Segment | undefined, obr: Segment): Order {
+/** The segments that precede an OBR and apply to it. */
+type OrderContext = Partial<Record<'pid' | 'pv1' | 'orc', Segment>>;
+
+function createOrder({ pid, pv1, orc }: OrderContext, obr: Segment): Order {
   if (!pid)
     throw createHl7Error('segmentSequence', obr.location, 'Expected a PID segment before it');
 
@@ -93,6 +98,7 @@ function createOrder(pid: Segment | undefined, orc: Segment | undefined, obr: Se
     patientNumber: readPatientNumber(pid),
     key: `report/${key}`,
     code: { ...code, text },
+    pv1,
     orc,
     obr,
     details: [],
@@ -101,21 +107,22 @@ function createOrder(pid: Segment | undefined, orc: Segment | undefined, obr: Se
 
 function listOrders(segments: Segment[]): Order[] {
   const orders: Order[] = [];
-  let pid: Segment | undefined;
-  let orc: Segment | undefined;
+  let context: OrderContext = {};
   let order: Order | undefined;
 
   for (const segment of segments) {
     if (segment.name === 'PID') {
-      [pid, orc, order] = [segment, undefined, undefined];
+      [context, order] = [{ pid: segment }, undefined];
+    } else if (segment.name === 'PV1') {
+      context.pv1 = segment;
     } else if (segment.name === 'ORC') {
-      [orc, order] = [segment, undefined];
+      [context.orc, order] = [segment, undefined];
     } else if (segment.name === 'OBR') {
-      order = createOrder(pid, orc, segment);
+      order = createOrder(context, segment);
       orders.push(order);
     } else if (order) {
       order.details.push(segment);
-    } else if (orc && segment.name === 'OBX') {
+    } else if (context.orc && segment.name === 'OBX') {
       throw createHl7Error(
         'segmentSequence',
         segment.location,
@@ -166,7 +173,10 @@ function translateReport(message: Message, firstOrder: Order, orders: Order[]): 
     releaseAt: findReleaseTime(obxSegments, times.reportedAt ?? sentAt),
   };
 
-  return { patientNumber, key, state, location: obr.location, valueLocations };
+  const sourceSegments = orders.flatMap((order) => [order.pv1, order.orc, order.obr]);
+  const origins = readOrigins([...new Set(sourceSegments)].flatMap((segment) => segment ?? []));
+
+  return { patientNumber, key, state, origins, location: obr.location, valueLocations };
 }
 
 export function translateReports(message: Message): TranslatedReport[] {

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { createConfidentialityCheck } from '../../../profiles/record-origin-repository.ts';
 import { lockRecord, saveRecord, type Hl7Record } from '../hl7-record-repository.ts';
 import type { MessageContext, MessageOutcome } from '../message-context.ts';
 import { mergeReports } from './merge-reports.ts';
@@ -27,9 +28,11 @@ export async function prepareReportUpdate(
   report: TranslatedReport,
 ): Promise<ReportUpdate> {
   const record = await lockRecord<ReportState>(transaction, report.key, patientId);
+  const isConfidential = await createConfidentialityCheck(transaction, report.origins);
+  const isSelfOnly = report.state.selfOnly ?? report.origins.some(isConfidential);
   const incoming = {
     ...report.state,
-    selfOnly: report.state.selfOnly ?? restrictions.selfOnly,
+    selfOnly: isSelfOnly || restrictions.selfOnly,
     releaseAt: restrictions.releaseAt ?? report.state.releaseAt,
   };
   const state = mergeReports(record.states, incoming, clock.now());

@@ -17,10 +17,10 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: 'e2e',
-  workers: 1,
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 30_000 },
-  reporter: 'list',
+  reporter: 'dot',
   use: {
     locale: 'en-GB',
     timezoneId: 'Europe/Istanbul',

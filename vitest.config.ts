@@ -1,8 +1,8 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-// Keeps the servers of all workers within PostgreSQL's default of 100 connections.
-const MAX_WORKER_COUNT = 3;
+// A worker often waits for PostgreSQL, so three are faster even on two cores. More would exceed its
+// default of 100 connections.
+const WORKER_COUNT = 3;
 const TIMEOUTS = {
   testTimeout: 60_000,
   hookTimeout: 120_000,
@@ -17,7 +17,8 @@ const SERVER_OPTIONS = {
 
 export default defineConfig({
   test: {
-    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    maxWorkers: WORKER_COUNT,
+    slowTestThreshold: 30_000,
     projects: [
       {
         test: {

@@ -1,5 +1,3 @@
-const { availableParallelism } = require('node:os');
-
 // Expo's own fetch needs a native module. With this variable, the tests use Node's fetch.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -54,7 +52,8 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/global-teardown.js',
   // The first test of a run also transforms the app's modules.
   testTimeout: 180_000,
-  maxWorkers: Math.min(availableParallelism(), 3),
+  // A worker often waits for the server, so three are faster even on two cores.
+  maxWorkers: 3,
   workerIdleMemoryLimit: '1500MB',
   // A worker with no open handle can need more than the default of 500 ms to release its heap.
   workerGracefulExitTimeout: 5_000,

@@ -11,8 +11,9 @@ jest.mock('react-native-gesture-handler', () => ({
   GestureHandlerRootView: jest.requireActual('react-native').View,
 }));
 
-// The preset's jest.fn() records every call, and React reads the time for every component.
-performance.now = Date.now;
+// React captures a stack trace for the first 10,000 elements of each second, which takes a quarter of
+// a test's time. With this constant clock, it does so only for the first 10,000 of a file.
+performance.now = () => 0;
 
 // The screens wait for a real server that other test files use at the same time.
 configure({ asyncUtilTimeout: 20_000 });

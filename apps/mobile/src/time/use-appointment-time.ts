@@ -16,6 +16,8 @@ interface AppointmentTimeFormatters {
   formatStart: (scheduledTime: ScheduledTime) => string;
   /** "Tomorrow, 10:30" or "Friday, 10:30" within a week, and otherwise with the date. */
   formatRelativeStart: (scheduledTime: ScheduledTime) => string;
+  /** For a card. A time that names its time zones is too long for the title, so it is the subtitle. */
+  formatStartHeading: (scheduledTime: ScheduledTime) => { title: string; subtitle?: string };
   /** For a free slot: "Today, 15:20", "Tomorrow, 11:00" or "Mon 11 Jan, 09:00". */
   formatShortStart: (scheduledTime: ScheduledTime) => string;
 }
@@ -47,6 +49,10 @@ export function useAppointmentTime(): AppointmentTimeFormatters {
     return t('appointments.bothTimes', { hospitalTime, phoneTime });
   }
 
+  function formatRelativeStart(scheduledTime: ScheduledTime): string {
+    return `${formatRelativeDate(scheduledTime.startsAt)}, ${formatStartTime(scheduledTime)}`;
+  }
+
   function formatShortDate(startsAt: string): string {
     if (countDaysUntil(startsAt) <= 1) return formatRelativeDate(startsAt);
 
@@ -57,8 +63,14 @@ export function useAppointmentTime(): AppointmentTimeFormatters {
   return {
     formatPhoneTime,
     formatStartTime,
-    formatRelativeStart: (scheduledTime) =>
-      `${formatRelativeDate(scheduledTime.startsAt)}, ${formatStartTime(scheduledTime)}`,
+    formatRelativeStart,
+    formatStartHeading: (scheduledTime) =>
+      formatPhoneTime(scheduledTime.startsAt)
+        ? {
+            title: formatRelativeDate(scheduledTime.startsAt),
+            subtitle: formatStartTime(scheduledTime),
+          }
+        : { title: formatRelativeStart(scheduledTime) },
     formatShortStart: (scheduledTime) =>
       `${formatShortDate(scheduledTime.startsAt)}, ${formatStartTime(scheduledTime)}`,
     formatStart: (scheduledTime) =>

@@ -142,7 +142,7 @@ test('labels an in-person time as hospital time on a phone in Berlin', async () 
 
   await renderInBerlin('/');
 
-  expect(await screen.findByText(/10:00 hospital time$/)).toBeOnTheScreen();
+  expect(await screen.findByText('10:00 hospital time')).toBeOnTheScreen();
 });
 
 test('names the time zone of in-person slots on a phone in Berlin', async () => {

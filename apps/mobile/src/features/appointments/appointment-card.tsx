@@ -17,7 +17,7 @@ import { AppointmentStatus } from './appointment-status';
 
 export function AppointmentCard({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeStart } = useAppointmentTime();
+  const { formatStartHeading } = useAppointmentTime();
   const hasLargeText = useHasLargeText();
   const isUpcoming = isUpcomingAppointment(appointment, useNow());
   const { id, kind, startsAt, unit, doctor, hospital } = appointment;
@@ -30,7 +30,7 @@ export function AppointmentCard({ appointment }: { appointment: Appointment }): 
           leading={
             !hasLargeText && <DateTile date={startsAt} tone={isUpcoming ? 'info' : 'neutral'} />
           }
-          title={formatRelativeStart(appointment)}
+          {...formatStartHeading(appointment)}
           onPress={() => openScreen(`/appointments/${id}`)}
         >
           <AppText variant="caption">{doctorName}</AppText>

@@ -22,10 +22,11 @@ import { useJoinAction } from '../appointments/use-join-action';
 
 function NextAppointmentCard({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeStart } = useAppointmentTime();
+  const { formatStartHeading } = useAppointmentTime();
   const hasLargeText = useHasLargeText();
   const joinAction = useJoinAction(appointment);
   const { id, kind, startsAt, unit, doctor, hospital } = appointment;
+  const { title, subtitle } = formatStartHeading(appointment);
 
   return (
     <Card style={[styles.card, !hasLargeText && styles.horizontal]}>
@@ -36,7 +37,8 @@ function NextAppointmentCard({ appointment }: { appointment: Appointment }): Rea
         <Row>
           {!hasLargeText && <DateTile date={startsAt} tone="info" />}
           <Column isFlexible>
-            <AppText variant="subheading">{formatRelativeStart(appointment)}</AppText>
+            <AppText variant="subheading">{title}</AppText>
+            {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
             <View style={styles.names}>
               <AppText variant="captionStrong">{unit.name}</AppText>
               <AppText variant="caption">{formatDoctorName(doctor)}</AppText>

@@ -24,7 +24,7 @@ function openCalendar({ appointmentId, doctor, kind }: WaitlistEntry): void {
 
 function FreeSlotList({ entry }: { entry: WaitlistEntry }): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeStart } = useAppointmentTime();
+  const { formatStartHeading } = useAppointmentTime();
   const hasLargeText = useHasLargeText();
 
   return (
@@ -33,7 +33,7 @@ function FreeSlotList({ entry }: { entry: WaitlistEntry }): ReactNode {
         <ListRow
           key={slot.id}
           leading={!hasLargeText && <DateTile date={slot.startsAt} tone="success" />}
-          title={formatRelativeStart(slot)}
+          {...formatStartHeading(slot)}
           action={{ label: t('waitlist.accept'), onPress: () => startWaitlistBooking(entry, slot) }}
         />
       ))}

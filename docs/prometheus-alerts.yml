@@ -22,6 +22,14 @@ groups:
         labels: { severity: critical }
         annotations: { summary: Patients are waiting for sign-in codes. Check the SMTP relay. }
 
+      - alert: PortalMailFailing
+        expr: >
+          sum(rate(portal_mail_attempts_total{outcome="failed"}[10m]))
+          / sum(rate(portal_mail_attempts_total[10m])) > 0.5
+        for: 2m
+        labels: { severity: critical }
+        annotations: { summary: Most emails fail. Check the SMTP relay. }
+
       - alert: PortalJobsDelayed
         expr: max by (queue) (portal_oldest_job_age_seconds) > 600
         for: 2m

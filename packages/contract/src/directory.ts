@@ -15,6 +15,7 @@ import { defineImportRoute } from './import-route.ts';
 import { currencySchema, minorUnitsSchema } from './money.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
+import { MAX_SEARCH_LENGTH } from './search-text.ts';
 
 export const namedReferenceSchema = z.object({ id: idSchema, name: z.string() });
 
@@ -75,7 +76,9 @@ export function formatDoctorName(doctor: { title: string; name: string }): strin
   return `${doctor.title} ${doctor.name}`;
 }
 
-const searchQuerySchema = pageQuerySchema.extend({ search: createTextSchema(100).optional() });
+const searchQuerySchema = pageQuerySchema.extend({
+  search: createTextSchema(MAX_SEARCH_LENGTH).optional(),
+});
 export type HospitalQuery = z.output<typeof searchQuerySchema>;
 
 const unitQuerySchema = searchQuerySchema.extend({ hospitalId: idSchema.optional() });

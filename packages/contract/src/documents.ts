@@ -15,7 +15,7 @@ import { defineImportRoute } from './import-route.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { restrictionFields } from './record-restrictions.ts';
 import { defineRoute } from './route.ts';
-import { normalizeSearchText } from './search-text.ts';
+import { MAX_SEARCH_LENGTH, normalizeSearchText } from './search-text.ts';
 
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_DOCUMENT_TITLE_LENGTH = 200;
@@ -155,7 +155,7 @@ export function buildUploadFields(id: string, details: DocumentDetails): Record<
 const documentQuerySchema = pageQuerySchema.extend({
   category: documentCategorySchema.optional(),
   visitId: idSchema.optional(),
-  search: createTextSchema(100)
+  search: createTextSchema(MAX_SEARCH_LENGTH)
     .optional()
     .describe('Words of the title, facility, note or drug names.'),
 });

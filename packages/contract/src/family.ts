@@ -112,7 +112,8 @@ export const familyRoutes = {
   updateRelative: defineRoute({
     method: 'PATCH',
     path: '/v1/profiles/:profileId',
-    summary: 'Correct a relative; another birth date or identity document needs consent again',
+    summary:
+      'Correct a relative; another birth date or identity document needs consent again, and only then is email used',
     access: 'profileLink',
     params: profileParamsSchema,
     body: newRelativeSchema.partial(),

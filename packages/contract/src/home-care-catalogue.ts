@@ -10,6 +10,7 @@ import { defineImportRoute } from './import-route.ts';
 import { currencySchema, minorUnitsSchema } from './money.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
+import { MAX_SEARCH_LENGTH } from './search-text.ts';
 
 export const MAX_TEST_COUNT = 100;
 
@@ -47,7 +48,7 @@ export type LineItem = z.infer<typeof lineItemSchema>;
 
 const catalogueQuerySchema = pageQuerySchema.extend({
   type: catalogueItemTypeSchema,
-  search: createTextSchema(100).optional(),
+  search: createTextSchema(MAX_SEARCH_LENGTH).optional(),
 });
 export type CatalogueQuery = z.output<typeof catalogueQuerySchema>;
 

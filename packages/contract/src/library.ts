@@ -10,6 +10,7 @@ import { contentImportSchema, languageQuerySchema } from './library-content.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { quizSummarySchema } from './quizzes.ts';
 import { defineRoute } from './route.ts';
+import { MAX_SEARCH_LENGTH } from './search-text.ts';
 
 const MAX_BODY_LENGTH = 30_000;
 
@@ -34,7 +35,7 @@ export type Article = z.infer<typeof articleSchema>;
 const articleQuerySchema = pageQuerySchema.extend({
   ...languageQuerySchema.shape,
   topic: topicSchema.optional(),
-  search: createTextSchema(100).default(''),
+  search: createTextSchema(MAX_SEARCH_LENGTH).default(''),
 });
 export type ArticleQuery = z.output<typeof articleQuerySchema>;
 

@@ -12,10 +12,14 @@ const PATH_BY_RECORD_KIND = {
 
 export const FAMILY_LINK = PATH_BY_RECORD_KIND.profile;
 
-export type RecordKind = keyof typeof PATH_BY_RECORD_KIND;
+export type LinkedRecordKind = keyof typeof PATH_BY_RECORD_KIND;
 
 /** Returns the app route that selects `profileId` and opens the record. */
-export function buildRecordLink(kind: RecordKind, recordId: string, profileId: string): string {
+export function buildRecordLink(
+  kind: LinkedRecordKind,
+  recordId: string,
+  profileId: string,
+): string {
   return `${PATH_BY_RECORD_KIND[kind]}/${recordId}?profileId=${profileId}`;
 }
 

@@ -26,7 +26,7 @@ const sharingSelectionSchema = z.object({
 export type SharingSelection = z.infer<typeof sharingSelectionSchema>;
 
 const statisticsSchema = z.object({ mean: z.number(), min: z.number(), max: z.number() });
-export type IndicatorStatistics = z.infer<typeof statisticsSchema>;
+export type SharedStatistics = z.infer<typeof statisticsSchema>;
 
 const sharedIndicatorSchema = z.object({
   type: indicatorTypeSchema,

@@ -9,6 +9,7 @@ import { homeCareTypeSchema } from './home-care.ts';
 import { reportCategorySchema } from './lab-results.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { defineRoute } from './route.ts';
+import { MAX_SEARCH_LENGTH } from './search-text.ts';
 
 export const timelineKindSchema = z.enum([
   'visit',
@@ -58,7 +59,7 @@ const timelineItemSchema = z.discriminatedUnion('kind', [
 export type TimelineItem = z.infer<typeof timelineItemSchema>;
 
 const timelineQuerySchema = pageQuerySchema.extend({
-  search: createTextSchema(100).optional(),
+  search: createTextSchema(MAX_SEARCH_LENGTH).optional(),
   kind: timelineKindSchema.optional(),
 });
 export type TimelineQuery = z.output<typeof timelineQuerySchema>;
@@ -89,7 +90,8 @@ export const timelineRoutes = {
   listTimeline: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:profileId/timeline',
-    summary: 'List visits, lab reports, documents, appointments and home care, latest first',
+    summary:
+      'List visits, lab reports, documents, appointments, home care and clinical items, latest first',
     access: 'profile',
     recordKind: 'overview',
     params: profileParamsSchema,

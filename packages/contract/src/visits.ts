@@ -16,6 +16,7 @@ import { defineImportRoute } from './import-route.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { restrictionFields } from './record-restrictions.ts';
 import { defineRoute } from './route.ts';
+import { appointmentKindSchema } from './slots.ts';
 
 const followUpStatusSchema = z.enum(['planned', 'done', 'missed']);
 
@@ -40,7 +41,7 @@ export const followUpSchema = z.object({
     .default(false)
     .describe('True when it is planned, has no `request`, and all its tests are offered at home.'),
   appointment: z
-    .object({ id: idSchema, startsAt: instantSchema })
+    .object({ id: idSchema, kind: appointmentKindSchema, startsAt: instantSchema })
     .nullable()
     .default(null)
     .describe("The patient's upcoming appointment with `doctor` around `dueDate`."),

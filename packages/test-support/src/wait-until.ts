@@ -1,3 +1,5 @@
+// The phone tests replace the global `performance`.
+import { performance } from 'node:perf_hooks';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 25;

@@ -66,7 +66,7 @@ import { revocationsMigration } from './migrations/061-revocations.ts';
 import { optionalIdentityNumbersMigration } from './migrations/062-optional-identity-numbers.ts';
 import { appointmentVersionsMigration } from './migrations/063-appointment-versions.ts';
 import { pendingChangesMigration } from './migrations/064-pending-changes.ts';
-import { fhirResourceKeysMigration } from './migrations/065-fhir-resource-keys.ts';
+import { clinicalSourceKeysMigration } from './migrations/065-clinical-source-keys.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -142,7 +142,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '062-optional-identity-numbers': createMigration(optionalIdentityNumbersMigration),
   '063-appointment-versions': createMigration(appointmentVersionsMigration),
   '064-pending-changes': createMigration(pendingChangesMigration),
-  '065-fhir-resource-keys': createMigration(fhirResourceKeysMigration),
+  '065-clinical-source-keys': createMigration(clinicalSourceKeysMigration),
 };
 
 /**

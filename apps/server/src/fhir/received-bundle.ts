@@ -2,7 +2,6 @@ import type { RowChange } from '@portal/contract/dry-run';
 import type { InputError } from '@portal/contract/errors';
 import type { FhirBundle } from '@portal/contract/fhir-bundles';
 import type { ImportRow } from '../imports/import-row.ts';
-import type { ResourceKey } from './resource-key-repository.ts';
 import type { Restrictions } from './resource-version-repository.ts';
 import type { ImportOutcome } from './resource-versions.ts';
 
@@ -16,8 +15,6 @@ export interface ReceivedBundle extends Pick<FhirBundle, 'meta'> {
   /** Has a property only for a parameter that the request sent. */
   restrictions: Partial<Restrictions>;
   warnings: InputError[];
-  /** Each import adds the keys of the resources that it has read. */
-  resourceKeys: ResourceKey[];
   /** A row that no import adds here counts as skipped. */
   outcomeByRowNumber: Map<number, RowOutcome>;
 }

@@ -1,14 +1,28 @@
 import type { Transaction } from '../database/database.ts';
 import { listMergedPatientIds } from '../imports/patient-number-repository.ts';
-import type { ResourceKey } from './resource-key-repository.ts';
-import { listKnownResourceIds } from './resource-version-repository.ts';
+import { findRestrictionChanges } from './resource-restrictions.ts';
+import {
+  deleteVersions,
+  listKnownResourceIds,
+  saveRestrictions,
+  type Restrictions,
+} from './resource-version-repository.ts';
 import { deriveResourceId } from './resource-versions.ts';
+
+export interface ResourceKey {
+  patientId: string;
+  sourceKey: string;
+}
 
 /** A second copy of the resource with `keptId`. */
 export interface DuplicateResource {
   id: string;
   keptId: string;
+  /** Set when the kept copy has become stricter. Its version has them, and its record needs them. */
+  keptRestrictions?: Restrictions;
 }
+
+type DeleteRecords = (duplicates: DuplicateResource[]) => Promise<void>;
 
 export type ResourceIdLookup = (key: ResourceKey) => string;
 
@@ -32,6 +46,32 @@ async function findCandidateIds(
   return defaultIdByCandidateId;
 }
 
+/** The kept copy takes over the restrictions of the deleted one, so that a merge discloses nothing. */
+async function deleteDuplicates(
+  transaction: Transaction,
+  duplicates: DuplicateResource[],
+  deleteRecords: DeleteRecords,
+): Promise<void> {
+  const groups = duplicates.map(({ id, keptId }) => ({
+    rootId: keptId,
+    memberIds: [id],
+    hasSelfOnlyLabel: false,
+  }));
+  const restrictionChanges = await findRestrictionChanges(transaction, groups, [], {});
+  await saveRestrictions(transaction, restrictionChanges);
+
+  await deleteRecords(
+    duplicates.map((duplicate) => ({
+      ...duplicate,
+      keptRestrictions: restrictionChanges.get(duplicate.keptId),
+    })),
+  );
+  await deleteVersions(
+    transaction,
+    duplicates.map(({ id }) => id),
+  );
+}
+
 /**
  * A resource's id derives from its patient, and stays the same when that patient is merged. Of a
  * resource that was published under both numbers, only the later version is kept, because a
@@ -40,7 +80,7 @@ async function findCandidateIds(
 export async function resolveResourceIds(
   transaction: Transaction,
   keys: ResourceKey[],
-  deleteDuplicates: (transaction: Transaction, duplicates: DuplicateResource[]) => Promise<void>,
+  deleteRecords: DeleteRecords,
 ): Promise<ResourceIdLookup> {
   const defaultIdByCandidateId = await findCandidateIds(transaction, keys);
   const candidateIds = [...defaultIdByCandidateId.keys()];
@@ -56,7 +96,7 @@ export async function resolveResourceIds(
     if (keptId) duplicates.push({ id, keptId });
     else keptIdByDefaultId.set(defaultId, id);
   }
-  if (duplicates.length > 0) await deleteDuplicates(transaction, duplicates);
+  if (duplicates.length > 0) await deleteDuplicates(transaction, duplicates, deleteRecords);
 
   return ({ patientId, sourceKey }) => {
     const defaultId = deriveResourceId(patientId, sourceKey);

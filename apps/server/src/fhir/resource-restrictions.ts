@@ -1,6 +1,6 @@
-import { ApiError } from '@portal/contract/errors';
 import type { RequestedRestrictions } from '@portal/contract/record-restrictions';
 import type { Transaction } from '../database/database.ts';
+import { createValidationError } from '../http/validation-error.ts';
 import { ImportTimeConverter } from '../imports/import-time-converter.ts';
 import { findStoredRestrictions, type Restrictions } from './resource-version-repository.ts';
 import type { ImportOutcome } from './resource-versions.ts';
@@ -12,6 +12,7 @@ export interface ResourceGroup {
   rootId: string;
   memberIds: string[];
   hasSelfOnlyLabel: boolean;
+  minReleaseAt?: string | null;
 }
 
 /** The result has a property only for a parameter that was sent. */
@@ -22,8 +23,7 @@ export function convertRequestedRestrictions(
   const converter = new ImportTimeConverter(timeZone);
   const instant = converter.convertDateTime(releaseAt, { field: 'releaseAt' });
 
-  const [error] = converter.errors;
-  if (error) throw new ApiError('invalid_request', `releaseAt: ${error.message}`, [error]);
+  if (converter.errors.length > 0) throw createValidationError(converter.errors);
 
   return {
     ...(releaseAt !== undefined && { releaseAt: instant }),
@@ -62,13 +62,16 @@ export async function findRestrictionChanges(
   const outcomeById = new Map(resources.map(({ id, outcome }) => [id, outcome]));
 
   const restrictionsById = new Map<string, Restrictions>();
-  for (const { rootId, memberIds, hasSelfOnlyLabel } of groups) {
+  for (const { rootId, memberIds, hasSelfOnlyLabel, minReleaseAt = null } of groups) {
     const ids = [rootId, ...memberIds];
     const stored = ids.reduce(
       (result, id) => combineRestrictions(result, storedById.get(id)),
       UNRESTRICTED,
     );
-    const sent = { ...stored, ...requested, ...(hasSelfOnlyLabel && { selfOnly: true }) };
+    const sent = combineRestrictions(
+      { ...stored, ...requested },
+      { selfOnly: hasSelfOnlyLabel, releaseAt: minReleaseAt },
+    );
 
     // A delayed copy of an earlier version must not release the current one.
     const isOutdated = ids.some((id) => outcomeById.get(id) === 'outdated');

@@ -30,6 +30,13 @@ export async function saveVersions(
   await upsertRows(transaction, 'labResourceVersions', 'id', rows);
 }
 
+export async function deleteVersions(
+  transaction: Transaction,
+  resourceIds: string[],
+): Promise<void> {
+  await sql`delete from lab_resource_versions where id = any (${resourceIds})`.execute(transaction);
+}
+
 export async function findStoredRestrictions(
   transaction: Transaction,
   resourceIds: string[],
@@ -60,7 +67,10 @@ export async function saveRestrictions(
   `.execute(transaction);
 }
 
-/** Returns those of `resourceIds` that are stored or listed, the latest published version first. */
+/**
+ * Returns those of `resourceIds` that are stored or listed, the latest version first. A retraction is
+ * last, because a hospital retracts the copy of a duplicate patient to publish it for the survivor.
+ */
 export async function listKnownResourceIds(
   transaction: Transaction,
   resourceIds: string[],
@@ -71,7 +81,8 @@ export async function listKnownResourceIds(
     where status_rank is not null
       or (select true from lab_report_observations where observation_id = id limit 1)
     order by status_rank = ${RETRACTED_STATUS_RANK} nulls last,
-      issued_at desc nulls last, status_rank desc, ordinality
+      issued_at desc nulls last, updated_at desc nulls last, withheld_by is null, status_rank desc,
+      ordinality
   `.execute(transaction);
   return rows.map(({ id }) => id);
 }

@@ -6,17 +6,23 @@ import {
 } from '../profiles/record-origin-repository.ts';
 import type { BundleEntry, BundleIndex } from './bundle-index.ts';
 import { referenceSchema, shortTextSchema } from './element-schemas.ts';
+import type { ReceivedBundle } from './received-bundle.ts';
 import { listEncounterCodes, listPractitionerCodes } from './referenced-codes.ts';
 
 // Bounds the lookups per entry, because many entries can refer to the same large Encounter.
 const MAX_ELEMENT_ITEM_COUNT = 20;
 
-/** Reads an element as a list, whatever its cardinality in the resource type. Malformed is empty. */
+/** Reads an element as a list, whatever its cardinality in the resource type. It omits invalid items. */
 function createElementSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
-  const convertToList = (element: unknown): unknown[] =>
-    [element ?? []].flat().slice(0, MAX_ELEMENT_ITEM_COUNT);
-
-  return z.preprocess(convertToList, z.array(itemSchema)).catch([]);
+  return z
+    .unknown()
+    .optional()
+    .transform((element = []) =>
+      [element]
+        .flat()
+        .slice(0, MAX_ELEMENT_ITEM_COUNT)
+        .flatMap((item) => itemSchema.safeParse(item).data ?? []),
+    );
 }
 
 const referencesSchema = createElementSchema(referenceSchema);
@@ -24,10 +30,12 @@ const referencesSchema = createElementSchema(referenceSchema);
 const originElementsSchema = z.object({
   author: referencesSchema,
   asserter: referencesSchema,
-  performer: referencesSchema,
+  // An Immunization has the reference in `actor`.
+  performer: createElementSchema(referenceSchema.extend({ actor: referencesSchema })),
   recorder: referencesSchema,
   requester: referencesSchema,
   basedOn: referencesSchema,
+  derivedFrom: referencesSchema,
   encounter: referencesSchema,
   // A reference in a MedicationStatement, and a list of encounters in a DocumentReference.
   context: createElementSchema(referenceSchema.extend({ encounter: referencesSchema })),
@@ -79,7 +87,8 @@ function listElementOrigins(
   entry: BundleEntry,
   { author, asserter, performer, recorder, requester, encounter, context }: OriginElements,
 ): RecordOrigin[] {
-  const actors = [author, asserter, performer, recorder, requester].flat();
+  const performers = performer.flatMap((item) => [item, ...item.actor]);
+  const actors = [author, asserter, performers, recorder, requester].flat();
   const encounters = [...encounter, ...context, ...context.flatMap((item) => item.encounter)];
 
   return [
@@ -88,19 +97,42 @@ function listElementOrigins(
   ];
 }
 
-/** The doctors and visits that `entry` names, itself or through an order in the bundle. */
-function listOrigins(index: BundleIndex, entry: BundleEntry): RecordOrigin[] {
-  const elements = originElementsSchema.parse(entry.resource);
-  const orders = elements.basedOn.flatMap(
-    ({ reference }) => index.findOtherResource(entry, reference, originElementsSchema) ?? [],
-  );
+/** Reads the orders and attachments that `elements` refer to, when the bundle has them. */
+function listSourceElements(
+  index: BundleIndex,
+  entry: BundleEntry,
+  { basedOn, derivedFrom }: OriginElements,
+): OriginElements[] {
+  return [...basedOn, ...derivedFrom].flatMap(({ reference }) => {
+    const prescription = index.resolveReference(entry, 'MedicationRequest', reference);
+    if (prescription) return originElementsSchema.parse(prescription.resource);
 
-  return [elements, ...orders].flatMap((source) => listElementOrigins(index, entry, source));
+    return index.findOtherResource(entry, reference, originElementsSchema) ?? [];
+  });
 }
 
-/** Marks each entry that comes from a confidential unit or a `selfOnly` visit, like the label `R`. */
-export async function restrictByOrigin(database: Database, index: BundleIndex): Promise<void> {
-  const entries = index.entries.map((entry) => ({ entry, origins: listOrigins(index, entry) }));
+/** The doctors and visits that `entry`, its contained resources or their sources name. */
+function listOrigins(index: BundleIndex, entry: BundleEntry): RecordOrigin[] {
+  return [entry.resource, ...entry.contained]
+    .map((resource) => originElementsSchema.parse(resource))
+    .flatMap((elements) => [elements, ...listSourceElements(index, entry, elements)])
+    .flatMap((elements) => listElementOrigins(index, entry, elements));
+}
+
+/**
+ * Marks each entry that comes from a confidential unit or a `selfOnly` visit, unless the request has
+ * `selfOnly=false`. An allergy is exempt, because a caregiver needs it in an emergency.
+ */
+export async function restrictByOrigin(
+  database: Database,
+  { restrictions }: ReceivedBundle,
+  index: BundleIndex,
+): Promise<void> {
+  if (restrictions.selfOnly === false) return;
+
+  const entries = index.entries
+    .filter(({ resource }) => resource.resourceType !== 'AllergyIntolerance')
+    .map((entry) => ({ entry, origins: listOrigins(index, entry) }));
   const allOrigins = entries.flatMap(({ origins }) => origins);
   const isConfidential = await createConfidentialityCheck(database, allOrigins);
 

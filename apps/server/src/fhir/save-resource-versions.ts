@@ -29,11 +29,16 @@ export interface IncomingResource<Content> {
   versionElements: VersionElements;
   /** What the patient sees, as JSON values. Null when this version shows nothing. */
   content: Content | null;
+  /** The `sourceKey` of each resource that this one replaces, and whose restrictions it takes over. */
+  replacedKeys?: string[];
+  /** The resource is held back until at least this time. */
+  minReleaseAt?: string | null;
 }
 
 interface IdentifiedResource<Content> extends IncomingResource<Content> {
   /** The same in every bundle, also after a merge. */
   id: string;
+  replacedIds: string[];
   patientId: string;
   patientNumber: string;
 }
@@ -55,7 +60,7 @@ interface VersioningContext {
 }
 
 async function identifyResources<Content>(
-  { transaction, bundle, index, deleteDuplicates }: VersioningContext,
+  { transaction, index, deleteDuplicates }: VersioningContext,
   resources: IncomingResource<Content>[],
 ): Promise<IdentifiedResource<Content>[]> {
   const entries = resources.map(({ entry }) => entry);
@@ -72,14 +77,13 @@ async function identifyResources<Content>(
     sourceKey: index.requireSourceKey(resource.entry),
   }));
   assertNoImportErrors(index.errors);
-  for (const key of keyedResources) bundle.resourceKeys.push(key);
 
-  const lookUpId = await resolveResourceIds(
-    transaction,
-    keyedResources,
-    (_transaction, duplicates) => deleteDuplicates(duplicates),
-  );
-  return keyedResources.map((resource) => ({ ...resource, id: lookUpId(resource) }));
+  const lookUpId = await resolveResourceIds(transaction, keyedResources, deleteDuplicates);
+  return keyedResources.map(({ replacedKeys = [], ...resource }) => ({
+    ...resource,
+    id: lookUpId(resource),
+    replacedIds: replacedKeys.map((sourceKey) => lookUpId({ ...resource, sourceKey })),
+  }));
 }
 
 function compareVersion(
@@ -119,10 +123,11 @@ export async function saveResourceVersions<Content>(
   const currentResources = resources.filter(({ outcome }) => outcome !== 'outdated');
   await saveVersions(transaction, currentResources);
 
-  await restrictByOrigin(transaction, index);
-  const groups = resources.map(({ id, entry }) => ({
+  await restrictByOrigin(transaction, bundle, index);
+  const groups = resources.map(({ id, replacedIds, entry, minReleaseAt }) => ({
     rootId: id,
-    memberIds: [],
+    memberIds: replacedIds,
+    minReleaseAt,
     hasSelfOnlyLabel: index.isSelfOnly(entry),
   }));
   const restrictionChanges = await findRestrictionChanges(

@@ -172,7 +172,9 @@ export class Router {
       ...this.#buildRouteOptions(route),
       wsHandler: (socket, request) => {
         startHeartbeat(socket);
-        acceptSocket(socket, request).catch((error: unknown) => closeWithError(socket, error));
+        acceptSocket(socket, request).catch((error: unknown) =>
+          closeWithError(this.#dependencies.logger, socket, error),
+        );
       },
       handler: (_request, reply) =>
         reply

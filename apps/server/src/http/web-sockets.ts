@@ -6,6 +6,7 @@ import {
   authenticationMessageSchema,
   UNAUTHENTICATED_CLOSE_CODE,
 } from '@portal/contract/live-events';
+import type { Logger } from '../logger.ts';
 
 const AUTHENTICATION_TIMEOUT_MS = 10 * SECOND_MS;
 const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
@@ -26,7 +27,9 @@ export async function readTokenMessage(socket: WebSocket): Promise<string> {
 }
 
 /** The close code tells the client whether reconnecting with the same token can succeed. */
-export function closeWithError(socket: WebSocket, error: unknown): void {
+export function closeWithError(logger: Logger, socket: WebSocket, error: unknown): void {
+  if (!(error instanceof ApiError)) logger.error({ err: error }, 'WebSocket failed');
+
   if (error instanceof ApiError && !isTransientError(error)) {
     socket.close(UNAUTHENTICATED_CLOSE_CODE, error.code);
   } else {

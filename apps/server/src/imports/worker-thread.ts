@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { Worker, type Transferable } from 'node:worker_threads';
 import { MINUTE_MS } from '@portal/contract/durations';
+import { Mutex } from 'async-mutex';
 
 const IDLE_TIMEOUT_MS = MINUTE_MS;
 const YOUNG_GENERATION_MEGABYTES = 24;
@@ -29,9 +30,9 @@ export class WorkerThread<Task, Result> {
   readonly #moduleUrl: URL;
   readonly #limits: TaskLimits;
   readonly #workerData: unknown;
+  readonly #mutex = new Mutex();
   #worker: Worker | undefined;
   #idleTimer: NodeJS.Timeout | undefined;
-  #previousTask: Promise<void> = Promise.resolve();
 
   constructor(moduleUrl: URL, limits: TaskLimits, workerData?: unknown) {
     this.#moduleUrl = moduleUrl;
@@ -40,10 +41,7 @@ export class WorkerThread<Task, Result> {
   }
 
   runTask(task: Task, transferList: Transferable[] = []): Promise<Result> {
-    const result = this.#previousTask.then(() => this.#sendTask(task, transferList));
-    // Discarding the outcome lets the result be garbage collected.
-    this.#previousTask = Promise.allSettled([result]).then(() => undefined);
-    return result;
+    return this.#mutex.runExclusive(() => this.#sendTask(task, transferList));
   }
 
   /** A later task starts the thread again. */

@@ -16,7 +16,7 @@ export const urgentPushJob: PushJob = { name: 'send-urgent-push', concurrency: 4
 export const standardPushJob: PushJob = { name: 'send-push', concurrency: 4 };
 export const bulkPushJob: PushJob = { name: 'send-bulk-push', concurrency: 4 };
 
-/** The bulk queue takes the types of which one import can create any number. */
+/** The bulk queue takes the new results and moved appointments of an import, which can wait. */
 export function selectPushJob(
   notification: NotificationContent,
   isCriticalResult: boolean,

@@ -103,16 +103,22 @@ export async function lockProfile(
   return requireRecord(row, `profileId=${profile.id}`);
 }
 
+export function findLockedProfile(
+  transaction: Transaction,
+  profileId: string,
+): Promise<ProfileRow | undefined> {
+  return selectProfileRows(transaction)
+    .where('id', '=', profileId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
 /** Checks neither owner nor consent. It is for code that manages the link itself. */
 export async function lockAnyProfile(
   transaction: Transaction,
   profileId: string,
 ): Promise<ProfileRow> {
-  const row = await selectProfileRows(transaction)
-    .where('id', '=', profileId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  return requireRecord(row, `profileId=${profileId}`);
+  return requireRecord(await findLockedProfile(transaction, profileId), `profileId=${profileId}`);
 }
 
 export function getAnyProfile(database: Database, profileId: string): Promise<ProfileRow> {

@@ -31,3 +31,14 @@ export async function createConfidentialityCheck(
   const confidentialKeys = new Set(rows.map(({ kind, code }) => `${kind}/${code}`));
   return ({ kind, code }) => confidentialKeys.has(`${kind}/${code}`);
 }
+
+/** Returns the latest `releaseAt` of the visits with `visitCodes`, or null when none has one. */
+export async function findVisitReleaseTime(
+  database: Database,
+  visitCodes: string[],
+): Promise<string | null> {
+  const { rows } = await sql<{ releaseAt: string | null }>`
+    select max(release_at) as release_at from visits where code = any (${visitCodes})
+  `.execute(database);
+  return rows[0]?.releaseAt ?? null;
+}

@@ -44,3 +44,8 @@ export function formatDate(date: string, language: Language): string {
 export function formatDateTime(instant: string, language: Language): string {
   return `${formatDate(getCalendarDate(instant), language)}, ${getClockTime(instant)}`;
 }
+
+/** `isoTime` is an instant, or a date without a time, which has no time zone to convert. */
+export function getHospitalDate(isoTime: string, timeZone: string): string {
+  return isoTime.includes('T') ? getCalendarDate(convertToTimeZone(isoTime, timeZone)) : isoTime;
+}

@@ -7,6 +7,7 @@ import {
   buildObservation,
   buildReport,
   listLabReports,
+  publishLabResources,
 } from '@portal/test-support/lab-results';
 import { createPdf } from '@portal/test-support/pdf';
 import { publishVisit } from '@portal/test-support/visits';
@@ -62,6 +63,20 @@ describe('a FHIR resource', () => {
         { resourceType: 'ServiceRequest', id: 'order', requester: doctor },
       ],
     ],
+    ['given', [buildResource('Immunization', { performer: [{ actor: doctor }] })]],
+    [
+      'listed with a contained value measured',
+      [
+        buildReport([], {
+          contained: [{ ...observation, performer: [doctor] }],
+          result: [{ reference: `#${observation.id}` }],
+        }),
+      ],
+    ],
+    [
+      'written, beside a malformed reference,',
+      [buildResource('Condition', { author: [7, doctor] })],
+    ],
     [
       'taken in an Encounter held',
       [
@@ -73,6 +88,38 @@ describe('a FHIR resource', () => {
     await user.publishResources(...resources);
 
     await expectSelfOnlyRecord();
+  });
+
+  test("that is based on a prescription of a confidential unit's doctor is selfOnly", async () => {
+    await user.publishResources(
+      buildResource('MedicationRequest', { requester: doctor }),
+      buildResource('MedicationStatement', { basedOn: [{ reference: 'MedicationRequest/item' }] }),
+    );
+
+    expect(await countRecords(caregiver)).toBe(0);
+  });
+
+  test("whose attachment a confidential unit's doctor wrote is selfOnly", async () => {
+    const attachment = buildDocumentReference({ author: [doctor] });
+    const derivedFrom = [{ reference: `DocumentReference/${attachment.id}` }];
+
+    await user.publishResources(buildObservation({ derivedFrom }), attachment);
+
+    expect(await countRecords(caregiver)).toBe(0);
+  });
+
+  test("that is an allergy reaches the caregiver, also from a confidential unit's doctor", async () => {
+    await user.publishResources(buildResource('AllergyIntolerance', { recorder: doctor }));
+
+    expect(await countRecords(caregiver)).toBe(1);
+  });
+
+  test("of a confidential unit's doctor reaches the caregiver with selfOnly=false", async () => {
+    const resource = buildResource('MedicationRequest', { requester: doctor });
+
+    await publishLabResources(server, user.patientNumber, [resource], { selfOnly: false });
+
+    expect(await countRecords(caregiver)).toBe(1);
   });
 
   test('of a selfOnly visit is selfOnly', async () => {
@@ -130,6 +177,18 @@ describe('an HL7 v2', () => {
     const { code } = await publishVisit(server, user, { selfOnly: true });
 
     await sendSegments('ORU^R01', [buildSegment('PV1', { 19: code }), buildObr(), buildObx()]);
+
+    await expectSelfOnlyRecord();
+  });
+
+  test('result becomes selfOnly when it is sent again after its selfOnly visit', async () => {
+    const code = createUniqueCode();
+    const segments = [buildPid(user), buildSegment('PV1', { 19: code }), buildObr(), buildObx()];
+    const message = buildMessage('ORU^R01', segments);
+    await applyMessages(server, [message]);
+    await publishVisit(server, user, { code, selfOnly: true });
+
+    await applyMessages(server, [message]);
 
     await expectSelfOnlyRecord();
   });

@@ -73,3 +73,11 @@ test('a visit hides its appointment when its own unit becomes confidential', asy
 
   expect(await listAppointments(caregiver, 'past')).toEqual([]);
 });
+
+test('an appointment stays hidden when its selfOnly visit is retracted', async () => {
+  const { code } = await publishSelfOnlyVisit();
+
+  await importJson(server, 'visit-retractions', [{ code }]);
+
+  expect(await listAppointments(caregiver, 'past')).toEqual([]);
+});

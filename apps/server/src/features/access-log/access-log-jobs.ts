@@ -32,11 +32,9 @@ export function registerAccessLogJobs({ jobQueue, database, clock }: ServerDepen
       await movePendingChangeToLog(database, id);
   });
 
-  jobQueue.registerJob(accessLogRetentionJob, async () => {
+  jobQueue.registerBatchJob(accessLogRetentionJob, async () => {
     const cutoff = addMilliseconds(clock.now(), -RETENTION_MS);
     const deletedCount = await deleteEntriesBefore(database, cutoff, DELETION_BATCH_SIZE);
-
-    if (deletedCount === DELETION_BATCH_SIZE)
-      await jobQueue.enqueueJob(database, accessLogRetentionJob, {});
+    return deletedCount === DELETION_BATCH_SIZE;
   });
 }

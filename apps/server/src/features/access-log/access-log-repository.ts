@@ -12,11 +12,11 @@ import { z } from 'zod';
 import { buildConfidentialActorCondition } from '../../access/log/entry-repository.ts';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
-import { createPage, decodeCursor } from '../../database/pagination.ts';
+import { createPage, decodeCursor, sequenceNumberSchema } from '../../database/pagination.ts';
 import { buildSearchCondition } from '../../database/search-condition.ts';
 import type { DB } from '../../database/tables.generated.ts';
 
-const sortKeySchema = z.tuple([instantSchema, z.string().regex(/^\d{1,18}$/)]);
+const sortKeySchema = z.tuple([instantSchema, sequenceNumberSchema]);
 
 const ACTOR_KINDS_BY_GROUP: Record<ActorGroup, LoggedActorKind[]> = {
   people: ['caregiver', 'staff', 'clinician'],

@@ -2,6 +2,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
 import { HOME_VISIT_DATE } from '../../database/home-visit-columns.ts';
 import type { DB } from '../../database/tables.generated.ts';
+import { buildActiveConsentCondition } from '../../profiles/consent-conditions.ts';
 
 function selectProfileIds(
   database: Database,
@@ -39,6 +40,7 @@ export async function deleteUserChallenges(database: Database, userId: string): 
     .execute();
 }
 
+/** Omits those of a hospital patient whose consent has ended, which stand as that patient's record. */
 export function lockFutureAppointments(
   transaction: Transaction,
   userId: string,
@@ -48,6 +50,11 @@ export function lockFutureAppointments(
     .selectFrom('appointments')
     .select(['id', 'slotId'])
     .where('profileId', 'in', selectProfileIds(transaction, userId))
+    .where(
+      sql<boolean>`(patient_id is null or (
+      select ${buildActiveConsentCondition(now)} from profiles where profiles.id = profile_id
+    ))`,
+    )
     .where('status', '=', 'booked')
     .where('startsAt', '>', now.toISOString())
     .orderBy('id')

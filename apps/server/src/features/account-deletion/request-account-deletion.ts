@@ -64,17 +64,23 @@ export async function closeAccount(
   await jobQueue.enqueueJob(transaction, accountErasureJob, { userId });
 }
 
-/** Closes the account, and confirms that by email. */
-export async function requestAccountDeletion(
+export async function closeAccountAndConfirm(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  actor: Actor,
+  userId: string,
+): Promise<void> {
+  await closeAccount(dependencies, transaction, actor, userId);
+  await insertDeletionConfirmation(transaction, userId, dependencies.clock.now());
+  await dependencies.jobQueue.enqueueJob(transaction, deletionConfirmationJob, { userId });
+}
+
+export function requestAccountDeletion(
   dependencies: Dependencies,
   actor: Actor,
   userId: string,
 ): Promise<void> {
-  const { database, clock, jobQueue } = dependencies;
-
-  await database.transaction().execute(async (transaction) => {
-    await closeAccount(dependencies, transaction, actor, userId);
-    await insertDeletionConfirmation(transaction, userId, clock.now());
-    await jobQueue.enqueueJob(transaction, deletionConfirmationJob, { userId });
-  });
+  return dependencies.database
+    .transaction()
+    .execute((transaction) => closeAccountAndConfirm(dependencies, transaction, actor, userId));
 }

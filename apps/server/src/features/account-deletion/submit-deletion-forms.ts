@@ -8,7 +8,7 @@ import { createChallenge } from '../sign-in/create-challenge.ts';
 import { deletionCodeMailJob } from './account-deletion-jobs.ts';
 import type { FormError } from './deletion-page-messages.ts';
 import { renderCodePage, renderContactPage, renderDeletedPage } from './deletion-pages.ts';
-import { closeAccount } from './request-account-deletion.ts';
+import { closeAccountAndConfirm } from './request-account-deletion.ts';
 
 const DELETION_CHALLENGE = { purpose: 'accountDeletion', mailJob: deletionCodeMailJob } as const;
 
@@ -56,7 +56,7 @@ export async function submitCodeForm(
       dependencies,
       { ...attempt, purpose: DELETION_CHALLENGE.purpose },
       (transaction, { id: userId }) =>
-        closeAccount(dependencies, transaction, { kind: 'account', userId }, userId),
+        closeAccountAndConfirm(dependencies, transaction, { kind: 'account', userId }, userId),
     );
     return renderDeletedPage(language);
   } catch (error) {

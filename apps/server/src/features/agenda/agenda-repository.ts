@@ -1,5 +1,5 @@
 import type { AgendaItem } from '@portal/contract/agenda';
-import { buildRecordLink, type RecordKind } from '@portal/contract/record-links';
+import { buildRecordLink, type LinkedRecordKind } from '@portal/contract/record-links';
 import { sql, type RawBuilder } from 'kysely';
 import { RELATIVE_SUBJECT_ID } from '../../access/log/subject-repository.ts';
 import { createPlaceholder, defineCompiledQuery } from '../../database/compiled-query.ts';
@@ -32,7 +32,7 @@ const JOINED_PROFILE = buildJoinedProfile(NOW);
 
 /** `recordKind` and `recordId` name the record that `link` opens. */
 type AgendaRow = Omit<AgendaItem, 'profileId' | 'link'> & {
-  recordKind: RecordKind;
+  recordKind: LinkedRecordKind;
   recordId: string;
 };
 

@@ -12,6 +12,7 @@ import { hasOrderedDates } from '@portal/contract/partial-dates';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishProfileEvent } from '../../events/publish-live-event.ts';
+import { createValidationError } from '../../http/validation-error.ts';
 import { lockProfile } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
@@ -32,7 +33,7 @@ const MAX_USER_ITEM_COUNT = 500;
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'configuration'>;
 
 function createFieldError(field: keyof ClinicalDetails, message: string): ApiError {
-  return new ApiError('invalid_request', `${field}: ${message}`, [{ field, message }]);
+  return createValidationError([{ field, message }]);
 }
 
 function assertValidItem(item: NewClinicalItem & Pick<ClinicalDetails, 'status'>): void {

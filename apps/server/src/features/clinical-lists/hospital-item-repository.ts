@@ -5,6 +5,7 @@ import { sql, type Insertable } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { ClinicalItems, ClinicalStatus } from '../../database/tables.generated.ts';
 import type { Concept } from '../../fhir/element-schemas.ts';
+import type { ResourceKey } from '../../fhir/resolve-resource-ids.ts';
 import type { Restrictions } from '../../fhir/resource-version-repository.ts';
 import type { StoredItem } from '../../imports/import-row.ts';
 import { matchCodes } from '../../imports/reference-repository.ts';
@@ -24,6 +25,7 @@ export interface HospitalItem extends ItemContent, Restrictions {
   id: string;
   patientId: string;
   code?: string;
+  sourceKey?: string;
 }
 
 export function buildItemScopes(itemIds: string[]): RecordScope[] {
@@ -39,6 +41,7 @@ function buildRow(item: HospitalItem, createdAt: string): Insertable<ClinicalIte
     profileId: null,
     patientId,
     code: item.code ?? null,
+    sourceKey: item.sourceKey ?? null,
     name,
     codings: JSON.stringify(codings),
     status,
@@ -66,13 +69,38 @@ export async function upsertHospitalItems(
 ): Promise<void> {
   const storedRows = await transaction
     .selectFrom('clinicalItems')
-    .select(['id', 'createdAt'])
+    .select(['id', 'patientId', 'createdAt'])
     .where(sql<boolean>`id = any (${items.map(({ id }) => id)})`)
     .execute();
-  const createdAtById = new Map(storedRows.map(({ id, createdAt }) => [id, createdAt]));
+  const storedRowById = new Map(storedRows.map((row) => [row.id, row]));
 
-  const rows = items.map((item) => buildRow(item, createdAtById.get(item.id) ?? now.toISOString()));
+  // The doses of an item that is corrected to another patient are those of the previous one.
+  const movedIds = items
+    .filter(
+      ({ id, patientId }) =>
+        storedRowById.has(id) && storedRowById.get(id)?.patientId !== patientId,
+    )
+    .map(({ id }) => id);
+  await sql`delete from doses where medication_id = any (${movedIds})`.execute(transaction);
+
+  const rows = items.map((item) =>
+    buildRow(item, storedRowById.get(item.id)?.createdAt ?? now.toISOString()),
+  );
   await upsertRows(transaction, 'clinicalItems', 'id', rows);
+}
+
+/** A sender can number resources per patient, so items with different names are not copies. */
+export async function listRepeatedSourceKeys(
+  transaction: Transaction,
+  patientIds: string[],
+): Promise<ResourceKey[]> {
+  const { rows } = await sql<ResourceKey>`
+    select patient_id, source_key from clinical_items
+    where patient_id = any (${patientIds}) and source_key is not null
+    group by patient_id, source_key
+    having count(*) > 1 and count(distinct name) = 1
+  `.execute(transaction);
+  return rows;
 }
 
 export async function copyResourceRestrictions(

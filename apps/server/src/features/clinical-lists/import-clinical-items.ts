@@ -12,8 +12,8 @@ import {
   type PartialRow,
 } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
+import { PATIENT_REFERENCE } from '../../imports/references.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
-import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { applyItemChanges } from './apply-item-changes.ts';
 import {
   findItemIdsByCode,

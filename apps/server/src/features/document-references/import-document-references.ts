@@ -1,12 +1,15 @@
 import type { OutcomeCounts } from '@portal/contract/fhir-bundles';
+import type { Transaction } from '../../database/database.ts';
 import { BundleIndex } from '../../fhir/bundle-index.ts';
 import type { ReceivedBundle } from '../../fhir/received-bundle.ts';
+import type { DuplicateResource } from '../../fhir/resolve-resource-ids.ts';
 import { countOutcomes } from '../../fhir/resource-versions.ts';
 import { saveResourceVersions } from '../../fhir/save-resource-versions.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
+import { findVisitReleaseTime } from '../../profiles/record-origin-repository.ts';
 import { saveTextReports, type TextReport } from '../lab-results/save-text-reports.ts';
 import { documentHeaderSchema } from './document-reference-schemas.ts';
-import { readDocumentReferences } from './read-document-references.ts';
+import { readDocumentReferences, type IncomingDocument } from './read-document-references.ts';
 import {
   publishFiles,
   restrictFiles,
@@ -23,17 +26,35 @@ function listTextReports(documents: VersionedDocument[]): TextReport[] {
   });
 }
 
-export async function deleteDocumentRecords(
+async function deleteDuplicates(
   context: ImportContext,
-  resources: { id: string }[],
+  duplicates: DuplicateResource[],
 ): Promise<void> {
-  const resourceIds = resources.map(({ id }) => id);
+  const removedIds = duplicates.map(({ id }) => id);
+  const restrictedCopies = duplicates.flatMap(({ keptId: id, keptRestrictions: restrictions }) =>
+    restrictions ? { id, restrictions } : [],
+  );
 
   await retractFiles(
     context,
-    resourceIds.map((id) => ({ id, content: null })),
+    removedIds.map((id) => ({ id, content: null })),
   );
-  await saveTextReports(context, { removedIds: resourceIds });
+  await restrictFiles(context, restrictedCopies);
+  await saveTextReports(context, {
+    removedIds,
+    restrictedIds: restrictedCopies.map(({ id }) => id),
+  });
+}
+
+/** A file has the `releaseAt` of its visit through `visitId`. A text becomes a report, which has no visit. */
+async function addVisitReleaseTime(
+  transaction: Transaction,
+  document: IncomingDocument,
+): Promise<IncomingDocument> {
+  const { text, visitCodes = [] } = document.content ?? {};
+  if (!text || visitCodes.length === 0) return document;
+
+  return { ...document, minReleaseAt: await findVisitReleaseTime(transaction, visitCodes) };
 }
 
 /** A new version can have fewer files than the stored one, or a text in place of its files. */
@@ -66,14 +87,17 @@ export async function importDocumentReferences(
   const index = new BundleIndex(bundle, ['DocumentReference'], documentHeaderSchema);
   if (index.listEntries('DocumentReference').length === 0) return undefined;
 
+  const incomingDocuments = await readDocumentReferences(bundle, index, configuration.TIME_ZONE);
   const documents = await saveResourceVersions(
     {
       transaction,
       bundle,
       index,
-      deleteDuplicates: (duplicates) => deleteDocumentRecords(context, duplicates),
+      deleteDuplicates: (duplicates) => deleteDuplicates(context, duplicates),
     },
-    await readDocumentReferences(bundle, index, configuration.TIME_ZONE),
+    await Array.fromAsync(incomingDocuments, (document) =>
+      addVisitReleaseTime(transaction, document),
+    ),
   );
   await saveRecords(context, documents);
 

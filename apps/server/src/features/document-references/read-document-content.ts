@@ -1,4 +1,3 @@
-import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { MAX_DOCUMENT_TITLE_LENGTH, type DocumentCategory } from '@portal/contract/documents';
 import type { ReportCategory } from '@portal/contract/lab-results';
 import { findAttachmentText } from '../../fhir/attachment-text.ts';
@@ -7,7 +6,7 @@ import { getConceptText, listConceptCodes } from '../../fhir/element-schemas.ts'
 import { listEncounterCodes } from '../../fhir/referenced-codes.ts';
 import { findReferencedName } from '../../fhir/referenced-name.ts';
 import { FILE_HEADER_BYTES, findMimeType } from '../../files/detect-mime-type.ts';
-import { convertToTimeZone } from '../../time/hospital-time.ts';
+import { getHospitalDate } from '../../time/hospital-time.ts';
 import { DOCUMENT_CATEGORIES, findCategory } from '../lab-results/report-categories.ts';
 import type {
   DocumentEntry,
@@ -132,7 +131,7 @@ export async function readDocumentContent(
     title,
     status: docStatus,
     ...readCategories(resource),
-    date: time.includes('T') ? getCalendarDate(convertToTimeZone(time, timeZone)) : time,
+    date: getHospitalDate(time, timeZone),
     facility: findReferencedName(index, entry, custodian ? [custodian, ...author] : author) ?? '',
     visitCodes: listVisitCodes(resource),
     filesBase64: files.map((file) => file.toString('base64')),

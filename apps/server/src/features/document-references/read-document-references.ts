@@ -13,7 +13,7 @@ import {
 import { findResultFiles } from './find-result-files.ts';
 import { readDocumentContent, type DocumentContent } from './read-document-content.ts';
 
-type IncomingDocument = IncomingResource<DocumentContent>;
+export type IncomingDocument = IncomingResource<DocumentContent>;
 
 const DOCUMENT_REFERENCE_PATTERN = /(?:^|\/)(DocumentReference\/[^/]+)/;
 
@@ -99,9 +99,11 @@ export async function readDocumentReferences(
 
     const version = index.parseResource(entry, documentVersionSchema);
     const document = version && (await readDocument(index, entry, version, timeZone));
+    const predecessors = version ? listReplacedDocuments(index, entry, version) : [];
+    const replacedKeys = predecessors.flatMap((predecessor) => predecessor.entry.sourceKey ?? []);
 
-    if (document) documents.push(document);
-    if (version) replacedDocuments.push(...listReplacedDocuments(index, entry, version));
+    if (document) documents.push({ ...document, replacedKeys });
+    replacedDocuments.push(...predecessors);
   }
 
   const allDocuments = [...documents, ...replacedDocuments];

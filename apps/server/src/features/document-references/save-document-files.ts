@@ -109,7 +109,7 @@ export async function retractFiles(
 
 export async function restrictFiles(
   context: ImportContext,
-  documents: VersionedDocument[],
+  documents: Pick<VersionedDocument, 'id' | 'restrictions'>[],
 ): Promise<void> {
   const { transaction } = context;
   const scopes = buildDocumentScopes(documents.flatMap(({ id }) => listPossibleCodes(id)));

@@ -7,11 +7,11 @@ import { completeRows } from '../../imports/complete-rows.ts';
 import { storeImportedFile, type ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
+import { PATIENT_REFERENCE } from '../../imports/references.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { notifyOfResults } from '../../notifications/create-notification.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
-import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { listStoredDocuments } from './document-import-repository.ts';
 import {
   buildDocumentScopes,

@@ -22,6 +22,7 @@ import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { assertCanListRelative } from './add-relative.ts';
 import { requireAccountHolder } from './relative-rules.ts';
+import { applyRevocation, GUARDIAN_EXPIRY } from './revoke-consent.ts';
 
 /** Returns the account's profile of `relative`, which can be a removed one. */
 function findRelativeRow(
@@ -65,7 +66,7 @@ async function saveActiveProfile(
 
 /** Staff have checked the relative's identity, which replaces the emailed code. It links no records. */
 export async function recordConsent(
-  dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'configuration'>,
+  dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'jobQueue'>,
   actor: Actor,
   userId: string,
   relative: RelativeDetails,
@@ -83,6 +84,10 @@ export async function recordConsent(
     const listedProfile = listedProfiles.find(({ id }) => id === row?.id);
     if (listedProfile?.consentStatus === 'active') return listedProfile;
     assertCanListRelative(listedProfiles, row);
+
+    // The only active row that reaches this point is a guardian link that has just expired.
+    if (row?.consentStatus === 'active')
+      await applyRevocation(dependencies, transaction, row, GUARDIAN_EXPIRY);
 
     const profileId = await saveActiveProfile(
       transaction,

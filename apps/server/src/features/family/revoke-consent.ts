@@ -18,8 +18,9 @@ import {
   type ProfileRow,
 } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { releaseWaitlistEntries } from '../waitlist/end-entries.ts';
+import { deleteUnlinkedDoses } from '../clinical-lists/reminders/dose-repository.ts';
 import { endRelativeReminders } from '../clinical-lists/reminders/end-relative-reminders.ts';
+import { releaseWaitlistEntries } from '../waitlist/end-entries.ts';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'jobQueue'>;
 
@@ -79,6 +80,7 @@ export async function applyRevocation(
   await deleteProfileCodes(transaction, row.id);
 
   await endRelativeReminders(dependencies, transaction, row.id);
+  await deleteUnlinkedDoses(transaction, row);
 
   // Clearing patientId makes a renewed link prove its access to hospital records again.
   await updateProfile(transaction, row.id, {

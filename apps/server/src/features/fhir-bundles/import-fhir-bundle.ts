@@ -32,7 +32,6 @@ function receiveBundle(
     rows,
     restrictions: convertRequestedRestrictions(restrictions, configuration.TIME_ZONE),
     warnings: [],
-    resourceKeys: [],
     outcomeByRowNumber: new Map(),
   };
 }
@@ -51,7 +50,7 @@ function listChanges({ rows, outcomeByRowNumber }: ReceivedBundle): RowChange[] 
 function importFhirBundle(
   context: ImportContext,
   bundle: FhirBundle,
-  restrictions: RequestedRestrictions = {},
+  restrictions: RequestedRestrictions,
 ): Promise<BundleImportResult> {
   return importResources(context, receiveBundle(context, bundle, listRows(bundle), restrictions));
 }

@@ -1,7 +1,6 @@
 import type { BundleImportResult } from '@portal/contract/fhir-bundles';
 import { acquireImportLock } from '../../database/advisory-lock.ts';
 import type { ReceivedBundle } from '../../fhir/received-bundle.ts';
-import { saveResourceKeys } from '../../fhir/resource-key-repository.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { importFhirAppointments } from '../appointments/fhir/import-fhir-appointments.ts';
 import { importClinicalResources } from '../clinical-lists/fhir/import-clinical-resources.ts';
@@ -30,7 +29,6 @@ export async function importResources(
   const { reports, observations } = await importLabResources(context, bundle);
   const documents = await importDocumentReferences(context, bundle);
   const clinicalItems = await importClinicalResources(context, bundle);
-  await saveResourceKeys(context.transaction, bundle.resourceKeys);
 
   // Last, because it suspends booking with its doctors until the commit.
   const { appointments, clashes } = await importFhirAppointments(context, bundle);

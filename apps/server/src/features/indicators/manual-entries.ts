@@ -9,6 +9,7 @@ import {
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Transaction } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { createValidationError } from '../../http/validation-error.ts';
 import { lockProfile } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { applyEntryChanges } from './apply-entry-changes.ts';
@@ -29,9 +30,7 @@ function buildManualRow(id: string, input: EntryInput, now: Date, storedRow?: En
 
   if (isFutureMeasurement(measuredAt, now)) {
     const message = `Expected a time at most ${MAX_CLOCK_SKEW_MINUTES} minutes ahead`;
-    throw new ApiError('invalid_request', `measuredAt: ${message}`, [
-      { field: 'measuredAt', message },
-    ]);
+    throw createValidationError([{ field: 'measuredAt', message }]);
   }
 
   const mealContext = resolveMealContext(input, storedRow?.mealContext);

@@ -1,4 +1,3 @@
-import { ApiError } from '@portal/contract/errors';
 import {
   listTargetErrors,
   type IndicatorTarget,
@@ -7,16 +6,14 @@ import {
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
 import { publishProfileEvent } from '../../events/publish-live-event.ts';
+import { createValidationError } from '../../http/validation-error.ts';
 import { lockProfile } from '../../profiles/profile-repository.ts';
 import { updateOutOfTargetCounts } from './rollup-repository.ts';
 import { deleteTarget, upsertTarget } from './target-repository.ts';
 
 function requireValidTarget(type: TargetType, target: IndicatorTarget): void {
   const errors = listTargetErrors(type, target).map(({ field, message }) => ({ field, message }));
-  if (errors.length === 0) return;
-
-  const summary = errors.map(({ field, message }) => `${field}: ${message}`).join('; ');
-  throw new ApiError('invalid_request', summary, errors);
+  if (errors.length > 0) throw createValidationError(errors);
 }
 
 /** A null `target` deletes the stored one. */

@@ -20,7 +20,6 @@ export async function deleteDuplicateResources(
     `,
     sql`delete from documents using lab_attachments where id = document_id and resource_id = any (${ids})`,
     sql`delete from lab_attachments where resource_id = any (${ids})`,
-    sql`delete from lab_resource_versions where id = any (${ids})`,
   ];
   for (const statement of statements) await statement.execute(transaction);
 }

@@ -2,7 +2,6 @@ import { getCalendarDate } from '@portal/contract/calendar-dates';
 import type { BundleImportResult } from '@portal/contract/fhir-bundles';
 import { BundleIndex } from '../../fhir/bundle-index.ts';
 import { getRowOutcome, setRowOutcome, type ReceivedBundle } from '../../fhir/received-bundle.ts';
-import type { DuplicateResource } from '../../fhir/resolve-resource-ids.ts';
 import { findRestrictionChanges } from '../../fhir/resource-restrictions.ts';
 import {
   saveRestrictions,
@@ -16,7 +15,6 @@ import { assertNoImportErrors } from '../../imports/import-row.ts';
 import { notifyOfResults } from '../../notifications/create-notification.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import { compareWithStoredVersions } from './compare-resources.ts';
-import { deleteDuplicateResources } from './duplicate-resource-repository.ts';
 import { groupLabEntries, type EntryGroup } from './group-lab-entries.ts';
 import {
   listChangedReports,
@@ -95,20 +93,6 @@ function setRowOutcomes(
   }
 }
 
-/** A report that listed a deleted copy gets the kept one, and therefore its restrictions. */
-export function deleteDuplicateLabRecords(
-  context: ImportContext,
-  duplicates: DuplicateResource[],
-): Promise<void> {
-  const { transaction } = context;
-  const resourceIds = duplicates.flatMap(({ id, keptId }) => [id, keptId]);
-
-  return applyRecordChanges(context, transaction, buildLabScopes(resourceIds), async () => {
-    await deleteDuplicateResources(transaction, duplicates);
-    await propagateRestrictions(transaction, resourceIds);
-  });
-}
-
 /** Applies the reports and laboratory Observations of `bundle`. */
 export async function importLabResources(
   context: ImportContext,
@@ -116,13 +100,12 @@ export async function importLabResources(
 ): Promise<Pick<BundleImportResult, 'reports' | 'observations'>> {
   const { transaction } = context;
   const index = new BundleIndex(bundle, ['DiagnosticReport', 'Observation'], labHeaderSchema);
-  await restrictByOrigin(transaction, index);
+  await restrictByOrigin(transaction, bundle, index);
 
-  const entries = await selectLabEntries(transaction, index);
+  const entries = await selectLabEntries(context, index);
   const groups = await groupLabEntries(transaction, index, entries);
-  const incoming = await readLabResources(transaction, index, groups);
+  const incoming = await readLabResources(context, index, groups);
   assertNoImportErrors(index.errors);
-  for (const key of incoming.keys) bundle.resourceKeys.push(key);
 
   const resources = await compareWithStoredVersions(transaction, incoming.resources);
   const restrictionChanges = await findRestrictionChanges(

@@ -27,7 +27,7 @@ const IS_SAME_TEST = sql<boolean>`(
   end
 )`;
 
-// Repeats the expression of the index that migration 056 creates.
+// Repeats the expression of the index that migration 033 creates.
 const INDEX_CONDITION = sql<boolean>`
   earlier.patient_id = current.patient_id and right(earlier.test_key, 16) = right(current.test_key, 16)
 `;
@@ -38,7 +38,7 @@ export async function findPreviousResults(
   profile: ReadingProfile,
   reportId: string,
 ): Promise<Map<string, PreviousResult>> {
-  // A scalar subquery lets the index scan stop at its first match. A join read the whole history.
+  // A scalar subquery lets the index scan stop at its first match. A join would read the whole history.
   const isComparable = sql<boolean>`(
     select bool_or(${IS_SAME_TEST})
     from lab_report_observations as listing join lab_reports on lab_reports.id = listing.report_id

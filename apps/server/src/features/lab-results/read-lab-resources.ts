@@ -1,14 +1,12 @@
-import type { Transaction } from '../../database/database.ts';
-import { resolveResourceIds, type ResourceIdLookup } from '../../fhir/resolve-resource-ids.ts';
-import type { ResourceKey } from '../../fhir/resource-key-repository.ts';
+import type { ResourceIdLookup } from '../../fhir/resolve-resource-ids.ts';
 import type { ResourceGroup } from '../../fhir/resource-restrictions.ts';
 import { isRetractedOrWithheld, type ResourceVersion } from '../../fhir/resource-versions.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import {
   convertObservation,
   convertObservationToReport,
   convertReport,
 } from './convert-resource.ts';
-import { deleteDuplicateResources } from './duplicate-resource-repository.ts';
 import type { AbsentObservation, EntryGroup } from './group-lab-entries.ts';
 import {
   createLabVersion,
@@ -27,6 +25,7 @@ import {
 } from './lab-schemas.ts';
 import { readObservationAttachments, readReportAttachments } from './read-lab-attachments.ts';
 import { getReportCategory } from './report-categories.ts';
+import { resolveLabIds } from './resolve-lab-ids.ts';
 import { readResultTimes, selectResultTime, type ResultTimes } from './result-times.ts';
 import { findKnownResources, type KnownResource } from './stored-resource-repository.ts';
 
@@ -216,15 +215,17 @@ function readGroup(context: ReadContext, group: EntryGroup): LabResource[] {
 
 /** Returns each resource once, although several groups can list the same Observation. */
 export async function readLabResources(
-  transaction: Transaction,
+  importContext: ImportContext,
   index: LabIndex,
   groups: EntryGroup[],
-): Promise<{ resources: LabResource[]; resourceGroups: ResourceGroup[]; keys: ResourceKey[] }> {
+): Promise<{ resources: LabResource[]; resourceGroups: ResourceGroup[] }> {
   const keys = groups.flatMap(({ root, members, patientId }) =>
     [root, ...members].map(({ sourceKey = '' }) => ({ patientId, sourceKey })),
   );
-  const lookUpId = await resolveResourceIds(transaction, keys, deleteDuplicateResources);
-  const knownResources = await findKnownResources(transaction, [...new Set(keys.map(lookUpId))]);
+  const lookUpId = await resolveLabIds(importContext, keys);
+  const knownResources = await findKnownResources(importContext.transaction, [
+    ...new Set(keys.map(lookUpId)),
+  ]);
 
   const resourceById = new Map<string, LabResource>();
   const resourceGroups: ResourceGroup[] = [];
@@ -239,5 +240,5 @@ export async function readLabResources(
       hasSelfOnlyLabel: [root, ...observations].some((entry) => index.isSelfOnly(entry)),
     });
   }
-  return { resources: [...resourceById.values()], resourceGroups, keys };
+  return { resources: [...resourceById.values()], resourceGroups };
 }

@@ -1,10 +1,9 @@
-import type { Transaction } from '../../database/database.ts';
 import { createPatientResolver } from '../../fhir/resolve-patients.ts';
-import { resolveResourceIds } from '../../fhir/resolve-resource-ids.ts';
 import { isRetractedOrWithheld } from '../../fhir/resource-versions.ts';
-import { deleteDuplicateResources } from './duplicate-resource-repository.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import type { LabEntry, LabIndex } from './lab-schemas.ts';
 import { findCategory } from './report-categories.ts';
+import { resolveLabIds } from './resolve-lab-ids.ts';
 import { findKnownResources } from './stored-resource-repository.ts';
 
 const LABORATORY_ELEMENTS = ['referenceRange', 'specimen', 'interpretation'];
@@ -33,18 +32,19 @@ function isImportedWhenNew(entry: LabEntry): boolean {
 
 /** Returns those of `entries` that are not stored and that no stored report lists. */
 async function listUnknownEntries(
-  transaction: Transaction,
+  context: ImportContext,
   index: LabIndex,
   entries: LabEntry[],
 ): Promise<LabEntry[]> {
   if (entries.length === 0) return [];
 
+  const { transaction } = context;
   const { findPatientId } = await createPatientResolver(transaction, index, entries);
   const keys = entries.flatMap((entry) => {
     const patientId = findPatientId(entry);
     return patientId && entry.sourceKey ? { entry, patientId, sourceKey: entry.sourceKey } : [];
   });
-  const lookUpId = await resolveResourceIds(transaction, keys, deleteDuplicateResources);
+  const lookUpId = await resolveLabIds(context, keys);
   const idByEntry = new Map(keys.map((key) => [key.entry, lookUpId(key)]));
 
   const knownResources = await findKnownResources(transaction, [...idByEntry.values()]);
@@ -56,7 +56,7 @@ async function listUnknownEntries(
  * then other Observations. An update to a stored resource is always among them.
  */
 export async function selectLabEntries(
-  transaction: Transaction,
+  context: ImportContext,
   index: LabIndex,
 ): Promise<LabEntry[]> {
   const observations = index
@@ -65,6 +65,6 @@ export async function selectLabEntries(
   const entries = [...index.listEntries('DiagnosticReport'), ...observations];
 
   const otherEntries = entries.filter((entry) => !isImportedWhenNew(entry));
-  const skippedEntries = new Set(await listUnknownEntries(transaction, index, otherEntries));
+  const skippedEntries = new Set(await listUnknownEntries(context, index, otherEntries));
   return entries.filter((entry) => !skippedEntries.has(entry));
 }

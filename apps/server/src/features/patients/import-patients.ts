@@ -10,11 +10,9 @@ import {
   type ImportRow,
   type PartialRow,
 } from '../../imports/import-row.ts';
-import {
-  findPatientIdsByNumber,
-  findPatientsByNumber,
-} from '../../imports/patient-number-repository.ts';
+import { findPatientsByNumber } from '../../imports/patient-number-repository.ts';
 import { findIdsByCode } from '../../imports/reference-repository.ts';
+import { PATIENT_REFERENCE } from '../../imports/references.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { endUnlinkedReminders } from '../../notifications/reminder-removal.ts';
@@ -27,14 +25,6 @@ import { listStoredPatients } from './patient-import-repository.ts';
 import { deletePatient } from './patient-repository.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
-
-export const PATIENT_REFERENCE = {
-  field: 'patientNumber',
-  table: 'patients',
-  column: 'patientNumber',
-  idField: 'patientId',
-  findIds: findPatientIdsByNumber,
-} as const;
 
 /** A row under a merged number describes the duplicate, so it must not change the surviving patient. */
 async function omitMergedPatients<Row extends ImportRow<PatientKey>>(

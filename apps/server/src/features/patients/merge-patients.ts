@@ -14,7 +14,7 @@ import {
   publishLinkChanges,
 } from '../../profiles/link-confirmed-profiles.ts';
 import { restoreGrantableLinks } from '../../profiles/patient-link-repository.ts';
-import { deleteMergedCopies } from '../fhir-bundles/delete-merged-copies.ts';
+import { deleteMergedItemCopies } from '../clinical-lists/fhir/delete-duplicate-items.ts';
 import { applyMerges, clearMergedLinks, type ResolvedMerge } from './patient-merge-repository.ts';
 
 /** Applies the rows of one import in memory and in order, so that a row sees the earlier ones. */
@@ -133,7 +133,7 @@ export async function mergePatients(
   await endUnlinkedReminders(context, transaction, links);
 
   const patientIds = merges.map((merge) => merge.patientId);
-  await deleteMergedCopies(context, patientIds);
+  await deleteMergedItemCopies(context, patientIds);
   await publishPatientEvent(transaction, patientIds, { topic: 'profiles' }, clock.now());
   addSubjects(context, patientIds);
 }

@@ -66,13 +66,6 @@ export async function applyMerges(
     `.execute(transaction);
   }
 
-  // Both patients can have the same key. The deletion below removes the rows of the merged one.
-  await sql`
-    insert into fhir_resource_keys (patient_id, source_key)
-    select surviving_id, source_key from fhir_resource_keys join ${mergeTable} on patient_id = merged_id
-    on conflict do nothing
-  `.execute(transaction);
-
   await sql`
     insert into patient_merges (merged_patient_number, merged_patient_id, patient_id)
     select merged_number, merged_id, surviving_id from ${mergeTable}

@@ -1,17 +1,12 @@
 import { SYSTEM_ACTOR } from '@portal/contract/actor';
 import type { Transaction } from '../../database/database.ts';
 import { insertLinkBlock } from '../../profiles/patient-link-repository.ts';
-import { updateProfile } from '../../profiles/profile-repository.ts';
+import { findLockedProfile, updateProfile } from '../../profiles/profile-repository.ts';
 import { lockUserByPhone, updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { closeAccount } from '../account-deletion/request-account-deletion.ts';
 import { applyRevocation } from '../family/revoke-consent.ts';
-import {
-  deleteAllCredentials,
-  findLockedProfile,
-  hasOpenAccount,
-  insertRevocationId,
-} from './restore-repository.ts';
+import { deleteAllCredentials, hasOpenAccount, insertRevocationId } from './restore-repository.ts';
 import type { AccountChange, ProfileChange, Revocation } from './revocation.ts';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'configuration' | 'jobQueue'>;

@@ -1,5 +1,4 @@
 import type { Database, Transaction } from '../../database/database.ts';
-import { selectProfileRows, type ProfileRow } from '../../profiles/profile-repository.ts';
 import type { Revocation } from './revocation.ts';
 
 export function listUnjournaledRevocations(
@@ -29,16 +28,6 @@ export async function insertRevocationId(transaction: Transaction, id: string): 
     .returning('id')
     .executeTakeFirst();
   return row !== undefined;
-}
-
-export function findLockedProfile(
-  transaction: Transaction,
-  profileId: string,
-): Promise<ProfileRow | undefined> {
-  return selectProfileRows(transaction)
-    .where('id', '=', profileId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
 }
 
 export async function hasOpenAccount(database: Database, userId: string): Promise<boolean> {

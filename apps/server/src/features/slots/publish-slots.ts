@@ -7,6 +7,7 @@ import { completeRows } from '../../imports/complete-rows.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
+import { DOCTOR_REFERENCE } from '../../imports/references.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import {
   listChangedSlots,
@@ -17,13 +18,6 @@ import {
   upsertSlots,
   type SlotRow,
 } from './schedule-repository.ts';
-
-export const DOCTOR_REFERENCE = {
-  field: 'doctorCode',
-  table: 'doctors',
-  column: 'code',
-  idField: 'doctorId',
-} as const;
 
 function createSlotError(rowNumber: number, kind: InputErrorKind, message: string): InputError {
   return { row: rowNumber, field: 'startTime', kind, message };

@@ -39,7 +39,7 @@ const sortKeySchema = z.tuple([createTextSchema(40), idSchema]);
 /** The SQL form of `normalizeSearchText`, for text that has no normalized column. */
 function normalizeColumnText(column: string): RawBuilder<string> {
   return sql`translate(
-    lower(regexp_replace(normalize(${sql.ref(column)}, nfd), '[\\u0300-\\u036f]', '', 'g')), 'ı', 'i'
+    lower(regexp_replace(normalize(${sql.ref(column)}, nfd), '[\\u0300-\\u036f]', '', 'g')), 'ı‘’', 'i'''''
   )`;
 }
 

@@ -6,7 +6,6 @@ import { randomUUID } from 'node:crypto';
 import { assertCallIsOpen, requireParticipantRoom } from '../../access/call-access.ts';
 import type { CallRoom } from '../../access/call-room-repository.ts';
 import type { Participant } from '../../access/call-tokens.ts';
-import type { Database } from '../../database/database.ts';
 import { closeWithError } from '../../http/web-sockets.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { updateAppointment } from '../appointments/appointment-repository.ts';
@@ -28,14 +27,22 @@ function parseSignal(text: string): CallSignal {
 }
 
 /** Publishes one signal at a time, because a candidate must not overtake its offer. */
-function forwardSignals(database: Database, socket: WebSocket, sender: RoomMember): void {
+function forwardSignals(
+  { database, logger }: ServerDependencies,
+  socket: WebSocket,
+  sender: RoomMember,
+): void {
   let queue = Promise.resolve();
   let pendingCount = 0;
 
   socket.on('message', (data: Buffer) => {
     if (socket.readyState !== socket.OPEN) return;
     if (pendingCount >= MAX_PENDING_SIGNAL_COUNT) {
-      return closeWithError(socket, new ApiError('rate_limited', `pendingCount=${pendingCount}`));
+      return closeWithError(
+        logger,
+        socket,
+        new ApiError('rate_limited', `pendingCount=${pendingCount}`),
+      );
     }
 
     pendingCount += 1;
@@ -43,15 +50,19 @@ function forwardSignals(database: Database, socket: WebSocket, sender: RoomMembe
       .then(() =>
         publishRoomEvent(database, { type: 'signal', sender, signal: parseSignal(String(data)) }),
       )
-      .catch((error: unknown) => closeWithError(socket, error))
+      .catch((error: unknown) => closeWithError(logger, socket, error))
       .finally(() => (pendingCount -= 1));
   });
 }
 
 /** Closes `socket` once `checkAccess` rejects, as after sign-out, revocation or cancellation. */
-function monitorAccess(socket: WebSocket, checkAccess: () => Promise<unknown>): void {
+function monitorAccess(
+  { logger }: ServerDependencies,
+  socket: WebSocket,
+  checkAccess: () => Promise<unknown>,
+): void {
   const timer = setInterval(() => {
-    checkAccess().catch((error: unknown) => closeWithError(socket, error));
+    checkAccess().catch((error: unknown) => closeWithError(logger, socket, error));
   }, ACCESS_CHECK_INTERVAL_MS);
 
   socket.on('close', () => clearInterval(timer));
@@ -79,7 +90,9 @@ export async function acceptSignallingSocket(
 
   const member = { callRoomId, role, socketId: randomUUID() };
   roomSockets.addSocket(member, socket);
-  monitorAccess(socket, () => requireParticipantRoom(dependencies, participant, callRoomId));
-  forwardSignals(database, socket, member);
+  monitorAccess(dependencies, socket, () =>
+    requireParticipantRoom(dependencies, participant, callRoomId),
+  );
+  forwardSignals(dependencies, socket, member);
   await publishRoomEvent(database, { type: 'joined', sender: member });
 }

@@ -10,6 +10,7 @@ import { completeRows } from '../../imports/complete-rows.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
+import { DOCTOR_REFERENCE, PATIENT_REFERENCE } from '../../imports/references.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
@@ -17,12 +18,11 @@ import { getToday } from '../../time/hospital-time.ts';
 import { lockAnyAppointment } from '../appointments/appointment-repository.ts';
 import { recordAttendance } from '../appointments/attendance/record-attendance.ts';
 import { buildAppointmentScope } from '../appointments/imports/import-repository.ts';
-import { PATIENT_REFERENCE } from '../patients/import-patients.ts';
 import { adoptCallVisits } from './follow-ups/call-visit-repository.ts';
 import { resolveAppointments } from './resolve-appointments.ts';
 import { applyVisitChanges, VISIT_LOCK_NAME } from './visit-changes.ts';
 import {
-  copyRestrictionsToDocuments,
+  copyVisitRestrictions,
   deleteRecords,
   listDoctorUnitCodes,
   listRestrictedAppointmentIds,
@@ -51,14 +51,9 @@ async function convertToVisits(
   database: Database,
   rows: ImportRow<VisitImport>[],
 ): Promise<Insertable<Visits>[]> {
-  const completeRows = await fillUnitCodes(database, rows);
-  const rowsWithPatient = await resolveReferences(database, completeRows, PATIENT_REFERENCE);
-  const rowsWithDoctor = await resolveReferences(database, rowsWithPatient, {
-    field: 'doctorCode',
-    table: 'doctors',
-    column: 'code',
-    idField: 'doctorId',
-  });
+  const rowsWithUnitCode = await fillUnitCodes(database, rows);
+  const rowsWithPatient = await resolveReferences(database, rowsWithUnitCode, PATIENT_REFERENCE);
+  const rowsWithDoctor = await resolveReferences(database, rowsWithPatient, DOCTOR_REFERENCE);
   const resolvedRows = await resolveReferences(database, rowsWithDoctor, {
     field: 'unitCode',
     table: 'units',
@@ -162,7 +157,7 @@ export async function retractRecords(
     });
 
     const ids = resolvedRows.map(({ item }) => item.id);
-    if (table === 'visits') await copyRestrictionsToDocuments(transaction, ids);
+    if (table === 'visits') await copyVisitRestrictions(transaction, ids);
     await deleteRecords(transaction, table, ids);
   });
 }

@@ -19,8 +19,8 @@ export function buildVisitCodeCondition(table: VisitTable, codes: string[]): Raw
   return sql`visits.id in (select visit_id from follow_ups where ${matchCodes('followUps.code', codes)})`;
 }
 
-/** Call it before the visits are deleted, which would otherwise disclose their documents. */
-export async function copyRestrictionsToDocuments(
+/** Call it before the visits are deleted, which would otherwise disclose their documents and appointments. */
+export async function copyVisitRestrictions(
   transaction: Transaction,
   visitIds: string[],
 ): Promise<void> {
@@ -32,6 +32,12 @@ export async function copyRestrictionsToDocuments(
     })
     .where(sql<boolean>`visit_id = any (${visitIds})`)
     .execute();
+
+  await sql`
+    update appointments set self_only = true from visits
+    where visits.id = any (${visitIds}) and ${buildSelfOnlyCondition('visits')}
+      and appointments.patient_id = visits.patient_id and ${IS_VISIT_OF_APPOINTMENT}
+  `.execute(transaction);
 }
 
 export function listDoctorUnitCodes(

@@ -3,6 +3,7 @@ import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Transaction } from '../../database/database.ts';
 import { disableLockTimeout } from '../../database/lock-timeout.ts';
 import { insertFeedEvents, type NewFeedEvent } from '../../events/event-feed-repository.ts';
+import { splitIntoBatches } from '../../imports/import-row.ts';
 import type { JobDefinition } from '../../jobs/job-queue.ts';
 import {
   notifyWaitlistEntryReaders,
@@ -50,9 +51,7 @@ export async function offerFreedSlots(
   await publishEntryEvents(transaction, entryIds, now);
 
   const allOffers = assignOffers(await listCandidates(transaction, freedSlotIds, now));
-  for (let index = 0; index < allOffers.length; index += OFFER_BATCH_SIZE) {
-    const offers = allOffers.slice(index, index + OFFER_BATCH_SIZE);
-
+  for (const offers of splitIntoBatches(allOffers, OFFER_BATCH_SIZE)) {
     await insertOffers(transaction, offers, now);
     await insertFeedEvents(transaction, offers.map(buildOfferEvent), now);
     await jobQueue.enqueueJob(transaction, offerAnnouncementJob, { offers });

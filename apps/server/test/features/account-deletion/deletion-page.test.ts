@@ -53,6 +53,15 @@ test('the emailed code deletes the account', async () => {
   });
 });
 
+test('the deletion is confirmed by email', async () => {
+  const { codePage, verificationCode } = await requestCode();
+
+  await submitForm(codePage, { verificationCode });
+  await server.runDueJobs();
+
+  expect((await server.listMail(user.email)).at(-1).subject).toMatch(/deleted/);
+});
+
 test('a mistyped code can be corrected', async () => {
   const { codePage, verificationCode } = await requestCode();
   const errorPage = await submitForm(codePage, {

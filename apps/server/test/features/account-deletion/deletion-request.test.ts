@@ -1,13 +1,14 @@
 import { addDays } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
-import { bookSlot, createAppointment } from '@portal/test-support/appointments';
-import { createRelative } from '@portal/test-support/family';
+import { bookSlot, createAppointment, getAppointment } from '@portal/test-support/appointments';
+import { createCaregiver, createRelative, revokeRelative } from '@portal/test-support/family';
 import {
   changeHomeCareStatus,
   confirmHomeVisit,
   createPaidHomeCareRequest,
 } from '@portal/test-support/home-care';
 import { getHospitalDateTime } from '@portal/test-support/hospital-time';
+import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSession, createSignedInUser, requestSignInCode } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { erasureResumptionJob } from '../../../src/features/account-deletion/account-deletion-jobs.ts';
@@ -194,4 +195,15 @@ describe('with a confirmed home care request', () => {
 
     expect(server.paymentGateway.listCharges(request.id)).toMatchObject([{ status: 'refunded' }]);
   });
+});
+
+test("a former caregiver's deletion leaves the patient's appointment booked", async () => {
+  const caregiver = await createCaregiver(server, await createLinkedPatient(server, user));
+  const appointment = await createAppointment(server, caregiver);
+  await revokeRelative(caregiver);
+
+  await caregiver.api.callRoute(routes.deleteAccount, {});
+  await server.runDueJobs();
+
+  expect(await getAppointment(user, appointment)).toMatchObject({ status: 'booked' });
 });

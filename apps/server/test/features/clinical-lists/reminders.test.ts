@@ -273,3 +273,26 @@ describe('a caregiver with another account', () => {
     expect(await getDoseHistory(caregiver)).toMatchObject({ reminders: [], doses: [] });
   });
 });
+
+describe("another person's dose", () => {
+  test('does not return when its unlinked recorder ends the consent', async () => {
+    const caregiver = await createCaregiver(server, user);
+    await saveDose(server, caregiver, medication);
+    await unlinkPatient(server, caregiver);
+
+    await revokeRelative(caregiver);
+
+    expect(await listDoses()).toEqual([]);
+  });
+
+  test('does not follow a medicine that is corrected to another patient', async () => {
+    const otherUser = await createLabUser(server);
+    const caregiver = await createCaregiver(server, user);
+    await saveDose(server, caregiver, medication);
+    await revokeRelative(caregiver);
+
+    await publishClinicalItem(server, otherUser, 'medication', { code });
+
+    expect(await listDoses(otherUser)).toEqual([]);
+  });
+});

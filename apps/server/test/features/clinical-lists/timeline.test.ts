@@ -39,3 +39,9 @@ test.each([
 ])('%o finds %s', async (query, title) => {
   expect(await listTimeline(query)).toMatchObject([{ title }]);
 });
+
+test('a search finds a name with a curly apostrophe', async () => {
+  await createClinicalItem(user, 'condition', { name: 'Crohn’s disease' });
+
+  expect(await listTimeline({ search: 'Crohn’s' })).toMatchObject([{ title: 'Crohn’s disease' }]);
+});

@@ -160,6 +160,27 @@ describe.each([PDF, TEXT])('$contentType', (attachment) => {
     expect(await listTitles()).toEqual(['Second']);
   });
 
+  test('a document has the restrictions of the one that it replaces', async () => {
+    const caregiver = await createCaregiver(server, user);
+    await publishLabResources(server, user.patientNumber, [resource], { selfOnly: true });
+    const relatesTo = [
+      { code: 'replaces', target: { reference: `DocumentReference/${resource.id}` } },
+    ];
+
+    await user.publishResources({ ...resource, id: 'second', relatesTo });
+
+    expect(await listTitles(caregiver)).toEqual([]);
+  });
+
+  test('a document is held back with the visit of its encounter', async () => {
+    const { code } = await publishVisit(server, user, { releaseAt: '2027-01-15T09:00' });
+    const context = { encounter: [{ reference: `Encounter/${code}` }] };
+
+    await user.publishResources({ ...resource, context });
+
+    expect(await listTitles()).toEqual([]);
+  });
+
   test('the label R takes a published document from a caregiver', async () => {
     const caregiver = await createCaregiver(server, user);
     await user.publishResources(resource);

@@ -191,3 +191,28 @@ test("refuses another patient's document number and leaves no file", async () =>
   expect(await sendMessage(server, buildMdm(FILE_CONTENT))).toMatchObject(matchRefusal('PID-3'));
   expect(await listStoredFiles(server)).toEqual(expectedFiles);
 });
+
+test('the replacement of a selfOnly document is selfOnly', async () => {
+  const caregiver = await createCaregiver(server, patient);
+  const fields = { 12: createUniqueCode(), 13: documentNumber };
+
+  await applyMessages(server, [
+    buildMdm(FILE_CONTENT, { fields: { 18: 'R' } }),
+    buildMdm(FILE_CONTENT, { event: 'T10', sentAt: '1100', fields }),
+  ]);
+
+  expect(await listRecords()).toHaveLength(1);
+  expect(await listRecords(caregiver)).toEqual([]);
+});
+
+test.each([
+  ['a link', buildTextObx('https://archive.hospital.example/1', { 2: 'RP' }), 'AE'],
+  ['unverified text', buildTextObx('Draft', { 11: 'R' }), 'AA'],
+])('a version with only %s keeps the published document', async (_name, obx, expectedCode) => {
+  await applyMessages(server, [buildMdm(FILE_CONTENT)]);
+
+  const { code } = await sendMessage(server, buildMdm([obx], { event: 'T08', sentAt: '1100' }));
+
+  expect(code).toBe(expectedCode);
+  expect(await listRecords()).toHaveLength(1);
+});

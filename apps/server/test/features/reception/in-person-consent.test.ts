@@ -5,6 +5,7 @@ import {
   createRelative,
   findProfile,
 } from '@portal/test-support/family';
+import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { createStaffMember } from '../../support/staff-members.ts';
@@ -104,4 +105,16 @@ test("refuses the account holder's own identity", async () => {
   const user = await createSignedInUser(server, { ...FATHER });
 
   await expect(recordConsent(user, FATHER)).rejects.toMatchObject({ code: 'duplicate_profile' });
+});
+
+test("does not keep a guardian's records link that has just expired", async () => {
+  const user = await createSignedInUser(server);
+  const details = { ...FATHER, relation: 'child', birthDate: '2009-01-12' };
+  const child = await createChild(server, user, details);
+  await createLinkedPatient(server, child);
+  await server.clock.advanceTime({ days: 1 });
+
+  await recordConsent(user, details);
+
+  expect(await findProfile(child)).toMatchObject({ consentStatus: 'active', isLinked: false });
 });

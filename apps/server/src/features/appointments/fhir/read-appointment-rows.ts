@@ -68,7 +68,6 @@ export async function readAppointmentRows(
 
     if (isOutdated(entry, updateTimeByCode.get(entry.code))) {
       index.addWarning(entry.rowNumber, 'meta.lastUpdated', 'A later version has been imported');
-      // A row without fields changes only selfOnly, which no later version lifts.
       return isStored ? {} : undefined;
     }
     if (isUnbooked(entry)) return isStored ? convertCancellation(entry) : undefined;
@@ -77,10 +76,15 @@ export async function readAppointmentRows(
     return participants && convertAppointment(context, entry, participants);
   }
 
+  /** An outdated version can set `selfOnly`, but cannot lift it. */
+  function readSelfOnly(entry: AppointmentEntry): boolean | undefined {
+    const selfOnly = index.isSelfOnly(entry) || bundle.restrictions.selfOnly;
+    return isOutdated(entry, updateTimeByCode.get(entry.code)) ? selfOnly || undefined : selfOnly;
+  }
+
   const rows = entries.flatMap((entry) => {
     const fields = convertEntry(entry);
-    const selfOnly = index.isSelfOnly(entry) || bundle.restrictions.selfOnly;
-    return fields ? buildRow(entry, { ...fields, selfOnly }) : [];
+    return fields ? buildRow(entry, { ...fields, selfOnly: readSelfOnly(entry) }) : [];
   });
 
   const fieldErrors = rows.flatMap(({ rowNumber, item }) =>

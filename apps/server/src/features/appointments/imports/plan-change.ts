@@ -8,7 +8,7 @@ import {
   type HospitalRow,
 } from './import-types.ts';
 
-interface ImportContext {
+interface ChangeContext {
   actor: Actor;
   now: Date;
 }
@@ -47,7 +47,7 @@ function pickHospitalColumns({
   return { code, patientId, instructions, importedRow, selfOnly, withheld };
 }
 
-function buildNewAppointment(row: HospitalRow, { actor, now }: ImportContext): AppointmentState {
+function buildNewAppointment(row: HospitalRow, { actor, now }: ChangeContext): AppointmentState {
   const { doctorId, unitId, kind, startsAt, endsAt } = row;
 
   return {
@@ -96,7 +96,7 @@ function applySchedule(
 function applyStatus(
   appointment: AppointmentState,
   { status }: HospitalRow,
-  { actor, now }: ImportContext,
+  { actor, now }: ChangeContext,
 ): AppointmentState {
   if (status === 'cancelled') {
     if (appointment.status === 'cancelled') return appointment;
@@ -145,7 +145,7 @@ function hasNewSchedule(row: HospitalRow, stored: AppointmentState): boolean {
 export function planChange(
   row: HospitalRow,
   previous: AppointmentState | undefined,
-  context: ImportContext,
+  context: ChangeContext,
 ): AppointmentChange {
   if (!previous) {
     const current = applyStatus(buildNewAppointment(row, context), row, context);

@@ -8,9 +8,9 @@ import {
   type PartialRow,
 } from '../../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../../imports/import-time-converter.ts';
+import { DOCTOR_REFERENCE, PATIENT_REFERENCE } from '../../../imports/references.ts';
 import { resolveReferences } from '../../../imports/resolve-references.ts';
-import { PATIENT_REFERENCE } from '../../patients/import-patients.ts';
-import { convertToPeriod, DOCTOR_REFERENCE } from '../../slots/publish-slots.ts';
+import { convertToPeriod } from '../../slots/publish-slots.ts';
 import {
   findUnitIdsByDoctor,
   listLastImports,

@@ -1,7 +1,6 @@
 import type { OutcomeCounts } from '@portal/contract/fhir-bundles';
 import { BundleIndex } from '../../../fhir/bundle-index.ts';
 import type { ReceivedBundle } from '../../../fhir/received-bundle.ts';
-import type { DuplicateResource } from '../../../fhir/resolve-resource-ids.ts';
 import { countOutcomes } from '../../../fhir/resource-versions.ts';
 import {
   saveResourceVersions,
@@ -15,24 +14,12 @@ import {
   upsertHospitalItems,
   type ItemContent,
 } from '../hospital-item-repository.ts';
-import { transferRemindersAndDoses } from '../reminders/reminder-repository.ts';
 import { clinicalHeaderSchema } from './clinical-schemas.ts';
+import { deleteDuplicateItems } from './delete-duplicate-items.ts';
 import { CLINICAL_RESOURCE_TYPES, readClinicalResources } from './read-clinical-resources.ts';
 
 function listIds(records: { id: string }[]): string[] {
   return records.map(({ id }) => id);
-}
-
-export async function deleteDuplicateItems(
-  context: ImportContext,
-  duplicates: DuplicateResource[],
-): Promise<void> {
-  const { transaction } = context;
-  for (const duplicate of duplicates) await transferRemindersAndDoses(transaction, duplicate);
-
-  // The copy at keptId can be stopped, which ends a transferred reminder.
-  const itemIds = duplicates.flatMap(({ id, keptId }) => [id, keptId]);
-  await applyItemChanges(context, itemIds, () => deleteItems(transaction, listIds(duplicates)));
 }
 
 function saveItems(
@@ -40,8 +27,11 @@ function saveItems(
   resources: VersionedResource<ItemContent>[],
 ): Promise<void> {
   const { transaction, clock } = context;
-  const items = resources.flatMap(({ id, patientId, outcome, content, restrictions }) =>
-    outcome === 'imported' && content ? { ...content, ...restrictions, id, patientId } : [],
+  const items = resources.flatMap(
+    ({ id, patientId, entry: { sourceKey }, outcome, content, restrictions }) =>
+      outcome === 'imported' && content
+        ? { ...content, ...restrictions, id, patientId, sourceKey }
+        : [],
   );
   const retractedIds = listIds(resources.filter(({ outcome }) => outcome === 'retracted'));
   const restrictedIds = listIds(resources.filter((resource) => resource.hasRestrictionChange));

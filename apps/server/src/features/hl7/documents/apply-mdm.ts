@@ -1,12 +1,10 @@
-import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
-import { convertToTimeZone } from '../../../time/hospital-time.ts';
+import { getHospitalDate } from '../../../time/hospital-time.ts';
 import { findDocumentByCode } from '../../documents/facility-document-repository.ts';
 import { publishFacilityDocuments } from '../../documents/publish-facility-documents.ts';
 import { retractFacilityDocuments } from '../../documents/retract-facility-documents.ts';
 import { HEADER_LOCATION, Hl7Error } from '../hl7-error.ts';
 import { combineOutcomes, type MessageContext, type MessageOutcome } from '../message-context.ts';
-import { hasClockTime } from '../parsing/times.ts';
 import { requirePatientId } from '../patients/apply-adt.ts';
 import { publishReports } from '../results/publish-reports.ts';
 import { isTextFile } from '../results/read-embedded-files.ts';
@@ -58,10 +56,7 @@ function buildDetails(
   isNew: boolean,
 ): TranslatedRow {
   const time = state.collectedAt ?? (isNew ? state.sentAt : undefined);
-  const date =
-    time && hasClockTime(time)
-      ? getCalendarDate(convertToTimeZone(time, configuration.TIME_ZONE))
-      : time;
+  const date = time && getHospitalDate(time, configuration.TIME_ZONE);
 
   return {
     patientNumber,
@@ -114,15 +109,30 @@ async function updateTextReport(context: MessageContext, update: DocumentUpdate)
   if (context.warnings.length > 0) throw new Hl7Error(context.warnings);
 }
 
+function inheritRestrictions(
+  document: TranslatedDocument,
+  replacedState: ReportState,
+): TranslatedDocument {
+  const { selfOnly = replacedState.selfOnly || undefined, releaseAt = replacedState.releaseAt } =
+    document.state;
+  return { ...document, state: { ...document.state, selfOnly, releaseAt } };
+}
+
+/** `documents` has one item, or a replaced document and then its replacement. */
 export async function applyDocuments(
   context: MessageContext,
   documents: TranslatedDocument[],
 ): Promise<MessageOutcome> {
   const outcomes: MessageOutcome[] = [];
+  let replacedState: ReportState | undefined;
 
-  for (const document of documents) {
+  for (const sentDocument of documents) {
+    const document = replacedState
+      ? inheritRestrictions(sentDocument, replacedState)
+      : sentDocument;
     const patientId = await requirePatientId(context, document.patientNumber);
     const update = { ...document, ...(await prepareReportUpdate(context, patientId, document)) };
+    replacedState = update.state;
     outcomes.push(update.outcome);
     if (update.outcome !== 'applied') continue;
 

@@ -97,9 +97,10 @@ function buildRemoval({ sentAt }: Message): ReportState {
 function readDocument(message: Message, txa: Segment): ReportState {
   const { segments, timeReader, sentAt } = message;
   const allSegments = segments.filter(({ name }) => name === 'OBX');
-  const obxSegments = allSegments.filter(
-    (obx) => (readValueStatus(obx, undefined) ?? 'entered-in-error') !== 'entered-in-error',
+  const currentSegments = allSegments.filter(
+    (obx) => readValueStatus(obx, undefined) !== 'entered-in-error',
   );
+  const obxSegments = currentSegments.filter((obx) => readValueStatus(obx, undefined));
 
   const confidentiality = readConfidentiality([
     txa,
@@ -108,9 +109,14 @@ function readDocument(message: Message, txa: Segment): ReportState {
   const isWithheld = confidentiality.isWithheld || obxSegments.some(isValueWithheld);
   const isUnavailable =
     UNAVAILABLE_CODES.includes(txa.getField(19).getCode()) ||
-    (allSegments.length > 0 && obxSegments.length === 0);
+    (allSegments.length > 0 && currentSegments.length === 0);
   if (isWithheld || isUnavailable)
     return { ...buildRemoval(message), ...confidentiality, isWithheld };
+
+  // Unverified content changes nothing. A link is no content, so `readFiles` refuses it.
+  const isUnverified =
+    obxSegments.length === 0 && currentSegments.some((obx) => obx.getField(2).getCode() !== 'RP');
+  if (isUnverified) return { ...confidentiality, sentAt, values: [], finalizations: [] };
 
   const status = DRAFT_CODES.includes(txa.getField(17).getCode()) ? 'preliminary' : 'final';
   return {

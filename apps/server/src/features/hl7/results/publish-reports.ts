@@ -79,8 +79,6 @@ async function importEntries(context: MessageContext, entries: SourcedEntry[]): 
     rows: entries.map(({ resource }, index) => ({ rowNumber: index + 1, item: { resource } })),
     restrictions: convertRequestedRestrictions(restrictions, context.configuration.TIME_ZONE),
     warnings: [],
-    // These are not saved: the copies of two merged patients can each have a part of the report.
-    resourceKeys: [],
     outcomeByRowNumber: new Map(),
   };
 

@@ -112,11 +112,13 @@ function listOrders(segments: Segment[]): Order[] {
 
   for (const segment of segments) {
     if (segment.name === 'PID') {
-      [context, order] = [{ pid: segment }, undefined];
+      context = { pid: segment };
+      order = undefined;
     } else if (segment.name === 'PV1') {
       context.pv1 = segment;
     } else if (segment.name === 'ORC') {
-      [context.orc, order] = [segment, undefined];
+      context.orc = segment;
+      order = undefined;
     } else if (segment.name === 'OBR') {
       order = createOrder(context, segment);
       orders.push(order);

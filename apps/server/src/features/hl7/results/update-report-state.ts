@@ -29,17 +29,19 @@ export async function prepareReportUpdate(
 ): Promise<ReportUpdate> {
   const record = await lockRecord<ReportState>(transaction, report.key, patientId);
   const isConfidential = await createConfidentialityCheck(transaction, report.origins);
-  const isSelfOnly = report.state.selfOnly ?? report.origins.some(isConfidential);
+  const originSelfOnly = report.origins.some(isConfidential) || undefined;
   const incoming = {
     ...report.state,
-    selfOnly: isSelfOnly || restrictions.selfOnly,
+    selfOnly: report.state.selfOnly ?? restrictions.selfOnly ?? originSelfOnly,
     releaseAt: restrictions.releaseAt ?? report.state.releaseAt,
   };
   const state = mergeReports(record.states, incoming, clock.now());
   const update = { ...report, state, patientId, record };
 
-  // The hospital changes a restriction by sending the same message with other parameters.
-  const hasRestrictions = (restrictions.selfOnly ?? restrictions.releaseAt) !== undefined;
+  // The hospital changes a restriction by sending the same message again, with other parameters or
+  // after it has restricted the origin.
+  const hasRestrictions =
+    (restrictions.selfOnly ?? restrictions.releaseAt ?? originSelfOnly) !== undefined;
   const isRepeated = record.messageHashes.includes(contentHash);
   if (isRepeated && !hasRestrictions) return { ...update, outcome: 'repeated' };
 

@@ -79,7 +79,7 @@ function buildAppointment(profile: ReadingProfile): RawBuilder<unknown> {
   const today = sql`${profile.authorizedAt}::timestamptz::date`;
 
   return sql`(
-    select ${buildJsonObject('appointments', ['id', 'startsAt'])} from appointments
+    select ${buildJsonObject('appointments', ['id', 'kind', 'startsAt'])} from appointments
     where ${buildVisibilityCondition('appointments', profile)}
       and ${buildUpcomingCondition(profile.authorizedAt)} and appointments.doctor_id = visits.doctor_id
       and appointments.id is distinct from visits.appointment_id

@@ -127,6 +127,15 @@ describe('versions', () => {
     expect(warnings).toMatchObject([{ row: 2, field: 'meta.lastUpdated' }]);
   });
 
+  test('an earlier version does not lift selfOnly', async () => {
+    const caregiver = await createCaregiver(server, user.patient);
+    await importResource({ meta: LATER }, [], { selfOnly: true });
+
+    await importResource({ meta: EARLIER }, [], { selfOnly: false });
+
+    expect(await listAppointments(caregiver)).toEqual([]);
+  });
+
   test('the label R of an earlier version still applies', async () => {
     const caregiver = await createCaregiver(server, user.patient);
     await importResource({ meta: LATER });

@@ -39,6 +39,14 @@ test("reception records an arrival and a cancellation in the day's list", async 
   });
 });
 
+async function fillAbsence(page, doctor) {
+  await clickButton(page, 'Add absence');
+  await chooseOption(page, 'Doctor', doctor.name);
+  await page.getByLabel('First day').fill('3.2.2027');
+  await page.getByLabel('Last day').fill('04/02/2027');
+  await page.getByLabel('Reason').fill('The doctor is ill.');
+}
+
 test('an absence cancels the appointments that its dialog announced', async ({ page, server }) => {
   const user = await createSignedInUser(server);
   const doctor = await createDoctor(server, { name: 'Işıl İzinli' });
@@ -48,11 +56,7 @@ test('an absence cancels the appointments that its dialog announced', async ({ p
   });
 
   await signIn(page, 'reception', '/absences');
-  await clickButton(page, 'Add absence');
-  await chooseOption(page, 'Doctor', doctor.name);
-  await page.getByLabel('First day').fill('3.2.2027');
-  await page.getByLabel('Last day').fill('04/02/2027');
-  await page.getByLabel('Reason').fill('The doctor is ill.');
+  await fillAbsence(page, doctor);
   await expect(page.getByText('Appointments that will be cancelled: 1')).toBeVisible();
   await expectNoAxeViolations(page);
   await submitDialog(page, 'Save absence');
@@ -108,4 +112,25 @@ test("reception changes an account's email, and deletes it on request", async ({
   await performAction(page, 'Delete account');
 
   await expect(listProfiles(user)).rejects.toMatchObject({ code: 'account_deleted' });
+});
+
+test('an absence whose response was lost is not replaced by the next one', async ({
+  page,
+  server,
+}) => {
+  const doctors = [await createDoctor(server), await createDoctor(server)];
+  await signIn(page, 'reception', '/absences');
+  await page.route('**/doctor-absences', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await fillAbsence(page, doctors[0]);
+  await clickButton(page, 'Save absence');
+  await expect(page.getByText('The server did not answer')).toBeVisible();
+  await clickButton(page, 'Not now');
+
+  await fillAbsence(page, doctors[1]);
+  await submitDialog(page, 'Save absence');
+
+  await expect(page.getByRole('cell', { name: doctors[1].name })).toBeVisible();
+  await expect(page.getByRole('cell', { name: doctors[0].name })).toBeVisible();
 });

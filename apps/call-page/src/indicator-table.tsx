@@ -1,6 +1,6 @@
 import { INDICATOR_UNITS, type IndicatorType } from '@portal/contract/indicator-rules';
 import { convertToUnit } from '@portal/contract/indicator-units';
-import type { IndicatorStatistics, SharedIndicator } from '@portal/contract/sharing';
+import type { SharedStatistics, SharedIndicator } from '@portal/contract/sharing';
 import type { ReactNode } from 'react';
 import { formatDateTime, formatNumber } from './formatters.ts';
 import { sharingMessages } from './sharing-messages.ts';
@@ -8,7 +8,7 @@ import { sharingMessages } from './sharing-messages.ts';
 interface StatisticsRowProps {
   label: string;
   indicator: SharedIndicator;
-  statistics: IndicatorStatistics;
+  statistics: SharedStatistics;
 }
 
 function formatValue(type: IndicatorType, value: number): string {

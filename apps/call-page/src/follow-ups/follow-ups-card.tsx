@@ -9,6 +9,7 @@ import type { CallDetails } from '@portal/contract/video-calls';
 import { useState, type ReactNode } from 'react';
 import type { CallLink } from '../call-link.ts';
 import { formatDate } from '../formatters.ts';
+import { messages } from '../messages.ts';
 import { usePolledData } from '../use-polled-data.ts';
 import { FollowUpForm } from './follow-up-form.tsx';
 import { followUpMessages, useFollowUpRequest } from './use-follow-up-request.ts';
@@ -20,7 +21,11 @@ function FollowUps({ link, callDate }: { link: CallLink; callDate: string }): Re
   const { api, callRoomId } = link;
   const [isAdding, setIsAdding] = useState(false);
   const { startRequest, isPending, errorText } = useFollowUpRequest();
-  const { data: followUps = [], setData: setFollowUps } = usePolledData(async () => {
+  const {
+    data: followUps,
+    error,
+    setData: setFollowUps,
+  } = usePolledData(async () => {
     const page = await api.callRoute(callFollowUpRoutes.listCallFollowUps, {
       params: { callRoomId },
     });
@@ -35,6 +40,8 @@ function FollowUps({ link, callDate }: { link: CallLink; callDate: string }): Re
       setFollowUps((await api.callRoute(callFollowUpRoutes.removeCallFollowUp, { params })).items);
     });
   }
+
+  if (!followUps) return <p>{error ? messages.serverUnreachable : messages.loading}</p>;
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { Box, Center, Loader } from '@mantine/core';
-import { hasErrorCode, isTransientError } from '@portal/contract/errors';
+import { hasErrorCode, isRetryableError } from '@portal/contract/errors';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useMessages } from '../i18n/language-context.tsx';
@@ -40,7 +40,7 @@ export function QueryView<Data>({
 
   return (
     <>
-      {isTransientError(error) && (
+      {isRetryableError(error) && (
         <Box p="sm">
           <Notice tone="warning" onRetry={refetch}>
             {messages.refreshFailed}

@@ -10,7 +10,7 @@ import {
   type HealthStore,
   type SyncedType,
 } from '../ports/health-store';
-import { convertToPhoneTime } from '../time/phone-time';
+import { getPhoneDate } from '../time/phone-time';
 import { convertToSamples, getRecordId, type SampledRecord } from './health-connect-records';
 
 type HealthConnectLibrary = typeof HealthConnect;
@@ -115,7 +115,7 @@ async function readChangesPage(
  */
 function omitPartialDay(days: DailySteps[], clock: Clock): DailySteps[] {
   const latestHistoryStartTime = new Date(clock.now().getTime() - LIMITED_HISTORY_MS);
-  const latestPartialDate = getCalendarDate(convertToPhoneTime(latestHistoryStartTime, clock));
+  const latestPartialDate = getPhoneDate(clock, latestHistoryStartTime);
 
   return days.filter(({ date }, index) => index > 0 || date > latestPartialDate);
 }

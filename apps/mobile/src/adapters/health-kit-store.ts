@@ -1,5 +1,4 @@
 import type * as HealthKit from '@kingstinct/react-native-healthkit';
-import { getCalendarDate } from '@portal/contract/calendar-dates';
 import type { MealContext } from '@portal/contract/indicators';
 import { Linking } from 'react-native';
 import type { Clock } from '../ports/clock';
@@ -11,7 +10,7 @@ import {
   type StoreSample,
   type SyncedType,
 } from '../ports/health-store';
-import { convertToPhoneTime } from '../time/phone-time';
+import { getPhoneDate } from '../time/phone-time';
 
 type HealthKitLibrary = typeof HealthKit;
 
@@ -168,7 +167,7 @@ export function createHealthKitStore(healthKit: HealthKitLibrary, clock: Clock):
         // The total is partial when its day begins before the query or the readable history.
         if (startDate < startOfDay || startDate < historyStartTime) return [];
 
-        const date = getCalendarDate(convertToPhoneTime(startDate, clock));
+        const date = getPhoneDate(clock, startDate);
         return { date, stepCount: sumQuantity.quantity };
       });
     },

@@ -115,6 +115,7 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.getAccount,
     routes.listProfiles,
     routes.getRelativeDetails,
+    routes.getEmergencyCard,
     routes.listAccessGrants,
     routes.listAgenda,
     routes.countUnreadNotifications,

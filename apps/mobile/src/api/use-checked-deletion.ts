@@ -8,7 +8,7 @@ interface Deletion<Input> extends ApiWrite<Input, unknown> {
   readRecord: (api: ApiClient, input: Input) => Promise<object | undefined>;
 }
 
-function ignoreNotFound(error: unknown): undefined {
+export function ignoreNotFound(error: unknown): undefined {
   if (!hasErrorCode(error, 'not_found')) throw error;
 }
 

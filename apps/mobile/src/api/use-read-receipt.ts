@@ -1,4 +1,4 @@
-import { buildRecordLink, type RecordKind } from '@portal/contract/record-links';
+import { buildRecordLink, type LinkedRecordKind } from '@portal/contract/record-links';
 import { routes } from '@portal/contract/route-table';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
@@ -11,7 +11,7 @@ import { useAccountCache } from './account-cache-provider';
  * Marks the notifications about `record` as read while its screen shows it. The server cannot infer
  * that from a GET request, because the cache also fetches records in the background.
  */
-export function useReadReceipt(kind: RecordKind, record: { id: string } | undefined): void {
+export function useReadReceipt(kind: LinkedRecordKind, record: { id: string } | undefined): void {
   const { api } = useSession();
   const cache = useAccountCache();
   const { isOnline } = useConnection();

@@ -24,7 +24,6 @@ interface RouteQueryOptions {
   isPersisted?: boolean;
   /** For a response that mixes the account's profiles. It expires like a relative's data. */
   coversAllProfiles?: boolean;
-  enabled?: boolean;
   staleTime?: number;
   gcTime?: number;
   refetchInterval?: number | false;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Sign-in is outside the router, which handles this button on every other screen. */
+/** For a screen outside the router, which handles this button on every other screen. */
 export function useAndroidBackButton(onBack: () => void): void {
   useEffect(() => {
     if (Platform.OS !== 'android') return;

@@ -1,3 +1,4 @@
+import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { MINUTE_MS } from '@portal/contract/durations';
 import type { Clock } from '../ports/clock';
 
@@ -13,4 +14,9 @@ export function convertToPhoneTime(time: Date, clock: Clock): string {
   return new Date(time.getTime() + offsetMinutes * MINUTE_MS)
     .toISOString()
     .replace('Z', formatUtcOffset(offsetMinutes));
+}
+
+/** Returns the phone's `YYYY-MM-DD` date at `time`. */
+export function getPhoneDate(clock: Clock, time = clock.now()): string {
+  return getCalendarDate(convertToPhoneTime(time, clock));
 }

@@ -1,13 +1,7 @@
-import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { MINUTE_MS } from '@portal/contract/durations';
 import { useEffect, useState } from 'react';
-import type { Clock } from '../ports/clock';
 import { useDependencies } from '../ports/portal-dependencies';
-import { convertToPhoneTime } from './phone-time';
-
-function getPhoneDate(clock: Clock): string {
-  return getCalendarDate(convertToPhoneTime(clock.now(), clock));
-}
+import { getPhoneDate } from './phone-time';
 
 /** Returns the phone's `YYYY-MM-DD` date, and renders again when it changes. */
 export function usePhoneDate(): string {

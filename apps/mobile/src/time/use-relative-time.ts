@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@portal/contract/durations';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../i18n/use-formatters';
 import { useDependencies } from '../ports/portal-dependencies';
-import { convertToPhoneTime } from './phone-time';
+import { convertToPhoneTime, getPhoneDate } from './phone-time';
 import { useNow } from './use-now';
 
 const DAYS_PER_WEEK = 7;
@@ -30,7 +30,7 @@ export function useRelativeTime(): RelativeTimeFormatters {
   const { clock } = useDependencies();
   const { formatDate } = useFormatters();
   const now = useNow(MINUTE_MS);
-  const today = getCalendarDate(convertToPhoneTime(now, clock));
+  const today = getPhoneDate(clock, now);
 
   function countDaysUntil(isoValue: string): number {
     return (Date.parse(getCalendarDate(isoValue)) - Date.parse(today)) / DAY_MS;

@@ -21,7 +21,7 @@ interface ListRowProps {
   /** A status. It takes the place of the chevron, or follows the text when that is large. */
   badge?: ReactNode;
   /** A second control beside the row, or under it when the text is large. */
-  action?: { label: string; onPress: () => void; isLoading?: boolean };
+  action?: { label: string; onPress: () => void };
   /** Shown under the subtitle. */
   children?: ReactNode;
   isSelected?: boolean;

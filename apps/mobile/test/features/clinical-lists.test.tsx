@@ -5,9 +5,11 @@ import {
   updateClinicalItem,
 } from '@portal/test-support/clinical-lists';
 import { uploadDocument } from '@portal/test-support/documents';
+import { createChild } from '@portal/test-support/family';
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { enterText, pressButton } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
@@ -105,4 +107,15 @@ test("adds a prescription's medicines in one step", async () => {
   expect(
     await screen.findByText('Added to current medicines: Aspirin, Coraspin'),
   ).toBeOnTheScreen();
+});
+
+test('a link that selects a relative empties the open form', async () => {
+  const child = await createChild(server, user);
+  await renderPortal({ user, initialUrl: '/add-clinical-item/allergy' });
+  await enterText('Allergic to', 'Penicillin');
+
+  await act(async () => router.setParams({ profileId: child.profileId }));
+
+  await screen.findByText(`Acting for ${child.name}`);
+  expect(screen.queryByDisplayValue('Penicillin')).toBeNull();
 });

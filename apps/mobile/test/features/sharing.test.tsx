@@ -8,7 +8,7 @@ import { saveSharingSelection } from '@portal/test-support/sharing';
 import { createSignedInUser } from '@portal/test-support/users';
 import { createClinician } from '@portal/test-support/video-calls';
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl, setConnected } from '../support/interactions';
+import { failRefetch, pressButton, pressControl, setConnected } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
@@ -130,6 +130,16 @@ test('saves a selection whose shared document has been deleted meanwhile', async
   await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'Stop sharing' })).toBeOnTheScreen();
+});
+
+test('keeps the unsaved selection when a refetch fails', async () => {
+  const { user, device } = await renderAppointment();
+  await pressButton('Choose what to share');
+  await pressControl('switch', 'Pulse');
+
+  await failRefetch(device, { topic: 'documents', profileId: user.profileId });
+
+  expect(screen.getByRole('switch', { name: 'Pulse', checked: true })).toBeOnTheScreen();
 });
 
 test('shares a lab result without leaving the call', async () => {

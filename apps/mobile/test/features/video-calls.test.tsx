@@ -5,7 +5,7 @@ import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createSignedInUser } from '@portal/test-support/users';
 import { openCallSocket, requestPatientCredentials } from '@portal/test-support/video-calls';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressButton, setConnected } from '../support/interactions';
+import { failRefetch, pressButton, setConnected } from '../support/interactions';
 import { renderPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
@@ -173,4 +173,12 @@ describe("during a relative's call", () => {
     await screen.findByLabelText('Home tab');
     expect(device.dialogs.confirmAction).not.toHaveBeenCalled();
   });
+});
+
+test('a call continues when the appointment cannot be refetched', async () => {
+  const { user, device } = await renderConnectedCall();
+
+  await failRefetch(device, { topic: 'appointments', profileId: user.profileId });
+
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
 });

@@ -37,3 +37,14 @@ export function setAppStatus(device: FakeDevice, status: AppStatus) {
 export function waitForLiveConnection(device: FakeDevice) {
   return waitFor(() => expect(device.network.hasReadySocket).toBe(true));
 }
+
+/** Delivers `event` while every request fails, and waits until the app has handled the failures. */
+export async function failRefetch(device: FakeDevice, event: object) {
+  await waitForLiveConnection(device);
+  device.network.interceptGets(/./, async () => {
+    throw new TypeError('Network request failed');
+  });
+
+  await act(async () => device.network.receiveLiveMessage({ type: 'changed', ...event }));
+  await screen.findByText("You're offline");
+}

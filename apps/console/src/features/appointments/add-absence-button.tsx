@@ -71,12 +71,11 @@ function AbsenceFields(): ReactNode {
 
 export function AddAbsenceButton(): ReactNode {
   const messages = useMessages(absenceMessages);
-  // It changes only after a success, so that a repeated request creates no second absence.
-  const [code, setCode] = useState(() => crypto.randomUUID());
+  // One per dialog, so that a repeated request creates no second absence.
+  const [code, setCode] = useState('');
 
   const saveAbsence = async (values: typeof DEFAULT_VALUES): Promise<void> => {
     await api.callRoute(routes.importDoctorAbsences, { body: { items: [{ ...values, code }] } });
-    setCode(crypto.randomUUID());
   };
 
   return (
@@ -85,6 +84,7 @@ export function AddAbsenceButton(): ReactNode {
       triggerLabel={messages.add}
       messages={messages.creation}
       defaultValues={DEFAULT_VALUES}
+      onOpen={() => setCode(crypto.randomUUID())}
       onConfirm={saveAbsence}
     >
       <AbsenceFields />

@@ -62,8 +62,8 @@ export function AddFollowUpButton({
 }): ReactNode {
   const messages = useMessages(CALL_FOLLOW_UP_MESSAGES);
   const { today } = useSession();
-  // It changes only after a success, so that a repeated request creates no second follow-up.
-  const [id, setId] = useState(() => crypto.randomUUID());
+  // One per dialog, so that a repeated request creates no second follow-up.
+  const [id, setId] = useState('');
 
   const validateDueDate = (date: string): string | undefined =>
     date < today || date > addDays(today, MAX_FOLLOW_UP_DAYS_AHEAD)
@@ -75,7 +75,6 @@ export function AddFollowUpButton({
       params: { appointmentId: appointment.id },
       body: { ...values, id, testCodes: tests.map(({ code }) => code) },
     });
-    setId(crypto.randomUUID());
   };
 
   return (
@@ -84,6 +83,7 @@ export function AddFollowUpButton({
       messages={{ ...messages.addition, errors: messages.errors }}
       subject={appointment.patient.name}
       defaultValues={DEFAULT_VALUES}
+      onOpen={() => setId(crypto.randomUUID())}
       onConfirm={addFollowUp}
     >
       <TextField

@@ -14,15 +14,17 @@ interface ActionButtonProps<Values extends FieldValues> extends ActionProps<Valu
   appearance: keyof typeof BUTTON_PROPS;
   /** Replaces `messages.label` on the button that opens the dialog. */
   triggerLabel?: string;
+  onOpen?: () => void;
 }
 
 /** A button that opens an `ActionDialog`. */
 export function ActionButton<Values extends FieldValues>({
   appearance,
   triggerLabel,
+  onOpen,
   ...action
 }: ActionButtonProps<Values>): ReactNode {
-  const [isOpen, { open, close }] = useDisclosure();
+  const [isOpen, { open, close }] = useDisclosure(false, { onOpen });
 
   return (
     <>

@@ -12,7 +12,7 @@ import { SPACING } from '../../ui/theme';
 import { useAccessLog } from './access-log-queries';
 import { AccessLogRow } from './access-log-row';
 
-// The hospital's system can add entries every day, which would bury those of people.
+// Entries of the hospital's systems outnumber those of people, so they have their own tab.
 const ACTOR_GROUPS = ['people', 'system'] as const;
 
 export function AccessLogScreen(): ReactNode {

@@ -1,26 +1,14 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
+import { useAndroidBackButton } from '../../react/use-android-back-button';
 import { useConfirmedSignOut } from '../../session/use-confirmed-sign-out';
 import { Button } from '../../ui/button';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
 import { EmptyState } from '../../ui/state-views';
 import { useAuthentication } from './use-authentication';
-
-/** Otherwise Android's back button would close the screens under the lock. */
-function useExitOnBackButton(): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
-}
 
 interface LockScreenProps {
   isAtLaunch: boolean;
@@ -31,7 +19,8 @@ export function LockScreen({ isAtLaunch, onUnlocked }: LockScreenProps): ReactNo
   const { t } = useTranslation();
   const authentication = useAuthentication(onUnlocked);
   const signOut = useConfirmedSignOut(t('appLock.signOutWarning'));
-  useExitOnBackButton();
+  // Otherwise Android's back button would close the screens under the lock.
+  useAndroidBackButton(() => BackHandler.exitApp());
 
   const showPrompt = useEffectEvent(() => authentication.start());
   useEffect(() => {

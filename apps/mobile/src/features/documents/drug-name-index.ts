@@ -2,7 +2,7 @@ import { buildDrugNameIndex, type DrugName, type DrugNameIndex } from '@portal/c
 
 let drugNameIndex: DrugNameIndex | undefined;
 
-/** Loads the list on the first call. An import would evaluate 25,000 records at startup. */
+/** Loads the list on the first call. An import would evaluate the whole RxNorm list at startup. */
 export function getDrugNameIndex(): DrugNameIndex {
   drugNameIndex ??= buildDrugNameIndex(require('./drug-names.json') as DrugName[]);
   return drugNameIndex;

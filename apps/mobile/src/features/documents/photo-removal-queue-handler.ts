@@ -1,10 +1,7 @@
 import { hasErrorCode } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
+import { ignoreNotFound } from '../../api/use-checked-deletion';
 import type { QueueHandler } from '../../offline/queue-item';
-
-function ignoreNotFound(error: unknown): undefined {
-  if (!hasErrorCode(error, 'not_found')) throw error;
-}
 
 /** Deletes the photo of a doctor's form, unless its home care request was stored after all. */
 export const photoRemovalQueueHandler: QueueHandler<{ requestId: string }> = {

@@ -25,7 +25,7 @@ import { useDocumentForm } from './use-document-form';
 import { useFileSelection } from './use-file-selection';
 import { usePhoneDate } from '../../time/use-phone-date';
 
-export function UploadScreen(): ReactNode {
+function UploadForm(): ReactNode {
   const { t } = useTranslation();
   const { isOnline } = useConnection();
   const { id: profileId } = useSelectedProfile();
@@ -90,4 +90,9 @@ export function UploadScreen(): ReactNode {
       <DocumentFields control={form.control} />
     </Screen>
   );
+}
+
+export function UploadScreen(): ReactNode {
+  // A link can select another profile. The key keeps this one's input from being saved to that one.
+  return <UploadForm key={useSelectedProfile().id} />;
 }

@@ -26,8 +26,11 @@ export interface FileSelection {
   clearFiles: () => void;
 }
 
-/** A selected file is temporary: it is deleted when it is removed or the caller unmounts. */
-export function useFileSelection(maxFileCount = 1): FileSelection {
+/**
+ * A selected file is temporary: it is deleted when it is removed or the caller unmounts. A form that
+ * shows no files passes `maxFileCount=0`, so that it does not recover the photo of another form.
+ */
+export function useFileSelection(maxFileCount: number): FileSelection {
   const dependencies = useDependencies();
   const { filePicker, localFiles, cryptography } = dependencies;
   const { lockExemptions } = useSession();
@@ -72,7 +75,9 @@ export function useFileSelection(maxFileCount = 1): FileSelection {
     files.forEach(removeFile);
   }
 
-  const recoverPickedFiles = useEffectEvent(() => start(filePicker.recoverPickedFiles));
+  const recoverPickedFiles = useEffectEvent(() => {
+    if (maxFileCount > 0) start(filePicker.recoverPickedFiles);
+  });
   const clearLatestFiles = useEffectEvent(clearFiles);
   useEffect(() => {
     recoverPickedFiles();

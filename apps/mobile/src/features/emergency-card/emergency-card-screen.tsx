@@ -1,8 +1,7 @@
-import { languageSchema } from '@portal/contract/fields';
-import { LANGUAGE_NAMES } from '@portal/contract/language-names';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState, type ReactNode } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
+import { LANGUAGE_OPTIONS } from '../../i18n/language-options';
 import { useLanguage } from '../../i18n/language-provider';
 import { openScreen } from '../../navigation/open-screen';
 import { Button } from '../../ui/button';
@@ -11,11 +10,6 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { useEmergencyCard } from '../clinical-lists/clinical-list-queries';
 import { CardContent } from './card-content';
-
-const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
 
 export function EmergencyCardScreen(): ReactNode {
   const { i18n } = useTranslation();

@@ -8,6 +8,7 @@ import { pickChangedFields } from '../../api/changed-fields';
 import { closeScreen } from '../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { useFirstDefinedValue } from '../../react/use-first-defined-value';
+import { useSelectedProfile } from '../../session/profile-context';
 import { Button } from '../../ui/button';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import { createSchemaResolver } from '../../ui/forms/schema-resolver';
@@ -107,7 +108,7 @@ function EmergencyDetailsForm({ card }: { card: EmergencyCard }): ReactNode {
   );
 }
 
-export function EmergencyDetailsScreen(): ReactNode {
+function EmergencyDetailsEditor(): ReactNode {
   const { t } = useTranslation();
   const cardQuery = useEmergencyCard();
   const card = useFirstDefinedValue(cardQuery.data);
@@ -119,4 +120,9 @@ export function EmergencyDetailsScreen(): ReactNode {
       <QueryFallback query={cardQuery} />
     </Screen>
   );
+}
+
+export function EmergencyDetailsScreen(): ReactNode {
+  // A link can select another profile. The key keeps this one's input from being saved to that one.
+  return <EmergencyDetailsEditor key={useSelectedProfile().id} />;
 }

@@ -1,4 +1,3 @@
-import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { isMinor, type ConsentRequest } from '@portal/contract/family';
 import { calendarDateSchema, emailSchema } from '@portal/contract/fields';
 import type { ReactNode } from 'react';
@@ -8,7 +7,7 @@ import { z } from 'zod';
 import type { Clock } from '../../ports/clock';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useProfiles } from '../../session/profile-context';
-import { convertToPhoneTime } from '../../time/phone-time';
+import { getPhoneDate } from '../../time/phone-time';
 import { FieldFrame } from '../../ui/forms/field-frame';
 import { TextField } from '../../ui/forms/text-field';
 import { ListGroup, SwitchRow } from '../../ui/list-row';
@@ -25,7 +24,7 @@ export type ConsentMethod = keyof typeof CONSENT_SCHEMAS;
 export function getConsentMethod(birthDate: string, clock: Clock): ConsentMethod {
   if (!calendarDateSchema.safeParse(birthDate).success) return 'code';
 
-  const today = getCalendarDate(convertToPhoneTime(clock.now(), clock));
+  const today = getPhoneDate(clock);
   return isMinor(birthDate, today) ? 'guardian' : 'code';
 }
 

@@ -1,4 +1,3 @@
-import { getCalendarDate } from '@portal/contract/calendar-dates';
 import {
   isPlausibleRelation,
   relativeDetailsSchema,
@@ -19,7 +18,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useProfiles } from '../../session/profile-context';
-import { convertToPhoneTime } from '../../time/phone-time';
+import { getPhoneDate } from '../../time/phone-time';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import { createSchemaResolver } from '../../ui/forms/schema-resolver';
 import { IdentityFields } from '../account/identity-fields';
@@ -40,7 +39,7 @@ export function useRelativeForm(
   const { selfProfile } = useProfiles();
 
   function buildSchema(values: NewRelative): z.ZodType<NewRelative, NewRelative> {
-    const today = getCalendarDate(convertToPhoneTime(clock.now(), clock));
+    const today = getPhoneDate(clock);
     const detailsSchema = relativeDetailsSchema.extend({
       birthDate: calendarDateSchema.refine((birthDate) =>
         isPlausibleRelation({ relation: values.relation, birthDate }, selfProfile.birthDate, today),

@@ -1,13 +1,12 @@
 import { formatDoctorName } from '@portal/contract/directory';
-import { languageSchema } from '@portal/contract/fields';
 import { DEFAULT_SUMMARY_PERIOD, type SummaryPeriod } from '@portal/contract/health-summary';
-import { LANGUAGE_NAMES } from '@portal/contract/language-names';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LANGUAGE_OPTIONS } from '../../i18n/language-options';
 import { useLanguage } from '../../i18n/language-provider';
 import { openScreen } from '../../navigation/open-screen';
-import { useRelativeTime } from '../../time/use-relative-time';
+import { useAppointmentTime } from '../../time/use-appointment-time';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/choices';
@@ -18,14 +17,9 @@ import { useAppointments } from '../appointments/appointment-queries';
 import { ConnectRecordsPrompt } from '../patients/connect-records-prompt';
 import { SummaryPeriodChips } from '../sharing/summary-period-chips';
 
-const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
-
 function VideoCallSection({ period }: { period: SummaryPeriod }): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeDateTime } = useRelativeTime();
+  const { formatRelativeStart } = useAppointmentTime();
   const { data: appointments = [] } = useAppointments('upcoming');
 
   const calls = appointments.filter(({ kind, status }) => kind === 'video' && status === 'booked');
@@ -34,11 +28,11 @@ function VideoCallSection({ period }: { period: SummaryPeriod }): ReactNode {
   return (
     <Section title={t('healthSummary.addToCall')}>
       <ListGroup>
-        {calls.map(({ id, startsAt, doctor }) => (
+        {calls.map(({ id, kind, startsAt, doctor }) => (
           <ListRow
             key={id}
             icon={Video}
-            title={formatRelativeDateTime(startsAt)}
+            title={formatRelativeStart({ kind, startsAt })}
             subtitle={formatDoctorName(doctor)}
             onPress={() => openScreen(`/sharing/${id}?summaryPeriod=${period}`)}
           />

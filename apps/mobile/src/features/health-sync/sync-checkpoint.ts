@@ -1,7 +1,7 @@
-import { addDays, getCalendarDate } from '@portal/contract/calendar-dates';
+import { addDays } from '@portal/contract/calendar-dates';
 import type { DailySteps, SampledType } from '../../ports/health-store';
 import type { PortalDependencies } from '../../ports/portal-dependencies';
-import { convertToPhoneTime } from '../../time/phone-time';
+import { getPhoneDate } from '../../time/phone-time';
 
 export const FIRST_IMPORT_DAY_COUNT = 90;
 
@@ -44,7 +44,7 @@ export interface PageResult {
 type CheckpointDependencies = Pick<PortalDependencies, 'clock' | 'cryptography'>;
 
 export function createCheckpoint({ clock, cryptography }: CheckpointDependencies): SyncCheckpoint {
-  const today = getCalendarDate(convertToPhoneTime(clock.now(), clock));
+  const today = getPhoneDate(clock);
 
   return {
     isEnabled: false,

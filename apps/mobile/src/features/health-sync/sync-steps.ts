@@ -1,6 +1,6 @@
-import { addDays, getCalendarDate } from '@portal/contract/calendar-dates';
+import { addDays } from '@portal/contract/calendar-dates';
 import type { DailySteps } from '../../ports/health-store';
-import { convertToPhoneTime } from '../../time/phone-time';
+import { convertToPhoneTime, getPhoneDate } from '../../time/phone-time';
 import { resolveLocalTime } from '../../time/resolve-local-time';
 import { FIRST_IMPORT_DAY_COUNT, type PageResult, type SyncCheckpoint } from './sync-checkpoint';
 import { uploadChanges, type SyncContext } from './upload-changes';
@@ -16,7 +16,7 @@ async function readDays(
   { healthStore, clock }: SyncContext,
   startDate: string,
 ): Promise<DailySteps[]> {
-  const today = getCalendarDate(convertToPhoneTime(clock.now(), clock));
+  const today = getPhoneDate(clock);
   const days = await healthStore.readDailySteps(
     resolveLocalTime(startDate, '00:00', clock),
     resolveLocalTime(addDays(today, 1), '00:00', clock),

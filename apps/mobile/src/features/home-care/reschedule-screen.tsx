@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { closeScreen } from '../../navigation/open-screen';
+import { useLastProfileData } from '../../session/use-last-profile-data';
 import { useRelativeTime } from '../../time/use-relative-time';
 import { Button } from '../../ui/button';
 import { createSchemaResolver } from '../../ui/forms/schema-resolver';
@@ -55,7 +56,7 @@ export function RescheduleScreen(): ReactNode {
   const { requestId } = useLocalSearchParams<{ requestId: string }>();
   const requestQuery = useRequest(requestId);
 
-  const request = getVisibleData(requestQuery);
+  const request = useLastProfileData(getVisibleData(requestQuery));
   if (request) return <ScheduleForm request={request} />;
 
   return (

@@ -1,4 +1,3 @@
-import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { findUrgency, type MeasuredType } from '@portal/contract/indicator-rules';
 import {
   MAX_ENTRY_NOTE_LENGTH,
@@ -9,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../ports/portal-dependencies';
 import type { AsyncAction } from '../../react/use-async-action';
-import { convertToPhoneTime } from '../../time/phone-time';
+import { getPhoneDate } from '../../time/phone-time';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ChoiceField } from '../../ui/forms/choice-field';
@@ -95,7 +94,7 @@ export function EntryFormScreen({
         name="date"
         mode="date"
         label={t('indicators.form.date')}
-        maxDate={getCalendarDate(convertToPhoneTime(clock.now(), clock))}
+        maxDate={getPhoneDate(clock)}
       />
       <DateTimeField control={control} name="time" mode="time" label={t('indicators.form.time')} />
       <TextField

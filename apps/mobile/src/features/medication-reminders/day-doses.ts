@@ -1,4 +1,3 @@
-import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { getStatusOnDate } from '@portal/contract/clinical-status';
 import { HOUR_MS } from '@portal/contract/durations';
 import type {
@@ -7,7 +6,7 @@ import type {
   MedicationSchedule,
 } from '@portal/contract/medication-reminders';
 import type { Clock } from '../../ports/clock';
-import { convertToPhoneTime } from '../../time/phone-time';
+import { getPhoneDate } from '../../time/phone-time';
 
 // A record this close to a reminder is the same dose, under an earlier time or another account's.
 const SAME_DOSE_WINDOW_MS = 2 * HOUR_MS;
@@ -47,7 +46,7 @@ function isDueOnDate(reminder: MedicationReminder, date: string, clock: Clock): 
     weekdays.includes(new Date(date).getUTCDay() || 7) &&
     (endDate === null || date <= endDate) &&
     getStatusOnDate({ ...medication, kind: 'medication', status: 'active' }, date) === 'active' &&
-    date >= getCalendarDate(convertToPhoneTime(new Date(changedAt), clock))
+    date >= getPhoneDate(clock, new Date(changedAt))
   );
 }
 

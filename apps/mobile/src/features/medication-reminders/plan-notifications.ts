@@ -1,9 +1,9 @@
-import { addDays, getCalendarDate } from '@portal/contract/calendar-dates';
+import { addDays } from '@portal/contract/calendar-dates';
 import { ALL_WEEKDAYS, type MedicationReminder } from '@portal/contract/medication-reminders';
 import { isBeforeDate } from '@portal/contract/partial-dates';
 import type { Clock } from '../../ports/clock';
 import type { ReminderTrigger } from '../../ports/reminder-notifications';
-import { convertToPhoneTime } from '../../time/phone-time';
+import { getPhoneDate } from '../../time/phone-time';
 import { resolveLocalTime } from '../../time/resolve-local-time';
 import { listDayDoses, listUnmarkedGroups, type ProfileSchedule } from './day-doses';
 
@@ -135,7 +135,7 @@ export function planNotifications(
   clock: Clock,
   capacity = MAX_NOTIFICATION_COUNT,
 ): PlannedNotification[] {
-  const today = getCalendarDate(convertToPhoneTime(clock.now(), clock));
+  const today = getPhoneDate(clock);
   const schedules = allSchedules.map((schedule) => omitEndedReminders(schedule, today));
 
   const candidates = schedules.flatMap((schedule) =>

@@ -1,11 +1,10 @@
-import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { DAY_MS } from '@portal/contract/durations';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Clock } from '../../ports/clock';
 import { useDependencies } from '../../ports/portal-dependencies';
 import type { ReminderResponse } from '../../ports/reminder-notifications';
 import { useProfiles } from '../../session/profile-context';
-import { convertToPhoneTime } from '../../time/phone-time';
+import { getPhoneDate } from '../../time/phone-time';
 import { useAppLock } from '../app-lock/app-lock-context';
 import { useOpenNotification } from '../notifications/use-open-notification';
 import { getTimeOfDayMs, listDayDoses, type DayDose, type ProfileSchedule } from './day-doses';
@@ -15,7 +14,7 @@ import { useRecordDoses } from './use-record-doses';
 /** A repeating notification has no date, so this is the day whose dose is nearest to the delivery. */
 function getDoseDate({ deliveredAt, subject }: ReminderResponse, clock: Clock): string {
   const middayMs = deliveredAt.getTime() - getTimeOfDayMs(subject.time) + DAY_MS / 2;
-  return getCalendarDate(convertToPhoneTime(new Date(middayMs), clock));
+  return getPhoneDate(clock, new Date(middayMs));
 }
 
 /** Without `schedule`, which for a relative expires offline, the notification alone names the doses. */

@@ -6,7 +6,7 @@ import { useAsyncAction, type AsyncAction } from '../../react/use-async-action';
 
 const PERMISSION_QUERY_KEY = [null, 'pushPermission'];
 
-/** Like every query, it is read again when the app returns from system settings. */
+/** Like every query, it is read again when the app returns from system settings while online. */
 export function usePushPermission(): PushPermission | undefined {
   const { pushNotifications } = useDependencies();
   return useQuery({ queryKey: PERMISSION_QUERY_KEY, queryFn: pushNotifications.getPermission })

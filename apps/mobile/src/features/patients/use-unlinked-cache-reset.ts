@@ -5,8 +5,8 @@ import { buildQueryKey } from '../../api/query-keys';
 import { useProfiles } from '../../session/profile-context';
 
 /**
- * Empties the cache of a profile when it is unlinked. Only open screens refetch, so the hospital
- * records of closed ones would otherwise stay readable offline.
+ * Empties the cache of a profile when it is unlinked. The app can miss the event of an unlinking, and
+ * the hospital records of closed screens would then stay readable offline.
  */
 export function useUnlinkedCacheReset(): void {
   const queryClient = useQueryClient();

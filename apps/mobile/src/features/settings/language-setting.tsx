@@ -1,21 +1,15 @@
-import { languageSchema, type Language } from '@portal/contract/fields';
-import { LANGUAGE_NAMES } from '@portal/contract/language-names';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { LANGUAGE_OPTIONS } from '../../i18n/language-options';
 import { useLanguage } from '../../i18n/language-provider';
-import { ChipGroup, type ChoiceOption } from '../../ui/choices';
+import { ChipGroup } from '../../ui/choices';
 import { Column } from '../../ui/layout';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { ErrorNotice } from '../../ui/notice';
 import { SPACING } from '../../ui/theme';
 import { useSaveLanguage } from '../account/account-queries';
-
-const LANGUAGE_OPTIONS: ChoiceOption<Language>[] = languageSchema.options.map((value) => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
 
 export function LanguageSetting(): ReactNode {
   const { t } = useTranslation();

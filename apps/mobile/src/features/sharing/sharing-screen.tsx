@@ -11,6 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { closeScreen } from '../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
+import { useLastProfileData } from '../../session/use-last-profile-data';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { ListScreen } from '../../ui/list-screen';
@@ -123,7 +124,7 @@ export function SharingScreen(): ReactNode {
   const { appointmentId } = useLocalSearchParams<{ appointmentId: string }>();
   const selectionQuery = useSharingSelection(appointmentId);
 
-  const savedSelection = getVisibleData(selectionQuery);
+  const savedSelection = useLastProfileData(getVisibleData(selectionQuery));
   if (savedSelection)
     return <SharingForm appointmentId={appointmentId} savedSelection={savedSelection} />;
 

@@ -2,6 +2,7 @@ import type { Language } from '@portal/contract/fields';
 import type { SignInChallenge } from '@portal/contract/sign-in';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAndroidBackButton } from '../../react/use-android-back-button';
 import { useAsyncAction } from '../../react/use-async-action';
 import type { Credentials } from '../../session/stored-credentials';
 import { AppText } from '../../ui/app-text';
@@ -22,7 +23,6 @@ import {
   type SignInContact,
   type SignInMode,
 } from './sign-in-queries';
-import { useAndroidBackButton } from './use-android-back-button';
 
 interface CodeScreenProps {
   mode: SignInMode;

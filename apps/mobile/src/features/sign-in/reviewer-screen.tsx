@@ -3,6 +3,7 @@ import { routes } from '@portal/contract/route-table';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useAndroidBackButton } from '../../react/use-android-back-button';
 import type { Credentials } from '../../session/stored-credentials';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
@@ -12,7 +13,6 @@ import { Notice } from '../../ui/notice';
 import { StandaloneScreen } from '../../ui/standalone-screen';
 import { SignInError } from './sign-in-error';
 import { useReviewerSignIn } from './sign-in-queries';
-import { useAndroidBackButton } from './use-android-back-button';
 
 const reviewerFormSchema = routes.createReviewerSession.body.pick({ reviewerCode: true });
 

@@ -2,6 +2,7 @@ import type { Appointment } from '@portal/contract/appointments';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLastProfileData } from '../../session/use-last-profile-data';
 import { QueryFallback } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { ScreenFrame } from '../../ui/screen-frame';
@@ -56,7 +57,7 @@ export function CallScreen(): ReactNode {
   const appointmentQuery = useAppointment(appointmentId);
 
   // A failed refetch must not end the call. The server ends it when access is lost.
-  const appointment = appointmentQuery.data;
+  const appointment = useLastProfileData(appointmentQuery.data);
   if (!appointment) {
     return (
       <Screen title={t('videoCalls.title')}>

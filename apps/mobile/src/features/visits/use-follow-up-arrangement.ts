@@ -1,5 +1,6 @@
 import type { FollowUp } from '@portal/contract/visits';
 import { useTranslation } from 'react-i18next';
+import { useAppointmentTime } from '../../time/use-appointment-time';
 import { useRelativeTime } from '../../time/use-relative-time';
 import type { Tone } from '../../ui/theme';
 
@@ -16,7 +17,8 @@ export function useFollowUpArrangement({
   appointment,
 }: Pick<FollowUp, 'request' | 'appointment'>): Arrangement | null {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatRelativeDateTime } = useRelativeTime();
+  const { formatRelativeDate } = useRelativeTime();
+  const { formatRelativeStart } = useAppointmentTime();
 
   if (request) {
     const { id, status, visitDate, orderedByName: name } = request;
@@ -38,7 +40,7 @@ export function useFollowUpArrangement({
 
   return {
     badge: { label: t('visits.statuses.booked'), tone: 'success' },
-    text: t('visits.appointmentOn', { date: formatRelativeDateTime(appointment.startsAt) }),
+    text: t('visits.appointmentOn', { date: formatRelativeStart(appointment) }),
     href: `/appointments/${appointment.id}`,
   };
 }

@@ -13,7 +13,7 @@ export function EmailField<Values extends FieldValues, Output>(
   return (
     <TextField
       {...props}
-      errorMessage={props.errorMessage ?? t('signIn.emailError')}
+      errorMessage={t('signIn.emailError')}
       keyboardType="email-address"
       autoComplete="email"
       autoCapitalize="none"

@@ -8,6 +8,7 @@ import { pickChangedFields } from '../../../api/changed-fields';
 import { closeScreen, returnToTab } from '../../../navigation/open-screen';
 import { useDiscardConfirmation } from '../../../navigation/use-discard-confirmation';
 import { useFirstDefinedValue } from '../../../react/use-first-defined-value';
+import { useSelectedProfile } from '../../../session/profile-context';
 import { Button } from '../../../ui/button';
 import { createSchemaResolver } from '../../../ui/forms/schema-resolver';
 import { OutcomeNotice } from '../../../ui/outcome-notice';
@@ -33,7 +34,7 @@ function useItemForm(
   });
 }
 
-export function AddItemScreen(): ReactNode {
+function AddItemForm(): ReactNode {
   const { t } = useTranslation();
   const kind = useRoutedKind();
   const form = useItemForm(kind);
@@ -65,6 +66,11 @@ export function AddItemScreen(): ReactNode {
       <ItemFields control={form.control} kind={kind} />
     </Screen>
   );
+}
+
+export function AddItemScreen(): ReactNode {
+  // A link can select another profile. The key keeps this one's input from being saved to that one.
+  return <AddItemForm key={useSelectedProfile().id} />;
 }
 
 function EditItemForm({ item }: { item: ClinicalItem }): ReactNode {

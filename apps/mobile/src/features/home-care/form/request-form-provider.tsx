@@ -28,7 +28,7 @@ export function RequestFormProvider({
     mode: 'onChange',
     defaultValues: { ...EMPTY_VALUES, ...initialValues, id },
   });
-  const photoSelection = useFileSelection();
+  const photoSelection = useFileSelection(type === 'formUpload' ? 1 : 0);
   const trackUpload = useDiscardedPhotoRemoval(photoSelection.file?.documentId);
   const hasUnsavedInput = form.formState.isDirty || photoSelection.file !== null;
   const { allowLeaving } = useDiscardConfirmation(hasUnsavedInput);

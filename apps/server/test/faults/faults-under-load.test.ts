@@ -1,4 +1,5 @@
 import { routes } from '@portal/contract/route-table';
+import { getConversation } from '@portal/test-support/conversations';
 import { createSignedInUser } from '@portal/test-support/users';
 import { waitUntil } from '@portal/test-support/wait-until';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -72,6 +73,7 @@ describe.each([
     'listDocuments',
     'listHomeCareRequests',
     'listAllergies',
+    'listConversations',
   ])('%s returns each acknowledged record once', async (routeName) => {
     for (const { api, profileId, acknowledgedIds } of load.users) {
       const { items } = await api.callRoute(routes[routeName], {
@@ -83,7 +85,7 @@ describe.each([
     }
   });
 
-  test.each(['listLabReports', 'listMedications'])(
+  test.each(['listLabReports', 'listMedications', 'listConditions'])(
     '%s returns each acknowledged import once',
     async (routeName) => {
       for (const { api, profileId, acknowledgedIds } of load.users) {
@@ -101,6 +103,7 @@ describe.each([
     ['appointmentBooked', 'appointmentId'],
     ['homeCareRequestCreated', 'requestId'],
     ['paymentSucceeded', 'requestId'],
+    ['waitlistEntryCreated', 'waitlistEntryId'],
   ])('the feed has one %s event per acknowledged record', async (eventType, idField) => {
     const events = (await listAllFeedEvents(cluster.servers[0])).filter(
       ({ type }) => type === eventType,
@@ -117,6 +120,14 @@ describe.each([
         const { content } = await downloadDocument(user, { id });
 
         expect(content.equals(UPLOADED_PDF)).toBe(true);
+      }
+    }
+  });
+
+  test('each acknowledged question has one reply', async () => {
+    for (const user of load.users) {
+      for (const id of user.acknowledgedIds) {
+        expect((await getConversation(user, { id })).messages).toHaveLength(2);
       }
     }
   });

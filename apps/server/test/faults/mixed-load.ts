@@ -1,3 +1,11 @@
+import {
+  closeConversation,
+  createAcceptingUnit,
+  replyToConversation,
+  startConversation,
+} from '@portal/test-support/conversations';
+import { publishLabResources } from '@portal/test-support/lab-results';
+import { withdrawWaitlistEntry } from '@portal/test-support/waitlist';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
@@ -15,6 +23,7 @@ import { createIndicatorEntry } from '@portal/test-support/indicators';
 import { createPdf } from '@portal/test-support/pdf';
 import { createTestClient } from '@portal/test-support/test-backend';
 import { waitUntil } from '@portal/test-support/wait-until';
+import { buildResource } from '../features/clinical-lists/clinical-resources.ts';
 import { postHl7 } from '../support/hl7-requests.ts';
 import { postImport } from '../support/import-requests.ts';
 import { buildSheet, buildWorkbook, XLSX_MEDIA_TYPE } from '../support/xlsx-files.ts';
@@ -25,12 +34,13 @@ const MAX_ITERATION_COUNT = 100;
 
 export const UPLOADED_PDF = createPdf({ sizeBytes: 300_000 });
 
-/** Creates a user with a slot of their own. */
+/** Creates a user with a slot of their own, and a unit that takes their questions. */
 async function createLoadUser(server) {
   const user = await createLinkedUser(server);
   const { doctorId } = await createSlot(server, user);
   const { code: testCode } = await createLabTest(server);
-  return { ...user, doctorId, testCode, acknowledgedIds: [] as string[] };
+  const { subject } = await createAcceptingUnit(server, user);
+  return { ...user, doctorId, testCode, subject, acknowledgedIds: [] as string[] };
 }
 
 /** Throws the `ApiError` of a failed request, as the API client does. */
@@ -59,9 +69,10 @@ async function importMedicationWorkbook(server, { patientNumber }, id: string) {
 
 /**
  * Each user repeatedly books, records an entry and an allergy, uploads, orders home care and pays,
- * and the hospital sends a result by HL7 and a medicine in a workbook. The records of an iteration
- * share one id, which is the name of the hospital's two. A request that fails transiently is repeated
- * on the other process, as a load balancer, the app's Retry and an integration engine would do.
+ * joins a waitlist and asks a question. The hospital replies, and sends a result by HL7, a medicine in
+ * a workbook and a condition in a FHIR bundle. The records of an iteration share one id, which is the
+ * name of the hospital's three. A request that fails transiently is repeated on the other process,
+ * as a load balancer, the app's Retry and an integration engine would do.
  */
 export async function startMixedLoad({ servers }) {
   const users = await Promise.all(
@@ -83,6 +94,30 @@ export async function startMixedLoad({ servers }) {
       if (!response) counts.retryCount += 1;
       return response;
     });
+  }
+
+  async function joinAndLeaveWaitlist(user, id: string) {
+    const body = { id, doctorId: user.doctorId, kind: 'inPerson' };
+
+    await sendUntilAcknowledged(user, (_server, { api, profileId }) =>
+      api.callRoute(routes.joinWaitlist, { params: { profileId }, body }),
+    );
+    await sendUntilAcknowledged(user, (_server, client) => withdrawWaitlistEntry(client, { id }));
+  }
+
+  async function askAndAnswerQuestion(user, id: string) {
+    const reply = { id: randomUUID() };
+
+    await sendUntilAcknowledged(user, (_server, client) =>
+      startConversation(client, { ...user.subject, id }),
+    );
+    await sendUntilAcknowledged(user, (server) =>
+      replyToConversation(server, { id }, reply).then(() => true),
+    );
+    // The closure keeps the user below the limit of open conversations.
+    await sendUntilAcknowledged(user, (server) =>
+      closeConversation(server, { id }).then(() => true),
+    );
   }
 
   async function runIteration(user) {
@@ -114,6 +149,8 @@ export async function startMixedLoad({ servers }) {
       async (_server, client) => (await payHomeCareRequest(client, { id })).status === 'succeeded',
     );
     await sendAsUser((_server, client) => createClinicalItem(client, 'allergy', { id, name: id }));
+    await joinAndLeaveWaitlist(user, id);
+    await askAndAnswerQuestion(user, id);
 
     const message = buildMessage('ORU^R01', [
       buildPid(user),
@@ -122,6 +159,8 @@ export async function startMixedLoad({ servers }) {
     ]);
     await sendAsUser((server) => sendHl7Message(server, message));
     await sendAsUser((server) => importMedicationWorkbook(server, user, id));
+    const condition = buildResource('Condition', { id, code: { text: id } });
+    await sendAsUser((server) => publishLabResources(server, user.patientNumber, [condition]));
 
     user.acknowledgedIds.push(id);
     counts.iterationCount += 1;

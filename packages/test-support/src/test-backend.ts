@@ -16,6 +16,12 @@ export interface TestBackend {
   clock: { now: () => Date };
   /** Returns the mail sent to `address`, oldest first. */
   listMail: (address: string) => Promise<ReceivedMail[]>;
+  /** Skips the emailed code. A production process has no such function. */
+  registerUser?: (contact: {
+    phone: string;
+    email: string;
+    language?: string;
+  }) => Promise<{ userId: string; token: string }>;
 }
 
 export function createTestClient(url: string, token?: string): ApiClient {

@@ -94,10 +94,12 @@ export async function createSignedInUser(
     identityNumber: createIdentityNumber(),
     ...overrides,
   };
-  const session = await createSession(server, attributes);
+  const { userId, token } = await (server.registerUser?.(attributes) ??
+    createSession(server, attributes));
+  const api = createTestClient(server.url, token);
 
-  await session.api.callRoute(routes.savePersonalDetails, { body: attributes });
-  const profiles = await session.api.callRoute(routes.listProfiles, {});
+  await api.callRoute(routes.savePersonalDetails, { body: attributes });
+  const profiles = await api.callRoute(routes.listProfiles, {});
 
-  return { ...attributes, ...session, profileId: profiles.items[0]!.id };
+  return { ...attributes, userId, token, api, profileId: profiles.items[0]!.id };
 }

@@ -137,6 +137,14 @@ test.each([
   },
 );
 
+test('the health summary shows both times of a video call on a phone in Berlin', async () => {
+  await createAppointment(server, user, { kind: 'video', startsAt: '2038-03-26T10:00:00+03:00' });
+
+  await renderInBerlin('/health-summary');
+
+  expect(await screen.findByText(/10:00 hospital time, 08:00 your time/)).toBeOnTheScreen();
+});
+
 test('labels an in-person time as hospital time on a phone in Berlin', async () => {
   await createAppointment(server, user, { startsAt: '2038-03-26T10:00:00+03:00' });
 

@@ -1,4 +1,5 @@
 import { listDocuments } from '@portal/test-support/documents';
+import { createLabPackage } from '@portal/test-support/home-care';
 import { createPng } from '@portal/test-support/png';
 import { createSignedInUser } from '@portal/test-support/users';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -74,4 +75,14 @@ test('removes the uploaded photo at the next launch when the app is killed with 
   await setConnected(device, true);
 
   await waitFor(async () => expect(await listDocuments(user)).toEqual([]));
+});
+
+test("a request without a form does not take over another screen's interrupted photo", async () => {
+  const { name } = await createLabPackage(server);
+  const device = await renderPortal({ user, initialUrl: '/home-care' });
+
+  await pressButton(/^Lab package/);
+  await screen.findByRole('radio', { name: new RegExp(`^${name}`) });
+
+  expect(device.filePicker.recoverPickedFiles).not.toHaveBeenCalled();
 });

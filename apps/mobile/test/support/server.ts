@@ -11,4 +11,12 @@ export const server: TestBackend = {
     const response = await fetch(`${url}/test/mail?address=${encodeURIComponent(address)}`);
     return response.json();
   },
+  registerUser: async (contact) => {
+    const response = await fetch(`${url}/test/users`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(contact),
+    });
+    return response.json();
+  },
 };

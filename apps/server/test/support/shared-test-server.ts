@@ -22,6 +22,7 @@ const server = await startTestServer({
     fastify.get('/test/mail', (request) =>
       server.mailSender.messages.filter((message) => message.to === request.query.address),
     );
+    fastify.post('/test/users', (request) => server.registerUser(request.body));
     registerPaymentControlRoutes(fastify, paymentGateway);
   },
 });

@@ -22,6 +22,7 @@ import { startServer } from '../../src/start-server.ts';
 import { FakeClock } from './fake-clock.ts';
 import { FakeMailSender } from './fake-mail-sender.ts';
 import { FakePushSender } from './fake-push-sender.ts';
+import { registerUser } from './register-user.ts';
 import { runDueJobs } from './run-due-jobs.ts';
 
 const MAIL_JOBS = [
@@ -92,6 +93,8 @@ export async function startTestServer({
     logLines,
     publicApi: createTestClient(url),
     backOffice: createTestClient(url, configuration.BACK_OFFICE_API_KEY),
+
+    registerUser: (contact) => registerUser(dependencies, contact),
 
     runDueJobs: () => runDueJobs(dependencies),
 

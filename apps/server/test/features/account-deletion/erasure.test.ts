@@ -6,7 +6,7 @@ import {
 } from '@portal/test-support/documents';
 import { listLabReports, publishLabReport } from '@portal/test-support/lab-results';
 import { createLinkedPatient } from '@portal/test-support/patients';
-import { createSignedInUser } from '@portal/test-support/users';
+import { createSession, createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { journalWriteJob } from '../../../src/features/restore/journal-jobs.ts';
@@ -31,6 +31,7 @@ describe('after the deletion of an account that has every kind of data', () => {
 
   beforeAll(async () => {
     user = await createSignedInUser(server, { name: 'Selin Aydın' });
+    await createSession(server, user);
     patient = await publishHospitalRecords(user);
     facilityFiles = await listStoredFiles(server);
     account = await createAccountData(server, user);

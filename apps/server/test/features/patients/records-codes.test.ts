@@ -160,7 +160,7 @@ describe('no code is sent', () => {
 
     await requestCode(relative);
 
-    expect(await server.listMail(user.email)).toMatchObject([{ subject: 'Your sign-in code' }]);
+    expect(await server.listMail(user.email)).toEqual([]);
   });
 });
 

@@ -5,6 +5,9 @@ import { defineRoute } from './route.ts';
 /** WebSocket close code for a missing, invalid or ended session. */
 export const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
+/** WebSocket close code when a server closes all of its sockets at once. */
+export const SERVICE_RESTART_CLOSE_CODE = 1012;
+
 /** The first message that a client sends. A token in the URL would reach proxy logs. */
 export const authenticationMessageSchema = z.object({ token: z.string() });
 
@@ -45,9 +48,14 @@ export const liveEventRoutes = {
 
 const MIN_RECONNECT_DELAY_MS = SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
+const MIN_RESTART_DELAY_MS = 4 * SECOND_MS;
+const RESTART_DELAY_RANGE_MS = 20 * SECOND_MS;
 
-/** The random factor spreads the reconnections of all phones after a server restart. */
-export function getReconnectDelayMs(failureCount: number): number {
+/** The delay is random, because simultaneous reconnections would fill the server's accept queue. */
+export function getReconnectDelayMs(failureCount: number, closeCode: number | undefined): number {
+  if (closeCode === SERVICE_RESTART_CLOSE_CODE)
+    return MIN_RESTART_DELAY_MS + RESTART_DELAY_RANGE_MS * Math.random();
+
   const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
   return delayMs * (0.5 + Math.random());
 }

@@ -36,7 +36,7 @@ export function connectToLiveEvents(
     socket.onclose = ({ code }) => {
       if (code === UNAUTHENTICATED_CLOSE_CODE) listener.onTokenRefused();
 
-      reconnectTimer = setTimeout(openSocket, getReconnectDelayMs(failureCount));
+      reconnectTimer = setTimeout(openSocket, getReconnectDelayMs(failureCount, code));
       failureCount += 1;
     };
   }

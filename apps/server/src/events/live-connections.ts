@@ -1,8 +1,10 @@
 import type { WebSocket } from '@fastify/websocket';
-import { UNAUTHENTICATED_CLOSE_CODE, type LiveMessage } from '@portal/contract/live-events';
+import {
+  SERVICE_RESTART_CLOSE_CODE,
+  UNAUTHENTICATED_CLOSE_CODE,
+  type LiveMessage,
+} from '@portal/contract/live-events';
 import type { Session } from '../access/sessions.ts';
-
-const SERVICE_RESTART_CLOSE_CODE = 1012;
 
 /** The authenticated live event sockets of this process. */
 export class LiveConnections {

@@ -12,7 +12,7 @@ import {
   type LiveEventPayload,
 } from './publish-live-event.ts';
 
-// An app refetches at `ready`. After a restart, these limits spread those requests to about 500 a
+// An app refetches at `ready`. After a crash, these limits spread those requests to about 500 a
 // second, or fewer when the event loop or the database is busy.
 const MAX_CONCURRENT_READY_COUNT = 2;
 const MIN_READY_DURATION_MS = 3;

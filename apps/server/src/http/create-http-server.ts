@@ -1,3 +1,4 @@
+import { SERVICE_RESTART_CLOSE_CODE } from '@portal/contract/live-events';
 import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
@@ -80,9 +81,10 @@ export async function createHttpServer({
     );
     done();
   });
-  // A connection that is busy at shutdown would otherwise stay open for the keep-alive timeout.
   server.addHook('preClose', (done) => {
+    // A connection that is busy at shutdown would otherwise stay open for the keep-alive timeout.
     server.server.keepAliveTimeout = 1;
+    for (const socket of server.websocketServer.clients) socket.close(SERVICE_RESTART_CLOSE_CODE);
     done();
   });
 

@@ -1,4 +1,7 @@
-import { UNAUTHENTICATED_CLOSE_CODE } from '@portal/contract/live-events';
+import {
+  SERVICE_RESTART_CLOSE_CODE,
+  UNAUTHENTICATED_CLOSE_CODE,
+} from '@portal/contract/live-events';
 import { routes } from '@portal/contract/route-table';
 import { createAppointment } from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
@@ -6,6 +9,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { terminateListenConnections } from '../support/listen-connections.ts';
 import { openLiveEventSocket } from '../support/live-event-socket.ts';
 import { startSecondServer } from '../support/second-server.ts';
+import { startTestServer } from '../support/start-test-server.ts';
 import { createTestServer } from '../support/test-server.ts';
 
 const server = await createTestServer();
@@ -70,4 +74,17 @@ test('each of 50 sockets that connect at once becomes ready', async () => {
   );
 
   expect(sockets.flatMap(({ messages }) => messages)).toEqual(Array(50).fill({ type: 'ready' }));
+});
+
+test('a shutdown closes each socket with the restart code', async () => {
+  const user = await createSignedInUser(server);
+  const otherServer = await startTestServer({
+    databaseUrl: server.configuration.DATABASE_URL,
+    environment: { STORAGE_DIRECTORY: server.configuration.STORAGE_DIRECTORY },
+  });
+  const { closeCode } = await openLiveEventSocket(otherServer, user.token);
+
+  await otherServer.stop();
+
+  expect(await closeCode).toBe(SERVICE_RESTART_CLOSE_CODE);
 });

@@ -9,7 +9,7 @@ import {
 } from '@portal/test-support/home-care';
 import { createPng } from '@portal/test-support/png';
 import { createSignedInUser } from '@portal/test-support/users';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createFakeDevice } from '../support/fake-device';
 import {
@@ -39,9 +39,9 @@ async function listRequests({ api, profileId }) {
   return page.items;
 }
 
-async function openAddressStep() {
+async function openAddressStep(openedDevice?) {
   const labTest = await createLabTest(server);
-  const device = await openHomeCare();
+  const device = openedDevice ?? (await openHomeCare());
 
   await pressButton(/Choose the tests you need/);
   await chooseLabTest(labTest);
@@ -151,6 +151,20 @@ test('asks for the address before it continues', async () => {
   await pressButton('Continue');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter the address for the visit.');
+});
+
+test('keeps the address error when empty defaults arrive late', async () => {
+  const device = await openHomeCare();
+  const releaseDefaults = device.network.delayGets(/defaults$/);
+  await openAddressStep(device);
+  await pressButton('Continue');
+  await screen.findByRole('alert');
+
+  releaseDefaults();
+
+  await expect(
+    waitForElementToBeRemoved(() => screen.queryByRole('alert'), { timeout: 1000 }),
+  ).rejects.toThrow('Timed out');
 });
 
 test('keeps an edited address after going back a step', async () => {

@@ -9,7 +9,6 @@ import { expect, onTestFinished, test } from 'vitest';
 import { terminateListenConnections } from '../support/listen-connections.ts';
 import { openLiveEventSocket } from '../support/live-event-socket.ts';
 import { startSecondServer } from '../support/second-server.ts';
-import { startTestServer } from '../support/start-test-server.ts';
 import { createTestServer } from '../support/test-server.ts';
 
 const server = await createTestServer();
@@ -78,10 +77,7 @@ test('each of 50 sockets that connect at once becomes ready', async () => {
 
 test('a shutdown closes each socket with the restart code', async () => {
   const user = await createSignedInUser(server);
-  const otherServer = await startTestServer({
-    databaseUrl: server.configuration.DATABASE_URL,
-    environment: { STORAGE_DIRECTORY: server.configuration.STORAGE_DIRECTORY },
-  });
+  const otherServer = await startSecondServer(server);
   const { closeCode } = await openLiveEventSocket(otherServer, user.token);
 
   await otherServer.stop();

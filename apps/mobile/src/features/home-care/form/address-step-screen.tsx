@@ -11,7 +11,7 @@ const PREFILLED_FIELD_NAMES = ['address', 'contactPhone'] as const;
 
 export function AddressStepScreen(): ReactNode {
   const { t } = useTranslation();
-  const { getFieldState, resetField } = useRequestForm().form;
+  const { getFieldState, getValues, resetField } = useRequestForm().form;
   const { screenProps, header, submitStep } = useRequestStep('address');
   const validateAddress = useAddressValidation();
   const defaults = useFormDefaults().data;
@@ -20,9 +20,12 @@ export function AddressStepScreen(): ReactNode {
     if (!defaults) return;
 
     for (const name of PREFILLED_FIELD_NAMES) {
-      if (!getFieldState(name).isDirty) resetField(name, { defaultValue: defaults[name] });
+      // resetField also clears the error, which must stay when the value does not change.
+      const isPrefilled = getValues(name) === defaults[name];
+      if (!isPrefilled && !getFieldState(name).isDirty)
+        resetField(name, { defaultValue: defaults[name] });
     }
-  }, [defaults, getFieldState, resetField]);
+  }, [defaults, getFieldState, getValues, resetField]);
 
   async function submitAddress(): Promise<void> {
     if (await validateAddress()) submitStep();

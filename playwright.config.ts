@@ -35,7 +35,9 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'browser', testIgnore: 'relay.spec.ts' },
+    { name: 'browser', testIgnore: ['dev-command.spec.ts', 'relay.spec.ts'] },
+    // It runs last, because `npm run dev` rebuilds the pages that the other tests load.
+    { name: 'dev-command', testMatch: 'dev-command.spec.ts', dependencies: ['browser'] },
     { name: 'relay', testMatch: 'relay.spec.ts' },
   ],
 });

@@ -10,7 +10,7 @@ export function createFakeImageManipulator() {
     return { uri: file.uri };
   }
 
-  function manipulate(uri, bounds) {
+  function manipulateImage(uri, bounds) {
     return {
       release: () => {},
       renderAsync: async () => {
@@ -22,5 +22,9 @@ export function createFakeImageManipulator() {
     };
   }
 
-  return { images, ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg', PNG: 'png' } };
+  return {
+    images,
+    ImageManipulator: { manipulate: manipulateImage },
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+  };
 }

@@ -67,6 +67,8 @@ import { optionalIdentityNumbersMigration } from './migrations/062-optional-iden
 import { appointmentVersionsMigration } from './migrations/063-appointment-versions.ts';
 import { pendingChangesMigration } from './migrations/064-pending-changes.ts';
 import { clinicalSourceKeysMigration } from './migrations/065-clinical-source-keys.ts';
+import { recordOriginsMigration } from './migrations/066-record-origins.ts';
+import { visitAttendanceMigration } from './migrations/067-visit-attendance.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -143,6 +145,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '063-appointment-versions': createMigration(appointmentVersionsMigration),
   '064-pending-changes': createMigration(pendingChangesMigration),
   '065-clinical-source-keys': createMigration(clinicalSourceKeysMigration),
+  '066-record-origins': createMigration(recordOriginsMigration),
+  '067-visit-attendance': createMigration(visitAttendanceMigration),
 };
 
 /**

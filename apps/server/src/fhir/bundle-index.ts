@@ -3,6 +3,7 @@ import { ApiError, type InputError } from '@portal/contract/errors';
 import type { FhirResource } from '@portal/contract/fhir-bundles';
 import type { z } from 'zod';
 import { assertNoImportErrors, MAX_IMPORT_ERROR_COUNT } from '../imports/import-row.ts';
+import type { RecordOrigin } from '../profiles/record-origin-repository.ts';
 import type { ResourceHeader } from './element-schemas.ts';
 import type { ReceivedBundle } from './received-bundle.ts';
 import { hasSelfOnlyLabel, hasWithholdingLabel } from './security-labels.ts';
@@ -43,6 +44,8 @@ function buildLookupKey({ rowNumber }: BundleEntry, reference = ''): string {
 export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
   readonly entries: BundleEntry<Header>[] = [];
   readonly errors: InputError[] = [];
+  /** `restrictByOrigin` fills it. */
+  readonly originsByEntry = new Map<BundleEntry, RecordOrigin[]>();
   readonly #warnings: InputError[];
   readonly #resourceTypes: string[];
   readonly #headerSchema: z.ZodType<Header>;

@@ -2,6 +2,7 @@ import type { RowChange } from '@portal/contract/dry-run';
 import type { InputError } from '@portal/contract/errors';
 import type { FhirBundle } from '@portal/contract/fhir-bundles';
 import type { ImportRow } from '../imports/import-row.ts';
+import type { RecordOrigin } from '../profiles/record-origin-repository.ts';
 import type { Restrictions } from './resource-version-repository.ts';
 import type { ImportOutcome } from './resource-versions.ts';
 
@@ -14,6 +15,8 @@ export interface ReceivedBundle extends Pick<FhirBundle, 'meta'> {
   rows: BundleRow[];
   /** Has a property only for a parameter that the request sent. */
   restrictions: Partial<Restrictions>;
+  /** The origins of every entry, from the segments of an HL7 v2 message. */
+  origins?: RecordOrigin[];
   warnings: InputError[];
   /** A row that no import adds here counts as skipped. */
   outcomeByRowNumber: Map<number, RowOutcome>;

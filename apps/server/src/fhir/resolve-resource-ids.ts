@@ -1,5 +1,6 @@
 import type { Transaction } from '../database/database.ts';
 import { listMergedPatientIds } from '../imports/patient-number-repository.ts';
+import { copyResourceOrigins } from '../profiles/record-origin-repository.ts';
 import { findRestrictionChanges } from './resource-restrictions.ts';
 import {
   deleteVersions,
@@ -59,6 +60,10 @@ async function deleteDuplicates(
   }));
   const restrictionChanges = await findRestrictionChanges(transaction, groups, [], {});
   await saveRestrictions(transaction, restrictionChanges);
+  await copyResourceOrigins(
+    transaction,
+    duplicates.map(({ id, keptId }) => ({ sourceId: id, targetId: keptId })),
+  );
 
   await deleteRecords(
     duplicates.map((duplicate) => ({

@@ -67,6 +67,15 @@ export async function saveRestrictions(
   `.execute(transaction);
 }
 
+export async function markVersionsSelfOnly(
+  transaction: Transaction,
+  resourceIds: string[],
+): Promise<void> {
+  await sql`
+    update lab_resource_versions set self_only = true where id = any (${resourceIds})
+  `.execute(transaction);
+}
+
 /**
  * Returns those of `resourceIds` that are stored or listed, the latest version first. A retraction is
  * last, because a hospital retracts the copy of a duplicate patient to publish it for the survivor.

@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import type { Database } from '../database/database.ts';
+import type { Database, Transaction } from '../database/database.ts';
 import {
+  combineOrigins,
   createConfidentialityCheck,
+  updateOrigins,
   type RecordOrigin,
 } from '../profiles/record-origin-repository.ts';
 import type { BundleEntry, BundleIndex } from './bundle-index.ts';
@@ -137,6 +139,23 @@ export async function restrictByOrigin(
   const isConfidential = await createConfidentialityCheck(database, allOrigins);
 
   for (const { entry, origins } of entries) {
+    index.originsByEntry.set(entry, origins);
     if (origins.some(isConfidential)) index.markSelfOnly(entry);
   }
+}
+
+/**
+ * Stores the origins of `groups`, so that one that becomes confidential later restricts them too.
+ * Call it after their versions are saved.
+ */
+export async function saveOrigins(
+  transaction: Transaction,
+  { restrictions, origins: bundleOrigins }: ReceivedBundle,
+  groups: { rootId: string; origins: RecordOrigin[] }[],
+): Promise<void> {
+  const records = groups.map(({ rootId, origins }) => ({
+    id: rootId,
+    origins: combineOrigins(bundleOrigins, origins),
+  }));
+  await updateOrigins(transaction, 'resourceOrigins', records, restrictions.selfOnly);
 }

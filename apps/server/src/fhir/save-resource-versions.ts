@@ -1,5 +1,6 @@
 import type { Transaction } from '../database/database.ts';
 import { assertNoImportErrors } from '../imports/import-row.ts';
+import { copyResourceOrigins } from '../profiles/record-origin-repository.ts';
 import type { BundleEntry, BundleIndex } from './bundle-index.ts';
 import { getRowOutcome, setRowOutcome, type ReceivedBundle } from './received-bundle.ts';
 import { createPatientResolver } from './resolve-patients.ts';
@@ -22,7 +23,7 @@ import {
   type ResourceVersion,
   type VersionElements,
 } from './resource-versions.ts';
-import { restrictByOrigin } from './restrict-by-origin.ts';
+import { restrictByOrigin, saveOrigins } from './restrict-by-origin.ts';
 
 export interface IncomingResource<Content> {
   entry: BundleEntry;
@@ -129,7 +130,14 @@ export async function saveResourceVersions<Content>(
     memberIds: replacedIds,
     minReleaseAt,
     hasSelfOnlyLabel: index.isSelfOnly(entry),
+    origins: index.originsByEntry.get(entry) ?? [],
   }));
+  const replacements = resources.flatMap(({ id, replacedIds }) =>
+    replacedIds.map((sourceId) => ({ sourceId, targetId: id })),
+  );
+  await copyResourceOrigins(transaction, replacements);
+  await saveOrigins(transaction, bundle, groups);
+
   const restrictionChanges = await findRestrictionChanges(
     transaction,
     groups,

@@ -1,35 +1,133 @@
+import { codeSchema } from '@portal/contract/fields';
 import { sql } from 'kysely';
-import type { Database } from '../database/database.ts';
+import type { Database, Transaction } from '../database/database.ts';
+import type { OriginKind } from '../database/tables.generated.ts';
 import { buildSelfOnlyCondition } from './record-visibility.ts';
 
 /** A unit, doctor or visit that an imported record names. `code` need not be a published one. */
 export interface RecordOrigin {
-  kind: 'unit' | 'doctor' | 'visit';
+  kind: OriginKind;
   code: string;
 }
 
-/**
- * Returns a predicate for any of `origins`. It is true for a confidential unit, a doctor of such a
- * unit, and a visit that only the patient's own account can read.
- */
+export type OriginTable = 'resourceOrigins' | 'documentOrigins';
+
+/** Each confidential unit, each doctor of one, and each visit that only the patient can read. */
+const CONFIDENTIAL_ORIGINS = sql`(
+  select 'unit'::origin_kind as kind, code from units where confidential
+  union all
+  select 'doctor', doctors.code from doctors join units on units.id = unit_id where confidential
+  union all
+  select 'visit', code from visits where ${buildSelfOnlyCondition('visits')}
+) as confidential_origins`;
+
+function formatOrigin({ kind, code }: RecordOrigin): string {
+  return `${kind}/${code}`;
+}
+
+/** Returns each origin of `originLists` once. */
+export function combineOrigins(...originLists: (RecordOrigin[] | undefined)[]): RecordOrigin[] {
+  const origins = originLists.flatMap((list) => list ?? []);
+  return [...new Map(origins.map((origin) => [formatOrigin(origin), origin])).values()];
+}
+
+export async function listConfidentialOrigins(
+  database: Database,
+  codes: string[],
+): Promise<RecordOrigin[]> {
+  if (codes.length === 0) return [];
+
+  const { rows } = await sql<RecordOrigin>`
+    select kind, code from ${CONFIDENTIAL_ORIGINS} where code = any (${[...new Set(codes)]})
+  `.execute(database);
+  return rows;
+}
+
+/** Returns a predicate that is true for those of `origins` that are confidential. */
 export async function createConfidentialityCheck(
   database: Database,
   origins: RecordOrigin[],
 ): Promise<(origin: RecordOrigin) => boolean> {
-  if (origins.length === 0) return () => false;
+  const codes = origins.map(({ code }) => code);
+  const confidentialKeys = new Set(
+    (await listConfidentialOrigins(database, codes)).map(formatOrigin),
+  );
+  return (origin) => confidentialKeys.has(formatOrigin(origin));
+}
 
-  const codes = [...new Set(origins.map(({ code }) => code))];
-  const { rows } = await sql<RecordOrigin>`
-    select 'unit' as kind, code from units where confidential and code = any (${codes})
-    union all
-    select 'doctor', doctors.code from doctors join units on units.id = unit_id
-    where confidential and doctors.code = any (${codes})
-    union all
-    select 'visit', code from visits where code = any (${codes}) and ${buildSelfOnlyCondition('visits')}
+/**
+ * Adds to the stored origins, because a correction often names none. `selfOnly` is that of the
+ * request, and false overrides every origin.
+ */
+export async function updateOrigins(
+  transaction: Transaction,
+  table: OriginTable,
+  records: { id: string; origins: RecordOrigin[] }[],
+  selfOnly: boolean | undefined,
+): Promise<void> {
+  if (selfOnly === false) {
+    const recordIds = records.map(({ id }) => id);
+    return deleteOrigins(transaction, table, recordIds);
+  }
+
+  // An invalid code is never published, and could exceed the size limit of an index entry.
+  const rows = records
+    .flatMap(({ id, origins }) => origins.map((origin) => ({ id, ...origin })))
+    .filter(({ code }) => codeSchema.safeParse(code).success);
+  if (rows.length === 0) return;
+
+  await sql`
+    insert into ${sql.table(table)} (record_id, kind, code)
+    select * from unnest(
+      ${rows.map(({ id }) => id)}::uuid[],
+      ${rows.map(({ kind }) => kind)}::origin_kind[],
+      ${rows.map(({ code }) => code)}::text[]
+    )
+    on conflict do nothing
+  `.execute(transaction);
+}
+
+export async function copyResourceOrigins(
+  transaction: Transaction,
+  copies: { sourceId: string; targetId: string }[],
+): Promise<void> {
+  if (copies.length === 0) return;
+
+  await sql`
+    insert into resource_origins (record_id, kind, code)
+    select target_id, kind, code from resource_origins
+    join unnest(
+      ${copies.map(({ sourceId }) => sourceId)}::uuid[],
+      ${copies.map(({ targetId }) => targetId)}::uuid[]
+    ) as copies (source_id, target_id) on source_id = record_id
+    join lab_resource_versions on id = target_id
+    on conflict do nothing
+  `.execute(transaction);
+}
+
+export async function deleteOrigins(
+  transaction: Transaction,
+  table: OriginTable,
+  recordIds: string[],
+): Promise<void> {
+  await sql`delete from ${sql.table(table)} where record_id = any (${recordIds})`.execute(
+    transaction,
+  );
+}
+
+/** Returns records that name a confidential origin, and only one with `codes` when that is set. */
+export async function listConfidentialRecordIds(
+  database: Database,
+  table: OriginTable,
+  codes: string[] | undefined,
+  limit: number,
+): Promise<string[]> {
+  const { rows } = await sql<{ recordId: string }>`
+    select distinct record_id from ${sql.table(table)} join ${CONFIDENTIAL_ORIGINS} using (kind, code)
+    where ${codes ? sql`code = any (${codes})` : sql`true`}
+    limit ${limit}
   `.execute(database);
-
-  const confidentialKeys = new Set(rows.map(({ kind, code }) => `${kind}/${code}`));
-  return ({ kind, code }) => confidentialKeys.has(`${kind}/${code}`);
+  return rows.map(({ recordId }) => recordId);
 }
 
 /** Returns the latest `releaseAt` of the visits with `visitCodes`, or null when none has one. */

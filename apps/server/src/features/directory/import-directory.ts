@@ -10,6 +10,10 @@ import { assertNoImportErrors, type PartialRow } from '../../imports/import-row.
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
+import {
+  enqueueOriginRestriction,
+  restrictEarlierRecords,
+} from '../../profiles/origin-restriction-job.ts';
 import { buildUnitScopes } from '../../profiles/record-reader-repository.ts';
 import { formatFacilityPhoneNumber, parseFacilityPhoneNumber } from '../../text/phone-numbers.ts';
 import {
@@ -100,15 +104,22 @@ export async function importUnits(
 
   const saveUnits = (): Promise<void> => upsertRows(transaction, 'units', 'code', units);
   const changedUnitIds = await listConfidentialityChanges(transaction, units);
-  if (changedUnitIds.length === 0) return saveUnits();
 
-  await applyRecordChanges(context, transaction, buildUnitScopes(changedUnitIds), saveUnits);
+  if (changedUnitIds.length === 0) {
+    await saveUnits();
+    await restrictEarlierRecords(context, units);
+  } else {
+    await applyRecordChanges(context, transaction, buildUnitScopes(changedUnitIds), saveUnits);
+    // Without codes, it also finds the records that name only a doctor or visit of those units.
+    await enqueueOriginRestriction(context);
+  }
 }
 
 export async function importDoctors(
-  { transaction }: ImportContext,
+  context: ImportContext,
   partialRows: PartialRow<DoctorImport, 'code'>[],
 ): Promise<void> {
+  const { transaction } = context;
   const rows = await completeRows(
     transaction,
     'doctors',
@@ -135,4 +146,5 @@ export async function importDoctors(
     searchText: normalizeSearchText(`${item.name} ${item.title}`),
   }));
   await upsertRows(transaction, 'doctors', 'code', doctors);
+  await restrictEarlierRecords(context, doctors);
 }

@@ -21,7 +21,7 @@ function buildFileCode(resourceId: string, fileIndex: number): string {
   return `fhir-${resourceId}-${fileIndex + 1}`;
 }
 
-function listPossibleCodes(resourceId: string): string[] {
+export function listPossibleCodes(resourceId: string): string[] {
   return Array.from({ length: MAX_PAGE_COUNT }, (_code, fileIndex) =>
     buildFileCode(resourceId, fileIndex),
   );

@@ -61,6 +61,22 @@ export async function updateDocumentRestrictions(
     .execute();
 }
 
+export async function markDocumentsSelfOnly(
+  transaction: Transaction,
+  codes: string[],
+): Promise<void> {
+  await sql`update documents set self_only = true where ${matchCodes('code', codes)}`.execute(
+    transaction,
+  );
+}
+
+export async function listDocumentCodes(database: Database, ids: string[]): Promise<string[]> {
+  const { rows } = await sql<{ code: string }>`
+    select code from documents where id = any (${ids})
+  `.execute(database);
+  return rows.map(({ code }) => code);
+}
+
 export function deleteDocumentsByCode(
   transaction: Transaction,
   codes: string[],

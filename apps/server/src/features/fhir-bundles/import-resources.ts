@@ -1,5 +1,6 @@
 import type { BundleImportResult } from '@portal/contract/fhir-bundles';
 import { acquireImportLock } from '../../database/advisory-lock.ts';
+import type { Transaction } from '../../database/database.ts';
 import type { ReceivedBundle } from '../../fhir/received-bundle.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { importFhirAppointments } from '../appointments/fhir/import-fhir-appointments.ts';
@@ -18,13 +19,17 @@ function countSkippedEntries({ rows, outcomeByRowNumber }: ReceivedBundle): Reco
   return countByType;
 }
 
+/** Without the lock, two concurrent copies of a bundle would both be new and both notify. */
+export function acquireBundleLock(transaction: Transaction): Promise<void> {
+  return acquireImportLock(transaction, 'labReports', 'import:fhirBundles');
+}
+
 /** Passes `bundle` to the import of each feature, which reads its own resource types. */
 export async function importResources(
   context: ImportContext,
   bundle: ReceivedBundle,
 ): Promise<BundleImportResult> {
-  // Without the lock, two concurrent copies of a bundle would both be new and both notify.
-  await acquireImportLock(context.transaction, 'labReports', 'import:fhirBundles');
+  await acquireBundleLock(context.transaction);
 
   const { reports, observations } = await importLabResources(context, bundle);
   const documents = await importDocumentReferences(context, bundle);

@@ -9,7 +9,7 @@ import {
   type Restrictions,
 } from '../../fhir/resource-version-repository.ts';
 import { countOutcomes, isPublishedVersion } from '../../fhir/resource-versions.ts';
-import { restrictByOrigin } from '../../fhir/restrict-by-origin.ts';
+import { restrictByOrigin, saveOrigins } from '../../fhir/restrict-by-origin.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
 import { assertNoImportErrors } from '../../imports/import-row.ts';
 import { notifyOfResults } from '../../notifications/create-notification.ts';
@@ -115,6 +115,7 @@ export async function importLabResources(
     bundle.restrictions,
   );
   await saveResources(context, index, resources, restrictionChanges);
+  await saveOrigins(transaction, bundle, incoming.resourceGroups);
   setRowOutcomes(bundle, groups, resources, restrictionChanges);
 
   const { DiagnosticReport = [], Observation = [] } = Object.groupBy(

@@ -25,6 +25,16 @@ export function buildLabScopes(resourceIds: string[]): RecordScope[] {
   ];
 }
 
+export async function listObservationIds(
+  transaction: Transaction,
+  reportIds: string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ observationId: string }>`
+    select observation_id from lab_report_observations where report_id = any (${reportIds})
+  `.execute(transaction);
+  return rows.map(({ observationId }) => observationId);
+}
+
 /** `sources` has `id`, `release_at` and `self_only`, and any number of rows for each `id` of `table`. */
 async function copyStrictestRestrictions(
   transaction: Transaction,

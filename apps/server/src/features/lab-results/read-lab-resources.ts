@@ -2,6 +2,7 @@ import type { ResourceIdLookup } from '../../fhir/resolve-resource-ids.ts';
 import type { ResourceGroup } from '../../fhir/resource-restrictions.ts';
 import { isRetractedOrWithheld, type ResourceVersion } from '../../fhir/resource-versions.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
+import type { RecordOrigin } from '../../profiles/record-origin-repository.ts';
 import {
   convertObservation,
   convertObservationToReport,
@@ -35,6 +36,8 @@ interface ReadContext {
   lookUpId: ResourceIdLookup;
   knownResources: Map<string, KnownResource>;
 }
+
+type LabResourceGroup = ResourceGroup & { origins: RecordOrigin[] };
 
 interface ParentReport {
   version: FhirVersion;
@@ -218,7 +221,7 @@ export async function readLabResources(
   importContext: ImportContext,
   index: LabIndex,
   groups: EntryGroup[],
-): Promise<{ resources: LabResource[]; resourceGroups: ResourceGroup[] }> {
+): Promise<{ resources: LabResource[]; resourceGroups: LabResourceGroup[] }> {
   const keys = groups.flatMap(({ root, members, patientId }) =>
     [root, ...members].map(({ sourceKey = '' }) => ({ patientId, sourceKey })),
   );
@@ -228,7 +231,7 @@ export async function readLabResources(
   ]);
 
   const resourceById = new Map<string, LabResource>();
-  const resourceGroups: ResourceGroup[] = [];
+  const resourceGroups: LabResourceGroup[] = [];
   for (const group of groups) {
     const { root, members, observations, patientId } = group;
     const context = { index, patientId, lookUpId, knownResources };
@@ -238,6 +241,7 @@ export async function readLabResources(
       rootId: getResourceId(context, root),
       memberIds: members.map((member) => getResourceId(context, member)),
       hasSelfOnlyLabel: [root, ...observations].some((entry) => index.isSelfOnly(entry)),
+      origins: [root, ...observations].flatMap((entry) => index.originsByEntry.get(entry) ?? []),
     });
   }
   return { resources: [...resourceById.values()], resourceGroups };

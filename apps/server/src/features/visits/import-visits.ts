@@ -14,12 +14,12 @@ import { DOCTOR_REFERENCE, PATIENT_REFERENCE } from '../../imports/references.ts
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
+import { restrictEarlierRecords } from '../../profiles/origin-restriction-job.ts';
 import { getToday } from '../../time/hospital-time.ts';
-import { lockAnyAppointment } from '../appointments/appointment-repository.ts';
-import { recordAttendance } from '../appointments/attendance/record-attendance.ts';
 import { buildAppointmentScope } from '../appointments/imports/import-repository.ts';
 import { adoptCallVisits } from './follow-ups/call-visit-repository.ts';
 import { resolveAppointments } from './resolve-appointments.ts';
+import { updateAttendance } from './update-attendance.ts';
 import { applyVisitChanges, VISIT_LOCK_NAME } from './visit-changes.ts';
 import {
   copyVisitRestrictions,
@@ -98,19 +98,13 @@ export async function importVisits(
     );
     const visits = await convertToVisits(context, transaction, rows);
 
-    // This locks the appointments in id order, before the upsert would lock them in row order.
-    for (const appointmentId of visits.flatMap((visit) => visit.appointmentId ?? []).toSorted()) {
-      const appointment = await lockAnyAppointment(transaction, appointmentId);
-      await recordAttendance(context, transaction, appointment, {
-        report: 'reportedByHospital',
-        actor: context.actor,
-      });
-    }
+    await updateAttendance(context, visits);
 
     const scope = buildAppointmentScope(await listRestrictedAppointmentIds(transaction, visits));
     await applyRecordChanges(context, transaction, [scope], () =>
       upsertRows(transaction, 'visits', 'code', visits),
     );
+    await restrictEarlierRecords(context, visits);
   });
 }
 

@@ -7,6 +7,7 @@ import { matchCodes } from '../../imports/reference-repository.ts';
 import {
   buildReleaseTime,
   buildSelfOnlyCondition,
+  IS_UNPUBLISHED_VISIT,
   IS_VISIT_OF_APPOINTMENT,
 } from '../../profiles/record-visibility.ts';
 
@@ -62,6 +63,20 @@ export function listAppointmentPatients(
     .select(['id', 'startsAt', 'patientId'])
     .where(sql<boolean>`appointments.id = any (${appointmentIds})`)
     .execute();
+}
+
+/** Returns the appointments of the visits with `codes` that no other published visit has. */
+export async function listExclusiveAppointmentIds(
+  database: Database,
+  codes: string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ appointmentId: string }>`
+    select appointment_id from visits
+    where appointment_id in (select appointment_id from visits where ${matchCodes('code', codes)})
+      and not ${IS_UNPUBLISHED_VISIT}
+    group by appointment_id having bool_and(${matchCodes('code', codes)})
+  `.execute(database);
+  return rows.map(({ appointmentId }) => appointmentId);
 }
 
 /** Returns the ids of the appointments that `visits` will hide from caregivers once they are stored. */

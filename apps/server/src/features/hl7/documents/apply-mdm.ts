@@ -1,4 +1,6 @@
 import { routes } from '@portal/contract/route-table';
+import { findIdsByCode } from '../../../imports/reference-repository.ts';
+import { combineOrigins, updateOrigins } from '../../../profiles/record-origin-repository.ts';
 import { getHospitalDate } from '../../../time/hospital-time.ts';
 import { findDocumentByCode } from '../../documents/facility-document-repository.ts';
 import { publishFacilityDocuments } from '../../documents/publish-facility-documents.ts';
@@ -94,6 +96,17 @@ async function updateDocuments(context: MessageContext, update: DocumentUpdate):
   }
 }
 
+async function saveDocumentOrigins(
+  { transaction }: MessageContext,
+  { code, state }: DocumentUpdate,
+): Promise<void> {
+  const codes = [...listDocumentFiles(code, state).keys()];
+  const idByCode = await findIdsByCode(transaction, 'documents', 'code', codes);
+  const records = [...idByCode.values()].map((id) => ({ id, origins: state.origins ?? [] }));
+
+  await updateOrigins(transaction, 'documentOrigins', records, state.selfOnly);
+}
+
 async function updateTextReport(context: MessageContext, update: DocumentUpdate): Promise<void> {
   const { state } = update;
 
@@ -115,7 +128,9 @@ function inheritRestrictions(
 ): TranslatedDocument {
   const { selfOnly = replacedState.selfOnly || undefined, releaseAt = replacedState.releaseAt } =
     document.state;
-  return { ...document, state: { ...document.state, selfOnly, releaseAt } };
+  const origins = combineOrigins(document.state.origins, replacedState.origins);
+
+  return { ...document, state: { ...document.state, selfOnly, releaseAt, origins } };
 }
 
 /** `documents` has one item, or a replaced document and then its replacement. */
@@ -137,6 +152,7 @@ export async function applyDocuments(
     if (update.outcome !== 'applied') continue;
 
     await updateDocuments(context, update);
+    await saveDocumentOrigins(context, update);
     await updateTextReport(context, update);
     await saveReportUpdate(context, update);
   }

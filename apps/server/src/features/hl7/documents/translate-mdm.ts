@@ -153,8 +153,7 @@ export function translateDocuments(message: Message, triggerEvent: string): Tran
       key: `document/${code}`,
       code,
       category: readCategory(txa),
-      state,
-      origins: readOrigins(message.segments),
+      state: { ...state, origins: readOrigins(message.segments) },
       location: txa.location,
       valueLocations: new Map([[CONTENT_KEY, location]]),
     };

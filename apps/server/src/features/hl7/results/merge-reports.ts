@@ -1,4 +1,5 @@
 import { RETRACTED_STATUS_RANK } from '../../../fhir/resource-versions.ts';
+import { combineOrigins } from '../../../profiles/record-origin-repository.ts';
 import { RANK_BY_STATUS } from '../../lab-results/lab-resource.ts';
 import { compareWithStoredTime } from '../message-order.ts';
 import type { ReportState, ResultValue, ResultVersion } from './report-state.ts';
@@ -90,6 +91,7 @@ function mergeVersions(stored: ReportState, incoming: ReportState, now: Date): R
     isWithheld: later.isWithheld ?? earlier.isWithheld,
     selfOnly: later.selfOnly ?? earlier.selfOnly,
     releaseAt: later.releaseAt ?? earlier.releaseAt,
+    origins: combineOrigins(stored.origins, incoming.origins),
     code: later.code ?? earlier.code,
     categoryCodes: later.categoryCodes ?? earlier.categoryCodes,
     collectedAt: later.collectedAt ?? earlier.collectedAt,

@@ -74,10 +74,11 @@ async function loadStoredFiles(
 }
 
 async function importEntries(context: MessageContext, entries: SourcedEntry[]): Promise<void> {
-  const restrictions = entries[0]?.update.state ?? {};
+  const { origins, ...restrictions }: Partial<ReportState> = entries[0]?.update.state ?? {};
   const bundle: ReceivedBundle = {
     rows: entries.map(({ resource }, index) => ({ rowNumber: index + 1, item: { resource } })),
     restrictions: convertRequestedRestrictions(restrictions, context.configuration.TIME_ZONE),
+    origins,
     warnings: [],
     outcomeByRowNumber: new Map(),
   };
@@ -101,9 +102,9 @@ export async function publishReports(
     await loadStoredFiles(context, update);
   }
 
-  // The restrictions of an import apply to its whole bundle.
+  // The restrictions and origins of an import apply to its whole bundle.
   const updatesByBundle = Map.groupBy(updates, ({ patientId, state }) =>
-    JSON.stringify([patientId, state.releaseAt, state.selfOnly]),
+    JSON.stringify([patientId, state.releaseAt, state.selfOnly, state.origins]),
   );
   for (const bundleUpdates of updatesByBundle.values()) {
     const entries = bundleUpdates.flatMap((update) =>

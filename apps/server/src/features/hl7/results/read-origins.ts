@@ -1,5 +1,8 @@
-import type { RecordOrigin } from '../../../profiles/record-origin-repository.ts';
+import { combineOrigins, type RecordOrigin } from '../../../profiles/record-origin-repository.ts';
+import { assertWithinLimit } from '../hl7-error.ts';
 import type { Segment } from '../parsing/segment.ts';
+
+const MAX_ORIGIN_COUNT = 200;
 
 const KIND_BY_FIELD: [segmentName: string, fieldNumber: number, RecordOrigin['kind']][] = [
   ['PV1', 3, 'unit'],
@@ -14,11 +17,15 @@ const KIND_BY_FIELD: [segmentName: string, fieldNumber: number, RecordOrigin['ki
 
 /** The units, doctors and visits that `segments` name as the source of a result or document. */
 export function readOrigins(segments: Segment[]): RecordOrigin[] {
-  return KIND_BY_FIELD.flatMap(([segmentName, fieldNumber, kind]) =>
+  const namedOrigins = KIND_BY_FIELD.flatMap(([segmentName, fieldNumber, kind]) =>
     segments
       .filter(({ name }) => name === segmentName)
       .flatMap((segment) => segment.listRepetitions(fieldNumber))
       .map((field) => ({ kind, code: field.getComponent(1) }))
       .filter(({ code }) => code),
   );
+
+  const origins = combineOrigins(namedOrigins);
+  assertWithinLimit(origins.length, MAX_ORIGIN_COUNT, 'units, doctors and visits');
+  return origins;
 }

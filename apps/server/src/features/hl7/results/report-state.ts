@@ -56,6 +56,7 @@ export interface ReportState extends ResultVersion, RequestedRestrictions {
   collectedAt?: string;
   facility?: string;
   note?: string;
+  origins?: RecordOrigin[];
   values: ResultValue[];
   finalizations: Finalization[];
   /** The `issued` of the last bundle. Undefined until the report is first published. */
@@ -67,7 +68,6 @@ export interface TranslatedReport {
   patientNumber: Cell<string>;
   key: string;
   state: ReportState;
-  origins: RecordOrigin[];
   location: FieldLocation;
   /** The first OBX of each value, by its key. */
   valueLocations: Map<string, FieldLocation>;

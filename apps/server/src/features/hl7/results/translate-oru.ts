@@ -178,7 +178,13 @@ function translateReport(message: Message, firstOrder: Order, orders: Order[]): 
   const sourceSegments = orders.flatMap((order) => [order.pv1, order.orc, order.obr]);
   const origins = readOrigins([...new Set(sourceSegments)].flatMap((segment) => segment ?? []));
 
-  return { patientNumber, key, state, origins, location: obr.location, valueLocations };
+  return {
+    patientNumber,
+    key,
+    state: { ...state, origins },
+    location: obr.location,
+    valueLocations,
+  };
 }
 
 export function translateReports(message: Message): TranslatedReport[] {

@@ -28,14 +28,17 @@ export async function prepareReportUpdate(
   report: TranslatedReport,
 ): Promise<ReportUpdate> {
   const record = await lockRecord<ReportState>(transaction, report.key, patientId);
-  const isConfidential = await createConfidentialityCheck(transaction, report.origins);
-  const originSelfOnly = report.origins.some(isConfidential) || undefined;
+  const allOrigins = [...record.states, report.state].flatMap(({ origins = [] }) => origins);
+  const isConfidential = await createConfidentialityCheck(transaction, allOrigins);
+  const originSelfOnly = report.state.origins?.some(isConfidential) || undefined;
   const incoming = {
     ...report.state,
     selfOnly: report.state.selfOnly ?? restrictions.selfOnly ?? originSelfOnly,
     releaseAt: restrictions.releaseAt ?? report.state.releaseAt,
   };
   const state = mergeReports(record.states, incoming, clock.now());
+  // The origin of an earlier message can have become confidential since.
+  state.selfOnly ??= allOrigins.some(isConfidential) || undefined;
   const update = { ...report, state, patientId, record };
 
   // The hospital changes a restriction by sending the same message again, with other parameters or

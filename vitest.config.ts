@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import './apps/server/src/enable-compile-cache.ts';
 
 // A worker often waits for PostgreSQL, so three are faster even on two cores. More would exceed its
 // default of 100 connections.

@@ -39,6 +39,9 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  patientScript: [async ({}, provide) => provide(await bundlePatientPeer()), { scope: 'worker' }],
+
   user: async ({ server }, provide) => provide(await createSignedInUser(server)),
 
   appointment: async ({ server, user }, provide) =>
@@ -52,15 +55,14 @@ export const test = baseTest.extend({
     await provide(page);
   },
 
-  joinAsPatient: async ({ browser, server, user, appointment }, provide) => {
+  joinAsPatient: async ({ browser, server, user, appointment, patientScript }, provide) => {
     const context = await browser.newContext();
-    const script = await bundlePatientPeer();
 
     await provide(async () => {
       const patientPage = await context.newPage();
       await recordPeerConnections(patientPage);
       await patientPage.goto(`${server.url}/health`);
-      await patientPage.evaluate(script);
+      await patientPage.evaluate(patientScript);
 
       const options = {
         token: user.token,

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import pg from 'pg';
@@ -52,8 +52,9 @@ export async function createDatabaseIfMissing(defaultName: string): Promise<stri
 
 /** Returns the URL of a new database with a random name: empty, or a copy of `templateUrl`. */
 export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
-  const name = `patient_portal_temp_${randomUUID().replaceAll('-', '')}`;
   const templateName = templateUrl ? getDatabaseName(templateUrl) : 'template0';
+  const prefix = templateUrl ? templateName : 'patient_portal_temp';
+  const name = `${prefix}_${randomBytes(6).toString('hex')}`;
 
   await runMaintenanceQuery(`create database ${name} template ${templateName}`);
   return buildDatabaseUrl(name);
@@ -63,4 +64,14 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runMaintenanceQuery(
     `drop database ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
   );
+}
+
+/** Also drops the copies that `createTemporaryDatabase` has made of `templateUrl`. */
+export async function dropDatabaseAndCopies(templateUrl: string): Promise<void> {
+  const { rows } = await runMaintenanceQuery(
+    'select datname from pg_database where starts_with(datname, $1)',
+    [getDatabaseName(templateUrl)],
+  );
+  for (const { datname } of rows as { datname: string }[])
+    await dropDatabase(buildDatabaseUrl(datname));
 }

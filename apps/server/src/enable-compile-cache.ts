@@ -2,4 +2,8 @@
 import { enableCompileCache } from 'node:module';
 import path from 'node:path';
 
-enableCompileCache(path.resolve(import.meta.dirname, '../../../node_modules/.cache/node'));
+const cacheDirectory = path.resolve(import.meta.dirname, '../../../node_modules/.cache/node');
+
+enableCompileCache(cacheDirectory);
+// A worker thread or a child process reads only this variable.
+process.env.NODE_COMPILE_CACHE ??= cacheDirectory;

@@ -2,9 +2,9 @@ import { cancelAppointment, createAppointment } from '@portal/test-support/appoi
 import { createSignedInUser } from '@portal/test-support/users';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { createTestServer } from './support/test-server.ts';
+import { createDedicatedServer } from './support/test-server.ts';
 
-const server = await createTestServer();
+const server = await createDedicatedServer();
 
 test('a transaction that a deadlock aborts gives service_unavailable', async () => {
   const user = await createSignedInUser(server);

@@ -3,9 +3,9 @@ import { routes } from '@portal/contract/route-table';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { countOutcomes } from './support/request-outcomes.ts';
-import { createTestServer } from './support/test-server.ts';
+import { createDedicatedServer } from './support/test-server.ts';
 
-const server = await createTestServer({ environment: { RATE_LIMIT_PER_MINUTE: '12' } });
+const server = await createDedicatedServer({ environment: { RATE_LIMIT_PER_MINUTE: '12' } });
 
 function postSignInBody(body: string) {
   return fetch(server.url + routes.requestSignInCode.path, {

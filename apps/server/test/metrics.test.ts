@@ -11,10 +11,10 @@ import { expect, test } from 'vitest';
 import { REPOSITORY_DIRECTORY } from '../dev/database-server.ts';
 import { sendMessage } from './support/hl7-requests.ts';
 import { importCsv, readExampleFile } from './support/import-requests.ts';
-import { createTestServer } from './support/test-server.ts';
+import { createDedicatedServer } from './support/test-server.ts';
 
 const METRICS_PORT = String(await findFreePort());
-const server = await createTestServer({ environment: { METRICS_PORT } });
+const server = await createDedicatedServer({ environment: { METRICS_PORT } });
 
 async function scrapeMetrics() {
   return (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text();

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { defineProfileQuery } from '../src/profiles/profile-query.ts';
-import { createTestServer } from './support/test-server.ts';
+import { getTestServer } from './support/test-server.ts';
 
-const { database } = await createTestServer();
+const { database } = await getTestServer();
 
 function buildEchoQuery(queryDatabase, { id, patientId }) {
   return queryDatabase.selectNoFrom([

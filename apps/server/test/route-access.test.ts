@@ -3,9 +3,9 @@ import { routes } from '@portal/contract/route-table';
 import { createPendingRelative, createRelative, revokeRelative } from '@portal/test-support/family';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
-import { createTestServer } from './support/test-server.ts';
+import { getTestServer } from './support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const owner = await createSignedInUser(server);
 const otherUser = await createSignedInUser(server);
 const pendingRelative = await createPendingRelative(server, owner);

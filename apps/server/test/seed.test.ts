@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { runAsDemoUser } from '../dev/seed/seed-demo-account.ts';
 import { seedSampleData } from '../dev/seed/seed-sample-data.ts';
 import { readAllRows } from './support/stored-values.ts';
-import { createTestServer } from './support/test-server.ts';
+import { getTestServer } from './support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 await seedSampleData(server);
 

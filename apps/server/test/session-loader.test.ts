@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
-import { createTestServer } from './support/test-server.ts';
+import { getTestServer } from './support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const { sessionLoader, sessionTokens } = server.dependencies;
 const owner = await createSignedInUser(server);
 const otherUser = await createSignedInUser(server);

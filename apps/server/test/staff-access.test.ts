@@ -5,7 +5,7 @@ import { createHomeCareRequest } from '@portal/test-support/home-care';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { createStaffMember } from './support/staff-members.ts';
-import { createTestServer } from './support/test-server.ts';
+import { getTestServer } from './support/test-server.ts';
 
 const routeNames = Object.keys(routes);
 const backOfficeRouteNames = routeNames.filter((name) =>
@@ -77,7 +77,7 @@ const ROUTE_NAMES_BY_ROLE = {
   ],
 };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function getStatus(route, headers) {
   const url = server.url + route.path.replace(/:\w+/g, randomUUID());

@@ -10,9 +10,9 @@ import {
 } from '@portal/test-support/users';
 import { waitUntil } from '@portal/test-support/wait-until';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestServer } from './support/test-server.ts';
+import { getTestServer } from './support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function createSignInFlow({ phone, email }) {
   const { callRoute } = server.publicApi;

@@ -17,7 +17,10 @@ export interface ImportField {
   schema: CellSchema;
 }
 
-export function listImportFields({ itemSchema, keyFields }: ImportRouteDefinition): ImportField[] {
+// Converting the schema is much of the work of a small import.
+const fieldsByRoute = new Map<ImportRouteDefinition, ImportField[]>();
+
+function readImportFields({ itemSchema, keyFields }: ImportRouteDefinition): ImportField[] {
   const { properties = {}, required = [] } = z.toJSONSchema(itemSchema, { io: 'input' });
 
   return Object.entries(properties).map(([field, schema]) => ({
@@ -26,4 +29,10 @@ export function listImportFields({ itemSchema, keyFields }: ImportRouteDefinitio
     isRequired: required.includes(field),
     schema: schema as CellSchema,
   }));
+}
+
+export function listImportFields(route: ImportRouteDefinition): ImportField[] {
+  const fields = fieldsByRoute.get(route) ?? readImportFields(route);
+  fieldsByRoute.set(route, fields);
+  return fields;
 }

@@ -35,11 +35,19 @@ export interface Formatters {
 function createFormatters(language: Language): Formatters {
   const locale = LOCALE_BY_LANGUAGE[language];
 
+  // Creating a format takes far longer than using it, and a calendar shows 40 dates.
+  const formatByStyle: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+
   function formatDate(isoValue: string, style: DateStyle = 'long'): string {
-    return new Date(getCalendarDate(isoValue)).toLocaleDateString(locale, {
+    const dateMs = Date.parse(getCalendarDate(isoValue));
+    // `format` would throw, and a link can have any text as its date.
+    if (Number.isNaN(dateMs)) return isoValue;
+
+    formatByStyle[style] ??= new Intl.DateTimeFormat(locale, {
       ...DATE_STYLES[style],
       timeZone: 'UTC',
     });
+    return formatByStyle[style].format(dateMs);
   }
 
   function formatPartialDate(partialDate: string, style: DateStyle = 'long'): string {

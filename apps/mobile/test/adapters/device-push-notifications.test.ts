@@ -58,7 +58,7 @@ describe('in the foreground', () => {
   function receiveNotification(platform: string, triggerType: string) {
     jest.clearAllMocks();
     jest.isolateModules(() => {
-      jest.requireActual('react-native').Platform.OS = platform;
+      jest.requireMock('react-native').Platform.OS = platform;
       jest.requireActual('../../src/adapters/device-push-notifications');
     });
 

@@ -1,5 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { NativeComponentRegistry } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -10,6 +11,22 @@ jest.mock(
 jest.mock('react-native-gesture-handler', () => ({
   GestureHandlerRootView: jest.requireActual('react-native').View,
 }));
+
+// The preset gives each instance of a native component six mock functions, which no icon or screen
+// container calls.
+const getPresetComponent = NativeComponentRegistry.get.getMockImplementation();
+NativeComponentRegistry.get.mockImplementation((name) =>
+  /^RNS(VG|Screen)/.test(name) ? name : getPresetComponent(name),
+);
+
+// Each read of an export, such as `View`, would otherwise resolve its module again.
+jest.mock('react-native', () => {
+  const values = new Map();
+
+  return new Proxy(jest.requireActual('react-native'), {
+    get: (exports, name) => values.get(name) ?? values.set(name, exports[name]).get(name),
+  });
+});
 
 // React captures a stack trace for the first 10,000 elements of each second, which takes a quarter of
 // a test's time. With this constant clock, it does so only for the first 10,000 of a file.

@@ -12,11 +12,11 @@ import { createPdf } from '@portal/test-support/pdf';
 import { beforeEach, expect, test } from 'vitest';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { postImport } from '../support/import-requests.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
 const RESTRICTED = { meta: { security: [{ code: 'R' }] } };
 
-const server = await createTestServer();
+const server = await getTestServer();
 const observation = buildObservation();
 const binary = { resourceType: 'Binary', id: 'file', ...buildAttachment(createPdf()) };
 const report = buildReport([observation], { presentedForm: [{ url: 'Binary/file' }] });

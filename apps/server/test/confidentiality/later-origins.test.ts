@@ -19,9 +19,9 @@ import { buildFileObx } from '../features/hl7/hl7-fixtures.ts';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { applyMessages } from '../support/hl7-requests.ts';
 import { openLiveEventSocket } from '../support/live-event-socket.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 let caregiver;

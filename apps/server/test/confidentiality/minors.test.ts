@@ -4,12 +4,12 @@ import { createEmailAddress, createSignedInUser } from '@portal/test-support/use
 import { listVisits, publishVisit } from '@portal/test-support/visits';
 import { beforeEach, expect, test } from 'vitest';
 import { guardianExpiryJob } from '../../src/features/family/family-jobs.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
 const BIRTH_DATE = '2009-01-20';
 const AFTER_18TH_BIRTHDAY = '2027-01-21T09:00:00+03:00';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 // The guardian is not a patient, so the hospital holds guardian.email for no adult.
 let guardian, patient, child;

@@ -10,10 +10,10 @@ import { releaseJob } from '../../src/notifications/record-changes.ts';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { openLiveEventSocket } from '../support/live-event-socket.ts';
 import { getDownloadUrl } from '../support/stored-documents.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 import { publishRecordSet } from './record-set.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const { code: doctorCode } = await createDoctor(server);
 
 let patient;

@@ -16,9 +16,9 @@ import { buildResource, listAllItems } from '../features/clinical-lists/clinical
 import { buildFileObx } from '../features/hl7/hl7-fixtures.ts';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { applyMessages } from '../support/hl7-requests.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const unit = await createUnit(server, { confidential: true });
 const psychiatrist = await createDoctor(server, { unitCode: unit.code });
 const cardiologist = await createDoctor(server);

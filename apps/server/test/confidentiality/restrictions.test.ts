@@ -17,13 +17,13 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { releaseJob } from '../../src/notifications/record-changes.ts';
 import { importCsv, importJson } from '../support/import-requests.ts';
 import { openLiveEventSocket } from '../support/live-event-socket.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
 const TODAY = '2027-01-11';
 const NOON = '2027-01-11T12:00:00+03:00';
 const EVENING = '2027-01-11T18:00:00+03:00';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const { code: doctorCode } = await createDoctor(server);
 
 let user;

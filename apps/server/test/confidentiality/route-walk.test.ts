@@ -11,7 +11,7 @@ import { describe, expect, test } from 'vitest';
 import { readSummary } from '../features/health-summary/summary-fixtures.ts';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { readZipFiles } from '../support/record-export.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 import { publishRecordSet, TODAY } from './record-set.ts';
 import {
   READS_WITHOUT_RECORDS,
@@ -35,7 +35,7 @@ const WALKED_ROUTE_NAMES = PATIENT_ROUTE_NAMES.filter(
     ].includes(name),
 );
 
-const server = await createTestServer();
+const server = await getTestServer();
 const patient = await createLabUser(server);
 const caregiver = await createCaregiver(server, patient);
 

@@ -6,12 +6,12 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { publishVisit } from '@portal/test-support/visits';
 import { beforeEach, expect, test } from 'vitest';
 import { importJson } from '../support/import-requests.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
 const DATE = '2027-01-04';
 const NEXT_DATE = '2027-01-05';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const { code: doctorCode } = await createDoctor(server);
 
 let user, patient, caregiver;

@@ -9,9 +9,9 @@ import { createTemporaryDatabase, dropDatabase } from '../../dev/database-server
 import { createDatabase } from '../../src/database/database.ts';
 import { migrateDatabase } from '../../src/database/migrate-database.ts';
 import { countOutcomes } from '../support/request-outcomes.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 /** Runs `statement` in a transaction that is rolled back after `action`. */
 async function holdLock(databaseUrl: string, statement: string, action) {

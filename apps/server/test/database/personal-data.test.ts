@@ -5,7 +5,7 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { ARCHIVE_SECTIONS } from '../../src/features/record-export/archive-sections.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
 const TABLES_WITHOUT_PERSONAL_DATA = [
   'articles',
@@ -84,7 +84,7 @@ const REASON_BY_TABLE_WITHOUT_CASCADE = {
   visits: "The hospital's record",
 };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function listTableNames(query, database = server.database) {
   return (await query.execute(database)).rows.map(({ tableName }) => tableName);

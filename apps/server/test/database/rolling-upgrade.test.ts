@@ -7,9 +7,9 @@ import { migrateDatabase } from '../../src/database/migrate-database.ts';
 import { createAccountData } from '../support/account-data.ts';
 import { exportRecordArchive } from '../support/record-export.ts';
 import { startSecondServer } from '../support/second-server.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { createDedicatedServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await createDedicatedServer();
 
 async function recordMigration(name: string) {
   await sql`insert into kysely_migration values (${name}, ${new Date().toISOString()})`.execute(

@@ -7,9 +7,9 @@ import {
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { insertFeedEvent } from '../../src/events/event-feed-repository.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 function readFeed(cursor?: string) {
   return server.backOffice.callRoute(routes.listFeedEvents, { query: { cursor } });

@@ -9,9 +9,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { terminateListenConnections } from '../support/listen-connections.ts';
 import { openLiveEventSocket } from '../support/live-event-socket.ts';
 import { startSecondServer } from '../support/second-server.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 function buildExpectedMessages({ id, profileId }) {
   return [{ type: 'ready' }, { type: 'changed', topic: 'appointments', profileId, recordId: id }];

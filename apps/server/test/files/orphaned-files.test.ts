@@ -9,9 +9,9 @@ import { orphanedFileCleanupJob } from '../../src/files/file-jobs.ts';
 import { FILE_TABLES } from '../../src/files/file-reference-repository.ts';
 import { storeFile } from '../../src/files/stored-files.ts';
 import { downloadDocument, listStoredFiles } from '../support/stored-documents.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function runCleanupAfter(duration) {
   await server.clock.advanceTime(duration);

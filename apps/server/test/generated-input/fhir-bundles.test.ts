@@ -6,7 +6,7 @@ import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { listAllItems } from '../features/clinical-lists/clinical-resources.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 import {
   buildArbitraryAppointmentBundle,
   buildArbitraryBundle,
@@ -15,7 +15,7 @@ import {
 } from './arbitrary-bundle.ts';
 import { checkGeneratedImports, expectReadablePatientViews } from './import-checks.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 test.each([
   ['results', buildArbitraryBundle, listLabReports],

@@ -2,7 +2,7 @@ import { routes } from '@portal/contract/route-table';
 import type * as fc from 'fast-check';
 import { expect } from 'vitest';
 import { postImport } from '../support/import-requests.ts';
-import { readStoredData } from '../support/stored-values.ts';
+import { hashStoredData } from '../support/stored-values.ts';
 import { checkGeneratedInput } from './check-generated-input.ts';
 
 interface GeneratedImports {
@@ -22,7 +22,7 @@ export async function checkGeneratedImports(
 ) {
   // A pending job could otherwise change rows during a refused import.
   await server.runDueJobs();
-  let expectedData = await readStoredData(server);
+  let expectedHashes = await hashStoredData(server);
 
   return checkGeneratedInput(body, inputCount, async (content) => {
     const preview = await postImport(server, `${collection}?dryRun=true`, contentType, content);
@@ -31,9 +31,9 @@ export async function checkGeneratedImports(
     expect(preview.body.dryRun?.rowCounts.refused === 0).toBe(status === 200);
 
     if (status === 200) {
-      expectedData = await readStoredData(server);
+      expectedHashes = await hashStoredData(server);
     } else {
-      expect(await readStoredData(server)).toEqual(expectedData);
+      expect(await hashStoredData(server)).toEqual(expectedHashes);
     }
     return status;
   });

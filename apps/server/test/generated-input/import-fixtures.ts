@@ -21,7 +21,8 @@ const KNOWN_VALUES = {
   hospitalCode: [CODE],
   unitCode: [CODE],
   doctorCode: [CODE],
-  patientNumber: [CODE],
+  // Only a patient without records can be retracted.
+  patientNumber: [CODE, CODE, DUPLICATE_NUMBER],
   mergedPatientNumber: [DUPLICATE_NUMBER],
   visitCode: [CODE],
   testCodes: [CODE],

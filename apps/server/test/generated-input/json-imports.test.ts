@@ -1,15 +1,21 @@
 import { createSignedInUser } from '@portal/test-support/users';
 import * as fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../support/test-server.ts';
+import { resetData } from '../support/reset-data.ts';
+import { getTestServer } from '../support/test-server.ts';
 import { buildArbitraryInput } from './arbitrary-input.ts';
 import { checkGeneratedImports, expectReadablePatientViews } from './import-checks.ts';
 import { importCollections, listKnownValues, publishKnownRecords } from './import-fixtures.ts';
 
-const server = await createTestServer();
-const user = await createSignedInUser(server);
+const server = await getTestServer();
 
-beforeEach(() => publishKnownRecords(server, user));
+let user;
+beforeEach(async () => {
+  // Each view would otherwise render the longest accepted texts of all earlier tests again.
+  await resetData(server);
+  user = await createSignedInUser(server);
+  await publishKnownRecords(server, user);
+});
 
 test.each(importCollections)(
   'generated JSON for $collection is imported, or refused without a change',

@@ -7,7 +7,7 @@ import { seedSampleData } from '../../dev/seed/seed-sample-data.ts';
 import { encodeCursor } from '../../src/database/pagination.ts';
 import { createStaffMember } from '../support/staff-members.ts';
 import { listStoredValues, readAllRows } from '../support/stored-values.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 import { buildArbitraryInput, formatValue } from './arbitrary-input.ts';
 import { checkGeneratedInput } from './check-generated-input.ts';
 
@@ -23,7 +23,7 @@ const CURSORS = SORT_VALUES.flatMap((value) => [
   ['2027-01-11', value, NIL_UUID],
 ]).map(encodeCursor);
 
-const server = await createTestServer();
+const server = await getTestServer();
 await seedSampleData(server);
 
 // The sample data has no call that is open at the start time of the tests.

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { routes } from '@portal/contract/route-table';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 import { XLSX_MEDIA_TYPE } from '../support/xlsx-files.ts';
 
 const MALFORMED_BODIES = [
@@ -22,7 +22,7 @@ const MALFORMED_BODIES = [
   ],
 ];
 
-const server = await createTestServer();
+const server = await getTestServer();
 const sharedUser = await createSignedInUser(server);
 
 const writeRoutes = Object.entries(routes).filter(([, { method }]) => method !== 'GET');

@@ -1,16 +1,22 @@
 import { routes } from '@portal/contract/route-table';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../support/test-server.ts';
+import { resetData } from '../support/reset-data.ts';
+import { getTestServer } from '../support/test-server.ts';
 import { XLSX_MEDIA_TYPE } from '../support/xlsx-files.ts';
 import { buildArbitraryCsv, buildArbitraryWorkbook } from './arbitrary-spreadsheet.ts';
 import { checkGeneratedImports, expectReadablePatientViews } from './import-checks.ts';
 import { importCollections, listKnownValues, publishKnownRecords } from './import-fixtures.ts';
 
-const server = await createTestServer();
-const user = await createSignedInUser(server);
+const server = await getTestServer();
 
-beforeEach(() => publishKnownRecords(server, user));
+let user;
+beforeEach(async () => {
+  // Each view would otherwise render the longest accepted texts of all earlier tests again.
+  await resetData(server);
+  user = await createSignedInUser(server);
+  await publishKnownRecords(server, user);
+});
 
 test.each(importCollections)(
   'generated CSV for $collection is imported, or refused without a change',

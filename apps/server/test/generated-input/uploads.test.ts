@@ -2,14 +2,14 @@ import { getUploadUrl } from '@portal/test-support/documents';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { listStoredFiles } from '../support/stored-documents.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 import { BOUNDARY, multipartBody } from './arbitrary-multipart.ts';
 import { checkGeneratedInput } from './check-generated-input.ts';
 
 // Shorter than the test timeout, so that the error names the input that got no response.
 const RESPONSE_TIMEOUT_MS = 20_000;
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 
 test('a generated multipart body is stored as one file, or refused without a 500', async () => {

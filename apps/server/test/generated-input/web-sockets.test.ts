@@ -9,7 +9,7 @@ import { callSignalSchema } from '@portal/contract/video-calls';
 import * as fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { createOpenCall } from '../features/video-calls/call-fixtures.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 import { corruptSomeBodies } from './arbitrary-bytes.ts';
 import { boundaryValue, buildArbitraryInput, mixInFaults } from './arbitrary-input.ts';
 import { checkGeneratedInput } from './check-generated-input.ts';
@@ -19,7 +19,7 @@ const MESSAGE_TOO_BIG_CLOSE_CODE = 1009;
 // An unexpected error closes a socket with 1013, which is the equivalent of a 500.
 const EXPECTED_OUTCOMES = ['accepted', UNAUTHENTICATED_CLOSE_CODE, MESSAGE_TOO_BIG_CLOSE_CODE];
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let call;
 let roomToken;

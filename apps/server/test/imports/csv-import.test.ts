@@ -8,9 +8,9 @@ import {
   importExampleCsv,
   postImport,
 } from '../support/import-requests.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 
 const HEADER = 'doctorCode,date,startTime,endTime,kind';

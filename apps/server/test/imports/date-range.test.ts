@@ -4,9 +4,9 @@ import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { publishVisit } from '@portal/test-support/visits';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 test('refuses a visit on 1900-01-01, when the UTC offset had seconds', async () => {
   const patient = await createLinkedPatient(server, await createSignedInUser(server));

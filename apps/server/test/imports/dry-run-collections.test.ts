@@ -1,8 +1,8 @@
 import { routes } from '@portal/contract/route-table';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { importJson } from '../support/import-requests.ts';
-import { readStoredData } from '../support/stored-values.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { hashStoredData } from '../support/stored-values.ts';
+import { getTestServer } from '../support/test-server.ts';
 import { KEY, PATIENT_KEY, RECORDS, SLOT_KEY } from './collection-records.ts';
 
 const DUPLICATE_PATIENT = {
@@ -36,19 +36,19 @@ const ROWS_FOR_STORED_RECORDS = [
   },
 ];
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function publishRows(rows) {
   for (const { collection, item } of rows) await importJson(server, collection, [item]);
 }
 
 async function expectOutcomeWithoutEffect({ collection, item, outcome }) {
-  const expectedData = await readStoredData(server);
+  const expectedHashes = await hashStoredData(server);
 
   const { body } = await importJson(server, `${collection}?dryRun=true`, [item]);
 
   expect(body).toMatchObject({ dryRun: { rowCounts: { [outcome]: 1 } } });
-  expect(await readStoredData(server)).toEqual(expectedData);
+  expect(await hashStoredData(server)).toEqual(expectedHashes);
 }
 
 test('the cases cover every collection', () => {

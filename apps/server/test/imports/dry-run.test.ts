@@ -14,12 +14,12 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { importCsv, importJson } from '../support/import-requests.ts';
 import { openLiveEventSocket } from '../support/live-event-socket.ts';
-import { readStoredData } from '../support/stored-values.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { hashStoredData } from '../support/stored-values.ts';
+import { getTestServer } from '../support/test-server.ts';
 
 const NO_ROWS = { created: 0, changed: 0, removed: 0, unchanged: 0, refused: 0, unchecked: 0 };
 
-const server = await createTestServer();
+const server = await getTestServer();
 await createHospital(server, { code: 'H', phone: '+902160000009' });
 
 async function previewItems(collection, items) {
@@ -162,11 +162,11 @@ describe('a FHIR bundle', () => {
   });
 
   test('stores no row and no file', async () => {
-    const expectedData = await readStoredData(server);
+    const expectedHashes = await hashStoredData(server);
 
     await previewResources(report, observation);
 
-    expect(await readStoredData(server)).toEqual(expectedData);
+    expect(await hashStoredData(server)).toEqual(expectedHashes);
   });
 
   test('enqueues no push', async () => {

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { importJson } from '../support/import-requests.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 const FACILITY = {
   code: 'A',

@@ -22,9 +22,9 @@ import { runDuringBulkImports } from '../support/import-locks.ts';
 import { postImport } from '../support/import-requests.ts';
 import { countBlockedConnections } from '../support/row-locks.ts';
 import { listStoredFiles } from '../support/stored-documents.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -1,9 +1,9 @@
 import { routes } from '@portal/contract/route-table';
 import { expect, test } from 'vitest';
 import { importCsv, importJson, postImport } from '../support/import-requests.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 const HEADER = 'patientNumber,name,birthDate,identityNumber\n';
 const ROW = 'P1,Leyla,1961-08-24,20000000001';

@@ -3,9 +3,9 @@ import { createDoctor, createHospital, getDirectoryEntry } from '@portal/test-su
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { importJson, postImport } from '../support/import-requests.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 
 const SLOT = {

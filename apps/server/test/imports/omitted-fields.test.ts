@@ -5,7 +5,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { importCsv, importJson } from '../support/import-requests.ts';
 import { sendDuringRowLock } from '../support/row-locks.ts';
 import { readRecordRows } from '../support/stored-values.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 import {
   ANSWERS,
   DUTY_KEY,
@@ -21,7 +21,7 @@ const COLLECTION_ROUTES = Object.values(routes).filter(
     itemSchema && Object.keys(itemSchema.shape).length > keyFields.length,
 );
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function publishItem(collection, item) {
   const { body } = await importJson(server, collection, [item]);

@@ -4,9 +4,9 @@ import { expect, test } from 'vitest';
 import { importJson } from '../support/import-requests.ts';
 import { runDuringBulkImports } from '../support/import-locks.ts';
 import { countBlockedConnections } from '../support/row-locks.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 const SINGLE_RECORD_IMPORTS = [
   ['a patient', (patient) => publishPatient(server, patient)],

@@ -8,7 +8,7 @@ import {
   readExampleFile,
 } from '../support/import-requests.ts';
 import { readRecordRows } from '../support/stored-values.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 import {
   buildSheet,
   buildWorkbook,
@@ -18,7 +18,7 @@ import {
   XLSX_MEDIA_TYPE,
 } from '../support/xlsx-files.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 const PATIENT = {
   patientNumber: 'P1',

@@ -5,9 +5,9 @@ import { createHospitalCancellation, listInboxItems } from '@portal/test-support
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createIdentityNumber, createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

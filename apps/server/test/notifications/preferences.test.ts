@@ -1,9 +1,9 @@
 import { routes } from '@portal/contract/route-table';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -8,7 +8,7 @@ import { reminderJob } from '../../src/features/appointments/reminders/reminder-
 import { bulkPushJob, standardPushJob, urgentPushJob } from '../../src/notifications/push-jobs.ts';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { FakePushSender } from '../support/fake-push-sender.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { createDedicatedServer } from '../support/test-server.ts';
 
 /** Gives no response for `stalledTokens` until `resumption` resolves. */
 class StallingPushSender extends FakePushSender {
@@ -26,7 +26,7 @@ class StallingPushSender extends FakePushSender {
 }
 
 const pushSender = new StallingPushSender();
-const server = await createTestServer({ overrides: { pushSender } });
+const server = await createDedicatedServer({ overrides: { pushSender } });
 const { jobQueue } = server.dependencies;
 
 async function createUserWithDevice() {

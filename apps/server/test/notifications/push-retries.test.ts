@@ -3,9 +3,9 @@ import { createHospitalCancellation, registerDevice } from '@portal/test-support
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { PushServiceError } from '../../src/ports/push-sender.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const sendPush = vi.spyOn(server.pushSender, 'sendPush');
 
 let user;

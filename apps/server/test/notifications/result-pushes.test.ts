@@ -5,11 +5,11 @@ import { listInboxItems, registerDevice } from '@portal/test-support/notificatio
 import { createSession } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
 const TODAY = '2027-01-11';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 let device;

@@ -7,9 +7,9 @@ import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { getSamplePath } from '../support/samples-directory.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 await createDoctor(server, { code: 'example' });
 await createDoctor(server, { code: 'f202' });
 

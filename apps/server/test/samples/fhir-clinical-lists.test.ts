@@ -9,7 +9,7 @@ import { listAllItems, RESOURCE_TYPES } from '../features/clinical-lists/clinica
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { listResources } from '../support/record-export.ts';
 import { getSamplePath } from '../support/samples-directory.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
 /** Null means that no list has the resource. */
 const EXPECTED_ITEM_BY_SAMPLE = {
@@ -81,7 +81,7 @@ const EXPECTED_ITEM_BY_SAMPLE = {
   'ecrnow-MedicationStatement-stopped': { kind: 'medication', status: 'stopped' },
 };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function readSample(name: string) {
   return JSON.parse(await readFile(getSamplePath(`fhir/${name}.json`), 'utf8'));

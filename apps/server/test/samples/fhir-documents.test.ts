@@ -5,9 +5,9 @@ import { beforeEach, expect, test } from 'vitest';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { getSamplePath } from '../support/samples-directory.ts';
 import { downloadDocument } from '../support/stored-documents.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function readSample(name: string) {
   return JSON.parse(await readFile(getSamplePath(`fhir/${name}.json`), 'utf8'));

@@ -7,9 +7,9 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { exportFhirBundle, listResources, validateFhirBundle } from '../support/record-export.ts';
 import { getSamplePath } from '../support/samples-directory.ts';
 import { downloadDocument } from '../support/stored-documents.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 // f001 and pgx list Observations that their files do not have.
 const SAMPLES = [

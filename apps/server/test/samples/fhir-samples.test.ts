@@ -10,9 +10,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { exportFhirBundle, listResources, validateFhirBundle } from '../support/record-export.ts';
 import { getSamplePath } from '../support/samples-directory.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function readSample(name: string) {
   return JSON.parse(await readFile(getSamplePath(`fhir/${name}.json`), 'utf8'));

@@ -9,7 +9,7 @@ import { expect, test } from 'vitest';
 import { applyMessages, matchRefusal, postHl7 } from '../support/hl7-requests.ts';
 import { getSamplePath } from '../support/samples-directory.ts';
 import { readAllRows } from '../support/stored-values.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
 const PATIENT_FILES = ['A04-02', 'A08-01', 'A28-02', 'A31-02'].map(
   (name) => `microsoft-ADT-${name}.hl7`,
@@ -57,7 +57,7 @@ const APPOINTMENT_STATUS_BY_CODE = {
   Noshow: 'noShow',
 };
 
-const server = await createTestServer();
+const server = await getTestServer();
 const allFacts = Papa.parse(await readFile(getSamplePath('hl7v2/facts.tsv'), 'utf8'), {
   delimiter: '\t',
   header: true,

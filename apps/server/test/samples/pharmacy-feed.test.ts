@@ -5,12 +5,12 @@ import { beforeEach, expect, test } from 'vitest';
 import { pharmacyFeedJob } from '../../src/features/pharmacies/pharmacy-jobs.ts';
 import { startFeedListener } from '../support/pharmacy-feed-listener.ts';
 import { getSamplePath } from '../support/samples-directory.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { createDedicatedServer } from '../support/test-server.ts';
 
 const sampleText = await readFile(getSamplePath('pharmacy/izmir_duty_2026-11-10.json'), 'utf8');
 const sampleRows = JSON.parse(sampleText);
 const feed = await startFeedListener(sampleText);
-const server = await createTestServer({ environment: { PHARMACY_FEED_URL: feed.url } });
+const server = await createDedicatedServer({ environment: { PHARMACY_FEED_URL: feed.url } });
 const user = await createSignedInUser(server);
 
 beforeEach(async () => {

@@ -6,9 +6,9 @@ import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { getSamplePath } from '../support/samples-directory.ts';
 import { callDocumentRoute, downloadDocument } from '../support/stored-documents.ts';
-import { createTestServer } from '../support/test-server.ts';
+import { getTestServer } from '../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 
 const manifest = await readFile(getSamplePath('uploads/manifest.tsv'), 'utf8');

@@ -1,8 +1,11 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import type { TestProject } from 'vitest/node';
-import { createTemporaryDatabase, dropDatabase } from '../../dev/database-server.ts';
+import { createTemporaryDatabase, dropDatabaseAndCopies } from '../../dev/database-server.ts';
 import { startTestServer } from './start-test-server.ts';
 
-/** Creates the migrated template database that each test file clones. */
+/** Creates the migrated template database that each test server clones. */
 export default async function createTemplateDatabase(project: TestProject) {
   const templateDatabaseUrl = await createTemporaryDatabase();
   const server = await startTestServer({ databaseUrl: templateDatabaseUrl });
@@ -10,6 +13,12 @@ export default async function createTemplateDatabase(project: TestProject) {
   await server.database.updateTable('installation').set({ isStoragePaired: false }).execute();
   await server.stop();
 
+  const storageRootDirectory = await mkdtemp(path.join(tmpdir(), 'portal-files-'));
   project.provide('templateDatabaseUrl', templateDatabaseUrl);
-  return () => dropDatabase(templateDatabaseUrl);
+  project.provide('storageRootDirectory', storageRootDirectory);
+
+  return async () => {
+    await dropDatabaseAndCopies(templateDatabaseUrl);
+    await rm(storageRootDirectory, { recursive: true });
+  };
 }

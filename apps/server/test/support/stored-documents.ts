@@ -2,11 +2,15 @@ import { readdir } from 'node:fs/promises';
 import { routes } from '@portal/contract/route-table';
 import { IDENTITY_FILE_KEY } from '../../src/files/storage-identity.ts';
 
-export async function listStoredFiles(server) {
+/** Every file of the storage except the one that pairs it with the database. */
+export async function listFileNames(server) {
   const fileNames = await readdir(server.configuration.STORAGE_DIRECTORY);
-  return fileNames
-    .filter((fileName) => fileName !== IDENTITY_FILE_KEY && !fileName.startsWith('revocations-'))
-    .toSorted();
+  return fileNames.filter((fileName) => fileName !== IDENTITY_FILE_KEY).toSorted();
+}
+
+export async function listStoredFiles(server) {
+  const fileNames = await listFileNames(server);
+  return fileNames.filter((fileName) => !fileName.startsWith('revocations-'));
 }
 
 /** Calls a route under `/v1/profiles/:profileId/documents/:documentId`. */

@@ -1,22 +1,27 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { listStoredFiles } from './stored-documents.ts';
 
-/** Returns the rows of every application table as JSON objects, by table name. */
-export async function readAllRows(database) {
-  const tables =
-    await sql`select tablename from pg_tables where schemaname = 'public' order by 1`.execute(
-      database,
-    );
+/** Returns `aggregate` of each application table, by table name. It reads a row as `table_row`. */
+async function aggregateTables<Value>(database, aggregate: RawBuilder<Value>) {
+  const tables = await sql`
+    select tablename from pg_tables where schemaname = 'public' order by 1
+  `.execute(database);
   const selections = tables.rows.map(
     ({ tablename }) => sql`
-      select ${tablename}::text as table_name,
-        array(select to_jsonb(t) from ${sql.table(tablename)} t order by 1) as rows
+      select ${sql.lit(tablename)} as table_name, ${aggregate} as value
+      from ${sql.table(tablename)} as table_row
     `,
   );
-  const result = await sql.join(selections, sql`union all`).execute(database);
+  const { rows } = await sql.join(selections, sql`union all`).execute(database);
 
-  return new Map<string, Record<string, unknown>[]>(
-    result.rows.map(({ tableName, rows }) => [tableName, rows]),
+  return new Map<string, Value>(rows.map(({ tableName, value }) => [tableName, value]));
+}
+
+/** Returns the rows of every application table as JSON objects, by table name. */
+export function readAllRows(database) {
+  return aggregateTables<Record<string, unknown>[]>(
+    database,
+    sql`coalesce(jsonb_agg(table_row order by to_jsonb(table_row)), '[]')`,
   );
 }
 
@@ -27,8 +32,13 @@ export async function readRecordRows(database) {
   return rowsByTable;
 }
 
-export async function readStoredData(server) {
-  return { rowsByTable: await readAllRows(server.database), files: await listStoredFiles(server) };
+/** The result differs after any change to a row or to the set of files. */
+export async function hashStoredData(server) {
+  const hashByTable = await aggregateTables(
+    server.database,
+    sql`sum(hashtextextended(table_row::text, 0))`,
+  );
+  return { hashByTable, files: await listStoredFiles(server) };
 }
 
 /** Finds the stored values for a request field: `unitCode` matches that column, or `code` of `units`. */

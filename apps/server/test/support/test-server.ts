@@ -1,16 +1,35 @@
-import { afterAll, beforeEach, inject } from 'vitest';
+import { mkdtemp } from 'node:fs/promises';
+import path from 'node:path';
+import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/database-server.ts';
 import { TEST_START_TIME } from './fake-clock.ts';
+import { resetData } from './reset-data.ts';
 import { startTestServer, type TestServerOptions } from './start-test-server.ts';
 
-/**
- * Starts a server with its own database for one test file. Call it at the top level. The clock is
- * reset before each test, and a failed test prints the server's error log.
- */
-export async function createTestServer(options: Omit<TestServerOptions, 'databaseUrl'> = {}) {
-  const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
-  const server = await startTestServer({ ...options, databaseUrl });
+type ServerOptions = Omit<TestServerOptions, 'databaseUrl'>;
 
+// Starting a server and warming its connections takes longer than most test files.
+let workerServer;
+
+/** The global teardown removes the database and files of a server that outlives its test file. */
+async function startClonedServer({ environment, ...options }: ServerOptions = {}) {
+  const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
+  const STORAGE_DIRECTORY = await mkdtemp(path.join(inject('storageRootDirectory'), 'files-'));
+
+  return startTestServer({
+    ...options,
+    databaseUrl,
+    environment: { STORAGE_DIRECTORY, ...environment },
+  });
+}
+
+async function stopClonedServer(server) {
+  await server.stop();
+  await dropDatabase(server.configuration.DATABASE_URL);
+}
+
+/** The clock is reset before each test, and a failed test prints the server's error log. */
+function addTestHooks(server) {
   beforeEach(async ({ onTestFailed }) => {
     await server.clock.setTime(TEST_START_TIME);
     server.logLines.length = 0;
@@ -18,11 +37,27 @@ export async function createTestServer(options: Omit<TestServerOptions, 'databas
       console.error(server.logLines.filter((line) => line.includes('"err"')).join('')),
     );
   });
+}
 
-  afterAll(async () => {
-    await server.stop();
-    await dropDatabase(databaseUrl);
-  });
+/** Returns this worker's server, with no data. Call it at the top level of a test file. */
+export async function getTestServer() {
+  workerServer ??= await startClonedServer();
+  await resetData(workerServer);
+  await workerServer.clock.setTime(TEST_START_TIME);
 
+  addTestHooks(workerServer);
+  afterAll(() => void vi.restoreAllMocks());
+  return workerServer;
+}
+
+/** Like `getTestServer`, for a file that configures the server or changes its schema. */
+export async function createDedicatedServer(options?: ServerOptions) {
+  // With both servers, the workers together could exceed PostgreSQL's default of 100 connections.
+  if (workerServer) await stopClonedServer(workerServer);
+  workerServer = undefined;
+
+  const server = await startClonedServer(options);
+  addTestHooks(server);
+  afterAll(() => stopClonedServer(server));
   return server;
 }

@@ -98,6 +98,8 @@ function planDatedNotifications(
       times.some((time) => !isRepeating(schedule.profileId, time)),
     ),
   }));
+  if (datedSchedules.every(({ reminders }) => reminders.length === 0)) return [];
+
   const notifications: PlannedNotification[] = [];
 
   for (

@@ -21,12 +21,12 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { listFeedEvents } from '../../support/feed-events.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
 import { getDownloadUrl } from '../../support/stored-documents.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createOpenCall } from '../video-calls/call-fixtures.ts';
 
 const NOT_FOUND = { code: 'not_found' };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let patient, caregiver;
 beforeEach(async () => {

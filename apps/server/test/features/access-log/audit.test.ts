@@ -12,9 +12,9 @@ import { describe, expect, test } from 'vitest';
 import { accessLogRetentionJob } from '../../../src/features/access-log/access-log-jobs.ts';
 import { importJson } from '../../support/import-requests.ts';
 import { createStaffMember } from '../../support/staff-members.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 function fetchAuditPage(query) {
   return server.backOffice.callRoute(routes.listAuditEntries, { query });

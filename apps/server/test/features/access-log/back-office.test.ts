@@ -15,10 +15,10 @@ import { describe, expect, test } from 'vitest';
 import { runLoggedHandler } from '../../../src/access/log/run-logged-handler.ts';
 import { listAllFeedEvents } from '../../support/feed-events.ts';
 import { createStaffMember } from '../../support/staff-members.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createOpenCall } from '../video-calls/call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 describe('a read by staff', async () => {
   const patient = await createLinkedUser(server);

@@ -16,11 +16,11 @@ import { beforeEach, expect, test } from 'vitest';
 import { RECORDS } from '../../imports/collection-records.ts';
 import { applyMessages, postHl7 } from '../../support/hl7-requests.ts';
 import { importJson } from '../../support/import-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const IMPORT_ENTRY = { actorKind: 'integration', action: 'change', recordKind: 'hospitalRecords' };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let patient;
 beforeEach(async () => {

@@ -6,9 +6,9 @@ import { linkPatient, unlinkPatient } from '@portal/test-support/patients';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { interruptedChangeJob } from '../../../src/features/access-log/access-log-jobs.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { createDedicatedServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await createDedicatedServer();
 
 let patient, caregiver;
 beforeEach(async () => {

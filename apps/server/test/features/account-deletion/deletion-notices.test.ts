@@ -5,9 +5,9 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { erasureResumptionJob } from '../../../src/features/account-deletion/account-deletion-jobs.ts';
 import { listFeedEvents } from '../../support/feed-events.ts';
 import { listTablesContaining } from '../../support/table-inspection.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

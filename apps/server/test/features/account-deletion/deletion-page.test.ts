@@ -7,12 +7,12 @@ import {
   requestSignInCode,
 } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const CHALLENGE_ID_PATTERN = /(?<=name="challengeId" value=")[^"]*/;
 const INVALID_CODE_TEXT = 'This code is not correct or has expired.';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -13,9 +13,9 @@ import { createSession, createSignedInUser, requestSignInCode } from '@portal/te
 import { beforeEach, describe, expect, test } from 'vitest';
 import { erasureResumptionJob } from '../../../src/features/account-deletion/account-deletion-jobs.ts';
 import { listFeedEvents } from '../../support/feed-events.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

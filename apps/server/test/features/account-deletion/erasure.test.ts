@@ -1,27 +1,38 @@
 import { routes } from '@portal/contract/route-table';
+import { createUniqueCode } from '@portal/test-support/directory';
 import {
   listDocuments,
   publishFacilityDocument,
   uploadDocument,
 } from '@portal/test-support/documents';
+import { buildMessage, buildPid, buildSegment } from '@portal/test-support/hl7';
 import { listLabReports, publishLabReport } from '@portal/test-support/lab-results';
 import { createLinkedPatient } from '@portal/test-support/patients';
+import { createPdf } from '@portal/test-support/pdf';
 import { createSession, createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { journalWriteJob } from '../../../src/features/restore/journal-jobs.ts';
 import { createAccountData } from '../../support/account-data.ts';
+import { applyMessages } from '../../support/hl7-requests.ts';
 import { listStoredFiles } from '../../support/stored-documents.ts';
 import { countAccountTableRows, listTablesContaining } from '../../support/table-inspection.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
+import { buildFileObx } from '../hl7/hl7-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function publishHospitalRecords(user) {
   const patient = await createLinkedPatient(server, user);
   await publishFollowUp(server, await publishVisit(server, patient));
   await publishFacilityDocument(server, patient);
   await publishLabReport(server, patient.patientNumber);
+
+  // Only an MDM document fills document_origins.
+  const txa = buildSegment('TXA', { 2: 'DS', 9: 'D-1', 12: createUniqueCode() });
+  await applyMessages(server, [
+    buildMessage('MDM^T02', [buildPid(patient), txa, buildFileObx(createPdf())]),
+  ]);
   return patient;
 }
 
@@ -51,7 +62,8 @@ describe('after the deletion of an account that has every kind of data', () => {
 
   test("those tables keep only the hospital's records and the payment", () => {
     expect(rowCountsAfterDeletion.filter(({ rowCount }) => rowCount > 0)).toEqual([
-      { tableName: 'documents', rowCount: 1 },
+      { tableName: 'document_origins', rowCount: 1 },
+      { tableName: 'documents', rowCount: 2 },
       { tableName: 'follow_ups', rowCount: 1 },
       { tableName: 'payments', rowCount: 1 },
       { tableName: 'visits', rowCount: 2 },
@@ -101,7 +113,7 @@ describe('after the deletion of an account that has every kind of data', () => {
     });
 
     expect(await listVisits(newUser)).toHaveLength(1);
-    expect(await listDocuments(newUser)).toHaveLength(1);
+    expect(await listDocuments(newUser)).toHaveLength(2);
     expect(await listLabReports(newUser)).toHaveLength(1);
   });
 });

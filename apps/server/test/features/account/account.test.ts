@@ -6,9 +6,9 @@ import {
   createSignedInUser,
 } from '@portal/test-support/users';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 const DETAILS = {
   name: 'Can Test',

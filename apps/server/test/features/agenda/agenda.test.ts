@@ -16,11 +16,11 @@ import { createLinkedPatient, unlinkPatient } from '@portal/test-support/patient
 import { createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const CRITICAL_VALUE = { interpretation: [buildCodedConcept('HH')] };
 
-const server = await createTestServer();
+const server = await getTestServer();
 const today = getHospitalDateTime(server.clock.now()).date;
 
 let user, patient;

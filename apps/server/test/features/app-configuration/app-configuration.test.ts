@@ -1,8 +1,8 @@
 import { routes } from '@portal/contract/route-table';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { createDedicatedServer } from '../../support/test-server.ts';
 
-const server = await createTestServer({
+const server = await createDedicatedServer({
   environment: {
     EMERGENCY_PHONE: '999',
     HELP_PHONE: '020 7946 0000',

@@ -2,10 +2,10 @@ import { routes } from '@portal/contract/route-table';
 import { createRelative } from '@portal/test-support/family';
 import { createEmailAddress, createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { createDedicatedServer } from '../../support/test-server.ts';
 import { createSignInRequests } from '../sign-in/sign-in-requests.ts';
 
-const server = await createTestServer({ environment: { HELP_PHONE: '0850 000 00 00' } });
+const server = await createDedicatedServer({ environment: { HELP_PHONE: '0850 000 00 00' } });
 const { sendCodeRequest } = createSignInRequests(server);
 
 const EXPECTED_TEXT = 'contact the hospital. Help line: 0850 000 00 00';

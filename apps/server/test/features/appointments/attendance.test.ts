@@ -12,10 +12,10 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { appointmentOutcomeJob } from '../../../src/features/appointments/attendance/attendance-jobs.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createOpenCall } from '../video-calls/call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function runOutcomeJobAt(dateTime: string) {
   await server.clock.setTime(`${dateTime}+03:00`);

@@ -6,11 +6,11 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { createClinician } from '@portal/test-support/video-calls';
 import { beforeAll, expect, test } from 'vitest';
 import { listAllFeedEvents } from '../../support/feed-events.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const REASON = 'Chest pain on stairs';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let appointment;
 beforeAll(async () => {

@@ -12,13 +12,13 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { reminderJob } from '../../../src/features/appointments/reminders/reminder-jobs.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const STARTS_AT = '2027-01-13T15:00:00+03:00';
 const ONE_DAY_BEFORE = '2027-01-12T15:00:00+03:00';
 const ONE_HOUR_BEFORE = '2027-01-13T14:00:00+03:00';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

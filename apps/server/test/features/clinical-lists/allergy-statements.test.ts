@@ -6,10 +6,10 @@ import {
 } from '@portal/test-support/clinical-lists';
 import { createCaregiver } from '@portal/test-support/family';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -11,10 +11,10 @@ import {
   listResources,
   validateFhirBundle,
 } from '../../support/record-export.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

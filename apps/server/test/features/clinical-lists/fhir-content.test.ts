@@ -1,6 +1,6 @@
 import { buildCodedConcept, buildQuantity } from '@portal/test-support/lab-results';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 import {
   buildClinicalStatus,
@@ -10,7 +10,7 @@ import {
 } from './clinical-resources.ts';
 
 // Today is 2027-01-11.
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

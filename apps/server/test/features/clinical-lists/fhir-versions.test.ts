@@ -3,7 +3,7 @@ import { publishLabResources } from '@portal/test-support/lab-results';
 import { mergePatients, publishPatient } from '@portal/test-support/patients';
 import { beforeEach, expect, test } from 'vitest';
 import { postImport, readExampleFile } from '../../support/import-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 import {
   buildClinicalStatus,
@@ -19,7 +19,7 @@ const STOPPED = { status: 'stopped' };
 const REFUTED = buildVerificationStatus('refuted');
 const RESOLVED = buildClinicalStatus('resolved');
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -5,11 +5,11 @@ import { findProfile } from '@portal/test-support/family';
 import { beforeEach, expect, test } from 'vitest';
 import { importCsv, importJson } from '../../support/import-requests.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 
 // Today is 2027-01-11.
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -9,12 +9,12 @@ import { saveReminder } from '@portal/test-support/medication-reminders';
 import { unlinkPatient } from '@portal/test-support/patients';
 import { beforeEach, expect, test } from 'vitest';
 import { importJson } from '../../support/import-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 import { buildResource } from './clinical-resources.ts';
 
 // Today is 2027-01-11.
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, code, medication;
 beforeEach(async () => {

@@ -17,12 +17,12 @@ import { getDoseHistory, saveDose, saveReminder } from '@portal/test-support/med
 import { mergePatients, publishPatient, unlinkPatient } from '@portal/test-support/patients';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 import { buildResource } from './clinical-resources.ts';
 
 // It is 2027-01-11T06:00:00Z.
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, code, medication;
 beforeEach(async () => {

@@ -1,10 +1,10 @@
 import { routes } from '@portal/contract/route-table';
 import { createClinicalItem, publishClinicalItem } from '@portal/test-support/clinical-lists';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createLabUser(server);
 
 await createClinicalItem(user, 'allergy', { name: 'Fıstık', reaction: 'Kaşıntı' });

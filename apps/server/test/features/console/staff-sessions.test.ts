@@ -2,11 +2,11 @@ import { routes } from '@portal/contract/route-table';
 import { expect, test } from 'vitest';
 import { credentialCleanupJob } from '../../../src/features/sign-in/sign-in-jobs.ts';
 import { createStaffMember } from '../../support/staff-members.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const UNAUTHENTICATED = { code: 'unauthenticated' };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 function listDueRefunds({ api }) {
   return api.callRoute(routes.listDueRefunds, { query: {} });

@@ -3,7 +3,7 @@ import { findFreePort } from '@portal/test-support/free-port';
 import { CookieClient, requestCallbackUrl } from '@portal/test-support/staff-sign-in';
 import { afterAll, expect, test } from 'vitest';
 import { startIdentityProvider } from '../../../dev/identity-provider/start-identity-provider.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { createDedicatedServer } from '../../support/test-server.ts';
 
 const ACCOUNTS = [
   {
@@ -27,10 +27,10 @@ const port = await findFreePort();
 const provider = await startIdentityProvider(`http://127.0.0.1:${port}`, ACCOUNTS);
 afterAll(() => provider.stop());
 
-const server = await createTestServer({
+const server = await createDedicatedServer({
   environment: { ...provider.environment, PORT: String(port) },
 });
-const serverWithoutProvider = await createTestServer({
+const serverWithoutProvider = await createDedicatedServer({
   environment: {
     ...provider.environment,
     OIDC_ISSUER: `${provider.environment.OIDC_ISSUER}/missing`,

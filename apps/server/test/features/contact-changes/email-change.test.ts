@@ -17,9 +17,9 @@ import {
 } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { countOutcomes } from '../../support/request-outcomes.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, newEmail;
 beforeEach(async () => {

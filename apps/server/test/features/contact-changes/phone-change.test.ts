@@ -3,9 +3,9 @@ import { requestPhoneCode } from '@portal/test-support/contact-changes';
 import { createContact, createSession, createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { countOutcomes } from '../../support/request-outcomes.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, phone;
 beforeEach(async () => {

@@ -16,9 +16,9 @@ import { createEmailAddress } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { listFeedEvents } from '../../support/feed-events.ts';
 import { createStaffMember } from '../../support/staff-members.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, unit, conversation;
 

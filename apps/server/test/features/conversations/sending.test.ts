@@ -16,9 +16,9 @@ import { publishVisit } from '@portal/test-support/visits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { importJson } from '../../support/import-requests.ts';
 import { countOutcomes } from '../../support/request-outcomes.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, unit;
 

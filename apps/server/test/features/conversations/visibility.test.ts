@@ -33,9 +33,9 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { listFeedEvents } from '../../support/feed-events.ts';
 import { importJson } from '../../support/import-requests.ts';
 import { exportRecordArchive } from '../../support/record-export.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let patient, unit;
 

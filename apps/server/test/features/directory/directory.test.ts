@@ -7,9 +7,9 @@ import {
 } from '@portal/test-support/directory';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 
 async function listNames(route, query) {

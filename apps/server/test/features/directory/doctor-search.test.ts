@@ -2,9 +2,9 @@ import { routes } from '@portal/contract/route-table';
 import { createDoctor, createUnit } from '@portal/test-support/directory';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 
 async function createDoctorInUnit(doctor, unit) {

@@ -3,9 +3,9 @@ import { createSlot } from '@portal/test-support/appointments';
 import { createDoctor, createUnit, getDirectoryEntry } from '@portal/test-support/directory';
 import { createSignedInUser } from '@portal/test-support/users';
 import { describe, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const users = {
   en: await createSignedInUser(server),
   tr: await createSignedInUser(server, { language: 'tr' }),

@@ -16,8 +16,8 @@ import { createPdf } from '@portal/test-support/pdf';
 import { publishVisit } from '@portal/test-support/visits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { downloadDocument } from '../../support/stored-documents.ts';
-import { readStoredData } from '../../support/stored-values.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { hashStoredData } from '../../support/stored-values.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 
 const PDF = buildAttachment(createPdf());
@@ -25,7 +25,7 @@ const OTHER_PDF = buildAttachment('%PDF-1.4 other');
 const TEXT = buildAttachment('Rest for a week.', 'text/plain');
 const LATER_VERSION = { meta: { lastUpdated: '2027-01-11T05:00:00Z' } };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {
@@ -254,7 +254,7 @@ test.each([
   ['date', { date: undefined }],
   ['status', { status: 'final' }],
 ])('an invalid %s refuses the bundle, with its lab report and files', async (field, elements) => {
-  const expectedData = await readStoredData(server);
+  const expectedHashes = await hashStoredData(server);
 
   const response = user.publishResources(
     buildReport([], { presentedForm: [OTHER_PDF] }),
@@ -262,5 +262,5 @@ test.each([
   );
 
   await expect(response).rejects.toMatchObject({ errors: [{ row: 3, field }] });
-  expect(await readStoredData(server)).toEqual(expectedData);
+  expect(await hashStoredData(server)).toEqual(expectedHashes);
 });

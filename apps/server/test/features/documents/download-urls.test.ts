@@ -4,9 +4,9 @@ import { createRelative, revokeRelative } from '@portal/test-support/family';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { callDocumentRoute, getDownloadUrl } from '../../support/stored-documents.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let relative;
 let document;

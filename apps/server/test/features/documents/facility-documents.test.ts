@@ -18,11 +18,11 @@ import {
   downloadDocument,
   listStoredFiles,
 } from '../../support/stored-documents.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const CORRECTED_PDF = createPdf({ lines: ['Corrected report'] });
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 let patient;

@@ -6,9 +6,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { downloadDocument, listStoredFiles } from '../../support/stored-documents.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 const jpeg = await sharp(createPng({ width: 2 }))
   .jpeg()

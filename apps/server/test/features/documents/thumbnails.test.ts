@@ -14,9 +14,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 import { callDocumentRoute } from '../../support/stored-documents.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -19,9 +19,9 @@ import {
   downloadDocument,
   listStoredFiles,
 } from '../../support/stored-documents.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 let initialFileCount;

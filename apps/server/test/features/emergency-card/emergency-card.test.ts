@@ -6,12 +6,12 @@ import {
 } from '@portal/test-support/clinical-lists';
 import { beforeEach, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../support/fake-clock.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 
 const CONTACT = { name: 'Deniz', phone: '0532 123 45 67' };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -17,11 +17,11 @@ import {
   receiveCode,
 } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const MINOR_DETAILS = { relation: 'child', birthDate: '2015-01-01', guardianDeclaration: true };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -19,9 +19,9 @@ import { publishVisit } from '@portal/test-support/visits';
 import { describe, expect, test } from 'vitest';
 import { listFeedEvents } from '../../support/feed-events.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 function submitRevocationForm({ revocationUrl }) {
   return fetch(revocationUrl, { method: 'POST', body: new URLSearchParams() });

@@ -16,11 +16,11 @@ import {
 import { createSignedInUser } from '@portal/test-support/users';
 import { publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 import { readSummary, requestSummary } from './summary-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -2,10 +2,10 @@ import { buildMessage, buildObr, buildObx, buildPid } from '@portal/test-support
 import { listLabReports } from '@portal/test-support/lab-results';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { matchRefusal, postHl7, sendMessage } from '../../support/hl7-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createPatientUser } from './hl7-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 let patient;
 
 beforeEach(async () => {

@@ -4,13 +4,13 @@ import { buildMessage, buildPid, buildSegment } from '@portal/test-support/hl7';
 import { listAppointments } from '@portal/test-support/hospital-appointments';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { applyMessages, matchRefusal, sendMessage } from '../../support/hl7-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { buildNote, buildTime, createPatientUser, listPermutations } from './hl7-fixtures.ts';
 
 const STARTS_AT = '2027-01-14T10:00:00+03:00';
 const PAST_TIMING = '^^^202701081000^202701081030';
 
-const server = await createTestServer();
+const server = await getTestServer();
 let patient, doctor, code;
 
 beforeEach(async () => {

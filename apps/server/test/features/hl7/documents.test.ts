@@ -8,13 +8,13 @@ import { createPdf } from '@portal/test-support/pdf';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { applyMessages, matchRefusal, sendMessage } from '../../support/hl7-requests.ts';
 import { downloadDocument, listStoredFiles } from '../../support/stored-documents.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { buildFileObx, buildTextObx, buildTime, createPatientUser } from './hl7-fixtures.ts';
 
 const FILE_CONTENT = [buildFileObx(createPdf())];
 const TEXT_CONTENT = [buildTextObx('Admitted with chest pain.'), buildTextObx('Discharged well.')];
 
-const server = await createTestServer();
+const server = await getTestServer();
 let patient, documentNumber;
 
 beforeEach(async () => {

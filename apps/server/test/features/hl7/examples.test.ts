@@ -5,11 +5,11 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { applyMessages } from '../../support/hl7-requests.ts';
 import { importExampleCsv, readExampleFile } from '../../support/import-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const EXAMPLE_NAMES = ['adt-a04', 'adt-a40', 'siu-s12', 'oru-r01', 'mdm-t02'];
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 test('the example messages give the example patient an appointment, a report and a document', async () => {
   for (const collection of ['hospitals', 'units', 'doctors', 'patients'])

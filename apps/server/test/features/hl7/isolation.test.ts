@@ -6,10 +6,10 @@ import { createPdf } from '@portal/test-support/pdf';
 import { beforeEach, expect, test } from 'vitest';
 import { matchRefusal, postHl7, sendMessage } from '../../support/hl7-requests.ts';
 import { runDuringBulkImports } from '../../support/import-locks.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { buildFileObx, createPatientUser } from './hl7-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 let patient;
 
 beforeEach(async () => {

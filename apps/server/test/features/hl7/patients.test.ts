@@ -7,7 +7,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { listStoredPatients } from '../../../src/features/patients/patient-import-repository.ts';
 import { applyMessages, matchRefusal, sendMessage } from '../../support/hl7-requests.ts';
 import { importJson } from '../../support/import-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { buildTime, createPatientUser } from './hl7-fixtures.ts';
 
 const DEMOGRAPHICS = {
@@ -17,7 +17,7 @@ const DEMOGRAPHICS = {
   19: '20000000001',
 };
 
-const server = await createTestServer();
+const server = await getTestServer();
 let patientNumber;
 
 beforeEach(() => {

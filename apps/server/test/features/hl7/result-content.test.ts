@@ -12,10 +12,10 @@ import { createPdf } from '@portal/test-support/pdf';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { applyMessages, matchRefusal, postHl7, sendMessage } from '../../support/hl7-requests.ts';
 import { downloadDocument } from '../../support/stored-documents.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { buildFileObx, buildNote, buildTextObx, createPatientUser } from './hl7-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 let patient;
 
 beforeEach(async () => {

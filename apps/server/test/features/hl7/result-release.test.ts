@@ -6,10 +6,10 @@ import { createPdf } from '@portal/test-support/pdf';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { applyMessages } from '../../support/hl7-requests.ts';
 import { listTablesContaining } from '../../support/table-inspection.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { buildFileObx, buildNote, buildTime, createPatientUser } from './hl7-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 let patient;
 
 beforeEach(async () => {

@@ -7,7 +7,7 @@ import { createPdf } from '@portal/test-support/pdf';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { applyMessages, sendMessage } from '../../support/hl7-requests.ts';
 import { downloadDocument } from '../../support/stored-documents.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import {
   buildFileObx,
   buildNote,
@@ -17,7 +17,7 @@ import {
   listPermutations,
 } from './hl7-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 let patient;
 
 beforeEach(async () => {

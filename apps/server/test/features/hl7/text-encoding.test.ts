@@ -2,13 +2,13 @@ import { buildMessage, buildObr, buildObx, buildPid } from '@portal/test-support
 import { listLabReports } from '@portal/test-support/lab-results';
 import { beforeEach, expect, test } from 'vitest';
 import { applyMessages, matchRefusal, postHl7, sendMessage } from '../../support/hl7-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { buildNote, createPatientUser } from './hl7-fixtures.ts';
 
 const TURKISH_TEXT = 'Açlık şekeri İĞ';
 const TURKISH_TEXT_IN_8859_9 = 'A\xE7l\xFDk \xFEekeri \xDD\xD0';
 
-const server = await createTestServer();
+const server = await getTestServer();
 let patient;
 
 beforeEach(async () => {

@@ -11,9 +11,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { listPlannedFollowUps, publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { sendDuringRowLock } from '../../support/row-locks.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const testCodes = [(await createLabTest(server)).code];
 
 let user, caregiver, followUp, unpaidRequest;

@@ -5,9 +5,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { importCsv } from '../../support/import-requests.ts';
 import { exportRecordArchive } from '../../support/record-export.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

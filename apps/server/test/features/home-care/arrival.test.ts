@@ -13,9 +13,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { homeVisitReminderJob } from '../../../src/features/home-care/reminders/reminder-jobs.ts';
 import { listFeedEvents } from '../../support/feed-events.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const FRIDAY = { date: '2027-01-15', startTime: '09:00', endTime: '10:30' };
 const SATURDAY = { ...FRIDAY, date: '2027-01-16' };
 const TRANSITION_ERROR = { code: 'invalid_status_transition' };

@@ -7,9 +7,9 @@ import {
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { importCsv } from '../../support/import-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 const turkishUser = await createSignedInUser(server, { language: 'tr' });
 

@@ -16,9 +16,9 @@ import { listFeedEvents } from '../../support/feed-events.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
 import { exportRecordArchive } from '../../support/record-export.ts';
 import { countOutcomes } from '../../support/request-outcomes.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, patient, visit, labTest, importedFollowUp, followUp;
 

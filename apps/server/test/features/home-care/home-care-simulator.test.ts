@@ -10,9 +10,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { expect, onTestFinished, test } from 'vitest';
 import { startHomeCareSimulator } from '../../../dev/simulators/home-care-simulator.ts';
 import { createStaffMember } from '../../support/staff-members.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 
 async function startSimulatorAfterOneMinute() {

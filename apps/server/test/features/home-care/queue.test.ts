@@ -6,9 +6,9 @@ import {
 } from '@portal/test-support/home-care';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 function listQueue(query) {
   return server.backOffice.callRoute(routes.listHomeCareRequestsAsBackOffice, {

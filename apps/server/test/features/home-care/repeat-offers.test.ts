@@ -6,9 +6,9 @@ import {
 } from '@portal/test-support/home-care';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const DETAILS = { address: 'Bahar Sokak 9', timeWindow: 'evening', notes: 'Ring twice' };
 const UNAVAILABLE_ERROR = { code: 'catalogue_item_unavailable' };
 

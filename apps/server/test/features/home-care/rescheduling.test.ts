@@ -8,9 +8,9 @@ import {
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { listFeedEvents } from '../../support/feed-events.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const DATE_ERROR = { code: 'invalid_preferred_date' };
 
 let user;

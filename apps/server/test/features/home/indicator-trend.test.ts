@@ -2,9 +2,9 @@ import { routes } from '@portal/contract/route-table';
 import { importHealthSamples } from '@portal/test-support/indicators';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function importAndReadTrend(valueByTime) {
   const user = await createSignedInUser(server);

@@ -9,9 +9,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import Papa from 'papaparse';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { exportFhirBundle, fetchExport, listResources } from '../../support/record-export.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 const FASTING_GLUCOSE = {
   type: 'glucose',

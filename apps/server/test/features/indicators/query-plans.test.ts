@@ -14,12 +14,12 @@ import {
   updateImportId,
 } from '../../../src/features/indicators/sample-import-repository.ts';
 import { addMilliseconds } from '../../../src/time/instants.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const HISTORY_SAMPLE_COUNT = 5000;
 const BATCH_SAMPLE_COUNT = 500;
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 const profile = { id: user.profileId };
 

@@ -13,10 +13,10 @@ import { createSignedInUser } from '@portal/test-support/users';
 import Papa from 'papaparse';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { exportFhirBundle, fetchExport, listResources } from '../../support/record-export.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createOpenCall } from '../video-calls/call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 const GLUCOSE = {
   externalId: 'meter',

@@ -10,9 +10,9 @@ import {
 import { createSignedInUser } from '@portal/test-support/users';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 // Two days, their first and last seconds, and the extreme offsets make entries share days.
 const measuredAt = fc

@@ -1,10 +1,10 @@
 import { getIndicatorChart, importHealthSamples } from '@portal/test-support/indicators';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 // Today is 2027-01-11, so a week starts on 2027-01-05 and the previous one on 2026-12-29.
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -14,9 +14,9 @@ import {
   listResources,
   validateFhirBundle,
 } from '../../support/record-export.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 const PRESSURE_TARGET = { min: 110, max: 135, diastolicMin: 65, diastolicMax: 85 };
 

@@ -12,10 +12,10 @@ import {
 import { publishPatient } from '@portal/test-support/patients';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { postImport, readExampleFile } from '../../support/import-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from './lab-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -11,12 +11,12 @@ import {
 import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const MARCH = '2026-03-05T08:00:00+03:00';
 const JUNE = '2026-06-05T08:00:00+03:00';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, patient, patientNumber;
 beforeEach(async () => {

@@ -2,10 +2,10 @@ import { routes } from '@portal/contract/route-table';
 import { buildObservation, listLabReports } from '@portal/test-support/lab-results';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from './lab-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

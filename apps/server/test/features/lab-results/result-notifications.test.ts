@@ -7,10 +7,10 @@ import {
 import { listInboxItems } from '@portal/test-support/notifications';
 import { beforeEach, expect, test } from 'vitest';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from './lab-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -8,11 +8,11 @@ import { listInboxItems } from '@portal/test-support/notifications';
 import { linkPatient, publishPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { VERSION_1_PATIENT_ID, VERSION_1_RESOURCES } from './version-1-bundle.ts';
 import version1Rows from './version-1-rows.json' with { type: 'json' };
 
-const server = await createTestServer();
+const server = await getTestServer();
 const { database } = server;
 
 const { patientNumber } = await publishPatient(server);

@@ -12,10 +12,10 @@ import { listInboxItems } from '@portal/test-support/notifications';
 import { createPdf } from '@portal/test-support/pdf';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { exportFhirBundle, listResources } from '../../support/record-export.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from './lab-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -4,11 +4,11 @@ import { expect, test } from 'vitest';
 import { ENGLISH_ARTICLES } from '../../../dev/seed/library/english-articles.ts';
 import { TURKISH_ARTICLES } from '../../../dev/seed/library/turkish-articles.ts';
 import { importJson } from '../../support/import-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const ARTICLES_BY_LANGUAGE = { en: ENGLISH_ARTICLES, tr: TURKISH_ARTICLES };
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 
 for (const [language, articles] of Object.entries(ARTICLES_BY_LANGUAGE)) {

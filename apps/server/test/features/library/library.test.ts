@@ -3,9 +3,9 @@ import { createArticle, createQuiz, getArticleId } from '@portal/test-support/li
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { importExampleCsv } from '../../support/import-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 
 beforeEach(async () => {

@@ -14,9 +14,9 @@ import {
 } from '@portal/test-support/users';
 import { listVisits, publishVisit } from '@portal/test-support/visits';
 import { describe, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function isLinked(profile) {
   return (await findProfile(profile)).isLinked;

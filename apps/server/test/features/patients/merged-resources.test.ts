@@ -8,14 +8,14 @@ import {
 } from '@portal/test-support/lab-results';
 import { mergePatients, publishPatient } from '@portal/test-support/patients';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { buildResource, listAllItems } from '../clinical-lists/clinical-resources.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
 
 const EARLIER = { meta: { lastUpdated: '2027-01-04T10:00:00Z' } };
 const LATER = { meta: { lastUpdated: '2027-01-05T10:00:00Z' } };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 let duplicate;

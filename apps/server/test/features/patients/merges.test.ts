@@ -31,9 +31,9 @@ import { applyMessages } from '../../support/hl7-requests.ts';
 import { importJson } from '../../support/import-requests.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
 import { sendDuringRowLock } from '../../support/row-locks.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 let survivor;

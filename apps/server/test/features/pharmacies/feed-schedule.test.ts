@@ -4,10 +4,10 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { pharmacyFeedJob } from '../../../src/features/pharmacies/pharmacy-jobs.ts';
 import { FEED_ROW, startFeedListener } from '../../support/pharmacy-feed-listener.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { createDedicatedServer } from '../../support/test-server.ts';
 
 const feed = await startFeedListener(JSON.stringify([FEED_ROW]));
-const server = await createTestServer({ environment: { PHARMACY_FEED_URL: feed.url } });
+const server = await createDedicatedServer({ environment: { PHARMACY_FEED_URL: feed.url } });
 
 test('reads the feed at startup', async () => {
   const { api } = await createSignedInUser(server);

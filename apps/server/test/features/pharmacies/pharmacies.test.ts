@@ -4,11 +4,11 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { dutyCleanupJob } from '../../../src/features/pharmacies/pharmacy-jobs.ts';
 import { importCsv, importExampleCsv } from '../../support/import-requests.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const DEFAULT_HOURS = { startTime: undefined, endTime: undefined };
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 
 beforeEach(async () => {

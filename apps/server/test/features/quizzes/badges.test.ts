@@ -5,9 +5,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { importExampleCsv } from '../../support/import-requests.ts';
 import { TEST_START_TIME } from '../../support/fake-clock.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 let quiz;

@@ -3,10 +3,10 @@ import { createBadge, createQuiz, submitAttempt } from '@portal/test-support/lib
 import { createTestClient } from '@portal/test-support/test-backend';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { installation, startUpgradedServer } from '../../support/upgraded-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 await createBadge(server, { threshold: 2 });
 
 let user, original, translation;

@@ -9,7 +9,7 @@ import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { createStaffMember } from '../../support/staff-members.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const FATHER = {
   relation: 'parent',
@@ -19,7 +19,7 @@ const FATHER = {
   identityNumber: '11122233344',
 };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 function recordConsent({ userId }, body, api = server.backOffice) {
   return api.callRoute(routes.recordConsent, { params: { userId }, body });

@@ -4,9 +4,9 @@ import { createLinkedPatient, mergePatients, publishPatient } from '@portal/test
 import { createContact, createSession, createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { createStaffMember } from '../../support/staff-members.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const reception = await createStaffMember(server, ['reception']);
 
 const patient = await publishPatient(server, {

@@ -11,12 +11,12 @@ import { orphanedFileCleanupJob } from '../../../src/files/file-jobs.ts';
 import { insertFileLease } from '../../../src/files/file-lease-repository.ts';
 import { fetchExport, readZipFiles } from '../../support/record-export.ts';
 import { callDocumentRoute, listStoredFiles } from '../../support/stored-documents.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 // Larger than the socket buffers, so that the server cannot finish a download that is not read.
 const LARGE_PDF = createPdf({ sizeBytes: 19_000_000 });
 
-const server = await createTestServer();
+const server = await getTestServer();
 let user;
 
 beforeEach(async () => {

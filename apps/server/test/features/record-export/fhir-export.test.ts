@@ -20,9 +20,9 @@ import {
   listResources,
   validateFhirBundle,
 } from '../../support/record-export.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { createDedicatedServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await createDedicatedServer();
 
 const INDICATORS = [
   { type: 'height', value: 180, loinc: '8302-2', ucum: 'cm' },

@@ -4,9 +4,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import Papa from 'papaparse';
 import { beforeEach, expect, test } from 'vitest';
 import { fetchExport } from '../../support/record-export.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const measuredAt = '2027-01-05T23:30:00+01:00';
 let user;
 

@@ -11,7 +11,7 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { exportFhirBundle, exportRecordArchive } from '../../support/record-export.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const UPLOADED_PDF = createPdf({ sizeBytes: 2000 });
 const HOSPITAL_PDF = createPdf({ sizeBytes: 3000 });
@@ -25,7 +25,7 @@ const RECORD_LISTS = [
   'documents.json',
 ];
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 function listRecords(files) {
   return RECORD_LISTS.flatMap((fileName) => JSON.parse(files[fileName]));

@@ -4,9 +4,9 @@ import { expect, test } from 'vitest';
 import { journalCleanupJob, journalWriteJob } from '../../../src/features/restore/journal-jobs.ts';
 import { appendToJournal, readJournal } from '../../../src/features/restore/revocation-journal.ts';
 import { orphanedFileCleanupJob } from '../../../src/files/file-jobs.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const { fileStorage } = server.dependencies;
 
 /** Returns the change that the journal should receive. */

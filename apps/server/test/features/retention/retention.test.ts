@@ -12,9 +12,9 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { retentionJob } from '../../../src/features/retention/retention-jobs.ts';
 import { listAllFeedEvents } from '../../support/feed-events.ts';
 import { runDuringBulkImports } from '../../support/import-locks.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

@@ -9,10 +9,10 @@ import { createPdf } from '@portal/test-support/pdf';
 import { saveSharingSelection } from '@portal/test-support/sharing';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createOpenCall } from '../video-calls/call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let call, patientNumber, resources;
 

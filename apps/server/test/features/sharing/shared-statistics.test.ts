@@ -1,10 +1,10 @@
 import { createIndicatorEntry } from '@portal/test-support/indicators';
 import { saveSharingSelection } from '@portal/test-support/sharing';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createOpenCall } from '../video-calls/call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 /** Shares `entries` on 11 January 2027, and returns what the clinician reads. */
 async function shareEntries(type, entries) {

@@ -3,11 +3,11 @@ import { createClinicalItem, publishClinicalItem } from '@portal/test-support/cl
 import { createCaregiver, revokeRelative } from '@portal/test-support/family';
 import { saveSharingSelection } from '@portal/test-support/sharing';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { readSummary } from '../health-summary/summary-fixtures.ts';
 import { createOpenCall } from '../video-calls/call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let patient, call;
 beforeEach(async () => {

@@ -13,10 +13,10 @@ import { saveSharingSelection } from '@portal/test-support/sharing';
 import { createSignedInUser } from '@portal/test-support/users';
 import { createClinician } from '@portal/test-support/video-calls';
 import { describe, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createOpenCall, setClockTime } from '../video-calls/call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 const NO_ITEMS = { summaries: [], indicators: [], documents: [], labReports: [] };
 const PRIVATE_NOTE = 'For my eyes only';

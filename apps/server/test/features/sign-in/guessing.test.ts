@@ -9,10 +9,10 @@ import {
 import { describe, expect, test } from 'vitest';
 import { credentialCleanupJob } from '../../../src/features/sign-in/sign-in-jobs.ts';
 import { countOutcomes } from '../../support/request-outcomes.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createSignInRequests } from './sign-in-requests.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const { sendCodeRequest, submitCode } = createSignInRequests(server);
 
 function repeatRequest(requestCount: number, sendRequest) {

@@ -5,9 +5,9 @@ import { createSession, createSignedInUser, requestSignInCode } from '@portal/te
 import { describe, expect, test } from 'vitest';
 import { credentialCleanupJob } from '../../../src/features/sign-in/sign-in-jobs.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 function getAccount({ api }) {
   return api.callRoute(routes.getAccount, {});

@@ -9,10 +9,10 @@ import {
 } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { countOutcomes } from '../../support/request-outcomes.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createSignInRequests } from './sign-in-requests.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const { sendCodeRequest, submitCode } = createSignInRequests(server);
 
 function submitIncorrectCodes({ challengeId, verificationCode }, attemptCount: number) {

@@ -5,9 +5,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { countOutcomes } from '../../support/request-outcomes.ts';
 import { countBlockedConnections } from '../../support/row-locks.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const DATE = '2027-01-15';
 
 let user;

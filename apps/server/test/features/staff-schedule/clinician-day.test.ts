@@ -5,9 +5,9 @@ import { uploadDocument } from '@portal/test-support/documents';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { createStaffMember } from '../../support/staff-members.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function createVideoAppointment() {
   const clinician = await createStaffMember(server, ['clinician']);

@@ -5,9 +5,9 @@ import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { createStaffMember } from '../../support/staff-members.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const { api } = await createStaffMember(server, ['reception']);
 
 async function listDay(query) {

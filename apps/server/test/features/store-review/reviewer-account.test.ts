@@ -14,9 +14,9 @@ import {
   reviewerExpiryJob,
 } from '../../../src/features/store-review/store-review-jobs.ts';
 import { listFeedEvents } from '../../support/feed-events.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function issueCode() {
   const body = { validDays: 10 };

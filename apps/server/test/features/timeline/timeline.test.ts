@@ -10,9 +10,9 @@ import { createLinkedPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 const patient = await createLinkedPatient(server, user);
 const doctor = await createDoctor(server, { name: 'İpek Işık' });

@@ -4,10 +4,10 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { requestPatientCredentials } from '@portal/test-support/video-calls';
 import { describe, expect, test } from 'vitest';
 import { appointmentOutcomeJob } from '../../../src/features/appointments/attendance/attendance-jobs.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createOpenCall, setClockTime } from './call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 async function createRelativeCall() {
   return createOpenCall(server, await createRelative(server, await createSignedInUser(server)));

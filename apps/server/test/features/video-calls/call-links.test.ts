@@ -10,10 +10,10 @@ import { createTestClient } from '@portal/test-support/test-backend';
 import { createSignedInUser } from '@portal/test-support/users';
 import { createClinician } from '@portal/test-support/video-calls';
 import { describe, expect, test } from 'vitest';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createOpenCall, setClockTime } from './call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 function getCallDetails({ clinician }, token = clinician.linkToken) {
   return createTestClient(server.url, token).callRoute(routes.getCallDetails, {

@@ -1,15 +1,15 @@
 import { createHmac } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createTurnMediaRelay } from '../../../src/adapters/turn-media-relay.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { createDedicatedServer } from '../../support/test-server.ts';
 import { createOpenCall } from './call-fixtures.ts';
 
 const TURN_SECRET = 'test-turn-secret';
 
-const server = await createTestServer({
+const server = await createDedicatedServer({
   environment: { TURN_URL: 'turn:127.0.0.1:3478, turns:127.0.0.1:443', TURN_SECRET },
 });
-const serverWithoutRelay = await createTestServer({
+const serverWithoutRelay = await createDedicatedServer({
   overrides: { mediaRelay: createTurnMediaRelay({}) },
 });
 

@@ -2,10 +2,10 @@ import { REPLACED_CLOSE_CODE } from '@portal/contract/video-calls';
 import { afterAll, expect, test } from 'vitest';
 import { terminateListenConnections } from '../../support/listen-connections.ts';
 import { startSecondServer } from '../../support/second-server.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createOpenCall } from './call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const otherServer = await startSecondServer(server);
 afterAll(() => otherServer.stop());
 

@@ -3,10 +3,10 @@ import { expect, test } from 'vitest';
 import { runAsDemoUser } from '../../../dev/seed/seed-demo-account.ts';
 import { seedDirectory } from '../../../dev/seed/seed-directory.ts';
 import { ensureJoinableAppointment } from '../../../dev/simulators/video-appointment-simulator.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { setClockTime } from './call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 await runAsDemoUser(server, seedDirectory);
 
 test.each(['09:00:00', '09:49:30', '23:45:00', '23:59:00'])(

@@ -10,10 +10,10 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { followUpReminderJob } from '../../../src/features/visits/follow-ups/reminder-jobs.ts';
 import { listFeedEvents } from '../../support/feed-events.ts';
 import { createStaffMember } from '../../support/staff-members.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createOpenCall, setClockTime } from '../video-calls/call-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const testCodes = [(await createLabTest(server)).code];
 
 let user, patient, call, body;

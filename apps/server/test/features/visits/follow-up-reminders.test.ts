@@ -12,9 +12,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { listPlannedFollowUps, publishFollowUp, publishVisit } from '@portal/test-support/visits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { followUpReminderJob } from '../../../src/features/visits/follow-ups/reminder-jobs.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const testCodes = [(await createLabTest(server)).code];
 
 let user, patient, doctor, visit, followUp;

@@ -7,9 +7,9 @@ import { listVisits, publishFollowUp, publishVisit } from '@portal/test-support/
 import { beforeEach, describe, expect, test } from 'vitest';
 import { importCsv } from '../../support/import-requests.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 let patient;

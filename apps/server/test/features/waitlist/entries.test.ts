@@ -29,10 +29,10 @@ import { importJson } from '../../support/import-requests.ts';
 import { exportRecordArchive } from '../../support/record-export.ts';
 import { countOutcomes } from '../../support/request-outcomes.ts';
 import { createStaffMember } from '../../support/staff-members.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 import { createLinkedUser } from '../appointments/imports/schedule-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, doctor;
 beforeEach(async () => {

@@ -27,12 +27,12 @@ import { listFeedEvents } from '../../support/feed-events.ts';
 import { importJson } from '../../support/import-requests.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
 import { countOutcomes } from '../../support/request-outcomes.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
 const DATE = '2027-01-14';
 const SLOT_START = `${DATE}T10:00:00+03:00`;
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, otherUser, doctor;
 beforeEach(async () => {

@@ -6,12 +6,12 @@ import {
 } from '@portal/test-support/hospital-appointments';
 import { listInboxItems } from '@portal/test-support/notifications';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 import { createLinkedUser, createSchedule, DATE } from './schedule-fixtures.ts';
 
 const ALL_TIMES = ['10:00', '10:30', '11:00'];
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, schedule;
 beforeEach(async () => {

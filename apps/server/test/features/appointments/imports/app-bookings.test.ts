@@ -10,7 +10,7 @@ import { importAppointments, listAppointments } from '@portal/test-support/hospi
 import { publishPatient, unlinkPatient } from '@portal/test-support/patients';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { listFeedEvents } from '../../../support/feed-events.ts';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 import {
   buildInstant,
   createLinkedUser,
@@ -20,7 +20,7 @@ import {
 
 const SECOND_SLOT_TIME = { startTime: '10:30', endTime: '11:00' };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, schedule;
 beforeEach(async () => {

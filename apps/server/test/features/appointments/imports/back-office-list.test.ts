@@ -2,10 +2,10 @@ import { routes } from '@portal/contract/route-table';
 import { importAppointments, publishAppointment } from '@portal/test-support/hospital-appointments';
 import { createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 import { createLinkedUser, createSchedule, DATE } from './schedule-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 const user = await createLinkedUser(server);
 const unlinkedUser = await createSignedInUser(server, { name: 'Can Demir' });

@@ -4,10 +4,10 @@ import { createDoctor, createUnit } from '@portal/test-support/directory';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { importJson } from '../../../support/import-requests.ts';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 import { createSchedule } from './schedule-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const user = await createSignedInUser(server);
 
 describe.each([

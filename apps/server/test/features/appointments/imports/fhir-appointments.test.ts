@@ -10,7 +10,7 @@ import {
 } from '@portal/test-support/lab-results';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { importExampleCsv, readExampleFile } from '../../../support/import-requests.ts';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 import {
   buildInstant,
   createCaregiver,
@@ -22,7 +22,7 @@ import {
 
 const PATIENT = { actor: { reference: 'Patient/patient' } };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, schedule, resource;
 beforeEach(async () => {

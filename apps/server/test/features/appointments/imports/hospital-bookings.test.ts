@@ -22,7 +22,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { reminderJob } from '../../../../src/features/appointments/reminders/reminder-jobs.ts';
 import { listFeedEvents } from '../../../support/feed-events.ts';
 import { openLiveEventSocket } from '../../../support/live-event-socket.ts';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 import {
   buildInstant,
   createLinkedUser,
@@ -32,7 +32,7 @@ import {
 
 const LATER_TIME = { startTime: '11:00', endTime: '11:30' };
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, schedule, row;
 beforeEach(async () => {

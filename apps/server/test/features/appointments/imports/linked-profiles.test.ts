@@ -18,7 +18,7 @@ import { openLiveEventSocket } from '../../../support/live-event-socket.ts';
 import { exportRecordArchive } from '../../../support/record-export.ts';
 import { countOutcomes } from '../../../support/request-outcomes.ts';
 import { listTablesContaining } from '../../../support/table-inspection.ts';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 import {
   buildInstant,
   createCaregiver,
@@ -27,7 +27,7 @@ import {
   listInboxTitles,
 } from './schedule-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, caregiver, schedule;
 beforeEach(async () => {

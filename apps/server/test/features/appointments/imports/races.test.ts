@@ -13,7 +13,7 @@ import { publishPatient } from '@portal/test-support/patients';
 import * as fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { sendDuringRowLock } from '../../../support/row-locks.ts';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 import { buildInstant, createLinkedUser, createSchedule, DATE } from './schedule-fixtures.ts';
 
 const TIMES = Array.from({ length: 21 }, (_value, hour) => `${String(hour).padStart(2, '0')}:00`);
@@ -22,7 +22,7 @@ const USER_COUNT = 6;
 const ROW_COUNT = 4;
 const ROUND_COUNT = 10;
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 function ignoreRefusal(error) {
   if (error.code !== 'slot_unavailable') throw error;

@@ -11,10 +11,10 @@ import {
   requestPatientCredentials,
 } from '@portal/test-support/video-calls';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 import { buildInstant, createCaregiver, createLinkedUser, DATE } from './schedule-fixtures.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user, caregiver, appointment, clinician;
 beforeEach(async () => {

@@ -13,9 +13,9 @@ import {
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, expect, test } from 'vitest';
 import { readPdfPages } from '../../../support/pdf-text.ts';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 let user;
 beforeEach(async () => {

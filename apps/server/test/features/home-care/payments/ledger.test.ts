@@ -10,9 +10,9 @@ import {
 import { createSignedInUser } from '@portal/test-support/users';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 
 /** Each test has a day of its own. */
 async function signInOn(date: string, overrides = {}) {

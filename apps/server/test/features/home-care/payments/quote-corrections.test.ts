@@ -13,9 +13,9 @@ import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { listFeedEvents } from '../../../support/feed-events.ts';
 import { sendDuringRowLock } from '../../../support/row-locks.ts';
-import { createTestServer } from '../../../support/test-server.ts';
+import { getTestServer } from '../../../support/test-server.ts';
 
-const server = await createTestServer();
+const server = await getTestServer();
 const gateway = server.paymentGateway;
 
 const QUOTED_PRICE = 48_000;

@@ -11,12 +11,12 @@ import { createHttpPaymentGateway } from '../../../../src/adapters/http-payment-
 import { cancelUnconfirmedRequests } from '../../../../src/features/home-care/cancel-request.ts';
 import { getPayment } from '../../../../src/features/home-care/payments/payment-repository.ts';
 import { startPaymentListener } from '../../../support/payment-listener.ts';
-import { createTestServer } from '../../../support/test-server.ts';
+import { createDedicatedServer } from '../../../support/test-server.ts';
 
 const listener = await startPaymentListener();
 afterAll(() => listener.stop());
 const { gateway } = listener;
-const server = await createTestServer({
+const server = await createDedicatedServer({
   overrides: { paymentGateway: createHttpPaymentGateway(listener.environment) },
 });
 

@@ -8,10 +8,10 @@ import {
 } from '@portal/test-support/home-care';
 import { createSignedInUser } from '@portal/test-support/users';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestServer } from '../../../support/test-server.ts';
+import { createDedicatedServer } from '../../../support/test-server.ts';
 
-const serverWithoutGateway = await createTestServer({ overrides: { paymentGateway: null } });
-const serverWithGateway = await createTestServer();
+const serverWithoutGateway = await createDedicatedServer({ overrides: { paymentGateway: null } });
+const serverWithGateway = await createDedicatedServer();
 const TRANSITION_ERROR = { code: 'invalid_status_transition' };
 
 let server;

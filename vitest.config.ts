@@ -31,7 +31,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          // Each file has its own server and database, so files can share loaded modules.
+          // A worker's files share its loaded modules and its server, whose data each file resets.
           isolate: false,
           unstubEnvs: true,
           include: ['apps/server/test/**/*.test.ts'],

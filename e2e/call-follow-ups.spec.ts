@@ -51,6 +51,19 @@ test('a clinician adds and removes a follow-up on the call page', async ({ page,
   await expect.poll(() => listPlannedFollowUps(user)).toEqual([]);
 });
 
+test('the call page offers no form while it cannot list the follow-ups', async ({
+  page,
+  server,
+}) => {
+  const { appointment } = await createOpenCall(server, 'Feride Failure');
+  await page.route('**/follow-ups', (route) => route.abort());
+
+  await page.goto((await createClinician(server, appointment)).link.url);
+
+  await expect(page.getByText('The server cannot be reached')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add a follow-up' })).toBeHidden();
+});
+
 test('a clinician adds and removes a follow-up in the console', async ({ page, server }) => {
   const { user } = await createOpenCall(server, 'Canan Console', { email: SAMPLE_CLINICIAN_EMAIL });
   const row = page.getByRole('row', { name: user.name });

@@ -134,3 +134,13 @@ test('an absence whose response was lost is not replaced by the next one', async
   await expect(page.getByRole('cell', { name: doctors[1].name })).toBeVisible();
   await expect(page.getByRole('cell', { name: doctors[0].name })).toBeVisible();
 });
+
+test('the absence form says when it cannot count the appointments', async ({ page, server }) => {
+  const doctor = await createDoctor(server);
+  await signIn(page, 'reception', '/absences');
+  await page.route(`**${routes.previewDoctorAbsence.path}?*`, (route) => route.abort());
+
+  await fillAbsence(page, doctor);
+
+  await expect(page.getByRole('dialog').getByText('The server did not answer')).toBeVisible();
+});

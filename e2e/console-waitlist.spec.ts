@@ -44,3 +44,20 @@ test('reception removes a patient from the waitlist', async ({ page, server }) =
 
   expect(await getWaitlistEntry(user, entry)).toMatchObject({ status: 'withdrawn' });
 });
+
+test('a list says that it may be outdated when its refresh is rate limited', async ({
+  page,
+  server,
+}) => {
+  const doctor = await createDoctor(server);
+  const user = await createSignedInUser(server, { name: 'Rana Limited' });
+  await joinWaitlist(user, doctor);
+  await signIn(page, 'reception', '/waitlist');
+  await expect(page.getByRole('row', { name: user.name })).toBeVisible();
+
+  const json = { code: 'rate_limited', message: 'Too many requests' };
+  await page.route('**/waitlist-entries*', (route) => route.fulfill({ status: 429, json }));
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(page.getByText('This could not be refreshed')).toBeVisible();
+});

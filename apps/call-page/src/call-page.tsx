@@ -1,5 +1,9 @@
 import { hasErrorCode, isRetryableError } from '@portal/contract/errors';
-import { videoCallRoutes, type CallDetails } from '@portal/contract/video-calls';
+import {
+  getCallWindowState,
+  videoCallRoutes,
+  type CallDetails,
+} from '@portal/contract/video-calls';
 import type { ReactNode } from 'react';
 import type { CallLink } from './call-link.ts';
 import { CallPanel } from './call-panel.tsx';
@@ -68,7 +72,9 @@ export function CallPage({ link }: { link: CallLink }): ReactNode {
   const { data: details, error } = usePolledData(() =>
     api.callRoute(videoCallRoutes.getCallDetails, { params: { callRoomId } }),
   );
-  const hasAccessEnded = Boolean(error) && !isRetryableError(error);
+  // While the server is unreachable, only the page's own clock shows that the window has closed.
+  const isWindowClosed = details && getCallWindowState(details, new Date()) === 'closed';
+  const hasAccessEnded = Boolean(error) && (!isRetryableError(error) || isWindowClosed === true);
 
   return (
     <>

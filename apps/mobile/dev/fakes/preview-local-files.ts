@@ -23,6 +23,12 @@ export const previewLocalFiles: LocalFiles = {
 
   deleteFile: (uri) => previewFiles.delete(uri),
 
+  deleteDownloads: (profileId = '') => {
+    for (const uri of previewFiles.keys()) {
+      if (uri.includes(`${profileId}/downloads/`)) previewFiles.delete(uri);
+    }
+  },
+
   retainProfiles: async (profileIds) => {
     if (profileIds.length === 0) previewFiles.clear();
   },

@@ -33,6 +33,11 @@ export const deviceLocalFiles: LocalFiles = {
 
   deleteFile: (uri) => deleteEntry(new File(uri)),
 
+  deleteDownloads: (profileId) => {
+    const directory = getAreaDirectory('downloads');
+    deleteEntry(profileId ? new Directory(directory, profileId) : directory);
+  },
+
   retainProfiles: async (profileIds) => {
     const profileDirectories = AREAS.map(getAreaDirectory)
       .filter((directory) => directory.exists)

@@ -121,7 +121,7 @@ const AFFECTED_ROUTES_BY_TOPIC: Record<ChangeTopic, RouteDefinition[]> = {
     routes.countUnreadNotifications,
     routes.listNotifications,
   ],
-  quizzes: [routes.getArticle, routes.listBadges, routes.listQuizzes],
+  quizzes: [routes.getArticle, routes.getQuiz, routes.listBadges, routes.listQuizzes],
   sharing: [routes.getSharingSelection],
   visits: [
     ...CONVERSATION_ROUTES,

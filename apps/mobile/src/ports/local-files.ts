@@ -20,6 +20,8 @@ export interface LocalFiles {
   writeFile: (uri: string, content: Uint8Array) => Promise<void>;
   /** Does nothing when the file is missing. */
   deleteFile: (uri: string) => void;
+  /** Deletes the `downloads` area of `profileId`, or else of every profile. It is not encrypted. */
+  deleteDownloads: (profileId?: string) => void;
   /** Deletes the files of every profile that is not in `profileIds`. */
   retainProfiles: (profileIds: string[]) => Promise<void>;
 }

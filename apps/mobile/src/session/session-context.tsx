@@ -59,6 +59,7 @@ export function SessionProvider({
     async function expireSession(): Promise<void> {
       await storage.close();
       await storage.removeItem(CACHE_VALUE_NAME);
+      dependencies.localFiles.deleteDownloads();
 
       const expiredCredentials = { ...credentials, token: null };
       await saveCredentials(dependencies, expiredCredentials);

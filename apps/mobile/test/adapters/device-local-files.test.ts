@@ -40,3 +40,18 @@ test.each(['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'uploads'])(
     expect(deviceLocalFiles.hasFile(uri)).toBe(false);
   },
 );
+
+test.each([
+  ['relative', ['self']],
+  [undefined, []],
+])('deleteDownloads with profileId=%s keeps those of %j', (profileId, expectedIds) => {
+  const profileIds = ['self', 'relative'];
+  for (const id of profileIds) createFile(prepareUploadUri(id, 'downloads'));
+
+  deviceLocalFiles.deleteDownloads(profileId);
+
+  const keptIds = profileIds.filter((id) =>
+    deviceLocalFiles.hasFile(prepareUploadUri(id, 'downloads')),
+  );
+  expect(keptIds).toEqual(expectedIds);
+});

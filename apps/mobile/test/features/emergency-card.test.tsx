@@ -51,6 +51,16 @@ describe("a relative's card that was never opened", () => {
     expect(await screen.findByText('Warfarin')).toBeOnTheScreen();
   });
 
+  test("has the relative's corrected name", async () => {
+    const params = { profileId: father.profileId };
+    await user.api.callRoute(routes.updateRelative, { params, body: { name: 'Mehmet Kaya' } });
+
+    await waitUntilRouteCached(device, routes.getEmergencyCard, 'Mehmet Kaya');
+    await openCardOffline();
+
+    expect(await screen.findByRole('heading', { name: 'Mehmet Kaya' })).toBeOnTheScreen();
+  });
+
   test('loses a medicine whose course ends while the phone is offline', async () => {
     const endDate = getHospitalDateTime(new Date()).date;
     await createClinicalItem(father, 'medication', { name: 'Cefuroxime', endDate });

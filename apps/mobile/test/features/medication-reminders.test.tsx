@@ -207,6 +207,34 @@ describe('a dose', () => {
     await waitForDoses(user, [{ date: today, time: '08:00', status: 'taken' }]);
   });
 
+  test('that the server refuses is reported, and can be marked again', async () => {
+    await createReminder(user);
+    await openPortal('/health');
+    device.network.injectFault({ method: 'POST', pathPattern: /doses/, stage: 'refused' });
+
+    await pressButton('Mark taken: Ramipril 5 mg');
+    await screen.findByText(/^The 08:00 dose of Ramipril 5 mg on .* was not saved/);
+    await pressButton('Mark taken: Ramipril 5 mg');
+
+    await waitForDoses(user, [{ status: 'taken' }]);
+  });
+
+  test('that is not sent yet is named in the sign-out warning', async () => {
+    await createReminder(user);
+    await openPortal('/health');
+    await setConnected(device, false);
+    await pressButton('Mark taken: Ramipril 5 mg');
+    await screen.findByText('Taken');
+
+    await restartPortal(device, '/settings');
+    await pressButton('Sign out');
+
+    await screen.findByLabelText('Phone number');
+    expect(device.dialogs.confirmAction.mock.lastCall[0].message).toMatch(
+      /^1 dose that you marked/,
+    );
+  });
+
   test("is recorded for the notification's day and relative when its button launches the app", async () => {
     const father = await createRelative(server, user);
     await createReminder(father, { times: ['23:50'] });

@@ -96,6 +96,15 @@ test('starts again when the questions were replaced during the attempt', async (
   expect(screen.getByText('Question text 1')).toBeOnTheScreen();
 });
 
+test('starts again when the server refuses answers to replaced questions', async () => {
+  await openQuiz();
+  await createQuiz(server, user, { code: quiz.code, option1: 'Replaced option' });
+
+  await answerQuiz(['Third option', 'Fourth option']);
+
+  expect(await screen.findByText(/the quiz has started again/)).toBeOnTheScreen();
+});
+
 test('shows the progress toward a locked badge', async () => {
   await createBadge(server, { code: 'PASSED-7', threshold: 7 });
   await submitAttempt(user, quiz);

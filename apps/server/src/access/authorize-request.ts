@@ -4,14 +4,9 @@ import type { RouteAccess, RouteDefinition } from '@portal/contract/route';
 import type { FastifyRequest } from 'fastify';
 import type { ConsentParties } from '../profiles/consent-repository.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
-import { requireCurrentRoom, requireParticipantRoom } from './call-access.ts';
+import { requireCurrentRoom, requireLinkRoom, requireParticipantRoom } from './call-access.ts';
 import type { CallRoom } from './call-room-repository.ts';
-import {
-  verifyDownloadToken,
-  verifyLinkToken,
-  verifyRoomToken,
-  type Participant,
-} from './call-tokens.ts';
+import { verifyDownloadToken, verifyRoomToken, type Participant } from './call-tokens.ts';
 import { isUserDeleted } from './deleted-user-repository.ts';
 import { verifyDownloadGrant } from './download-urls.ts';
 import {
@@ -139,10 +134,10 @@ async function authorizeClinician(
   access: 'callLink' | 'callDownloadUrl',
   { token, query, params: { callRoomId = '' } }: Credentials,
 ): Promise<CallAuthorization> {
-  if (access === 'callLink') verifyLinkToken(dependencies, callRoomId, token);
-  else verifyDownloadToken(dependencies, callRoomId, String(query.token));
+  if (access === 'callLink')
+    return buildClinicianAuthorization(await requireLinkRoom(dependencies, callRoomId, token));
 
-  // After a move to an earlier slot, the window closes before the token expires.
+  verifyDownloadToken(dependencies, callRoomId, String(query.token));
   return buildClinicianAuthorization(await requireCurrentRoom(dependencies, callRoomId));
 }
 

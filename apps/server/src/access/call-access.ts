@@ -1,9 +1,10 @@
 import { ApiError } from '@portal/contract/errors';
-import { getCallWindowState } from '@portal/contract/video-calls';
+import { getCallWindow, getCallWindowState } from '@portal/contract/video-calls';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { getCallRoom, type CallRoom } from './call-room-repository.ts';
-import type { Participant } from './call-tokens.ts';
+import { verifyLinkToken, type Participant } from './call-tokens.ts';
 import { requireSessionById } from './sessions.ts';
+import { requireStaffMember } from './staff-sessions.ts';
 
 export function assertCallIsOpen(room: CallRoom, now: Date): void {
   const windowState = getCallWindowState(room, now);
@@ -36,6 +37,25 @@ export async function requireCurrentRoom(
   const room = await requireActiveRoom(dependencies, callRoomId);
   if (getCallWindowState(room, dependencies.clock.now()) === 'closed') {
     throw new ApiError('call_not_open', `callRoomId=${callRoomId} has windowState=closed`);
+  }
+  return room;
+}
+
+/** A link from the console ends with its staff session, because it stays in the browser's history. */
+export async function requireLinkRoom(
+  dependencies: ServerDependencies,
+  callRoomId: string,
+  linkToken: string,
+): Promise<CallRoom> {
+  const { staffTokenHash } = verifyLinkToken(dependencies, callRoomId, linkToken);
+  // After a move to an earlier slot, the window closes before the token expires.
+  const room = await requireCurrentRoom(dependencies, callRoomId);
+
+  if (staffTokenHash) {
+    // A clinician in a call is idle in the console, so no timeout applies once the window has opened.
+    const { opensAt } = getCallWindow(room);
+    const now = dependencies.clock.now();
+    await requireStaffMember(dependencies.database, staffTokenHash, now < opensAt ? now : opensAt);
   }
   return room;
 }

@@ -11,6 +11,11 @@ const DOWNLOAD_TOKEN_LIFETIME_MS = MINUTE_MS;
 export type Participant =
   { role: 'patient'; sessionId: string; profileId: string } | { role: 'clinician' };
 
+/** `staffTokenHash` is absent when the API key has created the link. */
+interface LinkIssuer {
+  staffTokenHash?: string;
+}
+
 type TokenDependencies = Pick<ServerDependencies, 'configuration' | 'clock'>;
 
 interface TokenScope {
@@ -78,17 +83,18 @@ export function verifyRoomToken(
 export function signLinkToken(
   dependencies: TokenDependencies,
   callRoomId: string,
+  issuer: LinkIssuer,
   expiresAt: Date,
 ): string {
-  return signToken(dependencies, { purpose: 'linkToken', callRoomId }, {}, expiresAt);
+  return signToken(dependencies, { purpose: 'linkToken', callRoomId }, issuer, expiresAt);
 }
 
 export function verifyLinkToken(
   dependencies: TokenDependencies,
   callRoomId: string,
   token: string,
-): void {
-  verifyToken(dependencies, { purpose: 'linkToken', callRoomId }, token);
+): LinkIssuer {
+  return verifyToken(dependencies, { purpose: 'linkToken', callRoomId }, token) as LinkIssuer;
 }
 
 export function signDownloadToken(dependencies: TokenDependencies, callRoomId: string): string {

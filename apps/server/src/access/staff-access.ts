@@ -23,6 +23,8 @@ export interface BackOfficeAuthorization {
   actor: Actor;
   /** Null for the API key. */
   staff: StaffMember | null;
+  /** Identifies the session of `staff`. */
+  tokenHash?: string;
 }
 
 /**
@@ -68,12 +70,12 @@ export async function authorizeBackOffice(
     return { actor: { kind: 'integration' }, staff: null };
   }
 
-  const { actor, staff } = await authorizeStaff(dependencies, request);
+  const { actor, staff, tokenHash } = await authorizeStaff(dependencies, request);
   if (!canCallRoute(staff.roles, route)) {
     throw new ApiError(
       'forbidden',
       `roles=${staff.roles.join()} may not call ${route.method} ${route.path}`,
     );
   }
-  return { actor, staff };
+  return { actor, staff, tokenHash };
 }

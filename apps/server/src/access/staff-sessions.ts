@@ -18,6 +18,8 @@ import {
 
 // Roles are read at sign-in, so this also bounds the time for which a withdrawn role still works.
 const STAFF_SESSION_LIFETIME_MS = 12 * HOUR_MS;
+// A call link needs its session until the call window closes.
+const EXPIRED_SESSION_RETENTION_MS = 12 * HOUR_MS;
 const TOKEN_BYTES = 32;
 
 export interface StaffSession {
@@ -59,6 +61,18 @@ export async function createStaffSession(
   return token;
 }
 
+/** Requires that the session has not ended, and had not expired at `validAt`. */
+export async function requireStaffMember(
+  database: Database,
+  tokenHash: string,
+  validAt: Date,
+): Promise<StaffMember> {
+  const staff = await findSignedInStaffMember(database, tokenHash, getExpiryCutoffs(validAt));
+  if (!staff) throw new ApiError('unauthenticated', 'The staff session has ended or expired');
+
+  return staff;
+}
+
 export async function requireStaffSession(
   dependencies: SessionDependencies,
   token: string,
@@ -66,12 +80,10 @@ export async function requireStaffSession(
   const { database, clock } = dependencies;
   const tokenHash = computeTokenHash(dependencies, token);
 
-  const staff = await findSignedInStaffMember(database, tokenHash, getExpiryCutoffs(clock.now()));
-  if (!staff) throw new ApiError('unauthenticated', 'The staff session has ended or expired');
-
-  return { tokenHash, staff };
+  return { tokenHash, staff: await requireStaffMember(database, tokenHash, clock.now()) };
 }
 
 export function deleteExpiredStaffSessions(database: Database, now: Date): Promise<void> {
-  return deleteStaffSessionsBefore(database, getExpiryCutoffs(now));
+  const expiredAt = new Date(now.getTime() - EXPIRED_SESSION_RETENTION_MS);
+  return deleteStaffSessionsBefore(database, getExpiryCutoffs(expiredAt));
 }

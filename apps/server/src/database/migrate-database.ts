@@ -69,6 +69,7 @@ import { pendingChangesMigration } from './migrations/064-pending-changes.ts';
 import { clinicalSourceKeysMigration } from './migrations/065-clinical-source-keys.ts';
 import { recordOriginsMigration } from './migrations/066-record-origins.ts';
 import { visitAttendanceMigration } from './migrations/067-visit-attendance.ts';
+import { resourceSourceKeysMigration } from './migrations/068-resource-source-keys.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -147,6 +148,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '065-clinical-source-keys': createMigration(clinicalSourceKeysMigration),
   '066-record-origins': createMigration(recordOriginsMigration),
   '067-visit-attendance': createMigration(visitAttendanceMigration),
+  '068-resource-source-keys': createMigration(resourceSourceKeysMigration),
 };
 
 /**

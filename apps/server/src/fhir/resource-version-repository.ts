@@ -24,9 +24,13 @@ export async function findStoredVersions(
 
 export async function saveVersions(
   transaction: Transaction,
-  resources: { id: string; version: ResourceVersion }[],
+  resources: { id: string; sourceKey?: string; version: ResourceVersion }[],
 ): Promise<void> {
-  const rows = resources.map(({ id, version }) => ({ id, ...version }));
+  const rows = resources.map(({ id, sourceKey = null, version }) => ({
+    id,
+    sourceKey,
+    ...version,
+  }));
   await upsertRows(transaction, 'labResourceVersions', 'id', rows);
 }
 

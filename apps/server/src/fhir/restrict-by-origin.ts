@@ -5,6 +5,7 @@ import {
   createConfidentialityCheck,
   updateOrigins,
   type RecordOrigin,
+  type RecordOrigins,
 } from '../profiles/record-origin-repository.ts';
 import type { BundleEntry, BundleIndex } from './bundle-index.ts';
 import { referenceSchema, shortTextSchema } from './element-schemas.ts';
@@ -145,16 +146,16 @@ export async function restrictByOrigin(
 }
 
 /**
- * Stores the origins of `groups`, so that one that becomes confidential later restricts them too.
+ * Stores the origins of `resources`, so that one that becomes confidential later restricts them too.
  * Call it after their versions are saved.
  */
 export async function saveOrigins(
   transaction: Transaction,
   { restrictions, origins: bundleOrigins }: ReceivedBundle,
-  groups: { rootId: string; origins: RecordOrigin[] }[],
+  resources: RecordOrigins[],
 ): Promise<void> {
-  const records = groups.map(({ rootId, origins }) => ({
-    id: rootId,
+  const records = resources.map(({ id, origins }) => ({
+    id,
     origins: combineOrigins(bundleOrigins, origins),
   }));
   await updateOrigins(transaction, 'resourceOrigins', records, restrictions.selfOnly);

@@ -39,6 +39,7 @@ export interface IncomingResource<Content> {
 interface IdentifiedResource<Content> extends IncomingResource<Content> {
   /** The same in every bundle, also after a merge. */
   id: string;
+  sourceKey: string;
   replacedIds: string[];
   patientId: string;
   patientNumber: string;
@@ -103,6 +104,23 @@ function compareVersion(
   };
 }
 
+/** A resource also has the origins of those that it replaces. */
+async function saveResourceOrigins(
+  { transaction, bundle, index }: VersioningContext,
+  resources: IdentifiedResource<unknown>[],
+): Promise<void> {
+  const replacements = resources.flatMap(({ id, replacedIds }) =>
+    replacedIds.map((sourceId) => ({ sourceId, targetId: id })),
+  );
+  const origins = resources.map(({ id, entry }) => ({
+    id,
+    origins: index.originsByEntry.get(entry) ?? [],
+  }));
+
+  await copyResourceOrigins(transaction, replacements);
+  await saveOrigins(transaction, bundle, origins);
+}
+
 /**
  * For resources that list no others. Rejects the import if the index has errors, and otherwise saves
  * the versions and restrictions. The caller then writes each `imported` record, deletes each
@@ -130,13 +148,8 @@ export async function saveResourceVersions<Content>(
     memberIds: replacedIds,
     minReleaseAt,
     hasSelfOnlyLabel: index.isSelfOnly(entry),
-    origins: index.originsByEntry.get(entry) ?? [],
   }));
-  const replacements = resources.flatMap(({ id, replacedIds }) =>
-    replacedIds.map((sourceId) => ({ sourceId, targetId: id })),
-  );
-  await copyResourceOrigins(transaction, replacements);
-  await saveOrigins(transaction, bundle, groups);
+  await saveResourceOrigins(context, resources);
 
   const restrictionChanges = await findRestrictionChanges(
     transaction,

@@ -10,10 +10,15 @@ export interface RecordOrigin {
   code: string;
 }
 
-export type OriginTable = 'resourceOrigins' | 'documentOrigins';
+export interface RecordOrigins {
+  id: string;
+  origins: RecordOrigin[];
+}
+
+type OriginTable = 'resourceOrigins' | 'documentOrigins';
 
 /** Each confidential unit, each doctor of one, and each visit that only the patient can read. */
-const CONFIDENTIAL_ORIGINS = sql`(
+export const CONFIDENTIAL_ORIGINS = sql`(
   select 'unit'::origin_kind as kind, code from units where confidential
   union all
   select 'doctor', doctors.code from doctors join units on units.id = unit_id where confidential
@@ -62,7 +67,7 @@ export async function createConfidentialityCheck(
 export async function updateOrigins(
   transaction: Transaction,
   table: OriginTable,
-  records: { id: string; origins: RecordOrigin[] }[],
+  records: RecordOrigins[],
   selfOnly: boolean | undefined,
 ): Promise<void> {
   if (selfOnly === false) {

@@ -17,7 +17,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { buildResource, listAllItems } from '../features/clinical-lists/clinical-resources.ts';
 import { buildFileObx } from '../features/hl7/hl7-fixtures.ts';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
-import { applyMessages } from '../support/hl7-requests.ts';
+import { applyMessages, postHl7 } from '../support/hl7-requests.ts';
 import { openLiveEventSocket } from '../support/live-event-socket.ts';
 import { getTestServer } from '../support/test-server.ts';
 
@@ -107,11 +107,36 @@ test('a selfOnly visit hides the whole report, with its file, of a value that na
   await expectSelfOnlyRecords(2);
 });
 
+test('a selfOnly visit hides the members of a panel that named it', async () => {
+  const member = buildObservation();
+  const hasMember = [{ reference: `Observation/${member.id}` }];
+  await user.publishResources(
+    buildObservation({ encounter, hasMember, valueQuantity: undefined }),
+    member,
+  );
+
+  await restrictVisit();
+
+  await expectSelfOnlyRecords();
+});
+
+test('a selfOnly visit hides a result that named it after an earlier selfOnly=false', async () => {
+  const obr = buildObr();
+  const message = buildMessage('ORU^R01', [buildPid(user), obr, buildObx()]);
+  await postHl7(server, message, { query: 'selfOnly=false' });
+  await sendSegments('ORU^R01', [buildPv1(), obr, buildObx({ 5: '7' })]);
+
+  await restrictVisit();
+
+  await expectSelfOnlyRecords();
+});
+
 test('a selfOnly visit hides more records than one job restricts', async () => {
   const conditions = Array.from({ length: 201 }, (_item, index) =>
     buildResource('Condition', { id: `condition-${index}`, encounter }),
   );
   await user.publishResources(...conditions);
+  expect(await countRecords(caregiver)).toBeGreaterThan(0);
 
   await restrictVisit();
   await server.runDueJobs();
@@ -164,11 +189,14 @@ test('a DocumentReference has the origins of the one that it replaces', async ()
   await expectSelfOnlyRecords();
 });
 
-test('an MDM document that replaces a hidden one is hidden too', async () => {
+test('an MDM document that replaces a hidden one is hidden too, also after the visit is retracted', async () => {
   const code = createUniqueCode();
   await sendDocument('MDM^T02', { 12: code }, [buildPv1()]);
   await restrictVisit();
   await server.runDueJobs();
+  await server.backOffice.callRoute(routes.retractVisits, {
+    body: { items: [{ code: visitCode }] },
+  });
 
   await sendDocument('MDM^T10', { 12: createUniqueCode(), 13: code });
 

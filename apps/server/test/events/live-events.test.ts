@@ -5,7 +5,7 @@ import {
 import { routes } from '@portal/contract/route-table';
 import { createAppointment } from '@portal/test-support/appointments';
 import { createSignedInUser } from '@portal/test-support/users';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { terminateListenConnections } from '../support/listen-connections.ts';
 import { openLiveEventSocket } from '../support/live-event-socket.ts';
 import { startSecondServer } from '../support/second-server.ts';
@@ -42,6 +42,18 @@ test('closes a socket with an invalid token', async () => {
   const { closeCode } = await openLiveEventSocket(server, 'invalid');
 
   expect(await closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
+});
+
+test('logs an unexpected error while a socket is authorized', async () => {
+  const user = await createSignedInUser(server);
+  vi.spyOn(server.dependencies.sessionLoader, 'load').mockRejectedValueOnce(
+    new TypeError('Defect'),
+  );
+
+  const socket = await openLiveEventSocket(server, user.token);
+  await socket.closeCode;
+
+  expect(server.logLines).toContainEqual(expect.stringContaining('WebSocket failed'));
 });
 
 test('closes the socket on sign-out', async () => {

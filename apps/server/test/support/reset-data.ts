@@ -38,4 +38,5 @@ export async function resetData(server) {
   for (const fileName of await listFileNames(server))
     await rm(path.join(server.configuration.STORAGE_DIRECTORY, fileName));
   server.mailSender.messages.length = 0;
+  server.mailSender.isAvailable = true;
 }

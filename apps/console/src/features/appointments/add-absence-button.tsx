@@ -20,12 +20,12 @@ const DEFAULT_VALUES = { doctorCode: '', startDate: '', endDate: '', reason: '' 
 function AbsenceEffect(): ReactNode {
   const messages = useMessages(absenceMessages);
   const { doctorCode = '', startDate = '', endDate = '' } = useWatch<AbsencePeriod>();
-  const { data } = useRouteQuery(
+  const { data, error, refetch } = useRouteQuery(
     routes.previewDoctorAbsence,
     { query: { doctorCode, startDate, endDate } },
-    { isEnabled: Boolean(doctorCode && startDate && endDate) },
+    { isEnabled: Boolean(doctorCode && startDate) && endDate >= startDate },
   );
-  if (!data) return null;
+  if (!data) return error && <ErrorNotice error={error} onRetry={() => void refetch()} />;
 
   return (
     <Notice tone={data.appointmentCount > 0 ? 'warning' : 'info'}>

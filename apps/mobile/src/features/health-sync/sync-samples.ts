@@ -104,13 +104,13 @@ export async function syncSamplePage(
     importId: importState.importId,
   });
 
-  if (!page.hasMore) {
-    // The server will accept such a sample later, so the next sync reads this page again.
-    const { skippedCount } = checkpoint;
-    const hasSkippedSample = nextCheckpoint.skippedCount > skippedCount;
-    if (hasSkippedSample && (await hasFastClockSample(context, samples, uploadStartMs)))
-      return { checkpoint: { ...nextCheckpoint, skippedCount }, hasMore: false };
+  // The server will accept such a sample later, so the next sync reads this page again.
+  const { skippedCount } = checkpoint;
+  const hasSkippedSample = nextCheckpoint.skippedCount > skippedCount;
+  if (hasSkippedSample && (await hasFastClockSample(context, samples, uploadStartMs)))
+    return { checkpoint: { ...nextCheckpoint, skippedCount }, hasMore: false };
 
+  if (!page.hasMore) {
     await deleteSupersededSamples(context, type, importState);
     importState.supersededImportIds = [];
   }

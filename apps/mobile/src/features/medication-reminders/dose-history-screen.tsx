@@ -14,6 +14,7 @@ import { SPACING } from '../../ui/theme';
 import type { DayDose } from './day-doses';
 import { DoseRow } from './dose-row';
 import { useDoseHistory } from './reminder-queries';
+import { UnsavedDoseNotices } from './unsaved-dose-notices';
 import { useRecordDoses } from './use-record-doses';
 
 const LABEL_BY_CHANGE = { taken: 'markTaken', skipped: 'skip', cleared: 'undo' } as const;
@@ -88,9 +89,12 @@ export function DoseHistoryScreen(): ReactNode {
       }
       renderItem={renderDose}
       header={
-        historyQuery.lacksEarlierDays && (
-          <Notice tone="neutral" message={t('reminders.partialHistory')} />
-        )
+        <>
+          <UnsavedDoseNotices />
+          {historyQuery.lacksEarlierDays && (
+            <Notice tone="neutral" message={t('reminders.partialHistory')} />
+          )}
+        </>
       }
       emptyState={{
         icon: AlarmClock,

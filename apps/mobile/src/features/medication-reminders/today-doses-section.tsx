@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openScreen } from '../../navigation/open-screen';
-import { UnreadableItemsNotice } from '../../offline/unreadable-items-notice';
 import { ListGroup } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import type { DayDose } from './day-doses';
-import { doseQueueHandler } from './dose-queue-handler';
 import { DoseRow } from './dose-row';
 import { ReminderPermissionNotice } from './reminder-permission-notice';
+import { UnsavedDoseNotices } from './unsaved-dose-notices';
 import { useRecordDoses } from './use-record-doses';
 
 function openDoses(): void {
@@ -17,7 +16,7 @@ function openDoses(): void {
 export function TodayDosesSection({ doses }: { doses: DayDose[] }): ReactNode {
   const { t } = useTranslation();
   const recordDoses = useRecordDoses();
-  if (doses.length === 0) return null;
+  if (doses.length === 0) return <UnsavedDoseNotices />;
 
   return (
     <Section
@@ -40,10 +39,7 @@ export function TodayDosesSection({ doses }: { doses: DayDose[] }): ReactNode {
           );
         })}
       </ListGroup>
-      <UnreadableItemsNotice
-        kind={doseQueueHandler.kind}
-        formatMessage={(count) => t('reminders.unreadable', { count })}
-      />
+      <UnsavedDoseNotices />
       <ReminderPermissionNotice />
     </Section>
   );

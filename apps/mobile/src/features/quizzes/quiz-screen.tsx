@@ -8,16 +8,14 @@ import { QuestionScreen } from './question-screen';
 import { useQuiz } from './quiz-queries';
 import { QuizResultScreen } from './quiz-result-screen';
 
-function QuizFlow({ quiz }: { quiz: Quiz }): ReactNode {
-  const [result, setResult] = useState<QuizResult | null>(null);
-  const [initialRevision, setInitialRevision] = useState(quiz.revision);
-
-  function restartQuiz(): void {
-    setResult(null);
-    setInitialRevision(quiz.revision);
-  }
-
-  if (result) return <QuizResultScreen result={result} onRestart={restartQuiz} />;
+function QuizAttempt({
+  quiz,
+  onScored,
+}: {
+  quiz: Quiz;
+  onScored: (result: QuizResult) => void;
+}): ReactNode {
+  const [initialRevision] = useState(quiz.revision);
 
   return (
     <QuestionScreen
@@ -25,22 +23,29 @@ function QuizFlow({ quiz }: { quiz: Quiz }): ReactNode {
       key={quiz.revision}
       quiz={quiz}
       wasRevised={quiz.revision !== initialRevision}
-      onScored={setResult}
+      onScored={onScored}
     />
   );
 }
 
-export function QuizScreen(): ReactNode {
+function QuizFlow({ quizId }: { quizId: string }): ReactNode {
   const { t } = useTranslation();
-  const { quizId } = useLocalSearchParams<{ quizId: string }>();
+  const [result, setResult] = useState<QuizResult | null>(null);
   const query = useQuiz(quizId);
   const quiz = getVisibleData(query);
 
-  if (quiz) return <QuizFlow key={quiz.id} quiz={quiz} />;
+  // The result stays when the refetch after an attempt fails.
+  if (result) return <QuizResultScreen result={result} onRestart={() => setResult(null)} />;
+  if (quiz) return <QuizAttempt quiz={quiz} onScored={setResult} />;
 
   return (
     <Screen title={t('quizzes.title')}>
       <QueryFallback query={query} />
     </Screen>
   );
+}
+
+export function QuizScreen(): ReactNode {
+  const { quizId } = useLocalSearchParams<{ quizId: string }>();
+  return <QuizFlow key={quizId} quizId={quizId} />;
 }

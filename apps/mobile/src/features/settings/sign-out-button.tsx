@@ -10,17 +10,18 @@ import { useUnsentDoseCount } from '../medication-reminders/reminder-queries';
 
 function useSignOutMessage(): string {
   const { t } = useTranslation();
-  const unsentEntryCount = useUnsentEntryCount() + useUnsentDoseCount();
+  const unsentEntryCount = useUnsentEntryCount();
+  const unsentDoseCount = useUnsentDoseCount();
   const pendingUploadCount = usePendingUploadCount();
-
-  if (unsentEntryCount === 0 && pendingUploadCount === 0) return t('settings.signOutMessage');
 
   const sentences = [
     unsentEntryCount > 0 && t('settings.unsentEntries', { count: unsentEntryCount }),
+    unsentDoseCount > 0 && t('settings.unsentDoses', { count: unsentDoseCount }),
     pendingUploadCount > 0 && t('settings.pendingUploads', { count: pendingUploadCount }),
-    t('settings.unsentWarning'),
-  ];
-  return sentences.filter(Boolean).join(' ');
+  ].filter(Boolean);
+  if (sentences.length === 0) return t('settings.signOutMessage');
+
+  return [...sentences, t('settings.unsentWarning')].join(' ');
 }
 
 export function SignOutButton(): ReactNode {

@@ -53,7 +53,8 @@ class FakeHealthStore implements HealthStore {
       // As in Health Connect, a read without a cursor reports no deletions.
       deletedExternalIds: cursor ? changes.flatMap((change) => change.deletedId ?? []) : [],
       nextCursor: `${this.#logVersion}:${startIndex + changes.length}`,
-      hasMore: changes.length === PAGE_SIZE,
+      // As in HealthKit, only an empty page is known to be the last.
+      hasMore: changes.length > 0,
       isRestarted,
     };
   };

@@ -21,6 +21,11 @@ export function createFakeLocalFiles({ files }) {
 
     deleteFile: (uri) => files.delete(uri),
 
+    deleteDownloads: (profileId = '') => {
+      for (const uri of files.keys())
+        if (uri.includes(`${profileId}/downloads/`)) files.delete(uri);
+    },
+
     retainProfiles: async (profileIds) => {
       for (const uri of files.keys()) {
         const profileId = PROFILE_URI_PATTERN.exec(uri)?.[1];

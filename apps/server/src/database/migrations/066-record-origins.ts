@@ -1,7 +1,7 @@
 export const recordOriginsMigration = `
   create type origin_kind as enum ('unit', 'doctor', 'visit');
 
-  -- The units, doctors and visits that an unrestricted record names. A code need not be published yet.
+  -- The units, doctors and visits that a record names. A code need not be published yet.
   create table resource_origins (
     record_id uuid not null references lab_resource_versions on delete cascade,
     kind origin_kind not null,

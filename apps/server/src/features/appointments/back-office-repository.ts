@@ -45,6 +45,7 @@ const REPORTED_STATUS = sql<DayAppointment['reportedStatus']>`(
   from attendance_records
   where appointment_id = appointments.id
     and evidence in ('reportedByHospital', 'noShowReportedByHospital')
+  order by evidence = 'reportedByHospital' desc
   limit 1
 )`;
 

@@ -26,7 +26,7 @@ function listTextReports(documents: VersionedDocument[]): TextReport[] {
   });
 }
 
-async function deleteDuplicates(
+export async function deleteDuplicateDocuments(
   context: ImportContext,
   duplicates: DuplicateResource[],
 ): Promise<void> {
@@ -93,7 +93,7 @@ export async function importDocumentReferences(
       transaction,
       bundle,
       index,
-      deleteDuplicates: (duplicates) => deleteDuplicates(context, duplicates),
+      deleteDuplicates: (duplicates) => deleteDuplicateDocuments(context, duplicates),
     },
     await Array.fromAsync(incomingDocuments, (document) =>
       addVisitReleaseTime(transaction, document),

@@ -16,6 +16,7 @@ import {
   listDocumentCodes,
   markDocumentsSelfOnly,
 } from '../documents/facility-document-repository.ts';
+import { restrictRecordsByOrigin } from '../hl7/hl7-record-repository.ts';
 import { listObservationIds } from '../lab-results/lab-restriction-repository.ts';
 import { saveTextReports } from '../lab-results/save-text-reports.ts';
 import { acquireBundleLock } from './import-resources.ts';
@@ -69,6 +70,7 @@ async function restrictBatch(context: ImportContext, codes?: string[]): Promise<
   await restrictDocuments(context, await listDocumentCodes(transaction, documentIds));
   await deleteOrigins(transaction, 'documentOrigins', documentIds);
 
+  await restrictRecordsByOrigin(transaction, [...context.subjectIds]);
   return [resourceIds.length, documentIds.length].includes(BATCH_RECORD_COUNT);
 }
 

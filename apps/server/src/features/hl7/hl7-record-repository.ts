@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Transaction } from '../../database/database.ts';
+import { CONFIDENTIAL_ORIGINS } from '../../profiles/record-origin-repository.ts';
 import { deriveUuid } from '../../text/derive-uuid.ts';
 
 // An older repeat is outdated by its time.
@@ -22,14 +23,19 @@ function matchRecord(key: string, patientId: string | undefined): RawBuilder<boo
     : sql`record_key = ${deriveUuid(key)}`;
 }
 
+/** One lock covers all records of a patient, so a message cannot fill PostgreSQL's lock table. */
+export function lockPatientRecords(transaction: Transaction, patientId: string): Promise<void> {
+  return acquireAdvisoryLock(transaction, `hl7:${patientId}`);
+}
+
 /** Serializes the messages of one record, also when it is new. */
 export async function lockRecord<State>(
   transaction: Transaction,
   key: string,
   patientId?: string,
 ): Promise<Hl7Record<State>> {
-  // One lock covers all records of a patient, so a message cannot fill PostgreSQL's lock table.
-  await acquireAdvisoryLock(transaction, `hl7:${patientId ?? key}`);
+  if (patientId) await lockPatientRecords(transaction, patientId);
+  else await acquireAdvisoryLock(transaction, `hl7:${key}`);
 
   const { rows } = await sql<{ state: State; messageHashes: string[] }>`
     select state, message_hashes from hl7_records where ${matchRecord(key, patientId)} order by id
@@ -56,5 +62,22 @@ export async function saveRecord<State>(
     with previous_rows as (delete from hl7_records where ${matchRecord(key, patientId)})
     insert into hl7_records (record_key, patient_id, message_hashes, state)
     values (${deriveUuid(key)}, ${ownerPatientId ?? null}, ${hashes}, ${JSON.stringify(state)})
+  `.execute(transaction);
+}
+
+/** Marks the records of `patientIds` that name a confidential origin, so that a replacement inherits it. */
+export async function restrictRecordsByOrigin(
+  transaction: Transaction,
+  patientIds: string[],
+): Promise<void> {
+  await sql`
+    update hl7_records set state = state || '{"selfOnly": true}'
+    where patient_id = any (${patientIds}) and state -> 'selfOnly' is null and exists (
+      select from jsonb_to_recordset(state -> 'origins') as origins (kind origin_kind, code text)
+      where (
+        select true from ${CONFIDENTIAL_ORIGINS}
+        where (confidential_origins.kind, confidential_origins.code) = (origins.kind, origins.code)
+      )
+    )
   `.execute(transaction);
 }

@@ -115,7 +115,7 @@ export async function importLabResources(
     bundle.restrictions,
   );
   await saveResources(context, index, resources, restrictionChanges);
-  await saveOrigins(transaction, bundle, incoming.resourceGroups);
+  await saveOrigins(transaction, bundle, incoming.recordOrigins);
   setRowOutcomes(bundle, groups, resources, restrictionChanges);
 
   const { DiagnosticReport = [], Observation = [] } = Object.groupBy(

@@ -22,8 +22,9 @@ export interface LabResource extends LabContent {
   id: string;
   patientId: string;
   resourceType: string;
-  /** Undefined for an Observation that the label of its report withholds. */
+  /** Undefined, like `sourceKey`, for an Observation that the label of its report withholds. */
   rowNumber?: number;
+  sourceKey?: string;
   version: ResourceVersion;
 }
 

@@ -2,7 +2,7 @@ import type { ResourceIdLookup } from '../../fhir/resolve-resource-ids.ts';
 import type { ResourceGroup } from '../../fhir/resource-restrictions.ts';
 import { isRetractedOrWithheld, type ResourceVersion } from '../../fhir/resource-versions.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
-import type { RecordOrigin } from '../../profiles/record-origin-repository.ts';
+import { combineOrigins, type RecordOrigins } from '../../profiles/record-origin-repository.ts';
 import {
   convertObservation,
   convertObservationToReport,
@@ -37,8 +37,6 @@ interface ReadContext {
   knownResources: Map<string, KnownResource>;
 }
 
-type LabResourceGroup = ResourceGroup & { origins: RecordOrigin[] };
-
 interface ParentReport {
   version: FhirVersion;
   times: ResultTimes;
@@ -61,7 +59,7 @@ function createResource(
   content: LabContent,
 ): LabResource {
   const { index, patientId } = context;
-  index.requireSourceKey(entry);
+  const sourceKey = index.requireSourceKey(entry);
 
   const {
     rowNumber,
@@ -72,6 +70,7 @@ function createResource(
     patientId,
     resourceType,
     rowNumber,
+    sourceKey,
     version,
     ...content,
   };
@@ -216,12 +215,33 @@ function readGroup(context: ReadContext, group: EntryGroup): LabResource[] {
   return group.observations.flatMap((entry) => readObservation(context, entry));
 }
 
+/** A report passes its restrictions to its values. A panel's members are reports of their own. */
+function listGroupOrigins(
+  context: ReadContext,
+  { root, observations }: EntryGroup,
+): RecordOrigins[] {
+  const entries = [root, ...observations];
+  const origins = combineOrigins(
+    entries.flatMap((entry) => context.index.originsByEntry.get(entry) ?? []),
+  );
+  const isPanel = root.resource.resourceType === 'Observation' && !isRetractedOrWithheld(root);
+
+  return (isPanel ? observations : [root]).map((entry) => ({
+    id: getResourceId(context, entry),
+    origins,
+  }));
+}
+
 /** Returns each resource once, although several groups can list the same Observation. */
 export async function readLabResources(
   importContext: ImportContext,
   index: LabIndex,
   groups: EntryGroup[],
-): Promise<{ resources: LabResource[]; resourceGroups: LabResourceGroup[] }> {
+): Promise<{
+  resources: LabResource[];
+  resourceGroups: ResourceGroup[];
+  recordOrigins: RecordOrigins[];
+}> {
   const keys = groups.flatMap(({ root, members, patientId }) =>
     [root, ...members].map(({ sourceKey = '' }) => ({ patientId, sourceKey })),
   );
@@ -231,7 +251,8 @@ export async function readLabResources(
   ]);
 
   const resourceById = new Map<string, LabResource>();
-  const resourceGroups: LabResourceGroup[] = [];
+  const resourceGroups: ResourceGroup[] = [];
+  const recordOrigins: RecordOrigins[] = [];
   for (const group of groups) {
     const { root, members, observations, patientId } = group;
     const context = { index, patientId, lookUpId, knownResources };
@@ -241,8 +262,8 @@ export async function readLabResources(
       rootId: getResourceId(context, root),
       memberIds: members.map((member) => getResourceId(context, member)),
       hasSelfOnlyLabel: [root, ...observations].some((entry) => index.isSelfOnly(entry)),
-      origins: [root, ...observations].flatMap((entry) => index.originsByEntry.get(entry) ?? []),
     });
+    recordOrigins.push(...listGroupOrigins(context, group));
   }
-  return { resources: [...resourceById.values()], resourceGroups };
+  return { resources: [...resourceById.values()], resourceGroups, recordOrigins };
 }

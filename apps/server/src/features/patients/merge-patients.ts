@@ -8,6 +8,7 @@ import {
   findPatientsByNumber,
   type CurrentPatient,
 } from '../../imports/patient-number-repository.ts';
+import type { JobDefinition } from '../../jobs/job-queue.ts';
 import { endUnlinkedReminders } from '../../notifications/reminder-removal.ts';
 import {
   linkConfirmedProfiles,
@@ -16,6 +17,11 @@ import {
 import { restoreGrantableLinks } from '../../profiles/patient-link-repository.ts';
 import { deleteMergedItemCopies } from '../clinical-lists/fhir/delete-duplicate-items.ts';
 import { applyMerges, clearMergedLinks, type ResolvedMerge } from './patient-merge-repository.ts';
+
+/** Deletes the second copy of each report and document that both patients of a merge had. */
+export const mergedCopyJob: JobDefinition<{ patientId: string }> = {
+  name: 'delete-merged-copies',
+};
 
 /** Applies the rows of one import in memory and in order, so that a row sees the earlier ones. */
 class MergePlan {
@@ -134,6 +140,14 @@ export async function mergePatients(
 
   const patientIds = merges.map((merge) => merge.patientId);
   await deleteMergedItemCopies(context, patientIds);
+
+  // A job, because it waits for any FHIR bundle in progress.
+  await context.jobQueue.enqueueJobs(
+    transaction,
+    mergedCopyJob,
+    [...new Set(patientIds)].map((patientId) => ({ patientId })),
+  );
+
   await publishPatientEvent(transaction, patientIds, { topic: 'profiles' }, clock.now());
   addSubjects(context, patientIds);
 }

@@ -28,8 +28,8 @@ export function registerVideoCallRoutes(router: Router, dependencies: ServerDepe
     });
   });
 
-  router.addRoute(routes.createCallLink, ({ staff, params }) =>
-    createCallLink(dependencies, staff, params.appointmentId),
+  router.addRoute(routes.createCallLink, (request) =>
+    createCallLink(dependencies, request, request.params.appointmentId),
   );
 
   router.addRoute(routes.getCallDetails, ({ room }) => getCallDetails(dependencies, room));

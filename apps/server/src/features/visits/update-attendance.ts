@@ -1,9 +1,9 @@
 import type { ImportContext } from '../../imports/import-context.ts';
 import { lockAnyAppointment } from '../appointments/appointment-repository.ts';
 import {
-  recordAttendance,
+  recordVisitAttendance,
   withdrawVisitAttendance,
-} from '../appointments/attendance/record-attendance.ts';
+} from '../appointments/attendance/visit-attendance.ts';
 import { listExclusiveAppointmentIds } from './visit-import-repository.ts';
 
 /** Call it before `visits` are saved, while their stored rows have the previous `appointmentId`. */
@@ -11,20 +11,20 @@ export async function updateAttendance(
   context: ImportContext,
   visits: { code: string; appointmentId?: string | null }[],
 ): Promise<void> {
-  const { transaction, actor } = context;
+  const { transaction } = context;
   const attendedIds = new Set(visits.flatMap(({ appointmentId }) => appointmentId ?? []));
   const codes = visits.map(({ code }) => code);
   const previousIds = await listExclusiveAppointmentIds(transaction, codes);
 
   // This locks the appointments in id order, before the upsert would lock them in row order.
-  for (const appointmentId of [...new Set([...attendedIds, ...previousIds])].toSorted()) {
-    const appointment = await lockAnyAppointment(transaction, appointmentId);
+  const appointments = await Array.fromAsync(
+    [...new Set([...attendedIds, ...previousIds])].toSorted(),
+    (appointmentId) => lockAnyAppointment(transaction, appointmentId),
+  );
 
-    if (attendedIds.has(appointmentId)) {
-      const attendance = { report: 'reportedByHospital', actor, isFromVisit: true } as const;
-      await recordAttendance(context, transaction, appointment, attendance);
-    } else {
-      await withdrawVisitAttendance(context, transaction, appointment, actor);
-    }
-  }
+  // The withdrawals are last, because their outcome depends on the other reports of that day.
+  for (const appointment of appointments.filter(({ id }) => attendedIds.has(id)))
+    await recordVisitAttendance(context, appointment);
+  for (const appointment of appointments.filter(({ id }) => !attendedIds.has(id)))
+    await withdrawVisitAttendance(context, appointment);
 }

@@ -14,12 +14,12 @@ import {
   updateImportId,
 } from '../../../src/features/indicators/sample-import-repository.ts';
 import { addMilliseconds } from '../../../src/time/instants.ts';
-import { getTestServer } from '../../support/test-server.ts';
+import { createDedicatedServer } from '../../support/test-server.ts';
 
 const HISTORY_SAMPLE_COUNT = 5000;
 const BATCH_SAMPLE_COUNT = 500;
 
-const server = await getTestServer();
+const server = await createDedicatedServer();
 const user = await createSignedInUser(server);
 const profile = { id: user.profileId };
 

@@ -1,13 +1,17 @@
 import { listDocuments } from '@portal/test-support/documents';
 import { createCaregiver } from '@portal/test-support/family';
+import { buildMessage, buildObr, buildObx, buildPid } from '@portal/test-support/hl7';
 import {
   buildDocumentReference,
   buildObservation,
+  buildReport,
   listLabReports,
   publishLabResources,
 } from '@portal/test-support/lab-results';
 import { mergePatients, publishPatient } from '@portal/test-support/patients';
+import { createPng } from '@portal/test-support/png';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { applyMessages } from '../../support/hl7-requests.ts';
 import { getTestServer } from '../../support/test-server.ts';
 import { buildResource, listAllItems } from '../clinical-lists/clinical-resources.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
@@ -59,6 +63,91 @@ describe('a merge', () => {
     );
 
     expect(await listAllItems(caregiver)).toEqual([]);
+  });
+});
+
+describe('the job after a merge', () => {
+  async function listAfterJobs(listRecords) {
+    await server.runDueJobs();
+    return listRecords(user);
+  }
+
+  test.each([
+    ['value', buildObservation(), { valueQuantity: { value: 7 } }, listLabReports],
+    ['day', buildObservation(), { effectiveDateTime: '2026-03-02' }, listLabReports],
+    [
+      'file',
+      buildDocumentReference(),
+      {
+        content: [
+          { attachment: { contentType: 'image/png', data: createPng().toString('base64') } },
+        ],
+      },
+      listDocuments,
+    ],
+  ])(
+    'keeps both copies when their %s differs',
+    async (_name, resource, difference, listRecords) => {
+      await publishAndMerge(resource, { ...resource, ...difference });
+
+      expect(await listAfterJobs(listRecords)).toHaveLength(2);
+    },
+  );
+
+  test('keeps the restriction of the copy that it deletes', async () => {
+    const caregiver = await createCaregiver(server, user);
+    const observation = buildObservation();
+    await publishAndMerge(
+      { ...observation, ...EARLIER },
+      { ...observation, ...LATER },
+      { selfOnly: true },
+    );
+
+    expect(await listAfterJobs(listLabReports)).toHaveLength(1);
+    expect(await listLabReports(caregiver)).toEqual([]);
+  });
+
+  test('keeps one copy of a report with its values', async () => {
+    const observations = [buildObservation(), buildObservation()];
+    const resources = [buildReport(observations), ...observations];
+    await user.publishResources(...resources);
+    await publishLabResources(server, duplicate.patientNumber, resources);
+    await mergePatients(server, user, duplicate);
+
+    expect(await listAfterJobs(listLabReports)).toMatchObject([
+      { valueCount: 2, isIncomplete: false },
+    ]);
+  });
+
+  test('keeps one copy of a document', async () => {
+    const document = buildDocumentReference();
+    await publishAndMerge(document, document);
+
+    expect(await listAfterJobs(listDocuments)).toHaveLength(1);
+  });
+
+  test('keeps two HL7 v2 reports that each have a part of the values', async () => {
+    const obr = buildObr();
+    await applyMessages(server, [
+      buildMessage('ORU^R01', [buildPid(user), obr, buildObx({ 3: 'Na^Sodium' })]),
+      buildMessage('ORU^R01', [buildPid(duplicate), obr, buildObx({ 3: 'K^Potassium' })]),
+    ]);
+    await mergePatients(server, user, duplicate);
+
+    expect(await listAfterJobs(listLabReports)).toHaveLength(2);
+  });
+
+  test('keeps one copy of an HL7 v2 report, which a correction then changes', async () => {
+    const obr = buildObr();
+    const buildResult = (patient, value) =>
+      buildMessage('ORU^R01', [buildPid(patient), obr, buildObx({ 5: value })]);
+    await applyMessages(server, [buildResult(user, '5'), buildResult(duplicate, '5')]);
+    await mergePatients(server, user, duplicate);
+    expect(await listAfterJobs(listLabReports)).toHaveLength(1);
+
+    await applyMessages(server, [buildResult(user, '6')]);
+
+    expect(await listLabReports(user)).toMatchObject([{ values: [{ value: 6 }] }]);
   });
 });
 

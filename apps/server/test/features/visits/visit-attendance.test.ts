@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { routes } from '@portal/contract/route-table';
-import { createAppointment, getAppointment } from '@portal/test-support/appointments';
+import {
+  createAppointment,
+  getAppointment,
+  reportAttendance,
+  reportNoShow,
+} from '@portal/test-support/appointments';
 import { createLinkedPatient, publishPatient } from '@portal/test-support/patients';
 import { createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishVisit } from '@portal/test-support/visits';
@@ -71,9 +75,28 @@ describe('a corrected appointmentId', () => {
     expect(await getAppointment(user, correctAppointment)).toMatchObject({ status: 'completed' });
   });
 
+  test('restores the no-show that reception had reported', async () => {
+    await server.clock.advanceTime({ hours: 4 });
+    await reportNoShow(server, wrongAppointment);
+    await publishVisit(server, patient, visit);
+
+    await correctVisit();
+
+    expect(await getAppointment(user, wrongAppointment)).toMatchObject({ status: 'noShow' });
+  });
+
+  test('leaves the attendance unconfirmed when the patient has booked that time again', async () => {
+    await createAppointment(server, user, { startsAt: wrongAppointment.startsAt });
+
+    await correctVisit();
+
+    expect(await getAppointment(user, wrongAppointment)).toMatchObject({
+      isAttendanceUnconfirmed: true,
+    });
+  });
+
   test('keeps an attendance that reception has reported', async () => {
-    const params = { appointmentId: wrongAppointment.id };
-    await server.backOffice.callRoute(routes.reportAttendance, { params });
+    await reportAttendance(server, wrongAppointment);
 
     await correctVisit();
 

@@ -49,6 +49,19 @@ export async function deleteVisitEvidence(
   return numDeletedRows > 0;
 }
 
+/** True when `appointments_no_overlap` would refuse to set status=booked. */
+export async function hasOverlappingBooking(
+  database: Database,
+  { id }: Pick<AppointmentDetails, 'id'>,
+): Promise<boolean> {
+  const { rows } = await sql`
+    select from appointments join appointments as others using (profile_id)
+    where appointments.id = ${id} and others.status = 'booked'
+      and others.starts_at < appointments.ends_at and others.ends_at > appointments.starts_at
+  `.execute(database);
+  return rows.length > 0;
+}
+
 export async function hasAttendanceOnDoctorDay(
   database: Database,
   { doctor, startsAt }: AppointmentDetails,

@@ -8,11 +8,7 @@ import type { ServerDependencies } from '../../../server-dependencies.ts';
 import { getToday } from '../../../time/hospital-time.ts';
 import { lockAnyAppointment } from '../appointment-repository.ts';
 import { applyAppointmentOutcome } from './apply-outcome.ts';
-import {
-  deleteAttendanceEvidence,
-  deleteVisitEvidence,
-  insertAttendanceEvidence,
-} from './attendance-repository.ts';
+import { deleteAttendanceEvidence, insertAttendanceEvidence } from './attendance-repository.ts';
 import type { AttendanceReport } from './decide-outcome.ts';
 
 const OPPOSITE_REPORT: Record<AttendanceReport, AttendanceReport> = {
@@ -24,28 +20,16 @@ const OPPOSITE_REPORT: Record<AttendanceReport, AttendanceReport> = {
  * Records `report` in place of an earlier one, and returns the resulting status. A cancelled
  * appointment stays cancelled. `appointment` must be locked in `transaction`.
  */
-export async function recordAttendance(
+async function recordAttendance(
   dependencies: NotificationDependencies,
   transaction: Transaction,
   appointment: AppointmentDetails,
-  { report, actor, isFromVisit }: { report: AttendanceReport; actor: Actor; isFromVisit?: boolean },
+  { report, actor }: { report: AttendanceReport; actor: Actor },
 ): Promise<AppointmentDetails['status']> {
-  const now = dependencies.clock.now();
   await deleteAttendanceEvidence(transaction, [appointment.id], [OPPOSITE_REPORT[report]]);
-  await insertAttendanceEvidence(transaction, [appointment.id], report, now, { isFromVisit });
+  await insertAttendanceEvidence(transaction, [appointment.id], report, dependencies.clock.now());
 
   return applyAppointmentOutcome(dependencies, transaction, appointment, actor);
-}
-
-/** Undoes an attendance that only a visit has reported. `appointment` must be locked in `transaction`. */
-export async function withdrawVisitAttendance(
-  dependencies: NotificationDependencies,
-  transaction: Transaction,
-  appointment: AppointmentDetails,
-  actor: Actor,
-): Promise<void> {
-  if (await deleteVisitEvidence(transaction, appointment.id))
-    await applyAppointmentOutcome(dependencies, transaction, appointment, actor);
 }
 
 export function findRefusalReason(

@@ -2,6 +2,7 @@ import { routes } from '@portal/contract/route-table';
 import { findIdsByCode } from '../../../imports/reference-repository.ts';
 import { combineOrigins, updateOrigins } from '../../../profiles/record-origin-repository.ts';
 import { getHospitalDate } from '../../../time/hospital-time.ts';
+import { listStoredDocuments } from '../../documents/document-import-repository.ts';
 import { findDocumentByCode } from '../../documents/facility-document-repository.ts';
 import { publishFacilityDocuments } from '../../documents/publish-facility-documents.ts';
 import { retractFacilityDocuments } from '../../documents/retract-facility-documents.ts';
@@ -147,7 +148,12 @@ export async function applyDocuments(
       : sentDocument;
     const patientId = await requirePatientId(context, document.patientNumber);
     const update = { ...document, ...(await prepareReportUpdate(context, patientId, document)) };
-    replacedState = update.state;
+    // Staff can also restrict the document through its collection.
+    const [stored] = await listStoredDocuments(context.transaction, [document]);
+    replacedState = {
+      ...update.state,
+      selfOnly: update.state.selfOnly || stored?.selfOnly || undefined,
+    };
     outcomes.push(update.outcome);
     if (update.outcome !== 'applied') continue;
 

@@ -37,8 +37,12 @@ export async function prepareReportUpdate(
     releaseAt: restrictions.releaseAt ?? report.state.releaseAt,
   };
   const state = mergeReports(record.states, incoming, clock.now());
-  // The origin of an earlier message can have become confidential since.
-  state.selfOnly ??= allOrigins.some(isConfidential) || undefined;
+
+  // `?selfOnly=false` overrides the origins so far, but not one that a later message names.
+  if (restrictions.selfOnly === false) state.origins = [];
+  else if (state.origins?.length)
+    state.selfOnly ||= state.origins.some(isConfidential) || undefined;
+
   const update = { ...report, state, patientId, record };
 
   // The hospital changes a restriction by sending the same message again, with other parameters or

@@ -50,7 +50,7 @@ export async function getTestServer() {
   return workerServer;
 }
 
-/** Like `getTestServer`, for a file that configures the server or changes its schema. */
+/** Like `getTestServer`, for a file that configures the server or leaves its schema changed. */
 export async function createDedicatedServer(options?: ServerOptions) {
   // With both servers, the workers together could exceed PostgreSQL's default of 100 connections.
   if (workerServer) await stopClonedServer(workerServer);

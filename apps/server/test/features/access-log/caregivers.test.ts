@@ -10,9 +10,9 @@ import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { exportRecordArchive } from '../../support/record-export.ts';
 import { startSecondServer } from '../../support/second-server.ts';
 import { callDocumentRoute, downloadDocument } from '../../support/stored-documents.ts';
-import { createDedicatedServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createDedicatedServer();
+const server = await getTestServer();
 
 let patient, caregiver;
 beforeEach(async () => {

@@ -20,9 +20,9 @@ import {
   listResources,
   validateFhirBundle,
 } from '../../support/record-export.ts';
-import { createDedicatedServer } from '../../support/test-server.ts';
+import { getTestServer } from '../../support/test-server.ts';
 
-const server = await createDedicatedServer();
+const server = await getTestServer();
 
 const INDICATORS = [
   { type: 'height', value: 180, loinc: '8302-2', ucum: 'cm' },

@@ -27,6 +27,7 @@ import { listFeedEvents } from '../../support/feed-events.ts';
 import { importJson } from '../../support/import-requests.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
 import { countOutcomes } from '../../support/request-outcomes.ts';
+import { resetData } from '../../support/reset-data.ts';
 import { getTestServer } from '../../support/test-server.ts';
 
 const DATE = '2027-01-14';
@@ -36,6 +37,8 @@ const server = await getTestServer();
 
 let user, otherUser, doctor;
 beforeEach(async () => {
+  // The job would otherwise also process the entries of all earlier tests.
+  await resetData(server);
   user = await createSignedInUser(server);
   otherUser = await createSignedInUser(server);
   doctor = await createDoctor(server);

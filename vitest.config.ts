@@ -24,6 +24,7 @@ export default defineConfig({
       {
         test: {
           name: 'packages',
+          isolate: false,
           include: ['packages/*/test/**/*.test.ts', 'scripts/test/**/*.test.ts'],
           ...TIMEOUTS,
         },

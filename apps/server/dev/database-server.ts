@@ -51,13 +51,23 @@ export async function createDatabaseIfMissing(defaultName: string): Promise<stri
 }
 
 /** Returns the URL of a new database with a random name: empty, or a copy of `templateUrl`. */
-export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
+export async function createDurableDatabase(templateUrl?: string): Promise<string> {
   const templateName = templateUrl ? getDatabaseName(templateUrl) : 'template0';
   const prefix = templateUrl ? templateName : 'patient_portal_temp';
   const name = `${prefix}_${randomBytes(6).toString('hex')}`;
 
   await runMaintenanceQuery(`create database ${name} template ${templateName}`);
   return buildDatabaseUrl(name);
+}
+
+/** Like `createDurableDatabase`, but a commit does not wait for the disk. No test restarts PostgreSQL. */
+export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
+  const databaseUrl = await createDurableDatabase(templateUrl);
+
+  await runMaintenanceQuery(
+    `alter database ${getDatabaseName(databaseUrl)} set synchronous_commit = off`,
+  );
+  return databaseUrl;
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -10,7 +10,7 @@ import {
 } from '@portal/test-support/home-care';
 import { listInboxItems } from '@portal/test-support/notifications';
 import { createSignedInUser } from '@portal/test-support/users';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { listFeedEvents } from '../../../support/feed-events.ts';
 import { sendDuringRowLock } from '../../../support/row-locks.ts';
 import { getTestServer } from '../../../support/test-server.ts';
@@ -104,6 +104,14 @@ describe('a concurrent payment', () => {
     return sendDuringRowLock(server, { table: 'homeCareRequests', id: request.id }, requests);
   }
 
+  function correctQuoteDuringCharge() {
+    vi.spyOn(gateway, 'charge').mockImplementationOnce(async (...parameters) => {
+      await correctQuote();
+      return gateway.charge(...parameters);
+    });
+    return payQuotedPrice();
+  }
+
   test('is refused when the correction is first', async () => {
     expect(await sendInOrder([correctQuote, payQuotedPrice])).toEqual({
       success: 1,
@@ -112,7 +120,7 @@ describe('a concurrent payment', () => {
   });
 
   test('is refunded when the correction arrives during the charge', async () => {
-    await sendInOrder([payQuotedPrice, correctQuote]);
+    await correctQuoteDuringCharge();
     await runPaymentJobs();
 
     expect(gateway.listCharges(request.id)).toMatchObject([
@@ -123,7 +131,7 @@ describe('a concurrent payment', () => {
   test('gets no card page when the correction arrives during the charge', async () => {
     gateway.setRequestMode(request.id, 'checkout');
 
-    await sendInOrder([payQuotedPrice, correctQuote]);
+    await correctQuoteDuringCharge();
 
     expect((await getHomeCareRequest(user, request)).payments).toMatchObject([
       { status: 'pending', checkoutUrl: null },

@@ -120,16 +120,16 @@ export async function deleteOrigins(
   );
 }
 
-/** Returns records that name a confidential origin, and only one with `codes` when that is set. */
+/** Returns records that name a confidential origin with one of `codes`. */
 export async function listConfidentialRecordIds(
   database: Database,
   table: OriginTable,
-  codes: string[] | undefined,
+  codes: string[],
   limit: number,
 ): Promise<string[]> {
   const { rows } = await sql<{ recordId: string }>`
     select distinct record_id from ${sql.table(table)} join ${CONFIDENTIAL_ORIGINS} using (kind, code)
-    where ${codes ? sql`code = any (${codes})` : sql`true`}
+    where code = any (${codes})
     limit ${limit}
   `.execute(database);
   return rows.map(({ recordId }) => recordId);

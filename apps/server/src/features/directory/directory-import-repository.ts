@@ -48,6 +48,20 @@ export async function listConfidentialityChanges(
   return rows.map(({ id }) => id);
 }
 
+export async function listUnitDoctorsAndVisits(
+  database: Database,
+  unitIds: string[],
+): Promise<{ code: string }[]> {
+  if (unitIds.length === 0) return [];
+
+  const { rows } = await sql<{ code: string }>`
+    select code from doctors where unit_id = any (${unitIds})
+    union all
+    select code from visits where unit_id = any (${unitIds})
+  `.execute(database);
+  return rows;
+}
+
 export function listStoredDoctors(
   database: Database,
   keys: { code: string }[],

@@ -10,10 +10,7 @@ import { assertNoImportErrors, type PartialRow } from '../../imports/import-row.
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
-import {
-  enqueueOriginRestriction,
-  restrictEarlierRecords,
-} from '../../profiles/origin-restriction-job.ts';
+import { restrictEarlierRecords } from '../../profiles/origin-restriction-job.ts';
 import { buildUnitScopes } from '../../profiles/record-reader-repository.ts';
 import { formatFacilityPhoneNumber, parseFacilityPhoneNumber } from '../../text/phone-numbers.ts';
 import {
@@ -21,6 +18,7 @@ import {
   listStoredDoctors,
   listStoredHospitals,
   listStoredUnits,
+  listUnitDoctorsAndVisits,
 } from './directory-import-repository.ts';
 
 type HospitalRow = PartialRow<HospitalImport, 'code'>;
@@ -104,15 +102,11 @@ export async function importUnits(
 
   const saveUnits = (): Promise<void> => upsertRows(transaction, 'units', 'code', units);
   const changedUnitIds = await listConfidentialityChanges(transaction, units);
+  if (changedUnitIds.length === 0) await saveUnits();
+  else await applyRecordChanges(context, transaction, buildUnitScopes(changedUnitIds), saveUnits);
 
-  if (changedUnitIds.length === 0) {
-    await saveUnits();
-    await restrictEarlierRecords(context, units);
-  } else {
-    await applyRecordChanges(context, transaction, buildUnitScopes(changedUnitIds), saveUnits);
-    // Without codes, it also finds the records that name only a doctor or visit of those units.
-    await enqueueOriginRestriction(context);
-  }
+  const doctorsAndVisits = await listUnitDoctorsAndVisits(transaction, changedUnitIds);
+  await restrictEarlierRecords(context, [...units, ...doctorsAndVisits]);
 }
 
 export async function importDoctors(

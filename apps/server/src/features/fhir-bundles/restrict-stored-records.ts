@@ -47,7 +47,7 @@ async function restrictResources(context: ImportContext, resourceIds: string[]):
 }
 
 /** Returns true when more records may remain. */
-async function restrictBatch(context: ImportContext, codes?: string[]): Promise<boolean> {
+async function restrictBatch(context: ImportContext, codes: string[]): Promise<boolean> {
   const { transaction } = context;
   // A bundle in progress has not seen the restriction, and its records are not visible yet.
   await acquireBundleLock(transaction);

@@ -46,21 +46,24 @@ export async function listArticles(
   today: string,
   { language, topic, search, cursor, limit }: ArticleQuery,
 ): Promise<Page<ArticleSummary>> {
-  const rank = search ? await prepareSearchRank(database, search, language) : sql<number>`0`;
+  const rankExpression = search ? await prepareSearchRank(database, search, language) : sql`0`;
+  // Without `offset 0`, PostgreSQL computes the rank again for each clause that uses it.
+  const ranking = sql<{ rank: number }>`(select ${rankExpression} as rank offset 0)`;
 
   let query = selectPublishedArticles(database, today)
-    .select([...SUMMARY_COLUMNS, rank.as('rank')])
+    .crossJoinLateral(ranking.as('ranking'))
+    .select([...SUMMARY_COLUMNS, 'rank'])
     .where(buildLanguageCondition(language))
     .orderBy('rank', 'desc')
     .orderBy('publishedDate', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);
 
-  if (search) query = query.where(rank, '>', 0);
+  if (search) query = query.where('rank', '>', 0);
   if (topic) query = query.where('topicSearchText', '=', normalizeSearchText(topic));
   if (cursor) {
     const sortKey = sql.join(decodeCursor(cursor, sortKeySchema));
-    query = query.where(sql<boolean>`(${rank}, published_date, id) < (${sortKey})`);
+    query = query.where(sql<boolean>`(rank, published_date, id) < (${sortKey})`);
   }
 
   const rows = await query.execute();

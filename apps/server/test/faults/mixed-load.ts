@@ -1,17 +1,15 @@
-import {
-  closeConversation,
-  createAcceptingUnit,
-  replyToConversation,
-  startConversation,
-} from '@portal/test-support/conversations';
-import { publishLabResources } from '@portal/test-support/lab-results';
-import { withdrawWaitlistEntry } from '@portal/test-support/waitlist';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@portal/contract/errors';
 import { routes } from '@portal/contract/route-table';
 import { createLinkedUser } from '@portal/test-support/access-log';
 import { bookSlot, cancelAppointment, createSlot } from '@portal/test-support/appointments';
 import { createClinicalItem } from '@portal/test-support/clinical-lists';
+import {
+  closeConversation,
+  createAcceptingUnit,
+  replyToConversation,
+  startConversation,
+} from '@portal/test-support/conversations';
 import { uploadDocument } from '@portal/test-support/documents';
 import { buildMessage, buildObr, buildObx, buildPid } from '@portal/test-support/hl7';
 import {
@@ -20,9 +18,12 @@ import {
   payHomeCareRequest,
 } from '@portal/test-support/home-care';
 import { createIndicatorEntry } from '@portal/test-support/indicators';
+import { publishLabResources } from '@portal/test-support/lab-results';
+import { mergePatients, publishPatient } from '@portal/test-support/patients';
 import { createPdf } from '@portal/test-support/pdf';
 import { createTestClient } from '@portal/test-support/test-backend';
 import { waitUntil } from '@portal/test-support/wait-until';
+import { withdrawWaitlistEntry } from '@portal/test-support/waitlist';
 import { buildResource } from '../features/clinical-lists/clinical-resources.ts';
 import { postHl7 } from '../support/hl7-requests.ts';
 import { postImport } from '../support/import-requests.ts';
@@ -70,9 +71,10 @@ async function importMedicationWorkbook(server, { patientNumber }, id: string) {
 /**
  * Each user repeatedly books, records an entry and an allergy, uploads, orders home care and pays,
  * joins a waitlist and asks a question. The hospital replies, and sends a result by HL7, a medicine in
- * a workbook and a condition in a FHIR bundle. The records of an iteration share one id, which is the
- * name of the hospital's three. A request that fails transiently is repeated on the other process,
- * as a load balancer, the app's Retry and an integration engine would do.
+ * a workbook and a condition in a FHIR bundle, for a duplicate patient that it then merges.
+ * The records of an iteration share one id, which is the name of the hospital's three. A request that
+ * fails transiently is repeated on the other process, as a load balancer, the app's Retry and an
+ * integration engine would do.
  */
 export async function startMixedLoad({ servers }) {
   const users = await Promise.all(
@@ -120,6 +122,15 @@ export async function startMixedLoad({ servers }) {
     );
   }
 
+  async function publishAndMergeCondition(user, id: string) {
+    const duplicate = { patientNumber: id };
+    const condition = buildResource('Condition', { id, code: { text: id } });
+
+    await sendUntilAcknowledged(user, (server) => publishPatient(server, duplicate));
+    await sendUntilAcknowledged(user, (server) => publishLabResources(server, id, [condition]));
+    await sendUntilAcknowledged(user, (server) => mergePatients(server, user, duplicate));
+  }
+
   async function runIteration(user) {
     const id = randomUUID();
     const sendAsUser = (sendRequest) => sendUntilAcknowledged(user, sendRequest);
@@ -159,8 +170,7 @@ export async function startMixedLoad({ servers }) {
     ]);
     await sendAsUser((server) => sendHl7Message(server, message));
     await sendAsUser((server) => importMedicationWorkbook(server, user, id));
-    const condition = buildResource('Condition', { id, code: { text: id } });
-    await sendAsUser((server) => publishLabResources(server, user.patientNumber, [condition]));
+    await publishAndMergeCondition(user, id);
 
     user.acknowledgedIds.push(id);
     counts.iterationCount += 1;

@@ -4,6 +4,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRowLimit } from '../../api/use-row-limit';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { FieldFrame } from '../../ui/forms/field-frame';
@@ -13,7 +14,7 @@ import { useDocuments } from '../documents/document-queries';
 import { DocumentSwitchRow } from '../documents/document-switch-row';
 import type { MessageFormControl } from './use-message-form';
 
-const ROW_COUNT_STEP = 5;
+const ROW_COUNTS = { initialCount: 5, addedCount: 5 };
 
 function hasDocument(documents: PatientDocument[], document: PatientDocument): boolean {
   return documents.some(({ id }) => id === document.id);
@@ -23,11 +24,10 @@ function DocumentSwitches({ control }: { control: MessageFormControl }): ReactNo
   const { t } = useTranslation();
   const documentsQuery = useDocuments(undefined);
   const { field } = useController({ control, name: 'documents' });
-  const [rowCount, setRowCount] = useState(ROW_COUNT_STEP);
+  const { rowCount, hasMoreRows, showMoreRows } = useRowLimit(documentsQuery, ROW_COUNTS);
   if (!documentsQuery.data) return <QueryFallback query={documentsQuery} />;
 
   // An attached document that has been deleted since keeps its switch, so that it can be removed.
-  const loadedCount = documentsQuery.data.length;
   const latestDocuments = documentsQuery.data.slice(0, rowCount);
   const documents = [
     ...field.value.filter((document) => !hasDocument(latestDocuments, document)),
@@ -38,13 +38,6 @@ function DocumentSwitches({ control }: { control: MessageFormControl }): ReactNo
   function setAttached(document: PatientDocument, isAttached: boolean): void {
     const otherDocuments = field.value.filter(({ id }) => id !== document.id);
     field.onChange(isAttached ? [...otherDocuments, document] : otherDocuments);
-  }
-
-  function showMoreRows(): void {
-    const nextRowCount = rowCount + ROW_COUNT_STEP;
-    setRowCount(nextRowCount);
-    if (nextRowCount > loadedCount && documentsQuery.hasNextPage)
-      void documentsQuery.fetchNextPage();
   }
 
   return (
@@ -62,7 +55,7 @@ function DocumentSwitches({ control }: { control: MessageFormControl }): ReactNo
           />
         );
       })}
-      {(loadedCount > rowCount || documentsQuery.hasNextPage) && (
+      {hasMoreRows && (
         <Button
           isCompact
           variant="text"

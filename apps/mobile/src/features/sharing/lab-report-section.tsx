@@ -1,6 +1,7 @@
 import { MAX_SHARED_LAB_REPORT_COUNT } from '@portal/contract/sharing';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRowLimit } from '../../api/use-row-limit';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { ListGroup } from '../../ui/list-row';
@@ -9,8 +10,7 @@ import { Section } from '../../ui/section';
 import { useLabReports } from '../lab-results/lab-result-queries';
 import { LabReportSwitch, type SelectionProps } from './sharing-switches';
 
-const INITIAL_ROW_COUNT = 3;
-const ADDED_ROW_COUNT = 10;
+const ROW_COUNTS = { initialCount: 3, addedCount: 10 };
 
 /** Starts with the latest and the shared reports, so that the documents below it stay within reach. */
 export function LabReportSection({
@@ -19,16 +19,8 @@ export function LabReportSection({
 }: SelectionProps & { savedIds: string[] }): ReactNode {
   const { t } = useTranslation();
   const reportsQuery = useLabReports();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const { rowCount, hasMoreRows, showMoreRows } = useRowLimit(reportsQuery, ROW_COUNTS);
   if (reportsQuery.data?.length === 0) return null;
-
-  const loadedCount = reportsQuery.data?.length ?? 0;
-
-  function showMoreRows(): void {
-    const nextRowCount = rowCount + ADDED_ROW_COUNT;
-    setRowCount(nextRowCount);
-    if (nextRowCount > loadedCount && reportsQuery.hasNextPage) void reportsQuery.fetchNextPage();
-  }
 
   return (
     <Section title={t('labResults.title')}>
@@ -43,7 +35,7 @@ export function LabReportSection({
               .map((report) => (
                 <LabReportSwitch key={report.id} report={report} {...selectionProps} />
               ))}
-            {(loadedCount > rowCount || reportsQuery.hasNextPage) && (
+            {hasMoreRows && (
               <Button
                 isCompact
                 variant="text"

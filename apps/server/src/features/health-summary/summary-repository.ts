@@ -1,10 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { DOCTOR_NAME } from '../../database/doctor-name.ts';
 import { buildVisibilityCondition, type ReadingProfile } from '../../profiles/record-visibility.ts';
-
-const DOCTOR_NAME = sql<string>`concat_ws(' ', nullif(doctors.title, ''), doctors.name)`.as(
-  'doctorName',
-);
 
 export interface PatientDetails {
   name: string;
@@ -44,7 +41,7 @@ export function findLastVisit(
   return database
     .selectFrom('visits')
     .innerJoin('doctors', 'doctors.id', 'visits.doctorId')
-    .select([sql<string>`visited_at::date`.as('date'), DOCTOR_NAME])
+    .select([sql<string>`visited_at::date`.as('date'), DOCTOR_NAME.as('doctorName')])
     .where(buildVisibilityCondition('visits', profile))
     .where(sql<boolean>`visited_at < ${today}::date`)
     .orderBy('visitedAt', 'desc')
@@ -65,7 +62,12 @@ export function listOpenFollowUps(
     .selectFrom('followUps')
     .innerJoin('visits', 'visits.id', 'followUps.visitId')
     .innerJoin('doctors', 'doctors.id', 'visits.doctorId')
-    .select(['dueDate', 'followUps.description', isMissed.as('isMissed'), DOCTOR_NAME])
+    .select([
+      'dueDate',
+      'followUps.description',
+      isMissed.as('isMissed'),
+      DOCTOR_NAME.as('doctorName'),
+    ])
     .where(buildVisibilityCondition('visits', profile))
     .where(
       sql<boolean>`(follow_ups.status = 'planned' or (${isMissed} and due_date >= ${startDate}))`,

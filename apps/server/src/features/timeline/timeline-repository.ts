@@ -8,6 +8,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import type { Database } from '../../database/database.ts';
+import { DOCTOR_NAME } from '../../database/doctor-name.ts';
 import { HOME_VISIT_DATE } from '../../database/home-visit-columns.ts';
 import { buildJsonObject } from '../../database/json-object.ts';
 import {
@@ -53,7 +54,7 @@ function selectRecords(profile: AuthorizedProfile): RawBuilder<unknown> {
     select
       'visit' as kind, visits.id, visited_at::timestamp as occurred_at,
       null::text as type, null::text as status, ${unitName} as title,
-      array[concat_ws(' ', doctors.title, doctors.name), left(summary, ${MAX_DETAIL_LENGTH})] as details,
+      array[${DOCTOR_NAME}, left(summary, ${MAX_DETAIL_LENGTH})] as details,
       concat_ws(' ', visits.search_text, ${unitSearchText}, doctors.search_text, hospitals.search_text, (
         select ${SEARCH_LABELS.followUp}::text || ' ' || string_agg(${normalizeColumnText('followUps.description')}, ' ')
         from follow_ups where visit_id = visits.id
@@ -90,7 +91,7 @@ function selectRecords(profile: AuthorizedProfile): RawBuilder<unknown> {
     select
       'appointment', appointments.id, starts_at::timestamp,
       kind::text, status::text, ${unitName},
-      array[concat_ws(' ', doctors.title, doctors.name)],
+      array[${DOCTOR_NAME}],
       concat_ws(' ', ${unitSearchText}, doctors.search_text, hospitals.search_text)
     from appointments
     join doctors on doctors.id = appointments.doctor_id

@@ -162,16 +162,20 @@ test('counts an invalid sample and imports the rest', async () => {
   expect(sync.store.getSnapshot().checkpoint).toMatchObject({ importedCount: 1, skippedCount: 1 });
 });
 
-test('imports a sample from a fast phone clock once the server accepts its time', async () => {
-  services.device.clock.advanceTime(10 * MINUTE_MS);
-  // The server accepts a time that is at most 5 minutes ahead.
-  writeSample('weight', { ageMs: -(5 * MINUTE_MS + SECOND_MS), value: 81 });
+test.each([true, false])(
+  'imports a sample from a fast phone clock once the server accepts its time, with endsWithEmptyPage=%s',
+  async (endsWithEmptyPage) => {
+    services.device.healthStore.endsWithEmptyPage = endsWithEmptyPage;
+    services.device.clock.advanceTime(10 * MINUTE_MS);
+    // The server accepts a time that is at most 5 minutes ahead.
+    writeSample('weight', { ageMs: -(5 * MINUTE_MS + SECOND_MS), value: 81 });
 
-  await waitFor(async () => {
-    await sync.runSync();
-    expect(await listIndicatorValues(user, 'weight')).toEqual([81]);
-  });
-});
+    await waitFor(async () => {
+      await sync.runSync();
+      expect(await listIndicatorValues(user, 'weight')).toEqual([81]);
+    });
+  },
+);
 
 test("stores the platform's step total once as it grows during the day", async () => {
   await syncSteps([1000]);

@@ -213,7 +213,7 @@ describe('a dose', () => {
     device.network.injectFault({ method: 'POST', pathPattern: /doses/, stage: 'refused' });
 
     await pressButton('Mark taken: Ramipril 5 mg');
-    await screen.findByText(/^The 08:00 dose of Ramipril 5 mg on .* was not saved/);
+    await screen.findByText(/^Your change to the 08:00 dose of Ramipril 5 mg on .* was not saved/);
     await pressButton('Mark taken: Ramipril 5 mg');
 
     await waitForDoses(user, [{ status: 'taken' }]);

@@ -64,14 +64,16 @@ export async function deleteStaffSession(database: Database, tokenHash: string):
   await database.deleteFrom('staffSessions').where('tokenHash', '=', tokenHash).execute();
 }
 
+/** `staffId` limits the deletion to that member's sessions. */
 export async function deleteStaffSessionsBefore(
   database: Database,
   cutoffs: ExpiryCutoffs,
+  staffId?: string,
 ): Promise<void> {
-  await database
+  const query = database
     .deleteFrom('staffSessions')
     .where((eb) =>
       eb('lastActiveAt', '<=', cutoffs.lastActiveAt).or('createdAt', '<=', cutoffs.createdAt),
-    )
-    .execute();
+    );
+  await (staffId ? query.where('staffId', '=', staffId) : query).execute();
 }

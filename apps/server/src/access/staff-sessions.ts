@@ -9,6 +9,7 @@ import type { ServerDependencies } from '../server-dependencies.ts';
 import { addMilliseconds } from '../time/instants.ts';
 import { computeKeyedHash } from './signing.ts';
 import {
+  deleteStaffSession,
   deleteStaffSessionsBefore,
   findSignedInStaffMember,
   insertStaffSession,
@@ -81,6 +82,15 @@ export async function requireStaffSession(
   const tokenHash = computeTokenHash(dependencies, token);
 
   return { tokenHash, staff: await requireStaffMember(database, tokenHash, clock.now()) };
+}
+
+/** Also deletes the member's expired sessions, whose call links could still be valid. */
+export async function endStaffSession(
+  { database, clock }: SessionDependencies,
+  { tokenHash, staff }: StaffSession,
+): Promise<void> {
+  await deleteStaffSession(database, tokenHash);
+  await deleteStaffSessionsBefore(database, getExpiryCutoffs(clock.now()), staff.id);
 }
 
 export function deleteExpiredStaffSessions(database: Database, now: Date): Promise<void> {

@@ -44,7 +44,7 @@ function buildLookupKey({ rowNumber }: BundleEntry, reference = ''): string {
 export class BundleIndex<Header extends ResourceHeader = ResourceHeader> {
   readonly entries: BundleEntry<Header>[] = [];
   readonly errors: InputError[] = [];
-  /** `restrictByOrigin` fills it. */
+  /** `restrictByOrigin` adds each entry that has no confidential origin. */
   readonly originsByEntry = new Map<BundleEntry, RecordOrigin[]>();
   readonly #warnings: InputError[];
   readonly #resourceTypes: string[];

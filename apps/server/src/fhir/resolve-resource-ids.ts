@@ -1,6 +1,7 @@
 import type { Transaction } from '../database/database.ts';
 import { listMergedPatientIds } from '../imports/patient-number-repository.ts';
 import { copyResourceOrigins } from '../profiles/record-origin-repository.ts';
+import { transferCopyReferences } from './copy-reference-repository.ts';
 import { findRestrictionChanges } from './resource-restrictions.ts';
 import {
   deleteVersions,
@@ -101,7 +102,11 @@ export async function resolveResourceIds(
     if (keptId) duplicates.push({ id, keptId });
     else keptIdByDefaultId.set(defaultId, id);
   }
-  if (duplicates.length > 0) await deleteDuplicates(transaction, duplicates, deleteRecords);
+  if (duplicates.length > 0) {
+    const patientIds = [...new Set(keys.map(({ patientId }) => patientId))];
+    await transferCopyReferences(transaction, patientIds, duplicates);
+    await deleteDuplicates(transaction, duplicates, deleteRecords);
+  }
 
   return ({ patientId, sourceKey }) => {
     const defaultId = deriveResourceId(patientId, sourceKey);

@@ -140,8 +140,8 @@ export async function restrictByOrigin(
   const isConfidential = await createConfidentialityCheck(database, allOrigins);
 
   for (const { entry, origins } of entries) {
-    index.originsByEntry.set(entry, origins);
     if (origins.some(isConfidential)) index.markSelfOnly(entry);
+    else index.originsByEntry.set(entry, origins);
   }
 }
 

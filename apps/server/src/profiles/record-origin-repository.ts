@@ -61,8 +61,8 @@ export async function createConfidentialityCheck(
 }
 
 /**
- * Adds to the stored origins, because a correction often names none. `selfOnly` is that of the
- * request, and false overrides every origin.
+ * Adds to the stored origins, because a correction often names none. A `selfOnly` that is set
+ * decides by itself, so it removes them.
  */
 export async function updateOrigins(
   transaction: Transaction,
@@ -70,7 +70,7 @@ export async function updateOrigins(
   records: RecordOrigins[],
   selfOnly: boolean | undefined,
 ): Promise<void> {
-  if (selfOnly === false) {
+  if (selfOnly !== undefined) {
     const recordIds = records.map(({ id }) => id);
     return deleteOrigins(transaction, table, recordIds);
   }

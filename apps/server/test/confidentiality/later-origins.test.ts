@@ -107,13 +107,11 @@ test('a selfOnly visit hides the whole report, with its file, of a value that na
   await expectSelfOnlyRecords(2);
 });
 
-test('a selfOnly visit hides the members of a panel that named it', async () => {
+test('a selfOnly visit hides the stored members of a panel that named it', async () => {
   const member = buildObservation();
   const hasMember = [{ reference: `Observation/${member.id}` }];
-  await user.publishResources(
-    buildObservation({ encounter, hasMember, valueQuantity: undefined }),
-    member,
-  );
+  await user.publishResources(member);
+  await user.publishResources(buildObservation({ encounter, hasMember, valueQuantity: undefined }));
 
   await restrictVisit();
 
@@ -201,6 +199,19 @@ test('an MDM document that replaces a hidden one is hidden too, also after the v
   await sendDocument('MDM^T10', { 12: createUniqueCode(), 13: code });
 
   await expectSelfOnlyRecords();
+});
+
+test('a repeated import of the visit does not hide a document that staff have released', async () => {
+  const code = createUniqueCode();
+  await restrictVisit();
+  await sendDocument('MDM^T02', { 12: code }, [buildPv1()]);
+  const items = [{ code, selfOnly: false }];
+  await server.backOffice.callRoute(routes.importDocuments, { body: { items } });
+
+  await restrictVisit();
+  await server.runDueJobs();
+
+  expect(await countRecords(caregiver)).toBe(1);
 });
 
 test("a caregiver's open app is told to drop the record", async () => {

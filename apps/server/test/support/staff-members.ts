@@ -8,7 +8,7 @@ import { createStaffSession } from '../../src/access/staff-sessions.ts';
 export async function createStaffMember(server, roles: string[], email = createEmailAddress()) {
   const token = await createStaffSession(server.dependencies, {
     issuer: 'https://sign-in.hospital.example',
-    subject: randomUUID(),
+    subject: email ?? randomUUID(),
     name: 'Derya Test',
     email,
     roleNames: roles,

@@ -19,7 +19,8 @@ export function useRecordDoses(): (doses: MarkedDose[], status: DoseInput['statu
     const time = ownRecord?.time ?? dose.time;
     const id = buildDoseId({ medicationId, date, time });
 
-    const unsentDose = (await queue.readItem(id))?.payload as QueuedDose | undefined;
+    const item = await queue.readItem(id);
+    const unsentDose = item?.status === 'pending' ? (item.payload as QueuedDose) : undefined;
     const isCorrection = ownRecord !== undefined || unsentDose?.isCorrection === true;
     if (status === 'skipped' && unsentDose?.status === 'taken' && !ownRecord) return;
 

@@ -6,8 +6,8 @@ import { useDependencies } from '../../ports/portal-dependencies';
 import { useProfiles } from '../../session/profile-context';
 
 /**
- * Empties the cache and downloads of a profile when it is unlinked. The app can miss the event of an unlinking, and
- * the hospital records of closed screens would then stay readable offline.
+ * Empties the cache and downloads of a profile when it is unlinked. The app can miss the event of an
+ * unlinking, and the hospital records of closed screens would then stay readable offline.
  */
 export function useUnlinkedCacheReset(): void {
   const { localFiles } = useDependencies();

@@ -28,7 +28,7 @@ export const remindersMessages = defineMessages({
     undo: 'Undo',
     statuses: { taken: 'Taken', skipped: 'Skipped', unmarked: 'Not marked' },
     recordedBy: 'Marked by {{name}}',
-    refused: 'The {{time}} dose of {{name}} on {{date}} was not saved. Mark it again.',
+    refused: 'Your change to the {{time}} dose of {{name}} on {{date}} was not saved. Try again.',
     unreadable_one: 'A dose that you marked on this phone could not be read. Check the list.',
     unreadable_other:
       '{{count}} doses that you marked on this phone could not be read. Check the list.',
@@ -70,7 +70,8 @@ export const remindersMessages = defineMessages({
     undo: 'Geri al',
     statuses: { taken: 'Alındı', skipped: 'Atlandı', unmarked: 'İşaretlenmedi' },
     recordedBy: '{{name}} işaretledi',
-    refused: '{{name}} ilacının {{date}} {{time}} dozu kaydedilemedi. Yeniden işaretleyin.',
+    refused:
+      '{{name}} ilacının {{date}} {{time}} dozundaki değişiklik kaydedilemedi. Tekrar deneyin.',
     unreadable_one: 'Bu telefonda işaretlediğiniz bir doz okunamadı. Listeyi kontrol edin.',
     unreadable_other: 'Bu telefonda işaretlediğiniz {{count}} doz okunamadı. Listeyi kontrol edin.',
     notificationsOff: 'Bildirimler kapalı olduğu için bu telefon hatırlatma yapamaz.',

@@ -17,6 +17,8 @@ class FakeHealthStore implements HealthStore {
   #changes: { type: SampledType; sample?: StoreSample; deletedId?: string }[] = [];
   access: HealthStoreAccess = 'granted';
   dailySteps: DailySteps[] = [];
+  /** True in HealthKit, which does not say whether a page is the last. */
+  endsWithEmptyPage = false;
 
   writeSample(type: SampledType, sample: StoreSample) {
     this.#changes.push({ type, sample });
@@ -53,8 +55,7 @@ class FakeHealthStore implements HealthStore {
       // As in Health Connect, a read without a cursor reports no deletions.
       deletedExternalIds: cursor ? changes.flatMap((change) => change.deletedId ?? []) : [],
       nextCursor: `${this.#logVersion}:${startIndex + changes.length}`,
-      // As in HealthKit, only an empty page is known to be the last.
-      hasMore: changes.length > 0,
+      hasMore: this.endsWithEmptyPage ? changes.length > 0 : changes.length === PAGE_SIZE,
       isRestarted,
     };
   };

@@ -12,7 +12,7 @@ import { ImportThread } from './import-thread.ts';
 import { IMPORTERS } from './importers.ts';
 
 // An import can hold its connection while it waits for another. Half of the pool therefore stays free
-// for HL7 messages, and one route cannot take the whole other half.
+// for HL7 messages and two jobs, and one route cannot take the whole other half.
 const MAX_INLINE_IMPORT_COUNT = IMPORT_POOL_SIZE / 2;
 const MAX_INLINE_IMPORT_COUNT_PER_ROUTE = MAX_INLINE_IMPORT_COUNT - 1;
 const QUEUE_TIMEOUT_MS = MINUTE_MS;

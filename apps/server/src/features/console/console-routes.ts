@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '@portal/contract/route-table';
 import { clearStaffCookie, readStaffCookie, setStaffCookie } from '../../access/staff-cookies.ts';
-import { deleteStaffSession, updateLastActiveAt } from '../../access/staff-session-repository.ts';
+import { updateLastActiveAt } from '../../access/staff-session-repository.ts';
+import { endStaffSession } from '../../access/staff-sessions.ts';
 import type { Router } from '../../http/router.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { getToday } from '../../time/hospital-time.ts';
@@ -39,8 +40,8 @@ export function registerConsoleRoutes(router: Router, dependencies: ServerDepend
     updateLastActiveAt(database, tokenHash, clock.now()),
   );
 
-  router.addRoute(routes.deleteStaffSession, async ({ tokenHash, reply }) => {
-    await deleteStaffSession(database, tokenHash);
+  router.addRoute(routes.deleteStaffSession, async ({ tokenHash, staff, reply }) => {
+    await endStaffSession(dependencies, { tokenHash, staff });
     clearStaffCookie(configuration, reply, 'staff-session');
   });
 }

@@ -218,7 +218,7 @@ function readGroup(context: ReadContext, group: EntryGroup): LabResource[] {
 /** A report passes its restrictions to its values. A panel's members are reports of their own. */
 function listGroupOrigins(
   context: ReadContext,
-  { root, observations }: EntryGroup,
+  { root, members, observations }: EntryGroup,
 ): RecordOrigins[] {
   const entries = [root, ...observations];
   const origins = combineOrigins(
@@ -226,7 +226,7 @@ function listGroupOrigins(
   );
   const isPanel = root.resource.resourceType === 'Observation' && !isRetractedOrWithheld(root);
 
-  return (isPanel ? observations : [root]).map((entry) => ({
+  return (isPanel ? members : [root]).map((entry) => ({
     id: getResourceId(context, entry),
     origins,
   }));

@@ -46,3 +46,13 @@ test("a link outlasts the console's idle timeout during the call", async () => {
 
   expect(await call.requestCredentials()).toHaveProperty('roomToken');
 });
+
+test('a link stops working when its clinician signs in again after the call, and out', async () => {
+  const { staff, call } = await openLinkFromConsole(5);
+  await server.clock.advanceTime({ minutes: 55 });
+  const { api } = await createStaffMember(server, ['clinician'], staff.email);
+
+  await api.callRoute(routes.deleteStaffSession, {});
+
+  await expect(call.listSharedItems()).rejects.toMatchObject({ code: 'unauthenticated' });
+});

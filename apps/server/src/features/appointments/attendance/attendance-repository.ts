@@ -57,6 +57,7 @@ export async function hasOverlappingBooking(
   const { rows } = await sql`
     select from appointments join appointments as others using (profile_id)
     where appointments.id = ${id} and others.status = 'booked'
+      and appointments.slot_id is not null and others.slot_id is not null
       and others.starts_at < appointments.ends_at and others.ends_at > appointments.starts_at
   `.execute(database);
   return rows.length > 0;

@@ -8,6 +8,7 @@ import {
   deleteVisitEvidence,
   hasOverlappingBooking,
   insertAttendanceEvidence,
+  listAttendanceEvidence,
 } from './attendance-repository.ts';
 
 /** It overrides a no-show report without deleting it, so that a withdrawal restores that report. */
@@ -31,11 +32,12 @@ export async function withdrawVisitAttendance(
   const { transaction, clock, actor } = context;
   if (!(await deleteVisitEvidence(transaction, appointment.id))) return;
 
-  // The patient has booked that time again, so this appointment cannot return to status=booked.
-  if (
-    appointment.status === 'completed' &&
-    (await hasOverlappingBooking(transaction, appointment))
-  ) {
+  const evidence = await listAttendanceEvidence(transaction, appointment.id);
+  const mayBecomeBooked =
+    appointment.status === 'completed' && !evidence.includes('noShowReportedByHospital');
+
+  // When the patient has booked that time again, this appointment cannot return to status=booked.
+  if (mayBecomeBooked && (await hasOverlappingBooking(transaction, appointment))) {
     await updateAppointment(transaction, appointment.id, { isAttendanceUnconfirmed: true });
     await publishAppointmentEvent(transaction, appointment, clock.now());
   } else {

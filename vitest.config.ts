@@ -1,5 +1,6 @@
 import { defineConfig } from 'vitest/config';
 import './apps/server/src/enable-compile-cache.ts';
+import { WorkerServerLastSequencer } from './apps/server/test/support/test-sequencer.ts';
 
 // A worker often waits for PostgreSQL, so three are faster even on two cores. More would exceed its
 // default of 100 connections.
@@ -19,6 +20,7 @@ const SERVER_OPTIONS = {
 export default defineConfig({
   test: {
     maxWorkers: WORKER_COUNT,
+    sequence: { sequencer: WorkerServerLastSequencer },
     slowTestThreshold: 30_000,
     projects: [
       {

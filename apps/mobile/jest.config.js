@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
 // These parts of TRANSFORMED_PACKAGES are published as plain CommonJS.
 const PRECOMPILED_PATHS = [
   '/node_modules/.*/lib/commonjs/',
+  '/node_modules/expo-router/build/',
   '/node_modules/react-native/Libraries/Renderer/implementations/',
 ];
 

@@ -1,6 +1,9 @@
 import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
-import { NativeComponentRegistry } from 'react-native';
+import { NativeComponentRegistry, Platform } from 'react-native';
+
+// Babel inlines this, but expo-router is in PRECOMPILED_PATHS.
+process.env.EXPO_OS = Platform.OS;
 
 jest.mock(
   'react-native-safe-area-context',

@@ -23,11 +23,6 @@ async function startClonedServer({ environment, ...options }: ServerOptions = {}
   });
 }
 
-async function stopClonedServer(server) {
-  await server.stop();
-  await dropDatabase(server.configuration.DATABASE_URL);
-}
-
 /** The clock is reset before each test, and a failed test prints the server's error log. */
 function addTestHooks(server) {
   beforeEach(async ({ onTestFailed }) => {
@@ -52,12 +47,11 @@ export async function getTestServer() {
 
 /** Like `getTestServer`, for a file that configures the server or leaves its schema changed. */
 export async function createDedicatedServer(options?: ServerOptions) {
-  // With both servers, the workers together could exceed PostgreSQL's default of 100 connections.
-  if (workerServer) await stopClonedServer(workerServer);
-  workerServer = undefined;
-
   const server = await startClonedServer(options);
   addTestHooks(server);
-  afterAll(() => stopClonedServer(server));
+  afterAll(async () => {
+    await server.stop();
+    await dropDatabase(server.configuration.DATABASE_URL);
+  });
   return server;
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDosageFormat } from '../../i18n/use-dosage-format';
 import { useFormatters } from '../../i18n/use-formatters';
+import { closeScreen } from '../../navigation/open-screen';
 import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
 import { DetailRow } from '../../ui/detail-row';
@@ -14,7 +15,7 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { StartConversationButton } from '../conversations/start-conversation-button';
 import { ReminderSection } from '../medication-reminders/reminder-section';
-import { useClinicalItem } from './clinical-list-queries';
+import { useClinicalItem, useDeleteClinicalItem } from './clinical-list-queries';
 import { ItemBadges } from './item-badges';
 import { UserItemActions } from './user-item-actions';
 
@@ -54,6 +55,8 @@ export function ClinicalItemScreen(): ReactNode {
   const { t } = useTranslation();
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
   const itemQuery = useClinicalItem(itemId);
+  // The live event of the deletion can unmount the content before the response arrives.
+  const deletion = useDeleteClinicalItem(itemId, closeScreen);
   const title = itemQuery.data ? t(`timeline.kinds.${itemQuery.data.kind}`) : '';
 
   return (
@@ -69,7 +72,7 @@ export function ClinicalItemScreen(): ReactNode {
             )}
             {canHaveReminder(item) && <ReminderSection medicationId={item.id} />}
             {item.source === 'user' ? (
-              <UserItemActions item={item} />
+              <UserItemActions item={item} deletion={deletion} />
             ) : (
               <Notice tone="neutral" message={t('clinicalLists.readOnly')} />
             )}

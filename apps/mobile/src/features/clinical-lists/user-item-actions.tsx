@@ -3,7 +3,8 @@ import { hasOrderedDates } from '@portal/contract/partial-dates';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { closeScreen, openScreen } from '../../navigation/open-screen';
+import type { CheckedAction } from '../../api/use-checked-action';
+import { openScreen } from '../../navigation/open-screen';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useSelectedProfile } from '../../session/profile-context';
 import { usePhoneDate } from '../../time/use-phone-date';
@@ -11,7 +12,7 @@ import { Button } from '../../ui/button';
 import { DestructiveButton } from '../../ui/destructive-button';
 import { Column } from '../../ui/layout';
 import { OutcomeNotice } from '../../ui/outcome-notice';
-import { useDeleteClinicalItem, useUpdateClinicalItem } from './clinical-list-queries';
+import { useUpdateClinicalItem } from './clinical-list-queries';
 
 function StopOrRestartButton({ item }: { item: ClinicalItem }): ReactNode {
   const { t } = useTranslation();
@@ -49,10 +50,15 @@ function StopOrRestartButton({ item }: { item: ClinicalItem }): ReactNode {
   );
 }
 
-export function UserItemActions({ item }: { item: ClinicalItem }): ReactNode {
+export function UserItemActions({
+  item,
+  deletion,
+}: {
+  item: ClinicalItem;
+  deletion: CheckedAction<void>;
+}): ReactNode {
   const { t } = useTranslation();
   const { name: patientName } = useSelectedProfile();
-  const deletion = useDeleteClinicalItem(item.id, closeScreen);
 
   return (
     <Column gap="sm">

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CheckedAction } from '../../api/use-checked-action';
 import { useReadReceipt } from '../../api/use-read-receipt';
 import { useFormatters } from '../../i18n/use-formatters';
 import { closeScreen, openScreen } from '../../navigation/open-screen';
@@ -24,10 +25,14 @@ import { getFileExtension } from './file-extension';
 import { useDocumentText } from './use-document-text';
 import { useFileSizeText } from './use-file-size-text';
 
-function UploadedDocumentActions({ document }: { document: PatientDocument }): ReactNode {
+interface DocumentProps {
+  document: PatientDocument;
+  deletion: CheckedAction<void>;
+}
+
+function UploadedDocumentActions({ document, deletion }: DocumentProps): ReactNode {
   const { t } = useTranslation();
   const { description } = useDocumentText(document);
-  const deletion = useDeleteDocument(document.id, closeScreen);
 
   return (
     <Column gap="sm">
@@ -52,7 +57,7 @@ function UploadedDocumentActions({ document }: { document: PatientDocument }): R
   );
 }
 
-function DocumentContent({ document }: { document: PatientDocument }): ReactNode {
+function DocumentContent({ document, deletion }: DocumentProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { category, source, date, facility, note, rxNames, mimeType, sizeBytes } = document;
@@ -95,7 +100,7 @@ function DocumentContent({ document }: { document: PatientDocument }): ReactNode
       </Card>
 
       {source === 'user' ? (
-        <UploadedDocumentActions document={document} />
+        <UploadedDocumentActions document={document} deletion={deletion} />
       ) : (
         <Notice tone="neutral" message={t('errors.document_read_only')} />
       )}
@@ -107,12 +112,14 @@ export function DocumentScreen(): ReactNode {
   const { t } = useTranslation();
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
   const documentQuery = useDocument(documentId);
+  // The live event of the deletion can unmount the content before the response arrives.
+  const deletion = useDeleteDocument(documentId, closeScreen);
   useReadReceipt('document', documentQuery.data);
 
   return (
     <Screen title={t('documents.detailTitle')} hasPatientData onRefresh={documentQuery.refetch}>
       <QueryView query={documentQuery}>
-        {(document) => <DocumentContent document={document} />}
+        {(document) => <DocumentContent document={document} deletion={deletion} />}
       </QueryView>
     </Screen>
   );

@@ -1,25 +1,24 @@
 // A record can arrive before the unit, doctor or visit that makes it confidential.
 import { routes } from '@portal/contract/route-table';
 import { createDoctor, createUniqueCode, createUnit } from '@portal/test-support/directory';
-import { listDocuments } from '@portal/test-support/documents';
 import { createCaregiver } from '@portal/test-support/family';
 import { buildMessage, buildObr, buildObx, buildPid, buildSegment } from '@portal/test-support/hl7';
 import {
   buildDocumentReference,
   buildObservation,
   buildReport,
-  listLabReports,
   publishLabResources,
 } from '@portal/test-support/lab-results';
 import { createPdf } from '@portal/test-support/pdf';
 import { publishVisit } from '@portal/test-support/visits';
 import { beforeEach, expect, test } from 'vitest';
-import { buildResource, listAllItems } from '../features/clinical-lists/clinical-resources.ts';
+import { buildResource } from '../features/clinical-lists/clinical-resources.ts';
 import { buildFileObx } from '../features/hl7/hl7-fixtures.ts';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { applyMessages, postHl7 } from '../support/hl7-requests.ts';
 import { openLiveEventSocket } from '../support/live-event-socket.ts';
 import { getTestServer } from '../support/test-server.ts';
+import { countRecords } from './count-records.ts';
 
 const server = await getTestServer();
 
@@ -33,11 +32,6 @@ beforeEach(async () => {
   visitCode = createUniqueCode();
   encounter = { reference: `Encounter/${visitCode}` };
 });
-
-async function countRecords(profile) {
-  const lists = [listLabReports, listDocuments, listAllItems].map((list) => list(profile));
-  return (await Promise.all(lists)).flat().length;
-}
 
 async function expectSelfOnlyRecords(recordCount = 1) {
   await server.runDueJobs();

@@ -1,22 +1,21 @@
 import { createDoctor, createUniqueCode, createUnit } from '@portal/test-support/directory';
-import { listDocuments } from '@portal/test-support/documents';
 import { createCaregiver } from '@portal/test-support/family';
 import { buildMessage, buildObr, buildObx, buildPid, buildSegment } from '@portal/test-support/hl7';
 import {
   buildDocumentReference,
   buildObservation,
   buildReport,
-  listLabReports,
   publishLabResources,
 } from '@portal/test-support/lab-results';
 import { createPdf } from '@portal/test-support/pdf';
 import { publishVisit } from '@portal/test-support/visits';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildResource, listAllItems } from '../features/clinical-lists/clinical-resources.ts';
+import { buildResource } from '../features/clinical-lists/clinical-resources.ts';
 import { buildFileObx } from '../features/hl7/hl7-fixtures.ts';
 import { createLabUser } from '../features/lab-results/lab-fixtures.ts';
 import { applyMessages } from '../support/hl7-requests.ts';
 import { getTestServer } from '../support/test-server.ts';
+import { countRecords } from './count-records.ts';
 
 const server = await getTestServer();
 const unit = await createUnit(server, { confidential: true });
@@ -29,11 +28,6 @@ beforeEach(async () => {
   user = await createLabUser(server);
   caregiver = await createCaregiver(server, user);
 });
-
-async function countRecords(profile) {
-  const lists = [listLabReports, listDocuments, listAllItems].map((list) => list(profile));
-  return (await Promise.all(lists)).flat().length;
-}
 
 async function expectSelfOnlyRecord() {
   expect([await countRecords(user), await countRecords(caregiver)]).toEqual([1, 0]);

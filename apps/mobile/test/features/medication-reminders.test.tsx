@@ -222,6 +222,7 @@ describe('a dose', () => {
   test('that is not sent yet is named in the sign-out warning', async () => {
     await createReminder(user);
     await openPortal('/health');
+    await waitUntilCached(device, '"times"');
     await setConnected(device, false);
     await pressButton('Mark taken: Ramipril 5 mg');
     await screen.findByText('Taken');

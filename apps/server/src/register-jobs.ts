@@ -4,8 +4,7 @@ import { registerAttendanceJobs } from './features/appointments/attendance/atten
 import { registerReminderJobs } from './features/appointments/reminders/reminder-jobs.ts';
 import { registerContactChangeJobs } from './features/contact-changes/contact-change-jobs.ts';
 import { registerFamilyJobs } from './features/family/family-jobs.ts';
-import { registerMergedCopyJob } from './features/fhir-bundles/delete-merged-copies.ts';
-import { registerOriginRestrictionJob } from './features/fhir-bundles/restrict-stored-records.ts';
+import { registerStoredResourceJobs } from './features/fhir-bundles/stored-resource-jobs.ts';
 import { registerPaymentJobs } from './features/home-care/payments/payment-jobs.ts';
 import { registerHomeVisitJobs } from './features/home-care/reminders/reminder-jobs.ts';
 import { registerPatientJobs } from './features/patients/patient-jobs.ts';
@@ -27,8 +26,7 @@ export function registerJobs(dependencies: ServerDependencies): void {
   registerAccountDeletionJobs(dependencies);
   registerFamilyJobs(dependencies);
   registerPatientJobs(dependencies);
-  registerMergedCopyJob(dependencies);
-  registerOriginRestrictionJob(dependencies);
+  registerStoredResourceJobs(dependencies);
   registerAccessLogJobs(dependencies);
   registerAttendanceJobs(dependencies);
   registerReminderJobs(dependencies);

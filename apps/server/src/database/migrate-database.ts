@@ -70,6 +70,7 @@ import { clinicalSourceKeysMigration } from './migrations/065-clinical-source-ke
 import { recordOriginsMigration } from './migrations/066-record-origins.ts';
 import { visitAttendanceMigration } from './migrations/067-visit-attendance.ts';
 import { resourceSourceKeysMigration } from './migrations/068-resource-source-keys.ts';
+import { resourceVisitCodesMigration } from './migrations/069-resource-visit-codes.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -149,6 +150,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '066-record-origins': createMigration(recordOriginsMigration),
   '067-visit-attendance': createMigration(visitAttendanceMigration),
   '068-resource-source-keys': createMigration(resourceSourceKeysMigration),
+  '069-resource-visit-codes': createMigration(resourceVisitCodesMigration),
 };
 
 /**

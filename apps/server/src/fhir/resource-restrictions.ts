@@ -12,7 +12,6 @@ export interface ResourceGroup {
   rootId: string;
   memberIds: string[];
   hasSelfOnlyLabel: boolean;
-  minReleaseAt?: string | null;
 }
 
 /** The result has a property only for a parameter that was sent. */
@@ -62,7 +61,7 @@ export async function findRestrictionChanges(
   const outcomeById = new Map(resources.map(({ id, outcome }) => [id, outcome]));
 
   const restrictionsById = new Map<string, Restrictions>();
-  for (const { rootId, memberIds, hasSelfOnlyLabel, minReleaseAt = null } of groups) {
+  for (const { rootId, memberIds, hasSelfOnlyLabel } of groups) {
     const ids = [rootId, ...memberIds];
     const stored = ids.reduce(
       (result, id) => combineRestrictions(result, storedById.get(id)),
@@ -70,7 +69,7 @@ export async function findRestrictionChanges(
     );
     const sent = combineRestrictions(
       { ...stored, ...requested },
-      { selfOnly: hasSelfOnlyLabel, releaseAt: minReleaseAt },
+      { selfOnly: hasSelfOnlyLabel, releaseAt: null },
     );
 
     // A delayed copy of an earlier version must not release the current one.

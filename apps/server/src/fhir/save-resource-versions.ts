@@ -32,8 +32,6 @@ export interface IncomingResource<Content> {
   content: Content | null;
   /** The `sourceKey` of each resource that this one replaces, and whose restrictions it takes over. */
   replacedKeys?: string[];
-  /** The resource is held back until at least this time. */
-  minReleaseAt?: string | null;
 }
 
 interface IdentifiedResource<Content> extends IncomingResource<Content> {
@@ -143,10 +141,9 @@ export async function saveResourceVersions<Content>(
   await saveVersions(transaction, currentResources);
 
   await restrictByOrigin(transaction, bundle, index);
-  const groups = resources.map(({ id, replacedIds, entry, minReleaseAt }) => ({
+  const groups = resources.map(({ id, replacedIds, entry }) => ({
     rootId: id,
     memberIds: replacedIds,
-    minReleaseAt,
     hasSelfOnlyLabel: index.isSelfOnly(entry),
   }));
   await saveResourceOrigins(context, resources);

@@ -134,14 +134,3 @@ export async function listConfidentialRecordIds(
   `.execute(database);
   return rows.map(({ recordId }) => recordId);
 }
-
-/** Returns the latest `releaseAt` of the visits with `visitCodes`, or null when none has one. */
-export async function findVisitReleaseTime(
-  database: Database,
-  visitCodes: string[],
-): Promise<string | null> {
-  const { rows } = await sql<{ releaseAt: string | null }>`
-    select max(release_at) as release_at from visits where code = any (${visitCodes})
-  `.execute(database);
-  return rows[0]?.releaseAt ?? null;
-}

@@ -1,15 +1,14 @@
 import type { OutcomeCounts } from '@portal/contract/fhir-bundles';
-import type { Transaction } from '../../database/database.ts';
 import { BundleIndex } from '../../fhir/bundle-index.ts';
 import type { ReceivedBundle } from '../../fhir/received-bundle.ts';
 import type { DuplicateResource } from '../../fhir/resolve-resource-ids.ts';
 import { countOutcomes } from '../../fhir/resource-versions.ts';
 import { saveResourceVersions } from '../../fhir/save-resource-versions.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
-import { findVisitReleaseTime } from '../../profiles/record-origin-repository.ts';
 import { saveTextReports, type TextReport } from '../lab-results/save-text-reports.ts';
+import { saveDocumentVisits } from './apply-document-visits.ts';
 import { documentHeaderSchema } from './document-reference-schemas.ts';
-import { readDocumentReferences, type IncomingDocument } from './read-document-references.ts';
+import { readDocumentReferences } from './read-document-references.ts';
 import {
   publishFiles,
   restrictFiles,
@@ -44,17 +43,6 @@ export async function deleteDuplicateDocuments(
     removedIds,
     restrictedIds: restrictedCopies.map(({ id }) => id),
   });
-}
-
-/** A file has the `releaseAt` of its visit through `visitId`. A text becomes a report, which has no visit. */
-async function addVisitReleaseTime(
-  transaction: Transaction,
-  document: IncomingDocument,
-): Promise<IncomingDocument> {
-  const { text, visitCodes = [] } = document.content ?? {};
-  if (!text || visitCodes.length === 0) return document;
-
-  return { ...document, minReleaseAt: await findVisitReleaseTime(transaction, visitCodes) };
 }
 
 /** A new version can have fewer files than the stored one, or a text in place of its files. */
@@ -95,11 +83,9 @@ export async function importDocumentReferences(
       index,
       deleteDuplicates: (duplicates) => deleteDuplicateDocuments(context, duplicates),
     },
-    await Array.fromAsync(incomingDocuments, (document) =>
-      addVisitReleaseTime(transaction, document),
-    ),
+    incomingDocuments,
   );
-  await saveRecords(context, documents);
+  await saveRecords(context, await saveDocumentVisits(transaction, documents));
 
   return countOutcomes(documents);
 }

@@ -1,13 +1,10 @@
-import { SYSTEM_ACTOR } from '@portal/contract/actor';
 import { markVersionsSelfOnly } from '../../fhir/resource-version-repository.ts';
-import { createImportContext, type ImportContext } from '../../imports/import-context.ts';
+import type { ImportContext } from '../../imports/import-context.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
-import { originRestrictionJob } from '../../profiles/origin-restriction-job.ts';
 import {
   deleteOrigins,
   listConfidentialRecordIds,
 } from '../../profiles/record-origin-repository.ts';
-import type { ServerDependencies } from '../../server-dependencies.ts';
 import { applyItemChanges } from '../clinical-lists/apply-item-changes.ts';
 import { copyResourceRestrictions } from '../clinical-lists/hospital-item-repository.ts';
 import { listPossibleCodes } from '../document-references/save-document-files.ts';
@@ -19,7 +16,6 @@ import {
 import { restrictRecordsByOrigin } from '../hl7/hl7-record-repository.ts';
 import { listObservationIds } from '../lab-results/lab-restriction-repository.ts';
 import { saveTextReports } from '../lab-results/save-text-reports.ts';
-import { acquireBundleLock } from './import-resources.ts';
 
 const BATCH_RECORD_COUNT = 200;
 
@@ -47,10 +43,11 @@ async function restrictResources(context: ImportContext, resourceIds: string[]):
 }
 
 /** Returns true when more records may remain. */
-async function restrictBatch(context: ImportContext, codes: string[]): Promise<boolean> {
+export async function restrictRecordBatch(
+  context: ImportContext,
+  codes: string[],
+): Promise<boolean> {
   const { transaction } = context;
-  // A bundle in progress has not seen the restriction, and its records are not visible yet.
-  await acquireBundleLock(transaction);
 
   const resourceIds = await listConfidentialRecordIds(
     transaction,
@@ -72,16 +69,4 @@ async function restrictBatch(context: ImportContext, codes: string[]): Promise<b
 
   await restrictRecordsByOrigin(transaction, [...context.subjectIds]);
   return [resourceIds.length, documentIds.length].includes(BATCH_RECORD_COUNT);
-}
-
-export function registerOriginRestrictionJob(dependencies: ServerDependencies): void {
-  const { jobQueue, importDatabase } = dependencies;
-
-  jobQueue.registerJob(originRestrictionJob, ({ codes }) =>
-    importDatabase.transaction().execute(async (transaction) => {
-      const context = createImportContext(dependencies, transaction, SYSTEM_ACTOR);
-      if (await restrictBatch(context, codes))
-        await jobQueue.enqueueJob(transaction, originRestrictionJob, { codes });
-    }),
-  );
 }

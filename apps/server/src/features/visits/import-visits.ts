@@ -8,11 +8,17 @@ import type { Visits } from '../../database/tables.generated.ts';
 import { assertKnownTests } from '../../imports/assert-known-tests.ts';
 import { completeRows } from '../../imports/complete-rows.ts';
 import type { ImportContext } from '../../imports/import-context.ts';
-import { assertNoImportErrors, type ImportRow, type PartialRow } from '../../imports/import-row.ts';
+import {
+  assertNoImportErrors,
+  splitIntoBatches,
+  type ImportRow,
+  type PartialRow,
+} from '../../imports/import-row.ts';
 import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { DOCTOR_REFERENCE, PATIENT_REFERENCE } from '../../imports/references.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
+import type { JobDefinition } from '../../jobs/job-queue.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import { restrictEarlierRecords } from '../../profiles/origin-restriction-job.ts';
 import { getToday } from '../../time/hospital-time.ts';
@@ -30,6 +36,11 @@ import {
   listStoredVisits,
   type VisitTable,
 } from './visit-import-repository.ts';
+
+/** Applies visits to the FHIR documents that named them before their import. */
+export const documentVisitJob: JobDefinition<{ visitCodes: string[] }> = {
+  name: 'apply-visits-to-documents',
+};
 
 async function fillUnitCodes(
   database: Database,
@@ -105,6 +116,10 @@ export async function importVisits(
       upsertRows(transaction, 'visits', 'code', visits),
     );
     await restrictEarlierRecords(context, visits);
+
+    const batches = splitIntoBatches(visits.map(({ code }) => code));
+    const jobs = batches.map((visitCodes) => ({ visitCodes }));
+    await context.jobQueue.enqueueJobs(transaction, documentVisitJob, jobs);
   });
 }
 

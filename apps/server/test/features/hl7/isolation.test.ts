@@ -1,11 +1,14 @@
 import { createDoctor, createUniqueCode } from '@portal/test-support/directory';
 import { buildMessage, buildObr, buildObx, buildPid, buildSegment } from '@portal/test-support/hl7';
 import { listLabReports } from '@portal/test-support/lab-results';
-import { publishPatient } from '@portal/test-support/patients';
+import { mergePatients, publishPatient } from '@portal/test-support/patients';
 import { createPdf } from '@portal/test-support/pdf';
+import { publishVisit } from '@portal/test-support/visits';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { matchRefusal, postHl7, sendMessage } from '../../support/hl7-requests.ts';
 import { runDuringBulkImports } from '../../support/import-locks.ts';
+import { countBlockedConnections } from '../../support/row-locks.ts';
 import { getTestServer } from '../../support/test-server.ts';
 import { buildFileObx, createPatientUser } from './hl7-fixtures.ts';
 
@@ -18,6 +21,10 @@ beforeEach(async () => {
 
 function buildOru(segments) {
   return buildMessage('ORU^R01', [buildPid(patient), buildObr(), ...segments]);
+}
+
+async function countActiveJobs(database) {
+  return (await sql`select from pgboss.job where state = 'active'`.execute(database)).rows.length;
 }
 
 test("no message type waits for another patient's import", async () => {
@@ -43,6 +50,25 @@ test("no message type waits for another patient's import", async () => {
   );
 
   expect(acknowledgements.map(({ message }) => message)).toEqual(batch.map(() => 'Applied'));
+});
+
+test('the jobs that wait for a bundle hold one import connection between them', async () => {
+  const duplicate = await publishPatient(server);
+
+  const connectionCount = await runDuringBulkImports(
+    server,
+    await publishPatient(server),
+    async () => {
+      await mergePatients(server, patient, duplicate);
+      await publishVisit(server, patient, { selfOnly: true });
+      await expect.poll(() => countActiveJobs(server.database)).toBe(3);
+      await expect.poll(() => countBlockedConnections(server.database)).toBeGreaterThan(0);
+
+      return countBlockedConnections(server.database);
+    },
+  );
+
+  expect(connectionCount).toBe(1);
 });
 
 test('a transient failure in a batch gives 503 and no ACK, and the batch can be sent again', async () => {

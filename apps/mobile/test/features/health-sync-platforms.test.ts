@@ -31,8 +31,15 @@ beforeEach(async () => {
   user = await createSignedInUser(server);
 });
 
-/** A new installation after its first sync. Its real adapter reads `library`. */
-async function createSyncedPhone({ Library, createStore }, libraryState) {
+/**
+ * A new session after its first sync. Its real adapter reads `library`. With the `secureStorage` of an
+ * earlier result, it is on the same phone.
+ */
+async function createSyncedPhone(
+  { Library, createStore },
+  libraryState,
+  secureStorage = new MemoryStorage(),
+) {
   const library = Object.assign(new Library(), libraryState);
   const clock = { ...new FakeClock(), now: () => new Date(NOON_MS) };
   const sync = new HealthSync(
@@ -42,13 +49,14 @@ async function createSyncedPhone({ Library, createStore }, libraryState) {
       clock,
       cryptography: nodeCryptography,
       healthStore: createStore(library, clock),
+      secureStorage,
     },
     new MemoryStorage(),
   );
   await sync.enableSync();
   await sync.runSync();
 
-  return { library, sync };
+  return { library, sync, secureStorage };
 }
 
 function buildWholeDayRecord(stepCount, daysAgo = 0) {
@@ -101,6 +109,16 @@ describe.each([HEALTH_KIT, HEALTH_CONNECT])('$name', (platform) => {
     expect(await listIndicatorValues(user, 'steps')).toEqual([7000, 5000]);
   });
 
+  test('a correction at the source lowers a step total from before a sign-out', async () => {
+    const stepRecords = [buildWholeDayRecord(9000, 1), buildWholeDayRecord(5000, 2)];
+    const { secureStorage } = await createSyncedPhone(platform, { stepRecords });
+
+    stepRecords[0].stepCount = 7000;
+    await createSyncedPhone(platform, { stepRecords }, secureStorage);
+
+    expect(await listIndicatorValues(user, 'steps')).toEqual([7000, 5000]);
+  });
+
   describe('a day that the readable history cuts at noon', () => {
     const stepRecords = [
       buildWholeDayRecord(6000, 29),
@@ -119,9 +137,9 @@ describe.each([HEALTH_KIT, HEALTH_CONNECT])('$name', (platform) => {
     });
 
     test('keeps its full total after a reinstallation', async () => {
-      await createSyncedPhone(platform, { stepRecords });
+      const { secureStorage } = await createSyncedPhone(platform, { stepRecords });
 
-      await createSyncedPhone(platform, { stepRecords, historyStartTime });
+      await createSyncedPhone(platform, { stepRecords, historyStartTime }, secureStorage);
 
       expect(await listIndicatorValues(user, 'steps')).toContain(8000);
     });

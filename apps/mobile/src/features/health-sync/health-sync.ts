@@ -38,7 +38,7 @@ export class HealthSync {
   /** An unreadable checkpoint leaves sync off. Turning it on again imports without duplicates. */
   async loadCheckpoint(): Promise<void> {
     const text = await this.#storage.getItem(CHECKPOINT_VALUE_NAME).catch(() => null);
-    this.#updateStatus({ checkpoint: text ? parseCheckpoint(text, this.#dependencies) : null });
+    this.#updateStatus({ checkpoint: text ? parseCheckpoint(text) : null });
   }
 
   /** Asks for permission. Sync stays off unless it is granted. */
@@ -91,9 +91,6 @@ export class HealthSync {
     const context = { ...this.#dependencies, signal };
     const { healthStore, clock } = context;
 
-    // A migrated checkpoint has a new stepSourceId, which must be saved before the server has it.
-    await this.#saveCheckpoint(initialCheckpoint);
-
     const types = await healthStore.listReadableTypes();
     if (types.length === 0) return 'denied';
 
@@ -119,7 +116,8 @@ export class HealthSync {
   }
 
   #setEnabled(isEnabled: boolean): Promise<void> {
-    const checkpoint = this.store.getSnapshot().checkpoint ?? createCheckpoint(this.#dependencies);
+    const checkpoint =
+      this.store.getSnapshot().checkpoint ?? createCheckpoint(this.#dependencies.clock);
     return this.#saveCheckpoint({ ...checkpoint, isEnabled });
   }
 

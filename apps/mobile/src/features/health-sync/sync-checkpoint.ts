@@ -1,6 +1,6 @@
 import { addDays } from '@portal/contract/calendar-dates';
+import type { Clock } from '../../ports/clock';
 import type { DailySteps, SampledType } from '../../ports/health-store';
-import type { PortalDependencies } from '../../ports/portal-dependencies';
 import { getPhoneDate } from '../../time/phone-time';
 
 export const FIRST_IMPORT_DAY_COUNT = 90;
@@ -22,11 +22,9 @@ export interface SyncCheckpoint {
   /** The first day of the first import. */
   startDate: string;
   imports: Partial<Record<SampledType, ImportState>>;
-  /** Keeps this phone's step totals apart from those of other phones. The largest one counts. */
-  stepSourceId: string;
   /** The totals of the last read, oldest first. */
   dailySteps: DailySteps[];
-  /** The totals that version 1 uploaded without `stepSourceId`. Each is deleted once it is too large. */
+  /** The totals that version 1 uploaded without a source id. Each is deleted once it is too large. */
   sharedDailySteps: DailySteps[];
   /** The day of the oldest sample that was read. The platform may allow less than `startDate`. */
   earliestDate: string | null;
@@ -41,16 +39,13 @@ export interface PageResult {
   hasMore: boolean;
 }
 
-type CheckpointDependencies = Pick<PortalDependencies, 'clock' | 'cryptography'>;
-
-export function createCheckpoint({ clock, cryptography }: CheckpointDependencies): SyncCheckpoint {
+export function createCheckpoint(clock: Clock): SyncCheckpoint {
   const today = getPhoneDate(clock);
 
   return {
     isEnabled: false,
     startDate: addDays(today, -FIRST_IMPORT_DAY_COUNT),
     imports: {},
-    stepSourceId: cryptography.createUuid(),
     dailySteps: [],
     sharedDailySteps: [],
     earliestDate: null,
@@ -61,17 +56,9 @@ export function createCheckpoint({ clock, cryptography }: CheckpointDependencies
 }
 
 /** Migrates a checkpoint of version 1, so that its step totals are uploaded again per phone. */
-export function parseCheckpoint(
-  text: string,
-  { cryptography }: CheckpointDependencies,
-): SyncCheckpoint {
+export function parseCheckpoint(text: string): SyncCheckpoint {
   const checkpoint = JSON.parse(text) as SyncCheckpoint;
-  if (checkpoint.stepSourceId) return checkpoint;
+  if (checkpoint.sharedDailySteps) return checkpoint;
 
-  return {
-    ...checkpoint,
-    stepSourceId: cryptography.createUuid(),
-    dailySteps: [],
-    sharedDailySteps: checkpoint.dailySteps,
-  };
+  return { ...checkpoint, dailySteps: [], sharedDailySteps: checkpoint.dailySteps };
 }

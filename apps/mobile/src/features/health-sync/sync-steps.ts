@@ -5,6 +5,21 @@ import { resolveLocalTime } from '../../time/resolve-local-time';
 import { FIRST_IMPORT_DAY_COUNT, type PageResult, type SyncCheckpoint } from './sync-checkpoint';
 import { uploadChanges, type SyncContext } from './upload-changes';
 
+const STEP_SOURCE_ID_KEY = 'step-source-id';
+
+/**
+ * The id keeps this phone's totals apart from those of other phones, and the largest one counts. It
+ * outlives a sign-out, so that a later session can lower a total. No backup copies the secure storage.
+ */
+async function loadStepSourceId({ secureStorage, cryptography }: SyncContext): Promise<string> {
+  const storedId = await secureStorage.getItem(STEP_SOURCE_ID_KEY);
+  if (storedId) return storedId;
+
+  const newId = cryptography.createUuid();
+  await secureStorage.setItem(STEP_SOURCE_ID_KEY, newId);
+  return newId;
+}
+
 /** Totals have no change feed, so the recent days are read again to find edits and late data. */
 function getStepsStartDate({ startDate, dailySteps }: SyncCheckpoint): string {
   const recentStartDate = addDays(dailySteps.at(-1)?.date ?? startDate, -FIRST_IMPORT_DAY_COUNT);
@@ -38,7 +53,7 @@ export async function syncSteps(
   checkpoint: SyncCheckpoint,
 ): Promise<PageResult> {
   const { clock } = context;
-  const { stepSourceId, dailySteps: previousDays, sharedDailySteps } = checkpoint;
+  const { dailySteps: previousDays, sharedDailySteps } = checkpoint;
   const [oldestDay, ...laterDays] = await readDays(context, getStepsStartDate(checkpoint));
 
   // An empty read may be a denied one, so the next read is compared with the same totals.
@@ -60,6 +75,7 @@ export async function syncSteps(
     ({ date, stepCount }) => date > oldestDay.date && (findStepCount(days, date) ?? 0) < stepCount,
   );
 
+  const stepSourceId = await loadStepSourceId(context);
   const buildExternalId = ({ date }: DailySteps): string => `steps:${date}:${stepSourceId}`;
   const nextCheckpoint = await uploadChanges(context, checkpoint, {
     deletedExternalIds: [

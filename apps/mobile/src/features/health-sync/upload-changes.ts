@@ -9,7 +9,7 @@ const BATCH_SIZE = 1000;
 
 export interface SyncContext extends Pick<
   PortalDependencies,
-  'clock' | 'cryptography' | 'healthStore'
+  'clock' | 'cryptography' | 'healthStore' | 'secureStorage'
 > {
   api: ApiClient;
   /** The health store is the phone owner's, so its samples never go to the selected relative. */

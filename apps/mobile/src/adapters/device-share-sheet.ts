@@ -1,9 +1,15 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { ShareSheet } from '../ports/share-sheet';
 
+const shareFile: ShareSheet['shareFile'] = ({ uri, mimeType }) => shareAsync(uri, { mimeType });
+
+const sendViewIntent: ShareSheet['openFile'] = ({ uri, mimeType }) =>
+  new File(uri).preview({ mimeType });
+
 export const deviceShareSheet: ShareSheet = {
-  // Quick Look on iOS, which has a Share button, and an ACTION_VIEW intent on Android.
-  openFile: ({ uri, mimeType }) => new File(uri).preview({ mimeType }),
-  shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+  // On iOS, preview() opens Quick Look, which the app cannot close when its session ends.
+  openFile: Platform.OS === 'ios' ? shareFile : sendViewIntent,
+  shareFile,
 };

@@ -121,7 +121,7 @@ describe('with the lock on and authentication refused', () => {
     expect(screen.getByText(user.name, { includeHiddenElements: true })).not.toBeVisible();
   });
 
-  test('the lock screen is in the window overlay, which covers Quick Look', async () => {
+  test('the lock screen is in the window overlay, which covers system views', async () => {
     await lockByTimeout();
 
     expect(

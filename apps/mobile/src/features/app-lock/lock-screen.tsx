@@ -28,7 +28,7 @@ export function LockScreen({ isAtLaunch, onUnlocked }: LockScreenProps): ReactNo
     showPrompt();
   }, []);
 
-  // Sign-out removes the lock, which would reveal a document that is still open in Quick Look.
+  // Sign-out removes the lock, which would reveal a picker or a share sheet that is still open.
   const canSignOut = isAtLaunch || authentication.isUnavailable;
 
   return (

@@ -37,7 +37,7 @@ export const paymentSchema = z.object({
 export type Payment = z.infer<typeof paymentSchema>;
 
 /** True when the money was taken, also if it has been refunded since. */
-export function isCollectedPayment({ status }: Payment): boolean {
+export function isCollectedPayment({ status }: Pick<Payment, 'status'>): boolean {
   return status === 'succeeded' || status === 'refunded';
 }
 

@@ -70,7 +70,8 @@ async function backdateRequest(
       where request_id = ${requestId}
     ), payment as (
       update payments
-      set attempted_at = attempted_at - ${interval}, refunded_at = refunded_at - ${interval}
+      set attempted_at = attempted_at - ${interval}, collected_at = collected_at - ${interval},
+        refunded_at = refunded_at - ${interval}
       where request_id = ${requestId}
     ), inbox_items as (
       delete from notifications where subject_id = ${requestId}

@@ -71,6 +71,7 @@ import { recordOriginsMigration } from './migrations/066-record-origins.ts';
 import { visitAttendanceMigration } from './migrations/067-visit-attendance.ts';
 import { resourceSourceKeysMigration } from './migrations/068-resource-source-keys.ts';
 import { resourceVisitCodesMigration } from './migrations/069-resource-visit-codes.ts';
+import { paymentCollectionTimesMigration } from './migrations/070-payment-collection-times.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -151,6 +152,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '067-visit-attendance': createMigration(visitAttendanceMigration),
   '068-resource-source-keys': createMigration(resourceSourceKeysMigration),
   '069-resource-visit-codes': createMigration(resourceVisitCodesMigration),
+  '070-payment-collection-times': createMigration(paymentCollectionTimesMigration),
 };
 
 /**

@@ -21,9 +21,9 @@ function selectFromDay(database: Database, date: string): EntryQuery<object> {
   const entries = sql<EntryRow>`(
     select
       id as payment_id, request_id, method, currency,
-      'payment' as kind, amount, reference, attempted_at as occurred_at
+      'payment' as kind, amount, reference, collected_at as occurred_at
     from payments
-    where status in ('succeeded', 'refunded') and ${buildDayCondition('attemptedAt', date)}
+    where ${buildDayCondition('collectedAt', date)}
 
     union all
     select id, request_id, method, currency, 'refund', -amount, refund_reference, refunded_at

@@ -1,6 +1,6 @@
 import type { Actor } from '@portal/contract/actor';
 import { MINUTE_MS } from '@portal/contract/durations';
-import type { Payment } from '@portal/contract/payments';
+import { isCollectedPayment, type Payment } from '@portal/contract/payments';
 import type { GatewayResult } from '../../../ports/payment-gateway.ts';
 import { lockAnyRequest } from '../request-repository.ts';
 import { applyStatusTransition } from '../status-transitions.ts';
@@ -26,13 +26,15 @@ export function applyChargeResult(
     const storedPayment = await lockPayment(transaction, paymentId);
     if (storedPayment.status !== 'pending') return storedPayment;
 
+    const now = dependencies.clock.now();
     const canContinue = status === 'pending' && !storedPayment.isSuperseded;
     const payment = await updatePayment(transaction, paymentId, {
       status,
       reference,
       checkoutUrl: canContinue ? (checkoutUrl ?? storedPayment.checkoutUrl) : null,
+      collectedAt: isCollectedPayment({ status }) ? now.toISOString() : null,
     });
-    await publishPaymentOutcome(transaction, actor, payment, dependencies.clock.now());
+    await publishPaymentOutcome(transaction, actor, payment, now);
     if (status !== 'succeeded') return payment;
 
     // The request was cancelled, settled, corrected or deleted while the charge was pending.

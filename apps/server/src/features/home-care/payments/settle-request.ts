@@ -35,6 +35,7 @@ export function settleRequest(
       status: 'succeeded',
       reference,
       attemptedAt: now.toISOString(),
+      collectedAt: now.toISOString(),
     });
     await publishPaymentOutcome(transaction, actor, payment, now);
     await applyStatusTransition(dependencies, transaction, request, {

@@ -87,3 +87,18 @@ test('the Turkish CSV file has semicolons and decimal commas', async () => {
     '2027-02-06;23:30;Ayşe Test;Ödeme;Uygulamada kartla;1250,00;TRY;',
   );
 });
+
+test('lists a charge that succeeds after midnight on the later day', async () => {
+  const user = await signInOn('2027-03-01');
+  const request = await createHomeCareRequest(server, user);
+  server.paymentGateway.setRequestMode(request.id, 'checkout');
+  const payment = await payHomeCareRequest(user, request);
+  await server.clock.advanceTime({ hours: 1 });
+  await server.runDueJobs();
+
+  server.paymentGateway.completeCheckout(payment.id, 'succeeded');
+  await server.clock.advanceTime({ hours: 1 });
+  await server.runDueJobs();
+
+  expect(await listEntries('2027-03-02')).toMatchObject({ items: [{ paymentId: payment.id }] });
+});

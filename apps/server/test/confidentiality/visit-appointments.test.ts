@@ -14,12 +14,12 @@ const NEXT_DATE = '2027-01-05';
 const server = await getTestServer();
 const { code: doctorCode } = await createDoctor(server);
 
-let user, patient, caregiver;
+let user, patient, caregiver, appointmentRow;
 beforeEach(async () => {
   user = await createSignedInUser(server);
   patient = await createLinkedPatient(server, user);
   caregiver = await createCaregiver(server, patient);
-  await publishAppointment(server, patient, { doctorCode, date: DATE });
+  appointmentRow = await publishAppointment(server, patient, { doctorCode, date: DATE });
 });
 
 function publishSelfOnlyVisit(overrides = {}) {
@@ -78,6 +78,15 @@ test('an appointment stays hidden when its selfOnly visit is retracted', async (
   const { code } = await publishSelfOnlyVisit();
 
   await importJson(server, 'visit-retractions', [{ code }]);
+
+  expect(await listAppointments(caregiver, 'past')).toEqual([]);
+});
+
+test('an appointment that a retracted visit has hidden stays hidden after a change of its row', async () => {
+  const { code } = await publishSelfOnlyVisit();
+  await importJson(server, 'visit-retractions', [{ code }]);
+
+  await importJson(server, 'appointments', [{ code: appointmentRow.code, status: 'completed' }]);
 
   expect(await listAppointments(caregiver, 'past')).toEqual([]);
 });

@@ -15,6 +15,8 @@ interface AttendanceFacts {
   evidence: AttendanceEvidence[];
   /** True when the hospital has reported attendance for an appointment of the same doctor and day. */
   isDoctorDayReported: boolean;
+  /** True when a visit without `appointmentId` has the same patient, doctor and day. */
+  hasVisit: boolean;
 }
 
 /** The report that the hospital makes by importing `status`. */
@@ -31,7 +33,7 @@ function decideVideoOutcome(evidence: AttendanceEvidence[]): Outcome {
 /** Returns the outcome that `appointment` should have at `now`. A cancellation is final. */
 export function decideOutcome(
   appointment: Pick<Appointment, 'kind' | 'status' | 'startsAt' | 'endsAt'>,
-  { evidence, isDoctorDayReported }: AttendanceFacts,
+  { evidence, isDoctorDayReported, hasVisit }: AttendanceFacts,
   now: Date,
 ): Outcome {
   const { kind, status, endsAt } = appointment;
@@ -45,5 +47,6 @@ export function decideOutcome(
   if (kind === 'video') return decideVideoOutcome(evidence);
 
   if (now.getTime() - Date.parse(endsAt) < IN_PERSON_REPORTING_PERIOD_MS) return 'booked';
+  if (hasVisit) return 'completed';
   return isDoctorDayReported ? 'noShow' : 'unconfirmed';
 }

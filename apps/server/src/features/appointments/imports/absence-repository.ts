@@ -57,6 +57,7 @@ export async function lockAppointmentsInAbsences(
     .innerJoin('appointments', 'appointments.doctorId', 'doctorAbsences.doctorId')
     .select(['appointments.id', 'appointments.slotId', 'doctorAbsences.reason'])
     .where(matchCodes('doctorAbsences.code', absenceCodes))
+    .where('doctorAbsences.withdrawn', '=', false)
     .where(
       buildCancellationCondition(
         sql.ref('doctorAbsences.startsAt'),

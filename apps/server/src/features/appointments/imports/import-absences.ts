@@ -18,7 +18,6 @@ import { listStoredAbsences, lockAppointmentsInAbsences } from './absence-reposi
 
 const PERIOD_FIELDS = ['doctorCode', 'startDate', 'endDate', 'withdrawn'] as const;
 
-/** An unchanged absence must not cancel what the hospital has since booked in spite of it. */
 async function listCodesWithNewPeriod(
   transaction: Transaction,
   rows: ImportRow<DoctorAbsenceImport>[],
@@ -36,10 +35,12 @@ async function listCodesWithNewPeriod(
 async function cancelAppointmentsInAbsences(
   context: ImportContext,
   absenceCodes: Set<string>,
+  keptIds: Set<string>,
 ): Promise<void> {
   const { transaction, actor, clock } = context;
   const now = clock.now();
-  const appointments = await lockAppointmentsInAbsences(transaction, [...absenceCodes], now);
+  const coveredAppointments = await lockAppointmentsInAbsences(transaction, [...absenceCodes], now);
+  const appointments = coveredAppointments.filter(({ id }) => !keptIds.has(id));
   const slotIds = appointments.map(({ slotId }) => slotId);
   await lockSlots(transaction, slotIds);
 
@@ -62,7 +63,7 @@ export async function importDoctorAbsences(
   context: ImportContext,
   partialRows: PartialRow<DoctorAbsenceImport, 'code'>[],
 ): Promise<void> {
-  const { transaction } = context;
+  const { transaction, clock } = context;
   const rows = await completeRows(
     transaction,
     'doctorAbsences',
@@ -72,6 +73,14 @@ export async function importDoctorAbsences(
   );
   const changedCodes = await listCodesWithNewPeriod(transaction, rows);
 
+  // The hospital has booked these in spite of the stored absences, so a new period keeps them.
+  const keptAppointments = await lockAppointmentsInAbsences(
+    transaction,
+    [...changedCodes],
+    clock.now(),
+  );
+  const keptIds = new Set(keptAppointments.map(({ id }) => id));
+
   // The database session reads a date as midnight in TIME_ZONE.
   const resolvedRows = await resolveReferences(transaction, rows, DOCTOR_REFERENCE);
   const absences = resolvedRows.map(({ item: { startDate, endDate, ...absence } }) => ({
@@ -80,11 +89,11 @@ export async function importDoctorAbsences(
     endsAt: addDays(endDate, 1),
   }));
   await upsertRows(transaction, 'doctorAbsences', 'code', absences);
-  await cancelAppointmentsInAbsences(context, changedCodes);
+  await cancelAppointmentsInAbsences(context, changedCodes, keptIds);
 
   // Booking is suspended only for this second pass, which finds the bookings made during the first.
   const changedAbsences = absences.filter(({ code }) => changedCodes.has(code));
   const doctorIds = changedAbsences.map(({ doctorId }) => doctorId);
   await acquireScheduleLocks(transaction, doctorIds);
-  await cancelAppointmentsInAbsences(context, changedCodes);
+  await cancelAppointmentsInAbsences(context, changedCodes, keptIds);
 }

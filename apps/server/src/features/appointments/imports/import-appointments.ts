@@ -24,6 +24,19 @@ interface ImportOptions {
   keepsVideoBookings?: boolean;
 }
 
+/** A report without a schedule is for the time to which the patient has moved, once that is due. */
+function resolveReportTime(
+  context: ImportContext,
+  row: HospitalRow,
+  stored: AppointmentState | undefined,
+): HospitalRow {
+  const report = findAttendanceReport(row.status);
+  if (row.hasSchedule || !report || !stored || findRefusalReason(context, stored, report))
+    return row;
+
+  return { ...row, startsAt: stored.startsAt, endsAt: stored.endsAt };
+}
+
 function assertNoEarlyAttendance(context: ImportContext, rows: HospitalRow[]): void {
   const now = context.clock.now();
   const futureRows = rows.filter(({ startsAt }) => new Date(startsAt) > now);
@@ -88,11 +101,15 @@ export async function importAppointments(
 ): Promise<{ clashes?: AppointmentClash[] }> {
   const { transaction, actor, clock, configuration } = context;
 
-  const rows = await resolveChangedRows(transaction, partialRows, configuration.TIME_ZONE);
-  if (rows.length === 0) return {};
+  const changedRows = await resolveChangedRows(transaction, partialRows, configuration.TIME_ZONE);
+  if (changedRows.length === 0) return {};
+
+  const appointmentByCode = await lockMatchingAppointments(transaction, changedRows);
+  const rows = changedRows.map((row) =>
+    resolveReportTime(context, row, appointmentByCode.get(row.code)),
+  );
   assertNoEarlyAttendance(context, rows);
 
-  const appointmentByCode = await lockMatchingAppointments(transaction, rows);
   const now = clock.now();
   const changes = rows.map((row) => {
     const previous = appointmentByCode.get(row.code);

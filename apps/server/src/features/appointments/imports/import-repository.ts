@@ -122,7 +122,7 @@ export function lockAppointmentStates(
     .select(['id', 'code', 'patientId', 'isHospitalBooked', 'instructions', 'importedRow'])
     .select(['doctorId', 'unitId', 'kind', 'startsAt', 'endsAt', 'slotId', 'callRoomId'])
     .select(['status', 'statusActor', 'isAttendanceUnconfirmed', 'bookedAt'])
-    .select(['cancelledBy', 'cancellationReason'])
+    .select(['cancelledBy', 'cancellationReason', 'selfOnly'])
     .select(sql<string[]>`to_json(superseded_starts)`.as('supersededStarts'))
     .where(sql<boolean>`id = any (${appointmentIds})`)
     .orderBy('id')

@@ -23,6 +23,8 @@ export interface HospitalRow extends Pick<
   code: string;
   patientId: string;
   importedRow: ImportedRow;
+  /** False when all `SCHEDULE_FIELDS` were omitted, and have the values of the last import. */
+  hasSchedule: boolean;
 }
 
 export interface AppointmentChange {

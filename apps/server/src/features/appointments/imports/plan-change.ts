@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Actor } from '@portal/contract/actor';
+import { getCalendarDate } from '@portal/contract/calendar-dates';
 import { decideOutcome, findAttendanceReport } from '../attendance/decide-outcome.ts';
 import {
   SCHEDULE_FIELDS,
@@ -36,15 +37,16 @@ export function hasSameSchedule(first: Schedule, second: Schedule): boolean {
   );
 }
 
-/** The columns that the app never changes, so that a row always replaces them. */
-function pickHospitalColumns({
-  code,
-  patientId,
-  instructions,
-  importedRow,
-}: HospitalRow): HospitalColumns {
-  const { selfOnly, withheld } = importedRow;
-  return { code, patientId, instructions, importedRow, selfOnly, withheld };
+/** The columns that the app never changes, so that a row decides them. */
+function pickHospitalColumns(
+  { code, patientId, instructions, importedRow }: HospitalRow,
+  previous?: AppointmentState,
+): HospitalColumns {
+  // A retracted visit leaves its `selfOnly` on the appointment, but not in the last import.
+  const isSelfOnlyByVisit = previous?.selfOnly === true && !previous.importedRow?.selfOnly;
+  const selfOnly = importedRow.selfOnly || isSelfOnlyByVisit;
+
+  return { code, patientId, instructions, importedRow, selfOnly, withheld: importedRow.withheld };
 }
 
 function buildNewAppointment(row: HospitalRow, { actor, now }: ChangeContext): AppointmentState {
@@ -110,7 +112,7 @@ function applyStatus(
   }
 
   const report = findAttendanceReport(status);
-  const facts = { evidence: report ? [report] : [], isDoctorDayReported: false };
+  const facts = { evidence: report ? [report] : [], isDoctorDayReported: false, hasVisit: false };
   const outcome = decideOutcome({ ...appointment, status: 'booked' }, facts, now);
   // A video call that ended before its import had no room here, so its clinician was not absent.
   const isAttendanceUnconfirmed = outcome === 'unconfirmed' || outcome === 'cancelled';
@@ -141,6 +143,16 @@ function hasNewSchedule(row: HospitalRow, stored: AppointmentState): boolean {
   return !isRepeated && !isSuperseded;
 }
 
+/** True when `row` can only correct the doctor or the time of a visit that has taken place. */
+function isAttendedDay(row: HospitalRow, stored: AppointmentState): boolean {
+  return (
+    stored.status === 'completed' &&
+    !stored.isAttendanceUnconfirmed &&
+    row.kind === 'inPerson' &&
+    getCalendarDate(row.startsAt) === getCalendarDate(stored.startsAt)
+  );
+}
+
 /** Applies what the hospital has changed since its last import, and keeps the app's other changes. */
 export function planChange(
   row: HospitalRow,
@@ -161,7 +173,7 @@ export function planChange(
     hasNewStatus &&
     (lastStatus === 'cancelled' || status === 'completed');
 
-  let current: AppointmentState = { ...previous, ...pickHospitalColumns(row) };
+  let current: AppointmentState = { ...previous, ...pickHospitalColumns(row, previous) };
   if (isReinstated || hasNewSchedule(row, previous))
     current = applySchedule(current, row, context.now);
 
@@ -169,8 +181,14 @@ export function planChange(
   // Attendance at a time that the patient has cancelled or left says nothing about the appointment.
   const isRowCurrent = previous.status !== 'cancelled' && hasSameDoctorAndStart(current, row);
   const isStatusApplied =
-    isMoved || isReinstated || (hasNewStatus && (status === 'cancelled' || isRowCurrent));
+    (isMoved && !isAttendedDay(row, previous)) ||
+    isReinstated ||
+    (hasNewStatus && (status === 'cancelled' || isRowCurrent));
   if (isStatusApplied) current = applyStatus(current, row, context);
+
+  // The status must still count as new when a later row has it with the patient's time.
+  const isStatusDeferred = !isStatusApplied && previous.status !== 'cancelled' && row.hasSchedule;
+  if (isStatusDeferred) current.importedRow = { ...row.importedRow, status: lastStatus };
 
   return { row, previous, current, isMoved, isStatusApplied };
 }

@@ -56,6 +56,13 @@ export async function resolveChangedRows(
     partialRows,
     listStoredAppointments,
   );
+  const rowNumbersWithoutSchedule = new Set(
+    partialRows
+      .filter(({ omittedFields }) =>
+        SCHEDULE_FIELDS.every((field) => omittedFields.includes(field)),
+      )
+      .map(({ rowNumber }) => rowNumber),
+  );
   const converter = new ImportTimeConverter(timeZone);
   const changedRows: HospitalRow[] = [];
 
@@ -78,6 +85,7 @@ export async function resolveChangedRows(
       ...item,
       ...convertToPeriod(converter, rowNumber, item.importedRow),
       rowNumber,
+      hasSchedule: !rowNumbersWithoutSchedule.has(rowNumber),
       unitId: unitIdByDoctorId.get(item.doctorId) ?? '',
     }));
     changedRows.push(...(await omitUnchangedRows(transaction, hospitalRows)));

@@ -79,6 +79,30 @@ test('sent again, keeps a later row, which was reported as a clash', async () =>
   expect(await listAppointments(user)).toHaveLength(1);
 });
 
+test.each([{ endDate: '2027-01-21' }, { endDate: '2027-01-18' }])(
+  'changed to %o, keeps a row that was booked in spite of it',
+  async (changes) => {
+    const absence = await importAbsence({ endDate: '2027-01-20' });
+    await importAppointments(server, [schedule.buildRow()]);
+
+    await importAbsence({ ...absence, ...changes });
+
+    expect(await listAppointments(user)).toHaveLength(1);
+  },
+);
+
+test.each([
+  ['extended', { startDate: '2027-01-12', endDate: '2027-01-13' }],
+  ['reinstated', { withdrawn: true }],
+])('once %s, cancels a booking of its new days', async (_change, earlierFields) => {
+  const absence = await importAbsence(earlierFields);
+  await bookSlot(user, schedule.slots[0]);
+
+  await importAbsence({ ...absence, endDate: DATE, withdrawn: false });
+
+  expect(await listAppointments(user)).toEqual([]);
+});
+
 test('once withdrawn, offers the days again and leaves the cancellations', async () => {
   const booking = await bookSlot(user, schedule.slots[0]);
 

@@ -15,7 +15,11 @@ import { createFakeDevice } from '../support/fake-device';
 import { pressButton, pressControl, setConnected } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { readPersistedCache, waitUntilRouteCached } from '../support/stored-values';
+import {
+  readPersistedCache,
+  waitUntilPrefetched,
+  waitUntilRouteCached,
+} from '../support/stored-values';
 
 const RESULT_TITLE = 'New result: Kidney panel';
 const today = getHospitalDateTime(Date.now()).date;
@@ -138,7 +142,9 @@ describe('a cached agenda', () => {
 
   test("is updated with Home's summary in two parallel requests for patient data", async () => {
     const patientDataPattern = /profiles\/|agenda|notifications/;
+    await waitUntilPrefetched(device, father);
     await screen.unmount();
+    device.network.muteLiveEvents();
     device.network.delayGets(patientDataPattern);
     device.network.requests.length = 0;
 

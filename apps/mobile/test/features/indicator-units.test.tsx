@@ -59,6 +59,8 @@ test('a unit chosen offline reaches the account after a restart', async () => {
   await waitUntilRouteCached(device, routes.listIndicatorEntries, entry.id);
   await setConnected(device, false);
   await pressControl('radio', 'lb');
+  // The list under the form shows the unit once the change is stored.
+  await screen.findByRole('button', { name: /^178\.6 lb/, includeHiddenElements: true });
 
   await restartPortal(device, '/indicators/weight');
   await screen.findByRole('button', { name: /^178\.6 lb/ });

@@ -17,6 +17,7 @@ import { createFakeDevice } from '../support/fake-device';
 import {
   pickDateTime,
   pressButton,
+  pressTab,
   setAppStatus,
   setConnected,
   waitForLiveConnection,
@@ -25,10 +26,9 @@ import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
 import { waitUntilCached } from '../support/stored-values';
 
-const { date: today } = getHospitalDateTime(new Date());
-
-let user, device;
+let user, device, today;
 beforeEach(async () => {
+  today = getHospitalDateTime(new Date()).date;
   user = await createSignedInUser(server);
   device = createFakeDevice();
   device.pushNotifications.permission = 'granted';
@@ -222,12 +222,12 @@ describe('a dose', () => {
   test('that is not sent yet is named in the sign-out warning', async () => {
     await createReminder(user);
     await openPortal('/health');
-    await waitUntilCached(device, '"times"');
     await setConnected(device, false);
     await pressButton('Mark taken: Ramipril 5 mg');
     await screen.findByText('Taken');
 
-    await restartPortal(device, '/settings');
+    await pressTab('More');
+    await pressButton(/^Settings/);
     await pressButton('Sign out');
 
     await screen.findByLabelText('Phone number');

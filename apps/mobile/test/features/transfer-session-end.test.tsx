@@ -10,15 +10,11 @@ import { waitUntilCached } from '../support/stored-values';
 
 let user, device;
 
-/** The app gets a socket that reports nothing after `ready`, so only a request can reveal the end. */
+/** Without live events, only a request can reveal the end. */
 async function openUrlAndEndSession(initialUrl: string) {
-  const socket = { close: () => {} };
   user = await createSignedInUser(server);
   device = createFakeDevice();
-  device.network.openWebSocket = () => {
-    queueMicrotask(() => socket.onmessage({ data: '{"type":"ready"}' }));
-    return socket;
-  };
+  device.network.muteLiveEvents();
   const fetchSpy = jest.spyOn(device.network, 'fetch');
 
   await renderPortal({ user, device, initialUrl });

@@ -6,7 +6,11 @@ import { storeNewSession } from '../../src/session/stored-credentials';
 import { pressTab, setConnected } from '../support/interactions';
 import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
-import { waitUntilCached, waitUntilRouteCached } from '../support/stored-values';
+import {
+  waitUntilCached,
+  waitUntilPrefetched,
+  waitUntilRouteCached,
+} from '../support/stored-values';
 
 let user;
 let appointment;
@@ -43,8 +47,10 @@ test('draws Home before any response', async () => {
 });
 
 test('updates Home with one summary request after a restart', async () => {
+  await waitUntilPrefetched(device, user);
   await screen.unmount();
   await cancelAppointment(user, appointment);
+  device.network.muteLiveEvents();
   device.network.requests.length = 0;
 
   await renderPortal({ device });

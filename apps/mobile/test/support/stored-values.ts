@@ -1,5 +1,6 @@
 import type { RouteDefinition } from '@portal/contract/route';
 import { waitFor } from '@testing-library/react-native';
+import { PREFETCHED_ROUTES } from '../../src/api/prefetched-queries';
 import { isRouteQuery } from '../../src/api/query-keys';
 import { AccountStorage } from '../../src/offline/account-storage';
 import { CACHE_VALUE_NAME } from '../../src/offline/cache-persister';
@@ -29,6 +30,11 @@ export function waitUntilRouteCached(device: FakeDevice, route: RouteDefinition,
 
     expect(JSON.stringify(routeQueries)).toContain(text);
   });
+}
+
+/** The prefetches are the last requests of a launch. Pass the last profile of the account. */
+export function waitUntilPrefetched(device: FakeDevice, { profileId }: { profileId: string }) {
+  return waitUntilRouteCached(device, PREFETCHED_ROUTES.at(-1), profileId);
 }
 
 /** No screen waits for the app configuration, which has the emergency number and the server's time. */

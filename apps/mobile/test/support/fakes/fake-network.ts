@@ -67,6 +67,15 @@ export class FakeNetwork {
     return resolve;
   }
 
+  /** Each later socket is ready at once, and then reports nothing. */
+  muteLiveEvents() {
+    this.openWebSocket = () => {
+      const socket = { close: () => {} };
+      queueMicrotask(() => socket.onmessage({ data: '{"type":"ready"}' }));
+      return socket;
+    };
+  }
+
   /** Delivers `message` to the open sockets as if the server had sent it. */
   receiveLiveMessage(message: object) {
     this.#sockets.forEach((socket) => socket.onmessage?.({ data: JSON.stringify(message) }));

@@ -6,6 +6,7 @@ import {
 } from '@portal/contract/slots';
 import { sql, type RawBuilder } from 'kysely';
 import type { AuthorizedProfile } from '../../access/profile-access.ts';
+import { createPlaceholder, defineCompiledQuery } from '../../database/compiled-query.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { QueryValue } from '../../database/query-value.ts';
 import { requireRecord } from '../../http/require-record.ts';
@@ -139,20 +140,25 @@ export async function getSlot(database: Database, slotId: string): Promise<Slot>
   return requireRecord(rows[0], `slotId=${slotId}`);
 }
 
+const queryTakeSlot = defineCompiledQuery<{ slotId: string; now: Date }, TakenSlot>((database) =>
+  database
+    .updateTable('slots')
+    .from('doctors')
+    .set({ taken: true })
+    .whereRef('doctors.id', '=', 'slots.doctorId')
+    .where('slots.id', '=', createPlaceholder<string>('slotId'))
+    .where(buildAvailabilityCondition(createPlaceholder('now')))
+    .returning(['slots.id', 'doctorId', 'kind', 'startsAt', 'endsAt', 'doctors.unitId']),
+);
+
 /** Sets `taken` if the slot is available, in one statement. Returns undefined otherwise. */
 export async function takeSlot(
   transaction: Transaction,
   slotId: string,
   now: Date,
 ): Promise<TakenSlot | undefined> {
-  const { rows } = await sql<TakenSlot>`
-    update slots set taken = true
-    from doctors
-    where doctors.id = slots.doctor_id and slots.id = ${slotId} and ${buildAvailabilityCondition(now)}
-    returning ${SLOT_COLUMNS}, doctors.unit_id
-  `.execute(transaction);
-
-  return rows[0];
+  const [slot] = await queryTakeSlot(transaction, { slotId, now });
+  return slot;
 }
 
 /** A null in `slotIds` stands for an appointment without a slot, and matches no row. */

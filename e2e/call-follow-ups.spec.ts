@@ -10,6 +10,7 @@ import { SAMPLE_CLINICIAN_EMAIL } from '../apps/server/dev/identity-provider/sam
 import {
   clickButton,
   expectNoAxeViolations,
+  fillDialog,
   performAction,
   signIn,
   submitDialog,
@@ -22,6 +23,8 @@ const EXPECTED_FOLLOW_UP = {
   tests: [{ code: 'TSH' }],
   canOrderTests: true,
 };
+
+const CONSOLE_FIELDS = { 'Due date': '25.01.2027', 'What is it for?': 'Thyroid check' };
 
 async function createOpenCall(server, name: string, doctorFields = {}) {
   const user = await createSignedInUser(server, { name });
@@ -76,12 +79,24 @@ test('a clinician adds and removes a follow-up in the console', async ({ page, s
   );
   await page.keyboard.press('Enter');
   await expectNoAxeViolations(page);
-  await submitDialog(page, 'Add follow-up', {
-    'Due date': '25.01.2027',
-    'What is it for?': 'Thyroid check',
-  });
+  await submitDialog(page, 'Add follow-up', CONSOLE_FIELDS);
   expect(await listPlannedFollowUps(user)).toMatchObject([EXPECTED_FOLLOW_UP]);
 
   await performAction(page, 'Remove', {}, row);
   expect(await listPlannedFollowUps(user)).toEqual([]);
+});
+
+test('the console adds one follow-up when the first response is lost', async ({ page, server }) => {
+  const { user } = await createOpenCall(server, 'Lerzan Lost', { email: SAMPLE_CLINICIAN_EMAIL });
+  await signIn(page, 'clinician');
+  await clickButton(page.getByRole('row', { name: user.name }), 'Add follow-up');
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/follow-ups', dropResponse, { times: 1 });
+
+  await fillDialog(page, CONSOLE_FIELDS);
+  await clickButton(page.getByRole('dialog'), 'Add follow-up');
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await submitDialog(page, 'Add follow-up');
+
+  expect(await listPlannedFollowUps(user)).toHaveLength(1);
 });

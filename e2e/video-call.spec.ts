@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { HOUR_MS } from '@portal/contract/durations';
 import { cancelAppointmentAsBackOffice } from '@portal/test-support/appointments';
 import { test } from './support/call-fixtures.ts';
 import {
@@ -83,6 +84,19 @@ test('closes the media connection when the appointment is cancelled', async ({
   await expect
     .poll(() => patientPage.evaluate(() => window.peerConnections[0].connectionState))
     .toBe('closed');
+});
+
+test("hides the patient's details when the call window closes during an outage", async ({
+  page,
+  user,
+  appointment,
+}) => {
+  await expect(page.getByRole('heading', { name: user.name })).toBeVisible();
+  await page.route('**/v1/**', (route) => route.abort());
+
+  await page.clock.setFixedTime(Date.parse(appointment.endsAt) + HOUR_MS);
+
+  await expect(page.getByRole('heading', { name: user.name })).toBeHidden();
 });
 
 test("continues the call without the patient's details after the link expires", async ({

@@ -54,10 +54,14 @@ export async function signIn(page, role: string, path = '/') {
 }
 
 /** Fills the open dialog's fields by label, submits it and waits until it has closed. */
+export async function fillDialog(page, textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel))
+    await page.getByRole('dialog').getByLabel(label, { exact: true }).fill(text);
+}
+
 export async function submitDialog(page, buttonName: string, textByLabel = {}) {
   const dialog = page.getByRole('dialog');
-  for (const [label, text] of Object.entries(textByLabel))
-    await dialog.getByLabel(label, { exact: true }).fill(text);
+  await fillDialog(page, textByLabel);
 
   await clickButton(dialog, buttonName);
   await expect(dialog).toBeHidden();

@@ -59,11 +59,22 @@ test('shows a medicine whose edit lost its response', async () => {
   expect(await screen.findByRole('heading', { name: 'Parol' })).toBeOnTheScreen();
 });
 
+/** The response fails only after the deletion's live event has replaced the screen's content. */
+function dropDeletionResponse(pathPattern: RegExp) {
+  const beforeFailure = () => screen.findByText('This item is no longer available.');
+  device.network.injectFault({
+    method: 'DELETE',
+    pathPattern,
+    stage: 'responseLost',
+    beforeFailure,
+  });
+}
+
 test('closes a medicine whose deletion lost its response', async () => {
   await createClinicalItem(user, 'medication', { name: 'Parol' });
   device = await renderPortal({ user, initialUrl: '/clinical-lists/medication' });
   await pressButton(/^Parol/);
-  dropNextResponse('DELETE', /clinical-items/);
+  dropDeletionResponse(/clinical-items/);
 
   await pressButton('Delete');
 
@@ -87,7 +98,7 @@ test('closes a document whose deletion lost two responses', async () => {
   await uploadDocument(server, user, { title: 'Chest X-ray' });
   device = await renderPortal({ user, initialUrl: '/records' });
   await pressButton(/Thyroid tests/);
-  dropNextResponse('DELETE', /documents/);
+  dropDeletionResponse(/documents/);
   dropNextResponse('DELETE', /documents/);
 
   await pressButton(/^Delete/);

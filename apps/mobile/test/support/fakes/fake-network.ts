@@ -8,6 +8,8 @@ interface RequestFault {
   stage: 'requestLost' | 'responseLost' | 'refused';
   /** Leaves the request pending instead of rejecting it, as when the app is killed. */
   isPending?: boolean;
+  /** Runs before the request is rejected. */
+  beforeFailure?: () => Promise<unknown>;
 }
 
 interface GetInterceptor {
@@ -97,6 +99,7 @@ export class FakeNetwork {
     this.#faults = this.#faults.filter((otherFault) => otherFault !== fault);
     if (fault.stage === 'refused') return new Response('Forbidden', { status: 403 });
     if (fault.stage === 'responseLost') await fetch(url, init);
+    await fault.beforeFailure?.();
     if (fault.isPending) await new Promise(() => {});
     throw new TypeError('Network request failed');
   };

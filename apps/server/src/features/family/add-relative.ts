@@ -74,6 +74,16 @@ function canReopenProfile(row: ProfileRow, relative: NewRelative): boolean {
   return row.revocationCause !== 'hospital' && !isEndedGrant;
 }
 
+/** A pending row has no cause yet, and the revocation journal needs one. */
+function removeReplacedProfile(transaction: Transaction, row: ProfileRow): Promise<void> {
+  const revocation = { consentStatus: 'revoked', revocationCause: 'accountHolder' } as const;
+
+  return updateProfile(transaction, row.id, {
+    ...(row.consentStatus === 'pending' && revocation),
+    isRemoved: true,
+  });
+}
+
 /** Stores `relative` as the account's only listed profile of that person, and returns its id. */
 async function saveRelative(
   dependencies: Dependencies,
@@ -86,20 +96,21 @@ async function saveRelative(
   const previousRows = filterSamePerson(accountProfiles, relative).toSorted(
     (first, second) => Number(first.isRemoved) - Number(second.isRemoved),
   );
+  const reusedRow =
+    previousRows.find((row) => canReopenProfile(row, relative)) ??
+    previousRows.find((row) => row.consentAt === null);
+
   for (const row of previousRows) {
     // The only active row that reaches this point is a guardian link that has just expired.
     if (row.consentStatus === 'active')
       await applyRevocation(dependencies, transaction, row, GUARDIAN_EXPIRY);
     // Only a resend to the same address keeps its code.
     if (row.consentEmail !== consent.consentEmail) await deleteProfileCodes(transaction, row.id);
-    await updateProfile(transaction, row.id, { consentStatus: 'revoked', isRemoved: true });
+    if (row !== reusedRow) await removeReplacedProfile(transaction, row);
   }
 
   const { ownerUserId, relation, name, birthDate, identityType, identityNumber } = relative;
   const values = { relation, name, birthDate, identityType, identityNumber, ...consent };
-  const reusedRow =
-    previousRows.find((row) => canReopenProfile(row, relative)) ??
-    previousRows.find((row) => row.consentAt === null);
   if (!reusedRow) {
     const now = dependencies.clock.now();
     enforceAddedRelativeLimit(accountProfiles, now);

@@ -6,7 +6,8 @@ const profileChangeSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('consentRevoked'),
     profileId: idSchema,
-    cause: revocationCauseSchema,
+    // The column is nullable, and one unreadable revocation would stop the whole restore.
+    cause: revocationCauseSchema.nullable().transform((cause) => cause ?? 'accountHolder'),
   }),
   z.object({ type: z.literal('patientUnlinked'), profileId: idSchema }),
   z.object({ type: z.literal('relativeRemoved'), profileId: idSchema }),

@@ -1,4 +1,5 @@
 import { routes } from '@portal/contract/route-table';
+import { createPendingRelative, requestConsentCode } from '@portal/test-support/family';
 import { createEmailAddress, createSignedInUser } from '@portal/test-support/users';
 import { expect, test } from 'vitest';
 import { journalCleanupJob, journalWriteJob } from '../../../src/features/restore/journal-jobs.ts';
@@ -32,6 +33,26 @@ test('a revocation is written after a storage outage', async () => {
   await server.runJob(journalWriteJob);
 
   expect(await listJournalChanges()).toContainEqual(change);
+});
+
+test('a resent consent code adds no revocation', async () => {
+  const relative = await createPendingRelative(server, await createSignedInUser(server));
+
+  await requestConsentCode(server, relative, relative.email);
+  await server.runJob(journalWriteJob);
+
+  expect(await listJournalChanges()).not.toContainEqual(
+    expect.objectContaining({ profileId: relative.profileId }),
+  );
+});
+
+test('a pending relative that is removed has a readable revocation', async () => {
+  const { api, profileId } = await createPendingRelative(server, await createSignedInUser(server));
+
+  await api.callRoute(routes.removeRelative, { params: { profileId } });
+  await server.runJob(journalWriteJob);
+
+  expect(await listJournalChanges()).toContainEqual({ type: 'relativeRemoved', profileId });
 });
 
 test('the database keeps no personal data of a written revocation', async () => {

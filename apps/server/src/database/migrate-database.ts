@@ -72,6 +72,7 @@ import { visitAttendanceMigration } from './migrations/067-visit-attendance.ts';
 import { resourceSourceKeysMigration } from './migrations/068-resource-source-keys.ts';
 import { resourceVisitCodesMigration } from './migrations/069-resource-visit-codes.ts';
 import { paymentCollectionTimesMigration } from './migrations/070-payment-collection-times.ts';
+import { blockedLinkAddressesMigration } from './migrations/071-blocked-link-addresses.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -153,6 +154,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '068-resource-source-keys': createMigration(resourceSourceKeysMigration),
   '069-resource-visit-codes': createMigration(resourceVisitCodesMigration),
   '070-payment-collection-times': createMigration(paymentCollectionTimesMigration),
+  '071-blocked-link-addresses': createMigration(blockedLinkAddressesMigration),
 };
 
 /**

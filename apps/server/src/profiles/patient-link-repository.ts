@@ -2,6 +2,7 @@ import { ADULT_AGE_YEARS } from '@portal/contract/family';
 import type { Language } from '@portal/contract/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database, Transaction } from '../database/database.ts';
+import type { QueryValue } from '../database/query-value.ts';
 import { buildActiveConsentCondition } from './consent-conditions.ts';
 import type { ProfileRow } from './profile-repository.ts';
 
@@ -30,7 +31,7 @@ export const CAN_STAFF_LINK = sql<boolean>`(
   or (patients.identity_number is null and patients.birth_date = profiles.birth_date)
 )`;
 
-function buildAdultCondition(birthDateColumn: string, now: Date): RawBuilder<boolean> {
+function buildAdultCondition(birthDateColumn: string, now: QueryValue<Date>): RawBuilder<boolean> {
   return sql`(
     ${sql.ref(birthDateColumn)} + make_interval(years => ${sql.lit(ADULT_AGE_YEARS)}) <= ${now}::timestamptz
   )`;
@@ -51,11 +52,17 @@ function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
       and ${buildAdultCondition('others.birth_date', now)}
   )`;
   const isRelativeAtOwnAddress = sql`(profiles.relation <> 'self' and patients.email = users.email)`;
-  // A former guardian could do the same after the 18th birthday.
+  // A former guardian could do the same after the 18th birthday. A renewal clears the expiry.
+  const wasGuardianLink = sql`(
+    minors.consent_expires_at is not null or (
+      minors.relation <> 'self'
+      and not ${buildAdultCondition('patients.birth_date', sql.ref('minors.createdAt'))}
+    )
+  )`;
   const isAddressOfGuardian = sql`exists (
     select from profiles as minors join users as guardians on guardians.id = minors.owner_user_id
     where minors.identity_number = patients.identity_number
-      and minors.consent_expires_at is not null and guardians.email = patients.email
+      and guardians.email = patients.email and ${wasGuardianLink}
   )`;
   const hasDuplicateRecord = sql`exists (
     select from patients as others
@@ -81,6 +88,7 @@ function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
     )
     and not ${hasDuplicateRecord}
     and not ${isBlockedByStaff}
+    and patients.email is distinct from patients.blocked_email
   )`;
 }
 
@@ -206,27 +214,5 @@ export function clearPatientLinks(
     .set({ patientId: null })
     .where('patientId', '=', patientId)
     .returning(['id', 'ownerUserId'])
-    .execute();
-}
-
-export async function insertLinkBlock(
-  transaction: Transaction,
-  profile: Pick<ProfileRow, 'ownerUserId' | 'identityNumber'>,
-): Promise<void> {
-  await transaction
-    .insertInto('patientLinkBlocks')
-    .values({ userId: profile.ownerUserId, identityNumber: profile.identityNumber })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-}
-
-export async function deleteLinkBlock(
-  transaction: Transaction,
-  profile: ProfileRow,
-): Promise<void> {
-  await transaction
-    .deleteFrom('patientLinkBlocks')
-    .where('userId', '=', profile.ownerUserId)
-    .where('identityNumber', '=', profile.identityNumber)
     .execute();
 }

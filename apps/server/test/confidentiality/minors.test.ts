@@ -1,9 +1,11 @@
-import { createChild, findProfile } from '@portal/test-support/family';
+import { routes } from '@portal/contract/route-table';
+import { createChild, findProfile, requestConsentCode } from '@portal/test-support/family';
 import { linkPatient, publishPatient } from '@portal/test-support/patients';
 import { createEmailAddress, createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishVisit } from '@portal/test-support/visits';
 import { beforeEach, expect, test } from 'vitest';
 import { guardianExpiryJob } from '../../src/features/family/family-jobs.ts';
+import { TEST_START_TIME } from '../support/fake-clock.ts';
 import { getTestServer } from '../support/test-server.ts';
 
 const BIRTH_DATE = '2009-01-20';
@@ -14,6 +16,7 @@ const server = await getTestServer();
 // The guardian is not a patient, so the hospital holds guardian.email for no adult.
 let guardian, patient, child;
 beforeEach(async () => {
+  await server.clock.setTime(TEST_START_TIME);
   guardian = await createSignedInUser(server);
   patient = await publishPatient(server, { birthDate: BIRTH_DATE, email: guardian.email });
   child = await createChild(server, guardian, {
@@ -40,6 +43,27 @@ test("the guardian's address opens nothing after the 18th birthday", async () =>
   await server.runJob(guardianExpiryJob);
 
   expect(await listVisits(await registerAsPatient(guardian.email))).toEqual([]);
+});
+
+test("the guardian's address opens nothing after a request to renew the consent", async () => {
+  await server.clock.setTime(AFTER_18TH_BIRTHDAY);
+  await server.runJob(guardianExpiryJob);
+  await requestConsentCode(server, child, createEmailAddress());
+
+  expect(await listVisits(await registerAsPatient(guardian.email))).toEqual([]);
+});
+
+test('a guardian whom staff have removed cannot link the minor from a new account', async () => {
+  const { profileId } = child;
+  await server.backOffice.callRoute(routes.revokeConsentAsBackOffice, { params: { profileId } });
+  await guardian.api.callRoute(routes.deleteAccount, {});
+  await server.runDueJobs();
+
+  const newAccount = await createSignedInUser(server, { email: guardian.email });
+  const { birthDate, identityNumber } = patient;
+  const newChild = await createChild(server, newAccount, { birthDate, identityNumber });
+
+  expect(await findProfile(newChild)).toMatchObject({ isLinked: false });
 });
 
 test('a parent without an account who registers as the minor reads no selfOnly visit', async () => {

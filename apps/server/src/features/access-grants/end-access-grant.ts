@@ -3,7 +3,7 @@ import type { AuthorizedProfile } from '../../access/profile-access.ts';
 import { requireRecord } from '../../http/require-record.ts';
 import { endUnlinkedReminders } from '../../notifications/reminder-removal.ts';
 import { publishLinkChanges } from '../../profiles/link-confirmed-profiles.ts';
-import { insertLinkBlock } from '../../profiles/patient-link-repository.ts';
+import { insertLinkBlock } from '../../profiles/link-block-repository.ts';
 import { lockAnyProfile, updateProfile } from '../../profiles/profile-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { applyRevocation } from '../family/revoke-consent.ts';

@@ -10,7 +10,7 @@ import {
   listOpenConversationIds,
   listOpenRequestIds,
 } from '../../profiles/consent-repository.ts';
-import { insertLinkBlock } from '../../profiles/patient-link-repository.ts';
+import { insertLinkBlock } from '../../profiles/link-block-repository.ts';
 import {
   getPatientContact,
   lockAnyProfile,

@@ -1,12 +1,35 @@
 import { ApiError } from '@portal/contract/errors';
+import type { Transaction } from '../../database/database.ts';
 import { requireRecord } from '../../http/require-record.ts';
+import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import { endUnlinkedReminders } from '../../notifications/reminder-removal.ts';
+import type { Clock } from '../../ports/clock.ts';
 import { publishLinkChanges } from '../../profiles/link-confirmed-profiles.ts';
-import { deleteLinkBlock, insertLinkBlock } from '../../profiles/patient-link-repository.ts';
+import { deleteLinkBlock, insertLinkBlock } from '../../profiles/link-block-repository.ts';
 import { getProfile, lockAnyProfile, updateProfile } from '../../profiles/profile-repository.ts';
 import { getUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
-import { lockPatientIdentity } from './patient-repository.ts';
+import { buildAppointmentScope } from '../appointments/imports/import-repository.ts';
+import {
+  detachBookings,
+  lockMisplacedBookingIds,
+  lockPatientIdentity,
+} from './patient-repository.ts';
+
+/** Takes the profile's own bookings from a patient who is another person. A new link assigns them. */
+async function detachMisplacedBookings(
+  clock: Clock,
+  transaction: Transaction,
+  profileId: string,
+): Promise<void> {
+  const ids = await lockMisplacedBookingIds(transaction, profileId);
+  if (ids.length === 0) return;
+
+  const context = { clock, subjectIds: new Set<string>() };
+  await applyRecordChanges(context, transaction, [buildAppointmentScope(ids)], () =>
+    detachBookings(transaction, ids),
+  );
+}
 
 /** Staff replace the code, not the identity match, which catches a mistyped `patientNumber`. */
 export async function linkPatientAsStaff(
@@ -41,6 +64,7 @@ export async function linkPatientAsStaff(
       );
     }
 
+    if (row.patientId !== patient.id) await detachMisplacedBookings(clock, transaction, profileId);
     await updateProfile(transaction, profileId, { patientId: patient.id, linkEmail: null });
     await deleteLinkBlock(transaction, row);
     await publishLinkChanges(transaction, [row]);
@@ -55,6 +79,7 @@ export async function unlinkPatientAsStaff(
     const row = await lockAnyProfile(transaction, profileId);
 
     await updateProfile(transaction, profileId, { patientId: null });
+    await detachMisplacedBookings(dependencies.clock, transaction, profileId);
     await endUnlinkedReminders(dependencies, transaction, [row]);
     // Without the block, the next sign-in or patient import would link the profile again.
     await insertLinkBlock(transaction, row);

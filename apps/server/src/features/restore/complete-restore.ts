@@ -1,6 +1,6 @@
 import { SYSTEM_ACTOR } from '@portal/contract/actor';
 import type { Transaction } from '../../database/database.ts';
-import { insertLinkBlock } from '../../profiles/patient-link-repository.ts';
+import { insertLinkBlock } from '../../profiles/link-block-repository.ts';
 import { findLockedProfile, updateProfile } from '../../profiles/profile-repository.ts';
 import { lockUserByPhone, updateUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';

@@ -204,6 +204,15 @@ describe('A40', () => {
     expect(await listLabReports(survivor)).toHaveLength(2);
   });
 
+  test("a new number keeps the patient's details that its PID omits", async () => {
+    const duplicate = await publishPatient(server, { email: 'zehra@hospital.example' });
+    const mrg = buildSegment('MRG', { 1: `${duplicate.patientNumber}^^^HOSPITAL^MR` });
+
+    await applyMessages(server, [buildMessage('ADT^A40', [buildPid({ patientNumber }), mrg])]);
+
+    expect(await findPatient()).toMatchObject({ ...duplicate, patientNumber });
+  });
+
   test('creates an unknown surviving patient from its PID', async () => {
     await applyMessages(server, [buildMerge({ patientNumber }, [await createDuplicate()])]);
 

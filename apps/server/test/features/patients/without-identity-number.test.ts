@@ -1,11 +1,17 @@
 import { routes } from '@portal/contract/route-table';
-import { findProfile } from '@portal/test-support/family';
-import { publishAppointment } from '@portal/test-support/hospital-appointments';
+import { createAppointment } from '@portal/test-support/appointments';
+import { createCaregiver, findProfile } from '@portal/test-support/family';
+import { listAppointments, publishAppointment } from '@portal/test-support/hospital-appointments';
 import { createUniqueCode } from '@portal/test-support/directory';
-import { linkPatient, publishPatient } from '@portal/test-support/patients';
+import {
+  createLinkedPatient,
+  linkPatient,
+  publishPatient,
+  unlinkPatient,
+} from '@portal/test-support/patients';
 import { createIdentityNumber, createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishVisit } from '@portal/test-support/visits';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { getTestServer } from '../../support/test-server.ts';
 
 const server = await getTestServer();
@@ -99,4 +105,27 @@ test("the day's list has the patient's appointment", async () => {
   });
 
   expect(items).toMatchObject([{ patient: { ...patient, identityNumber: null } }]);
+});
+
+describe('after staff have linked the wrong patient', () => {
+  let wrongAccount, appointment;
+  beforeEach(async () => {
+    wrongAccount = await createSignedInUser(server);
+    await linkPatient(server, wrongAccount, patient);
+    appointment = await createAppointment(server, user);
+    await linkPatient(server, user, patient);
+  });
+
+  test("unlinking takes the profile's bookings from that patient", async () => {
+    await unlinkPatient(server, user);
+
+    expect(await listAppointments(wrongAccount)).toEqual([]);
+  });
+
+  test('a link to the right patient moves the bookings', async () => {
+    const rightPatient = await createLinkedPatient(server, user);
+
+    const caregiver = await createCaregiver(server, rightPatient);
+    expect(await listAppointments(caregiver)).toMatchObject([{ id: appointment.id }]);
+  });
 });

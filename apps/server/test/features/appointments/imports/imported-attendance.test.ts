@@ -5,6 +5,7 @@ import { importAppointments, listAppointments } from '@portal/test-support/hospi
 import { publishVisit } from '@portal/test-support/visits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { appointmentOutcomeJob } from '../../../../src/features/appointments/attendance/attendance-jobs.ts';
+import { TEST_START_TIME } from '../../../support/fake-clock.ts';
 import { getTestServer } from '../../../support/test-server.ts';
 import { buildInstant, createLinkedUser, createSchedule, DATE } from './schedule-fixtures.ts';
 
@@ -12,7 +13,7 @@ const server = await getTestServer();
 
 let user, schedule, row;
 beforeEach(async () => {
-  await server.clock.setTime('2027-01-11T09:00:00+03:00');
+  await server.clock.setTime(TEST_START_TIME);
   user = await createLinkedUser(server);
   schedule = await createSchedule(server, user);
   row = schedule.buildRow();

@@ -72,6 +72,19 @@ test('a clinician replies and closes the conversation', async ({ page, server })
   });
 });
 
+test('a reply waits until the clinician has seen a new message', async ({ page, server }) => {
+  const { user, conversation } = await openConversation(page, server);
+  await page.getByRole('textbox', { name: 'Reply' }).fill(REPLY);
+  await sendConversationMessage(user, conversation, { text: 'I now have chest pain.' });
+
+  await clickButton(page, 'Send reply');
+  await expect(page.getByText('A new message has arrived')).toBeVisible();
+  await expect(page.getByText('I now have chest pain.')).toBeVisible();
+  await clickButton(page, 'Send reply');
+
+  await expect(page.getByRole('article').last()).toContainText(REPLY);
+});
+
 test('a reply that is sent again after a lost response is stored once', async ({
   page,
   server,

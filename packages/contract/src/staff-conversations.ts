@@ -66,7 +66,11 @@ const conversationQuerySchema = pageQuerySchema.extend({
 });
 export type ConversationQuery = z.output<typeof conversationQuerySchema>;
 
-export const replySchema = newMessageSchema.omit({ documentIds: true });
+export const replySchema = newMessageSchema.omit({ documentIds: true }).extend({
+  lastMessageId: idSchema
+    .optional()
+    .describe('The reply is refused when a later message has arrived.'),
+});
 export type Reply = z.output<typeof replySchema>;
 
 const closureSchema = z.object({

@@ -34,7 +34,8 @@ export function ReplyForm({ conversation }: { conversation: StaffConversation })
   const submitForm = form.handleSubmit(({ text }) => {
     // A retry keeps its id, because only the response may have been lost.
     const isRetry = sending.isError && sending.variables.text === text;
-    sending.mutate(isRetry ? sending.variables : { id: crypto.randomUUID(), text });
+    const id = isRetry ? sending.variables.id : crypto.randomUUID();
+    sending.mutate({ id, text, lastMessageId: conversation.messages.at(-1)?.id });
   });
 
   // Typed text stays when a colleague closes the conversation.

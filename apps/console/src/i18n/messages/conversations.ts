@@ -46,6 +46,7 @@ export const conversationMessages = defineMessages({
       errors: {
         conversation_closed: 'This conversation has been closed, so the reply was not sent.',
         conversation_unreachable: 'The account can no longer read it, so the reply was not sent.',
+        invalid_status_transition: 'A new message has arrived. Read it, then send your reply.',
       },
     },
     closure: {
@@ -105,6 +106,7 @@ export const conversationMessages = defineMessages({
       errors: {
         conversation_closed: 'Bu yazışma kapatıldığı için yanıt gönderilmedi.',
         conversation_unreachable: 'Hesap yazışmayı artık okuyamadığı için yanıt gönderilmedi.',
+        invalid_status_transition: 'Yeni bir mesaj geldi. Okuduktan sonra yanıtınızı gönderin.',
       },
     },
     closure: {

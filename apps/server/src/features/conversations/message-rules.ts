@@ -28,3 +28,13 @@ export function assertOpenConversation({
   if (status !== 'closed') return;
   throw new ApiError('conversation_closed', `conversationId=${id} has status=closed`);
 }
+
+/** Keeps a message that staff have not seen from counting as answered. */
+export function assertLastMessage(storedRows: MessageRow[], lastMessageId: string): void {
+  if (storedRows.at(-1)?.id === lastMessageId) return;
+
+  throw new ApiError(
+    'invalid_status_transition',
+    `lastMessageId=${lastMessageId} is not the last message of the conversation`,
+  );
+}

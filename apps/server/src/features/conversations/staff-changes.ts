@@ -7,7 +7,7 @@ import { applyClosure } from './apply-closure.ts';
 import { publishConversationEvent } from './conversation-events.ts';
 import { lockConversation, updateConversationStatus } from './conversation-repository.ts';
 import { insertMessage, listMessageRows } from './message-repository.ts';
-import { assertOpenConversation, isRepeatedMessage } from './message-rules.ts';
+import { assertLastMessage, assertOpenConversation, isRepeatedMessage } from './message-rules.ts';
 import { getQueueRow } from './queue-repository.ts';
 import { getUnitScope } from './staff-reads.ts';
 
@@ -17,7 +17,7 @@ export async function replyToConversation(
   dependencies: Dependencies,
   { actor, staff }: BackOfficeAuthorization,
   conversationId: string,
-  reply: Reply,
+  { lastMessageId, ...reply }: Reply,
 ): Promise<void> {
   const { database, clock } = dependencies;
   const scope = await getUnitScope(database, staff);
@@ -38,6 +38,7 @@ export async function replyToConversation(
         `The account that wrote conversationId=${conversationId} can no longer read it`,
       );
     }
+    if (lastMessageId) assertLastMessage(storedRows, lastMessageId);
 
     await insertMessage(transaction, {
       ...message,
@@ -77,13 +78,7 @@ export async function closeConversation(
     const row = await getQueueRow(transaction, scope, conversationId, clock.now());
     if (row.status === 'closed') return;
 
-    const storedRows = await listMessageRows(transaction, conversationId);
-    if (storedRows.at(-1)?.id !== lastMessageId) {
-      throw new ApiError(
-        'invalid_status_transition',
-        `lastMessageId=${lastMessageId} is not the last message of conversationId=${conversationId}`,
-      );
-    }
+    assertLastMessage(await listMessageRows(transaction, conversationId), lastMessageId);
 
     await applyClosure(transaction, actor, conversationId, clock.now());
     if (row.status === 'answered' || !row.isReachable) return;

@@ -239,3 +239,12 @@ test.each([
     { recordKind: 'conversations', action, actorName: clinician.name },
   ]);
 });
+
+test('a reply is refused when a message has arrived after its lastMessageId', async () => {
+  const [{ id: lastMessageId }] = (await getStaffConversation(server, conversation)).messages;
+  await sendConversationMessage(user, conversation);
+
+  await expect(replyToConversation(server, conversation, { lastMessageId })).rejects.toMatchObject({
+    code: 'invalid_status_transition',
+  });
+});

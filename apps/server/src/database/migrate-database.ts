@@ -73,6 +73,8 @@ import { resourceSourceKeysMigration } from './migrations/068-resource-source-ke
 import { resourceVisitCodesMigration } from './migrations/069-resource-visit-codes.ts';
 import { paymentCollectionTimesMigration } from './migrations/070-payment-collection-times.ts';
 import { blockedLinkAddressesMigration } from './migrations/071-blocked-link-addresses.ts';
+import { staffWithdrawalsMigration } from './migrations/072-staff-withdrawals.ts';
+import { deletedSubjectsMigration } from './migrations/073-deleted-subjects.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -155,6 +157,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '069-resource-visit-codes': createMigration(resourceVisitCodesMigration),
   '070-payment-collection-times': createMigration(paymentCollectionTimesMigration),
   '071-blocked-link-addresses': createMigration(blockedLinkAddressesMigration),
+  '072-staff-withdrawals': createMigration(staffWithdrawalsMigration),
+  '073-deleted-subjects': createMigration(deletedSubjectsMigration),
 };
 
 /**

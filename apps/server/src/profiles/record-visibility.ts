@@ -158,12 +158,14 @@ function selectSubjectSelfOnly(table: HospitalRecordTable): RawBuilder<boolean |
 
 /** Replies discuss the patient's records, so a conversation needs the link and has their restrictions. */
 function buildConversationCondition(profile: ReadingProfile): RawBuilder<boolean> {
+  const isSubjectSelfOnly = sql`case conversations.subject_kind
+    when 'visit' then ${selectSubjectSelfOnly('visits')}
+    when 'labReport' then ${selectSubjectSelfOnly('labReports')}
+    when 'medication' then ${selectSubjectSelfOnly('clinicalItems')}
+  end`;
   const isSelfOnly = sql`(
-    ${buildConfidentialUnitCondition('conversations.unitId')} or case conversations.subject_kind
-      when 'visit' then ${selectSubjectSelfOnly('visits')}
-      when 'labReport' then ${selectSubjectSelfOnly('labReports')}
-      when 'medication' then ${selectSubjectSelfOnly('clinicalItems')}
-    end
+    ${buildConfidentialUnitCondition('conversations.unitId')}
+    or coalesce(${isSubjectSelfOnly}, conversations.was_subject_self_only)
   )`;
 
   return sql`(

@@ -3,6 +3,7 @@ import { defineCollection } from '../../imports/import-collection.ts';
 import { listStoredAbsences } from '../appointments/imports/absence-repository.ts';
 import { importDoctorAbsences } from '../appointments/imports/import-absences.ts';
 import { importAppointments } from '../appointments/imports/import-appointments.ts';
+import { importDoctorsWithAppointments } from '../appointments/imports/import-doctors.ts';
 import { listStoredAppointments } from '../appointments/imports/import-repository.ts';
 import { createCollectionHandlers } from '../clinical-lists/import-clinical-items.ts';
 import {
@@ -10,7 +11,7 @@ import {
   listStoredHospitals,
   listStoredUnits,
 } from '../directory/directory-import-repository.ts';
-import { importDoctors, importHospitals, importUnits } from '../directory/import-directory.ts';
+import { importHospitals, importUnits } from '../directory/import-directory.ts';
 import { listStoredDocuments } from '../documents/document-import-repository.ts';
 import { publishFacilityDocuments } from '../documents/publish-facility-documents.ts';
 import { retractFacilityDocuments } from '../documents/retract-facility-documents.ts';
@@ -69,7 +70,7 @@ export const IMPORTERS = [
     listStoredItems: listStoredUnits,
   }),
   defineCollection(routes.importDoctors, {
-    importRows: importDoctors,
+    importRows: importDoctorsWithAppointments,
     listStoredItems: listStoredDoctors,
   }),
 

@@ -48,6 +48,20 @@ export async function listConfidentialityChanges(
   return rows.map(({ id }) => id);
 }
 
+/** Returns the ids of the stored doctors whose unit differs from the sent one. */
+export async function listUnitChanges(
+  database: Database,
+  doctors: { code: string; unitId: string }[],
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from doctors join unnest(
+      ${doctors.map((doctor) => doctor.code)}::text[], ${doctors.map((doctor) => doctor.unitId)}::uuid[]
+    ) as sent (code, unit_id) using (code)
+    where doctors.unit_id <> sent.unit_id
+  `.execute(database);
+  return rows.map(({ id }) => id);
+}
+
 export async function listUnitDoctorsAndVisits(
   database: Database,
   unitIds: string[],

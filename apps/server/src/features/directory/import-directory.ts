@@ -18,6 +18,7 @@ import {
   listStoredDoctors,
   listStoredHospitals,
   listStoredUnits,
+  listUnitChanges,
   listUnitDoctorsAndVisits,
 } from './directory-import-repository.ts';
 
@@ -109,10 +110,11 @@ export async function importUnits(
   await restrictEarlierRecords(context, [...units, ...doctorsAndVisits]);
 }
 
+/** `movedDoctorIds` are the stored doctors who have a new unit. */
 export async function importDoctors(
   context: ImportContext,
   partialRows: PartialRow<DoctorImport, 'code'>[],
-): Promise<void> {
+): Promise<{ movedDoctorIds: string[] }> {
   const { transaction } = context;
   const rows = await completeRows(
     transaction,
@@ -139,6 +141,10 @@ export async function importDoctors(
     turkishBiography: item.turkishBiography || null,
     searchText: normalizeSearchText(`${item.name} ${item.title}`),
   }));
+  const movedDoctorIds = await listUnitChanges(transaction, doctors);
+
   await upsertRows(transaction, 'doctors', 'code', doctors);
   await restrictEarlierRecords(context, doctors);
+
+  return { movedDoctorIds };
 }

@@ -23,7 +23,11 @@ import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import { restrictEarlierRecords } from '../../profiles/origin-restriction-job.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { buildAppointmentScope } from '../appointments/imports/import-repository.ts';
-import { adoptCallVisits } from './follow-ups/call-visit-repository.ts';
+import {
+  adoptCallVisits,
+  buildCallVisitScopes,
+  restrictCallVisits,
+} from './follow-ups/call-visit-repository.ts';
 import { resolveAppointments } from './resolve-appointments.ts';
 import { updateAttendance } from './update-attendance.ts';
 import { applyVisitChanges, VISIT_LOCK_NAME } from './visit-changes.ts';
@@ -42,6 +46,7 @@ export const documentVisitJob: JobDefinition<{ visitCodes: string[] }> = {
   name: 'apply-visits-to-documents',
 };
 
+/** A visit keeps its unit while it keeps its doctor, who may since have left a confidential unit. */
 async function fillUnitCodes(
   database: Database,
   rows: ImportRow<VisitImport>[],
@@ -50,10 +55,21 @@ async function fillUnitCodes(
   const doctors = await listDoctorUnitCodes(database, doctorCodes);
   const unitCodeByDoctorCode = new Map(doctors.map(({ code, unitCode }) => [code, unitCode]));
 
+  const items = rows.map(({ item }) => item).filter(({ unitCode }) => !unitCode);
+  const storedVisits = await listStoredVisits(database, items);
+  const storedByCode = new Map(storedVisits.map((visit) => [visit.code, visit]));
+
+  function findDefaultUnitCode({ code, doctorCode }: VisitImport): string | null | undefined {
+    const stored = storedByCode.get(code);
+    return stored?.doctorCode === doctorCode
+      ? stored.unitCode
+      : unitCodeByDoctorCode.get(doctorCode);
+  }
+
   // An unknown doctorCode leaves unitCode empty, and is reported before units are resolved.
   return rows.map(({ rowNumber, item }) => ({
     rowNumber,
-    item: { ...item, unitCode: item.unitCode ?? unitCodeByDoctorCode.get(item.doctorCode) ?? '' },
+    item: { ...item, unitCode: item.unitCode ?? findDefaultUnitCode(item) ?? '' },
   }));
 }
 
@@ -111,10 +127,12 @@ export async function importVisits(
 
     await updateAttendance(context, visits);
 
-    const scope = buildAppointmentScope(await listRestrictedAppointmentIds(transaction, visits));
-    await applyRecordChanges(context, transaction, [scope], () =>
-      upsertRows(transaction, 'visits', 'code', visits),
-    );
+    const appointmentIds = await listRestrictedAppointmentIds(transaction, visits);
+    const scopes = [buildAppointmentScope(appointmentIds), ...buildCallVisitScopes(appointmentIds)];
+    await applyRecordChanges(context, transaction, scopes, async () => {
+      await upsertRows(transaction, 'visits', 'code', visits);
+      await restrictCallVisits(transaction, appointmentIds);
+    });
     await restrictEarlierRecords(context, visits);
 
     const batches = splitIntoBatches(visits.map(({ code }) => code));

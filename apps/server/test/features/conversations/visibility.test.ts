@@ -245,3 +245,14 @@ describe("a caregiver's conversation", () => {
     });
   });
 });
+
+test('a conversation stays hidden from a caregiver after its selfOnly visit is retracted', async () => {
+  const caregiver = await createCaregiver(server, patient);
+  const { code } = unit.visit;
+  await startConversation(caregiver, unit.subject);
+  await importJson(server, 'visits', [{ code, selfOnly: true }]);
+
+  await importJson(server, 'visit-retractions', [{ code }]);
+
+  expect(await listConversations(caregiver)).toEqual([]);
+});

@@ -1,7 +1,9 @@
 import { cancelAppointment, createAppointment } from '@portal/test-support/appointments';
 import { createDoctor, createUniqueCode } from '@portal/test-support/directory';
+import { createCaregiver } from '@portal/test-support/family';
 import { buildMessage, buildPid, buildSegment } from '@portal/test-support/hl7';
 import { listAppointments } from '@portal/test-support/hospital-appointments';
+import { listInboxItems } from '@portal/test-support/notifications';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { applyMessages, matchRefusal, sendMessage } from '../../support/hl7-requests.ts';
 import { getTestServer } from '../../support/test-server.ts';
@@ -54,6 +56,34 @@ test('S12 books an appointment', async () => {
       doctor: { name: doctor.name },
     },
   ]);
+});
+
+describe('?selfOnly=true', () => {
+  const options = { query: 'selfOnly=true' };
+
+  test('hides a new appointment from a caregiver, without a notification', async () => {
+    const caregiver = await createCaregiver(server, patient);
+
+    await applyMessages(server, [buildSiu('S12')], options);
+
+    expect([await listAppointments(caregiver), await listInboxItems(caregiver)]).toEqual([[], []]);
+  });
+
+  test('hides the appointment of a repeated message', async () => {
+    const caregiver = await createCaregiver(server, patient);
+    const message = buildSiu('S12');
+    await applyMessages(server, [message]);
+
+    await applyMessages(server, [message], options);
+
+    expect(await listAppointments(caregiver)).toEqual([]);
+  });
+});
+
+test('?releaseAt= is refused, because it cannot hold back an appointment', async () => {
+  const options = { query: 'releaseAt=2027-01-13T09:00' };
+
+  expect(await sendMessage(server, buildSiu('S12'), options)).toMatchObject(matchRefusal('SCH-2'));
 });
 
 test('S13 moves the appointment with the same SCH-2', async () => {

@@ -150,6 +150,34 @@ describe('after the hospital makes the call selfOnly', () => {
   });
 });
 
+describe('a selfOnly visit of the same doctor and day, without appointmentId', () => {
+  let caregiver;
+  beforeEach(async () => {
+    caregiver = await createCaregiver(server, patient);
+  });
+
+  function publishSelfOnlyVisit() {
+    const doctorCode = call.appointment.doctor.code;
+    return publishVisit(server, patient, { doctorCode, date: '2027-01-11', selfOnly: true });
+  }
+
+  test('hides an earlier follow-up from a caregiver', async () => {
+    await addFollowUp();
+
+    await publishSelfOnlyVisit();
+
+    expect(await listPlannedFollowUps(caregiver)).toEqual([]);
+  });
+
+  test('hides a later follow-up from a caregiver', async () => {
+    await publishSelfOnlyVisit();
+
+    await addFollowUp();
+
+    expect(await listPlannedFollowUps(caregiver)).toEqual([]);
+  });
+});
+
 test('is refused before the call opens', async () => {
   await setClockTime(server, '09:49:00');
 

@@ -4,16 +4,19 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database, Transaction } from '../../../database/database.ts';
 import { matchCodes } from '../../../imports/reference-repository.ts';
 
+export type StoredAbsence = DoctorAbsenceImport & { isWithdrawnByStaff: boolean };
+
 export function listStoredAbsences(
   transaction: Transaction,
   keys: { code: string }[],
-): Promise<DoctorAbsenceImport[]> {
+): Promise<StoredAbsence[]> {
   const codes = keys.map((key) => key.code);
 
   return transaction
     .selectFrom('doctorAbsences')
     .innerJoin('doctors', 'doctors.id', 'doctorAbsences.doctorId')
     .select(['doctorAbsences.code', 'doctors.code as doctorCode', 'reason', 'withdrawn'])
+    .select('isWithdrawnByStaff')
     .select(sql<string>`starts_at::date`.as('startDate'))
     .select(sql<string>`ends_at::date - 1`.as('endDate'))
     .where(matchCodes('doctorAbsences.code', codes))

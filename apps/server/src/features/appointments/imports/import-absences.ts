@@ -1,11 +1,11 @@
+import type { Actor } from '@portal/contract/actor';
 import type { DoctorAbsenceImport } from '@portal/contract/appointment-imports';
 import { addDays } from '@portal/contract/calendar-dates';
 import { routes } from '@portal/contract/route-table';
 import { listSubjectIds } from '../../../access/log/subject-repository.ts';
-import type { Transaction } from '../../../database/database.ts';
 import { completeRows } from '../../../imports/complete-rows.ts';
 import { addSubjects, type ImportContext } from '../../../imports/import-context.ts';
-import type { ImportRow, PartialRow } from '../../../imports/import-row.ts';
+import type { PartialRow } from '../../../imports/import-row.ts';
 import { DOCTOR_REFERENCE } from '../../../imports/references.ts';
 import { resolveReferences } from '../../../imports/resolve-references.ts';
 import { upsertRows } from '../../../imports/upsert-rows.ts';
@@ -14,22 +14,34 @@ import { acquireScheduleLocks } from '../../slots/schedule-lock-repository.ts';
 import { notifyOfCancellation } from '../appointment-events.ts';
 import { getAnyAppointment } from '../appointment-repository.ts';
 import { applyCancellation } from '../cancel-appointment.ts';
-import { listStoredAbsences, lockAppointmentsInAbsences } from './absence-repository.ts';
+import {
+  listStoredAbsences,
+  lockAppointmentsInAbsences,
+  type StoredAbsence,
+} from './absence-repository.ts';
 
-const PERIOD_FIELDS = ['doctorCode', 'startDate', 'endDate', 'withdrawn'] as const;
+const PERIOD_FIELDS = ['doctorCode', 'startDate', 'endDate'] as const;
 
-async function listCodesWithNewPeriod(
-  transaction: Transaction,
-  rows: ImportRow<DoctorAbsenceImport>[],
-): Promise<Set<string>> {
-  const absences = rows.map(({ item }) => item).filter(({ withdrawn }) => !withdrawn);
-  const storedAbsences = await listStoredAbsences(transaction, absences);
-  const storedByCode = new Map(storedAbsences.map((absence) => [absence.code, absence]));
+function hasSamePeriod(absence: DoctorAbsenceImport, stored: StoredAbsence | undefined): boolean {
+  return PERIOD_FIELDS.every((field) => absence[field] === stored?.[field]);
+}
 
-  const changedAbsences = absences.filter((absence) =>
-    PERIOD_FIELDS.some((field) => absence[field] !== storedByCode.get(absence.code)?.[field]),
-  );
-  return new Set(changedAbsences.map(({ code }) => code));
+/** A withdrawal by staff stands while the hospital's system repeats the same period. */
+function resolveWithdrawal(
+  actor: Actor,
+  absence: DoctorAbsenceImport,
+  stored: StoredAbsence | undefined,
+): StoredAbsence {
+  const isWithdrawnByStaff =
+    actor.kind === 'staff'
+      ? absence.withdrawn
+      : stored?.isWithdrawnByStaff === true && hasSamePeriod(absence, stored);
+
+  return { ...absence, isWithdrawnByStaff, withdrawn: absence.withdrawn || isWithdrawnByStaff };
+}
+
+function mayCoverNewDays(absence: DoctorAbsenceImport, stored: StoredAbsence | undefined): boolean {
+  return !absence.withdrawn && (stored?.withdrawn === true || !hasSamePeriod(absence, stored));
 }
 
 async function cancelAppointmentsInAbsences(
@@ -63,15 +75,26 @@ export async function importDoctorAbsences(
   context: ImportContext,
   partialRows: PartialRow<DoctorAbsenceImport, 'code'>[],
 ): Promise<void> {
-  const { transaction, clock } = context;
-  const rows = await completeRows(
+  const { transaction, clock, actor } = context;
+  const sentRows = await completeRows(
     transaction,
     'doctorAbsences',
     routes.importDoctorAbsences,
     partialRows,
     listStoredAbsences,
   );
-  const changedCodes = await listCodesWithNewPeriod(transaction, rows);
+  const storedAbsences = await listStoredAbsences(
+    transaction,
+    sentRows.map(({ item }) => item),
+  );
+  const storedByCode = new Map(storedAbsences.map((absence) => [absence.code, absence]));
+
+  const rows = sentRows.map(({ rowNumber, item }) => ({
+    rowNumber,
+    item: resolveWithdrawal(actor, item, storedByCode.get(item.code)),
+  }));
+  const changedRows = rows.filter(({ item }) => mayCoverNewDays(item, storedByCode.get(item.code)));
+  const changedCodes = new Set(changedRows.map(({ item }) => item.code));
 
   // The hospital has booked these in spite of the stored absences, so a new period keeps them.
   const keptAppointments = await lockAppointmentsInAbsences(

@@ -143,14 +143,13 @@ function hasNewSchedule(row: HospitalRow, stored: AppointmentState): boolean {
   return !isRepeated && !isSuperseded;
 }
 
-/** True when `row` can only correct the doctor or the time of a visit that has taken place. */
-function isAttendedDay(row: HospitalRow, stored: AppointmentState): boolean {
-  return (
-    stored.status === 'completed' &&
-    !stored.isAttendanceUnconfirmed &&
-    row.kind === 'inPerson' &&
-    getCalendarDate(row.startsAt) === getCalendarDate(stored.startsAt)
-  );
+/** True when a new doctor or time in `row` does not make it a new booking. */
+function keepsStatusOnMove(row: HospitalRow, stored: AppointmentState): boolean {
+  if (stored.cancelledBy === 'patient') return isSameInstant(row.startsAt, stored.startsAt);
+
+  const wasAttended = stored.status === 'completed' && !stored.isAttendanceUnconfirmed;
+  const isSameDay = getCalendarDate(row.startsAt) === getCalendarDate(stored.startsAt);
+  return wasAttended && isSameDay && row.kind === 'inPerson';
 }
 
 /** Applies what the hospital has changed since its last import, and keeps the app's other changes. */
@@ -177,11 +176,17 @@ export function planChange(
   if (isReinstated || hasNewSchedule(row, previous))
     current = applySchedule(current, row, context.now);
 
+  // A call link opens its room, whoever holds it.
+  const hasNewParty =
+    current.doctorId !== previous.doctorId ||
+    current.patientId !== (previous.patientId ?? row.patientId);
+  if (hasNewParty && current.callRoomId) current.callRoomId = randomUUID();
+
   const isMoved = !hasSameDoctorAndStart(previous, current);
   // Attendance at a time that the patient has cancelled or left says nothing about the appointment.
   const isRowCurrent = previous.status !== 'cancelled' && hasSameDoctorAndStart(current, row);
   const isStatusApplied =
-    (isMoved && !isAttendedDay(row, previous)) ||
+    (isMoved && !keepsStatusOnMove(row, previous)) ||
     isReinstated ||
     (hasNewStatus && (status === 'cancelled' || isRowCurrent));
   if (isStatusApplied) current = applyStatus(current, row, context);

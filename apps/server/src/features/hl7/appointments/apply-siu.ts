@@ -4,6 +4,7 @@ import { findIdsByCode } from '../../../imports/reference-repository.ts';
 import { importAppointments } from '../../appointments/imports/import-appointments.ts';
 import { listStoredAppointments } from '../../appointments/imports/import-repository.ts';
 import { applyCurrentCells } from '../apply-current-cells.ts';
+import { createHl7Error } from '../hl7-error.ts';
 import type { MessageContext, MessageOutcome } from '../message-context.ts';
 import { importTranslatedRow, type Cell, type TranslatedRow } from '../translated-row.ts';
 import type { TranslatedAppointment } from './translate-siu.ts';
@@ -42,7 +43,8 @@ async function importAppointment(
     return;
   }
 
-  const row: TranslatedRow = { ...cells, code };
+  const selfOnly = { value: context.restrictions.selfOnly?.toString(), location: code.location };
+  const row: TranslatedRow = { ...cells, code, selfOnly };
   if (!storedAppointment && !cells.kind?.value) row.kind = DEFAULT_KIND;
 
   const { clashes = [] } = await importTranslatedRow(routes.importAppointments, row, (rows) =>
@@ -59,9 +61,27 @@ export async function applyAppointment(
   appointment: TranslatedAppointment,
 ): Promise<MessageOutcome> {
   const { code, staffCodes, details } = appointment;
-  const cells = { ...details, doctorCode: await selectDoctor(context, staffCodes) };
+  const { releaseAt, selfOnly } = context.restrictions;
+  if (releaseAt)
+    throw createHl7Error(
+      'invalidValue',
+      code.location,
+      'releaseAt cannot hold back an appointment',
+    );
 
-  return applyCurrentCells(context, `appointment/${code.value}`, cells, (currentCells) =>
-    importAppointment(context, appointment, currentCells),
+  const cells = { ...details, doctorCode: await selectDoctor(context, staffCodes) };
+  const outcome = await applyCurrentCells(
+    context,
+    `appointment/${code.value}`,
+    cells,
+    (currentCells) => importAppointment(context, appointment, currentCells),
   );
+
+  // The hospital changes the restriction by sending a message again. A delayed one cannot lift it.
+  const isRestrictionChange =
+    outcome === 'repeated' ? selfOnly !== undefined : outcome === 'outdated' && selfOnly;
+  if (!isRestrictionChange) return outcome;
+
+  await importAppointment(context, appointment, {});
+  return 'applied';
 }

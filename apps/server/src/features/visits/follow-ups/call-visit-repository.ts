@@ -1,7 +1,12 @@
 // A follow-up needs a visit, but a clinician adds one before the hospital has published the visit.
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../../database/database.ts';
-import { HAS_SELF_ONLY_CALL, IS_UNPUBLISHED_VISIT } from '../../../profiles/record-visibility.ts';
+import { buildVisitScopes, type RecordScope } from '../../../profiles/record-reader-repository.ts';
+import {
+  buildSelfOnlyCondition,
+  HAS_SELF_ONLY_CALL,
+  IS_UNPUBLISHED_VISIT,
+} from '../../../profiles/record-visibility.ts';
 
 /** Creates the visit when the appointment has none. Returns undefined for an unlinked patient. */
 export async function findOrCreateCallVisit(
@@ -12,7 +17,8 @@ export async function findOrCreateCallVisit(
     insert into visits (
       code, patient_id, unit_id, doctor_id, appointment_id, visited_at, self_only, summary, search_text
     )
-    select gen_random_uuid(), patient_id, unit_id, doctor_id, id, starts_at, self_only or withheld, '', ''
+    select gen_random_uuid(), patient_id, unit_id, doctor_id, id, starts_at,
+      ${buildSelfOnlyCondition('appointments')} or withheld, '', ''
     from appointments
     where id = ${appointmentId} and patient_id is not null and not exists (
       select from visits
@@ -45,6 +51,27 @@ export async function adoptCallVisits(
     ) as items
     where visits.appointment_id = items.appointment_id and ${IS_UNPUBLISHED_VISIT}
       and not exists (select from visits as others where others.code = items.code)
+  `.execute(transaction);
+}
+
+function buildCallVisitCondition(appointmentIds: string[]): RawBuilder<boolean> {
+  return sql`(visits.appointment_id = any (${appointmentIds}) and ${IS_UNPUBLISHED_VISIT})`;
+}
+
+export function buildCallVisitScopes(appointmentIds: string[]): RecordScope[] {
+  return buildVisitScopes(buildCallVisitCondition(appointmentIds));
+}
+
+/** A published visit without `appointmentId` hides its appointment, but does not adopt the call's visit. */
+export async function restrictCallVisits(
+  transaction: Transaction,
+  appointmentIds: string[],
+): Promise<void> {
+  await sql`
+    update visits set self_only = true
+    where ${buildCallVisitCondition(appointmentIds)} and (
+      select ${buildSelfOnlyCondition('appointments')} from appointments where id = visits.appointment_id
+    )
   `.execute(transaction);
 }
 

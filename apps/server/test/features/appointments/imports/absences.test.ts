@@ -1,3 +1,4 @@
+import { routes } from '@portal/contract/route-table';
 import { bookSlot, getAppointment } from '@portal/test-support/appointments';
 import {
   importAppointments,
@@ -5,7 +6,8 @@ import {
   publishAbsence,
 } from '@portal/test-support/hospital-appointments';
 import { listInboxItems } from '@portal/test-support/notifications';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { createStaffMember } from '../../../support/staff-members.ts';
 import { getTestServer } from '../../../support/test-server.ts';
 import { createLinkedUser, createSchedule, DATE } from './schedule-fixtures.ts';
 
@@ -110,6 +112,30 @@ test('once withdrawn, offers the days again and leaves the cancellations', async
 
   expect(await schedule.listOfferedTimes()).toEqual(ALL_TIMES);
   expect(await getAppointment(user, booking)).toMatchObject({ status: 'cancelled' });
+});
+
+describe('after reception has withdrawn it', () => {
+  let absence;
+  beforeEach(async () => {
+    absence = await importAbsence({ withdrawn: false });
+    const { api } = await createStaffMember(server, ['reception']);
+    const items = [{ code: absence.code, withdrawn: true }];
+    await api.callRoute(routes.importDoctorAbsences, { body: { items } });
+  });
+
+  test('the unchanged row cancels no new booking', async () => {
+    await bookSlot(user, schedule.slots[0]);
+
+    await importAbsence(absence);
+
+    expect(await listAppointments(user)).toHaveLength(1);
+  });
+
+  test('a row with a new period applies', async () => {
+    await importAbsence({ ...absence, endDate: '2027-01-15' });
+
+    expect(await schedule.listOfferedTimes()).toEqual([]);
+  });
 });
 
 test('refuses an endDate before startDate', async () => {

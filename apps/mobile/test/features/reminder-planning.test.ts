@@ -129,3 +129,23 @@ describe("a day's doses", () => {
     expect(listDayDoses(buildSchedule([{}]), '2026-12-31', clock)).toEqual([]);
   });
 });
+
+describe("another account's record of 23:00", () => {
+  const schedule = buildSchedule([{ times: ['00:00'] }], [{ time: '23:00', recordedBy: 'Deniz' }]);
+
+  test('counts as the dose of the following midnight', () => {
+    expect(listDayDoses(schedule, '2027-01-12', clock)).toMatchObject([
+      { record: { time: '23:00' } },
+    ]);
+  });
+
+  test('is no further dose of its own day', () => {
+    expect(listDayDoses(schedule, TODAY, clock)).toHaveLength(1);
+  });
+});
+
+test('a marked dose has the name under which it was marked', () => {
+  const schedule = buildSchedule([{}], [{ name: 'Ramipril 5 mg' }]);
+
+  expect(listDayDoses(schedule, TODAY, clock)).toMatchObject([{ name: 'Ramipril 5 mg' }]);
+});

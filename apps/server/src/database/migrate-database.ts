@@ -75,6 +75,7 @@ import { paymentCollectionTimesMigration } from './migrations/070-payment-collec
 import { blockedLinkAddressesMigration } from './migrations/071-blocked-link-addresses.ts';
 import { staffWithdrawalsMigration } from './migrations/072-staff-withdrawals.ts';
 import { deletedSubjectsMigration } from './migrations/073-deleted-subjects.ts';
+import { doseNamesMigration } from './migrations/074-dose-names.ts';
 
 function createMigration(statements: string): Migration {
   return {
@@ -159,6 +160,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '071-blocked-link-addresses': createMigration(blockedLinkAddressesMigration),
   '072-staff-withdrawals': createMigration(staffWithdrawalsMigration),
   '073-deleted-subjects': createMigration(deletedSubjectsMigration),
+  '074-dose-names': createMigration(doseNamesMigration),
 };
 
 /**

@@ -79,3 +79,13 @@ export async function transferCopyReferences(
   ];
   for (const statement of statements) await statement.execute(transaction);
 }
+
+export async function findItemNames(
+  transaction: Transaction,
+  resourceIds: string[],
+): Promise<Map<string, string>> {
+  const { rows } = await sql<{ id: string; name: string }>`
+    select id, name from clinical_items where id = any (${resourceIds})
+  `.execute(transaction);
+  return new Map(rows.map(({ id, name }) => [id, name]));
+}

@@ -1,7 +1,7 @@
 import type { Transaction } from '../database/database.ts';
 import { listMergedPatientIds } from '../imports/patient-number-repository.ts';
 import { copyResourceOrigins } from '../profiles/record-origin-repository.ts';
-import { transferCopyReferences } from './copy-reference-repository.ts';
+import { findItemNames, transferCopyReferences } from './copy-reference-repository.ts';
 import { findRestrictionChanges } from './resource-restrictions.ts';
 import {
   deleteVersions,
@@ -14,6 +14,8 @@ import { deriveResourceId } from './resource-versions.ts';
 export interface ResourceKey {
   patientId: string;
   sourceKey: string;
+  /** The name of a clinical item. */
+  itemName?: string;
 }
 
 /** A second copy of the resource with `keptId`. */
@@ -46,6 +48,33 @@ async function findCandidateIds(
     }
   }
   return defaultIdByCandidateId;
+}
+
+/**
+ * A sender can number resources per patient. When one stored item has the name that is sent, a merged
+ * patient's item with the same key and another name is therefore no copy of it.
+ */
+async function omitOtherItems(
+  transaction: Transaction,
+  keys: ResourceKey[],
+  defaultIdByCandidateId: Map<string, string>,
+): Promise<string[]> {
+  const candidateIds = [...defaultIdByCandidateId.keys()];
+  const nameById = await findItemNames(transaction, candidateIds);
+  const sentNameByDefaultId = new Map(
+    keys.map(({ patientId, sourceKey, itemName }) => [
+      deriveResourceId(patientId, sourceKey),
+      itemName,
+    ]),
+  );
+  const idsByDefaultId = Map.groupBy(candidateIds, (id) => defaultIdByCandidateId.get(id) ?? id);
+
+  return [...idsByDefaultId].flatMap(([defaultId, ids]) => {
+    const sentName = sentNameByDefaultId.get(defaultId);
+    const isNameStored = sentName !== undefined && ids.some((id) => nameById.get(id) === sentName);
+
+    return isNameStored ? ids.filter((id) => (nameById.get(id) ?? sentName) === sentName) : ids;
+  });
 }
 
 /** The kept copy takes over the restrictions of the deleted one, so that a merge discloses nothing. */
@@ -89,9 +118,13 @@ export async function resolveResourceIds(
   deleteRecords: DeleteRecords,
 ): Promise<ResourceIdLookup> {
   const defaultIdByCandidateId = await findCandidateIds(transaction, keys);
-  const candidateIds = [...defaultIdByCandidateId.keys()];
   const knownIds =
-    candidateIds.length > 0 ? await listKnownResourceIds(transaction, candidateIds) : [];
+    defaultIdByCandidateId.size > 0
+      ? await listKnownResourceIds(
+          transaction,
+          await omitOtherItems(transaction, keys, defaultIdByCandidateId),
+        )
+      : [];
 
   const keptIdByDefaultId = new Map<string, string>();
   const duplicates: DuplicateResource[] = [];

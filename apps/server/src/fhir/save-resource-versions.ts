@@ -4,7 +4,11 @@ import { copyResourceOrigins } from '../profiles/record-origin-repository.ts';
 import type { BundleEntry, BundleIndex } from './bundle-index.ts';
 import { getRowOutcome, setRowOutcome, type ReceivedBundle } from './received-bundle.ts';
 import { createPatientResolver } from './resolve-patients.ts';
-import { resolveResourceIds, type DuplicateResource } from './resolve-resource-ids.ts';
+import {
+  resolveResourceIds,
+  type DuplicateResource,
+  type ResourceKey,
+} from './resolve-resource-ids.ts';
 import { findRestrictionChanges, UNRESTRICTED } from './resource-restrictions.ts';
 import {
   findStoredRestrictions,
@@ -25,7 +29,7 @@ import {
 } from './resource-versions.ts';
 import { restrictByOrigin, saveOrigins } from './restrict-by-origin.ts';
 
-export interface IncomingResource<Content> {
+export interface IncomingResource<Content> extends Pick<ResourceKey, 'itemName'> {
   entry: BundleEntry;
   versionElements: VersionElements;
   /** What the patient sees, as JSON values. Null when this version shows nothing. */

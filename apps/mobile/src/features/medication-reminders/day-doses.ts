@@ -1,3 +1,4 @@
+import { addDays } from '@portal/contract/calendar-dates';
 import { getStatusOnDate } from '@portal/contract/clinical-status';
 import { HOUR_MS } from '@portal/contract/durations';
 import type {
@@ -51,7 +52,8 @@ function isDueOnDate(reminder: MedicationReminder, date: string, clock: Clock): 
 }
 
 function findDueDose(dueDoses: DayDose[], record: Dose): DayDose | undefined {
-  const getDistanceMs = ({ time }: DayDose): number => getTimeDistanceMs(time, record.time);
+  const getDistanceMs = ({ date, time }: DayDose): number =>
+    Math.abs(Date.parse(`${date}T${time}Z`) - Date.parse(`${record.date}T${record.time}Z`));
 
   return dueDoses
     .filter(
@@ -67,13 +69,18 @@ function getRecordPriority(record: Dose | undefined): number {
   return (record.status === 'taken' ? 2 : 0) + (record.recordedBy === null ? 1 : 0);
 }
 
-/** Returns the doses of `date` in order of time. */
+/** Returns the doses of `listedDate` in order of time. */
 export function listDayDoses(
   { profileId, reminders, doses }: ProfileSchedule,
-  date: string,
+  listedDate: string,
   clock: Clock,
 ): DayDose[] {
-  function createDose(medicationId: string, name: string, time: string): DayDose {
+  function createDose({
+    medicationId,
+    name,
+    date,
+    time,
+  }: Omit<DayDose, 'id' | 'profileId'>): DayDose {
     return {
       id: buildDoseId({ medicationId, date, time }),
       profileId,
@@ -84,24 +91,29 @@ export function listDayDoses(
     };
   }
 
-  const dueDoses = reminders
-    .filter((reminder) => isDueOnDate(reminder, date, clock))
-    .flatMap(({ medication, times }) =>
-      times.map((time) => createDose(medication.id, medication.name, time)),
-    );
+  // A record and its dose can be on either side of midnight.
+  const dates = [addDays(listedDate, -1), listedDate, addDays(listedDate, 1)];
+  const dueDoses = dates.flatMap((date) =>
+    reminders
+      .filter((reminder) => isDueOnDate(reminder, date, clock))
+      .flatMap(({ medication: { id: medicationId, name }, times }) =>
+        times.map((time) => createDose({ medicationId, name, date, time })),
+      ),
+  );
   const doseById = new Map(dueDoses.map((dose) => [dose.id, dose]));
 
-  for (const record of doses.filter((dose) => dose.date === date)) {
-    const dose =
-      findDueDose(dueDoses, record) ?? createDose(record.medicationId, record.name, record.time);
+  for (const record of doses.filter(({ date }) => dates.includes(date))) {
+    const dose = findDueDose(dueDoses, record) ?? createDose(record);
     if (getRecordPriority(record) > getRecordPriority(doseById.get(dose.id)?.record))
-      doseById.set(dose.id, { ...dose, record });
+      doseById.set(dose.id, { ...dose, name: record.name, record });
   }
 
-  return [...doseById.values()].sort(
-    (first, second) =>
-      first.time.localeCompare(second.time) || first.name.localeCompare(second.name),
-  );
+  return [...doseById.values()]
+    .filter(({ date }) => date === listedDate)
+    .sort(
+      (first, second) =>
+        first.time.localeCompare(second.time) || first.name.localeCompare(second.name),
+    );
 }
 
 /** The unmarked doses that one profile has at one time. */

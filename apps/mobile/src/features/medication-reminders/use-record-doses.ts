@@ -14,9 +14,9 @@ export function useRecordDoses(): (doses: MarkedDose[], status: DoseInput['statu
   const queue = useWriteQueue();
 
   async function queueDose(dose: MarkedDose, status: DoseInput['status']): Promise<void> {
-    const { profileId, medicationId, name, date, record } = dose;
+    const { profileId, medicationId, name, record } = dose;
     const ownRecord = record?.recordedBy === null ? record : undefined;
-    const time = ownRecord?.time ?? dose.time;
+    const { date, time } = ownRecord ?? dose;
     const id = buildDoseId({ medicationId, date, time });
 
     const item = await queue.readItem(id);

@@ -26,7 +26,7 @@ import {
   updateUserItem,
 } from './clinical-item-repository.ts';
 import { applyItemDates, listClinicalItems } from './list-clinical-items.ts';
-import { deleteRemindersOfStoppedItems } from './reminders/reminder-repository.ts';
+import { deleteReminders, deleteRemindersOfStoppedItems } from './reminders/reminder-repository.ts';
 
 const MAX_USER_ITEM_COUNT = 500;
 
@@ -115,12 +115,21 @@ export function updateClinicalItem(
   changes: Partial<ClinicalDetails>,
 ): Promise<ClinicalItem> {
   return runItemChange(dependencies, profile, async (transaction) => {
-    const item = { ...(await getUserItem(transaction, profile, itemId)), ...changes };
+    const today = getToday(dependencies);
+    const storedItem = await getUserItem(transaction, profile, itemId);
+    const item = { ...storedItem, ...changes };
     assertValidItem(item);
 
     await updateUserItem(transaction, profile, item);
     await deleteRemindersOfStoppedItems(transaction, [itemId]);
-    return applyItemDates(item, getToday(dependencies));
+    // A course that has expired has no stored status to show it, and keeps its reminder until now.
+    if (
+      applyItemDates(storedItem, today).status === 'expired' &&
+      item.endDate !== storedItem.endDate
+    )
+      await deleteReminders(transaction, { profileId: profile.id, medicationId: itemId });
+
+    return applyItemDates(item, today);
   });
 }
 

@@ -21,7 +21,7 @@ const MESSAGES: Record<Language, MedicationMessages> = {
     changeTitle: 'The hospital changed a medicine',
     changes: {
       status: 'Its reminder has ended. Check its status.',
-      dosageOrDates: 'Its dosage or dates have changed. Check your reminder.',
+      dosageOrDates: 'Its name, dosage or dates have changed. Check your reminder.',
     },
     removalTitle: 'A medicine reminder has ended',
     consentRevoked: 'Your access to a relative has ended, so their reminders have ended too.',
@@ -32,7 +32,7 @@ const MESSAGES: Record<Language, MedicationMessages> = {
     changeTitle: 'Hastane bir ilaçta değişiklik yaptı',
     changes: {
       status: 'Hatırlatıcısı sona erdi. İlacın durumunu kontrol edin.',
-      dosageOrDates: 'Dozu veya tarihleri değişti. Hatırlatıcınızı kontrol edin.',
+      dosageOrDates: 'Adı, dozu veya tarihleri değişti. Hatırlatıcınızı kontrol edin.',
     },
     removalTitle: 'Bir ilaç hatırlatıcısı sona erdi',
     consentRevoked: 'Bir yakınınıza erişiminiz bittiği için onun hatırlatıcıları da sona erdi.',

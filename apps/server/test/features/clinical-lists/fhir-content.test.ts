@@ -36,6 +36,12 @@ const ENDED_STEP = { boundsPeriod: { end: '2027-01-10' } };
 const RUNNING_STEP = { boundsPeriod: { end: '2027-01-20' } };
 const WEEK_STEP = { boundsDuration: { value: 7, code: 'd' } };
 
+function buildWeekSteps(...sequences) {
+  return {
+    dosageInstruction: sequences.map((sequence) => ({ sequence, timing: { repeat: WEEK_STEP } })),
+  };
+}
+
 test.each([
   ['MedicationRequest', { status: 'on-hold' }, 'onHold'],
   ['MedicationRequest', { status: 'cancelled' }, 'cancelled'],
@@ -55,6 +61,8 @@ test.each([
     { authoredOn: '2027-01-01', ...buildSteps(WEEK_STEP, WEEK_STEP) },
     'active',
   ],
+  ['MedicationRequest', { authoredOn: '2027-01-01', ...buildWeekSteps(1, 1) }, 'expired'],
+  ['MedicationRequest', { authoredOn: '2027-01-01', ...buildWeekSteps(1, 2) }, 'active'],
   ['MedicationStatement', { status: 'intended' }, 'planned'],
   ['MedicationStatement', { effectivePeriod: { end: '2026' } }, 'expired'],
   ['AllergyIntolerance', { clinicalStatus: undefined }, 'active'],

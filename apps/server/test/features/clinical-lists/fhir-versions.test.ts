@@ -53,6 +53,8 @@ test.each([
   ['a stop', 'MedicationRequest', {}, STOPPED, ['stopped']],
   ['a resend from before the stop', 'MedicationRequest', STOPPED, {}, ['stopped']],
   ['a restart', 'MedicationRequest', { ...STOPPED, ...EARLIER }, LATER, ['active']],
+  ['a return from remission', 'Condition', buildClinicalStatus('remission'), {}, ['active']],
+  ['a reactivation', 'Condition', buildClinicalStatus('inactive'), {}, ['active']],
   ['a delayed stop', 'MedicationRequest', LATER, { ...STOPPED, ...EARLIER }, ['active']],
   [
     'a stop with only its order date',
@@ -123,4 +125,24 @@ test('a stop after a merge leaves no active copy', async () => {
   await user.publishResources(buildResource('MedicationRequest', STOPPED));
 
   expect(await listAllItems(user)).toMatchObject([STOPPED]);
+});
+
+test('after a merge, an allergy that is sent again leaves another one with the same id', async () => {
+  const duplicate = await publishPatient(server);
+  const penicillin = buildResource('AllergyIntolerance', {
+    ...EARLIER,
+    code: { text: 'Penicillin' },
+  });
+  await user.publishResources(penicillin);
+  await publishLabResources(server, duplicate.patientNumber, [
+    buildResource('AllergyIntolerance', LATER),
+  ]);
+  await mergePatients(server, user, duplicate);
+
+  await user.publishResources(penicillin);
+
+  expect((await listAllItems(user)).map(({ name }) => name).toSorted()).toEqual([
+    'Latex',
+    'Penicillin',
+  ]);
 });

@@ -42,15 +42,21 @@ function buildRemovalItem({ profileId }) {
 
 test.each([
   [{ status: 'onHold' }, 'Its reminder has ended.'],
-  [{ endDate: '2027-01-10' }, 'Its dosage or dates have changed.'],
-  [{ startDate: '2027-02-01' }, 'Its dosage or dates have changed.'],
-  [{ dosage: 'Once a week' }, 'Its dosage or dates have changed.'],
+  [{ endDate: '2027-01-10' }, 'Its name, dosage or dates have changed.'],
+  [{ startDate: '2027-02-01' }, 'Its name, dosage or dates have changed.'],
+  [{ dosage: 'Once a week' }, 'Its name, dosage or dates have changed.'],
 ])('the change %o notifies with "%s"', async (fields, expected) => {
   await correctMedication(fields);
 
   expect(await listInboxItems()).toMatchObject([
     { body: expect.stringContaining(`Warfarin\n${expected}`) },
   ]);
+});
+
+test('a new name, which can have another strength, notifies', async () => {
+  await correctMedication({ name: 'Warfarin 10 mg' });
+
+  expect(await listInboxItems()).toMatchObject([{ type: 'medication-changed' }]);
 });
 
 test('a change of the note creates no notification', async () => {

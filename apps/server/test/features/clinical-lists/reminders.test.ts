@@ -16,6 +16,7 @@ import { publishLabResources } from '@portal/test-support/lab-results';
 import { getDoseHistory, saveDose, saveReminder } from '@portal/test-support/medication-reminders';
 import { mergePatients, publishPatient, unlinkPatient } from '@portal/test-support/patients';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { TEST_START_TIME } from '../../support/fake-clock.ts';
 import { openLiveEventSocket } from '../../support/live-event-socket.ts';
 import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
@@ -26,6 +27,7 @@ const server = await getTestServer();
 
 let user, code, medication;
 beforeEach(async () => {
+  await server.clock.setTime(TEST_START_TIME);
   user = await createLabUser(server);
   ({ code } = await publishClinicalItem(server, user, 'medication'));
   [medication] = await listClinicalItems(user, 'medication');
@@ -44,6 +46,28 @@ async function listDoses(profile = user) {
 }
 
 describe('a reminder', () => {
+  test.each([
+    [{ endDate: '2027-03-01' }, '2027-01-11'],
+    [{ times: ['09:00'] }, '2027-01-12'],
+  ])('that is saved a day later with %o counts doses from %s', async (changes, expectedDate) => {
+    await saveReminder(user, medication);
+    await server.clock.advanceTime({ days: 1 });
+
+    const { reminders } = await saveReminder(user, medication, changes);
+
+    expect(reminders).toMatchObject([{ changedAt: expect.stringContaining(expectedDate) }]);
+  });
+
+  test('does not return when the user starts an ended course again', async () => {
+    const item = await createClinicalItem(user, 'medication', { endDate: '2027-01-11' });
+    await saveReminder(user, item);
+    await server.clock.advanceTime({ days: 1 });
+
+    await updateClinicalItem(user, item, { endDate: null });
+
+    expect(await listReminders()).toEqual([]);
+  });
+
   test('is not derived from a prescription', async () => {
     const timing = { repeat: { period: 1, periodUnit: 'd', timeOfDay: ['08:00:00'] } };
     await user.publishResources(
@@ -295,4 +319,12 @@ describe("another person's dose", () => {
 
     expect(await listDoses(otherUser)).toEqual([]);
   });
+});
+
+test('a dose keeps the name under which it was marked', async () => {
+  await saveDose(server, user, medication);
+
+  await correctMedication({ name: 'Ramipril 10 mg' });
+
+  expect(await listDoses()).toMatchObject([{ name: medication.name }]);
 });

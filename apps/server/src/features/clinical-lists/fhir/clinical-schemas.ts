@@ -80,7 +80,7 @@ const repeatSchema = z.object({
 export type Repeat = z.output<typeof repeatSchema>;
 
 const dosageSchema = z.object({
-  sequence: z.number().default(0),
+  sequence: z.number().optional(),
   text: longTextSchema,
   additionalInstruction: createListSchema(conceptSchema),
   patientInstruction: longTextSchema,

@@ -128,6 +128,6 @@ export function convertCondition(
 
   // A recurrence follows an end, so it must not rank below one.
   const statusRank =
-    pastStatus || hasReturned(condition) ? STATUS_RANKS.ended : STATUS_RANKS.ongoing;
+    pastStatus === 'resolved' || hasReturned(condition) ? STATUS_RANKS.ended : STATUS_RANKS.ongoing;
   return { statusRank, content };
 }

@@ -26,19 +26,25 @@ function listBoundDates(
   return dates.length === steps.length ? dates.toSorted() : [];
 }
 
-/** Returns undefined unless every step has a duration. The steps are taken as consecutive. */
+/**
+ * Returns undefined unless every step has a duration. Steps with the same `sequence` are concurrent,
+ * and all others consecutive. A course that starts in the evening ends on the returned day.
+ */
 function addStepDurations(startDate: string | null, steps: Dosage[]): string | undefined {
   const firstDay = calendarDateSchema.safeParse(startDate).data;
-  let dayCount = 0;
+  const dayCountByGroup = new Map<string, number>();
 
-  for (const { timing } of steps) {
+  for (const [stepIndex, { sequence, timing }] of steps.entries()) {
     const { value, code = '' } = timing.repeat.boundsDuration ?? {};
     const unitDayCount = DAY_COUNT_BY_UNIT.get(code);
     if (!value || !unitDayCount) return undefined;
 
-    dayCount += Math.ceil(Number(value) * unitDayCount);
+    const group = sequence === undefined ? `step ${stepIndex}` : `sequence ${sequence}`;
+    const stepDayCount = Math.ceil(Number(value) * unitDayCount);
+    dayCountByGroup.set(group, Math.max(stepDayCount, dayCountByGroup.get(group) ?? 0));
   }
 
+  const dayCount = [...dayCountByGroup.values()].reduce((sum, count) => sum + count, 0);
   const isPlausible = dayCount > 0 && dayCount <= MAX_COURSE_DAY_COUNT;
   return firstDay && isPlausible ? addDays(firstDay, dayCount) : undefined;
 }

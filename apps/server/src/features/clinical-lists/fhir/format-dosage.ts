@@ -73,7 +73,7 @@ function formatStep(step: Dosage, language: Language): string {
 /** Returns one line per step. `language` applies only to a step that has no `text`. */
 export function formatDosage(steps: Dosage[], language: Language): string {
   return steps
-    .toSorted((first, second) => first.sequence - second.sequence)
+    .toSorted((first, second) => (first.sequence ?? 0) - (second.sequence ?? 0))
     .map((step) => formatStep(step, language))
     .filter(Boolean)
     .join('\n');

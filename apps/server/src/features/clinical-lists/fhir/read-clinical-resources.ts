@@ -74,6 +74,7 @@ function readResource(
       statusRank: resource.statusRank,
     },
     content: resource.content,
+    itemName: resource.content?.name,
   };
 }
 

@@ -101,7 +101,7 @@ export function saveDose(
   const recordedAtMs = Math.min(Date.parse(dose.recordedAt), profile.authorizedAt.getTime());
   const recordedAt = new Date(Math.max(recordedAtMs, 0)).toISOString();
 
-  return changeSchedule(dependencies, profile, medicationId, (transaction) =>
-    upsertDose(transaction, profile, medicationId, { ...dose, recordedAt }),
+  return changeSchedule(dependencies, profile, medicationId, (transaction, medication) =>
+    upsertDose(transaction, profile, medication, { ...dose, recordedAt }),
   );
 }

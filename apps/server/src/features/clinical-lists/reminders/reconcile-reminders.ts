@@ -9,7 +9,7 @@ import {
   type RemindedMedication,
 } from './reminder-repository.ts';
 
-const COURSE_FIELDS = ['dosage', 'startDate', 'endDate'] as const;
+const COURSE_FIELDS = ['name', 'dosage', 'startDate', 'endDate'] as const;
 
 function buildReminderKey({ profileId, medicationId }: RemindedMedication): string {
   return `${profileId}/${medicationId}`;

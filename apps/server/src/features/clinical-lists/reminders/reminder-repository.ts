@@ -11,7 +11,7 @@ import { buildListedItemCondition } from '../clinical-item-repository.ts';
 /** A medicine for which `profileId` has a reminder. */
 export interface RemindedMedication extends Pick<
   ClinicalItem,
-  'status' | 'dosage' | 'startDate' | 'endDate'
+  'name' | 'status' | 'dosage' | 'startDate' | 'endDate'
 > {
   profileId: string;
   medicationId: string;
@@ -46,7 +46,13 @@ export function listRemindedMedications(
     .innerJoin('clinicalItems', 'clinicalItems.id', 'medicationId')
     .innerJoin('profiles', 'profiles.id', 'medicationReminders.profileId')
     .select(['medicationReminders.profileId', 'medicationId'])
-    .select(['clinicalItems.status', 'dosage', 'startDate', 'clinicalItems.endDate'])
+    .select([
+      'clinicalItems.name',
+      'clinicalItems.status',
+      'dosage',
+      'startDate',
+      'clinicalItems.endDate',
+    ])
     .where(sql<boolean>`medication_id = any (${itemIds})`)
     .where(buildListedItemCondition(buildJoinedProfile(now)))
     .$castTo<RemindedMedication>()
@@ -75,12 +81,23 @@ export async function upsertReminder(
   medicationId: string,
   settings: ReminderSettings,
 ): Promise<void> {
-  const changes = { ...settings, changedAt: profile.authorizedAt.toISOString() };
+  const changedAt = profile.authorizedAt.toISOString();
+  // The app lists unmarked doses from `changedAt` on, so the same schedule keeps it.
+  const nextChangedAt = sql<string>`case
+    when (medication_reminders.times, medication_reminders.weekdays) = (excluded.times, excluded.weekdays)
+      and (medication_reminders.end_date < excluded.changed_at::date) is not true
+    then medication_reminders.changed_at
+    else excluded.changed_at
+  end`;
 
   await transaction
     .insertInto('medicationReminders')
-    .values({ ...changes, profileId: profile.id, medicationId })
-    .onConflict((conflict) => conflict.columns(['profileId', 'medicationId']).doUpdateSet(changes))
+    .values({ ...settings, changedAt, profileId: profile.id, medicationId })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['profileId', 'medicationId'])
+        .doUpdateSet({ ...settings, changedAt: nextChangedAt }),
+    )
     .execute();
 }
 
@@ -126,8 +143,10 @@ export async function transferRemindersAndDoses(
     on conflict do nothing
   `.execute(transaction);
   await sql`
-    insert into doses (medication_id, profile_id, date, time, status, is_correction, recorded_at)
-    select ${keptId}, profile_id, date, time, status, is_correction, recorded_at
+    insert into doses (
+      medication_id, medication_name, profile_id, date, time, status, is_correction, recorded_at
+    )
+    select ${keptId}, medication_name, profile_id, date, time, status, is_correction, recorded_at
     from doses where ${condition}
     on conflict do nothing
   `.execute(transaction);

@@ -96,7 +96,7 @@ export interface SubjectDetails {
   clinicalItem: { name: string };
   conversation: { unitName: string };
   document: Pick<PatientDocument, 'category' | 'facility' | 'date'>;
-  labReport: Pick<LabReportSummary, 'name' | 'effectiveAt'>;
+  labReport: Pick<LabReportSummary, 'name' | 'effectiveAt' | 'category'>;
   homeCareRequest: Pick<
     HomeCareRequest,
     'type' | 'preferredDate' | 'timeWindow' | 'arrival' | 'preparation' | 'price' | 'currency'

@@ -80,7 +80,7 @@ const SUBJECT_SOURCES: SubjectSource[] = [
   {
     kind: 'labReport',
     table: 'labReports',
-    details: buildJsonObject('labReports', ['name', 'effectiveAt']),
+    details: buildJsonObject('labReports', ['name', 'effectiveAt', 'category']),
     // stored_text can name further reports, which may have been retracted or restricted since.
     isCurrent: sql`not exists (
       select from jsonb_array_elements_text(notifications.parameters -> 'namedReportIds') as named_id

@@ -6,6 +6,14 @@ import type { TranslatedRow } from './translated-row.ts';
 /** The MSH-7 of the latest message that had a value, by field. */
 type FieldTimes = Record<string, string>;
 
+function pickSentParameters(cells: TranslatedRow): TranslatedRow {
+  return Object.fromEntries(
+    Object.entries(cells).filter(
+      ([, { value, isParameter }]) => isParameter && value !== undefined,
+    ),
+  );
+}
+
 /**
  * Imports the cells that no later message has set, so that the order of arrival does not matter.
  * `importCells` may return the id of a patient, with whom the record's history is then deleted.
@@ -13,11 +21,13 @@ type FieldTimes = Record<string, string>;
 export async function applyCurrentCells(
   { clock, transaction, sentAt, contentHash }: MessageContext,
   recordKey: string,
-  cells: TranslatedRow,
+  messageCells: TranslatedRow,
   importCells: (currentCells: TranslatedRow) => Promise<string | undefined>,
 ): Promise<MessageOutcome> {
   const record = await lockRecord<FieldTimes>(transaction, recordKey);
-  if (record.messageHashes.includes(contentHash)) return 'repeated';
+  const isRepeated = record.messageHashes.includes(contentHash);
+  const cells = isRepeated ? pickSentParameters(messageCells) : messageCells;
+  if (isRepeated && Object.keys(cells).length === 0) return 'repeated';
 
   const now = clock.now();
   const fieldTimes = { ...record.states[0] };

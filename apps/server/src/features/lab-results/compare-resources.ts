@@ -33,7 +33,7 @@ function collectObservationIds(resources: LabResource[]): Set<string> {
 
 /**
  * An amendment may change the status of the report alone, so an Observation is outdated when only
- * outdated reports list it.
+ * outdated reports list it. One that a stored report lists but lacks is never outdated.
  */
 function markOutdatedObservations(resources: ComparedResource[]): ComparedResource[] {
   const outdatedIds = collectObservationIds(
@@ -44,7 +44,10 @@ function markOutdatedObservations(resources: ComparedResource[]): ComparedResour
   );
 
   return resources.map((resource) =>
-    resource.outcome === 'imported' && outdatedIds.has(resource.id) && !currentIds.has(resource.id)
+    resource.outcome === 'imported' &&
+    !resource.isAwaited &&
+    outdatedIds.has(resource.id) &&
+    !currentIds.has(resource.id)
       ? { ...resource, outcome: 'outdated' }
       : resource,
   );

@@ -19,6 +19,8 @@ export interface LabContent {
 
 /** A DiagnosticReport or an Observation, as the rows that replace its stored ones. */
 export interface LabResource extends LabContent {
+  /** True for an Observation that a stored report lists, and that has not been stored yet. */
+  isAwaited?: boolean;
   id: string;
   patientId: string;
   resourceType: string;

@@ -161,10 +161,16 @@ function readObservation(
   const values = convertObservation(resource, effectiveTime, attachments);
   const content = { ...EMPTY_CONTENT, values, files: attachments.files };
   const version = createLabVersion(resource, content, parent?.version);
-  const observation = createResource(context, entry, version, content);
+  const { isStored, isListed, hasValues } = context.knownResources.get(resourceId) ?? {};
+  const observation = {
+    ...createResource(context, entry, version, content),
+    isAwaited: isListed && !isStored,
+  };
 
   const isEmptyPanel = values.length === 0 && attachments.files.length === 0;
-  if (parent || isEmptyPanel) return [observation];
+  // Its report has been retracted, or has dropped it.
+  const isUnlisted = hasValues && !isListed;
+  if (parent || isEmptyPanel || isUnlisted) return [observation];
 
   const report = convertObservationToReport(resource, effectiveTime);
   return [{ ...observation, report, observationIds: [resourceId] }];

@@ -20,6 +20,9 @@ const VALUE_COLUMNS = [
 export interface KnownResource {
   /** False when a report only lists the resource, or a report's security label has removed it. */
   isStored: boolean;
+  /** True when a stored report lists the resource, which can be the resource itself. */
+  isListed: boolean;
+  hasValues: boolean;
   /** The time of the resource, or else of a report that lists it. */
   effectiveText: string | null;
 }
@@ -39,6 +42,8 @@ export async function findKnownResources(
     select
       resource_id as id,
       version.id is not null and coalesce(version.withheld_by = version.id, true) as is_stored,
+      listing_report.effective_text is not null as is_listed,
+      (select true from lab_values where observation_id = resource_id limit 1) is true as has_values,
       coalesce(
         (select effective_text from lab_values where observation_id = resource_id limit 1),
         (select effective_text from lab_reports where id = resource_id),

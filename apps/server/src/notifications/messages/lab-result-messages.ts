@@ -10,7 +10,9 @@ import type {
 
 type ReportChange = 'published' | 'updated';
 
-const TEXTS: Record<ReportChange, Record<Language, Omit<NotificationText, 'body'>>> = {
+type ReportTexts = Record<ReportChange, Record<Language, Omit<NotificationText, 'body'>>>;
+
+const LABORATORY_TEXTS: ReportTexts = {
   published: {
     en: { title: 'New lab results', lockScreenBody: 'Open the app to see the results.' },
     tr: {
@@ -27,13 +29,30 @@ const TEXTS: Record<ReportChange, Record<Language, Omit<NotificationText, 'body'
   },
 };
 
+// The category stays off the lock screen, so one text covers imaging, pathology and letters.
+const OTHER_TEXTS: ReportTexts = {
+  published: {
+    en: { title: 'New report', lockScreenBody: 'Open the app to see the report.' },
+    tr: { title: 'Yeni rapor', lockScreenBody: 'Raporu görmek için uygulamayı açın.' },
+  },
+  updated: {
+    en: { title: 'Report updated', lockScreenBody: 'Open the app to see the latest report.' },
+    tr: {
+      title: 'Rapor güncellendi',
+      lockScreenBody: 'Güncel raporu görmek için uygulamayı açın.',
+    },
+  },
+};
+
 export function composeLabReportText(
   { language, patientName }: Recipient,
-  { name, effectiveAt }: SubjectDetails['labReport'],
+  { name, effectiveAt, category }: SubjectDetails['labReport'],
   { isCorrection }: ResultParameters,
 ): NotificationText {
+  const texts = category === 'laboratory' ? LABORATORY_TEXTS : OTHER_TEXTS;
+
   return {
-    ...TEXTS[isCorrection ? 'updated' : 'published'][language],
+    ...texts[isCorrection ? 'updated' : 'published'][language],
     body: `${patientName}\n${name}, ${formatDate(getCalendarDate(effectiveAt), language)}`,
   };
 }

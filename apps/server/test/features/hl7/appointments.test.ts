@@ -69,6 +69,15 @@ describe('?selfOnly=true', () => {
     expect([await listAppointments(caregiver), await listInboxItems(caregiver)]).toEqual([[], []]);
   });
 
+  test('is not lifted by a delayed message', async () => {
+    const caregiver = await createCaregiver(server, patient);
+    await applyMessages(server, [buildSiu('S14', { sentAt: '1100' })], options);
+
+    await applyMessages(server, [buildSiu('S12')], { query: 'selfOnly=false' });
+
+    expect(await listAppointments(caregiver)).toEqual([]);
+  });
+
   test('hides the appointment of a repeated message', async () => {
     const caregiver = await createCaregiver(server, patient);
     const message = buildSiu('S12');

@@ -7,6 +7,7 @@ import { listInboxItems } from '@portal/test-support/notifications';
 import { createPdf } from '@portal/test-support/pdf';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { applyMessages, matchRefusal, sendMessage } from '../../support/hl7-requests.ts';
+import { importJson } from '../../support/import-requests.ts';
 import { downloadDocument, listStoredFiles } from '../../support/stored-documents.ts';
 import { getTestServer } from '../../support/test-server.ts';
 import { buildFileObx, buildTextObx, buildTime, createPatientUser } from './hl7-fixtures.ts';
@@ -190,6 +191,54 @@ test("refuses another patient's document number and leaves no file", async () =>
 
   expect(await sendMessage(server, buildMdm(FILE_CONTENT))).toMatchObject(matchRefusal('PID-3'));
   expect(await listStoredFiles(server)).toEqual(expectedFiles);
+});
+
+test("T11 for another patient's document is refused", async () => {
+  await publishFacilityDocument(server, await createPatientUser(server), { code: documentNumber });
+
+  expect(await sendMessage(server, buildMdm([], { event: 'T11' }))).toMatchObject(
+    matchRefusal('PID-3'),
+  );
+});
+
+describe('a restriction that staff have set in the collection', () => {
+  async function restrictDocument(fields) {
+    await importJson(server, 'documents', [{ code: documentNumber, ...fields }]);
+  }
+
+  test('holds back the replacement', async () => {
+    await applyMessages(server, [buildMdm(FILE_CONTENT)]);
+    await restrictDocument({ releaseAt: '2027-01-15T09:00' });
+    const fields = { 12: createUniqueCode(), 13: documentNumber };
+
+    await applyMessages(server, [buildMdm(FILE_CONTENT, { event: 'T10', sentAt: '1100', fields })]);
+
+    expect(await listRecords()).toEqual([]);
+  });
+
+  test("outlasts the message's own, earlier releaseAt", async () => {
+    await applyMessages(server, [buildMdm(FILE_CONTENT)], { query: 'releaseAt=2027-01-10T12:00' });
+    await restrictDocument({ releaseAt: '2027-01-15T09:00' });
+
+    await applyMessages(server, [buildMdm(FILE_CONTENT, { event: 'T08', sentAt: '1100' })]);
+
+    expect(await listRecords()).toEqual([]);
+  });
+
+  test('hides a text that takes the place of the file', async () => {
+    await applyMessages(server, [buildMdm(FILE_CONTENT)]);
+    await restrictDocument({ selfOnly: true });
+
+    await applyMessages(server, [buildMdm(TEXT_CONTENT, { event: 'T08', sentAt: '1100' })]);
+
+    expect(await listRecords(await createCaregiver(server, patient))).toEqual([]);
+  });
+});
+
+test('a text is announced as a report, not as lab results', async () => {
+  await applyMessages(server, [buildMdm(TEXT_CONTENT)]);
+
+  expect(await listInboxItems(patient)).toMatchObject([{ title: 'New report' }]);
 });
 
 test('the replacement of a selfOnly document is selfOnly', async () => {

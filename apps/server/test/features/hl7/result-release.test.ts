@@ -171,3 +171,15 @@ describe('releaseAt', () => {
     expect(await countReports()).toBe(expectedCount);
   });
 });
+
+test("a correction's delay does not shorten ?releaseAt=", async () => {
+  await applyMessages(server, [buildResult({ reportedAt: '0700' })], {
+    query: 'releaseAt=2027-03-01T09:00',
+  });
+
+  await applyMessages(server, [
+    buildResult({ reportedAt: '0800', values: [buildObx({ 26: 'SID' })] }),
+  ]);
+
+  expect(await countReports()).toBe(0);
+});

@@ -245,3 +245,21 @@ describe('retractions', () => {
     expect(await listValues()).toEqual([[90]]);
   });
 });
+
+test('a delayed bundle supplies a value that the later report lists but lacks', async () => {
+  const sodium = buildObservation({ valueQuantity: buildQuantity(140) });
+  await user.publishResources({ ...buildReport([observation, sodium]), id: report.id }, sodium);
+
+  await user.publishResources({ ...report, status: 'partial' }, observation);
+
+  expect(await listValues()).toEqual([[observation.valueQuantity.value, 140]]);
+});
+
+test('an update to a value of a retracted report does not become a report of its own', async () => {
+  await user.publishResources(report, observation);
+  await user.publishResources({ ...retractedReport, result: undefined });
+
+  await user.publishResources({ ...correctedObservation, status: 'amended' });
+
+  expect(await listValues()).toEqual([]);
+});

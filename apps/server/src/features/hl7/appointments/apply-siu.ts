@@ -43,8 +43,7 @@ async function importAppointment(
     return;
   }
 
-  const selfOnly = { value: context.restrictions.selfOnly?.toString(), location: code.location };
-  const row: TranslatedRow = { ...cells, code, selfOnly };
+  const row: TranslatedRow = { ...cells, code };
   if (!storedAppointment && !cells.kind?.value) row.kind = DEFAULT_KIND;
 
   const { clashes = [] } = await importTranslatedRow(routes.importAppointments, row, (rows) =>
@@ -69,19 +68,13 @@ export async function applyAppointment(
       'releaseAt cannot hold back an appointment',
     );
 
-  const cells = { ...details, doctorCode: await selectDoctor(context, staffCodes) };
-  const outcome = await applyCurrentCells(
-    context,
-    `appointment/${code.value}`,
-    cells,
-    (currentCells) => importAppointment(context, appointment, currentCells),
+  const cells = {
+    ...details,
+    doctorCode: await selectDoctor(context, staffCodes),
+    selfOnly: { value: selfOnly?.toString(), location: code.location, isParameter: true },
+  };
+
+  return applyCurrentCells(context, `appointment/${code.value}`, cells, (currentCells) =>
+    importAppointment(context, appointment, currentCells),
   );
-
-  // The hospital changes the restriction by sending a message again. A delayed one cannot lift it.
-  const isRestrictionChange =
-    outcome === 'repeated' ? selfOnly !== undefined : outcome === 'outdated' && selfOnly;
-  if (!isRestrictionChange) return outcome;
-
-  await importAppointment(context, appointment, {});
-  return 'applied';
 }

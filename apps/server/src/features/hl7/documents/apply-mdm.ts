@@ -6,7 +6,7 @@ import { listStoredDocuments } from '../../documents/document-import-repository.
 import { findDocumentByCode } from '../../documents/facility-document-repository.ts';
 import { publishFacilityDocuments } from '../../documents/publish-facility-documents.ts';
 import { retractFacilityDocuments } from '../../documents/retract-facility-documents.ts';
-import { HEADER_LOCATION, Hl7Error } from '../hl7-error.ts';
+import { createHl7Error, HEADER_LOCATION, Hl7Error } from '../hl7-error.ts';
 import { combineOutcomes, type MessageContext, type MessageOutcome } from '../message-context.ts';
 import { requirePatientId } from '../patients/apply-adt.ts';
 import { publishReports } from '../results/publish-reports.ts';
@@ -15,6 +15,7 @@ import type { ReportState, ResultFile } from '../results/report-state.ts';
 import {
   prepareReportUpdate,
   saveReportUpdate,
+  selectLatestRelease,
   type ReportUpdate,
 } from '../results/update-report-state.ts';
 import { importTranslatedRow, type TranslatedRow } from '../translated-row.ts';
@@ -134,6 +135,33 @@ function inheritRestrictions(
   return { ...document, state: { ...document.state, selfOnly, releaseAt, origins } };
 }
 
+/** A removal under the wrong patient would otherwise be acknowledged, and leave the document. */
+async function assertSamePatient(
+  { transaction }: MessageContext,
+  { code, patientId, patientNumber }: DocumentUpdate,
+): Promise<void> {
+  const stored = await findDocumentByCode(transaction, code);
+  if (!stored || stored.patientId === patientId) return;
+
+  const message = `code=${code} is published to another patient`;
+  throw createHl7Error('invalidValue', patientNumber.location, message);
+}
+
+/** Staff can also restrict the document through its collection. Only a parameter lifts that. */
+async function addStoredRestrictions(
+  context: MessageContext,
+  { code, state }: DocumentUpdate,
+): Promise<ReportState> {
+  const { transaction, restrictions } = context;
+  const [stored] = await listStoredDocuments(transaction, [{ code }]);
+  const nextState = { ...state };
+
+  if (stored?.selfOnly && restrictions.selfOnly === undefined) nextState.selfOnly = true;
+  if (stored?.releaseAt && restrictions.releaseAt === undefined)
+    nextState.releaseAt = selectLatestRelease(context, [state.releaseAt, stored.releaseAt]);
+  return nextState;
+}
+
 /** `documents` has one item, or a replaced document and then its replacement. */
 export async function applyDocuments(
   context: MessageContext,
@@ -148,12 +176,9 @@ export async function applyDocuments(
       : sentDocument;
     const patientId = await requirePatientId(context, document.patientNumber);
     const update = { ...document, ...(await prepareReportUpdate(context, patientId, document)) };
-    // Staff can also restrict the document through its collection.
-    const [stored] = await listStoredDocuments(context.transaction, [document]);
-    replacedState = {
-      ...update.state,
-      selfOnly: update.state.selfOnly || stored?.selfOnly || undefined,
-    };
+    await assertSamePatient(context, update);
+    update.state = await addStoredRestrictions(context, update);
+    replacedState = update.state;
     outcomes.push(update.outcome);
     if (update.outcome !== 'applied') continue;
 

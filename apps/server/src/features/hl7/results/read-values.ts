@@ -62,6 +62,7 @@ function buildValue(key: string, sentResults: Result[], context: ValueContext): 
   return {
     ...emptyValue,
     isText: results.every(isText),
+    isFile: sentResults.some(({ obx }) => obx.getField(2).getCode() === 'ED') || undefined,
     observations: joinLines(observations),
     files: readEmbeddedFiles(results.filter(hasEmbeddedFile).map(({ obx }) => obx)),
   };
@@ -85,14 +86,15 @@ function joinFileChunks(results: Result[]): Result[] {
   return joinedResults;
 }
 
-/** Returns the `line` of each value that has one, by its key. */
+/** Returns the `line` of each value that has one, by its key. A removal says nothing about the length. */
 function findNumberedLines(results: Result[]): Map<string, ResultValue['line']> {
   const lineByKey = new Map<string, ResultValue['line']>();
   const linesByTextKey = Map.groupBy(results.filter(isText), ({ code }) => getConceptKey(code));
 
   for (const [textKey = '', lines] of linesByTextKey) {
     const isNumbered = lines.every(
-      ({ obx }, index) => obx.getField(4).getCode() === `${index + 1}`,
+      ({ obx, status }, index) =>
+        obx.getField(4).getCode() === `${index + 1}` && status !== 'entered-in-error',
     );
     if (!isNumbered || lines.length < 2) continue;
 

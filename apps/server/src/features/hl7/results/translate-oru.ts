@@ -160,12 +160,14 @@ function translateReport(message: Message, firstOrder: Order, orders: Order[]): 
   const orcSegments = orders.flatMap(({ orc }) => orc ?? []);
   const { valueLocations, ...content } = readValues(obxGroups, { timeReader, times, reportStatus });
   const note = [...new Set(orders.map(readOrderNotes))].join('\n').trim() || undefined;
+  const isUnverified =
+    reportStatus === 'unverified' || (obxGroups.length > 0 && valueLocations.size === 0);
 
   const state = {
     ...times,
     ...content,
     ...readConfidentiality(orcSegments),
-    ...(reportStatus !== 'unverified' && { status: reportStatus ?? 'unknown', note }),
+    ...(!isUnverified && { status: reportStatus ?? 'unknown', note }),
     code,
     categoryCodes: readCategoryCodes(obr),
     collectedAt:

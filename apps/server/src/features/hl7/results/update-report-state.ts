@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { convertRequestedRestrictions } from '../../../fhir/resource-restrictions.ts';
 import { createConfidentialityCheck } from '../../../profiles/record-origin-repository.ts';
 import { lockRecord, saveRecord, type Hl7Record } from '../hl7-record-repository.ts';
 import type { MessageContext, MessageOutcome } from '../message-context.ts';
@@ -22,19 +23,36 @@ function buildStoredState(state: ReportState): ReportState {
   return JSON.parse(JSON.stringify({ ...state, values })) as ReportState;
 }
 
+/** Each of `releaseTimes` is an instant or has the format of `?releaseAt=`. */
+export function selectLatestRelease(
+  { configuration }: MessageContext,
+  releaseTimes: (string | null | undefined)[],
+): string | undefined {
+  const instants = releaseTimes.flatMap((releaseAt) =>
+    releaseAt
+      ? (convertRequestedRestrictions({ releaseAt }, configuration.TIME_ZONE).releaseAt ?? [])
+      : [],
+  );
+  return instants.toSorted((first, second) => Date.parse(first) - Date.parse(second)).at(-1);
+}
+
 export async function prepareReportUpdate(
-  { transaction, clock, restrictions, contentHash }: MessageContext,
+  context: MessageContext,
   patientId: string,
   report: TranslatedReport,
 ): Promise<ReportUpdate> {
+  const { transaction, clock, restrictions, contentHash } = context;
   const record = await lockRecord<ReportState>(transaction, report.key, patientId);
   const allOrigins = [...record.states, report.state].flatMap(({ origins = [] }) => origins);
   const isConfidential = await createConfidentialityCheck(transaction, allOrigins);
   const originSelfOnly = report.state.origins?.some(isConfidential) || undefined;
+  // Only `?releaseAt=` can make a release earlier.
+  const releaseTimes = [...record.states, report.state].map(({ releaseAt }) => releaseAt);
+  const messageReleaseAt = report.state.releaseAt && selectLatestRelease(context, releaseTimes);
   const incoming = {
     ...report.state,
     selfOnly: report.state.selfOnly ?? restrictions.selfOnly ?? originSelfOnly,
-    releaseAt: restrictions.releaseAt ?? report.state.releaseAt,
+    releaseAt: restrictions.releaseAt ?? messageReleaseAt,
   };
   const state = mergeReports(record.states, incoming, clock.now());
 

@@ -1,0 +1,60 @@
+import { listDocuments } from '@portal/test-support/documents';
+import { buildMessage, buildObr, buildObx, buildPid } from '@portal/test-support/hl7';
+import { listLabReports } from '@portal/test-support/lab-results';
+import { createPdf } from '@portal/test-support/pdf';
+import { beforeEach, expect, test } from 'vitest';
+import { applyMessages } from '../../support/hl7-requests.ts';
+import { getTestServer } from '../../support/test-server.ts';
+import {
+  buildFileObx,
+  buildNote,
+  buildTextObx,
+  buildTime,
+  createPatientUser,
+} from './hl7-fixtures.ts';
+
+const server = await getTestServer();
+let patient;
+
+beforeEach(async () => {
+  patient = await createPatientUser(server);
+});
+
+/** Sends one version of a report for each list of segments, an hour apart. */
+function sendVersions(...versions) {
+  const messages = versions.map((segments, index) => {
+    const obr = buildObr({ 22: buildTime(`1${index}00`), 25: 'P' });
+    return buildMessage('ORU^R01', [buildPid(patient), obr, ...segments]);
+  });
+  return applyMessages(server, messages);
+}
+
+test('removing every value also removes the earlier file, which shows them', async () => {
+  await sendVersions([buildObx(), buildFileObx(createPdf())], [buildObx({ 11: 'W' })]);
+
+  expect([await listLabReports(patient), await listDocuments(patient)]).toEqual([[], []]);
+});
+
+test('a file that arrives with the removal of the last value stays', async () => {
+  await sendVersions([buildObx()], [buildObx({ 11: 'D' }), buildFileObx(createPdf())]);
+
+  expect(await listDocuments(patient)).toHaveLength(1);
+});
+
+test('removing two numbered texts keeps the third', async () => {
+  const buildOrganism = (name, index, status = 'F') =>
+    buildTextObx(name, { 4: `${index + 1}`, 11: status });
+
+  await sendVersions(
+    ['E. coli', 'S. aureus', 'K. oxytoca'].map((name, index) => buildOrganism(name, index)),
+    [buildOrganism('', 0, 'D'), buildOrganism('', 1, 'D')],
+  );
+
+  expect(await listLabReports(patient)).toMatchObject([{ values: [{ valueText: 'K. oxytoca' }] }]);
+});
+
+test('the note of a report whose values are all unverified is not published', async () => {
+  await sendVersions([buildNote('Reactive, confirmation pending'), buildObx({ 11: 'R' })]);
+
+  expect(await listLabReports(patient)).toEqual([]);
+});

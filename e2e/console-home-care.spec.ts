@@ -86,7 +86,7 @@ test('a corrected quote reaches the patient with its preparation', async ({ page
   });
 });
 
-test('a confirmed visit is moved to another day', async ({ page, server }) => {
+test('a confirmed visit is moved only to another day or time', async ({ page, server }) => {
   const user = await createSignedInUser(server);
   const request = await createPaidHomeCareRequest(server, user);
   await confirmHomeVisit(server, request, { startTime: '09:00' });
@@ -94,6 +94,8 @@ test('a confirmed visit is moved to another day', async ({ page, server }) => {
   await signIn(page, 'homeCare', `/home-care/${request.id}`);
   await clickButton(page, 'Move visit');
   await expectNoAxeViolations(page);
+  await clickButton(page.getByRole('dialog'), 'Move visit');
+  await expect(page.getByText('Choose another date or time.')).toBeVisible();
   await submitDialog(page, 'Move visit', {
     'Date of the visit': '20.01.2027',
     'Note to the patient': 'As agreed by phone.',

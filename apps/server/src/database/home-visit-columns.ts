@@ -27,38 +27,37 @@ export function buildNamedTests(
   )`;
 }
 
-/** The distinct instructions of the catalogue items of `type` with `codes`, and of their tests. */
+/** The distinct instructions of the catalogue items of `type` with `codes`, and of the tests with `testCodes`. */
 export function buildCataloguePreparation(
-  type: RawBuilder<unknown>,
-  codes: RawBuilder<unknown>,
+  { type, codes, testCodes }: Record<'type' | 'codes' | 'testCodes', RawBuilder<unknown>>,
   language: LanguageExpression,
 ): RawBuilder<string> {
   return sql`array_to_string(array(
     select distinct nullif(${buildLocalizedText('parts', 'preparation', language)}, '')
-    from catalogue_items as selected, lateral (
-      select selected.preparation, selected.turkish_preparation
-      union all
-      select tests.preparation, tests.turkish_preparation from catalogue_items as tests
-      where tests.type = 'labTest' and tests.code = any (selected.test_codes)
-    ) as parts
-    where selected.type = ${type} and selected.code = any (${codes})
+    from catalogue_items as parts
+    where (parts.type = ${type} and parts.code = any (${codes}))
+      or (parts.type = 'labTest' and parts.code = any (${testCodes}))
     order by 1
   ), chr(10))`;
 }
 
 /** Unlike the prices, it is not copied, so a corrected instruction reaches an existing request. */
 export function buildRequestPreparation(language: LanguageExpression): RawBuilder<string> {
-  const itemType = sql`(case
+  const type = sql`(case
     when home_care_requests.type in ('customPackage', 'formUpload') then 'labTest'
     else home_care_requests.type::text
   end)::catalogue_item_type`;
   const codes = sql`array(
     select item ->> 'code' from jsonb_array_elements(home_care_requests.items) as item
   )`;
+  // The tests that were ordered, because the hospital can change those of a package.
+  const testCodes = sql`array(
+    select jsonb_path_query(home_care_requests.items, '$[*].tests[*]') ->> 'code'
+  )`;
 
   return sql`concat_ws(
     chr(10),
-    nullif(${buildCataloguePreparation(itemType, codes, language)}, ''),
+    nullif(${buildCataloguePreparation({ type, codes, testCodes }, language)}, ''),
     nullif(home_care_requests.quoted_preparation, '')
   )`;
 }

@@ -4,6 +4,7 @@ import type { ArrivalChange } from '@portal/contract/home-care';
 import {
   convertToPlannedArrival,
   MAX_ARRIVAL_DAYS_AHEAD,
+  type PlannedArrival,
 } from '@portal/contract/home-care-schedule';
 import { routes } from '@portal/contract/route-table';
 import type { ReactNode } from 'react';
@@ -16,7 +17,8 @@ import { DateField, TimeField } from '../../ui/forms/choice-fields.tsx';
 import { NoteField } from './note-field.tsx';
 import type { RequestProps } from './request-props.ts';
 
-function ArrivalFields(): ReactNode {
+/** The server takes a move to `confirmedArrival` for a repeated request, and would drop its note. */
+function ArrivalFields({ confirmedArrival }: { confirmedArrival?: PlannedArrival }): ReactNode {
   const messages = useMessages(arrivalMessages);
   const { today } = useSession();
 
@@ -27,8 +29,16 @@ function ArrivalFields(): ReactNode {
 
   const validateEndTime = (
     endTime: string,
-    { startTime = '' }: Record<string, string>,
-  ): string | undefined => (endTime > startTime ? undefined : messages.endBeforeStart);
+    { date, startTime = '' }: Record<string, string>,
+  ): string | undefined => {
+    if (endTime <= startTime) return messages.endBeforeStart;
+
+    const isUnchanged =
+      date === confirmedArrival?.date &&
+      startTime === confirmedArrival?.startTime &&
+      endTime === confirmedArrival.endTime;
+    return isUnchanged ? messages.unchanged : undefined;
+  };
 
   // With the initial focus on the date, its calendar would cover the times.
   return (
@@ -72,7 +82,7 @@ export function ArrivalButton({ request, subject }: RequestProps & { subject: st
       defaultValues={{ ...currentArrival, note: '' }}
       onConfirm={saveArrival}
     >
-      <ArrivalFields />
+      <ArrivalFields confirmedArrival={request.arrival ? currentArrival : undefined} />
     </ActionButton>
   );
 }

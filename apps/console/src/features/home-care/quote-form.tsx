@@ -71,7 +71,14 @@ function sendQuote(request: HomeCareRequest, { items, ...quote }: HomeCareQuote)
   });
 }
 
-function QuoteRow({ index, onRemove }: { index: number; onRemove: () => void }): ReactNode {
+interface QuoteRowProps {
+  index: number;
+  /** Its code decides the preparation and what the laboratory runs, so its name must stay. */
+  isCatalogueTest: boolean;
+  onRemove: () => void;
+}
+
+function QuoteRow({ index, isCatalogueTest, onRemove }: QuoteRowProps): ReactNode {
   const messages = useMessages(quoteMessages);
   const { item, price } = useMessages(homeCareMessages);
 
@@ -83,6 +90,7 @@ function QuoteRow({ index, onRemove }: { index: number; onRemove: () => void }):
           label={messages.itemName(index + 1)}
           placeholder={item}
           schema={pricedItemSchema.shape.name}
+          readOnly={isCatalogueTest}
           isLabelHidden
         />
       </Box>
@@ -147,8 +155,13 @@ export function QuoteForm({ request, onClose }: RequestProps & { onClose: () => 
       <FormProvider {...form}>
         <form noValidate onSubmit={(event) => void submitForm(event)}>
           <Stack gap="xs" p="md">
-            {fields.map(({ id }, index) => (
-              <QuoteRow key={id} index={index} onRemove={() => remove(index)} />
+            {fields.map(({ id, code }, index) => (
+              <QuoteRow
+                key={id}
+                index={index}
+                isCatalogueTest={code !== undefined}
+                onRemove={() => remove(index)}
+              />
             ))}
             <Button
               variant="subtle"

@@ -21,7 +21,9 @@ function PricePanel({ request }: RequestProps): ReactNode {
   const canCorrect = canCorrectQuote(request);
 
   if (canChangeStatus(request.status, 'awaitingPayment', 'quote') || (canCorrect && isCorrecting)) {
-    return <QuoteForm request={request} onClose={() => setIsCorrecting(false)} />;
+    // The key resets the form when a colleague changes the quote that it started from.
+    const key = JSON.stringify([request.items, request.currency, request.quotedPreparation]);
+    return <QuoteForm key={key} request={request} onClose={() => setIsCorrecting(false)} />;
   }
 
   const correctionButton = (

@@ -10,6 +10,7 @@ export const arrivalMessages = defineMessages({
     endTime: 'Latest arrival',
     invalidDate: (dayCount: number) => `Choose a date from today to ${dayCount} days ahead.`,
     endBeforeStart: 'Choose a time after the earliest arrival.',
+    unchanged: 'Choose another date or time.',
     confirmation: {
       label: 'Confirm visit',
       title: 'When will the team arrive?',
@@ -32,6 +33,7 @@ export const arrivalMessages = defineMessages({
     endTime: 'En geç varış',
     invalidDate: (dayCount) => `Bugün ile ${dayCount} gün sonrası arasında bir tarih seçin.`,
     endBeforeStart: 'En erken varıştan sonraki bir saati seçin.',
+    unchanged: 'Başka bir tarih veya saat seçin.',
     confirmation: {
       label: 'Ziyareti onayla',
       title: 'Ekip ne zaman varacak?',

@@ -17,6 +17,7 @@ interface TextFieldProps {
   inputMode?: 'decimal' | 'email';
   isMultiline?: boolean;
   isLabelHidden?: boolean;
+  readOnly?: boolean;
 }
 
 export function TextField({

@@ -23,8 +23,11 @@ function selectAvailableItems(
   language: LanguageExpression,
 ): SelectQueryBuilder<DB, 'catalogueItems', CatalogueItem> {
   const preparation = buildCataloguePreparation(
-    sql`catalogue_items.type`,
-    sql`array[catalogue_items.code]`,
+    {
+      type: sql`catalogue_items.type`,
+      codes: sql`array[catalogue_items.code]`,
+      testCodes: sql`catalogue_items.test_codes`,
+    },
     language,
   );
 

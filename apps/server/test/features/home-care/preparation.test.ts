@@ -75,3 +75,18 @@ test("a quote has its own instruction and its catalogue tests'", async () => {
 
   expect(request.preparation).toBe('Fast.\nRest first.');
 });
+
+test('a request keeps the instruction of a test that its package no longer has', async () => {
+  const labPackage = await createLabPackage(server, { testCodes: [fastingTest.code] });
+  const request = await createHomeCareRequest(server, user, {
+    type: 'labPackage',
+    packageCode: labPackage.code,
+  });
+
+  await createLabPackage(server, {
+    ...labPackage,
+    testCodes: [(await createLabTest(server)).code],
+  });
+
+  expect(await getHomeCareRequest(user, request)).toMatchObject({ preparation: 'Fast.' });
+});

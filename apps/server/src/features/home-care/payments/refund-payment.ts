@@ -69,5 +69,12 @@ export async function recordSettlementRefund(
       `paymentId=${paymentId} has method=${method} and isRefundDue=${isRefundDue}; expected a settlement that awaits a refund`,
     );
   }
-  return completeRefund(dependencies, actor, paymentId, reference);
+
+  const payment = await completeRefund(dependencies, actor, paymentId, reference);
+  if (payment.refundReference === reference) return payment;
+
+  throw new ApiError(
+    'invalid_status_transition',
+    `paymentId=${paymentId} is already refunded, with refundReference=${payment.refundReference}`,
+  );
 }

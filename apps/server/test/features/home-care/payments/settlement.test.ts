@@ -24,10 +24,10 @@ async function createRequestOnServer(selectedServer) {
   request = await createHomeCareRequest(server, user);
 }
 
-function recordRefund(payment) {
+function recordRefund(payment, reference = 'REFUND-1') {
   return server.backOffice.callRoute(routes.recordSettlementRefund, {
     params: { paymentId: payment.id },
-    body: { reference: 'REFUND-1' },
+    body: { reference },
   });
 }
 
@@ -92,6 +92,14 @@ describe('without a payment gateway', () => {
     await cancelHomeCareRequest(user, request);
 
     expect(await recordRefund(payment)).toMatchObject({ status: 'refunded', isRefundDue: false });
+  });
+
+  test('refuses a second refund with another reference', async () => {
+    const payment = await settleHomeCareRequest(server, request);
+    await cancelHomeCareRequest(user, request);
+    await recordRefund(payment);
+
+    await expect(recordRefund(payment, 'REFUND-2')).rejects.toMatchObject(TRANSITION_ERROR);
   });
 
   test('refuses to record a refund that is not due', async () => {

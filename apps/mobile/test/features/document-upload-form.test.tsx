@@ -1,7 +1,8 @@
 import { listDocuments } from '@portal/test-support/documents';
+import { createRelative } from '@portal/test-support/family';
 import { createPng } from '@portal/test-support/png';
 import { createSignedInUser } from '@portal/test-support/users';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   expectNoLocalFiles,
   fillUploadForm,
@@ -10,7 +11,7 @@ import {
 } from '../support/documents';
 import { createFakeDevice } from '../support/fake-device';
 import { enterText, pressButton, setConnected } from '../support/interactions';
-import { renderPortal } from '../support/render-portal';
+import { renderPortal, restartPortal } from '../support/render-portal';
 import { server } from '../support/server';
 
 const PHOTO = { content: Buffer.alloc(5000), name: null, mimeType: 'image/heic' };
@@ -58,14 +59,32 @@ test('a denied camera links to the system settings', async () => {
   expect(device.externalApps.openSystemSettings).toHaveBeenCalled();
 });
 
-test('recovers a photo that was taken while Android had destroyed the app', async () => {
-  device.filePicker.recoverPickedFiles.mockResolvedValueOnce([
-    device.filePicker.createPickedFile(PHOTO),
-  ]);
+describe("a relative's photo that was taken while Android had destroyed the app", () => {
+  let father;
+  beforeEach(async () => {
+    father = await createRelative(server, user);
+    device.filePicker.pickFiles.mockReturnValueOnce(new Promise(() => {}));
+    await openApp(`/documents/upload?profileId=${father.profileId}`);
+    await pressButton('Take a photo');
+    await waitFor(() => expect(device.filePicker.pickFiles).toHaveBeenCalled());
 
-  await openApp('/documents/upload');
+    device.filePicker.recoverPickedFiles.mockResolvedValueOnce([
+      device.filePicker.createPickedFile(PHOTO),
+    ]);
+  });
 
-  expect(await screen.findByText('Photo')).toBeOnTheScreen();
+  test("is recovered in that relative's form", async () => {
+    await restartPortal(device, `/documents/upload?profileId=${father.profileId}`);
+
+    expect(await screen.findByText('Photo')).toBeOnTheScreen();
+  });
+
+  test("is not recovered in the account holder's form", async () => {
+    await restartPortal(device, '/documents/upload');
+
+    await screen.findByRole('button', { name: 'Take a photo', disabled: false });
+    expect(device.filePicker.recoverPickedFiles).not.toHaveBeenCalled();
+  });
 });
 
 test('an upload does not start offline', async () => {

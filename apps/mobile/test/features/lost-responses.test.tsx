@@ -59,24 +59,23 @@ test('shows a medicine whose edit lost its response', async () => {
   expect(await screen.findByRole('heading', { name: 'Parol' })).toBeOnTheScreen();
 });
 
-/** The response fails only after the deletion's live event has replaced the screen's content. */
-function dropDeletionResponse(pathPattern: RegExp) {
-  const beforeFailure = () => screen.findByText('This item is no longer available.');
-  device.network.injectFault({
-    method: 'DELETE',
-    pathPattern,
-    stage: 'responseLost',
-    beforeFailure,
-  });
+/** The first `lossCount` responses fail, after the live event has replaced the screen's content. */
+async function deleteWithLostResponses(pathPattern: RegExp, lossCount: number) {
+  const { promise: delay, resolve } = Promise.withResolvers<void>();
+  for (let index = 0; index < lossCount; index++)
+    device.network.injectFault({ method: 'DELETE', pathPattern, stage: 'responseLost', delay });
+
+  await pressButton(/^Delete/);
+  await screen.findByText('This item is no longer available.');
+  resolve();
 }
 
 test('closes a medicine whose deletion lost its response', async () => {
   await createClinicalItem(user, 'medication', { name: 'Parol' });
   device = await renderPortal({ user, initialUrl: '/clinical-lists/medication' });
   await pressButton(/^Parol/);
-  dropDeletionResponse(/clinical-items/);
 
-  await pressButton('Delete');
+  await deleteWithLostResponses(/clinical-items/, 1);
 
   expect(await screen.findByRole('button', { name: 'Add a medicine' })).toBeOnTheScreen();
 });
@@ -98,10 +97,8 @@ test('closes a document whose deletion lost two responses', async () => {
   await uploadDocument(server, user, { title: 'Chest X-ray' });
   device = await renderPortal({ user, initialUrl: '/records' });
   await pressButton(/Thyroid tests/);
-  dropDeletionResponse(/documents/);
-  dropNextResponse('DELETE', /documents/);
 
-  await pressButton(/^Delete/);
+  await deleteWithLostResponses(/documents/, 2);
 
   expect(await screen.findByRole('button', { name: /Chest X-ray/ })).toBeOnTheScreen();
 });

@@ -2,8 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { FileSource, PickedFile, PickResult } from '../../ports/file-picker';
 import { useDependencies } from '../../ports/portal-dependencies';
 import { useAsyncAction } from '../../react/use-async-action';
+import { useSelectedProfile } from '../../session/profile-context';
 import { useSession } from '../../session/session-context';
 import { preparePickedFiles } from './prepare-picked-file';
+
+// The profile whose form has a picker open. The app restarts with the account holder selected.
+const PICKER_PROFILE_VALUE_NAME = 'picker-profile';
 
 export interface SelectedFile extends PickedFile {
   /** New for each picked file. */
@@ -33,7 +37,8 @@ export interface FileSelection {
 export function useFileSelection(maxFileCount: number): FileSelection {
   const dependencies = useDependencies();
   const { filePicker, localFiles, cryptography } = dependencies;
-  const { lockExemptions } = useSession();
+  const { lockExemptions, storage } = useSession();
+  const { id: profileId } = useSelectedProfile();
   const [files, setFiles] = useState<SelectedFile[]>([]);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const remainingCount = files[0]?.mimeType === 'application/pdf' ? 0 : maxFileCount - files.length;
@@ -75,8 +80,22 @@ export function useFileSelection(maxFileCount: number): FileSelection {
     files.forEach(removeFile);
   }
 
+  async function openPicker(source: FileSource): Promise<PickResult> {
+    await storage.setItem(PICKER_PROFILE_VALUE_NAME, profileId);
+    try {
+      return await lockExemptions.runExempt(() => filePicker.pickFiles(source, remainingCount));
+    } finally {
+      await storage.removeItem(PICKER_PROFILE_VALUE_NAME);
+    }
+  }
+
+  async function readPendingResult(): Promise<PickResult> {
+    const pickerProfileId = await storage.getItem(PICKER_PROFILE_VALUE_NAME);
+    return pickerProfileId === profileId ? filePicker.recoverPickedFiles() : [];
+  }
+
   const recoverPickedFiles = useEffectEvent(() => {
-    if (maxFileCount > 0) start(filePicker.recoverPickedFiles);
+    if (maxFileCount > 0) start(readPendingResult);
   });
   const clearLatestFiles = useEffectEvent(clearFiles);
   useEffect(() => {
@@ -91,8 +110,7 @@ export function useFileSelection(maxFileCount: number): FileSelection {
     isPending,
     isCameraDenied,
     error,
-    pickFiles: (source) =>
-      start(() => lockExemptions.runExempt(() => filePicker.pickFiles(source, remainingCount))),
+    pickFiles: (source) => start(() => openPicker(source)),
     moveFile,
     removeFile,
     clearFiles,

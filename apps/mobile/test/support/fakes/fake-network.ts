@@ -8,8 +8,8 @@ interface RequestFault {
   stage: 'requestLost' | 'responseLost' | 'refused';
   /** Leaves the request pending instead of rejecting it, as when the app is killed. */
   isPending?: boolean;
-  /** Runs before the request is rejected. */
-  beforeFailure?: () => Promise<unknown>;
+  /** The request is rejected only after this has resolved. */
+  delay?: Promise<void>;
 }
 
 interface GetInterceptor {
@@ -99,7 +99,7 @@ export class FakeNetwork {
     this.#faults = this.#faults.filter((otherFault) => otherFault !== fault);
     if (fault.stage === 'refused') return new Response('Forbidden', { status: 403 });
     if (fault.stage === 'responseLost') await fetch(url, init);
-    await fault.beforeFailure?.();
+    await fault.delay;
     if (fault.isPending) await new Promise(() => {});
     throw new TypeError('Network request failed');
   };

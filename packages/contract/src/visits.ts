@@ -97,7 +97,9 @@ const visitImportSchema = z.object({
   date: calendarDateSchema,
   time: clockTimeSchema,
   summary: createRequiredTextSchema(4000),
-  unitCode: codeSchema.optional().describe("The default is the doctor's current unit."),
+  unitCode: codeSchema
+    .optional()
+    .describe("The default is the doctor's current unit, or the visit's confidential one."),
   appointmentId: idSchema.optional().describe('The appointment that the patient attended.'),
   ...restrictionFields,
 });

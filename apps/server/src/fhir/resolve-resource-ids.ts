@@ -51,8 +51,8 @@ async function findCandidateIds(
 }
 
 /**
- * A sender can number resources per patient. When one stored item has the name that is sent, a merged
- * patient's item with the same key and another name is therefore no copy of it.
+ * A sender can number resources per patient, so clinical items with one key and different names are
+ * not copies. Of those, it keeps the one with the sent name, or else the surviving patient's.
  */
 async function omitOtherItems(
   transaction: Transaction,
@@ -70,10 +70,13 @@ async function omitOtherItems(
   const idsByDefaultId = Map.groupBy(candidateIds, (id) => defaultIdByCandidateId.get(id) ?? id);
 
   return [...idsByDefaultId].flatMap(([defaultId, ids]) => {
-    const sentName = sentNameByDefaultId.get(defaultId);
-    const isNameStored = sentName !== undefined && ids.some((id) => nameById.get(id) === sentName);
+    const storedNames = new Set(ids.flatMap((id) => nameById.get(id) ?? []));
+    if (storedNames.size < 2) return ids;
 
-    return isNameStored ? ids.filter((id) => (nameById.get(id) ?? sentName) === sentName) : ids;
+    const sentName = sentNameByDefaultId.get(defaultId);
+    return sentName && storedNames.has(sentName)
+      ? ids.filter((id) => nameById.get(id) === sentName)
+      : [defaultId];
   });
 }
 

@@ -73,6 +73,10 @@ function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
     select from patient_link_blocks as blocks
     where blocks.user_id = users.id and blocks.identity_number = patients.identity_number
   )`;
+  const isBlockedAddress = sql`exists (
+    select from blocked_link_addresses
+    where address_hash = hash_link_address(patients.identity_number, patients.email)
+  )`;
 
   return sql`(
     profiles.patient_id is null
@@ -88,7 +92,7 @@ function buildCodeLinkCondition(now: Date): RawBuilder<boolean> {
     )
     and not ${hasDuplicateRecord}
     and not ${isBlockedByStaff}
-    and patients.email is distinct from patients.blocked_email
+    and not ${isBlockedAddress}
   )`;
 }
 

@@ -1,9 +1,10 @@
 import { routes } from '@portal/contract/route-table';
+import { createUniqueCode } from '@portal/test-support/directory';
 import { createChild, findProfile, requestConsentCode } from '@portal/test-support/family';
-import { linkPatient, publishPatient } from '@portal/test-support/patients';
+import { linkPatient, mergePatients, publishPatient } from '@portal/test-support/patients';
 import { createEmailAddress, createSignedInUser } from '@portal/test-support/users';
 import { listVisits, publishVisit } from '@portal/test-support/visits';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { guardianExpiryJob } from '../../src/features/family/family-jobs.ts';
 import { TEST_START_TIME } from '../support/fake-clock.ts';
 import { getTestServer } from '../support/test-server.ts';
@@ -53,17 +54,33 @@ test("the guardian's address opens nothing after a request to renew the consent"
   expect(await listVisits(await registerAsPatient(guardian.email))).toEqual([]);
 });
 
-test('a guardian whom staff have removed cannot link the minor from a new account', async () => {
-  const { profileId } = child;
-  await server.backOffice.callRoute(routes.revokeConsentAsBackOffice, { params: { profileId } });
-  await guardian.api.callRoute(routes.deleteAccount, {});
-  await server.runDueJobs();
+describe('a guardian whom staff have removed, and who registers again,', () => {
+  let newChild;
+  beforeEach(async () => {
+    const params = { profileId: child.profileId };
+    await server.backOffice.callRoute(routes.revokeConsentAsBackOffice, { params });
+    await guardian.api.callRoute(routes.deleteAccount, {});
+    await server.runDueJobs();
 
-  const newAccount = await createSignedInUser(server, { email: guardian.email });
-  const { birthDate, identityNumber } = patient;
-  const newChild = await createChild(server, newAccount, { birthDate, identityNumber });
+    const newAccount = await createSignedInUser(server, { email: guardian.email });
+    const { birthDate, identityNumber } = patient;
+    newChild = await createChild(server, newAccount, { birthDate, identityNumber });
+  });
 
-  expect(await findProfile(newChild)).toMatchObject({ isLinked: false });
+  test('is not linked to the minor', async () => {
+    expect(await findProfile(newChild)).toMatchObject({ isLinked: false });
+  });
+
+  test('is not linked after the minor gets a new patient number', async () => {
+    const survivor = await publishPatient(server, {
+      ...patient,
+      patientNumber: createUniqueCode(),
+    });
+
+    await mergePatients(server, survivor, patient);
+
+    expect(await findProfile(newChild)).toMatchObject({ isLinked: false });
+  });
 });
 
 test('a parent without an account who registers as the minor reads no selfOnly visit', async () => {

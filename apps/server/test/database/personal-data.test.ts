@@ -29,6 +29,7 @@ const TABLES_WITHOUT_PERSONAL_DATA = [
 
 const REASON_BY_UNEXPORTED_TABLE = {
   access_log_pending_changes: 'Moved to access_log_entries within minutes',
+  blocked_link_addresses: "Hashes of staff's access decisions, which protect another person",
   code_attempts: 'Counters that limit abuse',
   contact_changes: 'Exists only while the codes of a change are valid',
   deleted_documents: 'Only the ids of deleted records',
@@ -58,6 +59,7 @@ const REASON_BY_UNEXPORTED_TABLE = {
 const REASON_BY_TABLE_WITHOUT_CASCADE = {
   access_log_entries: 'Append-only, with ids in place of names; a job deletes expired entries',
   access_log_pending_changes: 'Only ids; moved to access_log_entries within minutes',
+  blocked_link_addresses: "Must outlast the account; only a hash of the hospital's own details",
   code_attempts: 'Counters that a job deletes when they expire',
   deleted_users: 'Only the id, which tells a phone that its account was deleted',
   deletion_confirmations: 'Deleted when the email is sent',

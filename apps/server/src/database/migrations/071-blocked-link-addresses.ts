@@ -1,9 +1,15 @@
 export const blockedLinkAddressesMigration = `
-  -- The patient's address, when it was that of an account whose access has been ended. Unlike that
-  -- account's row in patient_link_blocks, it outlasts the account.
-  alter table patients add blocked_email text;
+  create function hash_link_address(identity_number text, email text) returns bytea
+  language sql stable strict as $$
+    select sha256(convert_to(identity_number || ' ' || email, 'UTF8'))
+  $$;
 
-  update patients set blocked_email = patients.email
+  -- A patient's address that an account had when its access was ended. Unlike that account's row in
+  -- patient_link_blocks, it outlasts the account.
+  create table blocked_link_addresses (address_hash bytea primary key);
+
+  insert into blocked_link_addresses
+  select distinct hash_link_address(patients.identity_number, patients.email)
   from patient_link_blocks as blocks join users on users.id = blocks.user_id
-  where blocks.identity_number = patients.identity_number and users.email = patients.email;
+  join patients on (patients.identity_number, patients.email) = (blocks.identity_number, users.email);
 `;

@@ -122,7 +122,7 @@ export function updateClinicalItem(
 
     await updateUserItem(transaction, profile, item);
     await deleteRemindersOfStoppedItems(transaction, [itemId]);
-    // A course that has expired has no stored status to show it, and keeps its reminder until now.
+    // `expired` derives from endDate, so no status change has deleted the reminder of that course.
     if (
       applyItemDates(storedItem, today).status === 'expired' &&
       item.endDate !== storedItem.endDate

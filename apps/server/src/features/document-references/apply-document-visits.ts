@@ -51,11 +51,13 @@ export async function saveDocumentVisits(
       outcome === 'imported' && content?.visitCodes.length ? { id, codes: content.visitCodes } : [],
     ),
   );
-  await copyVisitReleaseTimes(
-    transaction,
-    documents.filter(({ content }) => content?.text).map(({ id }) => id),
-  );
-  return resolvedDocuments;
+  const textIds = documents.filter(({ content }) => content?.text).map(({ id }) => id);
+  const heldIds = new Set(await copyVisitReleaseTimes(transaction, textIds));
+
+  return resolvedDocuments.map((document) => ({
+    ...document,
+    hasRestrictionChange: document.hasRestrictionChange || heldIds.has(document.id),
+  }));
 }
 
 async function linkFiles(context: ImportContext, visitCodes: string[]): Promise<void> {

@@ -34,6 +34,7 @@ import { applyVisitChanges, VISIT_LOCK_NAME } from './visit-changes.ts';
 import {
   copyVisitRestrictions,
   deleteRecords,
+  listConfidentialUnitVisits,
   listDoctorUnitCodes,
   listRestrictedAppointmentIds,
   listStoredFollowUps,
@@ -46,7 +47,7 @@ export const documentVisitJob: JobDefinition<{ visitCodes: string[] }> = {
   name: 'apply-visits-to-documents',
 };
 
-/** A visit keeps its unit while it keeps its doctor, who may since have left a confidential unit. */
+/** A visit stays in a confidential unit while it keeps its doctor, who may since have left that unit. */
 async function fillUnitCodes(
   database: Database,
   rows: ImportRow<VisitImport>[],
@@ -55,11 +56,11 @@ async function fillUnitCodes(
   const doctors = await listDoctorUnitCodes(database, doctorCodes);
   const unitCodeByDoctorCode = new Map(doctors.map(({ code, unitCode }) => [code, unitCode]));
 
-  const items = rows.map(({ item }) => item).filter(({ unitCode }) => !unitCode);
-  const storedVisits = await listStoredVisits(database, items);
+  const codes = rows.filter(({ item }) => !item.unitCode).map(({ item }) => item.code);
+  const storedVisits = await listConfidentialUnitVisits(database, codes);
   const storedByCode = new Map(storedVisits.map((visit) => [visit.code, visit]));
 
-  function findDefaultUnitCode({ code, doctorCode }: VisitImport): string | null | undefined {
+  function findDefaultUnitCode({ code, doctorCode }: VisitImport): string | undefined {
     const stored = storedByCode.get(code);
     return stored?.doctorCode === doctorCode
       ? stored.unitCode

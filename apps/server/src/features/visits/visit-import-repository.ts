@@ -53,6 +53,20 @@ export function listDoctorUnitCodes(
     .execute();
 }
 
+export function listConfidentialUnitVisits(
+  database: Database,
+  codes: string[],
+): Promise<{ code: string; doctorCode: string; unitCode: string }[]> {
+  return database
+    .selectFrom('visits')
+    .innerJoin('doctors', 'doctors.id', 'visits.doctorId')
+    .innerJoin('units', 'units.id', 'visits.unitId')
+    .select(['visits.code', 'doctors.code as doctorCode', 'units.code as unitCode'])
+    .where(matchCodes('visits.code', codes))
+    .where('units.confidential', '=', true)
+    .execute();
+}
+
 /** `patientId` is null for an appointment whose profile is not linked. */
 export function listAppointmentPatients(
   database: Database,

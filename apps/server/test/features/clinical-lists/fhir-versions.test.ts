@@ -127,22 +127,26 @@ test('a stop after a merge leaves no active copy', async () => {
   expect(await listAllItems(user)).toMatchObject([STOPPED]);
 });
 
-test('after a merge, an allergy that is sent again leaves another one with the same id', async () => {
-  const duplicate = await publishPatient(server);
-  const penicillin = buildResource('AllergyIntolerance', {
-    ...EARLIER,
-    code: { text: 'Penicillin' },
-  });
-  await user.publishResources(penicillin);
-  await publishLabResources(server, duplicate.patientNumber, [
-    buildResource('AllergyIntolerance', LATER),
-  ]);
-  await mergePatients(server, user, duplicate);
+test.each([
+  ['repeating', { code: { text: 'Penicillin' } }, ['Latex', 'Penicillin']],
+  ['refuting', { code: { text: 'Penicillin' }, ...REFUTED }, ['Latex']],
+  ['refuting, without its name,', { code: undefined, ...REFUTED }, ['Latex']],
+])(
+  'after a merge, %s an allergy leaves another one with the same id',
+  async (_name, elements, expectedNames) => {
+    const duplicate = await publishPatient(server);
+    const penicillin = buildResource('AllergyIntolerance', {
+      ...LATER,
+      code: { text: 'Penicillin' },
+    });
+    await user.publishResources(penicillin);
+    await publishLabResources(server, duplicate.patientNumber, [
+      buildResource('AllergyIntolerance', EARLIER),
+    ]);
+    await mergePatients(server, user, duplicate);
 
-  await user.publishResources(penicillin);
+    await user.publishResources({ ...penicillin, ...elements });
 
-  expect((await listAllItems(user)).map(({ name }) => name).toSorted()).toEqual([
-    'Latex',
-    'Penicillin',
-  ]);
-});
+    expect((await listAllItems(user)).map(({ name }) => name).toSorted()).toEqual(expectedNames);
+  },
+);

@@ -125,6 +125,21 @@ describe.each([
   });
 });
 
+test('a text is held back when it is sent again before the job of its visit', async () => {
+  const document = buildVisitDocument([TEXT]);
+  await user.publishResources(document);
+  await saveVisit();
+  await server.database
+    .updateTable('visits')
+    .set({ releaseAt: RELEASE_AT })
+    .where('code', '=', visitCode)
+    .execute();
+
+  await user.publishResources(document);
+
+  expect(await listRecords()).toEqual([]);
+});
+
 test('a visit lists each file that named it earlier', async () => {
   await user.publishResources(buildVisitDocument([PDF, buildAttachment('%PDF-1.4 second page')]));
 

@@ -32,12 +32,20 @@ function resolveWithdrawal(
   absence: DoctorAbsenceImport,
   stored: StoredAbsence | undefined,
 ): StoredAbsence {
+  const wasWithdrawnByStaff = stored?.isWithdrawnByStaff === true;
   const isWithdrawnByStaff =
     actor.kind === 'staff'
-      ? absence.withdrawn
-      : stored?.isWithdrawnByStaff === true && hasSamePeriod(absence, stored);
+      ? absence.withdrawn && (wasWithdrawnByStaff || !stored?.withdrawn)
+      : wasWithdrawnByStaff && hasSamePeriod(absence, stored);
 
   return { ...absence, isWithdrawnByStaff, withdrawn: absence.withdrawn || isWithdrawnByStaff };
+}
+
+/** An omitted `withdrawn` takes the sender's own last value, which a withdrawal by staff is not. */
+function omitStaffWithdrawal(actor: Actor, stored: StoredAbsence): StoredAbsence {
+  return actor.kind !== 'staff' && stored.isWithdrawnByStaff
+    ? { ...stored, withdrawn: false }
+    : stored;
 }
 
 function mayCoverNewDays(absence: DoctorAbsenceImport, stored: StoredAbsence | undefined): boolean {
@@ -81,7 +89,10 @@ export async function importDoctorAbsences(
     'doctorAbsences',
     routes.importDoctorAbsences,
     partialRows,
-    listStoredAbsences,
+    async (_transaction, keys) =>
+      (await listStoredAbsences(transaction, keys)).map((stored) =>
+        omitStaffWithdrawal(actor, stored),
+      ),
   );
   const storedAbsences = await listStoredAbsences(
     transaction,

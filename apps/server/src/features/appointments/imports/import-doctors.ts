@@ -6,9 +6,13 @@ import { applyRecordChanges } from '../../../notifications/record-changes.ts';
 import { importDoctors } from '../../directory/import-directory.ts';
 import { buildChangeNotification } from '../appointment-events.ts';
 import { buildAppointmentScope } from './import-repository.ts';
-import { copyDoctorUnits, lockUpcomingAppointments } from './unit-change-repository.ts';
+import {
+  copyDoctorUnits,
+  lockUpcomingAppointments,
+  moveWaitlistEntries,
+} from './unit-change-repository.ts';
 
-/** Also moves the upcoming appointments of each doctor who has a new unit, and notifies of it. */
+/** Also moves the upcoming appointments and the waitlist of each doctor who has a new unit. */
 export async function importDoctorsWithAppointments(
   context: ImportContext,
   partialRows: PartialRow<DoctorImport, 'code'>[],
@@ -26,4 +30,5 @@ export async function importDoctorsWithAppointments(
     const notifications = batch.map((appointment) => buildChangeNotification(appointment, 'moved'));
     await createNotifications(context, transaction, { table: 'appointments' }, notifications);
   }
+  await moveWaitlistEntries(transaction, movedDoctorIds);
 }

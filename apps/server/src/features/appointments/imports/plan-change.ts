@@ -130,17 +130,20 @@ function applyStatus(
   };
 }
 
+function hasSupersededStart(row: HospitalRow, stored: AppointmentState): boolean {
+  return (
+    row.doctorId === stored.doctorId &&
+    !isSameInstant(row.startsAt, stored.startsAt) &&
+    stored.supersededStarts.some((startsAt) => isSameInstant(startsAt, row.startsAt))
+  );
+}
+
 /** False when the hospital repeats its last schedule, or reports one that the patient has since left. */
 function hasNewSchedule(row: HospitalRow, stored: AppointmentState): boolean {
   const isRepeated = SCHEDULE_FIELDS.every(
     (field) => row.importedRow[field] === stored.importedRow?.[field],
   );
-  const isSuperseded =
-    row.doctorId === stored.doctorId &&
-    !isSameInstant(row.startsAt, stored.startsAt) &&
-    stored.supersededStarts.some((startsAt) => isSameInstant(startsAt, row.startsAt));
-
-  return !isRepeated && !isSuperseded;
+  return !isRepeated && !hasSupersededStart(row, stored);
 }
 
 /** True when a new doctor or time in `row` does not make it a new booking. */
@@ -170,7 +173,7 @@ export function planChange(
   const isReinstated =
     previous.status === 'cancelled' &&
     hasNewStatus &&
-    (lastStatus === 'cancelled' || status === 'completed');
+    (lastStatus === 'cancelled' || (status === 'completed' && !hasSupersededStart(row, previous)));
 
   let current: AppointmentState = { ...previous, ...pickHospitalColumns(row, previous) };
   if (isReinstated || hasNewSchedule(row, previous))

@@ -30,3 +30,17 @@ export async function copyDoctorUnits(
       and doctors.id = appointments.doctor_id and previous_units.id = appointments.unit_id
   `.execute(transaction);
 }
+
+/** An entry of a confidential unit keeps that unit, because it has no `selfOnly` to hide it. */
+export async function moveWaitlistEntries(
+  transaction: Transaction,
+  doctorIds: string[],
+): Promise<void> {
+  await sql`
+    update waitlist_entries set unit_id = doctors.unit_id
+    from doctors, units as previous_units
+    where doctors.id = any (${doctorIds}) and doctors.id = waitlist_entries.doctor_id
+      and previous_units.id = waitlist_entries.unit_id and not previous_units.confidential
+      and waitlist_entries.status = 'waiting'
+  `.execute(transaction);
+}

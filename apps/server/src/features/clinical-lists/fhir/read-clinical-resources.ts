@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { BundleIndex } from '../../../fhir/bundle-index.ts';
-import { referenceSchema } from '../../../fhir/element-schemas.ts';
+import { conceptSchema, getConceptText, referenceSchema } from '../../../fhir/element-schemas.ts';
 import type { IncomingResource } from '../../../fhir/save-resource-versions.ts';
 import { hasWithholdingLabel } from '../../../fhir/security-labels.ts';
 import type { ItemContent } from '../hospital-item-repository.ts';
@@ -53,6 +53,12 @@ function listMedicationLabels({ index, entry }: ConversionContext): { code?: str
   return index.findOtherResource(entry, reference, medicationLabelsSchema)?.meta?.security ?? [];
 }
 
+/** The name identifies the item that a retraction removes, when a merge has left two with one key. */
+function readUnlistedName({ resource }: ConversionContext['entry']): string | undefined {
+  const concept = resource.code ?? resource.medicationCodeableConcept ?? resource.vaccineCode;
+  return getConceptText(conceptSchema.safeParse(concept).data);
+}
+
 function readResource(
   context: ConversionContext,
   readContent: ResourceReader,
@@ -74,7 +80,7 @@ function readResource(
       statusRank: resource.statusRank,
     },
     content: resource.content,
-    itemName: resource.content?.name,
+    itemName: resource.content?.name ?? readUnlistedName(entry),
   };
 }
 

@@ -131,11 +131,14 @@ describe('after reception has withdrawn it', () => {
     expect(await listAppointments(user)).toHaveLength(1);
   });
 
-  test('a row with a new period applies', async () => {
-    await importAbsence({ ...absence, endDate: '2027-01-15' });
+  test.each([false, undefined])(
+    'a row with a new period and withdrawn=%s applies',
+    async (withdrawn) => {
+      await importAbsence({ ...absence, endDate: '2027-01-15', withdrawn });
 
-    expect(await schedule.listOfferedTimes()).toEqual([]);
-  });
+      expect(await schedule.listOfferedTimes()).toEqual([]);
+    },
+  );
 });
 
 test('refuses an endDate before startDate', async () => {

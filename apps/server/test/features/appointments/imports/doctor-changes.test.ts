@@ -3,6 +3,7 @@ import { createDoctor, createUnit } from '@portal/test-support/directory';
 import { importAppointments, listAppointments } from '@portal/test-support/hospital-appointments';
 import { createClinician } from '@portal/test-support/video-calls';
 import { listVisits, publishVisit } from '@portal/test-support/visits';
+import { joinWaitlist, listWaitlistEntries } from '@portal/test-support/waitlist';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { importJson } from '../../../support/import-requests.ts';
 import { getTestServer } from '../../../support/test-server.ts';
@@ -60,7 +61,7 @@ describe('when a doctor moves to another unit', () => {
     expect([await listAppointments(caregiver), await listInboxTitles(caregiver)]).toEqual([[], []]);
   });
 
-  test('a visit that is sent again with an empty unitCode keeps its unit', async () => {
+  test('a visit that is sent again with an empty unitCode stays in the confidential unit', async () => {
     const fields = { doctorCode: schedule.doctor.code, unitCode: null };
     const visit = await publishVisit(server, user.patient, fields);
     await moveDoctor();
@@ -68,6 +69,39 @@ describe('when a doctor moves to another unit', () => {
     await publishVisit(server, user.patient, visit);
 
     expect(await listVisits(caregiver)).toEqual([]);
+  });
+});
+
+describe('when a doctor moves to a confidential unit', () => {
+  let doctor, caregiver;
+  beforeEach(async () => {
+    doctor = await createDoctor(server);
+    caregiver = await createCaregiver(server, user.patient);
+  });
+
+  async function moveDoctor() {
+    const { code: unitCode } = await createUnit(server, { confidential: true });
+    await importJson(server, 'doctors', [{ code: doctor.code, unitCode }]);
+  }
+
+  test('a visit that is sent again with an empty unitCode follows', async () => {
+    const visit = await publishVisit(server, user.patient, {
+      doctorCode: doctor.code,
+      unitCode: null,
+    });
+    await moveDoctor();
+
+    await publishVisit(server, user.patient, visit);
+
+    expect(await listVisits(caregiver)).toEqual([]);
+  });
+
+  test('a waitlist entry follows', async () => {
+    await joinWaitlist(user, doctor);
+
+    await moveDoctor();
+
+    expect(await listWaitlistEntries(caregiver)).toEqual([]);
   });
 });
 

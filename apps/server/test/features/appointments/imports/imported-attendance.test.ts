@@ -1,5 +1,9 @@
 import { routes } from '@portal/contract/route-table';
-import { getAppointment, rescheduleAppointment } from '@portal/test-support/appointments';
+import {
+  cancelAppointment,
+  getAppointment,
+  rescheduleAppointment,
+} from '@portal/test-support/appointments';
 import { createDoctor } from '@portal/test-support/directory';
 import { importAppointments, listAppointments } from '@portal/test-support/hospital-appointments';
 import { publishVisit } from '@portal/test-support/visits';
@@ -58,6 +62,17 @@ describe('after the patient has moved to 10:00 on 14 January', () => {
     await importAppointments(server, [{ code: row.code, status: 'noShow' }]);
 
     expect(await getStatus(appointment)).toBe('booked');
+  });
+
+  test("a repeated attendance at the old time keeps the patient's cancellation", async () => {
+    const appointment = await moveFrom('2027-01-12');
+    await server.clock.setTime('2027-01-12T18:00:00+03:00');
+    await publishRow({ date: '2027-01-12', status: 'completed' });
+    await cancelAppointment(user, appointment);
+
+    await publishRow({ date: '2027-01-12', status: 'completed' });
+
+    expect(await getStatus(appointment)).toBe('cancelled');
   });
 
   test('a status that was ignored at the old time applies at the new time', async () => {

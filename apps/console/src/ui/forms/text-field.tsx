@@ -51,6 +51,7 @@ export function TextField({
     ...(isLabelHidden ? { 'aria-label': label } : { label }),
     error: fieldState.error?.message,
     autoComplete: 'off',
+    variant: inputProps.readOnly ? 'filled' : 'default',
   };
   return isMultiline ? <Textarea rows={3} {...props} /> : <TextInput {...props} />;
 }

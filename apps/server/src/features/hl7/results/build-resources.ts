@@ -70,20 +70,8 @@ export function hasResult({ status, isWithheld, note, values }: ReportState): bo
   );
 }
 
-/** True when the values are removed, and only files remain that were sent earlier and still show them. */
-function hasOnlyOutdatedFiles(report: ReportState, values: ResultValue[], now: Date): boolean {
-  const removals = report.values.filter(({ status }) => status === 'entered-in-error');
-
-  return values.every(
-    (value) =>
-      value.observations.length === 0 &&
-      removals.some((removal) => !removal.isFile && !isLatestVersion(value, removal, now)),
-  );
-}
-
-function getReportStatus(report: ReportState, values: ResultValue[], now: Date): ResultStatus {
-  const isRemoved = !values.some(hasContent) || hasOnlyOutdatedFiles(report, values, now);
-  if (report.values.length > 0 && isRemoved) return 'entered-in-error';
+function getReportStatus(report: ReportState, values: ResultValue[]): ResultStatus {
+  if (report.values.length > 0 && !values.some(hasContent)) return 'entered-in-error';
   if (report.status && report.status !== 'unknown') return report.status;
 
   const [, status = 'unknown'] =
@@ -157,7 +145,7 @@ export function buildReportEntries(
     id: deriveUuid(key),
     meta: report.isWithheld ? WITHHOLDING_META : undefined,
     subject: { identifier: { type: { coding: [{ code: 'MR' }] }, value: patientNumber.value } },
-    status: report.isWithheld ? 'unknown' : getReportStatus(report, values, now),
+    status: report.isWithheld ? 'unknown' : getReportStatus(report, values),
     category: [{ coding: (report.categoryCodes ?? ['LAB']).map((code) => ({ code })) }],
     code: report.code,
     effectiveDateTime: report.collectedAt,

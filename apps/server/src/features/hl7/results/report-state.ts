@@ -37,8 +37,6 @@ export interface ResultValue extends ResultVersion {
   status: ResultStatus;
   /** True for the value types TX and FT. */
   isText?: boolean;
-  /** True for the value type ED, also in a removal. */
-  isFile?: boolean;
   /** Set when OBX-4 numbers the lines of the text with `textKey`, from 1 to `count`. */
   line?: { textKey: string; number: number; count: number };
   observations: ObservationElements[];

@@ -10,12 +10,13 @@ import {
   type Restrictions,
 } from './resource-version-repository.ts';
 import { deriveResourceId } from './resource-versions.ts';
+import { selectItemCopies, type SentItem } from './select-item-copies.ts';
 
 export interface ResourceKey {
   patientId: string;
   sourceKey: string;
-  /** The name of a clinical item. */
-  itemName?: string;
+  /** Set for a clinical item. */
+  item?: SentItem;
 }
 
 /** A second copy of the resource with `keptId`. */
@@ -50,34 +51,24 @@ async function findCandidateIds(
   return defaultIdByCandidateId;
 }
 
-/**
- * A sender can number resources per patient, so clinical items with one key and different names are
- * not copies. Of those, it keeps the one with the sent name, or else the surviving patient's.
- */
-async function omitOtherItems(
+/** Returns the stored candidates of `keys`, without those that are other clinical items. */
+async function listCopyIds(
   transaction: Transaction,
   keys: ResourceKey[],
   defaultIdByCandidateId: Map<string, string>,
 ): Promise<string[]> {
-  const candidateIds = [...defaultIdByCandidateId.keys()];
-  const nameById = await findItemNames(transaction, candidateIds);
-  const sentNameByDefaultId = new Map(
-    keys.map(({ patientId, sourceKey, itemName }) => [
-      deriveResourceId(patientId, sourceKey),
-      itemName,
-    ]),
+  if (defaultIdByCandidateId.size === 0) return [];
+
+  const knownIds = await listKnownResourceIds(transaction, [...defaultIdByCandidateId.keys()]);
+  const nameById = await findItemNames(transaction, knownIds);
+  const itemByDefaultId = new Map(
+    keys.map(({ patientId, sourceKey, item }) => [deriveResourceId(patientId, sourceKey), item]),
   );
-  const idsByDefaultId = Map.groupBy(candidateIds, (id) => defaultIdByCandidateId.get(id) ?? id);
 
-  return [...idsByDefaultId].flatMap(([defaultId, ids]) => {
-    const storedNames = new Set(ids.flatMap((id) => nameById.get(id) ?? []));
-    if (storedNames.size < 2) return ids;
-
-    const sentName = sentNameByDefaultId.get(defaultId);
-    return sentName && storedNames.has(sentName)
-      ? ids.filter((id) => nameById.get(id) === sentName)
-      : [defaultId];
-  });
+  return [...Map.groupBy(knownIds, (id) => defaultIdByCandidateId.get(id) ?? id)].flatMap(
+    ([defaultId, ids]) =>
+      selectItemCopies(itemByDefaultId.get(defaultId), { ids, defaultId, nameById }),
+  );
 }
 
 /** The kept copy takes over the restrictions of the deleted one, so that a merge discloses nothing. */
@@ -121,17 +112,11 @@ export async function resolveResourceIds(
   deleteRecords: DeleteRecords,
 ): Promise<ResourceIdLookup> {
   const defaultIdByCandidateId = await findCandidateIds(transaction, keys);
-  const knownIds =
-    defaultIdByCandidateId.size > 0
-      ? await listKnownResourceIds(
-          transaction,
-          await omitOtherItems(transaction, keys, defaultIdByCandidateId),
-        )
-      : [];
+  const copyIds = await listCopyIds(transaction, keys, defaultIdByCandidateId);
 
   const keptIdByDefaultId = new Map<string, string>();
   const duplicates: DuplicateResource[] = [];
-  for (const id of knownIds) {
+  for (const id of copyIds) {
     const defaultId = defaultIdByCandidateId.get(id) ?? id;
     const keptId = keptIdByDefaultId.get(defaultId);
 

@@ -29,7 +29,7 @@ import {
 } from './resource-versions.ts';
 import { restrictByOrigin, saveOrigins } from './restrict-by-origin.ts';
 
-export interface IncomingResource<Content> extends Pick<ResourceKey, 'itemName'> {
+export interface IncomingResource<Content> extends Pick<ResourceKey, 'item'> {
   entry: BundleEntry;
   versionElements: VersionElements;
   /** What the patient sees, as JSON values. Null when this version shows nothing. */

@@ -6,10 +6,10 @@ import type { TranslatedRow } from './translated-row.ts';
 /** The MSH-7 of the latest message that had a value, by field. */
 type FieldTimes = Record<string, string>;
 
-function pickSentParameters(cells: TranslatedRow): TranslatedRow {
+function pickSentRestrictions(cells: TranslatedRow): TranslatedRow {
   return Object.fromEntries(
     Object.entries(cells).filter(
-      ([, { value, isParameter }]) => isParameter && value !== undefined,
+      ([, { value, isRestriction }]) => isRestriction && value !== undefined,
     ),
   );
 }
@@ -26,7 +26,7 @@ export async function applyCurrentCells(
 ): Promise<MessageOutcome> {
   const record = await lockRecord<FieldTimes>(transaction, recordKey);
   const isRepeated = record.messageHashes.includes(contentHash);
-  const cells = isRepeated ? pickSentParameters(messageCells) : messageCells;
+  const cells = isRepeated ? pickSentRestrictions(messageCells) : messageCells;
   if (isRepeated && Object.keys(cells).length === 0) return 'repeated';
 
   const now = clock.now();
@@ -38,7 +38,7 @@ export async function applyCurrentCells(
   for (const [field, cell] of sentCells) {
     if (compareWithStoredTime(sentAt, fieldTimes[field], now) >= 0) {
       fieldTimes[field] = sentAt;
-    } else {
+    } else if (!(cell.isRestriction && cell.value === 'true')) {
       currentCells[field] = { ...cell, value: undefined };
       outdatedCount += 1;
     }

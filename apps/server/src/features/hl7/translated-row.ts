@@ -14,8 +14,8 @@ export interface Cell<Value = string | undefined> {
   location: FieldLocation;
   /** Describes the value that a new record needs. */
   expected?: string;
-  /** True for a value from the request's query, which a repeated message can change. */
-  isParameter?: boolean;
+  /** True for `?selfOnly=`. A repeated message can change it, and a delayed one can set it. */
+  isRestriction?: boolean;
 }
 
 /** One row of an import collection, by field. */

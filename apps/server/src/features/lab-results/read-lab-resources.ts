@@ -161,16 +161,14 @@ function readObservation(
   const values = convertObservation(resource, effectiveTime, attachments);
   const content = { ...EMPTY_CONTENT, values, files: attachments.files };
   const version = createLabVersion(resource, content, parent?.version);
-  const { isStored, isListed, hasValues } = context.knownResources.get(resourceId) ?? {};
+  const { isStored, isListed } = context.knownResources.get(resourceId) ?? {};
   const observation = {
     ...createResource(context, entry, version, content),
     isAwaited: isListed && !isStored,
   };
 
   const isEmptyPanel = values.length === 0 && attachments.files.length === 0;
-  // Its report has been retracted, or has dropped it.
-  const isUnlisted = hasValues && !isListed;
-  if (parent || isEmptyPanel || isUnlisted) return [observation];
+  if (parent || isEmptyPanel) return [observation];
 
   const report = convertObservationToReport(resource, effectiveTime);
   return [{ ...observation, report, observationIds: [resourceId] }];
@@ -218,7 +216,19 @@ function readGroup(context: ReadContext, group: EntryGroup): LabResource[] {
   if (group.root.resource.resourceType === 'DiagnosticReport') return readReport(context, group);
 
   reportMissingMembers(context, group, 'error');
-  return group.observations.flatMap((entry) => readObservation(context, entry));
+  const resources = group.observations.flatMap((entry) => readObservation(context, entry));
+
+  const rootId = getResourceId(context, group.root);
+  const { hasValues, isListed } = context.knownResources.get(rootId) ?? {};
+  if (!hasValues || isListed) return resources;
+
+  const message = 'Not shown until a report lists it again: its report was retracted or omits it';
+  context.index.addWarning(group.root.rowNumber, 'id', message);
+  return resources.map((resource) =>
+    resource.id === rootId
+      ? { ...resource, report: EMPTY_CONTENT.report, observationIds: [] }
+      : resource,
+  );
 }
 
 /** A report passes its restrictions to its values. A panel's members are reports of their own. */

@@ -1,7 +1,7 @@
 import { createCaregiver } from '@portal/test-support/family';
 import { publishLabResources } from '@portal/test-support/lab-results';
 import { mergePatients, publishPatient } from '@portal/test-support/patients';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { postImport, readExampleFile } from '../../support/import-requests.ts';
 import { getTestServer } from '../../support/test-server.ts';
 import { createLabUser } from '../lab-results/lab-fixtures.ts';
@@ -127,26 +127,29 @@ test('a stop after a merge leaves no active copy', async () => {
   expect(await listAllItems(user)).toMatchObject([STOPPED]);
 });
 
-test.each([
-  ['repeating', { code: { text: 'Penicillin' } }, ['Latex', 'Penicillin']],
-  ['refuting', { code: { text: 'Penicillin' }, ...REFUTED }, ['Latex']],
-  ['refuting, without its name,', { code: undefined, ...REFUTED }, ['Latex']],
-])(
-  'after a merge, %s an allergy leaves another one with the same id',
-  async (_name, elements, expectedNames) => {
-    const duplicate = await publishPatient(server);
-    const penicillin = buildResource('AllergyIntolerance', {
-      ...LATER,
-      code: { text: 'Penicillin' },
-    });
-    await user.publishResources(penicillin);
-    await publishLabResources(server, duplicate.patientNumber, [
-      buildResource('AllergyIntolerance', EARLIER),
-    ]);
-    await mergePatients(server, user, duplicate);
+describe('two different allergies with the same id, after a merge', () => {
+  const penicillin = buildResource('AllergyIntolerance', {
+    ...LATER,
+    code: { text: 'Penicillin' },
+  });
+  const refutation = { ...penicillin, ...REFUTED };
+  const latex = buildResource('AllergyIntolerance', EARLIER);
 
-    await user.publishResources({ ...penicillin, ...elements });
+  beforeEach(async () => {
+    const duplicate = await publishPatient(server);
+    await user.publishResources(penicillin);
+    await publishLabResources(server, duplicate.patientNumber, [latex]);
+    await mergePatients(server, user, duplicate);
+  });
+
+  test.each([
+    ['a repeat', [penicillin], ['Latex', 'Penicillin']],
+    ['a refutation', [refutation], ['Latex']],
+    ['a refutation without the name', [{ ...refutation, code: undefined }], ['Latex']],
+    ['a repeated refutation', [refutation, latex, refutation], ['Latex']],
+  ])('%s leaves the other one', async (_name, resources, expectedNames) => {
+    for (const resource of resources) await user.publishResources(resource);
 
     expect((await listAllItems(user)).map(({ name }) => name).toSorted()).toEqual(expectedNames);
-  },
-);
+  });
+});

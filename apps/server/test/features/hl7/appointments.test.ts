@@ -78,6 +78,15 @@ describe('?selfOnly=true', () => {
     expect(await listAppointments(caregiver)).toEqual([]);
   });
 
+  test('applies also in a delayed message', async () => {
+    const caregiver = await createCaregiver(server, patient);
+    await applyMessages(server, [buildSiu('S14', { sentAt: '1100' })], { query: 'selfOnly=false' });
+
+    await applyMessages(server, [buildSiu('S12')], options);
+
+    expect(await listAppointments(caregiver)).toEqual([]);
+  });
+
   test('hides the appointment of a repeated message', async () => {
     const caregiver = await createCaregiver(server, patient);
     const message = buildSiu('S12');

@@ -201,6 +201,17 @@ test("T11 for another patient's document is refused", async () => {
   );
 });
 
+test("a text can have the number of another patient's file", async () => {
+  await publishFacilityDocument(server, await createPatientUser(server), {
+    code: documentNumber,
+    selfOnly: true,
+  });
+
+  await applyMessages(server, [buildMdm(TEXT_CONTENT)]);
+
+  expect(await listRecords(await createCaregiver(server, patient))).toHaveLength(1);
+});
+
 describe('a restriction that staff have set in the collection', () => {
   async function restrictDocument(fields) {
     await importJson(server, 'documents', [{ code: documentNumber, ...fields }]);
@@ -223,6 +234,17 @@ describe('a restriction that staff have set in the collection', () => {
     await applyMessages(server, [buildMdm(FILE_CONTENT, { event: 'T08', sentAt: '1100' })]);
 
     expect(await listRecords()).toEqual([]);
+  });
+
+  test('does not return after staff have lifted it', async () => {
+    await applyMessages(server, [buildMdm(FILE_CONTENT)]);
+    await restrictDocument({ releaseAt: '2027-01-15T09:00' });
+    await applyMessages(server, [buildMdm(FILE_CONTENT, { event: 'T08', sentAt: '1100' })]);
+    await restrictDocument({ releaseAt: null });
+
+    await applyMessages(server, [buildMdm(FILE_CONTENT, { event: 'T08', sentAt: '1200' })]);
+
+    expect(await listRecords()).toHaveLength(1);
   });
 
   test('hides a text that takes the place of the file', async () => {

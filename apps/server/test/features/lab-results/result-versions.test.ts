@@ -259,7 +259,20 @@ test('an update to a value of a retracted report does not become a report of its
   await user.publishResources(report, observation);
   await user.publishResources({ ...retractedReport, result: undefined });
 
-  await user.publishResources({ ...correctedObservation, status: 'amended' });
+  const { warnings } = await user.publishResources({ ...correctedObservation, status: 'amended' });
 
   expect(await listValues()).toEqual([]);
+  expect(warnings).toHaveLength(1);
+});
+
+test('a corrected member returns with its retracted panel', async () => {
+  const hasMember = [{ reference: `Observation/${observation.id}` }];
+  const panel = buildObservation({ hasMember, valueQuantity: undefined });
+  const later = { issued: '2027-01-11T08:00:00+03:00' };
+  await user.publishResources(panel, observation);
+  await user.publishResources({ ...panel, status: 'entered-in-error' }, observation);
+
+  await user.publishResources({ ...panel, ...later }, { ...correctedObservation, ...later });
+
+  expect(await listValues()).toEqual([[95]]);
 });

@@ -36,7 +36,7 @@ function resolveWithdrawal(
   const isWithdrawnByStaff =
     actor.kind === 'staff'
       ? absence.withdrawn && (wasWithdrawnByStaff || !stored?.withdrawn)
-      : wasWithdrawnByStaff && hasSamePeriod(absence, stored);
+      : !absence.withdrawn && wasWithdrawnByStaff && hasSamePeriod(absence, stored);
 
   return { ...absence, isWithdrawnByStaff, withdrawn: absence.withdrawn || isWithdrawnByStaff };
 }

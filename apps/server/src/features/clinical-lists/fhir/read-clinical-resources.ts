@@ -80,7 +80,10 @@ function readResource(
       statusRank: resource.statusRank,
     },
     content: resource.content,
-    itemName: resource.content?.name ?? readUnlistedName(entry),
+    item: {
+      name: resource.content?.name ?? readUnlistedName(entry),
+      isRetraction: !resource.content,
+    },
   };
 }
 

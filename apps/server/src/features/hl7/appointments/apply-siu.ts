@@ -71,7 +71,7 @@ export async function applyAppointment(
   const cells = {
     ...details,
     doctorCode: await selectDoctor(context, staffCodes),
-    selfOnly: { value: selfOnly?.toString(), location: code.location, isParameter: true },
+    selfOnly: { value: selfOnly?.toString(), location: code.location, isRestriction: true },
   };
 
   return applyCurrentCells(context, `appointment/${code.value}`, cells, (currentCells) =>

@@ -138,8 +138,10 @@ function inheritRestrictions(
 /** A removal under the wrong patient would otherwise be acknowledged, and leave the document. */
 async function assertSamePatient(
   { transaction }: MessageContext,
-  { code, patientId, patientNumber }: DocumentUpdate,
+  { code, patientId, patientNumber, record, state }: DocumentUpdate,
 ): Promise<void> {
+  if (state.status !== 'entered-in-error' || record.states.length > 0) return;
+
   const stored = await findDocumentByCode(transaction, code);
   if (!stored || stored.patientId === patientId) return;
 
@@ -150,9 +152,11 @@ async function assertSamePatient(
 /** Staff can also restrict the document through its collection. Only a parameter lifts that. */
 async function addStoredRestrictions(
   context: MessageContext,
-  { code, state }: DocumentUpdate,
+  { code, patientId, state }: DocumentUpdate,
 ): Promise<ReportState> {
   const { transaction, restrictions } = context;
+  if ((await findDocumentByCode(transaction, code))?.patientId !== patientId) return { ...state };
+
   const [stored] = await listStoredDocuments(transaction, [{ code }]);
   const nextState = { ...state };
 
@@ -177,6 +181,8 @@ export async function applyDocuments(
     const patientId = await requirePatientId(context, document.patientNumber);
     const update = { ...document, ...(await prepareReportUpdate(context, patientId, document)) };
     await assertSamePatient(context, update);
+
+    const { selfOnly, releaseAt } = update.state;
     update.state = await addStoredRestrictions(context, update);
     replacedState = update.state;
     outcomes.push(update.outcome);
@@ -185,7 +191,11 @@ export async function applyDocuments(
     await updateDocuments(context, update);
     await saveDocumentOrigins(context, update);
     await updateTextReport(context, update);
-    await saveReportUpdate(context, update);
+
+    // While a document row holds staff's restrictions, a copy here would outlast their lifting.
+    const hasDocumentRow = listDocumentFiles(update.code, update.state).size > 0;
+    const state = hasDocumentRow ? { ...update.state, selfOnly, releaseAt } : update.state;
+    await saveReportUpdate(context, { ...update, state });
   }
   return combineOutcomes(outcomes);
 }

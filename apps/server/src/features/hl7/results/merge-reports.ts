@@ -67,6 +67,36 @@ function omitSurplusLines(values: ResultValue[]): ResultValue[] {
   );
 }
 
+/** When `later` removes the last value, it also removes the files of `earlier` that can show one. */
+function removeOutdatedFiles(
+  values: ResultValue[],
+  earlier: ReportState,
+  later: ReportState,
+  now: Date,
+): ResultValue[] {
+  if (values.some(({ observations }) => observations.length > 0)) return values;
+
+  const removedKeys = new Set(
+    values.filter(({ status }) => status === 'entered-in-error').map(({ key }) => key),
+  );
+  const removedValues = earlier.values.filter(
+    ({ key, status, observations }) =>
+      removedKeys.has(key) && status !== 'registered' && observations.length > 0,
+  );
+  // Without its status, a file of the same message as a value is not earlier than that value.
+  const isOutdatedFile = (value: ResultValue): boolean =>
+    value.files.length > 0 &&
+    earlier.values.includes(value) &&
+    removedValues.some((removed) => isLatestVersion({ ...value, status: undefined }, removed, now));
+
+  const { sentAt, reportedAt } = later;
+  return values.map((value) =>
+    isOutdatedFile(value)
+      ? { ...value, sentAt, reportedAt, status: 'entered-in-error', files: [] }
+      : value,
+  );
+}
+
 function selectLaterIssueTime(first: ReportState, second: ReportState): string | undefined {
   if (!first.issuedAt || !second.issuedAt) return first.issuedAt ?? second.issuedAt;
   return Date.parse(first.issuedAt) > Date.parse(second.issuedAt)
@@ -83,6 +113,7 @@ function mergeVersions(stored: ReportState, incoming: ReportState, now: Date): R
   const orderedValues = [later, earlier].find(
     (report) => hasAllValues(report, stored) && hasAllValues(report, incoming),
   )?.values;
+  const values = omitSurplusLines(mergeItems(stored.values, incoming.values, now, orderedValues));
 
   return {
     sentAt: later.sentAt,
@@ -97,7 +128,7 @@ function mergeVersions(stored: ReportState, incoming: ReportState, now: Date): R
     collectedAt: later.collectedAt ?? earlier.collectedAt,
     facility: later.facility ?? earlier.facility,
     note: isComplete ? later.note : (later.note ?? earlier.note),
-    values: omitSurplusLines(mergeItems(stored.values, incoming.values, now, orderedValues)),
+    values: removeOutdatedFiles(values, earlier, later, now),
     finalizations: mergeItems(stored.finalizations, incoming.finalizations, now),
     issuedAt: selectLaterIssueTime(stored, incoming),
   };

@@ -47,6 +47,10 @@ export function readNotes(segments: Segment[]): string {
     .trim();
 }
 
+export function isUnverifiedValue(obx: Segment): boolean {
+  return lookUpCode(STATUS_BY_CODE, obx.getField(11)) === 'unverified';
+}
+
 /** Returns undefined for an OBX that changes nothing: order details, a link, or an unverified value. */
 export function readValueStatus(
   obx: Segment,

@@ -62,7 +62,6 @@ function buildValue(key: string, sentResults: Result[], context: ValueContext): 
   return {
     ...emptyValue,
     isText: results.every(isText),
-    isFile: sentResults.some(({ obx }) => obx.getField(2).getCode() === 'ED') || undefined,
     observations: joinLines(observations),
     files: readEmbeddedFiles(results.filter(hasEmbeddedFile).map(({ obx }) => obx)),
   };
@@ -86,17 +85,17 @@ function joinFileChunks(results: Result[]): Result[] {
   return joinedResults;
 }
 
-/** Returns the `line` of each value that has one, by its key. A removal says nothing about the length. */
+/** Returns the `line` of each value that has one, by its key. */
 function findNumberedLines(results: Result[]): Map<string, ResultValue['line']> {
   const lineByKey = new Map<string, ResultValue['line']>();
   const linesByTextKey = Map.groupBy(results.filter(isText), ({ code }) => getConceptKey(code));
 
   for (const [textKey = '', lines] of linesByTextKey) {
     const isNumbered = lines.every(
-      ({ obx, status }, index) =>
-        obx.getField(4).getCode() === `${index + 1}` && status !== 'entered-in-error',
+      ({ obx }, index) => obx.getField(4).getCode() === `${index + 1}`,
     );
-    if (!isNumbered || lines.length < 2) continue;
+    // A removal of the first lines says nothing about the length of the text.
+    if (!isNumbered || lines.length < 2 || lines[0]?.status === 'entered-in-error') continue;
 
     for (const [index, { key }] of lines.entries())
       lineByKey.set(key, { textKey, number: index + 1, count: lines.length });

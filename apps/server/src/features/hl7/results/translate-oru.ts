@@ -6,7 +6,7 @@ import { readPatientNumber } from '../patients/patient-number.ts';
 import type { Cell } from '../translated-row.ts';
 import { getConceptKey, readConcept } from './coded-elements.ts';
 import { readOrigins } from './read-origins.ts';
-import { readNotes, type SentStatus } from './read-result.ts';
+import { isUnverifiedValue, readNotes, type SentStatus } from './read-result.ts';
 import { readValues } from './read-values.ts';
 import { findReleaseTime, readConfidentiality } from './release-rules.ts';
 import type { ConceptElement, TranslatedReport } from './report-state.ts';
@@ -160,8 +160,9 @@ function translateReport(message: Message, firstOrder: Order, orders: Order[]): 
   const orcSegments = orders.flatMap(({ orc }) => orc ?? []);
   const { valueLocations, ...content } = readValues(obxGroups, { timeReader, times, reportStatus });
   const note = [...new Set(orders.map(readOrderNotes))].join('\n').trim() || undefined;
-  const isUnverified =
-    reportStatus === 'unverified' || (obxGroups.length > 0 && valueLocations.size === 0);
+  const isRemoval = reportStatus === 'entered-in-error' || reportStatus === 'cancelled';
+  const hasOnlyUnverifiedValues = valueLocations.size === 0 && obxSegments.some(isUnverifiedValue);
+  const isUnverified = reportStatus === 'unverified' || (hasOnlyUnverifiedValues && !isRemoval);
 
   const state = {
     ...times,

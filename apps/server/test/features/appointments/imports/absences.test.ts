@@ -123,6 +123,14 @@ describe('after reception has withdrawn it', () => {
     await api.callRoute(routes.importDoctorAbsences, { body: { items } });
   });
 
+  test("the hospital's own withdrawal outlasts a corrected period", async () => {
+    await importAbsence({ ...absence, withdrawn: true });
+
+    await importAbsence({ ...absence, endDate: '2027-01-15', withdrawn: undefined });
+
+    expect(await schedule.listOfferedTimes()).toEqual(ALL_TIMES);
+  });
+
   test('the unchanged row cancels no new booking', async () => {
     await bookSlot(user, schedule.slots[0]);
 

@@ -127,9 +127,10 @@ export async function listConfidentialRecordIds(
   codes: string[],
   limit: number,
 ): Promise<string[]> {
+  // PostgreSQL does not pass `= any` across the join, and would read every visit.
   const { rows } = await sql<{ recordId: string }>`
     select distinct record_id from ${sql.table(table)} join ${CONFIDENTIAL_ORIGINS} using (kind, code)
-    where code = any (${codes})
+    where code = any (${codes}) and confidential_origins.code = any (${codes})
     limit ${limit}
   `.execute(database);
   return rows.map(({ recordId }) => recordId);

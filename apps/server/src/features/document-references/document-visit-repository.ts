@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 
 export interface FileLink {
@@ -43,13 +43,19 @@ export async function copyVisitReleaseTimes(
   return rows.map(({ id }) => id);
 }
 
+/** `offset 0` keeps this one index probe per code, instead of comparing each row with all codes. */
+function selectNamingVersions(visitCodes: string[]): RawBuilder<unknown> {
+  return sql`unnest(${visitCodes}::text[]) as sent (visit_code) cross join lateral (
+    select id, visit_codes from lab_resource_versions where visit_codes @> array[visit_code] offset 0
+  ) as version`;
+}
+
 export async function listTextReportIds(
   transaction: Transaction,
   visitCodes: string[],
 ): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    select id from lab_resource_versions join lab_reports using (id)
-    where visit_codes && ${visitCodes}
+    select distinct id from ${selectNamingVersions(visitCodes)} join lab_reports using (id)
   `.execute(transaction);
   return rows.map(({ id }) => id);
 }
@@ -64,11 +70,11 @@ export async function listMissingFileLinks(
 ): Promise<FileLink[]> {
   const { rows } = await sql<FileLink>`
     select documents.code as document_code, visits.id as visit_id
-    from lab_resource_versions as version
-    join visits on visits.code = any (visit_codes)
+    from ${selectNamingVersions(visitCodes)}
+    join visits on visits.code = visit_code
     join documents on documents.patient_id = visits.patient_id
       and starts_with(documents.code, 'fhir-' || version.id)
-    where visit_codes && ${visitCodes} and (
+    where (
       select code = any (visit_codes) from visits where id = documents.visit_id
     ) is not true
     for key share of visits

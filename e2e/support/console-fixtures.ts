@@ -53,12 +53,12 @@ export async function signIn(page, role: string, path = '/') {
   await expect(page.getByRole('navigation')).toBeVisible();
 }
 
-/** Fills the open dialog's fields by label, submits it and waits until it has closed. */
 export async function fillDialog(page, textByLabel) {
   for (const [label, text] of Object.entries(textByLabel))
     await page.getByRole('dialog').getByLabel(label, { exact: true }).fill(text);
 }
 
+/** Fills the open dialog's fields by label, submits it and waits until it has closed. */
 export async function submitDialog(page, buttonName: string, textByLabel = {}) {
   const dialog = page.getByRole('dialog');
   await fillDialog(page, textByLabel);

@@ -44,7 +44,7 @@ export async function copyVisitReleaseTimes(
 }
 
 /** `offset 0` keeps this one index probe per code, instead of comparing each row with all codes. */
-function selectNamingVersions(visitCodes: string[]): RawBuilder<unknown> {
+function selectVersionsByVisitCode(visitCodes: string[]): RawBuilder<unknown> {
   return sql`unnest(${visitCodes}::text[]) as sent (visit_code) cross join lateral (
     select id, visit_codes from lab_resource_versions where visit_codes @> array[visit_code] offset 0
   ) as version`;
@@ -55,7 +55,7 @@ export async function listTextReportIds(
   visitCodes: string[],
 ): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    select distinct id from ${selectNamingVersions(visitCodes)} join lab_reports using (id)
+    select distinct id from ${selectVersionsByVisitCode(visitCodes)} join lab_reports using (id)
   `.execute(transaction);
   return rows.map(({ id }) => id);
 }
@@ -70,7 +70,7 @@ export async function listMissingFileLinks(
 ): Promise<FileLink[]> {
   const { rows } = await sql<FileLink>`
     select documents.code as document_code, visits.id as visit_id
-    from ${selectNamingVersions(visitCodes)}
+    from ${selectVersionsByVisitCode(visitCodes)}
     join visits on visits.code = visit_code
     join documents on documents.patient_id = visits.patient_id
       and starts_with(documents.code, 'fhir-' || version.id)

@@ -6,7 +6,7 @@ import { originRestrictionJob } from '../../profiles/origin-restriction-job.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { applyVisitsToDocuments } from '../document-references/apply-document-visits.ts';
 import { mergedCopyJob } from '../patients/merge-patients.ts';
-import { documentVisitJob } from '../visits/import-visits.ts';
+import { documentVisitJob } from '../visits/document-visit-job.ts';
 import { deleteCopyBatch } from './delete-merged-copies.ts';
 import { acquireBundleLock } from './import-resources.ts';
 import { restrictRecordBatch } from './restrict-stored-records.ts';

@@ -36,9 +36,11 @@ export async function applyCurrentCells(
   let outdatedCount = 0;
 
   for (const [field, cell] of sentCells) {
+    const addsRestriction = cell.isRestriction && cell.value === 'true';
+
     if (compareWithStoredTime(sentAt, fieldTimes[field], now) >= 0) {
       fieldTimes[field] = sentAt;
-    } else if (!(cell.isRestriction && cell.value === 'true')) {
+    } else if (!addsRestriction) {
       currentCells[field] = { ...cell, value: undefined };
       outdatedCount += 1;
     }

@@ -174,6 +174,21 @@ function readObservation(
   return [{ ...observation, report, observationIds: [resourceId] }];
 }
 
+/** An Observation whose report was retracted, or omits it, does not become a report of its own. */
+function readStandaloneObservation(context: ReadContext, entry: LabEntry): LabResource[] {
+  const resources = readObservation(context, entry);
+  const { hasValues, isListed } = context.knownResources.get(getResourceId(context, entry)) ?? {};
+  if (!hasValues || isListed || isRetractedOrWithheld(entry)) return resources;
+
+  const message = 'Not shown until a report lists it again: its report was retracted or omits it';
+  context.index.addWarning(entry.rowNumber, 'id', message);
+  return resources.map((resource) => ({
+    ...resource,
+    report: EMPTY_CONTENT.report,
+    observationIds: [],
+  }));
+}
+
 function readReport(context: ReadContext, group: EntryGroup): LabResource[] {
   const { index, knownResources } = context;
   const { root: entry } = group;
@@ -216,19 +231,11 @@ function readGroup(context: ReadContext, group: EntryGroup): LabResource[] {
   if (group.root.resource.resourceType === 'DiagnosticReport') return readReport(context, group);
 
   reportMissingMembers(context, group, 'error');
-  const resources = group.observations.flatMap((entry) => readObservation(context, entry));
+  // A retracted panel that is sent again brings its members back.
+  const isReinstated = context.knownResources.get(getResourceId(context, group.root))?.isRetracted;
+  const readEntry = isReinstated ? readObservation : readStandaloneObservation;
 
-  const rootId = getResourceId(context, group.root);
-  const { hasValues, isListed } = context.knownResources.get(rootId) ?? {};
-  if (!hasValues || isListed) return resources;
-
-  const message = 'Not shown until a report lists it again: its report was retracted or omits it';
-  context.index.addWarning(group.root.rowNumber, 'id', message);
-  return resources.map((resource) =>
-    resource.id === rootId
-      ? { ...resource, report: EMPTY_CONTENT.report, observationIds: [] }
-      : resource,
-  );
+  return group.observations.flatMap((entry) => readEntry(context, entry));
 }
 
 /** A report passes its restrictions to its values. A panel's members are reports of their own. */

@@ -1,6 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import type { LabReports, LabValues } from '../../database/tables.generated.ts';
+import { RETRACTED_STATUS_RANK } from '../../fhir/resource-versions.ts';
 
 // What an import needs to know about the resources that earlier imports stored.
 
@@ -23,6 +24,7 @@ export interface KnownResource {
   /** True when a stored report lists the resource, which can be the resource itself. */
   isListed: boolean;
   hasValues: boolean;
+  isRetracted: boolean;
   /** The time of the resource, or else of a report that lists it. */
   effectiveText: string | null;
 }
@@ -44,6 +46,7 @@ export async function findKnownResources(
       version.id is not null and coalesce(version.withheld_by = version.id, true) as is_stored,
       listing_report.effective_text is not null as is_listed,
       (select true from lab_values where observation_id = resource_id limit 1) is true as has_values,
+      (version.status_rank = ${RETRACTED_STATUS_RANK}) is true as is_retracted,
       coalesce(
         (select effective_text from lab_values where observation_id = resource_id limit 1),
         (select effective_text from lab_reports where id = resource_id),

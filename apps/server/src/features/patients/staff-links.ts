@@ -10,19 +10,16 @@ import { getProfile, lockAnyProfile, updateProfile } from '../../profiles/profil
 import { getUser } from '../../profiles/user-repository.ts';
 import type { ServerDependencies } from '../../server-dependencies.ts';
 import { buildAppointmentScope } from '../appointments/imports/import-repository.ts';
-import {
-  detachBookings,
-  lockMisplacedBookingIds,
-  lockPatientIdentity,
-} from './patient-repository.ts';
+import { detachBookings, lockMismatchedBookingIds } from './booking-link-repository.ts';
+import { lockPatientIdentity } from './patient-repository.ts';
 
 /** Takes the profile's own bookings from a patient who is another person. A new link assigns them. */
-async function detachMisplacedBookings(
+async function detachMismatchedBookings(
   clock: Clock,
   transaction: Transaction,
   profileId: string,
 ): Promise<void> {
-  const ids = await lockMisplacedBookingIds(transaction, profileId);
+  const ids = await lockMismatchedBookingIds(transaction, profileId);
   if (ids.length === 0) return;
 
   const context = { clock, subjectIds: new Set<string>() };
@@ -64,7 +61,7 @@ export async function linkPatientAsStaff(
       );
     }
 
-    if (row.patientId !== patient.id) await detachMisplacedBookings(clock, transaction, profileId);
+    if (row.patientId !== patient.id) await detachMismatchedBookings(clock, transaction, profileId);
     await updateProfile(transaction, profileId, { patientId: patient.id, linkEmail: null });
     await deleteLinkBlock(transaction, row);
     await publishLinkChanges(transaction, [row]);
@@ -79,7 +76,7 @@ export async function unlinkPatientAsStaff(
     const row = await lockAnyProfile(transaction, profileId);
 
     await updateProfile(transaction, profileId, { patientId: null });
-    await detachMisplacedBookings(dependencies.clock, transaction, profileId);
+    await detachMismatchedBookings(dependencies.clock, transaction, profileId);
     await endUnlinkedReminders(dependencies, transaction, [row]);
     // Without the block, the next sign-in or patient import would link the profile again.
     await insertLinkBlock(transaction, row);

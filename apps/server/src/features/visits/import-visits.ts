@@ -18,11 +18,11 @@ import { ImportTimeConverter } from '../../imports/import-time-converter.ts';
 import { DOCTOR_REFERENCE, PATIENT_REFERENCE } from '../../imports/references.ts';
 import { resolveReferences } from '../../imports/resolve-references.ts';
 import { upsertRows } from '../../imports/upsert-rows.ts';
-import type { JobDefinition } from '../../jobs/job-queue.ts';
 import { applyRecordChanges } from '../../notifications/record-changes.ts';
 import { restrictEarlierRecords } from '../../profiles/origin-restriction-job.ts';
 import { getToday } from '../../time/hospital-time.ts';
 import { buildAppointmentScope } from '../appointments/imports/import-repository.ts';
+import { documentVisitJob } from './document-visit-job.ts';
 import {
   adoptCallVisits,
   buildCallVisitScopes,
@@ -41,11 +41,6 @@ import {
   listStoredVisits,
   type VisitTable,
 } from './visit-import-repository.ts';
-
-/** Applies visits to the FHIR documents that named them before their import. */
-export const documentVisitJob: JobDefinition<{ visitCodes: string[] }> = {
-  name: 'apply-visits-to-documents',
-};
 
 /** A visit stays in a confidential unit while it keeps its doctor, who may since have left that unit. */
 async function fillUnitCodes(

@@ -227,7 +227,7 @@ describe('a restriction that staff have set in the collection', () => {
     expect(await listRecords()).toEqual([]);
   });
 
-  test("outlasts the message's own, earlier releaseAt", async () => {
+  test("is not replaced by the message's own, earlier releaseAt", async () => {
     await applyMessages(server, [buildMdm(FILE_CONTENT)], { query: 'releaseAt=2027-01-10T12:00' });
     await restrictDocument({ releaseAt: '2027-01-15T09:00' });
 
@@ -247,7 +247,7 @@ describe('a restriction that staff have set in the collection', () => {
     expect(await listRecords()).toHaveLength(1);
   });
 
-  test('hides a text that takes the place of the file', async () => {
+  test('hides a text that replaces the file', async () => {
     await applyMessages(server, [buildMdm(FILE_CONTENT)]);
     await restrictDocument({ selfOnly: true });
 

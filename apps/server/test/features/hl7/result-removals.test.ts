@@ -35,8 +35,13 @@ function buildLines(...statuses) {
   );
 }
 
-test('removing every value also removes the earlier file, which shows them', async () => {
-  await sendVersions([buildObx(), buildFileObx(createPdf())], [buildObx({ 11: 'W' })]);
+test.each([
+  ['the value', []],
+  ['the corrected value', [[buildObx({ 11: 'C' })]]],
+])('removing %s also removes the earlier file, which shows it', async (_name, corrections) => {
+  await sendVersions([buildObx(), buildFileObx(createPdf())], ...corrections, [
+    buildObx({ 11: 'W' }),
+  ]);
 
   expect([await listLabReports(patient), await listDocuments(patient)]).toEqual([[], []]);
 });
@@ -64,6 +69,12 @@ test('a shorter text replaces the lines that remain after a removal', async () =
   );
 
   expect(await listLabReports(patient)).toMatchObject([{ narrative: 'Line 1\nLine 2' }]);
+});
+
+test('a message that corrects one numbered text and removes another keeps the third', async () => {
+  await sendVersions(buildLines('F', 'F', 'F'), buildLines('C', 'D'));
+
+  expect(await listLabReports(patient)).toMatchObject([{ narrative: 'Line 1\nLine 3' }]);
 });
 
 test('removing two numbered texts keeps the third', async () => {

@@ -276,3 +276,15 @@ test('a corrected member returns with its retracted panel', async () => {
 
   expect(await listValues()).toEqual([[95]]);
 });
+
+test('a value of a retracted report does not return through its panel', async () => {
+  const hasMember = [{ reference: `Observation/${observation.id}` }];
+  const panel = buildObservation({ hasMember, valueQuantity: undefined });
+  const panelReport = buildReport([panel]);
+  await user.publishResources(panelReport, panel, observation);
+  await user.publishResources({ ...panelReport, status: 'entered-in-error', result: undefined });
+
+  await user.publishResources(panel, { ...correctedObservation, status: 'amended' });
+
+  expect(await listValues()).toEqual([]);
+});

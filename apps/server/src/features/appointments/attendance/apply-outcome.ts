@@ -9,7 +9,7 @@ import { applyCancellation } from '../cancel-appointment.ts';
 import {
   getAppointmentLanguage,
   hasAttendanceOnDoctorDay,
-  hasVisitWithoutId,
+  hasVisitWithoutAppointmentId,
   listAttendanceEvidence,
 } from './attendance-repository.ts';
 import { decideOutcome } from './decide-outcome.ts';
@@ -44,7 +44,7 @@ export async function applyAppointmentOutcome(
   const now = dependencies.clock.now();
   const evidence = await listAttendanceEvidence(transaction, appointment.id);
   const isDoctorDayReported = await hasAttendanceOnDoctorDay(transaction, appointment);
-  const hasVisit = await hasVisitWithoutId(transaction, appointment.id);
+  const hasVisit = await hasVisitWithoutAppointmentId(transaction, appointment.id);
 
   const outcome = decideOutcome(appointment, { evidence, isDoctorDayReported, hasVisit }, now);
   const isAttendanceUnconfirmed = outcome === 'unconfirmed';

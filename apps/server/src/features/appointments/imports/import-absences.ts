@@ -33,16 +33,19 @@ function resolveWithdrawal(
   stored: StoredAbsence | undefined,
 ): StoredAbsence {
   const wasWithdrawnByStaff = stored?.isWithdrawnByStaff === true;
-  const isWithdrawnByStaff =
-    actor.kind === 'staff'
-      ? absence.withdrawn && (wasWithdrawnByStaff || !stored?.withdrawn)
-      : !absence.withdrawn && wasWithdrawnByStaff && hasSamePeriod(absence, stored);
 
-  return { ...absence, isWithdrawnByStaff, withdrawn: absence.withdrawn || isWithdrawnByStaff };
+  if (actor.kind === 'staff') {
+    const wasWithdrawnByIntegration = stored?.withdrawn === true && !wasWithdrawnByStaff;
+    return { ...absence, isWithdrawnByStaff: absence.withdrawn && !wasWithdrawnByIntegration };
+  }
+  if (wasWithdrawnByStaff && !absence.withdrawn && hasSamePeriod(absence, stored))
+    return { ...absence, withdrawn: true, isWithdrawnByStaff: true };
+
+  return { ...absence, isWithdrawnByStaff: false };
 }
 
 /** An omitted `withdrawn` takes the sender's own last value, which a withdrawal by staff is not. */
-function omitStaffWithdrawal(actor: Actor, stored: StoredAbsence): StoredAbsence {
+function resetStaffWithdrawal(actor: Actor, stored: StoredAbsence): StoredAbsence {
   return actor.kind !== 'staff' && stored.isWithdrawnByStaff
     ? { ...stored, withdrawn: false }
     : stored;
@@ -91,7 +94,7 @@ export async function importDoctorAbsences(
     partialRows,
     async (_transaction, keys) =>
       (await listStoredAbsences(transaction, keys)).map((stored) =>
-        omitStaffWithdrawal(actor, stored),
+        resetStaffWithdrawal(actor, stored),
       ),
   );
   const storedAbsences = await listStoredAbsences(

@@ -166,6 +166,15 @@ async function addStoredRestrictions(
   return nextState;
 }
 
+/** A row of `documents` stores them, and a copy in `hl7_records` would reapply one that staff clear. */
+function omitStoredRestrictions(
+  update: DocumentUpdate,
+  { selfOnly, releaseAt }: ReportState,
+): DocumentUpdate {
+  const hasDocumentRow = listDocumentFiles(update.code, update.state).size > 0;
+  return hasDocumentRow ? { ...update, state: { ...update.state, selfOnly, releaseAt } } : update;
+}
+
 /** `documents` has one item, or a replaced document and then its replacement. */
 export async function applyDocuments(
   context: MessageContext,
@@ -179,11 +188,13 @@ export async function applyDocuments(
       ? inheritRestrictions(sentDocument, replacedState)
       : sentDocument;
     const patientId = await requirePatientId(context, document.patientNumber);
-    const update = { ...document, ...(await prepareReportUpdate(context, patientId, document)) };
-    await assertSamePatient(context, update);
+    const messageUpdate = {
+      ...document,
+      ...(await prepareReportUpdate(context, patientId, document)),
+    };
+    await assertSamePatient(context, messageUpdate);
 
-    const { selfOnly, releaseAt } = update.state;
-    update.state = await addStoredRestrictions(context, update);
+    const update = { ...messageUpdate, state: await addStoredRestrictions(context, messageUpdate) };
     replacedState = update.state;
     outcomes.push(update.outcome);
     if (update.outcome !== 'applied') continue;
@@ -191,11 +202,7 @@ export async function applyDocuments(
     await updateDocuments(context, update);
     await saveDocumentOrigins(context, update);
     await updateTextReport(context, update);
-
-    // While a document row holds staff's restrictions, a copy here would outlast their lifting.
-    const hasDocumentRow = listDocumentFiles(update.code, update.state).size > 0;
-    const state = hasDocumentRow ? { ...update.state, selfOnly, releaseAt } : update.state;
-    await saveReportUpdate(context, { ...update, state });
+    await saveReportUpdate(context, omitStoredRestrictions(update, messageUpdate.state));
   }
   return combineOutcomes(outcomes);
 }

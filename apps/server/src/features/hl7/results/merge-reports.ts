@@ -63,35 +63,35 @@ function omitSurplusLines(values: ResultValue[]): ResultValue[] {
   const countByTextKey = new Map(firstLines.map(({ textKey, count }) => [textKey, count]));
 
   return values.filter(
-    ({ line }) => !line || line.number <= (countByTextKey.get(line.textKey) ?? line.count),
+    ({ line }) =>
+      !line || line.number <= (countByTextKey.get(line.textKey) ?? line.count ?? Infinity),
   );
 }
 
-/** When `later` removes the last value, it also removes the files of `earlier` that can show one. */
-function removeOutdatedFiles(
-  values: ResultValue[],
-  earlier: ReportState,
-  later: ReportState,
-  now: Date,
-): ResultValue[] {
-  if (values.some(({ observations }) => observations.length > 0)) return values;
+/** Returns the values of `report`, with `canShowValues` on each file that was sent with one of the values, or after it. */
+function markFiles(report: ReportState, otherReport: ReportState, now: Date): ResultValue[] {
+  const results = [...report.values, ...otherReport.values].filter(
+    ({ status, observations }) => status !== 'registered' && observations.length > 0,
+  );
 
-  const removedKeys = new Set(
-    values.filter(({ status }) => status === 'entered-in-error').map(({ key }) => key),
-  );
-  const removedValues = earlier.values.filter(
-    ({ key, status, observations }) =>
-      removedKeys.has(key) && status !== 'registered' && observations.length > 0,
-  );
-  // Without its status, a file of the same message as a value is not earlier than that value.
-  const isOutdatedFile = (value: ResultValue): boolean =>
-    value.files.length > 0 &&
-    earlier.values.includes(value) &&
-    removedValues.some((removed) => isLatestVersion({ ...value, status: undefined }, removed, now));
+  return report.values.map((value) => {
+    // Without a status, equal times count as the latest version.
+    const version = { sentAt: value.sentAt, reportedAt: value.reportedAt };
+    const canShowValues =
+      value.files.length > 0 && results.some((result) => isLatestVersion(version, result, now));
+
+    return canShowValues ? { ...value, canShowValues } : value;
+  });
+}
+
+/** When `later` removes the last value, it also removes the earlier files that can show values. */
+function removeOutdatedFiles(values: ResultValue[], later: ReportState): ResultValue[] {
+  const hasRemoval = later.values.some(({ status }) => status === 'entered-in-error');
+  if (!hasRemoval || values.some(({ observations }) => observations.length > 0)) return values;
 
   const { sentAt, reportedAt } = later;
   return values.map((value) =>
-    isOutdatedFile(value)
+    value.canShowValues && !later.values.some(({ key }) => key === value.key)
       ? { ...value, sentAt, reportedAt, status: 'entered-in-error', files: [] }
       : value,
   );
@@ -113,7 +113,9 @@ function mergeVersions(stored: ReportState, incoming: ReportState, now: Date): R
   const orderedValues = [later, earlier].find(
     (report) => hasAllValues(report, stored) && hasAllValues(report, incoming),
   )?.values;
-  const values = omitSurplusLines(mergeItems(stored.values, incoming.values, now, orderedValues));
+  const storedValues = markFiles(stored, incoming, now);
+  const incomingValues = markFiles(incoming, stored, now);
+  const values = omitSurplusLines(mergeItems(storedValues, incomingValues, now, orderedValues));
 
   return {
     sentAt: later.sentAt,
@@ -128,7 +130,7 @@ function mergeVersions(stored: ReportState, incoming: ReportState, now: Date): R
     collectedAt: later.collectedAt ?? earlier.collectedAt,
     facility: later.facility ?? earlier.facility,
     note: isComplete ? later.note : (later.note ?? earlier.note),
-    values: removeOutdatedFiles(values, earlier, later, now),
+    values: removeOutdatedFiles(values, later),
     finalizations: mergeItems(stored.finalizations, incoming.finalizations, now),
     issuedAt: selectLaterIssueTime(stored, incoming),
   };

@@ -94,11 +94,14 @@ function findNumberedLines(results: Result[]): Map<string, ResultValue['line']> 
     const isNumbered = lines.every(
       ({ obx }, index) => obx.getField(4).getCode() === `${index + 1}`,
     );
-    // A removal of the first lines says nothing about the length of the text.
-    if (!isNumbered || lines.length < 2 || lines[0]?.status === 'entered-in-error') continue;
+    if (!isNumbered || lines.length < 2) continue;
+
+    // A message with a removal can be a part of the text, so it does not give the length.
+    const hasRemoval = lines.some(({ status }) => status === 'entered-in-error');
+    const count = hasRemoval ? undefined : lines.length;
 
     for (const [index, { key }] of lines.entries())
-      lineByKey.set(key, { textKey, number: index + 1, count: lines.length });
+      lineByKey.set(key, { textKey, number: index + 1, count });
   }
   return lineByKey;
 }

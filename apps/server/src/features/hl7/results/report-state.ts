@@ -38,7 +38,9 @@ export interface ResultValue extends ResultVersion {
   /** True for the value types TX and FT. */
   isText?: boolean;
   /** Set when OBX-4 numbers the lines of the text with `textKey`, from 1 to `count`. */
-  line?: { textKey: string; number: number; count: number };
+  line?: { textKey: string; number: number; count?: number };
+  /** True for a file that is removed with the last value of its report. */
+  canShowValues?: boolean;
   observations: ObservationElements[];
   files: ResultFile[];
 }

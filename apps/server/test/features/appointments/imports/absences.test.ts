@@ -123,7 +123,7 @@ describe('after reception has withdrawn it', () => {
     await api.callRoute(routes.importDoctorAbsences, { body: { items } });
   });
 
-  test("the hospital's own withdrawal outlasts a corrected period", async () => {
+  test("the hospital's own withdrawal is kept after a corrected period", async () => {
     await importAbsence({ ...absence, withdrawn: true });
 
     await importAbsence({ ...absence, endDate: '2027-01-15', withdrawn: undefined });

@@ -94,13 +94,13 @@ describe("reception's report of attendance", () => {
     await reportAttendance(appointment);
   });
 
-  test('outlasts a corrected start on the same day', async () => {
+  test('is kept after a corrected start on the same day', async () => {
     await publishRow({ startTime: '10:20', endTime: '10:50' });
 
     expect(await getStatus(appointment)).toBe('completed');
   });
 
-  test('outlasts a corrected doctor', async () => {
+  test('is kept after a corrected doctor', async () => {
     await publishRow({ doctorCode: (await createDoctor(server)).code });
 
     expect(await getStatus(appointment)).toBe('completed');

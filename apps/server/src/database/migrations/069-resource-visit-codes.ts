@@ -1,5 +1,9 @@
 export const resourceVisitCodesMigration = `
   -- The visits that a DocumentReference names. A code need not be published yet.
-  alter table lab_resource_versions add visit_codes text[];
-  create index on lab_resource_versions using gin (visit_codes) where visit_codes is not null;
+  create table resource_visit_codes (
+    resource_id uuid not null references lab_resource_versions on delete cascade,
+    visit_code text not null,
+    primary key (resource_id, visit_code)
+  );
+  create index on resource_visit_codes (visit_code);
 `;

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 
 export interface FileLink {
@@ -11,8 +11,9 @@ export async function findStoredVisitCodes(
   resourceIds: string[],
 ): Promise<Map<string, string[]>> {
   const { rows } = await sql<{ id: string; visitCodes: string[] }>`
-    select id, visit_codes from lab_resource_versions
-    where id = any (${resourceIds}) and visit_codes is not null
+    select resource_id as id, array_agg(visit_code order by visit_code) as visit_codes
+    from resource_visit_codes where resource_id = any (${resourceIds})
+    group by resource_id
   `.execute(transaction);
   return new Map(rows.map(({ id, visitCodes }) => [id, visitCodes]));
 }
@@ -21,10 +22,13 @@ export async function saveVisitCodes(
   transaction: Transaction,
   resources: { id: string; codes: string[] }[],
 ): Promise<void> {
+  const ids = resources.map(({ id }) => id);
+  await sql`delete from resource_visit_codes where resource_id = any (${ids})`.execute(transaction);
+
   await sql`
-    update lab_resource_versions set visit_codes = sent.codes
+    insert into resource_visit_codes (resource_id, visit_code)
+    select distinct id, unnest(codes)
     from jsonb_to_recordset(${JSON.stringify(resources)}::jsonb) as sent (id uuid, codes text[])
-    where lab_resource_versions.id = sent.id
   `.execute(transaction);
 }
 
@@ -33,7 +37,10 @@ export async function copyVisitReleaseTimes(
   transaction: Transaction,
   resourceIds: string[],
 ): Promise<string[]> {
-  const visitReleaseTime = sql`(select max(release_at) from visits where code = any (visit_codes))`;
+  const visitReleaseTime = sql`(
+    select max(release_at) from resource_visit_codes join visits on code = visit_code
+    where resource_id = lab_resource_versions.id
+  )`;
 
   const { rows } = await sql<{ id: string }>`
     update lab_resource_versions set release_at = ${visitReleaseTime}
@@ -43,19 +50,13 @@ export async function copyVisitReleaseTimes(
   return rows.map(({ id }) => id);
 }
 
-/** `offset 0` keeps this one index probe per code, instead of comparing each row with all codes. */
-function selectVersionsByVisitCode(visitCodes: string[]): RawBuilder<unknown> {
-  return sql`unnest(${visitCodes}::text[]) as sent (visit_code) cross join lateral (
-    select id, visit_codes from lab_resource_versions where visit_codes @> array[visit_code] offset 0
-  ) as version`;
-}
-
 export async function listTextReportIds(
   transaction: Transaction,
   visitCodes: string[],
 ): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    select distinct id from ${selectVersionsByVisitCode(visitCodes)} join lab_reports using (id)
+    select distinct id from resource_visit_codes join lab_reports on id = resource_id
+    where visit_code = any (${visitCodes})
   `.execute(transaction);
   return rows.map(({ id }) => id);
 }
@@ -70,12 +71,13 @@ export async function listMissingFileLinks(
 ): Promise<FileLink[]> {
   const { rows } = await sql<FileLink>`
     select documents.code as document_code, visits.id as visit_id
-    from ${selectVersionsByVisitCode(visitCodes)}
+    from resource_visit_codes as named
     join visits on visits.code = visit_code
     join documents on documents.patient_id = visits.patient_id
-      and starts_with(documents.code, 'fhir-' || version.id)
-    where (
-      select code = any (visit_codes) from visits where id = documents.visit_id
+      and starts_with(documents.code, 'fhir-' || resource_id)
+    where visit_code = any (${visitCodes}) and (
+      select true from visits join resource_visit_codes on visit_code = code
+      where id = documents.visit_id and resource_id = named.resource_id
     ) is not true
     for key share of visits
   `.execute(transaction);

@@ -63,10 +63,12 @@ export async function createDurableDatabase(templateUrl?: string): Promise<strin
 /** Like `createDurableDatabase`, but a commit does not wait for the disk. No test restarts PostgreSQL. */
 export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
   const databaseUrl = await createDurableDatabase(templateUrl);
+  const name = getDatabaseName(databaseUrl);
 
-  await runMaintenanceQuery(
-    `alter database ${getDatabaseName(databaseUrl)} set synchronous_commit = off`,
-  );
+  await runMaintenanceQuery(`alter database ${name} set synchronous_commit = off`);
+  // pg-boss sets this only on its own connections, but the server enqueues jobs in its transactions.
+  // Without it, such a job has the real time and is not due once that is later than the test clock.
+  await runMaintenanceQuery(`alter database ${name} set pgboss.test_clock = on`);
   return databaseUrl;
 }
 
